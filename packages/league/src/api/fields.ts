@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+export const MAX_BODY_BYTES = 64 * 1024;
+
+// PostgreSQL answers in lower case, and ids are compared as strings.
+export const Id = z.uuid('This is not a valid id.').toLowerCase();
+
+export const IdParams = z.object({ id: Id });
+
+export const Instant = z.iso
+  .datetime({ offset: true, error: 'Give a date and time such as 2026-10-22T19:00:00Z.', abort: true })
+  .regex(/^2\d{3}/, 'Give a date from the year 2000 on.');
+
+export const WebUrl = z
+  .url({ protocol: /^https?$/, normalize: true, error: 'Give a link that starts with http:// or https://.' })
+  .max(2000, 'A link can have at most 2,000 characters.');
+
+/** Text that a person types. PostgreSQL can store neither NUL nor half a surrogate pair. */
+export const typedText = (label: string, maxLength: number) =>
+  z
+    .string(`${label} is required.`)
+    .trim()
+    .min(1, `${label} is required.`)
+    .max(maxLength, `${label} can have at most ${maxLength} characters.`)
+    .refine((text) => !/[\0\ud800-\udfff]/u.test(text), `${label} has a character that can't be stored.`);
+
+export const wholeNumber = (label: string, min: number, max: number) => {
+  const message = `${label} must be a whole number from ${min} to ${max}.`;
+  return z.int(message).min(min, message).max(max, message);
+};
+
+export const Done = z.object({ ok: z.literal(true) });
+
+/** Every refusal has this shape, and its message is fit to show a member. */
+export const ErrorAnswer = z.object({ code: z.string(), message: z.string() });
+export type ErrorAnswer = z.infer<typeof ErrorAnswer>;

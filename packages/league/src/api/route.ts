@@ -1,0 +1,33 @@
+import type { z } from 'zod';
+import type { Topic } from './topics';
+
+/**
+ * Who may call a route. `account` is anyone signed in, approved or not. `captain` is an approved
+ * captain or vice-captain; the handler then checks that the match is their club's.
+ */
+export type Access = 'public' | 'account' | 'member' | 'captain' | 'admin';
+
+export interface Route {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  summary: string;
+  access: Access;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  answer: z.ZodType;
+  /** The changes that make this read stale, in the server's cache and in every client's. */
+  follows?: readonly Topic[];
+}
+
+export const defineRoutes = <const Routes extends Record<string, Route>>(routes: Routes) => routes;
+
+type Part = 'params' | 'query' | 'body';
+
+/** What a caller passes. */
+export type RouteInput<R extends Route> = { [P in Part & keyof R]: z.input<R[P]> };
+
+/** The same, once validated. */
+export type ParsedInput<R extends Route> = { [P in Part & keyof R]: z.output<R[P]> };
+
+export type RouteAnswer<R extends Route> = z.output<R['answer']>;

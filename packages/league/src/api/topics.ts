@@ -1,0 +1,14 @@
+/** The groups of reads that a change can make stale. */
+export const TOPICS = [
+  'fixtures',
+  'table',
+  'lineups',
+  'clubs',
+  'members',
+  'rules',
+  'events',
+  'team',
+  'fantasy',
+] as const;
+
+export type Topic = (typeof TOPICS)[number];

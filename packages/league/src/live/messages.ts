@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { Id } from '../api';
+import { MatchEvent, Snapshot } from '../matches';
+import { MAX_SUBSCRIPTIONS } from './socket';
+
+export const ClientMessage = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('subscribe'), matchIds: z.array(Id).max(MAX_SUBSCRIPTIONS) }),
+  z.object({ type: z.literal('ping') }),
+]);
+export type ClientMessage = z.infer<typeof ClientMessage>;
+
+export const ServerMessage = z.discriminatedUnion('type', [
+  Snapshot.extend({ type: z.literal('match.update') }),
+  z.object({ type: z.literal('match.event'), event: MatchEvent }),
+  z.object({
+    type: z.literal('pong'),
+    /** Milliseconds since 1970. */
+    serverTime: z.int(),
+    /** By match id, for every subscribed match that exists and every match in play. */
+    revs: z.record(Id, z.int()),
+  }),
+  // Any string, so that an installed app still acts on the topics it knows when the server has more.
+  z.object({ type: z.literal('league.changed'), stale: z.array(z.string()) }),
+]);
+export type ServerMessage = z.infer<typeof ServerMessage>;

@@ -1,0 +1,14 @@
+export const LIVE_PATH = '/live';
+
+/** A browser can't set a handshake header, so it offers the subprotocols `[BEARER_PROTOCOL, token]`. */
+export const BEARER_PROTOCOL = 'bearer';
+
+export const MAX_MESSAGE_BYTES = 16 * 1024;
+export const MAX_SUBSCRIPTIONS = 256;
+export const FLOOD_LIMIT = { messages: 100, windowMs: 5_000 };
+
+export const CLOSE_CODES = {
+  overLimit: 1008,
+  sessionEnded: 4401,
+  notApproved: 4403,
+} as const;

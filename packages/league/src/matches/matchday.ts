@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { isInPlay, isOver, Match, Snapshot } from './match';
+
+/** All that Home needs. It is the same for every member, so the server builds it once. */
+export const Matchday = z.object({
+  /** The matches in play, Arena A first. */
+  live: z.array(Snapshot),
+  /** Each club's next match, soonest first. */
+  upcoming: z.array(Match),
+  /** Each club's last result, newest first. */
+  recent: z.array(Match),
+});
+export type Matchday = z.infer<typeof Matchday>;
+
+/** When a match was played, or else when it is due. */
+export const kickoffOf = (match: Pick<Match, 'actualKickoff' | 'scheduledKickoff'>) =>
+  match.actualKickoff ?? match.scheduledKickoff;
+
+export const byKickoff = (a: Match, b: Match) =>
+  Date.parse(kickoffOf(a)) - Date.parse(kickoffOf(b)) || a.arena.localeCompare(b.arena);
+
+function firstOfEachClub(matches: Match[]) {
+  const seen = new Set<string>();
+  return matches.filter(({ homeId, awayId }) => {
+    const isFirst = !seen.has(homeId) || !seen.has(awayId);
+    seen.add(homeId).add(awayId);
+    return isFirst;
+  });
+}
+
+export function pickMatchday(season: readonly Match[]) {
+  const inOrder = [...season].sort(byKickoff);
+  return {
+    live: inOrder.filter(isInPlay).sort((a, b) => a.arena.localeCompare(b.arena)),
+    upcoming: firstOfEachClub(inOrder.filter(({ status }) => status === 'scheduled')),
+    recent: firstOfEachClub(inOrder.filter(isOver).reverse()),
+  };
+}
