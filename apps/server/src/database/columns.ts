@@ -1,0 +1,12 @@
+import { customType, text } from 'drizzle-orm/pg-core';
+import type { z } from 'zod';
+
+/** A moment, read and written as the ISO string that the contract uses. */
+export const instant = customType<{ data: string; driverData: string }>({
+  dataType: () => 'timestamp (3) with time zone',
+  fromDriver: (value) => new Date(value).toISOString(),
+});
+
+/** Text typed as one of the contract's enums. */
+export const oneOf = <Value extends string>({ options }: z.ZodEnum<Record<Value, Value>>) =>
+  text({ enum: options as [Value, ...Value[]] });

@@ -1,0 +1,20 @@
+import { fileURLToPath } from 'node:url';
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+
+/** A connection pool or a transaction. */
+export type Database = PgDatabase<PgQueryResultHKT>;
+
+export interface Store {
+  db: Database;
+  /** Hears NOTIFY on a channel. `onResume` follows each lost connection, since notices were missed. */
+  listen(channel: string, onNotice: (payload: string) => void, onResume: () => void): Promise<void>;
+  close(): Promise<void>;
+}
+
+export const MIGRATIONS_FOLDER = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+/** Runs several reads against one moment of the database. */
+export const readTogether = <Result>(db: Database, read: (db: Database) => Promise<Result>) =>
+  db.transaction(read, { isolationLevel: 'repeatable read', accessMode: 'read only' });
