@@ -1,0 +1,4 @@
+export { initialAndSurname } from './names';
+export * from './progress';
+export * from './rows';
+export * from './scorers';

@@ -1,0 +1,75 @@
+import {
+  clockMinute,
+  inMatchOrder,
+  scoreOf,
+  sendingsOff,
+  WHISTLES,
+  type EventKind,
+  type Match,
+  type MatchEvent,
+  type Score,
+  type Snapshot,
+  type Whistle,
+} from '../matches';
+
+export type Side = 'home' | 'away';
+export type Incident = EventKind | 'second_yellow';
+
+export interface EventRow {
+  kind: 'event';
+  id: string;
+  event: MatchEvent;
+  incident: Incident;
+  /** The side credited with a goal, or booked. */
+  side: Side;
+  /** The score once this had happened. */
+  score: Score;
+}
+
+export interface WhistleRow {
+  kind: 'whistle';
+  id: Exclude<Whistle, 'resume'>;
+  at: string;
+  score: Score;
+}
+
+/** Both halves share the minute on which the clock froze, so the time of recording decides there. */
+function isInSecondHalf(match: Match, event: MatchEvent) {
+  if (!match.resumedAt) return false;
+  const resumed = Date.parse(match.resumedAt);
+  return event.minute >= (clockMinute(match, resumed) ?? 1) && Date.parse(event.recordedAt) >= resumed;
+}
+
+/** A match's goals and cards, earliest first. */
+export function eventRowsOf(match: Snapshot): EventRow[] {
+  const events = inMatchOrder(match.events);
+  const dismissals = new Set(sendingsOff(events).values());
+  return events.map((event, index) => ({
+    kind: 'event',
+    id: event.id,
+    event,
+    incident: event.type === 'yellow' && dismissals.has(event) ? 'second_yellow' : event.type,
+    side: event.clubId === match.homeId ? 'home' : 'away',
+    score: scoreOf(match, events.slice(0, index + 1)),
+  }));
+}
+
+/** A match's goals, cards and whistles, earliest first. An awarded score changes none of them. */
+export function timelineOf(match: Snapshot): (EventRow | WhistleRow)[] {
+  const rows = eventRowsOf(match);
+  const restart = rows.findIndex(({ event }) => isInSecondHalf(match, event));
+  const firstHalf = restart < 0 ? rows : rows.slice(0, restart);
+
+  const whistle = (id: WhistleRow['id'], before: EventRow[]): WhistleRow[] => {
+    const at = match[WHISTLES[id].field];
+    return at ? [{ kind: 'whistle', id, at, score: before.at(-1)?.score ?? scoreOf(match, []) }] : [];
+  };
+
+  return [
+    ...whistle('kickoff', []),
+    ...firstHalf,
+    ...whistle('halftime', firstHalf),
+    ...rows.slice(firstHalf.length),
+    ...whistle('fulltime', rows),
+  ];
+}
