@@ -1,0 +1,134 @@
+import { readdirSync } from 'node:fs';
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import importPlugin from 'eslint-plugin-import';
+import playwright from 'eslint-plugin-playwright';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const root = import.meta.dirname;
+const APP = 'apps/mobile/src';
+const TESTS = ['**/*.{test,spec}.*', '**/__mocks__/**', 'test/**', 'apps/mobile/jest/**'];
+const EXTENSIONS = ['.ts', '.tsx', '.js', '.native.ts', '.native.tsx', '.json'];
+
+const foldersIn = (parent) =>
+  readdirSync(`${root}/${parent}`, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map(({ name }) => `${parent}/${name}`);
+
+/** Each layer may import only those listed after it. */
+const oneWay = (...layers) =>
+  layers.slice(1).map((target, index) => ({
+    target,
+    from: layers.slice(0, index + 1).flat(),
+    message: `Imports point one way: ${layers.map((layer) => layer.join(', ')).join(' → ')}.`,
+  }));
+
+const apart = (folders, zone) =>
+  folders.flatMap((target) =>
+    folders.filter((from) => from !== target).map((from) => ({ target, from, ...zone })),
+  );
+
+const zones = [
+  ...oneWay(['dev', 'test', 'bench'], ['apps'], ['packages/client'], ['packages/league']),
+  ...oneWay([`${APP}/navigation`], [`${APP}/features`], [`${APP}/shared`, `${APP}/state`]),
+  ...apart(foldersIn('apps'), { message: 'Apps share code only through packages/.' }),
+  ...apart(foldersIn(`${APP}/features`), {
+    except: ['./index.ts'],
+    message: 'A feature uses another only through its index.',
+  }),
+];
+
+const COLOUR = [
+  String.raw`#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})\b`,
+  String.raw`\b(rgb|hsl)a?\(`,
+  String.raw`\b(bg|text|border(-[trblxy])?|fill|stroke|from|via|to|shadow|ring|outline|caret|decoration)-(\[(color:|[a-z]+\])|(?!opacity)[a-z]{3,}-(50|[1-9]00|950)\b)`,
+].join('|');
+const COLOUR_PROP = '/^(color|colors|fill|stroke)$|Color$/';
+const COLOUR_NAME = '/^(black|white|red|green|blue|yellow|orange|purple|pink|gr[ae]y|lime|cyan)$/';
+
+const colourBans = [
+  `Literal[value=/${COLOUR}/i]`,
+  `TemplateElement[value.raw=/${COLOUR}/i]`,
+  `JSXAttribute[name.name=${COLOUR_PROP}] > Literal[value=${COLOUR_NAME}]`,
+  `Property[key.name=${COLOUR_PROP}] > Literal[value=${COLOUR_NAME}]`,
+].map((selector) => ({ selector, message: 'Name this colour by its role in packages/client/src/theme.' }));
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.cache', '**/.expo', '**/test-results', 'apps/mobile/{android,ios}']),
+  js.configs.recommended,
+  typescript.configs.recommended,
+  { files: ['apps/mobile/**/*.{js,ts}', '**/*.tsx'], extends: [expo] },
+  {
+    plugins: { import: importPlugin.flatConfigs.recommended.plugins.import },
+    languageOptions: { globals: globals.node },
+    settings: {
+      'import/resolver': { typescript: { extensions: EXTENSIONS } },
+      'import/extensions': EXTENSIONS,
+      'import/ignore': ['node_modules', String.raw`\.json$`],
+    },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: root, zones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-duplicates': 'error',
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      // A zod schema and its type share a name.
+      '@typescript-eslint/no-redeclare': 'off',
+      // TypeScript checks these, and much faster.
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: root } },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: false }],
+    },
+  },
+  {
+    files: ['{apps,packages}/**/*.{js,ts,tsx}'],
+    ignores: [...TESTS, 'packages/client/src/theme/**'],
+    rules: { 'no-restricted-syntax': ['error', ...colourBans] },
+  },
+  {
+    files: ['packages/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: String.raw`^(@|@[\w-]+/)?(react|expo|nativewind)\b`,
+              message: 'Packages also run on the server, so they hold no React.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    // Metro, Babel and Tailwind load their configs as CommonJS, and jest.mock factories can't import.
+    files: ['**/*.config.{js,cjs}', ...TESTS],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['test/**/*.spec.ts'],
+    plugins: { playwright },
+    rules: {
+      'playwright/missing-playwright-await': 'error',
+      'playwright/no-focused-test': 'error',
+      'playwright/no-wait-for-timeout': 'error',
+      'playwright/valid-expect': 'error',
+    },
+  },
+);

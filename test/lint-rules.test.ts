@@ -1,0 +1,113 @@
+import { copyFile, mkdir, mkdtemp, rm, symlink, writeFile } from 'node:fs/promises';
+import { dirname, join, relative } from 'node:path';
+import { ESLint } from 'eslint';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+const ROOT = join(import.meta.dirname, '..');
+const APP = 'apps/mobile/src';
+
+const ZONE = 'import/no-restricted-paths';
+const COLOUR = 'no-restricted-syntax';
+const uses = (path) => `export { value } from '${path}';`;
+const holds = (expression) => `export const value = ${expression};`;
+
+const modules = [
+  'dev/value.ts',
+  'test/value.ts',
+  'apps/server/src/value.ts',
+  'packages/client/src/value.ts',
+  'packages/league/src/value.ts',
+  `${APP}/navigation/value.ts`,
+  `${APP}/features/match/index.ts`,
+  `${APP}/features/match/inner.tsx`,
+  `${APP}/features/match/twin.native.ts`,
+  `${APP}/shared/value.ts`,
+];
+
+const refused = [
+  [ZONE, 'packages/league/src/uses-client.ts', uses('@floodlit/client/src/value')],
+  [ZONE, 'packages/client/src/uses-app.ts', uses('../../../apps/server/src/value')],
+  [ZONE, 'apps/server/src/uses-dev.ts', uses('../../../dev/value')],
+  [ZONE, 'apps/server/src/uses-test.test.ts', uses('../../../test/value')],
+  [ZONE, `${APP}/uses-server.ts`, uses('../../server/src/value')],
+  [ZONE, `${APP}/features/home/uses-navigation.ts`, uses('../../navigation/value')],
+  [ZONE, `${APP}/features/home/skips-index.ts`, uses('../match/inner')],
+  [ZONE, `${APP}/features/home/skips-index-to-twin.ts`, uses('../match/twin')],
+  [ZONE, `${APP}/shared/uses-feature.ts`, uses('../features/match')],
+  [ZONE, `${APP}/state/uses-feature.ts`, uses('../features/match')],
+  ['import/no-cycle', 'packages/league/src/chicken.ts', uses('./egg')],
+  ['import/no-cycle', 'packages/league/src/egg.ts', uses('./chicken')],
+  ['import/no-cycle', `${APP}/shared/Chicken.tsx`, uses('./Egg')],
+  ['import/no-cycle', `${APP}/shared/Egg.tsx`, uses('./Chicken')],
+  ['no-restricted-imports', 'packages/client/src/uses-react.ts', uses('react')],
+  ['no-restricted-imports', 'packages/client/src/uses-hooks.ts', uses('@tanstack/react-query')],
+  [COLOUR, `${APP}/hex.ts`, holds("'#C4F135'")],
+  [COLOUR, `${APP}/rgba.ts`, holds('(alpha: number) => `rgba(0, 0, 0, ${alpha})`')],
+  [COLOUR, `${APP}/arbitrary-class.tsx`, holds('<p className="p-4 bg-[tomato]" />')],
+  [COLOUR, `${APP}/stock-class.tsx`, holds('<p className="text-red-500" />')],
+  [COLOUR, `${APP}/named-prop.tsx`, holds('<path fill="white" />')],
+  [COLOUR, `${APP}/named-style.ts`, holds("{ borderColor: 'red' }")],
+  ['react-hooks/rules-of-hooks', `${APP}/hook.ts`, 'export const useIt = (on: boolean) => on && useId();'],
+  [
+    'react-hooks/exhaustive-deps',
+    `${APP}/effect.ts`,
+    'export const useIt = (id: string) => useEffect(() => watch(id), []);',
+  ],
+  ['@typescript-eslint/no-floating-promises', 'apps/server/src/floats.ts', 'Promise.resolve();'],
+  ['@typescript-eslint/no-explicit-any', 'apps/server/src/untyped.ts', holds('1 as any')],
+  ['playwright/missing-playwright-await', 'test/browser/hasty.spec.ts', 'expect(score).toBeVisible();'],
+];
+
+const allowed = [
+  ['dev/uses-server.ts', uses('../apps/server/src/value')],
+  ['apps/server/src/uses-client.ts', uses('@floodlit/client/src/value')],
+  ['packages/client/src/uses-league.ts', uses('../../league/src/value')],
+  [`${APP}/navigation/uses-feature.ts`, uses('../features/match')],
+  [`${APP}/features/home/uses-index.ts`, uses('../match')],
+  [`${APP}/features/match/uses-own.ts`, uses('./inner')],
+  [`${APP}/features/match/uses-shared.ts`, uses('../../shared/value')],
+  [`${APP}/role-classes.tsx`, holds('<p className="bg-lime/40 text-[13px] border-t-2" />')],
+  ['packages/client/src/theme/colours.ts', holds("'#C4F135'")],
+  ['dev/kits.ts', holds("'#C4F135'")],
+];
+
+let project;
+let findings;
+
+// The real configs, in a small project of the same shape.
+beforeAll(async () => {
+  await mkdir(join(ROOT, '.cache'), { recursive: true });
+  project = await mkdtemp(join(ROOT, '.cache/lint-'));
+  const files = [
+    ...modules.map((path) => [path, holds(1)]),
+    ...refused.map((row) => row.slice(1)),
+    ...allowed,
+  ];
+  for (const [path, code] of [...files, ['apps/mobile/tsconfig.json', '{}']]) {
+    await mkdir(dirname(join(project, path)), { recursive: true });
+    await writeFile(join(project, path), code);
+  }
+  for (const config of ['eslint.config.js', 'package.json', 'tsconfig.json', 'tsconfig.base.json']) {
+    await copyFile(join(ROOT, config), join(project, config));
+  }
+  await mkdir(join(project, 'node_modules'));
+  await symlink(join(project, 'packages'), join(project, 'node_modules/@floodlit'), 'junction');
+
+  const results = await new ESLint({ cwd: project }).lintFiles(files.map(([path]) => path));
+  findings = new Map(
+    results.map(({ filePath, messages }) => [
+      relative(project, filePath),
+      messages.map(({ ruleId, message }) => ruleId ?? message),
+    ]),
+  );
+});
+
+afterAll(() => rm(project, { recursive: true }));
+
+test.each(refused)('%s refuses %s', (rule, path) => {
+  expect(findings.get(join(path))).toEqual([rule]);
+});
+
+test.each(allowed)('the linter allows %s', (path) => {
+  expect(findings.get(join(path))).toEqual([]);
+});

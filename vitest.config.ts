@@ -1,0 +1,19 @@
+import { configDefaults, defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['**/*.test.ts'],
+          exclude: [...configDefaults.exclude, '**/.cache/**', 'apps/mobile/**', 'test/server/**'],
+          // These only end a test that hangs, so they leave room for a slow, busy machine.
+          testTimeout: 60_000,
+          hookTimeout: 120_000,
+        },
+      },
+      'test/server/vitest.*config.ts',
+    ],
+  },
+});
