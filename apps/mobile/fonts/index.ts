@@ -1,0 +1,2 @@
+export { fontOf, useFontsSettled } from './inter';
+export type { Weight } from './weights';

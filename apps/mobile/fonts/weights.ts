@@ -1,0 +1,3 @@
+export const WEIGHTS = { regular: '400', medium: '500', semibold: '600', bold: '700', heavy: '800' } as const;
+
+export type Weight = keyof typeof WEIGHTS;

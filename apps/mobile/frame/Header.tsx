@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, Text } from '../ui';
+
+interface Props {
+  title: ReactNode;
+  subtitle?: string;
+  aside?: ReactNode;
+  back?: boolean;
+  centered?: boolean;
+}
+
+function BackButton() {
+  const navigation = useNavigation();
+  return (
+    <View className="-ml-3 -mr-2">
+      <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+    </View>
+  );
+}
+
+/** Clears the status bar itself, so that a gradient around it reaches the top of the screen. */
+export function Header({ title, subtitle, aside, back, centered }: Props) {
+  const { top } = useSafeAreaInsets();
+  const align = centered ? 'text-center' : undefined;
+  return (
+    <View style={{ paddingTop: Math.max(top, 8) }}>
+      <View className="min-h-12 flex-row items-center gap-2 px-4">
+        {back && <BackButton />}
+        <View className="flex-1">
+          {typeof title === 'string' ? (
+            <Text
+              role="heading"
+              variant={subtitle || centered ? 'section' : 'title'}
+              numberOfLines={2}
+              className={align}
+            >
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+          {subtitle ? (
+            <Text variant="caption" tone="secondary" numberOfLines={2} className={align}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <View className={clsx('max-w-[40%] flex-row items-center justify-end', centered && 'min-w-6')}>
+          {typeof aside === 'string' ? (
+            <Text variant="label" tone="secondary" numberOfLines={2} className="shrink text-right">
+              {aside}
+            </Text>
+          ) : (
+            aside
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+const TRANSFORMED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'nativewind',
+  '@gorhom',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  moduleNameMapper: { '\\.css$': '<rootDir>/nativewind-env.d.ts' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+// The first test of a file pays for transforming React Native when the cache is cold.
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };

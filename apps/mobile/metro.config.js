@@ -1,0 +1,15 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+
+config.resolver.assetExts.push('woff2');
+
+// Metro inlines EXPO_PUBLIC_ values, and would otherwise reuse those of an earlier build.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+);
+
+module.exports = withNativeWind(config, { input: './src/global.css', inlineRem: 16 });

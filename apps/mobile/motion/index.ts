@@ -1,0 +1,1 @@
+export { Pop, Pulse, Rise } from './Motion';

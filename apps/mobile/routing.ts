@@ -1,0 +1,41 @@
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+import type { ComponentType } from 'react';
+
+/** The params of each tab. A feature adds its own with `declare module`. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface TabParams {}
+
+/** The params of each screen that opens over the tabs. A feature adds its own with `declare module`. */
+export interface ScreenParams {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+}
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends ScreenParams {}
+  }
+}
+
+type ScreenName = keyof ScreenParams | keyof TabParams;
+type AllParams = Pick<ScreenParams & TabParams, ScreenName>;
+
+export interface ScreenProps<Name extends ScreenName> {
+  route: RouteProp<AllParams, Name>;
+}
+
+interface Definition<Name extends ScreenName> {
+  name: Name;
+  /** Its link, under /app/ on the web and floodlit:// on a phone. */
+  path: string;
+  /** Names the browser's tab, and labels a tab in the bar. */
+  title: string;
+  component: ComponentType<ScreenProps<Name>>;
+}
+
+export type ScreenDefinition = Definition<ScreenName>;
+
+/** Checks a component against its screen's params. The navigator only ever gives it its own route. */
+export const defineScreen = <Name extends ScreenName>(screen: Definition<Name>) =>
+  screen as unknown as ScreenDefinition;

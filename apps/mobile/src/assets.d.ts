@@ -1,0 +1,6 @@
+/// <reference types="expo/types" />
+
+declare module '*.woff2' {
+  const url: string;
+  export default url;
+}

@@ -1,0 +1,19 @@
+import { useTransition } from 'react';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => unknown }) {
+  const [retrying, startRetry] = useTransition();
+  const retry = () => startRetry(async () => void (await onRetry()));
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      tone="yellow"
+      title="This didn't load"
+      message={error.message}
+      action={
+        <Button kind="secondary" icon="refresh-outline" label="Try again" busy={retrying} onPress={retry} />
+      }
+    />
+  );
+}
