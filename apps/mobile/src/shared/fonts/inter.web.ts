@@ -1,21 +1,16 @@
 import latinExtended from '@fontsource-variable/inter/files/inter-latin-ext-wght-normal.woff2';
 import latin from '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2';
-import ranges from '@fontsource-variable/inter/unicode.json';
 import type { TextStyle } from 'react-native';
 import { WEIGHTS, type Weight } from './weights';
 
-// One variable WOFF2 replaces five TTFs, at a thirtieth of their size. expo-font can't declare its ranges.
-for (const [url, unicodeRange] of [
-  [latinExtended, ranges['latin-ext']],
-  [latin, ranges.latin],
-]) {
-  document.fonts.add(
-    new FontFace('Inter', `url("${url}")`, { weight: '100 900', display: 'swap', unicodeRange }),
-  );
+// One variable WOFF2 replaces five TTFs, at a thirtieth of their size. expo-font can't declare a range
+// of weights. The browser fetches the second face only for a letter that the first lacks.
+for (const [family, url] of Object.entries({ Inter: latin, InterExtended: latinExtended })) {
+  document.fonts.add(new FontFace(family, `url("${url}")`, { weight: '100 900', display: 'swap' }));
 }
 
 export const fontOf = (weight: Weight): TextStyle => ({
-  fontFamily: 'Inter, system-ui, sans-serif',
+  fontFamily: 'Inter, InterExtended, system-ui, sans-serif',
   fontWeight: WEIGHTS[weight],
 });
 
