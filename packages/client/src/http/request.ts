@@ -1,0 +1,65 @@
+import { ErrorAnswer, type Route, type RouteAnswer, type RouteInput } from '@floodlit/league/api';
+import { NoAnswer, Refused } from './errors';
+
+const TIMEOUT_MS = 10_000;
+
+export interface Transport {
+  baseUrl: string;
+  fetch?: (url: string, init: RequestInit) => Promise<Pick<Response, 'ok' | 'status' | 'json'>>;
+  timeoutMs?: number;
+}
+
+/** A route's input as trailing arguments, so that it can be left out where the route takes none. */
+export type InputArgs<R extends Route> = keyof RouteInput<R> extends never
+  ? [input?: undefined]
+  : [input: RouteInput<R>];
+
+export interface RequestParts {
+  params?: unknown;
+  query?: unknown;
+  body?: unknown;
+}
+
+const textEntries = (values: unknown) =>
+  Object.entries(values ?? {})
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]): [string, string] => [name, String(value)]);
+
+/** The path and query of a call. Equal inputs give equal text, so it also serves as a cache key. */
+export function pathOf(route: Route, { params, query }: RequestParts = {}) {
+  const values = new Map(textEntries(params));
+  const path = route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(values.get(name) ?? ''));
+  const search = new URLSearchParams(textEntries(query).sort()).toString();
+  return search ? `${path}?${search}` : path;
+}
+
+/** One exchange with the server: it gives a validated answer, or throws `Refused` or `NoAnswer`. */
+export async function request<R extends Route>(
+  { baseUrl, fetch = globalThis.fetch, timeoutMs = TIMEOUT_MS }: Transport,
+  route: R,
+  input: RequestParts = {},
+  accessToken?: string,
+): Promise<RouteAnswer<R>> {
+  const hasBody = input.body !== undefined;
+  const abort = new AbortController();
+  const timer = setTimeout(() => abort.abort(), timeoutMs);
+  try {
+    const response = await fetch(baseUrl + pathOf(route, input), {
+      method: route.method,
+      headers: {
+        ...(hasBody && { 'content-type': 'application/json' }),
+        ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+      },
+      body: hasBody ? JSON.stringify(input.body) : undefined,
+      signal: abort.signal,
+    });
+    const body: unknown = await response.json();
+    if (!response.ok) throw new Refused(response.status, ErrorAnswer.parse(body));
+    return route.answer.parse(body) as RouteAnswer<R>;
+  } catch (error) {
+    // A page from a proxy or a Wi-Fi portal is not the server's word, whatever its status.
+    throw error instanceof Refused ? error : new NoAnswer(error);
+  } finally {
+    clearTimeout(timer);
+  }
+}
