@@ -1,3 +1,4 @@
+import { sql, type Column } from 'drizzle-orm';
 import { customType, text } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
 
@@ -10,3 +11,7 @@ export const instant = customType<{ data: string; driverData: string }>({
 /** Text typed as one of the contract's enums. */
 export const oneOf = <Value extends string>({ options }: z.ZodEnum<Record<Value, Value>>) =>
   text({ enum: options as [Value, ...Value[]] });
+
+/** Like `inArray` for ids, but as one parameter, so that the list may be of any length. */
+export const isAmong = (column: Column, ids: readonly string[]) =>
+  sql`${column} = any(${sql.param(ids)}::uuid[])`;

@@ -9,10 +9,11 @@ interface Listening {
   channel: string;
   onNotice: (payload: string) => void;
   onResume: () => void;
+  onLost: () => void;
   signal: AbortSignal;
 }
 
-async function listenOnce({ config, channel, onNotice, signal }: Listening, onLost: () => void) {
+async function listenOnce({ config, channel, onNotice, signal }: Listening, onEnd: () => void) {
   const client = new pg.Client({ ...config, query_timeout: HEARTBEAT_MS });
   const hangUp = () => void client.end();
   client.on('error', hangUp).on('notification', ({ payload = '' }) => onNotice(payload));
@@ -29,13 +30,14 @@ async function listenOnce({ config, channel, onNotice, signal }: Listening, onLo
   client.once('end', () => {
     clearInterval(heartbeat);
     signal.removeEventListener('abort', hangUp);
-    onLost();
+    if (!signal.aborted) onEnd();
   });
 }
 
 /** Holds a LISTEN connection until `signal` aborts, making a new one whenever it is lost. */
 export function keepListening(listening: Listening) {
   const listenAgain = () => {
+    listening.onLost();
     untilDatabaseAnswers(() => listenOnce(listening, listenAgain), listening.signal).then(
       listening.onResume,
       (error: unknown) => {

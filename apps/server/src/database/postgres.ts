@@ -28,8 +28,8 @@ export async function openPostgres(connectionString: string): Promise<Store> {
   const closing = new AbortController();
   return {
     db: drizzle(pool, DRIZZLE_OPTIONS),
-    listen: (channel, onNotice, onResume) =>
-      keepListening({ config, channel, onNotice, onResume, signal: closing.signal }),
+    listen: (channel, onNotice, onResume, onLost) =>
+      keepListening({ config, channel, onNotice, onResume, onLost, signal: closing.signal }),
     async close() {
       closing.abort();
       await pool.end();

@@ -6,8 +6,13 @@ export type Database = PgDatabase<PgQueryResultHKT>;
 
 export interface Store {
   db: Database;
-  /** Hears NOTIFY on a channel. `onResume` follows each lost connection, since notices were missed. */
-  listen(channel: string, onNotice: (payload: string) => void, onResume: () => void): Promise<void>;
+  /** Hears NOTIFY on a channel. Notices sent between an `onLost` and its `onResume` are missed. */
+  listen(
+    channel: string,
+    onNotice: (payload: string) => void,
+    onResume: () => void,
+    onLost: () => void,
+  ): Promise<void>;
   close(): Promise<void>;
 }
 

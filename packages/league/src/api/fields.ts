@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const MAX_BODY_BYTES = 64 * 1024;
 
 // PostgreSQL answers in lower case, and ids are compared as strings.
-export const Id = z.uuid('This is not a valid id.').toLowerCase();
+export const Id = z.uuid('Expected an id (a UUID)').toLowerCase();
 
 export const IdParams = z.object({ id: Id });
 

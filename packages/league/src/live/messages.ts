@@ -18,8 +18,10 @@ export const ServerMessage = z.discriminatedUnion('type', [
     serverTime: z.int(),
     /** By match id, for every subscribed match that exists and every match in play. */
     revs: z.record(Id, z.int()),
+    /** By topic, the `at` of its last `league.changed`, so that a missed one is noticed. */
+    changedAt: z.record(z.string(), z.int()).optional(),
   }),
   // Any string, so that an installed app still acts on the topics it knows when the server has more.
-  z.object({ type: z.literal('league.changed'), stale: z.array(z.string()) }),
+  z.object({ type: z.literal('league.changed'), stale: z.array(z.string()), at: z.int().optional() }),
 ]);
 export type ServerMessage = z.infer<typeof ServerMessage>;

@@ -1,0 +1,34 @@
+import type { Topic } from '@floodlit/league/api';
+import { LRUCache } from 'lru-cache';
+import type { Changes } from './changes';
+
+/** Keeps what `load` gives for each key for as long as `version()` stays the same. Failures aren't kept. */
+export function keptByVersion<Value>(changes: Changes, max: number, version: () => number) {
+  const kept = new LRUCache<string, { version: number; value: Promise<Value> }>({ max });
+  changes.on('everything', () => kept.clear());
+  return (key: string, load: () => Promise<Value>) => {
+    if (!changes.isHearing()) return load();
+    const held = kept.get(key);
+    if (held?.version === version()) return held.value;
+    const entry = { version: version(), value: load() };
+    kept.set(key, entry);
+    entry.value.catch(() => kept.peek(key) === entry && kept.delete(key));
+    return entry.value;
+  };
+}
+
+/**
+ * Gives `derive(topics)`, which makes a cache of values worked out from the database. They are
+ * worked out again after any instance announces one of the topics. Every match write counts as `fixtures`.
+ */
+export function trackTopics(changes: Changes) {
+  const counts = new Map<Topic, number>();
+  const countOf = (topic: Topic) => counts.get(topic) ?? 0;
+  const bump = (topic: Topic) => counts.set(topic, countOf(topic) + 1);
+  changes.on('match', () => bump('fixtures'));
+  changes.on('stale', ({ topics }) => topics.forEach(bump));
+  return <Value>(topics: readonly Topic[], max = 500) =>
+    keptByVersion<Value>(changes, max, () => topics.reduce((sum, topic) => sum + countOf(topic), 0));
+}
+
+export type Derive = ReturnType<typeof trackTopics>;

@@ -1,0 +1,37 @@
+import { extname } from 'node:path';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { notFound } from './refusal';
+
+/** Folders of built files, by the path under which each is served. */
+export interface Sites {
+  app?: string;
+  console?: string;
+}
+
+// The bundlers name the files in these folders after their content.
+const NAMED_BY_CONTENT = /^\/\w+\/(_expo\/static|assets)\//;
+
+export function serveSites(app: FastifyInstance, sites: Sites) {
+  app.get('/', (_request, reply) => reply.redirect('/app/'));
+  for (const name of ['app', 'console'] as const) {
+    const root = sites[name];
+    if (!root) continue;
+    app.get(`/${name}`, (_request, reply) => reply.redirect(`/${name}/`));
+    app.register(
+      async (site) => {
+        site.addHook('onSend', async ({ url }, reply) => {
+          const isForever = NAMED_BY_CONTENT.test(url) && reply.statusCode < 400;
+          reply.header('cache-control', isForever ? 'public, max-age=31536000, immutable' : 'no-cache');
+        });
+        await site.register(fastifyStatic, { root, cacheControl: false });
+        // Any path that isn't a file is one of the site's own screens.
+        site.setNotFoundHandler(({ method, url }, reply) => {
+          if (method !== 'GET' || extname(url.split('?')[0] ?? '')) throw notFound('file');
+          return reply.sendFile('index.html');
+        });
+      },
+      { prefix: `/${name}` },
+    );
+  }
+}

@@ -1,0 +1,48 @@
+import { TOPICS } from '@floodlit/league/api';
+import type { Snapshot } from '@floodlit/league/matches';
+import { eq } from 'drizzle-orm';
+import type { ChangeKinds } from '../changes/changes';
+import type { Context } from '../context';
+import { readSnapshots } from '../matches/reading';
+import { matches } from '../matches/tables';
+import type { Scoreboard } from './scoreboard';
+import { encode } from './viewer';
+
+/** Fills the scoreboard, then turns each committed change, from any instance, into messages. */
+export async function broadcastChanges(
+  { db, changes, audience, inBackground }: Context,
+  scoreboard: Scoreboard,
+) {
+  function publish(snapshot: Snapshot, newEventId?: string) {
+    const messages = scoreboard.post(snapshot) ? scoreboard.updates([snapshot.id]) : [];
+    const event = snapshot.events.find(({ id }) => id === newEventId);
+    if (event) messages.push(encode({ type: 'match.event', event }));
+    for (const viewer of audience.watching(snapshot.id)) viewer.send(messages);
+  }
+
+  async function publishStored(id?: string, newEventId?: string) {
+    const snapshots = await readSnapshots(db, id ? eq(matches.id, id) : undefined);
+    for (const snapshot of snapshots) publish(snapshot, newEventId);
+  }
+
+  function tellStale(change: ChangeKinds['stale']) {
+    const { topics, clubIds, memberId } = change;
+    const messages = [
+      encode({ type: 'league.changed', stale: topics, at: scoreboard.staleness.stamp(change) }),
+    ];
+    for (const viewer of memberId ? audience.devicesOf(memberId) : audience.everyone) {
+      if (!clubIds || clubIds.some((id) => id === viewer.clubId)) viewer.send(messages);
+    }
+  }
+
+  changes.on('match', ({ id, newEventId, local }) => {
+    if (local) publish(local, newEventId);
+    else inBackground(() => publishStored(id, newEventId));
+  });
+  changes.on('stale', tellStale);
+  changes.on('everything', () => {
+    inBackground(() => publishStored());
+    tellStale({ topics: [...TOPICS] });
+  });
+  await publishStored();
+}

@@ -1,0 +1,50 @@
+import { MAX_BODY_BYTES } from '@floodlit/league/api';
+import Fastify from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { serveClubs } from './clubs/routes';
+import { createContext } from './context';
+import type { Store } from './database/store';
+import { serveDesk } from './desk/routes';
+import { serveHealth } from './health/routes';
+import { answerError, loggedError } from './http/errors';
+import { notFound } from './http/refusal';
+import { serveSites, type Sites } from './http/sites';
+import { serveLineups } from './lineups/routes';
+import { serveLive } from './live/routes';
+import { keepRevsAhead } from './matches/revs';
+import { serveMatches } from './matches/routes';
+import { openFirstSeason } from './seasons/current';
+import type { Settings } from './settings';
+
+const RESOURCES = [serveLive, serveHealth, serveClubs, serveMatches, serveLineups, serveDesk];
+
+interface ServerParts {
+  /** Stays open when the server closes: whoever opened it closes it. */
+  store: Store;
+  settings: Settings;
+  sites?: Sites;
+}
+
+/** The whole server, not yet listening. */
+export async function createServer({ store, settings, sites = {} }: ServerParts) {
+  const app = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 60_000,
+    logger: { level: settings.LOG_LEVEL, serializers: { err: loggedError } },
+    disableRequestLogging: true,
+    frameworkErrors: answerError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw notFound('page');
+  });
+
+  const context = await createContext(app, store, settings);
+  await openFirstSeason(store.db);
+  await keepRevsAhead(context);
+  for (const serveResource of RESOURCES) await serveResource(context);
+  serveSites(app, sites);
+  return app;
+}

@@ -1,0 +1,11 @@
+import { defineRoutes, Done } from '../api';
+
+export const healthRoutes = defineRoutes({
+  check: {
+    method: 'GET',
+    path: '/health',
+    summary: '200 when the server is ready, 503 while it lacks its database',
+    access: 'public',
+    answer: Done,
+  },
+});
