@@ -28,7 +28,7 @@ export interface ScreenProps<Name extends ScreenName> {
 interface Definition<Name extends ScreenName> {
   name: Name;
   /** Its link, under /app/ on the web and floodlit:// on a phone. */
-  path: string;
+  path?: string;
   /** Names the browser's tab, and labels a tab in the bar. */
   title: string;
   component: ComponentType<ScreenProps<Name>>;

@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useTransition, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@floodlit/client/theme';
+import { useAction } from '../useAction';
 import { OfflineBanner } from './OfflineBanner';
 
 /** How far the tab bar's centre button rises over a screen. */
@@ -24,12 +25,12 @@ export function Screen({ header, hero, footer, onRefresh, children }: Props) {
   const insets = useSafeAreaInsets();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const clearance = aboveTabBar ? RAISED_TAB_OVERHANG + GUTTER : Math.max(insets.bottom, GUTTER);
-  const [refreshing, startRefresh] = useTransition();
+  const refresh = useAction(() => onRefresh?.());
 
   const refreshControl = onRefresh && (
     <RefreshControl
-      refreshing={refreshing}
-      onRefresh={() => startRefresh(async () => void (await onRefresh()))}
+      refreshing={refresh.busy}
+      onRefresh={refresh.run}
       tintColor={colors.lime}
       colors={[colors.lime]}
       progressBackgroundColor={colors.raised}

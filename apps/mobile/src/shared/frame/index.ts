@@ -1,2 +1,3 @@
+export * from './CrashGuard';
 export * from './Header';
 export * from './Screen';

@@ -1,10 +1,9 @@
-import { useTransition } from 'react';
+import { useAction } from '../useAction';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
 export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => unknown }) {
-  const [retrying, startRetry] = useTransition();
-  const retry = () => startRetry(async () => void (await onRetry()));
+  const retry = useAction(onRetry);
   return (
     <EmptyState
       icon="cloud-offline-outline"
@@ -12,7 +11,13 @@ export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => un
       title="This didn't load"
       message={error.message}
       action={
-        <Button kind="secondary" icon="refresh-outline" label="Try again" busy={retrying} onPress={retry} />
+        <Button
+          kind="secondary"
+          icon="refresh-outline"
+          label="Try again"
+          busy={retry.busy}
+          onPress={retry.run}
+        />
       }
     />
   );

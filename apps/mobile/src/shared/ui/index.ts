@@ -14,5 +14,6 @@ export * from './QueryView';
 export * from './SectionHeading';
 export * from './Skeleton';
 export * from './Text';
+export * from './TextField';
 export * from './Touchable';
 export * from './UnderlineTabs';

@@ -1,0 +1,39 @@
+import './global.css';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Navigation } from './navigation/Navigation';
+import { useFontsSettled } from './shared/fonts';
+import { CrashGuard } from './shared/frame';
+import { DataProvider, useAccountPhase } from './state';
+
+void SplashScreen.preventAutoHideAsync();
+
+function Launch() {
+  const phase = useAccountPhase();
+  const ready = useFontsSettled() && phase !== 'restoring';
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+  // The key gives each phase a fresh history, so that Back never crosses a sign-in or a sign-out.
+  return ready ? (
+    <CrashGuard key={phase}>
+      <Navigation phase={phase} />
+    </CrashGuard>
+  ) : null;
+}
+
+export function App() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="light" />
+      <DataProvider>
+        <View className="w-full max-w-column flex-1 self-center border-raised bg-page sm:border-x">
+          <Launch />
+        </View>
+      </DataProvider>
+    </SafeAreaProvider>
+  );
+}

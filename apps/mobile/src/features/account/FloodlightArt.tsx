@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Ellipse, G, Path } from 'react-native-svg';
+import { colors } from '@floodlit/client/theme';
+import { Rise } from '../../shared/motion';
+import { Beam, Lamp, Text, Wordmark } from '../../shared/ui';
+
+const WIDTH = 390;
+const HEIGHT = 380;
+const SMALLEST_SCALE = 0.55;
+
+function Scene({ scale }: { scale: number }) {
+  return (
+    <Rise className="absolute inset-x-0 items-center">
+      <Svg aria-hidden width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+        <Lamp x={139} y={32} />
+        <Beam outline="M148 118h94l148 216v40H0v-40z" strength={0.5} />
+        <G fill="none" stroke={colors.lime} strokeOpacity={0.4} strokeWidth={1.5} strokeLinejoin="round">
+          <Path d="M82 288h226l51 65H31zM195 288v65M72 301h41l-22 36H44M318 301h-41l22 36h47" />
+          <Ellipse cx={195} cy={318} rx={37} ry={13} />
+        </G>
+      </Svg>
+      <View className="absolute items-center" style={{ top: 178 * scale }}>
+        <Text
+          role="heading"
+          weight="heavy"
+          allowFontScaling={false}
+          style={{ fontSize: 44 * scale, lineHeight: 56 * scale, letterSpacing: -1.4 * scale }}
+        >
+          Floodlit
+        </Text>
+        <Text variant={scale < 0.9 ? 'caption' : 'label'} weight="medium" maxFontSizeMultiplier={1.3}>
+          Your league, live from both arenas
+        </Text>
+      </View>
+    </Rise>
+  );
+}
+
+/** Takes the room that the form leaves, down to a wordmark when the keyboard is open. */
+export function FloodlightArt() {
+  const [scale, setScale] = useState<number>();
+  return (
+    <View
+      className="min-h-14 grow-[100] items-center justify-center"
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen that is covered by another measures nothing on the web.
+        if (layout.width > 0) setScale(Math.min(layout.width / WIDTH, layout.height / HEIGHT));
+      }}
+    >
+      {scale !== undefined && (scale < SMALLEST_SCALE ? <Wordmark /> : <Scene scale={scale} />)}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+import { Header, Screen } from '../../shared/frame';
+import { Button, Card, EmptyState, Notice, Pill, Text, Wordmark } from '../../shared/ui';
+import { useAction } from '../../shared/useAction';
+import { account, useMember } from '../../state';
+import { Identity } from './Identity';
+import { JoinNote } from './JoinNote';
+import { SignOutButton } from './SignOutButton';
+
+const PENDING = {
+  icon: 'hourglass-outline',
+  tone: 'yellow',
+  title: 'Waiting for approval',
+  message: "The league hasn't approved your account yet. Once it has, the whole season opens here.",
+  status: 'Pending',
+} as const;
+
+const REJECTED = {
+  icon: 'close-circle-outline',
+  tone: 'redText',
+  title: 'Account not approved',
+  message: 'The league has turned this account down. If that seems wrong, contact the league admin.',
+  status: 'Rejected',
+} as const;
+
+export function PendingScreen() {
+  const { status, ...news } = useMember().status === 'rejected' ? REJECTED : PENDING;
+  const recheck = useAction(account.recheck);
+
+  return (
+    <Screen
+      header={<Header title={<Wordmark />} />}
+      onRefresh={recheck.run}
+      footer={
+        <>
+          {recheck.failure ? <Notice message={recheck.failure} /> : null}
+          {recheck.done && <Notice tone="secondary" icon="time-outline" message="Checked: no change yet." />}
+          <Button icon="refresh-outline" label="Refresh" busy={recheck.busy} onPress={recheck.run} />
+          <SignOutButton />
+        </>
+      }
+    >
+      <View className="grow justify-center gap-4">
+        <EmptyState {...news} />
+        <Card className="-mt-4 gap-4 p-4">
+          <Identity />
+          <View className="flex-row items-center justify-between border-t border-raised pt-4">
+            <Text variant="label" tone="secondary">
+              Membership
+            </Text>
+            <Pill label={status} tone={news.tone} />
+          </View>
+        </Card>
+        <JoinNote lead="Joining and paying for a season happen on the" />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Header, Screen } from '../../shared/frame';
+import { Notice, Text } from '../../shared/ui';
+
+const STEPS = [1, 2] as const;
+
+interface Props {
+  step: (typeof STEPS)[number];
+  title: string;
+  lead: string;
+  failure: string | undefined;
+  action: ReactNode;
+  children: ReactNode;
+}
+
+export function ResetStep({ step, title, lead, failure, action, children }: Props) {
+  return (
+    <Screen
+      header={<Header back title="Reset password" subtitle={`Step ${step} of ${STEPS.length}`} />}
+      footer={
+        <>
+          {failure ? <Notice message={failure} /> : null}
+          {action}
+        </>
+      }
+    >
+      <View className="flex-row gap-1">
+        {STEPS.map((each) => (
+          <View
+            key={each}
+            className={clsx('h-1 flex-1 rounded-full', each <= step ? 'bg-lime' : 'bg-raised')}
+          />
+        ))}
+      </View>
+      <View className="gap-2 py-3">
+        <Text role="heading" aria-level={2} variant="title">
+          {title}
+        </Text>
+        <Text tone="secondary">{lead}</Text>
+      </View>
+      {children}
+    </Screen>
+  );
+}

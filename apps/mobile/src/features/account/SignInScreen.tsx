@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { Credentials } from '@floodlit/league/accounts';
+import { Screen } from '../../shared/frame';
+import { Button, Notice, TextField } from '../../shared/ui';
+import { useForm } from '../../shared/useForm';
+import { account, useSessionExpired } from '../../state';
+import { EmailField } from './EmailField';
+import { FloodlightArt } from './FloodlightArt';
+import { JoinNote } from './JoinNote';
+
+export function SignInScreen() {
+  const navigation = useNavigation();
+  const expired = useSessionExpired();
+  const password = useRef<TextInput>(null);
+  const form = useForm({
+    schema: Credentials,
+    initialValues: { email: '', password: '' },
+    onSubmit: account.signIn,
+  });
+
+  return (
+    <Screen hero={<FloodlightArt />}>
+      {form.failure ? (
+        <Notice message={form.failure} />
+      ) : (
+        expired && (
+          <Notice
+            tone="yellow"
+            icon="time-outline"
+            message="Your session has ended. Sign in again to carry on."
+          />
+        )
+      )}
+      <EmailField
+        {...form.field('email')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => password.current?.focus()}
+      />
+      <TextField
+        {...form.field('password')}
+        ref={password}
+        secret
+        label="Password"
+        icon="lock-closed-outline"
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+      />
+      <Button
+        kind="link"
+        label="Forgot password?"
+        className="-my-2 self-end"
+        onPress={() => navigation.navigate('RequestCode', { email: form.values.email })}
+      />
+      <Button label="Sign in" busy={form.busy} onPress={form.submit} className="mb-2" />
+      <JoinNote lead={'For approved league members.\nNew here? Join on the'} />
+    </Screen>
+  );
+}

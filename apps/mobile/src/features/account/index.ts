@@ -1,0 +1,2 @@
+export { AccountButton } from './AccountButton';
+export { pendingScreen, signedOutScreens } from './screens';

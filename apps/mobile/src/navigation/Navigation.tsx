@@ -1,0 +1,30 @@
+import { DarkTheme, NavigationContainer, type DocumentTitleOptions } from '@react-navigation/native';
+import { colors } from '@floodlit/client/theme';
+import { pendingScreen, signedOutScreens } from '../features/account';
+import { linking } from './links';
+import { MemberScreens } from './MemberScreens';
+import { Stack } from './Stack';
+
+const THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: colors.lime, background: colors.page, card: colors.page },
+};
+
+const TITLES: DocumentTitleOptions = {
+  formatter: (options) => (options?.title ? `${options.title} · Floodlit` : 'Floodlit'),
+};
+
+/** Only an approved member's navigator follows links, so a link waits untouched through sign-in and approval. */
+export function Navigation({ phase }: { phase: 'signedOut' | 'pending' | 'approved' }) {
+  return (
+    <NavigationContainer
+      theme={THEME}
+      documentTitle={TITLES}
+      linking={phase === 'approved' ? linking : undefined}
+    >
+      {phase === 'signedOut' && <Stack screens={signedOutScreens} />}
+      {phase === 'pending' && <Stack screens={[pendingScreen]} />}
+      {phase === 'approved' && <MemberScreens />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,15 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ScreenDefinition } from '../shared/routing';
+
+const { Navigator, Screen } = createNativeStackNavigator();
+
+/** Starts on the first of `screens`. Each screen draws its own header. */
+export function Stack({ screens }: { screens: ScreenDefinition[] }) {
+  return (
+    <Navigator screenOptions={{ headerShown: false }}>
+      {screens.map(({ name, title, component }) => (
+        <Screen key={name} name={name} component={component} options={{ title }} />
+      ))}
+    </Navigator>
+  );
+}

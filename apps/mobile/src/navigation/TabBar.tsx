@@ -1,0 +1,66 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+import { RAISED_TAB_OVERHANG } from '../shared/frame';
+import type { ScreenDefinition } from '../shared/routing';
+import { Icon, Text, Touchable, type IconName } from '../shared/ui';
+
+export interface Tab {
+  screen: ScreenDefinition;
+  icon: IconName;
+  /** Draws it as the lime button that rises out of the bar. */
+  raised?: boolean;
+}
+
+function TabButton({ tab, selected, onPress }: { tab: Tab; selected: boolean; onPress: () => void }) {
+  const tone = selected ? 'lime' : 'secondary';
+  return (
+    <Touchable
+      role="tab"
+      label={tab.screen.title}
+      aria-selected={selected}
+      onPress={onPress}
+      className="flex-1 items-center justify-end pb-1"
+      style={tab.raised ? { marginTop: -RAISED_TAB_OVERHANG } : undefined}
+    >
+      {tab.raised ? (
+        <View className="rounded-full bg-black p-[4px]">
+          <View className="rounded-full bg-lime p-[14px]">
+            <Icon name={tab.icon} size={28} tone="page" />
+          </View>
+        </View>
+      ) : (
+        <View className="pb-[4px] pt-[8px]">
+          <Icon name={tab.icon} size={24} tone={tone} />
+        </View>
+      )}
+      <Text
+        variant="caption"
+        weight={selected ? 'bold' : 'medium'}
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {tab.screen.title}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: Tab[] }) {
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-raised bg-black"
+      style={{ paddingBottom: Math.max(insets.bottom, 4) }}
+    >
+      {state.routes.map((route, place) => {
+        const tab = tabs[place];
+        const open = () => {
+          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          navigation.navigate(route.name, route.params);
+        };
+        return tab && <TabButton key={route.key} tab={tab} selected={place === state.index} onPress={open} />;
+      })}
+    </View>
+  );
+}

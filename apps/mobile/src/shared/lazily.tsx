@@ -1,0 +1,44 @@
+import { useEffect, useState, type ComponentType } from 'react';
+import { View } from 'react-native';
+import { NoAnswer } from '@floodlit/client/http';
+import { Card, ErrorState } from './ui';
+
+const loaders: (() => Promise<unknown>)[] = [];
+
+/** Fetches every lazy component, so that each opens at once and still opens when the signal has gone. */
+export const preloadLazyParts = () => Promise.all(loaders.map((load) => load()));
+
+/**
+ * Keeps a component out of the web build's first download. Unlike React.lazy, it draws without a
+ * blank frame once preloaded, and a failed download can be tried again.
+ */
+export function lazily<Props extends object>(download: () => Promise<ComponentType<Props>>) {
+  let outcome: { Loaded?: ComponentType<Props>; failed?: boolean } = {};
+
+  const load = async () => {
+    try {
+      outcome = { Loaded: await download() };
+      return outcome;
+    } catch {
+      return { failed: true };
+    }
+  };
+  loaders.push(load);
+
+  return function Lazy(props: Props) {
+    const [{ Loaded, failed }, setOutcome] = useState(outcome);
+    useEffect(() => {
+      if (!Loaded) void load().then(setOutcome);
+    }, [Loaded]);
+
+    if (Loaded) return <Loaded {...props} />;
+    if (!failed) return null;
+    return (
+      <View className="my-auto p-4">
+        <Card>
+          <ErrorState error={new NoAnswer()} onRetry={() => load().then(setOutcome)} />
+        </Card>
+      </View>
+    );
+  };
+}
