@@ -1,6 +1,7 @@
 import { MAX_BODY_BYTES } from '@floodlit/league/api';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { serveAccounts } from './accounts/routes';
 import { serveClubs } from './clubs/routes';
 import { createContext } from './context';
 import type { Store } from './database/store';
@@ -16,7 +17,7 @@ import { serveMatches } from './matches/routes';
 import { openFirstSeason } from './seasons/current';
 import type { Settings } from './settings';
 
-const RESOURCES = [serveLive, serveHealth, serveClubs, serveMatches, serveLineups, serveDesk];
+const RESOURCES = [serveLive, serveHealth, serveAccounts, serveClubs, serveMatches, serveLineups, serveDesk];
 
 interface ServerParts {
   /** Stays open when the server closes: whoever opened it closes it. */

@@ -1,0 +1,44 @@
+import { setImmediate } from 'node:timers/promises';
+import type { Member } from '@floodlit/league/accounts';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import { createMailer, type Letter } from '../mail/mailer';
+import { CODE_MINUTES, issueCode } from './resetCodes';
+import { members } from './tables';
+
+const codeLetter = ({ name, email }: Member, code: string): Letter => ({
+  to: { name, address: email },
+  subject: 'Your Floodlit code',
+  text: [
+    `Hello ${name},`,
+    'Enter this code in Floodlit to set your password:',
+    code,
+    `It works once, within ${CODE_MINUTES} minutes, and replaces any earlier code.`,
+    "If you didn't ask for it, ignore this e-mail. Your password hasn't changed.",
+  ].join('\n\n'),
+});
+
+/**
+ * Gives `sendCode(email)`, which returns before the code is made and sent: waiting would tell the
+ * caller that the address is known.
+ */
+export function createCodeSender({ app, db, settings }: Context) {
+  const sendMail = createMailer(settings);
+  const underWay = new Set<Promise<unknown>>();
+  app.addHook('onClose', () => Promise.all(underWay));
+
+  async function deliver(member: Member) {
+    await setImmediate();
+    const code = await issueCode(db, settings.TOKEN_SECRET, member.id);
+    if (code) await sendMail(codeLetter(member, code));
+  }
+
+  return async (email: string) => {
+    const [member] = await db.select().from(members).where(eq(members.email, email));
+    if (!member) return;
+    const delivery = deliver(member)
+      .catch((err: unknown) => app.log.error({ err, memberId: member.id }, 'A reset code was not sent'))
+      .finally(() => underWay.delete(delivery));
+    underWay.add(delivery);
+  };
+}

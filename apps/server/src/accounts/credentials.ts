@@ -1,0 +1,40 @@
+import { and, eq } from 'drizzle-orm';
+import type { Writing } from '../changes/changes';
+import type { Database } from '../database/store';
+import { found } from '../http/refusal';
+import { sessions } from '../sessions/tables';
+import { matchesHash } from './passwords';
+import { endSessions, openSession } from './sessions';
+import { members, passwords } from './tables';
+
+/** Opens a session if the address and the password belong together. */
+export async function admitByPassword(db: Database, email: string, password: string) {
+  const [account] = await db
+    .select({ member: members, hash: passwords.hash })
+    .from(members)
+    .innerJoin(passwords, eq(passwords.memberId, members.id))
+    .where(eq(members.email, email));
+  const isRight = await matchesHash(account?.hash, password);
+  if (!account || !isRight) return undefined;
+
+  return db.transaction(async (tx) => {
+    // A reset made during the check must not leave the old password a session.
+    const [unchanged] = await tx
+      .select({ memberId: passwords.memberId })
+      .from(passwords)
+      .where(and(eq(passwords.memberId, account.member.id), eq(passwords.hash, account.hash)))
+      .for('share');
+    return unchanged && openSession(tx, account.member);
+  });
+}
+
+/** Stores the hash, ends all the member's sessions and opens a new one. */
+export async function replacePassword(writing: Writing, memberId: string, hash: string) {
+  const { db } = writing;
+  await db
+    .insert(passwords)
+    .values({ memberId, hash })
+    .onConflictDoUpdate({ target: passwords.memberId, set: { hash } });
+  await endSessions(writing, eq(sessions.memberId, memberId));
+  return openSession(db, found(await db.select().from(members).where(eq(members.id, memberId)), 'member'));
+}

@@ -1,0 +1,54 @@
+import { createHmac, randomInt } from 'node:crypto';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import type { Database } from '../database/store';
+import { members, resetCodes } from './tables';
+
+export const CODE_MINUTES = 15;
+const CODE_DIGITS = 8;
+const TRIES = 5;
+const CODES_AN_HOUR = 3;
+
+const minutesAgo = (minutes: number) => sql`now() - make_interval(mins => ${minutes})`;
+
+// Keyed, because anyone who read a plain hash of eight digits could try them all.
+const digest = (secret: string, code: string) =>
+  createHmac('sha256', secret).update(`reset code ${code}`).digest('base64url');
+
+/** Makes a code that voids the member's last, or gives null when they have had this hour's share. */
+export const issueCode = (db: Database, secret: string, memberId: string) =>
+  db.transaction(async (tx) => {
+    const ofMember = eq(resetCodes.memberId, memberId);
+    // Requests that arrive together take turns, so each counts the codes of those before it.
+    await tx.select({ id: members.id }).from(members).where(eq(members.id, memberId)).for('no key update');
+    await tx.delete(resetCodes).where(and(ofMember, lt(resetCodes.createdAt, minutesAgo(60))));
+    if ((await tx.$count(resetCodes, ofMember)) >= CODES_AN_HOUR) return null;
+
+    const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+    await tx.update(resetCodes).set({ triesLeft: 0 }).where(ofMember);
+    await tx
+      .insert(resetCodes)
+      .values({ memberId, hash: digest(secret, code), triesLeft: TRIES, createdAt: sql`now()` });
+    return code;
+  });
+
+/**
+ * Gives the member's id and uses the code up, or spends one of its tries and gives null.
+ * It is one statement, so that guesses sent together can't share a try.
+ */
+export async function redeemCode(db: Database, secret: string, email: string, code: string) {
+  const isRight = sql<boolean>`${resetCodes.hash} = ${digest(secret, code)}`;
+  const [tried] = await db
+    .update(resetCodes)
+    .set({ triesLeft: sql`case when ${isRight} then 0 else ${resetCodes.triesLeft} - 1 end` })
+    .from(members)
+    .where(
+      and(
+        eq(members.id, resetCodes.memberId),
+        eq(members.email, email),
+        gt(resetCodes.triesLeft, 0),
+        gt(resetCodes.createdAt, minutesAgo(CODE_MINUTES)),
+      ),
+    )
+    .returning({ memberId: resetCodes.memberId, isRight });
+  return tried?.isRight ? tried.memberId : null;
+}
