@@ -13,9 +13,24 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: colors.page,
+  icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
-  android: { package: APP_ID },
-  web: { bundler: 'metro', output: 'single', themeColor: colors.page },
-  plugins: [['expo-secure-store', { faceIDPermission: false }]],
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: colors.page,
+    },
+    // Expo's template asks for these, and the app uses none of them.
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  web: { bundler: 'metro', output: 'single', themeColor: colors.page, favicon: './assets/favicon.png' },
+  plugins: [
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: colors.page }],
+  ],
   experiments: { baseUrl: '/app' },
 } satisfies ExpoConfig;

@@ -7,13 +7,14 @@ const TRANSFORMED = [
   'standard-navigation',
   'nativewind',
   '@gorhom',
+  'nanoevents',
 ];
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src'],
   resolver: 'react-native-worklets/jest/resolver',
-  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
   moduleNameMapper: { '\\.css$': '<rootDir>/nativewind-env.d.ts' },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED.join('|')})`,

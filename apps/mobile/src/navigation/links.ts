@@ -1,13 +1,13 @@
-import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import type { LinkingOptions } from '@react-navigation/native';
 import { createURL, getLinkingURL } from 'expo-linking';
 import { Platform } from 'react-native';
-import type { ScreenDefinition } from '../shared/routing';
+import type { ScreenDefinition, ScreenParams } from '../shared/routing';
 import { STACKED, TABS } from './screens';
 
 const pathsOf = (screens: ScreenDefinition[]) =>
   Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 
-export const linking: LinkingOptions<ParamListBase> = {
+export const linking: LinkingOptions<ScreenParams> = {
   prefixes: [createURL('')],
   // The latest link, not the one that launched the app: it may have arrived during sign-in.
   getInitialURL: getLinkingURL,

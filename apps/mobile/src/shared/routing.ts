@@ -34,7 +34,7 @@ interface Definition<Name extends ScreenName> {
   component: ComponentType<ScreenProps<Name>>;
 }
 
-export type ScreenDefinition = Definition<ScreenName>;
+export type ScreenDefinition = Omit<Definition<ScreenName>, 'component'> & { component: ComponentType };
 
 /** Checks a component against its screen's params. The navigator only ever gives it its own route. */
 export const defineScreen = <Name extends ScreenName>(screen: Definition<Name>) =>
