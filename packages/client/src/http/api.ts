@@ -112,7 +112,7 @@ export function createApi({ tokens: store, ...options }: Transport & { tokens: T
     signOut,
     /** Null when signed out. Rejects while the token store can't be read. */
     accessToken: async () => (await tokens.current())?.accessToken ?? null,
-    on: events.on.bind(events),
+    on: <Name extends keyof ApiEvents>(name: Name, listener: ApiEvents[Name]) => events.on(name, listener),
   };
 }
 

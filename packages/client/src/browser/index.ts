@@ -1,0 +1,25 @@
+import { Tokens } from '@floodlit/league/accounts';
+import { BEARER_PROTOCOL } from '@floodlit/league/live';
+import { parseJson, type TokenStore } from '../http';
+import type { OpenSocket } from '../live';
+
+export const openBrowserSocket: OpenSocket = (url, accessToken) =>
+  new WebSocket(url, [BEARER_PROTOCOL, accessToken]);
+
+/** Tokens in local storage, shared by every tab. */
+export function browserTokens(key: string): TokenStore {
+  const tokensIn = (text: string | null) => parseJson(Tokens, text) ?? null;
+  return {
+    read: async () => tokensIn(localStorage.getItem(key)),
+    async write(tokens) {
+      if (tokens) localStorage.setItem(key, JSON.stringify(tokens));
+      else localStorage.removeItem(key);
+    },
+    watch(listener) {
+      addEventListener('storage', (change) => {
+        const wasAllCleared = change.key === null;
+        if (change.key === key || wasAllCleared) listener(tokensIn(change.newValue));
+      });
+    },
+  };
+}

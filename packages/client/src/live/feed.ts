@@ -1,0 +1,127 @@
+import type { ServerMessage } from '@floodlit/league/live';
+import type { MatchEvent } from '@floodlit/league/matches';
+import { createNanoEvents } from 'nanoevents';
+import type { Api } from '../http';
+import { createAlarm } from './alarm';
+import { createAnnouncer } from './announcer';
+import { createChangeLog, type Staleness } from './changeLog';
+import { createLink, type LinkStatus, type OpenSocket } from './link';
+import { copiesIn, createMatchBook } from './matchBook';
+import { createRepair } from './repair';
+import { createServerClock } from './serverClock';
+import { createSubscriptions } from './subscriptions';
+import { TIMINGS, type Timings } from './timings';
+
+interface FeedEvents {
+  /** Any valid message, after the feed has acted on it. */
+  message(message: ServerMessage): void;
+  /** A goal or card that has just happened: once each, and never when catching up. */
+  event(event: MatchEvent): void;
+  stale(stale: Staleness): void;
+  status(status: LinkStatus): void;
+}
+
+interface FeedOptions {
+  api: Api;
+  openSocket: OpenSocket;
+  /** The device's clock, which may be wrong. */
+  now?: () => number;
+  timings?: Partial<Timings>;
+}
+
+/** Keeps `matches` equal to the server's, from the socket and from every answer that `api` gets. */
+export function createLiveFeed({ api, openSocket, now = () => Date.now(), ...options }: FeedOptions) {
+  const timings = { ...TIMINGS, ...options.timings };
+  const events = createNanoEvents<FeedEvents>();
+  const matches = createMatchBook();
+  const clock = createServerClock(now);
+  const changes = createChangeLog(now);
+  const repair = createRepair(api, matches);
+  const announcer = createAnnouncer(matches, (event) => events.emit('event', event));
+  const subscriptions = createSubscriptions(matches, (matchIds) =>
+    link.send({ type: 'subscribe', matchIds }),
+  );
+  const resubscribe = createAlarm(subscriptions.sync);
+  let isFirstPong = true;
+
+  const link: ReturnType<typeof createLink> = createLink({
+    api,
+    openSocket,
+    now,
+    timings,
+    isMatchInPlay: subscriptions.isMatchInPlay,
+    onStatus(status) {
+      if (status !== 'online') announcer.dropWaiting();
+      events.emit('status', status);
+    },
+    onOpen(isAfterOutage) {
+      isFirstPong = true;
+      subscriptions.reset();
+      subscriptions.sync();
+      if (isAfterOutage) refetchAll();
+    },
+    onMessage(message, pingedAt) {
+      if (message.type === 'match.update') matches.merge(copiesIn(message));
+      if (message.type === 'match.event') announcer.hear(message.event);
+      if (message.type === 'pong') checkAgainst(message, pingedAt);
+      if (message.type === 'league.changed') {
+        changes.hear(message.stale, message.at);
+        events.emit('stale', message.stale);
+      }
+      events.emit('message', message);
+    },
+  });
+  const isRunning = () => link.status() !== 'stopped';
+
+  function checkAgainst(pong: Extract<ServerMessage, { type: 'pong' }>, pingedAt: number | undefined) {
+    if (pingedAt !== undefined) clock.measure(pong.serverTime, pingedAt);
+    const unreported = subscriptions.compare(Object.keys(pong.revs));
+    // What a socket's first pong finds missing is already on its way, in answer to the subscribe.
+    if (!isFirstPong) repair(pong.revs, unreported);
+    isFirstPong = false;
+    const missed = changes.takeMissed(pong.serverTime, pong.changedAt);
+    if (missed.length > 0) events.emit('stale', missed);
+  }
+
+  function refetchAll() {
+    changes.restart();
+    events.emit('stale', 'all');
+  }
+
+  function resubscribeSoon() {
+    if (isRunning()) resubscribe.set(timings.subscribeMs);
+  }
+
+  matches.subscribe(resubscribeSoon);
+  api.on('answer', (answer) => {
+    if (isRunning()) matches.merge(copiesIn(answer));
+  });
+
+  return {
+    matches,
+    clock,
+    status: link.status,
+    on: <Name extends keyof FeedEvents>(name: Name, listener: FeedEvents[Name]) => events.on(name, listener),
+    /** Call before the first reads: it reports every change from this moment on. */
+    start() {
+      if (isRunning()) return;
+      changes.restart();
+      link.open();
+    },
+    stop() {
+      resubscribe.cancel();
+      link.close();
+    },
+    /** Reconnects and refetches at once. After a pocket or a change of network, an open socket may be dead. */
+    wake() {
+      if (!isRunning()) return;
+      link.open();
+      refetchAll();
+    },
+    /** Follows a match until the function returned is called. Those in play are followed anyway. */
+    watch(matchId: string) {
+      resubscribeSoon();
+      return subscriptions.watch(matchId);
+    },
+  };
+}
