@@ -1,0 +1,106 @@
+import { isMadeStale } from '@floodlit/client/live';
+import { accountRoutes, type Member } from '@floodlit/league/accounts';
+import { noop, replaceEqualDeep } from '@tanstack/react-query';
+import { api, feed, onPong } from './client';
+import { eraseLeagueData, goLive, openLeagueData } from './leagueData';
+import { savedProfile, useAccountState, type Profile } from './profile';
+
+const { getState, setState } = useAccountState;
+
+// Each word on the account takes a turn as it is asked for, so that a slow answer can't undo a later one.
+let lastTurn = 0;
+let shownTurn = 0;
+let hasCheckFailed = false;
+
+async function show(profile: Profile, turn = ++lastTurn) {
+  if (turn < shownTurn) return;
+  shownTurn = turn;
+  void savedProfile.write(profile);
+  const { member, league } = profile;
+  if (member.status !== 'approved' || !league) {
+    setState({ phase: 'pending', member });
+    return eraseLeagueData();
+  }
+  await openLeagueData(member.id);
+  if (turn < shownTurn) return;
+  goLive();
+  setState((state) => replaceEqualDeep(state, { ...state, phase: 'approved', member, league }));
+}
+
+async function leave(hasExpired = false) {
+  shownTurn = ++lastTurn;
+  setState({ phase: 'signedOut', hasExpired });
+  await Promise.all([savedProfile.erase(), eraseLeagueData()]);
+}
+
+async function recheck() {
+  const turn = ++lastTurn;
+  hasCheckFailed = false;
+  await show(await api.call(accountRoutes.me), turn);
+}
+
+function recheckQuietly() {
+  recheck().catch(() => (hasCheckFailed = true));
+}
+
+const enterBy =
+  <Body>(signIn: (body: Body) => Promise<Member>) =>
+  async (body: Body) => {
+    const member = await signIn(body);
+    if (member.status !== 'approved') return show({ member, league: null });
+    goLive();
+    try {
+      await recheck();
+    } catch (error) {
+      // The screens need the league's rules, and a sign-in that fails must change nothing.
+      void api.signOut();
+      throw error;
+    }
+  };
+
+export const account = {
+  signIn: enterBy(api.signIn),
+  setPassword: enterBy(api.setPassword),
+  signOut: api.signOut,
+  recheck,
+};
+
+/** Opens the last session from the disk, without waiting for the server. */
+export async function restoreAccount() {
+  const turn = ++lastTurn;
+  // A secure store that can't be read just now is not an empty one.
+  const [token, profile] = await Promise.all([api.accessToken().catch(noop), savedProfile.read()]);
+  if (turn < shownTurn) return;
+  if (token === null) return leave();
+  if (profile) {
+    await show(profile, turn);
+    return recheckQuietly();
+  }
+  // The keychain outlives a reinstall, and a new release may not accept what an old one saved.
+  goLive();
+  await recheck().catch(() => (turn < shownTurn ? undefined : leave()));
+}
+
+/** Catches up after time in a pocket, or a change of network. */
+export function catchUp() {
+  if (getState().phase === 'pending') recheckQuietly();
+  else feed.wake();
+}
+
+api.on('ended', (reason) => void leave(reason === 'expired'));
+api.on('switched', () => {
+  if (getState().phase !== 'signedOut') void leave();
+  void restoreAccount();
+});
+api.on('notApproved', () => {
+  const { phase, member } = getState();
+  if (phase !== 'approved' || !member) return;
+  void show({ member: { ...member, status: 'pending' }, league: null });
+  recheckQuietly();
+});
+feed.on('stale', (stale) => {
+  if (isMadeStale(accountRoutes.me, stale)) recheckQuietly();
+});
+onPong(() => {
+  if (hasCheckFailed) recheckQuietly();
+});

@@ -1,0 +1,90 @@
+import { parseJson } from '@floodlit/client/http';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { noop } from '@tanstack/react-query';
+import { z } from 'zod';
+
+const PREFIX = 'floodlit.cache:';
+
+/** Android reads no row over 2 MiB and stores 6 MB in all; Safari stores 2.5 million characters. */
+const BUDGET_BYTES = 2_000_000;
+
+const Row = z.object({ savedAt: z.number(), bytes: z.number(), data: z.unknown() });
+type Row = z.infer<typeof Row>;
+
+/** Least recently saved first. */
+let rows = new Map<string, Row>();
+let owner: { prefix: string } | undefined;
+
+// A full or broken disk costs the offline copy, never what is on screen.
+function mirror(keys: string[]) {
+  if (!owner) return;
+  const { prefix } = owner;
+  const removed = keys.filter((key) => !rows.has(key)).map((key) => prefix + key);
+  const written = keys
+    .filter((key) => rows.has(key))
+    .map((key): [string, string] => [prefix + key, JSON.stringify(rows.get(key))]);
+  if (removed.length > 0) AsyncStorage.multiRemove(removed).catch(noop);
+  if (written.length > 0) AsyncStorage.multiSet(written).catch(noop);
+}
+
+function evictOverBudget() {
+  let total = 0;
+  const evicted = [...rows]
+    .reverse()
+    .flatMap(([key, { bytes }]) => ((total += bytes) > BUDGET_BYTES ? [key] : []));
+  for (const key of evicted) rows.delete(key);
+  return evicted;
+}
+
+/** Deletes every cache but the owner's, and gives the keys of that one. */
+async function eraseOthers() {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+  const isOwn = (key: string) => owner !== undefined && key.startsWith(owner.prefix);
+  const others = keys.filter((key) => !isOwn(key));
+  if (others.length > 0) await AsyncStorage.multiRemove(others);
+  return keys.filter(isOwn);
+}
+
+async function load(prefix: string) {
+  const texts = await AsyncStorage.multiGet(await eraseOthers());
+  return texts
+    .flatMap(([key, text]): [string, Row][] => {
+      const row = parseJson(Row, text);
+      return row ? [[key.slice(prefix.length), row]] : [];
+    })
+    .sort(([, a], [, b]) => a.savedAt - b.savedAt);
+}
+
+/**
+ * One account's data, a row for each read or match, so that a goal rewrites only its own match.
+ * Rows never expire. An older release may have written them, so whoever reads one validates it.
+ */
+export const diskCache = {
+  get: (key: string) => rows.get(key)?.data,
+
+  under: (prefix: string) => [...rows].filter(([key]) => key.startsWith(prefix)).map(([, { data }]) => data),
+
+  /** Saves each key's data, or deletes the row where that is undefined. */
+  save(entries: Record<string, unknown>) {
+    for (const [key, data] of Object.entries(entries)) {
+      rows.delete(key);
+      if (data === undefined) continue;
+      const bytes = new TextEncoder().encode(JSON.stringify(data)).length;
+      if (bytes <= BUDGET_BYTES) rows.set(key, { savedAt: Date.now(), bytes, data });
+    }
+    mirror([...Object.keys(entries), ...evictOverBudget()]);
+  },
+
+  async open(memberId: string) {
+    const opening = (owner = { prefix: `${PREFIX}${memberId}:` });
+    mirror([...rows.keys()]);
+    const stored = await load(opening.prefix).catch(() => []);
+    if (owner === opening) rows = new Map([...stored.filter(([key]) => !rows.has(key)), ...rows]);
+  },
+
+  async erase() {
+    owner = undefined;
+    rows.clear();
+    await eraseOthers().catch(noop);
+  },
+};

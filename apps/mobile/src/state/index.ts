@@ -1,0 +1,7 @@
+export { account } from './account';
+export { api } from './client';
+export { serverNow, useClockOffset, useIsOffline, useLastSynced } from './connection';
+export { DataProvider } from './DataProvider';
+export { useMatch, useMatchday, useMatchEvent, useNewest } from './matches';
+export { useAccountPhase, useLeague, useMember, useSessionExpired } from './profile';
+export { refetchOpenReads, useRead, type Read } from './reads';

@@ -1,0 +1,43 @@
+import { parseJson } from '@floodlit/client/http';
+import { accountRoutes } from '@floodlit/league/accounts';
+import type { RouteAnswer } from '@floodlit/league/api';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { noop } from '@tanstack/react-query';
+import { create } from 'zustand';
+
+const KEY = 'floodlit.profile';
+
+export type Profile = RouteAnswer<typeof accountRoutes.me>;
+
+/** `member` and `league` outlast their phase, for the screens that are still on their way out. */
+interface AccountState extends Partial<Profile> {
+  /** `pending` also covers a rejected account. */
+  phase: 'restoring' | 'signedOut' | 'pending' | 'approved';
+  hasExpired: boolean;
+}
+
+export const useAccountState = create<AccountState>(() => ({ phase: 'restoring', hasExpired: false }));
+
+export const useAccountPhase = () => useAccountState(({ phase }) => phase);
+
+/** Whether the server, and not the member, ended the last session. */
+export const useSessionExpired = () => useAccountState(({ hasExpired }) => hasExpired);
+
+export function useMember() {
+  const member = useAccountState((state) => state.member);
+  if (!member) throw new Error('useMember needs a signed-in member.');
+  return member;
+}
+
+/** The season's rules and the league's time zone. */
+export function useLeague() {
+  const league = useAccountState((state) => state.league);
+  if (!league) throw new Error('useLeague needs an approved member.');
+  return league;
+}
+
+export const savedProfile = {
+  read: async () => parseJson(accountRoutes.me.answer, await AsyncStorage.getItem(KEY).catch(noop)),
+  write: (profile: Profile) => AsyncStorage.setItem(KEY, JSON.stringify(profile)).catch(noop),
+  erase: () => AsyncStorage.removeItem(KEY).catch(noop),
+};

@@ -1,0 +1,3 @@
+import { browserTokens } from '@floodlit/client/browser';
+
+export const tokenStore = browserTokens('floodlit.tokens');
