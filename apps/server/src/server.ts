@@ -1,5 +1,5 @@
 import { MAX_BODY_BYTES } from '@floodlit/league/api';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { serveAccounts } from './accounts/routes';
 import { serveClubs } from './clubs/routes';
@@ -32,7 +32,7 @@ export async function createServer({ store, settings, sites = {} }: ServerParts)
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 60_000,
     logger: { level: settings.LOG_LEVEL, serializers: { err: loggedError } },
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: answerError,
   });
   app.setValidatorCompiler(validatorCompiler);

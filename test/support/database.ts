@@ -1,0 +1,8 @@
+import type { Database } from '@floodlit/server/database/store';
+import { sql } from 'drizzle-orm';
+
+/** Deletes every row and keeps the schema, which is much quicker than a new database. */
+export const emptyDatabase = (db: Database) =>
+  db.execute(sql`do $$ begin execute (
+    select 'truncate ' || string_agg(quote_ident(tablename), ', ') from pg_tables where schemaname = 'public'
+  ); end $$`);
