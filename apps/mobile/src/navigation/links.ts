@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
 import { createURL, getLinkingURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import type { ScreenDefinition, ScreenParams } from '../shared/routing';
@@ -11,6 +11,8 @@ export const linking: LinkingOptions<ScreenParams> = {
   prefixes: [createURL('')],
   // The latest link, not the one that launched the app: it may have arrived during sign-in.
   getInitialURL: getLinkingURL,
+  // Home is /app/, which a reload finds without a redirect.
+  getPathFromState: (...args) => getPathFromState(...args).replace(/^\/app(?=$|\?)/, '/app/'),
   config: {
     path: Platform.OS === 'web' ? 'app' : undefined,
     // Puts the tabs under a linked screen, so that Back has somewhere to go.

@@ -11,7 +11,7 @@ const PENDING = {
   icon: 'hourglass-outline',
   tone: 'yellow',
   title: 'Waiting for approval',
-  message: "The league hasn't approved your account yet. Once it has, the whole season opens here.",
+  message: "The league hasn't approved your account yet. Once it has, the season opens here.",
   status: 'Pending',
 } as const;
 

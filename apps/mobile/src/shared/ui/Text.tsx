@@ -20,6 +20,12 @@ interface Props extends TextProps {
   weight?: Weight;
 }
 
+// Inter's tabular numerals also widen the hyphen, which pulls a word such as "kick-off" apart.
+const numeralsFor = (content: TextProps['children']) =>
+  [content].flat().some((part) => typeof part === 'string' && /\S-\S/.test(part))
+    ? 'proportional-nums'
+    : 'tabular-nums';
+
 export function Text({ variant = 'body', tone = 'white', weight, className, style, ...props }: Props) {
   const preset = VARIANTS[variant];
   return (
@@ -27,7 +33,11 @@ export function Text({ variant = 'body', tone = 'white', weight, className, styl
       maxFontSizeMultiplier={2}
       className={clsx(preset.size, className)}
       style={[
-        { ...fontOf(weight ?? preset.weight), color: colors[tone], fontVariant: ['tabular-nums'] },
+        {
+          ...fontOf(weight ?? preset.weight),
+          color: colors[tone],
+          fontVariant: [numeralsFor(props.children)],
+        },
         style,
       ]}
       {...props}
