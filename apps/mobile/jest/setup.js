@@ -1,3 +1,5 @@
+process.env.EXPO_PUBLIC_SERVER_URL = 'https://league.test';
+
 require('react-native-gesture-handler/jestSetup');
 require('react-native-reanimated').setUpTests();
 

@@ -1,7 +1,6 @@
 import { useIsFetching } from '@tanstack/react-query';
 import { clearInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
-import { GoalHerald } from '../features/match';
 import { preloadLazyParts } from '../shared/lazily';
 import { STACKED } from './screens';
 import { Stack } from './Stack';
@@ -26,7 +25,6 @@ export function MemberScreens() {
   return (
     <>
       <Stack screens={[tabsScreen, ...STACKED]} />
-      <GoalHerald />
       <Preloader />
     </>
   );
