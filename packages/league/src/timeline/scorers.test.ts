@@ -12,7 +12,7 @@ const events = [
 
 test('names every goal that fits, own goals and unnamed scorers too', () => {
   const { named, more } = scorerSummary(events, 'home', 40);
-  expect(named.map(({ label }) => label)).toEqual(["Goal 4'", "Petrov 22' (og)", "Brooks 36'"]);
+  expect(named.map(({ label }) => label)).toEqual(["Goal 4'", "Petrov 22' (OG)", "Brooks 36'"]);
   expect(more).toBe(0);
 });
 

@@ -1,0 +1,27 @@
+import { useWithClubs } from '../../shared/football';
+import { Header, Screen } from '../../shared/frame';
+import { QueryView, Skeleton, Wordmark } from '../../shared/ui';
+import { useMatchday } from '../../state';
+import { AccountButton } from '../account';
+import { MatchdayView } from './MatchdayView';
+
+const skeleton = (
+  <>
+    <Skeleton className="h-6 w-28" />
+    <Skeleton className="h-40 rounded-2xl" />
+    <Skeleton className="h-40 rounded-2xl" />
+    <Skeleton className="h-6 w-32" />
+    <Skeleton className="h-[72px] rounded-2xl" />
+  </>
+);
+
+export function HomeScreen() {
+  const matchday = useWithClubs(useMatchday());
+  return (
+    <Screen header={<Header title={<Wordmark />} aside={<AccountButton />} />} onRefresh={matchday.refetch}>
+      <QueryView query={matchday} skeleton={skeleton}>
+        {(data) => <MatchdayView matchday={data} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { dayLabel } from '@floodlit/league/calendar';
+import { kickoffOf, type Match, type Matchday, type Snapshot } from '@floodlit/league/matches';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { FixtureList } from '../../shared/football';
+import { EmptyState, SectionHeading } from '../../shared/ui';
+import { useIsOffline, useLeague, useMember } from '../../state';
+import { agendaOf } from './agenda';
+import { LastSynced, useSyncTime } from './LastSynced';
+import { NextFixtureCard, NextFixtureHero } from './NextFixture';
+import { OwnClubCard } from './OwnClubCard';
+import { ScoreCard } from './ScoreCard';
+
+/** Names the week only if all the matches belong to it. */
+const weekOf = ([first, ...rest]: readonly Match[]) =>
+  first && rest.every(({ week }) => week === first.week) ? `Week ${first.week}` : undefined;
+
+function Section({ title, aside, children }: { title: string; aside?: string; children: ReactNode }) {
+  return (
+    <View className="gap-2">
+      <SectionHeading title={title} aside={aside} />
+      {children}
+    </View>
+  );
+}
+
+function LiveNow({ matches }: { matches: Snapshot[] }) {
+  const { timeZone } = useLeague();
+  const isOffline = useIsOffline();
+  const syncTime = useSyncTime();
+  if (!matches[0]) return null;
+  const when = [weekOf(matches), dayLabel(kickoffOf(matches[0]), timeZone)].filter(Boolean).join(' · ');
+  return (
+    <Section title="Live now" aside={isOffline && syncTime ? `Scores as of ${syncTime}` : when}>
+      {matches.map((match) => (
+        <ScoreCard key={match.id} match={match} />
+      ))}
+    </Section>
+  );
+}
+
+function Fixtures({ title, matches }: { title: string; matches: Match[] }) {
+  if (matches.length === 0) return null;
+  return (
+    <Section title={title} aside={weekOf(matches)}>
+      <FixtureList matches={matches} />
+    </Section>
+  );
+}
+
+export function MatchdayView({ matchday }: { matchday: Matchday }) {
+  const { clubId } = useMember();
+  const { next, ownResult, results, comingUp } = agendaOf(matchday, clubId);
+  const isQuiet = matchday.live.length === 0;
+  return (
+    <View className="-mt-1 gap-4">
+      <LiveNow matches={matchday.live} />
+      {next && (
+        <Section title="Next fixture" aside={weekOf([next])}>
+          {isQuiet ? <NextFixtureHero match={next} /> : <NextFixtureCard match={next} />}
+        </Section>
+      )}
+      {isQuiet && !next && results.length === 0 && (
+        <EmptyState
+          icon="calendar-outline"
+          title="No fixtures yet"
+          message="Once the league publishes its programme, the next match and live scores will be here."
+        />
+      )}
+      {clubId && (
+        <Section title="Your club">
+          <OwnClubCard clubId={clubId} lastResult={ownResult} />
+        </Section>
+      )}
+      <Fixtures title="Latest results" matches={results} />
+      <Fixtures title="Coming up" matches={comingUp} />
+      <LastSynced />
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import { timeLabel } from '@floodlit/league/calendar';
+import type { Match } from '@floodlit/league/matches';
+import { View } from 'react-native';
+import {
+  Crest,
+  FaceOff,
+  KickoffTime,
+  KitGradient,
+  useMatchLink,
+  useNearDay,
+  useOpponents,
+} from '../../shared/football';
+import { Card, Icon, Text } from '../../shared/ui';
+import { useLeague, useMember } from '../../state';
+
+/** The next match of the member's club, by its opponent. */
+export function NextFixtureCard({ match }: { match: Match }) {
+  const { timeZone } = useLeague();
+  const isAtHome = useMember().clubId === match.homeId;
+  const clubs = useOpponents(match);
+  const link = useMatchLink(match, clubs);
+  const day = useNearDay(match.scheduledKickoff);
+  const opponent = isAtHome ? clubs.away : clubs.home;
+  return (
+    <Card {...link} className="flex-row items-center gap-2 py-3 pl-2 pr-3">
+      <Crest club={opponent} size={46} />
+      <View className="flex-1 gap-1">
+        <Text weight="semibold" numberOfLines={2}>
+          <Text weight="semibold" tone="secondary">
+            {isAtHome ? 'v' : 'at'}
+          </Text>{' '}
+          {opponent.name}
+        </Text>
+        <Text variant="caption" tone="secondary">
+          {day} · Arena {match.arena}
+        </Text>
+      </View>
+      <Text variant="section">{timeLabel(match.scheduledKickoff, timeZone)}</Text>
+      <Icon name="chevron-forward" size={16} tone="quiet" />
+    </Card>
+  );
+}
+
+/** The next match at the top of Home, when nothing is in play. */
+export function NextFixtureHero({ match }: { match: Match }) {
+  const clubs = useOpponents(match);
+  const link = useMatchLink(match, clubs);
+  return (
+    <Card {...link}>
+      <KitGradient clubs={clubs} className="pb-4 pt-6">
+        <FaceOff clubs={clubs} crestSize={66}>
+          <KickoffTime match={match} />
+        </FaceOff>
+      </KitGradient>
+      <View className="flex-row items-center gap-2 border-t border-raised p-3">
+        <Icon name="location-outline" size={16} tone="secondary" />
+        <Text variant="label" tone="secondary" className="flex-1">
+          Arena {match.arena}
+          {match.streamUrl && ' · Streamed live'}
+        </Text>
+        <Icon name="chevron-forward" size={16} tone="quiet" />
+      </View>
+    </Card>
+  );
+}

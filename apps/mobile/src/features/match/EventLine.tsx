@@ -1,0 +1,73 @@
+import { isGoal, scoreText } from '@floodlit/league/matches';
+import type { EventRow } from '@floodlit/league/timeline';
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+import { IncidentIcon, type Opponents } from '../../shared/football';
+import { Pill, Text } from '../../shared/ui';
+import { Rail, type RailEnds } from './Rail';
+import { linesOf, spokenRow } from './wording';
+
+/** Each side reads outward from the rail. */
+const SIDES = {
+  home: { outward: 'flex-row-reverse', align: 'text-right', other: 'away' },
+  away: { outward: 'flex-row', align: 'text-left', other: 'home' },
+} as const;
+
+interface Props {
+  row: EventRow;
+  rail: RailEnds;
+  clubs: Opponents;
+  isLit: boolean;
+}
+
+export function EventLine({ row, rail, clubs, isLit }: Props) {
+  const { outward, align, other } = SIDES[row.side];
+  const { title, detail } = linesOf(row);
+  const isOwnGoal = row.incident === 'own_goal';
+  return (
+    <View
+      accessible
+      role="listitem"
+      aria-label={spokenRow(row, clubs)}
+      testID="timeline-event"
+      className={clsx(outward, 'items-center gap-2 py-1.5')}
+    >
+      <Rail {...rail} />
+      <View className="flex-1" />
+      <View
+        className={clsx(
+          'min-h-8 min-w-8 items-center justify-center rounded-full px-0.5',
+          isLit ? 'bg-lime' : 'bg-raised',
+        )}
+      >
+        <Text variant="caption" weight="bold" tone={isLit ? 'page' : 'white'}>
+          {`${row.event.minute}'`}
+        </Text>
+      </View>
+      <View className={clsx(outward, 'flex-1 items-center gap-2')}>
+        <IncidentIcon incident={row.incident} size={19} />
+        <View className="flex-1">
+          <View className={clsx(outward, 'flex-wrap items-center gap-x-2')}>
+            <Text variant="label" weight="semibold" numberOfLines={2} className={clsx(align, 'max-w-full')}>
+              {title}
+            </Text>
+            {isGoal(row.event) && <Pill tone={isLit ? 'lime' : 'white'} label={scoreText(row.score)} />}
+          </View>
+          <Text
+            variant="caption"
+            tone={isOwnGoal ? 'redText' : 'secondary'}
+            numberOfLines={3}
+            className={align}
+          >
+            {detail}
+            {isOwnGoal && (
+              <Text variant="caption" tone="secondary">
+                {` (${clubs[other].shortName})`}
+              </Text>
+            )}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,125 @@
+import type { Club } from '@floodlit/league/clubs';
+import { matchRoutes, type Match, type Snapshot, type TeamSheets } from '@floodlit/league/matches';
+import { eventRowsOf, type Side } from '@floodlit/league/timeline';
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+import { Crest, Pitch, type Opponents } from '../../shared/football';
+import { Card, EmptyState, Pill, QueryView, SectionHeading, Skeleton, Text } from '../../shared/ui';
+import { useRead, type Read } from '../../state';
+import { Starter, Substitute } from './Players';
+import { clubSheetOf, type ClubSheet } from './teamSheet';
+
+export const useTeamSheets = (id: string) => useRead(matchRoutes.lineups, { params: { id } });
+
+function ClubStrip({ club, sheet }: { club: Club; sheet?: ClubSheet }) {
+  const outfield = sheet?.lines.filter(({ position }) => position !== 'GK');
+  return (
+    <View className="flex-row items-center gap-2 px-3 py-2.5">
+      <Crest club={club} size={20} />
+      <Text variant="label" weight="semibold" numberOfLines={1} className="flex-1">
+        {club.name}
+      </Text>
+      {outfield && (
+        <Text variant="label" weight="medium" tone="secondary">
+          {outfield.map(({ players }) => players.length).join('-')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function PitchHalf({ side, club, sheet }: { side: Side; club: Club; sheet?: ClubSheet }) {
+  return (
+    <View
+      role="group"
+      aria-label={`${club.name} starters`}
+      className={clsx(
+        'min-h-[19rem] items-center justify-around gap-1 p-3',
+        side === 'away' && 'flex-col-reverse',
+      )}
+    >
+      {!sheet && <Pill label="Lineup not submitted" />}
+      {sheet?.lines.map(({ position, players }) => (
+        <View key={position} className="w-full flex-row flex-wrap justify-center gap-y-1">
+          {players.map((player) => (
+            <Starter key={player.id} player={player} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function Bench({ club, sheet }: { club: Club; sheet?: ClubSheet }) {
+  return (
+    <View role="group" aria-label={`${club.name} bench`} className="flex-1">
+      <ClubStrip club={club} />
+      <View className="gap-3 border-t border-raised p-3">
+        {sheet?.bench.map((player) => (
+          <Substitute key={player.id} player={player} />
+        ))}
+        {!sheet?.bench.length && (
+          <Text variant="label" tone="secondary">
+            No one named
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  sheets: Read<TeamSheets>;
+  match: Match;
+  snapshot: Snapshot | undefined;
+  clubs: Opponents;
+}
+
+export function Lineups({ sheets, match, snapshot, clubs }: Props) {
+  const rows = snapshot ? eventRowsOf(snapshot) : [];
+  const empty =
+    match.status === 'scheduled' ? (
+      <EmptyState
+        icon="shirt-outline"
+        title="No lineups yet"
+        message="Each lineup appears here once its captain submits it."
+      />
+    ) : (
+      <EmptyState
+        icon="shirt-outline"
+        title="No lineups"
+        message="Neither club submitted a lineup for this match."
+      />
+    );
+  return (
+    <QueryView
+      query={sheets}
+      skeleton={<Skeleton className="h-96 rounded-2xl" />}
+      isEmpty={({ lineups }) => lineups.length === 0}
+      empty={empty}
+    >
+      {(submitted) => {
+        const home = { club: clubs.home, sheet: clubSheetOf(submitted, match.homeId, rows) };
+        const away = { club: clubs.away, sheet: clubSheetOf(submitted, match.awayId, rows) };
+        return (
+          <>
+            <Card>
+              <ClubStrip {...home} />
+              <Pitch>
+                <PitchHalf side="home" {...home} />
+                <PitchHalf side="away" {...away} />
+              </Pitch>
+              <ClubStrip {...away} />
+            </Card>
+            <SectionHeading title="Bench" />
+            <Card className="flex-row">
+              <Bench {...home} />
+              <View className="w-px bg-raised" />
+              <Bench {...away} />
+            </Card>
+          </>
+        );
+      }}
+    </QueryView>
+  );
+}

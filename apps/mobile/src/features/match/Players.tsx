@@ -1,0 +1,70 @@
+import { initialAndSurname } from '@floodlit/league/timeline';
+import { View } from 'react-native';
+import { IncidentIcon, POSITIONS } from '../../shared/football';
+import { Avatar, Text } from '../../shared/ui';
+import type { NamedPlayer } from './teamSheet';
+import { spokenPlayer } from './wording';
+
+function Tally({ player }: { player: NamedPlayer }) {
+  return player.tally.map(([incident, count]) => (
+    <View key={incident} className="flex-row items-center">
+      <IncidentIcon incident={incident} size={14} />
+      {count > 1 && (
+        <Text variant="caption" weight="bold" className="px-0.5">
+          {count}
+        </Text>
+      )}
+    </View>
+  ));
+}
+
+export function Starter({ player }: { player: NamedPlayer }) {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={spokenPlayer(player)}
+      className="max-w-[40%] grow basis-1/4 items-center gap-0.5 px-0.5"
+    >
+      <Avatar
+        name={player.name}
+        photoUrl={player.photoUrl}
+        size={42}
+        ring={POSITIONS[player.position].tone}
+      />
+      {player.role === 'captain' && (
+        <View className="absolute right-1/2 top-0 mr-3 min-w-[18px] items-center rounded-full bg-lime py-px">
+          <Text variant="caption" weight="heavy" tone="page">
+            C
+          </Text>
+        </View>
+      )}
+      {player.tally.length > 0 && (
+        <View className="absolute left-1/2 top-0 ml-3 min-h-5 flex-row items-center rounded-full bg-raised px-[3px]">
+          <Tally player={player} />
+        </View>
+      )}
+      <View className="max-w-full rounded-lg bg-page px-1.5 py-0.5">
+        <Text variant="caption" weight="semibold" numberOfLines={1}>
+          {initialAndSurname(player.name)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function Substitute({ player }: { player: NamedPlayer }) {
+  return (
+    <View accessible role="group" aria-label={spokenPlayer(player)}>
+      <Text variant="label" weight="medium" numberOfLines={2}>
+        {player.name}
+      </Text>
+      <View className="flex-row items-center gap-1.5">
+        <Text variant="caption" weight="semibold" tone={POSITIONS[player.position].tone}>
+          {player.position}
+        </Text>
+        <Tally player={player} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { matchScreen } from './screens';

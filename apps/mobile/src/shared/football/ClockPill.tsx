@@ -1,0 +1,29 @@
+import type { Match } from '@floodlit/league/matches';
+import { useIsOffline } from '../../state';
+import { Pill } from '../ui';
+import { useClockMinute } from './ticking';
+
+interface Props {
+  match: Match;
+  /** At half-time, shows the minute on which the clock froze in place of "HT". */
+  keepsMinute?: boolean;
+  testID?: string;
+}
+
+/** The clock of a match in play. Offline it runs on, but greyed, since a whistle may have been missed. */
+export function ClockPill({ match, keepsMinute = false, testID }: Props) {
+  const minute = `${useClockMinute(match)}'`;
+  const isOffline = useIsOffline();
+  if (match.status === 'halftime') {
+    return <Pill size="large" tone="yellow" label={keepsMinute ? minute : 'HT'} testID={testID} />;
+  }
+  return (
+    <Pill
+      size="large"
+      tone={isOffline ? 'white' : 'lime'}
+      solid={!isOffline}
+      label={minute}
+      testID={testID}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { dayLabel, timeLabel } from '@floodlit/league/calendar';
+import type { Club } from '@floodlit/league/clubs';
+import { involves, isInPlay, isOver, isProvisional, kickoffOf, type Match } from '@floodlit/league/matches';
+import { View } from 'react-native';
+import { useIsOffline, useLeague, useMember, useNewest } from '../../state';
+import { Icon, Pill, Text, Touchable } from '../ui';
+import { ClockPill } from './ClockPill';
+import { useOpponents } from './clubs';
+import { Crest } from './Crest';
+import { useMatchLink } from './useMatchLink';
+
+function When({ match }: { match: Match }) {
+  const { timeZone } = useLeague();
+  if (isInPlay(match)) return <ClockPill match={match} />;
+  return (
+    <>
+      <Text variant="label" weight="bold">
+        {isOver(match) ? 'FT' : timeLabel(kickoffOf(match), timeZone)}
+      </Text>
+      <Text variant="caption" tone="secondary">
+        {dayLabel(kickoffOf(match), timeZone, 'd MMM')}
+      </Text>
+    </>
+  );
+}
+
+function ClubLine({ club, hasLost }: { club: Club; hasLost: boolean }) {
+  return (
+    <View className="flex-row items-center gap-2">
+      <Crest club={club} size={18} />
+      <Text
+        variant="label"
+        weight={hasLost ? 'medium' : 'semibold'}
+        tone={hasLost ? 'secondary' : 'white'}
+        numberOfLines={1}
+        className="flex-1"
+      >
+        {club.name}
+      </Text>
+    </View>
+  );
+}
+
+function Remark({ match }: { match: Match }) {
+  if (isProvisional(match)) return <Pill tone="yellow" label="Provisional" />;
+  if (!match.streamUrl || isOver(match)) return null;
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon name="videocam-outline" size={16} tone="lime" />
+      <Text variant="caption" weight="semibold" tone="lime">
+        Stream
+      </Text>
+    </View>
+  );
+}
+
+/** A match in a list. It keeps itself up to date, and is tinted when the member's club plays. */
+export function FixtureRow({ match: listed }: { match: Match }) {
+  const match = useNewest(listed);
+  const clubs = useOpponents(match);
+  const link = useMatchLink(match, clubs);
+  const isOwn = involves(match, useMember().clubId);
+  const scoreTone = !useIsOffline() && isInPlay(match) ? 'lime' : 'white';
+  const sides = [
+    { club: clubs.home, goals: match.homeGoals, hasLost: isOver(match) && match.homeGoals < match.awayGoals },
+    { club: clubs.away, goals: match.awayGoals, hasLost: isOver(match) && match.awayGoals < match.homeGoals },
+  ];
+
+  return (
+    <Touchable
+      {...link}
+      className={`flex-row items-center gap-2 py-2 pl-2 pr-4 ${isOwn ? 'bg-lime/13' : ''}`}
+    >
+      <View className="min-w-[52px] items-center">
+        <When match={match} />
+      </View>
+      <View className="flex-1 gap-0.5">
+        {sides.map(({ club, hasLost }) => (
+          <ClubLine key={club.id} club={club} hasLost={hasLost} />
+        ))}
+      </View>
+      <Remark match={match} />
+      {match.status === 'scheduled' ? (
+        <Icon name="chevron-forward" size={16} tone="quiet" />
+      ) : (
+        <View className="min-w-4 items-end">
+          {sides.map(({ club, goals, hasLost }) => (
+            <Text key={club.id} weight="bold" tone={hasLost ? 'secondary' : scoreTone}>
+              {goals}
+            </Text>
+          ))}
+        </View>
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Match } from '@floodlit/league/matches';
+import { View } from 'react-native';
+import { useIsOffline } from '../../state';
+import { Pulse } from '../motion';
+import { Icon, Text } from '../ui';
+
+function Dot({ isLit }: { isLit: boolean }) {
+  return (
+    <View className="h-4 w-4 items-center justify-center">
+      {isLit ? (
+        <Pulse className="absolute inset-0 rounded-full bg-lime/25" />
+      ) : (
+        <View className="absolute inset-0 rounded-full bg-quiet/25" />
+      )}
+      <View className={`h-2 w-2 rounded-full ${isLit ? 'bg-lime' : 'bg-quiet'}`} />
+    </View>
+  );
+}
+
+/** Says whether a match in play is running or at half-time. */
+export function LiveLabel({ match }: { match: Pick<Match, 'status'> }) {
+  const isOffline = useIsOffline();
+  const isPaused = match.status === 'halftime';
+  const runningTone = isOffline ? 'secondary' : 'lime';
+  return (
+    <View className="flex-row items-center gap-1.5">
+      {isPaused ? <Icon name="pause-circle" size={16} tone="yellow" /> : <Dot isLit={!isOffline} />}
+      <Text
+        variant="caption"
+        weight="bold"
+        tone={isPaused ? 'yellow' : runningTone}
+        className="uppercase tracking-[0.7px]"
+      >
+        {isPaused ? 'Half-time' : 'Live'}
+      </Text>
+    </View>
+  );
+}

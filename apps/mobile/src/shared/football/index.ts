@@ -1,0 +1,16 @@
+export { ClockPill } from './ClockPill';
+export { useClubLookup, useOpponents, useWithClubs, type Opponents } from './clubs';
+export { Crest } from './Crest';
+export { FaceOff } from './FaceOff';
+export { FixtureList } from './FixtureList';
+export { INCIDENT_NAMES, IncidentIcon } from './IncidentIcon';
+export { KickoffTime } from './KickoffTime';
+export { KitGradient } from './KitGradient';
+export { LiveLabel } from './LiveLabel';
+export { Pitch } from './Pitch';
+export { POSITIONS } from './positions';
+export { ResultPill } from './ResultPill';
+export { Scoreline } from './Scoreline';
+export { spokenScore } from './spoken';
+export { useClockMinute, useNearDay } from './ticking';
+export { useMatchLink } from './useMatchLink';

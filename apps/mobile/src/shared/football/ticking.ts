@@ -1,0 +1,47 @@
+import { nearDayLabel } from '@floodlit/league/calendar';
+import { clockMinute, msToNextMinute, type WhistleTimes } from '@floodlit/league/matches';
+import { useCallback, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { useClockOffset, useLeague } from '../../state';
+
+/** A value that depends on the server's time. Only the caller redraws, and only when it changes. */
+function useTicking<Value>(valueAt: (now: number) => Value, msToNextTick: (now: number) => number | null) {
+  const offset = useClockOffset();
+  const subscribe = useCallback(
+    (onTick: () => void) => {
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      const tick = () => {
+        clearTimeout(timer);
+        const wait = msToNextTick(Date.now() + offset);
+        if (wait !== null) timer = setTimeout(tick, wait);
+        onTick();
+      };
+      tick();
+      // Timers stand still while the phone sleeps.
+      const waking = AppState.addEventListener('change', tick);
+      return () => {
+        clearTimeout(timer);
+        waking.remove();
+      };
+    },
+    [msToNextTick, offset],
+  );
+  return useSyncExternalStore(subscribe, () => valueAt(Date.now() + offset));
+}
+
+/** The minute on the match clock. Call it in the smallest component that shows it. */
+export const useClockMinute = (match: WhistleTimes) =>
+  useTicking(
+    (now) => clockMinute(match, now),
+    useCallback((now) => msToNextMinute(match, now), [match]),
+  );
+
+// Every time zone's midnight falls on a quarter of an hour.
+const QUARTER_HOUR_MS = 15 * 60_000;
+const msToNextQuarter = (now: number) => QUARTER_HOUR_MS - (now % QUARTER_HOUR_MS);
+
+/** "Tomorrow", turning into "Today" at the league's midnight. */
+export function useNearDay(instant: string) {
+  const { timeZone } = useLeague();
+  return useTicking((now) => nearDayLabel(instant, timeZone, now), msToNextQuarter);
+}
