@@ -1,0 +1,40 @@
+import { ClientMessage } from '@floodlit/league/live';
+import { createNanoEvents } from 'nanoevents';
+
+type SocketEvent = { data?: unknown; code?: number };
+
+/** A WebSocket whose far end is the test. */
+export class FakeSocket {
+  readonly sent: ClientMessage[] = [];
+  isClosed = false;
+  /** Looks open, but carries nothing either way. */
+  isDead = false;
+  private readonly events = createNanoEvents<Record<string, (event: SocketEvent) => void>>();
+  private readonly onSend: (message: ClientMessage) => void;
+
+  constructor(onSend: (message: ClientMessage) => void) {
+    this.onSend = onSend;
+  }
+
+  addEventListener(type: string, listener: (event: SocketEvent) => void) {
+    this.events.on(type, listener);
+  }
+
+  send(text: string) {
+    const message = ClientMessage.parse(JSON.parse(text));
+    this.sent.push(message);
+    if (!this.isDead) this.onSend(message);
+  }
+
+  close() {
+    this.isClosed = true;
+  }
+
+  emit(type: 'open' | 'message' | 'close', event: SocketEvent = {}) {
+    if (!this.isDead) this.events.emit(type, event);
+  }
+
+  deliver(message: unknown) {
+    this.emit('message', { data: JSON.stringify(message) });
+  }
+}

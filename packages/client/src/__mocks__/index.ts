@@ -1,0 +1,3 @@
+export * from './FakeServer';
+export * from './FakeSocket';
+export * from './samples';

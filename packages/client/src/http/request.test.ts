@@ -1,0 +1,44 @@
+import { accountRoutes } from '@floodlit/league/accounts';
+import { matchRoutes } from '@floodlit/league/matches';
+import { afterEach, expect, test, vi } from 'vitest';
+import { NoAnswer } from './errors';
+import { pathOf, request } from './request';
+
+const ask = (fetch) => request({ baseUrl: 'https://league.test', fetch }, accountRoutes.about);
+
+afterEach(() => vi.useRealTimers());
+
+test('a path escapes its parameters and leaves out an unset query', () => {
+  expect(pathOf(matchRoutes.one, { params: { id: '../me?x' } })).toBe('/matches/..%2Fme%3Fx');
+  expect(pathOf(matchRoutes.list, { query: { week: undefined } })).toBe('/matches');
+  expect(pathOf(matchRoutes.list, { query: { week: 3, name: 'a&b' } })).toBe('/matches?name=a%26b&week=3');
+});
+
+test("a refusal carries the server's status, code and message", async () => {
+  const refused = ask(async () => Response.json({ code: 'full', message: 'This is full.' }, { status: 409 }));
+  await expect(refused).rejects.toMatchObject({ status: 409, code: 'full', message: 'This is full.' });
+});
+
+test.each([
+  ['a failed connection', () => Promise.reject(new TypeError('Network request failed'))],
+  ["a Wi-Fi portal's page", async () => new Response('<h1>Log in</h1>')],
+  ["a proxy's 401", async () => Response.json({ error: 'denied' }, { status: 401 })],
+  ['an answer of the wrong shape', async () => Response.json({ websiteUrl: 7 })],
+])('%s is no answer', async (_, fetch) => {
+  await expect(ask(fetch)).rejects.toThrow(NoAnswer);
+});
+
+test('a body that stalls is given up after 10 s', async () => {
+  vi.useFakeTimers();
+  const failed = vi.fn();
+  const stalledBody = (signal) =>
+    new ReadableStream({
+      start: (body) => signal.addEventListener('abort', () => body.error(signal.reason)),
+    });
+  ask(async (_, { signal }) => new Response(stalledBody(signal))).catch(failed);
+
+  await vi.advanceTimersByTimeAsync(9_999);
+  expect(failed).not.toHaveBeenCalled();
+  await vi.advanceTimersByTimeAsync(1);
+  expect(failed).toHaveBeenCalledWith(expect.any(NoAnswer));
+});
