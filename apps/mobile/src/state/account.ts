@@ -1,7 +1,7 @@
 import { isMadeStale } from '@floodlit/client/live';
 import { accountRoutes, type Member } from '@floodlit/league/accounts';
 import { noop, replaceEqualDeep } from '@tanstack/react-query';
-import { api, feed, onPong } from './client';
+import { api, feed } from './client';
 import { eraseLeagueData, goLive, openLeagueData } from './leagueData';
 import { savedProfile, useAccountState, type Profile } from './profile';
 
@@ -101,6 +101,6 @@ api.on('notApproved', () => {
 feed.on('stale', (stale) => {
   if (isMadeStale(accountRoutes.me, stale)) recheckQuietly();
 });
-onPong(() => {
+feed.on('pong', () => {
   if (hasCheckFailed) recheckQuietly();
 });

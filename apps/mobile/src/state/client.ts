@@ -1,5 +1,7 @@
 import { createApi } from '@floodlit/client/http';
 import { createLiveFeed } from '@floodlit/client/live';
+import { createReads } from '@floodlit/client/reads';
+import { diskCache } from './diskCache';
 import { openSocket, serverUrl } from './server';
 import { tokenStore } from './tokenStore';
 
@@ -7,7 +9,4 @@ export const api = createApi({ baseUrl: serverUrl, tokens: tokenStore });
 
 export const feed = createLiveFeed({ api, openSocket });
 
-export const onPong = (listener: () => void) =>
-  feed.on('message', ({ type }) => {
-    if (type === 'pong') listener();
-  });
+export const reads = createReads(api, feed, diskCache);

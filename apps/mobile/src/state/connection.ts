@@ -3,9 +3,8 @@ import { notifyManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { api, feed, onPong } from './client';
+import { api, feed, reads } from './client';
 import { diskCache } from './diskCache';
-import { isShowingOldData, queryClient } from './reads';
 
 const MINUTE_MS = 60_000;
 const SYNC_KEY = 'sync';
@@ -27,14 +26,14 @@ export const useLastSynced = () => useSync(({ at }) => at);
 function onConnectionChange(listener: () => void) {
   const stops = [
     feed.on('status', listener),
-    queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)),
+    reads.queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)),
   ];
   return () => stops.forEach((stop) => stop());
 }
 
 /** True while what is on screen may be out of date. The phone's own network flag has no say. */
 export const useIsOffline = () =>
-  useSyncExternalStore(onConnectionChange, () => feed.status() === 'offline' || isShowingOldData());
+  useSyncExternalStore(onConnectionChange, () => feed.status() === 'offline' || reads.isShowingOldData());
 
 function noteSynced() {
   const at = Math.floor(serverNow() / MINUTE_MS) * MINUTE_MS;
@@ -55,6 +54,6 @@ export function recallSync() {
 }
 
 api.on('answer', noteSynced);
-onPong(() => {
-  if (!isShowingOldData()) noteSynced();
+feed.on('pong', () => {
+  if (!reads.isShowingOldData()) noteSynced();
 });

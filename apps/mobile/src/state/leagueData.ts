@@ -1,10 +1,10 @@
 import { copiesIn } from '@floodlit/client/live';
 import { clubRoutes } from '@floodlit/league/clubs';
 import { matchRoutes } from '@floodlit/league/matches';
-import { feed } from './client';
+import { feed, reads } from './client';
 import { recallSync } from './connection';
 import { diskCache } from './diskCache';
-import { forgetLeagueReads, prefetchRead } from './reads';
+import { prefetchRead } from './reads';
 
 const MATCH_PREFIX = 'match:';
 
@@ -47,7 +47,7 @@ export async function eraseLeagueData() {
   feed.stop();
   const erased = diskCache.erase();
   feed.matches.clear();
-  forgetLeagueReads();
+  reads.forgetSignedIn();
   recallSync();
   await erased;
 }

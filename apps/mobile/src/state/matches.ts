@@ -1,4 +1,5 @@
 import { currentMatchday, withTimeline } from '@floodlit/client/live';
+import { isWithdrawn } from '@floodlit/client/reads';
 import {
   matchRoutes,
   newest,
@@ -10,7 +11,7 @@ import {
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useSyncExternalStore } from 'react';
 import { feed } from './client';
-import { isWithdrawn, useRead, type Read } from './reads';
+import { useRead, type Read } from './reads';
 
 const book = feed.matches;
 

@@ -17,6 +17,8 @@ interface FeedEvents {
   message(message: ServerMessage): void;
   /** A goal or card that has just happened: once each, and never when catching up. */
   event(event: MatchEvent): void;
+  /** The server has just been heard to answer, which is the moment to retry anything that failed. */
+  pong(): void;
   stale(stale: Staleness): void;
   status(status: LinkStatus): void;
 }
@@ -81,6 +83,7 @@ export function createLiveFeed({ api, openSocket, now = () => Date.now(), ...opt
     isFirstPong = false;
     const missed = changes.takeMissed(pong.serverTime, pong.changedAt);
     if (missed.length > 0) events.emit('stale', missed);
+    events.emit('pong');
   }
 
   function refetchAll() {
@@ -125,3 +128,5 @@ export function createLiveFeed({ api, openSocket, now = () => Date.now(), ...opt
     },
   };
 }
+
+export type LiveFeed = ReturnType<typeof createLiveFeed>;

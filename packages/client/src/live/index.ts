@@ -1,5 +1,5 @@
 export { isMadeStale } from './changeLog';
-export { createLiveFeed } from './feed';
+export { createLiveFeed, type LiveFeed } from './feed';
 export type { OpenSocket } from './link';
 export { copiesIn } from './matchBook';
 export { currentMatchday, withTimeline } from './views';
