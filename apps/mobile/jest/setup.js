@@ -2,6 +2,8 @@ process.env.EXPO_PUBLIC_SERVER_URL = 'https://league.test';
 
 require('react-native-gesture-handler/jestSetup');
 require('react-native-reanimated').setUpTests();
+// A lazy screen is transformed while a test waits for it.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -29,3 +31,14 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async (key) => void items.delete(key)),
   };
 });
+
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `floodlit://${path}`,
+  getLinkingURL: jest.fn(() => null),
+  clearInitialURL: jest.fn(),
+  openURL: jest.fn(async () => true),
+  openSettings: jest.fn(async () => undefined),
+}));
+
+// Fonts count as loaded, so that icons draw in their first render.
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
