@@ -1,0 +1,33 @@
+import { program } from 'commander';
+import { execa } from 'execa';
+import { lanNetwork } from 'lan-network';
+import { fromRoot } from '../paths';
+import { portOption, presentStandIn, runCommand, USUAL_PORT } from './terminal';
+
+const LOOPBACK = ['127.0.0.1', 'localhost'];
+
+program
+  .name('npm run phone --')
+  .description("Runs the stand-in and Expo's dev server for a phone on the same network.")
+  .addOption(portOption(USUAL_PORT))
+  .option('--host <address>', "this computer's address on the phone's network, if the one found is wrong")
+  .action(async (flags: { port: number; host?: string }) => {
+    const host = flags.host ?? (await lanNetwork()).address;
+    const isLocal = LOOPBACK.includes(host);
+    const { url } = await presentStandIn({ mode: 'playing', port: flags.port, env: { HOST: host } });
+    console.log(
+      isLocal
+        ? 'Only this computer can reach that address. For a phone, join its network or add `-- --host ADDRESS`.\n'
+        : 'Anyone on this network can reach the stand-in and use its test logins.\n',
+    );
+    const { exitCode } = await execa('expo', ['start', isLocal ? '--localhost' : '--lan'], {
+      cwd: fromRoot('apps/mobile'),
+      env: { EXPO_PUBLIC_SERVER_URL: url, REACT_NATIVE_PACKAGER_HOSTNAME: host, EXPO_NO_TELEMETRY: '1' },
+      preferLocal: true,
+      stdio: 'inherit',
+      reject: false,
+    });
+    process.exit(exitCode ?? 1);
+  });
+
+await runCommand();
