@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import type { Api } from '@floodlit/client/http';
+import { clubRoutes } from '@floodlit/league/clubs';
+import { deskRoutes, type EventEntry, type StatusChange } from '@floodlit/league/desk';
+import { matchRoutes } from '@floodlit/league/matches';
+import { sub, type Duration } from 'date-fns';
+
+export const ago = (duration: Duration) => sub(new Date(), duration).toISOString();
+
+export type Desk = Awaited<ReturnType<typeof openDesk>>;
+
+/** What the admin can do to one match, through the server's own routes. */
+export async function openDesk(call: Api['call'], id: string) {
+  const params = { id };
+  const snapshot = () => call(matchRoutes.one, { params });
+  const [match, { lineups }] = await Promise.all([snapshot(), call(matchRoutes.lineups, { params })]);
+
+  async function side(clubId: string) {
+    const club = await call(clubRoutes.one, { params: { id: clubId } });
+    const lineup = lineups.find((entered) => entered.clubId === clubId);
+    return { ...club, starters: club.squad.filter((player) => lineup?.starters.includes(player.id) ?? true) };
+  }
+  const sides = { home: await side(match.homeId), away: await side(match.awayId) };
+
+  async function record(body: EventEntry) {
+    const eventId = randomUUID();
+    await call(deskRoutes.recordEvent, { params: { id, eventId }, body });
+    return eventId;
+  }
+
+  return {
+    id,
+    path: `/app/match/${id}`,
+    ...sides,
+    snapshot,
+    record,
+    /** By default, the side's first starter scores. */
+    goal: (by: keyof typeof sides, details?: Partial<EventEntry>) =>
+      record({ type: 'goal', clubId: sides[by].id, playerId: sides[by].starters[0]?.id, ...details }),
+    correct: (eventId: string, body: Partial<EventEntry>) =>
+      call(deskRoutes.correctEvent, { params: { id, eventId }, body }),
+    remove: (eventId: string) => call(deskRoutes.deleteEvent, { params: { id, eventId } }),
+    whistle: (status: StatusChange['status'], at?: string) =>
+      call(deskRoutes.setStatus, { params, body: { status, at } }),
+    /** Corrects the time of the kick-off. */
+    kickedOff: (at: string) =>
+      call(deskRoutes.correctWhistle, { params: { id, whistle: 'kickoff' }, body: { at } }),
+  };
+}
