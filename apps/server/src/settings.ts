@@ -26,6 +26,8 @@ const Environment = z.object({
   MAIL_FROM: z.string(SENDER_HINT).includes('@', SENDER_HINT),
   TIME_ZONE: z.string(ZONE_HINT).refine(isTimeZone, ZONE_HINT),
   WEBSITE_URL: z.url({ protocol: /^https?$/, error: 'an http:// or https:// address' }).optional(),
+  /** The addresses or ranges of reverse proxies whose X-Forwarded headers are believed, with commas between. */
+  TRUST_PROXY: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: numberBetween(0, 65_535).default(3000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info'], 'silent, error, warn or info').default('info'),

@@ -1,8 +1,17 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { keepListening } from './listener';
 import { DRIZZLE_OPTIONS, MIGRATIONS_FOLDER, type Store } from './store';
+
+const POOL_LIMITS = {
+  min: 2,
+  // No client waits longer, and a silently dead connection must not keep its place in the pool.
+  query_timeout: 10_000,
+  // Frees the rows that an instance had locked when it froze or was cut off.
+  idle_in_transaction_session_timeout: 5_000,
+};
 
 // A broken connection also fails its query, which is where it is reported. Unheard, it would end the process.
 const leaveToQuery = () => {};
@@ -19,15 +28,34 @@ async function migrateOnce(config: pg.ClientConfig) {
   }
 }
 
+/** Drizzle's own pooled transaction never returns a connection whose BEGIN fails, so restarts would drain the pool. */
+function databaseOn(pool: pg.Pool) {
+  const db = drizzle(pool, DRIZZLE_OPTIONS);
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    let isSuspect = false;
+    try {
+      return await drizzle(client, DRIZZLE_OPTIONS).transaction(work, config);
+    } catch (error) {
+      // After a query times out, the connection may still be inside its transaction.
+      isSuspect = error instanceof DrizzleQueryError;
+      throw error;
+    } finally {
+      client.release(isSuspect);
+    }
+  };
+  return db;
+}
+
 export async function openPostgres(connectionString: string): Promise<Store> {
   const config = { connectionString, connectionTimeoutMillis: 8_000, keepAlive: true };
   await migrateOnce(config);
-  const pool = new pg.Pool({ ...config, min: 2 })
+  const pool = new pg.Pool({ ...config, ...POOL_LIMITS })
     .on('error', leaveToQuery)
     .on('connect', (client) => client.on('error', leaveToQuery));
   const closing = new AbortController();
   return {
-    db: drizzle(pool, DRIZZLE_OPTIONS),
+    db: databaseOn(pool),
     listen: (channel, onNotice, onResume, onLost) =>
       keepListening({ config, channel, onNotice, onResume, onLost, signal: closing.signal }),
     async close() {

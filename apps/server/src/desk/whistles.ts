@@ -44,7 +44,8 @@ export function changeStatus(match: Snapshot, { status, at, from }: StatusChange
   // The last whistle again is a retry, or a correction of its time.
   if (last && WHISTLES[last].status === status) {
     if (last === 'resume' && from === 'scheduled') throw wrongStatus(match);
-    return at ? timeWhistle(match, last, at) : null;
+    const isCorrection = at && (!from || from === match.status);
+    return isCorrection ? timeWhistle(match, last, at) : null;
   }
   const whistle = nextWhistles(match).find((next) => WHISTLES[next].status === status);
   if (!whistle || (from && from !== match.status)) throw wrongStatus(match);

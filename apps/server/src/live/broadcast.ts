@@ -20,9 +20,18 @@ export async function broadcastChanges(
     for (const viewer of audience.watching(snapshot.id)) viewer.send(messages);
   }
 
-  async function publishStored(id?: string, newEventId?: string) {
-    const snapshots = await readSnapshots(db, id ? eq(matches.id, id) : undefined);
-    for (const snapshot of snapshots) publish(snapshot, newEventId);
+  async function publishStored(id: string, newEventId?: string) {
+    for (const snapshot of await readSnapshots(db, eq(matches.id, id))) publish(snapshot, newEventId);
+  }
+
+  async function publishAll() {
+    // A restored backup may lack matches that are held.
+    const gone = scoreboard.matchIds();
+    for (const snapshot of await readSnapshots(db)) {
+      gone.delete(snapshot.id);
+      publish(snapshot);
+    }
+    for (const id of gone) scoreboard.forget(id);
   }
 
   function tellStale(change: ChangeKinds['stale']) {
@@ -41,8 +50,8 @@ export async function broadcastChanges(
   });
   changes.on('stale', tellStale);
   changes.on('everything', () => {
-    inBackground(() => publishStored());
+    inBackground(publishAll);
     tellStale({ topics: [...TOPICS] });
   });
-  await publishStored();
+  await publishAll();
 }

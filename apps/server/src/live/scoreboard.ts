@@ -18,6 +18,15 @@ export class Scoreboard {
     return true;
   }
 
+  matchIds() {
+    return new Set(this.latest.keys());
+  }
+
+  forget(id: string) {
+    this.latest.delete(id);
+    this.inPlay.delete(id);
+  }
+
   updates(matchIds: readonly string[]) {
     return matchIds.flatMap((id) => this.latest.get(id)?.update ?? []);
   }

@@ -9,7 +9,11 @@ export const IdParams = z.object({ id: Id });
 
 export const Instant = z.iso
   .datetime({ offset: true, error: 'Give a date and time such as 2026-10-22T19:00:00Z.', abort: true })
-  .regex(/^2\d{3}/, 'Give a date from the year 2000 on.');
+  // Judged in UTC, as it is stored, so that whatever is accepted can be read back.
+  .refine(
+    (text) => /^2\d{3}-/.test(text.endsWith('Z') ? text : new Date(text).toISOString()),
+    'Give a date from the year 2000 to 2999.',
+  );
 
 export const WebUrl = z
   .url({ protocol: /^https?$/, normalize: true, error: 'Give a link that starts with http:// or https://.' })
