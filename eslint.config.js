@@ -72,6 +72,8 @@ export default defineConfig(
       'import/no-restricted-paths': ['error', { basePath: root, zones }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-duplicates': 'error',
+      // Playwright reads a fixture's dependencies from its parameter pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       eqeqeq: ['error', 'smart'],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       // A zod schema and its type share a name.

@@ -1,0 +1,77 @@
+import type { Api } from '@floodlit/client/http';
+import { openPglite } from '@floodlit/dev/pglite';
+import { signInAs, type Login } from '@floodlit/dev/sign-in';
+import { startStandIn, type StandIn, type StandInOptions } from '@floodlit/dev/stand-in';
+import type { Store } from '@floodlit/server/database/store';
+import { test as base, expect, type Page } from '@playwright/test';
+import { emptyDatabase } from '../../support/database';
+import { openDesk, type Desk } from '../../support/desk';
+import { startLink, type Link } from '../../support/link';
+import { newPhone, watchForFaults, type PhoneOptions } from './phone';
+
+interface Fixtures {
+  /** For `test.use`: another mode, or server settings in `env`. */
+  standInOptions: StandInOptions;
+  /** A fresh league and server. */
+  standIn: StandIn;
+  /** Opens the app on a phone of its own, signed in unless `login` is null. */
+  open: (login: Login | null, path?: string, options?: PhoneOptions) => Promise<Page>;
+  api: (login: Login) => Api['call'];
+  deskFor: (matchId: string) => Promise<Desk>;
+  arenaA: Desk;
+  arenaB: Desk;
+  link: Link;
+}
+
+export const test = base.extend<Fixtures, { store: Store }>({
+  // Booting a database costs more than a whole test, so each worker keeps one and empties it.
+  store: [
+    async ({}, use) => {
+      const store = await openPglite();
+      await use(store);
+      await store.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  standInOptions: [{}, { option: true }],
+
+  async standIn({ store, standInOptions }, use) {
+    await emptyDatabase(store.db);
+    const standIn = await startStandIn({ ...standInOptions, store });
+    await use(standIn);
+    await standIn.close();
+  },
+
+  async open({ browser, standIn }, use) {
+    const pages: Page[] = [];
+    const faults: string[] = [];
+    await use(async (login, path = '/app/', options) => {
+      const page = await newPhone(browser, standIn.url, login, options);
+      pages.push(page);
+      watchForFaults(page.context(), (fault) => faults.push(fault));
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(pages.map((page) => page.context().close()));
+    expect(faults, 'warnings and errors in the browser').toEqual([]);
+  },
+
+  async api({ standIn }, use) {
+    const sessions: Partial<Record<Login, ReturnType<typeof signInAs>>> = {};
+    await use((login) => async (route, ...input) => {
+      const { call } = await (sessions[login] ??= signInAs(login, standIn.url));
+      return call(route, ...input);
+    });
+  },
+
+  deskFor: ({ api }, use) => use((matchId) => openDesk(api('admin'), matchId)),
+  arenaA: async ({ standIn, deskFor }, use) => use(await deskFor(standIn.league.live.A.id)),
+  arenaB: async ({ standIn, deskFor }, use) => use(await deskFor(standIn.league.live.B.id)),
+
+  async link({ standIn }, use) {
+    const link = await startLink(standIn.url);
+    await use(link);
+    await link.close();
+  },
+});

@@ -1,0 +1,47 @@
+import type { Page } from '@playwright/test';
+import type { Desk } from '../../support/desk';
+
+// A screen that another covers stays mounted.
+const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
+
+export const score = (page: Page) => shown(page, 'match-score');
+export const clock = (page: Page) => shown(page, 'match-clock');
+export const timeline = (page: Page) => shown(page, 'timeline-event');
+export const banner = (page: Page) => shown(page, 'offline-banner');
+
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+/** The card of a match in play, while it shows a score such as `1–0`. */
+export function liveCard(page: Page, { home, away }: Desk, goals: string) {
+  const [homeGoals, awayGoals] = goals.split('–');
+  return page.getByRole('button', { name: `${home.name} ${homeGoals}, ${away.name} ${awayGoals}. Live` });
+}
+
+export async function typeLogin(page: Page, { email, password }: { email: string; password: string }) {
+  await field(page, 'E-mail').fill(email);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+}
+
+/** Sends the app to the background, or brings it back. A headless page is otherwise always visible. */
+export const setVisibility = (page: Page, state: DocumentVisibilityState) =>
+  page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+  }, state);
+
+/** Records every text that a test id shows from now on, however briefly. Gives the function that lists them. */
+export async function recordTexts(page: Page, testId: string) {
+  const texts = await page.evaluateHandle((id) => {
+    const seen: string[] = [];
+    const look = () => {
+      const text = document.querySelector(`[data-testid="${id}"]`)?.textContent;
+      if (text && text !== seen.at(-1)) seen.push(text);
+    };
+    look();
+    new MutationObserver(look).observe(document, { subtree: true, childList: true, characterData: true });
+    return seen;
+  }, testId);
+  return () => texts.jsonValue();
+}
