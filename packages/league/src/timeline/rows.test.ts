@@ -85,6 +85,9 @@ test('every event shows once between the whistles, and only a goal moves the sco
         expect(row.score).toEqual({ homeGoals: tally.home, awayGoals: tally.away });
       }
       expect(rows.at(-1)?.score).toEqual(scoreOf(match, events));
+      expect(rows.slice(0, -1), 'the final whistle moves no other row').toEqual(
+        timelineOf({ ...match, fulltimeAt: null }),
+      );
     }),
     SEEDED,
   );

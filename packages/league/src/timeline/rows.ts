@@ -1,16 +1,15 @@
 import {
-  clockMinute,
   inMatchOrder,
   scoreOf,
   sendingsOff,
   WHISTLES,
   type EventKind,
-  type Match,
   type MatchEvent,
   type Score,
   type Snapshot,
   type Whistle,
 } from '../matches';
+import { isInSecondHalf } from './halves';
 
 export type Side = 'home' | 'away';
 export type Incident = EventKind | 'second_yellow';
@@ -31,13 +30,6 @@ export interface WhistleRow {
   id: Exclude<Whistle, 'resume'>;
   at: string;
   score: Score;
-}
-
-/** Both halves share the minute on which the clock froze, so the time of recording decides there. */
-function isInSecondHalf(match: Match, event: MatchEvent) {
-  if (!match.resumedAt) return false;
-  const resumed = Date.parse(match.resumedAt);
-  return event.minute >= (clockMinute(match, resumed) ?? 1) && Date.parse(event.recordedAt) >= resumed;
 }
 
 /** A match's goals and cards, earliest first. */

@@ -3,21 +3,24 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { ClockPill, FaceOff, LiveLabel, Scoreline, useMatchLink, useOpponents } from '../../shared/football';
 import { Card, Text } from '../../shared/ui';
-import { useMember } from '../../state';
+import { useIsOffline, useMember } from '../../state';
 import { Scorers } from './Scorers';
 
 /** A match in play. A goal in one arena leaves the other's card alone. */
 export const ScoreCard = memo(function ScoreCard({ match }: { match: Snapshot }) {
   const { clubId } = useMember();
+  const isOffline = useIsOffline();
   const clubs = useOpponents(match);
   const link = useMatchLink(match, clubs);
   return (
-    <Card {...link} highlighted={involves(match, clubId)}>
+    <Card {...link} highlighted={!isOffline && involves(match, clubId)}>
       <View className="flex-row items-center gap-2 px-3 pb-1.5 pt-3">
-        <LiveLabel match={match} />
-        <Text variant="caption" tone="secondary" className="flex-1">
-          Arena {match.arena}
-        </Text>
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <LiveLabel match={match} />
+          <Text variant="caption" tone="secondary">
+            Arena {match.arena}
+          </Text>
+        </View>
         <ClockPill match={match} />
       </View>
       <FaceOff clubs={clubs} crestSize={46}>

@@ -13,8 +13,8 @@ function ClubScorers({ match, clubId }: { match: Snapshot; clubId: string }) {
   const room = Math.min(width / POINTS_PER_LETTER, MOST_LETTERS) / fontScale;
   const { named, more } = scorerSummary(match.events, clubId, room);
   return (
-    <View className={`flex-1 flex-row gap-1 ${clubId === match.homeId ? 'justify-end' : ''}`}>
-      <Text variant="caption" tone="secondary" numberOfLines={1} className="shrink">
+    <View className={`flex-1 flex-row flex-wrap gap-x-1 ${clubId === match.homeId ? 'justify-end' : ''}`}>
+      <Text variant="caption" tone="secondary" numberOfLines={1} className="max-w-full">
         {named.map(({ id, label, isLatest }, index) => (
           <Fragment key={id}>
             {index > 0 && ', '}
@@ -25,7 +25,7 @@ function ClubScorers({ match, clubId }: { match: Snapshot; clubId: string }) {
         ))}
       </Text>
       {more > 0 && (
-        <Text variant="caption" tone="secondary" className="shrink-0">
+        <Text variant="caption" tone="secondary">
           · {more} more
         </Text>
       )}

@@ -2,19 +2,22 @@ import { involves, kickoffOf, type Match, type Matchday } from '@floodlit/league
 
 const MOST_RESULTS = 8;
 const MOST_FIXTURES = 4;
-const MATCH_DAY_MS = 12 * 60 * 60_000;
+/** Matches this close count as one round, also when one was moved from another week. */
+const ROUND_MS = 4 * 24 * 60 * 60_000;
 
-const endedOnDayOf = (inPlay: Match, { fulltimeAt }: Match) =>
-  fulltimeAt !== null && Date.parse(kickoffOf(inPlay)) - Date.parse(fulltimeAt) < MATCH_DAY_MS;
+const isInRoundOf = (latest: Match, match: Match) =>
+  Date.parse(kickoffOf(latest)) - Date.parse(kickoffOf(match)) < ROUND_MS;
 
-/** What Home lists under the live matches. While any is on, it keeps to that day and the member's club. */
+/** What Home lists under the live matches. While any is on, the member's next fixture is the only one. */
 export function agendaOf({ live: [inPlay], upcoming, recent }: Matchday, clubId: string | null) {
   const ownNext = upcoming.find((match) => involves(match, clubId));
   const next = inPlay ? ownNext : (ownNext ?? upcoming[0]);
+  // A walkover may be awarded weeks before its date.
+  const latest = inPlay ?? recent.find((match) => match.actualKickoff) ?? recent[0];
   return {
     next,
     ownResult: recent.find((match) => involves(match, clubId)),
-    results: recent.filter((match) => !inPlay || endedOnDayOf(inPlay, match)).slice(0, MOST_RESULTS),
+    results: recent.filter((match) => latest && isInRoundOf(latest, match)).slice(0, MOST_RESULTS),
     comingUp: inPlay && next ? [] : upcoming.filter((match) => match !== next).slice(0, MOST_FIXTURES),
   };
 }

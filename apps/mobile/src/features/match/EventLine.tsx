@@ -7,7 +7,7 @@ import { Pill, Text } from '../../shared/ui';
 import { Rail, type RailEnds } from './Rail';
 import { linesOf, spokenRow } from './wording';
 
-/** Each side reads outward from the rail. */
+/** Each side reads outward from the rail. The score stands across it, which leaves a name the whole half. */
 const SIDES = {
   home: { outward: 'flex-row-reverse', align: 'text-right', other: 'away' },
   away: { outward: 'flex-row', align: 'text-left', other: 'home' },
@@ -30,13 +30,15 @@ export function EventLine({ row, rail, clubs, isLit }: Props) {
       role="listitem"
       aria-label={spokenRow(row, clubs)}
       testID="timeline-event"
-      className={clsx(outward, 'items-center gap-2 py-1.5')}
+      className={clsx(outward, 'items-center gap-[8px] py-1.5')}
     >
       <Rail {...rail} />
-      <View className="flex-1" />
+      <View className={clsx(outward, 'flex-1 justify-end')}>
+        {isGoal(row.event) && <Pill tone={isLit ? 'lime' : 'white'} label={scoreText(row.score)} />}
+      </View>
       <View
         className={clsx(
-          'min-h-8 min-w-8 items-center justify-center rounded-full px-0.5',
+          'min-h-[32px] min-w-[32px] items-center justify-center rounded-full px-0.5',
           isLit ? 'bg-lime' : 'bg-raised',
         )}
       >
@@ -44,15 +46,12 @@ export function EventLine({ row, rail, clubs, isLit }: Props) {
           {`${row.event.minute}'`}
         </Text>
       </View>
-      <View className={clsx(outward, 'flex-1 items-center gap-2')}>
+      <View className={clsx(outward, 'flex-1 items-center gap-[8px]')}>
         <IncidentIcon incident={row.incident} size={19} />
         <View className="flex-1">
-          <View className={clsx(outward, 'flex-wrap items-center gap-x-2')}>
-            <Text variant="label" weight="semibold" numberOfLines={2} className={clsx(align, 'max-w-full')}>
-              {title}
-            </Text>
-            {isGoal(row.event) && <Pill tone={isLit ? 'lime' : 'white'} label={scoreText(row.score)} />}
-          </View>
+          <Text variant="label" weight="semibold" numberOfLines={2} className={align}>
+            {title}
+          </Text>
           <Text
             variant="caption"
             tone={isOwnGoal ? 'redText' : 'secondary'}

@@ -1,4 +1,4 @@
-import { isInPlay, isProvisional, type Match } from '@floodlit/league/matches';
+import { isInPlay, isOver, isProvisional, type Match } from '@floodlit/league/matches';
 import { View } from 'react-native';
 import { ClockPill, FaceOff, KickoffTime, LiveLabel, Scoreline, type Opponents } from '../../shared/football';
 import { Pill } from '../../shared/ui';
@@ -12,22 +12,22 @@ function Standing({ match }: { match: Match }) {
   return <Pill tone="green" icon="checkmark-circle" label="Signed" />;
 }
 
+function Clock({ match }: { match: Match }) {
+  if (isInPlay(match)) return <ClockPill match={match} keepsMinute testID="match-clock" />;
+  return isOver(match) && <Pill size="large" label="Full time" testID="match-clock" />;
+}
+
 export function Scoreboard({ match, clubs }: { match: Match; clubs: Opponents }) {
   return (
     <View className="gap-3 pb-1 pt-2">
-      <FaceOff clubs={clubs} crestSize={66}>
+      <FaceOff clubs={clubs} crestSize={66} below={<Clock match={match} />}>
         {match.status === 'scheduled' ? (
           <KickoffTime match={match} testID="match-clock" />
         ) : (
-          <View className="items-center gap-1">
+          <>
             <Standing match={match} />
             <Scoreline match={match} clubs={clubs} testID="match-score" />
-            {isInPlay(match) ? (
-              <ClockPill match={match} keepsMinute testID="match-clock" />
-            ) : (
-              <Pill size="large" label="Full time" testID="match-clock" />
-            )}
-          </View>
+          </>
         )}
       </FaceOff>
       {isInPlay(match) && <HalvesBar match={match} />}

@@ -5,32 +5,34 @@ import { Text } from '../ui';
 import type { Opponents } from './clubs';
 import { Crest } from './Crest';
 
-function Corner({ club, crestSize }: { club: Club; crestSize: number }) {
-  return (
-    <View className="flex-1 items-center gap-1">
-      <Crest club={club} size={crestSize} />
-      <Text variant="label" weight="semibold" numberOfLines={3} className="max-w-full text-center">
-        {club.name}
-      </Text>
-    </View>
-  );
-}
-
 interface Props {
   clubs: Opponents;
   crestSize: number;
+  /** Stands between the crests: the score, or the kick-off time. */
   children: ReactNode;
+  /** Stands between the names. */
+  below?: ReactNode;
 }
 
-/** Two clubs, with the score or the kick-off time between them. */
-export function FaceOff({ clubs, crestSize, children }: Props) {
+/** The names have a row of their own, so that a wide score takes no room from them. */
+export function FaceOff({ clubs, crestSize, children, below }: Props) {
+  const row = (ofClub: (club: Club) => ReactNode, middle: ReactNode) => (
+    <View className="flex-row gap-1">
+      <View className="flex-1 items-center">{ofClub(clubs.home)}</View>
+      <View className="min-w-[24%] items-center">{middle}</View>
+      <View className="flex-1 items-center">{ofClub(clubs.away)}</View>
+    </View>
+  );
+  const crest = (club: Club) => <Crest club={club} size={crestSize} />;
+  const name = (club: Club) => (
+    <Text variant="label" weight="semibold" numberOfLines={3} className="max-w-full pt-0.5 text-center">
+      {club.name}
+    </Text>
+  );
   return (
-    <View className="flex-row items-start gap-1 px-2">
-      <Corner club={clubs.home} crestSize={crestSize} />
-      <View className="min-w-[28%] items-center justify-center" style={{ minHeight: crestSize + 8 }}>
-        {children}
-      </View>
-      <Corner club={clubs.away} crestSize={crestSize} />
+    <View className="gap-0.5 px-2">
+      {row(crest, <View className="grow items-center justify-center gap-1">{children}</View>)}
+      {row(name, below)}
     </View>
   );
 }

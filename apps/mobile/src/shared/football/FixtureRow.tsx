@@ -74,12 +74,14 @@ export function FixtureRow({ match: listed }: { match: Match }) {
       <View className="min-w-[52px] items-center">
         <When match={match} />
       </View>
-      <View className="flex-1 gap-0.5">
-        {sides.map(({ club, hasLost }) => (
-          <ClubLine key={club.id} club={club} hasLost={hasLost} />
-        ))}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="shrink grow basis-36 gap-0.5">
+          {sides.map(({ club, hasLost }) => (
+            <ClubLine key={club.id} club={club} hasLost={hasLost} />
+          ))}
+        </View>
+        <Remark match={match} />
       </View>
-      <Remark match={match} />
       {match.status === 'scheduled' ? (
         <Icon name="chevron-forward" size={16} tone="quiet" />
       ) : (

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { aMatch, isoAfter } from '../matches/examples.test-kit';
-import { halvesPlayed } from './progress';
+import { halvesPlayed } from './halves';
 
 test('the first half fills by the minute, and added time does not spill into the second', () => {
   expect(halvesPlayed(aMatch(), 10)).toEqual([0.4, 0]);
