@@ -30,4 +30,4 @@ program
     process.exit(exitCode ?? 1);
   });
 
-await runCommand();
+await runCommand(program);

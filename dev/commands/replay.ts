@@ -68,4 +68,4 @@ program
   .addOption(portOption(0))
   .action(replayFile);
 
-await runCommand();
+await runCommand(program);

@@ -11,4 +11,4 @@ program
     await presentStandIn({ port, mode: still ? 'still' : empty ? 'empty' : 'playing' });
   });
 
-await runCommand();
+await runCommand(program);

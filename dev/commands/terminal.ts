@@ -1,4 +1,4 @@
-import { InvalidArgumentError, Option, program } from 'commander';
+import { InvalidArgumentError, Option, type Command } from 'commander';
 import { z } from 'zod';
 import { builtSites } from '../environment';
 import logins from '../logins.json' with { type: 'json' };
@@ -18,8 +18,8 @@ export const portOption = (byDefault: number) =>
 
 export const USUAL_PORT = 3000;
 
-/** Runs the command declared on `program`, and reports a failure without a stack trace. */
-export const runCommand = () =>
+/** Runs a command, and reports a failure without a stack trace. */
+export const runCommand = (program: Command) =>
   program.parseAsync().catch((error: NodeJS.ErrnoException) => {
     program.error(
       error.code === 'EADDRINUSE' ? 'That port is in use. Add `-- --port N` for another.' : error.message,
