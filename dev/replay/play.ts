@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Api } from '@floodlit/client/http';
 import { deskRoutes } from '@floodlit/league/desk';
 import { blownWhistles, defaultMinute, type Snapshot } from '@floodlit/league/matches';
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { blowWhistle } from '../match-day/programme';
 import type { CastEvent } from './casting';
 

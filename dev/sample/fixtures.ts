@@ -1,6 +1,9 @@
 import { TZDate } from '@date-fns/tz';
 import type { Arena, Match, Sides } from '@floodlit/league/matches';
-import { addHours, addWeeks, roundToNearestMinutes, set } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addWeeks } from 'date-fns/addWeeks';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { set } from 'date-fns/set';
 import { range } from 'es-toolkit';
 import { sampleId } from './chance';
 import { sampleClubId } from './clubs';

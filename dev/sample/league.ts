@@ -1,5 +1,6 @@
 import { isInPlay, type Arena } from '@floodlit/league/matches';
-import { subMinutes, subMonths } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
+import { subMonths } from 'date-fns/subMonths';
 import { mapValues } from 'es-toolkit';
 import logins from '../logins.json' with { type: 'json' };
 import { SAMPLE_CLUBS } from './clubs';

@@ -1,6 +1,6 @@
 import type { Player } from '@floodlit/league/accounts';
 import { scoreOf, type MatchEvent } from '@floodlit/league/matches';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { range } from 'es-toolkit';
 import { createChance, sampleId } from './chance';
 import type { SampleMatch } from './fixtures';
