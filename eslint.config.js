@@ -123,6 +123,7 @@ export default defineConfig(
     files: ['**/*.config.{js,cjs}', ...TESTS],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: ['apps/mobile/jest/**', '**/__mocks__/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['test/**/*.spec.ts'],
     plugins: { playwright },
