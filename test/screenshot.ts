@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import logins from '@floodlit/dev/logins.json' with { type: 'json' };
 import type { Login } from '@floodlit/dev/sign-in';
 import { startStandIn } from '@floodlit/dev/stand-in';
-import { chromium } from '@playwright/test';
+import { chromium, type Page } from '@playwright/test';
 import { z } from 'zod';
 import { newPhone, watchForFaults } from './browser/support/phone';
 import { chromiumOptions } from './support/chromium';
@@ -32,6 +32,16 @@ if (error) {
   process.exit(2);
 }
 
+async function shootOnceSettled(page: Page, path: string) {
+  let previous: Buffer | undefined;
+  for (let tries = 0; tries < 20; tries++) {
+    const picture = await page.screenshot({ path, animations: 'disabled' });
+    if (previous?.equals(picture)) return;
+    previous = picture;
+    await page.waitForTimeout(500);
+  }
+}
+
 const [standIn, browser] = await Promise.all([startStandIn(), chromium.launch(chromiumOptions())]);
 try {
   for (const path of options.paths) {
@@ -43,17 +53,16 @@ try {
       });
       watchForFaults(page.context(), console.warn);
       const address = path.replace(/(?<=\/)[AB]\b/, (arena) => standIn.league.live[arena as 'A' | 'B'].id);
-      await page.goto(address, { waitUntil: 'networkidle' });
+      await page.goto(address);
+      await page.getByRole('button').or(page.getByRole('heading')).first().waitFor();
       for (const text of options.tap) {
         await page.getByLabel(text).or(page.getByText(text)).filter({ visible: true }).first().click();
-        // Nothing tells when any screen at all has settled.
-        await page.waitForTimeout(700);
       }
       const file = resolve(
         'screenshots',
         `${[path, ...options.tap, options.as, width].join().match(/\w+/g)?.join('-')}.png`,
       );
-      await page.screenshot({ path: file, animations: 'disabled' });
+      await shootOnceSettled(page, file);
       console.log(file);
       await page.context().close();
     }

@@ -51,10 +51,11 @@ const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
 
 /** Reports console warnings, uncaught errors, missing files and server errors. */
 export function watchForFaults(context: BrowserContext, report: (fault: string) => void) {
-  context.on('weberror', (thrown) => report(thrown.error().stack ?? thrown.error().message));
+  context.on('weberror', (thrown) => report(thrown.error().stack || String(thrown.error())));
   context.on('console', (message) => {
     const isComplaint = message.type() === 'warning' || message.type() === 'error';
-    if (isComplaint && !NETWORK_LOG.test(message.text())) report(message.text());
+    if (isComplaint && !NETWORK_LOG.test(message.text()))
+      report(`console.${message.type()}: ${message.text()}`);
   });
   context.on('response', (response) => {
     const isMissingFile = response.status() === 404 && response.request().resourceType() !== 'fetch';

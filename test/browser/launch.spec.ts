@@ -1,0 +1,64 @@
+import { addDays } from 'date-fns';
+import { banner, expect, liveCard, score, socketIsLive, test, timeline } from './support';
+
+const API_CALL = /^\w+ \/(?!app\/|live$|crests\/)/;
+const LAUNCH_CALLS = ['GET /clubs', 'GET /matchday', 'GET /me'];
+
+test('a launch reaches both scores with three requests, none waiting on another', async ({
+  open,
+  link,
+  arenaA,
+  arenaB,
+}) => {
+  const held = link.hold(API_CALL);
+  const page = await open('member', '/app/', { link });
+  await expect.poll(held.answered).toEqual(LAUNCH_CALLS);
+
+  held.release();
+  await expect(liveCard(page, arenaA, '0–0')).toBeVisible();
+  await expect(liveCard(page, arenaB, '0–0')).toBeVisible();
+  await socketIsLive(page);
+  expect(link.requests.filter((request) => API_CALL.test(request))).toHaveLength(3);
+});
+
+test('with a cache, the last score is painted before any answer', async ({ open, link, arenaA }) => {
+  const page = await open('member', '/app/', { link });
+  await socketIsLive(page);
+  await arenaA.goal('home');
+  await expect(liveCard(page, arenaA, '1–0')).toBeVisible();
+  await page.goto('about:blank');
+  await arenaA.goal('home');
+
+  link.hold(/^GET \/live$/);
+  const held = link.hold(API_CALL);
+  await page.goto('/app/');
+  await expect(liveCard(page, arenaA, '1–0')).toBeVisible();
+  await expect.poll(held.answered).toEqual(LAUNCH_CALLS);
+
+  held.release();
+  await expect(liveCard(page, arenaA, '2–0')).toBeVisible();
+});
+
+test('a launch with no server, 30 days on, shows the last score and timeline under the banner', async ({
+  open,
+  arenaA,
+}) => {
+  await arenaA.goal('away');
+  const page = await open('member');
+  await expect(liveCard(page, arenaA, '0–1')).toBeVisible();
+  await page.goto('about:blank');
+
+  // A phone has the app's own files installed, so those still load.
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/app/'),
+    (route) => route.abort(),
+  );
+  await page.routeWebSocket('/live', (socket) => socket.close());
+  await page.clock.install({ time: addDays(new Date(), 30) });
+  await page.goto('/app/');
+
+  await expect(banner(page)).toHaveText(/^Offline · last synced \d\d:\d\d/);
+  await liveCard(page, arenaA, '0–1').click();
+  await expect(score(page)).toHaveText('0–1');
+  await expect(timeline(page)).toHaveCount(1);
+});
