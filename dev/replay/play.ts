@@ -46,7 +46,8 @@ export async function playOut(
     await playUntil(lastMinute);
   }
 
-  await playHalf(1, halftimeMinute);
+  // The half's last minute is played out, so that an event in it can't be taken for the second half's.
+  await playHalf(1, halftimeMinute + 1);
   match = await blowWhistle(admin, match, 'halftime');
   await windOn(BREAK_MINUTES);
   match = await blowWhistle(admin, match, 'live');

@@ -34,7 +34,7 @@ const Recording = z
       const previous = events[index - 1];
       if (previous && (minute < previous.minute || half < previous.half)) {
         refuse('Events must be listed earliest first.');
-      } else if (half === 1 ? minute > halftimeMinute : minute < halftimeMinute) {
+      } else if (half !== (minute > halftimeMinute ? 2 : 1)) {
         refuse(`Minute ${minute} is not in half ${half}, since half-time is at ${halftimeMinute}.`);
       }
     }

@@ -1,5 +1,6 @@
 import { createLiveFeed } from '@floodlit/client/live';
 import { isSameScore, scoreText, type Score, type Snapshot } from '@floodlit/league/matches';
+import { timelineOf } from '@floodlit/league/timeline';
 import { isEqual, pick } from 'es-toolkit';
 import { WebSocket } from 'ws';
 import { signInAs } from '../sign-in';
@@ -44,9 +45,13 @@ export async function seatSpectator(url: string) {
       const entries = events.map(({ entry }) => entry);
       const announced = heard.filter(({ matchId }) => matchId === match.id).map(({ id }) => id);
       const recorded = events.map(({ id }) => id);
+      const rows = timelineOf(seen).map(({ id }) => id);
+      const inHalf = (half: number) => events.filter((event) => event.half === half).map(({ id }) => id);
+      const story = ['kickoff', ...inHalf(1), 'halftime', ...inHalf(2), 'fulltime'];
       const problems = [
         !isSameScore(seen, published) && `the published score is ${scoreText(published)}`,
         !isEqual(timeline, entries) && "the timeline is not the file's",
+        !isEqual(rows, story) && 'a whistle is out of place',
         !isEqual(announced, recorded) && 'events were not announced once each, in order',
       ];
       return { seen, problems: problems.filter((problem) => problem !== false) };
