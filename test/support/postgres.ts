@@ -36,6 +36,19 @@ export async function createDatabase(clusterUrl: string, copyOf?: string) {
   return new URL(`/${name}`, clusterUrl).href;
 }
 
+/** Dumps a database, and gives a function that drops it, with its connections, and restores the dump. */
+export async function backUp(url: string) {
+  const program = (name: string) => join(findPostgres() ?? '', name);
+  const { stdout: dump } = await execa(program('pg_dump'), [url]);
+  return async () => {
+    const clusterUrl = new URL('/postgres', url).href;
+    const restored = await createDatabase(clusterUrl);
+    await execa(program('psql'), ['--no-psqlrc', '--set=ON_ERROR_STOP=1', restored], { input: dump });
+    await runSql(clusterUrl, `drop database ${databaseName(url)} with (force)`);
+    await runSql(clusterUrl, `alter database ${databaseName(restored)} rename to ${databaseName(url)}`);
+  };
+}
+
 /** PostgreSQL refuses to run as root. */
 async function unprivilegedOwnerOf(folder: string) {
   if (process.getuid?.() !== 0) return {};

@@ -34,6 +34,7 @@ export async function createServer({ store, settings, sites = {} }: ServerParts)
     logger: { level: settings.LOG_LEVEL, serializers: { err: loggedError } },
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: answerError,
+    trustProxy: settings.TRUST_PROXY,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

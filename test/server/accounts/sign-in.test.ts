@@ -1,0 +1,111 @@
+import { accountRoutes } from '@floodlit/league/accounts';
+import { passwords } from '@floodlit/server/accounts/tables';
+import { eq } from 'drizzle-orm';
+import { describe, expect } from 'vitest';
+import { callerAt, PASSWORD, SEASON, skipAhead, statusCounts, test, together } from '../support';
+
+const signIn = (caller, email, password = PASSWORD) =>
+  caller.send(accountRoutes.signIn, { body: { email, password } });
+const guess = (caller, email, times) => together(times, (index) => signIn(caller, email, `guess ${index}`));
+
+test('signing in gives tokens and the whole record', async ({ member, league }) => {
+  expect(member.member).toEqual(league.member);
+  expect(await member.call(accountRoutes.me)).toMatchObject({
+    member: league.member,
+    league: {
+      season: SEASON,
+      startersCount: 7,
+      minWomenOnPitch: 2,
+      fantasyBudget: 100,
+      squadSize: 11,
+      timeZone: 'Europe/London',
+    },
+  });
+});
+
+test('an address matches whatever its case and surrounding spaces', async ({ server, league }) => {
+  const { member } = await server.as({ email: `  ${league.member.email.toUpperCase()} ` });
+  expect(member.id).toBe(league.member.id);
+});
+
+test('a wrong password, an unknown address and an account without a password get one answer', async ({
+  server: { anyone },
+  league,
+  db,
+}) => {
+  await db.delete(passwords).where(eq(passwords.memberId, league.vice.id));
+  const wrong = await signIn(anyone, league.member.email, 'not the password');
+  expect(wrong).toMatchObject({ status: 401, body: { code: 'wrong_credentials' } });
+  expect(await signIn(anyone, 'nobody@example.com')).toEqual(wrong);
+  expect(await signIn(anyone, league.vice.email)).toEqual(wrong);
+});
+
+test('malformed credentials get a message to act on', async ({ server }) => {
+  for (const [body, message] of [
+    [{ password: PASSWORD }, 'Enter your e-mail address.'],
+    [{ email: 'a\0@example.com', password: PASSWORD }, 'Enter an e-mail address such as name@example.com.'],
+    [{ email: 'a@example.com', password: '' }, 'Enter your password.'],
+    [{ email: 'a@example.com', password: 'x'.repeat(201) }, 'A password can have at most 200 characters.'],
+  ]) {
+    expect(await server.anyone.refusal(accountRoutes.signIn, { body })).toMatchObject({
+      status: 400,
+      message,
+    });
+  }
+});
+
+test('anyone can learn where to join', async ({ server, startServer }) => {
+  const websiteUrl = 'https://league.example.com/join';
+  const withSite = await startServer({ WEBSITE_URL: websiteUrl });
+  expect(await withSite.anyone.call(accountRoutes.about)).toEqual({ websiteUrl });
+  expect(await server.anyone.call(accountRoutes.about)).toEqual({ websiteUrl: null });
+});
+
+describe('the limit on failed sign-ins', () => {
+  test('gives a burst ten guesses, whether or not the address is known', async ({ server, league }) => {
+    for (const email of [league.member.email, 'nobody@example.com']) {
+      expect(statusCounts(await guess(server.anyone, email, 30))).toEqual({ 401: 10, 429: 20 });
+    }
+  });
+
+  test('then refuses even the right password, for 15 minutes', async ({ server: { anyone }, league }) => {
+    const { email } = league.member;
+    await guess(anyone, email, 10);
+    expect(await signIn(anyone, email.toUpperCase())).toEqual({
+      status: 429,
+      body: { code: 'too_many_tries', message: 'Too many tries. Wait 15 minutes, or set a new password.' },
+    });
+    skipAhead({ minutes: 15 });
+    expect(await signIn(anyone, email)).toMatchObject({ status: 200 });
+  });
+
+  test('counts no sign-in that succeeds, even many at once', async ({ server: { anyone }, league }) => {
+    await guess(anyone, league.member.email, 9);
+    expect(statusCounts(await together(15, () => signIn(anyone, league.member.email)))).toEqual({ 200: 15 });
+  });
+
+  test("leaves the rest of an arena's network alone", async ({ server: { anyone }, league }) => {
+    await guess(anyone, league.member.email, 60);
+    await together(20, (index) => signIn(anyone, `typo${index}@example.com`));
+    expect(await signIn(anyone, league.captain.email)).toMatchObject({ status: 200 });
+  });
+
+  const from = ({ url }, network) => callerAt(url, undefined, { 'x-forwarded-for': `192.0.2.${network}` });
+
+  test('spares a member on another network, until fifty guesses from all', async ({
+    startServer,
+    league,
+  }) => {
+    const server = await startServer({ TRUST_PROXY: 'loopback' });
+    const { email } = league.member;
+    await guess(from(server, 1), email, 60);
+    expect(await signIn(from(server, 100), email)).toMatchObject({ status: 200 });
+    await together(4, (index) => guess(from(server, 2 + index), email, 10));
+    expect(await signIn(from(server, 100), email)).toMatchObject({ status: 429 });
+  });
+
+  test('believes a forwarded address only from a trusted proxy', async ({ server, league }) => {
+    await guess(from(server, 1), league.member.email, 10);
+    expect(await signIn(from(server, 2), league.member.email)).toMatchObject({ status: 429 });
+  });
+});

@@ -1,0 +1,91 @@
+import { fileURLToPath } from 'node:url';
+import { healthRoutes } from '@floodlit/league/health';
+import { openPostgres } from '@floodlit/server/database/postgres';
+import { execaNode } from 'execa';
+import { expect, inject, onTestFinished } from 'vitest';
+import { openDesk, type Desk } from '../../support/desk';
+import { startLink } from '../../support/link';
+import { createDatabase } from '../../support/postgres';
+import { serverAt } from '../support/caller';
+import { ENVIRONMENT } from '../support/environment';
+import { withMail } from '../support/fixtures';
+import { seedSmallLeague } from '../support/league';
+
+const MAIN = fileURLToPath(new URL('../../../apps/server/src/main.ts', import.meta.url));
+const LISTENING = /listening at (http:[^"]+)/;
+
+/** Runs the server's own entry point with these settings and no others. */
+export function runServer(env: Record<string, string | undefined>) {
+  const process = execaNode(MAIN, {
+    nodeOptions: ['--import=tsx'],
+    env,
+    extendEnv: false,
+    all: true,
+    reject: false,
+    ipc: false,
+  });
+  onTestFinished(async () => {
+    process.kill('SIGKILL');
+    await process;
+  });
+  return process;
+}
+
+export async function startInstance(DATABASE_URL: string, env: Record<string, string> = {}) {
+  const process = runServer({ ...ENVIRONMENT, DATABASE_URL, PORT: '0', ...env });
+  let log = '';
+  const url = await new Promise<string>((resolve, reject) => {
+    process.all.on('data', (chunk) => {
+      log += chunk;
+      const address = LISTENING.exec(log)?.[1];
+      if (address) resolve(address);
+    });
+    void process.then(() => reject(new Error(`The server stopped:\n${log}`)));
+  });
+  const server = serverAt(url);
+  return {
+    ...server,
+    process,
+    healthBecomes: (status: number) =>
+      expect.poll(() => server.anyone.send(healthRoutes.check)).toMatchObject({ status }),
+    /** Signs in, and kicks the match off unless it is in play already. */
+    async kickOff(admin: { email: string }, match: { id: string }) {
+      const desk = await openDesk((await server.as(admin)).call, match.id);
+      await desk.whistle('live');
+      return desk;
+    },
+  };
+}
+
+/** A new database that holds the small league. */
+export async function seededDatabase(clusterUrl = inject('clusterUrl')) {
+  const url = await createDatabase(clusterUrl);
+  const store = await openPostgres(url);
+  const league = await seedSmallLeague(store.db);
+  const [deputy] = await league.addMembers({ role: 'admin' });
+  const nextInArenaA = await league.addMatch({ week: 2 });
+  await store.close();
+  return { url, league: { ...league, deputy, nextInArenaA } };
+}
+
+/** A way to the database that can be cut or stalled. */
+export async function faultyLinkTo(databaseUrl: string) {
+  const link = await startLink(databaseUrl);
+  onTestFinished(link.close);
+  return { ...link, url: Object.assign(new URL(databaseUrl), { port: new URL(link.url).port }).href };
+}
+
+/** Records goals four at a time, brings on the fault among them, and gives the ids that were acknowledged. */
+export async function scoreUntilFailure(desk: Desk, fault: () => unknown) {
+  const acknowledged: string[] = [];
+  let failing: unknown;
+  async function keepScoring() {
+    for (;;) if (acknowledged.push(await desk.goal('home')) === 10) failing = fault();
+  }
+  await Promise.allSettled(Array.from({ length: 4 }, keepScoring));
+  await failing;
+  expect(acknowledged.length).toBeGreaterThanOrEqual(10);
+  return acknowledged;
+}
+
+export const test = withMail.skipIf(inject('engine') !== 'postgres');

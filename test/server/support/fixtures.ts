@@ -1,0 +1,53 @@
+/* eslint-disable no-empty-pattern -- Vitest reads a fixture's dependencies from its first parameter. */
+import { startMailCatcher } from '@floodlit/dev/mail-catcher';
+import { createServer } from '@floodlit/server/server';
+import { readSettings } from '@floodlit/server/settings';
+import { test as base, inject } from 'vitest';
+import { ago, openDesk } from '../../support/desk';
+import { serverAt } from './caller';
+import { ENVIRONMENT } from './environment';
+import { seedSmallLeague } from './league';
+import { openReusableStore } from './store';
+
+export const withMail = base.extend('mail', async ({}, { onCleanup }) => {
+  const mail = await startMailCatcher();
+  onCleanup(mail.close);
+  return mail;
+});
+
+/** Each test gets its own small league and its own server, on a loopback port. */
+export const test = withMail
+  .extend('store', { scope: 'worker' }, async ({}, { onCleanup }) => {
+    const store = await openReusableStore();
+    onCleanup(store.close);
+    return store;
+  })
+  .extend('db', async ({ store }) => {
+    await store.reset();
+    return store.db;
+  })
+  .extend('league', ({ db }) => seedSmallLeague(db))
+  // A server keeps reads in memory, so a test that writes rows itself does so before it reads them.
+  .extend('startServer', ({ store, mail, league: _seeded }, { onCleanup }) => {
+    const apps: Awaited<ReturnType<typeof createServer>>[] = [];
+    onCleanup(async () => {
+      for (const app of apps) await app.close();
+    });
+    return async (env: Record<string, string> = {}) => {
+      const settings = readSettings({ ...ENVIRONMENT, SMTP_URL: mail.url, LOG_LEVEL: 'error', ...env });
+      const app = await createServer({ store, settings });
+      apps.push(app);
+      return { app, ...serverAt(await app.listen({ host: '127.0.0.1', port: 0 })) };
+    };
+  })
+  .extend('server', ({ startServer }) => startServer())
+  .extend('admin', ({ server, league }) => server.as(league.admin))
+  .extend('member', ({ server, league }) => server.as(league.member))
+  // The admin's desks: Arena A's match is in its 13th minute, and Arena B's is still to come.
+  .extend('live', async ({ admin, league }) => {
+    const desk = await openDesk(admin.call, league.matchA.id);
+    await desk.whistle('live', ago({ minutes: 12 }));
+    return desk;
+  })
+  .extend('scheduled', ({ admin, league }) => openDesk(admin.call, league.matchB.id))
+  .skipIf(!inject('engine'));

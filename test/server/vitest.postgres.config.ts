@@ -1,0 +1,6 @@
+import { defineProject } from 'vitest/config';
+import { SERVER_TESTS } from './support/project.ts';
+
+export default defineProject({
+  test: { ...SERVER_TESTS, name: 'postgres', globalSetup: 'support/cluster.ts' },
+});
