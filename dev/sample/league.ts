@@ -9,7 +9,7 @@ import { inventMembers } from './members';
 import { playFixture } from './results';
 
 export const SAMPLE_TIME_ZONE = 'Europe/London';
-export const SEASON_WEEKS = 30;
+const SEASON_WEEKS = 30;
 
 /** How far today's programme has come. */
 const TODAY = {
