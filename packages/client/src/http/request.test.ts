@@ -42,3 +42,10 @@ test('a body that stalls is given up after 10 s', async () => {
   await vi.advanceTimersByTimeAsync(1);
   expect(failed).toHaveBeenCalledWith(expect.any(NoAnswer));
 });
+
+test('an answer that a sleeping phone finds on waking is no answer', async () => {
+  vi.useFakeTimers();
+  const answer = ask(async () => Response.json({ websiteUrl: null }));
+  vi.setSystemTime(Date.now() + 20 * 60_000);
+  await expect(answer).rejects.toThrow(NoAnswer);
+});

@@ -41,6 +41,7 @@ export async function request<R extends Route>(
   accessToken?: string,
 ): Promise<RouteAnswer<R>> {
   const hasBody = input.body !== undefined;
+  const deadline = Date.now() + timeoutMs;
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), timeoutMs);
   try {
@@ -54,6 +55,8 @@ export async function request<R extends Route>(
       signal: abort.signal,
     });
     const body: unknown = await response.json();
+    // A pocketed phone runs no timers, and may wake to an answer whose tokens have long expired.
+    if (Date.now() > deadline) throw new Error('The answer came too late.');
     if (!response.ok) throw new Refused(response.status, ErrorAnswer.parse(body));
     return route.answer.parse(body) as RouteAnswer<R>;
   } catch (error) {

@@ -1,4 +1,7 @@
 import type { Route } from '@floodlit/league/api';
+import type { ServerMessage } from '@floodlit/league/live';
+
+export type Pong = Extract<ServerMessage, { type: 'pong' }>;
 
 /** The topics whose reads should be fetched again, or after a gap, all reads. */
 export type Staleness = readonly string[] | 'all';
@@ -20,9 +23,14 @@ export function createChangeLog(deviceNow: () => number) {
     hear(topics: readonly string[], at = 0) {
       for (const topic of topics) heardAt.set(topic, Math.max(at, heardAt.get(topic) ?? 0));
     },
-    takeMissed(serverTime: number, changedAt: Record<string, number> = {}) {
-      // Early by the pong's time in transit, which at worst costs one needless refetch.
-      const since = (allFetched.serverTime ??= serverTime - (deviceNow() - allFetched.deviceTime));
+    takeMissed({ serverTime, changedAt = {} }: Pong, pingedAt = deviceNow()) {
+      // When the reads began, by the server's clock, is known only to within a round trip. A launch is busy
+      // and its round trip long, so the first pong takes the late bound and leaves doubtful cases to the next.
+      const bound = (readAt: number) => serverTime - (readAt - allFetched.deviceTime);
+      const since = allFetched.serverTime
+        ? Math.min(allFetched.serverTime, bound(deviceNow()))
+        : bound(pingedAt);
+      allFetched.serverTime = since;
       const missed = Object.entries(changedAt).filter(
         ([topic, at]) => at >= since && at > (heardAt.get(topic) ?? 0),
       );

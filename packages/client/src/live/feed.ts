@@ -4,7 +4,7 @@ import { createNanoEvents } from 'nanoevents';
 import type { Api } from '../http';
 import { createAlarm } from './alarm';
 import { createAnnouncer } from './announcer';
-import { createChangeLog, type Staleness } from './changeLog';
+import { createChangeLog, type Pong, type Staleness } from './changeLog';
 import { createLink, type LinkStatus, type OpenSocket } from './link';
 import { copiesIn, createMatchBook } from './matchBook';
 import { createRepair } from './repair';
@@ -75,13 +75,13 @@ export function createLiveFeed({ api, openSocket, now = () => Date.now(), ...opt
   });
   const isRunning = () => link.status() !== 'stopped';
 
-  function checkAgainst(pong: Extract<ServerMessage, { type: 'pong' }>, pingedAt: number | undefined) {
+  function checkAgainst(pong: Pong, pingedAt: number | undefined) {
     if (pingedAt !== undefined) clock.measure(pong.serverTime, pingedAt);
     const unreported = subscriptions.compare(Object.keys(pong.revs));
     // What a socket's first pong finds missing is already on its way, in answer to the subscribe.
     if (!isFirstPong) repair(pong.revs, unreported);
     isFirstPong = false;
-    const missed = changes.takeMissed(pong.serverTime, pong.changedAt);
+    const missed = changes.takeMissed(pong, pingedAt);
     if (missed.length > 0) events.emit('stale', missed);
     events.emit('pong');
   }

@@ -1,0 +1,13 @@
+import { expect, test } from 'vitest';
+import { createChangeLog } from './changeLog';
+
+test('a slow first pong refetches nothing from before the launch, and the next pong settles what it left open', () => {
+  let now = 10_000;
+  const changes = createChangeLog(() => now);
+  const changedAt = { clubs: 9_000, table: 10_010, fixtures: 10_090 };
+
+  now = 13_000;
+  expect(changes.takeMissed({ serverTime: 10_120, changedAt }, 10_100)).toEqual(['fixtures']);
+  now = 15_140;
+  expect(changes.takeMissed({ serverTime: 15_120, changedAt }, 15_100)).toEqual(['table']);
+});
