@@ -42,3 +42,15 @@ jest.mock('expo-linking', () => ({
 
 // Fonts count as loaded, so that icons draw in their first render.
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+
+// A cached query is collected minutes later, and that timer would keep Jest running.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, ms) => {
+    const timer = setTimeout(callback, ms);
+    timer.unref?.();
+    return timer;
+  },
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, ms) => setInterval(callback, ms),
+  clearInterval: (timer) => clearInterval(timer),
+});

@@ -1,4 +1,4 @@
-import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL, getLinkingURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import type { ScreenDefinition, ScreenParams } from '../shared/routing';
@@ -11,7 +11,8 @@ export const linking: LinkingOptions<ScreenParams> = {
   prefixes: [createURL('')],
   // The latest link, not the one that launched the app: it may have arrived during sign-in.
   getInitialURL: getLinkingURL,
-  // Home is /app/, which a reload finds without a redirect.
+  // React Navigation drops a trailing slash. Home keeps its own, so that a reload needs no redirect.
+  getStateFromPath: (path, config) => (path === '/app/' ? undefined : getStateFromPath(path, config)),
   getPathFromState: (...args) => getPathFromState(...args).replace(/^\/app(?=$|\?)/, '/app/'),
   config: {
     path: Platform.OS === 'web' ? 'app' : undefined,

@@ -23,7 +23,11 @@ export function AccountButton() {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Touchable label="Your account" className="items-end justify-center" onPress={() => setOpen(true)}>
+      <Touchable
+        label="Your account"
+        className="-mr-1 items-center justify-center rounded-full"
+        onPress={() => setOpen(true)}
+      >
         <Avatar name={member.name} photoUrl={member.photoUrl} />
       </Touchable>
       <Sheet

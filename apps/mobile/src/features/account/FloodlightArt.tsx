@@ -7,14 +7,21 @@ import { Beam, Lamp, Text, Wordmark } from '../../shared/ui';
 
 const WIDTH = 390;
 const HEIGHT = 380;
-const SMALLEST_SCALE = 0.55;
+/** How far the beam runs past each side of the scene. */
+const SPILL = 30;
+const SMALLEST_SCALE = 0.45;
 
 function Scene({ scale }: { scale: number }) {
   return (
     <Rise className="absolute inset-x-0 items-center">
-      <Svg aria-hidden width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+      <Svg
+        aria-hidden
+        width={(WIDTH + 2 * SPILL) * scale}
+        height={HEIGHT * scale}
+        viewBox={`${-SPILL} 0 ${WIDTH + 2 * SPILL} ${HEIGHT}`}
+      >
         <Lamp x={139} y={32} />
-        <Beam outline="M148 118h94l148 216v40H0v-40z" strength={0.5} />
+        <Beam outline="M148 118h94l178 258H-30z" strength={0.5} />
         <G fill="none" stroke={colors.lime} strokeOpacity={0.4} strokeWidth={1.5} strokeLinejoin="round">
           <Path d="M82 288h226l51 65H31zM195 288v65M72 301h41l-22 36H44M318 301h-41l22 36h47" />
           <Ellipse cx={195} cy={318} rx={37} ry={13} />
@@ -29,9 +36,11 @@ function Scene({ scale }: { scale: number }) {
         >
           Floodlit
         </Text>
-        <Text variant={scale < 0.9 ? 'caption' : 'label'} weight="medium" maxFontSizeMultiplier={1.3}>
-          Your league, live from both arenas
-        </Text>
+        {scale > 0.56 && (
+          <Text variant={scale < 0.9 ? 'caption' : 'label'} weight="medium" maxFontSizeMultiplier={1.3}>
+            Your league, live from both arenas
+          </Text>
+        )}
       </View>
     </Rise>
   );
@@ -42,7 +51,7 @@ export function FloodlightArt() {
   const [scale, setScale] = useState<number>();
   return (
     <View
-      className="min-h-14 grow-[100] items-center justify-center"
+      className="min-h-14 grow-[100] items-center justify-center overflow-hidden"
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen that is covered by another measures nothing on the web.
         if (layout.width > 0) setScale(Math.min(layout.width / WIDTH, layout.height / HEIGHT));

@@ -1,0 +1,6 @@
+export interface RemoteImageProps {
+  uri: string;
+  size: number;
+  fit: 'contain' | 'cover';
+  onError: () => void;
+}
