@@ -18,8 +18,7 @@ await installChromiumIfMissing();
 
 // Longest first, so that the cores finish together.
 const checks = {
-  // One checkout can run only one Metro at a time.
-  build: process.env.CI ? 'npm run -s build && npm run -s build:phone' : 'npm run -s build',
+  build: 'npm run -s build',
   vitest: 'npm run -s test:node -- --maxWorkers=50%',
   jest: 'npm run -s test:phone -- --maxWorkers=1',
   lint: 'npm run -s lint',

@@ -19,7 +19,23 @@ export interface PhoneOptions extends BrowserContextOptions {
 
 const PHONE = { viewport: { width: 390, height: 844 }, isMobile: true, hasTouch: true, locale: 'en-GB' };
 
-const following = new WeakSet<Page>();
+/** What each page's newest socket has received. */
+const heard = new WeakMap<Page, string[]>();
+
+// Playwright's `storageState` would do this through a second page, which costs a process.
+async function plantSession(page: Page, baseUrl: string, login: Login) {
+  const tokens = memoryTokens();
+  await createApi({ baseUrl, tokens }).signIn(logins[login]);
+  await page.addInitScript(
+    (session) => {
+      // Only once, so that a reload finds whatever the app has left.
+      if (location.protocol !== 'http:' || sessionStorage.getItem('planted')) return;
+      sessionStorage.setItem('planted', 'yes');
+      localStorage.setItem('floodlit.tokens', JSON.stringify(session));
+    },
+    await tokens.read(),
+  );
+}
 
 /** A blank page with storage of its own, in which the app will start signed in. */
 export async function newPhone(
@@ -28,23 +44,25 @@ export async function newPhone(
   login: Login | null,
   { link, clock, ...options }: PhoneOptions = {},
 ) {
-  const origin = link?.url ?? serverUrl;
-  const tokens = memoryTokens();
-  if (login) await createApi({ baseUrl: serverUrl, tokens }).signIn(logins[login]);
-  const localStorage = login ? [{ name: 'floodlit.tokens', value: JSON.stringify(await tokens.read()) }] : [];
-  const storageState = { cookies: [], origins: [{ origin, localStorage }] };
-  const context = await browser.newContext({ ...PHONE, baseURL: origin, storageState, ...options });
+  const baseURL = link?.url ?? serverUrl;
+  const context = await browser.newContext({ ...PHONE, baseURL, ...options });
   if (clock) await context.clock.install({ time: clock });
   const page = await context.newPage();
+  if (login) await plantSession(page, serverUrl, login);
   page.on('websocket', (socket) => {
-    following.delete(page);
-    socket.on('framereceived', ({ payload }) => payload.includes('"match.update"') && following.add(page));
+    const frames: string[] = [];
+    heard.set(page, frames);
+    socket.on('framereceived', ({ payload }) => frames.push(String(payload)));
   });
   return page;
 }
 
 /** Waits until the page's newest socket follows a match. A score on screen may have come by HTTP. */
-export const socketIsLive = (page: Page) => expect.poll(() => following.has(page)).toBe(true);
+export async function socketIsLive(page: Page) {
+  for (const type of ['match.update', 'pong']) {
+    await expect.poll(() => heard.get(page)?.join() ?? '').toContain(`"type":"${type}"`);
+  }
+}
 
 // Chromium itself logs each refused or broken request, however well the app deals with it.
 const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
