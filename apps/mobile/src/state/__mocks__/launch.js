@@ -1,5 +1,4 @@
 import { FakeServer } from '@floodlit/client/__mocks__';
-import { afterEach, beforeEach, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanupAsync, render } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
