@@ -43,6 +43,7 @@ function ClubLine({ club, hasLost }: { club: Club; hasLost: boolean }) {
 
 function Remark({ match }: { match: Match }) {
   if (isProvisional(match)) return <Pill tone="yellow" label="Provisional" />;
+  if (match.awardReason) return <Pill tone="white" label="Awarded" />;
   if (!match.streamUrl || isOver(match)) return null;
   return (
     <View className="flex-row items-center gap-1">
@@ -85,7 +86,7 @@ export function FixtureRow({ match: listed }: { match: Match }) {
       {match.status === 'scheduled' ? (
         <Icon name="chevron-forward" size={16} tone="quiet" />
       ) : (
-        <View className="min-w-4 items-end">
+        <View className="min-w-4 items-end self-start">
           {sides.map(({ club, goals, hasLost }) => (
             <Text key={club.id} weight="bold" tone={hasLost ? 'secondary' : scoreTone}>
               {goals}

@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import { timeLabel } from '@floodlit/league/calendar';
+import { deskRoutes } from '@floodlit/league/desk';
+import { matchRoutes } from '@floodlit/league/matches';
+import { members } from '@floodlit/server/accounts/tables';
+import { clubs } from '@floodlit/server/clubs/tables';
+import { matches } from '@floodlit/server/matches/tables';
+import type { Page } from '@playwright/test';
+import { eq } from 'drizzle-orm';
+import { button, clock, expect, liveCard, score, test, timeline } from './support';
+
+const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+
+test('a match goes from its scheduled time through kick-off to a provisional result', async ({
+  open,
+  api,
+  arenaA,
+  arenaB,
+  deskFor,
+  standIn,
+}) => {
+  await Promise.all([arenaA.whistle('fulltime'), arenaB.whistle('fulltime')]);
+  const [next] = (await api('member')(matchRoutes.matchday)).upcoming;
+  const desk = await deskFor(next.id);
+  const page = await open('member', desk.path);
+  await expect(clock(page)).toHaveText(timeLabel(next.scheduledKickoff, standIn.settings.TIME_ZONE));
+  await expect(shown(page, 'Waiting for kick-off')).toBeVisible();
+  await expect(score(page)).toHaveCount(0);
+
+  await desk.whistle('live');
+  await expect(clock(page)).toHaveText("1'");
+  await expect(score(page)).toHaveText('0–0');
+
+  await desk.whistle('halftime');
+  await expect(shown(page, 'Half-time')).toBeVisible();
+
+  await desk.whistle('live');
+  await desk.whistle('fulltime');
+  await expect(clock(page)).toHaveText('Full time');
+  await expect(shown(page, 'Provisional')).toBeVisible();
+});
+
+const ENDINGS = {
+  signed: { fields: { status: 'signed' }, says: ['Signed'] },
+  disputed: { fields: { status: 'disputed' }, says: ['Provisional', /^Disputed\./] },
+  awarded: { fields: { status: 'signed', awardReason: 'Walkover' }, says: ['Awarded', /: Walkover$/] },
+} as const;
+
+for (const [ending, { fields, says }] of Object.entries(ENDINGS)) {
+  test(`a result that is ${ending} says so`, async ({ open, standIn }) => {
+    const { id } = standIn.league.live.A;
+    const ended = { ...fields, fulltimeAt: new Date().toISOString() };
+    await standIn.store.db.update(matches).set(ended).where(eq(matches.id, id));
+    const page = await open('member', `/app/match/${id}`);
+    await expect(shown(page, /Signed|Provisional|Disputed|Awarded|Walkover/)).toHaveText([...says]);
+  });
+}
+
+test('the stream button comes and goes with the link, and opens it outside the app', async ({
+  open,
+  api,
+  arenaA,
+  standIn,
+}) => {
+  const setStream = (streamUrl: string | null) =>
+    api('admin')(deskRoutes.setStream, { params: { id: arenaA.id }, body: { streamUrl } });
+  const page = await open('member', arenaA.path);
+  await expect(score(page)).toBeVisible();
+
+  await setStream(`${standIn.url}/health`);
+  const [stream] = await Promise.all([
+    page.context().waitForEvent('page'),
+    button(page, 'Watch stream').click(),
+  ]);
+  await expect(stream).toHaveURL(`${standIn.url}/health`);
+
+  await setStream(null);
+  await expect(button(page, 'Watch stream')).toHaveCount(0);
+  await expect(score(page)).toBeVisible();
+});
+
+test("lineups show both clubs' starters, with their goals", async ({ open, arenaA, standIn }) => {
+  const page = await open('member', arenaA.path);
+  await page.getByRole('tab', { name: 'Lineups' }).click();
+  for (const { name } of [arenaA.home, arenaA.away]) {
+    await expect(page.getByRole('group', { name: `${name} starters` }).getByRole('img')).toHaveCount(7);
+  }
+
+  const playerId = standIn.league.accounts.captain.id;
+  await arenaA.goal('home', { playerId });
+  await arenaA.goal('home', { playerId });
+  await expect(page.getByRole('img', { name: 'Nadia Brooks, Midfielder, Captain, 2 goals' })).toBeVisible();
+});
+
+test('a link to no match says so, and leads back to Home', async ({ open, arenaA }) => {
+  for (const id of [randomUUID(), 'cut-short']) {
+    const page = await open('member', `/app/match/${id}`);
+    await expect(shown(page, 'Match not found')).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(liveCard(page, arenaA, '0–0')).toBeVisible();
+  }
+});
+
+test('13–0 and 40-letter names fit a screen 320 wide', async ({ open, deskFor, standIn }) => {
+  const { db } = standIn.store;
+  const { id, homeId } = standIn.league.live.A;
+  const name = 'Wolverhamptonshire Featherstonehaugh-Lee';
+  await db.update(clubs).set({ name }).where(eq(clubs.id, homeId));
+  await db.update(members).set({ name }).where(eq(members.clubId, homeId));
+  const desk = await deskFor(id);
+  for (let minute = 1; minute <= 13; minute++) await desk.goal('home', { minute });
+
+  const page = await open('member', '/app/', { viewport: { width: 320, height: 568 } });
+  const misfits = () =>
+    page.locator('div[dir=auto]:visible').evaluateAll((texts) => {
+      const boxes = texts.map((text) => text.getBoundingClientRect());
+      const overlap = (a: DOMRect, b: DOMRect) =>
+        a !== b && a.left < b.right - 1 && b.left < a.right - 1 && a.top === b.top;
+      return texts
+        .filter(
+          (_, at) =>
+            boxes[at].left < 0 || boxes[at].right > 320 || boxes.some((box) => overlap(box, boxes[at])),
+        )
+        .map((text) => text.textContent);
+    });
+  await expect(liveCard(page, desk, '13–0')).toContainText('12 more');
+  expect(await misfits()).toEqual([]);
+
+  await liveCard(page, desk, '13–0').click();
+  await expect(timeline(page)).toHaveCount(13);
+  expect(await misfits()).toEqual([]);
+});
