@@ -1,8 +1,11 @@
+import { createRequire } from 'node:module';
 import { program } from 'commander';
 import { execa } from 'execa';
-import { lanNetwork } from 'lan-network';
 import { fromRoot } from '../paths';
 import { portOption, presentStandIn, runCommand, USUAL_PORT } from './terminal';
+
+// This package can only be required.
+const { lanNetwork } = createRequire(import.meta.url)('lan-network') as typeof import('lan-network');
 
 const LOOPBACK = ['127.0.0.1', 'localhost'];
 
