@@ -1,5 +1,3 @@
-/* global jest */
-
 const memberWith = (status) => ({
   id: '0b0e7c52-5d0e-4c5b-9f0a-6f1f3a2d9c11',
   authId: 'auth-1',

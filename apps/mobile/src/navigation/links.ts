@@ -12,7 +12,8 @@ export const linking: LinkingOptions<ScreenParams> = {
   // The latest link, not the one that launched the app: it may have arrived during sign-in.
   getInitialURL: getLinkingURL,
   // React Navigation drops a trailing slash. Home keeps its own, so that a reload needs no redirect.
-  getStateFromPath: (path, config) => (path === '/app/' ? undefined : getStateFromPath(path, config)),
+  getStateFromPath: (path, config) =>
+    path === '/app/' ? { routes: [{ name: 'Tabs' }] } : getStateFromPath(path, config),
   getPathFromState: (...args) => getPathFromState(...args).replace(/^\/app(?=$|\?)/, '/app/'),
   config: {
     path: Platform.OS === 'web' ? 'app' : undefined,

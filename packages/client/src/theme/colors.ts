@@ -22,18 +22,6 @@ export const colors = {
 
 export type ColorName = keyof typeof colors;
 
-/** Main and trim colours for a club that has no crest. */
-export const kitColors = [
-  ['#1F5FE0', '#FFFFFF'],
-  ['#D62F3A', '#FFFFFF'],
-  ['#F08A3C', '#2B1A10'],
-  ['#F5C828', '#16161A'],
-  ['#128060', '#FFFFFF'],
-  ['#7440DC', '#FFFFFF'],
-  ['#7CCBF5', '#12294D'],
-  ['#9C1F45', '#A9D8F5'],
-] as const;
-
 /** `color` is six-digit hex, and `alpha` runs from 0 to 1. */
 export const withAlpha = (color: string, alpha: number) =>
   color +

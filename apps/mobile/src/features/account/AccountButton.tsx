@@ -8,7 +8,7 @@ import { SignOutButton } from './SignOutButton';
 
 function Fact({ label, value }: { label: string; value: string }) {
   return (
-    <View accessible className="grow basis-32 gap-0.5 rounded-xl bg-page px-4 py-3">
+    <View accessible className="min-w-[45%] max-w-full grow gap-0.5 rounded-xl bg-page px-4 py-3">
       <Text variant="caption" tone="secondary">
         {label}
       </Text>

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,7 +26,14 @@ const Handle = () => <View className="mb-1 mt-2 h-1 w-10 self-center rounded-ful
 export function Panel({ open, title, onClose, action, cancelLabel = 'Cancel', children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
-  useEffect(() => (open ? sheet.current?.expand() : sheet.current?.close()), [open]);
+  const [swipes, setSwipes] = useState(0);
+  // Also runs after a swipe, so that a sheet whose owner keeps it open comes back up.
+  useEffect(() => (open ? sheet.current?.expand() : sheet.current?.close()), [open, swipes]);
+
+  function onSwipedAway() {
+    onClose();
+    setSwipes((count) => count + 1);
+  }
 
   return (
     <GestureHandlerRootView>
@@ -40,7 +47,7 @@ export function Panel({ open, title, onClose, action, cancelLabel = 'Cancel', ch
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        onClose={open ? onClose : undefined}
+        onClose={open ? onSwipedAway : undefined}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View className="gap-3 px-4" style={{ paddingBottom: Math.max(insets.bottom, 16) }}>
@@ -53,10 +60,10 @@ export function Panel({ open, title, onClose, action, cancelLabel = 'Cancel', ch
             {children}
             {action && (
               <View className="mt-2 flex-row flex-wrap gap-2">
-                <View className="grow basis-32">
+                <View className="min-w-[45%] max-w-full grow">
                   <Button kind="secondary" label={cancelLabel} onPress={onClose} />
                 </View>
-                <View className="grow basis-32">{action}</View>
+                <View className="min-w-[45%] max-w-full grow">{action}</View>
               </View>
             )}
           </View>

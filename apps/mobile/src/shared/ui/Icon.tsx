@@ -1,6 +1,7 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import type Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
 import { colors, type ColorName } from '@floodlit/client/theme';
+import { Glyph } from './Glyph';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -14,7 +15,7 @@ interface Props {
 export function Icon({ name, size = 20, tone = 'white' }: Props) {
   return (
     <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
-      <Ionicons name={name} size={size} color={colors[tone]} />
+      <Glyph name={name} size={size} color={colors[tone]} />
     </View>
   );
 }

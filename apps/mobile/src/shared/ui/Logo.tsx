@@ -33,7 +33,7 @@ export function Beam({ outline, strength }: { outline: string; strength: number 
   );
 }
 
-export function Logo({ size }: { size: number }) {
+function Logo({ size }: { size: number }) {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 170 170">
       <Lamp x={29} y={0} />
