@@ -54,12 +54,13 @@ test('malformed credentials get a message to act on', async ({ server }) => {
   }
 });
 
-test('anyone can learn where to join', async ({ server, startServer }) => {
-  const websiteUrl = 'https://league.example.com/join';
-  const withSite = await startServer({ WEBSITE_URL: websiteUrl });
-  expect(await withSite.anyone.call(accountRoutes.about)).toEqual({ websiteUrl });
-  expect(await server.anyone.call(accountRoutes.about)).toEqual({ websiteUrl: null });
-});
+test.for(['https://league.example.com/join', null])(
+  'anyone can learn that the website is %s',
+  async (websiteUrl, { startServer }) => {
+    const { anyone } = await startServer({ WEBSITE_URL: websiteUrl ?? '' });
+    expect(await anyone.call(accountRoutes.about)).toEqual({ websiteUrl });
+  },
+);
 
 describe('the limit on failed sign-ins', () => {
   test('gives a burst ten guesses, whether or not the address is known', async ({ server, league }) => {

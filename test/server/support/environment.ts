@@ -1,10 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { SAMPLE_ENVIRONMENT } from '@floodlit/dev/environment';
 
-/** Every required setting. The two addresses lead nowhere until a fixture replaces them. */
-export const ENVIRONMENT = {
-  DATABASE_URL: 'postgres://database.invalid/floodlit',
-  SMTP_URL: 'smtp://mail.invalid',
-  TOKEN_SECRET: randomUUID(),
-  MAIL_FROM: 'League <league@example.com>',
-  TIME_ZONE: 'Europe/London',
-};
+/** Every required setting. Its database and mail addresses lead nowhere until a fixture replaces them. */
+export const ENVIRONMENT = { ...SAMPLE_ENVIRONMENT, SMTP_URL: 'smtp://mail.invalid', LOG_LEVEL: 'info' };

@@ -1,10 +1,12 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Member } from '@floodlit/league/accounts';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { createMailer, type Letter } from '../mail/mailer';
 import { CODE_MINUTES, issueCode } from './resetCodes';
 import { members } from './tables';
+
+const ANSWER_MS = 100;
 
 const codeLetter = ({ name, email }: Member, code: string): Letter => ({
   to: { name, address: email },
@@ -19,8 +21,8 @@ const codeLetter = ({ name, email }: Member, code: string): Letter => ({
 });
 
 /**
- * Gives `sendCode(email)`, which returns before the code is made and sent: waiting would tell the
- * caller that the address is known.
+ * Gives `sendCode(email)`, which takes the same time for every address. Waiting for the letter would
+ * tell the caller that the address is known.
  */
 export function createCodeSender({ app, db, settings }: Context) {
   const sendMail = createMailer(settings);
@@ -28,17 +30,18 @@ export function createCodeSender({ app, db, settings }: Context) {
   app.addHook('onClose', () => Promise.all(underWay));
 
   async function deliver(member: Member) {
-    await setImmediate();
     const code = await issueCode(db, settings.TOKEN_SECRET, member.id);
     if (code) await sendMail(codeLetter(member, code));
   }
 
-  return async (email: string) => {
+  async function beginDelivery(email: string) {
     const [member] = await db.select().from(members).where(eq(members.email, email));
     if (!member) return;
     const delivery = deliver(member)
       .catch((err: unknown) => app.log.error({ err, memberId: member.id }, 'A reset code was not sent'))
       .finally(() => underWay.delete(delivery));
     underWay.add(delivery);
-  };
+  }
+
+  return (email: string) => Promise.all([sleep(ANSWER_MS), beginDelivery(email)]);
 }

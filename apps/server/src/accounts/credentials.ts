@@ -1,9 +1,13 @@
+import type { PasswordChange } from '@floodlit/league/accounts';
 import { and, eq } from 'drizzle-orm';
+import type { z } from 'zod';
 import type { Writing } from '../changes/changes';
+import type { Context } from '../context';
 import type { Database } from '../database/store';
 import { found } from '../http/refusal';
 import { sessions } from '../sessions/tables';
-import { matchesHash } from './passwords';
+import { hashPassword, matchesHash } from './passwords';
+import { redeemCode, tryCode } from './resetCodes';
 import { endSessions, openSession } from './sessions';
 import { members, passwords } from './tables';
 
@@ -28,8 +32,7 @@ export async function admitByPassword(db: Database, email: string, password: str
   });
 }
 
-/** Stores the hash, ends all the member's sessions and opens a new one. */
-export async function replacePassword(writing: Writing, memberId: string, hash: string) {
+async function replacePassword(writing: Writing, memberId: string, hash: string) {
   const { db } = writing;
   await db
     .insert(passwords)
@@ -37,4 +40,18 @@ export async function replacePassword(writing: Writing, memberId: string, hash: 
     .onConflictDoUpdate({ target: passwords.memberId, set: { hash } });
   await endSessions(writing, eq(sessions.memberId, memberId));
   return openSession(db, found(await db.select().from(members).where(eq(members.id, memberId)), 'member'));
+}
+
+/** If the code is right: sets the password, ends all the member's sessions and opens a new one. */
+export async function admitByCode({ db, write, settings }: Context, change: z.infer<typeof PasswordChange>) {
+  // Hashed whatever the outcome: that hides the time spent on counting a known address's try.
+  const [hash, codeId] = await Promise.all([
+    hashPassword(change.password),
+    tryCode(db, settings.TOKEN_SECRET, change.email, change.code),
+  ]);
+  if (!codeId) return undefined;
+  return write(async (writing) => {
+    const memberId = await redeemCode(writing.db, codeId);
+    return memberId ? replacePassword(writing, memberId, hash) : undefined;
+  });
 }

@@ -32,14 +32,14 @@ export const issueCode = (db: Database, secret: string, memberId: string) =>
   });
 
 /**
- * Gives the member's id and uses the code up, or spends one of its tries and gives null.
+ * Gives the id of the address's code if this is it. Otherwise it spends one of that code's tries.
  * It is one statement, so that guesses sent together can't share a try.
  */
-export async function redeemCode(db: Database, secret: string, email: string, code: string) {
+export async function tryCode(db: Database, secret: string, email: string, code: string) {
   const isRight = sql<boolean>`${resetCodes.hash} = ${digest(secret, code)}`;
   const [tried] = await db
     .update(resetCodes)
-    .set({ triesLeft: sql`case when ${isRight} then 0 else ${resetCodes.triesLeft} - 1 end` })
+    .set({ triesLeft: sql`${resetCodes.triesLeft} - case when ${isRight} then 0 else 1 end` })
     .from(members)
     .where(
       and(
@@ -49,6 +49,16 @@ export async function redeemCode(db: Database, secret: string, email: string, co
         gt(resetCodes.createdAt, minutesAgo(CODE_MINUTES)),
       ),
     )
-    .returning({ memberId: resetCodes.memberId, isRight });
-  return tried?.isRight ? tried.memberId : null;
+    .returning({ id: resetCodes.id, isRight });
+  return tried?.isRight ? tried.id : undefined;
+}
+
+/** Uses a code up and gives its member's id, unless another request got there first. */
+export async function redeemCode(db: Database, id: string) {
+  const [redeemed] = await db
+    .update(resetCodes)
+    .set({ triesLeft: 0 })
+    .where(and(eq(resetCodes.id, id), gt(resetCodes.triesLeft, 0)))
+    .returning({ memberId: resetCodes.memberId });
+  return redeemed?.memberId;
 }

@@ -5,14 +5,13 @@ import { Refusal } from '../http/refusal';
 import { readRules } from '../seasons/current';
 import { sessions } from '../sessions/tables';
 import { createCodeSender } from './codeLetters';
-import { admitByPassword, replacePassword } from './credentials';
+import { admitByCode, admitByPassword } from './credentials';
 import { editMember } from './editor';
 import { createGuessLimit } from './guessLimit';
-import { hashPassword } from './passwords';
-import { redeemCode } from './resetCodes';
 import { endSessions, renewSession, type Grant } from './sessions';
 
 const DONE = { ok: true } as const;
+const WRONG_CODE = 'This code is wrong or has expired. Check it, or ask for a new one.';
 
 export function serveAccounts(context: Context) {
   const { serve, db, write, tokens, settings } = context;
@@ -43,21 +42,10 @@ export function serveAccounts(context: Context) {
     return DONE;
   });
 
-  serve(accountRoutes.setPassword, async ({ body: { email, code, password }, request: { ip } }) => {
-    // Hashed whatever the outcome: that hides the time spent on counting a known address's try.
-    const hashing = hashPassword(password);
-    const resetting = write(async (writing) => {
-      const memberId = await redeemCode(writing.db, settings.TOKEN_SECRET, email, code);
-      return memberId ? replacePassword(writing, memberId, await hashing) : null;
-    });
-    const [grant] = await Promise.all([resetting, hashing]);
-    if (!grant)
-      throw new Refusal(
-        400,
-        'wrong_code',
-        'This code is wrong or has expired. Check it, or ask for a new one.',
-      );
-    await guesses.forgive({ email, ip });
+  serve(accountRoutes.setPassword, async ({ body, request: { ip } }) => {
+    const grant = await admitByCode(context, body);
+    if (!grant) throw new Refusal(400, 'wrong_code', WRONG_CODE);
+    await guesses.forgive({ email: body.email, ip });
     return signedIn(grant);
   });
 
