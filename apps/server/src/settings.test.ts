@@ -29,6 +29,7 @@ test.for([
   ['MAIL_FROM', 'The Committee'],
   ['TIME_ZONE', 'Europe/Larkhill'],
   ['WEBSITE_URL', 'javascript:void(0)'],
+  ['TRUST_PROXY', '10.0.0.0/8, localhost'],
   ['PORT', '65536'],
   ['LOG_LEVEL', 'loud'],
   ['ACCESS_TOKEN_SECONDS', '15m'],

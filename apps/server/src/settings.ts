@@ -14,6 +14,16 @@ const numberBetween = (min: number, max: number) => {
   return z.coerce.number(hint).int(hint).min(min, hint).max(max, hint);
 };
 
+const ProxyRange = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+const isProxyList = (list: string) =>
+  list.split(',').every((range) => ProxyRange.safeParse(range.trim()).success);
+
 const SECRET_HINT = 'a random string of at least 32 characters, as from `openssl rand -hex 32`';
 const SENDER_HINT = 'a sender such as "League <league@example.com>"';
 const ZONE_HINT = "the league's time zone, such as Europe/London";
@@ -27,7 +37,10 @@ const Environment = z.object({
   TIME_ZONE: z.string(ZONE_HINT).refine(isTimeZone, ZONE_HINT),
   WEBSITE_URL: z.url({ protocol: /^https?$/, error: 'an http:// or https:// address' }).optional(),
   /** The addresses or ranges of reverse proxies whose X-Forwarded headers are believed, with commas between. */
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(isProxyList, '"loopback", or IP addresses or ranges with commas between')
+    .optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: numberBetween(0, 65_535).default(3000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info'], 'silent, error, warn or info').default('info'),
