@@ -1,10 +1,11 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './support/chromium';
 
 export default defineConfig({
   testMatch: '**/*.spec.ts',
   fullyParallel: true,
-  workers: '100%',
+  workers: availableParallelism(),
   reporter: 'list',
   // These only end a test that hangs, so they leave room for a slow, busy machine.
   timeout: 90_000,

@@ -1,8 +1,20 @@
-import { addDays } from 'date-fns';
-import { banner, expect, liveCard, score, socketIsLive, test, timeline } from './support';
+import { addDays, addMinutes } from 'date-fns';
+import { ago, banner, clock, expect, liveCard, score, socketIsLive, test, timeline } from './support';
 
 const API_CALL = /^\w+ \/(?!app\/|live$|crests\/)/;
 const LAUNCH_CALLS = ['GET /clubs', 'GET /matchday', 'GET /me'];
+
+async function relaunchOffline(page, path, meanwhile = async () => {}) {
+  await page.goto('about:blank');
+  await meanwhile();
+  // A phone has the app's own files installed, so those still load.
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/app/'),
+    (route) => route.abort(),
+  );
+  await page.routeWebSocket('/live', (socket) => socket.close());
+  await page.goto(path);
+}
 
 test('a launch reaches both scores with three requests, none waiting on another', async ({
   open,
@@ -46,19 +58,43 @@ test('a launch with no server, 30 days on, shows the last score and timeline und
   await arenaA.goal('away');
   const page = await open('member');
   await expect(liveCard(page, arenaA, '0–1')).toBeVisible();
-  await page.goto('about:blank');
 
-  // A phone has the app's own files installed, so those still load.
-  await page.route(
-    ({ pathname }) => !pathname.startsWith('/app/'),
-    (route) => route.abort(),
-  );
-  await page.routeWebSocket('/live', (socket) => socket.close());
-  await page.clock.install({ time: addDays(new Date(), 30) });
-  await page.goto('/app/');
-
+  await relaunchOffline(page, '/app/', () => page.clock.install({ time: addDays(new Date(), 30) }));
   await expect(banner(page)).toHaveText(/^Offline · last synced \d\d:\d\d/);
   await liveCard(page, arenaA, '0–1').click();
   await expect(score(page)).toHaveText('0–1');
   await expect(timeline(page)).toHaveCount(1);
+});
+
+test('a launch whose fonts never arrive shows the scores and throws nothing', async ({ open, arenaA }) => {
+  const page = await open('member', 'about:blank');
+  await page.route(/\.(ttf|woff2)$/, (route) => route.abort());
+  await Promise.all([page.waitForEvent('requestfailed'), page.goto('/app/')]);
+
+  await socketIsLive(page);
+  await arenaA.goal('home');
+  await expect(liveCard(page, arenaA, '1–0')).toBeVisible();
+});
+
+test('an offline launch remembers that the phone is 10 minutes fast', async ({ open, arenaA }) => {
+  await arenaA.kickedOff(ago({ minutes: 12 }));
+  const page = await open('member', arenaA.path, { clock: addMinutes(new Date(), 10) });
+  await socketIsLive(page);
+  await expect(clock(page)).toHaveText("13'");
+
+  await relaunchOffline(page, arenaA.path);
+  await expect(banner(page)).toBeVisible();
+  await expect(clock(page)).toHaveText("13'");
+});
+
+test('a network flag stuck at "offline" stops nothing while the server answers', async ({ open, arenaA }) => {
+  const page = await open('member', 'about:blank');
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await page.goto('/app/');
+  await page.evaluate(() => dispatchEvent(new Event('offline')));
+
+  await liveCard(page, arenaA, '0–0').click();
+  await arenaA.goal('home');
+  await expect(score(page)).toHaveText('1–0');
+  await expect(banner(page)).toBeHidden();
 });
