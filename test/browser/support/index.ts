@@ -1,6 +1,7 @@
 export { default as logins } from '@floodlit/dev/logins.json' with { type: 'json' };
 export { expect } from '@playwright/test';
 export { ago } from '../../support/desk';
+export { expectAccessible } from './accessibility';
 export { backUp } from './backup';
 export { test } from './fixtures';
 export * from './page';
