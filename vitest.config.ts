@@ -2,6 +2,7 @@ import { configDefaults, defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    slowTestThreshold: 5_000,
     projects: [
       {
         test: {

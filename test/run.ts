@@ -18,9 +18,10 @@ await installChromiumIfMissing();
 
 // Longest first, so that the cores finish together.
 const checks = {
+  jest: 'npm run -s test:phone -- --maxWorkers=50%',
+  // Fault tests mostly wait, so a worker for each core still leaves room for the other commands.
+  vitest: 'npm run -s test:node -- --maxWorkers=100%',
   build: 'npm run -s build',
-  vitest: 'npm run -s test:node -- --maxWorkers=50%',
-  jest: 'npm run -s test:phone -- --maxWorkers=1',
   lint: 'npm run -s lint',
   types: 'npm run -s typecheck',
 };
