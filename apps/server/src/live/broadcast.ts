@@ -53,5 +53,7 @@ export async function broadcastChanges(
     inBackground(publishAll);
     tellStale({ topics: [...TOPICS] });
   });
+  // This instance can't know what changed before it started.
+  scoreboard.staleness.stamp({ topics: [...TOPICS] });
   await publishAll();
 }
