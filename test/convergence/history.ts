@@ -1,0 +1,91 @@
+import { on, once } from 'node:events';
+import { isRefusedWith } from '@floodlit/client/http';
+import { createChance } from '@floodlit/dev/sample/chance';
+import { signInAs } from '@floodlit/dev/sign-in';
+import { clubRoutes } from '@floodlit/league/clubs';
+import { deskRoutes } from '@floodlit/league/desk';
+import { LIVE_PATH } from '@floodlit/league/live';
+import { isInPlay, matchRoutes } from '@floodlit/league/matches';
+import { WebSocket } from 'ws';
+import { backUp } from '../browser/support/backup';
+import { randomEdit } from './edits';
+
+/** Subscribes, and gives a function that returns all that has arrived, ending with a new pong. */
+async function listen(member, matchIds) {
+  const headers = { authorization: `Bearer ${await member.accessToken()}` };
+  const socket = new WebSocket(member.baseUrl + LIVE_PATH, { headers });
+  const arrivals = on(socket, 'message');
+  await once(socket, 'open');
+  socket.send(JSON.stringify({ type: 'subscribe', matchIds }));
+  return async () => {
+    socket.send(JSON.stringify({ type: 'ping' }));
+    const messages = [];
+    while (messages.at(-1)?.type !== 'pong') messages.push(JSON.parse((await arrivals.next()).value[0]));
+    return messages;
+  };
+}
+
+/**
+ * Makes random changes to six matches on the real server, and notes after each what it pushed,
+ * its pong, and its answer to every read.
+ */
+export async function recordHistory(standIn, length) {
+  const chance = createChance('convergence');
+  const [admin, member] = await Promise.all(['admin', 'member'].map((login) => signInAs(login, standIn.url)));
+  const { live, upcoming, recent } = await member.call(matchRoutes.matchday);
+  const { week } = live[0];
+  const later = await member.call(matchRoutes.list, { query: { week: week + 5 } });
+  const cast = [...live, ...upcoming.slice(0, 2), recent.at(-1), later.matches[0]];
+  const matchIds = cast.map(({ id }) => id);
+  const clubs = await Promise.all(
+    cast
+      .flatMap(({ homeId, awayId }) => [homeId, awayId])
+      .map((id) => member.call(clubRoutes.one, { params: { id } })),
+  );
+  const players = clubs.flatMap(({ squad }) => squad);
+  const paths = ['/matchday', `/matches?week=${week}`, ...matchIds.map((id) => `/matches/${id}`)];
+  const headers = { authorization: `Bearer ${await member.accessToken()}` };
+  const steps = [];
+  let drain = await listen(member, matchIds);
+  let restore = await backUp(standIn.store.db);
+
+  async function note(cause) {
+    const pushed = await drain();
+    const read = async (url) => [url, (await standIn.server.inject({ url, headers })).json()];
+    steps.push({
+      cause,
+      pong: pushed.pop(),
+      pushed,
+      answers: Object.fromEntries(await Promise.all(paths.map(read))),
+    });
+  }
+
+  async function restart(cause) {
+    await standIn.restart(cause === 'restore' ? restore : undefined);
+    restore = await backUp(standIn.store.db);
+    drain = await listen(member, matchIds);
+    await note(cause);
+  }
+
+  async function edit() {
+    const matches = matchIds.map((id) => steps.at(-1).answers[`/matches/${id}`]);
+    const { name, input } = randomEdit(
+      chance,
+      chance.pick(matches, (match) => (isInPlay(match) ? 3 : 1)),
+      players,
+    );
+    try {
+      await admin.call(deskRoutes[name], input);
+      await note(name);
+    } catch (error) {
+      if (!isRefusedWith(error, 400, 409)) throw error;
+    }
+  }
+
+  await note('start');
+  while (steps.length < length) {
+    if (steps.length % 40 === 0) await restart(steps.length % 80 === 0 ? 'restore' : 'restart');
+    else await edit();
+  }
+  return { steps, matchIds, week };
+}
