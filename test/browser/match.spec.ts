@@ -51,7 +51,8 @@ for (const [ending, { fields, says }] of Object.entries(ENDINGS)) {
   test(`a result that is ${ending} says so`, async ({ open, standIn }) => {
     const { id } = standIn.league.live.A;
     const ended = { ...fields, fulltimeAt: new Date().toISOString() };
-    await standIn.store.db.update(matches).set(ended).where(eq(matches.id, id));
+    // A running server holds its matches in memory.
+    await standIn.restart(() => standIn.store.db.update(matches).set(ended).where(eq(matches.id, id)));
     const page = await open('member', `/app/match/${id}`);
     await expect(shown(page, /Signed|Provisional|Disputed|Awarded|Walkover/)).toHaveText([...says]);
   });
