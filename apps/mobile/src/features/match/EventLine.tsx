@@ -30,7 +30,7 @@ export function EventLine({ row, rail, clubs, isLit }: Props) {
       role="listitem"
       aria-label={spokenRow(row, clubs)}
       testID="timeline-event"
-      className={clsx(outward, 'items-center gap-[8px] py-1.5')}
+      className={clsx(outward, 'items-center gap-2 py-1.5')}
     >
       <Rail {...rail} />
       <View className={clsx(outward, 'flex-1 justify-end')}>
@@ -38,7 +38,7 @@ export function EventLine({ row, rail, clubs, isLit }: Props) {
       </View>
       <View
         className={clsx(
-          'min-h-[32px] min-w-[32px] items-center justify-center rounded-full px-0.5',
+          'min-h-8 min-w-8 items-center justify-center rounded-full px-0.5',
           isLit ? 'bg-lime' : 'bg-raised',
         )}
       >
@@ -46,7 +46,7 @@ export function EventLine({ row, rail, clubs, isLit }: Props) {
           {`${row.event.minute}'`}
         </Text>
       </View>
-      <View className={clsx(outward, 'flex-1 items-center gap-[8px]')}>
+      <View className={clsx(outward, 'flex-1 items-center gap-2')}>
         <IncidentIcon incident={row.incident} size={19} />
         <View className="flex-1">
           <Text variant="label" weight="semibold" numberOfLines={2} className={align}>
