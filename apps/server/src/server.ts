@@ -3,7 +3,7 @@ import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { serveAccounts } from './accounts/routes';
 import { serveClubs } from './clubs/routes';
-import { createContext } from './context';
+import { createContext, type Context } from './context';
 import type { Store } from './database/store';
 import { serveDesk } from './desk/routes';
 import { serveHealth } from './health/routes';
@@ -17,7 +17,15 @@ import { serveMatches } from './matches/routes';
 import { openFirstSeason } from './seasons/current';
 import type { Settings } from './settings';
 
-const RESOURCES = [serveLive, serveHealth, serveAccounts, serveClubs, serveMatches, serveLineups, serveDesk];
+const RESOURCES: ((context: Context) => Promise<void> | void)[] = [
+  serveLive,
+  serveHealth,
+  serveAccounts,
+  serveClubs,
+  serveMatches,
+  serveLineups,
+  serveDesk,
+];
 
 interface ServerParts {
   /** Stays open when the server closes: whoever opened it closes it. */

@@ -1,4 +1,3 @@
-/* eslint-disable no-empty-pattern -- Vitest reads a fixture's dependencies from its first parameter. */
 import { startMailCatcher } from '@floodlit/dev/mail-catcher';
 import { createServer } from '@floodlit/server/server';
 import { readSettings } from '@floodlit/server/settings';

@@ -85,5 +85,3 @@ export function createRouting(app: FastifyInstance, identify: Identify, derive: 
     },
   };
 }
-
-export type Routing = ReturnType<typeof createRouting>;

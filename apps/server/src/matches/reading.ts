@@ -22,7 +22,7 @@ export const readMatch = async (db: Database, id: string): Promise<Match> =>
   found(await selectMatches(db, eq(matches.id, id)), 'match');
 
 /** The events of the matches, earliest first. */
-export const readEvents = async (db: Database, matchIds: string[]): Promise<MatchEvent[]> =>
+const readEvents = async (db: Database, matchIds: string[]): Promise<MatchEvent[]> =>
   inMatchOrder(
     await db
       .select({ ...EVENT_COLUMNS, playerName: members.name, assistName: assistants.name })

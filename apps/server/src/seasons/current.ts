@@ -9,7 +9,7 @@ const JULY = 6;
 /** The current season's name, for use inside a query. */
 export const CURRENT_SEASON = sql<string>`(select name from ${seasons} where is_current)`;
 
-export const readCurrentSeason = async (db: Database) =>
+const readCurrentSeason = async (db: Database) =>
   found(await db.select().from(seasons).where(eq(seasons.isCurrent, true)), 'season');
 
 export async function readRules(db: Database): Promise<LeagueRules> {
@@ -19,7 +19,7 @@ export async function readRules(db: Database): Promise<LeagueRules> {
 }
 
 /** A name such as 2026/27 for the season that `date` falls in. */
-export function seasonNameAt(date: Date) {
+function seasonNameAt(date: Date) {
   const firstYear = date.getFullYear() - (date.getMonth() < JULY ? 1 : 0);
   return `${firstYear}/${String(firstYear + 1).slice(2)}`;
 }
