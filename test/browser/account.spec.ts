@@ -94,5 +94,5 @@ test('losing approval mid-match opens Pending and erases the league from the pho
 
   await api('admin')(accountRoutes.setStatus, { params, body: { status: 'approved' } });
   await button(page, 'Refresh').click();
-  await expect(page.getByText('0–1').first()).toBeVisible();
+  await expect(score(page)).toHaveText('0–1');
 });
