@@ -15,6 +15,14 @@ import { serveLive } from './live/routes';
 import { keepRevsAhead } from './matches/revs';
 import { serveMatches } from './matches/routes';
 import { openFirstSeason } from './seasons/current';
+import { serveTable } from './table/routes';
+import { servePlayers } from './players/routes';
+import { serveTeam } from './team/routes';
+import { serveEvents } from './events/routes';
+import { serveAlerts } from './alerts/routes';
+import { serveFantasy } from './fantasy/routes';
+import { serveOffice } from './office/routes';
+import { serveImports } from './imports/routes';
 import type { Settings } from './settings';
 
 const RESOURCES: ((context: Context) => Promise<void> | void)[] = [
@@ -25,6 +33,14 @@ const RESOURCES: ((context: Context) => Promise<void> | void)[] = [
   serveMatches,
   serveLineups,
   serveDesk,
+  serveTable,
+  servePlayers,
+  serveTeam,
+  serveEvents,
+  serveAlerts,
+  serveFantasy,
+  serveOffice,
+  serveImports,
 ];
 
 interface ServerParts {

@@ -4,4 +4,4 @@ export { serverNow, useClockOffset, useIsOffline, useLastSynced } from './connec
 export { DataProvider } from './DataProvider';
 export { useMatch, useMatchday, useMatchEvent, useNewest } from './matches';
 export { useAccountPhase, useLeague, useMember, useSessionExpired } from './profile';
-export { refetchOpenReads, useRead, type Read } from './reads';
+export { prefetchRead, refetchOpenReads, useRead, type Read } from './reads';

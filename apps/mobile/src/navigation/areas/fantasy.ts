@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from '../../shared/routing';
+
+export const fantasyScreens: ScreenDefinition[] = [];

@@ -1,0 +1,15 @@
+// One download on the web, made after Home has painted. As several, the code that they share would
+// be moved into the first download by the bundler.
+export * from '../features/alerts';
+export * from '../features/club';
+export * from '../features/directory';
+export * from '../features/events';
+export * from '../features/fantasy';
+export * from '../features/fixtures';
+export * from '../features/leaderboards';
+export * from '../features/more';
+export * from '../features/pass';
+export * from '../features/player';
+export * from '../features/settings';
+export * from '../features/table';
+export * from '../features/team';
