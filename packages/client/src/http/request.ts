@@ -48,10 +48,10 @@ export async function request<R extends Route>(
     const response = await fetch(baseUrl + pathOf(route, input), {
       method: route.method,
       headers: {
-        ...(hasBody && { 'content-type': 'application/json' }),
+        ...(hasBody && { 'content-type': route.fileType ?? 'application/json' }),
         ...(accessToken && { authorization: `Bearer ${accessToken}` }),
       },
-      body: hasBody ? JSON.stringify(input.body) : undefined,
+      body: route.fileType ? (input.body as RequestInit['body']) : JSON.stringify(input.body),
       signal: abort.signal,
     });
     const body: unknown = await response.json();

@@ -15,6 +15,8 @@ export interface Route {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** Set when the body is a file's bytes, sent with this content type, and not JSON. */
+  fileType?: 'text/csv';
   answer: z.ZodType;
   /** The changes that make this read stale, in the server's cache and in every client's. */
   follows?: readonly Topic[];
