@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { Player } from '../accounts';
 import { Id, Instant } from '../api';
+import { Minute } from './match';
 
 export const Lineup = z.object({
   id: Id,
@@ -14,6 +15,13 @@ export const Lineup = z.object({
 });
 export type Lineup = z.infer<typeof Lineup>;
 
-/** A match's submitted lineups, and the approved players whom they name. */
-export const TeamSheets = z.object({ lineups: z.array(Lineup), players: z.array(Player) });
+export const Substitution = z.object({ id: Id, lineupId: Id, offId: Id, onId: Id, minute: Minute });
+export type Substitution = z.infer<typeof Substitution>;
+
+/** A match's submitted lineups, their substitutions in the order made, and the approved players whom they name. */
+export const TeamSheets = z.object({
+  lineups: z.array(Lineup),
+  substitutions: z.array(Substitution),
+  players: z.array(Player),
+});
 export type TeamSheets = z.infer<typeof TeamSheets>;

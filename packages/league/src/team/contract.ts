@@ -1,0 +1,110 @@
+import { z } from 'zod';
+import { defineRoutes, Id, IdParams } from '../api';
+import { Lineup } from '../matches';
+import { AvailabilitySave, Selection, Swap, Verdict } from './entries';
+import { Availability, Dugout, Duty, NotedAvailability, OpenResult, PrivateNote } from './records';
+
+const onOwnMatch = { access: 'captain', params: IdParams, answer: Dugout } as const;
+const onAvailability = {
+  ...onOwnMatch,
+  path: '/matches/:id/availability',
+  answer: z.object({ players: z.array(Availability) }),
+};
+const onSwap = {
+  ...onOwnMatch,
+  path: '/matches/:id/substitutions/:subId',
+  params: IdParams.extend({ subId: Id }),
+};
+
+/** What a captain or vice-captain reads and writes, always for their own club. */
+export const teamRoutes = defineRoutes({
+  duties: {
+    method: 'GET',
+    path: '/team/duties',
+    summary: "The club's match in play, next match and unsigned results, with how far each has got",
+    access: 'captain',
+    answer: z.object({ duties: z.array(Duty) }),
+    follows: ['team', 'fixtures', 'members'],
+  },
+  dugout: {
+    ...onOwnMatch,
+    method: 'GET',
+    path: '/matches/:id/dugout',
+    summary: "The club's squad, availability, check-ins, lineup and swaps for a match, and its sign-offs",
+    follows: ['team', 'members', 'rules'],
+  },
+  availability: {
+    ...onAvailability,
+    method: 'GET',
+    summary: "The club's availability for a match, without the notes",
+    follows: ['team', 'members'],
+  },
+  saveAvailability: {
+    ...onAvailability,
+    method: 'PUT',
+    summary: 'Save availability, with private notes to the admin',
+    body: AvailabilitySave,
+  },
+  submitLineup: {
+    ...onOwnMatch,
+    method: 'PUT',
+    path: '/matches/:id/lineup',
+    summary: 'Submit or replace the lineup, until kick-off',
+    body: Selection,
+    answer: Lineup,
+  },
+  checkIn: {
+    ...onOwnMatch,
+    method: 'PUT',
+    path: '/matches/:id/check-ins/:memberId',
+    params: IdParams.extend({ memberId: Id }),
+    summary: 'Check in a late arrival, who may then play',
+  },
+  swap: { ...onSwap, method: 'PUT', summary: 'Make a substitution; a known id changes nothing', body: Swap },
+  undoSwap: { ...onSwap, method: 'DELETE', summary: 'Undo the last substitution' },
+  signOff: {
+    ...onOwnMatch,
+    method: 'PUT',
+    path: '/matches/:id/signoff',
+    summary: 'Confirm or dispute the score at full time',
+    body: Verdict,
+  },
+});
+
+/** What the captains' work brings to the admin. */
+export const inboxRoutes = defineRoutes({
+  availability: {
+    method: 'GET',
+    path: '/admin/matches/:id/availability',
+    summary: "Both clubs' availability for a match, with the notes",
+    access: 'admin',
+    params: IdParams,
+    answer: z.object({ players: z.array(NotedAvailability) }),
+    follows: ['team', 'members'],
+  },
+  notes: {
+    method: 'GET',
+    path: '/admin/notes',
+    summary: "This season's private notes, newest first",
+    access: 'admin',
+    answer: z.object({ notes: z.array(PrivateNote) }),
+    follows: ['team', 'fixtures', 'members'],
+  },
+  openResults: {
+    method: 'GET',
+    path: '/admin/results',
+    summary: "Unsigned and disputed results, oldest first, with each club's decision and reason",
+    access: 'admin',
+    answer: z.object({ results: z.array(OpenResult) }),
+    follows: ['team', 'fixtures', 'members'],
+  },
+  enterLineup: {
+    method: 'PUT',
+    path: '/admin/matches/:id/lineups/:clubId',
+    summary: "Enter a club's missing lineup from its approved players, before or after kick-off",
+    access: 'admin',
+    params: IdParams.extend({ clubId: Id }),
+    body: Selection,
+    answer: Lineup,
+  },
+});

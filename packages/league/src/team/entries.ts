@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { Id, Instant, typedText, wholeNumber } from '../api';
+import { Minute } from '../matches';
+import { AvailabilityState, Decision } from './records';
+
+export const MAX_NOTE_LENGTH = 500;
+const MAX_PLAYERS = 200;
+
+const playerList = <Item extends z.ZodType>(item: Item) =>
+  z.array(item).max(MAX_PLAYERS, `Name at most ${MAX_PLAYERS} players.`);
+
+const isBlank = (text: unknown) => text === null || (typeof text === 'string' && text.trim() === '');
+
+const optionalText = (label: string) =>
+  z
+    .preprocess(
+      (text: string | null | undefined) => (isBlank(text) ? undefined : text),
+      typedText(label, MAX_NOTE_LENGTH).optional(),
+    )
+    .optional();
+
+export const AvailabilitySave = z.object({
+  /** The changed rows. One without a note keeps the note that it has. */
+  players: playerList(
+    z.object({ memberId: Id, state: AvailabilityState, note: optionalText('A note') }),
+  ).refine(
+    (rows) => new Set(rows.map(({ memberId }) => memberId)).size === rows.length,
+    'Name each player once.',
+  ),
+  /** Made by the caller. A save whose id is known changes nothing. */
+  saveId: Id.optional(),
+  /** When Save was tapped. A save that arrives late leaves alone whatever was changed after this. */
+  savedAt: Instant.optional(),
+});
+export type AvailabilitySave = z.infer<typeof AvailabilitySave>;
+
+export const Selection = z.object({
+  /** In the order of the pitch's slots: the goalkeeper, then each line from left to right. */
+  starters: playerList(Id),
+  bench: playerList(Id),
+  /** Of the lineup that this one replaces. */
+  version: z.int().nullish(),
+});
+export type Selection = z.infer<typeof Selection>;
+
+export const Swap = z.object({ offId: Id, onId: Id, minute: Minute.optional() });
+export type Swap = z.infer<typeof Swap>;
+
+export const DisputeReason = z.object({ reason: typedText('A reason', MAX_NOTE_LENGTH) });
+
+export const Verdict = z
+  .object({
+    decision: Decision,
+    reason: optionalText('A reason'),
+    homeGoals: wholeNumber('The home score', 0, 999),
+    awayGoals: wholeNumber('The away score', 0, 999),
+  })
+  .refine(({ decision, reason }) => decision === 'confirmed' || reason, 'A dispute needs a reason.');
+export type Verdict = z.infer<typeof Verdict>;

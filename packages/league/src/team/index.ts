@@ -1,0 +1,3 @@
+export * from './contract';
+export * from './entries';
+export * from './records';

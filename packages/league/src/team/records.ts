@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { Player } from '../accounts';
+import { Id, Instant } from '../api';
+import { Lineup, Match, Substitution } from '../matches';
+
+export const AvailabilityState = z.enum(
+  ['confirmed', 'unsure', 'not_coming', 'injured'],
+  'Availability must be confirmed, unsure, not_coming or injured.',
+);
+export type AvailabilityState = z.infer<typeof AvailabilityState>;
+
+/** As a club's captains see it: they learn that a note exists, never what it says. */
+export const Availability = z.object({
+  matchId: Id,
+  memberId: Id,
+  state: AvailabilityState,
+  hasNote: z.boolean(),
+  updatedBy: Id,
+  updatedAt: Instant,
+});
+export type Availability = z.infer<typeof Availability>;
+
+/** As the admin sees it. */
+export const NotedAvailability = Availability.extend({
+  clubId: Id,
+  name: z.string(),
+  note: z.string().nullable(),
+  notedAt: Instant.nullable(),
+  notedByName: z.string().nullable(),
+});
+export type NotedAvailability = z.infer<typeof NotedAvailability>;
+
+export const CheckIn = z.object({ matchId: Id, clubId: Id, memberId: Id, at: Instant });
+export type CheckIn = z.infer<typeof CheckIn>;
+
+export const Decision = z.enum(['confirmed', 'disputed'], 'The decision must be confirmed or disputed.');
+export type Decision = z.infer<typeof Decision>;
+
+export const ResultSignoff = z.object({
+  matchId: Id,
+  clubId: Id,
+  decision: Decision,
+  /** Goes to the admin and to the club that gave it. */
+  reason: z.string().nullable(),
+  at: Instant,
+  signedBy: Id,
+  signedByName: z.string(),
+});
+export type ResultSignoff = z.infer<typeof ResultSignoff>;
+
+export const PitchRules = z.object({ startersCount: z.int(), minWomenOnPitch: z.int() });
+export type PitchRules = z.infer<typeof PitchRules>;
+
+/** All that one club's captains keep for one match. */
+export const Dugout = z.object({
+  matchId: Id,
+  clubId: Id,
+  rules: PitchRules,
+  /** The club's approved players, and any who have moved on since the lineup named them. */
+  players: z.array(Player),
+  availability: z.array(Availability),
+  checkIns: z.array(CheckIn),
+  lineup: Lineup.nullable(),
+  /** Until there is a lineup, the starters of the club's last one. */
+  lastStarters: z.array(Id),
+  /** In the order made, without those undone. */
+  substitutions: z.array(Substitution),
+  /** Both clubs'. */
+  signoffs: z.array(ResultSignoff),
+});
+export type Dugout = z.infer<typeof Dugout>;
+
+/** How far a club has got with a match. */
+export const Duty = z.object({
+  match: Match,
+  squadSize: z.int(),
+  marked: z.int(),
+  available: z.int(),
+  hasLineup: z.boolean(),
+  swaps: z.int(),
+  ours: Decision.nullable(),
+  theirs: Decision.nullable(),
+});
+export type Duty = z.infer<typeof Duty>;
+
+export const PrivateNote = NotedAvailability.extend({ note: z.string(), notedAt: Instant, match: Match });
+export type PrivateNote = z.infer<typeof PrivateNote>;
+
+export const OpenResult = z.object({ match: Match, signoffs: z.array(ResultSignoff) });
+export type OpenResult = z.infer<typeof OpenResult>;
