@@ -1,0 +1,8 @@
+/** Money is kept and added in whole tenths; the API and the screens speak decimals. */
+export const toTenths = (amount: number) => Math.round(amount * 10);
+
+export const fromTenths = (tenths: number) => tenths / 10;
+
+export const MIN_PRICE_TENTHS = 40;
+
+export const MAX_PRICE_TENTHS = 150;
