@@ -1,4 +1,5 @@
-import { deskRoutes } from '@floodlit/league/desk';
+import { awarded, deskRoutes, withoutAward } from '@floodlit/league/desk';
+import { isSameScore } from '@floodlit/league/matches';
 import type { Context } from '../context';
 import { conflict } from '../http/refusal';
 import { correctEvent, deleteEvent, recordEvent } from './events';
@@ -27,6 +28,17 @@ export function serveDesk({ serve, editMatch }: Context) {
   );
 
   serve(deskRoutes.setStream, ({ params, body }) => editMatch(params.id, () => body));
+
+  serve(deskRoutes.award, ({ params, body }) =>
+    editMatch(params.id, (match) => {
+      const isRetry = match.awardReason === body.reason && isSameScore(match, body);
+      return isRetry ? null : awarded(match, body, Date.now());
+    }),
+  );
+
+  serve(deskRoutes.withdrawAward, ({ params }) =>
+    editMatch(params.id, (match) => (match.awardReason ? withoutAward(match) : null)),
+  );
 
   serve(deskRoutes.recordEvent, ({ params, body }) =>
     editMatch(params.id, (match, { db }) => recordEvent(db, match, params.eventId, body)),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineRoutes, Id, IdParams, Instant, WebUrl } from '../api';
+import { defineRoutes, Id, IdParams, Instant, typedText, WebUrl, wholeNumber } from '../api';
 import { Arena, EventKind, Minute, Snapshot, Stage, Week, Whistle } from '../matches';
 
 export const EventEntry = z.object({
@@ -26,7 +26,16 @@ export const Move = z
   .refine((move) => Object.keys(move).length > 0, 'Give a new kick-off time, arena or week.');
 export type Move = z.infer<typeof Move>;
 
+export const Award = z.object({
+  homeGoals: wholeNumber('The home score', 0, 99),
+  awayGoals: wholeNumber('The away score', 0, 99),
+  /** Every member can read it. */
+  reason: typedText('A reason', 200),
+});
+export type Award = z.infer<typeof Award>;
+
 const onMatch = { access: 'admin', params: IdParams, answer: Snapshot } as const;
+const onAward = { ...onMatch, path: '/admin/matches/:id/award' };
 const onWhistle = {
   ...onMatch,
   path: '/admin/matches/:id/whistles/:whistle',
@@ -68,6 +77,13 @@ export const deskRoutes = defineRoutes({
     summary: 'Set or remove the stream link',
     body: z.object({ streamUrl: WebUrl.nullable() }),
   },
+  award: {
+    ...onAward,
+    method: 'PUT',
+    summary: 'Award a score, which signs the match whatever its status',
+    body: Award,
+  },
+  withdrawAward: { ...onAward, method: 'DELETE', summary: 'Take back an awarded score' },
   recordEvent: {
     ...onEvent,
     method: 'PUT',

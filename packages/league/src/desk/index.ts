@@ -1,2 +1,3 @@
+export * from './award';
 export * from './contract';
 export * from './entries';
