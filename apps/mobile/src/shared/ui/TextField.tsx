@@ -5,6 +5,7 @@ import { colors } from '@floodlit/client/theme';
 import { fontOf } from '../fonts';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { INPUT_LOOK } from './inputLook';
 import { Text } from './Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'style'> {
@@ -38,10 +39,7 @@ export function TextField({ label, icon, error, hint, secret, ...input }: TextFi
           aria-label={label}
           aria-invalid={Boolean(error)}
           secureTextEntry={secret && !revealed}
-          keyboardAppearance="dark"
-          placeholderTextColor={colors.secondary}
-          selectionColor={colors.lime}
-          maxFontSizeMultiplier={2}
+          {...INPUT_LOOK}
           className={clsx(
             'min-w-0 flex-1 px-1 py-3 text-[1rem] web:outline-none',
             input.multiline ? 'min-h-24' : 'min-h-12',

@@ -1,0 +1,2 @@
+export { ClubFilter } from './ClubFilter';
+export { PositionFilter } from './PositionFilter';

@@ -1,0 +1,76 @@
+import type { Position } from '../accounts';
+import { playerClubOf, sendingsOff, type Lineup, type Snapshot } from '../matches';
+
+/** All that is recorded of one match. */
+export interface MatchFacts {
+  match: Snapshot;
+  lineups: readonly Pick<Lineup, 'clubId' | 'starters' | 'bench'>[];
+  /** Without those that were undone. */
+  substitutions: readonly { clubId: string; onId: string }[];
+}
+
+/** What one player did in one match. */
+export interface Part {
+  playerId: string;
+  /** The club played for, which a later transfer doesn't change. */
+  clubId: string;
+  started: boolean;
+  /** Started, came on, or is named in an event. */
+  appeared: boolean;
+  goals: number;
+  assists: number;
+  ownGoals: number;
+  /** A second yellow is not among them: it counts as the red. */
+  yellows: number;
+  red: boolean;
+  cleanSheet: boolean;
+}
+
+export type PositionOf = (playerId: string) => Position | null | undefined;
+
+const ON_THE_BENCH = {
+  started: false,
+  appeared: false,
+  goals: 0,
+  assists: 0,
+  ownGoals: 0,
+  yellows: 0,
+  red: false,
+  cleanSheet: false,
+};
+
+/** By player id, the part of everyone named in a match, so far. One that never kicked off has none. */
+export function partsIn({ match, lineups, substitutions }: MatchFacts, positionOf: PositionOf) {
+  const parts = new Map<string, Part>();
+  if (!match.actualKickoff) return parts;
+
+  function named(playerId: string, clubId: string) {
+    const part = parts.get(playerId) ?? { playerId, clubId, ...ON_THE_BENCH };
+    parts.set(playerId, part);
+    return part;
+  }
+  const playing = (playerId: string, clubId: string) =>
+    Object.assign(named(playerId, clubId), { appeared: true });
+
+  for (const { clubId, starters, bench } of lineups) {
+    const conceded = clubId === match.homeId ? match.awayGoals : match.homeGoals;
+    for (const id of starters) {
+      const defends = positionOf(id) === 'GK' || positionOf(id) === 'DEF';
+      Object.assign(playing(id, clubId), { started: true, cleanSheet: defends && conceded === 0 });
+    }
+    for (const id of bench) named(id, clubId);
+  }
+  for (const { onId, clubId } of substitutions) playing(onId, clubId);
+
+  const sentOff = sendingsOff(match.events);
+  for (const event of match.events) {
+    if (event.assistId) playing(event.assistId, event.clubId).assists += 1;
+    if (!event.playerId) continue;
+    const part = playing(event.playerId, playerClubOf(match, event));
+    if (event.type === 'goal') part.goals += 1;
+    else if (event.type === 'own_goal') part.ownGoals += 1;
+    else if (sentOff.get(event.playerId) === event) part.red = true;
+    else if (event.type === 'yellow') part.yellows += 1;
+  }
+  return parts;
+}
