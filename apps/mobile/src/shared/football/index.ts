@@ -3,14 +3,18 @@ export { useClubLookup, useOpponents, useWithClubs, type Opponents } from './clu
 export { Crest } from './Crest';
 export { FaceOff } from './FaceOff';
 export { FixtureList } from './FixtureList';
+export { FormDots } from './FormDots';
 export { INCIDENT_NAMES, IncidentIcon } from './IncidentIcon';
 export { KickoffTime } from './KickoffTime';
 export { KitGradient } from './KitGradient';
 export { LiveLabel } from './LiveLabel';
+export { OUTCOMES, spokenForm } from './outcomes';
 export { Pitch } from './Pitch';
 export { POSITIONS } from './positions';
 export { ResultPill } from './ResultPill';
 export { Scoreline } from './Scoreline';
 export { spokenScore } from './spoken';
+export { ordinal, spokenStanding, standingLabel, useStanding } from './standing';
 export { useClockMinute, useNearDay } from './ticking';
 export { useMatchLink } from './useMatchLink';
+export { useOpen } from './useOpen';
