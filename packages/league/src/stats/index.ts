@@ -1,1 +1,4 @@
+export * from './appearances';
+export * from './leaders';
 export * from './parts';
+export * from './totals';

@@ -1,4 +1,6 @@
+import { z } from 'zod';
 import type { Position } from '../accounts';
+import { Id } from '../api';
 import { playerClubOf, sendingsOff, type Lineup, type Snapshot } from '../matches';
 
 /** All that is recorded of one match. */
@@ -10,23 +12,24 @@ export interface MatchFacts {
 }
 
 /** What one player did in one match. */
-export interface Part {
-  playerId: string;
+export const Part = z.object({
+  playerId: Id,
   /** The club played for, which a later transfer doesn't change. */
-  clubId: string;
-  started: boolean;
+  clubId: Id,
+  started: z.boolean(),
   /** Started, came on, or is named in an event. */
-  appeared: boolean;
-  goals: number;
-  assists: number;
-  ownGoals: number;
+  appeared: z.boolean(),
+  goals: z.int(),
+  assists: z.int(),
+  ownGoals: z.int(),
   /** A second yellow is not among them: it counts as the red. */
-  yellows: number;
-  red: boolean;
-  cleanSheet: boolean;
-}
+  yellows: z.int(),
+  red: z.boolean(),
+  cleanSheet: z.boolean(),
+});
+export type Part = z.infer<typeof Part>;
 
-export type PositionOf = (playerId: string) => Position | null | undefined;
+type PositionOf = (playerId: string) => Position | null | undefined;
 
 const ON_THE_BENCH = {
   started: false,

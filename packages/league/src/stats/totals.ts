@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import type { Part } from './parts';
+
+export const Totals = z.object({
+  appearances: z.int(),
+  goals: z.int(),
+  assists: z.int(),
+  cleanSheets: z.int(),
+  yellows: z.int(),
+  reds: z.int(),
+});
+export type Totals = z.infer<typeof Totals>;
+
+type Counted = Pick<Part, 'appeared' | 'goals' | 'assists' | 'cleanSheet' | 'yellows' | 'red'>;
+
+export function totalsOf(parts: readonly Counted[]): Totals {
+  const sum = (field: keyof Counted) => parts.reduce((total, part) => total + Number(part[field]), 0);
+  return {
+    appearances: sum('appeared'),
+    goals: sum('goals'),
+    assists: sum('assists'),
+    cleanSheets: sum('cleanSheet'),
+    yellows: sum('yellows'),
+    reds: sum('red'),
+  };
+}
