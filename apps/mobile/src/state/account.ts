@@ -3,6 +3,7 @@ import { accountRoutes, type Member } from '@floodlit/league/accounts';
 import { noop, replaceEqualDeep } from '@tanstack/react-query';
 import { api, feed } from './client';
 import { eraseLeagueData, goLive, openLeagueData } from './leagueData';
+import { closeOutbox, openOutbox } from './outbox';
 import { savedProfile, useAccountState, type Profile } from './profile';
 
 const { getState, setState } = useAccountState;
@@ -17,20 +18,25 @@ async function show(profile: Profile, turn = ++lastTurn) {
   shownTurn = turn;
   void savedProfile.write(profile);
   const { member, league } = profile;
+  const outbox = openOutbox(member.id);
   if (member.status !== 'approved' || !league) {
     setState({ phase: 'pending', member });
     return eraseLeagueData();
   }
-  await openLeagueData(member.id);
+  await Promise.all([openLeagueData(member.id), outbox]);
   if (turn < shownTurn) return;
   goLive();
   setState((state) => replaceEqualDeep(state, { ...state, phase: 'approved', member, league }));
 }
 
-async function leave(hasExpired = false) {
+async function leave(reason?: 'signedOut' | 'expired') {
   shownTurn = ++lastTurn;
-  setState({ phase: 'signedOut', hasExpired });
-  await Promise.all([savedProfile.erase(), eraseLeagueData()]);
+  setState({ phase: 'signedOut', hasExpired: reason === 'expired' });
+  await Promise.all([
+    savedProfile.erase(),
+    eraseLeagueData(),
+    closeOutbox({ discard: reason === 'signedOut' }),
+  ]);
 }
 
 async function recheck() {
@@ -87,7 +93,7 @@ export function catchUp() {
   else feed.wake();
 }
 
-api.on('ended', (reason) => void leave(reason === 'expired'));
+api.on('ended', (reason) => void leave(reason));
 api.on('switched', () => {
   if (getState().phase !== 'signedOut') void leave();
   void restoreAccount();

@@ -1,7 +1,8 @@
 import type { InputArgs } from '@floodlit/client/http';
+import { isMadeStale } from '@floodlit/client/live';
 import { isWithdrawn } from '@floodlit/client/reads';
 import type { Route, RouteAnswer } from '@floodlit/league/api';
-import { noop, useQuery } from '@tanstack/react-query';
+import { noop, useQuery, type Query } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { feed, reads } from './client';
 
@@ -32,4 +33,15 @@ export function prefetchRead<R extends Route>(route: R, ...input: InputArgs<R>) 
 export function refetchOpenReads() {
   if (feed.status() === 'offline') feed.wake();
   return reads.refetch();
+}
+
+/** Resolves once the reads that follow these topics have been fetched anew, or have failed to be. */
+export async function renewReads(topics: readonly string[]) {
+  const follows = ({ meta }: Query) => meta !== undefined && isMadeStale(meta.route, topics);
+  await reads.refetch({ predicate: follows });
+  // That leaves out closed screens, and the server's own word of the change may have cut it short.
+  await reads.queryClient.refetchQueries(
+    { predicate: (query) => follows(query) && query.state.isInvalidated },
+    { cancelRefetch: false },
+  );
 }
