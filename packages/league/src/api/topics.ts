@@ -7,6 +7,7 @@ export const TOPICS = [
   'members',
   'rules',
   'events',
+  'alerts',
   'team',
   'fantasy',
 ] as const;

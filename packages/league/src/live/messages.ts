@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MatchAlert } from '../alerts/alert';
 import { Id } from '../api';
 import { MatchEvent, Snapshot } from '../matches';
 import { MAX_SUBSCRIPTIONS } from './socket';
@@ -12,6 +13,7 @@ export type ClientMessage = z.infer<typeof ClientMessage>;
 export const ServerMessage = z.discriminatedUnion('type', [
   Snapshot.extend({ type: z.literal('match.update') }),
   z.object({ type: z.literal('match.event'), event: MatchEvent }),
+  z.object({ type: z.literal('alert'), alert: MatchAlert }),
   z.object({
     type: z.literal('pong'),
     /** Milliseconds since 1970. */

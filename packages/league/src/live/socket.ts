@@ -12,3 +12,6 @@ export const CLOSE_CODES = {
   sessionEnded: 4401,
   notApproved: 4403,
 } as const;
+
+/** An alert that hasn't reached a device by this age is no longer news. */
+export const ALERT_LAPSES_MS = 2 * 60_000;

@@ -1,0 +1,4 @@
+export * from './alert';
+export * from './contract';
+export * from './occasions';
+export * from './wording';

@@ -1,0 +1,24 @@
+import type { LeagueEvent, RsvpAnswer } from './contract';
+
+/** An event stays listed for a while after it starts, for those on their way. */
+export const LISTED_AFTER_START_MS = 3 * 60 * 60_000;
+
+export const isFull = ({ capacity, going }: Pick<LeagueEvent, 'capacity' | 'going'>) =>
+  capacity !== null && going >= capacity;
+
+/** Why the member can't give this answer, or null. */
+export function rsvpProblem(event: LeagueEvent, answer: RsvpAnswer, now: number) {
+  if (event.isCancelled) return { code: 'cancelled', message: 'This event has been cancelled.' };
+  if (answer === event.myAnswer) return null;
+  if (now >= Date.parse(event.startsAt))
+    return { code: 'closed', message: 'This event has already started.' };
+  if (answer === 'going' && isFull(event)) return { code: 'full', message: 'Full: every place is taken.' };
+  return null;
+}
+
+/** The event once the member has given this answer. */
+export const withAnswer = (event: LeagueEvent, answer: RsvpAnswer): LeagueEvent => ({
+  ...event,
+  myAnswer: answer,
+  going: event.going - Number(event.myAnswer === 'going') + Number(answer === 'going'),
+});
