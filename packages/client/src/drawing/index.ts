@@ -1,0 +1,2 @@
+export * from './floodlight';
+export * from './kits';

@@ -1,0 +1,26 @@
+import type { Position } from '@floodlit/league/accounts';
+import type { Incident } from '@floodlit/league/timeline';
+import type { ColorName } from '../theme';
+
+export const INCIDENT_NAMES: Record<Incident, string> = {
+  goal: 'Goal',
+  own_goal: 'Own goal',
+  yellow: 'Yellow card',
+  second_yellow: 'Second yellow',
+  red: 'Red card',
+};
+
+export const POSITIONS: Record<Position, { name: string; tone: ColorName }> = {
+  GK: { name: 'Goalkeeper', tone: 'yellow' },
+  DEF: { name: 'Defender', tone: 'cyan' },
+  MID: { name: 'Midfielder', tone: 'lime' },
+  FWD: { name: 'Forward', tone: 'redText' },
+};
+
+export function initialsOf(name: string) {
+  const [first = '', ...others] = name
+    .trim()
+    .split(/\s+/)
+    .map(([letter]) => letter);
+  return (first + (others.at(-1) ?? '')).toUpperCase();
+}
