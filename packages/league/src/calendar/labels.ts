@@ -19,5 +19,5 @@ export const daysUntil = (moment: Moment, timeZone: string, now: number) =>
   differenceInCalendarDays(wallClock(moment, timeZone).day, wallClock(now, timeZone).day);
 
 /** "Yesterday", "Today", "Tomorrow", or else "Thu 22 Oct". */
-export const nearDayLabel = (moment: Moment, timeZone: string, now: number) =>
-  NEAR_DAYS[daysUntil(moment, timeZone, now)] ?? dayLabel(moment, timeZone);
+export const nearDayLabel = (moment: Moment, timeZone: string, now: number, pattern?: string) =>
+  NEAR_DAYS[daysUntil(moment, timeZone, now)] ?? dayLabel(moment, timeZone, pattern);

@@ -1,5 +1,6 @@
 export * from './contract';
 export * from './difficulty';
 export * from './outcome';
+export * from './results';
 export * from './standings';
 export * from './weeks';

@@ -24,9 +24,11 @@ export function weeksOf(season: readonly Match[]): SeasonWeek[] {
     .sort((a, b) => a.week - b.week);
 }
 
+export const isInRoundOf = (date: string, match: Match) =>
+  Math.abs(Date.parse(kickoffOf(match)) - Date.parse(date)) < ROUND_MS;
+
 /** A week's matches, without those postponed or brought forward to another date. */
-const roundOf = ({ date, matches }: SeasonWeek) =>
-  matches.filter((match) => Math.abs(Date.parse(kickoffOf(match)) - Date.parse(date)) < ROUND_MS);
+const roundOf = ({ date, matches }: SeasonWeek) => matches.filter((match) => isInRoundOf(date, match));
 
 // By date and not by number, since a whole week may be postponed too.
 const inOrderOfPlay = (weeks: readonly SeasonWeek[]) =>

@@ -1,1 +1,1 @@
-export {};
+export { ClubScreen } from './ClubScreen';

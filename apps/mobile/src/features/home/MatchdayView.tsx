@@ -9,6 +9,7 @@ import { agendaOf } from './agenda';
 import { LastSynced, useSyncTime } from './LastSynced';
 import { NextFixtureCard, NextFixtureHero } from './NextFixture';
 import { OwnClubCard } from './OwnClubCard';
+import { ReadAhead } from './ReadAhead';
 import { ScoreCard } from './ScoreCard';
 
 /** Names the week only if all the matches belong to it. */
@@ -50,7 +51,7 @@ function Fixtures({ title, matches }: { title: string; matches: Match[] }) {
 
 export function MatchdayView({ matchday }: { matchday: Matchday }) {
   const { clubId } = useMember();
-  const { next, ownResult, results, comingUp } = agendaOf(matchday, clubId);
+  const { next, results, comingUp } = agendaOf(matchday, clubId);
   const isQuiet = matchday.live.length === 0;
   return (
     <View className="-mt-1 gap-4">
@@ -69,12 +70,13 @@ export function MatchdayView({ matchday }: { matchday: Matchday }) {
       )}
       {clubId && (
         <Section title="Your club">
-          <OwnClubCard clubId={clubId} lastResult={ownResult} />
+          <OwnClubCard clubId={clubId} />
         </Section>
       )}
       <Fixtures title="Latest results" matches={results} />
       <Fixtures title="Coming up" matches={comingUp} />
       <LastSynced />
+      <ReadAhead />
     </View>
   );
 }

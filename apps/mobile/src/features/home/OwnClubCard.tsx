@@ -1,34 +1,55 @@
-import type { Role } from '@floodlit/league/accounts';
-import { isProvisional, type Match } from '@floodlit/league/matches';
+import type { ColorName } from '@floodlit/client/theme';
 import { View } from 'react-native';
-import { Crest, POSITIONS, ResultPill, useClubLookup } from '../../shared/football';
-import { Card, Text } from '../../shared/ui';
-import { useMember } from '../../state';
+import {
+  Crest,
+  FormDots,
+  ordinal,
+  spokenForm,
+  spokenStanding,
+  useClubLookup,
+  useOpen,
+  useStanding,
+} from '../../shared/football';
+import { Card, Icon, Text } from '../../shared/ui';
 
-const OFFICES: Partial<Record<Role, string>> = { captain: 'Captain', vice: 'Vice-captain' };
-
-export function OwnClubCard({ clubId, lastResult }: { clubId: string; lastResult: Match | undefined }) {
-  const { role, position } = useMember();
-  const club = useClubLookup()(clubId);
+function Figure({ value, caption, tone }: { value: string | number; caption: string; tone?: ColorName }) {
   return (
-    <Card className="flex-row items-center gap-2 py-3 pl-2 pr-3">
+    <View className="items-center pl-1">
+      <Text variant="section" tone={tone}>
+        {value}
+      </Text>
+      <Text variant="caption" tone="secondary">
+        {caption}
+      </Text>
+    </View>
+  );
+}
+
+export function OwnClubCard({ clubId }: { clubId: string }) {
+  const club = useClubLookup()(clubId);
+  const standing = useStanding(clubId);
+  const open = useOpen();
+  const spoken = standing ? [spokenStanding(standing), spokenForm(standing.form)] : [];
+  return (
+    <Card
+      label={[club.name, ...spoken].join('. ')}
+      onPress={() => open.club(clubId)}
+      className="flex-row items-center gap-2 py-3 pl-2 pr-3"
+    >
       <Crest club={club} size={46} />
-      <View className="flex-1 gap-1">
+      <View className="flex-1 gap-2">
         <Text weight="semibold" numberOfLines={2}>
           {club.name}
         </Text>
-        <Text variant="caption" tone="secondary">
-          {[OFFICES[role], position && POSITIONS[position].name].filter(Boolean).join(' · ')}
-        </Text>
+        <FormDots form={standing?.form ?? []} size={10} />
       </View>
-      {lastResult && (
-        <View className="items-center gap-1">
-          <ResultPill match={lastResult} clubId={clubId} />
-          <Text variant="caption" tone={isProvisional(lastResult) ? 'yellow' : 'secondary'}>
-            {isProvisional(lastResult) ? 'Provisional' : 'Last match'}
-          </Text>
-        </View>
+      {standing && (
+        <>
+          <Figure value={ordinal(standing.position)} caption={`of ${standing.clubCount}`} tone="lime" />
+          <Figure value={standing.points} caption="Pts" />
+        </>
       )}
+      <Icon name="chevron-forward" size={16} tone="quiet" />
     </Card>
   );
 }

@@ -1,11 +1,10 @@
 import { involves, kickoffOf, type Match, type Matchday } from '@floodlit/league/matches';
+import { ROUND_MS } from '@floodlit/league/table';
 
 const MOST_RESULTS = 8;
 const MOST_FIXTURES = 4;
-/** Matches this close count as one round, also when one was moved from another week. */
-const ROUND_MS = 4 * 24 * 60 * 60_000;
 
-const isInRoundOf = (latest: Match, match: Match) =>
+const isSinceRoundOf = (latest: Match, match: Match) =>
   Date.parse(kickoffOf(latest)) - Date.parse(kickoffOf(match)) < ROUND_MS;
 
 /** What Home lists under the live matches. While any is on, the member's next fixture is the only one. */
@@ -16,8 +15,7 @@ export function agendaOf({ live: [inPlay], upcoming, recent }: Matchday, clubId:
   const latest = inPlay ?? recent.find((match) => match.actualKickoff) ?? recent[0];
   return {
     next,
-    ownResult: recent.find((match) => involves(match, clubId)),
-    results: recent.filter((match) => latest && isInRoundOf(latest, match)).slice(0, MOST_RESULTS),
+    results: recent.filter((match) => latest && isSinceRoundOf(latest, match)).slice(0, MOST_RESULTS),
     comingUp: inPlay && next ? [] : upcoming.filter((match) => match !== next).slice(0, MOST_FIXTURES),
   };
 }

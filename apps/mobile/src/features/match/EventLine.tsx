@@ -4,6 +4,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { IncidentIcon, type Opponents } from '../../shared/football';
 import { Pill, Text } from '../../shared/ui';
+import { EventLink } from './EventLink';
 import { Rail, type RailEnds } from './Rail';
 import { linesOf, spokenRow } from './wording';
 
@@ -25,48 +26,48 @@ export function EventLine({ row, rail, clubs, isLit }: Props) {
   const { title, detail } = linesOf(row);
   const isOwnGoal = row.incident === 'own_goal';
   return (
-    <View
-      accessible
-      role="listitem"
-      aria-label={spokenRow(row, clubs)}
-      testID="timeline-event"
-      className={clsx(outward, 'items-center gap-2 py-1.5')}
-    >
-      <Rail {...rail} />
-      <View className={clsx(outward, 'flex-1 justify-end')}>
-        {isGoal(row.event) && <Pill tone={isLit ? 'lime' : 'white'} label={scoreText(row.score)} />}
-      </View>
-      <View
-        className={clsx(
-          'min-h-8 min-w-8 items-center justify-center rounded-full px-0.5',
-          isLit ? 'bg-lime' : 'bg-raised',
-        )}
+    <View role="listitem">
+      <EventLink
+        event={row.event}
+        label={spokenRow(row, clubs)}
+        className={clsx(outward, 'items-center gap-2 py-1.5')}
       >
-        <Text variant="caption" weight="bold" tone={isLit ? 'page' : 'white'}>
-          {`${row.event.minute}'`}
-        </Text>
-      </View>
-      <View className={clsx(outward, 'flex-1 items-center gap-2')}>
-        <IncidentIcon incident={row.incident} size={19} />
-        <View className="flex-1">
-          <Text variant="label" weight="semibold" numberOfLines={2} className={align}>
-            {title}
-          </Text>
-          <Text
-            variant="caption"
-            tone={isOwnGoal ? 'redText' : 'secondary'}
-            numberOfLines={3}
-            className={align}
-          >
-            {detail}
-            {isOwnGoal && (
-              <Text variant="caption" tone="secondary">
-                {` (${clubs[other].shortName})`}
-              </Text>
-            )}
+        <Rail {...rail} />
+        <View className={clsx(outward, 'flex-1 justify-end')}>
+          {isGoal(row.event) && <Pill tone={isLit ? 'lime' : 'white'} label={scoreText(row.score)} />}
+        </View>
+        <View
+          className={clsx(
+            'min-h-8 min-w-8 items-center justify-center rounded-full px-0.5',
+            isLit ? 'bg-lime' : 'bg-raised',
+          )}
+        >
+          <Text variant="caption" weight="bold" tone={isLit ? 'page' : 'white'}>
+            {`${row.event.minute}'`}
           </Text>
         </View>
-      </View>
+        <View className={clsx(outward, 'flex-1 items-center gap-2')}>
+          <IncidentIcon incident={row.incident} size={19} />
+          <View className="flex-1">
+            <Text variant="label" weight="semibold" numberOfLines={2} className={align}>
+              {title}
+            </Text>
+            <Text
+              variant="caption"
+              tone={isOwnGoal ? 'redText' : 'secondary'}
+              numberOfLines={3}
+              className={align}
+            >
+              {detail}
+              {isOwnGoal && (
+                <Text variant="caption" tone="secondary">
+                  {` (${clubs[other].shortName})`}
+                </Text>
+              )}
+            </Text>
+          </View>
+        </View>
+      </EventLink>
     </View>
   );
 }

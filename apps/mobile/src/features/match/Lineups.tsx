@@ -3,28 +3,44 @@ import { matchRoutes, type Match, type Snapshot, type TeamSheets } from '@floodl
 import { eventRowsOf, type Side } from '@floodlit/league/timeline';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { Crest, Pitch, type Opponents } from '../../shared/football';
-import { Card, EmptyState, Pill, QueryView, SectionHeading, Skeleton, Text } from '../../shared/ui';
+import { Crest, Pitch, useOpen, type Opponents } from '../../shared/football';
+import {
+  Card,
+  EmptyState,
+  Pill,
+  QueryView,
+  SectionHeading,
+  Skeleton,
+  Text,
+  Touchable,
+} from '../../shared/ui';
 import { useRead, type Read } from '../../state';
 import { Starter, Substitute } from './Players';
+import { Substitutions } from './Substitutions';
 import { clubSheetOf, type ClubSheet } from './teamSheet';
 
 export const useTeamSheets = (id: string) => useRead(matchRoutes.lineups, { params: { id } });
 
 function ClubStrip({ club, sheet }: { club: Club; sheet?: ClubSheet }) {
   const outfield = sheet?.lines.filter(({ position }) => position !== 'GK');
+  const shape = outfield?.map(({ players }) => players.length).join('-');
+  const open = useOpen();
   return (
-    <View className="flex-row items-center gap-2 px-3 py-2.5">
+    <Touchable
+      label={shape ? `${club.name}, ${shape}` : club.name}
+      onPress={() => open.club(club.id)}
+      className="flex-row items-center gap-2 px-3 py-2.5"
+    >
       <Crest club={club} size={20} />
       <Text variant="label" weight="semibold" numberOfLines={1} className="flex-1">
         {club.name}
       </Text>
-      {outfield && (
+      {shape !== undefined && (
         <Text variant="label" weight="medium" tone="secondary">
-          {outfield.map(({ players }) => players.length).join('-')}
+          {shape}
         </Text>
       )}
-    </View>
+    </Touchable>
   );
 }
 
@@ -54,12 +70,12 @@ function Bench({ club, sheet }: { club: Club; sheet?: ClubSheet }) {
   return (
     <View role="group" aria-label={`${club.name} bench`} className="flex-1">
       <ClubStrip club={club} />
-      <View className="gap-3 border-t border-raised p-3">
+      <View className="border-t border-raised py-1.5">
         {sheet?.bench.map((player) => (
           <Substitute key={player.id} player={player} />
         ))}
         {!sheet?.bench.length && (
-          <Text variant="label" tone="secondary">
+          <Text variant="label" tone="secondary" className="px-3 py-1.5">
             No one named
           </Text>
         )}
@@ -117,6 +133,7 @@ export function Lineups({ sheets, match, snapshot, clubs }: Props) {
               <View className="w-px bg-raised" />
               <Bench {...away} />
             </Card>
+            <Substitutions sheets={submitted} />
           </>
         );
       }}

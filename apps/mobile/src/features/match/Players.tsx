@@ -1,7 +1,7 @@
 import { initialAndSurname } from '@floodlit/league/timeline';
 import { View } from 'react-native';
-import { IncidentIcon, POSITIONS } from '../../shared/football';
-import { Avatar, Text } from '../../shared/ui';
+import { IncidentIcon, POSITIONS, useOpen } from '../../shared/football';
+import { Avatar, Text, Touchable } from '../../shared/ui';
 import type { NamedPlayer } from './teamSheet';
 import { spokenPlayer } from './wording';
 
@@ -19,11 +19,11 @@ function Tally({ player }: { player: NamedPlayer }) {
 }
 
 export function Starter({ player }: { player: NamedPlayer }) {
+  const open = useOpen();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={spokenPlayer(player)}
+    <Touchable
+      label={spokenPlayer(player)}
+      onPress={() => open.player(player.id)}
       className="max-w-[40%] grow basis-1/4 items-center gap-0.5 px-0.5"
     >
       <Avatar
@@ -49,13 +49,14 @@ export function Starter({ player }: { player: NamedPlayer }) {
           {initialAndSurname(player.name)}
         </Text>
       </View>
-    </View>
+    </Touchable>
   );
 }
 
 export function Substitute({ player }: { player: NamedPlayer }) {
+  const open = useOpen();
   return (
-    <View accessible role="group" aria-label={spokenPlayer(player)}>
+    <Touchable label={spokenPlayer(player)} onPress={() => open.player(player.id)} className="px-3 py-1.5">
       <Text variant="label" weight="medium" numberOfLines={2}>
         {player.name}
       </Text>
@@ -65,6 +66,6 @@ export function Substitute({ player }: { player: NamedPlayer }) {
         </Text>
         <Tally player={player} />
       </View>
-    </View>
+    </Touchable>
   );
 }

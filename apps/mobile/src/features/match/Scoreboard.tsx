@@ -1,6 +1,14 @@
 import { isInPlay, isOver, isProvisional, type Match } from '@floodlit/league/matches';
 import { View } from 'react-native';
-import { ClockPill, FaceOff, KickoffTime, LiveLabel, Scoreline, type Opponents } from '../../shared/football';
+import {
+  ClockPill,
+  FaceOff,
+  KickoffTime,
+  LiveLabel,
+  Scoreline,
+  useOpen,
+  type Opponents,
+} from '../../shared/football';
 import { Pill } from '../../shared/ui';
 import { HalvesBar } from './HalvesBar';
 import { StreamButton } from './StreamButton';
@@ -18,9 +26,10 @@ function Clock({ match }: { match: Match }) {
 }
 
 export function Scoreboard({ match, clubs }: { match: Match; clubs: Opponents }) {
+  const open = useOpen();
   return (
     <View className="gap-3 pb-1 pt-2">
-      <FaceOff clubs={clubs} crestSize={66} below={<Clock match={match} />}>
+      <FaceOff clubs={clubs} crestSize={66} below={<Clock match={match} />} onOpenClub={open.club}>
         {match.status === 'scheduled' ? (
           <KickoffTime match={match} testID="match-clock" />
         ) : (

@@ -1,1 +1,1 @@
-export {};
+export { TableScreen } from './TableScreen';

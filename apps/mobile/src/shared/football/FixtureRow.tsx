@@ -1,6 +1,7 @@
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import type { Club } from '@floodlit/league/clubs';
 import { involves, isInPlay, isOver, isProvisional, kickoffOf, type Match } from '@floodlit/league/matches';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useIsOffline, useLeague, useMember, useNewest } from '../../state';
 import { Icon, Pill, Text, Touchable } from '../ui';
@@ -9,17 +10,27 @@ import { useOpponents } from './clubs';
 import { Crest } from './Crest';
 import { useMatchLink } from './useMatchLink';
 
-function When({ match }: { match: Match }) {
+interface Props {
+  match: Match;
+  /** Off where a heading already gives the day. */
+  isDated?: boolean;
+}
+
+function When({ match, isDated = true }: Props) {
   const { timeZone } = useLeague();
   if (isInPlay(match)) return <ClockPill match={match} />;
+  const time = timeLabel(kickoffOf(match), timeZone);
+  const detail = isDated ? dayLabel(kickoffOf(match), timeZone, 'd MMM') : isOver(match) && time;
   return (
     <>
       <Text variant="label" weight="bold">
-        {isOver(match) ? 'FT' : timeLabel(kickoffOf(match), timeZone)}
+        {isOver(match) ? 'FT' : time}
       </Text>
-      <Text variant="caption" tone="secondary">
-        {dayLabel(kickoffOf(match), timeZone, 'd MMM')}
-      </Text>
+      {detail && (
+        <Text variant="caption" tone="secondary">
+          {detail}
+        </Text>
+      )}
     </>
   );
 }
@@ -56,7 +67,7 @@ function Remark({ match }: { match: Match }) {
 }
 
 /** A match in a list. It keeps itself up to date, and is tinted when the member's club plays. */
-export function FixtureRow({ match: listed }: { match: Match }) {
+export const FixtureRow = memo(function FixtureRow({ match: listed, isDated }: Props) {
   const match = useNewest(listed);
   const clubs = useOpponents(match);
   const link = useMatchLink(match, clubs);
@@ -73,7 +84,7 @@ export function FixtureRow({ match: listed }: { match: Match }) {
       className={`flex-row items-center gap-2 py-2 pl-2 pr-4 ${isOwn ? 'bg-lime/13' : ''}`}
     >
       <View className="min-w-[52px] items-center">
-        <When match={match} />
+        <When match={match} isDated={isDated} />
       </View>
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <View className="shrink grow basis-36 gap-0.5">
@@ -96,4 +107,4 @@ export function FixtureRow({ match: listed }: { match: Match }) {
       )}
     </Touchable>
   );
-}
+});

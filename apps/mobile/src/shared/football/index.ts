@@ -3,7 +3,8 @@ export { useClubLookup, useOpponents, useWithClubs, type Opponents } from './clu
 export { Crest } from './Crest';
 export { FaceOff } from './FaceOff';
 export { FixtureList } from './FixtureList';
-export { FormDots } from './FormDots';
+export { FixtureRow } from './FixtureRow';
+export { FormDots, FormKey } from './FormDots';
 export { INCIDENT_NAMES, IncidentIcon } from './IncidentIcon';
 export { KickoffTime } from './KickoffTime';
 export { KitGradient } from './KitGradient';

@@ -40,8 +40,11 @@ export const useClockMinute = (match: WhistleTimes) =>
 const QUARTER_HOUR_MS = 15 * 60_000;
 const msToNextQuarter = (now: number) => QUARTER_HOUR_MS - (now % QUARTER_HOUR_MS);
 
+/** The server's time, rounded down to the quarter of an hour: exact enough to tell the day. */
+export const useQuarterHour = () => useTicking((now) => now - (now % QUARTER_HOUR_MS), msToNextQuarter);
+
 /** "Tomorrow", turning into "Today" at the league's midnight. */
-export function useNearDay(instant: string) {
+export function useNearDay(instant: string, pattern?: string) {
   const { timeZone } = useLeague();
-  return useTicking((now) => nearDayLabel(instant, timeZone, now), msToNextQuarter);
+  return useTicking((now) => nearDayLabel(instant, timeZone, now, pattern), msToNextQuarter);
 }

@@ -23,17 +23,32 @@ interface Props<Data, Row> extends FrameProps {
   skeleton: ReactNode;
   empty: ReactNode;
   onEndReached?: () => void;
+  /** When this changes, the list starts again from the top. */
+  listKey?: string;
 }
 
 /** A Screen for a long list. It gives a read its four states, and draws only the rows near those in view. */
 export function ListScreen<Data, Row>(props: Props<Data, Row>) {
-  const { hero, above, below, query, rowsOf, keyOf, renderRow, skeleton, empty, onEndReached, ...frame } =
-    props;
+  const {
+    hero,
+    above,
+    below,
+    query,
+    rowsOf,
+    keyOf,
+    renderRow,
+    skeleton,
+    empty,
+    onEndReached,
+    listKey,
+    ...frame
+  } = props;
   const rows = query.data === undefined ? [] : rowsOf(query.data);
   return (
     <Frame onRefresh={query.refetch} {...frame}>
       {(scrolling) => (
         <FlatList
+          key={listKey}
           {...scrolling}
           data={rows}
           keyExtractor={keyOf}

@@ -1,0 +1,53 @@
+import { dayLabel, timeLabel } from '@floodlit/league/calendar';
+import { isInPlay, isOver, kickoffOf, type Match } from '@floodlit/league/matches';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Crest, FixtureRow, ResultPill, useMatchLink, useOpponents } from '../../shared/football';
+import { Text } from '../../shared/ui';
+import { ListRow } from '../../shared/ui/ListRow';
+import { useLeague, useNewest } from '../../state';
+
+function Caveat({ match: { status, awardReason } }: { match: Match }) {
+  if (status === 'signed' && !awardReason) return null;
+  return (
+    <Text variant="caption" tone={awardReason ? 'secondary' : 'yellow'}>
+      {awardReason ? 'Awarded' : 'Provisional'}
+    </Text>
+  );
+}
+
+/** A match as one club sees it: by its opponent. */
+export const ClubMatchRow = memo(function ClubMatchRow(props: { match: Match; clubId: string }) {
+  const { timeZone } = useLeague();
+  const match = useNewest(props.match);
+  const clubs = useOpponents(match);
+  const link = useMatchLink(match, clubs);
+  if (isInPlay(match)) return <FixtureRow match={match} />;
+
+  const isAtHome = match.homeId === props.clubId;
+  const opponent = isAtHome ? clubs.away : clubs.home;
+  const day = dayLabel(kickoffOf(match), timeZone);
+  return (
+    <ListRow
+      {...link}
+      leading={<Crest club={opponent} size={36} />}
+      title={`${isAtHome ? 'v' : 'at'} ${opponent.name}`}
+      detail={`Week ${match.week} · ${day}`}
+      trailing={
+        isOver(match) ? (
+          <View className="items-center gap-0.5">
+            <ResultPill match={match} clubId={props.clubId} />
+            <Caveat match={match} />
+          </View>
+        ) : (
+          <View className="items-end">
+            <Text weight="bold">{timeLabel(match.scheduledKickoff, timeZone)}</Text>
+            <Text variant="caption" tone="secondary">
+              Arena {match.arena}
+            </Text>
+          </View>
+        )
+      }
+    />
+  );
+});

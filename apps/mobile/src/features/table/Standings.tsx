@@ -1,0 +1,136 @@
+import type { Club } from '@floodlit/league/clubs';
+import { hasResults, type TableRow } from '@floodlit/league/table';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Crest, FormDots, FormKey, spokenForm, spokenStanding, useClubLookup } from '../../shared/football';
+import { Card, Notice, Text } from '../../shared/ui';
+import { useIsNarrow } from '../../shared/useIsNarrow';
+import { useMember } from '../../state';
+import { ClubRow } from './ClubRow';
+import { POINTS, RECORD } from './columns';
+
+interface Cells {
+  name: ReactNode;
+  form: ReactNode;
+  children: ReactNode;
+}
+
+/** A narrow screen gives the name a line of its own, so that no column has to go. */
+function Layout({ name, form, children }: Cells) {
+  return useIsNarrow() ? (
+    <View className="flex-1">
+      {name}
+      <View className="flex-row items-center">
+        <View className="w-16">{form}</View>
+        {children}
+      </View>
+    </View>
+  ) : (
+    <>
+      <View className="flex-1 gap-0.5">
+        {name}
+        {form}
+      </View>
+      <View className="w-[9.75rem] flex-row items-center">{children}</View>
+    </>
+  );
+}
+
+function Headings() {
+  const look = { variant: 'caption', weight: 'semibold', tone: 'secondary' } as const;
+  return (
+    <View aria-hidden className="flex-row items-center px-1 py-2">
+      <Text {...look} className="mr-8 w-6 text-center">
+        #
+      </Text>
+      <Layout name={null} form={<Text {...look}>Club</Text>}>
+        {[...RECORD, POINTS].map(({ heading, flex }) => (
+          <Text key={heading} {...look} className="text-center" style={{ flex }}>
+            {heading}
+          </Text>
+        ))}
+      </Layout>
+    </View>
+  );
+}
+
+const Row = memo(function Row({ row, club, isOwn }: { row: TableRow; club: Club; isOwn: boolean }) {
+  const isNarrow = useIsNarrow();
+  const record = RECORD.map(({ spoken, of }) => `${spoken} ${of(row)}`).join(', ');
+  const name = (
+    <Text variant="label" weight="semibold" numberOfLines={2}>
+      {club.name}
+    </Text>
+  );
+  return (
+    <ClubRow
+      club={club}
+      isOwn={isOwn}
+      spoken={[spokenStanding(row), record, spokenForm(row.form)]}
+      testID="table-row"
+      className="border-t border-raised px-1 pb-2 pt-1.5"
+    >
+      <Text
+        variant="label"
+        weight="semibold"
+        tone={isOwn ? 'lime' : 'secondary'}
+        maxFontSizeMultiplier={1.3}
+        className="w-6 text-center"
+      >
+        {row.position}
+      </Text>
+      <View className="w-8 pl-px">
+        <Crest club={club} size={26} />
+      </View>
+      <Layout name={name} form={<FormDots form={row.form} />}>
+        {RECORD.map(({ heading, flex, of }) => (
+          <Text
+            key={heading}
+            variant={isNarrow ? 'caption' : 'label'}
+            tone="secondary"
+            maxFontSizeMultiplier={1.3}
+            className="text-center"
+            style={{ flex }}
+          >
+            {of(row)}
+          </Text>
+        ))}
+        <Text
+          weight="bold"
+          tone={isOwn ? 'lime' : 'white'}
+          maxFontSizeMultiplier={1.3}
+          className="text-center"
+          style={{ flex: POINTS.flex }}
+        >
+          {POINTS.of(row)}
+        </Text>
+      </Layout>
+    </ClubRow>
+  );
+});
+
+export function Standings({ rows }: { rows: TableRow[] }) {
+  const clubOf = useClubLookup();
+  const { clubId } = useMember();
+  return (
+    <>
+      {!hasResults(rows) && (
+        <Notice
+          tone="cyan"
+          icon="information-circle-outline"
+          message="No results yet. A match counts here once both clubs have signed it."
+        />
+      )}
+      <Card>
+        <Headings />
+        {rows.map((row) => (
+          <Row key={row.clubId} row={row} club={clubOf(row.clubId)} isOwn={row.clubId === clubId} />
+        ))}
+      </Card>
+      <FormKey />
+      <Text variant="caption" tone="quiet" className="-mt-1 text-center">
+        Ties go to goal difference, then goals scored.
+      </Text>
+    </>
+  );
+}

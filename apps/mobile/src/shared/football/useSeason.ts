@@ -1,0 +1,32 @@
+import { matchRoutes, type Match } from '@floodlit/league/matches';
+import { comingWeeks, currentWeek, weeksOf, type SeasonWeek } from '@floodlit/league/table';
+import { useMemo } from 'react';
+import { useLeague, useRead, type Read } from '../../state';
+import { useWithClubs } from './clubs';
+import { useQuarterHour } from './ticking';
+
+export interface Programme {
+  matches: Match[];
+  weeks: SeasonWeek[];
+  current: SeasonWeek | undefined;
+  coming: SeasonWeek[];
+}
+
+/** The whole season in one read, so that every week and every club's matches are there offline. */
+export function useSeason(): Read<Programme> {
+  const { timeZone } = useLeague();
+  const now = useQuarterHour();
+  const read = useWithClubs(useRead(matchRoutes.list, { query: {} }));
+  const matches = read.data?.matches;
+  const data = useMemo(() => {
+    if (!matches) return undefined;
+    const weeks = weeksOf(matches);
+    return {
+      matches,
+      weeks,
+      current: currentWeek(weeks, now, timeZone),
+      coming: comingWeeks(weeks, now, timeZone),
+    };
+  }, [matches, now, timeZone]);
+  return { ...read, data };
+}

@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+const ROOMY_WIDTH = 360;
+
+/** True on a small phone, and on any phone once its text is large enough to crowd it as much. */
+export function useIsNarrow() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < ROOMY_WIDTH;
+}
