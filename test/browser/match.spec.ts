@@ -85,13 +85,15 @@ test("lineups show both clubs' starters, with their goals", async ({ open, arena
   const page = await open('member', arenaA.path);
   await page.getByRole('tab', { name: 'Lineups' }).click();
   for (const { name } of [arenaA.home, arenaA.away]) {
-    await expect(page.getByRole('group', { name: `${name} starters` }).getByRole('img')).toHaveCount(7);
+    await expect(page.getByRole('group', { name: `${name} starters` }).getByRole('button')).toHaveCount(7);
   }
 
   const playerId = standIn.league.accounts.captain.id;
   await arenaA.goal('home', { playerId });
   await arenaA.goal('home', { playerId });
-  await expect(page.getByRole('img', { name: 'Nadia Brooks, Midfielder, Captain, 2 goals' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Nadia Brooks, Midfielder, Captain, 2 goals' }),
+  ).toBeVisible();
 });
 
 test('a link to no match says so, and leads back to Home', async ({ open, arenaA }) => {

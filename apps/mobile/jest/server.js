@@ -49,6 +49,8 @@ export function stubServer(status = 'approved') {
         league: server.status === 'approved' ? LEAGUE : null,
       }),
       'GET /clubs': () => ({ clubs: [] }),
+      'GET /table': () => ({ rows: [] }),
+      'GET /matches': () => ({ matches: [] }),
       'GET /matchday': () => ({ live: [], upcoming: [], recent: [] }),
     },
   };
