@@ -27,7 +27,7 @@ export function createRouting(app: FastifyInstance, identify: Identify, derive: 
   app.decorateRequest('caller', null);
 
   function register(route: Route, handler: RouteHandlerMethod, options?: RouteShorthandOptions) {
-    const { method, path, access, summary, params, query, body, answer } = route;
+    const { method, path, access, summary, params, query, body, fileType, answer } = route;
     const checkAccess = async (request: FastifyRequest) => {
       const caller = await identify(bearerToken(request));
       demandAccess(caller.member, access);
@@ -43,6 +43,7 @@ export function createRouting(app: FastifyInstance, identify: Identify, derive: 
         ...(params && { params }),
         ...(query && { querystring: query }),
         ...(body && { body }),
+        ...(fileType && { consumes: [fileType] }),
         response: { 200: answer },
       },
       onRequest: access === 'public' ? undefined : checkAccess,
@@ -68,7 +69,7 @@ export function createRouting(app: FastifyInstance, identify: Identify, derive: 
           request,
         } as unknown as Call<R>);
       };
-      register(route, handler, options);
+      register(route, handler, { compress: { encodings: ['br', 'gzip'] }, ...options });
     },
 
     /** For a read that is the same for every caller: its bytes are kept until a topic that it follows changes. */
@@ -77,11 +78,12 @@ export function createRouting(app: FastifyInstance, identify: Identify, derive: 
       answer: (input: ParsedInput<R>) => Promise<RouteAnswer<R>>,
     ) {
       const prepared = derive<PreparedAnswer>(route.follows);
-      register(route, async (request, reply) => {
+      const handler: RouteHandlerMethod = async (request, reply) => {
         const input = { params: request.params, query: request.query } as unknown as ParsedInput<R>;
         const prepare = async () => prepareAnswer(route.answer.parse(await answer(input)));
         return sendPrepared(await prepared(JSON.stringify(input), prepare), request, reply);
-      });
+      };
+      register(route, handler, { compress: false });
     },
   };
 }

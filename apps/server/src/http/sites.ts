@@ -1,6 +1,8 @@
 import { extname } from 'node:path';
+import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { SITE_HEADERS } from './headers';
 import { notFound } from './refusal';
 
 /** Folders of built files, by the path under which each is served. */
@@ -24,7 +26,9 @@ export function serveSites(app: FastifyInstance, sites: Sites) {
           const isForever = NAMED_BY_CONTENT.test(url) && reply.statusCode < 400;
           reply.header('cache-control', isForever ? 'public, max-age=31536000, immutable' : 'no-cache');
         });
-        await site.register(fastifyStatic, { root, cacheControl: false });
+        await site.register(helmet, SITE_HEADERS[name]);
+        // The build leaves a brotli and a gzip copy beside each file.
+        await site.register(fastifyStatic, { root, cacheControl: false, preCompressed: true });
         // Any path that isn't a file is one of the site's own screens.
         site.setNotFoundHandler(({ method, url }, reply) => {
           if (method !== 'GET' || extname(url.split('?')[0] ?? '')) throw notFound('file');

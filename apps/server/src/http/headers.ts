@@ -1,0 +1,52 @@
+import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+
+const YEAR_SECONDS = 365 * 24 * 60 * 60;
+
+const ON_EVERY_ANSWER = {
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': `max-age=${YEAR_SECONDS}`,
+  'x-content-type-options': 'nosniff',
+};
+
+/** Helmet works its headers out anew for each request, which a site can afford and the API can't. */
+export function secureAnswers(app: FastifyInstance) {
+  const headers = Object.entries(ON_EVERY_ANSWER);
+  app.addHook('onRequest', (_request, reply, done) => {
+    // Set where helmet sets its own, so that a site's policy replaces this one.
+    for (const [name, value] of headers) reply.raw.setHeader(name, value);
+    done();
+  });
+}
+
+const siteHeaders = (exceptions: Record<string, string[]> = {}): FastifyHelmetOptions => ({
+  contentSecurityPolicy: {
+    // The defaults upgrade every request to HTTPS, which a server on a local network doesn't have.
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'self'"],
+      scriptSrc: ["'self'"],
+      // A league keeps its crests and photos wherever it likes.
+      imgSrc: ["'self'", 'https:', 'data:', 'blob:'],
+      fontSrc: ["'self'", 'data:'],
+      objectSrc: ["'none'"],
+      baseUri: ["'none'"],
+      formAction: ["'self'"],
+      frameAncestors: ["'none'"],
+      ...exceptions,
+    },
+  },
+  // The league's other subdomains may have no HTTPS.
+  strictTransportSecurity: { maxAge: YEAR_SECONDS, includeSubDomains: false },
+  xFrameOptions: { action: 'deny' },
+});
+
+export const SITE_HEADERS = {
+  app: siteHeaders({
+    // React Native for Web and expo-font write style elements.
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    // The Pass fetches its photo, to keep for offline use.
+    connectSrc: ["'self'", 'https:'],
+  }),
+  console: siteHeaders(),
+};
