@@ -1,3 +1,4 @@
+import './src/configureZod';
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
 

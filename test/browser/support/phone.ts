@@ -37,7 +37,10 @@ async function plantSession(page: Page, baseUrl: string, login: Login) {
   );
 }
 
-/** A blank page with storage of its own, in which the app will start signed in. */
+/**
+ * A blank page with storage of its own, in which the app will start signed in. It has a service
+ * worker only with `serviceWorkers: 'allow'`.
+ */
 export async function newPhone(
   browser: Browser,
   serverUrl: string,
@@ -46,6 +49,9 @@ export async function newPhone(
 ) {
   const baseURL = link?.url ?? serverUrl;
   const context = await browser.newContext({ ...PHONE, baseURL, ...options });
+  // Playwright's own 'block' logs a warning, and leaves a page thinking that it can have a worker.
+  if (options.serviceWorkers !== 'allow')
+    await context.addInitScript('delete Navigator.prototype.serviceWorker');
   if (clock) await context.clock.install({ time: clock });
   const page = await context.newPage();
   if (login) await plantSession(page, serverUrl, login);
@@ -80,3 +86,7 @@ export function watchForFaults(context: BrowserContext, report: (fault: string) 
     if (isMissingFile || response.status() === 500) report(`${response.status()} from ${response.url()}`);
   });
 }
+
+/** Waits until the app's files are saved, so that it can start offline. Needs `serviceWorkers: 'allow'`. */
+export const appIsSaved = (page: Page) =>
+  expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');

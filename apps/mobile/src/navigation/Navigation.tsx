@@ -3,6 +3,7 @@ import { colors } from '@floodlit/client/theme';
 import { pendingScreen, signedOutScreens } from '../features/account';
 import { linking } from './links';
 import { MemberScreens } from './MemberScreens';
+import { Preloader } from './Preloader';
 import { Stack } from './Stack';
 
 const THEME = {
@@ -25,6 +26,7 @@ export function Navigation({ phase }: { phase: 'signedOut' | 'pending' | 'approv
       {phase === 'signedOut' && <Stack screens={signedOutScreens} />}
       {phase === 'pending' && <Stack screens={[pendingScreen]} />}
       {phase === 'approved' && <MemberScreens />}
+      {phase === 'approved' && <Preloader />}
     </NavigationContainer>
   );
 }

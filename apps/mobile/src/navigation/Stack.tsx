@@ -3,12 +3,14 @@ import type { ScreenDefinition } from '../shared/routing';
 
 const { Navigator, Screen } = createNativeStackNavigator();
 
+const FADE = { animation: 'fade', animationDuration: 200, animationMatchesGesture: true } as const;
+
 /** Starts on the first of `screens`. Each screen draws its own header. */
 export function Stack({ screens }: { screens: ScreenDefinition[] }) {
   return (
     <Navigator screenOptions={{ headerShown: false }}>
-      {screens.map(({ name, title, component }) => (
-        <Screen key={name} name={name} component={component} options={{ title }} />
+      {screens.map(({ name, title, component, fadesIn }) => (
+        <Screen key={name} name={name} component={component} options={{ title, ...(fadesIn && FADE) }} />
       ))}
     </Navigator>
   );

@@ -1,5 +1,5 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RAISED_TAB_OVERHANG } from '../shared/frame';
 import type { ScreenDefinition } from '../shared/routing';
 import { Icon, Text, Touchable, type IconName } from '../shared/ui';
@@ -46,20 +46,24 @@ function TabButton({ tab, selected, onPress }: { tab: Tab; selected: boolean; on
   );
 }
 
-export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: Tab[] }) {
+interface Props {
+  tabs: Tab[];
+  selected: string | undefined;
+  onSelect: (name: string) => void;
+}
+
+export function TabBar({ tabs, selected, onSelect }: Props) {
+  const insets = useSafeAreaInsets();
   return (
     <View
       role="tablist"
+      aria-label="Main"
       className="flex-row border-t border-raised bg-black"
       style={{ paddingBottom: Math.max(insets.bottom, 4) }}
     >
-      {state.routes.map((route, place) => {
-        const tab = tabs[place];
-        const open = () => {
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          navigation.navigate(route.name, route.params);
-        };
-        return tab && <TabButton key={route.key} tab={tab} selected={place === state.index} onPress={open} />;
+      {tabs.map((tab) => {
+        const { name } = tab.screen;
+        return <TabButton key={name} tab={tab} selected={name === selected} onPress={() => onSelect(name)} />;
       })}
     </View>
   );

@@ -2,21 +2,30 @@ import { homeScreen } from '../features/home';
 import { matchScreen } from '../features/match';
 import type { ScreenDefinition } from '../shared/routing';
 import { fantasyScreens } from './areas/fantasy';
-import { leagueScreens } from './areas/league';
+import { fixturesScreen, leagueScreens, tableScreen } from './areas/league';
 import { membershipScreens } from './areas/membership';
-import { peopleScreens } from './areas/people';
+import { directoryScreen, leaderboardsScreen, moreScreen, playerScreen } from './areas/people';
 import { teamScreens } from './areas/team';
+import { keepingTabBar } from './keepingTabBar';
 import type { Tab } from './TabBar';
 
 /** The tab bar, left to right. */
-export const TABS: Tab[] = [{ screen: homeScreen, icon: 'home-outline' }];
+export const TABS: Tab[] = [
+  { screen: homeScreen, icon: 'home-outline' },
+  { screen: fixturesScreen, icon: 'calendar-outline' },
+  { screen: tableScreen, icon: 'podium-outline' },
+  { screen: moreScreen, icon: 'ellipsis-horizontal-circle-outline' },
+];
+
+const UNDER_MORE = [leaderboardsScreen, directoryScreen];
 
 /** The screens that open over the tabs. */
 export const STACKED: ScreenDefinition[] = [
   matchScreen,
+  playerScreen,
+  ...UNDER_MORE.map((screen) => keepingTabBar(screen, TABS, moreScreen.name)),
   ...fantasyScreens,
   ...leagueScreens,
   ...membershipScreens,
-  ...peopleScreens,
   ...teamScreens,
 ];

@@ -3,10 +3,13 @@ import { View } from 'react-native';
 import { NoAnswer } from '@floodlit/client/http';
 import { Card, ErrorState } from './ui';
 
-const loaders: (() => Promise<unknown>)[] = [];
+const loaders: (() => Promise<{ failed?: boolean }>)[] = [];
 
-/** Fetches every lazy component, so that each opens at once and still opens when the signal has gone. */
-export const preloadLazyParts = () => Promise.all(loaders.map((load) => load()));
+/** Fetches every lazy component, so that each opens at once, signal or not. Tells whether all arrived. */
+export async function preloadLazyParts() {
+  const outcomes = await Promise.all(loaders.map((load) => load()));
+  return outcomes.every(({ failed }) => !failed);
+}
 
 /**
  * Keeps a component out of the web build's first download. Unlike React.lazy, it draws without a

@@ -32,6 +32,8 @@ interface Definition<Name extends ScreenName> {
   /** Names the browser's tab, and labels a tab in the bar. */
   title: string;
   component: ComponentType<ScreenProps<Name>>;
+  /** Opens without sliding, so that a tab bar under it seems to stay in place. */
+  fadesIn?: boolean;
 }
 
 export type ScreenDefinition = Omit<Definition<ScreenName>, 'component'> & { component: ComponentType };

@@ -6,7 +6,8 @@ import { isMadeStale, type LiveFeed } from '../live';
 
 declare module '@tanstack/query-core' {
   interface Register {
-    queryMeta: { route: Route };
+    /** An `unsaved` answer, such as a search's, is kept off the disk. */
+    queryMeta: { route: Route; unsaved?: boolean };
   }
 }
 
@@ -46,7 +47,8 @@ export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers) {
     const path = pathOf(route, input[0]);
     return {
       queryKey: [path],
-      meta: { route },
+      // A match is saved from the feed's book, whichever way it came.
+      meta: { route, unsaved: route.path === matchRoutes.one.path },
       staleTime: route.follows ? FOLLOWED_FRESH_MS : 0,
       initialData: () => route.answer.safeParse(saved?.get(path)).data as RouteAnswer<R> | undefined,
       initialDataUpdatedAt: 0,
@@ -61,8 +63,7 @@ export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers) {
   }
 
   queryClient.getQueryCache().subscribe((change) => {
-    // A match is saved from the feed's book, whichever way it came.
-    if (change.type !== 'updated' || change.query.meta?.route.path === matchRoutes.one.path) return;
+    if (change.type !== 'updated' || change.query.meta?.unsaved) return;
     const { action, query } = change;
     const path = String(query.queryKey);
     if (action.type === 'success') saved?.save({ [path]: action.data });

@@ -1,1 +1,2 @@
-export {};
+export { DirectoryScreen } from './DirectoryScreen';
+export { prefetchDirectory } from './useDirectory';

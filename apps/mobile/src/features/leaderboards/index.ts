@@ -1,1 +1,1 @@
-export {};
+export { LeaderboardsScreen } from './LeaderboardsScreen';

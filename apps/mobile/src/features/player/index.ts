@@ -1,1 +1,3 @@
-export {};
+export { ClubLink } from './ClubLink';
+export { PlayerIdentity } from './PlayerIdentity';
+export { PlayerScreen } from './PlayerScreen';

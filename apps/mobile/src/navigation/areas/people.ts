@@ -1,3 +1,41 @@
-import type { ScreenDefinition } from '../../shared/routing';
+import { defineScreen } from '../../shared/routing';
+import { later } from '../later';
 
-export const peopleScreens: ScreenDefinition[] = [];
+declare module '../../shared/routing' {
+  interface TabParams {
+    More: undefined;
+  }
+  interface ScreenParams {
+    Player: { id: string };
+    Leaderboards: undefined;
+    Directory: undefined;
+  }
+}
+
+export const moreScreen = defineScreen({
+  name: 'More',
+  path: 'more',
+  title: 'More',
+  component: later('MoreScreen'),
+});
+
+export const playerScreen = defineScreen({
+  name: 'Player',
+  path: 'player/:id',
+  title: 'Player',
+  component: later('PlayerScreen'),
+});
+
+export const leaderboardsScreen = defineScreen({
+  name: 'Leaderboards',
+  path: 'leaderboards',
+  title: 'Leaderboards',
+  component: later('LeaderboardsScreen'),
+});
+
+export const directoryScreen = defineScreen({
+  name: 'Directory',
+  path: 'directory',
+  title: 'Directory',
+  component: later('DirectoryScreen'),
+});

@@ -11,6 +11,8 @@ interface Props {
   aside?: ReactNode;
   back?: boolean;
   centered?: boolean;
+  /** A smaller title, for a screen whose subject is named in large type below. */
+  compact?: boolean;
 }
 
 function BackButton() {
@@ -23,7 +25,7 @@ function BackButton() {
 }
 
 /** Clears the status bar itself, so that a gradient around it reaches the top of the screen. */
-export function Header({ title, subtitle, aside, back, centered }: Props) {
+export function Header({ title, subtitle, aside, back, centered, compact }: Props) {
   const { top } = useSafeAreaInsets();
   const align = centered ? 'text-center' : undefined;
   return (
@@ -34,7 +36,7 @@ export function Header({ title, subtitle, aside, back, centered }: Props) {
           {typeof title === 'string' ? (
             <Text
               role="heading"
-              variant={subtitle || centered ? 'section' : 'title'}
+              variant={subtitle || centered || compact ? 'section' : 'title'}
               numberOfLines={2}
               className={align}
             >

@@ -1,0 +1,30 @@
+import type { Player } from '@floodlit/league/accounts';
+import type { Club } from '@floodlit/league/clubs';
+import { memo } from 'react';
+import { POSITIONS, useOpen } from '../../shared/football';
+import { ClubLine } from '../../shared/football/ClubLine';
+import { OFFICES } from '../../shared/football/offices';
+import { Avatar, Pill } from '../../shared/ui';
+import { ListRow } from '../../shared/ui/ListRow';
+
+export const DirectoryRow = memo(function DirectoryRow({ player, club }: { player: Player; club: Club }) {
+  const open = useOpen();
+  const position = POSITIONS[player.position];
+  const office = OFFICES[player.role];
+  return (
+    <ListRow
+      testID="directory-row"
+      title={player.name}
+      label={[player.name, club.name, position.name, office].filter(Boolean).join(', ')}
+      detail={<ClubLine club={club} />}
+      leading={<Avatar name={player.name} photoUrl={player.photoUrl} size={40} />}
+      trailing={
+        <>
+          {office && <Pill label={player.role === 'captain' ? 'C' : 'VC'} />}
+          <Pill label={player.position} tone={position.tone} />
+        </>
+      }
+      onPress={() => open.player(player.id)}
+    />
+  );
+});

@@ -1,0 +1,47 @@
+import { clsx } from 'clsx';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useOpen } from '../../shared/football';
+import { ClubLine } from '../../shared/football/ClubLine';
+import { Avatar, Text, Touchable } from '../../shared/ui';
+import { ColumnHeadings } from '../../shared/ui/ColumnHeadings';
+import { spokenLeader, type Board, type LeaderProps } from './boards';
+
+const RANK = 'min-w-[1.5rem] text-center';
+const APPS = 'min-w-[2rem] text-center';
+const TOTAL = 'min-w-[2.75rem] text-center';
+
+export const LeaderHeadings = ({ board }: { board: Board }) => (
+  <ColumnHeadings columns={{ '#': RANK, Player: 'flex-1', Apps: APPS, [board.column]: TOTAL }} />
+);
+
+export const LeaderRow = memo(function LeaderRow({ isOwn, ...props }: LeaderProps & { isOwn: boolean }) {
+  const { leader, club } = props;
+  const open = useOpen();
+  return (
+    <Touchable
+      testID="leader"
+      label={spokenLeader(props)}
+      onPress={() => open.player(leader.id)}
+      className={clsx('flex-row items-center gap-2 px-2 py-2.5', isOwn && 'bg-lime/13')}
+    >
+      {isOwn && <View className="absolute inset-y-0 left-0 w-[3px] bg-lime" />}
+      <Text variant="label" weight="semibold" tone={isOwn ? 'lime' : 'secondary'} className={RANK}>
+        {leader.rank}
+      </Text>
+      <Avatar name={leader.name} photoUrl={leader.photoUrl} />
+      <View className="flex-1 pl-1">
+        <Text variant="label" weight="semibold" numberOfLines={2}>
+          {leader.name}
+        </Text>
+        <ClubLine club={club} />
+      </View>
+      <Text variant="label" tone="secondary" className={APPS}>
+        {leader.appearances}
+      </Text>
+      <Text variant="section" tone={isOwn ? 'lime' : 'white'} className={TOTAL}>
+        {leader.total}
+      </Text>
+    </Touchable>
+  );
+});

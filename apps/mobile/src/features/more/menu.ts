@@ -1,0 +1,69 @@
+import type { ColorName } from '@floodlit/client/theme';
+import { leadsClub, type Member } from '@floodlit/league/accounts';
+import type { IconName } from '../../shared/ui';
+
+interface Entry {
+  screen: 'TeamAdmin' | 'Fantasy' | 'Leaderboards' | 'Directory' | 'Events' | 'Settings';
+  title: string;
+  detail: string;
+  icon: IconName;
+  tone: ColorName;
+}
+
+const FOR_CAPTAINS: Entry[] = [
+  {
+    screen: 'TeamAdmin',
+    title: 'Team Admin',
+    detail: 'Availability, lineup, bench and sign-off',
+    icon: 'clipboard-outline',
+    tone: 'lime',
+  },
+];
+
+const AROUND_THE_LEAGUE: Entry[] = [
+  {
+    screen: 'Fantasy',
+    title: 'Fantasy',
+    detail: 'Your squad, transfers and chips',
+    icon: 'shirt-outline',
+    tone: 'green',
+  },
+  {
+    screen: 'Leaderboards',
+    title: 'Leaderboards',
+    detail: 'Goals, assists, clean sheets and cards',
+    icon: 'trophy-outline',
+    tone: 'yellow',
+  },
+  {
+    screen: 'Directory',
+    title: 'Directory',
+    detail: 'Find anyone in the league',
+    icon: 'people-outline',
+    tone: 'cyan',
+  },
+  {
+    screen: 'Events',
+    title: 'Events',
+    detail: 'Networking and CSR activities',
+    icon: 'ticket-outline',
+    tone: 'redText',
+  },
+];
+
+const OWN_ACCOUNT: Entry[] = [
+  {
+    screen: 'Settings',
+    title: 'Settings',
+    detail: 'Alerts and your account',
+    icon: 'settings-outline',
+    tone: 'secondary',
+  },
+];
+
+/** The menu's groups, top to bottom. */
+export const menuFor = (member: Member) => [
+  ...(leadsClub(member) ? [FOR_CAPTAINS] : []),
+  AROUND_THE_LEAGUE,
+  OWN_ACCOUNT,
+];

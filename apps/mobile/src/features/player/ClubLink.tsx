@@ -1,0 +1,25 @@
+import type { Club } from '@floodlit/league/clubs';
+import { Crest, spokenStanding, standingLabel, useOpen, useStanding } from '../../shared/football';
+import { Text } from '../../shared/ui';
+import { ListRow } from '../../shared/ui/ListRow';
+
+export function ClubLink({ club, divided }: { club: Club; divided?: boolean }) {
+  const open = useOpen();
+  const standing = useStanding(club.id);
+  return (
+    <ListRow
+      title={club.name}
+      label={standing && `${club.name}, ${spokenStanding(standing)}`}
+      leading={<Crest club={club} size={36} />}
+      trailing={
+        standing && (
+          <Text variant="label" tone="secondary">
+            {standingLabel(standing)}
+          </Text>
+        )
+      }
+      divided={divided}
+      onPress={() => open.club(club.id)}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { isRefusedWith } from '@floodlit/client/http';
+import { playerRoutes, type PlayerRecord } from '@floodlit/league/players';
+import { View } from 'react-native';
+import { useClubLookup, useWithClubs } from '../../shared/football';
+import { ClubGlow } from '../../shared/football/ClubGlow';
+import { Header, Screen } from '../../shared/frame';
+import { CardRow, ListScreen } from '../../shared/frame/ListScreen';
+import type { ScreenProps } from '../../shared/routing';
+import { Card, EmptyState, QueryView, Skeleton } from '../../shared/ui';
+import { refetchOpenReads, useRead } from '../../state';
+import { GameweekHeadings, GameweekRow } from './GameweekRow';
+import { PlayerIdentity } from './PlayerIdentity';
+import { SeasonSummary } from './SeasonSummary';
+
+const skeleton = (
+  <>
+    <View className="flex-row items-center gap-4">
+      <Skeleton className="h-20 w-20 rounded-full" />
+      <Skeleton className="h-8 w-44" />
+    </View>
+    <Skeleton className="h-14 rounded-2xl" />
+    <Skeleton className="h-6 w-36" />
+    <Skeleton className="h-24 rounded-2xl" />
+    <Skeleton className="h-6 w-32" />
+    <Skeleton className="h-64 rounded-2xl" />
+  </>
+);
+
+const noAppearances = (
+  <Card>
+    <EmptyState
+      icon="shirt-outline"
+      title="No appearances yet"
+      message="A match shows here once both clubs have signed its result."
+    />
+  </Card>
+);
+
+const notFound = (
+  <EmptyState
+    icon="person-outline"
+    title="No such player"
+    message="They may have left the league. The directory lists everyone who is in it."
+  />
+);
+
+function RecordView({ player }: { player: PlayerRecord }) {
+  const clubOf = useClubLookup();
+  const club = clubOf(player.clubId);
+  return (
+    <ListScreen
+      header={
+        <ClubGlow club={club}>
+          <Header back compact title="Player" aside={`Season ${player.season}`} />
+        </ClubGlow>
+      }
+      hero={
+        <ClubGlow club={club} fades className="px-4 pb-1 pt-2">
+          <PlayerIdentity player={player} large />
+        </ClubGlow>
+      }
+      above={<SeasonSummary club={club} totals={player.totals} />}
+      query={{ data: player, error: null, refetch: refetchOpenReads }}
+      rowsOf={({ gameweeks }) => gameweeks}
+      keyOf={({ matchId }) => matchId}
+      renderRow={(appearance, place) => (
+        <CardRow {...place}>
+          {place.isFirst && <GameweekHeadings />}
+          <GameweekRow
+            appearance={appearance}
+            opponent={clubOf(appearance.opponentId)}
+            formerClub={appearance.clubId === club.id ? undefined : clubOf(appearance.clubId)}
+          />
+        </CardRow>
+      )}
+      skeleton={skeleton}
+      empty={noAppearances}
+    />
+  );
+}
+
+export function PlayerScreen({ route }: ScreenProps<'Player'>) {
+  const record = useWithClubs(useRead(playerRoutes.one, { params: { id: route.params.id } }));
+  if (record.data) return <RecordView player={record.data} />;
+  return (
+    <Screen header={<Header back compact title="Player" />}>
+      {isRefusedWith(record.error, 400, 404) ? (
+        notFound
+      ) : (
+        <QueryView query={record} skeleton={skeleton}>
+          {() => null}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}

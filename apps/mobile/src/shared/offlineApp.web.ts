@@ -1,0 +1,24 @@
+import { noop } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+let started: Promise<void> | undefined;
+
+async function start() {
+  const { Workbox } = await import('workbox-window');
+  const workbox = new Workbox('/app/sw.js');
+  workbox.addEventListener('waiting', () => workbox.messageSkipWaiting());
+  await workbox.register();
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') workbox.update().catch(noop);
+  });
+}
+
+/**
+ * Has a service worker keep the app's files, and swap in a new release for the next launch. The swap
+ * deletes this release's files, so call it only once the page has loaded all of its own.
+ */
+export async function keepAppOffline() {
+  // Expo's dev server has no worker to serve, and a browser allows none without HTTPS.
+  if (__DEV__ || !('serviceWorker' in navigator)) return;
+  await (started ??= start().catch(() => (started = undefined)));
+}
