@@ -5,7 +5,7 @@ import { DATABASE_TIME_MS, matches } from './tables';
 export const NEXT_REV = sql`greatest(${matches.rev} + 1, ${DATABASE_TIME_MS})`;
 
 /** Gives every match a new `rev`, so that each client takes the database's copy over its own. */
-async function restampMatches({ db, announce }: Writing) {
+export async function restampMatches({ db, announce }: Writing) {
   // Locked in one order, so that two instances doing this at once can't deadlock.
   const all = db.select({ id: matches.id }).from(matches).orderBy(matches.id).for('no key update');
   await db.update(matches).set({ rev: NEXT_REV }).where(inArray(matches.id, all));

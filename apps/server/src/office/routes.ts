@@ -1,3 +1,33 @@
+import { officeRoutes } from '@floodlit/league/office';
+import { members } from '../accounts/tables';
+import { byName } from '../clubs/players';
 import type { Context } from '../context';
+import { readRules } from '../seasons/current';
+import { keepPastSeasonsClosed, saveRules, startSeason } from '../seasons/editing';
+import { saveClub } from './clubs';
+import { saveMember } from './members';
+import { writeInTurn } from './turns';
 
-export function serveOffice(_context: Context) {}
+export function serveOffice({ serve, db, changes, onMatchChange }: Context) {
+  serve(officeRoutes.members, async () => ({
+    members: (await db.select().from(members).orderBy(members.id)).sort(byName),
+  }));
+
+  serve(officeRoutes.saveMember, ({ params, body }) =>
+    writeInTurn(changes, (writing) => saveMember(writing, params.id, body)),
+  );
+
+  serve(officeRoutes.saveClub, ({ params, body }) =>
+    writeInTurn(changes, (writing) => saveClub(writing, params.id, body)),
+  );
+
+  serve(officeRoutes.rules, () => readRules(db));
+
+  serve(officeRoutes.saveRules, ({ body }) => writeInTurn(changes, (writing) => saveRules(writing, body)));
+
+  serve(officeRoutes.startSeason, ({ body }) =>
+    writeInTurn(changes, (writing) => startSeason(writing, body.season)),
+  );
+
+  onMatchChange(keepPastSeasonsClosed);
+}

@@ -1,4 +1,5 @@
-import type { LeagueRules } from '@floodlit/league/accounts';
+import { fromTenths } from '@floodlit/league/fantasy';
+import type { SeasonRules } from '@floodlit/league/office';
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/store';
 import { found } from '../http/refusal';
@@ -9,13 +10,10 @@ const JULY = 6;
 /** The current season's name, for use inside a query. */
 export const CURRENT_SEASON = sql<string>`(select name from ${seasons} where is_current)`;
 
-const readCurrentSeason = async (db: Database) =>
-  found(await db.select().from(seasons).where(eq(seasons.isCurrent, true)), 'season');
-
-export async function readRules(db: Database): Promise<LeagueRules> {
-  const { name, startersCount, minWomenOnPitch, fantasyBudgetTenths, squadSize } =
-    await readCurrentSeason(db);
-  return { season: name, startersCount, minWomenOnPitch, fantasyBudget: fantasyBudgetTenths / 10, squadSize };
+export async function readRules(db: Database): Promise<SeasonRules> {
+  const current = await db.select().from(seasons).where(eq(seasons.isCurrent, true));
+  const { name, isCurrent: _isCurrent, fantasyBudgetTenths, ...rules } = found(current, 'season');
+  return { ...rules, season: name, fantasyBudget: fromTenths(fantasyBudgetTenths) };
 }
 
 /** A name such as 2026/27 for the season that `date` falls in. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineRoutes } from '../api';
 
 export const MAX_IMPORT_BYTES = 2 * 1024 * 1024;
+export const MAX_IMPORT_ROWS = { clubs: 200, members: 10_000, fixtures: 3_000 };
 
 export const DateOrder = z.enum(['day-first', 'month-first']);
 export type DateOrder = z.infer<typeof DateOrder>;
@@ -40,7 +41,8 @@ export type ImportReport = z.infer<typeof ImportReport>;
 const upload = {
   method: 'POST',
   access: 'admin',
-  query: z.object({
+  // Strict, so that a misspelt `preview` can't import.
+  query: z.strictObject({
     preview: z.union([z.boolean(), z.stringbool()]).optional(),
     dateOrder: DateOrder.optional(),
   }),

@@ -1,12 +1,14 @@
 import { tz } from '@date-fns/tz';
-import { format, isValid, parseISO } from 'date-fns';
+import { format, isValid, parseISO, subHours } from 'date-fns';
 
 /**
- * The instant at which a zone's clocks show a wall time such as `2026-10-22T19:00`. Null if they
- * never do, as in the hour that is skipped in spring. Not for the phone: see `wallClock`.
+ * The instant at which a zone's clocks first show a wall time such as `2026-10-22T19:00`. Null if
+ * they never do, as in the hour that is skipped in spring. Not for the phone: see `wallClock`.
  */
 export function instantAt(wallTime: string, timeZone: string) {
   const date = parseISO(wallTime, { in: tz(timeZone) });
-  const exists = isValid(date) && format(date, "yyyy-MM-dd'T'HH:mm") === wallTime;
-  return exists ? new Date(date.getTime()).toISOString() : null;
+  if (!isValid(date)) return null;
+  // In the hour that autumn repeats, the library's pick depends on the machine's own zone.
+  const first = [subHours(date, 1), date].find((moment) => format(moment, "yyyy-MM-dd'T'HH:mm") === wallTime);
+  return first ? new Date(first.getTime()).toISOString() : null;
 }

@@ -1,0 +1,42 @@
+import { sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Database } from './store';
+
+/** Rows with the same keys as one parameter: a statement takes 65,535 at most, and each is slow to build. */
+function asRecordSet(table: PgTable, rows: object[]) {
+  const names = new Map(Object.keys(rows[0] ?? {}).map((key) => [key, toSnakeCase(key)]));
+  const renamed = (row: object) =>
+    Object.fromEntries([...names].map(([key, name]): [string, unknown] => [name, Reflect.get(row, key)]));
+  const identifiers = [...names.values()].map((name) => sql.identifier(name));
+  return {
+    columns: sql.join(identifiers, sql`, `),
+    values: sql.join(
+      identifiers.map((name) => sql`given.${name}`),
+      sql`, `,
+    ),
+    given: sql`json_populate_recordset(null::${table}, ${JSON.stringify(rows.map(renamed))}::text::json) given`,
+  };
+}
+
+export async function insertMany<Table extends PgTable>(
+  db: Database,
+  table: Table,
+  rows: Table['$inferInsert'][],
+) {
+  if (rows.length === 0) return;
+  const { columns, values, given } = asRecordSet(table, rows);
+  await db.execute(sql`insert into ${table} (${columns}) select ${values} from ${given}`);
+}
+
+export async function updateMany<Table extends PgTable>(
+  db: Database,
+  table: Table,
+  rows: (Partial<Table['$inferInsert']> & { id: string })[],
+) {
+  if (rows.length === 0) return;
+  const { columns, values, given } = asRecordSet(table, rows);
+  await db.execute(
+    sql`update ${table} set (${columns}) = row(${values}) from ${given} where ${table}.id = given.id`,
+  );
+}

@@ -1,0 +1,29 @@
+import type { Gender, MemberStatus, Position, Role } from '@floodlit/league/accounts';
+import { WebUrl } from '@floodlit/league/api';
+import type { Club } from '@floodlit/league/clubs';
+import { fromTenths, MAX_PRICE_TENTHS, MIN_PRICE_TENTHS } from '@floodlit/league/fantasy';
+import { MemberEntry } from '@floodlit/league/office';
+import { z } from 'zod';
+import { choice, clubAmong, numeric } from './cells';
+
+const [LOWEST, HIGHEST] = [fromTenths(MIN_PRICE_TENTHS), fromTenths(MAX_PRICE_TENTHS)];
+const PRICE = `The price must be from ${LOWEST.toFixed(1)} to ${HIGHEST.toFixed(1)}, in steps of 0.1.`;
+
+/** Only the address is always needed: a known member keeps whatever a row leaves empty. */
+export const memberCells = (clubs: Club[]) => ({
+  name: MemberEntry.shape.name.optional(),
+  email: MemberEntry.shape.email,
+  gender: choice<Gender>({ M: ['male', 'man', 'men'], F: ['female', 'woman', 'women', 'W'] }).optional(),
+  club: clubAmong(clubs).optional(),
+  position: choice<Position>({
+    GK: ['goalkeeper', 'keeper', 'goalie'],
+    DEF: ['defender', 'defence', 'defense', 'DF'],
+    MID: ['midfielder', 'midfield', 'MF'],
+    FWD: ['forward', 'striker', 'attacker', 'FW'],
+  }).optional(),
+  role: choice<Role>({ member: ['player'], captain: [], vice: ['vice-captain'], admin: [] }).optional(),
+  status: choice<MemberStatus>({ approved: [], pending: [], rejected: [] }).optional(),
+  member_no: MemberEntry.shape.memberNo,
+  photo_url: WebUrl.optional(),
+  price: numeric(z.number(PRICE).min(LOWEST, PRICE).max(HIGHEST, PRICE).multipleOf(0.1, PRICE)).optional(),
+});

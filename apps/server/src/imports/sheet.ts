@@ -1,0 +1,116 @@
+import { IMPORT_COLUMNS, MAX_IMPORT_ROWS, type ImportKind } from '@floodlit/league/imports';
+import Papa from 'papaparse';
+import { quoted, type Findings } from './findings';
+import { columnFinder } from './headings';
+import { textOf } from './text';
+
+const MAX_TITLE_ROWS = 30;
+const MAX_COLUMNS = 200;
+
+export interface SheetRow {
+  /** As a spreadsheet numbers it. */
+  row: number;
+  /** By column. Empty cells are left out. */
+  cells: Partial<Record<string, string>>;
+}
+
+const lineBreaksIn = (text: string) => text.split('\n').length - 1;
+
+const tidy = (cell: string) =>
+  cell
+    .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize();
+
+/** How many lines lie above the one that names the most columns. Negative if none names any. */
+function titleLength(lines: string[], isHeading: (cell: string) => unknown) {
+  const scores = lines
+    .slice(0, MAX_TITLE_ROWS + 1)
+    .map((line) => line.split(/[,;\t|]/, MAX_COLUMNS).filter(isHeading).length);
+  return scores.indexOf(Math.max(1, ...scores));
+}
+
+/** The rows that hold anything, numbered from `firstRow`. It stops at the first past `limit`. */
+function splitRows(text: string, firstRow: number, limit: number) {
+  const rows: { row: number; cells: string[]; isMisquoted: boolean }[] = [];
+  let [row, position] = [firstRow - 1, 0];
+  Papa.parse<string[]>(text, {
+    newline: '\n',
+    skipEmptyLines: 'greedy',
+    step({ data, errors, meta: { cursor } }, parser) {
+      // Skipped rows count, and a line break inside a cell doesn't.
+      row +=
+        1 + lineBreaksIn(text.slice(position, cursor).trimEnd()) - lineBreaksIn(data.join('.').trimEnd());
+      position = cursor;
+      const isMisquoted = errors.some(({ type }) => type === 'Quotes');
+      if (rows.push({ row, cells: data.slice(0, MAX_COLUMNS + 1).map(tidy), isMisquoted }) > limit)
+        parser.abort();
+    },
+  });
+  return rows;
+}
+
+/** The rows below a CSV file's headings. A file that can't be read as a table gives none, and a problem. */
+export async function readSheet(
+  kind: ImportKind,
+  bytes: Uint8Array,
+  findings: Findings,
+): Promise<SheetRow[]> {
+  const unusable = (...problem: Parameters<Findings['problem']>) => {
+    findings.problem(...problem);
+    return [];
+  };
+  const text = await textOf(bytes);
+  if (text === null) {
+    return unusable(
+      null,
+      null,
+      "This isn't a CSV file. In your spreadsheet, choose Save As, then CSV UTF-8.",
+    );
+  }
+  if (!text.trim()) return unusable(null, null, 'This file is empty.');
+
+  const { required, optional } = IMPORT_COLUMNS[kind];
+  const expected = `A ${kind} file has the headings ${required.join(', ')}.`;
+  const columnNamed = columnFinder([...required, ...optional]);
+  const lines = text.split(/\r\n?|\n/);
+  const skipped = titleLength(lines, columnNamed);
+  const limit = MAX_IMPORT_ROWS[kind];
+  const [header, ...rows] =
+    skipped < 0 ? [] : splitRows(lines.slice(skipped).join('\n'), skipped + 1, limit + 1);
+  if (!header) return unusable(null, null, `No row of headings was found. ${expected}`);
+  if (header.cells[MAX_COLUMNS])
+    return unusable(header.row, null, `A file can have at most ${MAX_COLUMNS} columns.`);
+
+  const columns = header.cells.map(columnNamed);
+  const missing = required.filter((column) => !columns.includes(column));
+  const repeated = columns.find((column, index) => column && columns.indexOf(column) < index);
+  if (missing.length > 0)
+    return unusable(header.row, null, `There is no heading for ${missing.join(', ')}. ${expected}`);
+  if (repeated) return unusable(header.row, repeated, 'Two headings name this column. Remove or rename one.');
+  if (rows.length === 0) return unusable(null, null, 'There are no rows below the headings.');
+  if (rows.length > limit) {
+    return unusable(null, null, `A ${kind} file can have at most ${limit.toLocaleString('en')} rows.`);
+  }
+  findings.ignoredColumns = header.cells.filter((heading) => heading && !columnNamed(heading));
+
+  return rows.flatMap(({ row, cells, isMisquoted }) => {
+    if (isMisquoted)
+      return unusable(row, null, 'A cell opens with a quotation mark and does not end with one.');
+    const stray = cells.slice(columns.length).find(Boolean);
+    if (stray) {
+      return unusable(
+        row,
+        null,
+        `${quoted(stray)} is past the last heading. A cell with a comma needs quotation marks.`,
+      );
+    }
+    // Long printed lists repeat their headings.
+    if (columns.every((column, index) => !column || cells[index] === header.cells[index])) return [];
+    const filled = columns.flatMap((column, index) =>
+      column && cells[index] ? [[column, cells[index]] as const] : [],
+    );
+    return filled.length > 0 ? { row, cells: Object.fromEntries(filled) } : [];
+  });
+}
