@@ -10,12 +10,16 @@ type AnyInput = { params?: unknown; query?: unknown; body?: unknown };
 export function callerAt(url: string, accessToken?: string, extraHeaders: Record<string, string> = {}) {
   const headers = { ...extraHeaders, ...(accessToken && { authorization: `Bearer ${accessToken}` }) };
 
-  /** Gives the status and body of any answer. A string body is sent as it stands. */
+  /** Gives the status and body of any answer. A body of text or bytes is sent as it stands. */
   async function send(route: Route, input: AnyInput = {}) {
-    const body = typeof input.body === 'string' ? input.body : JSON.stringify(input.body);
+    const file = input.body instanceof Uint8Array ? Uint8Array.from(input.body) : undefined;
+    const body = file ?? (typeof input.body === 'string' ? input.body : JSON.stringify(input.body));
     const response = await fetch(url + pathOf(route, input), {
       method: route.method,
-      headers: { ...(body !== undefined && { 'content-type': 'application/json' }), ...headers },
+      headers: {
+        ...(body !== undefined && { 'content-type': route.fileType ?? 'application/json' }),
+        ...headers,
+      },
       body,
     });
     const isJson = response.headers.get('content-type')?.includes('json');
