@@ -68,7 +68,7 @@ test('a new name reaches open timelines, and lost approval closes the socket', a
 
 test('a code sent to the old address is void', async ({ server: { anyone }, admin, league, mail }) => {
   await anyone.call(accountRoutes.requestCode, { body: { email: league.member.email } });
-  const code = await CODE;
+  const code = await mail.nextCode(league.member.email);
   await admin.call(saveMember, edit(league.member, { email: 'new@example.com' }));
   for (const email of [league.member.email, 'new@example.com']) {
     expect(

@@ -40,8 +40,7 @@ function splitRows(text: string, firstRow: number, limit: number) {
     skipEmptyLines: 'greedy',
     step({ data, errors, meta: { cursor } }, parser) {
       // Skipped rows count, and a line break inside a cell doesn't.
-      row +=
-        1 + lineBreaksIn(text.slice(position, cursor).trimEnd()) - lineBreaksIn(data.join('.').trimEnd());
+      row += 1 + lineBreaksIn(text.slice(position, cursor - 1)) - lineBreaksIn(data.join(''));
       position = cursor;
       const isMisquoted = errors.some(({ type }) => type === 'Quotes');
       if (rows.push({ row, cells: data.slice(0, MAX_COLUMNS + 1).map(tidy), isMisquoted }) > limit)
@@ -78,7 +77,7 @@ export async function readSheet(
   const skipped = titleLength(lines, columnNamed);
   const limit = MAX_IMPORT_ROWS[kind];
   const [header, ...rows] =
-    skipped < 0 ? [] : splitRows(lines.slice(skipped).join('\n'), skipped + 1, limit + 1);
+    skipped < 0 ? [] : splitRows(lines.slice(skipped).join('\n').trimEnd(), skipped + 1, limit + 1);
   if (!header) return unusable(null, null, `No row of headings was found. ${expected}`);
   if (header.cells[MAX_COLUMNS])
     return unusable(header.row, null, `A file can have at most ${MAX_COLUMNS} columns.`);

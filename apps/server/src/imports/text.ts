@@ -1,6 +1,6 @@
 // What spreadsheets save. Other 8-bit encodings can't be told from Windows-1252 by a few names,
 // and allowing them turns Zoë into Zoл.
-const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'];
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'];
 
 /** A file's text, or null if it isn't text. The libraries' tables are large, so they load on first use. */
 export async function textOf(bytes: Uint8Array) {

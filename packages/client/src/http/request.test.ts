@@ -1,4 +1,5 @@
 import { accountRoutes } from '@floodlit/league/accounts';
+import { importRoutes } from '@floodlit/league/imports';
 import { matchRoutes } from '@floodlit/league/matches';
 import { afterEach, expect, test, vi } from 'vitest';
 import { NoAnswer } from './errors';
@@ -48,4 +49,15 @@ test('an answer that a sleeping phone finds on waking is no answer', async () =>
   const answer = ask(async () => Response.json({ websiteUrl: null }));
   vi.setSystemTime(Date.now() + 20 * 60_000);
   await expect(answer).rejects.toThrow(NoAnswer);
+});
+
+test("a file travels as its own bytes, with its route's content type", async () => {
+  const body = Uint8Array.of(0x5a, 0x6f, 0xeb);
+  const fetch = vi.fn(async () => Response.json({ code: 'invalid_file', message: 'No.' }, { status: 400 }));
+  await expect(
+    request({ baseUrl: '', fetch }, importRoutes.clubs, { query: { preview: true }, body }),
+  ).rejects.toThrow('No.');
+  expect(fetch.mock.calls).toMatchObject([
+    ['/admin/import/clubs?preview=true', { body, headers: { 'content-type': 'text/csv' } }],
+  ]);
 });
