@@ -65,7 +65,7 @@ function settleOrder(entries: Dated[], { dateOrder, findings }: Upload): DateOrd
   if (order) {
     const source = dateOrder ? 'you chose' : `row ${witness?.row} has`;
     for (const { row, date } of entries) {
-      const own = provenOrder(date) ?? order;
+      const own: DateOrder = provenOrder(date) ?? order;
       if (own === order) continue;
       findings.problem(
         row,

@@ -6,5 +6,5 @@ const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'];
 export async function textOf(bytes: Uint8Array) {
   const [{ chardet }, { default: iconv }] = await Promise.all([import('jschardet'), import('iconv-lite')]);
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length + 1 });
-  return encoding && iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding) : null;
+  return encoding && iconv.encodingExists(encoding) ? iconv.decode(Buffer.from(bytes), encoding) : null;
 }
