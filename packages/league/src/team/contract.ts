@@ -2,13 +2,18 @@ import { z } from 'zod';
 import { defineRoutes, Id, IdParams } from '../api';
 import { Lineup } from '../matches';
 import { AvailabilitySave, Selection, Swap, Verdict } from './entries';
-import { Availability, Dugout, Duty, NotedAvailability, OpenResult, PrivateNote } from './records';
+import { Availability, Dugout, Duties, NotedAvailability, OpenResult, PrivateNote } from './records';
 
 const onOwnMatch = { access: 'captain', params: IdParams, answer: Dugout } as const;
 const onAvailability = {
   ...onOwnMatch,
   path: '/matches/:id/availability',
   answer: z.object({ players: z.array(Availability) }),
+};
+const onCheckIn = {
+  ...onOwnMatch,
+  path: '/matches/:id/check-ins/:memberId',
+  params: IdParams.extend({ memberId: Id }),
 };
 const onSwap = {
   ...onOwnMatch,
@@ -23,8 +28,8 @@ export const teamRoutes = defineRoutes({
     path: '/team/duties',
     summary: "The club's match in play, next match and unsigned results, with how far each has got",
     access: 'captain',
-    answer: z.object({ duties: z.array(Duty) }),
-    follows: ['team', 'fixtures', 'members'],
+    answer: Duties,
+    follows: ['team', 'fixtures', 'members', 'rules'],
   },
   dugout: {
     ...onOwnMatch,
@@ -53,13 +58,8 @@ export const teamRoutes = defineRoutes({
     body: Selection,
     answer: Lineup,
   },
-  checkIn: {
-    ...onOwnMatch,
-    method: 'PUT',
-    path: '/matches/:id/check-ins/:memberId',
-    params: IdParams.extend({ memberId: Id }),
-    summary: 'Check in a late arrival, who may then play',
-  },
+  checkIn: { ...onCheckIn, method: 'PUT', summary: 'Check in a late arrival, who may then play' },
+  undoCheckIn: { ...onCheckIn, method: 'DELETE', summary: 'Take back a check-in' },
   swap: { ...onSwap, method: 'PUT', summary: 'Make a substitution; a known id changes nothing', body: Swap },
   undoSwap: { ...onSwap, method: 'DELETE', summary: 'Undo the last substitution' },
   signOff: {

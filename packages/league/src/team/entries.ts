@@ -28,7 +28,7 @@ export const AvailabilitySave = z.object({
     'Name each player once.',
   ),
   /** Made by the caller. A save whose id is known changes nothing. */
-  saveId: Id.optional(),
+  writeId: Id.optional(),
   /** When Save was tapped. A save that arrives late leaves alone whatever was changed after this. */
   savedAt: Instant.optional(),
 });

@@ -70,21 +70,27 @@ export const Dugout = z.object({
 });
 export type Dugout = z.infer<typeof Dugout>;
 
-/** How far a club has got with a match. */
-export const Duty = z.object({
+/** How far a club has got with a match that isn't over. */
+export const Preparation = z.object({
   match: Match,
-  squadSize: z.int(),
-  marked: z.int(),
   available: z.int(),
-  hasLineup: z.boolean(),
+  unmarked: z.int(),
+  hasEnoughPlayers: z.boolean(),
+  /** `outdated` was legal when submitted, but no longer is: a starter has dropped out, say. */
+  lineup: z.enum(['missing', 'outdated', 'submitted']),
   swaps: z.int(),
-  ours: Decision.nullable(),
-  theirs: Decision.nullable(),
 });
-export type Duty = z.infer<typeof Duty>;
+export type Preparation = z.infer<typeof Preparation>;
 
 export const PrivateNote = NotedAvailability.extend({ note: z.string(), notedAt: Instant, match: Match });
 export type PrivateNote = z.infer<typeof PrivateNote>;
 
 export const OpenResult = z.object({ match: Match, signoffs: z.array(ResultSignoff) });
 export type OpenResult = z.infer<typeof OpenResult>;
+
+export const Duties = z.object({
+  /** The match in play, then the next one. */
+  fixtures: z.array(Preparation),
+  results: z.array(OpenResult),
+});
+export type Duties = z.infer<typeof Duties>;

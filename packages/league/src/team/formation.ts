@@ -1,0 +1,45 @@
+import { Position, type Player } from '../accounts';
+import type { Dugout } from './records';
+import { eligiblePlayers } from './selection';
+
+/** Who stands in each of the pitch's slots, from the goal outward. */
+export type Slots = readonly (string | null)[];
+
+/** The position of each slot: 1-2-3-1 for seven, 1-4-4-2 for eleven. */
+export function slotPositions(count: number) {
+  const outfield = count - 1;
+  const FWD = Math.min(outfield, Math.max(1, Math.floor(outfield / 4)));
+  const DEF = Math.floor((outfield - FWD) / 2);
+  const lines = { GK: 1, DEF, MID: outfield - FWD - DEF, FWD };
+  return Position.options.flatMap((position) => Array.from({ length: lines[position] }, () => position));
+}
+
+/** The submitted lineup, or else the club's last one, with a gap for each starter who can't play. */
+export function openingSlots(dugout: Dugout): Slots {
+  const starters = dugout.lineup?.starters ?? dugout.lastStarters;
+  const eligible = eligiblePlayers(dugout);
+  return Array.from(
+    { length: dugout.rules.startersCount },
+    (_, slot) => eligible.find(({ id }) => id === starters[slot])?.id ?? null,
+  );
+}
+
+/** An empty slot, of the player's own position if there is one, and in goal only if there is no other. */
+export function vacancyFor(slots: Slots, { position }: Pick<Player, 'position'>) {
+  const positions = slotPositions(slots.length);
+  const empty = slots.flatMap((id, slot) => (id ? [] : [slot]));
+  return empty.find((slot) => positions[slot] === position) ?? empty.at(-1);
+}
+
+/** Puts a player, or nobody, in a slot. A player who moves from another slot changes places with its holder. */
+export const withSlotFilled = (slots: Slots, slot: number, id: string | null): Slots =>
+  slots.map((held, index) => {
+    if (index === slot) return id;
+    return id && held === id ? (slots[slot] ?? null) : held;
+  });
+
+/** Everyone who can play and doesn't start is on the bench. */
+export function selectionOf(slots: Slots, eligible: readonly Player[]) {
+  const starters = slots.filter((id) => id !== null);
+  return { starters, bench: eligible.map(({ id }) => id).filter((id) => !starters.includes(id)) };
+}

@@ -1,0 +1,61 @@
+import type { Player } from '../accounts';
+import type { Selection } from './entries';
+import type { Dugout, PitchRules } from './records';
+
+/** A rule that is broken, in words fit to show a captain. */
+export interface Breach {
+  code: string;
+  message: string;
+}
+
+type Attendance = Pick<Dugout, 'availability' | 'checkIns'>;
+
+export const availabilityOf = ({ availability }: Attendance, id: string) =>
+  availability.find(({ memberId }) => memberId === id)?.state;
+
+export const checkInOf = ({ checkIns }: Attendance, id: string) => checkIns.find(({ memberId }) => memberId === id);
+
+export function isEligible(attendance: Attendance, id: string) {
+  const state = availabilityOf(attendance, id);
+  return state === 'confirmed' || state === 'unsure' || checkInOf(attendance, id) !== undefined;
+}
+
+export const currentSquad = ({ players, clubId }: Dugout) => players.filter((player) => player.clubId === clubId);
+
+/** Those whom a lineup may name. */
+export const eligiblePlayers = (dugout: Dugout) => currentSquad(dugout).filter(({ id }) => isEligible(dugout, id));
+
+export const nameAmong = (players: readonly Player[], id: string) =>
+  players.find((player) => player.id === id)?.name ?? 'A former player';
+
+export const countWomen = (ids: readonly (string | null)[], players: readonly Player[]) =>
+  players.filter(({ id, gender }) => gender === 'F' && ids.includes(id)).length;
+
+export const quotaLabel = (women: number, { minWomenOnPitch }: PitchRules) =>
+  `Women on pitch ${women}/${minWomenOnPitch} required`;
+
+export function quotaBreach({ minWomenOnPitch: least }: PitchRules, detail: string): Breach {
+  return { code: 'quota', message: `At least ${least} ${least === 1 ? 'woman' : 'women'} must be on the pitch. ${detail}` };
+}
+
+/** The first rule that a lineup breaks, or null. */
+export function lineupProblem(
+  { starters, bench }: Pick<Selection, 'starters' | 'bench'>,
+  eligible: readonly Player[],
+  rules: PitchRules,
+): Breach | null {
+  const named = [...starters, ...bench];
+  if (new Set(named).size < named.length) {
+    return { code: 'duplicate_player', message: 'A lineup can name each player only once.' };
+  }
+  if (starters.length !== rules.startersCount) {
+    const message = `A lineup needs exactly ${rules.startersCount} starters. This one has ${starters.length}.`;
+    return { code: 'starters_count', message };
+  }
+  if (!named.every((id) => eligible.some((player) => player.id === id))) {
+    const message = "A lineup can name only the club's players who are confirmed, unsure or checked in.";
+    return { code: 'not_eligible', message };
+  }
+  const women = countWomen(starters, eligible);
+  return women < rules.minWomenOnPitch ? quotaBreach(rules, `This lineup has ${women}.`) : null;
+}

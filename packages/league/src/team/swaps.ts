@@ -1,0 +1,52 @@
+import { sendingsOff, type MatchEvent } from '../matches';
+import type { Swap } from './entries';
+import type { Dugout } from './records';
+import { availabilityOf, checkInOf, countWomen, currentSquad, isEligible, quotaBreach, type Breach } from './selection';
+
+type Events = readonly Pick<MatchEvent, 'type' | 'playerId'>[];
+
+/** Where a club's players are, after its swaps and the match's cards. Takes events in match order. */
+export function touchlineOf(dugout: Dugout, events: Events) {
+  const { lineup, substitutions } = dugout;
+  const starters = lineup?.starters ?? [];
+  const sentOff = new Set(sendingsOff(events).keys());
+  const slots = substitutions.reduce((held, { offId, onId }) => held.map((id) => (id === offId ? onId : id)), starters);
+
+  function isPresent(id: string) {
+    const hasPlayed = starters.includes(id) || substitutions.some(({ onId }) => onId === id);
+    if (hasPlayed || checkInOf(dugout, id)) return true;
+    // The admin may enter a lineup for a club that marked nobody.
+    return lineup?.bench.includes(id) && (isEligible(dugout, id) || !availabilityOf(dugout, id));
+  }
+
+  return {
+    /** A player who is sent off keeps their slot, which nobody else can take. */
+    slots,
+    sentOff,
+    onPitch: slots.filter((id) => !sentOff.has(id)),
+    bench: currentSquad(dugout).filter(({ id }) => !slots.includes(id) && !sentOff.has(id) && isPresent(id)),
+  };
+}
+
+/** The first rule that a swap breaks, or null. */
+export function swapProblem(dugout: Dugout, events: Events, { offId, onId }: Swap): Breach | null {
+  const { players, rules } = dugout;
+  const { onPitch, bench, sentOff } = touchlineOf(dugout, events);
+  const about = (id: string, code: string, fact: string) => ({
+    code,
+    message: `${players.find((player) => player.id === id)?.name ?? 'That player'} ${fact}`,
+  });
+
+  const dismissed = [offId, onId].find((id) => sentOff.has(id));
+  if (dismissed) return about(dismissed, 'sent_off', "was sent off, and can't play on or be replaced.");
+  if (!onPitch.includes(offId)) return about(offId, 'not_on_pitch', "isn't on the pitch.");
+  if (onPitch.includes(onId)) return about(onId, 'already_on', 'is already on the pitch.');
+  if (!bench.some(({ id }) => id === onId)) {
+    return about(onId, 'not_eligible', "isn't on the bench. Check in a late arrival first.");
+  }
+  const women = countWomen([...onPitch.filter((id) => id !== offId), onId], players);
+  const breaksQuota = women < rules.minWomenOnPitch && women < countWomen(onPitch, players);
+  return breaksQuota ? quotaBreach(rules, `This swap would leave ${women}.`) : null;
+}
+
+export const reversalOf = ({ offId, onId }: Swap): Swap => ({ offId: onId, onId: offId });
