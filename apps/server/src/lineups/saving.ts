@@ -1,16 +1,33 @@
 import type { Player } from '@floodlit/league/accounts';
 import type { Match } from '@floodlit/league/matches';
-import { currentSquad, eligiblePlayers, lineupProblem, type Dugout, type Selection } from '@floodlit/league/team';
+import {
+  currentSquad,
+  eligiblePlayers,
+  lineupProblem,
+  type Dugout,
+  type Selection,
+} from '@floodlit/league/team';
 import type { Writing } from '../changes/changes';
 import { conflict, found } from '../http/refusal';
 import { refuseIf, tellClubsAndAdmins } from '../team/sides';
 import { withLock } from './reading';
 import { lineups } from './tables';
 
-async function store(writing: Writing, match: Match, dugout: Dugout, { starters, bench }: Selection, eligible: Player[]) {
+async function store(
+  writing: Writing,
+  match: Match,
+  dugout: Dugout,
+  { starters, bench }: Selection,
+  eligible: Player[],
+) {
   const { clubId, lineup, rules } = dugout;
   refuseIf(lineupProblem({ starters, bench }, eligible, rules));
-  const sheet = { starters, bench, submittedAt: new Date().toISOString(), version: (lineup?.version ?? 0) + 1 };
+  const sheet = {
+    starters,
+    bench,
+    submittedAt: new Date().toISOString(),
+    version: (lineup?.version ?? 0) + 1,
+  };
   const saved = await writing.db
     .insert(lineups)
     .values({ ...sheet, matchId: match.id, clubId })
@@ -24,7 +41,10 @@ async function store(writing: Writing, match: Match, dugout: Dugout, { starters,
 
 export function submitLineup(writing: Writing, match: Match, dugout: Dugout, selection: Selection) {
   if (match.status !== 'scheduled') {
-    throw conflict('lineup_locked', 'The lineup locked at kick-off. Only substitutions can change the side now.');
+    throw conflict(
+      'lineup_locked',
+      'The lineup locked at kick-off. Only substitutions can change the side now.',
+    );
   }
   if (dugout.lineup && dugout.lineup.version !== selection.version) {
     throw conflict('stale_lineup', 'A newer lineup was submitted meanwhile. Check it before changing it.');

@@ -14,9 +14,19 @@ import { availability } from './tables';
 const { matchId, clubId, memberId, state, updatedBy, updatedAt, note, notedAt } = availability;
 const ONE_ROW = [matchId, clubId, memberId];
 
-export const WITHOUT_NOTE = { matchId, memberId, state, updatedBy, updatedAt, hasNote: sql<boolean>`${note} is not null` };
+export const WITHOUT_NOTE = {
+  matchId,
+  memberId,
+  state,
+  updatedBy,
+  updatedAt,
+  hasNote: sql<boolean>`${note} is not null`,
+};
 
-export const readAvailability = (db: Database, side: { matchId: string; clubId: string }): Promise<Availability[]> =>
+export const readAvailability = (
+  db: Database,
+  side: { matchId: string; clubId: string },
+): Promise<Availability[]> =>
   db
     .select(WITHOUT_NOTE)
     .from(availability)
@@ -31,7 +41,11 @@ async function keepLatest(db: Database, rows: (typeof availability.$inferInsert)
     .values(rows)
     .onConflictDoUpdate({
       target: ONE_ROW,
-      set: { state: sql`excluded.state`, updatedBy: sql`excluded.updated_by`, updatedAt: sql`excluded.updated_at` },
+      set: {
+        state: sql`excluded.state`,
+        updatedBy: sql`excluded.updated_by`,
+        updatedAt: sql`excluded.updated_at`,
+      },
       // One member's saves arrive in order, even if their phone's clock has been put back between them.
       setWhere: sql`${updatedAt} <= excluded.updated_at or ${updatedBy} = excluded.updated_by`,
     });
@@ -47,11 +61,17 @@ async function keepLatest(db: Database, rows: (typeof availability.$inferInsert)
     });
 }
 
-export async function saveAvailability(writing: Writing, match: Match, author: Member, { players, writeId, savedAt }: AvailabilitySave) {
+export async function saveAvailability(
+  writing: Writing,
+  match: Match,
+  author: Member,
+  { players, writeId, savedAt }: AvailabilitySave,
+) {
   const { db } = writing;
   const side = { matchId: match.id, clubId: ownClubIn(match, author) };
   if (players.length === 0 || (await isRepeat(db, author.id, writeId))) return;
-  if (match.status === 'signed') throw conflict('wrong_status', 'This match is signed, so its availability is closed.');
+  if (match.status === 'signed')
+    throw conflict('wrong_status', 'This match is signed, so its availability is closed.');
   const squad = await readPlayers(db, eq(members.clubId, side.clubId));
   if (!players.every((row) => squad.some(({ id }) => id === row.memberId))) {
     throw invalid("Availability can name only your own club's players.");

@@ -13,7 +13,12 @@ function checkArrival(match: Match, dugout: Dugout, memberId: string) {
   }
 }
 
-export async function checkIn({ db, announce }: Writing, match: Match, dugout: Dugout, memberId: string): Promise<Dugout> {
+export async function checkIn(
+  { db, announce }: Writing,
+  match: Match,
+  dugout: Dugout,
+  memberId: string,
+): Promise<Dugout> {
   if (checkInOf(dugout, memberId)) return dugout;
   checkArrival(match, dugout, memberId);
   const arrival = { matchId: match.id, clubId: dugout.clubId, memberId, at: new Date().toISOString() };
@@ -22,7 +27,12 @@ export async function checkIn({ db, announce }: Writing, match: Match, dugout: D
   return { ...dugout, checkIns: [...dugout.checkIns, arrival] };
 }
 
-export async function undoCheckIn({ db, announce }: Writing, match: Match, dugout: Dugout, memberId: string): Promise<Dugout> {
+export async function undoCheckIn(
+  { db, announce }: Writing,
+  match: Match,
+  dugout: Dugout,
+  memberId: string,
+): Promise<Dugout> {
   checkArrival(match, dugout, memberId);
   await db.delete(checkIns).where(and(ofSide(checkIns, dugout), eq(checkIns.memberId, memberId)));
   announce('stale', { topics: ['team'], clubIds: [dugout.clubId] });

@@ -35,7 +35,10 @@ export async function readDugout(db: Database, match: Match, clubId: string): Pr
   const [lineup = null] = own;
   const substitutions = await readSubstitutions(db, own);
   const isNamed = isAmong(members.id, namedPlayerIds(own, substitutions));
-  const rules = await db.select({ startersCount, minWomenOnPitch }).from(seasons).where(eq(seasons.name, match.season));
+  const rules = await db
+    .select({ startersCount, minWomenOnPitch })
+    .from(seasons)
+    .where(eq(seasons.name, match.season));
   return {
     ...side,
     lineup,

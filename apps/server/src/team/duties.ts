@@ -16,7 +16,11 @@ export async function readDuties(db: Database, { clubId }: Member): Promise<Duti
   const next = await selectMatches(db, and(isOurs, isToCome)).limit(1);
 
   const fixtures = [];
-  for (const match of [...inPlay, ...next]) fixtures.push(preparationOf(match, await readDugout(db, match, clubId)));
+  for (const match of [...inPlay, ...next])
+    fixtures.push(preparationOf(match, await readDugout(db, match, clubId)));
   const open = await readOpenResults(db, isOurs);
-  return { fixtures, results: open.map(({ match, signoffs }) => ({ match, signoffs: asSeenBy(clubId, signoffs) })) };
+  return {
+    fixtures,
+    results: open.map(({ match, signoffs }) => ({ match, signoffs: asSeenBy(clubId, signoffs) })),
+  };
 }

@@ -17,7 +17,9 @@ export function serveInbox({ serve, db, write }: Context) {
 
   serve(inboxRoutes.notes, async () => ({ notes: await readSeasonNotes(db) }));
 
-  serve(inboxRoutes.openResults, async () => ({ results: await readTogether(db, (moment) => readOpenResults(moment)) }));
+  serve(inboxRoutes.openResults, async () => ({
+    results: await readTogether(db, (moment) => readOpenResults(moment)),
+  }));
 
   serve(inboxRoutes.enterLineup, ({ params: { id, clubId }, body }) =>
     write(async (writing) => {

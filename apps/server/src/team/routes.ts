@@ -36,7 +36,10 @@ export function serveTeam(context: Context) {
     });
 
   /** The match's lock makes captain, vice and the admin's whistles and cards take turns. */
-  const inDugout = <Result>({ params, member }: OnMatch, change: (writing: Writing, match: Snapshot, dugout: Dugout) => Promise<Result>) =>
+  const inDugout = <Result>(
+    { params, member }: OnMatch,
+    change: (writing: Writing, match: Snapshot, dugout: Dugout) => Promise<Result>,
+  ) =>
     write(async (writing) => {
       const match = await lockMatch(writing.db, params.id);
       return change(writing, match, await readDugout(writing.db, match, ownClubIn(match, member)));
@@ -55,14 +58,20 @@ export function serveTeam(context: Context) {
     write(async (writing) => {
       const match = await lockMatch(writing.db, params.id);
       await saveAvailability(writing, match, member, body);
-      return { players: await readAvailability(writing.db, { matchId: match.id, clubId: ownClubIn(match, member) }) };
+      return {
+        players: await readAvailability(writing.db, { matchId: match.id, clubId: ownClubIn(match, member) }),
+      };
     }),
   );
 
   serve(teamRoutes.submitLineup, (call) => inDugout(call, (...held) => submitLineup(...held, call.body)));
   serve(teamRoutes.checkIn, (call) => inDugout(call, (...held) => checkIn(...held, call.params.memberId)));
-  serve(teamRoutes.undoCheckIn, (call) => inDugout(call, (...held) => undoCheckIn(...held, call.params.memberId)));
-  serve(teamRoutes.swap, (call) => inDugout(call, (...held) => makeSwap(...held, call.params.subId, call.body)));
+  serve(teamRoutes.undoCheckIn, (call) =>
+    inDugout(call, (...held) => undoCheckIn(...held, call.params.memberId)),
+  );
+  serve(teamRoutes.swap, (call) =>
+    inDugout(call, (...held) => makeSwap(...held, call.params.subId, call.body)),
+  );
   serve(teamRoutes.undoSwap, (call) => inDugout(call, (...held) => undoSwap(...held, call.params.subId)));
 
   serve(teamRoutes.signOff, async (call) => {

@@ -14,8 +14,10 @@ export function ownClubIn(match: Match, { clubId }: Member) {
 }
 
 /** Picks a table's rows for one club in one match. */
-export const ofSide = (table: { matchId: PgColumn; clubId: PgColumn }, side: { matchId: string; clubId: string }) =>
-  and(eq(table.matchId, side.matchId), eq(table.clubId, side.clubId));
+export const ofSide = (
+  table: { matchId: PgColumn; clubId: PgColumn },
+  side: { matchId: string; clubId: string },
+) => and(eq(table.matchId, side.matchId), eq(table.clubId, side.clubId));
 
 export function refuseIf(breach: Breach | null) {
   if (breach) throw conflict(breach.code, breach.message);

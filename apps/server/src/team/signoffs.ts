@@ -1,6 +1,13 @@
 import type { Member } from '@floodlit/league/accounts';
 import type { Match } from '@floodlit/league/matches';
-import { signoffProblem, stageAfter, voidsSignatures, type OpenResult, type ResultSignoff, type Verdict } from '@floodlit/league/team';
+import {
+  signoffProblem,
+  stageAfter,
+  voidsSignatures,
+  type OpenResult,
+  type ResultSignoff,
+  type Verdict,
+} from '@floodlit/league/team';
 import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import { members } from '../accounts/tables';
 import type { Writing } from '../changes/changes';
@@ -26,7 +33,10 @@ export const asSeenBy = (clubId: string, rows: ResultSignoff[]) =>
 
 export async function readOpenResults(db: Database, filter?: SQL): Promise<OpenResult[]> {
   const open = await selectMatches(db, and(inArray(matches.status, ['fulltime', 'disputed']), filter));
-  const rows = await readSignoffs(db, open.map(({ id }) => id));
+  const rows = await readSignoffs(
+    db,
+    open.map(({ id }) => id),
+  );
   return open.map((match) => ({ match, signoffs: rows.filter(({ matchId }) => matchId === match.id) }));
 }
 

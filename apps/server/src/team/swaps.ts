@@ -11,13 +11,17 @@ import { substitutions } from './tables';
 
 async function wasMade(db: Database, { lineup }: Dugout, id: string) {
   if (!lineup) return false;
-  return (await db.$count(substitutions, and(eq(substitutions.id, id), eq(substitutions.lineupId, lineup.id)))) > 0;
+  return (
+    (await db.$count(substitutions, and(eq(substitutions.id, id), eq(substitutions.lineupId, lineup.id)))) > 0
+  );
 }
 
 /** Gives the lineup in which the swap may be made. */
 function checkSwap(match: Snapshot, dugout: Dugout, swap: Swap) {
-  if (!isInPlay(match)) throw conflict('wrong_status', 'Substitutions can be changed only while the match is in play.');
-  if (!dugout.lineup) throw conflict('no_lineup', 'Your club has no lineup. Ask the league admin to enter it.');
+  if (!isInPlay(match))
+    throw conflict('wrong_status', 'Substitutions can be changed only while the match is in play.');
+  if (!dugout.lineup)
+    throw conflict('no_lineup', 'Your club has no lineup. Ask the league admin to enter it.');
   refuseIf(swapProblem(dugout, match.events, swap));
   return dugout.lineup;
 }
@@ -28,9 +32,18 @@ function tellOfSwaps({ announce }: Writing, clubIds: string[]) {
 }
 
 const markUndone = (db: Database, filter: SQL) =>
-  db.update(substitutions).set({ undoneAt: new Date().toISOString() }).where(and(filter, isNull(substitutions.undoneAt)));
+  db
+    .update(substitutions)
+    .set({ undoneAt: new Date().toISOString() })
+    .where(and(filter, isNull(substitutions.undoneAt)));
 
-export async function makeSwap(writing: Writing, match: Snapshot, dugout: Dugout, id: string, swap: Swap): Promise<Dugout> {
+export async function makeSwap(
+  writing: Writing,
+  match: Snapshot,
+  dugout: Dugout,
+  id: string,
+  swap: Swap,
+): Promise<Dugout> {
   const { db } = writing;
   if (await wasMade(db, dugout, id)) return dugout;
   const lineupId = checkSwap(match, dugout, swap).id;
@@ -41,13 +54,19 @@ export async function makeSwap(writing: Writing, match: Snapshot, dugout: Dugout
   return { ...dugout, substitutions: [...dugout.substitutions, made] };
 }
 
-export async function undoSwap(writing: Writing, match: Snapshot, dugout: Dugout, id: string): Promise<Dugout> {
+export async function undoSwap(
+  writing: Writing,
+  match: Snapshot,
+  dugout: Dugout,
+  id: string,
+): Promise<Dugout> {
   const swap = dugout.substitutions.find((made) => made.id === id);
   if (!swap) {
     if (await wasMade(writing.db, dugout, id)) return dugout;
     throw notFound('substitution');
   }
-  if (swap !== dugout.substitutions.at(-1)) throw conflict('not_last', 'Only the last substitution can be undone.');
+  if (swap !== dugout.substitutions.at(-1))
+    throw conflict('not_last', 'Only the last substitution can be undone.');
   checkSwap(match, dugout, reversalOf(swap));
   await markUndone(writing.db, eq(substitutions.id, id));
   tellOfSwaps(writing, [dugout.clubId]);

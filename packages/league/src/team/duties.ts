@@ -16,7 +16,8 @@ export function preparationOf(match: Match, dugout: Dugout): Preparation {
   return {
     match,
     available,
-    unmarked: currentSquad(dugout).filter(({ id }) => !availabilityOf(dugout, id) && !checkInOf(dugout, id)).length,
+    unmarked: currentSquad(dugout).filter(({ id }) => !availabilityOf(dugout, id) && !checkInOf(dugout, id))
+      .length,
     hasEnoughPlayers: available >= dugout.rules.startersCount,
     lineup: lineupStanding(match, dugout),
     swaps: dugout.substitutions.length,
@@ -27,7 +28,9 @@ export function preparationOf(match: Match, dugout: Dugout): Preparation {
 export function dueNow({ fixtures, results }: Duties, clubId: string | null): Due | null {
   const [first] = fixtures;
   if (first && isInPlay(first.match)) return { task: 'bench', match: first.match };
-  const unsigned = results.find(({ match, signoffs }) => match.status === 'fulltime' && !signoffOf(signoffs, clubId));
+  const unsigned = results.find(
+    ({ match, signoffs }) => match.status === 'fulltime' && !signoffOf(signoffs, clubId),
+  );
   if (unsigned) return { task: 'signoff', match: unsigned.match };
   if (!first || first.lineup === 'submitted') return null;
   return { task: first.hasEnoughPlayers ? 'lineup' : 'availability', match: first.match };

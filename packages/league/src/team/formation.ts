@@ -14,15 +14,18 @@ export function slotPositions(count: number) {
   return Position.options.flatMap((position) => Array.from({ length: lines[position] }, () => position));
 }
 
-/** The submitted lineup, or else the club's last one, with a gap for each starter who can't play. */
-export function openingSlots(dugout: Dugout): Slots {
-  const starters = dugout.lineup?.starters ?? dugout.lastStarters;
+/** As many slots as the rules ask for, with a gap for each of these starters who can't play. */
+export function slotsFrom(starters: Slots, dugout: Dugout): Slots {
   const eligible = eligiblePlayers(dugout);
   return Array.from(
     { length: dugout.rules.startersCount },
     (_, slot) => eligible.find(({ id }) => id === starters[slot])?.id ?? null,
   );
 }
+
+/** The submitted lineup, or else the club's last one. */
+export const openingSlots = (dugout: Dugout) =>
+  slotsFrom(dugout.lineup?.starters ?? dugout.lastStarters, dugout);
 
 /** An empty slot, of the player's own position if there is one, and in goal only if there is no other. */
 export function vacancyFor(slots: Slots, { position }: Pick<Player, 'position'>) {

@@ -13,17 +13,20 @@ type Attendance = Pick<Dugout, 'availability' | 'checkIns'>;
 export const availabilityOf = ({ availability }: Attendance, id: string) =>
   availability.find(({ memberId }) => memberId === id)?.state;
 
-export const checkInOf = ({ checkIns }: Attendance, id: string) => checkIns.find(({ memberId }) => memberId === id);
+export const checkInOf = ({ checkIns }: Attendance, id: string) =>
+  checkIns.find(({ memberId }) => memberId === id);
 
 export function isEligible(attendance: Attendance, id: string) {
   const state = availabilityOf(attendance, id);
   return state === 'confirmed' || state === 'unsure' || checkInOf(attendance, id) !== undefined;
 }
 
-export const currentSquad = ({ players, clubId }: Dugout) => players.filter((player) => player.clubId === clubId);
+export const currentSquad = ({ players, clubId }: Dugout) =>
+  players.filter((player) => player.clubId === clubId);
 
 /** Those whom a lineup may name. */
-export const eligiblePlayers = (dugout: Dugout) => currentSquad(dugout).filter(({ id }) => isEligible(dugout, id));
+export const eligiblePlayers = (dugout: Dugout) =>
+  currentSquad(dugout).filter(({ id }) => isEligible(dugout, id));
 
 export const nameAmong = (players: readonly Player[], id: string) =>
   players.find((player) => player.id === id)?.name ?? 'A former player';
@@ -35,7 +38,10 @@ export const quotaLabel = (women: number, { minWomenOnPitch }: PitchRules) =>
   `Women on pitch ${women}/${minWomenOnPitch} required`;
 
 export function quotaBreach({ minWomenOnPitch: least }: PitchRules, detail: string): Breach {
-  return { code: 'quota', message: `At least ${least} ${least === 1 ? 'woman' : 'women'} must be on the pitch. ${detail}` };
+  return {
+    code: 'quota',
+    message: `At least ${least} ${least === 1 ? 'woman' : 'women'} must be on the pitch. ${detail}`,
+  };
 }
 
 /** The first rule that a lineup breaks, or null. */

@@ -20,7 +20,10 @@ export const signoffOf = <Row extends Signature>(signoffs: readonly Row[], clubI
 export function signoffProblem(match: Match, seen: Score): Breach | null {
   if (match.status !== 'fulltime') return { code: 'wrong_status', message: CLOSED[match.status] };
   if (isSameScore(match, seen)) return null;
-  return { code: 'score_changed', message: `The score has been corrected to ${scoreText(match)}. Check it and sign again.` };
+  return {
+    code: 'score_changed',
+    message: `The score has been corrected to ${scoreText(match)}. Check it and sign again.`,
+  };
 }
 
 export function stageAfter(signoffs: readonly Signature[]): Stage {

@@ -1,7 +1,15 @@
 import { sendingsOff, type MatchEvent } from '../matches';
 import type { Swap } from './entries';
 import type { Dugout } from './records';
-import { availabilityOf, checkInOf, countWomen, currentSquad, isEligible, quotaBreach, type Breach } from './selection';
+import {
+  availabilityOf,
+  checkInOf,
+  countWomen,
+  currentSquad,
+  isEligible,
+  quotaBreach,
+  type Breach,
+} from './selection';
 
 type Events = readonly Pick<MatchEvent, 'type' | 'playerId'>[];
 
@@ -10,7 +18,10 @@ export function touchlineOf(dugout: Dugout, events: Events) {
   const { lineup, substitutions } = dugout;
   const starters = lineup?.starters ?? [];
   const sentOff = new Set(sendingsOff(events).keys());
-  const slots = substitutions.reduce((held, { offId, onId }) => held.map((id) => (id === offId ? onId : id)), starters);
+  const slots = substitutions.reduce(
+    (held, { offId, onId }) => held.map((id) => (id === offId ? onId : id)),
+    starters,
+  );
 
   function isPresent(id: string) {
     const hasPlayed = starters.includes(id) || substitutions.some(({ onId }) => onId === id);

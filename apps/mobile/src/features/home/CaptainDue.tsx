@@ -1,0 +1,37 @@
+import { leadsClub } from '@floodlit/league/accounts';
+import { dueRoutes } from '@floodlit/league/due';
+import { opponentOf } from '@floodlit/league/matches';
+import { useNavigation } from '@react-navigation/native';
+import { useClubLookup } from '../../shared/football';
+import { CAPTAIN_TASKS } from '../../shared/football/captainTasks';
+import { Card, Pill } from '../../shared/ui';
+import { ListRow } from '../../shared/ui/ListRow';
+import { useHasPainted } from '../../shared/useHasPainted';
+import { useMember, useRead } from '../../state';
+
+function DueCard({ clubId }: { clubId: string }) {
+  const navigation = useNavigation();
+  const clubOf = useClubLookup();
+  const due = useRead(dueRoutes.now).data?.due;
+  if (!due) return null;
+  const { id, week } = due.match;
+  const { screen, icon, call } = CAPTAIN_TASKS[due.task];
+  return (
+    <Card highlighted>
+      <ListRow
+        icon={icon}
+        title={call}
+        detail={`Week ${week} · ${clubOf(opponentOf(due.match, clubId)).name}`}
+        trailing={<Pill tone="lime" label="Due now" />}
+        onPress={() => navigation.navigate(screen, { id })}
+      />
+    </Card>
+  );
+}
+
+/** The one thing that a captain or vice-captain should do now. */
+export function CaptainDue() {
+  const member = useMember();
+  const hasPainted = useHasPainted();
+  return hasPainted && member.clubId && leadsClub(member) ? <DueCard clubId={member.clubId} /> : null;
+}

@@ -1,0 +1,23 @@
+import type { Player } from '@floodlit/league/accounts';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar, Text } from '../../shared/ui';
+import { PositionTag } from './PositionTag';
+
+/** A player at the start of a row. `children` follow the position, under the name. */
+export function PlayerLine({ player, children }: { player: Player; children: ReactNode }) {
+  return (
+    <View className="flex-1 flex-row items-center gap-2">
+      <Avatar name={player.name} photoUrl={player.photoUrl} />
+      <View className="flex-1">
+        <Text variant="label" weight="semibold" numberOfLines={2}>
+          {player.name}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          <PositionTag position={player.position} />
+          {children}
+        </View>
+      </View>
+    </View>
+  );
+}

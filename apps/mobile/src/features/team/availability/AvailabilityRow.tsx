@@ -1,0 +1,64 @@
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+import { Icon, Text, Touchable } from '../../../shared/ui';
+import { PlayerLine } from '../PlayerLine';
+import { NoteField } from './NoteField';
+import { StatePicker } from './StatePicker';
+import type { RowEdit, SquadRow } from './useAvailabilityForm';
+
+interface Props {
+  row: SquadRow;
+  divided: boolean;
+  isClosed: boolean;
+  onEdit: (change: RowEdit) => void;
+}
+
+function remarkOn({ isWaiting, hasSentNote }: SquadRow) {
+  if (isWaiting) return { label: 'Waiting to send', icon: 'time-outline', tone: 'yellow' } as const;
+  if (hasSentNote) return { label: 'Note sent', icon: 'lock-closed', tone: 'green' } as const;
+  return { label: 'Add note', icon: 'create-outline', tone: 'secondary' } as const;
+}
+
+export function AvailabilityRow({ row, divided, isClosed, onEdit }: Props) {
+  const { player, state, note, hasSentNote } = row;
+  const remark = remarkOn(row);
+  return (
+    <View className={clsx('gap-1.5 py-1.5 pl-2 pr-1.5', divided && 'border-t border-raised')}>
+      {/* On a narrow phone the picker drops below the name, and takes the whole width. */}
+      <View className="flex-row flex-wrap items-center">
+        <Touchable
+          label={`${player.name}: ${remark.label}`}
+          aria-expanded={note !== undefined}
+          disabled={isClosed}
+          className="grow-[99] basis-40 flex-row"
+          onPress={() => onEdit({ note: note === '' ? undefined : (note ?? '') })}
+        >
+          <PlayerLine player={player}>
+            {(hasSentNote || !isClosed) && (
+              <View className="flex-row items-center gap-0.5">
+                <Icon name={remark.icon} size={12} tone={remark.tone} />
+                <Text variant="caption" tone={remark.tone}>
+                  {remark.label}
+                </Text>
+              </View>
+            )}
+          </PlayerLine>
+        </Touchable>
+        <StatePicker
+          name={player.name}
+          state={state}
+          disabled={isClosed}
+          onPick={(picked) => onEdit({ state: picked })}
+        />
+      </View>
+      {note !== undefined && (
+        <NoteField
+          name={player.name}
+          note={note}
+          replaces={hasSentNote}
+          onChange={(typed) => onEdit({ note: typed })}
+        />
+      )}
+    </View>
+  );
+}

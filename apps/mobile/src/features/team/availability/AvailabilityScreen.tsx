@@ -1,0 +1,94 @@
+import { dayLabel, timeLabel } from '@floodlit/league/calendar';
+import { nameAmong, preparationOf, type Dugout } from '@floodlit/league/team';
+import { Screen } from '../../../shared/frame';
+import { LeaveGuard } from '../../../shared/sheet/LeaveGuard';
+import { Button, Card, Notice, SectionHeading, Skeleton, Text } from '../../../shared/ui';
+import { useLeague } from '../../../state';
+import { dugoutScreen, type DugoutViewProps } from '../dugoutScreen';
+import { TaskButton } from '../TaskButton';
+import { AvailabilityRow } from './AvailabilityRow';
+import { StateCounts } from './StateCounts';
+import { useAvailabilityForm } from './useAvailabilityForm';
+
+const skeleton = (
+  <>
+    <Skeleton className="h-14 rounded-2xl" />
+    <Skeleton className="h-6 w-24" />
+    <Skeleton className="h-96 rounded-2xl" />
+  </>
+);
+
+function LastSaved({ availability, players }: Dugout) {
+  const { timeZone } = useLeague();
+  const [last] = [...availability].sort((a, b) => b.updatedAt.localeCompare(a.updatedAt));
+  if (!last) return null;
+  return (
+    <Text role="status" variant="caption" tone="secondary" className="text-center">
+      Saved by {nameAmong(players, last.updatedBy)} · {dayLabel(last.updatedAt, timeZone)},{' '}
+      {timeLabel(last.updatedAt, timeZone)}
+    </Text>
+  );
+}
+
+function AvailabilityView({ match, dugout, frame }: DugoutViewProps) {
+  const { rows, edit, ...form } = useAvailabilityForm({ match, dugout });
+  const unmarked = rows.filter(({ state }) => !state).map(({ player }) => player);
+  const isClosed = match.status === 'signed';
+  const { lineup, hasEnoughPlayers } = preparationOf(match, dugout);
+  const isLineupNext = match.status === 'scheduled' && hasEnoughPlayers && lineup !== 'submitted';
+
+  const footer = isClosed ? (
+    <Notice
+      tone="secondary"
+      icon="lock-closed-outline"
+      message="This match is signed, so its availability is closed."
+    />
+  ) : (
+    <>
+      {form.failure && <Notice message={form.failure} />}
+      {form.isWaiting && (
+        <Notice tone="yellow" icon="time-outline" message="Kept on this phone until you're back online." />
+      )}
+      {!form.isWaiting && !form.isChanged && !form.busy && <LastSaved {...dugout} />}
+      <Button
+        label="Save availability"
+        busy={form.busy && !form.isChanged}
+        disabled={!form.isChanged && !form.busy}
+        onPress={form.submit}
+      />
+    </>
+  );
+
+  return (
+    <Screen {...frame} footer={footer}>
+      <StateCounts rows={rows} />
+      <SectionHeading title="Squad" aside={`${rows.length - unmarked.length} of ${rows.length} marked`} />
+      <Card>
+        {rows.map((row, index) => (
+          <AvailabilityRow
+            key={row.player.id}
+            row={row}
+            divided={index > 0}
+            isClosed={isClosed}
+            onEdit={(change) => edit([row.player], change)}
+          />
+        ))}
+      </Card>
+      {unmarked.length > 0 && !isClosed && (
+        <Button
+          kind="secondary"
+          icon="checkmark-done-outline"
+          label={unmarked.length === rows.length ? 'Confirm everyone' : 'Confirm the rest'}
+          onPress={() => edit(unmarked, { state: 'confirmed' })}
+        />
+      )}
+      {isLineupNext && !form.isChanged && <TaskButton kind="secondary" task="lineup" match={match} />}
+      <LeaveGuard
+        when={form.isChanged}
+        message="The availability and notes that you changed haven't been saved."
+      />
+    </Screen>
+  );
+}
+
+export const AvailabilityScreen = dugoutScreen('Availability', skeleton, AvailabilityView);

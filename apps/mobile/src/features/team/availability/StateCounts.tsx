@@ -1,0 +1,34 @@
+import { AvailabilityState } from '@floodlit/league/team';
+import { View } from 'react-native';
+import { Icon, Text } from '../../../shared/ui';
+import { STATES } from '../states';
+import type { SquadRow } from './useAvailabilityForm';
+
+/** Also the key to the pickers' icons. */
+export function StateCounts({ rows }: { rows: SquadRow[] }) {
+  return (
+    <View className="flex-row gap-2">
+      {AvailabilityState.options.map((state) => {
+        const { label, icon, tone } = STATES[state];
+        const count = rows.filter((row) => row.state === state).length;
+        return (
+          <View
+            key={state}
+            accessible
+            role="group"
+            aria-label={`${label}: ${count}`}
+            className="min-w-[19%] shrink grow items-center rounded-2xl bg-card px-0.5 py-2"
+          >
+            <View className="flex-row items-center gap-1">
+              <Icon name={icon} tone={tone} size={18} />
+              <Text variant="section">{count}</Text>
+            </View>
+            <Text variant="caption" tone="secondary" className="text-center">
+              {label}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

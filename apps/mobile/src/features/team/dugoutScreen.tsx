@@ -1,0 +1,59 @@
+import { isRefusedWith } from '@floodlit/client/http';
+import type { Snapshot } from '@floodlit/league/matches';
+import { teamRoutes, type Dugout } from '@floodlit/league/team';
+import type { ComponentType, ReactNode } from 'react';
+import { useWithClubs } from '../../shared/football';
+import { Header, Screen } from '../../shared/frame';
+import type { FrameProps } from '../../shared/frame/Frame';
+import { EmptyState, QueryView } from '../../shared/ui';
+import { refetchOpenReads, useMatch, useRead } from '../../state';
+import { useFixtureWords } from './useFixtureWords';
+
+export interface DugoutProps {
+  match: Snapshot;
+  dugout: Dugout;
+}
+
+export interface DugoutViewProps extends DugoutProps {
+  /** For the view's Screen. */
+  frame: FrameProps;
+}
+
+function FixtureHeader({ title, match }: { title: string; match: Snapshot }) {
+  const { versus, when } = useFixtureWords(match);
+  return <Header back title={title} subtitle={`Week ${match.week} · ${versus} · ${when}`} />;
+}
+
+/** A screen about the club's part in one match. It shows `View` once the match and the club's records are at hand. */
+export function dugoutScreen(title: string, skeleton: ReactNode, View: ComponentType<DugoutViewProps>) {
+  return function DugoutScreen({ route }: { route: { params: { id: string } } }) {
+    const match = useMatch(route.params.id);
+    const dugout = useWithClubs(
+      useRead(teamRoutes.dugout, { params: { id: route.params.id.toLowerCase() } }),
+    );
+    if (match.data && dugout.data) {
+      const frame = {
+        header: <FixtureHeader title={title} match={match.data} />,
+        onRefresh: refetchOpenReads,
+      };
+      return <View key={match.data.id} match={match.data} dugout={dugout.data} frame={frame} />;
+    }
+
+    const error = dugout.error ?? match.error;
+    return (
+      <Screen header={<Header back centered title={title} />}>
+        {isRefusedWith(error, 400, 403, 404) ? (
+          <EmptyState
+            icon="lock-closed-outline"
+            title="Not your match to run"
+            message="Only a captain or vice-captain can open this, and only for their own club's matches."
+          />
+        ) : (
+          <QueryView query={{ data: undefined, error, refetch: refetchOpenReads }} skeleton={skeleton}>
+            {() => null}
+          </QueryView>
+        )}
+      </Screen>
+    );
+  };
+}

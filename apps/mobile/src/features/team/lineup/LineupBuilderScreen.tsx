@@ -1,0 +1,91 @@
+import { lineupProblem, teamRoutes } from '@floodlit/league/team';
+import { Screen } from '../../../shared/frame';
+import { LeaveGuard } from '../../../shared/sheet/LeaveGuard';
+import { Button, Notice } from '../../../shared/ui';
+import { api } from '../../../state';
+import { dugoutScreen, type DugoutViewProps } from '../dugoutScreen';
+import { Arrivals } from '../pitch/Arrivals';
+import { BenchSeats } from '../pitch/BenchSeats';
+import { QuotaBar } from '../pitch/QuotaBar';
+import { pitchSkeleton, SlotPitch } from '../pitch/SlotPitch';
+import { useTouchlineWrite } from '../useTouchlineWrite';
+import { LineupNotices } from './LineupNotices';
+import { LockedLineup } from './LockedLineup';
+import { holdsSelection, useLineupDraft } from './useLineupDraft';
+
+function OpenLineup({ match, dugout, frame }: DugoutViewProps) {
+  const { slots, eligible, selection, picked, ...draft } = useLineupDraft(dugout);
+  const write = useTouchlineWrite(dugout);
+  const breach = lineupProblem(selection, eligible, dugout.rules);
+
+  const submit = () =>
+    write.run({
+      breach,
+      send: async () => ({
+        ...dugout,
+        lineup: await api.call(teamRoutes.submitLineup, { params: { id: match.id }, body: selection }),
+      }),
+      isIn: (later) => holdsSelection(later, selection),
+    });
+
+  function onTap<Target>(pick: (target: Target) => void) {
+    if (write.busy) return undefined;
+    return (target: Target) => {
+      write.dismiss();
+      pick(target);
+    };
+  }
+
+  const footer = (
+    <>
+      {write.failure && <Notice message={write.failure} />}
+      {draft.wasOvertaken && !write.failure && (
+        <Notice tone="yellow" message="This newer lineup was just submitted from another phone." />
+      )}
+      <QuotaBar onPitch={slots} dugout={dugout} />
+      {holdsSelection(dugout, selection) && !breach ? (
+        <Notice
+          tone="lime"
+          icon="checkmark-done-outline"
+          message="Lineup submitted. You can change it until kick-off."
+        />
+      ) : (
+        <Button
+          label="Submit lineup"
+          kind={breach ? 'secondary' : 'primary'}
+          icon={breach ? 'lock-closed-outline' : undefined}
+          busy={write.busy}
+          onPress={submit}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen {...frame} footer={footer}>
+      <LineupNotices match={match} dugout={dugout} />
+      <SlotPitch
+        title={`Starters ${selection.starters.length}/${slots.length}`}
+        slots={slots}
+        players={dugout.players}
+        picked={picked.slot}
+        onPick={onTap(draft.pickSlot)}
+      />
+      <BenchSeats
+        dugout={dugout}
+        players={eligible.filter(({ id }) => selection.bench.includes(id))}
+        hint={slots.includes(null) ? 'Tap a player to fill a gap' : 'Tap two players to swap'}
+        pickedId={picked.benchId}
+        onPick={onTap(draft.pickSubstitute)}
+      />
+      <Arrivals dugout={dugout} write={write} presentIds={eligible.map(({ id }) => id)} />
+      <LeaveGuard when={draft.isEdited} message="This lineup hasn't been submitted." />
+    </Screen>
+  );
+}
+
+function LineupView(props: DugoutViewProps) {
+  return props.match.status === 'scheduled' ? <OpenLineup {...props} /> : <LockedLineup {...props} />;
+}
+
+export const LineupBuilderScreen = dugoutScreen('Lineup Builder', pitchSkeleton, LineupView);

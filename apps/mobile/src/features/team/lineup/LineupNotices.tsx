@@ -1,0 +1,28 @@
+import { nameAmong, openingSlots, preparationOf } from '@floodlit/league/team';
+import { Notice } from '../../../shared/ui';
+import type { DugoutProps } from '../dugoutScreen';
+import { TaskButton } from '../TaskButton';
+
+/** Says why the pitch has gaps. */
+export function LineupNotices({ match, dugout }: DugoutProps) {
+  const { available, hasEnoughPlayers } = preparationOf(match, dugout);
+  const kept = openingSlots(dugout);
+  const dropouts = dugout.lineup?.starters.filter((id) => !kept.includes(id)) ?? [];
+  const names = dropouts.map((id) => nameAmong(dugout.players, id)).join(', ');
+  return (
+    <>
+      {dropouts.length > 0 && (
+        <Notice tone="yellow" message={`${names} can no longer start. Submit a new lineup.`} />
+      )}
+      {!hasEnoughPlayers && (
+        <>
+          <Notice
+            tone="yellow"
+            message={`You need ${dugout.rules.startersCount} players who are confirmed, unsure or checked in, and have ${available}.`}
+          />
+          <TaskButton kind="secondary" task="availability" match={match} />
+        </>
+      )}
+    </>
+  );
+}

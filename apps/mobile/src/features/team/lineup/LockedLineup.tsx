@@ -1,0 +1,30 @@
+import { isInPlay } from '@floodlit/league/matches';
+import { Screen } from '../../../shared/frame';
+import { Notice } from '../../../shared/ui';
+import type { DugoutViewProps } from '../dugoutScreen';
+import { BenchSeats } from '../pitch/BenchSeats';
+import { NoLineup } from '../pitch/NoLineup';
+import { SlotPitch } from '../pitch/SlotPitch';
+import { TaskButton } from '../TaskButton';
+
+export function LockedLineup({ match, dugout, frame }: DugoutViewProps) {
+  const { lineup, players } = dugout;
+  const footer = lineup && (
+    <>
+      <Notice tone="yellow" icon="lock-closed-outline" message="The lineup locked at kick-off." />
+      {isInPlay(match) && <TaskButton task="bench" match={match} />}
+    </>
+  );
+  return (
+    <Screen {...frame} footer={footer}>
+      {lineup ? (
+        <>
+          <SlotPitch title="Starters" slots={lineup.starters} players={players} />
+          <BenchSeats dugout={dugout} players={players.filter(({ id }) => lineup.bench.includes(id))} />
+        </>
+      ) : (
+        <NoLineup />
+      )}
+    </Screen>
+  );
+}

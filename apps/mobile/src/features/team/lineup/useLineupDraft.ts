@@ -1,0 +1,61 @@
+import type { Player } from '@floodlit/league/accounts';
+import {
+  eligiblePlayers,
+  openingSlots,
+  selectionOf,
+  slotsFrom,
+  vacancyFor,
+  withSlotFilled,
+  type Dugout,
+  type Selection,
+  type Slots,
+} from '@floodlit/league/team';
+import { useState } from 'react';
+
+export const holdsSelection = ({ lineup }: Dugout, { starters, bench }: Selection) =>
+  lineup?.starters.join() === starters.join() && [...lineup.bench].sort().join() === [...bench].sort().join();
+
+/** The lineup being built, tap by tap. A draft gives way to any lineup that is submitted after it was begun. */
+export function useLineupDraft(dugout: Dugout) {
+  const version = dugout.lineup?.version;
+  const [draft, setDraft] = useState<{ slots: Slots; version: number | undefined }>();
+  const [picked, setPicked] = useState<{ slot?: number; benchId?: string }>({});
+  const eligible = eligiblePlayers(dugout);
+  const opening = openingSlots(dugout);
+  const slots = draft && draft.version === version ? slotsFrom(draft.slots, dugout) : opening;
+
+  function fill(slot: number, id: string | null) {
+    setDraft({ slots: withSlotFilled(slots, slot, id), version });
+    setPicked({});
+  }
+
+  function pickSlot(slot: number) {
+    const holder = slots[slot];
+    if (picked.benchId) return fill(slot, picked.benchId);
+    if (picked.slot === undefined) return setPicked({ slot });
+    if (picked.slot === slot) return setPicked({});
+    const mover = slots[picked.slot];
+    if (mover) return fill(slot, mover);
+    return holder ? fill(picked.slot, holder) : setPicked({ slot });
+  }
+
+  function pickSubstitute(player: Player) {
+    const slot = picked.slot ?? vacancyFor(slots, player);
+    if (slot !== undefined) fill(slot, player.id);
+    else setPicked(picked.benchId === player.id ? {} : { benchId: player.id });
+  }
+
+  return {
+    slots,
+    eligible,
+    picked,
+    pickSlot,
+    pickSubstitute,
+    selection: { ...selectionOf(slots, eligible), version },
+    isEdited: slots.join() !== opening.join(),
+    wasOvertaken:
+      draft !== undefined &&
+      draft.version !== version &&
+      draft.slots.join() !== dugout.lineup?.starters.join(),
+  };
+}

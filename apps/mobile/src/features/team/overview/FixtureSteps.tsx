@@ -1,0 +1,61 @@
+import { isInPlay, matchRoutes } from '@floodlit/league/matches';
+import { teamRoutes, type Preparation } from '@floodlit/league/team';
+import { useEffect } from 'react';
+import {
+  ClockPill,
+  FaceOff,
+  KickoffTime,
+  KitGradient,
+  Scoreline,
+  useOpponents,
+} from '../../../shared/football';
+import { CAPTAIN_TASKS } from '../../../shared/football/captainTasks';
+import { Card, Pill, SectionHeading } from '../../../shared/ui';
+import { ListRow } from '../../../shared/ui/ListRow';
+import { prefetchRead, useNewest } from '../../../state';
+import { useOpenTask } from '../useOpenTask';
+import { stepsOf } from './steps';
+
+/** A match in play or to come, and how far the club has got with each step of it. */
+export function FixtureSteps({ fixture }: { fixture: Preparation }) {
+  const match = useNewest(fixture.match);
+  const clubs = useOpponents(match);
+  const open = useOpenTask(match);
+  const isToCome = match.status === 'scheduled';
+
+  // So that each step opens at once, and still opens if the signal goes.
+  useEffect(() => {
+    const params = { id: match.id };
+    prefetchRead(teamRoutes.dugout, { params });
+    prefetchRead(matchRoutes.one, { params });
+  }, [match.id]);
+
+  return (
+    <>
+      <SectionHeading
+        title={isToCome ? 'Next match' : 'In play'}
+        aside={`Week ${match.week} · Arena ${match.arena}`}
+      />
+      <Card highlighted={!isToCome} testID={isToCome ? 'next-match' : 'match-in-play'}>
+        <KitGradient clubs={clubs} className="pb-3 pt-4">
+          <FaceOff clubs={clubs} crestSize={52} below={isInPlay(match) && <ClockPill match={match} />}>
+            {isToCome ? <KickoffTime match={match} /> : <Scoreline match={match} clubs={clubs} />}
+          </FaceOff>
+        </KitGradient>
+        {stepsOf(fixture).map(({ task, title, detail, badge }) => (
+          <ListRow
+            key={task}
+            divided
+            icon={CAPTAIN_TASKS[task].icon}
+            tone={badge?.tone ?? 'secondary'}
+            title={title}
+            detail={detail}
+            label={[title, badge?.label, detail].filter(Boolean).join('. ')}
+            trailing={badge && <Pill {...badge} />}
+            onPress={() => open(task)}
+          />
+        ))}
+      </Card>
+    </>
+  );
+}

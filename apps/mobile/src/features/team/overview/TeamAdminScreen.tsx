@@ -1,0 +1,76 @@
+import { leadsClub } from '@floodlit/league/accounts';
+import { isInPlay } from '@floodlit/league/matches';
+import { dueNow, teamRoutes, type Duties } from '@floodlit/league/team';
+import { Crest, useClubLookup, useWithClubs } from '../../../shared/football';
+import { Header, Screen } from '../../../shared/frame';
+import { EmptyState, QueryView, Skeleton } from '../../../shared/ui';
+import { useMember, useRead } from '../../../state';
+import { TaskButton } from '../TaskButton';
+import { FixtureSteps } from './FixtureSteps';
+import { UnsignedResults } from './UnsignedResults';
+
+const skeleton = (
+  <>
+    <Skeleton className="h-6 w-32" />
+    <Skeleton className="h-28 rounded-2xl" />
+    <Skeleton className="h-60 rounded-2xl" />
+  </>
+);
+
+const empty = (
+  <EmptyState
+    icon="calendar-outline"
+    title="No fixtures yet"
+    message="Once the league sets your club's next match, its availability, lineup and sign-off will be here."
+  />
+);
+
+function DutyList({ fixtures, results }: Duties) {
+  const stepsWhere = (inPlay: boolean) =>
+    fixtures
+      .filter(({ match }) => isInPlay(match) === inPlay)
+      .map((fixture) => <FixtureSteps key={fixture.match.id} fixture={fixture} />);
+  return (
+    <>
+      {stepsWhere(true)}
+      <UnsignedResults results={results} />
+      {stepsWhere(false)}
+    </>
+  );
+}
+
+function ClubDuties({ clubId }: { clubId: string }) {
+  const duties = useWithClubs(useRead(teamRoutes.duties));
+  const club = useClubLookup()(clubId);
+  const due = duties.data && dueNow(duties.data, clubId);
+  return (
+    <Screen
+      header={<Header back title="Team Admin" aside={duties.data && <Crest club={club} size={36} />} />}
+      footer={due && <TaskButton {...due} />}
+      onRefresh={duties.refetch}
+    >
+      <QueryView
+        query={duties}
+        skeleton={skeleton}
+        empty={empty}
+        isEmpty={({ fixtures, results }) => fixtures.length + results.length === 0}
+      >
+        {(data) => <DutyList {...data} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+export function TeamAdminScreen() {
+  const member = useMember();
+  if (member.clubId && leadsClub(member)) return <ClubDuties clubId={member.clubId} />;
+  return (
+    <Screen header={<Header back title="Team Admin" />}>
+      <EmptyState
+        icon="lock-closed-outline"
+        title="For captains only"
+        message="Your captain and vice-captain look after availability, lineups and results. Tell them if you can't play."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import type { Player, Position } from '@floodlit/league/accounts';
+import { surnameOf } from '@floodlit/league/timeline';
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+import { IncidentIcon, POSITIONS } from '../../../shared/football';
+import { Icon, Text, Touchable } from '../../../shared/ui';
+import { PositionTag } from '../PositionTag';
+import { Portrait, spokenPortrait } from './Portrait';
+
+const SIZE = 46;
+
+interface SlotProps {
+  position: Position;
+  /** `former` is someone who has left the league since the lineup named them. */
+  holder: Player | 'empty' | 'former';
+  isSentOff: boolean;
+  isPicked: boolean;
+  onPress?: () => void;
+}
+
+function wordsFor({ position, holder, isSentOff }: SlotProps) {
+  if (holder === 'empty') return { shown: 'Add', spoken: `Empty slot, ${POSITIONS[position].name}` };
+  if (holder === 'former') return { shown: 'Left league', spoken: 'A former player, on the pitch' };
+  return {
+    shown: surnameOf(holder.name),
+    spoken: spokenPortrait(holder, isSentOff ? 'sent off' : 'on the pitch'),
+  };
+}
+
+export function Slot(props: SlotProps) {
+  const { position, holder, isSentOff, isPicked, onPress } = props;
+  const player = typeof holder === 'string' ? undefined : holder;
+  const { shown, spoken } = wordsFor(props);
+  return (
+    <Touchable
+      label={isPicked ? `${spoken}, selected` : spoken}
+      disabled={!onPress || isSentOff}
+      onPress={() => onPress?.()}
+      className={clsx(
+        'max-w-[38%] flex-1 items-center gap-1 rounded-2xl border py-1',
+        isPicked ? 'border-lime bg-lime/13' : 'border-transparent',
+      )}
+    >
+      {player && !isSentOff ? (
+        <Portrait player={player} size={SIZE} ring={POSITIONS[player.position].tone} />
+      ) : (
+        <View
+          className="items-center justify-center rounded-full border-2 border-dashed border-white/40 bg-black/25"
+          style={{ width: SIZE, height: SIZE }}
+        >
+          {isSentOff ? (
+            <IncidentIcon incident="red" size={22} />
+          ) : (
+            <Icon name={holder === 'empty' ? 'add-outline' : 'person-outline'} size={22} />
+          )}
+        </View>
+      )}
+      <View className="max-w-full flex-row gap-1 rounded-lg bg-page px-1.5 py-0.5">
+        <PositionTag position={player?.position ?? position} />
+        <Text
+          variant="caption"
+          weight="semibold"
+          tone={player && !isSentOff ? 'white' : 'secondary'}
+          numberOfLines={1}
+          className="shrink"
+        >
+          {shown}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,61 @@
+import { timeLabel } from '@floodlit/league/calendar';
+import { opponentOf } from '@floodlit/league/matches';
+import { signoffOf } from '@floodlit/league/team';
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+import { Crest, useClubLookup } from '../../../shared/football';
+import { Card, Pill, SectionHeading, Text } from '../../../shared/ui';
+import { useLeague, useMember } from '../../../state';
+import type { DugoutProps } from '../dugoutScreen';
+import { BADGES } from './badges';
+
+function Signature({ match, dugout, clubId }: DugoutProps & { clubId: string }) {
+  const { timeZone } = useLeague();
+  const { name } = useMember();
+  const club = useClubLookup()(clubId);
+  const signoff = signoffOf(dugout.signoffs, clubId);
+  const isOurs = clubId === dugout.clubId;
+  const turn = isOurs ? 'ourTurn' : 'theirTurn';
+  const badge = BADGES[signoff?.decision ?? (match.status === 'fulltime' ? turn : 'unsigned')];
+  const awaited = isOurs ? `${name} (you)` : 'Their captain or vice';
+  const signer = signoff ? `${signoff.signedByName} · ${timeLabel(signoff.at, timeZone)}` : awaited;
+  return (
+    <View
+      testID={isOurs ? 'our-signature' : 'their-signature'}
+      accessible
+      aria-live="polite"
+      className={clsx('gap-2 p-3', isOurs && 'border-t border-raised')}
+    >
+      <View className="flex-row items-center gap-2">
+        <Crest club={club} size={40} />
+        <View className="flex-1">
+          <Text variant="label" weight="semibold" numberOfLines={2}>
+            {club.name}
+          </Text>
+          <Text variant="caption" tone="secondary" numberOfLines={2}>
+            {signer}
+          </Text>
+        </View>
+        <Pill {...badge} />
+      </View>
+      {signoff?.reason ? (
+        <View className="rounded-xl bg-raised p-3">
+          <Text variant="label">{signoff.reason}</Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+export function Signatures({ match, dugout }: DugoutProps) {
+  const signed = dugout.signoffs.filter(({ decision }) => decision === 'confirmed').length;
+  return (
+    <View className="gap-2">
+      <SectionHeading title="Signatures" aside={`${signed} of 2 signed`} />
+      <Card>
+        <Signature match={match} dugout={dugout} clubId={opponentOf(match, dugout.clubId)} />
+        <Signature match={match} dugout={dugout} clubId={dugout.clubId} />
+      </Card>
+    </View>
+  );
+}
