@@ -1,4 +1,4 @@
-import { isInPlay, matchRoutes } from '@floodlit/league/matches';
+import { involves, isInPlay, matchRoutes } from '@floodlit/league/matches';
 import { sumBy } from 'es-toolkit';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { signInAs } from '../sign-in';
@@ -51,6 +51,12 @@ test('both arenas play on past full time, and a newcomer always sees a goal with
     const ended = { id, status: 'fulltime', resumedAt: expect.any(String) };
     expect(await today()).toContainEqual(expect.objectContaining(ended));
   }
+  const lineupsOf = async ({ id }) => (await admin.call(matchRoutes.lineups, { params: { id } })).lineups;
+  for (const match of (await today()).filter(isInPlay)) expect(await lineupsOf(match)).toHaveLength(2);
+  const { upcoming } = await admin.call(matchRoutes.matchday);
+  const captainsNext = upcoming.find((match) => involves(match, league.accounts.captain.clubId));
+  expect(captainsNext.week).toBe(9);
+  expect(await lineupsOf(captainsNext)).toEqual([]);
 
   script.welcomeNewcomer();
   await expectGoalWithinAMinute();

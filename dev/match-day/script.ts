@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { isRefusedWith, type Api } from '@floodlit/client/http';
 import { deskRoutes } from '@floodlit/league/desk';
 import { Arena, defaultMinute, matchRoutes, type Match, type Snapshot } from '@floodlit/league/matches';
+import { afterSwaps } from '@floodlit/league/team';
 import { createChance } from '../sample/chance';
 import { inventCard, inventGoal } from '../sample/incidents';
+import { enterMissingLineups } from './lineups';
 import { blowWhistle, bringForward, nextFixture, squadOf } from './programme';
 
 const SECOND = 1_000;
@@ -51,19 +53,19 @@ export function createScript(admin: Api) {
     }
     const next = await nextFixture(admin, arena);
     if (!next) return match;
+    await enterMissingLineups(admin, next);
     if (match) await blowWhistle(admin, match, 'fulltime');
     return own(await bringForward(admin, next, new Date()));
   }
 
   async function record(match: Snapshot, invent: typeof inventGoal) {
     const params = { id: match.id };
-    const { lineups } = await admin.call(matchRoutes.lineups, { params });
+    const { lineups, substitutions } = await admin.call(matchRoutes.lineups, { params });
     const squads = await Promise.all([squadOf(admin, match.homeId), squadOf(admin, match.awayId)]);
-    const players = squads
-      .flat()
-      .filter(
-        ({ id, clubId }) => lineups.find((side) => side.clubId === clubId)?.starters.includes(id) ?? true,
-      );
+    const players = squads.flat().filter(({ id, clubId }) => {
+      const lineup = lineups.find((side) => side.clubId === clubId);
+      return !lineup || afterSwaps(lineup.starters, substitutions).includes(id);
+    });
     const body = invent({ ...match, players }, chance);
     own(await admin.call(deskRoutes.recordEvent, { params: { ...params, eventId: randomUUID() }, body }));
   }

@@ -13,15 +13,15 @@ import {
 
 type Events = readonly Pick<MatchEvent, 'type' | 'playerId'>[];
 
+export const afterSwaps = (starters: string[], swaps: readonly Swap[]) =>
+  swaps.reduce((held, { offId, onId }) => held.map((id) => (id === offId ? onId : id)), starters);
+
 /** Where a club's players are, after its swaps and the match's cards. Takes events in match order. */
 export function touchlineOf(dugout: Dugout, events: Events) {
   const { lineup, substitutions } = dugout;
   const starters = lineup?.starters ?? [];
   const sentOff = new Set(sendingsOff(events).keys());
-  const slots = substitutions.reduce(
-    (held, { offId, onId }) => held.map((id) => (id === offId ? onId : id)),
-    starters,
-  );
+  const slots = afterSwaps(starters, substitutions);
 
   function isPresent(id: string) {
     const hasPlayed = starters.includes(id) || substitutions.some(({ onId }) => onId === id);
