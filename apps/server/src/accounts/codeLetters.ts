@@ -30,7 +30,7 @@ export function createCodeSender({ app, db, settings }: Context) {
   app.addHook('onClose', () => Promise.all(underWay));
 
   async function deliver(member: Member) {
-    const code = await issueCode(db, settings.TOKEN_SECRET, member.id);
+    const code = await issueCode(db, settings.TOKEN_SECRET, member);
     if (code) await sendMail(codeLetter(member, code));
   }
 

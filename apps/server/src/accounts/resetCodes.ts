@@ -1,4 +1,5 @@
 import { createHmac, randomInt } from 'node:crypto';
+import type { Member } from '@floodlit/league/accounts';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Database } from '../database/store';
 import { members, resetCodes } from './tables';
@@ -15,11 +16,13 @@ const digest = (secret: string, code: string) =>
   createHmac('sha256', secret).update(`reset code ${code}`).digest('base64url');
 
 /** Makes a code that voids the member's last, or gives null when they have had this hour's share. */
-export const issueCode = (db: Database, secret: string, memberId: string) =>
+export const issueCode = (db: Database, secret: string, { id: memberId, email }: Member) =>
   db.transaction(async (tx) => {
     const ofMember = eq(resetCodes.memberId, memberId);
     // Requests that arrive together take turns, so each counts the codes of those before it.
-    await tx.select({ id: members.id }).from(members).where(eq(members.id, memberId)).for('no key update');
+    const [current] = await tx.select().from(members).where(eq(members.id, memberId)).for('no key update');
+    // The admin may have just changed the address that the code would go to.
+    if (current?.email !== email) return null;
     await tx.delete(resetCodes).where(and(ofMember, lt(resetCodes.createdAt, minutesAgo(60))));
     if ((await tx.$count(resetCodes, ofMember)) >= CODES_AN_HOUR) return null;
 

@@ -17,6 +17,7 @@ export async function broadcastChanges(
     const messages = scoreboard.post(snapshot) ? scoreboard.updates([snapshot.id]) : [];
     const event = snapshot.events.find(({ id }) => id === newEventId);
     if (event) messages.push(encode({ type: 'match.event', event }));
+    if (messages.length === 0) return;
     for (const viewer of audience.watching(snapshot.id)) viewer.send(messages);
   }
 
@@ -56,4 +57,5 @@ export async function broadcastChanges(
   // This instance can't know what changed before it started.
   scoreboard.staleness.stamp({ topics: [...TOPICS] });
   await publishAll();
+  return publishStored;
 }

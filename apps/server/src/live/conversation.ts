@@ -1,5 +1,6 @@
 import { ClientMessage, CLOSE_CODES, MAX_SUBSCRIPTIONS } from '@floodlit/league/live';
 import type { Context } from '../context';
+import type { AlertDelivery } from './alerts';
 import type { Scoreboard } from './scoreboard';
 import { encode, type Viewer } from './viewer';
 
@@ -28,16 +29,17 @@ function reply({ audience, changes }: Context, scoreboard: Scoreboard, viewer: V
 }
 
 /** Answers one socket until it closes. Messages that it doesn't understand are ignored. */
-export function converse(context: Context, scoreboard: Scoreboard, viewer: Viewer) {
+export function converse(context: Context, scoreboard: Scoreboard, alerts: AlertDelivery, viewer: Viewer) {
   const { socket } = viewer;
   const admit = () => {
     if (!viewer.admitMessage()) socket.close(CLOSE_CODES.overLimit, 'Too many messages.');
     return socket.readyState === socket.OPEN;
   };
   context.audience.add(viewer);
+  alerts.catchUp(viewer);
   socket
     .on('message', (data: Buffer) => admit() && reply(context, scoreboard, viewer, data.toString()))
     .on('ping', admit)
-    .on('pong', admit)
+    .on('pong', (receipt) => alerts.confirm(viewer, receipt.toString()) || admit())
     .on('close', () => context.audience.remove(viewer));
 }

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { Refusal } from '../http/refusal';
 import { bearerToken, demandAccess } from '../sessions/access';
 import type { Caller } from '../sessions/callers';
+import { deliverAlerts } from './alerts';
 import { broadcastChanges } from './broadcast';
 import { converse } from './conversation';
 import { evictViewers } from './eviction';
@@ -19,7 +20,8 @@ function subprotocolToken({ headers }: FastifyRequest) {
 export async function serveLive(context: Context) {
   const { app, identify } = context;
   const scoreboard = new Scoreboard();
-  await broadcastChanges(context, scoreboard);
+  const publishScore = await broadcastChanges(context, scoreboard);
+  const alerts = await deliverAlerts(context, publishScore);
   evictViewers(context);
 
   const options = {
@@ -49,6 +51,7 @@ export async function serveLive(context: Context) {
       converse(
         context,
         scoreboard,
+        alerts,
         new Viewer(socket, request.socket, request.getDecorator<Caller>('caller')),
       );
     },

@@ -29,13 +29,17 @@ export class Viewer {
     this.clubId = member.clubId;
   }
 
-  /** Sends the messages in one write. A reader too far behind is dropped, and catches up by reconnecting. */
-  send(messages: readonly Buffer[]) {
+  /**
+   * Sends the messages in one write. A reader too far behind is dropped, and catches up by reconnecting.
+   * A `receipt` follows them in a ping frame, which every WebSocket echoes once it has read that far.
+   */
+  send(messages: readonly Buffer[], receipt?: string) {
     const { socket, stream } = this;
     if (socket.readyState !== socket.OPEN) return;
     if (socket.bufferedAmount > MAX_UNSENT_BYTES) return socket.terminate();
     stream.cork();
     for (const message of messages) socket.send(message, AS_TEXT);
+    if (receipt) socket.ping(receipt);
     stream.uncork();
   }
 

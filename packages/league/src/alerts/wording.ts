@@ -1,6 +1,6 @@
 import { timeLabel } from '../calendar';
 import { scoreText, sendingsOff, type MatchEvent, type Snapshot } from '../matches';
-import { surnameOf } from '../timeline';
+import { surnameOf } from '../timeline/names';
 import type { Occasion } from './occasions';
 
 interface Setting {
