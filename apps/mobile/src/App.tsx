@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { PushGatewayContext, type PushGateway } from './features/alerts/PushGateway';
 import { Navigation } from './navigation/Navigation';
 import { useFontsSettled } from './shared/fonts';
 import { CrashGuard } from './shared/frame';
@@ -25,13 +26,16 @@ function Launch() {
   ) : null;
 }
 
-export function App() {
+/** Without a `pushGateway`, alerts show only while the app is open. */
+export function App({ pushGateway }: { pushGateway?: PushGateway }) {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="light" />
       <DataProvider>
         <View className="w-full max-w-column flex-1 self-center border-raised bg-page sm:border-x">
-          <Launch />
+          <PushGatewayContext value={pushGateway}>
+            <Launch />
+          </PushGatewayContext>
         </View>
       </DataProvider>
     </SafeAreaProvider>

@@ -1,22 +1,36 @@
 import { useIsFetching } from '@tanstack/react-query';
 import { clearInitialURL } from 'expo-linking';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Banners } from '../features/alerts/Banners';
 import { preloadLazyParts } from '../shared/lazily';
+import { later } from './later';
 import { STACKED } from './screens';
 import { Stack } from './Stack';
 import { tabsScreen } from './Tabs';
 
 const QUIET_MS = 500;
 
-/** Downloads the other screens once the network is quiet, so that they never hold up a score. */
+const PassKeeper = later('PassKeeper');
+const PushTokenKeeper = later('PushTokenKeeper');
+
+/** Downloads the other screens and what they need once the network is quiet, so that they never hold up a score. */
 function Preloader() {
   const quiet = useIsFetching() === 0;
+  const [isLoaded, setIsLoaded] = useState(false);
   useEffect(() => {
     if (!quiet) return;
-    const timer = setTimeout(preloadLazyParts, QUIET_MS);
+    const timer = setTimeout(() => preloadLazyParts().then(() => setIsLoaded(true)), QUIET_MS);
     return () => clearTimeout(timer);
   }, [quiet]);
-  return null;
+  return (
+    isLoaded && (
+      <View className="hidden">
+        <PassKeeper />
+        <PushTokenKeeper />
+      </View>
+    )
+  );
 }
 
 export function MemberScreens() {
@@ -25,6 +39,7 @@ export function MemberScreens() {
   return (
     <>
       <Stack screens={[tabsScreen, ...STACKED]} />
+      <Banners />
       <Preloader />
     </>
   );

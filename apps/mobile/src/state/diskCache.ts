@@ -62,7 +62,7 @@ async function load(prefix: string) {
 export const diskCache = {
   get: (key: string) => rows.get(key)?.data,
 
-  under: (prefix: string) => [...rows].filter(([key]) => key.startsWith(prefix)).map(([, { data }]) => data),
+  all: () => [...rows.values()].map(({ data }) => data),
 
   /** Saves each key's data, or deletes the row where that is undefined. */
   save(entries: Record<string, unknown>) {

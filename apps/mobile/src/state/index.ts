@@ -1,7 +1,9 @@
 export { account } from './account';
+export { alertInbox, useAlertBanners } from './alertInbox';
 export { api } from './client';
 export { serverNow, useClockOffset, useIsOffline, useLastSynced } from './connection';
 export { DataProvider } from './DataProvider';
+export { keepPicture } from './keptPictures';
 export { useMatch, useMatchday, useMatchEvent, useNewest } from './matches';
 export { queueWrite, useQueuedWrites, useRefusedWrite, useUnsentLabels } from './outbox';
 export { useAccountPhase, useLeague, useMember, useSessionExpired } from './profile';

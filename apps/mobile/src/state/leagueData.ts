@@ -1,9 +1,11 @@
 import { copiesIn } from '@floodlit/client/live';
 import { clubRoutes } from '@floodlit/league/clubs';
 import { matchRoutes } from '@floodlit/league/matches';
+import { noop } from '@tanstack/react-query';
 import { feed, reads } from './client';
 import { recallSync } from './connection';
 import { diskCache } from './diskCache';
+import { eraseKeptPictures } from './keptPictures';
 import { prefetchRead } from './reads';
 
 const MATCH_PREFIX = 'match:';
@@ -11,19 +13,22 @@ const MATCH_PREFIX = 'match:';
 let opened: { memberId: string; recalled: Promise<void> } | undefined;
 let isRecalling = false;
 
+/** A match that only lists have brought is on the disk already, in their answers. */
 function copiesOf(id: string) {
   const row = feed.matches.row(id);
   const snapshot = feed.matches.snapshot(id);
-  return row?.rev === snapshot?.rev ? snapshot : { row, snapshot };
+  return !snapshot || row?.rev === snapshot.rev ? snapshot : { row, snapshot };
 }
 
 feed.matches.subscribe((ids) => {
-  if (!isRecalling) diskCache.save(Object.fromEntries(ids.map((id) => [MATCH_PREFIX + id, copiesOf(id)])));
+  if (isRecalling) return;
+  const rows = ids.map((id) => [MATCH_PREFIX + id, copiesOf(id)] as const);
+  diskCache.save(Object.fromEntries(rows.filter(([key, copies]) => copies ?? diskCache.get(key))));
 });
 
 function recall() {
   isRecalling = true;
-  feed.matches.merge(copiesIn(diskCache.under(MATCH_PREFIX)));
+  feed.matches.merge(copiesIn(diskCache.all()));
   isRecalling = false;
   recallSync();
 }
@@ -49,5 +54,5 @@ export async function eraseLeagueData() {
   feed.matches.clear();
   reads.forgetSignedIn();
   recallSync();
-  await erased;
+  await Promise.all([erased, eraseKeptPictures().catch(noop)]);
 }

@@ -1,21 +1,9 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Sheet } from '../../shared/sheet';
-import { Avatar, Text, Touchable } from '../../shared/ui';
+import { Avatar, Touchable } from '../../shared/ui';
 import { useMember } from '../../state';
-import { Identity } from './Identity';
+import { AccountSummary } from './AccountSummary';
 import { SignOutButton } from './SignOutButton';
-
-function Fact({ label, value }: { label: string; value: string }) {
-  return (
-    <View accessible className="min-w-[45%] max-w-full grow gap-0.5 rounded-xl bg-page px-4 py-3">
-      <Text variant="caption" tone="secondary">
-        {label}
-      </Text>
-      <Text weight="bold">{value}</Text>
-    </View>
-  );
-}
 
 /** The member's avatar, and the account sheet that it opens. */
 export function AccountButton() {
@@ -37,11 +25,7 @@ export function AccountButton() {
         cancelLabel="Done"
         action={<SignOutButton />}
       >
-        <Identity />
-        <View className="mt-1 flex-row flex-wrap gap-2">
-          <Fact label="Member ID" value={member.memberNo} />
-          <Fact label="Season" value={member.season} />
-        </View>
+        <AccountSummary />
       </Sheet>
     </>
   );

@@ -1,1 +1,2 @@
-export {};
+export { AlertSettings } from './AlertSettings';
+export { PushTokenKeeper } from './registration';

@@ -1,1 +1,1 @@
-export {};
+export { EventsScreen } from './EventsScreen';

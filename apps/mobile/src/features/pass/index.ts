@@ -1,1 +1,2 @@
-export {};
+export { PassScreen } from './PassScreen';
+export { PassKeeper } from './usePass';

@@ -1,0 +1,70 @@
+import type { MatchAlert } from '@floodlit/league/alerts';
+import { useNavigation } from '@react-navigation/native';
+import { use, useCallback, useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { alertInbox, useAlertBanners, useRefusedWrite } from '../../state';
+import { Banner } from './Banner';
+import { ALERT_KINDS } from './kinds';
+import { PushGatewayContext } from './PushGateway';
+
+const SHOWN_MS = 8_000;
+
+function AlertBanner({ alert, onOpen }: { alert: MatchAlert; onOpen: (alert: MatchAlert) => void }) {
+  useEffect(() => {
+    const timer = setTimeout(() => alertInbox.settle(alert), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [alert]);
+  return (
+    <Banner
+      {...ALERT_KINDS[alert.kind]}
+      title={alert.title}
+      body={alert.body}
+      testID="alert-banner"
+      onPress={() => onOpen(alert)}
+      onDismiss={() => alertInbox.settle(alert)}
+    />
+  );
+}
+
+/** Alerts, and queued writes that the server refused, over whichever screen is open. */
+export function Banners() {
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const gateway = use(PushGatewayContext);
+  const alerts = useAlertBanners();
+  const refused = useRefusedWrite();
+
+  const open = useCallback(
+    (alert: MatchAlert) => {
+      alertInbox.settle(alert);
+      navigation.navigate('Match', { id: alert.matchId });
+    },
+    [navigation],
+  );
+
+  useEffect(() => {
+    const handlers = { arrived: alertInbox.take, shown: alertInbox.settle, tapped: open };
+    return gateway?.onReceive((alert, outcome) => handlers[outcome](alert));
+  }, [gateway, open]);
+
+  return (
+    <View className="absolute inset-x-2 gap-2" style={{ top: Math.max(top, 8) }}>
+      {refused && (
+        <Banner
+          key={refused.id}
+          icon="alert-circle-outline"
+          tone="redText"
+          title={`${refused.label} not saved`}
+          body={refused.reason}
+          testID="refusal-banner"
+          onPress={refused.dismiss}
+          onDismiss={refused.dismiss}
+        />
+      )}
+      {alerts.map((alert) => (
+        <AlertBanner key={alert.id} alert={alert} onOpen={open} />
+      ))}
+    </View>
+  );
+}

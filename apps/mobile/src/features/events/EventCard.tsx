@@ -1,0 +1,65 @@
+import { eventRoutes, RSVP_NAMES, RsvpAnswer, rsvpProblem, type LeagueEvent } from '@floodlit/league/events';
+import { useState } from 'react';
+import { Card, Notice, Text } from '../../shared/ui';
+import { Segmented } from '../../shared/ui/Segmented';
+import { useAction } from '../../shared/useAction';
+import { queueWrite, serverNow, useQueuedWrites } from '../../state';
+import { EventSummary } from './EventSummary';
+import { Places } from './Places';
+
+const TONES = { going: 'lime', maybe: 'yellow', not_going: 'redText' } as const;
+
+function Rsvp({ event }: { event: LeagueEvent }) {
+  const { id, title } = event;
+  const unsent = useQueuedWrites(eventRoutes.rsvp).findLast(({ params }) => params.id === id);
+  const chosen = unsent?.body.answer ?? event.myAnswer;
+  const problemWith = (answer: RsvpAnswer) => rsvpProblem(event, answer, serverNow());
+  const [blocked, setBlocked] = useState<RsvpAnswer>();
+
+  // A locked answer can still be tapped, to learn why it is locked.
+  const rsvp = useAction(async (answer: RsvpAnswer) => {
+    const problem = problemWith(answer);
+    setBlocked(problem ? answer : undefined);
+    if (problem || answer === chosen) return;
+    const about = { label: `RSVP to ${title}`, refreshes: eventRoutes.list.follows };
+    await queueWrite(eventRoutes.rsvp, { params: { id }, body: { answer } }, about);
+  });
+  const failure = rsvp.failure ?? (blocked && problemWith(blocked)?.message);
+
+  return (
+    <>
+      <Segmented
+        label={`Your answer to ${title}`}
+        selected={chosen}
+        onSelect={rsvp.run}
+        options={RsvpAnswer.options.map((key) => ({
+          key,
+          label: RSVP_NAMES[key],
+          tone: TONES[key],
+          icon: key === chosen ? 'checkmark' : problemWith(key) ? 'lock-closed' : undefined,
+        }))}
+      />
+      {failure && <Notice message={failure} />}
+      {unsent?.isWaiting && <Notice tone="yellow" icon="time-outline" message="Waiting to send" />}
+    </>
+  );
+}
+
+/** The places are the server's count: an unsent Going holds none. */
+export function EventCard({ event }: { event: LeagueEvent }) {
+  return (
+    <Card testID="event-card" className="gap-3 p-4">
+      <EventSummary event={event} />
+      {event.isCancelled ? (
+        <Text variant="label" tone="secondary">
+          The league has called this event off.
+        </Text>
+      ) : (
+        <>
+          <Places event={event} />
+          <Rsvp event={event} />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,58 @@
+import { eventRoutes, LISTED_AFTER_START_MS } from '@floodlit/league/events';
+import { View } from 'react-native';
+import { Header, Screen } from '../../shared/frame';
+import { Rise } from '../../shared/motion';
+import { Card, EmptyState, QueryView, Skeleton } from '../../shared/ui';
+import { refetchOpenReads, serverNow, useRead } from '../../state';
+import { EventCard } from './EventCard';
+
+const SKELETON = [1, 2, 3].map((key) => (
+  <Card key={key} className="gap-4 p-4">
+    <View className="flex-row gap-3">
+      <Skeleton className="h-20 w-14 rounded-xl" />
+      <View className="flex-1 justify-between">
+        <Skeleton className="h-5 w-24 rounded-full" />
+        <Skeleton className="h-5 w-4/5" />
+        <Skeleton className="h-4 w-3/5" />
+      </View>
+    </View>
+    <Skeleton className="h-1" />
+    <Skeleton className="h-11 rounded-xl" />
+  </Card>
+));
+
+export function EventsScreen() {
+  const read = useRead(eventRoutes.list);
+  // The list may be an old one from the disk.
+  const events = read.data?.events.filter(
+    ({ startsAt }) => Date.parse(startsAt) + LISTED_AFTER_START_MS > serverNow(),
+  );
+  const upcoming = events?.filter(({ isCancelled }) => !isCancelled).length;
+  return (
+    <Screen
+      header={<Header title="Events" back aside={upcoming ? `${upcoming} upcoming` : undefined} />}
+      onRefresh={refetchOpenReads}
+    >
+      <QueryView
+        query={{ ...read, data: events }}
+        skeleton={SKELETON}
+        isEmpty={(listed) => listed.length === 0}
+        empty={
+          <EmptyState
+            icon="calendar-outline"
+            title="No events scheduled"
+            message="Networking evenings and CSR days appear here as soon as the league announces them."
+          />
+        }
+      >
+        {(listed) => (
+          <Rise className="gap-3">
+            {listed.map((event) => (
+              <EventCard key={event.id} event={event} />
+            ))}
+          </Rise>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

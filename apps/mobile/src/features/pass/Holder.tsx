@@ -1,0 +1,48 @@
+import { POSITIONS } from '@floodlit/client/wording';
+import { View } from 'react-native';
+import { Crest } from '../../shared/football';
+import { OFFICES } from '../../shared/football/offices';
+import { Avatar, Icon, Text } from '../../shared/ui';
+import type { PassDetails } from './usePass';
+
+const ROLE_NAMES = { member: 'Player', admin: 'Admin', ...OFFICES };
+
+function Detail({ label, value, isGood }: { label: string; value?: string; isGood?: boolean }) {
+  return (
+    <View accessible className="gap-0.5">
+      <Text variant="caption" tone="secondary">
+        {label}
+      </Text>
+      <View className="flex-row items-center gap-1">
+        {isGood && <Icon name="checkmark-circle" size={18} tone="green" />}
+        <Text weight="bold" tone={isGood ? 'green' : 'white'}>
+          {value}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function Holder({ member: { name, photoUrl, position, role }, club }: PassDetails) {
+  return (
+    <View className="gap-3 px-5 pb-2 pt-5">
+      <View testID="pass-holder" className="flex-row items-center gap-3">
+        <Avatar name={name} photoUrl={photoUrl} size={64} ring="lime" />
+        <View className="flex-1">
+          <Text variant="section">{name}</Text>
+          {club && (
+            <Text variant="label" tone="secondary">
+              {club.name}
+            </Text>
+          )}
+        </View>
+        {club && <Crest club={club} size={44} />}
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-2">
+        {position && <Detail label="Position" value={POSITIONS[position].name} />}
+        <Detail label="Role" value={ROLE_NAMES[role]} />
+        <Detail label="Status" value="Approved" isGood />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,100 @@
+import { colors, withAlpha } from '@floodlit/client/theme';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import Svg, { Line } from 'react-native-svg';
+import { Header, Screen } from '../../shared/frame';
+import { Rise } from '../../shared/motion';
+import { Gradient, Icon, Lamp, Text } from '../../shared/ui';
+import { Holder } from './Holder';
+import { usePass } from './usePass';
+
+/** Eight points a module for an ID of usual length, inside the four-module margin that scanners need. */
+const QR_SIZE = 168;
+
+function Masthead({ season }: { season: string }) {
+  return (
+    <Gradient
+      direction="across"
+      colors={[withAlpha(colors.green, 0), withAlpha(colors.green, 0.3)]}
+      className="flex-row flex-wrap items-center justify-between gap-x-2 bg-lime px-5 py-3"
+    >
+      <View className="flex-row items-center gap-2">
+        <View className="rounded-xl bg-page p-1.5">
+          <Svg aria-hidden width={30} height={30} viewBox="0 0 112 80">
+            <Lamp x={0} y={0} />
+          </Svg>
+        </View>
+        <Text variant="title" tone="page">
+          Floodlit
+        </Text>
+      </View>
+      <View accessible className="ml-auto shrink items-end">
+        <Text variant="caption" weight="semibold" tone="page">
+          Season
+        </Text>
+        <Text weight="heavy" tone="page">
+          {season}
+        </Text>
+      </View>
+    </Gradient>
+  );
+}
+
+function Perforation() {
+  return (
+    <View aria-hidden className="-mx-3 flex-row items-center gap-2">
+      <View className="size-6 rounded-full bg-page" />
+      <View className="flex-1">
+        <Svg width="100%" height={2}>
+          <Line x1={0} x2="100%" y1={1} y2={1} stroke={colors.muted} strokeWidth={2} strokeDasharray="6 5" />
+        </Svg>
+      </View>
+      <View className="size-6 rounded-full bg-page" />
+    </View>
+  );
+}
+
+function Stub({ memberNo }: { memberNo: string }) {
+  return (
+    <View className="items-center gap-3 px-4 pb-5 pt-3">
+      <View
+        accessible
+        role="img"
+        aria-label="QR code of your member ID"
+        className="rounded-2xl bg-white p-[32px]"
+      >
+        <QRCode value={memberNo} size={QR_SIZE} color={colors.black} backgroundColor={colors.white} />
+      </View>
+      <View accessible className="self-stretch">
+        <Text variant="caption" tone="secondary" className="text-center">
+          Member ID
+        </Text>
+        <Text selectable variant="section" className="text-center tracking-[1.5px]">
+          {memberNo}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function PassScreen() {
+  const pass = usePass();
+  return (
+    <Screen header={<Header title="Member Pass" />}>
+      <Rise>
+        <View className="overflow-hidden rounded-3xl bg-card">
+          <Masthead season={pass.member.season} />
+          <Holder {...pass} />
+          <Perforation />
+          <Stub memberNo={pass.member.memberNo} />
+        </View>
+      </Rise>
+      <View className="flex-row items-center justify-center gap-2">
+        <Icon name="cloud-done-outline" size={18} tone="secondary" />
+        <Text variant="label" tone="secondary" className="shrink">
+          Saved on this phone · works offline
+        </Text>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import Constants from 'expo-constants';
+import { View } from 'react-native';
+import { Header, Screen } from '../../shared/frame';
+import { Card, SectionHeading, Text } from '../../shared/ui';
+import { refetchOpenReads } from '../../state';
+import { AccountSummary, SignOutButton } from '../account';
+import { AlertSettings } from '../alerts';
+
+export function SettingsScreen() {
+  return (
+    <Screen header={<Header title="Settings" back />} onRefresh={refetchOpenReads}>
+      <AlertSettings />
+      <View className="mt-2 gap-3">
+        <SectionHeading title="Account" />
+        <Card className="gap-3 p-3">
+          <AccountSummary />
+        </Card>
+        <SignOutButton />
+        <Text variant="caption" tone="quiet" className="mt-1 text-center">
+          Floodlit {Constants.expoConfig?.version}
+        </Text>
+      </View>
+    </Screen>
+  );
+}
