@@ -36,13 +36,6 @@ export const availability = pgTable(
   (table) => [primaryKey({ columns: [table.matchId, table.clubId, table.memberId] })],
 );
 
-/** The saves already applied, so that a retry changes nothing. */
-export const availabilitySaves = pgTable(
-  'availability_saves',
-  { matchId: aMatch(), id: uuid().notNull() },
-  (table) => [primaryKey({ columns: [table.matchId, table.id] })],
-);
-
 /** Kept by match and club, since a player may be checked in before there is a lineup. */
 export const checkIns = pgTable(
   'check_ins',
