@@ -3,7 +3,7 @@ import { matchScreen } from '../features/match';
 import type { ScreenDefinition } from '../shared/routing';
 import { fantasyScreens } from './areas/fantasy';
 import { fixturesScreen, leagueScreens, tableScreen } from './areas/league';
-import { membershipScreens } from './areas/membership';
+import { eventsScreen, passScreen, settingsScreen } from './areas/membership';
 import { directoryScreen, leaderboardsScreen, moreScreen, playerScreen } from './areas/people';
 import { teamScreens } from './areas/team';
 import { keepingTabBar } from './keepingTabBar';
@@ -13,11 +13,12 @@ import type { Tab } from './TabBar';
 export const TABS: Tab[] = [
   { screen: homeScreen, icon: 'home-outline' },
   { screen: fixturesScreen, icon: 'calendar-outline' },
+  { screen: passScreen, icon: 'qr-code-outline', raised: true },
   { screen: tableScreen, icon: 'podium-outline' },
   { screen: moreScreen, icon: 'ellipsis-horizontal-circle-outline' },
 ];
 
-const UNDER_MORE = [leaderboardsScreen, directoryScreen];
+const UNDER_MORE = [leaderboardsScreen, directoryScreen, eventsScreen, settingsScreen];
 
 /** The screens that open over the tabs. */
 export const STACKED: ScreenDefinition[] = [
@@ -26,6 +27,5 @@ export const STACKED: ScreenDefinition[] = [
   ...UNDER_MORE.map((screen) => keepingTabBar(screen, TABS, moreScreen.name)),
   ...fantasyScreens,
   ...leagueScreens,
-  ...membershipScreens,
   ...teamScreens,
 ];

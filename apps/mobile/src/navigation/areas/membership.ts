@@ -1,4 +1,4 @@
-import { defineScreen, type ScreenDefinition } from '../../shared/routing';
+import { defineScreen } from '../../shared/routing';
 import { later } from '../later';
 
 declare module '../../shared/routing' {
@@ -31,5 +31,3 @@ export const settingsScreen = defineScreen({
   title: 'Settings',
   component: later('SettingsScreen'),
 });
-
-export const membershipScreens: ScreenDefinition[] = [];
