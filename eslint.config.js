@@ -8,7 +8,7 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const root = import.meta.dirname;
-const APP = 'apps/mobile/src';
+const FRONT_ENDS = ['apps/mobile/src', 'apps/console/src'];
 const TESTS = ['**/*.{test,spec}.*', '**/__mocks__/**', 'test/**', 'apps/mobile/jest/**'];
 const EXTENSIONS = ['.ts', '.tsx', '.js', '.native.ts', '.native.tsx', '.json'];
 
@@ -32,12 +32,14 @@ const apart = (folders, zone) =>
 
 const zones = [
   ...oneWay(['dev', 'test', 'bench'], ['apps'], ['packages/client'], ['packages/league']),
-  ...oneWay([`${APP}/navigation`], [`${APP}/features`], [`${APP}/shared`, `${APP}/state`]),
   ...apart(foldersIn('apps'), { message: 'Apps share code only through packages/.' }),
-  ...apart(foldersIn(`${APP}/features`), {
-    except: ['./index.ts'],
-    message: 'A feature uses another only through its index.',
-  }),
+  ...FRONT_ENDS.flatMap((src) => [
+    ...oneWay([`${src}/navigation`], [`${src}/features`], [`${src}/shared`, `${src}/state`]),
+    ...apart(foldersIn(`${src}/features`), {
+      except: ['./index.ts'],
+      message: 'A feature uses another only through its index.',
+    }),
+  ]),
 ];
 
 const COLOUR = [
@@ -56,10 +58,17 @@ const colourBans = [
 ].map((selector) => ({ selector, message: 'Name this colour by its role in packages/client/src/theme.' }));
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.cache', '**/.expo', '**/test-results', 'apps/mobile/{android,ios}']),
+  globalIgnores([
+    '**/dist',
+    '**/.cache',
+    '**/.expo',
+    '**/test-results',
+    'apps/mobile/{android,ios}',
+    'dev/app/public',
+  ]),
   js.configs.recommended,
   typescript.configs.recommended,
-  { files: ['apps/mobile/**/*.{js,ts}', '**/*.tsx'], extends: [expo] },
+  { files: ['{apps/mobile,apps/console/src,dev/app}/**/*.{js,ts}', '**/*.tsx'], extends: [expo] },
   {
     plugins: { import: importPlugin.flatConfigs.recommended.plugins.import },
     languageOptions: { globals: globals.node },

@@ -1,0 +1,19 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <title>Floodlit console</title>
+    <link rel="icon" href="/favicon.png" />
+    <meta name="color-scheme" content="dark" />
+    <meta name="robots" content="noindex" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <script type="module" src="/src/main.tsx"></script>
+  </head>
+  <body>
+    <noscript>The console needs JavaScript. Turn it on, then reload this page.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

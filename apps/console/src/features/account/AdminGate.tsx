@@ -1,0 +1,54 @@
+import { accountRoutes } from '@floodlit/league/accounts';
+import type { ReactNode } from 'react';
+import { IoLockClosedOutline } from 'react-icons/io5';
+import { Bone, Button, buttonLook, Empty, Loaded } from '../../shared/ui';
+import { AdminContext, api, useAnswer, useLiveFeed, useSignIn } from '../../state';
+import { Entrance } from './Entrance';
+import { Porch } from './Porch';
+
+function NotAnAdmin({ email }: { email: string }) {
+  const ways = (
+    <>
+      <a href="/app/" className={buttonLook('primary')}>
+        Open the members’ app
+      </a>
+      <Button kind="secondary" onClick={api.signOut}>
+        Sign out
+      </Button>
+    </>
+  );
+  return (
+    <Empty icon={IoLockClosedOutline} tone="yellow" title="For league admins only" action={ways}>
+      {email} isn’t an admin’s account. If it should be, ask an admin to change its role.
+    </Empty>
+  );
+}
+
+function SignedIn({ children }: { children: ReactNode }) {
+  const me = useAnswer(accountRoutes.me);
+  const { member, league } = me.data ?? {};
+  const signedIn = member?.role === 'admin' && league ? { admin: member, league } : null;
+  useLiveFeed(signedIn !== null);
+
+  if (signedIn) return <AdminContext value={signedIn}>{children}</AdminContext>;
+  return (
+    <Porch>
+      <Loaded answer={me} skeleton={<Bone className="mx-auto h-1.5 w-32" />}>
+        {({ member: { email } }) => <NotAnAdmin email={email} />}
+      </Loaded>
+    </Porch>
+  );
+}
+
+/** Shows its children to an approved admin, and the way in to anybody else. */
+export function AdminGate({ children }: { children: ReactNode }) {
+  const { phase } = useSignIn();
+  if (phase === 'opening') return null;
+  return phase === 'signedIn' ? (
+    <SignedIn>{children}</SignedIn>
+  ) : (
+    <Porch>
+      <Entrance />
+    </Porch>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Member } from '@floodlit/league/accounts';
+import { clubRoutes } from '@floodlit/league/clubs';
+import { officeRoutes } from '@floodlit/league/office';
+import { IoShieldOutline } from 'react-icons/io5';
+import { Crest } from '../../shared/football';
+import { counted, Empty, Loaded, MenuRow, RecordsPage, useSheets } from '../../shared/ui';
+import { together, useAnswer } from '../../state';
+import { ImportLink } from '../import';
+import { ClubSheet } from './ClubSheet';
+
+function SquadSummary({ squad }: { squad: Member[] }) {
+  const captain = squad.find(({ role }) => role === 'captain');
+  return (
+    <>
+      {counted(squad.length, 'player')} · {captain?.name ?? <span className="text-yellow">No captain</span>}
+    </>
+  );
+}
+
+export function ClubsPage() {
+  const answer = together(useAnswer(clubRoutes.list), useAnswer(officeRoutes.members));
+  const { sheet, open } = useSheets();
+  return (
+    <RecordsPage
+      title="Clubs"
+      detail={answer.data && counted(answer.data.clubs.length, 'club')}
+      add={{ label: 'Add a club', onClick: () => open(ClubSheet, {}) }}
+    >
+      <Loaded answer={answer}>
+        {({ clubs, members }) =>
+          clubs.length === 0 ? (
+            <Empty icon={IoShieldOutline} title="No clubs yet" action={<ImportLink kind="clubs" />}>
+              Add them one by one, or import them all from a spreadsheet.
+            </Empty>
+          ) : (
+            <ul className="rows">
+              {clubs.map((club) => (
+                <MenuRow
+                  key={club.id}
+                  lead={<Crest club={club} size={40} />}
+                  title={club.name}
+                  detail={
+                    <SquadSummary
+                      squad={members.filter(
+                        ({ clubId, status }) => clubId === club.id && status === 'approved',
+                      )}
+                    />
+                  }
+                  onClick={() => open(ClubSheet, { club })}
+                />
+              ))}
+            </ul>
+          )
+        }
+      </Loaded>
+      {sheet}
+    </RecordsPage>
+  );
+}

@@ -1,0 +1,70 @@
+import { dayLabel } from '@floodlit/league/calendar';
+import { Arena, type Match } from '@floodlit/league/matches';
+import { currentWeek, weeksOf } from '@floodlit/league/table';
+import { IoCalendarOutline, IoChevronBack, IoChevronForward } from 'react-icons/io5';
+import { useSearchParams } from 'wouter';
+import { MatchList } from '../../shared/football';
+import { Select } from '../../shared/forms';
+import { Empty, IconButton, Loaded, Page } from '../../shared/ui';
+import { feed, useAdmin, useSeasonMatches, useTimeZone } from '../../state';
+import { ImportLink } from '../import';
+
+function Weeks({ season }: { season: Match[] }) {
+  const timeZone = useTimeZone();
+  const [search, setSearch] = useSearchParams();
+  const weeks = weeksOf(season);
+  const shown =
+    weeks.find(({ week }) => String(week) === search.get('week')) ??
+    currentWeek(weeks, feed.clock.now(), timeZone);
+  if (!shown) {
+    return (
+      <Empty icon={IoCalendarOutline} title="No fixtures yet" action={<ImportLink kind="fixtures" />}>
+        Import the season’s programme from a spreadsheet, and every match will be listed here.
+      </Empty>
+    );
+  }
+
+  const show = (week?: number | string) => setSearch({ week: String(week) }, { replace: true });
+  const [before, after] = [-1, 1].map((step) => weeks[weeks.indexOf(shown) + step]?.week);
+  const options = Object.fromEntries(
+    weeks.map(({ week, date }) => [week, `Week ${week} · ${dayLabel(date, timeZone, 'd MMM')}`]),
+  );
+  return (
+    <>
+      <div className="-mx-2 flex items-center gap-1 md:max-w-sm">
+        <IconButton
+          icon={IoChevronBack}
+          label="Previous week"
+          disabled={!before}
+          onClick={() => show(before)}
+        />
+        <div className="well flex-1 font-semibold">
+          <Select
+            aria-label="Week"
+            options={options}
+            value={shown.week}
+            onChange={({ target }) => show(target.value)}
+          />
+        </div>
+        <IconButton icon={IoChevronForward} label="Next week" disabled={!after} onClick={() => show(after)} />
+      </div>
+      <div className="grid grid-cols-1 gap-6 md:grid-cols-2">
+        {Arena.options.map((arena) => (
+          <MatchList
+            key={arena}
+            title={`Arena ${arena}`}
+            matches={shown.matches.filter((match) => match.arena === arena)}
+          />
+        ))}
+      </div>
+    </>
+  );
+}
+
+export function MatchesPage() {
+  return (
+    <Page title="Matches" detail={`Season ${useAdmin().league.season}`} wide>
+      <Loaded answer={useSeasonMatches()}>{(season) => <Weeks season={season} />}</Loaded>
+    </Page>
+  );
+}

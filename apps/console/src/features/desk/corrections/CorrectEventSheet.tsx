@@ -1,0 +1,99 @@
+import { INCIDENT_NAMES } from '@floodlit/client/wording';
+import { deskRoutes, EventEntry } from '@floodlit/league/desk';
+import { EventKind, isGoal, playerClubOf } from '@floodlit/league/matches';
+import { useFormikContext } from 'formik';
+import { useEffect } from 'react';
+import { IoTrashOutline } from 'react-icons/io5';
+import {
+  FieldPair,
+  FormSheet,
+  namesById,
+  NumberField,
+  SelectField,
+  typedNumber,
+} from '../../../shared/forms';
+import { Button, Notice } from '../../../shared/ui';
+import { save, useSides } from '../../../state';
+import { useSquad } from '../recording/squads';
+import { paramsOf, useEventLabel, type EventSheetProps } from './quickSheets';
+import { signingWarning } from './signing';
+
+const KINDS = Object.fromEntries(EventKind.options.map((kind) => [kind, INCIDENT_NAMES[kind]]));
+
+function PlayerFields({ match, event }: Omit<EventSheetProps, 'onClose'>) {
+  const { values, setValues } = useFormikContext<EventEntry>();
+  const clubId = playerClubOf(match, values);
+  const { data: squad } = useSquad(match.id, clubId);
+  // The players named so far belong to one club, and may have left it since.
+  const kept = clubId === playerClubOf(match, event) ? event : undefined;
+  useEffect(() => {
+    void setValues((typed) => ({ ...typed, playerId: kept?.playerId ?? '', assistId: kept?.assistId ?? '' }));
+  }, [kept, setValues]);
+
+  const players = namesById(squad ? [...squad.named, ...squad.others] : []);
+  if (kept?.playerId) players[kept.playerId] ??= kept.playerName ?? '';
+  if (kept?.assistId) players[kept.assistId] ??= kept.assistName ?? '';
+  return (
+    <>
+      <SelectField
+        name="playerId"
+        label="Player"
+        options={{ '': isGoal(values) ? 'To be confirmed' : 'Choose a player', ...players }}
+      />
+      {values.type === 'goal' && (
+        <SelectField name="assistId" label="Assist" options={{ '': 'Nobody', ...players }} />
+      )}
+    </>
+  );
+}
+
+function ClubField({ match }: Pick<EventSheetProps, 'match'>) {
+  const { home, away } = useSides(match);
+  const { values } = useFormikContext<EventEntry>();
+  return (
+    <SelectField
+      name="clubId"
+      label={isGoal(values) ? 'Counts for' : 'Club'}
+      options={namesById([home, away])}
+    />
+  );
+}
+
+export function CorrectEventSheet({
+  match,
+  event,
+  onDelete,
+  onClose,
+}: EventSheetProps & { onDelete: () => void }) {
+  const { type, clubId, playerId, assistId, minute } = event;
+  const warning = signingWarning(match);
+  return (
+    <FormSheet
+      title={`Correct this ${isGoal(event) ? 'goal' : 'card'}`}
+      detail={useEventLabel(event)}
+      action="Save"
+      done="Correction saved"
+      schema={EventEntry}
+      initial={{ type, clubId, playerId: playerId ?? '', assistId: assistId ?? '', minute: String(minute) }}
+      read={(typed) => ({
+        ...typed,
+        playerId: typed.playerId || null,
+        assistId: (typed.type === 'goal' && typed.assistId) || null,
+        minute: typedNumber(typed.minute),
+      })}
+      onSubmit={(body) => save(deskRoutes.correctEvent, { params: paramsOf(event), body })}
+      onClose={onClose}
+    >
+      <FieldPair>
+        <SelectField name="type" label="What" options={KINDS} />
+        <NumberField name="minute" label="Minute" />
+      </FieldPair>
+      <ClubField match={match} />
+      <PlayerFields match={match} event={event} />
+      {warning && <Notice tone="yellow">{warning}</Notice>}
+      <Button small kind="danger" icon={IoTrashOutline} onClick={onDelete}>
+        Delete
+      </Button>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { Award, deskRoutes } from '@floodlit/league/desk';
+import { isInPlay, type Match } from '@floodlit/league/matches';
+import { IoChatboxOutline } from 'react-icons/io5';
+import { FieldPair, FormSheet, NumberField, TextField, typedNumber } from '../../../shared/forms';
+import { Notice } from '../../../shared/ui';
+import { save, useSides } from '../../../state';
+
+/** Settles a dispute, a result that nobody signs, or a walkover. */
+export function AwardSheet({ match, onClose }: { match: Match; onClose: () => void }) {
+  const { home, away, title } = useSides(match);
+  return (
+    <FormSheet
+      title="Award a score"
+      detail={title}
+      action="Award and sign"
+      done="Score awarded"
+      schema={Award}
+      initial={{
+        homeGoals: String(match.homeGoals),
+        awayGoals: String(match.awayGoals),
+        reason: match.awardReason ?? '',
+      }}
+      read={({ homeGoals, awayGoals, reason }) => ({
+        homeGoals: typedNumber(homeGoals),
+        awayGoals: typedNumber(awayGoals),
+        reason,
+      })}
+      onSubmit={(body) => save(deskRoutes.award, { params: { id: match.id }, body })}
+      onClose={onClose}
+    >
+      <FieldPair>
+        <NumberField name="homeGoals" label={`${home.shortName} goals`} />
+        <NumberField name="awayGoals" label={`${away.shortName} goals`} />
+      </FieldPair>
+      <TextField name="reason" label="Reason" icon={IoChatboxOutline} hint="Every member can read it." />
+      <Notice tone="yellow">
+        {isInPlay(match) && 'This ends the match. '}The score goes into the table at once, without the
+        captains’ signatures.
+      </Notice>
+    </FormSheet>
+  );
+}

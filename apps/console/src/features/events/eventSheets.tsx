@@ -1,0 +1,115 @@
+import {
+  EVENT_THEME_NAMES,
+  EventDetails,
+  eventRoutes,
+  RSVP_NAMES,
+  RsvpAnswer,
+  type LeagueEvent,
+} from '@floodlit/league/events';
+import { IoLocationOutline, IoPeopleOutline, IoTicketOutline } from 'react-icons/io5';
+import {
+  ChoiceField,
+  FormSheet,
+  NumberField,
+  TextField,
+  TimeField,
+  typedNumber,
+  useLeagueTime,
+  useRecordId,
+} from '../../shared/forms';
+import { Button, ConfirmSheet, counted, Loaded, Section, Sheet } from '../../shared/ui';
+import { save, useAnswer } from '../../state';
+
+interface Props {
+  event: LeagueEvent;
+  onClose: () => void;
+}
+
+export function EventSheet({
+  event,
+  onCancel,
+  onClose,
+}: {
+  event?: LeagueEvent;
+  onCancel?: () => void;
+  onClose: () => void;
+}) {
+  const id = useRecordId(event);
+  const { toText, toInstant } = useLeagueTime();
+  return (
+    <FormSheet
+      title={event ? 'Edit event' : 'Add an event'}
+      action="Save event"
+      done="Event saved"
+      schema={EventDetails}
+      initial={{
+        type: event?.type ?? 'networking',
+        title: event?.title ?? '',
+        startsAt: event ? toText(event.startsAt) : '',
+        venue: event?.venue ?? '',
+        capacity: String(event?.capacity ?? ''),
+      }}
+      read={(typed) => ({
+        ...typed,
+        startsAt: toInstant(typed.startsAt, event?.startsAt),
+        capacity: typed.capacity.trim() ? typedNumber(typed.capacity) : null,
+      })}
+      onSubmit={(body) => save(eventRoutes.save, { params: { id }, body })}
+      onClose={onClose}
+    >
+      <ChoiceField name="type" label="Type" options={EVENT_THEME_NAMES} />
+      <TextField name="title" label="Title" icon={IoTicketOutline} />
+      <TimeField name="startsAt" label="Starts" />
+      <TextField name="venue" label="Venue" icon={IoLocationOutline} />
+      <NumberField
+        name="capacity"
+        label="Capacity"
+        icon={IoPeopleOutline}
+        hint="Leave it empty if there is room for everyone."
+      />
+      {onCancel && (
+        <Button small kind="danger" onClick={onCancel}>
+          Call off this event
+        </Button>
+      )}
+    </FormSheet>
+  );
+}
+
+export function CancelEventSheet({ event, onClose }: Props) {
+  return (
+    <ConfirmSheet
+      title="Call off this event?"
+      detail={event.title}
+      action="Call it off"
+      done="Event cancelled"
+      onConfirm={() => save(eventRoutes.cancel, { params: { id: event.id } })}
+      onClose={onClose}
+    >
+      Members who meant to come will see that it is cancelled. This can’t be undone.
+    </ConfirmSheet>
+  );
+}
+
+export function GuestsSheet({ event, onClose }: Props) {
+  return (
+    <Sheet title="Who’s coming" detail={event.title} onClose={onClose}>
+      <Loaded answer={useAnswer(eventRoutes.guests, { params: { id: event.id } })}>
+        {({ rsvps }) =>
+          RsvpAnswer.options.map((answer) => {
+            const guests = rsvps.filter((rsvp) => rsvp.answer === answer);
+            return (
+              <Section key={answer} title={RSVP_NAMES[answer]} detail={counted(guests.length, 'member')}>
+                <ul className="grid grid-cols-2 gap-x-3 gap-y-1.5 text-sm empty:hidden">
+                  {guests.map(({ memberId, name }) => (
+                    <li key={memberId}>{name}</li>
+                  ))}
+                </ul>
+              </Section>
+            );
+          })
+        }
+      </Loaded>
+    </Sheet>
+  );
+}

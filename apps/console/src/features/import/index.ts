@@ -1,0 +1,2 @@
+export { FirstSteps, ImportLink } from './FirstSteps';
+export { ImportPage } from './ImportPage';

@@ -1,0 +1,78 @@
+import { accountRoutes, type Member, type MemberStatus } from '@floodlit/league/accounts';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { IoCheckmark } from 'react-icons/io5';
+import {
+  Avatar,
+  Button,
+  ConfirmSheet,
+  counted,
+  ignoreSecondTap,
+  Notice,
+  Paged,
+  Section,
+  toast,
+  TwoLines,
+  useSheets,
+} from '../../shared/ui';
+import { save } from '../../state';
+import { MemberDetail } from '../members';
+
+function Applicant({ member }: { member: Member }) {
+  const { sheet, open } = useSheets();
+  const decide = (status: MemberStatus) =>
+    save(accountRoutes.setStatus, { params: { id: member.id }, body: { status } });
+  const approval = useMutation({
+    mutationFn: () => decide('approved'),
+    onSuccess: () => toast(`${member.name} approved`),
+  });
+  // When this row goes, the next one's buttons take its place.
+  useEffect(() => ignoreSecondTap, []);
+
+  const askToReject = () =>
+    open(ConfirmSheet, {
+      title: `Reject ${member.name}?`,
+      detail: member.email,
+      children:
+        'They can still sign in, but see nothing of the league. You can approve them later in Members.',
+      action: 'Reject',
+      done: `${member.name} rejected`,
+      onConfirm: () => decide('rejected'),
+    });
+
+  return (
+    <li className="grid gap-3 p-4">
+      <div className="flex flex-wrap items-center gap-3">
+        <Avatar member={member} />
+        <TwoLines title={member.name} detail={<MemberDetail member={member} />} />
+        <div className="grid w-full grid-cols-2 gap-2 sm:w-64">
+          <Button small kind="danger" aria-label={`Reject ${member.name}`} onClick={askToReject}>
+            Reject
+          </Button>
+          <Button
+            small
+            icon={IoCheckmark}
+            aria-label={`Approve ${member.name}`}
+            busy={approval.isPending}
+            onClick={() => approval.mutate()}
+          >
+            Approve
+          </Button>
+        </div>
+      </div>
+      {approval.error && <Notice>Not saved: {approval.error.message}</Notice>}
+      {sheet}
+    </li>
+  );
+}
+
+export function Applicants({ applicants }: { applicants: Member[] }) {
+  if (applicants.length === 0) return null;
+  return (
+    <Section title="Accounts to approve" detail={counted(applicants.length, 'account')}>
+      <Paged items={applicants} step={10}>
+        {(member) => <Applicant key={member.id} member={member} />}
+      </Paged>
+    </Section>
+  );
+}

@@ -1,0 +1,64 @@
+import { clubRoutes } from '@floodlit/league/clubs';
+import { officeRoutes } from '@floodlit/league/office';
+import { inboxRoutes } from '@floodlit/league/team';
+import { IoCheckmarkDoneOutline } from 'react-icons/io5';
+import { Empty, Loaded, Page } from '../../shared/ui';
+import { together, useAnswer } from '../../state';
+import { Applicants } from './Applicants';
+import { Notes } from './Notes';
+import { Results } from './Results';
+
+/** What waits for the admin's decision. Notes are only to be read, so they don't count. */
+function useWaiting() {
+  const { data, error } = together(
+    together(useAnswer(officeRoutes.members), useAnswer(inboxRoutes.openResults)),
+    useAnswer(clubRoutes.list),
+  );
+  const applicants = data?.members.filter(({ status }) => status === 'pending') ?? [];
+  return {
+    data: data && { applicants, results: data.results, count: applicants.length + data.results.length },
+    error,
+  };
+}
+
+export function InboxCount() {
+  const count = useWaiting().data?.count;
+  if (!count) return null;
+  return (
+    <span className="block min-w-5 whitespace-nowrap rounded-full bg-lime px-1.5 text-center text-xs/5 font-bold text-page">
+      {count > 99 ? '99+' : count}
+      <span className="sr-only"> waiting</span>
+    </span>
+  );
+}
+
+export function InboxPage() {
+  const inbox = together(useWaiting(), useAnswer(inboxRoutes.notes));
+  return (
+    <Page title="Inbox" detail={inbox.data && `${inbox.data.count || 'Nothing'} waiting`}>
+      <Loaded answer={inbox}>
+        {({ count, applicants, results, notes }) => (
+          <div className="flex flex-col gap-6">
+            {count === 0 && (
+              <Empty icon={IoCheckmarkDoneOutline} title="All clear">
+                Accounts to approve, disputes, unsigned results and captains’ private notes arrive here.
+              </Empty>
+            )}
+            <Results
+              title="Disputes to settle"
+              action="Settle"
+              results={results.filter(({ match }) => match.status === 'disputed')}
+            />
+            <Applicants applicants={applicants} />
+            <Results
+              title="Unsigned results"
+              action="Award score"
+              results={results.filter(({ match }) => match.status !== 'disputed')}
+            />
+            <Notes notes={notes} />
+          </div>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

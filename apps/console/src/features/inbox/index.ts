@@ -1,0 +1,1 @@
+export { InboxCount, InboxPage } from './InboxPage';

@@ -1,0 +1,1 @@
+export { MemberDetail, MembersPage } from './MembersPage';

@@ -1,0 +1,22 @@
+// First, because it must run before any schema is made.
+import './jitless';
+import './styles.css';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StrictMode } from 'react';
+import { createRoot } from 'react-dom/client';
+import { Router } from 'wouter';
+import { AdminGate } from './features/account';
+import { Pages } from './navigation/Pages';
+import { reads } from './state';
+
+createRoot(document.getElementById('root')!).render(
+  <StrictMode>
+    <QueryClientProvider client={reads.queryClient}>
+      <Router base="/console">
+        <AdminGate>
+          <Pages />
+        </AdminGate>
+      </Router>
+    </QueryClientProvider>
+  </StrictMode>,
+);

@@ -1,0 +1,75 @@
+import { dayLabel, timeLabel } from '@floodlit/league/calendar';
+import type { Club } from '@floodlit/league/clubs';
+import { isInPlay, isOver, isProvisional, kickoffOf, type Match } from '@floodlit/league/matches';
+import { clsx } from 'clsx';
+import { Fragment } from 'react';
+import { Link } from 'wouter';
+import { useSides, useTimeZone } from '../../state';
+import { Chevron, Section } from '../ui';
+import { Crest } from './Crest';
+import { Clock, ResultPill } from './status';
+
+function ClubLine({ club, goals }: { club: Club; goals?: number }) {
+  return (
+    <span className="flex items-center gap-2 text-sm font-semibold">
+      <Crest club={club} size={20} />
+      <span className="flex-1 truncate">{club.name}</span>
+      <span className="whitespace-nowrap text-base font-bold tabular-nums">{goals}</span>
+    </span>
+  );
+}
+
+/** Opens the match's own desk. */
+function MatchRow({ match }: { match: Match }) {
+  const { home, away } = useSides(match);
+  const time = timeLabel(kickoffOf(match), useTimeZone());
+  const score = match.status === 'scheduled' ? undefined : match;
+  return (
+    <li>
+      <Link href={`/matches/${match.id}`} className={clsx('row pl-3', isInPlay(match) && 'bg-lime/13')}>
+        <span className="grid min-w-12 shrink-0 justify-items-center text-sm font-bold tabular-nums">
+          {isOver(match) && 'FT'}
+          {isInPlay(match) ? (
+            <Clock match={match} />
+          ) : (
+            <span className={clsx(isOver(match) && 'text-xs font-normal text-secondary')}>{time}</span>
+          )}
+        </span>
+        <span className="grid flex-1 grid-cols-1 gap-0.5">
+          <ClubLine club={home} goals={score?.homeGoals} />
+          <ClubLine club={away} goals={score?.awayGoals} />
+          {isProvisional(match) && (
+            <span>
+              <ResultPill match={match} />
+            </span>
+          )}
+        </span>
+        <Chevron />
+      </Link>
+    </li>
+  );
+}
+
+/** Matches under a heading, with their day. Nothing if there are none. */
+export function MatchList({ title, matches }: { title: string; matches: Match[] }) {
+  const timeZone = useTimeZone();
+  const dayOf = (match: Match) => dayLabel(kickoffOf(match), timeZone);
+  const days = [...new Set(matches.map(dayOf))];
+  if (days.length === 0) return null;
+  return (
+    <Section title={title} detail={days.length === 1 && days[0]}>
+      {days.map((day) => (
+        <Fragment key={day}>
+          {days.length > 1 && <h3 className="text-xs font-semibold text-secondary">{day}</h3>}
+          <ul className="rows">
+            {matches
+              .filter((match) => dayOf(match) === day)
+              .map((match) => (
+                <MatchRow key={match.id} match={match} />
+              ))}
+          </ul>
+        </Fragment>
+      ))}
+    </Section>
+  );
+}

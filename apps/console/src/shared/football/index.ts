@@ -1,0 +1,6 @@
+export * from './AvailabilityPill';
+export * from './Crest';
+export * from './IncidentIcon';
+export * from './MatchList';
+export * from './PlayerLabel';
+export * from './status';

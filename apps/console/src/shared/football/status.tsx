@@ -1,0 +1,40 @@
+import { dayLabel, nearDayLabel, timeLabel } from '@floodlit/league/calendar';
+import { clockMinute, type Match } from '@floodlit/league/matches';
+import { clsx } from 'clsx';
+import { useAtServerTime, useIsCutOff, useTimeZone } from '../../state';
+import { Pill } from '../ui';
+
+/** The clock of a match in play. Cut off, it runs on greyed, since another admin may have blown a whistle. */
+export function Clock({ match }: { match: Match }) {
+  const minute = useAtServerTime((now) => clockMinute(match, now));
+  const running = useIsCutOff() ? 'bg-raised' : 'bg-lime text-page';
+  const isPaused = match.status === 'halftime';
+  return (
+    <span
+      role="timer"
+      className={clsx(
+        'whitespace-nowrap rounded-full px-2.5 py-0.5 text-sm font-bold tabular-nums',
+        isPaused ? 'bg-yellow/13 text-yellow' : running,
+      )}
+    >
+      {isPaused ? 'HT' : `${minute}'`}
+    </span>
+  );
+}
+
+/** How a finished match's result stands. */
+export function ResultPill({ match }: { match: Match }) {
+  if (match.status === 'disputed') return <Pill tone="redText">Disputed</Pill>;
+  if (match.status === 'fulltime') return <Pill tone="yellow">Unsigned</Pill>;
+  return <Pill tone="green">{match.awardReason ? 'Awarded' : 'Signed'}</Pill>;
+}
+
+/** "Today", or "Thu 22 Oct". */
+export function NearDay({ at }: { at: string }) {
+  const timeZone = useTimeZone();
+  return useAtServerTime((now) => nearDayLabel(at, timeZone, now));
+}
+
+/** "Thu 22 Oct, 19:05" */
+export const dayAndTime = (at: string, timeZone: string) =>
+  `${dayLabel(at, timeZone)}, ${timeLabel(at, timeZone)}`;

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { IoChevronForward } from 'react-icons/io5';
+import { Link } from 'wouter';
+
+interface Lines {
+  title: ReactNode;
+  detail?: ReactNode;
+}
+
+export function TwoLines({ title, detail }: Lines) {
+  return (
+    <span className="min-w-0 flex-1">
+      <span className="block font-semibold leading-snug">{title}</span>
+      <span className="block text-sm text-secondary">{detail}</span>
+    </span>
+  );
+}
+
+export const Chevron = () => <IoChevronForward aria-hidden size={18} className="-mr-1 shrink-0 text-quiet" />;
+
+type Props = Lines & { lead: ReactNode; trail?: ReactNode } & ({ href: string } | { onClick: () => void });
+
+/** A row that opens a page or a sheet. */
+export function MenuRow({ lead, title, detail, trail, ...opens }: Props) {
+  const content = (
+    <>
+      {lead}
+      <TwoLines title={title} detail={detail} />
+      {trail}
+      <Chevron />
+    </>
+  );
+  return (
+    <li>
+      {'href' in opens ? (
+        <Link className="row" {...opens}>
+          {content}
+        </Link>
+      ) : (
+        <button type="button" className="row" {...opens}>
+          {content}
+        </button>
+      )}
+    </li>
+  );
+}

@@ -1,0 +1,112 @@
+import { useEffect, useId, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { createPortal } from 'react-dom';
+import { IoClose } from 'react-icons/io5';
+import { Button, IconButton } from './Button';
+import { ignoreSecondTap } from './secondTap';
+
+export interface SheetProps {
+  title: string;
+  detail?: string;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export const ButtonPair = ({ children }: { children: ReactNode }) => (
+  <div className="flex flex-wrap gap-2 *:min-w-fit *:flex-1">{children}</div>
+);
+
+function useWarningOnLeave(isWanted: boolean) {
+  useEffect(() => {
+    if (!isWanted) return;
+    const warn = (leaving: Event) => leaving.preventDefault();
+    addEventListener('beforeunload', warn);
+    return () => removeEventListener('beforeunload', warn);
+  }, [isWanted]);
+}
+
+/** Open while mounted: a bottom sheet on a phone, a dialog on a wide screen. With `hasChanges`, closing asks first. */
+export function Sheet({
+  title,
+  detail,
+  hasChanges = false,
+  footer,
+  onClose,
+  children,
+}: SheetProps & { hasChanges?: boolean; footer?: ReactNode }) {
+  const dialog = useRef<HTMLDialogElement>(null);
+  const heading = useRef<HTMLHeadingElement>(null);
+  const titleId = useId();
+  const [isAsking, setIsAsking] = useState(false);
+  const dismiss = () => (hasChanges ? setIsAsking(true) : onClose());
+  useWarningOnLeave(hasChanges);
+
+  useLayoutEffect(() => {
+    const shown = dialog.current;
+    shown?.showModal();
+    heading.current?.focus();
+    return () => shown?.close();
+  }, []);
+
+  useLayoutEffect(() => {
+    ignoreSecondTap();
+    return ignoreSecondTap;
+  }, [isAsking]);
+
+  const question = (
+    <>
+      <p role="alert" className="text-center font-semibold">
+        Discard your changes?
+      </p>
+      <ButtonPair>
+        <Button kind="secondary" autoFocus onClick={() => setIsAsking(false)}>
+          Keep editing
+        </Button>
+        <Button kind="danger" onClick={onClose}>
+          Discard
+        </Button>
+      </ButtonPair>
+    </>
+  );
+
+  return createPortal(
+    <dialog
+      ref={dialog}
+      aria-labelledby={titleId}
+      className="mb-0 max-h-[94dvh] w-full max-w-column flex-col overflow-hidden rounded-t-3xl bg-card pb-[env(safe-area-inset-bottom)] text-white backdrop:bg-black/65 open:flex motion-safe:animate-rise sm:mb-auto sm:rounded-3xl"
+      onClick={({ target, currentTarget }) => target === currentTarget && dismiss()}
+      onCancel={(escape) => {
+        escape.preventDefault();
+        dismiss();
+      }}
+      // A browser doesn't let a second Escape be refused.
+      onClose={({ currentTarget }) => currentTarget.isConnected && currentTarget.showModal()}
+    >
+      <header className="px-4 pb-3 pt-2 sm:px-6">
+        <div className="mx-auto mb-2 h-1 w-10 rounded-full bg-muted sm:invisible" />
+        <div className="flex items-start gap-2">
+          <div className="flex-1 self-center">
+            <h2
+              ref={heading}
+              id={titleId}
+              tabIndex={-1}
+              className="text-[1.375rem]/7 font-extrabold tracking-tight outline-none"
+            >
+              {title}
+            </h2>
+            {detail && <p className="text-sm text-secondary">{detail}</p>}
+          </div>
+          <IconButton icon={IoClose} label="Close" className="bg-raised" onClick={dismiss} />
+        </div>
+      </header>
+      <div className="grid grid-cols-1 gap-4 overflow-y-auto overscroll-contain px-4 pb-4 sm:px-6 sm:pb-6 [grid-auto-rows:max-content]">
+        {children}
+      </div>
+      {(isAsking || footer) && (
+        <footer className="grid grid-cols-1 gap-3 border-t border-raised p-4 pt-3 sm:px-6">
+          {isAsking ? question : footer}
+        </footer>
+      )}
+    </dialog>,
+    document.body,
+  );
+}

@@ -1,0 +1,5 @@
+export * from './client';
+export * from './connection';
+export * from './matches';
+export * from './reads';
+export * from './session';

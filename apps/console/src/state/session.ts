@@ -1,0 +1,33 @@
+import type { LeagueRules, Member } from '@floodlit/league/accounts';
+import { createContext, use } from 'react';
+import { create } from 'zustand';
+import { api, feed, reads } from './client';
+
+export const useSignIn = create<{ phase: 'opening' | 'signedIn' | 'signedOut' | 'expired' }>(() => ({
+  phase: 'opening',
+}));
+
+/** Follows the stored tokens, dropping whatever was read with earlier ones. */
+export async function openSession(without: 'signedOut' | 'expired' = 'signedOut') {
+  const token = await api.accessToken().catch(() => null);
+  feed.matches.clear();
+  reads.forgetSignedIn();
+  useSignIn.setState({ phase: token ? 'signedIn' : without });
+}
+
+api.on('ended', (reason) => void openSession(reason));
+api.on('switched', () => void openSession());
+void openSession();
+
+export const AdminContext = createContext<{
+  admin: Member;
+  league: LeagueRules & { timeZone: string };
+} | null>(null);
+
+export function useAdmin() {
+  const signedIn = use(AdminContext);
+  if (!signedIn) throw new Error('This page is only for a signed-in admin.');
+  return signedIn;
+}
+
+export const useTimeZone = () => useAdmin().league.timeZone;

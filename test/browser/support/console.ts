@@ -1,0 +1,84 @@
+import type { ImportKind } from '@floodlit/league/imports';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { button, field } from './page';
+
+export const sheet = (page: Page) => page.getByRole('dialog');
+
+export const section = (page: Page, name: string) => page.getByRole('region', { name, exact: true });
+
+/** Presses the button of this name, or the row whose title it is. */
+export const press = (within: Page | Locator, name: string) =>
+  within
+    .getByRole('button', { name, exact: true })
+    .or(within.getByRole('button').getByText(name, { exact: true }))
+    .click();
+
+/** Fills in the open sheet's fields by their labels, presses its button, and waits for it to close. */
+export async function finishSheet(page: Page, action: string, fields: Record<string, string> = {}) {
+  for (const [label, text] of Object.entries(fields)) {
+    await sheet(page).getByLabel(label, { exact: true }).fill(text);
+  }
+  await press(sheet(page), action);
+  await expect(sheet(page)).toBeHidden();
+}
+
+/** Opens a tab, and then one of its rows. */
+export async function goTo(page: Page, tab: 'Desk' | 'Matches' | 'Inbox' | 'League', row?: string) {
+  await page.getByRole('navigation').getByRole('link', { name: tab }).click();
+  if (row) await page.getByRole('main').getByRole('link', { name: row }).click();
+}
+
+/** From the sign-in page. Ends signed in. */
+export async function setPasswordByCode(
+  page: Page,
+  { email, password }: { email: string; password: string },
+  codeFor: (email: string) => Promise<string>,
+) {
+  await button(page, 'Set or reset your password').click();
+  await field(page, 'E-mail').fill(email);
+  await button(page, 'Send code').click();
+  await field(page, 'Code').fill(await codeFor(email));
+  await field(page, 'New password').fill(password);
+  await button(page, 'Save and sign in').click();
+  await expect(page.getByRole('navigation')).toBeVisible();
+}
+
+export async function previewFile(page: Page, kind: ImportKind, csv: string | Buffer) {
+  await goTo(page, 'League', 'Import');
+  await page.getByRole('radio', { name: kind }).check();
+  await page
+    .getByLabel(`Choose a CSV file of ${kind}`)
+    .setInputFiles({ name: `${kind}.csv`, mimeType: 'text/csv', buffer: Buffer.from(csv) });
+}
+
+export async function applyPreview(page: Page) {
+  await page.getByRole('button', { name: /^Import \d/ }).click();
+  await expect(section(page, 'Imported')).toBeVisible();
+}
+
+export async function importFile(page: Page, kind: ImportKind, csv: string | Buffer) {
+  await previewFile(page, kind, csv);
+  await applyPreview(page);
+}
+
+/** An arena's part of the desk, which holds its match in play or else its next one. */
+export async function deskOf(page: Page, arena: 'A' | 'B') {
+  await goTo(page, 'Desk');
+  return section(page, `Arena ${arena}`);
+}
+
+export async function blowWhistle(
+  desk: Locator,
+  whistle: 'Kick-off' | 'Half-time' | 'Second half' | 'Full time',
+) {
+  await press(desk, whistle);
+  await finishSheet(desk.page(), `${whistle} now`);
+  await expect(desk.getByText('Saving:')).toBeHidden();
+}
+
+/** Without a scorer, leaves the name for later. */
+export async function recordGoal(desk: Locator, clubShortName: string, scorer?: string) {
+  await press(desk, `Goal ${clubShortName}`);
+  await finishSheet(desk.page(), scorer ?? 'Record now, scorer later');
+  await expect(desk.getByText('Saving:')).toBeHidden();
+}
