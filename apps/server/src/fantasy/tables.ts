@@ -40,6 +40,7 @@ export const fantasyTeams = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     season: season(),
     ownerId: member(),
+    name: text().notNull(),
     version: integer().notNull().default(1),
     /** The request that made this version, by which a repeat of it is known. */
     lastChange: jsonb(),

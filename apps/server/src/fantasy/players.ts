@@ -1,0 +1,42 @@
+import type { Player } from '@floodlit/league/accounts';
+import {
+  fromTenths,
+  outingsOf,
+  ownedSquad,
+  totalPoints,
+  type FantasyPlayer,
+  type Outing,
+} from '@floodlit/league/fantasy';
+import { kickoffOf, opponentOf } from '@floodlit/league/matches';
+import { RATED_WEEKS, resultFor } from '@floodlit/league/table';
+import { countBy, partition } from 'es-toolkit';
+import type { Prices, Scores } from './results';
+import type { Team } from './teams';
+
+export function marketOf({ forSale, valuations }: Prices, teams: Team[]) {
+  const owners = countBy(
+    teams.flatMap((team) => ownedSquad(team)?.players ?? []),
+    (id) => id,
+  );
+  const list = ({ id, name, clubId, position }: Player) => {
+    const { startingTenths = 0, tenths = 0, form = 0 } = valuations.get(id) ?? {};
+    const selectedPct = Math.round((1000 * (owners[id] ?? 0)) / Math.max(teams.length, 1)) / 10;
+    const prices = { price: fromTenths(tenths), startingPrice: fromTenths(startingTenths) };
+    return { memberId: id, name, clubId, position, form, selectedPct, ...prices };
+  };
+  return [...forSale.values()].map(list);
+}
+
+/** A player's whole season, played and to come. */
+export const seasonOf = (player: { id: string; clubId: string | null }, { programme }: Scores) =>
+  outingsOf(player, programme).map(({ match, week, clubId, lines, points }): Outing => {
+    const { scored, conceded } = resultFor(match, clubId);
+    const fixture = { matchId: match.id, kickoff: kickoffOf(match), opponentId: opponentOf(match, clubId) };
+    return { ...fixture, week, status: match.status, scored, conceded, lines, points };
+  });
+
+export function profileOf<Listed extends FantasyPlayer>(player: Listed, scores: Scores) {
+  const outings = seasonOf({ id: player.memberId, clubId: player.clubId }, scores);
+  const [coming, played] = partition(outings, ({ status }) => status === 'scheduled');
+  return { ...player, points: totalPoints(played), played, fixtures: coming.slice(0, RATED_WEEKS) };
+}

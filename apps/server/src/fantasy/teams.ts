@@ -1,0 +1,57 @@
+import type { Entry } from '@floodlit/league/fantasy';
+import { eq, type SQL } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
+import type { Context } from '../context';
+import { isAmong } from '../database/columns';
+import { readTogether, type Database } from '../database/store';
+import { CURRENT_SEASON } from '../seasons/current';
+import { fantasySquads, fantasyTeams, fantasyTransfers } from './tables';
+
+const { id, ownerId, name, version } = fantasyTeams;
+
+export interface Team extends Entry {
+  id: string;
+  ownerId: string;
+  name: string;
+  version: number;
+}
+
+export const OF_THIS_SEASON = eq(fantasyTeams.season, CURRENT_SEASON);
+
+/** Teams with all that their managers have done. Needs them locked, or `readTogether`. */
+export async function readTeams(db: Database, filter: SQL | undefined): Promise<Team[]> {
+  const teams = await db.select({ id, ownerId, name, version }).from(fantasyTeams).where(filter);
+  const ids = teams.map((team) => team.id);
+  const squads = await db
+    .select()
+    .from(fantasySquads)
+    .where(isAmong(fantasySquads.teamId, ids))
+    .orderBy(fantasySquads.week);
+  const deals = await db
+    .select()
+    .from(fantasyTransfers)
+    .where(isAmong(fantasyTransfers.teamId, ids))
+    .orderBy(fantasyTransfers.ordinal);
+  const squadsOf = groupBy(squads, ({ teamId }) => teamId);
+  const dealsOf = groupBy(deals, ({ teamId }) => teamId);
+  return teams.map((team) => ({ ...team, squads: squadsOf[team.id] ?? [], deals: dealsOf[team.id] ?? [] }));
+}
+
+/** Gives this season's teams. After one manager's change, only that team is read again. */
+export function followTeams({ db, derive }: Context) {
+  const memory = derive<Map<string, Team>>(['rules'], 1);
+  const current = derive<Team[]>(['fantasy', 'rules'], 1);
+
+  async function catchUp(moment: Database) {
+    const held = await memory('', async () => new Map());
+    const listed = await moment.select({ id, version }).from(fantasyTeams).where(OF_THIS_SEASON).orderBy(id);
+    const isNews = (team: (typeof listed)[number]) => team.version > (held.get(team.id)?.version ?? 0);
+    const changedIds = listed.filter(isNews).map((team) => team.id);
+    for (const team of await readTeams(moment, isAmong(id, changedIds))) {
+      if (isNews(team)) held.set(team.id, team);
+    }
+    return listed.flatMap((team) => held.get(team.id) ?? []);
+  }
+
+  return () => current('', () => readTogether(db, catchUp));
+}

@@ -1,0 +1,36 @@
+import {
+  captainMultiplier,
+  squadIn,
+  totalPoints,
+  weekScores,
+  type Fielded,
+  type ScoredRound,
+  type WeekScore,
+} from '@floodlit/league/fantasy';
+import { isInPlay, isProvisional } from '@floodlit/league/matches';
+import { notFound } from '../http/refusal';
+import { seasonOf } from './players';
+import type { Prices, Scores } from './results';
+import type { Team } from './teams';
+
+export function weeksPlayed(team: Team, locked: ScoredRound[], { matchesOf }: Scores): WeekScore[] {
+  function stateOf(week: number) {
+    const matches = matchesOf(week).map(({ match }) => match);
+    if (matches.some(isInPlay)) return 'live';
+    const hasMoreToCome =
+      week === locked.at(-1)?.week && matches.some(({ status }) => status === 'scheduled');
+    return hasMoreToCome || matches.some(isProvisional) ? 'provisional' : 'final';
+  }
+  return weekScores(team, locked).map((score) => ({ ...score, state: stateOf(score.week) }));
+}
+
+export function fieldedIn(team: Team, round: ScoredRound, { forSale }: Prices, scores: Scores): Fielded[] {
+  const squad = squadIn(team, round);
+  if (!squad) throw notFound('week for this team');
+  return squad.players.map((id) => {
+    const player = forSale.get(id) ?? { id, clubId: null };
+    const outings = seasonOf(player, scores).filter(({ week }) => week === round.week);
+    const multiplier = id === squad.captainId ? captainMultiplier(squad.chip) : 1;
+    return { memberId: id, multiplier, points: multiplier * totalPoints(outings), outings };
+  });
+}

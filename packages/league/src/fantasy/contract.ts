@@ -1,0 +1,147 @@
+import { z } from 'zod';
+import { defineRoutes, Id, IdParams, typedText, wholeNumber } from '../api';
+import { Week } from '../matches';
+import { surnameOf } from '../timeline';
+import { FantasyChip } from './chips';
+import {
+  Deadline,
+  FantasyPlayer,
+  FantasyTeam,
+  Fielded,
+  ManagerRow,
+  Outing,
+  Transfer,
+  WeekScore,
+} from './records';
+
+export const MAX_TEAM_NAME = 30;
+export const STANDINGS_PAGE = 50;
+
+// Above any squad's size, so that a wrong count gets the rules' own advice.
+const MAX_LISTED = 100;
+const TOO_MANY = `Send at most ${MAX_LISTED} players.`;
+
+export const TeamNaming = z.object({ name: typedText('A team name', MAX_TEAM_NAME) });
+
+export function suggestedTeamName(managerName: string) {
+  const name = `${surnameOf(managerName)} FC`;
+  return name.length <= MAX_TEAM_NAME ? name : 'Floodlit FC';
+}
+
+export const FirstPick = TeamNaming.partial().extend({
+  players: z.array(Id).max(MAX_LISTED, TOO_MANY),
+  captainId: Id,
+  week: Week.optional(),
+});
+export type FirstPick = z.infer<typeof FirstPick>;
+
+/** `week` and `version` are those of the team as its manager saw it. */
+export const TeamChange = TeamNaming.partial().extend({
+  week: Week,
+  version: z.int(),
+  transfers: z
+    .array(z.object({ outId: Id, inId: Id }))
+    .max(MAX_LISTED, TOO_MANY)
+    .optional(),
+  captainId: Id.optional(),
+  chip: FantasyChip.optional(),
+});
+export type TeamChange = z.infer<typeof TeamChange>;
+
+const PRICES = ['fantasy', 'table', 'lineups', 'members', 'rules'] as const;
+const POINTS = [...PRICES, 'fixtures'] as const;
+
+export const fantasyRoutes = defineRoutes({
+  market: {
+    method: 'GET',
+    path: '/fantasy/players',
+    summary: 'Every player, with price, form and selected %',
+    access: 'member',
+    answer: z.object({ players: z.array(FantasyPlayer) }),
+    follows: PRICES,
+  },
+  player: {
+    method: 'GET',
+    path: '/fantasy/players/:id',
+    summary: "A player's points, match by match, and next fixtures",
+    access: 'member',
+    params: IdParams,
+    answer: FantasyPlayer.extend({
+      startingPrice: z.number(),
+      points: z.int(),
+      played: z.array(Outing),
+      fixtures: z.array(Outing),
+    }),
+    follows: POINTS,
+  },
+  mine: {
+    method: 'GET',
+    path: '/fantasy/team',
+    summary: "The caller's team, if any, and its next deadline, unless the last has passed",
+    access: 'member',
+    answer: z.object({ team: FantasyTeam.nullable(), deadline: Deadline.nullable() }),
+    follows: POINTS,
+  },
+  enter: {
+    method: 'PUT',
+    path: '/fantasy/team',
+    summary: "Makes the caller's first pick of the season",
+    access: 'member',
+    body: FirstPick,
+    answer: FantasyTeam,
+  },
+  change: {
+    method: 'PATCH',
+    path: '/fantasy/team',
+    summary: 'Makes transfers, plays a chip, or changes the captain or name: all of it or none, and once',
+    access: 'member',
+    body: TeamChange,
+    answer: FantasyTeam,
+  },
+  transfers: {
+    method: 'GET',
+    path: '/fantasy/transfers',
+    summary: "The caller's transfers, newest first",
+    access: 'member',
+    answer: z.object({ transfers: z.array(Transfer) }),
+    follows: ['fantasy', 'fixtures', 'rules'],
+  },
+  standings: {
+    method: 'GET',
+    path: '/fantasy/standings',
+    summary: `All managers by total points, ${STANDINGS_PAGE} to a page`,
+    access: 'member',
+    query: z.object({
+      page: z.coerce
+        .number<number>()
+        .pipe(wholeNumber('The page', 1, 10_000))
+        .default(1),
+    }),
+    answer: z.object({
+      /** The week last locked. */
+      week: Week.nullable(),
+      managers: z.int(),
+      rows: z.array(ManagerRow),
+      own: ManagerRow.extend({ page: z.int() }).nullable(),
+    }),
+    follows: POINTS,
+  },
+  season: {
+    method: 'GET',
+    path: '/fantasy/teams/:id',
+    summary: "Any team's rank, and its points in each locked week",
+    access: 'member',
+    params: IdParams,
+    answer: ManagerRow.extend({ managers: z.int(), weeks: z.array(WeekScore) }),
+    follows: POINTS,
+  },
+  week: {
+    method: 'GET',
+    path: '/fantasy/teams/:id/weeks/:week',
+    summary: "Any team's squad in a locked week, with each player's points",
+    access: 'member',
+    params: IdParams.extend({ week: z.coerce.number<number>().pipe(Week) }),
+    answer: z.object({ squad: z.array(Fielded) }),
+    follows: POINTS,
+  },
+});

@@ -1,0 +1,34 @@
+import { fromTenths, moneyLabel } from './money';
+
+/** A broken rule, and what to change. */
+export interface Foul {
+  code: string;
+  message: string;
+}
+
+interface Selection {
+  players: readonly string[];
+  captainId: string | null;
+  bankTenths: number;
+}
+
+const morePlayers = (count: number) => `${count} more ${count === 1 ? 'player' : 'players'}`;
+
+export function selectionFoul({ players, captainId, bankTenths }: Selection, squadSize: number): Foul | null {
+  const missing = squadSize - players.length;
+  if (new Set(players).size < players.length) {
+    return { code: 'duplicate_player', message: 'A player is in the squad twice. Pick each one once.' };
+  }
+  if (missing !== 0) {
+    const advice = missing > 0 ? `Pick ${morePlayers(missing)}` : `Remove ${-missing}`;
+    return { code: 'squad_size', message: `A squad has ${squadSize} players. ${advice}.` };
+  }
+  if (bankTenths < 0) {
+    const excess = moneyLabel(fromTenths(-bankTenths));
+    return { code: 'over_budget', message: `${excess} over budget. Pick a cheaper player.` };
+  }
+  if (!captainId || !players.includes(captainId)) {
+    return { code: 'no_captain', message: 'Choose a captain from your squad.' };
+  }
+  return null;
+}
