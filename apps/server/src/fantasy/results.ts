@@ -22,9 +22,9 @@ import { readRounds } from './locks';
 import { startingPrices } from './tables';
 
 const THIS_SEASON = eq(matches.season, CURRENT_SEASON);
-const SIGNED_TOPICS = ['table', 'lineups', 'members', 'rules'] as const;
+const SIGNED_TOPICS = ['table', 'members', 'rules'] as const;
 
-export const RESULT_TOPICS = [...SIGNED_TOPICS, 'fixtures'] as const;
+export const RESULT_TOPICS = [...SIGNED_TOPICS, 'fixtures', 'lineups'] as const;
 
 async function readHauls(db: Database, filter: SQL, positions: Map<string, Position | null>) {
   const played = await readParts(db, and(THIS_SEASON, filter));

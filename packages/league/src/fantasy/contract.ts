@@ -48,8 +48,8 @@ export const TeamChange = TeamNaming.partial().extend({
 });
 export type TeamChange = z.infer<typeof TeamChange>;
 
-const PRICES = ['fantasy', 'table', 'lineups', 'members', 'rules'] as const;
-const POINTS = [...PRICES, 'fixtures'] as const;
+const PRICES = ['fantasy', 'table', 'members', 'rules'] as const;
+const POINTS = [...PRICES, 'fixtures', 'lineups'] as const;
 
 export const fantasyRoutes = defineRoutes({
   market: {

@@ -8,4 +8,4 @@ export const MIN_PRICE_TENTHS = 40;
 export const MAX_PRICE_TENTHS = 150;
 
 /** "9.5", "100.0" or "−0.5". */
-export const moneyLabel = (amount: number) => amount.toFixed(1).replace('-', '−');
+export const decimalLabel = (amount: number) => amount.toFixed(1).replace('-', '−');

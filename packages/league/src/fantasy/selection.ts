@@ -1,4 +1,4 @@
-import { fromTenths, moneyLabel } from './money';
+import { fromTenths, decimalLabel } from './money';
 
 /** A broken rule, and what to change. */
 export interface Foul {
@@ -24,7 +24,7 @@ export function selectionFoul({ players, captainId, bankTenths }: Selection, squ
     return { code: 'squad_size', message: `A squad has ${squadSize} players. ${advice}.` };
   }
   if (bankTenths < 0) {
-    const excess = moneyLabel(fromTenths(-bankTenths));
+    const excess = decimalLabel(fromTenths(-bankTenths));
     return { code: 'over_budget', message: `${excess} over budget. Pick a cheaper player.` };
   }
   if (!captainId || !players.includes(captainId)) {

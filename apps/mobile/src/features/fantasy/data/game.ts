@@ -1,0 +1,57 @@
+import { NoAnswer } from '@floodlit/client/http';
+import type { Route } from '@floodlit/league/api';
+import { fantasyRoutes, type FantasyTeam, type FirstPick, type TeamChange } from '@floodlit/league/fantasy';
+import { useEffect } from 'react';
+import { api, serverNow, useClockOffset, useRead } from '../../../state';
+import { feed, reads } from '../../../state/client';
+import { useWithRoster } from './roster';
+
+const { mine, player, season, standings, week } = fantasyRoutes;
+
+const LONGEST_TIMER_MS = 2 ** 31 - 1;
+// Leaves room for the phone's idea of the server's time to be a little ahead.
+const PAST_DEADLINE_MS = 1_000;
+
+const refresh = (routes: Route[] = Object.values(fantasyRoutes)) =>
+  void reads.refetch({ predicate: ({ meta }) => routes.some((route) => route === meta?.route) });
+
+// A goal makes no read stale, but every app follows the matches in play, and so knows when points have moved.
+feed.matches.subscribe((ids) => {
+  if (feed.matches.inPlay().some(({ id }) => ids.includes(id))) refresh([player, season, standings, week]);
+});
+
+/** The member's team and its deadline. Nothing announces a deadline, so this asks again when one passes. */
+export function useOwnGame() {
+  const game = useWithRoster(useRead(mine));
+  const at = game.data?.deadline?.at;
+  const offset = useClockOffset();
+  useEffect(() => {
+    if (!at) return;
+    const wait = Math.max(Date.parse(at) - serverNow(), 0) + PAST_DEADLINE_MS;
+    const timer = setTimeout(() => refresh(), Math.min(wait, LONGEST_TIMER_MS));
+    return () => clearTimeout(timer);
+  }, [at, offset]);
+  return game;
+}
+
+async function save(sending: Promise<FantasyTeam>) {
+  try {
+    const team = await sending;
+    reads.queryClient.setQueryData<object>(reads.options(mine).queryKey, (held) => held && { ...held, team });
+  } catch (error) {
+    throw error instanceof NoAnswer ? new Error('No connection — not saved') : error;
+  } finally {
+    // A refusal may mean that what is on screen is out of date, and a lost answer that it was saved after all.
+    refresh();
+  }
+}
+
+export const enterTeam = (body: FirstPick) => save(api.call(fantasyRoutes.enter, { body }));
+
+/** A team that can still be changed. */
+export type OpenTeam = FantasyTeam & { week: number };
+
+export const isOpen = (team: FantasyTeam): team is OpenTeam => team.week !== null;
+
+export const changeTeam = (seen: OpenTeam, change: Omit<TeamChange, 'week' | 'version'>) =>
+  save(api.call(fantasyRoutes.change, { body: { ...change, week: seen.week, version: seen.version } }));

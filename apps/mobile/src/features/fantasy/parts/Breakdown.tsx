@@ -1,0 +1,64 @@
+import { dayLabel, timeLabel } from '@floodlit/league/calendar';
+import type { Outing } from '@floodlit/league/fantasy';
+import { isInPlay, isProvisional } from '@floodlit/league/matches';
+import { View } from 'react-native';
+import { Crest, LiveLabel, useClubLookup } from '../../../shared/football';
+import { Pill, Text } from '../../../shared/ui';
+import { useLeague } from '../../../state';
+import { counted, DEED_NAMES, figureOf } from '../wording';
+
+export function PointsRow({ label, points, strong }: { label: string; points: number; strong?: boolean }) {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${counted(points, 'point')}`}
+      className="flex-row items-center gap-3"
+    >
+      <Text
+        variant="label"
+        weight={strong ? 'bold' : 'regular'}
+        tone={strong ? 'white' : 'secondary'}
+        className="flex-1"
+      >
+        {label}
+      </Text>
+      <Text
+        variant={strong ? 'section' : 'label'}
+        weight="bold"
+        tone={points < 0 ? 'redText' : strong ? 'lime' : 'white'}
+      >
+        {figureOf(points)}
+      </Text>
+    </View>
+  );
+}
+
+/** How a player's points in one match came about. */
+export function Breakdown({ outing }: { outing: Outing }) {
+  const { opponentId, status, kickoff, scored, conceded, lines } = outing;
+  const { timeZone } = useLeague();
+  const opponent = useClubLookup()(opponentId);
+  const isToCome = status === 'scheduled';
+  const absence = isInPlay(outing) ? "Hasn't played yet" : "Didn't play";
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Crest club={opponent} size={22} />
+        <Text variant="label" weight="semibold" numberOfLines={2} className="min-w-24 flex-1">
+          {isToCome ? '' : `${scored}–${conceded} `}v {opponent.name}
+        </Text>
+        {isInPlay(outing) && <LiveLabel match={outing} />}
+        {isProvisional(outing) && <Pill tone="yellow" label="Provisional" />}
+      </View>
+      {lines.map(({ deed, count, points }) => (
+        <PointsRow key={deed} label={DEED_NAMES[deed] + (count > 1 ? ` × ${count}` : '')} points={points} />
+      ))}
+      {lines.length === 0 && (
+        <Text variant="label" tone="secondary">
+          {isToCome ? `Kicks off ${dayLabel(kickoff, timeZone)}, ${timeLabel(kickoff, timeZone)}` : absence}
+        </Text>
+      )}
+    </View>
+  );
+}

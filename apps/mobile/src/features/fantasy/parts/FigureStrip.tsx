@@ -1,0 +1,34 @@
+import type { ColorName } from '@floodlit/client/theme';
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+import { Text } from '../../../shared/ui';
+
+export interface Figure {
+  label: string;
+  value: string;
+  tone?: ColorName;
+}
+
+/** A few figures side by side, with a hairline between them. */
+export function FigureStrip({ figures, className }: { figures: Figure[]; className?: string }) {
+  return (
+    <View className={clsx('flex-row py-2', className)}>
+      {figures.map(({ label, value, tone }, index) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          className={clsx('flex-1 items-center px-0.5', index > 0 && 'border-l border-raised')}
+        >
+          <Text variant="section" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+            {value}
+          </Text>
+          <Text variant="caption" tone="secondary" className="text-center">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import { decimalLabel } from '@floodlit/league/fantasy';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { POSITIONS } from '../../../shared/football';
+import { ClubLine } from '../../../shared/football/ClubLine';
+import { Sheet } from '../../../shared/sheet';
+import { Notice, Pill, type IconName } from '../../../shared/ui';
+import { ListRow } from '../../../shared/ui/ListRow';
+import type { Footballer } from '../data/roster';
+import { playerFigures } from './figures';
+import { FigureStrip } from './FigureStrip';
+import type { SheetControl } from './useSheet';
+
+export interface PlayerAction {
+  title: string;
+  detail?: string;
+  icon: IconName;
+  onPress: () => void;
+}
+
+export const saleAction = (price: number, onPress: () => void): PlayerAction => ({
+  title: 'Transfer out',
+  detail: `Sells for ${decimalLabel(price)}`,
+  icon: 'swap-horizontal-outline',
+  onPress,
+});
+
+interface Props extends SheetControl {
+  footballer: Footballer;
+  /** Each closes the sheet. */
+  actions?: (PlayerAction | false)[];
+  /** Takes the place of the player's price, form and selected %. */
+  children?: ReactNode;
+}
+
+/** What a tap on a shirt opens. */
+export function PlayerSheet({
+  footballer: { id, name, club, listing },
+  actions = [],
+  children,
+  ...control
+}: Props) {
+  const navigation = useNavigation();
+  const profile: PlayerAction = {
+    title: 'Player profile',
+    icon: 'stats-chart-outline',
+    onPress: () => navigation.navigate('FantasyPlayer', { id }),
+  };
+  const offered = [...actions, listing && profile].filter((action) => !!action);
+  return (
+    <Sheet title={name} {...control}>
+      {listing && club ? (
+        <View className="-mt-1 flex-row flex-wrap items-center gap-2">
+          <Pill label={POSITIONS[listing.position].name} tone={POSITIONS[listing.position].tone} />
+          <View className="max-w-full">
+            <ClubLine club={club} large />
+          </View>
+        </View>
+      ) : (
+        <Notice tone="yellow" message="This player has left the league, and scores no more points." />
+      )}
+      {children ??
+        (listing && <FigureStrip figures={playerFigures(listing)} className="rounded-2xl bg-page" />)}
+      <View className="-mx-3">
+        {offered.map(({ onPress, ...row }) => (
+          <ListRow
+            key={row.title}
+            {...row}
+            onPress={() => {
+              control.onClose();
+              onPress();
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

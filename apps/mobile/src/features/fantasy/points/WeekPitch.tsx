@@ -1,0 +1,63 @@
+import { fantasyRoutes, type Fielded } from '@floodlit/league/fantasy';
+import { isInPlay } from '@floodlit/league/matches';
+import { View } from 'react-native';
+import { useClubLookup } from '../../../shared/football';
+import { QueryView, Skeleton, Text } from '../../../shared/ui';
+import { useRead } from '../../../state';
+import { useRoster, useWithRoster } from '../data/roster';
+import { Breakdown, PointsRow } from '../parts/Breakdown';
+import { PlayerSheet } from '../parts/PlayerSheet';
+import type { Token } from '../parts/ShirtToken';
+import { SquadPitch } from '../parts/SquadPitch';
+import { useSheet } from '../parts/useSheet';
+import { counted } from '../wording';
+
+/** The squad that played a week, with what each scored. */
+export function WeekPitch({ teamId, week }: { teamId: string; week: number }) {
+  const read = useWithRoster(useRead(fantasyRoutes.week, { params: { id: teamId, week } }));
+  const { footballerOf } = useRoster();
+  const clubOf = useClubLookup();
+  const sheet = useSheet<string>();
+  const opened = read.data?.squad.find(({ memberId }) => memberId === sheet.subject);
+
+  function tokenOf({ memberId, multiplier, points, outings }: Fielded): Token {
+    const [next] = outings.every(({ status }) => status === 'scheduled') ? outings : [];
+    const opponent = next && clubOf(next.opponentId);
+    return {
+      footballer: footballerOf(memberId),
+      figure: opponent ? `v ${opponent.shortName}` : counted(points, 'pt'),
+      spoken: opponent ? `yet to play ${opponent.name}` : counted(points, 'point'),
+      look: outings.some(isInPlay) ? 'live' : 'plain',
+      multiplier,
+      onPress: () => sheet.show(memberId),
+    };
+  }
+
+  return (
+    <>
+      <QueryView query={read} skeleton={<Skeleton className="h-[420px] rounded-2xl" />}>
+        {({ squad }) => <SquadPitch tokens={squad.map(tokenOf)} />}
+      </QueryView>
+      {opened && (
+        <PlayerSheet footballer={footballerOf(opened.memberId)} {...sheet.control}>
+          <View className="gap-3 rounded-2xl bg-page p-3">
+            {opened.outings.map((outing) => (
+              <Breakdown key={outing.matchId} outing={outing} />
+            ))}
+            {opened.outings.length === 0 && (
+              <Text variant="label" tone="secondary">
+                No match this week
+              </Text>
+            )}
+            <View className="h-px bg-raised" />
+            <PointsRow
+              strong
+              label={`Week ${week}${opened.multiplier > 1 ? `, captain × ${opened.multiplier}` : ''}`}
+              points={opened.points}
+            />
+          </View>
+        </PlayerSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { CHIP_NAMES, chipObstacle, type FantasyChip, type FantasyTeam } from '@floodlit/league/fantasy';
+import { buzz } from '../../../shared/senses';
+import { Sheet } from '../../../shared/sheet';
+import { Button, Notice } from '../../../shared/ui';
+import { useAction } from '../../../shared/useAction';
+import { changeTeam, isOpen } from '../data/game';
+import { Explainer } from '../parts/Explainer';
+import type { SheetControl } from '../parts/useSheet';
+import { CHIP_LOOKS } from '../wording';
+
+function headline(chip: FantasyChip, { activeChip, chipWeeks, week }: FantasyTeam, isPlayable: boolean) {
+  if (chipWeeks[chip]) return `${chip === activeChip ? 'Active' : 'Played'} in week ${chipWeeks[chip]}`;
+  return isPlayable ? `Play it in week ${week}?` : 'Not available now';
+}
+
+export function ChipSheet({
+  chip,
+  team,
+  ...control
+}: SheetControl & { chip: FantasyChip; team: FantasyTeam }) {
+  const { icon, effect } = CHIP_LOOKS[chip];
+  const obstacle = isOpen(team) ? chipObstacle(chip, team) : "The season's last deadline has passed.";
+  const play = useAction(async () => {
+    if (isOpen(team)) await changeTeam(team, { chip });
+    buzz();
+    control.onClose();
+  });
+  return (
+    <Sheet
+      title={CHIP_NAMES[chip]}
+      action={!obstacle && <Button label={`Play ${CHIP_NAMES[chip]}`} busy={play.busy} onPress={play.run} />}
+      {...control}
+    >
+      <Explainer icon={icon} title={headline(chip, team, !obstacle)}>
+        {effect}
+      </Explainer>
+      {chip !== team.activeChip && (
+        <Notice
+          tone="yellow"
+          icon="information-circle-outline"
+          message={obstacle ?? "You get it once a season, and can't take it back."}
+        />
+      )}
+      {play.failure && !obstacle && <Notice message={play.failure} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,45 @@
+import { CHIP_NAMES, FantasyChip, type FantasyTeam } from '@floodlit/league/fantasy';
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+import { Icon, Text, Touchable } from '../../../shared/ui';
+import { useSheet } from '../parts/useSheet';
+import { CHIP_LOOKS } from '../wording';
+import { ChipSheet } from './ChipSheet';
+
+export function Chips({ team }: { team: FantasyTeam }) {
+  const sheet = useSheet<FantasyChip>();
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {FantasyChip.options.map((chip) => {
+        const week = team.chipWeeks[chip];
+        const isActive = chip === team.activeChip;
+        const state = isActive ? 'Active' : week && `Week ${week}`;
+        const tone = isActive ? 'lime' : week ? 'quiet' : undefined;
+        return (
+          <Touchable
+            key={chip}
+            label={CHIP_NAMES[chip] + (week ? `, ${isActive ? 'active' : 'played'} in week ${week}` : '')}
+            onPress={() => sheet.show(chip)}
+            className={clsx(
+              'grow flex-row items-center justify-center gap-1 rounded-xl border px-1.5',
+              isActive ? 'border-lime bg-lime/13' : ['border-raised', !week && 'bg-card'],
+            )}
+          >
+            <Icon name={CHIP_LOOKS[chip].icon} size={16} tone={tone ?? 'lime'} />
+            <View>
+              <Text variant="label" weight="semibold" tone={tone}>
+                {CHIP_NAMES[chip]}
+              </Text>
+              {state ? (
+                <Text variant="caption" tone={tone} className="-mt-0.5">
+                  {state}
+                </Text>
+              ) : null}
+            </View>
+          </Touchable>
+        );
+      })}
+      {sheet.subject && <ChipSheet key={sheet.key} chip={sheet.subject} team={team} {...sheet.control} />}
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { TeamNaming, type FantasyTeam } from '@floodlit/league/fantasy';
+import { useNavigation } from '@react-navigation/native';
+import { Sheet } from '../../../shared/sheet';
+import { Button, Card, Notice } from '../../../shared/ui';
+import { ListRow } from '../../../shared/ui/ListRow';
+import { useForm } from '../../../shared/useForm';
+import { changeTeam, isOpen, type OpenTeam } from '../data/game';
+import { TeamNameField } from '../parts/TeamNameField';
+import { useSheet } from '../parts/useSheet';
+
+function Rename({ team }: { team: OpenTeam }) {
+  const { show, control } = useSheet();
+  const form = useForm({
+    schema: TeamNaming,
+    initialValues: { name: team.name },
+    onSubmit: (naming) => changeTeam(team, naming).then(control.onClose),
+  });
+  return (
+    <>
+      <ListRow divided icon="create-outline" title="Rename team" detail={team.name} onPress={show} />
+      <Sheet
+        title="Rename team"
+        action={<Button label="Save name" busy={form.busy} onPress={form.submit} />}
+        {...control}
+      >
+        <TeamNameField {...form.field('name')} />
+        {form.failure && <Notice message={form.failure} />}
+      </Sheet>
+    </>
+  );
+}
+
+export function TeamLinks({ team }: { team: FantasyTeam }) {
+  const navigation = useNavigation();
+  return (
+    <Card>
+      <ListRow
+        icon="receipt-outline"
+        title="Transfer history"
+        onPress={() => navigation.navigate('FantasyHistory')}
+      />
+      <ListRow
+        divided
+        icon="help-circle-outline"
+        title="How to play"
+        onPress={() => navigation.navigate('FantasyRules')}
+      />
+      {isOpen(team) && <Rename team={team} />}
+    </Card>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ManagerRow } from '@floodlit/league/fantasy';
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+import { ordinal } from '../../../shared/football';
+import { Icon, Text, Touchable } from '../../../shared/ui';
+import { ColumnHeadings } from '../../../shared/ui/ColumnHeadings';
+import { useNavigation } from '@react-navigation/native';
+import { counted, figureOf } from '../wording';
+
+const RANK = 'min-w-[2.5rem]';
+const WEEK = 'min-w-[2rem] text-right';
+const TOTAL = 'min-w-[2.875rem] pr-1 text-right';
+
+export function ManagerHeadings({ week }: { week: number | null }) {
+  return (
+    <ColumnHeadings
+      columns={{
+        Rank: `${RANK} text-center`,
+        Team: 'flex-1',
+        [week ? `W${week}` : 'Wk']: WEEK,
+        Total: TOTAL,
+      }}
+    />
+  );
+}
+
+export function ManagerLine({ row, isOwn }: { row: ManagerRow; isOwn: boolean }) {
+  const navigation = useNavigation();
+  const { teamId, name, manager, rank, lastRank, weekPoints, total } = row;
+  const climb = (lastRank ?? rank) - rank;
+  const movement = climb === 0 ? '' : `, ${climb > 0 ? 'up' : 'down'} ${Math.abs(climb)}`;
+  return (
+    <Touchable
+      testID="manager-row"
+      label={`${ordinal(rank)}${movement}: ${name}, ${isOwn ? 'your team' : manager}. ${counted(total, 'point')}, ${weekPoints} this week`}
+      onPress={() => navigation.navigate('FantasyManager', { id: teamId })}
+      className={clsx('flex-row items-center gap-2 px-2 py-2.5', isOwn && 'bg-lime/13')}
+    >
+      <View className={clsx(RANK, 'flex-row items-center justify-end gap-0.5')}>
+        <Text variant="label" weight="bold" tone={isOwn ? 'lime' : 'white'}>
+          {rank}
+        </Text>
+        {climb === 0 ? (
+          <Icon name="remove" size={12} tone="quiet" />
+        ) : (
+          <Icon
+            name={climb > 0 ? 'caret-up' : 'caret-down'}
+            size={12}
+            tone={climb > 0 ? 'green' : 'redText'}
+          />
+        )}
+      </View>
+      <View className="flex-1">
+        <Text variant="label" weight="semibold" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="caption" tone="secondary" numberOfLines={1}>
+          {isOwn ? 'You' : manager}
+        </Text>
+      </View>
+      <Text variant="label" tone="secondary" className={WEEK}>
+        {figureOf(weekPoints)}
+      </Text>
+      <Text weight="bold" className={TOTAL}>
+        {figureOf(total)}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,80 @@
+import { captainMultiplier, decimalLabel, type FantasyTeam } from '@floodlit/league/fantasy';
+import { Text } from '../../../shared/ui';
+import { useRoster, type Footballer } from '../data/roster';
+import type { Drafting } from '../data/useDraft';
+import { PlayerSheet, saleAction, type PlayerAction } from '../parts/PlayerSheet';
+import type { Token } from '../parts/ShirtToken';
+import { SquadPitch } from '../parts/SquadPitch';
+import { useSheet } from '../parts/useSheet';
+
+interface Props {
+  draft: Drafting;
+  team: FantasyTeam | null;
+  onBrowse: () => void;
+}
+
+export function DraftPitch({ draft, team, onBrowse }: Props) {
+  const { players, outIds, inIds, captainId, transfers, priceOf, toggle } = draft;
+  const { footballerOf } = useRoster();
+  const sheet = useSheet<Footballer>();
+  const unreplaced = outIds.filter((id) => transfers.every(({ outId }) => outId !== id));
+
+  function sell(id: string) {
+    toggle(id);
+    if (players.length <= draft.squadSize) onBrowse();
+  }
+
+  function actionsFor({ id }: Footballer): (PlayerAction | false)[] {
+    if (outIds.includes(id)) {
+      return [
+        { title: 'Find a replacement', icon: 'search-outline', onPress: onBrowse },
+        { title: 'Keep in squad', icon: 'arrow-undo-outline', onPress: () => toggle(id) },
+      ];
+    }
+    return [
+      inIds.includes(id)
+        ? { title: 'Remove', icon: 'remove-outline', onPress: () => toggle(id) }
+        : saleAction(priceOf(id), () => sell(id)),
+      draft.isStarted &&
+        id !== captainId && {
+          title: 'Make captain',
+          icon: 'ribbon-outline',
+          onPress: () => draft.appoint(id),
+        },
+    ];
+  }
+
+  function tokenOf(id: string, move?: Token['move']): Token {
+    const footballer = footballerOf(id);
+    const price = decimalLabel(priceOf(id));
+    const multiplier = id === captainId ? captainMultiplier(team?.activeChip ?? null) : 1;
+    return {
+      footballer,
+      figure: move === 'out' ? 'Out' : price,
+      spoken: price,
+      multiplier,
+      move,
+      onPress: () => sheet.show(footballer),
+    };
+  }
+
+  return (
+    <>
+      <SquadPitch
+        tokens={[
+          ...players.map((id) => tokenOf(id, team && inIds.includes(id) ? 'in' : undefined)),
+          ...unreplaced.map((id) => tokenOf(id, 'out')),
+        ]}
+        vacancies={{ count: draft.squadSize - players.length - unreplaced.length, onPress: onBrowse }}
+      />
+      <Text variant="caption" tone="secondary" className="text-center">
+        {team
+          ? 'Tap a player to transfer them out. Nothing changes until you confirm.'
+          : 'Any mix of positions and clubs will do.'}
+      </Text>
+      {sheet.subject && (
+        <PlayerSheet footballer={sheet.subject} actions={actionsFor(sheet.subject)} {...sheet.control} />
+      )}
+    </>
+  );
+}

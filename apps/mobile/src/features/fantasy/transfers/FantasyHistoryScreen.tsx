@@ -1,0 +1,56 @@
+import { fantasyRoutes } from '@floodlit/league/fantasy';
+import { View } from 'react-native';
+import { Header } from '../../../shared/frame';
+import { ListScreen } from '../../../shared/frame/ListScreen';
+import { Card, EmptyState, Pill, Text } from '../../../shared/ui';
+import { PeopleSkeleton } from '../../../shared/ui/PeopleSkeleton';
+import { useRead } from '../../../state';
+import { useRoster, useWithRoster } from '../data/roster';
+import { counted } from '../wording';
+import { Swap } from './Swap';
+
+export function FantasyHistoryScreen() {
+  const history = useWithRoster(useRead(fantasyRoutes.transfers));
+  const { footballerOf } = useRoster();
+  return (
+    <ListScreen
+      header={
+        <Header
+          back
+          compact
+          title="Transfer history"
+          aside={history.data && counted(history.data.transfers.length, 'transfer')}
+        />
+      }
+      query={history}
+      rowsOf={({ transfers }) => [...transfers.entries()]}
+      keyOf={([place]) => String(place)}
+      renderRow={([, { week, cost, outId, inId, soldFor, boughtFor }]) => (
+        <Card testID="fantasy-transfer" className="mb-3 gap-2 p-3">
+          <View className="flex-row items-center justify-between">
+            <Text variant="label" weight="semibold" tone="secondary">
+              Week {week}
+            </Text>
+            {cost > 0 ? (
+              <Pill tone="redText" label={counted(-cost, 'pt')} />
+            ) : (
+              <Pill tone="green" label="Free" />
+            )}
+          </View>
+          <Swap
+            sold={{ footballer: footballerOf(outId), price: soldFor }}
+            bought={{ footballer: footballerOf(inId), price: boughtFor }}
+          />
+        </Card>
+      )}
+      skeleton={<PeopleSkeleton />}
+      empty={
+        <EmptyState
+          icon="swap-horizontal-outline"
+          title="No transfers yet"
+          message="Each transfer that you confirm is listed here, with what it cost."
+        />
+      }
+    />
+  );
+}

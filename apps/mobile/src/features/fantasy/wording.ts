@@ -1,0 +1,35 @@
+import type { Deed, FantasyChip } from '@floodlit/league/fantasy';
+import type { IconName } from '../../shared/ui';
+
+/** With a true minus sign. */
+export const figureOf = (value: number) => String(value).replace('-', '−');
+
+export const counted = (count: number, thing: string) =>
+  `${figureOf(count)} ${thing}${Math.abs(count) === 1 ? '' : 's'}`;
+
+export const DEED_NAMES: Record<Deed, string> = {
+  appearance: 'Appearance',
+  goal: 'Goal',
+  assist: 'Assist',
+  cleanSheet: 'Clean sheet',
+  yellow: 'Yellow card',
+  red: 'Red card',
+  ownGoal: 'Own goal',
+};
+
+export const CHIP_LOOKS: Record<FantasyChip, { icon: IconName; effect: string }> = {
+  wildcard: {
+    icon: 'shuffle-outline',
+    effect:
+      "All of the week's transfers are free, including any you have already made. You keep the new squad.",
+  },
+  free_hit: {
+    icon: 'flash-outline',
+    effect:
+      "All of the week's transfers are free, and last for that week only. Your earlier squad and bank then return.",
+  },
+  triple_captain: {
+    icon: 'star-outline',
+    effect: 'Your captain scores triple instead of double for the week.',
+  },
+};
