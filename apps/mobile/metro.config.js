@@ -1,5 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const { withServerCheck } = require('./withServerCheck');
 
 const config = getDefaultConfig(__dirname);
 
@@ -12,4 +13,4 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
-module.exports = withNativeWind(config, { input: './src/global.css', inlineRem: 16 });
+module.exports = withServerCheck(withNativeWind(config, { input: './src/global.css', inlineRem: 16 }));

@@ -1,9 +1,7 @@
 import type { OpenSocket } from '@floodlit/client/live';
+import { checkServerAddress } from './serverAddress';
 
-const setting = process.env.EXPO_PUBLIC_SERVER_URL;
-if (!setting) throw new Error("Build the app with EXPO_PUBLIC_SERVER_URL set to the league's server.");
-
-export const serverUrl: string = setting;
+export const serverUrl = checkServerAddress(process.env.EXPO_PUBLIC_SERVER_URL, { isRelease: !__DEV__ });
 
 // React Native's WebSocket takes a third argument, which the DOM's type for that global lacks.
 declare const WebSocket: new (
