@@ -1,17 +1,40 @@
-import { withoutParameters } from './database/errors';
-import { openPostgres } from './database/postgres';
-import { createServer } from './server';
-import { readSettings } from './settings';
+#!/usr/bin/env node
+import { program } from 'commander';
+import { appointAdmin } from './commands/admin';
+import { describeFailure } from './commands/failure';
+import { serve } from './commands/serve';
+import { MANIFEST } from './package/contents';
+import { readSettings, SETTING_NAMES } from './settings';
 
-try {
-  const settings = readSettings(process.env);
-  const store = await openPostgres(settings.DATABASE_URL);
-  const app = await createServer({ store, settings });
-  await app.listen({ host: settings.HOST, port: settings.PORT });
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void app.close().then(() => store.close()));
-  }
-} catch (error) {
-  console.error(error instanceof Error ? withoutParameters(error).message : error);
-  process.exit(1);
+const SETTINGS_HELP = [
+  "\nSettings, from the environment (see this package's docs/running-a-league.md):",
+  ...SETTING_NAMES,
+].join('\n  ');
+
+function settings() {
+  const { settings: file } = program.opts<{ settings?: string }>();
+  if (file) process.loadEnvFile(file);
+  return readSettings(process.env);
 }
+
+program
+  .name('floodlit')
+  .description(MANIFEST.description)
+  .version(MANIFEST.version)
+  .option('--settings <file>', 'read NAME=value lines; the environment overrides them')
+  .configureHelp({ showGlobalOptions: true })
+  .addHelpText('afterAll', SETTINGS_HELP);
+
+program
+  .command('serve')
+  .description('migrate the database, then serve the API, the web app and the console')
+  .action(() => serve(settings()));
+
+program
+  .command('admin')
+  .description('make an address a league admin, creating its account if need be')
+  .argument('<email>', 'where the code to set a password will be sent')
+  .option('--name <name>', "a new account's name", 'League admin')
+  .action((email: string, { name }: { name: string }) => appointAdmin(settings(), { email, name }));
+
+await program.parseAsync().catch((error: unknown) => program.error(describeFailure(error)));

@@ -49,6 +49,8 @@ const Environment = z.object({
 
 export type Settings = z.infer<typeof Environment>;
 
+export const SETTING_NAMES = Environment.keyof().options;
+
 /** Throws an error that names each missing or wrong setting, and never its value. */
 export function readSettings(env: Record<string, string | undefined>): Settings {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));

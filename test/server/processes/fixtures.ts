@@ -14,9 +14,9 @@ import { seedSmallLeague } from '../support/league';
 const MAIN = fileURLToPath(new URL('../../../apps/server/src/main.ts', import.meta.url));
 const LISTENING = /listening at (http:[^"]+)/;
 
-/** Runs the server's own entry point with these settings and no others. */
-export function runServer(env: Record<string, string | undefined>) {
-  const process = execaNode(MAIN, {
+/** Runs the `floodlit` command with these settings and no others. */
+export function runServer(env: Record<string, string | undefined>, args = ['serve']) {
+  const process = execaNode(MAIN, args, {
     nodeOptions: ['--import=tsx'],
     env,
     extendEnv: false,

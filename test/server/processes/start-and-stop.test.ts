@@ -17,7 +17,7 @@ test("so does a database that won't have the server, without its password", asyn
   const DATABASE_URL = Object.assign(new URL(inject('clusterUrl')), { password: 'hunter2' }).href;
   const { exitCode, all } = await runServer({ ...ENVIRONMENT, DATABASE_URL });
   expect(exitCode).toBe(1);
-  expect(all).toContain('password authentication failed');
+  expect(all).toMatch(/DATABASE_URL: password authentication failed/);
   expect(all).not.toContain('hunter2');
 });
 

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { MemberEntry } from '@floodlit/league/office';
+import { eq } from 'drizzle-orm';
+import { editMember } from '../accounts/editor';
+import { members } from '../accounts/tables';
+import { followChanges } from '../changes/changes';
+import { saveMember } from '../office/members';
+import { writeInTurn } from '../office/turns';
+import { openFirstSeason } from '../seasons/current';
+import type { Settings } from '../settings';
+import { openDatabase } from './failure';
+
+const ADMIN = { role: 'admin', status: 'approved' } as const;
+const NOT_PLAYING = { clubId: null, gender: null, position: null, photoUrl: null };
+
+/** Creates an admin, or promotes the member who has the address. Running servers hear of it at once. */
+export async function appointAdmin(settings: Settings, person: { email: string; name: string }) {
+  const entry = MemberEntry.parse({ ...person, ...ADMIN, ...NOT_PLAYING });
+  const store = await openDatabase(settings);
+  try {
+    await openFirstSeason(store.db);
+    await writeInTurn(await followChanges(store), async (writing) => {
+      const [known] = await writing.db.select().from(members).where(eq(members.email, entry.email));
+      await (known ? editMember(writing, known.id, ADMIN) : saveMember(writing, randomUUID(), entry));
+    });
+  } finally {
+    await store.close();
+  }
+  console.log(`${entry.email} is a league admin.`);
+  console.log('To set a password, open /console/ on this server and ask for a code by e-mail.');
+}

@@ -1,0 +1,20 @@
+import { ZodError } from 'zod';
+import { withoutParameters } from '../database/errors';
+import { openPostgres } from '../database/postgres';
+import type { Settings } from '../settings';
+
+/** An error as a line for the terminal. */
+export function describeFailure(error: unknown): string {
+  if (error instanceof ZodError) return error.issues.map(({ message }) => message).join('\n');
+  // Node tries each of a host's addresses, and the error that gathers their failures has no message.
+  if (error instanceof AggregateError) return error.errors.map(describeFailure).join(', ');
+  return error instanceof Error ? withoutParameters(error).message : String(error);
+}
+
+/** Gives a handler that rethrows an error under a line that names the settings to check. */
+export const blame = (problem: string) => (cause: unknown) => {
+  throw new Error(`${problem}: ${describeFailure(cause)}`, { cause });
+};
+
+export const openDatabase = ({ DATABASE_URL }: Settings) =>
+  openPostgres(DATABASE_URL).catch(blame("Can't use the database in DATABASE_URL"));

@@ -1,0 +1,29 @@
+// Bundles the server with its libraries, at the versions that the lockfile names and the tests ran on.
+import { readFileSync } from 'node:fs';
+import { build } from 'esbuild';
+import listLicences from 'esbuild-plugin-license';
+
+const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+
+const noticeOf = ({ packageJson: { name, version, license }, licenseText }) =>
+  `${name} ${version} (${license})\n\n${licenseText}`;
+
+await build({
+  entryPoints: { floodlit: 'apps/server/src/main.ts' },
+  // As deep as src/database and src/package, whose paths to the package's other files therefore hold.
+  outdir: 'apps/server/dist/bin',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  external: Object.keys(dependencies),
+  // The CommonJS libraries inside require Node's own modules.
+  banner: { js: "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);" },
+  plugins: [
+    listLicences({
+      banner: '// <%= pkg.name %> <%= pkg.version %>. The licences of its libraries are in licences.txt.',
+      thirdParty: { output: { file: 'licences.txt', template: (all) => all.map(noticeOf).join('\n\n') } },
+    }),
+  ],
+  logLevel: 'info',
+});
