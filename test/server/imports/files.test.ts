@@ -20,7 +20,7 @@ const SAVINGS = {
   "Excel's separator line": Buffer.from(`sep=;\n${SEMICOLONS}`),
   'empty rows': Buffer.from(SEMICOLONS.replaceAll('\r\n', '\r\n\r\n;\r\n')),
   'other headings, order, case and spaces': Buffer.from(
-    'Short Name ,NAME,,\n mff ,Malmö\u00a0 FF ,,\nzoë,"Zoë,\nAnn & Co",,',
+    'Short Name ,NAME,,\n "mff" ,Malmö\u00a0 FF ,,\nzoë,"Zoë,\nAnn & Co",,',
   ),
 };
 

@@ -81,6 +81,7 @@ test('a match that has started, or that the admin moved or awarded, is left alon
 test('dates and times may be spelt in many ways', async ({ imports }) => {
   const dates = [
     '2026/9/3',
+    '46268',
     '3 Sep 2026',
     '03-SEP-26',
     'September 3, 2026',
@@ -127,7 +128,6 @@ test('what is no certain date or time is refused', async ({ imports }) => {
       'Sep 2026',
       'tomorrow',
       'in 2 weeks 3 days',
-      '46268',
       '3-4 Sep 2026',
       '2026-09-02T23:00:00Z',
     ),

@@ -17,7 +17,7 @@ test('new members get the defaults, and known ones change only in the cells give
 }) => {
   await imports.apply('members', [
     MEMBERS,
-    'Zoë Berg, Zoe@Example.com ,Female,ASHBY,Goalkeeper,Vice-Captain,pending,FL-25-0040,https://example.com/z.png,"7,5"',
+    'Zoë Berg, Zoe@Example.com ,Female,ASHBY,Goalkeeper,Vice-Captain,pending,FL-25-0040,https://example.com/z.png,"£7,5m"',
     'Ian Roe,ian@example.com,m,bir,fwd,,,N/A,-,',
     'Kim Office,kim@example.com,,,,admin',
   ]);
@@ -52,6 +52,7 @@ test('every problem is named by row, column and cause', async ({ imports, league
       ',cy@example.com,M,,MID',
       `Di,di@example.com,F,Ashby,MID,,,${league.member.memberNo}`,
       `,${league.admin.email},,,,,rejected`,
+      'E\x1bd,ed@example.com,M,Ashby,MID,,,2.02601E+11',
     ]),
   ).toEqual([
     '3 email “ann@example.com” is also in row 2.',
@@ -65,6 +66,8 @@ test('every problem is named by row, column and cause', async ({ imports, league
     '5 club Everyone but an admin needs a club.',
     `6 member_no “${league.member.memberNo}” belongs to Cal Ashby (${league.member.email}).`,
     '7 status This would leave the league without an admin.',
+    "8 name “E\x1bd” can't be used. The name has a character that can't be shown.",
+    "8 member_no “2.02601E+11” can't be used. The spreadsheet has rounded this number. Format its column as text.",
   ]);
 });
 

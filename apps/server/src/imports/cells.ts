@@ -29,10 +29,11 @@ export const lookedUp = <Value>(find: (text: string) => Value | undefined, messa
     return value ?? z.NEVER;
   });
 
-/** A number with a decimal point or comma. Three decimals are refused, as they may be thousands. */
-export const numeric = (rule: z.ZodNumber) =>
+/** A number with a decimal point or comma, and perhaps a unit. 1.000 may be a thousand, so it is refused. */
+export const numeric = (rule: z.ZodNumber, unit: RegExp | '' = '') =>
   z
     .string()
+    .overwrite((text) => text.normalize('NFKC').replace(unit, '').trim())
     .transform((text) => (/^\d+([.,]\d\d?)?$/.test(text) ? Number(text.replace(',', '.')) : NaN))
     .pipe(rule);
 

@@ -1,16 +1,19 @@
 import type { DateOrder } from '@floodlit/league/imports';
 import { casual, GB, type Chrono, type Component } from 'chrono-node/en';
-import { differenceInDays, format, parseISO } from 'date-fns';
+import { addDays, differenceInDays, format, parseISO } from 'date-fns';
 import { lookedUp } from './cells';
 import { quoted } from './findings';
 import type { Upload } from './importer';
 
 const LONGEST_SPELLING = 50;
 const LONGEST_SEASON_DAYS = 366;
+const SPREADSHEET_DAY_ZERO = new Date(1899, 11, 30, 12);
+// Counted from here, "tomorrow" is out of range, and not another date at each import.
+const LONG_AGO = new Date(1970, 0, 15, 12);
 
 /** The parts of a date or a time, in two digits or more, if the whole text is one and states them all. */
 function statedParts(reader: Chrono, text: string, parts: Component[]) {
-  const [result] = text.length > LONGEST_SPELLING ? [] : reader.parse(text);
+  const [result] = text.length > LONGEST_SPELLING ? [] : reader.parse(text, LONG_AGO);
   if (result?.text !== text || result.end) return undefined;
   const { start } = result;
   // The league's zone applies, so a time that names another would be misread.
@@ -26,10 +29,12 @@ interface WrittenDate {
 }
 
 function readDate(text: string): WrittenDate | undefined {
-  // A day and a year: "tomorrow" would give another date at each import.
-  if (!/\d\D+\d/.test(text)) return undefined;
+  // A date cell that has lost its format is saved as the spreadsheet's count of days.
+  const spelt = /^\d{5}$/.test(text)
+    ? format(addDays(SPREADSHEET_DAY_ZERO, Number(text)), 'yyyy-MM-dd')
+    : text;
   const [dayFirst, monthFirst] = [GB, casual].map((reader) =>
-    statedParts(reader, text, ['year', 'month', 'day'])?.join('-'),
+    statedParts(reader, spelt, ['year', 'month', 'day'])?.join('-'),
   );
   if (!dayFirst || !monthFirst || !/^2\d{3}-/.test(dayFirst)) return undefined;
   return { text, readings: { 'day-first': dayFirst, 'month-first': monthFirst } };

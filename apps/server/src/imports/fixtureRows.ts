@@ -2,16 +2,12 @@ import type { Club } from '@floodlit/league/clubs';
 import { Award } from '@floodlit/league/desk';
 import { Week, type Arena } from '@floodlit/league/matches';
 import { instantAt } from '@floodlit/league/zoned';
-import { z } from 'zod';
 import { choice, clubAmong, numeric, readCells } from './cells';
 import { DateCell, TimeCell, withDays } from './dates';
 import type { Upload } from './importer';
 
 const CELLS = {
-  week: z
-    .string()
-    .overwrite((text) => text.replace(/^(week|wk|gw|round) ?/i, ''))
-    .pipe(numeric(Week)),
+  week: numeric(Week, /^(week|wk|gw|round)/i),
   date: DateCell,
   time: TimeCell,
   arena: choice<Arena>({ A: ['arena A'], B: ['arena B'] }),

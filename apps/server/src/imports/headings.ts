@@ -1,5 +1,9 @@
 /** Letters and digits only, so that "Short Name", "short_name" and "shortName" are one word. */
-export const plainWord = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+export const plainWord = (text: string) =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
 
 const OTHER_HEADINGS: Partial<Record<string, string[]>> = {
   name: ['full name', 'member name', 'player name', 'player'],

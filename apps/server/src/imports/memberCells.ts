@@ -8,6 +8,12 @@ import { choice, clubAmong, numeric } from './cells';
 
 const [LOWEST, HIGHEST] = [fromTenths(MIN_PRICE_TENTHS), fromTenths(MAX_PRICE_TENTHS)];
 const PRICE = `The price must be from ${LOWEST.toFixed(1)} to ${HIGHEST.toFixed(1)}, in steps of 0.1.`;
+const Price = z.number(PRICE).min(LOWEST, PRICE).max(HIGHEST, PRICE).multipleOf(0.1, PRICE);
+
+const MemberNumber = MemberEntry.shape.memberNo.refine(
+  (text = '') => !/^\d([.,]\d+)?E\+\d+$/.test(text),
+  'The spreadsheet has rounded this number. Format its column as text.',
+);
 
 /** Only the address is always needed: a known member keeps whatever a row leaves empty. */
 export const memberCells = (clubs: Club[]) => ({
@@ -23,7 +29,7 @@ export const memberCells = (clubs: Club[]) => ({
   }).optional(),
   role: choice<Role>({ member: ['player'], captain: [], vice: ['vice-captain'], admin: [] }).optional(),
   status: choice<MemberStatus>({ approved: [], pending: [], rejected: [] }).optional(),
-  member_no: MemberEntry.shape.memberNo,
+  member_no: MemberNumber,
   photo_url: WebUrl.optional(),
-  price: numeric(z.number(PRICE).min(LOWEST, PRICE).max(HIGHEST, PRICE).multipleOf(0.1, PRICE)).optional(),
+  price: numeric(Price, /\p{Sc}|m$/giu).optional(),
 });

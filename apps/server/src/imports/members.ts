@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Member } from '@floodlit/league/accounts';
 import { fromTenths, toTenths } from '@floodlit/league/fantasy';
 import { gapsInRecord } from '@floodlit/league/office';
-import { and, eq } from 'drizzle-orm';
+import { lockAdmins } from '../accounts/editor';
 import { members } from '../accounts/tables';
 import type { Writing } from '../changes/changes';
 import { clubs } from '../clubs/tables';
@@ -74,12 +74,7 @@ async function save(writing: Writing, edits: Edit[]) {
 export const importMembers: Importer = async ({ rows, findings }, writing) => {
   const { db } = writing;
   // Every other change to a member takes this lock, so none can slip in between the reading and the saving.
-  await db
-    .select()
-    .from(members)
-    .where(and(eq(members.role, 'admin'), eq(members.status, 'approved')))
-    .orderBy(members.id)
-    .for('no key update');
+  await lockAdmins(db);
   const { season } = await readRules(db);
   const allClubs = await db.select().from(clubs);
   const known = await db.select().from(members);

@@ -21,6 +21,7 @@ const tidy = (cell: string) =>
     .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
     .replace(/\s+/g, ' ')
     .trim()
+    .replace(/^"([^"]*)"$/, '$1')
     .normalize();
 
 /** How many lines lie above the one that names the most columns. Negative if none names any. */

@@ -8,6 +8,7 @@ const oneLine = (label: string, maxLength: number) =>
   z
     .string(`${label} is required.`)
     .overwrite((text) => text.normalize().replace(/\s+/g, ' '))
+    .regex(/^\P{Cc}*$/u, `${label} has a character that can't be shown.`)
     .pipe(typedText(label, maxLength));
 
 export const ClubEntry = z.object({
