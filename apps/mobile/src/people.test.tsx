@@ -1,0 +1,87 @@
+import { idOf } from '@floodlit/client/__mocks__';
+import { colors } from '@floodlit/client/theme';
+import { leaderboardsOf, totalsOf } from '@floodlit/league/stats';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { refusal, stubServer } from '../jest/server';
+import { App } from './App';
+import { account } from './state';
+
+const kit = { primary: colors.cyan, secondary: colors.white, pattern: 'sash' };
+const [larkhill, ferry] = ['Larkhill', 'Ferry'].map((name, place) => ({
+  id: idOf(place + 1),
+  name,
+  shortName: name.slice(0, 3).toUpperCase(),
+  crestUrl: null,
+  kit,
+}));
+const [zoe, ana] = ['Zoë Hart', 'Ana Costa'].map((name, place) => ({
+  id: idOf(place + 11),
+  name,
+  gender: 'F',
+  clubId: larkhill.id,
+  position: 'DEF',
+  role: 'member',
+  photoUrl: null,
+}));
+const gameweeks = [
+  {
+    ...{ matchId: idOf(21), week: 3, playerId: zoe.id, clubId: ferry.id, opponentId: larkhill.id },
+    ...{ outcome: 'W', scored: 2, conceded: 0, started: true, appeared: true, cleanSheet: true },
+    ...{ goals: 2, assists: 0, ownGoals: 0, yellows: 1, red: true },
+  },
+];
+const record = { ...zoe, season: '2026/27', totals: totalsOf(gameweeks), gameweeks };
+
+async function press(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+async function openMore(routes) {
+  Object.assign(stubServer().routes, {
+    'GET /clubs': () => ({ clubs: [ferry, larkhill] }),
+    'GET /leaderboards': () => leaderboardsOf([record]),
+    'GET /players': () => ({ players: [ana, zoe], total: 2, next: null }),
+    [`GET /players/${zoe.id}`]: () => record,
+    ...routes,
+  });
+  render(<App />);
+  await screen.findByRole('button', { name: 'Sign in' });
+  await act(() => account.signIn({ email: 'robin@example.org', password: 'correct horse' }));
+  await press('tab', 'More');
+}
+
+afterEach(() => act(account.signOut));
+
+it("opens Leaderboards on the member's own gender, notes a board of zeros, and leads to a player", async () => {
+  await openMore();
+  await press('button', 'Leaderboards');
+  await press('tab', 'Assists');
+  expect(screen.getByText('No assists yet')).toBeOnTheScreen();
+  await press('tab', 'Goals');
+  await press('button', '1st, Zoë Hart, Larkhill. 2 goals, played 1');
+  expect(
+    await screen.findByLabelText(
+      'Week 3 against Larkhill. Won 2–0. 2 goals. 1 yellow card. Sent off. For FER, Clean sheet',
+    ),
+  ).toBeOnTheScreen();
+});
+
+it('says so when a listed player has since left', async () => {
+  await openMore();
+  await press('button', 'Directory');
+  await press('button', /^Ana Costa/);
+  expect(await screen.findByText('No such player')).toBeOnTheScreen();
+});
+
+it('searches the saved directory when the server fails, and says when that is only a part', async () => {
+  let answer = { players: [ana, zoe], total: 600, next: 'zoe' };
+  await openMore({ 'GET /players': () => answer });
+  await screen.findByRole('button', { name: 'Directory' });
+  answer = refusal(400, 'invalid', 'Not now.');
+  await press('button', 'Directory');
+  const search = await screen.findByLabelText('Search by name');
+  await act(async () => fireEvent.changeText(search, 'ZOE'));
+  expect(await screen.findByText('Only part of the directory is saved on this phone.')).toBeOnTheScreen();
+  expect(screen.getByTestId('directory-row')).toHaveTextContent(/Zoë Hart/);
+});

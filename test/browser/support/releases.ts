@@ -1,0 +1,35 @@
+import { cp, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { builtSites } from '@floodlit/dev/environment';
+import type { StandIn } from '@floodlit/dev/stand-in';
+import { createServer } from '@floodlit/server/server';
+
+/** As a build would: every script has a new name, and the page a new revision in the worker's list. */
+const renewed = (text: string) =>
+  text
+    .replace(/-([\da-f]{32}\.js)/g, '-next$1')
+    .replaceAll('revision:"', 'revision:"next')
+    .replace('<html ', '<html data-release="next" ');
+
+/** A second server on the stand-in's data, with a copy of the web build that `publish` replaces. */
+export async function serveReleases({ store, settings }: StandIn) {
+  const app = await mkdtemp(join(tmpdir(), 'floodlit-release-'));
+  await cp(String(builtSites().app), app, { recursive: true, filter: (file) => !/\.(br|gz)$/.test(file) });
+  const server = await createServer({ store, settings, sites: { app } });
+  return {
+    url: await server.listen({ host: settings.HOST, port: 0 }),
+    async publish() {
+      for (const name of await readdir(app, { recursive: true })) {
+        if (!/\.(js|html)$/.test(name)) continue;
+        const text = await readFile(join(app, name), 'utf8');
+        await rm(join(app, name));
+        await writeFile(join(app, renewed(name)), renewed(text));
+      }
+    },
+    async close() {
+      await server.close();
+      await rm(app, { recursive: true });
+    },
+  };
+}
