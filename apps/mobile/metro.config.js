@@ -13,4 +13,6 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
-module.exports = withServerCheck(withNativeWind(config, { input: './src/global.css', inlineRem: 16 }));
+module.exports = withServerCheck(
+  withNativeWind(config, { input: require.resolve('./src/global.css'), inlineRem: 16 }),
+);

@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer, type DocumentTitleOptions } from '@react-navigation/native';
 import { colors } from '@floodlit/client/theme';
-import { pendingScreen, signedOutScreens } from '../features/account';
+import { pendingScreen, signedOutScreens } from './areas/entrance';
+import { Errands } from './Errands';
 import { linking } from './links';
 import { MemberScreens } from './MemberScreens';
 import { Preloader } from './Preloader';
@@ -26,7 +27,11 @@ export function Navigation({ phase }: { phase: 'signedOut' | 'pending' | 'approv
       {phase === 'signedOut' && <Stack screens={signedOutScreens} />}
       {phase === 'pending' && <Stack screens={[pendingScreen]} />}
       {phase === 'approved' && <MemberScreens />}
-      {phase === 'approved' && <Preloader />}
+      {phase === 'approved' && (
+        <Preloader>
+          <Errands />
+        </Preloader>
+      )}
     </NavigationContainer>
   );
 }

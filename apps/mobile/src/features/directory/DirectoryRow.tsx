@@ -6,9 +6,11 @@ import { ClubLine } from '../../shared/football/ClubLine';
 import { OFFICES } from '../../shared/football/offices';
 import { Avatar, Pill } from '../../shared/ui';
 import { ListRow } from '../../shared/ui/ListRow';
+import { useIsNarrow } from '../../shared/useIsNarrow';
 
 export const DirectoryRow = memo(function DirectoryRow({ player, club }: { player: Player; club: Club }) {
   const open = useOpen();
+  const isNarrow = useIsNarrow();
   const position = POSITIONS[player.position];
   const office = OFFICES[player.role];
   return (
@@ -20,7 +22,7 @@ export const DirectoryRow = memo(function DirectoryRow({ player, club }: { playe
       leading={<Avatar name={player.name} photoUrl={player.photoUrl} size={40} />}
       trailing={
         <>
-          {office && <Pill label={player.role === 'captain' ? 'C' : 'VC'} />}
+          {office && !isNarrow && <Pill label={player.role === 'captain' ? 'C' : 'VC'} />}
           <Pill label={player.position} tone={position.tone} />
         </>
       }

@@ -3,11 +3,13 @@ import { View } from 'react-native';
 import { useOpen } from '../../shared/football';
 import { ClubLine } from '../../shared/football/ClubLine';
 import { Avatar, Gradient, Icon, Text, Touchable } from '../../shared/ui';
+import { useIsNarrow } from '../../shared/useIsNarrow';
 import { spokenLeader, unitFor, type LeaderProps } from './boards';
 
 export function LeaderCard({ isJoint, ...props }: LeaderProps & { isJoint: boolean }) {
   const { leader, club, board } = props;
   const open = useOpen();
+  const isNarrow = useIsNarrow();
   const color = colors[board.tone];
   return (
     <Touchable
@@ -20,12 +22,12 @@ export function LeaderCard({ isJoint, ...props }: LeaderProps & { isJoint: boole
       <Gradient
         direction="across"
         colors={[withAlpha(color, 0.17), withAlpha(color, 0)]}
-        className="flex-row items-center gap-3 p-4"
+        className="flex-row items-center gap-3 px-3 py-4"
       >
         <View>
-          <Avatar name={leader.name} photoUrl={leader.photoUrl} size={64} ring={board.tone} />
+          <Avatar name={leader.name} photoUrl={leader.photoUrl} size={isNarrow ? 48 : 64} ring={board.tone} />
           <View
-            className="absolute -bottom-1 -right-1 h-6 w-6 items-center justify-center rounded-full"
+            className="absolute -bottom-2 -right-1.5 h-6 w-6 items-center justify-center rounded-full"
             style={{ backgroundColor: color }}
           >
             <Text variant="caption" weight="heavy" tone="page" allowFontScaling={false}>
@@ -40,7 +42,7 @@ export function LeaderCard({ isJoint, ...props }: LeaderProps & { isJoint: boole
               {isJoint ? `joint ${board.honour}` : board.honour}
             </Text>
           </View>
-          <Text variant="section" numberOfLines={2}>
+          <Text variant={isNarrow ? 'body' : 'section'} weight="bold" numberOfLines={2}>
             {leader.name}
           </Text>
           <ClubLine club={club} large />

@@ -5,6 +5,7 @@ import { useOpen } from '../../shared/football';
 import { ClubLine } from '../../shared/football/ClubLine';
 import { Avatar, Text, Touchable } from '../../shared/ui';
 import { ColumnHeadings } from '../../shared/ui/ColumnHeadings';
+import { useIsNarrow } from '../../shared/useIsNarrow';
 import { spokenLeader, type Board, type LeaderProps } from './boards';
 
 const RANK = 'min-w-[1.5rem] text-center';
@@ -18,19 +19,24 @@ export const LeaderHeadings = ({ board }: { board: Board }) => (
 export const LeaderRow = memo(function LeaderRow({ isOwn, ...props }: LeaderProps & { isOwn: boolean }) {
   const { leader, club } = props;
   const open = useOpen();
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       testID="leader"
       label={spokenLeader(props)}
       onPress={() => open.player(leader.id)}
-      className={clsx('flex-row items-center gap-2 px-2 py-2.5', isOwn && 'bg-lime/13')}
+      className={clsx('flex-row items-center gap-1 px-2 py-2.5', isOwn && 'bg-lime/13')}
     >
       {isOwn && <View className="absolute inset-y-0 left-0 w-[3px] bg-lime" />}
       <Text variant="label" weight="semibold" tone={isOwn ? 'lime' : 'secondary'} className={RANK}>
         {leader.rank}
       </Text>
-      <Avatar name={leader.name} photoUrl={leader.photoUrl} />
-      <View className="flex-1 pl-1">
+      {!isNarrow && (
+        <View className="pr-2">
+          <Avatar name={leader.name} photoUrl={leader.photoUrl} />
+        </View>
+      )}
+      <View className="flex-1">
         <Text variant="label" weight="semibold" numberOfLines={2}>
           {leader.name}
         </Text>

@@ -1,9 +1,10 @@
 import type { ColorName } from '@floodlit/client/theme';
 import { leadsClub, type Member } from '@floodlit/league/accounts';
+import type { ScreenParams } from '../../shared/routing';
 import type { IconName } from '../../shared/ui';
 
 interface Entry {
-  screen: 'TeamAdmin' | 'Fantasy' | 'Leaderboards' | 'Directory' | 'Events' | 'Settings';
+  screen: keyof ScreenParams;
   title: string;
   detail: string;
   icon: IconName;

@@ -14,12 +14,15 @@ const COLUMNS = {
   Wk: 'min-w-[1.5rem] text-center',
   Opponent: 'flex-1',
   Result: 'min-w-[3.75rem] text-center',
-  G: 'min-w-[1rem] text-center',
-  A: 'min-w-[1rem] text-center',
+  G: 'min-w-5 text-center',
+  A: 'min-w-5 text-center',
   Cards: 'min-w-[2.25rem] text-center',
 };
 
-export const GameweekHeadings = () => <ColumnHeadings columns={COLUMNS} />;
+export function GameweekHeadings() {
+  const { Wk, Opponent, ...figures } = COLUMNS;
+  return <ColumnHeadings columns={useIsNarrow() ? { Wk, Opp: Opponent, ...figures } : COLUMNS} />;
+}
 
 function ResultBadge({ outcome, scored, conceded }: Appearance) {
   const { tone } = OUTCOMES[outcome];
@@ -77,12 +80,16 @@ export const GameweekRow = memo(function GameweekRow({ appearance, opponent, for
       testID="gameweek-row"
       label={`${spokenAppearance(appearance, opponent)}. ${note}`.trim()}
       onPress={() => navigation.navigate('Match', { id: appearance.matchId })}
-      className="flex-row items-center gap-2 px-2 py-1.5"
+      className="flex-row items-center gap-1 px-2 py-1.5"
     >
       <Text variant="label" weight="medium" tone="secondary" className={COLUMNS.Wk}>
         {appearance.week}
       </Text>
-      <Crest club={opponent} size={22} />
+      {!isNarrow && (
+        <View className="pr-1">
+          <Crest club={opponent} size={22} />
+        </View>
+      )}
       <View className="flex-1">
         <Text variant="label" weight="semibold" numberOfLines={1}>
           {isNarrow ? opponent.shortName : opponent.name}

@@ -3,6 +3,9 @@ import { View } from 'react-native';
 import { POSITIONS } from '../../shared/football';
 import { OFFICES } from '../../shared/football/offices';
 import { Avatar, Pill, Text } from '../../shared/ui';
+import { useIsNarrow } from '../../shared/useIsNarrow';
+
+const LONG_NAME = 20;
 
 interface Props {
   player: Pick<Member, 'name' | 'photoUrl' | 'position' | 'role'>;
@@ -10,16 +13,18 @@ interface Props {
 }
 
 export function PlayerIdentity({ player: { name, photoUrl, position, role }, large }: Props) {
+  const isTight = useIsNarrow() || name.length > LONG_NAME;
+  const [roomy, tight] = large ? (['title', 'section'] as const) : (['figure', 'body'] as const);
   return (
-    <View className="shrink grow flex-row items-center gap-4">
+    <View className="shrink grow flex-row items-center gap-3">
       <Avatar
         name={name}
         photoUrl={photoUrl}
-        size={large ? 80 : 64}
+        size={(large ? 80 : 64) - (isTight ? 16 : 0)}
         ring={position ? POSITIONS[position].tone : 'lime'}
       />
       <View className="flex-1 gap-1.5">
-        <Text variant={large && name.length <= 20 ? 'title' : 'figure'} numberOfLines={3}>
+        <Text variant={isTight ? tight : roomy} weight="heavy">
           {name}
         </Text>
         <View className="flex-row flex-wrap gap-1.5">

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '../ui';
+import { useIsNarrow } from '../useIsNarrow';
 
 interface Props {
   title: ReactNode;
@@ -27,6 +28,10 @@ function BackButton() {
 /** Clears the status bar itself, so that a gradient around it reaches the top of the screen. */
 export function Header({ title, subtitle, aside, back, centered, compact }: Props) {
   const { top } = useSafeAreaInsets();
+  // Where room is short, the title shrinks and a note beside it moves under it, so that no word is broken.
+  const isCrowded = useIsNarrow() && (back || typeof aside === 'string');
+  const tucked = isCrowded && typeof aside === 'string' && !subtitle ? aside : undefined;
+  const largest = isCrowded ? 'figure' : 'title';
   const align = centered ? 'text-center' : undefined;
   return (
     <View style={{ paddingTop: Math.max(top, 8) }}>
@@ -36,7 +41,7 @@ export function Header({ title, subtitle, aside, back, centered, compact }: Prop
           {typeof title === 'string' ? (
             <Text
               role="heading"
-              variant={subtitle || centered || compact ? 'section' : 'title'}
+              variant={subtitle || centered || compact ? 'section' : largest}
               numberOfLines={2}
               className={align}
             >
@@ -45,16 +50,16 @@ export function Header({ title, subtitle, aside, back, centered, compact }: Prop
           ) : (
             title
           )}
-          {subtitle ? (
+          {subtitle || tucked ? (
             <Text variant="caption" tone="secondary" numberOfLines={2} className={align}>
-              {subtitle}
+              {tucked ?? subtitle}
             </Text>
           ) : null}
         </View>
         <View className={clsx('max-w-[40%] flex-row items-center justify-end', centered && 'min-w-6')}>
           {typeof aside === 'string' ? (
             <Text variant="label" tone="secondary" numberOfLines={2} className="shrink text-right">
-              {aside}
+              {!tucked && aside}
             </Text>
           ) : (
             aside

@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { colors, tintOf, type ColorName } from '@floodlit/client/theme';
+import type { ColorName } from '@floodlit/client/theme';
 import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -31,11 +32,7 @@ export function ListRow(props: Props) {
       className={clsx('flex-row items-center gap-3 py-2.5 pl-3 pr-2', divided && 'border-t border-raised')}
       {...touch}
     >
-      {icon && (
-        <View className="rounded-xl p-2.5" style={{ backgroundColor: tintOf(colors[tone]) }}>
-          <Icon name={icon} tone={tone} />
-        </View>
-      )}
+      {icon && <IconTile icon={icon} tone={tone} />}
       {leading}
       <View className="flex-1">
         <Text weight="semibold" numberOfLines={2}>

@@ -21,7 +21,7 @@ export function UnderlineTabs<Key extends string>({ tabs, selected, onSelect }: 
               label={label}
               aria-selected={key === selected}
               onPress={() => onSelect(key)}
-              className="grow items-center justify-center px-3"
+              className="grow items-center justify-center px-2"
               style={tabs.length === 2 ? { flexBasis: 0 } : undefined}
             >
               <Text variant="label" weight="semibold" tone={key === selected ? 'lime' : 'secondary'}>

@@ -1,0 +1,23 @@
+import { defineScreen } from '../../shared/routing';
+import { later } from '../later';
+
+declare module '../../shared/routing' {
+  interface ScreenParams {
+    SignIn: undefined;
+    RequestCode: { email: string };
+    NewPassword: { email: string };
+    Pending: undefined;
+  }
+}
+
+export const signedOutScreens = [
+  defineScreen({ name: 'SignIn', title: 'Sign in', component: later('SignInScreen') }),
+  defineScreen({ name: 'RequestCode', title: 'Reset password', component: later('RequestCodeScreen') }),
+  defineScreen({ name: 'NewPassword', title: 'New password', component: later('NewPasswordScreen') }),
+];
+
+export const pendingScreen = defineScreen({
+  name: 'Pending',
+  title: 'Your membership',
+  component: later('PendingScreen'),
+});
