@@ -1,8 +1,6 @@
-import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { SEEDED } from '../matches/examples.test-kit';
 import { difficultyOf, ratedFixtures } from './difficulty';
-import { anySeason, CLUBS, matchOn } from './seasons.test-kit';
+import { CLUBS, forAnySeason, matchOn } from './seasons.test-kit';
 import { tableOf } from './standings';
 import { weeksOf } from './weeks';
 
@@ -11,10 +9,9 @@ const LAST_BEATS_FIRST = matchOn(-7, { status: 'signed', homeId: 'P', awayId: 'A
 const ratingsDown = (rows) => rows.map(({ clubId }) => difficultyOf(rows, clubId)).join('');
 
 test('once a result is signed, ratings fall from 5 to 1 down any table', () => {
-  const property = fc.property(anySeason, (matches) => {
+  forAnySeason((matches) => {
     expect(ratingsDown(tableOf(CLUBS, [LAST_BEATS_FIRST, ...matches]))).toBe('5554443333222111');
   });
-  fc.assert(property, SEEDED);
 });
 
 test('until then, every rating is 3', () => {

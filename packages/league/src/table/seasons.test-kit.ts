@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { Stage, type Match } from '../matches';
-import { aMatch, isoAfter } from '../matches/examples.test-kit';
+import { aMatch, isoAfter, SEEDED } from '../matches/examples.test-kit';
 
 export const DAY_MINUTES = 24 * 60;
 
@@ -19,7 +19,7 @@ export function matchOn(day: number, fields: Partial<Match> = {}) {
 }
 
 /** Matches of every status, a day apart and in order. Low scores make ties common. */
-export const anySeason = fc
+const anySeason = fc
   .array(
     fc.record({
       sides: fc.shuffledSubarray(CLUBS, { minLength: 2, maxLength: 2 }),
@@ -40,3 +40,6 @@ export const anySeason = fc
       }),
     ),
   );
+
+export const forAnySeason = (check: (season: Match[]) => void) =>
+  fc.assert(fc.property(anySeason, check), { ...SEEDED, numRuns: 100 });

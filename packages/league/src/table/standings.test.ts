@@ -1,14 +1,11 @@
 import { sumBy } from 'es-toolkit/math';
-import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { SEEDED } from '../matches/examples.test-kit';
-import { anySeason, CLUBS, matchOn } from './seasons.test-kit';
+import { CLUBS, forAnySeason, matchOn } from './seasons.test-kit';
 import { goalDifference, tableOf } from './standings';
 
 const signed = (homeId, homeGoals, awayGoals, awayId, day = 0, week = 1) =>
   matchOn(day, { status: 'signed', homeId, homeGoals, awayGoals, awayId, week });
 const rowOf = (matches, id) => tableOf(CLUBS, matches).find(({ clubId }) => clubId === id);
-const forAnySeason = (check) => fc.assert(fc.property(anySeason, check), { ...SEEDED, numRuns: 100 });
 
 test('a win is worth 3 points, a draw 1 and a loss none', () => {
   const matches = [signed('A', 2, 1, 'B'), signed('C', 3, 3, 'A', 7), signed('D', 4, 0, 'A', 14)];

@@ -3,12 +3,13 @@ import { expect, test } from 'vitest';
 import { isOver } from '../matches';
 import { after, SEEDED } from '../matches/examples.test-kit';
 import { resultsOf } from './results';
-import { anySeason, DAY_MINUTES, matchOn } from './seasons.test-kit';
+import { DAY_MINUTES, forAnySeason, matchOn } from './seasons.test-kit';
 import { comingWeeks, currentWeek, weeksOf } from './weeks';
 
 const LONDON = 'Europe/London';
 
-const round = (week, day, status) => [0, 1, 2, 3].map((hour) => matchOn(day + hour / 24, { week, status }));
+const round = (week, day, status = 'scheduled') =>
+  [0, 1, 2, 3].map((hour) => matchOn(day + hour / 24, { week, status }));
 const [FIRST, SECOND, TONIGHT, NEXT] = [
   round(1, -14, 'signed'),
   round(2, -7, 'signed'),
@@ -78,9 +79,8 @@ test('results run newest first, and a postponed match stands where it was played
 });
 
 test('results hold every past match once', () => {
-  const property = fc.property(anySeason, (season) => {
+  forAnySeason((season) => {
     const listed = resultsOf(season).flatMap(({ matches }) => matches.map(({ id }) => id));
     expect(listed.reverse()).toEqual(season.filter(isOver).map(({ id }) => id));
   });
-  fc.assert(property, SEEDED);
 });

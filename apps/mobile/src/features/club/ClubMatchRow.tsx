@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Crest, FixtureRow, ResultPill, useMatchLink, useOpponents } from '../../shared/football';
 import { Text } from '../../shared/ui';
 import { ListRow } from '../../shared/ui/ListRow';
+import { useIsNarrow } from '../../shared/useIsNarrow';
 import { useLeague, useNewest } from '../../state';
 
 function Caveat({ match: { status, awardReason } }: { match: Match }) {
@@ -22,32 +23,41 @@ export const ClubMatchRow = memo(function ClubMatchRow(props: { match: Match; cl
   const match = useNewest(props.match);
   const clubs = useOpponents(match);
   const link = useMatchLink(match, clubs);
+  const isNarrow = useIsNarrow();
   if (isInPlay(match)) return <FixtureRow match={match} />;
 
   const isAtHome = match.homeId === props.clubId;
   const opponent = isAtHome ? clubs.away : clubs.home;
-  const day = dayLabel(kickoffOf(match), timeZone);
+  const when = (
+    <Text variant="caption" tone="secondary">
+      Week {match.week} · {dayLabel(kickoffOf(match), timeZone)}
+    </Text>
+  );
+  const state = isOver(match) ? (
+    <>
+      <ResultPill match={match} clubId={props.clubId} />
+      <Caveat match={match} />
+    </>
+  ) : (
+    <>
+      <Text weight="bold">{timeLabel(match.scheduledKickoff, timeZone)}</Text>
+      <Text variant="caption" tone="secondary">
+        Arena {match.arena}
+      </Text>
+    </>
+  );
   return (
     <ListRow
       {...link}
       leading={<Crest club={opponent} size={36} />}
       title={`${isAtHome ? 'v' : 'at'} ${opponent.name}`}
-      detail={`Week ${match.week} · ${day}`}
-      trailing={
-        isOver(match) ? (
-          <View className="items-center gap-0.5">
-            <ResultPill match={match} clubId={props.clubId} />
-            <Caveat match={match} />
-          </View>
-        ) : (
-          <View className="items-end">
-            <Text weight="bold">{timeLabel(match.scheduledKickoff, timeZone)}</Text>
-            <Text variant="caption" tone="secondary">
-              Arena {match.arena}
-            </Text>
-          </View>
-        )
+      detail={
+        <>
+          {when}
+          {isNarrow && <View className="flex-row flex-wrap items-center gap-x-2 pt-1">{state}</View>}
+        </>
       }
+      trailing={!isNarrow && <View className="items-center gap-0.5">{state}</View>}
     />
   );
 });

@@ -70,7 +70,7 @@ function ClubView({ club }: { club: Club }) {
     <ListScreen
       header={
         <ClubGlow club={club}>
-          <Header back title="Club" subtitle={`Season ${league.season}`} />
+          <Header back compact title="Club" aside={`Season ${league.season}`} />
         </ClubGlow>
       }
       hero={
@@ -101,7 +101,7 @@ export function ClubScreen({ route }: ScreenProps<'Club'>) {
   const club = useRead(clubRoutes.list).data?.clubs.find((listed) => listed.id === id) ?? profile.data;
   if (club) return <ClubView key={id} club={club} />;
   return (
-    <Screen header={<Header back centered title="Club" />}>
+    <Screen header={<Header back compact title="Club" />}>
       {isRefusedWith(profile.error, 400, 404) ? (
         notFound
       ) : (

@@ -39,7 +39,7 @@ export function ClubSummary({ club }: { club: Club }) {
             <StatTile label="Lost" value={standing.lost} />
           </View>
           <Text variant="caption" tone="secondary" className="text-center">
-            Scored {standing.goalsFor} · Conceded {standing.goalsAgainst} · Signed results
+            Goals: {standing.goalsFor} scored, {standing.goalsAgainst} conceded
           </Text>
         </View>
       )}
