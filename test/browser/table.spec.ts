@@ -54,7 +54,7 @@ test('on a small phone, an open table follows a signed result, and leads to diff
   await expect(page.getByText('The league set this score: Abandoned')).toBeVisible();
 });
 
-test('Home and Match open the clubs and players that they name', async ({ open, arenaA }) => {
+test('Home and Match open the alerts, and the clubs and players that they name', async ({ open, arenaA }) => {
   const [scorer, provider] = arenaA.home.starters;
   await arenaA.goal('home', { playerId: scorer.id, assistId: provider.id });
   const page = await open('member');
@@ -66,12 +66,14 @@ test('Home and Match open the clubs and players that they name', async ({ open, 
 
   const ownClub = page.getByRole('button', { name: /^Larkhill Rovers\. \d+\w\w, \d+ points\. Form/ });
   await expect(ownClub).toContainText('of 16');
+  await visit(button(page, 'Alerts'), '/app/settings');
   await ownClub.click();
   const keeper = arenaA.home.squad.find(({ position }) => position === 'GK');
   await visit(page.getByRole('button', { name: keeper.name }), `/app/player/${keeper.id}`);
   await tab(page, 'Fixtures').click();
   await page.getByRole('button', { name: 'Live, Arena A' }).click();
 
+  await visit(button(page, 'Alerts'), '/app/settings');
   await visit(button(page, arenaA.away.name), `/app/club/${arenaA.away.id}`);
   await page.getByTestId('timeline-event').click();
   await visit(button(page, `${provider.name}, Assist`), `/app/player/${provider.id}`);

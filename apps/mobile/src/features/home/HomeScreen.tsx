@@ -1,9 +1,21 @@
 import { useWithClubs } from '../../shared/football';
-import { Header, Screen } from '../../shared/frame';
+import { AlertsButton, Header, Screen } from '../../shared/frame';
 import { QueryView, Skeleton, Wordmark } from '../../shared/ui';
 import { useMatchday } from '../../state';
 import { AccountButton } from '../account';
 import { MatchdayView } from './MatchdayView';
+
+const header = (
+  <Header
+    title={<Wordmark />}
+    aside={
+      <>
+        <AlertsButton />
+        <AccountButton />
+      </>
+    }
+  />
+);
 
 const skeleton = (
   <>
@@ -18,7 +30,7 @@ const skeleton = (
 export function HomeScreen() {
   const matchday = useWithClubs(useMatchday());
   return (
-    <Screen header={<Header title={<Wordmark />} aside={<AccountButton />} />} onRefresh={matchday.refetch}>
+    <Screen header={header} onRefresh={matchday.refetch}>
       <QueryView query={matchday} skeleton={skeleton}>
         {(data) => <MatchdayView matchday={data} />}
       </QueryView>

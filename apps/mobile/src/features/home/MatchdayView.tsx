@@ -6,6 +6,7 @@ import { FixtureList } from '../../shared/football';
 import { EmptyState, SectionHeading } from '../../shared/ui';
 import { useIsOffline, useLeague, useMember } from '../../state';
 import { agendaOf } from './agenda';
+import { CaptainDue } from './CaptainDue';
 import { LastSynced, useSyncTime } from './LastSynced';
 import { NextFixtureCard, NextFixtureHero } from './NextFixture';
 import { OwnClubCard } from './OwnClubCard';
@@ -56,6 +57,7 @@ export function MatchdayView({ matchday }: { matchday: Matchday }) {
   return (
     <View className="-mt-1 gap-4">
       <LiveNow matches={matchday.live} />
+      <CaptainDue />
       {next && (
         <Section title="Next fixture" aside={weekOf([next])}>
           {isQuiet ? <NextFixtureHero match={next} /> : <NextFixtureCard match={next} />}

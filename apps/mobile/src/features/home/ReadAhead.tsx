@@ -1,9 +1,7 @@
 import { matchRoutes } from '@floodlit/league/matches';
 import { tableRoutes } from '@floodlit/league/table';
-import { useEffect, useState } from 'react';
+import { useHasPainted } from '../../shared/useHasPainted';
 import { useRead } from '../../state';
-
-const SETTLE_MS = 300;
 
 function Reads() {
   useRead(tableRoutes.table);
@@ -16,10 +14,5 @@ function Reads() {
  * opened, and as new as "last synced" says.
  */
 export function ReadAhead() {
-  const [hasSettled, setHasSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasSettled(true), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return hasSettled && <Reads />;
+  return useHasPainted() && <Reads />;
 }

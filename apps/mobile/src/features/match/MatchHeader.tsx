@@ -1,14 +1,25 @@
 import { dayLabel } from '@floodlit/league/calendar';
 import { kickoffOf, type Match } from '@floodlit/league/matches';
+import { View } from 'react-native';
 import { KitGradient, type Opponents } from '../../shared/football';
-import { Header } from '../../shared/frame';
+import { AlertsButton, Header } from '../../shared/frame';
 import { useLeague } from '../../state';
 
 export function MatchHeader({ match, clubs }: { match: Match; clubs: Opponents }) {
   const day = dayLabel(kickoffOf(match), useLeague().timeZone);
   return (
     <KitGradient clubs={clubs}>
-      <Header back centered title={`Arena ${match.arena}`} subtitle={`Week ${match.week} · ${day}`} />
+      <Header
+        back
+        centered
+        title={`Arena ${match.arena}`}
+        subtitle={`Week ${match.week} · ${day}`}
+        aside={
+          <View className="-ml-2 -mr-3">
+            <AlertsButton />
+          </View>
+        }
+      />
     </KitGradient>
   );
 }

@@ -1,3 +1,4 @@
+export * from './AlertsButton';
 export * from './CrashGuard';
 export { RAISED_TAB_OVERHANG } from './Frame';
 export * from './Header';
