@@ -1,21 +1,30 @@
 // Bundles the server with its libraries, at the versions that the lockfile names and the tests ran on.
-import { readFileSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import { build } from 'esbuild';
 import listLicences from 'esbuild-plugin-license';
+
+// As deep as src/database and src/package, whose paths to the package's other files therefore hold.
+const outdir = 'apps/server/dist/bin';
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 const noticeOf = ({ packageJson: { name, version, license }, licenseText }) =>
   `${name} ${version} (${license})\n\n${licenseText}`;
 
+rmSync(outdir, { recursive: true, force: true });
 await build({
   entryPoints: { floodlit: 'apps/server/src/main.ts' },
-  // As deep as src/database and src/package, whose paths to the package's other files therefore hold.
-  outdir: 'apps/server/dist/bin',
+  outdir,
   bundle: true,
   platform: 'node',
   target: 'node20',
   format: 'esm',
+  // Node keeps a script's text in memory, so it is kept short. Names stay, for stack traces.
+  splitting: true,
+  minifySyntax: true,
+  minifyWhitespace: true,
+  lineLimit: 200,
+  legalComments: 'external',
   external: Object.keys(dependencies),
   // The CommonJS libraries inside require Node's own modules.
   banner: { js: "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);" },
@@ -25,5 +34,4 @@ await build({
       thirdParty: { output: { file: 'licences.txt', template: (all) => all.map(noticeOf).join('\n\n') } },
     }),
   ],
-  logLevel: 'info',
 });

@@ -14,6 +14,9 @@ const WHO_MAY_CALL: Record<Access, string> = {
   admin: 'An approved league admin.',
 };
 
+/** Options for a public route that is no part of the API. */
+export const UNLISTED = { config: { access: 'public' }, schema: { hide: true } } as const;
+
 const REFUSAL = ErrorAnswer.describe('A refusal or a failure. Its message is fit to show a member.');
 
 const describeRoute: SwaggerTransform = ({ schema, ...operation }) => {
@@ -43,7 +46,7 @@ export async function serveOpenApi(app: FastifyInstance) {
     transform: describeRoute,
   });
   let document: Promise<PreparedAnswer> | undefined;
-  app.get('/openapi.json', { compress: false }, async (request, reply) =>
+  app.get('/openapi.json', { ...UNLISTED, compress: false }, async (request, reply) =>
     sendPrepared(await (document ??= prepareAnswer(app.swagger())), request, reply),
   );
 }

@@ -3,6 +3,7 @@ import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { SITE_HEADERS } from './headers';
+import { UNLISTED } from './openapi';
 import { notFound } from './refusal';
 
 /** Folders of built files, by the path under which each is served. */
@@ -15,11 +16,11 @@ export interface Sites {
 const NAMED_BY_CONTENT = /^\/\w+\/(_expo\/static|assets)\//;
 
 export function serveSites(app: FastifyInstance, sites: Sites) {
-  app.get('/', (_request, reply) => reply.redirect('/app/'));
+  app.get('/', UNLISTED, (_request, reply) => reply.redirect('/app/'));
   for (const name of ['app', 'console'] as const) {
     const root = sites[name];
     if (!root) continue;
-    app.get(`/${name}`, (_request, reply) => reply.redirect(`/${name}/`));
+    app.get(`/${name}`, UNLISTED, (_request, reply) => reply.redirect(`/${name}/`));
     app.register(
       async (site) => {
         site.addHook('onSend', async ({ url }, reply) => {
