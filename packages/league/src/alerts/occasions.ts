@@ -24,7 +24,7 @@ const reminderOf = (match: Match) =>
   forBothClubs(match, 't10', `${match.id}:${Date.parse(match.scheduledKickoff)}`);
 
 function occasionsOf(match: Match, event: MatchEvent): Occasion[] {
-  const as = (kind: AlertKind) => ({ ...forBothClubs(match, kind, event.id), event });
+  const as = (kind: AlertKind) => ({ ...forBothClubs(match, kind, `${event.id}:${event.clubId}`), event });
   if (!isGoal(event)) return [as('cards')];
   return [
     { ...as('goalFor'), clubIds: [event.clubId] },
@@ -47,14 +47,14 @@ function onlyIn(match: Snapshot, other: Snapshot) {
 /** The alerts that a change to a match causes. Corrections and walkovers cause none. */
 export function occasionsCaused(before: Snapshot, after: Snapshot) {
   return onlyIn(after, before).filter(({ kind, event }) => {
-    if (kind === 't10') return false;
+    if (kind === 't10' || before.events.some(({ id }) => id === event?.id)) return false;
     if (isInPlay(before) || isInPlay(after)) return true;
     if (!event || !after.fulltimeAt) return false;
     return Date.parse(event.recordedAt) - Date.parse(after.fulltimeAt) <= LATE_ENTRY_MS;
   });
 }
 
-/** The keys of the alerts that a change makes untrue: a deleted event's, an undone whistle's, a moved match's. */
+/** The keys of the alerts that a change makes untrue: a deleted or reassigned event's, an undone whistle's, a moved match's. */
 export const keysWithdrawn = (before: Snapshot, after: Snapshot) =>
   onlyIn(before, after).map(({ key }) => key);
 
