@@ -1,5 +1,7 @@
 import { deskRoutes } from '@floodlit/league/desk';
 import { matchRoutes } from '@floodlit/league/matches';
+import { tableRoutes } from '@floodlit/league/table';
+import { fantasyLocks } from '@floodlit/server/fantasy/tables';
 import { expect } from 'vitest';
 import { FIXTURES, test } from './support';
 
@@ -76,6 +78,20 @@ test('a match that has started, or that the admin moved or awarded, is left alon
     ...Array(3).fill('kept: The admin moved this match.'),
   ]);
   expect(await fingerprint()).toEqual(before);
+});
+
+test('a result counts in the table at once, and a new date reopens no fantasy week', async ({
+  imports,
+  member,
+  league,
+  db,
+}) => {
+  const leader = async () => (await member.call(tableRoutes.table)).rows[0];
+  expect(await leader()).toMatchObject({ points: 0 });
+  await imports.apply('fixtures', [FIXTURES, '1,2020-01-02,19:00,A,Birch,Dover,2,0']);
+  expect(await leader()).toMatchObject({ clubId: league.away.id, points: 3 });
+  await imports.apply('fixtures', [FIXTURES, '1,2999-01-02,19:00,A,Birch,Dover']);
+  expect(await db.select().from(fantasyLocks)).toMatchObject([{ week: 1, at: '2020-01-02T19:00:00.000Z' }]);
 });
 
 test('dates and times may be spelt in many ways', async ({ imports }) => {

@@ -2,10 +2,14 @@ import { sql, type Column } from 'drizzle-orm';
 import { customType, text } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
 
+const inUtc = (moment: string) => new Date(moment).toISOString();
+
 /** A moment, read and written as the ISO string that the contract uses. */
 export const instant = customType<{ data: string; driverData: string }>({
   dataType: () => 'timestamp (3) with time zone',
-  fromDriver: (value) => new Date(value).toISOString(),
+  // ISO 8601 allows offsets that PostgreSQL refuses.
+  toDriver: inUtc,
+  fromDriver: inUtc,
 });
 
 /** Text typed as one of the contract's enums. */

@@ -37,6 +37,8 @@ function readDate(text: string): WrittenDate | undefined {
     statedParts(reader, spelt, ['year', 'month', 'day'])?.join('-'),
   );
   if (!dayFirst || !monthFirst || !/^2\d{3}-/.test(dayFirst)) return undefined;
+  // The reader would take the slip 2026-13-01 for 13 January.
+  if (Number(/^\D*\d{4}\W(\d+)/.exec(text)?.[1]) > 12) return undefined;
   return { text, readings: { 'day-first': dayFirst, 'month-first': monthFirst } };
 }
 

@@ -6,6 +6,7 @@ import { clubs } from '../clubs/tables';
 import { insertMany, updateMany } from '../database/bulk';
 import { isAmong } from '../database/columns';
 import type { Database } from '../database/store';
+import { keepLocks } from '../fantasy/locks';
 import type { MatchChange } from '../matches/editor';
 import { NEXT_REV } from '../matches/revs';
 import { matches } from '../matches/tables';
@@ -91,6 +92,7 @@ export const importFixtures: Importer = async (upload, { db, announce }) => {
   }
 
   return async () => {
+    await keepLocks(db);
     await insertMany(db, matches, added);
     await updateMany(db, matches, changed);
     await db

@@ -2,6 +2,7 @@ import { toTenths } from '@floodlit/league/fantasy';
 import { isInPlay, isProvisional } from '@floodlit/league/matches';
 import type { SeasonRules } from '@floodlit/league/office';
 import { and, eq } from 'drizzle-orm';
+import { lockAdmins } from '../accounts/editor';
 import { members } from '../accounts/tables';
 import type { Writing } from '../changes/changes';
 import { fantasyTeams } from '../fantasy/tables';
@@ -37,6 +38,8 @@ export async function saveRules(writing: Writing, rules: SeasonRules) {
       );
     }
   }
+  // A new name reaches every member's row, and whoever changes members takes this lock first.
+  await lockAdmins(db);
   await db.update(seasons).set(after).where(eq(seasons.name, before.name));
   await db
     .update(matches)
@@ -64,6 +67,7 @@ export async function startSeason(writing: Writing, season: string) {
   }
   await db.update(seasons).set({ isCurrent: false }).where(eq(seasons.name, old.season));
   await db.insert(seasons).values(asRow({ ...old, season }));
+  await lockAdmins(db);
   await db.update(members).set({ season });
   return { ...old, season };
 }
