@@ -1,0 +1,83 @@
+import type { Route } from '@floodlit/league/api';
+import { importTemplate, type ImportKind } from '@floodlit/league/imports';
+import fc from 'fast-check';
+import { PASSWORD, type seedSmallLeague } from '../support/league';
+import { damaged, valuesFor, type Known } from './values';
+
+export interface Scene {
+  league: Awaited<ReturnType<typeof seedSmallLeague>>;
+  matchIds: Record<'coming' | 'live' | 'ended', string>;
+  fantasyTeamId: string;
+  refreshToken: string;
+}
+
+/** For records whose id the caller makes. There are few, so that later calls find what earlier ones made. */
+export const MADE_IDS = ['00000000-0000-4000-8000-000000000001', '00000000-0000-4000-8000-000000000002'];
+
+const idsOf = (records: { id: string }[]) => records.map(({ id }) => id);
+
+/** Real ids and the like, which take a call past the 404s. */
+function knownAt(path: string, { league, matchIds, fantasyTeamId, refreshToken }: Scene): Known {
+  const [home, away] = [idsOf(league.home.squad), idsOf(league.away.squad)];
+  const clubIds = idsOf([league.home, league.away]);
+  const matchesFavouring = (likeliest: string) => [
+    ...Array<string>(4).fill(likeliest),
+    ...Object.values(matchIds),
+  ];
+  const byName: [RegExp, unknown[]][] = [
+    [/^id .*matches.*(events|whistles|substitutions|check-ins)/, matchesFavouring(matchIds.live)],
+    [/^id .*matches.*(signoff|award|lineups)/, matchesFavouring(matchIds.ended)],
+    [/^id .*matches/, matchesFavouring(matchIds.coming)],
+    [/^id .*fantasy.teams/, [fantasyTeamId]],
+    [/^week .fantasy.team$/, [3]],
+    [/^version/, [1, 1, 2]],
+    [/^(home|away)Goals/, [0, 0, 1]],
+    [/^id .*clubs|^clubId/, clubIds],
+    // Not the callers' own accounts, or they would soon be locked out.
+    [/^id .*members/, [home[4], away[1], league.pending.id, ...MADE_IDS]],
+    [/^id .*events|^(event|sub|write)Id/, MADE_IDS],
+    [/^(off|out|captain)Id/, home.slice(1, 7)],
+    [/^onId/, home.slice(7)],
+    [/^inId/, away.slice(2)],
+    [/^(id|\w+Id) /, [...home, away[1], league.rejected.id, league.admin.id]],
+    [/^starters \//, [home.slice(0, 7), away.slice(0, 7)]],
+    [/^bench \//, [home.slice(7), []]],
+    [
+      /^players \/fantasy/,
+      [
+        [...home, ...away.slice(0, 2)],
+        [...home, ...away.slice(5, 7)],
+      ],
+    ],
+    [/^(starters|bench) item/, home],
+    [/^email/, [league.vice.email, league.pending.email, 'new@example.com']],
+    [/^password/, [PASSWORD]],
+    [/^code/, ['12345678']],
+    [/^refreshToken/, [refreshToken]],
+    [/^fantasyBudget/, [100]],
+    [/^squadSize/, [11]],
+    [/^shortName/, ['ELM']],
+    [/^(primary|secondary)/, ['#12abEF']],
+  ];
+  return (field) => byName.find(([name]) => name.test(`${field} ${path}`))?.[1] ?? [];
+}
+
+// A URL can't hold half a surrogate pair, and only an object has parameters.
+const inUrl = (values: unknown) =>
+  Object.fromEntries(
+    Object.entries(typeof values === 'object' ? (values ?? {}) : {})
+      .filter(([, value]) => value !== undefined)
+      .map(([name, value]) => [name, Buffer.from(String(value)).toString()]),
+  );
+
+export function callsTo({ path, params, query, body, fileType }: Route, scene: Scene) {
+  const known = knownAt(path, scene);
+  const texts = fileType
+    ? damaged(damaged(fc.constant(importTemplate(path.split('/').at(-1) as ImportKind))))
+    : body && valuesFor(body, known).map((value) => JSON.stringify(value) ?? '');
+  return fc.record({
+    params: params ? valuesFor(params, known).map(inUrl) : fc.constant(undefined),
+    query: query ? valuesFor(query, known).map(inUrl) : fc.constant(undefined),
+    body: texts ? damaged(texts) : fc.constant(undefined),
+  });
+}
