@@ -18,6 +18,7 @@ const SAVINGS = {
   'old Mac line ends': Buffer.from(PLAIN.replaceAll('\n', '\r')),
   'a title': Buffer.from(`Clubs, by name\n\n${SEMICOLONS}`),
   "Excel's separator line": Buffer.from(`sep=;\n${SEMICOLONS}`),
+  'repeated headings': Buffer.from(`${PLAIN}name,short_name\n`),
   'empty rows': Buffer.from(SEMICOLONS.replaceAll('\r\n', '\r\n\r\n;\r\n')),
   'other headings, order, case and spaces': Buffer.from(
     'Short Name ,NAME,,\n "mff" ,Malmö\u00a0 FF ,,\nzoë,"Zoë,\nAnn & Co",,',
@@ -35,7 +36,7 @@ test('a file gives the same clubs however a spreadsheet saved it', async ({ impo
 });
 
 test('an accent far into a file is read rightly', async ({ imports }) => {
-  const text = `name,short_name,notes\nElm,ELM,${'-'.repeat(500_000)}\nMalmö FF,MFF,`;
+  const text = `name,short_name,notes\nElm,ELM,${`\n${' '.repeat(99)}`.repeat(5_000)}\nMalmö FF,MFF,`;
   for (const encoding of ['latin1', 'utf8']) {
     expect(await imports.preview('clubs', Buffer.from(text, encoding))).toMatchObject({
       rows: [{ label: 'Elm' }, { label: 'Malmö FF' }],
@@ -112,7 +113,8 @@ test('what is not a table of the right kind is refused, with the reason', async 
     [['name,short_name', 'Elm, FC,ELM'], 'Row 2: “ELM” is past the last heading.'],
     [['name,short_name', '#REF!,ELM'], "is a formula's error"],
     [['name,short_name', ...Array(MAX_IMPORT_ROWS.clubs + 1).fill('Elm,ELM')], 'at most 200 rows'],
-    [[`name,short_name${',x'.repeat(199)}`, 'Elm,ELM'], 'at most 200 columns'],
+    [['name,short_name', '"'.repeat(20_001)], 'at most 20,000 characters in a line'],
+    [['name,short_name', '\n'.repeat(100_000)], 'at most 100,000 lines'],
   ]) {
     expect((await imports.send('clubs', file)).body.message).toContain(reason);
   }

@@ -5,7 +5,8 @@ import { columnFinder } from './headings';
 import { textOf } from './text';
 
 const MAX_TITLE_ROWS = 30;
-const MAX_COLUMNS = 200;
+const MAX_LINES = 100_000;
+const MAX_LINE_LENGTH = 20_000;
 
 export interface SheetRow {
   /** As a spreadsheet numbers it. */
@@ -28,7 +29,7 @@ const tidy = (cell: string) =>
 function titleLength(lines: string[], isHeading: (cell: string) => unknown) {
   const scores = lines
     .slice(0, MAX_TITLE_ROWS + 1)
-    .map((line) => line.split(/[,;\t|]/, MAX_COLUMNS).filter(isHeading).length);
+    .map((line) => line.split(/[,;\t|]/).filter(isHeading).length);
   return scores.indexOf(Math.max(1, ...scores));
 }
 
@@ -44,8 +45,7 @@ function splitRows(text: string, firstRow: number, limit: number) {
       row += 1 + lineBreaksIn(text.slice(position, cursor - 1)) - lineBreaksIn(data.join(''));
       position = cursor;
       const isMisquoted = errors.some(({ type }) => type === 'Quotes');
-      if (rows.push({ row, cells: data.slice(0, MAX_COLUMNS + 1).map(tidy), isMisquoted }) > limit)
-        parser.abort();
+      if (rows.push({ row, cells: data.map(tidy), isMisquoted }) > limit) parser.abort();
     },
   });
   return rows;
@@ -61,6 +61,8 @@ export async function readSheet(
     findings.problem(...problem);
     return [];
   };
+  const overLimit = (most: number, of: string) =>
+    unusable(null, null, `A ${kind} file can have at most ${most.toLocaleString('en')} ${of}.`);
   const text = await textOf(bytes);
   if (text === null) {
     return unusable(
@@ -74,14 +76,15 @@ export async function readSheet(
   const { required, optional } = IMPORT_COLUMNS[kind];
   const expected = `A ${kind} file has the headings ${required.join(', ')}.`;
   const columnNamed = columnFinder([...required, ...optional]);
-  const lines = text.split(/\r\n?|\n/);
+  const lines = text.split(/\r\n?|\n/, MAX_LINES + 1);
+  if (lines.length > MAX_LINES) return overLimit(MAX_LINES, 'lines, empty ones included');
+  if (lines.some((line) => line.length > MAX_LINE_LENGTH))
+    return overLimit(MAX_LINE_LENGTH, 'characters in a line');
   const skipped = titleLength(lines, columnNamed);
   const limit = MAX_IMPORT_ROWS[kind];
   const [header, ...rows] =
     skipped < 0 ? [] : splitRows(lines.slice(skipped).join('\n').trimEnd(), skipped + 1, limit + 1);
   if (!header) return unusable(null, null, `No row of headings was found. ${expected}`);
-  if (header.cells[MAX_COLUMNS])
-    return unusable(header.row, null, `A file can have at most ${MAX_COLUMNS} columns.`);
 
   const columns = header.cells.map(columnNamed);
   const missing = required.filter((column) => !columns.includes(column));
@@ -90,9 +93,7 @@ export async function readSheet(
     return unusable(header.row, null, `There is no heading for ${missing.join(', ')}. ${expected}`);
   if (repeated) return unusable(header.row, repeated, 'Two headings name this column. Remove or rename one.');
   if (rows.length === 0) return unusable(null, null, 'There are no rows below the headings.');
-  if (rows.length > limit) {
-    return unusable(null, null, `A ${kind} file can have at most ${limit.toLocaleString('en')} rows.`);
-  }
+  if (rows.length > limit) return overLimit(limit, 'rows');
   findings.ignoredColumns = header.cells.filter((heading) => heading && !columnNamed(heading));
 
   return rows.flatMap(({ row, cells, isMisquoted }) => {
@@ -106,11 +107,12 @@ export async function readSheet(
         `${quoted(stray)} is past the last heading. A cell with a comma needs quotation marks.`,
       );
     }
-    // Long printed lists repeat their headings.
-    if (columns.every((column, index) => !column || cells[index] === header.cells[index])) return [];
-    const filled = columns.flatMap((column, index) =>
-      column && cells[index] ? [[column, cells[index]] as const] : [],
+    const filled = cells.flatMap((cell, index) =>
+      cell && columns[index] ? [[columns[index], cell] as const] : [],
     );
-    return filled.length > 0 ? { row, cells: Object.fromEntries(filled) } : [];
+    // Long printed lists repeat their headings.
+    const isHeadings =
+      filled.length >= required.length && filled.every(([column, cell]) => columnNamed(cell) === column);
+    return filled.length === 0 || isHeadings ? [] : { row, cells: Object.fromEntries(filled) };
   });
 }
