@@ -36,7 +36,7 @@ test("rules that can't be met, or that fantasy teams were picked under, are refu
   league,
   db,
 }) => {
-  await db.insert(fantasyTeams).values({ season: SEASON, ownerId: league.member.id });
+  await db.insert(fantasyTeams).values({ season: SEASON, ownerId: league.member.id, name: 'Cal FC' });
   for (const [rules, code] of [
     [{ minWomenOnPitch: 8 }, 'invalid'],
     [{ fantasyBudget: 90 }, 'fantasy_started'],
