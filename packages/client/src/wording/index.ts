@@ -1,4 +1,5 @@
 import type { Position } from '@floodlit/league/accounts';
+import type { AvailabilityState } from '@floodlit/league/team';
 import type { Incident } from '@floodlit/league/timeline';
 import type { ColorName } from '../theme';
 
@@ -15,6 +16,13 @@ export const POSITIONS: Record<Position, { name: string; tone: ColorName }> = {
   DEF: { name: 'Defender', tone: 'cyan' },
   MID: { name: 'Midfielder', tone: 'lime' },
   FWD: { name: 'Forward', tone: 'redText' },
+};
+
+export const AVAILABILITY: Record<AvailabilityState, { label: string; tone: ColorName }> = {
+  confirmed: { label: 'Confirmed', tone: 'green' },
+  unsure: { label: 'Unsure', tone: 'yellow' },
+  not_coming: { label: 'Not coming', tone: 'redText' },
+  injured: { label: 'Injured', tone: 'cyan' },
 };
 
 export function initialsOf(name: string) {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Ellipse, G, Path } from 'react-native-svg';
+import { LIT_PITCH } from '@floodlit/client/drawing';
 import { colors } from '@floodlit/client/theme';
 import { Rise } from '../../shared/motion';
 import { Beam, Lamp, Text, Wordmark } from '../../shared/ui';
@@ -20,11 +21,11 @@ function Scene({ scale }: { scale: number }) {
         height={HEIGHT * scale}
         viewBox={`${-SPILL} 0 ${WIDTH + 2 * SPILL} ${HEIGHT}`}
       >
-        <Lamp x={139} y={32} />
-        <Beam outline="M148 118h94l178 258H-30z" strength={0.5} />
+        <Lamp {...LIT_PITCH.lamp} />
+        <Beam {...LIT_PITCH.beam} />
         <G fill="none" stroke={colors.lime} strokeOpacity={0.4} strokeWidth={1.5} strokeLinejoin="round">
-          <Path d="M82 288h226l51 65H31zM195 288v65M72 301h41l-22 36H44M318 301h-41l22 36h47" />
-          <Ellipse cx={195} cy={318} rx={37} ry={13} />
+          <Path d={LIT_PITCH.lines} />
+          <Ellipse {...LIT_PITCH.centreCircle} />
         </G>
       </Svg>
       <View className="absolute items-center" style={{ top: 178 * scale }}>

@@ -2,14 +2,6 @@ import type { Incident } from '@floodlit/league/timeline';
 import { View } from 'react-native';
 import { Icon } from '../ui';
 
-export const INCIDENT_NAMES: Record<Incident, string> = {
-  goal: 'Goal',
-  own_goal: 'Own goal',
-  yellow: 'Yellow card',
-  second_yellow: 'Second yellow',
-  red: 'Red card',
-};
-
 /** A ball, a card, or a red card over a yellow one. */
 export function IncidentIcon({ incident, size }: { incident: Incident; size: number }) {
   if (incident === 'goal' || incident === 'own_goal') {

@@ -1,15 +1,9 @@
+import { kitGlow } from '@floodlit/client/drawing';
 import { colors, withAlpha } from '@floodlit/client/theme';
-import type { Club } from '@floodlit/league/clubs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gradient } from '../ui';
 import type { Opponents } from './clubs';
-
-/** A bright kit glows less, so that grey text over it keeps its contrast. Green carries most brightness. */
-function glowOf({ kit: { primary } }: Club) {
-  const green = parseInt(primary.slice(3, 5), 16) / 255;
-  return withAlpha(primary, 0.32 - 0.18 * green);
-}
 
 interface Props {
   clubs: Opponents;
@@ -23,7 +17,7 @@ export function KitGradient({ clubs: { home, away }, className, children }: Prop
     <View className="bg-card">
       <Gradient
         direction="across"
-        colors={[glowOf(home), withAlpha(colors.card, 0.25), glowOf(away)]}
+        colors={[kitGlow(home.kit), withAlpha(colors.card, 0.25), kitGlow(away.kit)]}
         className={className}
       >
         {children}

@@ -1,4 +1,4 @@
-import { colors } from '@floodlit/client/theme';
+import { UNLISTED_CLUB } from '@floodlit/client/drawing';
 import { clubRoutes, type Club } from '@floodlit/league/clubs';
 import type { Sides } from '@floodlit/league/matches';
 import type { Side } from '@floodlit/league/timeline';
@@ -6,17 +6,9 @@ import { refetchOpenReads, useRead, type Read } from '../../state';
 
 export type Opponents = Record<Side, Club>;
 
-/** A new club's match can arrive a moment before the list that names the club. */
-const UNLISTED: Omit<Club, 'id'> = {
-  name: 'New club',
-  shortName: 'NEW',
-  crestUrl: null,
-  kit: { primary: colors.raised, secondary: colors.secondary, pattern: 'halves' },
-};
-
 export function useClubLookup() {
   const { data } = useRead(clubRoutes.list);
-  return (id: string): Club => data?.clubs.find((club) => club.id === id) ?? { ...UNLISTED, id };
+  return (id: string): Club => data?.clubs.find((club) => club.id === id) ?? { ...UNLISTED_CLUB, id };
 }
 
 export function useOpponents({ homeId, awayId }: Sides): Opponents {

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { colors, type ColorName } from '@floodlit/client/theme';
+import { initialsOf } from '@floodlit/client/wording';
 import { Picture } from './Picture';
 import { Text } from './Text';
 
@@ -9,14 +10,6 @@ interface Props {
   photoUrl?: string | null;
   size?: number;
   ring?: ColorName;
-}
-
-function initialsOf(name: string) {
-  const [first = '', ...others] = name
-    .trim()
-    .split(/\s+/)
-    .map(([letter]) => letter);
-  return (first + (others.at(-1) ?? '')).toUpperCase();
 }
 
 export function Avatar({ name, photoUrl, size = 36, ring }: Props) {

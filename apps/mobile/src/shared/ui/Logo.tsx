@@ -1,6 +1,7 @@
 import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { beamStops, LAMP, LOGO } from '@floodlit/client/drawing';
 import { colors } from '@floodlit/client/theme';
 import { Text } from './Text';
 
@@ -8,10 +9,10 @@ import { Text } from './Text';
 export function Lamp({ x, y }: { x: number; y: number }) {
   return (
     <G transform={`translate(${x} ${y})`} fill={colors.lime}>
-      <Rect x={4} y={4} width={104} height={72} rx={19} fill="none" stroke={colors.lime} strokeWidth={7} />
-      {[27, 53].flatMap((cy) =>
-        [29, 56, 83].map((cx) => <Circle key={`${cx} ${cy}`} cx={cx} cy={cy} r={10} />),
-      )}
+      <Rect {...LAMP.frame} fill="none" stroke={colors.lime} />
+      {LAMP.bulbs.map((bulb, index) => (
+        <Circle key={index} {...bulb} />
+      ))}
     </G>
   );
 }
@@ -23,9 +24,9 @@ export function Beam({ outline, strength }: { outline: string; strength: number 
     <>
       <Defs>
         <LinearGradient id={id} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={colors.lime} stopOpacity={strength} />
-          <Stop offset={0.5} stopColor={colors.lime} stopOpacity={strength * 0.36} />
-          <Stop offset={1} stopColor={colors.lime} stopOpacity={0} />
+          {beamStops(strength).map((stop) => (
+            <Stop key={stop.offset} stopColor={colors.lime} {...stop} />
+          ))}
         </LinearGradient>
       </Defs>
       <Path d={outline} fill={`url(#${id})`} />
@@ -35,9 +36,9 @@ export function Beam({ outline, strength }: { outline: string; strength: number 
 
 function Logo({ size }: { size: number }) {
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 170 170">
-      <Lamp x={29} y={0} />
-      <Beam outline="M42 88h86l42 82H0z" strength={0.85} />
+    <Svg aria-hidden width={size} height={size} viewBox={LOGO.viewBox}>
+      <Lamp {...LOGO.lamp} />
+      <Beam {...LOGO.beam} />
     </Svg>
   );
 }
