@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { members } from '@floodlit/server/accounts/tables';
 import { ne } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { test } from './support';
-
-// Found, not listed, so that every new route is held to these rules.
-const ROUTES = Object.values(import.meta.glob('../../packages/league/src/*/index.ts', { eager: true }))
-  .flatMap((area) => Object.entries(area))
-  .flatMap(([name, routes]) => (name.endsWith('Routes') ? Object.values(routes) : []));
+import { ROUTES } from './support/routes';
 
 const openTo = (...levels) => ROUTES.filter(({ access }) => levels.includes(access));
 const nameOf = ({ method, path }) => `${method} ${path}`;
@@ -59,11 +56,59 @@ test.for(['pending', 'rejected'])(
   },
 );
 
-test("no role can use a higher one's routes", async ({ server, member, league }) => {
-  const adminRoutes = ROUTES.filter(({ path, access }) => access === 'admin' || path.startsWith('/admin'));
-  const forbidden = { status: 403, code: 'forbidden' };
-  await expectRefusals(member, [...adminRoutes, ...openTo('captain')], forbidden);
-  await expectRefusals(await server.as(league.captain), adminRoutes, forbidden);
+test('every route that the server registers states its access, as the contract does', async ({
+  startServer,
+}) => {
+  const registered = [];
+  const listRoutes = ({ fastify }) => fastify.addHook('onRoute', (route) => void registered.push(route));
+  subscribe('fastify.initialization', listRoutes);
+  await startServer().finally(() => unsubscribe('fastify.initialization', listRoutes));
+
+  const stated = registered
+    .filter(({ method }) => method !== 'HEAD')
+    .map((route) => `${nameOf(route)}: ${route.config?.access}`);
+  const beyondTheContract = ['GET /: public', 'GET /openapi.json: public', 'GET /live: member'];
+  expect(stated.sort()).toEqual(
+    [...ROUTES.map((route) => `${nameOf(route)}: ${route.access}`), ...beyondTheContract].sort(),
+  );
+});
+
+test('every route lets in the roles that it states, and a captain only for their own match', async ({
+  server,
+  league,
+}) => {
+  const isForCaptains = ({ access }) => access === 'captain';
+  const roles = {
+    member: [league.member, () => false],
+    'own captain': [league.captain, isForCaptains],
+    'own vice': [league.vice, isForCaptains],
+    "the opponents' captain": [league.rival, isForCaptains],
+    "another club's captain": [league.clubs[2].squad[0], (route) => isForCaptains(route) && !route.params],
+    admin: [league.admin, ({ access }) => access === 'admin'],
+  };
+  const { id } = league.matchA;
+  // Fit for every captain's write, since a body is checked before whose match it is.
+  const fitting = {
+    players: [],
+    starters: [],
+    bench: [],
+    offId: id,
+    onId: id,
+    decision: 'confirmed',
+    homeGoals: 0,
+    awayGoals: 0,
+  };
+
+  expect(ROUTES.filter(({ path, access }) => path.startsWith('/admin') && access !== 'admin')).toEqual([]);
+  for (const [role, [account, mayAlsoCall]] of Object.entries(roles)) {
+    const caller = await server.as(account);
+    for (const route of openTo('member', 'captain', 'admin')) {
+      const body = route.body && isForCaptains(route) ? fitting : undefined;
+      const { status } = await caller.send(route, { ...withEveryParam(route, id), body });
+      const expected = route.access === 'member' || mayAlsoCall(route) ? [200, 400, 404, 409, 415] : [403];
+      expect(expected, `${nameOf(route)} as ${role}`).toContain(status);
+    }
+  }
 });
 
 test("no read shows another's address, member number or authId, or anyone unapproved", async ({

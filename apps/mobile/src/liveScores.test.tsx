@@ -60,7 +60,10 @@ beforeEach(async () => {
   await SecureStore.deleteItemAsync(TOKENS_KEY);
   jest.clearAllMocks();
   server.scripted.set('/clubs', [200, { clubs }]);
-  server.scripted.set(`/matches/${MATCH.id}/lineups`, [200, { lineups: [lineup], players: [MEMBER] }]);
+  server.scripted.set(`/matches/${MATCH.id}/lineups`, [
+    200,
+    { lineups: [lineup], substitutions: [], players: [MEMBER] },
+  ]);
   // 12 min 30 s ago.
   server.edit({ actualKickoff: '2026-10-22T17:59:30Z' });
 });

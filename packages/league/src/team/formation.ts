@@ -34,11 +34,11 @@ export function vacancyFor(slots: Slots, { position }: Pick<Player, 'position'>)
   return empty.find((slot) => positions[slot] === position) ?? empty.at(-1);
 }
 
-/** Puts a player, or nobody, in a slot. A player who moves from another slot changes places with its holder. */
-export const withSlotFilled = (slots: Slots, slot: number, id: string | null): Slots =>
+/** Puts a player in a slot. A player who moves from another slot changes places with its holder. */
+export const withSlotFilled = (slots: Slots, slot: number, id: string): Slots =>
   slots.map((held, index) => {
     if (index === slot) return id;
-    return id && held === id ? (slots[slot] ?? null) : held;
+    return held === id ? (slots[slot] ?? null) : held;
   });
 
 /** Everyone who can play and doesn't start is on the bench. */

@@ -24,7 +24,7 @@ export function useLineupDraft(dugout: Dugout) {
   const opening = openingSlots(dugout);
   const slots = draft && draft.version === version ? slotsFrom(draft.slots, dugout) : opening;
 
-  function fill(slot: number, id: string | null) {
+  function fill(slot: number, id: string) {
     setDraft({ slots: withSlotFilled(slots, slot, id), version });
     setPicked({});
   }

@@ -1,0 +1,103 @@
+import { dueRoutes } from '@floodlit/league/due';
+import { matchRoutes } from '@floodlit/league/matches';
+import { inboxRoutes, teamRoutes } from '@floodlit/league/team';
+import { members } from '@floodlit/server/accounts/tables';
+import { seasons } from '@floodlit/server/seasons/tables';
+import { eq } from 'drizzle-orm';
+import { expect } from 'vitest';
+import { idsOf } from '../../support/touchline';
+import { refused, test } from './fixtures';
+
+test("a lineup that breaks a rule is refused, by the season's own counts", async ({
+  captain,
+  side,
+  league,
+  db,
+}) => {
+  const { seven, ivo, hana } = side;
+  expect(await captain.submit(seven)).toMatchObject(refused('not_eligible'));
+  await captain.mark([...seven, ivo], 'unsure');
+  await captain.mark([hana], 'injured');
+  expect(await captain.submit(seven.with(0, ivo))).toMatchObject(refused('quota'));
+  expect(await captain.submit(seven.slice(0, 6))).toMatchObject(refused('starters_count'));
+  expect(await captain.submit(seven, [side.ada])).toMatchObject(refused('duplicate_player'));
+  expect(await captain.submit(seven, [hana])).toMatchObject(refused('not_eligible'));
+  expect(await captain.submit(seven, [league.rival])).toMatchObject(refused('not_eligible'));
+  expect((await captain.dugout()).lineup).toBeNull();
+
+  await db.update(seasons).set({ startersCount: 5, minWomenOnPitch: 3 });
+  expect(await captain.submit(seven.slice(0, 5))).toMatchObject(refused('quota'));
+  await captain.checkIn(hana);
+  expect(await captain.submit([...seven.slice(0, 4), hana])).toMatchObject({ version: 1 });
+});
+
+test('a lineup is replaced only by one based on it, and locks at kick-off', async ({
+  captain,
+  vice,
+  member,
+  side,
+  desk,
+}) => {
+  const changed = side.seven.with(1, side.ivo);
+  await captain.mark(side.all, 'confirmed');
+  await captain.submit(side.seven);
+  expect(await vice.submit(changed)).toMatchObject(refused('stale_lineup'));
+  expect(await vice.submit(changed, [], 1)).toMatchObject({ version: 2, locked: false });
+  expect(await captain.submit(side.seven, [], 1)).toMatchObject(refused('stale_lineup'));
+
+  await desk.whistle('live');
+  expect(await captain.submit(side.seven, [], 2)).toMatchObject(refused('lineup_locked'));
+  const { lineups } = await member.call(matchRoutes.lineups, { params: captain.params });
+  expect(lineups).toMatchObject([{ starters: idsOf(changed), locked: true }]);
+});
+
+test('the admin enters a missing lineup after kick-off, and the bench then works', async ({
+  captain,
+  admin,
+  side,
+  desk,
+  league,
+}) => {
+  const enter = async (starters, club = league.home) =>
+    (
+      await admin.send(inboxRoutes.enterLineup, {
+        params: { id: desk.id, clubId: club.id },
+        body: { starters: idsOf(starters), bench: [side.hana.id] },
+      })
+    ).body;
+  await desk.whistle('live');
+  expect(await captain.swap(side.ben, side.hana)).toMatchObject(refused('no_lineup'));
+  expect(await enter(side.seven.with(0, side.ivo))).toMatchObject({ code: 'quota' });
+  expect(await enter(side.seven, league.away)).toMatchObject({ code: 'not_eligible' });
+  expect(await enter(side.seven, league.clubs[2])).toMatchObject({ code: 'invalid' });
+  expect(await enter(side.seven)).toMatchObject({ locked: true });
+  expect(await enter(side.seven)).toMatchObject({ code: 'has_lineup' });
+  expect((await captain.swap(side.ben, side.hana)).substitutions).toHaveLength(1);
+});
+
+test('what is due follows the match, and the next one starts from its lineup', async ({
+  captain,
+  side,
+  desk,
+  league,
+  db,
+}) => {
+  const next = await league.addMatch({ week: 2 });
+  const tasks = [];
+  for (const step of [
+    () => {},
+    () => captain.mark(side.all, 'confirmed'),
+    () => captain.submit(side.seven.with(2, side.ivo)),
+    () => db.update(members).set({ clubId: league.away.id }).where(eq(members.id, side.ivo.id)),
+    () => captain.submit(side.seven, [], 1),
+    () => desk.whistle('live'),
+    () => desk.whistle('fulltime'),
+    () => captain.confirm(),
+  ]) {
+    await step();
+    tasks.push((await captain.call(dueRoutes.now)).due?.task ?? 'nothing');
+  }
+  expect(tasks.join(' ')).toBe('availability lineup nothing lineup nothing bench signoff availability');
+  const { lastStarters } = await captain.call(teamRoutes.dugout, { params: { id: next.id } });
+  expect(lastStarters).toEqual(idsOf(side.seven));
+});
