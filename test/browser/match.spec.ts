@@ -4,9 +4,9 @@ import { deskRoutes } from '@floodlit/league/desk';
 import { matchRoutes } from '@floodlit/league/matches';
 import { members } from '@floodlit/server/accounts/tables';
 import { clubs } from '@floodlit/server/clubs/tables';
-import { matches } from '@floodlit/server/matches/tables';
 import type { Page } from '@playwright/test';
 import { eq } from 'drizzle-orm';
+import { touchlineAt } from '../support/touchline';
 import { button, clock, expect, liveCard, score, test, timeline } from './support';
 
 const shown = (page: Page, text: string | RegExp) =>
@@ -41,22 +41,22 @@ test('a match goes from its scheduled time through kick-off to a provisional res
   await expect(shown(page, 'Provisional')).toBeVisible();
 });
 
-const ENDINGS = {
-  signed: { fields: { status: 'signed' }, says: ['Signed'] },
-  disputed: { fields: { status: 'disputed' }, says: ['Provisional', /^Disputed\./] },
-  awarded: { fields: { status: 'signed', awardReason: 'Walkover' }, says: ['Awarded', /: Walkover$/] },
-} as const;
+test('a result says when it is signed, disputed or awarded', async ({ open, api, arenaA }) => {
+  const [captain, rival] = (['captain', 'rival'] as const).map((login) => touchlineAt(api(login), arenaA.id));
+  await arenaA.whistle('fulltime');
+  const page = await open('member', arenaA.path);
+  const standing = shown(page, /Signed|Provisional|Disputed|Awarded|Walkover/);
+  await Promise.all([captain.confirm(), rival.confirm()]);
+  await expect(standing).toHaveText(['Signed']);
 
-for (const [ending, { fields, says }] of Object.entries(ENDINGS)) {
-  test(`a result that is ${ending} says so`, async ({ open, standIn }) => {
-    const { id } = standIn.league.live.A;
-    const ended = { ...fields, fulltimeAt: new Date().toISOString() };
-    // A running server holds its matches in memory.
-    await standIn.restart(() => standIn.store.db.update(matches).set(ended).where(eq(matches.id, id)));
-    const page = await open('member', `/app/match/${id}`);
-    await expect(shown(page, /Signed|Provisional|Disputed|Awarded|Walkover/)).toHaveText([...says]);
-  });
-}
+  await arenaA.goal('home');
+  await rival.dispute('That goal came after the whistle');
+  await expect(standing).toHaveText(['Provisional', /^Disputed\./]);
+
+  const body = { homeGoals: 3, awayGoals: 0, reason: 'Walkover' };
+  await api('admin')(deskRoutes.award, { params: { id: arenaA.id }, body });
+  await expect(standing).toHaveText(['Awarded', /: Walkover$/]);
+});
 
 test('the stream button comes and goes with the link, and opens it outside the app', async ({
   open,

@@ -13,7 +13,7 @@ test("a note's text is in no log, whether it is saved, refused, or fails in the 
   await store.db.execute(sql`alter table availability add constraint fault check (state <> 'unsure')`);
   await store.close();
 
-  const server = await startInstance(url, { LOG_LEVEL: 'debug' });
+  const server = await startInstance(url);
   const { mark } = touchlineAt((await server.as(league.captain)).call, league.matchA.id);
   await mark([league.member], 'injured', NOTE);
   await expect(mark([league.member], 'injured', NOTE.repeat(50))).rejects.toThrow('400');

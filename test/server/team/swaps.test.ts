@@ -20,6 +20,7 @@ test('swaps are logged with a minute, for every member to see, while the match i
   expect((await socket.drain()).flatMap(({ stale }) => stale ?? [])).toEqual(['team', 'lineups']);
   await desk.whistle('halftime');
   await vice.swap(side.eli, side.cal, randomUUID(), 9);
+  await desk.whistle('live');
   await desk.whistle('fulltime');
   expect(await captain.swap(side.fin, side.eli)).toMatchObject(refused('wrong_status'));
   expect(await captain.checkIn(side.eli)).toMatchObject(refused('wrong_status'));

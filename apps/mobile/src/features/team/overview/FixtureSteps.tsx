@@ -10,10 +10,10 @@ import {
   useOpponents,
 } from '../../../shared/football';
 import { CAPTAIN_TASKS } from '../../../shared/football/captainTasks';
-import { Card, Pill, SectionHeading } from '../../../shared/ui';
-import { ListRow } from '../../../shared/ui/ListRow';
+import { Card, SectionHeading } from '../../../shared/ui';
 import { prefetchRead, useNewest } from '../../../state';
 import { useOpenTask } from '../useOpenTask';
+import { StatusRow } from './StatusRow';
 import { stepsOf } from './steps';
 
 /** A match in play or to come, and how far the club has got with each step of it. */
@@ -36,22 +36,21 @@ export function FixtureSteps({ fixture }: { fixture: Preparation }) {
         title={isToCome ? 'Next match' : 'In play'}
         aside={`Week ${match.week} · Arena ${match.arena}`}
       />
-      <Card highlighted={!isToCome} testID={isToCome ? 'next-match' : 'match-in-play'}>
+      <Card highlighted={!isToCome}>
         <KitGradient clubs={clubs} className="pb-3 pt-4">
           <FaceOff clubs={clubs} crestSize={52} below={isInPlay(match) && <ClockPill match={match} />}>
             {isToCome ? <KickoffTime match={match} /> : <Scoreline match={match} clubs={clubs} />}
           </FaceOff>
         </KitGradient>
         {stepsOf(fixture).map(({ task, title, detail, badge }) => (
-          <ListRow
+          <StatusRow
             key={task}
             divided
             icon={CAPTAIN_TASKS[task].icon}
             tone={badge?.tone ?? 'secondary'}
             title={title}
             detail={detail}
-            label={[title, badge?.label, detail].filter(Boolean).join('. ')}
-            trailing={badge && <Pill {...badge} />}
+            badge={badge}
             onPress={() => open(task)}
           />
         ))}

@@ -4,6 +4,7 @@ import { dueNow, teamRoutes, type Duties } from '@floodlit/league/team';
 import { Crest, useClubLookup, useWithClubs } from '../../../shared/football';
 import { Header, Screen } from '../../../shared/frame';
 import { EmptyState, QueryView, Skeleton } from '../../../shared/ui';
+import { useIsNarrow } from '../../../shared/useIsNarrow';
 import { useMember, useRead } from '../../../state';
 import { TaskButton } from '../TaskButton';
 import { FixtureSteps } from './FixtureSteps';
@@ -42,10 +43,13 @@ function DutyList({ fixtures, results }: Duties) {
 function ClubDuties({ clubId }: { clubId: string }) {
   const duties = useWithClubs(useRead(teamRoutes.duties));
   const club = useClubLookup()(clubId);
+  const isNarrow = useIsNarrow();
   const due = duties.data && dueNow(duties.data, clubId);
   return (
     <Screen
-      header={<Header back title="Team Admin" aside={duties.data && <Crest club={club} size={36} />} />}
+      header={
+        <Header back title="Team Admin" aside={duties.data && !isNarrow && <Crest club={club} size={36} />} />
+      }
       footer={due && <TaskButton {...due} />}
       onRefresh={duties.refetch}
     >

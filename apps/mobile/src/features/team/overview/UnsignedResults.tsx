@@ -1,12 +1,12 @@
 import { scoreText } from '@floodlit/league/matches';
 import { signoffOf, type OpenResult } from '@floodlit/league/team';
 import { Crest } from '../../../shared/football';
-import { Card, Pill, SectionHeading } from '../../../shared/ui';
-import { ListRow } from '../../../shared/ui/ListRow';
+import { Card, SectionHeading } from '../../../shared/ui';
 import { useMember } from '../../../state';
 import { BADGES } from '../signoff/badges';
 import { useFixtureWords } from '../useFixtureWords';
 import { useOpenTask } from '../useOpenTask';
+import { StatusRow } from './StatusRow';
 
 function UnsignedRow({ match, signoffs, divided }: OpenResult & { divided: boolean }) {
   const { opponent, versus } = useFixtureWords(match);
@@ -15,13 +15,12 @@ function UnsignedRow({ match, signoffs, divided }: OpenResult & { divided: boole
   const badge = match.status === 'disputed' ? BADGES.disputed : awaited;
   const detail = `Week ${match.week} · Ended ${scoreText(match)}`;
   return (
-    <ListRow
+    <StatusRow
       divided={divided}
       leading={<Crest club={opponent} size={40} />}
       title={versus}
       detail={detail}
-      label={`Result Sign-off ${versus}. ${badge.label}. ${detail}`}
-      trailing={<Pill {...badge} />}
+      badge={badge}
       onPress={() => open('signoff')}
     />
   );

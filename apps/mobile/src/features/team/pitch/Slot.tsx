@@ -4,10 +4,9 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { IncidentIcon, POSITIONS } from '../../../shared/football';
 import { Icon, Text, Touchable } from '../../../shared/ui';
+import { useIsNarrow } from '../../../shared/useIsNarrow';
 import { PositionTag } from '../PositionTag';
 import { Portrait, spokenPortrait } from './Portrait';
-
-const SIZE = 46;
 
 interface SlotProps {
   position: Position;
@@ -29,6 +28,8 @@ function wordsFor({ position, holder, isSentOff }: SlotProps) {
 
 export function Slot(props: SlotProps) {
   const { position, holder, isSentOff, isPicked, onPress } = props;
+  const isNarrow = useIsNarrow();
+  const size = isNarrow ? 40 : 46;
   const player = typeof holder === 'string' ? undefined : holder;
   const { shown, spoken } = wordsFor(props);
   return (
@@ -42,11 +43,11 @@ export function Slot(props: SlotProps) {
       )}
     >
       {player && !isSentOff ? (
-        <Portrait player={player} size={SIZE} ring={POSITIONS[player.position].tone} />
+        <Portrait player={player} size={size} ring={POSITIONS[player.position].tone} />
       ) : (
         <View
           className="items-center justify-center rounded-full border-2 border-dashed border-white/40 bg-black/25"
-          style={{ width: SIZE, height: SIZE }}
+          style={{ width: size, height: size }}
         >
           {isSentOff ? (
             <IncidentIcon incident="red" size={22} />
@@ -56,7 +57,7 @@ export function Slot(props: SlotProps) {
         </View>
       )}
       <View className="max-w-full flex-row gap-1 rounded-lg bg-page px-1.5 py-0.5">
-        <PositionTag position={player?.position ?? position} />
+        {!(isNarrow && player) && <PositionTag position={player?.position ?? position} />}
         <Text
           variant="caption"
           weight="semibold"

@@ -1,10 +1,13 @@
-import { isOver, type Match } from '@floodlit/league/matches';
+import { isOver, scoreText, type Match } from '@floodlit/league/matches';
+import { signoffOf, teamRoutes, type Decision, type Dugout } from '@floodlit/league/team';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Screen } from '../../../shared/frame';
-import { EmptyState, Icon, Notice, Skeleton, Text } from '../../../shared/ui';
+import { Button, EmptyState, Icon, Notice, Skeleton, Text } from '../../../shared/ui';
+import { api } from '../../../state';
 import { dugoutScreen, type DugoutViewProps } from '../dugoutScreen';
 import { useTouchlineWrite } from '../useTouchlineWrite';
-import { Decide } from './Decide';
+import { DisputeSheet } from './DisputeSheet';
 import { RecordedResult } from './RecordedResult';
 import { Signatures } from './Signatures';
 
@@ -15,6 +18,8 @@ const skeleton = (
     <Skeleton className="h-32 rounded-2xl" />
   </>
 );
+
+const decisionIn = ({ signoffs, clubId }: Dugout) => signoffOf(signoffs, clubId)?.decision;
 
 function WhatNext({ status, awardReason }: Match) {
   if (awardReason)
@@ -50,12 +55,42 @@ function WhatNext({ status, awardReason }: Match) {
 
 function SignoffView({ match, dugout, frame }: DugoutViewProps) {
   const write = useTouchlineWrite(dugout);
-  const refusal = write.failure ? <Notice message={write.failure} /> : undefined;
+  const [isDisputing, setDisputing] = useState(false);
+  const decided = decisionIn(dugout);
+  if (isDisputing && decided === 'disputed') setDisputing(false);
+
+  // Names the score on screen, so that a corrected one is never signed unseen.
+  const { id, homeGoals, awayGoals } = match;
+  const decide = (decision: Decision, reason?: string) =>
+    write.run({
+      send: () =>
+        api.call(teamRoutes.signOff, { params: { id }, body: { decision, reason, homeGoals, awayGoals } }),
+      isIn: (later) => decisionIn(later) === decision,
+    });
+
+  function startDispute() {
+    write.dismiss();
+    setDisputing(true);
+  }
+
+  const failure = write.failure && !isDisputing ? <Notice message={write.failure} /> : null;
+  const choices = (
+    <>
+      {failure}
+      {!decided && (
+        <Button
+          icon="checkmark-outline"
+          label={`Confirm ${scoreText(match)}`}
+          busy={write.busy && !isDisputing}
+          onPress={() => decide('confirmed')}
+        />
+      )}
+      <Button kind="danger" icon="flag-outline" label="Dispute result" onPress={startDispute} />
+    </>
+  );
+
   return (
-    <Screen
-      {...frame}
-      footer={match.status === 'fulltime' ? <Decide match={match} dugout={dugout} write={write} /> : refusal}
-    >
+    <Screen {...frame} footer={match.status === 'fulltime' ? choices : failure}>
       {isOver(match) ? (
         <>
           <RecordedResult match={match} />
@@ -69,6 +104,15 @@ function SignoffView({ match, dugout, frame }: DugoutViewProps) {
           message="At full time the score, goals and cards will be here for you to confirm or dispute."
         />
       )}
+      <DisputeSheet
+        // A reason that has been sent is forgotten.
+        key={decided === 'disputed' ? 'sent' : 'unsent'}
+        open={isDisputing}
+        score={scoreText(match)}
+        failure={write.failure}
+        onSend={(reason) => decide('disputed', reason)}
+        onClose={() => setDisputing(false)}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,114 @@
+import { idOf, MATCH, MEMBER, refusal } from '@floodlit/client/__mocks__';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import * as Linking from 'expo-linking';
+import * as SecureStore from 'expo-secure-store';
+import { AccessibilityInfo } from 'react-native';
+import { App } from './App';
+import { account } from './state';
+import { pass, server, TOKENS_KEY } from './state/__mocks__/launch';
+
+jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
+
+const captain = { ...MEMBER, role: 'captain' };
+const [ben, cal] = ['Ben Ash', 'Cal Oak'].map((name, index) => ({
+  ...MEMBER,
+  id: idOf(910 + index),
+  name,
+  gender: 'M',
+}));
+const side = { matchId: MATCH.id, clubId: MATCH.homeId };
+const lineup = {
+  ...side,
+  id: idOf(70),
+  starters: [ben.id, captain.id],
+  bench: [cal.id],
+  submittedAt: MATCH.scheduledKickoff,
+  locked: true,
+  version: 1,
+};
+const dugout = {
+  ...side,
+  lineup,
+  rules: { startersCount: 2, minWomenOnPitch: 1 },
+  players: [ben, cal, captain],
+  ...{ availability: [], checkIns: [], lastStarters: [], substitutions: [], signoffs: [] },
+};
+const fixture = {
+  match: MATCH,
+  available: 0,
+  unmarked: 3,
+  hasEnoughPlayers: false,
+  lineup: 'submitted',
+  swaps: 0,
+};
+
+async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await pass(50);
+}
+
+beforeEach(async () => {
+  await SecureStore.deleteItemAsync(TOKENS_KEY);
+  server.member = captain;
+  server.scripted.set('/team/duties', [200, { fixtures: [fixture], results: [] }]);
+  server.scripted.set(`/matches/${MATCH.id}/dugout`, [200, dugout]);
+  Linking.getLinkingURL.mockReturnValue('floodlit://team');
+  render(<App />);
+  await pass(50);
+  await act(() => account.signIn({ email: MEMBER.email, password: 'correct horse' }));
+});
+
+afterEach(() => act(account.signOut));
+
+test('Availability asks before a note is lost, and wants a state to send it with', async () => {
+  await press(/^Availability/);
+  await press('Ben Ash: Add note');
+  fireEvent.changeText(screen.getByLabelText('Private note about Ben Ash'), 'Sore knee');
+  await press('Back');
+  await press('Keep editing');
+  await press('Save availability');
+  expect(screen.getByText("Choose Ben Ash's availability to send the note.")).toBeOnTheScreen();
+
+  server.network = 'down';
+  await press('Ben Ash: Injured', 'radio');
+  await press('Save availability');
+  expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
+});
+
+test('a locked lineup leads to the bench, where a swap is felt and spoken', async () => {
+  await press(/^Lineup Builder/);
+  expect(await screen.findByText('The lineup locked at kick-off.')).toBeOnTheScreen();
+  await press('Run the bench');
+
+  jest.spyOn(require('expo-crypto'), 'randomUUID').mockReturnValueOnce(idOf(71));
+  const after = [
+    200,
+    {
+      ...dugout,
+      substitutions: [{ id: idOf(71), lineupId: lineup.id, offId: ben.id, onId: cal.id, minute: 13 }],
+    },
+  ];
+  await press(/^Ben Ash.*on the pitch/);
+  for (const path of [`substitutions/${idOf(71)}`, 'dugout'])
+    server.scripted.set(`/matches/${MATCH.id}/${path}`, after);
+  await press(/^Cal Oak.*on the bench/);
+
+  expect(await screen.findByLabelText('Minute 13, Cal Oak on for Ben Ash')).toBeOnTheScreen();
+  expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Cal Oak on for Ben Ash',
+    { queue: true },
+  );
+});
+
+test("a refused dispute shows the server's message and keeps its reason", async () => {
+  server.edit({ status: 'fulltime', fulltimeAt: '2026-10-22T18:11:00Z' });
+  server.scripted.set(`/matches/${MATCH.id}/signoff`, refusal(409, 'score_changed'));
+  await press(/^Result Sign-off/);
+  await press('Dispute result');
+  fireEvent.changeText(await screen.findByLabelText('Reason'), 'We scored');
+  await press('Send dispute');
+  expect(await screen.findByText('Refused: score_changed.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('We scored');
+});
