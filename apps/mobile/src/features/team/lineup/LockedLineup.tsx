@@ -13,6 +13,7 @@ export function LockedLineup({ match, dugout, frame }: DugoutViewProps) {
     <>
       <Notice tone="yellow" icon="lock-closed-outline" message="The lineup locked at kick-off." />
       {isInPlay(match) && <TaskButton task="bench" match={match} />}
+      {match.status === 'fulltime' && <TaskButton task="signoff" match={match} />}
     </>
   );
   return (

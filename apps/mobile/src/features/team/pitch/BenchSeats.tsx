@@ -2,13 +2,12 @@ import type { Player } from '@floodlit/league/accounts';
 import { availabilityOf, checkInOf, type Dugout } from '@floodlit/league/team';
 import { initialAndSurname } from '@floodlit/league/timeline';
 import { clsx } from 'clsx';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Card, SectionHeading, Text, Touchable } from '../../../shared/ui';
+import { useIsNarrow } from '../../../shared/useIsNarrow';
 import { PositionTag } from '../PositionTag';
 import { inSquadOrder } from '../squadOrder';
 import { Portrait, spokenPortrait } from './Portrait';
-
-const WIDTH_FOR_FOUR = 360;
 
 interface Props {
   players: Player[];
@@ -19,8 +18,8 @@ interface Props {
 }
 
 export function BenchSeats({ players, dugout, hint, pickedId, onPick }: Props) {
-  const { width, fontScale } = useWindowDimensions();
-  const seatWidth = players.length > 3 && width / fontScale >= WIDTH_FOR_FOUR ? 'w-1/4' : 'w-1/3';
+  const isNarrow = useIsNarrow();
+  const seatWidth = players.length > 3 && !isNarrow ? 'w-1/4' : 'w-1/3';
 
   function seatOf(player: Player) {
     const isPicked = player.id === pickedId;
