@@ -4,10 +4,9 @@ import { members } from '@floodlit/server/accounts/tables';
 import { ne } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { test } from './support';
-import { ROUTES } from './support/routes';
+import { nameOf, ROUTES } from './support/routes';
 
 const openTo = (...levels) => ROUTES.filter(({ access }) => levels.includes(access));
-const nameOf = ({ method, path }) => `${method} ${path}`;
 const withEveryParam = (route, value) => ({
   params: Object.fromEntries(Object.keys(route.params?.shape ?? {}).map((name) => [name, value])),
 });

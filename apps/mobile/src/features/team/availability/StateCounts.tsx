@@ -1,13 +1,16 @@
 import { AvailabilityState } from '@floodlit/league/team';
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Icon, Text } from '../../../shared/ui';
+import { useIsNarrow } from '../../../shared/useIsNarrow';
 import { STATES } from '../states';
 import type { SquadRow } from './useAvailabilityForm';
 
 /** Also the key to the pickers' icons. */
 export function StateCounts({ rows }: { rows: SquadRow[] }) {
+  const isNarrow = useIsNarrow();
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {AvailabilityState.options.map((state) => {
         const { label, icon, tone } = STATES[state];
         const count = rows.filter((row) => row.state === state).length;
@@ -17,7 +20,10 @@ export function StateCounts({ rows }: { rows: SquadRow[] }) {
             accessible
             role="group"
             aria-label={`${label}: ${count}`}
-            className="min-w-[19%] shrink grow items-center rounded-2xl bg-card px-0.5 py-2"
+            className={clsx(
+              'grow items-center rounded-2xl bg-card px-0.5 py-2',
+              isNarrow ? 'basis-2/5' : 'basis-0',
+            )}
           >
             <View className="flex-row items-center gap-1">
               <Icon name={icon} tone={tone} size={18} />
