@@ -1,11 +1,11 @@
 import { isTransient, Refused } from '@floodlit/client/http';
 import type { Route, RouteInput, Topic } from '@floodlit/league/api';
 import { noop } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { api, feed } from './client';
+import { newId } from './newId';
 import { outboxDisk, storedWrite, type StoredWrite } from './outboxDisk';
 import { renewReads } from './reads';
 
@@ -13,6 +13,7 @@ import { renewReads } from './reads';
 
 /** A write that is through by now never says "Waiting to send". */
 const QUICK_MS = 1_000;
+const NO_STORAGE = "Not saved: this phone's storage is full or unavailable.";
 const ANY_ROUTE = {
   summary: '',
   access: 'member',
@@ -82,9 +83,17 @@ api.on('answer', () => void sendAll());
 export function openOutbox(memberId: string) {
   if (owner?.memberId === memberId) return owner.disk;
   setState(EMPTY);
-  const disk = outboxDisk.load(memberId).then((writes) => {
-    if (owner === mine) setState({ writes, isWaiting: true });
-  }, noop);
+  const disk = outboxDisk.load(memberId).then(
+    (writes) => {
+      if (owner !== mine) return;
+      setState({ writes, isWaiting: true });
+      void sendAll();
+    },
+    // A new write must not overtake those that couldn't be read. The next word on the account tries again.
+    () => {
+      if (owner === mine) owner = undefined;
+    },
+  );
   const mine: typeof owner = (owner = { memberId, disk });
   return disk;
 }
@@ -107,13 +116,13 @@ export async function queueWrite<R extends Route>(
   about: { label: string; refreshes: readonly Topic[] },
 ) {
   const mine = owner;
-  if (!mine) throw new Error('Sign in to continue.');
+  if (!mine) throw new Error(NO_STORAGE);
   const stored = mine.disk.then(async () => {
     const order = Math.max(Date.now(), (getState().writes.at(-1)?.order ?? 0) + 1);
     const { memberId } = mine;
-    const write = storedWrite({ id: randomUUID(), memberId, order, method, path, ...input, ...about });
+    const write = storedWrite({ id: newId(), memberId, order, method, path, ...input, ...about });
     await outboxDisk.save(write).catch((cause: unknown) => {
-      throw new Error("Not saved: this phone's storage is full or unavailable.", { cause });
+      throw new Error(NO_STORAGE, { cause });
     });
     if (owner !== mine) return;
     const isWaiting = feed.status() === 'offline' || (getState().isWaiting && nextUnsent() !== undefined);

@@ -1,7 +1,8 @@
 import { eventRoutes, RSVP_NAMES, RsvpAnswer, rsvpProblem, type LeagueEvent } from '@floodlit/league/events';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Card, Notice, Text } from '../../shared/ui';
-import { Segmented } from '../../shared/ui/Segmented';
+import { ChoiceChip } from '../../shared/ui/ChoiceChip';
 import { useAction } from '../../shared/useAction';
 import { queueWrite, serverNow, useQueuedWrites } from '../../state';
 import { EventSummary } from './EventSummary';
@@ -28,17 +29,19 @@ function Rsvp({ event }: { event: LeagueEvent }) {
 
   return (
     <>
-      <Segmented
-        label={`Your answer to ${title}`}
-        selected={chosen}
-        onSelect={rsvp.run}
-        options={RsvpAnswer.options.map((key) => ({
-          key,
-          label: RSVP_NAMES[key],
-          tone: TONES[key],
-          icon: key === chosen ? 'checkmark' : problemWith(key) ? 'lock-closed' : undefined,
-        }))}
-      />
+      <View role="radiogroup" aria-label={`Your answer to ${title}`} className="flex-row flex-wrap gap-2">
+        {RsvpAnswer.options.map((answer) => (
+          <ChoiceChip
+            key={answer}
+            label={RSVP_NAMES[answer]}
+            tone={TONES[answer]}
+            icon={answer === chosen ? 'checkmark' : problemWith(answer) ? 'lock-closed' : undefined}
+            selected={answer === chosen}
+            onPress={() => rsvp.run(answer)}
+            className="min-w-[27%] grow"
+          />
+        ))}
+      </View>
       {failure && <Notice message={failure} />}
       {unsent?.isWaiting && <Notice tone="yellow" icon="time-outline" message="Waiting to send" />}
     </>

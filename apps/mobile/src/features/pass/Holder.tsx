@@ -1,8 +1,10 @@
 import { POSITIONS } from '@floodlit/client/wording';
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Crest } from '../../shared/football';
 import { OFFICES } from '../../shared/football/offices';
 import { Avatar, Icon, Text } from '../../shared/ui';
+import { useIsNarrow } from '../../shared/useIsNarrow';
 import type { PassDetails } from './usePass';
 
 const ROLE_NAMES = { member: 'Player', admin: 'Admin', ...OFFICES };
@@ -24,19 +26,23 @@ function Detail({ label, value, isGood }: { label: string; value?: string; isGoo
 }
 
 export function Holder({ member: { name, photoUrl, position, role }, club }: PassDetails) {
+  const isNarrow = useIsNarrow();
   return (
-    <View className="gap-3 px-5 pb-2 pt-5">
-      <View testID="pass-holder" className="flex-row items-center gap-3">
+    <View className="gap-3 px-5">
+      <View testID="pass-holder" className="flex-row flex-wrap items-center gap-3">
         <Avatar name={name} photoUrl={photoUrl} size={64} ring="lime" />
-        <View className="flex-1">
+        <View className={clsx('flex-1', isNarrow && 'min-w-36')}>
           <Text variant="section">{name}</Text>
           {club && (
-            <Text variant="label" tone="secondary">
-              {club.name}
-            </Text>
+            <View className="flex-row items-center gap-1.5">
+              {isNarrow && <Crest club={club} size={18} />}
+              <Text variant="label" tone="secondary" className="shrink">
+                {club.name}
+              </Text>
+            </View>
           )}
         </View>
-        {club && <Crest club={club} size={44} />}
+        {club && !isNarrow && <Crest club={club} size={44} />}
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-2">
         {position && <Detail label="Position" value={POSITIONS[position].name} />}

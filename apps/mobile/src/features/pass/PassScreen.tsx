@@ -1,10 +1,12 @@
 import { colors, withAlpha } from '@floodlit/client/theme';
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, { Line } from 'react-native-svg';
 import { Header, Screen } from '../../shared/frame';
 import { Rise } from '../../shared/motion';
 import { Gradient, Icon, Lamp, Text } from '../../shared/ui';
+import { useIsNarrow } from '../../shared/useIsNarrow';
 import { Holder } from './Holder';
 import { usePass } from './usePass';
 
@@ -56,7 +58,7 @@ function Perforation() {
 
 function Stub({ memberNo }: { memberNo: string }) {
   return (
-    <View className="items-center gap-3 px-4 pb-5 pt-3">
+    <View className="items-center gap-3 px-4">
       <View
         accessible
         role="img"
@@ -79,14 +81,18 @@ function Stub({ memberNo }: { memberNo: string }) {
 
 export function PassScreen() {
   const pass = usePass();
+  const isNarrow = useIsNarrow();
   return (
     <Screen header={<Header title="Member Pass" />}>
       <Rise>
         <View className="overflow-hidden rounded-3xl bg-card">
           <Masthead season={pass.member.season} />
-          <Holder {...pass} />
-          <Perforation />
-          <Stub memberNo={pass.member.memberNo} />
+          {/* On a small phone the code comes first, so that it scans without scrolling. */}
+          <View className={clsx('gap-3 py-5', isNarrow && 'flex-col-reverse')}>
+            <Holder {...pass} />
+            <Perforation />
+            <Stub memberNo={pass.member.memberNo} />
+          </View>
         </View>
       </Rise>
       <View className="flex-row items-center justify-center gap-2">

@@ -1,0 +1,98 @@
+import { idOf, MATCH, MEMBER } from '@floodlit/client/__mocks__';
+import { AlertKind } from '@floodlit/league/alerts';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { getLinkingURL } from 'expo-linking';
+import { AppState } from 'react-native';
+import { App } from './App';
+import { account } from './state';
+import { pass, server } from './state/__mocks__/launch';
+
+const PREFS = { ...Object.fromEntries(AlertKind.options.map((kind) => [kind, false])), pushToken: null };
+
+async function settle() {
+  for (let round = 0; round < 4; round++) await pass(300);
+}
+
+async function open(path) {
+  server.scripted.set('/me/alerts', [200, PREFS]);
+  getLinkingURL.mockReturnValue(`floodlit://${path}`);
+  render(<App />);
+  await settle();
+  await act(() => account.signIn({ email: MEMBER.email, password: 'correct horse' }));
+  await settle();
+}
+
+const deliver = (number, title) =>
+  act(async () =>
+    server.socket.deliver({
+      type: 'alert',
+      alert: { id: idOf(number), kind: 'goalFor', matchId: MATCH.id, title, body: '1–0' },
+    }),
+  );
+
+async function turn(state) {
+  AppState.currentState = state;
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+  await settle();
+}
+
+beforeEach(() => AppState.addEventListener.mockClear());
+afterEach(() => act(account.signOut));
+
+test("the Pass's photo is on the phone before the Pass is opened, and until sign-out", async () => {
+  server.member = { ...MEMBER, photoUrl: 'https://photos.example/robin.png' };
+  await open('');
+  server.network = 'down';
+  const download = jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error('Offline'));
+  fireEvent.press(screen.getByRole('tab', { name: 'Pass' }));
+  await settle();
+  download.mockRestore();
+  expect(screen.getByText(MEMBER.memberNo)).toBeOnTheScreen();
+  const photo = new File(screen.getByTestId('pass-holder').findByType(Image).props.source.uri);
+  expect(photo.exists).toBe(true);
+  await act(account.signOut);
+  expect(photo.exists).toBe(false);
+});
+
+test('Events says when there are none, and takes an answer when there are', async () => {
+  const event = {
+    id: idOf(80),
+    type: 'csr',
+    title: 'Litter pick',
+    startsAt: '2026-11-01T10:00:00Z',
+    venue: 'Towpath',
+  };
+  server.scripted.set('/events', [200, { events: [] }]);
+  await open('events');
+  expect(screen.getByText('No events scheduled')).toBeOnTheScreen();
+  server.scripted.set('/events', [
+    200,
+    { events: [{ ...event, capacity: 9, going: 1, myAnswer: null, isCancelled: false }] },
+  ]);
+  await turn('active');
+  server.network = 'down';
+  fireEvent.press(screen.getByRole('radio', { name: 'Maybe' }));
+  await settle();
+  expect(screen.getByRole('radio', { name: 'Maybe' })).toBeChecked();
+  expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+});
+
+test('with no gateway, Settings says so, and each alert is a banner once, unless it lapsed in a pocket', async () => {
+  await open('settings');
+  expect(screen.getAllByRole('switch', { disabled: false, checked: false })).toHaveLength(6);
+  expect(screen.getByText(/Alerts show while Floodlit is open/)).toBeOnTheScreen();
+  await deliver(90, 'First');
+  expect(screen.getByText('First')).toBeOnTheScreen();
+  await pass(8_000);
+  await deliver(90, 'First');
+  expect(screen.queryByText('First')).toBeNull();
+
+  await turn('background');
+  await deliver(91, 'Old');
+  await pass(121_000);
+  await deliver(92, 'Recent');
+  await turn('active');
+  expect(screen.getByTestId('alert-banner')).toHaveTextContent(/Recent/);
+});
