@@ -12,7 +12,7 @@ const TRANSFORMED = [
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
-  roots: ['<rootDir>/src'],
+  roots: ['<rootDir>/src', '<rootDir>/../../dev/app'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
   moduleNameMapper: { '\\.css$': '<rootDir>/nativewind-env.d.ts' },

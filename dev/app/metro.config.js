@@ -1,0 +1,1 @@
+module.exports = { ...require('@floodlit/mobile/metro.config'), projectRoot: __dirname };
