@@ -18,6 +18,6 @@ export const SAMPLE_ENVIRONMENT = {
   LOG_LEVEL: 'silent',
 } satisfies Environment;
 
-const SITES = { app: fromRoot('apps/mobile/dist/web'), console: fromRoot('apps/console/dist') };
+const SITES = { app: fromRoot('dev/app/dist/web'), console: fromRoot('apps/console/dist') };
 
 export const builtSites = () => pickBy(SITES, (folder) => existsSync(folder));

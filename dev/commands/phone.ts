@@ -24,7 +24,7 @@ program
         : 'Anyone on this network can reach the stand-in and use its test logins.\n',
     );
     const { exitCode } = await execa('expo', ['start', isLocal ? '--localhost' : '--lan'], {
-      cwd: fromRoot('apps/mobile'),
+      cwd: fromRoot('dev/app'),
       env: { EXPO_PUBLIC_SERVER_URL: url, REACT_NATIVE_PACKAGER_HOSTNAME: host, EXPO_NO_TELEMETRY: '1' },
       preferLocal: true,
       stdio: 'inherit',

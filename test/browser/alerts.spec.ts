@@ -1,0 +1,63 @@
+import { alertRoutes } from '@floodlit/league/alerts';
+import { pushTokens } from '@floodlit/server/alerts/tables';
+import { banner, button, expect, score, setVisibility, socketIsLive, test } from './support';
+import { alertBanners, toggle } from './support/membership';
+
+test('denied permission greys the toggles; once allowed, the token is saved until sign-out', async ({
+  open,
+  standIn,
+}) => {
+  const tokens = () => standIn.store.db.select().from(pushTokens);
+  const page = await open('member', '/app/settings', { permissions: [] });
+  await expect(page.getByRole('switch', { disabled: true })).toHaveCount(6);
+  await button(page, 'Open system settings').click();
+  await expect(page.getByText('allow notifications from the icon beside the address')).toBeVisible();
+
+  await page.context().grantPermissions(['notifications']);
+  await button(page, 'Open system settings').click();
+  await expect(toggle(page, 'Kick-off')).toBeEnabled();
+  await expect.poll(tokens).toMatchObject([{ token: expect.stringContaining('fake-push-token') }]);
+
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect.poll(tokens).toEqual([]);
+});
+
+test('an alert is a notification in the background, or a banner after a gap, and never both', async ({
+  open,
+  api,
+  link,
+  arenaA,
+  standIn,
+}) => {
+  await api('member')(alertRoutes.setPrefs, { body: { goalFor: true, goalAgainst: true } });
+  const page = await open('member', '/app/', { link, permissions: ['notifications'] });
+  await expect.poll(() => standIn.store.db.$count(pushTokens)).toBe(1);
+  await socketIsLive(page);
+  const tray = await page.evaluateHandle(() => {
+    const shown: Notification[] = [];
+    window.Notification = class extends Notification {
+      constructor(title, options) {
+        super(title, options);
+        shown.push(this);
+      }
+    };
+    return shown;
+  });
+  const titlesInTray = () => tray.evaluate((shown) => shown.map(({ title }) => title));
+
+  await setVisibility(page, 'hidden');
+  await arenaA.record({ type: 'own_goal', clubId: arenaA.away.id, playerId: arenaA.home.starters[0].id });
+  await expect.poll(titlesInTray).toEqual(['Goal conceded']);
+  await setVisibility(page, 'visible');
+  expect(await alertBanners(page).count()).toBe(0);
+  await tray.evaluate(([notification]) => notification.dispatchEvent(new Event('click')));
+  await expect(score(page)).toHaveText('0–1');
+
+  link.cut();
+  await expect(banner(page)).toBeVisible();
+  await arenaA.goal('home');
+  link.restore();
+  await expect(alertBanners(page)).toHaveText([/Goal scored/]);
+  expect(await titlesInTray()).toEqual(['Goal conceded']);
+});
