@@ -2,10 +2,11 @@ import { idOf, MATCH, MEMBER, refusal } from '@floodlit/client/__mocks__';
 import { colors } from '@floodlit/client/theme';
 import { tableOf } from '@floodlit/league/table';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
 import { RefreshControl } from 'react-native';
 import { App } from './App';
 import { account } from './state';
-import { pass, server } from './state/__mocks__/launch';
+import { pass, server, TOKENS_KEY } from './state/__mocks__/launch';
 
 const kit = { primary: colors.cyan, secondary: colors.white, pattern: 'hoops' };
 const clubs = [
@@ -23,6 +24,7 @@ async function tap(role, name) {
 }
 
 beforeEach(async () => {
+  await SecureStore.deleteItemAsync(TOKENS_KEY);
   server.edit({
     id: idOf(2),
     week: 7,

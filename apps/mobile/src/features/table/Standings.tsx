@@ -9,6 +9,9 @@ import { useMember } from '../../state';
 import { ClubRow } from './ClubRow';
 import { POINTS, RECORD } from './columns';
 
+/** Room for a name beside six figures of two digits each. */
+const ONE_LINE_WIDTH = 384;
+
 interface Cells {
   name: ReactNode;
   form: ReactNode;
@@ -17,11 +20,11 @@ interface Cells {
 
 /** A narrow screen gives the name a line of its own, so that no column has to go. */
 function Layout({ name, form, children }: Cells) {
-  return useIsNarrow() ? (
+  return useIsNarrow(ONE_LINE_WIDTH) ? (
     <View className="flex-1">
       {name}
       <View className="flex-row items-center">
-        <View className="w-16">{form}</View>
+        <View className="w-14">{form}</View>
         {children}
       </View>
     </View>
@@ -31,7 +34,7 @@ function Layout({ name, form, children }: Cells) {
         {name}
         {form}
       </View>
-      <View className="w-[9.75rem] flex-row items-center">{children}</View>
+      <View className="w-[11rem] max-w-[55%] flex-row items-center">{children}</View>
     </>
   );
 }
@@ -82,7 +85,7 @@ const Row = memo(function Row({ row, club, isOwn }: { row: TableRow; club: Club;
       <View className="w-8 pl-px">
         <Crest club={club} size={26} />
       </View>
-      <Layout name={name} form={<FormDots form={row.form} />}>
+      <Layout name={name} form={<FormDots form={row.form} size={isNarrow ? 7.5 : 9} />}>
         {RECORD.map(({ heading, flex, of }) => (
           <Text
             key={heading}
