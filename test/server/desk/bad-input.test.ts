@@ -110,7 +110,8 @@ test('every route refuses a body that is oversized or not a JSON object', async 
 });
 
 test('every route refuses a match id that is unknown or malformed', async ({ admin, league }) => {
-  const body = { ...homeGoal(league), status: 'live', at: ago({}), week: 2, streamUrl: null };
+  const award = { homeGoals: 3, awayGoals: 0, reason: 'Walkover' };
+  const body = { ...homeGoal(league), ...award, status: 'live', at: ago({}), week: 2, streamUrl: null };
   for (const route of Object.values(deskRoutes)) {
     const refusal = (id) =>
       admin.refusal(route, { params: { id, eventId: randomUUID(), whistle: 'kickoff' }, body });
