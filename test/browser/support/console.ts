@@ -7,11 +7,11 @@ export const sheet = (page: Page) => page.getByRole('dialog');
 export const section = (page: Page, name: string) => page.getByRole('region', { name, exact: true });
 
 /** Presses the button of this name, or the row whose title it is. */
-export const press = (within: Page | Locator, name: string) =>
-  within
-    .getByRole('button', { name, exact: true })
-    .or(within.getByRole('button').getByText(name, { exact: true }))
-    .click();
+export function press(within: Page | Locator, name: string) {
+  const title = ('page' in within ? within.page() : within).getByText(name, { exact: true });
+  const row = within.getByRole('button').filter({ has: title });
+  return within.getByRole('button', { name, exact: true }).or(row).click();
+}
 
 /** Fills in the open sheet's fields by their labels, presses its button, and waits for it to close. */
 export async function finishSheet(page: Page, action: string, fields: Record<string, string> = {}) {

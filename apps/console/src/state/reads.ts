@@ -23,10 +23,10 @@ export const together = <A extends object, B extends object>(a: Answer<A>, b: An
   error: a.error ?? b.error,
 });
 
-/** A write. Without a socket to say what it made stale, everything on screen is read again. */
+/** A write. Without a socket to say what it made stale, it reconnects and reads everything again. */
 export const save: Api['call'] = async (route, ...input) => {
   const answer = await api.call(route, ...input);
-  if (feed.status() !== 'online') void reads.refetch();
+  if (feed.status() !== 'online') feed.wake();
   return answer;
 };
 

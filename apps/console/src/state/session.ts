@@ -1,4 +1,4 @@
-import type { LeagueRules, Member } from '@floodlit/league/accounts';
+import { accountRoutes, type LeagueRules, type Member } from '@floodlit/league/accounts';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
 import { api, feed, reads } from './client';
@@ -17,6 +17,7 @@ export async function openSession(without: 'signedOut' | 'expired' = 'signedOut'
 
 api.on('ended', (reason) => void openSession(reason));
 api.on('switched', () => void openSession());
+api.on('notApproved', () => void reads.refetch(reads.options(accountRoutes.me)));
 void openSession();
 
 export const AdminContext = createContext<{

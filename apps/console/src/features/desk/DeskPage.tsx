@@ -36,9 +36,9 @@ function Arenas({ season }: { season: Match[] }) {
           )}
         </Section>
       ))}
-      {programmes.map(({ name, today, sameDay }) => (
-        <div key={name} className="flex flex-col gap-6 max-md:empty:hidden">
-          <MatchList title={`Also in ${name}`} matches={[...today, ...sameDay]} />
+      {programmes.map(({ name, others }) => (
+        <div key={name} className="max-md:empty:hidden">
+          <MatchList title={`Also in ${name}`} matches={others} />
         </div>
       ))}
     </div>

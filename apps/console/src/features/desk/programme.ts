@@ -13,10 +13,6 @@ export function programmeOf(matches: readonly Match[], now: number, timeZone: st
   const isDue = (match: Match) => Date.parse(kickoffOf(match)) > now - STILL_DUE_MS || dayOf(match) === 0;
   const unplayed = matches.filter(({ status }) => status === 'scheduled');
   const current = matches.find(isInPlay) ?? unplayed.find(isDue) ?? unplayed[0];
-  const othersOn = (day: number) => matches.filter((match) => match !== current && dayOf(match) === day);
-  return {
-    current,
-    today: othersOn(0),
-    sameDay: current && dayOf(current) !== 0 ? othersOn(dayOf(current)) : [],
-  };
+  const days = current ? [0, dayOf(current)] : [0];
+  return { current, others: matches.filter((match) => match !== current && days.includes(dayOf(match))) };
 }

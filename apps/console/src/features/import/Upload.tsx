@@ -12,8 +12,10 @@ import {
   IoDocumentTextOutline,
   IoRefresh,
 } from 'react-icons/io5';
-import { Bone, Button, counted, IconDisc, Notice, Section, TwoLines } from '../../shared/ui';
+import { Link } from 'wouter';
+import { Bone, Button, buttonLook, counted, IconDisc, Notice, Section, TwoLines } from '../../shared/ui';
 import { api, save } from '../../state';
+import { importPath, KINDS } from './kinds';
 import { Outcomes, Problems } from './Report';
 
 interface Choice {
@@ -47,6 +49,7 @@ function DateQuestion({
 /** Choose a file, see what it would change, then import it: all of it or none. */
 export function Upload({ kind }: { kind: ImportKind }) {
   const route = importRoutes[kind];
+  const next = KINDS[KINDS.findIndex((each) => each.kind === kind) + 1]?.kind;
   const apply = useMutation({
     mutationFn: ({ body, dateOrder }: { body: Uint8Array<ArrayBuffer>; dateOrder?: DateOrder }) =>
       save(route, { query: { dateOrder }, body }),
@@ -108,6 +111,11 @@ export function Upload({ kind }: { kind: ImportKind }) {
           <Button busy={apply.isPending} onClick={() => apply.mutate(previewed)}>
             Import {counted(changes, 'row')}
           </Button>
+        )}
+        {apply.data && (
+          <Link href={next ? importPath(next) : '/'} className={buttonLook('secondary')}>
+            Next: {next ?? 'the match desk'}
+          </Link>
         )}
       </Outcomes>
     );

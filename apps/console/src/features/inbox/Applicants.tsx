@@ -41,7 +41,7 @@ function Applicant({ member }: { member: Member }) {
     });
 
   return (
-    <li className="grid gap-3 p-4">
+    <li className="grid grid-cols-1 gap-3 p-4">
       <div className="flex flex-wrap items-center gap-3">
         <Avatar member={member} />
         <TwoLines title={member.name} detail={<MemberDetail member={member} />} />

@@ -87,7 +87,7 @@ export function LeaguePage() {
               <MenuRow
                 lead={<IconDisc icon={IoOptionsOutline} tone="white" />}
                 title="Rules"
-                detail={`${rules.startersCount} a side · at least ${counted(rules.minWomenOnPitch, 'woman', 'women')} · ${rules.periodMinutes}-minute halves`}
+                detail={`${rules.startersCount} a side · at least ${counted(rules.minWomenOnPitch, 'woman', 'women')}`}
                 onClick={() => open(RulesSheet, { rules })}
               />
               <MenuRow

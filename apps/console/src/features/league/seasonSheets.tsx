@@ -26,7 +26,7 @@ export function RulesSheet({ rules, onClose }: Props) {
       <TextField name="season" label="Season’s name" icon={IoTrophyOutline} />
       <FieldPair>
         <NumberField name="startersCount" label="Starters" hint="For each club" />
-        <NumberField name="minWomenOnPitch" label="Women on pitch" hint="At least" />
+        <NumberField name="minWomenOnPitch" label="Women" hint="Fewest on the pitch" />
       </FieldPair>
       <NumberField name="periodMinutes" label="Minutes in a half" />
       <FieldPair>

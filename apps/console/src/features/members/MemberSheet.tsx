@@ -12,7 +12,7 @@ import {
   useRecordId,
 } from '../../shared/forms';
 import { save, useClubs } from '../../state';
-import { ROLE_LABELS, STATUS_NAMES } from './labels';
+import { ROLE_NAMES, STATUS_NAMES } from './labels';
 
 export function MemberSheet({ member, onClose }: { member?: Member; onClose: () => void }) {
   const id = useRecordId(member);
@@ -60,7 +60,7 @@ export function MemberSheet({ member, onClose }: { member?: Member; onClose: () 
         name="role"
         label="Role"
         icon={IoRibbonOutline}
-        options={ROLE_LABELS}
+        options={ROLE_NAMES}
         hint="An admin can do everything in this console."
       />
       <ChoiceField

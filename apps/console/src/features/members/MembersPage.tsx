@@ -18,7 +18,7 @@ import {
 } from '../../shared/ui';
 import { together, useAnswer, useClubs } from '../../state';
 import { ImportLink } from '../import';
-import { ROLE_LABELS, STATUS_NAMES } from './labels';
+import { ROLE_NAMES, STATUS_NAMES } from './labels';
 import { MemberSheet } from './MemberSheet';
 
 const STANDINGS = {
@@ -46,7 +46,7 @@ export function MemberDetail({ member: { clubId, position, email } }: { member: 
 function Standing({ member: { status, role } }: { member: Member }) {
   if (status !== 'approved')
     return <Pill tone={status === 'pending' ? 'yellow' : 'redText'}>{STATUS_NAMES[status]}</Pill>;
-  return role !== 'member' && <Pill tone={role === 'admin' ? 'cyan' : 'lime'}>{ROLE_LABELS[role]}</Pill>;
+  return role !== 'member' && <Pill tone={role === 'admin' ? 'cyan' : 'lime'}>{ROLE_NAMES[role]}</Pill>;
 }
 
 function MemberList({ members, onOpen }: { members: Member[]; onOpen: (member: Member) => void }) {

@@ -1,6 +1,6 @@
 import type { MemberStatus, Role } from '@floodlit/league/accounts';
 
-export const ROLE_LABELS: Record<Role, string> = {
+export const ROLE_NAMES: Record<Role, string> = {
   member: 'Member',
   captain: 'Captain',
   vice: 'Vice-captain',

@@ -1,12 +1,8 @@
-import type { ColorName } from '@floodlit/client/theme';
+import { AVAILABILITY } from '@floodlit/client/wording';
 import type { AvailabilityState } from '@floodlit/league/team';
 import { Pill } from '../ui';
 
-const LOOKS: Record<AvailabilityState, { tone: ColorName; children: string }> = {
-  confirmed: { tone: 'green', children: 'Confirmed' },
-  unsure: { tone: 'yellow', children: 'Unsure' },
-  not_coming: { tone: 'redText', children: 'Not coming' },
-  injured: { tone: 'cyan', children: 'Injured' },
-};
-
-export const AvailabilityPill = ({ state }: { state: AvailabilityState }) => <Pill {...LOOKS[state]} />;
+export function AvailabilityPill({ state }: { state: AvailabilityState }) {
+  const { label, tone } = AVAILABILITY[state];
+  return <Pill tone={tone}>{label}</Pill>;
+}

@@ -1,8 +1,9 @@
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import { instantAt } from '@floodlit/league/zoned';
 import { useTimeZone } from '../../state';
+import { dayAndTime } from '../football';
 import { TextField } from './inputs';
-import type { FieldProps } from './Labelled';
+import { useEntry, type FieldProps } from './Labelled';
 
 /** Converts between instants and a TimeField's text, which is in the league's zone whatever the browser's. */
 export function useLeagueTime() {
@@ -18,11 +19,14 @@ export function useLeagueTime() {
 }
 
 export function TimeField(field: FieldProps) {
-  const zone = useTimeZone().replaceAll('_', ' ');
+  const timeZone = useTimeZone();
+  const zone = timeZone.replaceAll('_', ' ');
+  // Said back in words, since the browser may put the month before the day.
+  const typed = instantAt(useEntry(field.name).input.value, timeZone);
   return (
     <TextField
       type="datetime-local"
-      hint={`League time (${zone})`}
+      hint={typed ? `${dayAndTime(typed, timeZone)}, league time (${zone})` : `League time (${zone})`}
       errorText={`Give a date and a time that exist in ${zone}.`}
       {...field}
     />

@@ -41,7 +41,7 @@ export function Page({ title, detail, back, action, wide, children }: PageProps)
             action && 'flex-col',
           )}
         >
-          <h1 className="text-[1.75rem]/[2.125rem] font-extrabold tracking-tight">{title}</h1>
+          <h1 className="text-[length:min(1.75rem,9vw)]/[2.125rem] font-extrabold tracking-tight">{title}</h1>
           {detail && <p className="text-sm text-secondary">{detail}</p>}
         </div>
         {action}
@@ -56,8 +56,8 @@ export function Section({ title, detail, children }: SectionProps) {
   return (
     <section aria-labelledby={id} className="flex min-w-0 flex-col gap-2.5">
       <div className="flex flex-wrap items-center gap-x-2">
-        <span className="h-4 w-[3px] rounded-full bg-lime" />
-        <h2 id={id} className="mr-auto text-lg font-bold">
+        <h2 id={id} className="mr-auto flex items-center gap-2 text-lg/6 font-bold">
+          <span className="h-4 w-[3px] shrink-0 rounded-full bg-lime" />
           {title}
         </h2>
         {detail && <p className="text-xs text-secondary">{detail}</p>}

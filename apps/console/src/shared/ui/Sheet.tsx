@@ -73,7 +73,8 @@ export function Sheet({
       ref={dialog}
       aria-labelledby={titleId}
       className="mb-0 max-h-[94dvh] w-full max-w-column flex-col overflow-hidden rounded-t-3xl bg-card pb-[env(safe-area-inset-bottom)] text-white backdrop:bg-black/65 open:flex motion-safe:animate-rise sm:mb-auto sm:rounded-3xl"
-      onClick={({ target, currentTarget }) => target === currentTarget && dismiss()}
+      // Not a click, which also ends a drag that selects text and strays onto the scrim.
+      onMouseDown={({ target, currentTarget }) => target === currentTarget && dismiss()}
       onCancel={(escape) => {
         escape.preventDefault();
         dismiss();
@@ -93,7 +94,7 @@ export function Sheet({
             >
               {title}
             </h2>
-            {detail && <p className="text-sm text-secondary">{detail}</p>}
+            {detail && <p className="line-clamp-2 text-sm text-secondary">{detail}</p>}
           </div>
           <IconButton icon={IoClose} label="Close" className="bg-raised" onClick={dismiss} />
         </div>

@@ -2,8 +2,10 @@ import { Position, type Player } from '@floodlit/league/accounts';
 import { clubRoutes, type Club } from '@floodlit/league/clubs';
 import type { Lineup, Match } from '@floodlit/league/matches';
 import {
+  availabilityOf,
   countWomen,
   inboxRoutes,
+  isEligible,
   lineupProblem,
   quotaLabel,
   Selection,
@@ -14,7 +16,7 @@ import { IoCheckmarkCircle, IoEllipseOutline } from 'react-icons/io5';
 import { PlayerLabel } from '../../../shared/football';
 import { FormSheet } from '../../../shared/forms';
 import { Loaded, Pill, Section, Sheet } from '../../../shared/ui';
-import { save, useAdmin, useAnswer } from '../../../state';
+import { save, together, useAdmin, useAnswer } from '../../../state';
 
 interface Props {
   club: Club;
@@ -84,6 +86,9 @@ export function EnterLineupSheet({ club, match, onClose }: Props & { match: Matc
   const { league } = useAdmin();
   const answer = useAnswer(clubRoutes.one, { params: { id: club.id } });
   const squad = byPosition(answer.data?.squad ?? []);
+  const marked = useAnswer(inboxRoutes.availability, { params: { id: match.id } });
+  const attendance = { availability: marked.data?.players ?? [], checkIns: [] };
+  const expected = squad.filter(({ id }) => isEligible(attendance, id) || !availabilityOf(attendance, id));
 
   function enter(body: Selection) {
     const problem = lineupProblem(body, squad, league);
@@ -94,7 +99,7 @@ export function EnterLineupSheet({ club, match, onClose }: Props & { match: Matc
   return (
     <FormSheet
       title="Pick the starters"
-      detail={`${club.name} · the rest go on the bench`}
+      detail={club.name}
       action="Save lineup"
       done="Lineup saved"
       schema={Selection}
@@ -102,13 +107,17 @@ export function EnterLineupSheet({ club, match, onClose }: Props & { match: Matc
       read={({ starters }) =>
         selectionOf(
           squad.map(({ id }) => id).filter((id) => starters.includes(id)),
-          squad,
+          expected,
         )
       }
       onSubmit={enter}
       onClose={onClose}
     >
-      <Loaded answer={answer}>{() => <StarterPicker squad={squad} />}</Loaded>
+      <Loaded answer={together(answer, marked)}>{() => <StarterPicker squad={squad} />}</Loaded>
+      <p className="text-xs text-secondary">
+        The rest go on the bench, unless they are marked injured or not coming. You can enter a lineup only
+        once.
+      </p>
     </FormSheet>
   );
 }

@@ -117,9 +117,9 @@ export function RecordSheet({ match, onClose }: Props) {
                 )}
                 onClick={() => choose(type, club.id)}
               >
-                <span className="flex w-full items-start justify-between text-xs font-semibold text-secondary">
+                <span className="flex w-full items-start justify-between text-lime">
                   <IncidentIcon incident={type} size={26} />
-                  <span aria-hidden>
+                  <span aria-hidden className="text-xs font-semibold text-secondary">
                     {type === 'own_goal' && 'by '}
                     {club.shortName}
                   </span>

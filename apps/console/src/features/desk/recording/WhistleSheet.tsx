@@ -1,11 +1,13 @@
+import { daysUntil } from '@floodlit/league/calendar';
 import { deskRoutes } from '@floodlit/league/desk';
 import { WHISTLES, type Match, type Whistle } from '@floodlit/league/matches';
 import { useState } from 'react';
 import type { IconType } from 'react-icons';
 import { IoFlag, IoPause, IoPlay } from 'react-icons/io5';
+import { dayAndTime } from '../../../shared/football';
 import { FormSheet, TimeField, useLeagueTime } from '../../../shared/forms';
-import { Button, Sheet } from '../../../shared/ui';
-import { feed, save, useSides } from '../../../state';
+import { Button, Notice, Sheet } from '../../../shared/ui';
+import { feed, save, useSides, useTimeZone } from '../../../state';
 import { record } from './outbox';
 
 export const WHISTLE_LOOKS: Record<Whistle, { icon: IconType; effect: string }> = {
@@ -30,6 +32,9 @@ export function WhistleSheet({
   const { title } = useSides(match);
   const { toText, toInstant } = useLeagueTime();
   const [isEarlier, setIsEarlier] = useState(false);
+  const timeZone = useTimeZone();
+  const isWrongDay =
+    whistle === 'kickoff' && daysUntil(match.scheduledKickoff, timeZone, feed.clock.now()) !== 0;
   const sheet = { title: label, detail: title, onClose };
 
   function blowNow() {
@@ -65,6 +70,11 @@ export function WhistleSheet({
   return (
     <Sheet {...sheet}>
       <p className="text-secondary">{effect}</p>
+      {isWrongDay && (
+        <Notice tone="yellow">
+          This match is set for {dayAndTime(match.scheduledKickoff, timeZone)}, not for today.
+        </Notice>
+      )}
       <div className="grid gap-2">
         <Button kind="secondary" onClick={() => setIsEarlier(true)}>
           It was earlier

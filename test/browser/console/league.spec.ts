@@ -1,0 +1,83 @@
+import { clubRoutes } from '@floodlit/league/clubs';
+import { eventRoutes } from '@floodlit/league/events';
+import { officeRoutes } from '@floodlit/league/office';
+import { expect, expectAccessible, field } from '../support';
+import { finishSheet, goTo, press, sheet } from '../support/console';
+import { test } from './fixtures';
+
+test.use({ standInOptions: { mode: 'empty' } });
+
+test('clubs and members are added and edited, and nothing typed is lost', async ({ openConsole, api }) => {
+  const page = await openConsole('league/clubs');
+  await press(page, 'Add a club');
+  await field(page, 'Name').fill('Harbour Town');
+  await page.keyboard.press('Escape');
+  await press(sheet(page), 'Keep editing');
+  await field(page, 'Short name').fill('hbr');
+  await sheet(page).getByRole('radio', { name: 'hoops' }).check();
+  await page.route('**/admin/clubs/*', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await press(sheet(page), 'Save club');
+  await expect(sheet(page).getByRole('alert')).toHaveText("Can't connect");
+  await expectAccessible(page);
+  await finishSheet(page, 'Save club');
+  await press(page, 'Harbour Town');
+  await finishSheet(page, 'Save club', { Name: 'Harbour City' });
+  const { clubs } = await api('admin')(clubRoutes.list);
+  expect(clubs).toMatchObject([{ name: 'Harbour City', shortName: 'HBR', kit: { pattern: 'hoops' } }]);
+  await expectAccessible(page);
+
+  await goTo(page, 'League', 'Members');
+  await press(page, 'Add a member');
+  await press(sheet(page), 'Save member');
+  await expect(sheet(page).getByLabel('Club')).toHaveAccessibleDescription(/needs a club/);
+  await expectAccessible(page);
+  await sheet(page).getByLabel('Club').selectOption('Harbour City');
+  for (const name of ['Woman', 'MID']) await sheet(page).getByRole('radio', { name }).check();
+  await finishSheet(page, 'Save member', { Name: 'Åsa Berg', 'E-mail': 'Asa@Example.com' });
+  await press(page, 'Åsa Berg');
+  await sheet(page).getByLabel('Role').selectOption('Captain');
+  await finishSheet(page, 'Save member');
+  await page.getByLabel('Filter by role or status').selectOption('Captains');
+  await expect(page.getByRole('listitem')).toHaveText([/Åsa Berg.*Harbour City · MID.*asa@example.com/]);
+  await expectAccessible(page);
+});
+
+test('events are planned and called off, rules change, and a season starts', async ({ openConsole, api }) => {
+  const page = await openConsole('league/events');
+  await press(page, 'Add an event');
+  await finishSheet(page, 'Save event', {
+    Title: 'Summer mixer',
+    Starts: '2040-07-05T18:30',
+    Venue: 'Clubhouse',
+  });
+  const { events } = await api('admin')(eventRoutes.all);
+  expect(events).toMatchObject([{ startsAt: '2040-07-05T17:30:00.000Z', capacity: null }]);
+  await api('admin')(eventRoutes.rsvp, { params: { id: events[0].id }, body: { answer: 'going' } });
+  await press(page, 'Edit Summer mixer');
+  await finishSheet(page, 'Save event', { Capacity: '40' });
+  await expectAccessible(page);
+  await press(page, '1 of 40 going');
+  await expect(sheet(page).getByRole('listitem')).toHaveCount(1);
+  await finishSheet(page, 'Close');
+  await press(page, 'Edit Summer mixer');
+  await press(sheet(page), 'Call off this event');
+  await finishSheet(page, 'Call it off');
+  await expect(page.getByRole('listitem')).toContainText('Cancelled');
+
+  await goTo(page, 'League');
+  await press(page, 'Rules');
+  await finishSheet(page, 'Save rules', { 'Season’s name': 'Spring', Women: '3', 'Fantasy budget': '120,5' });
+  await expect(page.getByText('at least 3 women')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Start a new season');
+  await field(page, 'New season’s name').fill('Autumn');
+  await press(sheet(page), 'Start the new season');
+  await expect(sheet(page)).toContainText('Type Spring to confirm.');
+  await finishSheet(page, 'Start the new season', { 'Type Spring to end that season': 'Spring' });
+  await expect(page.getByText('Season Autumn')).toBeVisible();
+  expect(await api('admin')(officeRoutes.rules)).toMatchObject({
+    season: 'Autumn',
+    minWomenOnPitch: 3,
+    fantasyBudget: 120.5,
+  });
+});
