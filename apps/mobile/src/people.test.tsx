@@ -51,6 +51,7 @@ async function openMore(routes) {
   await press('tab', 'More');
 }
 
+jest.useFakeTimers();
 afterEach(() => act(account.signOut));
 
 it("opens Leaderboards on the member's own gender, notes a board of zeros, and leads to a player", async () => {

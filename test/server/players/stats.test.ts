@@ -43,7 +43,7 @@ test('a match counts once it is signed, and a correction shows at once', async (
   });
   expect(await member.call(playerRoutes.leaderboards)).toMatchObject({
     F: { goals: [{ id: ada.id, rank: 1, total: 1 }], assists: [] },
-    M: { goals: [], assists: [{ id: ben.id }], cleanSheets: [{ rank: 1 }, { rank: 1 }] },
+    M: { goals: [], assists: [{ id: ben.id }], cleanSheets: Array(3).fill({ rank: 1 }) },
   });
 
   await live.correct(goal, { playerId: cal.id });

@@ -34,7 +34,7 @@ export function Header({ title, subtitle, aside, back, centered, compact }: Prop
   const largest = isCrowded ? 'figure' : 'title';
   const align = centered ? 'text-center' : undefined;
   return (
-    <View style={{ paddingTop: Math.max(top, 8) }}>
+    <View style={{ paddingTop: Math.max(top, 8), paddingBottom: tucked ? 4 : 0 }}>
       <View className="min-h-12 flex-row items-center gap-2 px-4">
         {back && <BackButton />}
         <View className="flex-1">
