@@ -2,7 +2,7 @@ import { SHIELD } from '@floodlit/client/drawing';
 import type { Club } from '@floodlit/league/clubs';
 import { memo, useId } from 'react';
 import { View } from 'react-native';
-import Svg, { ClipPath, G, Path } from 'react-native-svg';
+import { ClipPath, G, Path, Svg } from '../svg';
 import { Picture, Text } from '../ui';
 import { KitPattern } from './KitPattern';
 

@@ -1,6 +1,6 @@
 import { useId } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { Circle, Defs, G, LinearGradient, Path, Rect, Stop, Svg } from '../svg';
 import { beamStops, LAMP, LOGO } from '@floodlit/client/drawing';
 import { colors } from '@floodlit/client/theme';
 import { Text } from './Text';
