@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Header, Screen } from '../../shared/frame';
 import { IconButton, QueryView, UnderlineTabs } from '../../shared/ui';
+import { useIsNarrow } from '../../shared/useIsNarrow';
 import { useOwnGame } from './data/game';
 import { Market, useMarketView } from './market/Market';
 import { PitchSkeleton } from './parts/PitchSkeleton';
@@ -21,6 +22,7 @@ const TABS = [
 export function FantasyScreen() {
   const navigation = useNavigation();
   const game = useOwnGame();
+  const isNarrow = useIsNarrow();
   const marketView = useMarketView();
   const [chosen, setTab] = useState<(typeof TABS)[number]['key']>('squad');
   const team = game.data?.team;
@@ -54,7 +56,11 @@ export function FantasyScreen() {
   );
   return (
     <View className="flex-1 bg-page">
-      <Header back title="Fantasy" aside={team?.name ?? help} />
+      <Header
+        back
+        title="Fantasy"
+        {...(isNarrow ? { subtitle: team?.name, aside: help } : { aside: team?.name ?? help })}
+      />
       <UnderlineTabs
         tabs={TABS.filter(({ key }) => key !== 'points' || team !== null)}
         selected={tab}

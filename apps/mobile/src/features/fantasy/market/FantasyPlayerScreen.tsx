@@ -9,6 +9,7 @@ import { Header, Screen } from '../../../shared/frame';
 import type { ScreenProps } from '../../../shared/routing';
 import { Card, Pill, QueryView, Skeleton, Text } from '../../../shared/ui';
 import { ListRow } from '../../../shared/ui/ListRow';
+import { useIsNarrow } from '../../../shared/useIsNarrow';
 import { useRead } from '../../../state';
 import { useOwnGame } from '../data/game';
 import { playerFigures } from '../parts/figures';
@@ -34,7 +35,7 @@ function Hero({ player, club }: { player: RouteAnswer<typeof fantasyRoutes.playe
   const rise = player.price - player.startingPrice;
   return (
     <ClubGlow club={club} fades className="flex-row items-center gap-4 px-4 pb-1 pt-2">
-      <Shirt kit={club.kit} size={80} />
+      <Shirt kit={club.kit} size={useIsNarrow() ? 56 : 80} />
       <View className="flex-1 gap-1">
         <Text role="heading" aria-level={2} variant="figure">
           {player.name}

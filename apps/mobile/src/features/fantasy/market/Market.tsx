@@ -41,8 +41,14 @@ export function Market({ view, owned = [], onToggle, footer }: Props) {
   const clubOf = useClubLookup();
   const everyone = market.data?.players ?? [];
   const shown = sortMarket(filterMarket(everyone, filters, search), order);
-  const isCrowded = useIsNarrow() || onToggle !== undefined;
-  const measures = isCrowded ? (['price', order.by === 'price' ? 'form' : order.by] as const) : MEASURES;
+  // A narrow phone and a row's button each take the room of a column. Price and the sorted one always show.
+  const room = MEASURES.length - Number(useIsNarrow()) - Number(onToggle !== undefined);
+  const measures = MEASURES.filter(
+    (measure, column) =>
+      measure === order.by ||
+      measure === 'price' ||
+      (order.by === 'price' ? column < room : room === MEASURES.length),
+  );
 
   function showEveryone() {
     setSearch('');

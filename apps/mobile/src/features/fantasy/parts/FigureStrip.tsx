@@ -19,7 +19,7 @@ export function FigureStrip({ figures, className }: { figures: Figure[]; classNa
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          className={clsx('flex-1 items-center px-0.5', index > 0 && 'border-l border-raised')}
+          className={clsx('flex-1 items-center px-1', index > 0 && 'border-l border-raised')}
         >
           <Text variant="section" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
             {value}

@@ -33,7 +33,7 @@ export function SquadPitch({ tokens, vacancies }: Props) {
   return (
     <View className="overflow-hidden rounded-2xl">
       <Pitch>
-        <View className="min-h-[380px] justify-around gap-4 px-3 py-5">
+        <View className="min-h-[424px] justify-around gap-4 px-3 py-5">
           {[...lines, vacant].flatMap(inRows).map((row, index) => (
             <View
               key={index}

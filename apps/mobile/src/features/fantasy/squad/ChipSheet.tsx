@@ -38,7 +38,7 @@ export function ChipSheet({
         <Notice
           tone="yellow"
           icon="information-circle-outline"
-          message={obstacle ?? "You get it once a season, and can't take it back."}
+          message={obstacle ?? "Once a season. It can't be taken back."}
         />
       )}
       {play.failure && !obstacle && <Notice message={play.failure} />}

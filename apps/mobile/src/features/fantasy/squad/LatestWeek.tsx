@@ -1,16 +1,27 @@
 import { fantasyRoutes } from '@floodlit/league/fantasy';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { ordinal } from '../../../shared/football';
 import { Card, Icon, Skeleton, Text } from '../../../shared/ui';
-import { useRead } from '../../../state';
+import { prefetchRead, useRead } from '../../../state';
 import { WeekState } from '../points/WeekState';
 import { counted } from '../wording';
 
 /** One line on how the team is doing in the week last locked. */
 export function LatestWeek({ teamId, onPress }: { teamId: string; onPress: () => void }) {
   const { data: season, error } = useRead(fantasyRoutes.season, { params: { id: teamId } });
+  const latest = season?.weeks.at(-1);
+  const week = latest?.week;
+
+  // So that a look at the squad saves the rest of the game for when the signal has gone.
+  useEffect(() => {
+    if (week) prefetchRead(fantasyRoutes.week, { params: { id: teamId, week } });
+    prefetchRead(fantasyRoutes.standings, { query: { page: 1 } });
+    prefetchRead(fantasyRoutes.transfers);
+  }, [teamId, week]);
+
   if (!season) return error ? null : <Skeleton className="h-11 rounded-2xl" />;
-  const latest = season.weeks.at(-1);
+
   if (!latest) return null;
   const place = `${ordinal(season.rank)} of ${season.managers}`;
   return (

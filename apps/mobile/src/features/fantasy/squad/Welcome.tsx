@@ -41,7 +41,7 @@ export function Welcome({ deadline }: { deadline: Deadline | null }) {
           </Text>
           <Text variant="label" tone="secondary">
             {deadline
-              ? 'Sign team-mates and rivals, and score when they do.'
+              ? 'Sign friends and rivals. Score when they do.'
               : 'You can pick a team as soon as the league has more fixtures. Until then, see the standings.'}
           </Text>
         </View>

@@ -69,7 +69,7 @@ export function DraftPitch({ draft, team, onBrowse }: Props) {
       />
       <Text variant="caption" tone="secondary" className="text-center">
         {team
-          ? 'Tap a player to transfer them out. Nothing changes until you confirm.'
+          ? 'Tap a player to sell. Nothing changes until you confirm.'
           : 'Any mix of positions and clubs will do.'}
       </Text>
       {sheet.subject && (

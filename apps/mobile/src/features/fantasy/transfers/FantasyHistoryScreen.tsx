@@ -19,7 +19,7 @@ export function FantasyHistoryScreen() {
           back
           compact
           title="Transfer history"
-          aside={history.data && counted(history.data.transfers.length, 'transfer')}
+          subtitle={history.data && counted(history.data.transfers.length, 'transfer')}
         />
       }
       query={history}

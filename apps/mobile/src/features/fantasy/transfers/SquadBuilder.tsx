@@ -1,7 +1,9 @@
 import { fromTenths, decimalLabel, type FantasyTeam } from '@floodlit/league/fantasy';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Header, Screen } from '../../../shared/frame';
+import { announce, buzz } from '../../../shared/senses';
 import { Card, UnderlineTabs } from '../../../shared/ui';
 import { useDraft, type Drafting } from '../data/useDraft';
 import { Market, useMarketView } from '../market/Market';
@@ -15,8 +17,6 @@ import { EntrySheet } from './EntrySheet';
 import { NextStep } from './NextStep';
 import { ResetButton } from './ResetButton';
 import { ReviewSheet } from './ReviewSheet';
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { announce, buzz } from '../../../shared/senses';
 
 const TABS = [
   { key: 'squad', label: 'Squad' },
@@ -27,7 +27,7 @@ function perPlaceFigure({ bankTenths, players, squadSize }: Drafting): Figure {
   const places = squadSize - players.length;
   const hasRoom = places > 0 && bankTenths > 0;
   return {
-    label: 'Per place left',
+    label: 'Per place',
     value: hasRoom ? decimalLabel(fromTenths(Math.floor(bankTenths / places))) : '–',
   };
 }
@@ -47,6 +47,9 @@ export function SquadBuilder({ team, week }: { team: FantasyTeam | null; week: n
   const [tab, setTab] = useState<(typeof TABS)[number]['key']>(
     team && players.length < squadSize ? 'market' : 'squad',
   );
+
+  // The team has caught up with the draft, as it does when a confirmation was saved but its answer lost.
+  if (confirmation.control.open && !draft.isStarted) confirmation.control.onClose();
 
   function toggle(id: string) {
     draft.toggle(id);
@@ -117,7 +120,6 @@ export function SquadBuilder({ team, week }: { team: FantasyTeam | null; week: n
           draft={draft}
           onSaved={finish}
           {...confirmation.control}
-          open={confirmation.control.open && draft.isStarted}
         />
       )}
       <EntrySheet
