@@ -43,12 +43,8 @@ export function Market({ view, owned = [], onToggle, footer }: Props) {
   const shown = sortMarket(filterMarket(everyone, filters, search), order);
   // A narrow phone and a row's button each take the room of a column. Price and the sorted one always show.
   const room = MEASURES.length - Number(useIsNarrow()) - Number(onToggle !== undefined);
-  const measures = MEASURES.filter(
-    (measure, column) =>
-      measure === order.by ||
-      measure === 'price' ||
-      (order.by === 'price' ? column < room : room === MEASURES.length),
-  );
+  const fitting = [...new Set(['price', order.by, ...MEASURES])].slice(0, room);
+  const measures = MEASURES.filter((measure) => measure === order.by || fitting.includes(measure));
 
   function showEveryone() {
     setSearch('');
