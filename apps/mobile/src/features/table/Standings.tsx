@@ -24,7 +24,7 @@ function Layout({ name, form, children }: Cells) {
     <View className="flex-1">
       {name}
       <View className="flex-row items-center">
-        <View className="w-14">{form}</View>
+        <View className="w-1/4">{form}</View>
         {children}
       </View>
     </View>
