@@ -25,6 +25,8 @@ function asRefusal(error: FastifyError, request: FastifyRequest) {
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { statusCode, code, message } = asRefusal(error, request);
+  // Fastify would hang up on an upload that is still arriving, and a proxy would then lose this answer.
+  if (statusCode === 413) reply.removeHeader('connection');
   void reply.code(statusCode).send({ code, message });
 }
 

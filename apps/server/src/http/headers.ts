@@ -1,20 +1,19 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 
 const YEAR_SECONDS = 365 * 24 * 60 * 60;
 
 const ON_EVERY_ANSWER = {
   'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  // For this host alone: its subdomains may have no HTTPS.
   'strict-transport-security': `max-age=${YEAR_SECONDS}`,
   'x-content-type-options': 'nosniff',
 };
 
 /** Helmet works its headers out anew for each request, which a site can afford and the API can't. */
 export function secureAnswers(app: FastifyInstance) {
-  const headers = Object.entries(ON_EVERY_ANSWER);
   app.addHook('onRequest', (_request, reply, done) => {
-    // Set where helmet sets its own, so that a site's policy replaces this one.
-    for (const [name, value] of headers) reply.raw.setHeader(name, value);
+    reply.headers(ON_EVERY_ANSWER);
     done();
   });
 }
@@ -36,12 +35,11 @@ const siteHeaders = (exceptions: Record<string, string[]> = {}): FastifyHelmetOp
       ...exceptions,
     },
   },
-  // The league's other subdomains may have no HTTPS.
-  strictTransportSecurity: { maxAge: YEAR_SECONDS, includeSubDomains: false },
+  strictTransportSecurity: false,
   xFrameOptions: { action: 'deny' },
 });
 
-export const SITE_HEADERS = {
+const SITE_HEADERS = {
   app: siteHeaders({
     // React Native for Web and expo-font write style elements.
     styleSrc: ["'self'", "'unsafe-inline'"],
@@ -50,3 +48,9 @@ export const SITE_HEADERS = {
   }),
   console: siteHeaders(),
 };
+
+/** Gives a site its own policy in place of the API's. */
+export async function secureSite(site: FastifyInstance, name: keyof typeof SITE_HEADERS) {
+  site.addHook('onRequest', async (_request, reply) => void reply.removeHeader('content-security-policy'));
+  await site.register(helmet, SITE_HEADERS[name]);
+}

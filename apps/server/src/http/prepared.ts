@@ -3,6 +3,7 @@ import { gzip } from 'node:zlib';
 import etag from 'etag';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import fresh from 'fresh';
+import { LRUCache } from 'lru-cache';
 import Negotiator from 'negotiator';
 
 const compress = promisify(gzip);
@@ -21,12 +22,16 @@ export async function prepareAnswer(answer: unknown) {
 
 export type PreparedAnswer = Awaited<ReturnType<typeof prepareAnswer>>;
 
-const acceptsGzip = ({ headers }: FastifyRequest) =>
-  headers['accept-encoding'] !== undefined && new Negotiator({ headers }).encoding(['gzip']) === 'gzip';
+// Clients send only a few different Accept-Encoding headers, and parsing one is a twentieth of a read.
+const acceptsGzip = new LRUCache<string, boolean>({
+  max: 50,
+  memoMethod: (header) =>
+    new Negotiator({ headers: { 'accept-encoding': header } }).encoding(['gzip']) === 'gzip',
+});
 
 export function sendPrepared(answer: PreparedAnswer, request: FastifyRequest, reply: FastifyReply) {
   reply.headers(answer.headers);
   if (fresh(request.headers, answer.headers)) return reply.code(304).send();
-  if (acceptsGzip(request)) return reply.header('content-encoding', 'gzip').send(answer.gzipped);
-  return reply.send(answer.plain);
+  if (!acceptsGzip.memo(request.headers['accept-encoding'] ?? '')) return reply.send(answer.plain);
+  return reply.header('content-encoding', 'gzip').send(answer.gzipped);
 }

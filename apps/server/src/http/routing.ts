@@ -78,10 +78,10 @@ export function createRouting(app: FastifyInstance, identify: Identify, derive: 
       answer: (input: ParsedInput<R>) => Promise<RouteAnswer<R>>,
     ) {
       const prepared = derive<PreparedAnswer>(route.follows);
+      const prepare = async (input: ParsedInput<R>) => prepareAnswer(route.answer.parse(await answer(input)));
       const handler: RouteHandlerMethod = async (request, reply) => {
         const input = { params: request.params, query: request.query } as unknown as ParsedInput<R>;
-        const prepare = async () => prepareAnswer(route.answer.parse(await answer(input)));
-        return sendPrepared(await prepared(JSON.stringify(input), prepare), request, reply);
+        return sendPrepared(await prepared(JSON.stringify(input), () => prepare(input)), request, reply);
       };
       register(route, handler, { compress: false });
     },

@@ -1,8 +1,7 @@
 import { extname } from 'node:path';
-import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { SITE_HEADERS } from './headers';
+import { secureSite } from './headers';
 import { UNLISTED } from './openapi';
 import { notFound } from './refusal';
 
@@ -27,7 +26,7 @@ export function serveSites(app: FastifyInstance, sites: Sites) {
           const isForever = NAMED_BY_CONTENT.test(url) && reply.statusCode < 400;
           reply.header('cache-control', isForever ? 'public, max-age=31536000, immutable' : 'no-cache');
         });
-        await site.register(helmet, SITE_HEADERS[name]);
+        await secureSite(site, name);
         // The build leaves a brotli and a gzip copy beside each file.
         await site.register(fastifyStatic, { root, cacheControl: false, preCompressed: true });
         // Any path that isn't a file is one of the site's own screens.
