@@ -1,7 +1,7 @@
 // Builds the release whenever npm makes a package of this folder. An install from git runs `prepare` and
 // never `prepack`; but so does a clone's own `npm install` or `npm ci`, which needs no build.
 import { execSync, spawnSync } from 'node:child_process';
-import { existsSync, mkdirSync, realpathSync, unlinkSync } from 'node:fs';
+import { existsSync, readFileSync, realpathSync, unlinkSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import process from 'node:process';
 
@@ -13,6 +13,11 @@ const isInstallHere =
   env.npm_config_local_prefix === process.cwd() && !['pack', 'publish'].includes(env.npm_command);
 const isNpmsOwnClone = basename(process.cwd()).startsWith('git-clone');
 
+function npm(...args) {
+  // All output goes to stderr, which leaves stdout for the file name that `npm pack` prints.
+  process.exitCode = spawnSync('npm', args, { env, stdio: ['ignore', 2, 2] }).status ?? 1;
+}
+
 /**
  * `npm install --global git+URL` passes --global on to the install in its temporary clone. That puts a link
  * to the clone in place of the folder into which npm then unpacks, and deleting the clone deletes the package.
@@ -21,13 +26,11 @@ function putGlobalFolderBack() {
   const folder = join(execSync('npm root --global', { encoding: 'utf8' }).trim(), env.npm_package_name);
   if (!existsSync(folder) || realpathSync(folder) !== process.cwd()) return;
   unlinkSync(folder);
-  mkdirSync(folder);
+  // The dependencies that npm had already unpacked went with the folder.
+  const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+  const wanted = Object.entries(dependencies).map(([name, range]) => `${name}@${range}`);
+  npm('install', '--no-save', '--prefix', folder, ...wanted);
 }
 
-if (isInstallHere && isGlobal && isNpmsOwnClone) {
-  putGlobalFolderBack();
-} else if (isGlobal || !isInstallHere) {
-  // All output goes to stderr, which leaves stdout for the file name that `npm pack` prints.
-  const options = { env, shell: true, stdio: ['ignore', 2, 2] };
-  process.exitCode = spawnSync('npm run build:release', options).status ?? 1;
-}
+if (isInstallHere && isGlobal && isNpmsOwnClone) putGlobalFolderBack();
+else if (isGlobal || !isInstallHere) npm('run', 'build:release');
