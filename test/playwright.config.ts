@@ -4,6 +4,7 @@ import { chromiumOptions } from './support/chromium';
 
 export default defineConfig({
   testMatch: '**/*.spec.ts',
+  testIgnore: 'test/release/**',
   fullyParallel: true,
   workers: availableParallelism(),
   reporter: 'list',

@@ -1,31 +1,66 @@
+import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import { concurrently } from 'concurrently';
+import { fromRoot } from '@floodlit/dev/paths';
+import { concurrently, type CloseEvent } from 'concurrently';
+import { z } from 'zod';
 import { installChromiumIfMissing } from './support/chromium';
 
-/** Runs the commands in order, one on each core, and says whether all of them passed. */
-function runAll(commands: Record<string, string>) {
+const REPORTS = fromRoot('.cache/reports');
+const reportOf = (name: string) => `${REPORTS}/${name}.json`;
+
+/** Jest's and Vitest's report, or Playwright's. */
+const Counts = z.union([
+  z
+    .object({ numPassedTests: z.int(), numFailedTests: z.int() })
+    .transform((report) => ({ passed: report.numPassedTests, failed: report.numFailedTests })),
+  z
+    .object({ stats: z.object({ expected: z.int(), unexpected: z.int() }) })
+    .transform(({ stats }) => ({ passed: stats.expected, failed: stats.unexpected })),
+]);
+
+const totals = { passed: 0, failed: 0 };
+
+function count({ command, exitCode }: CloseEvent) {
+  const report = reportOf(command.name);
+  const counts = existsSync(report) ? Counts.parse(JSON.parse(readFileSync(report, 'utf8'))) : undefined;
+  totals.passed += counts?.passed ?? 0;
+  // A command that fails with no failed test, as lint does, is one failure.
+  totals.failed += counts?.failed || Number(exitCode !== 0);
+}
+
+/** Runs the commands in order, one on each core, unless something has failed already. */
+async function runAll(commands: Record<string, string>) {
+  if (totals.failed > 0) return;
   const { result } = concurrently(
-    Object.entries(commands).map(([name, command]) => ({ name, command })),
+    Object.entries(commands).map(([name, command]) => ({
+      name,
+      command,
+      env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportOf(name) },
+    })),
     { maxProcesses: availableParallelism(), padPrefix: true, timings: true },
   );
-  return result.then(
-    () => true,
-    () => false,
-  );
+  (await result.catch((ends: CloseEvent[]) => ends)).forEach(count);
 }
 
 await installChromiumIfMissing();
+rmSync(REPORTS, { recursive: true, force: true });
+mkdirSync(REPORTS, { recursive: true });
 
 // Longest first, so that the cores finish together.
-const checks = {
-  jest: 'npm run -s test:phone -- --maxWorkers=50%',
+await runAll({
+  jest: `npm run -s test:phone -- --maxWorkers=50% --json --outputFile="${reportOf('jest')}"`,
   // Fault tests mostly wait, so a worker for each core still leaves room for the other commands.
-  vitest: 'npm run -s test:node -- --maxWorkers=100%',
+  vitest: `npm run -s test:node -- --maxWorkers=100% --reporter=default --reporter=json --outputFile="${reportOf('vitest')}"`,
   build: 'npm run -s build',
   lint: 'npm run -s lint',
   types: 'npm run -s typecheck',
-};
+});
 
 // The browser tests need the build, and get the machine to themselves because real seconds pass in them.
-const passed = (await runAll(checks)) && (await runAll({ browser: 'npm run -s test:browser' }));
-process.exitCode = passed ? 0 : 1;
+await runAll({ browser: 'npm run -s test:browser -- --reporter=list,json' });
+
+// Its builds take minutes.
+if (process.env.CI) await runAll({ release: 'npm run -s test:release -- --reporter=list,json' });
+
+console.log(`${totals.passed} passed, ${totals.failed} failed`);
+process.exitCode = totals.failed > 0 ? 1 : 0;
