@@ -9,7 +9,6 @@ const startingWith = (page, words) => page.getByRole('button', { name: new RegEx
 test('two captains and a watching member go from availability to the changed table', async ({
   open,
   api,
-  arenaA,
   deskFor,
   live,
   standIn,

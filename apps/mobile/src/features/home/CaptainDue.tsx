@@ -7,11 +7,13 @@ import { CAPTAIN_TASKS } from '../../shared/football/captainTasks';
 import { Card, Pill } from '../../shared/ui';
 import { ListRow } from '../../shared/ui/ListRow';
 import { useHasPainted } from '../../shared/useHasPainted';
+import { useIsNarrow } from '../../shared/useIsNarrow';
 import { useMember, useRead } from '../../state';
 
 function DueCard({ clubId }: { clubId: string }) {
   const navigation = useNavigation();
   const clubOf = useClubLookup();
+  const isNarrow = useIsNarrow();
   const due = useRead(dueRoutes.now).data?.due;
   if (!due) return null;
   const { id, week } = due.match;
@@ -22,7 +24,7 @@ function DueCard({ clubId }: { clubId: string }) {
         icon={icon}
         title={call}
         detail={`Week ${week} · ${clubOf(opponentOf(due.match, clubId)).name}`}
-        trailing={<Pill tone="lime" label="Due now" />}
+        trailing={!isNarrow && <Pill tone="lime" label="Due now" />}
         onPress={() => navigation.navigate(screen, { id })}
       />
     </Card>
