@@ -2,7 +2,7 @@ import type { MatchAlert } from '@floodlit/league/alerts';
 import { createContext } from 'react';
 
 /** `arrived` leaves the alert for the app to show. After `shown` or `tapped`, it gets no banner. */
-export type PushHandler = (alert: MatchAlert, outcome: 'arrived' | 'shown' | 'tapped') => void;
+type PushHandler = (alert: MatchAlert, outcome: 'arrived' | 'shown' | 'tapped') => void;
 
 /** What a build supplies so that alerts can show outside the app. See docs/alerts.md. */
 export interface PushGateway {

@@ -31,7 +31,7 @@ export function Holder({ member: { name, photoUrl, position, role }, club }: Pas
     <View className="gap-3 px-5">
       <View testID="pass-holder" className="flex-row flex-wrap items-center gap-3">
         <Avatar name={name} photoUrl={photoUrl} size={64} ring="lime" />
-        <View className={clsx('flex-1', isNarrow && 'min-w-36')}>
+        <View className={clsx('flex-1', isNarrow && 'min-w-40')}>
           <Text variant="section">{name}</Text>
           {club && (
             <View className="flex-row items-center gap-1.5">
