@@ -30,8 +30,7 @@ export const NotedAvailability = Availability.extend({
 });
 export type NotedAvailability = z.infer<typeof NotedAvailability>;
 
-export const CheckIn = z.object({ matchId: Id, clubId: Id, memberId: Id, at: Instant });
-export type CheckIn = z.infer<typeof CheckIn>;
+const CheckIn = z.object({ matchId: Id, clubId: Id, memberId: Id, at: Instant });
 
 export const Decision = z.enum(['confirmed', 'disputed'], 'The decision must be confirmed or disputed.');
 export type Decision = z.infer<typeof Decision>;
