@@ -5,6 +5,14 @@ import { expect } from 'vitest';
 import { PASSWORD, test } from '../support';
 import { ROUTES } from '../support/routes';
 
+/** Sends the head of a request, and leaves its body to the caller. */
+function beginSignIn(url: string, body: string) {
+  const socket = connect(Number(new URL(url).port), '127.0.0.1');
+  const headers = ['Host: league', 'Content-Type: application/json', `Content-Length: ${body.length}`];
+  socket.write(['POST /auth/login HTTP/1.1', ...headers, '', ''].join('\r\n'));
+  return socket;
+}
+
 test('OpenAPI holds the whole contract and nothing else, with access and the error shape', async ({
   server,
 }) => {
@@ -48,9 +56,7 @@ test('a closing server answers the request under way, and then hangs up', async 
   const body = JSON.stringify({ email: league.member.email, password: PASSWORD });
   // Keep-alive alone would now never end this connection.
   server.app.server.keepAliveTimeout = 0;
-  const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
-  const headers = ['Host: league', 'Content-Type: application/json', `Content-Length: ${body.length}`];
-  socket.write(['POST /auth/login HTTP/1.1', ...headers, '', ''].join('\r\n'));
+  const socket = beginSignIn(server.url, body);
   await once(server.app.server, 'request');
 
   const closed = server.app.close();
@@ -58,4 +64,14 @@ test('a closing server answers the request under way, and then hangs up', async 
   socket.write(body);
   expect(await text(socket)).toMatch(/^HTTP\/1.1 200 .*accessToken/s);
   await closed;
+});
+
+test('an oversized upload is refused at once, and may finish, so that a proxy gets the refusal', async ({
+  server,
+}) => {
+  const body = 'x'.repeat(3_000_000);
+  const socket = beginSignIn(server.url, body);
+  expect(String(await once(socket, 'data'))).toMatch(/^HTTP\/1.1 413 /);
+  socket.write(`${body}GET /health HTTP/1.1\r\nHost: league\r\nConnection: close\r\n\r\n`);
+  expect(await text(socket)).toContain('HTTP/1.1 200 ');
 });
