@@ -84,10 +84,9 @@ export function inventTeams(league: SampleLeague, owners: Pick<Member, 'id' | 'n
   function tinker(chance: Chance, entry: Entry, terms: Terms, chip?: FantasyChip) {
     const count = makesTransfersFree(chip) ? 4 : chance.pick([0, 0, 1, 1, 1, 2]);
     if (count === 0 && !chip) return entry;
-    const places = [...(squadIn(entry, terms.round)?.players.entries() ?? [])].slice(1);
-    const transfers = chance
-      .shuffle(places)
-      .slice(0, count)
+    const first = chance.between(1, SHAPE.length - 1);
+    const transfers = [...(squadIn(entry, terms.round)?.players.entries() ?? [])]
+      .slice(first, first + count)
       .map(([place, outId]) => ({ outId, inId: anyoneFor(chance, place) }));
     const ruling = changeEntry(entry, { transfers, chip }, terms);
     return ruling.foul ? entry : ruling.entry;

@@ -8,6 +8,13 @@ import { matches } from '../matches/tables';
 import { CURRENT_SEASON } from '../seasons/current';
 import { fantasyLocks } from './tables';
 
+declare module '../changes/changes' {
+  interface ChangeKinds {
+    /** A match's week or kick-off changed. */
+    rescheduled: null;
+  }
+}
+
 const DEADLINES = sql`hashtext('fantasy deadlines')`;
 const THIS_SEASON = eq(fantasyLocks.season, CURRENT_SEASON);
 
@@ -53,7 +60,9 @@ export async function keepLocks(db: Database, change?: MatchChange) {
 }
 
 /** Does nothing for a goal, a card or a later whistle. */
-export async function keepLocksThrough(change: MatchChange, { db }: Writing) {
+export async function keepLocksThrough(change: MatchChange, { db, announce }: Writing) {
   const timings = ['week', 'scheduledKickoff', 'actualKickoff'] as const;
-  if (timings.some((field) => change.before[field] !== change.after[field])) await keepLocks(db, change);
+  if (timings.every((field) => change.before[field] === change.after[field])) return;
+  await keepLocks(db, change);
+  announce('rescheduled', null);
 }

@@ -18,7 +18,7 @@ import { conflict } from '../http/refusal';
 import { seasons } from '../seasons/tables';
 import { holdDeadlines, readRounds } from './locks';
 import { describeTeam } from './ownTeam';
-import type { Prices } from './results';
+import type { Prices } from './prices';
 import { fantasySquads, fantasyTeams, fantasyTransfers } from './tables';
 import { OF_THIS_SEASON, readTeams, type Team } from './teams';
 

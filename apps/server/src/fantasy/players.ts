@@ -9,18 +9,19 @@ import {
 } from '@floodlit/league/fantasy';
 import { kickoffOf, opponentOf } from '@floodlit/league/matches';
 import { RATED_WEEKS, resultFor } from '@floodlit/league/table';
-import { countBy, partition } from 'es-toolkit';
-import type { Prices, Scores } from './results';
+import { partition } from 'es-toolkit';
+import type { Prices } from './prices';
+import type { Scores } from './scores';
 import type { Team } from './teams';
 
 export function marketOf({ forSale, valuations }: Prices, teams: Team[]) {
-  const owners = countBy(
-    teams.flatMap((team) => ownedSquad(team)?.players ?? []),
-    (id) => id,
-  );
+  const owners = new Map<string, number>();
+  for (const team of teams) {
+    for (const id of ownedSquad(team)?.players ?? []) owners.set(id, (owners.get(id) ?? 0) + 1);
+  }
   const list = ({ id, name, clubId, position }: Player) => {
     const { startingTenths = 0, tenths = 0, form = 0 } = valuations.get(id) ?? {};
-    const selectedPct = Math.round((1000 * (owners[id] ?? 0)) / Math.max(teams.length, 1)) / 10;
+    const selectedPct = Math.round((1000 * (owners.get(id) ?? 0)) / Math.max(teams.length, 1)) / 10;
     const prices = { price: fromTenths(tenths), startingPrice: fromTenths(startingTenths) };
     return { memberId: id, name, clubId, position, form, selectedPct, ...prices };
   };

@@ -6,16 +6,18 @@ import { keepLocksThrough } from './locks';
 import { manageTeam, ownedBy } from './managing';
 import { deadlineFor, describeTeam, transfersOf } from './ownTeam';
 import { marketOf, profileOf } from './players';
-import { followResults } from './results';
+import { followPrices } from './prices';
+import { followScores } from './scores';
 import { followStandings, pageOf } from './standings';
 import { followTeams, readTeams } from './teams';
 import { fieldedIn, weeksPlayed } from './weeks';
 
 export function serveFantasy(context: Context) {
   const { serve, serveShared, derive, write, db, onMatchChange } = context;
-  const { prices, scores } = followResults(context);
+  const prices = followPrices(context);
+  const scores = followScores(context, prices);
   const teams = followTeams(context);
-  const standings = followStandings(context, { prices, scores }, teams);
+  const standings = followStandings(context, { prices, scores, teams });
   const keptMarket = derive<ReturnType<typeof marketOf>>(fantasyRoutes.market.follows, 1);
   const market = () => keptMarket('', async () => marketOf(await prices(), await teams()));
 

@@ -7,7 +7,8 @@ import {
   type ScoredRound,
 } from '@floodlit/league/fantasy';
 import type { Context } from '../context';
-import { RESULT_TOPICS, type Results } from './results';
+import type { Prices } from './prices';
+import { SCORE_TOPICS, type Scores } from './scores';
 import type { Team } from './teams';
 
 /** A team's total over `rounds`, or null if it played in none, added up once for each version of the team. */
@@ -22,11 +23,17 @@ function totalsOver(rounds: ScoredRound[]) {
   };
 }
 
-export function followStandings({ derive }: Context, results: Results, allTeams: () => Promise<Team[]>) {
+interface Sources {
+  prices: () => Promise<Prices>;
+  scores: () => Promise<Scores>;
+  teams: () => Promise<Team[]>;
+}
+
+export function followStandings({ derive }: Context, sources: Sources) {
   const earlierTotals = derive<ReturnType<typeof totalsOver>>([], 1);
 
   async function rank(locked: ScoredRound[]) {
-    const [{ approvedNames }, teams] = await Promise.all([results.prices(), allTeams()]);
+    const [{ approvedNames }, teams] = await Promise.all([sources.prices(), sources.teams()]);
     const [earlier, latest] = [locked.slice(0, -1), locked.slice(-1)];
     // Keyed by their points, so that a goal tonight doesn't add up the whole season again.
     const key = JSON.stringify(earlier.map(({ week, points }) => [week, ...points]));
@@ -57,12 +64,12 @@ export function followStandings({ derive }: Context, results: Results, allTeams:
       }));
   }
 
-  const kept = derive<Awaited<ReturnType<typeof rank>>>(['fantasy', ...RESULT_TOPICS], 2);
+  const kept = derive<Awaited<ReturnType<typeof rank>>>(['fantasy', ...SCORE_TOPICS], 2);
 
   return async () => {
     const now = Date.now();
-    const lockedNow = async () => lockedRounds((await results.scores()).rounds, now);
-    const locked = await lockedNow();
+    const lockedNow = async () => lockedRounds((await sources.scores()).rounds, now);
+    const [locked] = await Promise.all([lockedNow(), sources.teams()]);
     // Read again inside, so that what is kept is never older than the topics it is kept under.
     return { locked, ranked: await kept(String(locked.length), async () => rank(await lockedNow())) };
   };

@@ -1,5 +1,5 @@
 import type { Entry } from '@floodlit/league/fantasy';
-import { eq, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import type { Context } from '../context';
 import { isAmong } from '../database/columns';
@@ -44,13 +44,16 @@ export function followTeams({ db, derive }: Context) {
 
   async function catchUp(moment: Database) {
     const held = await memory('', async () => new Map());
-    const listed = await moment.select({ id, version }).from(fantasyTeams).where(OF_THIS_SEASON).orderBy(id);
-    const isNews = (team: (typeof listed)[number]) => team.version > (held.get(team.id)?.version ?? 0);
-    const changedIds = listed.filter(isNews).map((team) => team.id);
+    // As one value, since thousands of rows take several times as long to arrive.
+    const byId = sql<Record<string, number> | null>`json_object_agg(id, version order by id)`;
+    const [versions] = await moment.select({ byId }).from(fantasyTeams).where(OF_THIS_SEASON);
+    const listed = Object.entries(versions?.byId ?? {});
+    const isNews = (teamId: string, seen: number) => seen > (held.get(teamId)?.version ?? 0);
+    const changedIds = listed.filter((team) => isNews(...team)).map(([teamId]) => teamId);
     for (const team of await readTeams(moment, isAmong(id, changedIds))) {
-      if (isNews(team)) held.set(team.id, team);
+      if (isNews(team.id, team.version)) held.set(team.id, team);
     }
-    return listed.flatMap((team) => held.get(team.id) ?? []);
+    return listed.flatMap(([teamId]) => held.get(teamId) ?? []);
   }
 
   return () => current('', () => readTogether(db, catchUp));

@@ -10,7 +10,8 @@ import {
 import { isInPlay, isProvisional } from '@floodlit/league/matches';
 import { notFound } from '../http/refusal';
 import { seasonOf } from './players';
-import type { Prices, Scores } from './results';
+import type { Prices } from './prices';
+import type { Scores } from './scores';
 import type { Team } from './teams';
 
 export function weeksPlayed(team: Team, locked: ScoredRound[], { matchesOf }: Scores): WeekScore[] {
