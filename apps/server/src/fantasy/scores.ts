@@ -58,5 +58,5 @@ export function followScores({ db, derive, changes }: Context, prices: () => Pro
   }
 
   const kept = derive<Scores>(SCORE_TOPICS, 1);
-  return () => kept('', readScores);
+  return () => kept(String(reschedulings), readScores);
 }

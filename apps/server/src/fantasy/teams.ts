@@ -1,6 +1,6 @@
 import type { Entry } from '@floodlit/league/fantasy';
 import { eq, sql, type SQL } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { groupBy, memoize } from 'es-toolkit';
 import type { Context } from '../context';
 import { isAmong } from '../database/columns';
 import { readTogether, type Database } from '../database/store';
@@ -32,6 +32,9 @@ export async function readTeams(db: Database, filter: SQL | undefined): Promise<
     .from(fantasyTransfers)
     .where(isAmong(fantasyTransfers.teamId, ids))
     .orderBy(fantasyTransfers.ordinal);
+  // A few hundred ids recur in thousands of squads: one string for each saves memory, and time in scoring.
+  const shared = memoize((playerId: string) => playerId);
+  for (const squad of squads) squad.players = squad.players.map((playerId) => shared(playerId));
   const squadsOf = groupBy(squads, ({ teamId }) => teamId);
   const dealsOf = groupBy(deals, ({ teamId }) => teamId);
   return teams.map((team) => ({ ...team, squads: squadsOf[team.id] ?? [], deals: dealsOf[team.id] ?? [] }));

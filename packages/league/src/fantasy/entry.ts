@@ -39,9 +39,14 @@ export const countsIn = (round: Round, { week }: { week: number }) =>
 export const ownedSquad = ({ squads }: Entry, beforeWeek = Infinity) =>
   squads.findLast(({ week, chip }) => week < beforeWeek && chip !== 'free_hit');
 
+function changedIn({ squads }: Entry, round: Round) {
+  const latest = squads.findLast(({ week }) => week <= round.week);
+  return latest && countsIn(round, latest) ? latest : undefined;
+}
+
 /** The squad that plays in a round, unless the team joined later. */
 export function squadIn(entry: Entry, round: Round): Squad | undefined {
-  const changed = entry.squads.findLast((squad) => countsIn(round, squad));
+  const changed = changedIn(entry, round);
   if (changed) return changed;
   const owned = ownedSquad(entry, round.firstWeek);
   return owned && { ...owned, week: round.week, chip: null };
@@ -69,7 +74,7 @@ export const costOfTransfers = (count: number, { freeTransfers, unlimitedTransfe
 
 /** A round's transfers with what each costs, and what is left free. A chip also pays for those made before it. */
 export function tradingIn(entry: Entry, round: Round) {
-  const unlimitedTransfers = isFirstRound(entry, round) || makesTransfersFree(squadIn(entry, round)?.chip);
+  const unlimitedTransfers = isFirstRound(entry, round) || makesTransfersFree(changedIn(entry, round)?.chip);
   const deals = entry.deals
     .filter((deal) => countsIn(round, deal))
     .map((deal, made) => ({ deal, cost: unlimitedTransfers || made < FREE_TRANSFERS ? 0 : TRANSFER_COST }));
