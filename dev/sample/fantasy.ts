@@ -15,10 +15,11 @@ import {
 } from '@floodlit/league/fantasy';
 import { partsIn } from '@floodlit/league/stats';
 import { surnameOf } from '@floodlit/league/timeline';
-import { groupBy, keyBy, mapValues, memoize } from 'es-toolkit';
+import { groupBy, keyBy, memoize } from 'es-toolkit';
 import { createChance, sampleId, type Chance } from './chance';
 import type { SampleLeague } from './league';
 
+const BUSY_WEEKS = 30;
 const SHAPE = ['FWD', 'FWD', 'FWD', 'MID', 'MID', 'MID', 'MID', 'DEF', 'DEF', 'DEF', 'GK'] as const;
 const NICKNAMES =
   'Beamers Allstars Athletic Wanderers Dynamo Galácticos Nutmegs Casuals Invincibles Albion'.split(' ');
@@ -48,7 +49,7 @@ function termsByWeek(league: SampleLeague): Terms[] {
       const parts = partsIn({ match, lineups: lineups[row.id] ?? [], substitutions: [] }, positionOf);
       return { match, hauls: haulsOf(parts, positionOf) };
     });
-  const outings = mapValues(players, (player) => outingsOf(player, signed));
+  const outings = memoize((id: string) => outingsOf(players[id] ?? { id, clubId: null }, signed));
   const starting = keyBy(inventPrices(league), ({ memberId }) => memberId);
 
   return roundsOf(league.matches, [])
@@ -59,7 +60,8 @@ function termsByWeek(league: SampleLeague): Terms[] {
       budgetTenths: 1000,
       isForSale: () => true,
       priceOf: memoize((id: string) => {
-        const earlier = outings[id]?.filter(({ match }) => match.week < round.week) ?? [];
+        const earlier =
+          round.week > 1 ? outings(id).filter(({ played }) => played.match.week < round.week) : [];
         return valuationOf(starting[id]?.tenths ?? 0, earlier).tenths;
       }),
     }));
@@ -82,6 +84,8 @@ export function inventTeams(league: SampleLeague, owners: Pick<Member, 'id' | 'n
 
   /** Never sells the captain. A change that the rules refuse is dropped. */
   function tinker(chance: Chance, entry: Entry, terms: Terms, chip?: FantasyChip) {
+    // A scaled-up league's managers wake for its last weeks only, or inventing them would take seconds.
+    if (terms.round.week <= league.thisWeek - BUSY_WEEKS / league.scale) return entry;
     const count = makesTransfersFree(chip) ? 4 : chance.pick([0, 0, 1, 1, 1, 2]);
     if (count === 0 && !chip) return entry;
     const first = chance.between(1, SHAPE.length - 1);

@@ -30,7 +30,7 @@ export function marketOf({ forSale, valuations }: Prices, teams: Team[]) {
 
 /** A player's whole season, played and to come. */
 export const seasonOf = (player: { id: string; clubId: string | null }, { programme }: Scores) =>
-  outingsOf(player, programme).map(({ match, week, clubId, lines, points }): Outing => {
+  outingsOf(player, programme).map(({ played: { match, week }, clubId, lines, points }): Outing => {
     const { scored, conceded } = resultFor(match, clubId);
     const fixture = { matchId: match.id, kickoff: kickoffOf(match), opponentId: opponentOf(match, clubId) };
     return { ...fixture, week, status: match.status, scored, conceded, lines, points };

@@ -22,13 +22,13 @@ export function outingsOf<Played extends ScoredMatch>(
   player: { id: string; clubId: string | null },
   matches: readonly Played[],
 ) {
-  const outings: (Played & Haul)[] = [];
+  const outings: (Haul & { played: Played })[] = [];
   let { clubId } = player;
-  for (const played of [...matches].reverse()) {
+  for (const played of matches.slice().reverse()) {
     const haul = played.hauls.get(player.id);
     clubId = haul?.clubId ?? clubId;
-    if (clubId && involves(played.match, clubId))
-      outings.push({ ...played, clubId, lines: [], points: 0, ...haul });
+    if (!clubId || !involves(played.match, clubId)) continue;
+    outings.push({ played, clubId, lines: haul?.lines ?? [], points: haul?.points ?? 0 });
   }
   return outings.reverse();
 }
