@@ -41,7 +41,9 @@ export function Page({ title, detail, back, action, wide, children }: PageProps)
             action && 'flex-col',
           )}
         >
-          <h1 className="text-[length:min(1.75rem,9vw)]/[2.125rem] font-extrabold tracking-tight">{title}</h1>
+          <h1 className="text-[length:min(1.75rem,9vw)] leading-tight font-extrabold tracking-tight">
+            {title}
+          </h1>
           {detail && <p className="text-sm text-secondary">{detail}</p>}
         </div>
         {action}

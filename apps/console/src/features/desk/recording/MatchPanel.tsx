@@ -60,7 +60,7 @@ export function MatchPanel({ match, linked }: { match: Match | Snapshot; linked?
             kind="secondary"
             icon={IoAdd}
             aria-label="Add event"
-            className="flex-auto"
+            className="flex-auto !px-2"
             onClick={() => open(RecordSheet, { match })}
           >
             {isInPlay(match) ? 'Event' : 'Add event'}
@@ -72,7 +72,7 @@ export function MatchPanel({ match, linked }: { match: Match | Snapshot; linked?
             small={isInPlay(match)}
             kind={isInPlay(match) ? 'secondary' : 'primary'}
             icon={match.status === 'live' ? undefined : WHISTLE_LOOKS[whistle].icon}
-            className="flex-auto"
+            className="flex-auto !px-2"
             onClick={() => open(WhistleSheet, { match, whistle })}
           >
             {WHISTLES[whistle].label}

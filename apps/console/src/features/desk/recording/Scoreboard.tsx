@@ -7,7 +7,7 @@ import { Pill } from '../../../shared/ui';
 import { useSides, useTimeZone } from '../../../state';
 
 const Side = ({ club }: { club: Club }) => (
-  <div className="flex flex-col items-center gap-1 text-center text-[length:min(0.875rem,4.5vw)]/tight font-semibold">
+  <div className="flex flex-col items-center gap-1 text-center text-[length:min(0.875rem,4.5vw)] leading-tight font-semibold">
     <Crest club={club} size={48} />
     <span className="line-clamp-2">{club.name}</span>
   </div>
