@@ -1,7 +1,7 @@
 import type { Snapshot } from '@floodlit/league/matches';
 import { partsIn, type Part } from '@floodlit/league/stats';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { groupBy, uniq } from 'es-toolkit';
 import { members } from '../accounts/tables';
 import { isAmong } from '../database/columns';
 import type { Database } from '../database/store';
@@ -27,11 +27,14 @@ export async function readParts(
     .from(substitutions)
     .innerJoin(lineups, eq(lineups.id, substitutions.lineupId))
     .where(and(ofThese, isNull(substitutions.undoneAt)));
-  const everyone = await db.select({ id: members.id, position: members.position }).from(members);
+  const started = await db
+    .select({ id: members.id, position: members.position })
+    .from(members)
+    .where(isAmong(members.id, uniq(sheets.flatMap((sheet) => sheet.starters))));
 
   const sheetsOf = groupBy(sheets, (sheet) => sheet.matchId);
   const swapsOf = groupBy(swaps, (swap) => swap.matchId);
-  const positions = new Map(everyone.map(({ id, position }) => [id, position]));
+  const positions = new Map(started.map(({ id, position }) => [id, position]));
   return snapshots.map((match) => {
     const facts = { match, lineups: sheetsOf[match.id] ?? [], substitutions: swapsOf[match.id] ?? [] };
     return { match, parts: partsIn(facts, (id) => positions.get(id)) };
