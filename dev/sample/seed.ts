@@ -1,6 +1,7 @@
 import { members } from '@floodlit/server/accounts/tables';
 import type { Database } from '@floodlit/server/database/store';
 import { seasons } from '@floodlit/server/seasons/tables';
+import { sql } from 'drizzle-orm';
 import { modulesIn } from '../discover';
 import { fromRoot } from '../paths';
 import { insertMembers } from './insert';
@@ -19,6 +20,8 @@ export async function seedLeague(database: Database, { mode, ...options }: SeedO
   const league = inventLeague({ ...options, mode: mode === 'empty' ? 'still' : mode });
   await database.transaction(async (db) => {
     if ((await db.$count(members)) > 0) return;
+    // Inventing a large league's rows can take longer than a server's transaction may sit idle.
+    await db.execute(sql`set local idle_in_transaction_session_timeout = 0`);
     // A server that has run on this database has made a season of its own.
     await db.delete(seasons);
     await db.insert(seasons).values({ name: league.season });
