@@ -85,7 +85,11 @@ beforeAll(async () => {
     ...refused.map((row) => row.slice(1)),
     ...allowed,
   ];
-  for (const [path, code] of [...files, ['apps/mobile/tsconfig.json', '{}']]) {
+  for (const [path, code] of [
+    ...files,
+    ['apps/mobile/tsconfig.json', '{}'],
+    ['apps/console/tsconfig.json', '{}'],
+  ]) {
     await mkdir(dirname(join(project, path)), { recursive: true });
     await writeFile(join(project, path), code);
   }
