@@ -2,7 +2,6 @@ import { haulsOf, outingsOf, STARTING_TENTHS, valuationOf, type ScoredMatch } fr
 import type { Position } from '@floodlit/league/accounts';
 import { byKickoff } from '@floodlit/league/matches';
 import { and, eq, type SQL } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
 import { members } from '../accounts/tables';
 import { readPlayers } from '../clubs/players';
 import type { Context } from '../context';

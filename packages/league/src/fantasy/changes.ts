@@ -14,7 +14,7 @@ import {
 import type { Round } from './rounds';
 import { selectionFoul, type Foul } from './selection';
 
-export const MAX_WEEKLY_TRANSFERS = 200;
+const MAX_WEEKLY_TRANSFERS = 200;
 
 /** What a change is judged against. */
 export interface Terms {

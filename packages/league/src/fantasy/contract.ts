@@ -14,7 +14,7 @@ import {
   WeekScore,
 } from './records';
 
-export const MAX_TEAM_NAME = 30;
+const MAX_TEAM_NAME = 30;
 export const STANDINGS_PAGE = 50;
 
 // Above any squad's size, so that a wrong count gets the rules' own advice.
