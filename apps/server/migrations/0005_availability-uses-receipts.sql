@@ -1,1 +1,0 @@
-DROP TABLE "availability_saves" CASCADE;

@@ -1,1 +1,0 @@
-ALTER TABLE "fantasy_teams" ADD COLUMN "name" text NOT NULL;
