@@ -28,8 +28,8 @@ export function marketOf({ forSale, valuations }: Prices, teams: Team[]) {
   return [...forSale.values()].map(list);
 }
 
-/** A player's whole season, played and to come. */
-export const seasonOf = (player: { id: string; clubId: string | null }, { programme }: Scores) =>
+/** A player's matches in a programme, played and to come. */
+export const outingsIn = (player: { id: string; clubId: string | null }, programme: Scores['programme']) =>
   outingsOf(player, programme).map(({ played: { match, week }, clubId, lines, points }): Outing => {
     const { scored, conceded } = resultFor(match, clubId);
     const fixture = { matchId: match.id, kickoff: kickoffOf(match), opponentId: opponentOf(match, clubId) };
@@ -37,7 +37,7 @@ export const seasonOf = (player: { id: string; clubId: string | null }, { progra
   });
 
 export function profileOf<Listed extends FantasyPlayer>(player: Listed, scores: Scores) {
-  const outings = seasonOf({ id: player.memberId, clubId: player.clubId }, scores);
+  const outings = outingsIn({ id: player.memberId, clubId: player.clubId }, scores.programme);
   const [coming, played] = partition(outings, ({ status }) => status === 'scheduled');
   return { ...player, points: totalPoints(played), played, fixtures: coming.slice(0, RATED_WEEKS) };
 }

@@ -1,7 +1,8 @@
 import { haulsOf, outingsOf, STARTING_TENTHS, valuationOf, type ScoredMatch } from '@floodlit/league/fantasy';
 import type { Position } from '@floodlit/league/accounts';
-import { byKickoff } from '@floodlit/league/matches';
+import { byKickoff, involves } from '@floodlit/league/matches';
 import { and, eq, type SQL } from 'drizzle-orm';
+import { memoize } from 'es-toolkit';
 import { members } from '../accounts/tables';
 import { readPlayers } from '../clubs/players';
 import type { Context } from '../context';
@@ -29,9 +30,21 @@ async function readSigned(db: Database) {
     .leftJoin(startingPrices, eq(startingPrices.memberId, id));
   const positions = new Map(everyone.map((member) => [member.id, member.position]));
   const signed = await readHauls(db, eq(matches.status, 'signed'), positions);
+  return { everyone, positions, signed, players: await readPlayers(db) };
+}
+
+function pricesFrom({ everyone, positions, signed, players }: Awaited<ReturnType<typeof readSigned>>) {
+  // Only a player who has changed club needs the whole season searched.
+  const clubIds = new Map(everyone.map((member) => [member.id, member.clubId]));
+  const movers = new Set<string>();
+  for (const { hauls } of signed) {
+    for (const [id, { clubId }] of hauls) if (clubId !== clubIds.get(id)) movers.add(id);
+  }
+  const matchesOf = memoize((clubId: string | null) => signed.filter(({ match }) => involves(match, clubId)));
   const value = (member: (typeof everyone)[number]) => {
     const startingTenths = member.tenths ?? STARTING_TENTHS[member.position ?? 'MID'];
-    return { startingTenths, ...valuationOf(startingTenths, outingsOf(member, signed)) };
+    const outings = outingsOf(member, movers.has(member.id) ? signed : matchesOf(member.clubId));
+    return { startingTenths, ...valuationOf(startingTenths, outings) };
   };
   // Also of those who have left, since their owners can still sell them.
   const valuations = new Map(everyone.map((member) => [member.id, value(member)]));
@@ -40,16 +53,17 @@ async function readSigned(db: Database) {
     signed,
     positions,
     valuations,
+    movers,
     priceOf: (playerId: string) => valuations.get(playerId)?.tenths,
-    forSale: new Map((await readPlayers(db)).map((player) => [player.id, player])),
+    forSale: new Map(players.map((player) => [player.id, player])),
     approvedNames: new Map(approved.map((member) => [member.id, member.name])),
   };
 }
 
-export type Prices = Awaited<ReturnType<typeof readSigned>>;
+export type Prices = ReturnType<typeof pricesFrom>;
 
 /** Prices stand on signed results, so a goal leaves them be. */
 export function followPrices({ db, derive }: Context) {
   const kept = derive<Prices>(SIGNED_TOPICS, 1);
-  return () => kept('', () => readTogether(db, readSigned));
+  return () => kept('', () => readTogether(db, readSigned).then(pricesFrom));
 }

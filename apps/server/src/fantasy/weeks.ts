@@ -9,7 +9,7 @@ import {
 } from '@floodlit/league/fantasy';
 import { isInPlay, isProvisional } from '@floodlit/league/matches';
 import { notFound } from '../http/refusal';
-import { seasonOf } from './players';
+import { outingsIn } from './players';
 import type { Prices } from './prices';
 import type { Scores } from './scores';
 import type { Team } from './teams';
@@ -25,12 +25,18 @@ export function weeksPlayed(team: Team, locked: ScoredRound[], { matchesOf }: Sc
   return weekScores(team, locked).map((score) => ({ ...score, state: stateOf(score.week) }));
 }
 
-export function fieldedIn(team: Team, round: ScoredRound, { forSale }: Prices, scores: Scores): Fielded[] {
+export function fieldedIn(
+  team: Team,
+  round: ScoredRound,
+  { forSale, movers }: Prices,
+  scores: Scores,
+): Fielded[] {
   const squad = squadIn(team, round);
   if (!squad) throw notFound('week for this team');
   return squad.players.map((id) => {
     const player = forSale.get(id) ?? { id, clubId: null };
-    const outings = seasonOf(player, scores).filter(({ week }) => week === round.week);
+    const searched = movers.has(id) ? scores.programme : scores.matchesOf(round.week);
+    const outings = outingsIn(player, searched).filter(({ week }) => week === round.week);
     const multiplier = id === squad.captainId ? captainMultiplier(squad.chip) : 1;
     return { memberId: id, multiplier, points: multiplier * totalPoints(outings), outings };
   });
