@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
+import { trackBackgroundWork } from './background';
 import { followChanges } from './changes/changes';
 import { trackTopics } from './changes/derived';
-import { untilDatabaseAnswers } from './database/retry';
 import type { Store } from './database/store';
 import { createRouting } from './http/routing';
 import { Audience } from './live/audience';
@@ -18,16 +18,6 @@ export async function createContext(app: FastifyInstance, store: Store, settings
   const tokens = createTokens(settings);
   const identify = identifyCallers(db, changes, tokens);
 
-  const closing = new AbortController();
-  app.addHook('preClose', async () => closing.abort());
-
-  /** Runs work that no request waits for, again if the database fails it, until the server closes. */
-  function inBackground(work: () => Promise<void>) {
-    const report = (err: unknown) =>
-      closing.signal.aborted || app.log.warn({ err }, 'Background work failed');
-    untilDatabaseAnswers(work, closing.signal, report).catch(report);
-  }
-
   return {
     app,
     db,
@@ -37,8 +27,8 @@ export async function createContext(app: FastifyInstance, store: Store, settings
     derive,
     tokens,
     identify,
-    inBackground,
     audience: new Audience(),
+    ...trackBackgroundWork(app),
     ...createRouting(app, identify, derive),
     ...createMatchEditor(changes),
   };

@@ -24,10 +24,8 @@ const codeLetter = ({ name, email }: Member, code: string): Letter => ({
  * Gives `sendCode(email)`, which takes the same time for every address. Waiting for the letter would
  * tell the caller that the address is known.
  */
-export function createCodeSender({ app, db, settings }: Context) {
+export function createCodeSender({ app, db, settings, finishBeforeClose }: Context) {
   const sendMail = createMailer(settings);
-  const underWay = new Set<Promise<unknown>>();
-  app.addHook('onClose', () => Promise.all(underWay));
 
   async function deliver(member: Member) {
     const code = await issueCode(db, settings.TOKEN_SECRET, member);
@@ -37,10 +35,8 @@ export function createCodeSender({ app, db, settings }: Context) {
   async function beginDelivery(email: string) {
     const [member] = await db.select().from(members).where(eq(members.email, email));
     if (!member) return;
-    const delivery = deliver(member)
-      .catch((err: unknown) => app.log.error({ err, memberId: member.id }, 'A reset code was not sent'))
-      .finally(() => underWay.delete(delivery));
-    underWay.add(delivery);
+    const report = (err: unknown) => app.log.error({ err, memberId: member.id }, 'A reset code was not sent');
+    finishBeforeClose(deliver(member).catch(report));
   }
 
   return (email: string) => Promise.all([sleep(ANSWER_MS), beginDelivery(email)]);
