@@ -1,19 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { MEMBER, refusal } from '@floodlit/client/__mocks__';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { Modal } from 'react-native';
-import { refusal, stubServer } from '../jest/server';
-import { App } from './App';
-import { account } from './state';
+import { button, openSignedOut, press, server, type } from '../jest/app';
 
-const button = (name) => screen.findByRole('button', { name });
-const press = async (name) => {
-  const control = await button(name);
-  await act(async () => fireEvent.press(control));
-};
-const type = async (label, text) => {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-};
+const WRONG_PASSWORD = refusal(401, 'wrong_credentials', 'Wrong e-mail or password.');
 
 async function signIn() {
   await type('E-mail', ' Robin@Example.org ');
@@ -21,24 +12,19 @@ async function signIn() {
   await press('Sign in');
 }
 
-let server;
-
 beforeEach(async () => {
-  server = stubServer();
-  render(<App />);
-  await button('Sign in');
+  server.scripted.set('/about', [200, { websiteUrl: 'https://league.test/join' }]);
+  await openSignedOut();
 });
-
-afterEach(() => act(account.signOut));
 
 describe('Sign-in', () => {
   it('opens Home, whose account sheet signs out again', async () => {
     await signIn();
-    expect(server.calls('POST /auth/login')).toEqual([
+    expect(server.bodiesOf('POST /auth/login')).toEqual([
       { email: 'robin@example.org', password: 'correct horse' },
     ]);
     await press('Your account');
-    expect(await screen.findByText('FL-0007')).toBeOnTheScreen();
+    expect(await screen.findByText(MEMBER.memberNo)).toBeOnTheScreen();
     await press('Sign out');
     expect(await screen.findByLabelText('Password')).toHaveDisplayValue('');
   });
@@ -49,26 +35,26 @@ describe('Sign-in', () => {
     await press('Sign in');
     expect(screen.getByText('Enter an e-mail address such as name@example.com.')).toBeOnTheScreen();
     expect(screen.getByText('Enter your password.')).toBeOnTheScreen();
-    expect(server.calls('POST /auth/login')).toHaveLength(0);
+    expect(server.bodiesOf('POST /auth/login')).toHaveLength(0);
   });
 
   it.each([
-    ['Wrong e-mail or password.', () => refusal(401, 'wrong_credentials', 'Wrong e-mail or password.')],
-    ["Can't connect", () => Promise.reject(new TypeError('Network request failed'))],
-  ])('says "%s" and keeps what was typed', async (message, answer) => {
-    server.routes['POST /auth/login'] = answer;
+    ['Wrong e-mail or password.', () => server.scripted.set('/auth/login', WRONG_PASSWORD)],
+    ["Can't connect", () => (server.network = 'down')],
+  ])('says "%s" and keeps what was typed', async (message, fail) => {
+    fail();
     await signIn();
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(screen.getByLabelText('Password')).toHaveDisplayValue('correct horse');
   });
 
   it('sends one request however often the keyboard submits', async () => {
-    let answer;
-    server.routes['POST /auth/login'] = () => new Promise((resolve) => (answer = resolve));
+    server.scripted.set('/auth/login', WRONG_PASSWORD);
+    const answer = server.hold('/auth/login');
     await signIn();
     await act(async () => fireEvent(screen.getByLabelText('Password'), 'submitEditing'));
-    await act(async () => answer(refusal(401, 'wrong_credentials', 'No.')));
-    expect(server.calls('POST /auth/login')).toHaveLength(1);
+    await act(async () => answer());
+    expect(server.bodiesOf('POST /auth/login')).toHaveLength(1);
   });
 
   it('shows the password on request', async () => {
@@ -92,12 +78,12 @@ describe('Reset', () => {
   it('sets a password with a code, and signs in', async () => {
     await press('Send code');
     await press('Send a new code');
-    expect(server.calls('POST /auth/reset')).toEqual(Array(2).fill({ email: 'robin@example.org' }));
+    expect(server.bodiesOf('POST /auth/reset')).toEqual(Array(2).fill({ email: 'robin@example.org' }));
     await type('Code', '1234 5678');
     await type('New password', 'a longer password');
     await press('Save and sign in');
     expect(await button('Your account')).toBeOnTheScreen();
-    expect(server.calls('POST /auth/reset/confirm')).toEqual([
+    expect(server.bodiesOf('POST /auth/reset/confirm')).toEqual([
       { email: 'robin@example.org', code: '12345678', password: 'a longer password' },
     ]);
   });
@@ -105,26 +91,26 @@ describe('Reset', () => {
   it("doesn't void a code that the member already has", async () => {
     await press('I already have a code');
     expect(await screen.findByLabelText('Code')).toBeOnTheScreen();
-    expect(server.calls('POST /auth/reset')).toHaveLength(0);
+    expect(server.bodiesOf('POST /auth/reset')).toHaveLength(0);
   });
 });
 
 describe('Pending', () => {
   it('asks for no league data until Refresh finds the account approved', async () => {
-    server.status = 'pending';
+    server.member = { ...MEMBER, status: 'pending' };
     await signIn();
     await press('Refresh');
     expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
     expect(screen.getByText('Checked: no change yet.')).toBeOnTheScreen();
-    expect(server.calls('GET /matchday')).toHaveLength(0);
+    expect(server.bodiesOf('GET /matchday')).toHaveLength(0);
 
-    server.status = 'approved';
+    server.member = { ...MEMBER, status: 'approved' };
     await press('Refresh');
     expect(await button('Your account')).toBeOnTheScreen();
   });
 
   it('tells a rejected member so, and signs out', async () => {
-    server.status = 'rejected';
+    server.member = { ...MEMBER, status: 'rejected' };
     await signIn();
     expect(await screen.findByText('Account not approved')).toBeOnTheScreen();
     await press('Sign out');
@@ -137,7 +123,7 @@ it('follows a link that arrived before sign-in, with Home behind it', async () =
   Linking.getLinkingURL.mockReturnValueOnce(`floodlit://match/${id}`);
   await signIn();
   await press('Back');
-  expect(server.calls(`GET /matches/${id}`)).toHaveLength(1);
+  expect(server.bodiesOf(`GET /matches/${id}`)).toHaveLength(1);
   expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
 });
 

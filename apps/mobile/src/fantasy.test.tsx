@@ -1,10 +1,8 @@
-import { idOf } from '@floodlit/client/__mocks__';
+import { idOf, refusal } from '@floodlit/client/__mocks__';
 import { colors } from '@floodlit/client/theme';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { refusal, stubServer } from '../jest/server';
-import { App } from './App';
-import { account } from './state';
+import { open, pressFirst as press, server, type } from '../jest/app';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
 
@@ -51,60 +49,49 @@ const outing = {
   ...{ scored: 0, conceded: 1, lines: [{ deed: 'appearance', count: 1, points: 2 }], points: 2 },
 };
 
-async function press(name, role = 'button') {
-  const [control] = await screen.findAllByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 async function openFantasy(game) {
-  const server = stubServer();
-  Object.assign(server.routes, {
-    'GET /clubs': () => ({ clubs: [club] }),
-    'GET /fantasy/players': () => ({ players }),
-    'GET /fantasy/team': () => game,
-    'GET /fantasy/transfers': () => ({ transfers: [] }),
-    'GET /fantasy/standings': () => ({ week: 1, managers: 1, rows: [row], own: null }),
-    [`GET /fantasy/players/${captain.memberId}`]: () => ({
+  server.answer({
+    '/clubs': { clubs: [club] },
+    '/fantasy/players': { players },
+    '/fantasy/team': game,
+    '/fantasy/transfers': { transfers: [] },
+    '/fantasy/standings': { week: 1, managers: 1, rows: [row], own: null },
+    [`/fantasy/players/${captain.memberId}`]: {
       ...captain,
       startingPrice: 7.1,
       points: 2,
       played: [outing],
       fixtures: [],
-    }),
-    [`GET /fantasy/teams/${team.id}`]: () => ({
+    },
+    [`/fantasy/teams/${team.id}`]: {
       ...row,
       managers: 1,
       weeks: [{ week: 1, points: 4, cost: 0, chip: null, state: 'provisional' }],
-    }),
-    [`GET /fantasy/teams/${team.id}/weeks/1`]: () => ({
+    },
+    [`/fantasy/teams/${team.id}/weeks/1`]: {
       squad: [{ memberId: captain.memberId, multiplier: 2, points: 4, outings: [outing] }],
-    }),
+    },
   });
-  render(<App />);
-  await screen.findByRole('button', { name: 'Sign in' });
-  await act(() => account.signIn({ email: 'robin@example.org', password: 'correct horse' }));
+  await open();
   await press('More', 'tab');
   await press('Fantasy');
-  return server;
 }
 
-afterEach(() => act(account.signOut));
-
 it('replaces a player who has left, shows a refusal, and buzzes once the transfer is in', async () => {
-  const server = await openFantasy({ team, deadline: { week: 2, at: null } });
+  await openFantasy({ team, deadline: { week: 2, at: null } });
   await press(/^Former player/);
   await press('Transfer out');
-  await act(async () => fireEvent.changeText(screen.getByLabelText('Search players'), 'k'));
+  await type('Search players', 'k');
   await press('Add Player K');
   await press('Review 1 transfer');
-  server.routes['PATCH /fantasy/team'] = () => refusal(409, 'over_budget', '0.1 over budget.');
+  server.scripted.set('PATCH /fantasy/team', refusal(409, 'over_budget', '0.1 over budget.'));
   await press('Confirm');
   expect(await screen.findByText('0.1 over budget.')).toBeOnTheScreen();
   expect(Haptics.notificationAsync).not.toHaveBeenCalled();
 
-  server.routes['PATCH /fantasy/team'] = () => team;
+  server.answer({ 'PATCH /fantasy/team': team });
   await press('Confirm');
-  expect(server.calls('PATCH /fantasy/team')[1]).toEqual({
+  expect(server.bodiesOf('PATCH /fantasy/team')[1]).toEqual({
     week: 2,
     version: 4,
     captainId: team.captainId,

@@ -1,12 +1,9 @@
 import { idOf, MATCH, MEMBER, refusal } from '@floodlit/client/__mocks__';
 import { colors } from '@floodlit/client/theme';
 import { tableOf } from '@floodlit/league/table';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import * as SecureStore from 'expo-secure-store';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { App } from './App';
-import { account } from './state';
-import { pass, server, TOKENS_KEY } from './state/__mocks__/launch';
+import { button, open, pass, pressFirst as press, server } from '../jest/app';
 
 const kit = { primary: colors.cyan, secondary: colors.white, pattern: 'hoops' };
 const clubs = [
@@ -16,15 +13,7 @@ const clubs = [
 const substitute = { ...MEMBER, id: idOf(901), name: 'Sam Reed', position: 'GK', role: 'vice' };
 const lineup = { id: idOf(70), matchId: MATCH.id, clubId: MATCH.homeId, submittedAt: MATCH.actualKickoff };
 
-const button = (name) => screen.findByRole('button', { name });
-
-async function tap(role, name) {
-  fireEvent.press((await screen.findAllByRole(role, { name }))[0]);
-  await pass(20);
-}
-
 beforeEach(async () => {
-  await SecureStore.deleteItemAsync(TOKENS_KEY);
   server.edit({
     id: idOf(2),
     week: 7,
@@ -41,19 +30,15 @@ beforeEach(async () => {
   });
   server.scripted.set('/clubs', [200, { clubs }]);
   server.scripted.set('/table', [200, { rows: tableOf(clubs, [...server.matches.values()]) }]);
-  render(<App />);
-  await button('Sign in');
-  await act(() => account.signIn({ email: MEMBER.email, password: 'correct horse' }));
+  await open();
   await button('Ashby. 2nd, 0 points. Form, oldest first: lost');
 });
 
-afterEach(() => act(account.signOut));
-
 it('goes through the weeks and the results, and refreshes them on a pull', async () => {
-  await tap('tab', 'Fixtures');
-  await tap('button', 'Next week');
+  await press('Fixtures', 'tab');
+  await press('Next week');
   expect(await button('Ashby v Birch. Thu 29 Oct 19:00, Arena A')).toBeOnTheScreen();
-  await tap('tab', 'Results');
+  await press('Results', 'tab');
   expect(await button(/Ashby 0, Birch 2/)).toHaveTextContent(/^FT19:00/);
 
   server.edit({ id: idOf(2), homeGoals: 1, status: 'fulltime' });
@@ -63,17 +48,17 @@ it('goes through the weeks and the results, and refreshes them on a pull', async
 
 it('goes from the table and its ratings to a club, whose results outlast a squad that fails to load', async () => {
   server.scripted.set(`/clubs/${MATCH.homeId}`, refusal(503, 'down'));
-  await tap('tab', 'Table');
+  await press('Table', 'tab');
   expect(await button(/^Birch\. 1st, 3 points\. Played 1, won 1, .* goal difference \+2/)).toBeOnTheScreen();
-  await tap('tab', 'Difficulty');
-  await tap('button', 'Ashby, your club. Week 9: Birch, difficulty 5 of 5');
+  await press('Difficulty', 'tab');
+  await press('Ashby, your club. Week 9: Birch, difficulty 5 of 5');
   await pass(1500);
-  await tap('tab', 'Results');
+  await press('Results', 'tab');
   expect(await screen.findByText('Lost 0–2')).toBeOnTheScreen();
 
-  await tap('tab', 'Squad');
+  await press('Squad', 'tab');
   server.scripted.set(`/clubs/${MATCH.homeId}`, [200, { ...clubs[0], squad: [substitute] }]);
-  await tap('button', 'Try again');
+  await press('Try again');
   expect(await button('Sam Reed, Goalkeeper, Vice-captain')).toBeOnTheScreen();
 });
 
@@ -88,8 +73,8 @@ it("lists a match's substitutions, also of a player who has since left the leagu
       players: [substitute],
     },
   ]);
-  await tap('button', /Live, Arena A/);
-  await tap('tab', 'Lineups');
+  await press(/Live, Arena A/);
+  await press('Lineups', 'tab');
   expect(await button('Sam Reed on for Ashby in minute 9')).toBeEnabled();
   expect(await button('Former member off for Ashby in minute 9')).toBeDisabled();
 });

@@ -1,14 +1,11 @@
 import { homeGoal, idOf, MATCH, MEMBER, refusal } from '@floodlit/client/__mocks__';
 import { colors } from '@floodlit/client/theme';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
-import * as SecureStore from 'expo-secure-store';
 import { AccessibilityInfo, AppState } from 'react-native';
-import { App } from './App';
+import { open as openHome, pass, press, server, settle } from '../jest/app';
 import { Text } from './shared/ui';
-import { account } from './state';
-import { pass, server, TOKENS_KEY } from './state/__mocks__/launch';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
 // Every part of a screen holds some text, so the texts drawn show which parts were redrawn.
@@ -31,25 +28,9 @@ const lineup = {
   version: 1,
 };
 
-async function settle() {
-  for (let round = 0; round < 3; round++) await pass(20);
-}
-
-async function openHome() {
-  render(<App />);
-  await settle();
-  await act(() => account.signIn({ email: MEMBER.email, password: 'correct horse' }));
-  await settle();
-}
-
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
-}
-
 async function openMatch() {
   await openHome();
-  await press('button', /Arena A/);
+  await press(/Arena A/);
 }
 
 const deliver = (...messages) =>
@@ -57,7 +38,6 @@ const deliver = (...messages) =>
 const clock = () => screen.getByTestId('match-clock');
 
 beforeEach(async () => {
-  await SecureStore.deleteItemAsync(TOKENS_KEY);
   jest.clearAllMocks();
   server.scripted.set('/clubs', [200, { clubs }]);
   server.scripted.set(`/matches/${MATCH.id}/lineups`, [
@@ -67,8 +47,6 @@ beforeEach(async () => {
   // 12 min 30 s ago.
   server.edit({ actualKickoff: '2026-10-22T17:59:30Z' });
 });
-
-afterEach(() => act(account.signOut));
 
 describe('A goal', () => {
   it.each([
@@ -127,7 +105,7 @@ describe('Match', () => {
   it('opens the stream in the system browser', async () => {
     server.edit({ streamUrl: 'https://league.test/live' });
     await openMatch();
-    await press('button', 'Watch stream');
+    await press('Watch stream');
     expect(Linking.openURL).toHaveBeenCalledWith('https://league.test/live');
   });
 
@@ -140,7 +118,7 @@ describe('Match', () => {
 
   it('shows one lineup while the other is missing', async () => {
     await openMatch();
-    await press('tab', 'Lineups');
+    await press('Lineups', 'tab');
     expect(screen.getByLabelText('Noor Haddad, Midfielder')).toBeOnTheScreen();
     expect(screen.getByText('Lineup not submitted')).toBeOnTheScreen();
   });
@@ -162,7 +140,7 @@ describe('Home', () => {
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
     await pass(2000);
     server.scripted.delete('/matchday');
-    await press('button', 'Try again');
+    await press('Try again');
     expect(screen.getByText('Live now')).toBeOnTheScreen();
   });
 });

@@ -1,27 +1,21 @@
 import { idOf, MATCH, MEMBER } from '@floodlit/client/__mocks__';
 import { AlertKind } from '@floodlit/league/alerts';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
-import { getLinkingURL } from 'expo-linking';
 import { AppState } from 'react-native';
-import { App } from './App';
+import { open, pass, server, settle } from '../jest/app';
 import { account } from './state';
-import { pass, server } from './state/__mocks__/launch';
 
 const PREFS = { ...Object.fromEntries(AlertKind.options.map((kind) => [kind, false])), pushToken: null };
 
-async function settle() {
-  for (let round = 0; round < 4; round++) await pass(300);
-}
+/** Long enough for the errands that follow the first paint. */
+const rest = () => settle(300);
 
-async function open(path) {
-  server.scripted.set('/me/alerts', [200, PREFS]);
-  getLinkingURL.mockReturnValue(`floodlit://${path}`);
-  render(<App />);
-  await settle();
-  await act(() => account.signIn({ email: MEMBER.email, password: 'correct horse' }));
-  await settle();
+async function openAndRest(path) {
+  server.answer({ '/me/alerts': PREFS });
+  await open(path);
+  await rest();
 }
 
 const deliver = (number, title) =>
@@ -35,19 +29,18 @@ const deliver = (number, title) =>
 async function turn(state) {
   AppState.currentState = state;
   await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
-  await settle();
+  await rest();
 }
 
 beforeEach(() => AppState.addEventListener.mockClear());
-afterEach(() => act(account.signOut));
 
 test("the Pass's photo is on the phone before the Pass is opened, and until sign-out", async () => {
   server.member = { ...MEMBER, photoUrl: 'https://photos.example/robin.png' };
-  await open('');
+  await openAndRest('');
   server.network = 'down';
   const download = jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error('Offline'));
   fireEvent.press(screen.getByRole('tab', { name: 'Pass' }));
-  await settle();
+  await rest();
   download.mockRestore();
   expect(screen.getByText(MEMBER.memberNo)).toBeOnTheScreen();
   const photo = new File(screen.getByTestId('pass-holder').findByType(Image).props.source.uri);
@@ -65,7 +58,7 @@ test('Events says when there are none, and takes an answer when there are', asyn
     venue: 'Towpath',
   };
   server.scripted.set('/events', [200, { events: [] }]);
-  await open('events');
+  await openAndRest('events');
   expect(screen.getByText('No events scheduled')).toBeOnTheScreen();
   server.scripted.set('/events', [
     200,
@@ -74,13 +67,13 @@ test('Events says when there are none, and takes an answer when there are', asyn
   await turn('active');
   server.network = 'down';
   fireEvent.press(screen.getByRole('radio', { name: 'Maybe' }));
-  await settle();
+  await rest();
   expect(screen.getByRole('radio', { name: 'Maybe' })).toBeChecked();
   expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
 });
 
 test('with no gateway, Settings says so, and each alert is a banner once, unless it lapsed in a pocket', async () => {
-  await open('settings');
+  await openAndRest('settings');
   expect(screen.getAllByRole('switch', { disabled: false, checked: false })).toHaveLength(6);
   expect(screen.getByText(/Alerts show while Floodlit is open/)).toBeOnTheScreen();
   await deliver(90, 'First');

@@ -1,10 +1,8 @@
-import { idOf } from '@floodlit/client/__mocks__';
+import { idOf, refusal } from '@floodlit/client/__mocks__';
 import { colors } from '@floodlit/client/theme';
 import { leaderboardsOf, totalsOf } from '@floodlit/league/stats';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { refusal, stubServer } from '../jest/server';
-import { App } from './App';
-import { account } from './state';
+import { screen } from '@testing-library/react-native';
+import { button, open, press, server, type } from '../jest/app';
 
 const kit = { primary: colors.cyan, secondary: colors.white, pattern: 'sash' };
 const [larkhill, ferry] = ['Larkhill', 'Ferry'].map((name, place) => ({
@@ -32,35 +30,25 @@ const gameweeks = [
 ];
 const record = { ...zoe, season: '2026/27', totals: totalsOf(gameweeks), gameweeks };
 
-async function press(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
-async function openMore(routes) {
-  Object.assign(stubServer().routes, {
-    'GET /clubs': () => ({ clubs: [ferry, larkhill] }),
-    'GET /leaderboards': () => leaderboardsOf([record]),
-    'GET /players': () => ({ players: [ana, zoe], total: 2, next: null }),
-    [`GET /players/${zoe.id}`]: () => record,
-    ...routes,
+async function openMore(answers) {
+  server.answer({
+    '/clubs': { clubs: [ferry, larkhill] },
+    '/leaderboards': leaderboardsOf([record]),
+    '/players': { players: [ana, zoe], total: 2, next: null },
+    [`/players/${zoe.id}`]: record,
+    ...answers,
   });
-  render(<App />);
-  await screen.findByRole('button', { name: 'Sign in' });
-  await act(() => account.signIn({ email: 'robin@example.org', password: 'correct horse' }));
-  await press('tab', 'More');
+  await open();
+  await press('More', 'tab');
 }
-
-jest.useFakeTimers();
-afterEach(() => act(account.signOut));
 
 it("opens Leaderboards on the member's own gender, notes a board of zeros, and leads to a player", async () => {
   await openMore();
-  await press('button', 'Leaderboards');
-  await press('tab', 'Assists');
+  await press('Leaderboards');
+  await press('Assists', 'tab');
   expect(screen.getByText('No assists yet')).toBeOnTheScreen();
-  await press('tab', 'Goals');
-  await press('button', '1st, Zoë Hart, Larkhill. 2 goals, played 1');
+  await press('Goals', 'tab');
+  await press('1st, Zoë Hart, Larkhill. 2 goals, played 1');
   expect(
     await screen.findByLabelText(
       'Week 3 against Larkhill. Won 2–0. 2 goals. 1 yellow card. Sent off. For FER, Clean sheet',
@@ -70,19 +58,17 @@ it("opens Leaderboards on the member's own gender, notes a board of zeros, and l
 
 it('says so when a listed player has since left', async () => {
   await openMore();
-  await press('button', 'Directory');
-  await press('button', /^Ana Costa/);
+  await press('Directory');
+  await press(/^Ana Costa/);
   expect(await screen.findByText('No such player')).toBeOnTheScreen();
 });
 
 it('searches the saved directory when the server fails, and says when that is only a part', async () => {
-  let answer = { players: [ana, zoe], total: 600, next: 'zoe' };
-  await openMore({ 'GET /players': () => answer });
-  await screen.findByRole('button', { name: 'Directory' });
-  answer = refusal(400, 'invalid', 'Not now.');
-  await press('button', 'Directory');
-  const search = await screen.findByLabelText('Search by name');
-  await act(async () => fireEvent.changeText(search, 'ZOE'));
+  await openMore({ '/players': { players: [ana, zoe], total: 600, next: 'zoe' } });
+  await button('Directory');
+  server.scripted.set('/players', refusal(400, 'invalid'));
+  await press('Directory');
+  await type('Search by name', 'ZOE');
   expect(await screen.findByText('Only part of the directory is saved on this phone.')).toBeOnTheScreen();
   expect(screen.getByTestId('directory-row')).toHaveTextContent(/Zoë Hart/);
 });

@@ -1,12 +1,8 @@
 import { idOf, MATCH, MEMBER, refusal } from '@floodlit/client/__mocks__';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import * as Linking from 'expo-linking';
-import * as SecureStore from 'expo-secure-store';
 import { AccessibilityInfo } from 'react-native';
-import { App } from './App';
-import { account } from './state';
-import { pass, server, TOKENS_KEY } from './state/__mocks__/launch';
+import { open, press, server, type } from '../jest/app';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
 
@@ -43,28 +39,17 @@ const fixture = {
   swaps: 0,
 };
 
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await pass(50);
-}
-
 beforeEach(async () => {
-  await SecureStore.deleteItemAsync(TOKENS_KEY);
   server.member = captain;
   server.scripted.set('/team/duties', [200, { fixtures: [fixture], results: [] }]);
   server.scripted.set(`/matches/${MATCH.id}/dugout`, [200, dugout]);
-  Linking.getLinkingURL.mockReturnValue('floodlit://team');
-  render(<App />);
-  await pass(50);
-  await act(() => account.signIn({ email: MEMBER.email, password: 'correct horse' }));
+  await open('team');
 });
-
-afterEach(() => act(account.signOut));
 
 test('Availability asks before a note is lost, and wants a state to send it with', async () => {
   await press(/^Availability/);
   await press('Ben Ash: Add note');
-  fireEvent.changeText(screen.getByLabelText('Private note about Ben Ash'), 'Sore knee');
+  await type('Private note about Ben Ash', 'Sore knee');
   await press('Back');
   await press('Keep editing');
   await press('Save availability');
@@ -107,7 +92,7 @@ test("a refused dispute shows the server's message and keeps its reason", async 
   server.scripted.set(`/matches/${MATCH.id}/signoff`, refusal(409, 'score_changed'));
   await press(/^Result Sign-off/);
   await press('Dispute result');
-  fireEvent.changeText(await screen.findByLabelText('Reason'), 'We scored');
+  await type('Reason', 'We scored');
   await press('Send dispute');
   expect(await screen.findByText('Refused: score_changed.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('We scored');

@@ -5,9 +5,9 @@ import { homeGoal, LEAGUE, MATCH, MEMBER } from './samples';
 
 type Reply = [status: number, body: unknown];
 
-export const refusal = (status: number, code: string): Reply => [
+export const refusal = (status: number, code: string, message = `Refused: ${code}.`): Reply => [
   status,
-  { code, message: `Refused: ${code}.` },
+  { code, message },
 ];
 
 const soon = (action: () => void) => void Promise.resolve().then(action);
@@ -19,10 +19,11 @@ export class FakeServer {
   network: 'up' | 'down' | 'stalled' = 'up';
   clockAheadMs = 0;
   changedAt: Record<string, number> = {};
-  /** Replies that replace the usual ones, by path. */
+  /** Replies that replace the usual ones, by path, or by method and path as in `PATCH /me`. */
   readonly scripted = new Map<string, Reply>();
   readonly requests: string[] = [];
   readonly sockets: FakeSocket[] = [];
+  private readonly calls: { route: string; body: unknown }[] = [];
   private generation = 1;
   private readonly gates = new Map<string, Promise<void>>();
 
@@ -32,6 +33,16 @@ export class FakeServer {
 
   get socket() {
     return this.sockets.at(-1);
+  }
+
+  /** Scripts replies that succeed. */
+  answer(bodies: Record<string, unknown>) {
+    for (const [path, body] of Object.entries(bodies)) this.scripted.set(path, [200, body]);
+  }
+
+  /** The body of each call to a route such as `POST /auth/login`. */
+  bodiesOf(route: string) {
+    return this.calls.filter((call) => call.route === route).map(({ body }) => body);
   }
 
   expireAccessToken() {
@@ -61,12 +72,14 @@ export class FakeServer {
     return release;
   }
 
-  readonly fetch = async (url: string, { headers, signal }: RequestInit) => {
+  readonly fetch = async (url: string, { method, headers, body: sent, signal }: RequestInit) => {
     const path = new URL(url).pathname;
+    const route = `${method} ${path}`;
     this.requests.push(path);
+    this.calls.push({ route, body: sent && JSON.parse(String(sent)) });
     if (this.network === 'down') throw new TypeError('Network request failed');
     const token = new Headers(headers).get('authorization')?.replace('Bearer ', '');
-    const [status, body] = this.scripted.get(path) ?? this.reply(path, token);
+    const [status, body] = this.scripted.get(route) ?? this.scripted.get(path) ?? this.reply(path, token);
     const gate = this.gates.get(path);
     this.gates.delete(path);
     await new Promise((resolve, reject) => {
@@ -88,7 +101,7 @@ export class FakeServer {
   private reply(path: string, token: string | undefined): Reply {
     const { member } = this;
     const isApproved = member.status === 'approved';
-    if (path === '/auth/logout') return [200, { ok: true }];
+    if (path === '/auth/logout' || path === '/auth/reset') return [200, { ok: true }];
     if (path.startsWith('/auth/')) return [200, { ...this.tokens, member }];
     if (token !== this.tokens.accessToken) return refusal(401, 'signed_out');
     if (path === '/me') return [200, { member, league: isApproved ? LEAGUE : null }];
