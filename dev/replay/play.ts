@@ -4,9 +4,8 @@ import { deskRoutes } from '@floodlit/league/desk';
 import { blownWhistles, defaultMinute, type Snapshot } from '@floodlit/league/matches';
 import { subMinutes } from 'date-fns/subMinutes';
 import { blowWhistle } from '../match-day/programme';
+import { BREAK_MINUTES } from '../sample/results';
 import type { CastEvent } from './casting';
-
-const BREAK_MINUTES = 5;
 
 interface Performance {
   events: CastEvent[];

@@ -7,7 +7,7 @@ import type { SampleMatch } from './fixtures';
 import { inventCard, inventGoal } from './incidents';
 import { selectSide } from './selection';
 
-const BREAK_MINUTES = 5;
+export const BREAK_MINUTES = 5;
 const PERCENT_A_MINUTE = { goal: 9, card: 3 };
 
 interface Progress {

@@ -1,5 +1,5 @@
 import { timeLabel } from '@floodlit/league/calendar';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { ago, banner, clock, expect, socketIsLive, test } from './support';
 
 // These kick-offs are whole minutes ago, which leaves each check a minute before the clock moves on.

@@ -1,4 +1,5 @@
-import { addDays, addMinutes } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
 import { ago, banner, button, clock, expect, liveCard, score, socketIsLive, test, timeline } from './support';
 
 const API_CALL = /^\w+ \/(?!app\/|live$|crests\/)/;

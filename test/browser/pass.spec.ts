@@ -1,5 +1,5 @@
 import { members } from '@floodlit/server/accounts/tables';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { appIsSaved, banner, button, expect, expectAccessible, test } from './support';

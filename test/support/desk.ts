@@ -3,7 +3,8 @@ import type { Api } from '@floodlit/client/http';
 import { clubRoutes } from '@floodlit/league/clubs';
 import { deskRoutes, type EventEntry, type StatusChange } from '@floodlit/league/desk';
 import { matchRoutes } from '@floodlit/league/matches';
-import { sub, type Duration } from 'date-fns';
+import type { Duration } from 'date-fns';
+import { sub } from 'date-fns/sub';
 
 export const ago = (duration: Duration) => sub(new Date(), duration).toISOString();
 

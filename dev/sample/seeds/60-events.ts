@@ -1,7 +1,9 @@
 import { TZDate } from '@date-fns/tz';
 import type { Database } from '@floodlit/server/database/store';
 import { events, rsvps } from '@floodlit/server/events/tables';
-import { addWeeks, nextDay, set } from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
+import { nextDay } from 'date-fns/nextDay';
+import { set } from 'date-fns/set';
 import { createChance, sampleId } from '../chance';
 import { insertRows } from '../insert';
 import type { SampleLeague } from '../league';

@@ -1,7 +1,8 @@
 import { deskRoutes } from '@floodlit/league/desk';
 import { fantasyRoutes } from '@floodlit/league/fantasy';
 import { matches } from '@floodlit/server/matches/tables';
-import { addMinutes, addWeeks } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { addWeeks } from 'date-fns/addWeeks';
 import { expect } from 'vitest';
 import { openDesk, skipAhead } from '../support';
 import { test } from './game';

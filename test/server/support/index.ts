@@ -1,4 +1,5 @@
-import { add, type Duration } from 'date-fns';
+import type { Duration } from 'date-fns';
+import { add } from 'date-fns/add';
 import { onTestFinished, vi } from 'vitest';
 
 export { ago, openDesk } from '../../support/desk';

@@ -6,7 +6,7 @@ import type { Database } from '@floodlit/server/database/store';
 import { lineups } from '@floodlit/server/lineups/tables';
 import { matches, matchEvents } from '@floodlit/server/matches/tables';
 import { seasons } from '@floodlit/server/seasons/tables';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { eq } from 'drizzle-orm';
 import { ago } from '../../support/desk';
 

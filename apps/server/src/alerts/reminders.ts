@@ -1,9 +1,8 @@
 import { REMINDER_LEAD_MS, reminderDue } from '@floodlit/league/alerts';
 import { and, between, eq } from 'drizzle-orm';
 import type { Context } from '../context';
-import { lockMatch, selectMatches } from '../matches/reading';
+import { lockMatch, selectMatches, THIS_SEASON } from '../matches/reading';
 import { matches } from '../matches/tables';
-import { CURRENT_SEASON } from '../seasons/current';
 import type { RecordAlerts } from './recorder';
 
 /** A timer doesn't follow a clock that is set or a machine that sleeps, so none runs for longer. */
@@ -42,10 +41,7 @@ export async function remindOfKickoffs(
     const now = Date.now();
     const horizon = new Date(now + REMINDER_LEAD_MS + LONGEST_WAIT_MS).toISOString();
     const isNear = between(matches.scheduledKickoff, new Date(now).toISOString(), horizon);
-    const near = await selectMatches(
-      db,
-      and(eq(matches.season, CURRENT_SEASON), eq(matches.status, 'scheduled'), isNear),
-    );
+    const near = await selectMatches(db, and(THIS_SEASON, eq(matches.status, 'scheduled'), isNear));
     wakeBy(now + LONGEST_WAIT_MS);
     for (const match of near) {
       if (reminderDue(match, now)) await remind(match.id);

@@ -1,6 +1,9 @@
 import type { DateOrder } from '@floodlit/league/imports';
 import { casual, GB, type Chrono, type Component } from 'chrono-node/en';
-import { addDays, differenceInDays, format, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { lookedUp } from './cells';
 import { quoted } from './findings';
 import type { Upload } from './importer';

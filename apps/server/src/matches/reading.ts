@@ -5,11 +5,14 @@ import { members } from '../accounts/tables';
 import { isAmong } from '../database/columns';
 import { readTogether, type Database } from '../database/store';
 import { found } from '../http/refusal';
+import { CURRENT_SEASON } from '../seasons/current';
 import { matches, matchEvents } from './tables';
 
 const { movedByAdmin: _movedByAdmin, ...MATCH_COLUMNS } = getTableColumns(matches);
 const { deletedAt, ...EVENT_COLUMNS } = getTableColumns(matchEvents);
 const assistants = alias(members, 'assistants');
+
+export const THIS_SEASON = eq(matches.season, CURRENT_SEASON);
 
 export const selectMatches = (db: Database, filter?: SQL) =>
   db

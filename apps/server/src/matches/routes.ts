@@ -3,11 +3,8 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { readTogether } from '../database/store';
 import { found } from '../http/refusal';
-import { CURRENT_SEASON } from '../seasons/current';
-import { readSnapshots, selectMatches, withEvents } from './reading';
+import { readSnapshots, selectMatches, THIS_SEASON, withEvents } from './reading';
 import { matches } from './tables';
-
-const THIS_SEASON = eq(matches.season, CURRENT_SEASON);
 
 export function serveMatches({ serve, serveShared, db }: Context) {
   serveShared(matchRoutes.matchday, () =>

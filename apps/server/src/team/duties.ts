@@ -2,9 +2,8 @@ import type { Member } from '@floodlit/league/accounts';
 import { preparationOf, type Duties } from '@floodlit/league/team';
 import { and, eq, inArray, or } from 'drizzle-orm';
 import type { Database } from '../database/store';
-import { selectMatches } from '../matches/reading';
+import { selectMatches, THIS_SEASON } from '../matches/reading';
 import { matches } from '../matches/tables';
-import { CURRENT_SEASON } from '../seasons/current';
 import { readDugout } from './dugout';
 import { asSeenBy, readOpenResults } from './signoffs';
 
@@ -12,7 +11,7 @@ export async function readDuties(db: Database, { clubId }: Member): Promise<Duti
   if (!clubId) return { fixtures: [], results: [] };
   const isOurs = or(eq(matches.homeId, clubId), eq(matches.awayId, clubId));
   const inPlay = await selectMatches(db, and(isOurs, inArray(matches.status, ['live', 'halftime'])));
-  const isToCome = and(eq(matches.status, 'scheduled'), eq(matches.season, CURRENT_SEASON));
+  const isToCome = and(eq(matches.status, 'scheduled'), THIS_SEASON);
   const next = await selectMatches(db, and(isOurs, isToCome)).limit(1);
 
   const fixtures = [];

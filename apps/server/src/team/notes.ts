@@ -5,9 +5,7 @@ import { members } from '../accounts/tables';
 import { byName } from '../clubs/players';
 import { isAmong } from '../database/columns';
 import type { Database } from '../database/store';
-import { selectMatches } from '../matches/reading';
-import { matches } from '../matches/tables';
-import { CURRENT_SEASON } from '../seasons/current';
+import { selectMatches, THIS_SEASON } from '../matches/reading';
 import { WITHOUT_NOTE } from './availability';
 import { availability } from './tables';
 
@@ -29,7 +27,7 @@ export const readNotedAvailability = async (db: Database, matchId: string) =>
   (await selectNoted(db, eq(availability.matchId, matchId))).sort(byName);
 
 export async function readSeasonNotes(db: Database): Promise<PrivateNote[]> {
-  const season = await selectMatches(db, eq(matches.season, CURRENT_SEASON));
+  const season = await selectMatches(db, THIS_SEASON);
   const byId = new Map(season.map((match) => [match.id, match]));
   const rows = await selectNoted(db, and(isNotNull(note), isAmong(availability.matchId, [...byId.keys()])));
   return rows.flatMap((row) => {

@@ -1,5 +1,6 @@
 import { timeLabel } from '../calendar';
 import { scoreText, sendingsOff, type MatchEvent, type Snapshot } from '../matches';
+import { nounFor } from '../plurals';
 import { surnameOf } from '../timeline/names';
 import type { Occasion } from './occasions';
 
@@ -38,7 +39,7 @@ export function wordAlert(
   if (kind === 'kickoff') return { title: 'Kick-off', body: fixture };
   const minutes = Math.ceil((Date.parse(match.scheduledKickoff) - now) / 60_000);
   return {
-    title: `Kick-off in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}`,
+    title: `Kick-off in ${minutes} ${nounFor(minutes, 'minute')}`,
     body: `${fixture} · ${timeLabel(match.scheduledKickoff, timeZone)}`,
   };
 }

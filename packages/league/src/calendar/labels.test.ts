@@ -1,5 +1,6 @@
 import { tz } from '@date-fns/tz';
-import { differenceInCalendarDays, format } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 import { dayLabel, daysUntil, nearDayLabel, timeLabel } from './labels';

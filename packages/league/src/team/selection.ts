@@ -1,4 +1,5 @@
 import type { Player } from '../accounts';
+import { nounFor } from '../plurals';
 import type { Selection } from './entries';
 import type { Dugout, PitchRules } from './records';
 
@@ -40,7 +41,7 @@ export const quotaLabel = (women: number, { minWomenOnPitch }: PitchRules) =>
 export function quotaBreach({ minWomenOnPitch: least }: PitchRules, detail: string): Breach {
   return {
     code: 'quota',
-    message: `At least ${least} ${least === 1 ? 'woman' : 'women'} must be on the pitch. ${detail}`,
+    message: `At least ${least} ${nounFor(least, 'woman', 'women')} must be on the pitch. ${detail}`,
   };
 }
 

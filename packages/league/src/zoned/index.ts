@@ -1,5 +1,8 @@
 import { tz } from '@date-fns/tz';
-import { format, isValid, parseISO, subHours } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import { subHours } from 'date-fns/subHours';
 
 /**
  * The instant at which a zone's clocks first show a wall time such as `2026-10-22T19:00`. Null if

@@ -1,3 +1,5 @@
+import { nounFor } from '@floodlit/league/plurals';
+
 /** "1 club", "3,000 members". */
-export const counted = (count: number, one: string, many = `${one}s`) =>
-  `${count.toLocaleString('en-GB')} ${count === 1 ? one : many}`;
+export const counted = (count: number, one: string, many?: string) =>
+  `${count.toLocaleString('en-GB')} ${nounFor(count, one, many)}`;
