@@ -71,7 +71,7 @@ test("the app and the console run only the server's own scripts, and show any ht
     expect(policy).toMatchObject({
       'default-src': "'self'",
       'script-src': "'self'",
-      'img-src': expect.stringContaining('https:'),
+      'img-src': expect.stringContaining('http: https:'),
     });
   }
 });

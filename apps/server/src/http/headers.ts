@@ -26,7 +26,7 @@ const siteHeaders = (exceptions: Record<string, string[]> = {}): FastifyHelmetOp
       defaultSrc: ["'self'"],
       scriptSrc: ["'self'"],
       // A league keeps its crests and photos wherever it likes.
-      imgSrc: ["'self'", 'https:', 'data:', 'blob:'],
+      imgSrc: ["'self'", 'http:', 'https:', 'data:', 'blob:'],
       fontSrc: ["'self'", 'data:'],
       objectSrc: ["'none'"],
       baseUri: ["'none'"],
@@ -44,7 +44,7 @@ const SITE_HEADERS = {
     // React Native for Web and expo-font write style elements.
     styleSrc: ["'self'", "'unsafe-inline'"],
     // The Pass fetches its photo, to keep for offline use.
-    connectSrc: ["'self'", 'https:'],
+    connectSrc: ["'self'", 'http:', 'https:'],
   }),
   console: siteHeaders(),
 };
