@@ -4,6 +4,16 @@ import { colors } from '@floodlit/client/theme';
 
 const APP_ID = 'app.floodlit.members';
 
+/** Expo's template and the libraries' manifests ask for these, for calls that the app never makes. */
+const UNUSED_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
+  'READ_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
 export default {
   name: 'Floodlit',
   slug: 'floodlit',
@@ -14,7 +24,11 @@ export default {
   userInterfaceStyle: 'dark',
   backgroundColor: colors.page,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: {
@@ -22,15 +36,15 @@ export default {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: colors.page,
     },
-    // Expo's template asks for these, and the app uses none of them.
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    // The cache and the unsent writes hold members' data.
+    allowBackup: false,
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   web: { bundler: 'metro', output: 'single', themeColor: colors.page, favicon: './assets/favicon.png' },
   plugins: [
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: colors.page }],
+    './withLeftToRight.js',
   ],
   experiments: { baseUrl: '/app' },
 } satisfies ExpoConfig;

@@ -3,12 +3,21 @@ import { Sheet } from '../../shared/sheet';
 import { Avatar, Touchable } from '../../shared/ui';
 import { useMember } from '../../state';
 import { AccountSummary } from './AccountSummary';
-import { SignOutButton } from './SignOutButton';
+import { useSignOut } from './useSignOut';
 
 /** The member's avatar, and the account sheet that it opens. */
 export function AccountButton() {
   const member = useMember();
   const [open, setOpen] = useState(false);
+  const { button, warning } = useSignOut();
+  const summary = {
+    open,
+    title: 'Your account',
+    onClose: () => setOpen(false),
+    cancelLabel: 'Done',
+    action: button,
+    children: <AccountSummary />,
+  };
   return (
     <>
       <Touchable
@@ -18,15 +27,8 @@ export function AccountButton() {
       >
         <Avatar name={member.name} photoUrl={member.photoUrl} />
       </Touchable>
-      <Sheet
-        open={open}
-        title="Your account"
-        onClose={() => setOpen(false)}
-        cancelLabel="Done"
-        action={<SignOutButton />}
-      >
-        <AccountSummary />
-      </Sheet>
+      {/* One sheet for both: of two stacked Modals that unmount together, iOS dismisses only the upper. */}
+      <Sheet {...(warning.open ? warning : summary)} />
     </>
   );
 }

@@ -1,42 +1,12 @@
-import { useState } from 'react';
 import { Sheet } from '../../shared/sheet';
-import { Button, Notice, Text } from '../../shared/ui';
-import { useAction } from '../../shared/useAction';
-import { account, useUnsentLabels } from '../../state';
+import { useSignOut } from './useSignOut';
 
-/** Signs out at once, unless that would discard unsent writes. */
 export function SignOutButton() {
-  const signOut = useAction(account.signOut);
-  const unsent = useUnsentLabels();
-  const [isWarning, setIsWarning] = useState(false);
-  const hasUnsent = unsent.length > 0;
+  const { button, warning } = useSignOut();
   return (
     <>
-      <Button
-        kind="danger"
-        icon="log-out-outline"
-        label="Sign out"
-        busy={signOut.busy}
-        onPress={hasUnsent ? () => setIsWarning(true) : signOut.run}
-      />
-      <Sheet
-        open={isWarning}
-        title="Sign out?"
-        cancelLabel="Stay signed in"
-        onClose={() => setIsWarning(false)}
-        action={
-          <Button kind="danger" label={hasUnsent ? 'Sign out anyway' : 'Sign out'} onPress={signOut.run} />
-        }
-      >
-        <Text tone="secondary">
-          {hasUnsent
-            ? 'These changes haven’t reached the league yet. Signing out discards them.'
-            : 'Your changes have now been sent.'}
-        </Text>
-        {unsent.map((label) => (
-          <Notice key={label} tone="yellow" icon="time-outline" message={label} />
-        ))}
-      </Sheet>
+      {button}
+      <Sheet {...warning} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { SHIELD } from '@floodlit/client/drawing';
 import type { Club } from '@floodlit/league/clubs';
 import { memo, useId } from 'react';
 import { View } from 'react-native';
-import { ClipPath, G, Path, Svg } from '../svg';
+import { ClipPath, Defs, G, Path, Svg } from '../svg';
 import { Picture, Text } from '../ui';
 import { KitPattern } from './KitPattern';
 
@@ -17,9 +17,11 @@ function Shield({ club: { kit, shortName }, size }: Props) {
   return (
     <>
       <Svg width={size} height={size} viewBox="0 0 100 100">
-        <ClipPath id={clipId}>
-          <Path d={SHIELD.field} />
-        </ClipPath>
+        <Defs>
+          <ClipPath id={clipId}>
+            <Path d={SHIELD.field} />
+          </ClipPath>
+        </Defs>
         <Path d={SHIELD.outline} fill={kit.primary} />
         <G clipPath={`url(#${clipId})`}>
           <KitPattern kit={kit} transform={SHIELD.patternTransform(hasLetters)} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Frame, type FrameProps } from './Frame';
+import { useFieldInView } from './useFieldInView';
 
 interface Props extends FrameProps {
   /** Scrolls above the children, from edge to edge. */
@@ -9,10 +10,11 @@ interface Props extends FrameProps {
 }
 
 export function Screen({ hero, children, ...frame }: Props) {
+  const keepingFieldInView = useFieldInView();
   return (
     <Frame {...frame}>
       {(scrolling) => (
-        <ScrollView {...scrolling}>
+        <ScrollView {...scrolling} {...keepingFieldInView}>
           {hero}
           <View className="grow gap-3 px-4 pt-3">{children}</View>
         </ScrollView>

@@ -21,7 +21,8 @@ export function Sheet(props: SheetProps) {
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/65">
         <Scrim onPress={onClose} />
         <View className="w-full max-w-column flex-1 self-center">
-          <Panel {...props} />
+          {/* A new title is a new question: it rises afresh, so that a double tap answers nothing. */}
+          <Panel key={title} {...props} />
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { colors, tintOf, type ColorName } from '@floodlit/client/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useSpokenFailure } from './useSpokenFailure';
 
 interface Props {
   message: string;
@@ -11,10 +12,12 @@ interface Props {
 
 /** A tinted line of news. Left at its defaults it reports a failure. */
 export function Notice({ message, tone = 'redText', icon = 'alert-circle-outline' }: Props) {
+  const isFailure = tone === 'redText';
+  useSpokenFailure(isFailure ? message : undefined);
   return (
     <View
       accessible
-      role={tone === 'redText' ? 'alert' : 'status'}
+      role={isFailure ? 'alert' : 'status'}
       className="flex-row items-center gap-2 rounded-xl px-3 py-2.5"
       style={{ backgroundColor: tintOf(colors[tone]) }}
     >

@@ -20,7 +20,7 @@ export function StatTile({ label, value, icon, tone }: Props) {
       className="flex-1 items-center gap-0.5 rounded-2xl border border-raised/60 bg-card px-0.5 py-3"
     >
       {icon && <Icon name={icon} size={18} tone={tone ?? 'secondary'} />}
-      <Text variant="title" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="title" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {value}
       </Text>
       <Text variant="caption" tone="secondary" className="text-center">

@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { INPUT_LOOK } from './inputLook';
 import { Text } from './Text';
+import { useSpokenFailure } from './useSpokenFailure';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'style'> {
   label: string;
@@ -23,6 +24,7 @@ export function TextField({ label, icon, error, hint, secret, ...input }: TextFi
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const accent = error ? 'redText' : focused ? 'lime' : undefined;
+  useSpokenFailure(error);
   return (
     <View className="gap-2">
       <Text aria-hidden variant="label" weight="semibold">

@@ -1,9 +1,12 @@
-import type { TextInputProps } from 'react-native';
-import { colors } from '@floodlit/client/theme';
+import { Platform, type TextInputProps } from 'react-native';
+import { colors, withAlpha } from '@floodlit/client/theme';
 
 export const INPUT_LOOK = {
   keyboardAppearance: 'dark',
   placeholderTextColor: colors.secondary,
-  selectionColor: colors.lime,
+  // iOS thins this colour itself. Android paints it as given, behind white text.
+  selectionColor: Platform.OS === 'android' ? withAlpha(colors.lime, 0.3) : colors.lime,
+  cursorColor: colors.lime,
+  selectionHandleColor: colors.lime,
   maxFontSizeMultiplier: 2,
 } satisfies TextInputProps;
