@@ -57,6 +57,18 @@ const colourBans = [
   `Property[key.name=${COLOUR_PROP}] > Literal[value=${COLOUR_NAME}]`,
 ].map((selector) => ({ selector, message: 'Name this colour by its role in packages/client/src/theme.' }));
 
+// Each of these passes the type check, Jest and Chromium. See docs/phones.md.
+const phoneBans = Object.entries({
+  'MemberExpression[property.name=toSorted]': 'Hermes has no toSorted. Sort a copy.',
+  'MemberExpression[object.name=Intl][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]':
+    "Hermes's Intl has only Collator, DateTimeFormat and NumberFormat.",
+  'MemberExpression[property.name=formatToParts]': "Hermes's formatToParts is incomplete on iOS.",
+  'JSXElement[openingElement.name.name=ClipPath]:not(JSXElement[openingElement.name.name=Defs] > *)':
+    'iOS paints a ClipPath black unless it is inside Defs.',
+  'JSXAttribute[name.name=adjustsFontSizeToFit]':
+    'With a line height, iOS may shrink the text to 4 points. Use maxFontSizeMultiplier.',
+}).map(([selector, message]) => ({ selector, message }));
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -110,6 +122,11 @@ export default defineConfig(
     files: ['{apps,packages}/**/*.{js,ts,tsx}'],
     ignores: [...TESTS, 'packages/client/src/theme/**'],
     rules: { 'no-restricted-syntax': ['error', ...colourBans] },
+  },
+  {
+    files: ['{apps/mobile/src,packages}/**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'packages/client/src/theme/**', '**/*.web.*'],
+    rules: { 'no-restricted-syntax': ['error', ...colourBans, ...phoneBans] },
   },
   {
     files: ['packages/**/*.{ts,tsx}'],

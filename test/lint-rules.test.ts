@@ -8,6 +8,7 @@ const APP = 'apps/mobile/src';
 
 const ZONE = 'import/no-restricted-paths';
 const COLOUR = 'no-restricted-syntax';
+const PHONE = 'no-restricted-syntax';
 const uses = (path) => `export { value } from '${path}';`;
 const holds = (expression) => `export const value = ${expression};`;
 
@@ -49,6 +50,9 @@ const refused = [
   [COLOUR, `${APP}/stock-class.tsx`, holds('<p className="text-red-500" />')],
   [COLOUR, `${APP}/named-prop.tsx`, holds('<path fill="white" />')],
   [COLOUR, `${APP}/named-style.ts`, holds("{ borderColor: 'red' }")],
+  [PHONE, 'packages/league/src/sorts.ts', holds('[2, 1].toSorted()')],
+  [PHONE, `${APP}/plural.ts`, holds('new Intl.PluralRules()')],
+  [PHONE, `${APP}/bare-clip.tsx`, `import { ClipPath } from 'svg'; ${holds('<ClipPath />')}`],
   ['react-hooks/rules-of-hooks', `${APP}/hook.ts`, 'export const useIt = (on: boolean) => on && useId();'],
   [
     'react-hooks/exhaustive-deps',
@@ -70,6 +74,7 @@ const allowed = [
   [`${APP}/features/match/uses-shared.ts`, uses('../../shared/value')],
   [`${APP}/role-classes.tsx`, holds('<p className="bg-lime/40 text-[13px] border-t-2" />')],
   ['packages/client/src/theme/colours.ts', holds("'#C4F135'")],
+  ['apps/server/src/sorts.ts', holds('[2, 1].toSorted()')],
   ['dev/kits.ts', holds("'#C4F135'")],
 ];
 

@@ -5,8 +5,11 @@ export type Moment = string | number;
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 function formatterFor(timeZone: string) {
+  const made = formatters.get(timeZone);
+  if (made) return made;
+  // On iOS, Hermes refuses some zones, even the phone's own, until a formatter has used that by default.
+  new Intl.DateTimeFormat('en-US');
   const formatter =
-    formatters.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
