@@ -2,14 +2,12 @@ import { MATCH, MEMBER } from '@floodlit/client/__mocks__';
 import { colors } from '@floodlit/client/theme';
 import { alertRoutes } from '@floodlit/league/alerts';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { getLinkingURL } from 'expo-linking';
 import { execFileSync } from 'node:child_process';
 import { AccessibilityInfo, BackHandler, Modal, Platform, ScrollView, TextInput } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
-import { App } from './App';
+import { open, openSignedOut, press, server, type } from '../jest/app';
 import { Screen } from './shared/frame';
-import { account, queueWrite } from './state';
-import { pass, server } from './state/__mocks__/launch';
+import { queueWrite } from './state';
 
 // Unlike the other files, this one runs the app with its classes compiled as they are for a phone.
 const stylesheet = execFileSync('npx', ['tailwindcss', '--input', 'src/global.css'], {
@@ -19,32 +17,22 @@ const stylesheet = execFileSync('npx', ['tailwindcss', '--input', 'src/global.cs
   stdio: 'pipe',
 });
 
-async function settle() {
-  for (let round = 0; round < 4; round++) await pass(300);
-}
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
-}
-
-async function open(path) {
-  getLinkingURL.mockReturnValue(`floodlit://${path}`);
-  render(<App />);
-  await settle();
-  await act(() => account.signIn({ email: MEMBER.email, password: 'correct horse' }));
-  await settle();
-}
-
 beforeEach(() => {
   setupAllComponents();
   registerCSS(stylesheet, { inlineRem: 16 });
 });
-afterEach(() => act(account.signOut));
 
-test.each(['', `match/${MATCH.id}`, 'pass', 'more'])('every class on "/%s" becomes a style', async (path) => {
+test.each([
+  ['Live now', ''],
+  ['Timeline', `match/${MATCH.id}`],
+  ['Member Pass', 'pass'],
+  ['Leaderboards', 'more'],
+])('every class becomes a style on the screen that shows "%s"', async (text, path) => {
   await open(path);
-  const unstyled = screen.UNSAFE_root.findAll(({ type, props }) => typeof type === 'string' && props.className);
+  await screen.findByText(text);
+  const unstyled = screen.UNSAFE_root.findAll(
+    ({ type, props }) => typeof type === 'string' && props.className,
+  );
   expect(unstyled.map(({ props }) => props.className)).toEqual([]);
 });
 
@@ -66,7 +54,9 @@ test('classes and inline styles merge, and a control dims while pressed', async 
 test('the warning about unsent writes takes the place of the account sheet', async () => {
   await open('');
   server.network = 'down';
-  await act(() => queueWrite(alertRoutes.setPrefs, { body: { cards: true } }, { label: 'Alerts', refreshes: [] }));
+  await act(() =>
+    queueWrite(alertRoutes.setPrefs, { body: { cards: true } }, { label: 'Alerts', refreshes: [] }),
+  );
   await press('Your account');
   await press('Sign out');
   const presented = screen.UNSAFE_getAllByType(Modal).filter(({ props }) => props.visible);
@@ -88,11 +78,10 @@ test('the back button leads from a linked screen, and from another tab, to Home,
 });
 
 test('a screen reader is told of a failure', async () => {
-  render(<App />);
-  await settle();
+  await openSignedOut();
   server.network = 'down';
-  fireEvent.changeText(screen.getByLabelText('E-mail'), MEMBER.email);
-  fireEvent.changeText(screen.getByLabelText('Password'), 'correct horse');
+  await type('E-mail', MEMBER.email);
+  await type('Password', 'correct horse');
   await press('Sign in');
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
     expect.stringContaining("Can't connect"),

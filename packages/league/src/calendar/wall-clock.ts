@@ -9,16 +9,15 @@ function formatterFor(timeZone: string) {
   if (made) return made;
   // On iOS, Hermes refuses some zones, even the phone's own, until a formatter has used that by default.
   new Intl.DateTimeFormat('en-US');
-  const formatter =
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-      hour12: false,
-    });
+  const formatter = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+    hour12: false,
+  });
   formatters.set(timeZone, formatter);
   return formatter;
 }

@@ -21,7 +21,7 @@ export function FigureStrip({ figures, className }: { figures: Figure[]; classNa
           aria-label={`${label}: ${value}`}
           className={clsx('flex-1 items-center px-1', index > 0 && 'border-l border-raised')}
         >
-          <Text variant="section" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="section" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {value}
           </Text>
           <Text variant="caption" tone="secondary" className="text-center">

@@ -1,7 +1,7 @@
 import { colors, withAlpha } from '@floodlit/client/theme';
 import type { Kit } from '@floodlit/league/clubs';
 import { memo, useId } from 'react';
-import Svg, { ClipPath, G, Path } from 'react-native-svg';
+import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
 import { KitPattern } from '../../../shared/football/KitPattern';
 
 const OUTLINE = 'M36 5Q50 19 64 5l20 9 15 24-16 10-7-9v56H24V39l-7 9L1 38l15-24z';
@@ -23,9 +23,11 @@ export const Shirt = memo(function Shirt({ kit, size, plus }: Props) {
       <Path d={OUTLINE} fill={kit?.primary ?? withAlpha(colors.black, 0.3)} />
       {kit && (
         <>
-          <ClipPath id={clipId}>
-            <Path d={BODY} />
-          </ClipPath>
+          <Defs>
+            <ClipPath id={clipId}>
+              <Path d={BODY} />
+            </ClipPath>
+          </Defs>
           <G clipPath={`url(#${clipId})`}>
             <KitPattern
               kit={kit}
