@@ -11,9 +11,10 @@ interface Props {
   onPick: (state: AvailabilityState) => void;
 }
 
+/** Its basis is its four buttons. Without one, Yoga would give it a whole line on every phone. */
 export function StatePicker({ name, state, disabled, onPick }: Props) {
   return (
-    <View role="radiogroup" aria-label={name} className="grow flex-row gap-0.5">
+    <View role="radiogroup" aria-label={name} className="grow basis-[182px] flex-row gap-0.5">
       {AvailabilityState.options.map((option) => {
         const { label, icon, idle, tone } = STATES[option];
         const isPicked = option === state;
