@@ -1,10 +1,9 @@
 import { deskRoutes } from '@floodlit/league/desk';
 import { fantasyRoutes } from '@floodlit/league/fantasy';
-import { banner, button, expect, expectAccessible, field, socketIsLive, test } from './support';
+import { banner, button, expect, expectAccessible, field, sheet, socketIsLive, test } from './support';
 
 const STILL = { reducedMotion: 'reduce' } as const;
 
-const sheet = (page) => page.getByRole('dialog');
 const shirts = (page) => page.getByTestId('fantasy-shirt').filter({ visible: true });
 const rows = (page) => page.getByTestId('market-row').filter({ visible: true });
 const figure = (scope, name) => scope.getByRole('group', { name, exact: true });

@@ -1,9 +1,8 @@
 import { deskRoutes } from '@floodlit/league/desk';
-import { button, expect, expectAccessible, liveCard, score, socketIsLive, test } from './support';
+import { button, expect, expectAccessible, headings, liveCard, score, socketIsLive, test } from './support';
 
 const shownWeek = (page) => page.getByRole('button', { name: 'choose another' });
 const matchRows = (page) => page.getByRole('button', { name: /, Arena [AB]$/ });
-const headings = (page) => page.getByRole('heading', { level: 2 });
 
 test('Fixtures opens on this week, follows live rows, and passes a result on to Results', async ({
   open,

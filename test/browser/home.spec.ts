@@ -1,7 +1,4 @@
-import type { Page } from '@playwright/test';
-import { banner, clock, expect, liveCard, score, test } from './support';
-
-const headings = (page: Page) => page.getByRole('heading', { level: 2 });
+import { banner, clock, expect, headings, liveCard, score, test } from './support';
 
 test('Home leads with both arenas, names their scorers, and opens a match', async ({
   open,

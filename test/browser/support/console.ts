@@ -1,8 +1,8 @@
 import type { ImportKind } from '@floodlit/league/imports';
 import { expect, type Locator, type Page } from '@playwright/test';
-import { button, field } from './page';
+import { button, field, sheet } from './page';
 
-export const sheet = (page: Page) => page.getByRole('dialog');
+export { sheet };
 
 export const section = (page: Page, name: string) => page.getByRole('region', { name, exact: true });
 

@@ -9,6 +9,8 @@ export const clock = (page: Page) => shown(page, 'match-clock');
 export const timeline = (page: Page) => shown(page, 'timeline-event');
 export const banner = (page: Page) => shown(page, 'offline-banner');
 
+export const sheet = (page: Page) => page.getByRole('dialog');
+export const headings = (page: Page) => page.getByRole('heading', { level: 2 });
 export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 

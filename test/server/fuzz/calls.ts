@@ -1,6 +1,7 @@
 import type { Route } from '@floodlit/league/api';
 import { importTemplate, type ImportKind } from '@floodlit/league/imports';
 import fc from 'fast-check';
+import { idsOf } from '../../support/touchline';
 import { PASSWORD, type seedSmallLeague } from '../support/league';
 import { damaged, valuesFor, type Known } from './values';
 
@@ -13,8 +14,6 @@ export interface Scene {
 
 /** For records whose id the caller makes. There are few, so that later calls find what earlier ones made. */
 export const MADE_IDS = ['00000000-0000-4000-8000-000000000001', '00000000-0000-4000-8000-000000000002'];
-
-const idsOf = (records: { id: string }[]) => records.map(({ id }) => id);
 
 /** Real ids and the like, which take a call past the 404s. */
 function knownAt(path: string, { league, matchIds, fantasyTeamId, refreshToken }: Scene): Known {

@@ -3,6 +3,9 @@ import type { AvailabilityState } from '@floodlit/league/team';
 import type { Incident } from '@floodlit/league/timeline';
 import type { ColorName } from '../theme';
 
+/** For a write that is never queued. */
+export const NOT_SAVED = 'No connection — not saved';
+
 export const INCIDENT_NAMES: Record<Incident, string> = {
   goal: 'Goal',
   own_goal: 'Own goal',

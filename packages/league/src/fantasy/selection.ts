@@ -1,3 +1,4 @@
+import { nounFor } from '../plurals';
 import { fromTenths, decimalLabel } from './money';
 
 /** A broken rule, and what to change. */
@@ -12,7 +13,7 @@ interface Selection {
   bankTenths: number;
 }
 
-const morePlayers = (count: number) => `${count} more ${count === 1 ? 'player' : 'players'}`;
+const morePlayers = (count: number) => `${count} more ${nounFor(count, 'player')}`;
 
 export function selectionFoul({ players, captainId, bankTenths }: Selection, squadSize: number): Foul | null {
   const missing = squadSize - players.length;

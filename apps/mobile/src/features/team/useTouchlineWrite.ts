@@ -1,4 +1,5 @@
 import { NoAnswer, pathOf } from '@floodlit/client/http';
+import { NOT_SAVED } from '@floodlit/client/wording';
 import { teamRoutes, type Breach, type Dugout } from '@floodlit/league/team';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -28,7 +29,7 @@ export function useTouchlineWrite(dugout: Dugout) {
       queryClient.setQueryData(queryKey, await send());
       buzz();
     } catch (error) {
-      if (error instanceof NoAnswer) setFailed({ message: 'No connection — not saved', isIn });
+      if (error instanceof NoAnswer) setFailed({ message: NOT_SAVED, isIn });
       else setFailed({ message: error instanceof Error ? error.message : String(error) });
     }
     // Also after an answer, which a change on the other captain's phone may have overtaken.

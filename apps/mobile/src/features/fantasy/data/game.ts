@@ -1,4 +1,5 @@
 import { NoAnswer } from '@floodlit/client/http';
+import { NOT_SAVED } from '@floodlit/client/wording';
 import type { Route } from '@floodlit/league/api';
 import { fantasyRoutes, type FantasyTeam, type FirstPick, type TeamChange } from '@floodlit/league/fantasy';
 import { useEffect } from 'react';
@@ -39,7 +40,7 @@ async function save(sending: Promise<FantasyTeam>) {
     const team = await sending;
     reads.queryClient.setQueryData<object>(reads.options(mine).queryKey, (held) => held && { ...held, team });
   } catch (error) {
-    throw error instanceof NoAnswer ? new Error('No connection — not saved') : error;
+    throw error instanceof NoAnswer ? new Error(NOT_SAVED) : error;
   } finally {
     // A refusal may mean that what is on screen is out of date, and a lost answer that it was saved after all.
     refresh();
