@@ -1,11 +1,11 @@
 import type { Deed, FantasyChip } from '@floodlit/league/fantasy';
+import { nounFor } from '@floodlit/league/plurals';
 import type { IconName } from '../../shared/ui';
 
 /** With a true minus sign. */
 export const figureOf = (value: number) => String(value).replace('-', '−');
 
-export const counted = (count: number, thing: string) =>
-  `${figureOf(count)} ${thing}${Math.abs(count) === 1 ? '' : 's'}`;
+export const counted = (count: number, thing: string) => `${figureOf(count)} ${nounFor(count, thing)}`;
 
 export const DEED_NAMES: Record<Deed, string> = {
   appearance: 'Appearance',

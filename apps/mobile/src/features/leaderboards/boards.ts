@@ -1,5 +1,6 @@
 import type { ColorName } from '@floodlit/client/theme';
 import type { Club } from '@floodlit/league/clubs';
+import { nounFor } from '@floodlit/league/plurals';
 import type { Leader, RankedStat } from '@floodlit/league/stats';
 import { ordinal } from '../../shared/football';
 import type { IconName } from '../../shared/ui';
@@ -23,7 +24,7 @@ export const BOARDS: Record<RankedStat, Board> = {
   reds: { label: 'Red', column: 'Cards', honour: 'most reds', unit: 'red card', icon: 'flag-outline', tone: 'redText' },
 };
 
-export const unitFor = (total: number, { unit }: Board) => (total === 1 ? unit : `${unit}s`);
+export const unitFor = (total: number, { unit }: Board) => nounFor(total, unit);
 
 export interface LeaderProps {
   leader: Leader;

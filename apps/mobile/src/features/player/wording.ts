@@ -1,8 +1,9 @@
 import type { Club } from '@floodlit/league/clubs';
+import { nounFor } from '@floodlit/league/plurals';
 import type { Appearance } from '@floodlit/league/stats';
 import { OUTCOMES } from '../../shared/football';
 
-const tally = (count: number, thing: string) => count > 0 && `${count} ${thing}${count === 1 ? '' : 's'}`;
+const tally = (count: number, thing: string) => count > 0 && `${count} ${nounFor(count, thing)}`;
 
 export const spokenAppearance = (appearance: Appearance, opponent: Club) =>
   [

@@ -1,3 +1,4 @@
+import { nounFor } from '@floodlit/league/plurals';
 import { hasResults, tableRoutes, type TableRow } from '@floodlit/league/table';
 import { enUS } from 'date-fns/locale/en-US';
 import { useRead } from '../../state';
@@ -14,7 +15,7 @@ export const ordinal = (position: number) => enUS.localize.ordinalNumber(positio
 
 /** "3rd · 16 pts" */
 export const standingLabel = ({ position, points }: TableRow) =>
-  `${ordinal(position)} · ${points} ${points === 1 ? 'pt' : 'pts'}`;
+  `${ordinal(position)} · ${points} ${nounFor(points, 'pt')}`;
 
 export const spokenStanding = ({ position, points }: TableRow) =>
-  `${ordinal(position)}, ${points} ${points === 1 ? 'point' : 'points'}`;
+  `${ordinal(position)}, ${points} ${nounFor(points, 'point')}`;

@@ -1,6 +1,7 @@
 import type { ColorName } from '@floodlit/client/theme';
 import type { Due } from '@floodlit/league/due';
 import { isInPlay } from '@floodlit/league/matches';
+import { nounFor } from '@floodlit/league/plurals';
 import type { Preparation } from '@floodlit/league/team';
 
 interface Standing {
@@ -35,7 +36,7 @@ function lineupStanding({ match, lineup }: Preparation): Standing {
 function benchStanding({ match, swaps }: Preparation): Standing {
   if (!isInPlay(match)) return { detail: 'Check-ins now, swaps from kick-off' };
   return {
-    detail: `${swaps || 'No'} ${swaps === 1 ? 'swap' : 'swaps'} so far`,
+    detail: `${swaps || 'No'} ${nounFor(swaps, 'swap')} so far`,
     badge: { label: 'Open', tone: 'lime' },
   };
 }
