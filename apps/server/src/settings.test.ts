@@ -17,6 +17,13 @@ test('an optional setting that is absent or empty takes its default', () => {
   });
 });
 
+test.each([
+  ['US/Eastern', 'America/New_York'],
+  ['europe/london', 'Europe/London'],
+])('the time zone %s reaches phones as %s', (given, sent) => {
+  expect(readSettings({ ...REQUIRED, TIME_ZONE: given }).TIME_ZONE).toBe(sent);
+});
+
 test('every missing setting is named at once', () => {
   for (const name of Object.keys(REQUIRED))
     expect(() => readSettings({})).toThrow(`${name} is missing. Set it to`);

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-function isTimeZone(timeZone: string) {
+/** A zone's own name, since iOS may refuse an alias such as US/Eastern. Empty if there is no such zone. */
+function ownNameOf(timeZone: string) {
   try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
+    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
   } catch {
-    return false;
+    return '';
   }
 }
 
@@ -34,7 +34,7 @@ const Environment = z.object({
   TOKEN_SECRET: z.string(SECRET_HINT).min(32, SECRET_HINT),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'an smtp:// or smtps:// address' }),
   MAIL_FROM: z.string(SENDER_HINT).includes('@', SENDER_HINT),
-  TIME_ZONE: z.string(ZONE_HINT).refine(isTimeZone, ZONE_HINT),
+  TIME_ZONE: z.string(ZONE_HINT).overwrite(ownNameOf).min(1, ZONE_HINT),
   WEBSITE_URL: z.url({ protocol: /^https?$/, error: 'an http:// or https:// address' }).optional(),
   /** The addresses or ranges of reverse proxies whose X-Forwarded headers are believed, with commas between. */
   TRUST_PROXY: z
