@@ -1,4 +1,4 @@
-import { fileURLToPath } from 'node:url';
+import { fromRoot } from '@floodlit/dev/paths';
 import { healthRoutes } from '@floodlit/league/health';
 import { openPostgres } from '@floodlit/server/database/postgres';
 import { execaNode } from 'execa';
@@ -11,13 +11,13 @@ import { ENVIRONMENT } from '../support/environment';
 import { withMail } from '../support/fixtures';
 import { seedSmallLeague } from '../support/league';
 
-const MAIN = fileURLToPath(new URL('../../../apps/server/src/main.ts', import.meta.url));
+const COMMAND = fromRoot('apps/server/dist/bin/floodlit.js');
 const LISTENING = /listening at (http:[^"]+)/;
 
 /** Runs the `floodlit` command with these settings and no others. */
 export function runServer(env: Record<string, string | undefined>, args = ['serve']) {
-  const process = execaNode(MAIN, args, {
-    nodeOptions: ['--import=tsx'],
+  const process = execaNode(COMMAND, args, {
+    nodeOptions: [],
     env,
     extendEnv: false,
     all: true,
