@@ -26,6 +26,7 @@ export async function startLink(serverUrl: string) {
   const requests: string[] = [];
   let state: 'up' | 'cut' | 'stalled' = 'up';
   let delayMs = 0;
+  let delayed = /^/;
 
   function reset(connection: Connection) {
     connections.delete(connection);
@@ -36,7 +37,7 @@ export async function startLink(serverUrl: string) {
   function carry(connection: Connection, from: Socket, to: Socket, inspect: (chunk: Buffer) => unknown) {
     let queue: Promise<unknown> = Promise.resolve();
     const inTurn = (deliver: () => void, gate?: unknown) => {
-      queue = Promise.all([queue, gate, delayMs && sleep(delayMs)]).then(
+      queue = Promise.all([queue, gate, delayMs && delayed.test(connection.request) && sleep(delayMs)]).then(
         () => connection.isDead || deliver(),
       );
     };
@@ -88,9 +89,10 @@ export async function startLink(serverUrl: string) {
       delayMs = 0;
       [...connections].filter(({ isDead, request }) => isDead && request !== 'GET /live').forEach(reset);
     },
-    /** Adds this much time in each direction. */
-    delay(ms: number) {
+    /** Adds this much time in each direction, to every request or to those that match. */
+    delay(ms: number, pattern = /^/) {
       delayMs = ms;
+      delayed = pattern;
     },
     /** Keeps back the answers to later requests that match. `answered` names those that are waiting. */
     hold(pattern: RegExp) {
