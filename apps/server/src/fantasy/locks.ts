@@ -4,6 +4,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Writing } from '../changes/changes';
 import type { Database } from '../database/store';
 import type { MatchChange } from '../matches/editor';
+import { THIS_SEASON } from '../matches/reading';
 import { matches } from '../matches/tables';
 import { CURRENT_SEASON } from '../seasons/current';
 import { fantasyLocks } from './tables';
@@ -16,7 +17,7 @@ declare module '../changes/changes' {
 }
 
 const DEADLINES = sql`hashtext('fantasy deadlines')`;
-const THIS_SEASON = eq(fantasyLocks.season, CURRENT_SEASON);
+const CURRENT_LOCKS = eq(fantasyLocks.season, CURRENT_SEASON);
 
 /** This season's rounds. With `earlier`, as they were while that match stood so. */
 export async function readRounds(db: Database, earlier?: Match) {
@@ -24,9 +25,9 @@ export async function readRounds(db: Database, earlier?: Match) {
   const programme = await db
     .select({ id, week, scheduledKickoff, actualKickoff })
     .from(matches)
-    .where(eq(matches.season, CURRENT_SEASON))
+    .where(THIS_SEASON)
     .orderBy(id);
-  const kept = await db.select().from(fantasyLocks).where(THIS_SEASON).orderBy(fantasyLocks.week);
+  const kept = await db.select().from(fantasyLocks).where(CURRENT_LOCKS).orderBy(fantasyLocks.week);
   return roundsOf(
     programme.map((match) => (match.id === earlier?.id ? earlier : match)),
     kept.map((lock) => ({ week: lock.week, at: Date.parse(lock.at), whistledIn: lock.whistledIn })),
@@ -47,7 +48,7 @@ export async function keepLocks(db: Database, change?: MatchChange) {
   const rounds = await readRounds(db, change?.before);
   const locks = lastingLocks(rounds, Date.now(), isUndone ? change.before.id : undefined);
   if (isUndone) {
-    await db.delete(fantasyLocks).where(and(THIS_SEASON, gt(fantasyLocks.week, locks.at(-1)?.week ?? 0)));
+    await db.delete(fantasyLocks).where(and(CURRENT_LOCKS, gt(fantasyLocks.week, locks.at(-1)?.week ?? 0)));
   }
   if (locks.length === 0) return;
   const rows = locks.map(({ week, at, whistledIn }) => ({

@@ -7,12 +7,11 @@ import { members } from '../accounts/tables';
 import { readPlayers } from '../clubs/players';
 import type { Context } from '../context';
 import { readTogether, type Database } from '../database/store';
+import { THIS_SEASON } from '../matches/reading';
 import { matches } from '../matches/tables';
 import { readParts } from '../players/parts';
-import { CURRENT_SEASON } from '../seasons/current';
 import { startingPrices } from './tables';
 
-export const THIS_SEASON = eq(matches.season, CURRENT_SEASON);
 export const SIGNED_TOPICS = ['table', 'members', 'rules'] as const;
 
 export async function readHauls(db: Database, filter: SQL, positions: Map<string, Position | null>) {

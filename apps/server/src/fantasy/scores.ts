@@ -6,9 +6,10 @@ import { groupBy, keyBy } from 'es-toolkit';
 import { keptByVersion } from '../changes/derived';
 import type { Context } from '../context';
 import { readTogether, type Database } from '../database/store';
+import { THIS_SEASON } from '../matches/reading';
 import { matches } from '../matches/tables';
 import { readRounds } from './locks';
-import { readHauls, SIGNED_TOPICS, THIS_SEASON, type Prices } from './prices';
+import { readHauls, SIGNED_TOPICS, type Prices } from './prices';
 
 export const SCORE_TOPICS = [...SIGNED_TOPICS, 'fixtures', 'lineups'] as const;
 const CALENDAR_TOPICS: Topic[] = ['fixtures', 'rules'];
