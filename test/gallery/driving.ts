@@ -1,0 +1,64 @@
+import logins from '@floodlit/dev/logins.json' with { type: 'json' };
+import type { Page, Route } from '@playwright/test';
+import type { Tap } from './screens';
+
+/** Moves within the running app, as the browser's Forward button would. */
+export const visit = (page: Page, address: string) =>
+  page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, address);
+
+/** Presses controls in turn. A text field is given the member's e-mail address. */
+export async function tapThrough(page: Page, taps: Tap[]) {
+  for (const name of taps) {
+    const roles = ['button', 'tab', 'radio', 'textbox'] as const;
+    const dialog = page.getByRole('dialog');
+    const within = (await dialog.count()) > 0 ? dialog : page;
+    const control = roles
+      .map((role) => within.getByRole(role, { name, exact: true, disabled: false }))
+      .reduce((either, other) => either.or(other))
+      .first();
+    const isField = await control.evaluate((element) => element instanceof HTMLInputElement);
+    await (isField ? control.fill(logins.member.email) : control.click());
+    await untilStill(page);
+  }
+}
+
+export async function closeSheet(page: Page) {
+  const dialog = page.getByRole('dialog');
+  if ((await dialog.count()) === 0) return;
+  await page.keyboard.press('Escape');
+  await dialog.waitFor({ state: 'hidden' });
+}
+
+export const untilLoaded = (page: Page) =>
+  page.getByLabel('Loading', { exact: true }).filter({ visible: true }).first().waitFor({ state: 'hidden' });
+
+/** Waits until the page has gone unchanged for several frames. */
+export const untilStill = (page: Page) =>
+  page.evaluate(async () => {
+    let calmFrames = 0;
+    const watcher = new MutationObserver(() => (calmFrames = 0));
+    watcher.observe(document, { subtree: true, childList: true, attributes: true });
+    for (let frame = 0; frame < 180 && calmFrames++ < 8; frame++) await new Promise(requestAnimationFrame);
+    watcher.disconnect();
+  });
+
+/** Leaves reads of league data unanswered, except during `refuse`. */
+export async function holdReads(page: Page) {
+  const held: Route[] = [];
+  let isRefusing = false;
+  const turnAway = (route: Route) => route.fulfill({ status: 503 });
+  await page.route(
+    ({ pathname }) => !/^\/(app|console|auth)\/|^\/me$/.test(pathname),
+    (route) => (isRefusing ? turnAway(route) : held.push(route)),
+  );
+  return {
+    async refuse(meanwhile: () => Promise<void>) {
+      isRefusing = true;
+      await Promise.all(held.splice(0).map(turnAway));
+      await meanwhile().finally(() => (isRefusing = false));
+    },
+  };
+}

@@ -1,0 +1,153 @@
+import type { Login } from '@floodlit/dev/sign-in';
+
+/** The name of a control, or a pattern for it. */
+export type Tap = string | RegExp;
+
+export interface Entry {
+  /** `:live`, `:club` and the like stand for the ids in leagues.ts. */
+  path: string;
+  /** Its tabs and sheets, in order. Each starts where the last ended, with any sheet closed. */
+  views?: Record<string, Tap[]>;
+  /** Undoes what the views left unsaved. */
+  leave?: Tap[];
+  /** It reads nothing of the league, so it is never loading, empty or in error. */
+  isStatic?: true;
+}
+
+export interface Group {
+  login: Login | null;
+  /** By the name that the app or the console registers, and after a hyphen any variant. */
+  screens: Record<string, Entry>;
+}
+
+const as = (login: Group['login'], screens: Group['screens']): Group => ({ login, screens });
+const SHIRT = /, Midfielder/;
+
+export const GROUPS: Record<string, Group> = {
+  entrance: as(null, {
+    SignIn: {
+      path: '/app/',
+      isStatic: true,
+      views: {
+        refused: ['Sign in'],
+        RequestCode: ['Forgot password?'],
+        NewPassword: ['E-mail', 'Send code'],
+      },
+    },
+  }),
+  pending: as('pending', { Pending: { path: '/app/', isStatic: true } }),
+  rejected: as('rejected', { 'Pending-rejected': { path: '/app/', isStatic: true } }),
+  live: as('captain', {
+    Home: { path: '/app/', views: { account: ['Your account'] } },
+    Match: { path: '/app/match/:live', views: { goal: [/assist/i], lineups: ['Lineups'] } },
+    'Match-next': { path: '/app/match/:next', views: { lineups: ['Lineups'] } },
+    'Match-played': { path: '/app/match/:played' },
+  }),
+  league: as('member', {
+    Fixtures: { path: '/app/fixtures', views: { weeks: [/^Week 8/], results: ['Results'] } },
+    Table: { path: '/app/table', views: { difficulty: ['Difficulty'] } },
+    Club: { path: '/app/club/:club', views: { fixtures: ['Fixtures'], results: ['Results'] } },
+  }),
+  people: as('member', {
+    Player: { path: '/app/player/:player' },
+    Leaderboards: { path: '/app/leaderboards' },
+    Directory: { path: '/app/directory', views: { filters: ['Filters'] } },
+  }),
+  membership: as('captain', {
+    More: { path: '/app/more', isStatic: true },
+    Pass: { path: '/app/pass' },
+    Events: { path: '/app/events' },
+    Settings: { path: '/app/settings' },
+  }),
+  team: as('captain', {
+    TeamAdmin: { path: '/app/team' },
+    Availability: {
+      path: '/app/team/:next/availability',
+      views: { note: [/Marsh.*: Injured/, /Marsh.*: Add note/], leaving: ['Back'] },
+      leave: ['Back', 'Discard'],
+    },
+    LineupBuilder: { path: '/app/team/:next/lineup' },
+    'LineupBuilder-locked': { path: '/app/team/:live/lineup' },
+    LiveBench: { path: '/app/team/:live/bench' },
+    ResultSignoff: { path: '/app/team/:played/signoff', views: { dispute: ['Dispute result'] } },
+  }),
+  fantasy: as('member', {
+    Fantasy: {
+      path: '/app/fantasy',
+      views: {
+        player: [SHIRT],
+        chip: [/^Wildcard/],
+        captain: ['Change captain'],
+        rename: [/^Rename team/],
+        points: ['Points'],
+        breakdown: [SHIRT],
+        market: ['Market'],
+        filters: ['Filters'],
+        standings: ['Standings'],
+      },
+    },
+    FantasyTransfers: {
+      path: '/app/fantasy/transfers',
+      views: {
+        player: [SHIRT],
+        market: [SHIRT, /^Transfer out/],
+        review: [/^Price/, /^Add /, /^Review/],
+        reset: ['Reset'],
+      },
+      leave: ['Reset', 'Drop changes'],
+    },
+    FantasyPlayer: { path: '/app/fantasy/player/:player' },
+    FantasyManager: { path: '/app/fantasy/team/:manager' },
+    FantasyHistory: { path: '/app/fantasy/history' },
+    FantasyRules: { path: '/app/fantasy/rules' },
+  }),
+  newcomer: as('vice', {
+    'Fantasy-welcome': {
+      path: '/app/fantasy',
+      views: {
+        picking: ['Pick your team'],
+        captain: ['Add 11 players', /^Price/, ...Array<Tap>(11).fill(/^Add /), 'Choose a captain'],
+        entry: ['Choose a captain', /, /, 'Make captain', 'Review team'],
+      },
+    },
+  }),
+  porch: as(null, {
+    Entrance: { path: '/console/', isStatic: true, views: { reset: ['Set or reset your password'] } },
+  }),
+  desk: as('admin', {
+    DeskPage: {
+      path: '/console/',
+      views: { goal: [/^Goal /], event: ['Add event'], whistle: ['Half-time'], undo: ['Undo'] },
+    },
+    MatchesPage: { path: '/console/matches' },
+    MatchPage: {
+      path: '/console/matches/:played',
+      views: {
+        correct: [/Goal|assist/i],
+        whistle: [/Kick-off/],
+        award: [/^Award a score/],
+        lineup: [/^Larkhill.*(start|bench)/],
+      },
+    },
+    'MatchPage-next': {
+      path: '/console/matches/:next',
+      views: {
+        stream: [/^Stream link/],
+        move: [/^Move this match/],
+        availability: [/^Availability/],
+        lineup: [/Enter the lineup/],
+      },
+    },
+    InboxPage: { path: '/console/inbox', views: { reject: [/^Reject /] } },
+  }),
+  office: as('admin', {
+    LeaguePage: { path: '/console/league', views: { rules: [/^Rules/], season: [/^Start a new season/] } },
+    MembersPage: { path: '/console/league/members', views: { add: ['Add a member'] } },
+    ClubsPage: { path: '/console/league/clubs', views: { edit: [/Larkhill/] } },
+    EventsPage: {
+      path: '/console/league/events',
+      views: { guests: [/going/], edit: [/^Edit /], cancel: [/^Edit /, 'Call off this event'] },
+    },
+    ImportPage: { path: '/console/league/import' },
+  }),
+};
