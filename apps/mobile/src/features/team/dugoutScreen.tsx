@@ -41,7 +41,7 @@ export function dugoutScreen(title: string, skeleton: ReactNode, View: Component
 
     const error = dugout.error ?? match.error;
     return (
-      <Screen header={<Header back centered title={title} />}>
+      <Screen header={<Header back compact title={title} />}>
         {isRefusedWith(error, 400, 403, 404) ? (
           <EmptyState
             icon="lock-closed-outline"

@@ -18,16 +18,12 @@ interface Props {
 
 /** The names have a row of their own, so that a wide score takes no room from them. */
 export function FaceOff({ clubs, crestSize, children, below, onOpenClub }: Props) {
-  const row = (ofClub: (club: Club) => ReactNode, middle: ReactNode) => (
-    <View className="flex-row gap-1">
-      <View className="flex-1 items-center">{ofClub(clubs.home)}</View>
-      <View className="min-w-[24%] items-center">{middle}</View>
-      <View className="flex-1 items-center">{ofClub(clubs.away)}</View>
-    </View>
+  // Centres a crest over its name, and gives way only to a score that would touch the crest.
+  const margin = (
+    <View className="w-[19%] shrink" style={{ minWidth: crestSize / 2, marginHorizontal: -crestSize / 4 }} />
   );
-  const crest = (club: Club) => <Crest club={club} size={crestSize} />;
   const name = (club: Club) => (
-    <Text variant="label" weight="semibold" numberOfLines={3} className="max-w-full pt-0.5 text-center">
+    <Text variant="label" weight="semibold" numberOfLines={3} className="flex-1 pt-0.5 text-center">
       {club.name}
     </Text>
   );
@@ -44,8 +40,18 @@ export function FaceOff({ clubs, crestSize, children, below, onOpenClub }: Props
     );
   return (
     <View className="gap-0.5 px-2">
-      {row(crest, <View className="grow items-center justify-center gap-1">{children}</View>)}
-      {row(name, below)}
+      <View className="flex-row">
+        {margin}
+        <Crest club={clubs.home} size={crestSize} />
+        <View className="grow items-center justify-center gap-1">{children}</View>
+        <Crest club={clubs.away} size={crestSize} />
+        {margin}
+      </View>
+      <View className="flex-row">
+        {name(clubs.home)}
+        <View className="min-w-[24%] items-center px-1">{below}</View>
+        {name(clubs.away)}
+      </View>
       {button(clubs.home, 'left-2')}
       {button(clubs.away, 'right-2')}
     </View>

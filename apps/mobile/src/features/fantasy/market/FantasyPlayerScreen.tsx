@@ -7,7 +7,7 @@ import { ClubGlow } from '../../../shared/football/ClubGlow';
 import { ClubLine } from '../../../shared/football/ClubLine';
 import { Header, Screen } from '../../../shared/frame';
 import type { ScreenProps } from '../../../shared/routing';
-import { Card, Pill, QueryView, Skeleton, Text } from '../../../shared/ui';
+import { Card, Pill, QueryView, Skeleton, Text, Touchable } from '../../../shared/ui';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { useIsNarrow } from '../../../shared/useIsNarrow';
 import { useRead } from '../../../state';
@@ -32,6 +32,7 @@ const skeleton = (
 
 function Hero({ player, club }: { player: RouteAnswer<typeof fantasyRoutes.player>; club: Club }) {
   const position = POSITIONS[player.position];
+  const open = useOpen();
   const rise = player.price - player.startingPrice;
   return (
     <ClubGlow club={club} fades className="flex-row items-center gap-4 px-4 pb-1 pt-2">
@@ -40,7 +41,9 @@ function Hero({ player, club }: { player: RouteAnswer<typeof fantasyRoutes.playe
         <Text role="heading" aria-level={2} variant="figure">
           {player.name}
         </Text>
-        <ClubLine club={club} large />
+        <Touchable label={club.name} onPress={() => open.club(club.id)} className="-my-3 justify-center">
+          <ClubLine club={club} large />
+        </Touchable>
         <View className="mt-1 flex-row flex-wrap gap-1.5">
           <Pill solid label={position.name} tone={position.tone} />
           {rise !== 0 && (

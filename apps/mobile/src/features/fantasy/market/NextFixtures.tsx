@@ -1,14 +1,15 @@
 import type { Outing } from '@floodlit/league/fantasy';
 import { difficultyOf, tableRoutes } from '@floodlit/league/table';
 import { View } from 'react-native';
-import { useClubLookup } from '../../../shared/football';
-import { DifficultyCell } from '../../../shared/football/DifficultyCell';
-import { Card, QueryView, SectionHeading, Skeleton, Text } from '../../../shared/ui';
+import { useClubLookup, useOpen } from '../../../shared/football';
+import { DifficultyCell, spokenDifficulty } from '../../../shared/football/DifficultyCell';
+import { Card, QueryView, SectionHeading, Skeleton, Text, Touchable } from '../../../shared/ui';
 import { useRead } from '../../../state';
 
 export function NextFixtures({ fixtures }: { fixtures: Outing[] }) {
   const table = useRead(tableRoutes.table);
   const clubOf = useClubLookup();
+  const open = useOpen();
   return (
     <>
       <SectionHeading title="Next fixtures" aside="1 easiest · 5 hardest" />
@@ -25,14 +26,22 @@ export function NextFixtures({ fixtures }: { fixtures: Outing[] }) {
         >
           {({ rows }) => (
             <View className="flex-row gap-1.5">
-              {fixtures.map(({ matchId, week, opponentId }) => (
-                <View key={matchId} className="max-w-24 flex-1 gap-1">
-                  <Text variant="caption" tone="secondary" className="text-center">
-                    {week ? `W${week}` : 'Early'}
-                  </Text>
-                  <DifficultyCell opponent={clubOf(opponentId)} difficulty={difficultyOf(rows, opponentId)} />
-                </View>
-              ))}
+              {fixtures.map(({ matchId, week, opponentId }) => {
+                const rated = { opponent: clubOf(opponentId), difficulty: difficultyOf(rows, opponentId) };
+                return (
+                  <Touchable
+                    key={matchId}
+                    label={`${week ? `Week ${week}` : 'Early'}: ${spokenDifficulty(rated)}`}
+                    onPress={() => open.match(matchId)}
+                    className="max-w-24 flex-1 gap-1"
+                  >
+                    <Text variant="caption" tone="secondary" className="text-center">
+                      {week ? `W${week}` : 'Early'}
+                    </Text>
+                    <DifficultyCell {...rated} />
+                  </Touchable>
+                );
+              })}
             </View>
           )}
         </QueryView>

@@ -2,8 +2,8 @@ import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import type { Outing } from '@floodlit/league/fantasy';
 import { isInPlay, isProvisional } from '@floodlit/league/matches';
 import { View } from 'react-native';
-import { Crest, LiveLabel, useClubLookup } from '../../../shared/football';
-import { Pill, Text } from '../../../shared/ui';
+import { Crest, LiveLabel, useClubLookup, useOpen } from '../../../shared/football';
+import { Icon, Pill, Text, Touchable } from '../../../shared/ui';
 import { useLeague } from '../../../state';
 import { counted, DEED_NAMES, figureOf } from '../wording';
 
@@ -34,23 +34,36 @@ export function PointsRow({ label, points, strong }: { label: string; points: nu
   );
 }
 
-/** How a player's points in one match came about. */
-export function Breakdown({ outing }: { outing: Outing }) {
+/** How a player's points in one match came about. `onLeave` runs before the match opens. */
+export function Breakdown({ outing, onLeave }: { outing: Outing; onLeave?: () => void }) {
   const { opponentId, status, kickoff, scored, conceded, lines } = outing;
   const { timeZone } = useLeague();
   const opponent = useClubLookup()(opponentId);
   const isToCome = status === 'scheduled';
   const absence = isInPlay(outing) ? "Hasn't played yet" : "Didn't play";
+  const title = `${isToCome ? '' : `${scored}–${conceded} `}v ${opponent.name}`;
+  const open = useOpen();
+
+  function openMatch() {
+    onLeave?.();
+    open.match(outing.matchId);
+  }
+
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap items-center gap-2">
+      <Touchable
+        label={title}
+        onPress={openMatch}
+        className="-my-2 flex-row flex-wrap content-center items-center gap-2"
+      >
         <Crest club={opponent} size={22} />
         <Text variant="label" weight="semibold" numberOfLines={2} className="min-w-24 flex-1">
-          {isToCome ? '' : `${scored}–${conceded} `}v {opponent.name}
+          {title}
         </Text>
         {isInPlay(outing) && <LiveLabel match={outing} />}
         {isProvisional(outing) && <Pill tone="yellow" label="Provisional" />}
-      </View>
+        <Icon name="chevron-forward" size={16} tone="quiet" />
+      </Touchable>
       {lines.map(({ deed, count, points }) => (
         <PointsRow key={deed} label={DEED_NAMES[deed] + (count > 1 ? ` × ${count}` : '')} points={points} />
       ))}

@@ -1,4 +1,5 @@
 import { fantasyRoutes } from '@floodlit/league/fantasy';
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Header } from '../../../shared/frame';
 import { ListScreen } from '../../../shared/frame/ListScreen';
@@ -10,6 +11,7 @@ import { counted } from '../wording';
 import { Swap } from './Swap';
 
 export function FantasyHistoryScreen() {
+  const navigation = useNavigation();
   const history = useWithRoster(useRead(fantasyRoutes.transfers));
   const { footballerOf } = useRoster();
   return (
@@ -40,6 +42,7 @@ export function FantasyHistoryScreen() {
           <Swap
             sold={{ footballer: footballerOf(outId), price: soldFor }}
             bought={{ footballer: footballerOf(inId), price: boughtFor }}
+            onOpen={(id) => navigation.navigate('FantasyPlayer', { id })}
           />
         </Card>
       )}

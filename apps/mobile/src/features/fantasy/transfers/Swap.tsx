@@ -1,6 +1,6 @@
 import { decimalLabel } from '@floodlit/league/fantasy';
 import { View } from 'react-native';
-import { Icon, Text } from '../../../shared/ui';
+import { Icon, Text, Touchable } from '../../../shared/ui';
 import type { Footballer } from '../data/roster';
 import { NameTag } from '../parts/NameTag';
 
@@ -9,16 +9,17 @@ interface Side {
   price: number;
 }
 
-function Move({ footballer, price, isIn }: Side & { isIn?: boolean }) {
+interface Openable {
+  /** Makes a button of each player who is still in the league. */
+  onOpen?: (id: string) => void;
+}
+
+function Move({ footballer, price, isIn, onOpen }: Side & Openable & { isIn?: boolean }) {
   const tone = isIn ? 'green' : 'redText';
   const way = isIn ? 'In' : 'Out';
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${way}: ${footballer.name}, ${decimalLabel(price)}`}
-      className="flex-row items-center gap-2"
-    >
+  const label = `${way}: ${footballer.name}, ${decimalLabel(price)}`;
+  const line = (
+    <View className="grow flex-row items-center gap-2">
       <View className="min-w-8 items-center">
         <Icon name={isIn ? 'arrow-forward' : 'arrow-back'} size={16} tone={tone} />
         <Text variant="caption" weight="semibold" tone={tone}>
@@ -31,14 +32,23 @@ function Move({ footballer, price, isIn }: Side & { isIn?: boolean }) {
       </Text>
     </View>
   );
+  return onOpen && footballer.listing ? (
+    <Touchable label={label} onPress={() => onOpen(footballer.id)}>
+      {line}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={label}>
+      {line}
+    </View>
+  );
 }
 
 /** One transfer: who goes, and who comes. */
-export function Swap({ sold, bought }: { sold: Side; bought: Side }) {
+export function Swap({ sold, bought, onOpen }: { sold: Side; bought: Side } & Openable) {
   return (
     <View className="gap-2">
-      <Move {...sold} />
-      <Move {...bought} isIn />
+      <Move {...sold} onOpen={onOpen} />
+      <Move {...bought} onOpen={onOpen} isIn />
     </View>
   );
 }

@@ -7,10 +7,11 @@ import {
   KickoffTime,
   KitGradient,
   Scoreline,
+  useMatchLink,
   useOpponents,
 } from '../../../shared/football';
 import { CAPTAIN_TASKS } from '../../../shared/football/captainTasks';
-import { Card, SectionHeading } from '../../../shared/ui';
+import { Card, SectionHeading, Touchable } from '../../../shared/ui';
 import { prefetchRead, useNewest } from '../../../state';
 import { useOpenTask } from '../useOpenTask';
 import { StatusRow } from './StatusRow';
@@ -20,6 +21,7 @@ import { stepsOf } from './steps';
 export function FixtureSteps({ fixture }: { fixture: Preparation }) {
   const match = useNewest(fixture.match);
   const clubs = useOpponents(match);
+  const link = useMatchLink(match, clubs);
   const open = useOpenTask(match);
   const isToCome = match.status === 'scheduled';
 
@@ -37,11 +39,13 @@ export function FixtureSteps({ fixture }: { fixture: Preparation }) {
         aside={`Week ${match.week} · Arena ${match.arena}`}
       />
       <Card highlighted={!isToCome}>
-        <KitGradient clubs={clubs} className="pb-3 pt-4">
-          <FaceOff clubs={clubs} crestSize={52} below={isInPlay(match) && <ClockPill match={match} />}>
-            {isToCome ? <KickoffTime match={match} /> : <Scoreline match={match} clubs={clubs} />}
-          </FaceOff>
-        </KitGradient>
+        <Touchable {...link}>
+          <KitGradient clubs={clubs} className="pb-3 pt-4">
+            <FaceOff clubs={clubs} crestSize={52} below={isInPlay(match) && <ClockPill match={match} />}>
+              {isToCome ? <KickoffTime match={match} /> : <Scoreline match={match} clubs={clubs} />}
+            </FaceOff>
+          </KitGradient>
+        </Touchable>
         {stepsOf(fixture).map(({ task, title, detail, badge }) => (
           <StatusRow
             key={task}
