@@ -32,8 +32,13 @@ export async function closeSheet(page: Page) {
   await dialog.waitFor({ state: 'hidden' });
 }
 
-export const untilLoaded = (page: Page) =>
-  page.getByLabel('Loading', { exact: true }).filter({ visible: true }).first().waitFor({ state: 'hidden' });
+export async function untilLoaded(page: Page) {
+  const skeleton = page.getByLabel('Loading', { exact: true }).filter({ visible: true }).first();
+  while (await skeleton.isVisible()) {
+    await skeleton.waitFor({ state: 'hidden' });
+    await untilStill(page);
+  }
+}
 
 /** Waits until the page has gone unchanged for several frames. */
 export const untilStill = (page: Page) =>

@@ -99,7 +99,7 @@ export const GROUPS: Record<string, Group> = {
     FantasyPlayer: { path: '/app/fantasy/player/:player' },
     FantasyManager: { path: '/app/fantasy/team/:manager' },
     FantasyHistory: { path: '/app/fantasy/history' },
-    FantasyRules: { path: '/app/fantasy/rules' },
+    FantasyRules: { path: '/app/fantasy/rules', isStatic: true },
   }),
   newcomer: as('vice', {
     'Fantasy-welcome': {

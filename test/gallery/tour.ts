@@ -21,16 +21,12 @@ export async function takeTour(browser: Browser, tour: Tour, group: Group, leagu
   const page = await newPhone(browser, league.standIn.url, isConsole(group) ? null : group.login, {
     link,
     reducedMotion: 'reduce',
+    permissions: tour === 'empty' ? [] : ['notifications'],
   });
   page.setDefaultTimeout(10_000);
   watchForFaults(page.context(), (fault) => album.report(page.url(), fault));
 
   const reads = tour === 'loading' && (await holdReads(page));
-
-  async function shootLoaded(name: string, state: string) {
-    await untilLoaded(page);
-    await album.shoot(page, name, state);
-  }
 
   async function onEachScreen(look: (name: string, entry: Entry) => Promise<void>) {
     for (const [name, entry] of Object.entries(group.screens)) {
@@ -41,10 +37,10 @@ export async function takeTour(browser: Browser, tour: Tour, group: Group, leagu
   }
 
   async function shootWithViews(name: string, { views = {}, leave = [] }: Entry) {
-    await shootLoaded(name, tour);
+    await album.shoot(page, name, tour);
     for (const [view, taps] of Object.entries(views)) {
       await tapThrough(page, taps);
-      await shootLoaded(`${name}-${view}`, tour);
+      await album.shoot(page, `${name}-${view}`, tour);
       await closeSheet(page);
     }
     await tapThrough(page, leave);
@@ -59,18 +55,18 @@ export async function takeTour(browser: Browser, tour: Tour, group: Group, leagu
     }
     if (tour === 'long') await page.evaluate(() => (document.documentElement.style.fontSize = '130%'));
 
-    if (tour === 'empty') await onEachScreen((name) => shootLoaded(name, tour));
+    if (tour === 'empty') await onEachScreen((name) => album.shoot(page, name, tour));
     else if (reads) {
       await onEachScreen(async (name) => {
         await album.shoot(page, name, tour);
-        await reads.refuse(() => shootLoaded(name, 'error'));
+        await reads.refuse(() => album.shoot(page, name, 'error'));
       });
     } else await onEachScreen(shootWithViews);
 
     if (tour === 'loaded' && Object.values(group.screens).some(({ isStatic }) => !isStatic)) {
       link.cut();
       await banner(page).waitFor();
-      await onEachScreen((name) => shootLoaded(name, 'offline'));
+      await onEachScreen((name) => album.shoot(page, name, 'offline'));
     }
   } finally {
     await page.context().close();

@@ -37,6 +37,11 @@
     @apply card divide-y divide-raised;
   }
 
+  /* As many columns of names as the text size leaves room for. */
+  .name-grid {
+    @apply grid grid-cols-[repeat(auto-fill,minmax(8.5rem,1fr))];
+  }
+
   .row {
     @apply flex min-h-16 w-full items-center gap-3 px-4 py-2.5 text-left;
   }

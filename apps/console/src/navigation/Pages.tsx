@@ -8,7 +8,7 @@ import { ImportPage } from '../features/import';
 import { InboxPage } from '../features/inbox';
 import { LeaguePage } from '../features/league';
 import { MembersPage } from '../features/members';
-import { Toast } from '../shared/ui';
+import { CrashGuard, Toast } from '../shared/ui';
 import { useIsCutOff } from '../state';
 import { Menu } from './Menu';
 
@@ -40,18 +40,20 @@ export function Pages() {
           <CutOffBanner />
           <Unsaved />
         </div>
-        <Switch>
-          <Route path="/" component={DeskPage} />
-          <Route path="/matches" component={MatchesPage} />
-          <Route path="/matches/:id">{({ id }) => <MatchPage key={id} id={id.toLowerCase()} />}</Route>
-          <Route path="/inbox" component={InboxPage} />
-          <Route path="/league" component={LeaguePage} />
-          <Route path="/league/members" component={MembersPage} />
-          <Route path="/league/clubs" component={ClubsPage} />
-          <Route path="/league/events" component={EventsPage} />
-          <Route path="/league/import" component={ImportPage} />
-          <Redirect to="/" replace />
-        </Switch>
+        <CrashGuard key={path}>
+          <Switch>
+            <Route path="/" component={DeskPage} />
+            <Route path="/matches" component={MatchesPage} />
+            <Route path="/matches/:id">{({ id }) => <MatchPage key={id} id={id.toLowerCase()} />}</Route>
+            <Route path="/inbox" component={InboxPage} />
+            <Route path="/league" component={LeaguePage} />
+            <Route path="/league/members" component={MembersPage} />
+            <Route path="/league/clubs" component={ClubsPage} />
+            <Route path="/league/events" component={EventsPage} />
+            <Route path="/league/import" component={ImportPage} />
+            <Redirect to="/" replace />
+          </Switch>
+        </CrashGuard>
         <Toast />
       </main>
     </>

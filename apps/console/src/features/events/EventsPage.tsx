@@ -38,7 +38,7 @@ function Summary({ event }: { event: LeagueEvent }) {
           {event.isCancelled ? (
             <Pill tone="redText">Cancelled</Pill>
           ) : (
-            isFull(event) && <Pill tone="yellow">Full</Pill>
+            isFull(event) && <Pill tone="redText">Full</Pill>
           )}
         </div>
         <h3 className="font-bold leading-snug">{event.title}</h3>
@@ -110,11 +110,7 @@ export function EventsPage() {
                 <Empty
                   icon={IoTicketOutline}
                   title="No events scheduled"
-                  action={
-                    <Button kind="secondary" onClick={add}>
-                      Plan an event
-                    </Button>
-                  }
+                  action={<Button onClick={add}>Plan an event</Button>}
                 >
                   Members see networking evenings and CSR activities in the app, and answer there.
                 </Empty>

@@ -100,7 +100,7 @@ export function GuestsSheet({ event, onClose }: Props) {
             const guests = rsvps.filter((rsvp) => rsvp.answer === answer);
             return (
               <Section key={answer} title={RSVP_NAMES[answer]} detail={counted(guests.length, 'member')}>
-                <ul className="grid grid-cols-2 gap-x-3 gap-y-1.5 text-sm empty:hidden">
+                <ul className="name-grid gap-x-3 gap-y-1.5 text-sm empty:hidden">
                   {guests.map(({ memberId, name }) => (
                     <li key={memberId}>{name}</li>
                   ))}

@@ -10,8 +10,8 @@ interface Lines {
 export function TwoLines({ title, detail }: Lines) {
   return (
     <span className="min-w-0 flex-1">
-      <span className="block font-semibold leading-snug">{title}</span>
-      <span className="block text-sm text-secondary">{detail}</span>
+      <span className="line-clamp-2 font-semibold leading-snug">{title}</span>
+      <span className="line-clamp-3 text-sm text-secondary">{detail}</span>
     </span>
   );
 }

@@ -99,7 +99,11 @@ export function Sheet({
           <IconButton icon={IoClose} label="Close" className="bg-raised" onClick={dismiss} />
         </div>
       </header>
-      <div className="grid grid-cols-1 gap-4 overflow-y-auto overscroll-contain px-4 pb-4 sm:px-6 sm:pb-6 [grid-auto-rows:max-content]">
+      <div
+        // So that a keyboard can scroll a sheet that holds no control.
+        tabIndex={0}
+        className="grid grid-cols-1 gap-4 overflow-y-auto -outline-offset-2 overscroll-contain px-4 pb-4 sm:px-6 sm:pb-6 [grid-auto-rows:max-content]"
+      >
         {children}
       </div>
       {(isAsking || footer) && (

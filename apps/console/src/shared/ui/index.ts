@@ -1,6 +1,7 @@
 export * from './Avatar';
 export * from './Button';
 export * from './ConfirmSheet';
+export { CrashGuard } from './CrashGuard';
 export * from './Empty';
 export * from './Floodlight';
 export * from './Loaded';

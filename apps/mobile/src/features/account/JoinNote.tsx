@@ -11,7 +11,7 @@ export function JoinNote({ lead }: { lead: string }) {
     <Text variant="label" tone="secondary" className="text-center">
       {lead}{' '}
       <Text variant="label" weight={website ? 'semibold' : 'regular'} tone={website ? 'link' : 'secondary'}>
-        league website
+        league&nbsp;website
       </Text>
       .
     </Text>

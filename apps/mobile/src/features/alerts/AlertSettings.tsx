@@ -1,7 +1,8 @@
 import { AlertKind, alertRoutes } from '@floodlit/league/alerts';
 import { useState } from 'react';
 import { useClubLookup } from '../../shared/football';
-import { Button, Card, Notice, QueryView, SectionHeading, Skeleton, Text } from '../../shared/ui';
+import { Button, Card, Notice, QueryView, SectionHeading, Text } from '../../shared/ui';
+import { RowsSkeleton } from '../../shared/ui/RowsSkeleton';
 import { useAction } from '../../shared/useAction';
 import { queueWrite, useMember, useQueuedWrites, useRead } from '../../state';
 import { AlertToggle } from './AlertToggle';
@@ -80,12 +81,7 @@ export function AlertSettings() {
         />
       )}
       {isDenied && <PermissionDenied onOpenSettings={openSettings} />}
-      <QueryView
-        query={prefs}
-        skeleton={AlertKind.options.map((kind) => (
-          <Skeleton key={kind} className="h-12 rounded-xl" />
-        ))}
-      >
+      <QueryView query={prefs} skeleton={<RowsSkeleton rows={AlertKind.options.length} />}>
         {(saved) => <Toggles saved={saved} disabled={isDenied || !clubId} />}
       </QueryView>
       {!hasGateway && (

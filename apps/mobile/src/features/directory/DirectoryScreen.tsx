@@ -6,7 +6,7 @@ import { POSITIONS, useClubLookup, useWithClubs } from '../../shared/football';
 import { Header } from '../../shared/frame';
 import { CardRow, ListScreen } from '../../shared/frame/ListScreen';
 import { Button, EmptyState, Notice, Text } from '../../shared/ui';
-import { PeopleSkeleton } from '../../shared/ui/PeopleSkeleton';
+import { RowsSkeleton } from '../../shared/ui/RowsSkeleton';
 import { SearchField } from '../../shared/ui/SearchField';
 import { DirectoryFilterSheet } from './DirectoryFilterSheet';
 import { DirectoryRow } from './DirectoryRow';
@@ -74,7 +74,7 @@ export function DirectoryScreen() {
       )}
       onEndReached={loadMore}
       below={isLoadingMore && <ActivityIndicator aria-label="Loading more members" color={colors.lime} />}
-      skeleton={<PeopleSkeleton />}
+      skeleton={<RowsSkeleton />}
       empty={
         search || applied ? (
           <EmptyState

@@ -1,6 +1,6 @@
-import { useWithClubs } from '../../shared/football';
+import { FaceOffSkeleton, useWithClubs } from '../../shared/football';
 import { AlertsButton, Header, Screen } from '../../shared/frame';
-import { QueryView, Skeleton, Wordmark } from '../../shared/ui';
+import { Card, QueryView, Skeleton, Wordmark } from '../../shared/ui';
 import { useMatchday } from '../../state';
 import { AccountButton } from '../account';
 import { MatchdayView } from './MatchdayView';
@@ -20,8 +20,12 @@ const header = (
 const skeleton = (
   <>
     <Skeleton className="h-6 w-28" />
-    <Skeleton className="h-40 rounded-2xl" />
-    <Skeleton className="h-40 rounded-2xl" />
+    <Card className="py-10">
+      <FaceOffSkeleton />
+    </Card>
+    <Card className="py-10">
+      <FaceOffSkeleton />
+    </Card>
     <Skeleton className="h-6 w-32" />
     <Skeleton className="h-[72px] rounded-2xl" />
   </>

@@ -7,7 +7,7 @@ import { useClubLookup, useWithClubs } from '../../shared/football';
 import { Header } from '../../shared/frame';
 import { CardRow, ListScreen, type RowPlace } from '../../shared/frame/ListScreen';
 import { EmptyState, Skeleton, UnderlineTabs } from '../../shared/ui';
-import { PeopleSkeleton } from '../../shared/ui/PeopleSkeleton';
+import { RowsSkeleton } from '../../shared/ui/RowsSkeleton';
 import { Segmented } from '../../shared/ui/Segmented';
 import { useMember, useRead } from '../../state';
 import { BOARDS } from './boards';
@@ -24,7 +24,7 @@ const TABS = RankedStat.options.map((key) => ({ key, label: BOARDS[key].label })
 const skeleton = (
   <>
     <Skeleton className="h-[104px] rounded-2xl" />
-    <PeopleSkeleton />
+    <RowsSkeleton />
   </>
 );
 

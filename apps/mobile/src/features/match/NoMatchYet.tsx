@@ -1,23 +1,12 @@
 import { isRefusedWith } from '@floodlit/client/http';
-import { View } from 'react-native';
+import { FaceOffSkeleton } from '../../shared/football';
 import { Header, Screen } from '../../shared/frame';
 import { EmptyState, QueryView, Skeleton } from '../../shared/ui';
 import type { Read } from '../../state';
 
-const corner = (
-  <View className="items-center gap-2">
-    <Skeleton className="h-16 w-14 rounded-b-3xl rounded-t-lg" />
-    <Skeleton className="h-4 w-24" />
-  </View>
-);
-
 const skeleton = (
   <>
-    <View className="flex-row items-center justify-around">
-      {corner}
-      <Skeleton className="h-10 w-20" />
-      {corner}
-    </View>
+    <FaceOffSkeleton />
     <Skeleton className="mt-4 h-11" />
     <Skeleton className="h-72 rounded-2xl" />
   </>

@@ -17,7 +17,7 @@ function Detail({ label, value, isGood }: { label: string; value?: string; isGoo
       </Text>
       <View className="flex-row items-center gap-1">
         {isGood && <Icon name="checkmark-circle" size={18} tone="green" />}
-        <Text weight="bold" tone={isGood ? 'green' : 'white'}>
+        <Text variant={useIsNarrow() ? 'label' : 'body'} weight="bold" tone={isGood ? 'green' : 'white'}>
           {value}
         </Text>
       </View>

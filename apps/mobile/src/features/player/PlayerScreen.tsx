@@ -7,6 +7,7 @@ import { Header, Screen } from '../../shared/frame';
 import { CardRow, ListScreen } from '../../shared/frame/ListScreen';
 import type { ScreenProps } from '../../shared/routing';
 import { Card, EmptyState, QueryView, Skeleton } from '../../shared/ui';
+import { RowsSkeleton } from '../../shared/ui/RowsSkeleton';
 import { refetchOpenReads, useRead } from '../../state';
 import { GameweekHeadings, GameweekRow } from './GameweekRow';
 import { PlayerIdentity } from './PlayerIdentity';
@@ -22,7 +23,7 @@ const skeleton = (
     <Skeleton className="h-6 w-36" />
     <Skeleton className="h-24 rounded-2xl" />
     <Skeleton className="h-6 w-32" />
-    <Skeleton className="h-64 rounded-2xl" />
+    <RowsSkeleton rows={5} />
   </>
 );
 

@@ -6,6 +6,7 @@ import { useWithClubs } from '../../shared/football';
 import { Header, Screen } from '../../shared/frame';
 import type { FrameProps } from '../../shared/frame/Frame';
 import { EmptyState, QueryView } from '../../shared/ui';
+import { useIsNarrow } from '../../shared/useIsNarrow';
 import { refetchOpenReads, useMatch, useRead } from '../../state';
 import { useFixtureWords } from './useFixtureWords';
 
@@ -20,7 +21,7 @@ export interface DugoutViewProps extends DugoutProps {
 }
 
 function FixtureHeader({ title, match }: { title: string; match: Snapshot }) {
-  const { versus, when } = useFixtureWords(match);
+  const { versus, when } = useFixtureWords(match, useIsNarrow() ? 'shortName' : 'name');
   return <Header back title={title} subtitle={`Week ${match.week} · ${versus} · ${when}`} />;
 }
 

@@ -3,6 +3,7 @@ export { ClockPill } from './ClockPill';
 export { useClubLookup, useOpponents, useWithClubs, type Opponents } from './clubs';
 export { Crest } from './Crest';
 export { FaceOff } from './FaceOff';
+export { FaceOffSkeleton } from './FaceOffSkeleton';
 export { FixtureList } from './FixtureList';
 export { FixtureRow } from './FixtureRow';
 export { FormDots, FormKey } from './FormDots';

@@ -1,9 +1,12 @@
+import { isRefusedWith } from '@floodlit/client/http';
 import { useAction } from '../useAction';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
 export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => unknown }) {
   const retry = useAction(onRetry);
+  if (isRefusedWith(error, 404))
+    return <EmptyState icon="search-outline" title="Not found" message={error.message} />;
   return (
     <EmptyState
       icon="cloud-offline-outline"

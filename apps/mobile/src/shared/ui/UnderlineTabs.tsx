@@ -1,4 +1,5 @@
 import { ScrollView, View } from 'react-native';
+import { useIsNarrow } from '../useIsNarrow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -10,9 +11,14 @@ interface Props<Key> {
 
 /** Spans the screen, gutters included, and scrolls sideways when its labels don't fit. */
 export function UnderlineTabs<Key extends string>({ tabs, selected, onSelect }: Props<Key>) {
+  const isTight = useIsNarrow() && tabs.length > 3;
   return (
     <View className="border-b border-raised">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow px-4">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName={isTight ? 'grow px-1' : 'grow px-4'}
+      >
         <View role="tablist" className="grow flex-row">
           {tabs.map(({ key, label }) => (
             <Touchable
@@ -21,7 +27,7 @@ export function UnderlineTabs<Key extends string>({ tabs, selected, onSelect }: 
               label={label}
               aria-selected={key === selected}
               onPress={() => onSelect(key)}
-              className="grow items-center justify-center px-2"
+              className={`grow items-center justify-center ${isTight ? 'px-1' : 'px-2'}`}
               style={tabs.length === 2 ? { flexBasis: 0 } : undefined}
             >
               <Text variant="label" weight="semibold" tone={key === selected ? 'lime' : 'secondary'}>

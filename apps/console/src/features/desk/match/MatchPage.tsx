@@ -25,7 +25,7 @@ export function MatchPage({ id }: { id: string }) {
       back={{ href: data ? `/matches?week=${data.week}` : '/matches', label: 'Matches' }}
     >
       {isRefusedWith(answer.error, 400, 404) ? (
-        <Empty icon={IoSearchOutline} title="No such match">
+        <Empty icon={IoSearchOutline} title="Match not found">
           Go back to Matches, and find it by its week.
         </Empty>
       ) : (

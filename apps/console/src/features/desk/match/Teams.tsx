@@ -3,7 +3,7 @@ import { matchRoutes, type Match } from '@floodlit/league/matches';
 import { inboxRoutes, type NotedAvailability } from '@floodlit/league/team';
 import { IoPeopleOutline } from 'react-icons/io5';
 import { AvailabilityPill, Crest } from '../../../shared/football';
-import { counted, IconDisc, Loaded, MenuRow, Pill, Section, Sheet, useSheets } from '../../../shared/ui';
+import { counted, IconDisc, Loaded, MenuRow, Section, Sheet, useSheets } from '../../../shared/ui';
 import { useAnswer, useSides } from '../../../state';
 import { EnterLineupSheet, LineupSheet } from './lineupSheets';
 
@@ -56,11 +56,12 @@ export function Teams({ match }: { match: Match }) {
                   lead={<Crest club={club} size={40} />}
                   title={club.name}
                   detail={
-                    lineup
-                      ? `${lineup.starters.length} starters, ${lineup.bench.length} on the bench`
-                      : 'Enter the lineup'
+                    lineup ? (
+                      `${lineup.starters.length} starters, ${lineup.bench.length} on the bench`
+                    ) : (
+                      <span className="text-yellow">Enter the lineup</span>
+                    )
                   }
-                  trail={!lineup && <Pill tone="yellow">Missing</Pill>}
                   onClick={() =>
                     lineup
                       ? open(LineupSheet, { club, lineup, players })

@@ -34,7 +34,12 @@ export function Timeline({ match }: { match: Snapshot }) {
                   </span>
                 }
                 title={event.playerName ?? <span className="text-yellow">Scorer to be confirmed</span>}
-                detail={`${INCIDENT_NAMES[incident]} for ${sides[side].shortName}${event.assistName ? ` · Assist: ${event.assistName}` : ''}`}
+                detail={
+                  <>
+                    {INCIDENT_NAMES[incident]} for {sides[side].shortName}
+                    {event.assistName && <span className="block truncate">Assist: {event.assistName}</span>}
+                  </>
+                }
                 trail={isGoal(event) && <Pill>{scoreText(score)}</Pill>}
                 onClick={() =>
                   open(CorrectEventSheet, {

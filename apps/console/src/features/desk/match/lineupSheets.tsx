@@ -41,7 +41,7 @@ export function LineupSheet({
     <Sheet title="Lineup" detail={club.name} onClose={onClose}>
       {Object.entries({ Starters: lineup.starters, Bench: lineup.bench }).map(([title, ids]) => (
         <Section key={title} title={title} detail={String(ids.length)}>
-          <ul className="grid grid-cols-2 gap-3">
+          <ul className="name-grid gap-3">
             {byPosition(players.filter(({ id }) => ids.includes(id))).map((player) => (
               <li key={player.id}>
                 <Named player={player} />
@@ -66,7 +66,7 @@ function StarterPicker({ squad }: { squad: Player[] }) {
         </Pill>
         <Pill tone={women >= league.minWomenOnPitch ? 'green' : 'yellow'}>{quotaLabel(women, league)}</Pill>
       </div>
-      <div role="group" aria-label="Starters" className="grid grid-cols-2 gap-2">
+      <div role="group" aria-label="Starters" className="name-grid gap-2">
         {squad.map((player) => {
           const Tick = starters.includes(player.id) ? IoCheckmarkCircle : IoEllipseOutline;
           return (

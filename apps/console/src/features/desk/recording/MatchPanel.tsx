@@ -47,6 +47,7 @@ export function MatchPanel({ match, linked }: { match: Match | Snapshot; linked?
               <Button
                 key={id}
                 icon={IoFootball}
+                className="!gap-1.5 !px-1"
                 onClick={() => open(WhoSheet, { match, happening: { type: 'goal', clubId: id } })}
               >
                 Goal {shortName}

@@ -38,8 +38,8 @@ export function PlayerTiles({ match, event, onPick }: Props) {
 
   const group = (title: string, players: Player[]) =>
     players.length > 0 && (
-      <div className="grid grid-cols-2 gap-2">
-        <h3 className="col-span-2 text-xs font-semibold text-secondary">{title}</h3>
+      <div className="name-grid gap-2">
+        <h3 className="col-span-full text-xs font-semibold text-secondary">{title}</h3>
         {players.filter(({ id }) => id !== event.playerId).map(tile)}
       </div>
     );

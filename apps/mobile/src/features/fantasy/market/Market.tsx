@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { useClubLookup, useWithClubs } from '../../../shared/football';
 import { CardRow, ListScreen } from '../../../shared/frame/ListScreen';
 import { Button, EmptyState } from '../../../shared/ui';
-import { PeopleSkeleton } from '../../../shared/ui/PeopleSkeleton';
+import { RowsSkeleton } from '../../../shared/ui/RowsSkeleton';
 import { SearchField } from '../../../shared/ui/SearchField';
 import { useIsNarrow } from '../../../shared/useIsNarrow';
 import { useRead } from '../../../state';
@@ -83,7 +83,7 @@ export function Market({ view, owned = [], onToggle, footer }: Props) {
           />
         </CardRow>
       )}
-      skeleton={<PeopleSkeleton />}
+      skeleton={<RowsSkeleton />}
       empty={
         everyone.length > 0 ? (
           <EmptyState

@@ -2,10 +2,10 @@ import { decimalLabel } from '@floodlit/league/fantasy';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { POSITIONS } from '../../../shared/football';
+import { POSITIONS, useOpen } from '../../../shared/football';
 import { ClubLine } from '../../../shared/football/ClubLine';
 import { Sheet } from '../../../shared/sheet';
-import { Notice, Pill, type IconName } from '../../../shared/ui';
+import { Notice, Pill, Touchable, type IconName } from '../../../shared/ui';
 import { ListRow } from '../../../shared/ui/ListRow';
 import type { Footballer } from '../data/roster';
 import { playerFigures } from './figures';
@@ -42,6 +42,11 @@ export function PlayerSheet({
   ...control
 }: Props) {
   const navigation = useNavigation();
+  const open = useOpen();
+  const closeThen = (act: () => void) => () => {
+    control.onClose();
+    act();
+  };
   const profile: PlayerAction = {
     title: 'Player profile',
     icon: 'stats-chart-outline',
@@ -53,9 +58,13 @@ export function PlayerSheet({
       {listing && club ? (
         <View className="-mt-1 flex-row flex-wrap items-center gap-2">
           <Pill label={POSITIONS[listing.position].name} tone={POSITIONS[listing.position].tone} />
-          <View className="max-w-full">
+          <Touchable
+            label={club.name}
+            onPress={closeThen(() => open.club(club.id))}
+            className="-my-3 max-w-full justify-center"
+          >
             <ClubLine club={club} large />
-          </View>
+          </Touchable>
         </View>
       ) : (
         <Notice tone="yellow" message="This player has left the league, and scores no more points." />
@@ -64,14 +73,7 @@ export function PlayerSheet({
         (listing && <FigureStrip figures={playerFigures(listing)} className="rounded-2xl bg-page" />)}
       <View className="-mx-3">
         {offered.map(({ onPress, ...row }) => (
-          <ListRow
-            key={row.title}
-            {...row}
-            onPress={() => {
-              control.onClose();
-              onPress();
-            }}
-          />
+          <ListRow key={row.title} {...row} onPress={closeThen(onPress)} />
         ))}
       </View>
     </Sheet>

@@ -4,10 +4,13 @@ import { View } from 'react-native';
 import { POSITIONS } from '../../../shared/football';
 import { Pop } from '../../../shared/motion';
 import { Text, Touchable } from '../../../shared/ui';
+import { useIsNarrow } from '../../../shared/useIsNarrow';
 import type { Footballer } from '../data/roster';
 import { Shirt } from './Shirt';
 
 const SHIRT = 50;
+/** Below this, four tokens abreast have no room for a position beside the price. */
+const ROOM_FOR_POSITIONS = 300;
 const TOKEN = 'max-w-[84px] flex-1 items-center';
 
 export interface Token {
@@ -46,6 +49,7 @@ export function ShirtToken({
 }: Token) {
   const position = listing && POSITIONS[listing.position];
   const armband = multiplier > 1 && (multiplier > 2 ? 'triple captain' : 'captain');
+  const isCramped = useIsNarrow(ROOM_FOR_POSITIONS);
   const isSold = move === 'out';
   const label = [name, position?.name, armband, move && `transferred ${move}`, spoken]
     .filter(Boolean)
@@ -69,7 +73,7 @@ export function ShirtToken({
             look === 'live' ? 'bg-lime' : 'bg-page',
           )}
         >
-          {listing && !look && (
+          {listing && !look && !isCramped && (
             <Text variant="caption" weight="bold" tone={position?.tone}>
               {listing.position}
             </Text>

@@ -49,7 +49,7 @@ function Weeks({
               <WeekState state={state} />
             </View>
             <Pop key={week} trigger={points}>
-              <Text variant="score" testID="fantasy-points" aria-live="polite">
+              <Text variant="score" className="text-center" testID="fantasy-points" aria-live="polite">
                 {counted(points, 'pt')}
               </Text>
             </Pop>

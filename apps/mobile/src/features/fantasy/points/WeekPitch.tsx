@@ -2,10 +2,11 @@ import { fantasyRoutes, type Fielded } from '@floodlit/league/fantasy';
 import { isInPlay } from '@floodlit/league/matches';
 import { View } from 'react-native';
 import { useClubLookup } from '../../../shared/football';
-import { QueryView, Skeleton, Text } from '../../../shared/ui';
+import { QueryView, Text } from '../../../shared/ui';
 import { useRead } from '../../../state';
 import { useRoster, useWithRoster } from '../data/roster';
 import { Breakdown, PointsRow } from '../parts/Breakdown';
+import { squadSkeleton } from '../parts/PitchSkeleton';
 import { PlayerSheet } from '../parts/PlayerSheet';
 import type { Token } from '../parts/ShirtToken';
 import { SquadPitch } from '../parts/SquadPitch';
@@ -35,14 +36,14 @@ export function WeekPitch({ teamId, week }: { teamId: string; week: number }) {
 
   return (
     <>
-      <QueryView query={read} skeleton={<Skeleton className="h-[420px] rounded-2xl" />}>
+      <QueryView query={read} skeleton={squadSkeleton}>
         {({ squad }) => <SquadPitch tokens={squad.map(tokenOf)} />}
       </QueryView>
       {opened && (
         <PlayerSheet footballer={footballerOf(opened.memberId)} {...sheet.control}>
           <View className="gap-3 rounded-2xl bg-page p-3">
             {opened.outings.map((outing) => (
-              <Breakdown key={outing.matchId} outing={outing} />
+              <Breakdown key={outing.matchId} outing={outing} onLeave={sheet.control.onClose} />
             ))}
             {opened.outings.length === 0 && (
               <Text variant="label" tone="secondary">

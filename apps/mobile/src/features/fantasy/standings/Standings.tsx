@@ -2,7 +2,7 @@ import { fantasyRoutes, STANDINGS_PAGE } from '@floodlit/league/fantasy';
 import { useState } from 'react';
 import { CardRow, ListScreen } from '../../../shared/frame/ListScreen';
 import { Button, Card, EmptyState, SectionHeading, Text } from '../../../shared/ui';
-import { PeopleSkeleton } from '../../../shared/ui/PeopleSkeleton';
+import { RowsSkeleton } from '../../../shared/ui/RowsSkeleton';
 import { useRead } from '../../../state';
 import { Stepper } from '../parts/Stepper';
 import { counted } from '../wording';
@@ -55,7 +55,7 @@ export function Standings() {
           <ManagerLine row={row} isOwn={row.teamId === own?.teamId} />
         </CardRow>
       )}
-      skeleton={<PeopleSkeleton />}
+      skeleton={<RowsSkeleton />}
       empty={
         <EmptyState
           icon="trophy-outline"

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Header } from '../../../shared/frame';
 import { ListScreen } from '../../../shared/frame/ListScreen';
 import { Card, EmptyState, Pill, Text } from '../../../shared/ui';
-import { PeopleSkeleton } from '../../../shared/ui/PeopleSkeleton';
+import { RowsSkeleton } from '../../../shared/ui/RowsSkeleton';
 import { useRead } from '../../../state';
 import { useRoster, useWithRoster } from '../data/roster';
 import { counted } from '../wording';
@@ -46,7 +46,7 @@ export function FantasyHistoryScreen() {
           />
         </Card>
       )}
-      skeleton={<PeopleSkeleton />}
+      skeleton={<RowsSkeleton />}
       empty={
         <EmptyState
           icon="swap-horizontal-outline"

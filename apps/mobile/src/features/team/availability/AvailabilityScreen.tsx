@@ -3,6 +3,7 @@ import { nameAmong, preparationOf, type Dugout } from '@floodlit/league/team';
 import { Screen } from '../../../shared/frame';
 import { LeaveGuard } from '../../../shared/sheet/LeaveGuard';
 import { Button, Card, Notice, SectionHeading, Skeleton, Text } from '../../../shared/ui';
+import { RowsSkeleton } from '../../../shared/ui/RowsSkeleton';
 import { useLeague } from '../../../state';
 import { dugoutScreen, type DugoutViewProps } from '../dugoutScreen';
 import { TaskButton } from '../TaskButton';
@@ -14,7 +15,7 @@ const skeleton = (
   <>
     <Skeleton className="h-14 rounded-2xl" />
     <Skeleton className="h-6 w-24" />
-    <Skeleton className="h-96 rounded-2xl" />
+    <RowsSkeleton />
   </>
 );
 

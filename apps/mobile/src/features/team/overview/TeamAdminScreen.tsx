@@ -1,9 +1,10 @@
 import { leadsClub } from '@floodlit/league/accounts';
 import { isInPlay } from '@floodlit/league/matches';
 import { dueNow, teamRoutes, type Duties } from '@floodlit/league/team';
-import { Crest, useClubLookup, useWithClubs } from '../../../shared/football';
+import { Crest, FaceOffSkeleton, useClubLookup, useWithClubs } from '../../../shared/football';
 import { Header, Screen } from '../../../shared/frame';
-import { EmptyState, QueryView, Skeleton } from '../../../shared/ui';
+import { Card, EmptyState, QueryView, Skeleton } from '../../../shared/ui';
+import { RowsSkeleton } from '../../../shared/ui/RowsSkeleton';
 import { useIsNarrow } from '../../../shared/useIsNarrow';
 import { useMember, useRead } from '../../../state';
 import { TaskButton } from '../TaskButton';
@@ -13,8 +14,10 @@ import { UnsignedResults } from './UnsignedResults';
 const skeleton = (
   <>
     <Skeleton className="h-6 w-32" />
-    <Skeleton className="h-28 rounded-2xl" />
-    <Skeleton className="h-60 rounded-2xl" />
+    <Card className="py-4">
+      <FaceOffSkeleton />
+    </Card>
+    <RowsSkeleton rows={4} />
   </>
 );
 

@@ -2,6 +2,7 @@ import { Position, type Player } from '@floodlit/league/accounts';
 import { slotPositions, type Slots } from '@floodlit/league/team';
 import { View } from 'react-native';
 import { Pitch } from '../../../shared/football';
+import { FormationSkeleton } from '../../../shared/football/FormationSkeleton';
 import { SectionHeading, Skeleton, Text } from '../../../shared/ui';
 import { LetterBadge } from './Portrait';
 import { Slot } from './Slot';
@@ -11,7 +12,7 @@ const FROM_THE_TOP = [...Position.options].reverse();
 export const pitchSkeleton = (
   <>
     <Skeleton className="h-6 w-32" />
-    <Skeleton className="h-80 rounded-2xl" />
+    <FormationSkeleton lines={[1, 3, 2, 1]} />
     <Skeleton className="h-6 w-20" />
     <Skeleton className="h-24 rounded-2xl" />
   </>

@@ -1,35 +1,35 @@
 import type { Snapshot } from '@floodlit/league/matches';
 import { eventRowsOf, surnameOf, type EventRow, type Incident, type Side } from '@floodlit/league/timeline';
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { INCIDENT_NAMES, IncidentIcon } from '../../../shared/football';
 import { Text } from '../../../shared/ui';
 
 const GROUPS: [Incident, ...Incident[]][] = [['goal', 'own_goal'], ['yellow'], ['red', 'second_yellow']];
 
-/** A line for each player: "Marsh 4', 47'". */
-function linesOf(rows: EventRow[]) {
-  const lines = new Map<string | null, string>();
-  for (const { event } of rows) {
-    const minute = `${event.minute}'${event.type === 'own_goal' ? ' (OG)' : ''}`;
-    const begun = lines.get(event.playerId);
-    const name = event.playerName ? surnameOf(event.playerName) : 'Scorer to be confirmed';
-    lines.set(event.playerId, begun ? `${begun}, ${minute}` : `${name} ${minute}`);
-  }
-  return [...lines];
+/** One player's: "Marsh 4', 47'". A long name is cut, and never its minutes. */
+function Line({ rows, side }: { rows: EventRow[]; side: Side }) {
+  const name = rows[0]?.event.playerName;
+  const minutes = rows.map(({ event }) => `${event.minute}'${event.type === 'own_goal' ? ' (OG)' : ''}`);
+  const look = clsx('max-w-full', side === 'home' && 'text-right');
+  return (
+    <View className={clsx('flex-row flex-wrap gap-x-1', side === 'home' && 'justify-end')}>
+      <Text variant="label" tone="secondary" numberOfLines={name ? 1 : undefined} className={look}>
+        {name ? surnameOf(name) : 'Scorer to be confirmed'}
+      </Text>
+      <Text variant="label" tone="secondary" className={look}>
+        {minutes.join(', ')}
+      </Text>
+    </View>
+  );
 }
 
 function Column({ rows, side }: { rows: EventRow[]; side: Side }) {
+  const own = rows.filter((row) => row.side === side);
   return (
     <View className="flex-1 gap-1">
-      {linesOf(rows.filter((row) => row.side === side)).map(([playerId, line]) => (
-        <Text
-          key={String(playerId)}
-          variant="label"
-          tone="secondary"
-          className={side === 'home' ? 'text-right' : undefined}
-        >
-          {line}
-        </Text>
+      {[...new Set(own.map(({ event }) => event.playerId))].map((id) => (
+        <Line key={String(id)} side={side} rows={own.filter(({ event }) => event.playerId === id)} />
       ))}
     </View>
   );

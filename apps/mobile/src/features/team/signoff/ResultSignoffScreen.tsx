@@ -2,8 +2,10 @@ import { isOver, scoreText, type Match } from '@floodlit/league/matches';
 import { signoffOf, teamRoutes, type Decision, type Dugout } from '@floodlit/league/team';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { FaceOffSkeleton } from '../../../shared/football';
 import { Screen } from '../../../shared/frame';
-import { Button, EmptyState, Icon, Notice, Skeleton, Text } from '../../../shared/ui';
+import { Button, Card, EmptyState, Icon, Notice, Skeleton, Text } from '../../../shared/ui';
+import { RowsSkeleton } from '../../../shared/ui/RowsSkeleton';
 import { api } from '../../../state';
 import { dugoutScreen, type DugoutViewProps } from '../dugoutScreen';
 import { useTouchlineWrite } from '../useTouchlineWrite';
@@ -13,9 +15,11 @@ import { Signatures } from './Signatures';
 
 const skeleton = (
   <>
-    <Skeleton className="h-64 rounded-2xl" />
+    <Card className="pb-28 pt-10">
+      <FaceOffSkeleton />
+    </Card>
     <Skeleton className="h-6 w-32" />
-    <Skeleton className="h-32 rounded-2xl" />
+    <RowsSkeleton rows={2} />
   </>
 );
 
