@@ -34,52 +34,48 @@ export function FantasyRulesScreen() {
   const { squadSize, fantasyBudget } = useLeague();
   return (
     <Screen header={<Header back title="How to play" />}>
-      {/* Nothing here is a control, and a keyboard needs something to scroll by. */}
-      <View tabIndex={0} className="gap-3">
-        <Card className="gap-4 p-4">
-          <Explainer icon="shirt-outline" title="Your squad">
-            Any {squadSize} players within {decimalLabel(fantasyBudget)}. They all score, and your captain
-            scores double.
+      <Card className="gap-4 p-4">
+        <Explainer icon="shirt-outline" title="Your squad">
+          Any {squadSize} players within {decimalLabel(fantasyBudget)}. They all score, and your captain
+          scores double.
+        </Explainer>
+        <Explainer icon="time-outline" title="Deadlines">
+          A week locks at its first kick-off. A moved match scores in the week last locked when it is played.
+        </Explainer>
+        <Explainer icon="swap-horizontal-outline" title="Transfers">
+          You get {counted(FREE_TRANSFERS, 'free transfer')} a week, to use or lose. Each one more costs{' '}
+          {TRANSFER_COST} points. All are free until your first deadline.
+        </Explainer>
+      </Card>
+      <SectionHeading title="Points" />
+      <Card className="gap-2 p-4">
+        {SCORING.map((row) => (
+          <PointsRow key={row.label} {...row} />
+        ))}
+        <Text variant="caption" tone="secondary" className="mt-1 border-t border-raised pt-3">
+          A clean sheet goes to a goalkeeper or defender who started. A red card replaces that player’s
+          yellows. Points are provisional until the result is signed.
+        </Text>
+      </Card>
+      <SectionHeading title="Chips" aside="One a week, each once a season" />
+      <Card className="gap-4 p-4">
+        {FantasyChip.options.map((chip) => (
+          <Explainer key={chip} icon={CHIP_LOOKS[chip].icon} title={CHIP_NAMES[chip]}>
+            {CHIP_LOOKS[chip].effect}
           </Explainer>
-          <Explainer icon="time-outline" title="Deadlines">
-            A week locks at its first kick-off. A moved match scores in the week last locked when it is
-            played.
-          </Explainer>
-          <Explainer icon="swap-horizontal-outline" title="Transfers">
-            You get {counted(FREE_TRANSFERS, 'free transfer')} a week, to use or lose. Each one more costs{' '}
-            {TRANSFER_COST} points. All are free until your first deadline.
-          </Explainer>
-        </Card>
-        <SectionHeading title="Points" />
-        <Card className="gap-2 p-4">
-          {SCORING.map((row) => (
-            <PointsRow key={row.label} {...row} />
-          ))}
-          <Text variant="caption" tone="secondary" className="mt-1 border-t border-raised pt-3">
-            A clean sheet goes to a goalkeeper or defender who started. A red card replaces that player’s
-            yellows. Points are provisional until the result is signed.
-          </Text>
-        </Card>
-        <SectionHeading title="Chips" aside="One a week, each once a season" />
-        <Card className="gap-4 p-4">
-          {FantasyChip.options.map((chip) => (
-            <Explainer key={chip} icon={CHIP_LOOKS[chip].icon} title={CHIP_NAMES[chip]}>
-              {CHIP_LOOKS[chip].effect}
-            </Explainer>
-          ))}
-        </Card>
-        <SectionHeading title="The market" />
-        <Card className="gap-4 p-4">
-          <Explainer icon="pricetag-outline" title="Prices">
-            Up 0.1 for a signed match with {PRICE_RISES_FROM} points or more, down 0.1 for one with{' '}
-            {PRICE_FALLS_UP_TO} or fewer. You sell for what you paid or today’s price, whichever is lower.
-          </Explainer>
-          <Explainer icon="pulse-outline" title="Form and selected">
-            Form is a player’s mean points over the club’s last {FORM_MATCHES} signed matches. Selected is the
-            share of teams that own them.
-          </Explainer>
-        </Card>
-      </View>
+        ))}
+      </Card>
+      <SectionHeading title="The market" />
+      <Card className="gap-4 p-4">
+        <Explainer icon="pricetag-outline" title="Prices">
+          Up 0.1 for a signed match with {PRICE_RISES_FROM} points or more, down 0.1 for one with{' '}
+          {PRICE_FALLS_UP_TO} or fewer. You sell for what you paid or today’s price, whichever is lower.
+        </Explainer>
+        <Explainer icon="pulse-outline" title="Form and selected">
+          Form is a player’s mean points over the club’s last {FORM_MATCHES} signed matches. Selected is the
+          share of teams that own them.
+        </Explainer>
+      </Card>
     </Screen>
   );
 }

@@ -14,6 +14,8 @@ const SIDES = {
   away: { outward: 'flex-row', align: 'text-left', other: 'home' },
 } as const;
 
+const withInitialsJoined = (text: string) => text.replace('. ', '.\u00a0');
+
 interface Props {
   row: EventRow;
   rail: RailEnds;
@@ -58,7 +60,7 @@ export function EventLine({ row, rail, clubs, isLit }: Props) {
               numberOfLines={3}
               className={align}
             >
-              {detail}
+              {withInitialsJoined(detail)}
               {isOwnGoal && (
                 <Text variant="caption" tone="secondary">
                   {` (${clubs[other].shortName})`}

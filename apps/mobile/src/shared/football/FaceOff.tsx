@@ -23,7 +23,7 @@ export function FaceOff({ clubs, crestSize, children, below, onOpenClub }: Props
     <View className="w-[19%] shrink" style={{ minWidth: crestSize / 2, marginHorizontal: -crestSize / 4 }} />
   );
   const name = (club: Club) => (
-    <Text variant="label" weight="semibold" numberOfLines={3} className="flex-1 pt-0.5 text-center">
+    <Text variant="label" weight="semibold" numberOfLines={3} className="min-w-0 flex-1 pt-0.5 text-center">
       {club.name}
     </Text>
   );
@@ -43,7 +43,7 @@ export function FaceOff({ clubs, crestSize, children, below, onOpenClub }: Props
       <View className="flex-row">
         {margin}
         <Crest club={clubs.home} size={crestSize} />
-        <View className="grow items-center justify-center gap-1">{children}</View>
+        <View className="grow items-center justify-center gap-1 px-1">{children}</View>
         <Crest club={clubs.away} size={crestSize} />
         {margin}
       </View>
