@@ -2,6 +2,12 @@ import logins from '@floodlit/dev/logins.json' with { type: 'json' };
 import type { Page, Route } from '@playwright/test';
 import type { Tap } from './screens';
 
+/** Sets the browser's own text size to 130%. */
+export async function enlargeText(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.setFontSizes', { fontSizes: { standard: Math.ceil(16 * 1.3) } });
+}
+
 /** Moves within the running app, as the browser's Forward button would. */
 export const visit = (page: Page, address: string) =>
   page.evaluate((url) => {

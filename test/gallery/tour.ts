@@ -4,7 +4,7 @@ import { banner, typeLogin } from '../browser/support/page';
 import { newPhone, watchForFaults } from '../browser/support/phone';
 import { startLink } from '../support/link';
 import type { Album } from './album';
-import { closeSheet, holdReads, tapThrough, untilLoaded, untilStill, visit } from './driving';
+import { closeSheet, enlargeText, holdReads, tapThrough, untilStill, visit } from './driving';
 import type { League } from './leagues';
 import type { Entry, Group } from './screens';
 
@@ -47,13 +47,13 @@ export async function takeTour(browser: Browser, tour: Tour, group: Group, leagu
   }
 
   try {
+    if (tour === 'long') await enlargeText(page);
     await page.goto(isConsole(group) ? '/console/' : '/app/more', { timeout: 60_000 });
     await page.getByRole('button').first().waitFor({ timeout: 60_000 });
     if (isConsole(group) && group.login) {
       await typeLogin(page, logins[group.login]);
       await page.getByRole('navigation').waitFor();
     }
-    if (tour === 'long') await page.evaluate(() => (document.documentElement.style.fontSize = '130%'));
 
     if (tour === 'empty') await onEachScreen((name) => album.shoot(page, name, tour));
     else if (reads) {

@@ -2,6 +2,7 @@ import { isGoal, type Snapshot } from '@floodlit/league/matches';
 import { scorerSummary } from '@floodlit/league/timeline';
 import { Fragment } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useTextScale } from '../../shared/textScale';
 import { Icon, Text } from '../../shared/ui';
 
 /** Half a card holds about one letter for every 16 points of the screen's width. */
@@ -9,8 +10,8 @@ const POINTS_PER_LETTER = 16;
 const MOST_LETTERS = 28;
 
 function ClubScorers({ match, clubId }: { match: Snapshot; clubId: string }) {
-  const { width, fontScale } = useWindowDimensions();
-  const room = Math.min(width / POINTS_PER_LETTER, MOST_LETTERS) / fontScale;
+  const { width } = useWindowDimensions();
+  const room = Math.min(width / POINTS_PER_LETTER, MOST_LETTERS) / useTextScale();
   const { named, more } = scorerSummary(match.events, clubId, room);
   return (
     <View className={`flex-1 flex-row flex-wrap gap-x-1 ${clubId === match.homeId ? 'justify-end' : ''}`}>

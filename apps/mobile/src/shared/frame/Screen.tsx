@@ -14,7 +14,8 @@ export function Screen({ hero, children, ...frame }: Props) {
   return (
     <Frame {...frame}>
       {(scrolling) => (
-        <ScrollView {...scrolling} {...keepingFieldInView}>
+        // Focusable, so that a keyboard can scroll a screen that holds no control.
+        <ScrollView {...scrolling} tabIndex={0} {...keepingFieldInView}>
           {hero}
           <View className="grow gap-3 px-4 pt-3">{children}</View>
         </ScrollView>

@@ -47,7 +47,7 @@ export function MatchPanel({ match, linked }: { match: Match | Snapshot; linked?
               <Button
                 key={id}
                 icon={IoFootball}
-                className="!gap-1.5 !px-1"
+                className="!gap-1 whitespace-nowrap !px-0"
                 onClick={() => open(WhoSheet, { match, happening: { type: 'goal', clubId: id } })}
               >
                 Goal {shortName}
