@@ -52,7 +52,7 @@ test('a goal gains its scorer and assist later, and a wrong scorer is replaced',
   await expect(timeline(page)).toContainText(['Scorer to be confirmed']);
 
   await arenaA.correct(goal, { playerId: captain.id, assistId: member.id });
-  await expect(timeline(page)).toHaveText([/N\. Brooks\s*Assist: T\. Marsh$/]);
+  await expect(timeline(page)).toHaveText([/N\. Brooks\s*Assist: T\.\sMarsh$/]);
 
   await arenaA.correct(goal, { playerId: vice.id, minute: 3 });
   await expect(timeline(page)).toHaveAccessibleName(
