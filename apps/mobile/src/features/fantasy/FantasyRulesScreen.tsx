@@ -12,7 +12,6 @@ import {
   PRICE_RISES_FROM,
   TRANSFER_COST,
 } from '@floodlit/league/fantasy';
-import { View } from 'react-native';
 import { POSITIONS } from '../../shared/football';
 import { Header, Screen } from '../../shared/frame';
 import { Card, SectionHeading, Text } from '../../shared/ui';
