@@ -75,3 +75,14 @@ test('an oversized upload is refused at once, and may finish, so that a proxy ge
   socket.write(`${body}GET /health HTTP/1.1\r\nHost: league\r\nConnection: close\r\n\r\n`);
   expect(await text(socket)).toContain('HTTP/1.1 200 ');
 });
+
+test("no browser may store an admin's read", async ({ server, admin }) => {
+  const reads = ROUTES.filter(
+    ({ method, access, params }) => method === 'GET' && access === 'admin' && !params,
+  );
+  expect(reads.map(({ path }) => path)).toContain('/admin/notes');
+  for (const { path } of reads) {
+    const answer = await fetch(server.url + path, { headers: admin.headers });
+    expect(answer.headers.get('cache-control'), path).toBe('no-store');
+  }
+});

@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
+import type { Access } from '@floodlit/league/api';
 import etag from 'etag';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import fresh from 'fresh';
@@ -9,11 +10,12 @@ import Negotiator from 'negotiator';
 const compress = promisify(gzip);
 
 /** Serialises, compresses and tags an answer once, for all who ask. */
-export async function prepareAnswer(answer: unknown) {
+export async function prepareAnswer(answer: unknown, access: Access) {
   const plain = Buffer.from(JSON.stringify(answer));
   const headers = {
     'content-type': 'application/json; charset=utf-8',
-    'cache-control': 'private, no-cache',
+    // Addresses and private notes must not outlast the admin's session in a browser's cache.
+    'cache-control': access === 'admin' ? 'no-store' : 'private, no-cache',
     vary: 'accept-encoding',
     etag: etag(plain, { weak: true }),
   };

@@ -78,7 +78,8 @@ export function createRouting(app: FastifyInstance, identify: Identify, derive: 
       answer: (input: ParsedInput<R>) => Promise<RouteAnswer<R>>,
     ) {
       const prepared = derive<PreparedAnswer>(route.follows);
-      const prepare = async (input: ParsedInput<R>) => prepareAnswer(route.answer.parse(await answer(input)));
+      const prepare = async (input: ParsedInput<R>) =>
+        prepareAnswer(route.answer.parse(await answer(input)), route.access);
       const handler: RouteHandlerMethod = async (request, reply) => {
         const input = { params: request.params, query: request.query } as unknown as ParsedInput<R>;
         return sendPrepared(await prepared(JSON.stringify(input), () => prepare(input)), request, reply);

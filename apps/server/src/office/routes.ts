@@ -8,8 +8,8 @@ import { saveClub } from './clubs';
 import { saveMember } from './members';
 import { writeInTurn } from './turns';
 
-export function serveOffice({ serve, db, changes, onMatchChange }: Context) {
-  serve(officeRoutes.members, async () => ({
+export function serveOffice({ serve, serveShared, db, changes, onMatchChange }: Context) {
+  serveShared(officeRoutes.members, async () => ({
     members: (await db.select().from(members).orderBy(members.id)).sort(byName),
   }));
 

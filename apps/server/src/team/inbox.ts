@@ -9,13 +9,13 @@ import { readDugout } from './dugout';
 import { readNotedAvailability, readSeasonNotes } from './notes';
 import { readOpenResults } from './signoffs';
 
-export function serveInbox({ serve, db, write }: Context) {
+export function serveInbox({ serve, serveShared, db, write }: Context) {
   serve(inboxRoutes.availability, async ({ params }) => {
     const { id } = await readMatch(db, params.id);
     return { players: await readNotedAvailability(db, id) };
   });
 
-  serve(inboxRoutes.notes, async () => ({ notes: await readSeasonNotes(db) }));
+  serveShared(inboxRoutes.notes, async () => ({ notes: await readSeasonNotes(db) }));
 
   serve(inboxRoutes.openResults, async () => ({
     results: await readTogether(db, (moment) => readOpenResults(moment)),
