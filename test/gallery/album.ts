@@ -4,7 +4,7 @@ import { fromRoot } from '@floodlit/dev/paths';
 import type { Browser, Page } from '@playwright/test';
 import { uniq } from 'es-toolkit';
 import { layoutFaults, seriousFindings } from './checks';
-import { untilLoaded, untilStill } from './driving';
+import { untilLoaded, untilLoading, untilStill } from './driving';
 
 export type Album = ReturnType<typeof createAlbum>;
 
@@ -24,7 +24,7 @@ export function createAlbum(group: string, widths: number[], height: number) {
       const picture = `${name}.${state}.${width}`;
       await page.setViewportSize({ width, height });
       await untilStill(page);
-      if (state !== 'loading') await untilLoaded(page);
+      await (state === 'loading' ? untilLoading(page) : untilLoaded(page));
       await page.screenshot({ path: `${folder}/${picture}.png`, caret: 'initial' });
       pictures.push(picture);
       for (const fault of uniq(await layoutFaults(page))) report(picture, fault);

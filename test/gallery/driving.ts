@@ -38,8 +38,19 @@ export async function closeSheet(page: Page) {
   await dialog.waitFor({ state: 'hidden' });
 }
 
+const skeletonOn = (page: Page) =>
+  page.getByLabel('Loading', { exact: true }).filter({ visible: true }).first();
+
+/** A read that failed on the last screen may show its error on this one, and a reload clears that. */
+export async function untilLoading(page: Page) {
+  if ((await page.getByRole('button', { name: 'Try again' }).count()) === 0) return;
+  await page.reload();
+  await skeletonOn(page).waitFor();
+  await untilStill(page);
+}
+
 export async function untilLoaded(page: Page) {
-  const skeleton = page.getByLabel('Loading', { exact: true }).filter({ visible: true }).first();
+  const skeleton = skeletonOn(page);
   while (await skeleton.isVisible()) {
     await skeleton.waitFor({ state: 'hidden' });
     await untilStill(page);
