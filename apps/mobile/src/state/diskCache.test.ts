@@ -12,6 +12,14 @@ test('past its budget it drops what was saved longest ago', async () => {
   expect(await AsyncStorage.getAllKeys()).toEqual(['floodlit.cache:noor:/a', 'floodlit.cache:noor:/c']);
 });
 
+test('browsing players never costs the table, however long ago that was saved', () => {
+  const players = [1, 2, 3].map((n) => `/players/0000000${n}-0000-4000-8000-000000000000`);
+  diskCache.save({ '/table': [1] });
+  for (const key of players) diskCache.save({ [key]: 'x'.repeat(900_000) });
+  expect(diskCache.get('/table')).toEqual([1]);
+  expect(players.filter(diskCache.get)).toEqual(players.slice(1));
+});
+
 test('a row too large for Android to read back is left out, and costs no other', async () => {
   diskCache.save({ '/table': [1], '/huge': 'é'.repeat(1_100_000) });
   expect(await AsyncStorage.getAllKeys()).toEqual(['floodlit.cache:noor:/table']);

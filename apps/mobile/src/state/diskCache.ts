@@ -6,7 +6,10 @@ import { z } from 'zod';
 const PREFIX = 'floodlit.cache:';
 
 /** Android reads no row over 2 MiB and stores 6 MB in all; Safari stores 2.5 million characters. */
-const BUDGET_BYTES = 2_000_000;
+const MAX_ROW_BYTES = 2_000_000;
+const BUDGET_BYTES = 2_300_000;
+
+const NAMES_AN_ID = /[\da-f]{8}-[\da-f]{4}-/;
 
 const Row = z.object({ savedAt: z.number(), bytes: z.number(), data: z.unknown() });
 type Row = z.infer<typeof Row>;
@@ -27,11 +30,15 @@ function mirror(keys: string[]) {
   if (written.length > 0) AsyncStorage.multiSet(written).catch(noop);
 }
 
+/** Single players and matches go first, so that no amount of browsing costs Home, the table or the Pass. */
 function evictOverBudget() {
   let total = 0;
-  const evicted = [...rows]
-    .reverse()
-    .flatMap(([key, { bytes }]) => ((total += bytes) > BUDGET_BYTES ? [key] : []));
+  const newestFirst = [...rows].reverse();
+  const lists = newestFirst.filter(([key]) => !NAMES_AN_ID.test(key));
+  const records = newestFirst.filter(([key]) => NAMES_AN_ID.test(key));
+  const evicted = [...lists, ...records].flatMap(([key, { bytes }]) =>
+    (total += bytes) > BUDGET_BYTES ? [key] : [],
+  );
   for (const key of evicted) rows.delete(key);
   return evicted;
 }
@@ -70,7 +77,7 @@ export const diskCache = {
       rows.delete(key);
       if (data === undefined) continue;
       const bytes = new TextEncoder().encode(JSON.stringify(data)).length;
-      if (bytes <= BUDGET_BYTES) rows.set(key, { savedAt: Date.now(), bytes, data });
+      if (bytes <= MAX_ROW_BYTES) rows.set(key, { savedAt: Date.now(), bytes, data });
     }
     mirror([...Object.keys(entries), ...evictOverBudget()]);
   },
