@@ -1,8 +1,9 @@
 import { idOf, MATCH, MEMBER, refusal } from '@floodlit/client/__mocks__';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { open, press, server, type } from '../jest/app';
+import { refetchOpenReads } from './state';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
 
@@ -96,4 +97,12 @@ test("a refused dispute shows the server's message and keeps its reason", async 
   await press('Send dispute');
   expect(await screen.findByText('Refused: score_changed.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('We scored');
+});
+
+test('Availability lists the whole of a squad that is longer than a screen', async () => {
+  const players = Array.from({ length: 20 }, (_, n) => ({ ...ben, id: idOf(930 + n), name: `Player ${n}` }));
+  server.scripted.set(`/matches/${MATCH.id}/dugout`, [200, { ...dugout, lineup: null, players }]);
+  await act(async () => void refetchOpenReads());
+  await press(/^Availability/);
+  expect(screen.getAllByText(/^Player \d+$/)).toHaveLength(20);
 });

@@ -7,6 +7,7 @@ import { RowsSkeleton } from '../../../shared/ui/RowsSkeleton';
 import { useLeague } from '../../../state';
 import { dugoutScreen, type DugoutViewProps } from '../dugoutScreen';
 import { TaskButton } from '../TaskButton';
+import { useScreenfulFirst } from '../useScreenfulFirst';
 import { AvailabilityRow } from './AvailabilityRow';
 import { StateCounts } from './StateCounts';
 import { useAvailabilityForm } from './useAvailabilityForm';
@@ -33,6 +34,7 @@ function LastSaved({ availability, players }: Dugout) {
 
 function AvailabilityView({ match, dugout, frame }: DugoutViewProps) {
   const { rows, edit, ...form } = useAvailabilityForm({ match, dugout });
+  const shown = useScreenfulFirst(rows);
   const unmarked = rows.filter(({ state }) => !state).map(({ player }) => player);
   const isClosed = match.status === 'signed';
   const { lineup, hasEnoughPlayers } = preparationOf(match, dugout);
@@ -65,7 +67,7 @@ function AvailabilityView({ match, dugout, frame }: DugoutViewProps) {
       <StateCounts rows={rows} />
       <SectionHeading title="Squad" aside={`${rows.length - unmarked.length} of ${rows.length} marked`} />
       <Card>
-        {rows.map((row, index) => (
+        {shown.map((row, index) => (
           <AvailabilityRow
             key={row.player.id}
             row={row}

@@ -9,6 +9,7 @@ import { PlayerLine } from '../PlayerLine';
 import { RowButton } from '../RowButton';
 import { inSquadOrder } from '../squadOrder';
 import { STATES } from '../states';
+import { useScreenfulFirst } from '../useScreenfulFirst';
 import type { TouchlineWrite } from '../useTouchlineWrite';
 
 interface Props {
@@ -48,12 +49,13 @@ function Arrival({ player, dugout, write }: Props & { player: Player }) {
 /** Those who can't play until they are checked in, and those who have been. */
 export function Arrivals({ presentIds, dugout, write }: Props & { presentIds: readonly string[] }) {
   const players = currentSquad(dugout).filter(({ id }) => !presentIds.includes(id) || checkInOf(dugout, id));
+  const shown = useScreenfulFirst(inSquadOrder(players));
   if (players.length === 0) return null;
   return (
     <View className="gap-2">
       <SectionHeading title="Late arrivals" aside="Once checked in, they can play" />
       <Card>
-        {inSquadOrder(players).map((player, index) => (
+        {shown.map((player, index) => (
           <View
             key={player.id}
             className={clsx(
