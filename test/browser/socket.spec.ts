@@ -72,6 +72,10 @@ test('malformed, reordered, repeated and lost messages never leave a wrong score
       else socket.send(text);
     });
   });
+  // A fetch between the first two goals would rightly show 1–0, so until then only the socket gets through.
+  let allowFetches;
+  const allowed = new Promise((resolve) => (allowFetches = resolve));
+  await page.route(/\/(matchday|matches)\b/, (route) => allowed.then(() => route.continue()));
   await page.goto(arenaA.path);
   await expect(score(page)).toHaveText('0–0');
   await socketIsLive(page);
@@ -85,6 +89,7 @@ test('malformed, reordered, repeated and lost messages never leave a wrong score
   for (const message of [...junk, ...caught.toReversed(), ...caught]) phone.send(message);
   await expect(score(page)).toHaveText('1–1');
 
+  allowFetches();
   await arenaA.goal('home');
   await page.clock.fastForward(5_000);
   await expect.poll(scores).toEqual(['0–0', '1–1', '2–1']);
