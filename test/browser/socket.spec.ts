@@ -61,13 +61,17 @@ test("a home player's own goal makes it 0–1", async ({ open, arenaA }) => {
 test('malformed, reordered, repeated and lost messages never leave a wrong score', async ({
   open,
   arenaA,
+  arenaB,
 }) => {
   const page = await open('member', 'about:blank', { clock: new Date() });
   const caught = [];
+  const followed = new Set();
   let phone;
   await page.routeWebSocket('/live', (socket) => {
     phone = socket;
     socket.connectToServer().onMessage((text) => {
+      const { type, id } = JSON.parse(text);
+      if (type === 'match.update') followed.add(id);
       if (text.includes('"type":"goal"')) caught.push(text);
       else socket.send(text);
     });
@@ -79,6 +83,8 @@ test('malformed, reordered, repeated and lost messages never leave a wrong score
   await page.goto(arenaA.path);
   await expect(score(page)).toHaveText('0–0');
   await socketIsLive(page);
+  // A subscribe still to come would be answered with one more snapshot.
+  await expect.poll(() => followed).toEqual(new Set([arenaA.id, arenaB.id]));
   const scores = await recordTexts(page, 'match-score');
 
   await arenaA.goal('home');
