@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import type { Settings } from '@floodlit/server/settings';
+import type { Settings } from '@floodlit/server/platform/settings';
 import { pickBy } from 'es-toolkit';
 import { fromRoot } from './paths';
 import { SAMPLE_TIME_ZONE } from './sample/league';

@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
-export interface Letter {
+export interface EmailMessage {
   to: string;
   subject: string;
   text: string;
@@ -13,20 +13,20 @@ export interface Letter {
 }
 
 /** An SMTP server on loopback that keeps what it is sent and delivers nothing. */
-export async function startMailCatcher(onLetter?: (letter: Letter) => void) {
-  const letters: Letter[] = [];
-  const read = new Set<Letter>();
+export async function startMailCatcher(onEmail?: (message: EmailMessage) => void) {
+  const emails: EmailMessage[] = [];
+  const read = new Set<EmailMessage>();
   const arrivals = new EventEmitter().setMaxListeners(0);
 
-  async function receive(message: NodeJS.ReadableStream, recipients: { address: string }[]) {
-    const { subject = '', text = '' } = await PostalMime.parse(await buffer(message));
+  async function receive(stream: NodeJS.ReadableStream, recipients: { address: string }[]) {
+    const { subject = '', text = '' } = await PostalMime.parse(await buffer(stream));
     const code = /\b\d{4} ?\d{4}\b/.exec(text)?.[0].replace(' ', '');
     for (const { address } of recipients) {
-      const letter = { to: address, subject, text, code };
-      letters.push(letter);
-      onLetter?.(letter);
+      const message = { to: address, subject, text, code };
+      emails.push(message);
+      onEmail?.(message);
     }
-    arrivals.emit('letter');
+    arrivals.emit('message');
   }
 
   const smtp = new SMTPServer({
@@ -34,25 +34,25 @@ export async function startMailCatcher(onLetter?: (letter: Letter) => void) {
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     closeTimeout: 1,
-    onData: (message, { envelope }, done) => void receive(message, envelope.rcptTo).then(() => done(), done),
+    onData: (stream, { envelope }, done) => void receive(stream, envelope.rcptTo).then(() => done(), done),
   });
-  // A sender that hangs up mid-letter reports that itself. Unheard, it would end this process.
+  // A sender that hangs up mid-message reports that itself. Unheard, it would end this process.
   smtp.on('error', () => {});
   const listener = smtp.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 
   return {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
-    letters,
+    emails,
     /** The oldest code for this address that no earlier call has given, waiting for one if need be. */
     async nextCode(email: string) {
       for (;;) {
-        const letter = letters.find((each) => each.to === email && each.code && !read.has(each));
-        if (letter?.code) {
-          read.add(letter);
-          return letter.code;
+        const message = emails.find((each) => each.to === email && each.code && !read.has(each));
+        if (message?.code) {
+          read.add(message);
+          return message.code;
         }
-        await once(arrivals, 'letter');
+        await once(arrivals, 'message');
       }
     },
     close: () => new Promise<void>((resolve) => smtp.close(resolve)),

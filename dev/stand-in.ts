@@ -1,8 +1,8 @@
-import type { Store } from '@floodlit/server/database/store';
+import type { Store } from '@floodlit/server/platform/database/store';
 import { createServer } from '@floodlit/server/server';
-import { readSettings } from '@floodlit/server/settings';
+import { readSettings } from '@floodlit/server/platform/settings';
 import { builtSites, SAMPLE_ENVIRONMENT, type Environment } from './environment';
-import { startMailCatcher, type Letter } from './mail-catcher';
+import { startMailCatcher, type EmailMessage } from './mail-catcher';
 import { openPglite } from './pglite';
 import { seedLeague, type SeedOptions } from './sample/seed';
 
@@ -13,19 +13,13 @@ export interface StandInOptions extends Omit<SeedOptions, 'timeZone'> {
   store?: Store;
   /** Replaces the sample's settings. */
   env?: Environment;
-  onLetter?: (letter: Letter) => void;
+  onEmail?: (message: EmailMessage) => void;
 }
 
 /** Starts the real server on the sample league, with a mail catcher for its SMTP server. */
-export async function startStandIn({
-  port = 0,
-  store: given,
-  env,
-  onLetter,
-  ...sample
-}: StandInOptions = {}) {
+export async function startStandIn({ port = 0, store: given, env, onEmail, ...sample }: StandInOptions = {}) {
   const store = given ?? (await openPglite());
-  const mail = await startMailCatcher(onLetter);
+  const mail = await startMailCatcher(onEmail);
   const release = () => Promise.all([mail.close(), given ? undefined : store.close()]);
 
   try {

@@ -5,6 +5,7 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   base: '/console/',
   plugins: [react()],
+  resolve: { alias: { '@': `${import.meta.dirname}/src` } },
   css: { postcss: { plugins: [tailwind()] } },
   build: {
     // The server's Content-Security-Policy admits no font from a data: address.

@@ -15,7 +15,7 @@ const project = (platform) => ({
   roots: ['<rootDir>/src', '<rootDir>/../../dev/app'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
-  moduleNameMapper: { '\\.css$': '<rootDir>/nativewind-env.d.ts' },
+  moduleNameMapper: { '\\.css$': '<rootDir>/nativewind-env.d.ts', '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED.join('|')})`,
     '/node_modules/react-native-reanimated/plugin/',

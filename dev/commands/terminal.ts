@@ -31,7 +31,7 @@ export async function presentStandIn({ env, ...options }: StandInOptions) {
   const standIn = await startStandIn({
     ...options,
     env: { TIME_ZONE: new Intl.DateTimeFormat().resolvedOptions().timeZone, LOG_LEVEL: 'warn', ...env },
-    onLetter: ({ to, subject, code }) => console.log(`Mail to ${to}: ${code ? `code ${code}` : subject}`),
+    onEmail: ({ to, subject, code }) => console.log(`Mail to ${to}: ${code ? `code ${code}` : subject}`),
   });
   const { url } = standIn;
   const sites = Object.keys(builtSites());

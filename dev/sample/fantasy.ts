@@ -13,7 +13,7 @@ import {
   type Entry,
   type Terms,
 } from '@floodlit/league/fantasy';
-import { partsIn } from '@floodlit/league/stats';
+import { playerStatsIn } from '@floodlit/league/stats';
 import { surnameOf } from '@floodlit/league/timeline';
 import { groupBy, keyBy, memoize } from 'es-toolkit';
 import { createChance, sampleId, type Chance } from './chance';
@@ -46,8 +46,11 @@ function termsByWeek(league: SampleLeague): Terms[] {
     .filter(({ status }) => status === 'signed')
     .map((row) => {
       const match = { ...row, rev: 0, events: events[row.id] ?? [] };
-      const parts = partsIn({ match, lineups: lineups[row.id] ?? [], substitutions: [] }, positionOf);
-      return { match, hauls: haulsOf(parts, positionOf) };
+      const statsByPlayer = playerStatsIn(
+        { match, lineups: lineups[row.id] ?? [], substitutions: [] },
+        positionOf,
+      );
+      return { match, hauls: haulsOf(statsByPlayer, positionOf) };
     });
   const outings = memoize((id: string) => outingsOf(players[id] ?? { id, clubId: null }, signed));
   const starting = keyBy(inventPrices(league), ({ memberId }) => memberId);
@@ -78,7 +81,7 @@ export function inventTeams(league: SampleLeague, owners: Pick<Member, 'id' | 'n
     for (;;) {
       const players = SHAPE.map((_, place) => (place === 0 ? captainId : anyoneFor(chance, place)));
       const ruling = enterGame({ players, captainId }, terms);
-      if (!ruling.foul) return ruling.entry;
+      if (!ruling.problem) return ruling.entry;
     }
   }
 
@@ -93,7 +96,7 @@ export function inventTeams(league: SampleLeague, owners: Pick<Member, 'id' | 'n
       .slice(first, first + count)
       .map(([place, outId]) => ({ outId, inId: anyoneFor(chance, place) }));
     const ruling = changeEntry(entry, { transfers, chip }, terms);
-    return ruling.foul ? entry : ruling.entry;
+    return ruling.problem ? entry : ruling.entry;
   }
 
   return owners.map((owner) => {

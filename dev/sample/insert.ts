@@ -1,7 +1,7 @@
 import type { Member } from '@floodlit/league/accounts';
-import { hashPassword } from '@floodlit/server/accounts/passwords';
-import { members, passwords } from '@floodlit/server/accounts/tables';
-import type { Database } from '@floodlit/server/database/store';
+import { hashPassword } from '@floodlit/server/features/accounts/passwords';
+import { members, passwords } from '@floodlit/server/records/members/tables';
+import type { Database } from '@floodlit/server/platform/database/store';
 import type { PgInsertValue, PgTable } from 'drizzle-orm/pg-core';
 import { chunk, memoize } from 'es-toolkit';
 import logins from '../logins.json' with { type: 'json' };

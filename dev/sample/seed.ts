@@ -1,6 +1,6 @@
-import { members } from '@floodlit/server/accounts/tables';
-import type { Database } from '@floodlit/server/database/store';
-import { seasons } from '@floodlit/server/seasons/tables';
+import { members } from '@floodlit/server/records/members/tables';
+import type { Database } from '@floodlit/server/platform/database/store';
+import { seasons } from '@floodlit/server/records/seasons/tables';
 import { sql } from 'drizzle-orm';
 import { modulesIn } from '../discover';
 import { fromRoot } from '../paths';

@@ -1,5 +1,5 @@
 import { alertRoutes } from '@floodlit/league/alerts';
-import { pushTokens } from '@floodlit/server/alerts/tables';
+import { pushTokens } from '@floodlit/server/features/alerts/tables';
 import { banner, button, expect, score, setVisibility, socketIsLive, test } from './support';
 import { alertBanners, toggle } from './support/membership';
 

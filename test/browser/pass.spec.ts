@@ -1,4 +1,4 @@
-import { members } from '@floodlit/server/accounts/tables';
+import { members } from '@floodlit/server/records/members/tables';
 import { addDays } from 'date-fns/addDays';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';

@@ -1,13 +1,13 @@
 import { signInAs } from '@floodlit/dev/sign-in';
 import { startStandIn, type StandIn } from '@floodlit/dev/stand-in';
 import { involves } from '@floodlit/league/matches';
-import { members } from '@floodlit/server/accounts/tables';
-import { clubs } from '@floodlit/server/clubs/tables';
-import type { Database } from '@floodlit/server/database/store';
-import { events } from '@floodlit/server/events/tables';
-import { fantasyTeams } from '@floodlit/server/fantasy/tables';
-import { matches } from '@floodlit/server/matches/tables';
-import { signoffs } from '@floodlit/server/team/tables';
+import { members } from '@floodlit/server/records/members/tables';
+import { clubs } from '@floodlit/server/records/clubs/tables';
+import type { Database } from '@floodlit/server/platform/database/store';
+import { events } from '@floodlit/server/features/events/tables';
+import { fantasyTeams } from '@floodlit/server/features/fantasy/tables';
+import { matches } from '@floodlit/server/records/matches/tables';
+import { signoffs } from '@floodlit/server/features/team/tables';
 import { eq, sql } from 'drizzle-orm';
 import { openDesk } from '../support/desk';
 

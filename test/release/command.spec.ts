@@ -1,7 +1,7 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { MANIFEST } from '@floodlit/server/package/contents';
-import { SETTING_NAMES } from '@floodlit/server/settings';
+import { MANIFEST } from '@floodlit/server/platform/package';
+import { SETTING_NAMES } from '@floodlit/server/platform/settings';
 import { expect } from '@playwright/test';
 import { runSql } from '../support/postgres';
 import { test } from './fixtures';

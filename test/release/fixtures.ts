@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startMailCatcher } from '@floodlit/dev/mail-catcher';
 import { fromRoot } from '@floodlit/dev/paths';
-import { MANIFEST } from '@floodlit/server/package/contents';
+import { MANIFEST } from '@floodlit/server/platform/package';
 import { test as base, expect } from '@playwright/test';
 import { execa } from 'execa';
 import getPort from 'get-port';

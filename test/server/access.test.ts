@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
-import { members } from '@floodlit/server/accounts/tables';
+import { members } from '@floodlit/server/records/members/tables';
 import { ne } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { test } from './support';

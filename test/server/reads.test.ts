@@ -3,7 +3,7 @@ import { clubRoutes } from '@floodlit/league/clubs';
 import { deskRoutes } from '@floodlit/league/desk';
 import { healthRoutes } from '@floodlit/league/health';
 import { matchRoutes } from '@floodlit/league/matches';
-import { seasons } from '@floodlit/server/seasons/tables';
+import { seasons } from '@floodlit/server/records/seasons/tables';
 import { expect } from 'vitest';
 import { test } from './support';
 

@@ -1,6 +1,6 @@
 import { deskRoutes } from '@floodlit/league/desk';
 import { tableRoutes } from '@floodlit/league/table';
-import { seasons } from '@floodlit/server/seasons/tables';
+import { seasons } from '@floodlit/server/records/seasons/tables';
 import { expect } from 'vitest';
 import { test } from './support';
 

@@ -1,4 +1,4 @@
-import type { Database } from '@floodlit/server/database/store';
+import type { Database } from '@floodlit/server/platform/database/store';
 import { sql } from 'drizzle-orm';
 
 const TRUNCATE_ALL = sql`do $$ begin execute (

@@ -9,7 +9,7 @@ import { account } from './state';
 
 const PREFS = { ...Object.fromEntries(AlertKind.options.map((kind) => [kind, false])), pushToken: null };
 
-/** Long enough for the errands that follow the first paint. */
+/** Long enough for the background tasks that follow the first paint. */
 const rest = () => settle(300);
 
 async function openAndRest(path) {

@@ -3,7 +3,7 @@ import { readFileSync, rmSync } from 'node:fs';
 import { build } from 'esbuild';
 import listLicences from 'esbuild-plugin-license';
 
-// As deep as src/database and src/package, whose paths to the package's other files therefore hold.
+// As deep as src/platform/package.ts, whose paths to the package's other files therefore hold.
 const outdir = 'apps/server/dist/bin';
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));

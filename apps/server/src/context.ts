@@ -1,14 +1,14 @@
 import type { FastifyInstance } from 'fastify';
-import { trackBackgroundWork } from './background';
-import { followChanges } from './changes/changes';
-import { trackTopics } from './changes/derived';
-import type { Store } from './database/store';
-import { createRouting } from './http/routing';
-import { Audience } from './live/audience';
-import { createMatchEditor } from './matches/editor';
-import { identifyCallers } from './sessions/callers';
-import { createTokens } from './sessions/tokens';
-import type { Settings } from './settings';
+import { trackBackgroundWork } from './platform/jobs/background';
+import { followChanges } from './platform/changes/changes';
+import { trackTopics } from './platform/changes/derived';
+import type { Store } from './platform/database/store';
+import { createRouting } from './platform/http/routing';
+import { Audience } from './features/live/audience';
+import { createMatchEditor } from './records/matches/editing';
+import { identifyCallers } from './platform/sessions/callers';
+import { createTokens } from './platform/sessions/tokens';
+import type { Settings } from './platform/settings';
 
 /** What every resource is given to build its routes with. */
 export async function createContext(app: FastifyInstance, store: Store, settings: Settings) {

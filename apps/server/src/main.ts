@@ -3,8 +3,8 @@ import { program } from 'commander';
 import { appointAdmin } from './commands/admin';
 import { describeFailure } from './commands/failure';
 import { serve } from './commands/serve';
-import { MANIFEST } from './package/contents';
-import { readSettings, SETTING_NAMES } from './settings';
+import { MANIFEST } from './platform/package';
+import { readSettings, SETTING_NAMES } from './platform/settings';
 
 const SETTINGS_HELP = [
   "\nSettings, from the environment (see this package's docs/running-a-league.md):",

@@ -1,7 +1,7 @@
-import { clubs } from '@floodlit/server/clubs/tables';
-import type { Database } from '@floodlit/server/database/store';
-import { lineups } from '@floodlit/server/lineups/tables';
-import { matches, matchEvents } from '@floodlit/server/matches/tables';
+import { clubs } from '@floodlit/server/records/clubs/tables';
+import type { Database } from '@floodlit/server/platform/database/store';
+import { lineups } from '@floodlit/server/records/matches/lineupTables';
+import { matches, matchEvents } from '@floodlit/server/records/matches/tables';
 import { insertMembers, insertRows } from '../insert';
 import type { SampleLeague } from '../league';
 

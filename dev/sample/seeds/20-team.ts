@@ -1,8 +1,8 @@
 import type { Player } from '@floodlit/league/accounts';
 import { involves } from '@floodlit/league/matches';
 import type { AvailabilityState } from '@floodlit/league/team';
-import type { Database } from '@floodlit/server/database/store';
-import { availability, signoffs } from '@floodlit/server/team/tables';
+import type { Database } from '@floodlit/server/platform/database/store';
+import { availability, signoffs } from '@floodlit/server/features/team/tables';
 import { addMinutes } from 'date-fns/addMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
 import { createChance } from '../chance';

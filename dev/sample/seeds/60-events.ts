@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
-import type { Database } from '@floodlit/server/database/store';
-import { events, rsvps } from '@floodlit/server/events/tables';
+import type { Database } from '@floodlit/server/platform/database/store';
+import { events, rsvps } from '@floodlit/server/features/events/tables';
 import { addWeeks } from 'date-fns/addWeeks';
 import { nextDay } from 'date-fns/nextDay';
 import { set } from 'date-fns/set';

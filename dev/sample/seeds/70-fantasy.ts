@@ -1,10 +1,10 @@
-import type { Database } from '@floodlit/server/database/store';
+import type { Database } from '@floodlit/server/platform/database/store';
 import {
   fantasySquads,
   fantasyTeams,
   fantasyTransfers,
   startingPrices,
-} from '@floodlit/server/fantasy/tables';
+} from '@floodlit/server/features/fantasy/tables';
 import { sql, type Table } from 'drizzle-orm';
 import { mapKeys, memoize, snakeCase } from 'es-toolkit';
 import { createChance } from '../chance';

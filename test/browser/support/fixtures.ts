@@ -2,7 +2,7 @@ import type { Api } from '@floodlit/client/http';
 import { openPglite } from '@floodlit/dev/pglite';
 import { signInAs, type Login } from '@floodlit/dev/sign-in';
 import { startStandIn, type StandIn, type StandInOptions } from '@floodlit/dev/stand-in';
-import type { Store } from '@floodlit/server/database/store';
+import type { Store } from '@floodlit/server/platform/database/store';
 import { test as base, expect, type Page } from '@playwright/test';
 import { emptyDatabase } from '../../support/database';
 import { openDesk, type Desk } from '../../support/desk';

@@ -1,6 +1,6 @@
 import { deskRoutes } from '@floodlit/league/desk';
 import { tableRoutes } from '@floodlit/league/table';
-import { matches } from '@floodlit/server/matches/tables';
+import { matches } from '@floodlit/server/records/matches/tables';
 import { button, expect, expectAccessible, score } from '../support';
 import { choice, onBench, onPitch, ownTableRow, says, sentOff, tapSwap, test } from './support';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@floodlit/league/accounts';
 import { clubRoutes } from '@floodlit/league/clubs';
 import { CLOSE_CODES } from '@floodlit/league/live';
-import { members } from '@floodlit/server/accounts/tables';
+import { members } from '@floodlit/server/records/members/tables';
 import { and, eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { test } from '../support';

@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { accountRoutes } from '@floodlit/league/accounts';
 import { CLOSE_CODES } from '@floodlit/league/live';
-import { passwords, resetCodes } from '@floodlit/server/accounts/tables';
-import { sessions } from '@floodlit/server/sessions/tables';
+import { passwords, resetCodes } from '@floodlit/server/records/members/tables';
+import { sessions } from '@floodlit/server/records/members/sessionTables';
 import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { ago, callerAt, PASSWORD, statusCounts, test, together } from '../support';
@@ -24,7 +24,7 @@ async function codeFor(server, mail, member) {
 test('an e-mailed code sets a new password and signs in', async ({ server, mail, league: { member } }) => {
   await ask(server, { email: ` ${member.email.toUpperCase()} ` });
   const code = await mail.nextCode(member.email);
-  expect(mail.letters).toMatchObject([
+  expect(mail.emails).toMatchObject([
     { subject: 'Your Floodlit code', text: expect.stringContaining('15 minutes') },
   ]);
 
@@ -89,7 +89,7 @@ test('an unknown address gets the same answers, and no mail', async ({
   const wrong = otherThan(await mail.nextCode(member.email));
   expect(await confirm(server, stranger, wrong)).toEqual(await confirm(server, member, wrong));
   await server.app.close();
-  expect(mail.letters).toMatchObject([{ to: member.email }]);
+  expect(mail.emails).toMatchObject([{ to: member.email }]);
 });
 
 test('the answer does not wait for the mail server', async ({ startServer, league }) => {
@@ -160,18 +160,18 @@ test('an account gets three codes an hour, however many are asked for at once', 
   league,
   db,
 }) => {
-  async function lettersAfterBurst() {
+  async function emailsAfterBurst() {
     const server = await startServer();
     expect(statusCounts(await together(12, () => ask(server, league.member)))).toEqual({ 200: 12 });
     // A closing server first sends its mail.
     await server.app.close();
-    return mail.letters.length;
+    return mail.emails.length;
   }
-  expect(await lettersAfterBurst()).toBe(3);
+  expect(await emailsAfterBurst()).toBe(3);
   await db.update(resetCodes).set({ createdAt: ago({ minutes: 58 }) });
-  expect(await lettersAfterBurst()).toBe(3);
+  expect(await emailsAfterBurst()).toBe(3);
   await db.update(resetCodes).set({ createdAt: ago({ minutes: 61 }) });
-  expect(await lettersAfterBurst()).toBe(6);
+  expect(await emailsAfterBurst()).toBe(6);
 });
 
 test('the database holds neither the code nor the password', async ({ server, mail, league, db }) => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { deskRoutes } from '@floodlit/league/desk';
-import { members } from '@floodlit/server/accounts/tables';
-import { matches } from '@floodlit/server/matches/tables';
+import { members } from '@floodlit/server/records/members/tables';
+import { matches } from '@floodlit/server/records/matches/tables';
 import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
 import { leavingUnchanged, test, together } from '../support';

@@ -1,6 +1,6 @@
 import { deskRoutes } from '@floodlit/league/desk';
 import { clockMinute } from '@floodlit/league/matches';
-import { matches } from '@floodlit/server/matches/tables';
+import { matches } from '@floodlit/server/records/matches/tables';
 import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
 import { ago, leavingUnchanged, openDesk, statusCounts, test, together } from '../support';

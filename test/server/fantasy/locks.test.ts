@@ -1,6 +1,6 @@
 import { deskRoutes } from '@floodlit/league/desk';
 import { fantasyRoutes } from '@floodlit/league/fantasy';
-import { matches } from '@floodlit/server/matches/tables';
+import { matches } from '@floodlit/server/records/matches/tables';
 import { addMinutes } from 'date-fns/addMinutes';
 import { addWeeks } from 'date-fns/addWeeks';
 import { expect } from 'vitest';

@@ -1,7 +1,7 @@
 import { createChance } from '@floodlit/dev/sample/chance';
 import { FantasyChip, fantasyRoutes, totalPoints } from '@floodlit/league/fantasy';
 import { officeRoutes } from '@floodlit/league/office';
-import { startingPrices } from '@floodlit/server/fantasy/tables';
+import { startingPrices } from '@floodlit/server/features/fantasy/tables';
 import { addWeeks } from 'date-fns/addWeeks';
 import { expect } from 'vitest';
 import { test } from './game';

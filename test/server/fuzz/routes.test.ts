@@ -5,7 +5,7 @@ import { fantasyRoutes } from '@floodlit/league/fantasy';
 import { MAX_IMPORT_BYTES } from '@floodlit/league/imports';
 import { matchRoutes, scoreOf } from '@floodlit/league/matches';
 import { teamRoutes } from '@floodlit/league/team';
-import { events } from '@floodlit/server/events/tables';
+import { events } from '@floodlit/server/features/events/tables';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { ago, test as base } from '../support';

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { createServer } from '@floodlit/server/server';
-import { readSettings } from '@floodlit/server/settings';
+import { readSettings } from '@floodlit/server/platform/settings';
 import { expect } from 'vitest';
 import { test as base } from '../support';
 import { ENVIRONMENT } from '../support/environment';

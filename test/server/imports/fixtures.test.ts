@@ -1,7 +1,7 @@
 import { deskRoutes } from '@floodlit/league/desk';
 import { matchRoutes } from '@floodlit/league/matches';
 import { tableRoutes } from '@floodlit/league/table';
-import { fantasyLocks } from '@floodlit/server/fantasy/tables';
+import { fantasyLocks } from '@floodlit/server/features/fantasy/tables';
 import { expect } from 'vitest';
 import { FIXTURES, test } from './support';
 

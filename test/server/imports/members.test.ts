@@ -2,7 +2,7 @@ import { accountRoutes } from '@floodlit/league/accounts';
 import { clubRoutes } from '@floodlit/league/clubs';
 import { CLOSE_CODES } from '@floodlit/league/live';
 import { officeRoutes } from '@floodlit/league/office';
-import { startingPrices } from '@floodlit/server/fantasy/tables';
+import { startingPrices } from '@floodlit/server/features/fantasy/tables';
 import { expect } from 'vitest';
 import { MEMBERS, test } from './support';
 

@@ -3,7 +3,7 @@ import { fromRoot } from '@floodlit/dev/paths';
 import { accountRoutes } from '@floodlit/league/accounts';
 import { AlertKind, alertRoutes } from '@floodlit/league/alerts';
 import { deskRoutes } from '@floodlit/league/desk';
-import { alerts, pushTokens } from '@floodlit/server/alerts/tables';
+import { alerts, pushTokens } from '@floodlit/server/features/alerts/tables';
 import { expect } from 'vitest';
 import { ago, openDesk, openSocket, skipAhead, test, together } from '../support';
 import { alertsOn, listening, prefsWith } from './support';

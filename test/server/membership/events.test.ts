@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { eventRoutes } from '@floodlit/league/events';
-import { sessions } from '@floodlit/server/sessions/tables';
-import { createTokens } from '@floodlit/server/sessions/tokens';
-import { readSettings } from '@floodlit/server/settings';
+import { sessions } from '@floodlit/server/records/members/sessionTables';
+import { createTokens } from '@floodlit/server/platform/sessions/tokens';
+import { readSettings } from '@floodlit/server/platform/settings';
 import { expect } from 'vitest';
 import { ago, callerAt, statusCounts, test, together } from '../support';
 import { ENVIRONMENT } from '../support/environment';

@@ -2,7 +2,7 @@ import { accountRoutes } from '@floodlit/league/accounts';
 import { deskRoutes } from '@floodlit/league/desk';
 import { matchRoutes } from '@floodlit/league/matches';
 import { officeRoutes } from '@floodlit/league/office';
-import { fantasyTeams } from '@floodlit/server/fantasy/tables';
+import { fantasyTeams } from '@floodlit/server/features/fantasy/tables';
 import { expect } from 'vitest';
 import { SEASON, statusCounts, test, together } from '../support';
 

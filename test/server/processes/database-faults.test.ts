@@ -1,8 +1,8 @@
 import { accountRoutes } from '@floodlit/league/accounts';
 import { CLOSE_CODES } from '@floodlit/league/live';
 import { matchRoutes } from '@floodlit/league/matches';
-import { openPostgres } from '@floodlit/server/database/postgres';
-import { matches } from '@floodlit/server/matches/tables';
+import { openPostgres } from '@floodlit/server/platform/database/postgres';
+import { matches } from '@floodlit/server/records/matches/tables';
 import pg from 'pg';
 import { expect, onTestFinished } from 'vitest';
 import { runSql, startPostgres } from '../../support/postgres';

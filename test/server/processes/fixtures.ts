@@ -1,6 +1,6 @@
 import { fromRoot } from '@floodlit/dev/paths';
 import { healthRoutes } from '@floodlit/league/health';
-import { openPostgres } from '@floodlit/server/database/postgres';
+import { openPostgres } from '@floodlit/server/platform/database/postgres';
 import { execaNode } from 'execa';
 import { expect, inject, onTestFinished } from 'vitest';
 import { openDesk, type Desk } from '../../support/desk';

@@ -1,4 +1,4 @@
-import { openPostgres } from '@floodlit/server/database/postgres';
+import { openPostgres } from '@floodlit/server/platform/database/postgres';
 import { sql } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { touchlineAt } from '../../support/touchline';

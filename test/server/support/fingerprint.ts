@@ -1,4 +1,4 @@
-import type { Database } from '@floodlit/server/database/store';
+import type { Database } from '@floodlit/server/platform/database/store';
 import { sql } from 'drizzle-orm';
 
 /** Gives a function that digests each table's rows, to show that something changed none of them. */

@@ -1,6 +1,6 @@
 import { startMailCatcher } from '@floodlit/dev/mail-catcher';
 import { createServer } from '@floodlit/server/server';
-import { readSettings } from '@floodlit/server/settings';
+import { readSettings } from '@floodlit/server/platform/settings';
 import { test as base, inject } from 'vitest';
 import { ago, openDesk } from '../../support/desk';
 import { serverAt } from './caller';

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { hashPassword } from '@floodlit/server/accounts/passwords';
-import { members, passwords } from '@floodlit/server/accounts/tables';
-import { clubs } from '@floodlit/server/clubs/tables';
-import type { Database } from '@floodlit/server/database/store';
-import { lineups } from '@floodlit/server/lineups/tables';
-import { matches, matchEvents } from '@floodlit/server/matches/tables';
-import { seasons } from '@floodlit/server/seasons/tables';
+import { hashPassword } from '@floodlit/server/features/accounts/passwords';
+import { members, passwords } from '@floodlit/server/records/members/tables';
+import { clubs } from '@floodlit/server/records/clubs/tables';
+import type { Database } from '@floodlit/server/platform/database/store';
+import { lineups } from '@floodlit/server/records/matches/lineupTables';
+import { matches, matchEvents } from '@floodlit/server/records/matches/tables';
+import { seasons } from '@floodlit/server/records/seasons/tables';
 import { addDays } from 'date-fns/addDays';
 import { eq } from 'drizzle-orm';
 import { ago } from '../../support/desk';

@@ -1,6 +1,6 @@
 import { openPglite } from '@floodlit/dev/pglite';
-import { openPostgres } from '@floodlit/server/database/postgres';
-import type { Store } from '@floodlit/server/database/store';
+import { openPostgres } from '@floodlit/server/platform/database/postgres';
+import type { Store } from '@floodlit/server/platform/database/store';
 import { inject } from 'vitest';
 import { emptyDatabase } from '../../support/database';
 import { createDatabase } from '../../support/postgres';

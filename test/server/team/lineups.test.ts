@@ -1,8 +1,8 @@
 import { dueRoutes } from '@floodlit/league/due';
 import { matchRoutes } from '@floodlit/league/matches';
 import { inboxRoutes, teamRoutes } from '@floodlit/league/team';
-import { members } from '@floodlit/server/accounts/tables';
-import { seasons } from '@floodlit/server/seasons/tables';
+import { members } from '@floodlit/server/records/members/tables';
+import { seasons } from '@floodlit/server/records/seasons/tables';
 import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { idsOf } from '../../support/touchline';

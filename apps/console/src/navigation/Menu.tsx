@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import { IoCalendarOutline, IoFileTrayOutline, IoShieldOutline, IoStopwatchOutline } from 'react-icons/io5';
 import { Link, useLocation } from 'wouter';
-import { InboxCount } from '../features/inbox';
-import { Wordmark } from '../shared/ui';
+import { InboxCount } from '@/features/inbox';
+import { Wordmark } from '@/shared/ui';
 
 function Item({
   href,

@@ -1,15 +1,15 @@
 import { useLayoutEffect } from 'react';
 import { IoCloudOfflineOutline } from 'react-icons/io5';
 import { Redirect, Route, Switch, useLocation } from 'wouter';
-import { ClubsPage } from '../features/clubs';
-import { DeskPage, MatchesPage, MatchPage, Unsaved } from '../features/desk';
-import { EventsPage } from '../features/events';
-import { ImportPage } from '../features/import';
-import { InboxPage } from '../features/inbox';
-import { LeaguePage } from '../features/league';
-import { MembersPage } from '../features/members';
-import { CrashGuard, Toast } from '../shared/ui';
-import { useIsCutOff } from '../state';
+import { ClubsPage } from '@/features/clubs';
+import { DeskPage, MatchesPage, MatchPage, Unsaved } from '@/features/desk';
+import { EventsPage } from '@/features/events';
+import { ImportPage } from '@/features/import';
+import { InboxPage } from '@/features/inbox';
+import { LeaguePage } from '@/features/league';
+import { MembersPage } from '@/features/members';
+import { CrashGuard, Toast } from '@/shared/ui';
+import { useIsCutOff } from '@/state';
 import { Menu } from './Menu';
 
 function CutOffBanner() {

@@ -1,6 +1,6 @@
 import { clearInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
-import { Banners } from '../features/alerts/Banners';
+import { Banners } from '@/features/alerts/Banners';
 import { STACKED } from './screens';
 import { Stack } from './Stack';
 import { tabsScreen } from './Tabs';

@@ -1,7 +1,7 @@
 import { DarkTheme, NavigationContainer, type DocumentTitleOptions } from '@react-navigation/native';
 import { colors } from '@floodlit/client/theme';
 import { pendingScreen, signedOutScreens } from './areas/entrance';
-import { Errands } from './Errands';
+import { BackgroundTasks } from './BackgroundTasks';
 import { linking } from './links';
 import { MemberScreens } from './MemberScreens';
 import { Preloader } from './Preloader';
@@ -29,7 +29,7 @@ export function Navigation({ phase }: { phase: 'signedOut' | 'pending' | 'approv
       {phase === 'approved' && <MemberScreens />}
       {phase === 'approved' && (
         <Preloader>
-          <Errands />
+          <BackgroundTasks />
         </Preloader>
       )}
     </NavigationContainer>

@@ -1,7 +1,7 @@
 import { useIsFetching } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
-import { preloadLazyParts } from '../shared/lazily';
-import { keepAppOffline } from '../shared/offlineApp';
+import { preloadLazyParts } from '@/shared/lazily';
+import { keepAppOffline } from '@/shared/offlineApp';
 
 const QUIET_MS = 500;
 

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ScreenDefinition } from '../shared/routing';
+import type { ScreenDefinition } from '@/shared/routing';
 
 const { Navigator, Screen } = createNativeStackNavigator();
 

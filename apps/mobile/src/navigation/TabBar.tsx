@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RAISED_TAB_OVERHANG } from '../shared/frame';
-import type { ScreenDefinition } from '../shared/routing';
-import { Icon, Text, Touchable, type IconName } from '../shared/ui';
+import { RAISED_TAB_OVERHANG } from '@/shared/frame';
+import type { ScreenDefinition } from '@/shared/routing';
+import { Icon, Text, Touchable, type IconName } from '@/shared/ui';
 
 export interface Tab {
   screen: ScreenDefinition;

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { defineScreen } from '../shared/routing';
+import { defineScreen } from '@/shared/routing';
 import { TABS } from './screens';
 import { TabBar } from './TabBar';
 

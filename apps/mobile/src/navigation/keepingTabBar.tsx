@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ScreenDefinition } from '../shared/routing';
+import type { ScreenDefinition } from '@/shared/routing';
 import { TabBar, type Tab } from './TabBar';
 
 /**

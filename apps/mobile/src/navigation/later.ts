@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import { lazily } from '../shared/lazily';
+import { lazily } from '@/shared/lazily';
 import type * as laterFeatures from './laterFeatures';
 
 type Exports = typeof laterFeatures;

@@ -1,7 +1,7 @@
 import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL, getLinkingURL } from 'expo-linking';
 import { Platform } from 'react-native';
-import type { ScreenDefinition, ScreenParams } from '../shared/routing';
+import type { ScreenDefinition, ScreenParams } from '@/shared/routing';
 import { STACKED, TABS } from './screens';
 
 const pathsOf = (screens: ScreenDefinition[]) =>

@@ -1,6 +1,6 @@
-import { homeScreen } from '../features/home';
-import { matchScreen } from '../features/match';
-import type { ScreenDefinition } from '../shared/routing';
+import { homeScreen } from '@/features/home';
+import { matchScreen } from '@/features/match';
+import type { ScreenDefinition } from '@/shared/routing';
 import { fantasyScreens } from './areas/fantasy';
 import { fixturesScreen, leagueScreens, tableScreen } from './areas/league';
 import { eventsScreen, passScreen, settingsScreen } from './areas/membership';

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { MemberEntry } from '@floodlit/league/office';
 import { eq } from 'drizzle-orm';
-import { editMember } from '../accounts/editor';
-import { members } from '../accounts/tables';
-import { followChanges } from '../changes/changes';
-import { saveMember } from '../office/members';
-import { writeInTurn } from '../office/turns';
-import { openFirstSeason } from '../seasons/current';
-import type { Settings } from '../settings';
+import { editMember } from '../records/members/editing';
+import { members } from '../records/members/tables';
+import { followChanges } from '../platform/changes/changes';
+import { saveMember } from '../features/office/members';
+import { writeInTurn } from '../features/office/turns';
+import { openFirstSeason } from '../records/seasons/reading';
+import type { Settings } from '../platform/settings';
 import { openDatabase } from './failure';
 
 const ADMIN = { role: 'admin', status: 'approved' } as const;

@@ -1,7 +1,7 @@
 import { ZodError } from 'zod';
-import { withoutParameters } from '../database/errors';
-import { openPostgres } from '../database/postgres';
-import type { Settings } from '../settings';
+import { withoutParameters } from '../platform/database/errors';
+import { openPostgres } from '../platform/database/postgres';
+import type { Settings } from '../platform/settings';
 
 /** An error as a line for the terminal. */
 export function describeFailure(error: unknown): string {

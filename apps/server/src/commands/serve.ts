@@ -1,6 +1,6 @@
-import { RELEASE_SITES } from '../package/contents';
+import { RELEASE_SITES } from '../platform/package';
 import { createServer } from '../server';
-import type { Settings } from '../settings';
+import type { Settings } from '../platform/settings';
 import { blame, openDatabase } from './failure';
 
 const nextStopSignal = () =>

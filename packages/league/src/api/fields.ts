@@ -38,3 +38,6 @@ export const Done = z.object({ ok: z.literal(true) });
 /** Every refusal has this shape, and its message is fit to show a member. */
 export const ErrorAnswer = z.object({ code: z.string(), message: z.string() });
 export type ErrorAnswer = z.infer<typeof ErrorAnswer>;
+
+/** A rule that a change would break. The server refuses with it, and a form shows it before sending. */
+export type Problem = ErrorAnswer;

@@ -1,3 +1,4 @@
+import type { Problem } from '../api';
 import { CHIP_NAMES, type FantasyChip } from './chips';
 import type { FirstPick, TeamChange } from './contract';
 import {
@@ -12,7 +13,7 @@ import {
   type Squad,
 } from './entry';
 import type { Round } from './rounds';
-import { selectionFoul, type Foul } from './selection';
+import { selectionProblem } from './selection';
 
 const MAX_WEEKLY_TRANSFERS = 200;
 
@@ -25,9 +26,9 @@ export interface Terms {
   isForSale: (playerId: string) => boolean;
 }
 
-export type Ruling = { foul: Foul } | { foul?: never; entry: Entry };
+export type Ruling = { problem: Problem } | { problem?: never; entry: Entry };
 
-const refuse = (code: string, message: string) => ({ foul: { code, message } });
+const refuse = (code: string, message: string) => ({ problem: { code, message } });
 
 const NOT_FOR_SALE = refuse('not_for_sale', "One of these players isn't in the league. Pick another.");
 
@@ -55,8 +56,8 @@ export function enterGame(
   const paidTenths = players.map((id) => terms.priceOf(id) ?? 0);
   const bankTenths = paidTenths.reduce((left, paid) => left - paid, terms.budgetTenths);
   const squad = { week: terms.round.week, players, paidTenths, captainId, bankTenths, chip: null };
-  const foul = selectionFoul(squad, terms.squadSize);
-  return foul ? { foul } : { entry: { squads: [squad], deals: [] } };
+  const problem = selectionProblem(squad, terms.squadSize);
+  return problem ? { problem } : { entry: { squads: [squad], deals: [] } };
 }
 
 function afterDeal(squad: Squad, { outId, inId, soldTenths, paidTenths }: Deal): Squad {
@@ -100,7 +101,7 @@ export function changeEntry(
 
   const chosen = { captainId: captainId ?? before.captainId, chip: chip ?? before.chip };
   const squad = { ...deals.reduce(afterDeal, before), ...chosen };
-  const foul = selectionFoul(squad, squadSize);
+  const problem = selectionProblem(squad, squadSize);
   const earlier = entry.squads.filter(({ week }) => week < squad.week);
-  return foul ? { foul } : { entry: { squads: [...earlier, squad], deals: allDeals } };
+  return problem ? { problem } : { entry: { squads: [...earlier, squad], deals: allDeals } };
 }

@@ -21,6 +21,6 @@ it.each([
   ['a yellow', 'FWD', { yellows: 1 }, 1],
   ['a red, which replaces the yellow', 'FWD', { yellows: 1, red: true }, -1],
   ['two own goals', 'DEF', { ownGoals: 2 }, -2],
-])('scores %s', (_, position, part, points) => {
-  expect(totalPoints(pointsLines({ ...PLAYED, ...part }, position))).toBe(points);
+])('scores %s', (_, position, stats, points) => {
+  expect(totalPoints(pointsLines({ ...PLAYED, ...stats }, position))).toBe(points);
 });

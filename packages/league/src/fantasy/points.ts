@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Position } from '../accounts';
-import type { Part } from '../stats';
+import type { PlayerStats } from '../stats';
 
 export const Deed = z.enum(['appearance', 'goal', 'assist', 'cleanSheet', 'yellow', 'red', 'ownGoal']);
 export type Deed = z.infer<typeof Deed>;
@@ -13,15 +13,15 @@ export const GOAL_POINTS: Record<Position, number> = { GK: 6, DEF: 6, MID: 5, FW
 export const DEED_POINTS = { appearance: 2, assist: 3, cleanSheet: 4, yellow: -1, red: -3, ownGoal: -2 };
 
 /** What a player's part in a match earns, deed by deed. */
-export function pointsLines(part: Part, position: Position): PointsLine[] {
+export function pointsLines(stats: PlayerStats, position: Position): PointsLine[] {
   const counts: Record<Deed, number> = {
-    appearance: Number(part.appeared),
-    goal: part.goals,
-    assist: part.assists,
-    cleanSheet: Number(part.cleanSheet),
-    yellow: part.red ? 0 : part.yellows,
-    red: Number(part.red),
-    ownGoal: part.ownGoals,
+    appearance: Number(stats.appeared),
+    goal: stats.goals,
+    assist: stats.assists,
+    cleanSheet: Number(stats.cleanSheet),
+    yellow: stats.red ? 0 : stats.yellows,
+    red: Number(stats.red),
+    ownGoal: stats.ownGoals,
   };
   const worth = (deed: Deed) => (deed === 'goal' ? GOAL_POINTS[position] : DEED_POINTS[deed]);
   return Deed.options
@@ -40,12 +40,15 @@ export interface Haul {
 }
 
 /** By player id. */
-export function haulsOf(parts: Map<string, Part>, positionOf: (id: string) => Position | null | undefined) {
+export function haulsOf(
+  statsByPlayer: Map<string, PlayerStats>,
+  positionOf: (id: string) => Position | null | undefined,
+) {
   const hauls = new Map<string, Haul>();
-  for (const [id, part] of parts) {
+  for (const [id, stats] of statsByPlayer) {
     // A player who has since become a non-playing admin has no position.
-    const lines = pointsLines(part, positionOf(id) ?? 'MID');
-    hauls.set(id, { clubId: part.clubId, lines, points: totalPoints(lines) });
+    const lines = pointsLines(stats, positionOf(id) ?? 'MID');
+    hauls.set(id, { clubId: stats.clubId, lines, points: totalPoints(lines) });
   }
   return hauls;
 }

@@ -117,7 +117,7 @@ function startSeason() {
       const transfers = swaps.map(([place, buy]) => ({ outId: squad.players[place], inId: PLAYERS[buy].id }));
       const captainId = transfers[0]?.inId ?? squad.captainId;
       const ruling = changeEntry(entry, { transfers, chip, captainId }, terms());
-      if (ruling.foul) return ruling.foul.code;
+      if (ruling.problem) return ruling.problem.code;
       entry = ruling.entry;
       for (const { outId, inId } of transfers) {
         open.bank += Math.min(open.paid[outId], priceOf(outId)) - priceOf(inId);

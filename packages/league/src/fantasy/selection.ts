@@ -1,11 +1,6 @@
+import type { Problem } from '../api';
 import { nounFor } from '../plurals';
 import { fromTenths, decimalLabel } from './money';
-
-/** A broken rule, and what to change. */
-export interface Foul {
-  code: string;
-  message: string;
-}
 
 interface Selection {
   players: readonly string[];
@@ -15,7 +10,10 @@ interface Selection {
 
 const morePlayers = (count: number) => `${count} more ${nounFor(count, 'player')}`;
 
-export function selectionFoul({ players, captainId, bankTenths }: Selection, squadSize: number): Foul | null {
+export function selectionProblem(
+  { players, captainId, bankTenths }: Selection,
+  squadSize: number,
+): Problem | null {
   const missing = squadSize - players.length;
   if (new Set(players).size < players.length) {
     return { code: 'duplicate_player', message: 'A player is in the squad twice. Pick each one once.' };

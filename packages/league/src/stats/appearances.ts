@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { Id } from '../api';
 import { byKickoff, opponentOf, Week, type Match } from '../matches';
 import { Outcome, resultFor } from '../table';
-import { Part } from './parts';
+import { PlayerStats } from './playerStats';
 
-/** A player's part in a signed match, with the result as that player's club saw it. */
-export const Appearance = Part.extend({
+/** A player's stats in a signed match, with the result as that player's club saw it. */
+export const Appearance = PlayerStats.extend({
   matchId: Id,
   week: Week,
   opponentId: Id,
@@ -16,20 +16,22 @@ export const Appearance = Part.extend({
 export type Appearance = z.infer<typeof Appearance>;
 
 /** The official record, by player id and newest first. Only signed matches count. */
-export function appearancesIn(played: readonly { match: Match; parts: ReadonlyMap<string, Part> }[]) {
+export function appearancesIn(
+  played: readonly { match: Match; statsByPlayer: ReadonlyMap<string, PlayerStats> }[],
+) {
   const byPlayer = new Map<string, Appearance[]>();
   const signed = played.filter(({ match }) => match.status === 'signed');
-  for (const { match, parts } of signed.sort((a, b) => byKickoff(b.match, a.match))) {
-    for (const part of parts.values()) {
-      if (!part.appeared) continue;
-      const record = byPlayer.get(part.playerId) ?? [];
-      byPlayer.set(part.playerId, record);
+  for (const { match, statsByPlayer } of signed.sort((a, b) => byKickoff(b.match, a.match))) {
+    for (const stats of statsByPlayer.values()) {
+      if (!stats.appeared) continue;
+      const record = byPlayer.get(stats.playerId) ?? [];
+      byPlayer.set(stats.playerId, record);
       record.push({
         matchId: match.id,
         week: match.week,
-        opponentId: opponentOf(match, part.clubId),
-        ...resultFor(match, part.clubId),
-        ...part,
+        opponentId: opponentOf(match, stats.clubId),
+        ...resultFor(match, stats.clubId),
+        ...stats,
       });
     }
   }

@@ -1,4 +1,4 @@
 export * from './appearances';
 export * from './leaders';
-export * from './parts';
+export * from './playerStats';
 export * from './totals';

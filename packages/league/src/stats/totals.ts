@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Part } from './parts';
+import type { PlayerStats } from './playerStats';
 
 export const Totals = z.object({
   appearances: z.int(),
@@ -11,10 +11,10 @@ export const Totals = z.object({
 });
 export type Totals = z.infer<typeof Totals>;
 
-type Counted = Pick<Part, 'appeared' | 'goals' | 'assists' | 'cleanSheet' | 'yellows' | 'red'>;
+type Counted = Pick<PlayerStats, 'appeared' | 'goals' | 'assists' | 'cleanSheet' | 'yellows' | 'red'>;
 
-export function totalsOf(parts: readonly Counted[]): Totals {
-  const sum = (field: keyof Counted) => parts.reduce((total, part) => total + Number(part[field]), 0);
+export function totalsOf(matches: readonly Counted[]): Totals {
+  const sum = (field: keyof Counted) => matches.reduce((total, stats) => total + Number(stats[field]), 0);
   return {
     appearances: sum('appeared'),
     goals: sum('goals'),

@@ -1,13 +1,8 @@
 import type { Player } from '../accounts';
+import type { Problem } from '../api';
 import { nounFor } from '../plurals';
 import type { Selection } from './entries';
 import type { Dugout, PitchRules } from './records';
-
-/** A rule that is broken, in words fit to show a captain. */
-export interface Breach {
-  code: string;
-  message: string;
-}
 
 type Attendance = Pick<Dugout, 'availability' | 'checkIns'>;
 
@@ -38,7 +33,7 @@ export const countWomen = (ids: readonly (string | null)[], players: readonly Pl
 export const quotaLabel = (women: number, { minWomenOnPitch }: PitchRules) =>
   `Women on pitch ${women}/${minWomenOnPitch} required`;
 
-export function quotaBreach({ minWomenOnPitch: least }: PitchRules, detail: string): Breach {
+export function quotaProblem({ minWomenOnPitch: least }: PitchRules, detail: string): Problem {
   return {
     code: 'quota',
     message: `At least ${least} ${nounFor(least, 'woman', 'women')} must be on the pitch. ${detail}`,
@@ -50,7 +45,7 @@ export function lineupProblem(
   { starters, bench }: Pick<Selection, 'starters' | 'bench'>,
   eligible: readonly Player[],
   rules: PitchRules,
-): Breach | null {
+): Problem | null {
   const named = [...starters, ...bench];
   if (new Set(named).size < named.length) {
     return { code: 'duplicate_player', message: 'A lineup can name each player only once.' };
@@ -64,5 +59,5 @@ export function lineupProblem(
     return { code: 'not_eligible', message };
   }
   const women = countWomen(starters, eligible);
-  return women < rules.minWomenOnPitch ? quotaBreach(rules, `This lineup has ${women}.`) : null;
+  return women < rules.minWomenOnPitch ? quotaProblem(rules, `This lineup has ${women}.`) : null;
 }

@@ -1,6 +1,6 @@
+import type { Problem } from '../api';
 import { isOver, isSameScore, scoreText, type Match, type Score, type Stage } from '../matches';
 import type { ResultSignoff } from './records';
-import type { Breach } from './selection';
 
 type Signature = Pick<ResultSignoff, 'clubId' | 'decision'>;
 
@@ -17,7 +17,7 @@ export const signoffOf = <Row extends Signature>(signoffs: readonly Row[], clubI
   signoffs.find((signoff) => signoff.clubId === clubId);
 
 /** Why a captain who saw the score `seen` can't confirm or dispute it, or null. */
-export function signoffProblem(match: Match, seen: Score): Breach | null {
+export function signoffProblem(match: Match, seen: Score): Problem | null {
   if (match.status !== 'fulltime') return { code: 'wrong_status', message: CLOSED[match.status] };
   if (isSameScore(match, seen)) return null;
   return {

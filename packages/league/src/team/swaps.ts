@@ -1,15 +1,8 @@
+import type { Problem } from '../api';
 import { sendingsOff, type MatchEvent } from '../matches';
 import type { Swap } from './entries';
 import type { Dugout } from './records';
-import {
-  availabilityOf,
-  checkInOf,
-  countWomen,
-  currentSquad,
-  isEligible,
-  quotaBreach,
-  type Breach,
-} from './selection';
+import { availabilityOf, checkInOf, countWomen, currentSquad, isEligible, quotaProblem } from './selection';
 
 type Events = readonly Pick<MatchEvent, 'type' | 'playerId'>[];
 
@@ -40,7 +33,7 @@ export function touchlineOf(dugout: Dugout, events: Events) {
 }
 
 /** The first rule that a swap breaks, or null. */
-export function swapProblem(dugout: Dugout, events: Events, { offId, onId }: Swap): Breach | null {
+export function swapProblem(dugout: Dugout, events: Events, { offId, onId }: Swap): Problem | null {
   const { players, rules } = dugout;
   const { onPitch, bench, sentOff } = touchlineOf(dugout, events);
   const about = (id: string, code: string, fact: string) => ({
@@ -57,7 +50,7 @@ export function swapProblem(dugout: Dugout, events: Events, { offId, onId }: Swa
   }
   const women = countWomen([...onPitch.filter((id) => id !== offId), onId], players);
   const breaksQuota = women < rules.minWomenOnPitch && women < countWomen(onPitch, players);
-  return breaksQuota ? quotaBreach(rules, `This swap would leave ${women}.`) : null;
+  return breaksQuota ? quotaProblem(rules, `This swap would leave ${women}.`) : null;
 }
 
 export const reversalOf = ({ offId, onId }: Swap): Swap => ({ offId: onId, onId: offId });

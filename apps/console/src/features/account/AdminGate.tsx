@@ -1,8 +1,8 @@
 import { accountRoutes } from '@floodlit/league/accounts';
 import type { ReactNode } from 'react';
 import { IoLockClosedOutline } from 'react-icons/io5';
-import { Bone, Button, buttonLook, Empty, Loaded } from '../../shared/ui';
-import { AdminContext, api, useAnswer, useLiveFeed, useSignIn } from '../../state';
+import { Bone, Button, buttonLook, Empty, Loaded } from '@/shared/ui';
+import { AdminContext, api, useAnswer, useLiveFeed, useSignIn } from '@/state';
 import { Entrance } from './Entrance';
 import { Porch } from './Porch';
 

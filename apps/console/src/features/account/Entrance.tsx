@@ -2,9 +2,9 @@ import { accountRoutes, CodeRequest, Credentials, PasswordChange } from '@floodl
 import { Form, useFormikContext } from 'formik';
 import { useState, type ReactNode } from 'react';
 import { IoKeypadOutline, IoTimeOutline } from 'react-icons/io5';
-import { EmailField, FormState, SecretField, Submit, TextField } from '../../shared/forms';
-import { Button, Notice } from '../../shared/ui';
-import { api, openSession, useSignIn } from '../../state';
+import { EmailField, FormState, SecretField, Submit, TextField } from '@/shared/forms';
+import { Button, Notice } from '@/shared/ui';
+import { api, openSession, useSignIn } from '@/state';
 
 interface Place {
   step: 'signIn' | 'requestCode' | 'setPassword';

@@ -1,6 +1,6 @@
 import { LIT_PITCH } from '@floodlit/client/drawing';
 import type { ReactNode } from 'react';
-import { Floodlight } from '../../shared/ui';
+import { Floodlight } from '@/shared/ui';
 
 /** The frame of everything that comes before the console itself. */
 export function Porch({ children }: { children: ReactNode }) {

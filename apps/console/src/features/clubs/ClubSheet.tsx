@@ -3,9 +3,9 @@ import { Kit, type Club } from '@floodlit/league/clubs';
 import { ClubEntry, officeRoutes } from '@floodlit/league/office';
 import { useFormikContext } from 'formik';
 import { IoShieldOutline, IoTextOutline } from 'react-icons/io5';
-import { Crest } from '../../shared/football';
-import { ChoiceField, FieldPair, FormSheet, LinkField, TextField, useRecordId } from '../../shared/forms';
-import { save } from '../../state';
+import { Crest } from '@/shared/football';
+import { ChoiceField, FieldPair, FormSheet, LinkField, TextField, useRecordId } from '@/shared/forms';
+import { save } from '@/state';
 
 const FIRST_KIT: Kit = { primary: colors.pitchStripe, secondary: colors.white, pattern: 'sash' };
 

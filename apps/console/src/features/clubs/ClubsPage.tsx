@@ -2,10 +2,10 @@ import type { Member } from '@floodlit/league/accounts';
 import { clubRoutes } from '@floodlit/league/clubs';
 import { officeRoutes } from '@floodlit/league/office';
 import { IoShieldOutline } from 'react-icons/io5';
-import { Crest } from '../../shared/football';
-import { counted, Empty, Loaded, MenuRow, RecordsPage, useSheets } from '../../shared/ui';
-import { together, useAnswer } from '../../state';
-import { ImportLink } from '../import';
+import { Crest } from '@/shared/football';
+import { counted, Empty, Loaded, MenuRow, RecordsPage, useSheets } from '@/shared/ui';
+import { together, useAnswer } from '@/state';
+import { ImportLink } from '@/features/import';
 import { ClubSheet } from './ClubSheet';
 
 function SquadSummary({ squad }: { squad: Member[] }) {

@@ -1,10 +1,10 @@
 import { dayLabel } from '@floodlit/league/calendar';
 import { Arena, type Match } from '@floodlit/league/matches';
 import { IoMoonOutline } from 'react-icons/io5';
-import { MatchList } from '../../shared/football';
-import { Empty, Loaded, Page, Section } from '../../shared/ui';
-import { feed, useAtServerTime, useSeasonMatches, useSnapshot, useTimeZone } from '../../state';
-import { FirstSteps } from '../import';
+import { MatchList } from '@/shared/football';
+import { Empty, Loaded, Page, Section } from '@/shared/ui';
+import { feed, useAtServerTime, useSeasonMatches, useSnapshot, useTimeZone } from '@/state';
+import { FirstSteps } from '@/features/import';
 import { programmeOf } from './programme';
 import { MatchPanel, PanelSkeleton } from './recording/MatchPanel';
 

@@ -3,11 +3,11 @@ import { Arena, type Match } from '@floodlit/league/matches';
 import { currentWeek, weeksOf } from '@floodlit/league/table';
 import { IoCalendarOutline, IoChevronBack, IoChevronForward } from 'react-icons/io5';
 import { useSearchParams } from 'wouter';
-import { MatchList } from '../../shared/football';
-import { Select } from '../../shared/forms';
-import { Empty, IconButton, Loaded, Page } from '../../shared/ui';
-import { feed, useAdmin, useSeasonMatches, useTimeZone } from '../../state';
-import { ImportLink } from '../import';
+import { MatchList } from '@/shared/football';
+import { Select } from '@/shared/forms';
+import { Empty, IconButton, Loaded, Page } from '@/shared/ui';
+import { feed, useAdmin, useSeasonMatches, useTimeZone } from '@/state';
+import { ImportLink } from '@/features/import';
 
 function Weeks({ season }: { season: Match[] }) {
   const timeZone = useTimeZone();

@@ -8,18 +8,8 @@ import {
 } from '@floodlit/league/events';
 import { partition } from 'es-toolkit';
 import { IoTicketOutline } from 'react-icons/io5';
-import {
-  Button,
-  counted,
-  Empty,
-  Loaded,
-  Paged,
-  Pill,
-  RecordsPage,
-  Section,
-  useSheets,
-} from '../../shared/ui';
-import { feed, useAnswer, useTimeZone } from '../../state';
+import { Button, counted, Empty, Loaded, Paged, Pill, RecordsPage, Section, useSheets } from '@/shared/ui';
+import { feed, useAnswer, useTimeZone } from '@/state';
 import { CancelEventSheet, EventSheet, GuestsSheet } from './eventSheets';
 
 function Summary({ event }: { event: LeagueEvent }) {

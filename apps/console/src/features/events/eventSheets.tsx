@@ -16,9 +16,9 @@ import {
   typedNumber,
   useLeagueTime,
   useRecordId,
-} from '../../shared/forms';
-import { Button, ConfirmSheet, counted, Loaded, Section, Sheet } from '../../shared/ui';
-import { save, useAnswer } from '../../state';
+} from '@/shared/forms';
+import { Button, ConfirmSheet, counted, Loaded, Section, Sheet } from '@/shared/ui';
+import { save, useAnswer } from '@/state';
 
 interface Props {
   event: LeagueEvent;

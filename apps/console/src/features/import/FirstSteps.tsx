@@ -3,8 +3,8 @@ import type { ImportKind } from '@floodlit/league/imports';
 import { officeRoutes } from '@floodlit/league/office';
 import { IoCheckmark } from 'react-icons/io5';
 import { Link } from 'wouter';
-import { buttonLook, counted, IconDisc, Loaded, MenuRow, Section } from '../../shared/ui';
-import { together, useAdmin, useAnswer } from '../../state';
+import { buttonLook, counted, IconDisc, Loaded, MenuRow, Section } from '@/shared/ui';
+import { together, useAdmin, useAnswer } from '@/state';
 import { importPath, KINDS } from './kinds';
 
 export const ImportLink = ({ kind }: { kind: ImportKind }) => (

@@ -1,7 +1,7 @@
 import { IMPORT_COLUMNS, importTemplate } from '@floodlit/league/imports';
 import { IoDownloadOutline } from 'react-icons/io5';
 import { useSearchParams } from 'wouter';
-import { buttonLook, Pill, RecordsPage, Section } from '../../shared/ui';
+import { buttonLook, Pill, RecordsPage, Section } from '@/shared/ui';
 import { KINDS } from './kinds';
 import { Upload } from './Upload';
 

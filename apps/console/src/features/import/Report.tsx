@@ -1,7 +1,7 @@
 import { colors, type ColorName } from '@floodlit/client/theme';
 import type { ImportReport, RowOutcome } from '@floodlit/league/imports';
 import type { ReactNode } from 'react';
-import { counted, Notice, Paged, Pill, Section, TwoLines } from '../../shared/ui';
+import { counted, Notice, Paged, Pill, Section, TwoLines } from '@/shared/ui';
 
 /** Those that most deserve a look come first. */
 const OUTCOMES: { outcome: RowOutcome['outcome']; name: string; tone: ColorName }[] = [

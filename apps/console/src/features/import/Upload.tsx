@@ -13,8 +13,8 @@ import {
   IoRefresh,
 } from 'react-icons/io5';
 import { Link } from 'wouter';
-import { Bone, Button, buttonLook, counted, IconDisc, Notice, Section, TwoLines } from '../../shared/ui';
-import { api, save } from '../../state';
+import { Bone, Button, buttonLook, counted, IconDisc, Notice, Section, TwoLines } from '@/shared/ui';
+import { api, save } from '@/state';
 import { importPath, KINDS } from './kinds';
 import { Outcomes, Problems } from './Report';
 

@@ -14,9 +14,9 @@ import {
   toast,
   TwoLines,
   useSheets,
-} from '../../shared/ui';
-import { save } from '../../state';
-import { MemberDetail } from '../members';
+} from '@/shared/ui';
+import { save } from '@/state';
+import { MemberDetail } from '@/features/members';
 
 function Applicant({ member }: { member: Member }) {
   const { sheet, open } = useSheets();

@@ -1,8 +1,8 @@
 import { opponentOf } from '@floodlit/league/matches';
 import type { PrivateNote } from '@floodlit/league/team';
-import { AvailabilityPill, Crest, dayAndTime } from '../../shared/football';
-import { Paged, Section, TwoLines } from '../../shared/ui';
-import { useClubs, useTimeZone } from '../../state';
+import { AvailabilityPill, Crest, dayAndTime } from '@/shared/football';
+import { Paged, Section, TwoLines } from '@/shared/ui';
+import { useClubs, useTimeZone } from '@/state';
 
 export function Notes({ notes }: { notes: PrivateNote[] }) {
   const { clubOf } = useClubs();

@@ -1,10 +1,10 @@
 import { kickoffOf } from '@floodlit/league/matches';
 import type { OpenResult } from '@floodlit/league/team';
 import { Link } from 'wouter';
-import { dayAndTime } from '../../shared/football';
-import { Button, buttonLook, counted, Section, useSheets } from '../../shared/ui';
-import { useTimeZone } from '../../state';
-import { AwardSheet, Scoreboard, Signatures } from '../desk';
+import { dayAndTime } from '@/shared/football';
+import { Button, buttonLook, counted, Section, useSheets } from '@/shared/ui';
+import { useTimeZone } from '@/state';
+import { AwardSheet, Scoreboard, Signatures } from '@/features/desk';
 
 export function Results({
   title,

@@ -19,9 +19,9 @@ import {
   Section,
   TwoLines,
   useSheets,
-} from '../../shared/ui';
-import { api, useAdmin, useAnswer } from '../../state';
-import { useOutbox } from '../desk';
+} from '@/shared/ui';
+import { api, useAdmin, useAnswer } from '@/state';
+import { useOutbox } from '@/features/desk';
 import { RulesSheet, SeasonSheet } from './seasonSheets';
 
 function Account() {

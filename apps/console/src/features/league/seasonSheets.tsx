@@ -2,9 +2,9 @@ import { officeRoutes, RulesEntry, SeasonEntry, type SeasonRules } from '@floodl
 import { mapValues } from 'es-toolkit';
 import { IoTrophyOutline } from 'react-icons/io5';
 import { z } from 'zod';
-import { FieldPair, FormSheet, NumberField, TextField, typedNumber } from '../../shared/forms';
-import { counted, Notice } from '../../shared/ui';
-import { save, useSeasonMatches } from '../../state';
+import { FieldPair, FormSheet, NumberField, TextField, typedNumber } from '@/shared/forms';
+import { counted, Notice } from '@/shared/ui';
+import { save, useSeasonMatches } from '@/state';
 
 interface Props {
   rules: SeasonRules;

@@ -10,8 +10,8 @@ import {
   SelectField,
   TextField,
   useRecordId,
-} from '../../shared/forms';
-import { save, useClubs } from '../../state';
+} from '@/shared/forms';
+import { save, useClubs } from '@/state';
 import { ROLE_NAMES, STATUS_NAMES } from './labels';
 
 export function MemberSheet({ member, onClose }: { member?: Member; onClose: () => void }) {

@@ -4,20 +4,10 @@ import { officeRoutes } from '@floodlit/league/office';
 import { searchableName, wordMatcher } from '@floodlit/league/search';
 import { useMemo, useState } from 'react';
 import { IoPeopleOutline, IoSearchOutline } from 'react-icons/io5';
-import { namesById, Select } from '../../shared/forms';
-import {
-  Avatar,
-  counted,
-  Empty,
-  Loaded,
-  MenuRow,
-  Paged,
-  Pill,
-  RecordsPage,
-  useSheets,
-} from '../../shared/ui';
-import { together, useAnswer, useClubs } from '../../state';
-import { ImportLink } from '../import';
+import { namesById, Select } from '@/shared/forms';
+import { Avatar, counted, Empty, Loaded, MenuRow, Paged, Pill, RecordsPage, useSheets } from '@/shared/ui';
+import { together, useAnswer, useClubs } from '@/state';
+import { ImportLink } from '@/features/import';
 import { ROLE_NAMES, STATUS_NAMES } from './labels';
 import { MemberSheet } from './MemberSheet';
 

@@ -4,7 +4,7 @@ import { isInPlay, isOver, isProvisional, kickoffOf, type Match } from '@floodli
 import { clsx } from 'clsx';
 import { Fragment } from 'react';
 import { Link } from 'wouter';
-import { useSides, useTimeZone } from '../../state';
+import { useSides, useTimeZone } from '@/state';
 import { Chevron, Section } from '../ui';
 import { Crest } from './Crest';
 import { Clock, ResultPill } from './status';

@@ -1,7 +1,7 @@
 import { dayLabel, nearDayLabel, timeLabel } from '@floodlit/league/calendar';
 import { clockMinute, type Match } from '@floodlit/league/matches';
 import { clsx } from 'clsx';
-import { useAtServerTime, useIsCutOff, useTimeZone } from '../../state';
+import { useAtServerTime, useIsCutOff, useTimeZone } from '@/state';
 import { Pill } from '../ui';
 
 /** The clock of a match in play. Cut off, it runs on greyed, since another admin may have blown a whistle. */

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { IoCloudOfflineOutline, IoRefresh } from 'react-icons/io5';
-import { reads, type Answer } from '../../state';
+import { reads, type Answer } from '@/state';
 import { Button } from './Button';
 import { Empty } from './Empty';
 

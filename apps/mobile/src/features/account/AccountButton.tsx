@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { Sheet } from '../../shared/sheet';
-import { Avatar, Touchable } from '../../shared/ui';
-import { useMember } from '../../state';
+import { Sheet } from '@/shared/sheet';
+import { Avatar, Touchable } from '@/shared/ui';
+import { useMember } from '@/state';
 import { AccountSummary } from './AccountSummary';
 import { useSignOut } from './useSignOut';
 

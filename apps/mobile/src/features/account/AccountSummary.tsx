@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Text } from '../../shared/ui';
-import { useMember } from '../../state';
+import { Text } from '@/shared/ui';
+import { useMember } from '@/state';
 import { Identity } from './Identity';
 
 function Fact({ label, value }: { label: string; value: string }) {

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import Svg, { Ellipse, G, Path } from 'react-native-svg';
 import { LIT_PITCH } from '@floodlit/client/drawing';
 import { colors } from '@floodlit/client/theme';
-import { Rise } from '../../shared/motion';
-import { Beam, Lamp, Text, Wordmark } from '../../shared/ui';
+import { Rise } from '@/shared/motion';
+import { Beam, Lamp, Text, Wordmark } from '@/shared/ui';
 
 const WIDTH = 390;
 const HEIGHT = 380;

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Avatar, Text } from '../../shared/ui';
-import { useMember } from '../../state';
+import { Avatar, Text } from '@/shared/ui';
+import { useMember } from '@/state';
 
 /** Who is signed in. */
 export function Identity() {

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { accountRoutes } from '@floodlit/league/accounts';
-import { openInBrowser } from '../../shared/browser';
-import { Text, Touchable } from '../../shared/ui';
-import { useRead } from '../../state';
+import { openInBrowser } from '@/shared/browser';
+import { Text, Touchable } from '@/shared/ui';
+import { useRead } from '@/state';
 
 /** Ends `lead` with "league website". The whole note is the link, when the league has given one. */
 export function JoinNote({ lead }: { lead: string }) {

@@ -1,11 +1,11 @@
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { accountRoutes, PasswordChange } from '@floodlit/league/accounts';
-import type { ScreenProps } from '../../shared/routing';
-import { Button, Notice, TextField } from '../../shared/ui';
-import { useAction } from '../../shared/useAction';
-import { useForm } from '../../shared/useForm';
-import { account, api } from '../../state';
+import type { ScreenProps } from '@/shared/routing';
+import { Button, Notice, TextField } from '@/shared/ui';
+import { useAction } from '@/shared/useAction';
+import { useForm } from '@/shared/useForm';
+import { account, api } from '@/state';
 import { ResetStep } from './ResetStep';
 
 export function NewPasswordScreen({ route }: ScreenProps<'NewPassword'>) {

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { Header, Screen } from '../../shared/frame';
-import { Button, Card, EmptyState, Notice, Pill, Text, Wordmark } from '../../shared/ui';
-import { useAction } from '../../shared/useAction';
-import { account, useMember } from '../../state';
+import { Header, Screen } from '@/shared/frame';
+import { Button, Card, EmptyState, Notice, Pill, Text, Wordmark } from '@/shared/ui';
+import { useAction } from '@/shared/useAction';
+import { account, useMember } from '@/state';
 import { Identity } from './Identity';
 import { JoinNote } from './JoinNote';
 import { SignOutButton } from './SignOutButton';

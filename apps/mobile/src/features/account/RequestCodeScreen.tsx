@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { accountRoutes, CodeRequest } from '@floodlit/league/accounts';
-import type { ScreenProps } from '../../shared/routing';
-import { Button } from '../../shared/ui';
-import { useForm } from '../../shared/useForm';
-import { api } from '../../state';
+import type { ScreenProps } from '@/shared/routing';
+import { Button } from '@/shared/ui';
+import { useForm } from '@/shared/useForm';
+import { api } from '@/state';
 import { EmailField } from './EmailField';
 import { ResetStep } from './ResetStep';
 

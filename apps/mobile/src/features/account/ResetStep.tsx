@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Header, Screen } from '../../shared/frame';
-import { Notice, Text } from '../../shared/ui';
+import { Header, Screen } from '@/shared/frame';
+import { Notice, Text } from '@/shared/ui';
 
 const STEPS = [1, 2] as const;
 

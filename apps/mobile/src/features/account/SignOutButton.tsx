@@ -1,4 +1,4 @@
-import { Sheet } from '../../shared/sheet';
+import { Sheet } from '@/shared/sheet';
 import { useSignOut } from './useSignOut';
 
 export function SignOutButton() {

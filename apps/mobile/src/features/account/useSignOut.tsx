@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { Button, Notice, Text } from '../../shared/ui';
-import { useAction } from '../../shared/useAction';
-import { account, useUnsentLabels } from '../../state';
+import { Button, Notice, Text } from '@/shared/ui';
+import { useAction } from '@/shared/useAction';
+import { account, useUnsentLabels } from '@/state';
 
 /** The button signs out at once, unless that would discard unsent writes. Then `warning` is the Sheet that asks. */
 export function useSignOut() {

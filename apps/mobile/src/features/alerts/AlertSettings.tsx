@@ -1,10 +1,10 @@
 import { AlertKind, alertRoutes } from '@floodlit/league/alerts';
 import { useState } from 'react';
-import { useClubLookup } from '../../shared/football';
-import { Button, Card, Notice, QueryView, SectionHeading, Text } from '../../shared/ui';
-import { RowsSkeleton } from '../../shared/ui/RowsSkeleton';
-import { useAction } from '../../shared/useAction';
-import { queueWrite, useMember, useQueuedWrites, useRead } from '../../state';
+import { useClubLookup } from '@/shared/football';
+import { Button, Card, Notice, QueryView, SectionHeading, Text } from '@/shared/ui';
+import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
+import { useAction } from '@/shared/useAction';
+import { queueWrite, useMember, useQueuedWrites, useRead } from '@/state';
 import { AlertToggle } from './AlertToggle';
 import { usePushPermission } from './registration';
 

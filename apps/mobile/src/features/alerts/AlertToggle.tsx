@@ -1,8 +1,8 @@
 import type { AlertKind } from '@floodlit/league/alerts';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { Text, Touchable } from '../../shared/ui';
-import { IconTile } from '../../shared/ui/IconTile';
+import { Text, Touchable } from '@/shared/ui';
+import { IconTile } from '@/shared/ui/IconTile';
 import { ALERT_KINDS } from './kinds';
 import { SwitchFace } from './SwitchFace';
 

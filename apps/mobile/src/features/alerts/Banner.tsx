@@ -1,10 +1,10 @@
 import { colors, withAlpha, type ColorName } from '@floodlit/client/theme';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { Rise } from '../../shared/motion';
-import { announce } from '../../shared/senses';
-import { IconButton, Text, Touchable, type IconName } from '../../shared/ui';
-import { IconTile } from '../../shared/ui/IconTile';
+import { Rise } from '@/shared/motion';
+import { announce } from '@/shared/senses';
+import { IconButton, Text, Touchable, type IconName } from '@/shared/ui';
+import { IconTile } from '@/shared/ui/IconTile';
 
 interface Props {
   icon: IconName;

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { use, useCallback, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { alertInbox, useAlertBanners, useRefusedWrite } from '../../state';
+import { alertInbox, useAlertBanners, useRefusedWrite } from '@/state';
 import { Banner } from './Banner';
 import { ALERT_KINDS } from './kinds';
 import { PushGatewayContext } from './PushGateway';

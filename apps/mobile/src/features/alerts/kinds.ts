@@ -1,6 +1,6 @@
 import type { ColorName } from '@floodlit/client/theme';
 import type { AlertKind } from '@floodlit/league/alerts';
-import type { IconName } from '../../shared/ui';
+import type { IconName } from '@/shared/ui';
 
 export const ALERT_KINDS: Record<AlertKind, { name: string; icon: IconName; tone: ColorName }> = {
   t10: { name: '10 minutes before kick-off', icon: 'alarm-outline', tone: 'cyan' },

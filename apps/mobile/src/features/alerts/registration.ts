@@ -3,7 +3,7 @@ import { noop } from '@tanstack/react-query';
 import { use, useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { api, useIsOffline, useRead } from '../../state';
+import { api, useIsOffline, useRead } from '@/state';
 import { PushGatewayContext, type PushGateway } from './PushGateway';
 
 /** `token` is undefined until the gateway has been asked, and null while permission is denied. */

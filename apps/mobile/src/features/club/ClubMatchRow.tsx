@@ -2,11 +2,11 @@ import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import { isInPlay, isOver, kickoffOf, type Match } from '@floodlit/league/matches';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Crest, FixtureRow, ResultPill, useMatchLink, useOpponents } from '../../shared/football';
-import { Text } from '../../shared/ui';
-import { ListRow } from '../../shared/ui/ListRow';
-import { useIsNarrow } from '../../shared/useIsNarrow';
-import { useLeague, useNewest } from '../../state';
+import { Crest, FixtureRow, ResultPill, useMatchLink, useOpponents } from '@/shared/football';
+import { Text } from '@/shared/ui';
+import { ListRow } from '@/shared/ui/ListRow';
+import { useIsNarrow } from '@/shared/useIsNarrow';
+import { useLeague, useNewest } from '@/state';
 
 function Caveat({ match: { status, awardReason } }: { match: Match }) {
   if (status === 'signed' && !awardReason) return null;

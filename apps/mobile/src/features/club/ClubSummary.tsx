@@ -1,10 +1,10 @@
 import type { Club } from '@floodlit/league/clubs';
 import { View } from 'react-native';
-import { Crest, FormDots, standingLabel, useStanding } from '../../shared/football';
-import { ClubGlow } from '../../shared/football/ClubGlow';
-import { Pill, Text } from '../../shared/ui';
-import { StatTile } from '../../shared/ui/StatTile';
-import { useMember } from '../../state';
+import { Crest, FormDots, standingLabel, useStanding } from '@/shared/football';
+import { ClubGlow } from '@/shared/football/ClubGlow';
+import { Pill, Text } from '@/shared/ui';
+import { StatTile } from '@/shared/ui/StatTile';
+import { useMember } from '@/state';
 
 const LONGEST_TITLE = 20;
 

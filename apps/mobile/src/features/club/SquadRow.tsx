@@ -1,10 +1,10 @@
 import type { Player } from '@floodlit/league/accounts';
 import { memo } from 'react';
-import { POSITIONS, useOpen } from '../../shared/football';
-import { OFFICES } from '../../shared/football/offices';
-import { Avatar, Pill } from '../../shared/ui';
-import { ListRow } from '../../shared/ui/ListRow';
-import { useMember } from '../../state';
+import { POSITIONS, useOpen } from '@/shared/football';
+import { OFFICES } from '@/shared/football/offices';
+import { Avatar, Pill } from '@/shared/ui';
+import { ListRow } from '@/shared/ui/ListRow';
+import { useMember } from '@/state';
 
 export const SquadRow = memo(function SquadRow({ player }: { player: Player }) {
   const open = useOpen();

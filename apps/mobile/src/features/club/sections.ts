@@ -1,6 +1,6 @@
 import { Position, type Player } from '@floodlit/league/accounts';
 import { byKickoff, involves, isInPlay, isOver, type Match } from '@floodlit/league/matches';
-import { POSITIONS } from '../../shared/football';
+import { POSITIONS } from '@/shared/football';
 
 export interface ClubSection {
   title: string;

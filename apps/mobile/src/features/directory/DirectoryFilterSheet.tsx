@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { ClubFilter, PositionFilter } from '../../shared/filters';
-import { Sheet } from '../../shared/sheet';
-import { Button } from '../../shared/ui';
-import { FilterButton } from '../../shared/ui/FilterButton';
+import { ClubFilter, PositionFilter } from '@/shared/filters';
+import { Sheet } from '@/shared/sheet';
+import { Button } from '@/shared/ui';
+import { FilterButton } from '@/shared/ui/FilterButton';
 import type { DirectoryFilters } from './useDirectory';
 
 interface Props {

@@ -1,12 +1,12 @@
 import type { Player } from '@floodlit/league/accounts';
 import type { Club } from '@floodlit/league/clubs';
 import { memo } from 'react';
-import { POSITIONS, useOpen } from '../../shared/football';
-import { ClubLine } from '../../shared/football/ClubLine';
-import { OFFICES } from '../../shared/football/offices';
-import { Avatar, Pill } from '../../shared/ui';
-import { ListRow } from '../../shared/ui/ListRow';
-import { useIsNarrow } from '../../shared/useIsNarrow';
+import { POSITIONS, useOpen } from '@/shared/football';
+import { ClubLine } from '@/shared/football/ClubLine';
+import { OFFICES } from '@/shared/football/offices';
+import { Avatar, Pill } from '@/shared/ui';
+import { ListRow } from '@/shared/ui/ListRow';
+import { useIsNarrow } from '@/shared/useIsNarrow';
 
 export const DirectoryRow = memo(function DirectoryRow({ player, club }: { player: Player; club: Club }) {
   const open = useOpen();

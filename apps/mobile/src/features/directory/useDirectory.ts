@@ -9,7 +9,7 @@ import {
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
-import { api, prefetchRead, refetchOpenReads, useIsOffline, useRead } from '../../state';
+import { api, prefetchRead, refetchOpenReads, useIsOffline, useRead } from '@/state';
 
 export type DirectoryFilters = Pick<DirectoryQuery, 'clubId' | 'position'>;
 

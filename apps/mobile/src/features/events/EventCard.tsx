@@ -1,10 +1,10 @@
 import { eventRoutes, RSVP_NAMES, RsvpAnswer, rsvpProblem, type LeagueEvent } from '@floodlit/league/events';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Card, Notice, Text } from '../../shared/ui';
-import { ChoiceChip } from '../../shared/ui/ChoiceChip';
-import { useAction } from '../../shared/useAction';
-import { queueWrite, serverNow, useQueuedWrites } from '../../state';
+import { Card, Notice, Text } from '@/shared/ui';
+import { ChoiceChip } from '@/shared/ui/ChoiceChip';
+import { useAction } from '@/shared/useAction';
+import { queueWrite, serverNow, useQueuedWrites } from '@/state';
 import { EventSummary } from './EventSummary';
 import { Places } from './Places';
 

@@ -1,8 +1,8 @@
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import { EVENT_THEME_NAMES, isFull, type LeagueEvent } from '@floodlit/league/events';
 import { View } from 'react-native';
-import { Pill, Text } from '../../shared/ui';
-import { useLeague } from '../../state';
+import { Pill, Text } from '@/shared/ui';
+import { useLeague } from '@/state';
 
 const THEMES = {
   networking: { icon: 'people-outline', tone: 'cyan' },

@@ -1,9 +1,9 @@
 import { eventRoutes, LISTED_AFTER_START_MS } from '@floodlit/league/events';
 import { View } from 'react-native';
-import { Header, Screen } from '../../shared/frame';
-import { Rise } from '../../shared/motion';
-import { Card, EmptyState, QueryView, Skeleton } from '../../shared/ui';
-import { refetchOpenReads, serverNow, useRead } from '../../state';
+import { Header, Screen } from '@/shared/frame';
+import { Rise } from '@/shared/motion';
+import { Card, EmptyState, QueryView, Skeleton } from '@/shared/ui';
+import { refetchOpenReads, serverNow, useRead } from '@/state';
 import { EventCard } from './EventCard';
 
 const SKELETON = [1, 2, 3].map((key) => (

@@ -1,7 +1,7 @@
 import { isFull, type LeagueEvent } from '@floodlit/league/events';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { Text } from '../../shared/ui';
+import { Text } from '@/shared/ui';
 
 export function Places({ event }: { event: LeagueEvent }) {
   const { going, capacity } = event;

@@ -12,10 +12,10 @@ import {
   PRICE_RISES_FROM,
   TRANSFER_COST,
 } from '@floodlit/league/fantasy';
-import { POSITIONS } from '../../shared/football';
-import { Header, Screen } from '../../shared/frame';
-import { Card, SectionHeading, Text } from '../../shared/ui';
-import { useLeague } from '../../state';
+import { POSITIONS } from '@/shared/football';
+import { Header, Screen } from '@/shared/frame';
+import { Card, SectionHeading, Text } from '@/shared/ui';
+import { useLeague } from '@/state';
 import { PointsRow } from './parts/Breakdown';
 import { Explainer } from './parts/Explainer';
 import { CHIP_LOOKS, counted, DEED_NAMES } from './wording';

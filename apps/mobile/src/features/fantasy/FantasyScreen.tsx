@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Header, Screen } from '../../shared/frame';
-import { IconButton, QueryView, UnderlineTabs } from '../../shared/ui';
-import { useIsNarrow } from '../../shared/useIsNarrow';
+import { Header, Screen } from '@/shared/frame';
+import { IconButton, QueryView, UnderlineTabs } from '@/shared/ui';
+import { useIsNarrow } from '@/shared/useIsNarrow';
 import { useOwnGame } from './data/game';
 import { Market, useMarketView } from './market/Market';
 import { PitchSkeleton } from './parts/PitchSkeleton';

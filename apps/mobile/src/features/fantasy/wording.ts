@@ -1,6 +1,6 @@
 import type { Deed, FantasyChip } from '@floodlit/league/fantasy';
 import { nounFor } from '@floodlit/league/plurals';
-import type { IconName } from '../../shared/ui';
+import type { IconName } from '@/shared/ui';
 
 /** With a true minus sign. */
 export const figureOf = (value: number) => String(value).replace('-', '−');

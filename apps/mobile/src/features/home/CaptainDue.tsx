@@ -2,13 +2,13 @@ import { leadsClub } from '@floodlit/league/accounts';
 import { dueRoutes } from '@floodlit/league/due';
 import { opponentOf } from '@floodlit/league/matches';
 import { useNavigation } from '@react-navigation/native';
-import { useClubLookup } from '../../shared/football';
-import { CAPTAIN_TASKS } from '../../shared/football/captainTasks';
-import { Card, Pill } from '../../shared/ui';
-import { ListRow } from '../../shared/ui/ListRow';
-import { useHasPainted } from '../../shared/useHasPainted';
-import { useIsNarrow } from '../../shared/useIsNarrow';
-import { useMember, useRead } from '../../state';
+import { useClubLookup } from '@/shared/football';
+import { CAPTAIN_TASKS } from '@/shared/football/captainTasks';
+import { Card, Pill } from '@/shared/ui';
+import { ListRow } from '@/shared/ui/ListRow';
+import { useHasPainted } from '@/shared/useHasPainted';
+import { useIsNarrow } from '@/shared/useIsNarrow';
+import { useMember, useRead } from '@/state';
 
 function DueCard({ clubId }: { clubId: string }) {
   const navigation = useNavigation();

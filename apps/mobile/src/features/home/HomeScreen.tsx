@@ -1,8 +1,8 @@
-import { FaceOffSkeleton, useWithClubs } from '../../shared/football';
-import { AlertsButton, Header, Screen } from '../../shared/frame';
-import { Card, QueryView, Skeleton, Wordmark } from '../../shared/ui';
-import { useMatchday } from '../../state';
-import { AccountButton } from '../account';
+import { FaceOffSkeleton, useWithClubs } from '@/shared/football';
+import { AlertsButton, Header, Screen } from '@/shared/frame';
+import { Card, QueryView, Skeleton, Wordmark } from '@/shared/ui';
+import { useMatchday } from '@/state';
+import { AccountButton } from '@/features/account';
 import { MatchdayView } from './MatchdayView';
 
 const header = (

@@ -1,7 +1,7 @@
 import { timeLabel } from '@floodlit/league/calendar';
 import { View } from 'react-native';
-import { Icon, Text } from '../../shared/ui';
-import { useIsOffline, useLastSynced, useLeague } from '../../state';
+import { Icon, Text } from '@/shared/ui';
+import { useIsOffline, useLastSynced, useLeague } from '@/state';
 
 export function useSyncTime() {
   const { timeZone } = useLeague();

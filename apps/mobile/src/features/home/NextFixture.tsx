@@ -9,9 +9,9 @@ import {
   useMatchLink,
   useNearDay,
   useOpponents,
-} from '../../shared/football';
-import { Card, Icon, Text } from '../../shared/ui';
-import { useLeague, useMember } from '../../state';
+} from '@/shared/football';
+import { Card, Icon, Text } from '@/shared/ui';
+import { useLeague, useMember } from '@/state';
 
 /** The next match of the member's club, by its opponent. */
 export function NextFixtureCard({ match }: { match: Match }) {

@@ -9,8 +9,8 @@ import {
   useClubLookup,
   useOpen,
   useStanding,
-} from '../../shared/football';
-import { Card, Icon, Text } from '../../shared/ui';
+} from '@/shared/football';
+import { Card, Icon, Text } from '@/shared/ui';
 
 function Figure({ value, caption, tone }: { value: string | number; caption: string; tone?: ColorName }) {
   return (

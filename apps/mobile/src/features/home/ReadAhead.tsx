@@ -1,7 +1,7 @@
 import { matchRoutes } from '@floodlit/league/matches';
 import { tableRoutes } from '@floodlit/league/table';
-import { useHasPainted } from '../../shared/useHasPainted';
-import { useRead } from '../../state';
+import { useHasPainted } from '@/shared/useHasPainted';
+import { useRead } from '@/state';
 
 function Reads() {
   useRead(tableRoutes.table);

@@ -1,9 +1,9 @@
 import { involves, type Snapshot } from '@floodlit/league/matches';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { ClockPill, FaceOff, LiveLabel, Scoreline, useMatchLink, useOpponents } from '../../shared/football';
-import { Card, Text } from '../../shared/ui';
-import { useIsOffline, useMember } from '../../state';
+import { ClockPill, FaceOff, LiveLabel, Scoreline, useMatchLink, useOpponents } from '@/shared/football';
+import { Card, Text } from '@/shared/ui';
+import { useIsOffline, useMember } from '@/state';
 import { Scorers } from './Scorers';
 
 /** A match in play. A goal in one arena leaves the other's card alone. */

@@ -2,8 +2,8 @@ import { isGoal, type Snapshot } from '@floodlit/league/matches';
 import { scorerSummary } from '@floodlit/league/timeline';
 import { Fragment } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useTextScale } from '../../shared/textScale';
-import { Icon, Text } from '../../shared/ui';
+import { useTextScale } from '@/shared/textScale';
+import { Icon, Text } from '@/shared/ui';
 
 /** Half a card holds about one letter for every 16 points of the screen's width. */
 const POINTS_PER_LETTER = 16;

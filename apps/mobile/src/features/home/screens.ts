@@ -1,7 +1,7 @@
-import { defineScreen } from '../../shared/routing';
+import { defineScreen } from '@/shared/routing';
 import { HomeScreen } from './HomeScreen';
 
-declare module '../../shared/routing' {
+declare module '@/shared/routing' {
   interface TabParams {
     Home: undefined;
   }

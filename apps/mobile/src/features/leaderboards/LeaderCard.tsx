@@ -1,9 +1,9 @@
 import { colors, withAlpha } from '@floodlit/client/theme';
 import { View } from 'react-native';
-import { useOpen } from '../../shared/football';
-import { ClubLine } from '../../shared/football/ClubLine';
-import { Avatar, Gradient, Icon, Text, Touchable } from '../../shared/ui';
-import { useIsNarrow } from '../../shared/useIsNarrow';
+import { useOpen } from '@/shared/football';
+import { ClubLine } from '@/shared/football/ClubLine';
+import { Avatar, Gradient, Icon, Text, Touchable } from '@/shared/ui';
+import { useIsNarrow } from '@/shared/useIsNarrow';
 import { spokenLeader, unitFor, type LeaderProps } from './boards';
 
 export function LeaderCard({ isJoint, ...props }: LeaderProps & { isJoint: boolean }) {

@@ -1,11 +1,11 @@
 import { clsx } from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useOpen } from '../../shared/football';
-import { ClubLine } from '../../shared/football/ClubLine';
-import { Avatar, Text, Touchable } from '../../shared/ui';
-import { ColumnHeadings } from '../../shared/ui/ColumnHeadings';
-import { useIsNarrow } from '../../shared/useIsNarrow';
+import { useOpen } from '@/shared/football';
+import { ClubLine } from '@/shared/football/ClubLine';
+import { Avatar, Text, Touchable } from '@/shared/ui';
+import { ColumnHeadings } from '@/shared/ui/ColumnHeadings';
+import { useIsNarrow } from '@/shared/useIsNarrow';
 import { spokenLeader, type Board, type LeaderProps } from './boards';
 
 const RANK = 'min-w-[1.5rem] text-center';

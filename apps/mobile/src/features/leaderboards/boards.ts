@@ -2,8 +2,8 @@ import type { ColorName } from '@floodlit/client/theme';
 import type { Club } from '@floodlit/league/clubs';
 import { nounFor } from '@floodlit/league/plurals';
 import type { Leader, RankedStat } from '@floodlit/league/stats';
-import { ordinal } from '../../shared/football';
-import type { IconName } from '../../shared/ui';
+import { ordinal } from '@/shared/football';
+import type { IconName } from '@/shared/ui';
 
 export interface Board {
   label: string;

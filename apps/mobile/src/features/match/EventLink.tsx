@@ -1,10 +1,10 @@
 import type { MatchEvent } from '@floodlit/league/matches';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useOpen } from '../../shared/football';
-import { Sheet } from '../../shared/sheet';
-import { Avatar, Card, Touchable } from '../../shared/ui';
-import { ListRow } from '../../shared/ui/ListRow';
+import { useOpen } from '@/shared/football';
+import { Sheet } from '@/shared/sheet';
+import { Avatar, Card, Touchable } from '@/shared/ui';
+import { ListRow } from '@/shared/ui/ListRow';
 
 interface Props {
   event: MatchEvent;

@@ -1,9 +1,9 @@
 import type { Match } from '@floodlit/league/matches';
 import { halvesPlayed } from '@floodlit/league/timeline';
 import { View } from 'react-native';
-import { useClockMinute } from '../../shared/football';
-import { Text } from '../../shared/ui';
-import { useIsOffline } from '../../state';
+import { useClockMinute } from '@/shared/football';
+import { Text } from '@/shared/ui';
+import { useIsOffline } from '@/state';
 
 function Half({ name, played, isCurrent }: { name: string; played: number; isCurrent: boolean }) {
   const isOffline = useIsOffline();

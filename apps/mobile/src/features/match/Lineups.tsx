@@ -3,18 +3,9 @@ import { matchRoutes, type Match, type Snapshot, type TeamSheets } from '@floodl
 import { eventRowsOf, type Side } from '@floodlit/league/timeline';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { Crest, Pitch, useOpen, type Opponents } from '../../shared/football';
-import {
-  Card,
-  EmptyState,
-  Pill,
-  QueryView,
-  SectionHeading,
-  Skeleton,
-  Text,
-  Touchable,
-} from '../../shared/ui';
-import { useRead, type Read } from '../../state';
+import { Crest, Pitch, useOpen, type Opponents } from '@/shared/football';
+import { Card, EmptyState, Pill, QueryView, SectionHeading, Skeleton, Text, Touchable } from '@/shared/ui';
+import { useRead, type Read } from '@/state';
 import { Starter, Substitute } from './Players';
 import { Substitutions } from './Substitutions';
 import { clubSheetOf, type ClubSheet } from './teamSheet';

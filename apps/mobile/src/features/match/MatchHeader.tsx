@@ -1,9 +1,9 @@
 import { dayLabel } from '@floodlit/league/calendar';
 import { kickoffOf, type Match } from '@floodlit/league/matches';
 import { View } from 'react-native';
-import { KitGradient, type Opponents } from '../../shared/football';
-import { AlertsButton, Header } from '../../shared/frame';
-import { useLeague } from '../../state';
+import { KitGradient, type Opponents } from '@/shared/football';
+import { AlertsButton, Header } from '@/shared/frame';
+import { useLeague } from '@/state';
 
 export function MatchHeader({ match, clubs }: { match: Match; clubs: Opponents }) {
   const day = dayLabel(kickoffOf(match), useLeague().timeZone);

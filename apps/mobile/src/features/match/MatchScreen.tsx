@@ -1,10 +1,10 @@
 import type { Match, Snapshot } from '@floodlit/league/matches';
 import { useState } from 'react';
-import { KitGradient, useOpponents, useWithClubs } from '../../shared/football';
-import { Screen } from '../../shared/frame';
-import type { ScreenProps } from '../../shared/routing';
-import { UnderlineTabs } from '../../shared/ui';
-import { refetchOpenReads, useMatch, type Read } from '../../state';
+import { KitGradient, useOpponents, useWithClubs } from '@/shared/football';
+import { Screen } from '@/shared/frame';
+import type { ScreenProps } from '@/shared/routing';
+import { UnderlineTabs } from '@/shared/ui';
+import { refetchOpenReads, useMatch, type Read } from '@/state';
 import { Lineups, useTeamSheets } from './Lineups';
 import { MatchHeader } from './MatchHeader';
 import { NoMatchYet } from './NoMatchYet';

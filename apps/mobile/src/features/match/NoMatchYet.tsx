@@ -1,8 +1,8 @@
 import { isRefusedWith } from '@floodlit/client/http';
-import { FaceOffSkeleton } from '../../shared/football';
-import { Header, Screen } from '../../shared/frame';
-import { EmptyState, QueryView, Skeleton } from '../../shared/ui';
-import type { Read } from '../../state';
+import { FaceOffSkeleton } from '@/shared/football';
+import { Header, Screen } from '@/shared/frame';
+import { EmptyState, QueryView, Skeleton } from '@/shared/ui';
+import type { Read } from '@/state';
 
 const skeleton = (
   <>

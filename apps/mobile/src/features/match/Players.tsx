@@ -1,7 +1,7 @@
 import { initialAndSurname } from '@floodlit/league/timeline';
 import { View } from 'react-native';
-import { IncidentIcon, POSITIONS, useOpen } from '../../shared/football';
-import { Avatar, Text, Touchable } from '../../shared/ui';
+import { IncidentIcon, POSITIONS, useOpen } from '@/shared/football';
+import { Avatar, Text, Touchable } from '@/shared/ui';
 import type { NamedPlayer } from './teamSheet';
 import { spokenPlayer } from './wording';
 

@@ -1,5 +1,5 @@
 import type { Match } from '@floodlit/league/matches';
-import { Notice } from '../../shared/ui';
+import { Notice } from '@/shared/ui';
 
 /** Says why a result doesn't count yet, or why it isn't the one that was played. */
 export function ResultNote({ match: { status, awardReason } }: { match: Match }) {

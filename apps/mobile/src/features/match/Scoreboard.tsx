@@ -8,8 +8,8 @@ import {
   Scoreline,
   useOpen,
   type Opponents,
-} from '../../shared/football';
-import { Pill } from '../../shared/ui';
+} from '@/shared/football';
+import { Pill } from '@/shared/ui';
 import { HalvesBar } from './HalvesBar';
 import { StreamButton } from './StreamButton';
 

@@ -1,8 +1,8 @@
 import { WebUrl } from '@floodlit/league/api';
 import { View } from 'react-native';
-import { openInBrowser } from '../../shared/browser';
-import { Button, Notice } from '../../shared/ui';
-import { useAction } from '../../shared/useAction';
+import { openInBrowser } from '@/shared/browser';
+import { Button, Notice } from '@/shared/ui';
+import { useAction } from '@/shared/useAction';
 
 export function StreamButton({ url }: { url: string | null }) {
   const open = useAction(openInBrowser);

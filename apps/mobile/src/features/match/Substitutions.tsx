@@ -3,8 +3,8 @@ import type { TeamSheets } from '@floodlit/league/matches';
 import { initialAndSurname } from '@floodlit/league/timeline';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { Crest, useClubLookup, useOpen } from '../../shared/football';
-import { Card, Icon, SectionHeading, Text, Touchable } from '../../shared/ui';
+import { Crest, useClubLookup, useOpen } from '@/shared/football';
+import { Card, Icon, SectionHeading, Text, Touchable } from '@/shared/ui';
 
 const WAYS = {
   on: { icon: 'arrow-up', tone: 'green' },

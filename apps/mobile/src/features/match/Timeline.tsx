@@ -1,9 +1,9 @@
 import { isGoal, isInPlay, type Snapshot } from '@floodlit/league/matches';
 import { timelineOf } from '@floodlit/league/timeline';
 import { View } from 'react-native';
-import type { Opponents } from '../../shared/football';
-import { Card, EmptyState, QueryView, Skeleton, Text } from '../../shared/ui';
-import type { Read } from '../../state';
+import type { Opponents } from '@/shared/football';
+import { Card, EmptyState, QueryView, Skeleton, Text } from '@/shared/ui';
+import type { Read } from '@/state';
 import { EventLine } from './EventLine';
 import { WhistleLine } from './WhistleLine';
 

@@ -2,8 +2,8 @@ import { timeLabel } from '@floodlit/league/calendar';
 import { scoreText, WHISTLES } from '@floodlit/league/matches';
 import type { WhistleRow } from '@floodlit/league/timeline';
 import { View } from 'react-native';
-import { Icon, Text, type IconName } from '../../shared/ui';
-import { useLeague } from '../../state';
+import { Icon, Text, type IconName } from '@/shared/ui';
+import { useLeague } from '@/state';
 import { Rail, type RailEnds } from './Rail';
 
 const ICONS: Record<WhistleRow['id'], IconName> = {

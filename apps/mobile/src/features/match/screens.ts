@@ -1,7 +1,7 @@
-import { defineScreen } from '../../shared/routing';
+import { defineScreen } from '@/shared/routing';
 import { MatchScreen } from './MatchScreen';
 
-declare module '../../shared/routing' {
+declare module '@/shared/routing' {
   interface ScreenParams {
     Match: { id: string };
   }

@@ -1,6 +1,6 @@
 import { isGoal } from '@floodlit/league/matches';
 import { initialAndSurname, type EventRow } from '@floodlit/league/timeline';
-import { INCIDENT_NAMES, POSITIONS, spokenScore, type Opponents } from '../../shared/football';
+import { INCIDENT_NAMES, POSITIONS, spokenScore, type Opponents } from '@/shared/football';
 import type { NamedPlayer } from './teamSheet';
 
 const unnamed = ({ event }: EventRow) => `${isGoal(event) ? 'Scorer' : 'Player'} to be confirmed`;

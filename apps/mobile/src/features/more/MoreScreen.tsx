@@ -1,11 +1,11 @@
 import { playerRoutes } from '@floodlit/league/players';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Header, Screen } from '../../shared/frame';
-import { Card } from '../../shared/ui';
-import { ListRow } from '../../shared/ui/ListRow';
-import { prefetchRead, useLeague, useMember } from '../../state';
-import { prefetchDirectory } from '../directory';
+import { Header, Screen } from '@/shared/frame';
+import { Card } from '@/shared/ui';
+import { ListRow } from '@/shared/ui/ListRow';
+import { prefetchRead, useLeague, useMember } from '@/state';
+import { prefetchDirectory } from '@/features/directory';
 import { menuFor } from './menu';
 import { OwnProfileCard } from './OwnProfileCard';
 

@@ -1,10 +1,10 @@
 import { kitGlow } from '@floodlit/client/drawing';
 import { withAlpha } from '@floodlit/client/theme';
 import { clubRoutes } from '@floodlit/league/clubs';
-import { useOpen } from '../../shared/football';
-import { Card, Gradient, Icon, Touchable } from '../../shared/ui';
-import { useMember, useRead } from '../../state';
-import { ClubLink, PlayerIdentity } from '../player';
+import { useOpen } from '@/shared/football';
+import { Card, Gradient, Icon, Touchable } from '@/shared/ui';
+import { useMember, useRead } from '@/state';
+import { ClubLink, PlayerIdentity } from '@/features/player';
 
 export function OwnProfileCard() {
   const member = useMember();

@@ -1,7 +1,7 @@
 import type { ColorName } from '@floodlit/client/theme';
 import { leadsClub, type Member } from '@floodlit/league/accounts';
-import type { ScreenParams } from '../../shared/routing';
-import type { IconName } from '../../shared/ui';
+import type { ScreenParams } from '@/shared/routing';
+import type { IconName } from '@/shared/ui';
 
 interface Entry {
   screen: keyof ScreenParams;

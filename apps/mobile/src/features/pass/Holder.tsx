@@ -1,10 +1,10 @@
 import { POSITIONS } from '@floodlit/client/wording';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { Crest } from '../../shared/football';
-import { OFFICES } from '../../shared/football/offices';
-import { Avatar, Icon, Text } from '../../shared/ui';
-import { useIsNarrow } from '../../shared/useIsNarrow';
+import { Crest } from '@/shared/football';
+import { OFFICES } from '@/shared/football/offices';
+import { Avatar, Icon, Text } from '@/shared/ui';
+import { useIsNarrow } from '@/shared/useIsNarrow';
 import type { PassDetails } from './usePass';
 
 const ROLE_NAMES = { member: 'Player', admin: 'Admin', ...OFFICES };

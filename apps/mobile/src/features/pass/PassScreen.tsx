@@ -3,10 +3,10 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, { Line } from 'react-native-svg';
-import { Header, Screen } from '../../shared/frame';
-import { Rise } from '../../shared/motion';
-import { Gradient, Icon, Lamp, Text } from '../../shared/ui';
-import { useIsNarrow } from '../../shared/useIsNarrow';
+import { Header, Screen } from '@/shared/frame';
+import { Rise } from '@/shared/motion';
+import { Gradient, Icon, Lamp, Text } from '@/shared/ui';
+import { useIsNarrow } from '@/shared/useIsNarrow';
 import { Holder } from './Holder';
 import { usePass } from './usePass';
 

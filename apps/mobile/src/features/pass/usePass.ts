@@ -1,7 +1,7 @@
 import { clubRoutes } from '@floodlit/league/clubs';
 import { noop } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { keepPicture, useIsOffline, useMember, useRead } from '../../state';
+import { keepPicture, useIsOffline, useMember, useRead } from '@/state';
 
 /** The address of the picture's copy on this phone once there is one, and until then its own. */
 function useKeptPicture(url: string | null) {

@@ -1,8 +1,8 @@
 import type { Club } from '@floodlit/league/clubs';
-import { Crest, spokenStanding, standingLabel, useOpen, useStanding } from '../../shared/football';
-import { Text } from '../../shared/ui';
-import { ListRow } from '../../shared/ui/ListRow';
-import { useIsNarrow } from '../../shared/useIsNarrow';
+import { Crest, spokenStanding, standingLabel, useOpen, useStanding } from '@/shared/football';
+import { Text } from '@/shared/ui';
+import { ListRow } from '@/shared/ui/ListRow';
+import { useIsNarrow } from '@/shared/useIsNarrow';
 
 export function ClubLink({ club, divided }: { club: Club; divided?: boolean }) {
   const open = useOpen();

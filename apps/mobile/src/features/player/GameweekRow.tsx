@@ -4,10 +4,10 @@ import type { Appearance } from '@floodlit/league/stats';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Crest, IncidentIcon, OUTCOMES } from '../../shared/football';
-import { Text, Touchable } from '../../shared/ui';
-import { ColumnHeadings } from '../../shared/ui/ColumnHeadings';
-import { useIsNarrow } from '../../shared/useIsNarrow';
+import { Crest, IncidentIcon, OUTCOMES } from '@/shared/football';
+import { Text, Touchable } from '@/shared/ui';
+import { ColumnHeadings } from '@/shared/ui/ColumnHeadings';
+import { useIsNarrow } from '@/shared/useIsNarrow';
 import { noteOn, spokenAppearance } from './wording';
 
 const COLUMNS = {

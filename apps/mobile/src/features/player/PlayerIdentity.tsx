@@ -1,9 +1,9 @@
 import type { Member } from '@floodlit/league/accounts';
 import { View } from 'react-native';
-import { POSITIONS } from '../../shared/football';
-import { OFFICES } from '../../shared/football/offices';
-import { Avatar, Pill, Text } from '../../shared/ui';
-import { useIsNarrow } from '../../shared/useIsNarrow';
+import { POSITIONS } from '@/shared/football';
+import { OFFICES } from '@/shared/football/offices';
+import { Avatar, Pill, Text } from '@/shared/ui';
+import { useIsNarrow } from '@/shared/useIsNarrow';
 
 const LONG_NAME = 20;
 

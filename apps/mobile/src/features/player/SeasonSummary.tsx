@@ -1,8 +1,8 @@
 import type { Club } from '@floodlit/league/clubs';
 import type { Totals } from '@floodlit/league/stats';
 import { View } from 'react-native';
-import { Card, SectionHeading } from '../../shared/ui';
-import { StatTile } from '../../shared/ui/StatTile';
+import { Card, SectionHeading } from '@/shared/ui';
+import { StatTile } from '@/shared/ui/StatTile';
 import { ClubLink } from './ClubLink';
 
 /** All that stands between a player's name and the gameweek table. */

@@ -1,7 +1,7 @@
 import type { Club } from '@floodlit/league/clubs';
 import { nounFor } from '@floodlit/league/plurals';
 import type { Appearance } from '@floodlit/league/stats';
-import { OUTCOMES } from '../../shared/football';
+import { OUTCOMES } from '@/shared/football';
 
 const tally = (count: number, thing: string) => count > 0 && `${count} ${nounFor(count, thing)}`;
 

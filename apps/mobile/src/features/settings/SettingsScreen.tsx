@@ -1,10 +1,10 @@
 import Constants from 'expo-constants';
 import { View } from 'react-native';
-import { Header, Screen } from '../../shared/frame';
-import { Card, SectionHeading, Text } from '../../shared/ui';
-import { refetchOpenReads } from '../../state';
-import { AccountSummary, SignOutButton } from '../account';
-import { AlertSettings } from '../alerts';
+import { Header, Screen } from '@/shared/frame';
+import { Card, SectionHeading, Text } from '@/shared/ui';
+import { refetchOpenReads } from '@/state';
+import { AccountSummary, SignOutButton } from '@/features/account';
+import { AlertSettings } from '@/features/alerts';
 
 export function SettingsScreen() {
   return (

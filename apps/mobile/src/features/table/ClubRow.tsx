@@ -2,8 +2,8 @@ import type { Club } from '@floodlit/league/clubs';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useOpen } from '../../shared/football';
-import { Card, Skeleton, Touchable } from '../../shared/ui';
+import { useOpen } from '@/shared/football';
+import { Card, Skeleton, Touchable } from '@/shared/ui';
 
 interface Props {
   club: Club;

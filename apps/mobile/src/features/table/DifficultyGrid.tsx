@@ -8,11 +8,11 @@ import {
   type TableRow,
 } from '@floodlit/league/table';
 import { View } from 'react-native';
-import { noFixtures } from '../../shared/football/matchListStates';
-import type { Programme } from '../../shared/football/useSeason';
-import { Card, EmptyState, QueryView, Text } from '../../shared/ui';
-import { useIsNarrow } from '../../shared/useIsNarrow';
-import { useLeague, type Read } from '../../state';
+import { noFixtures } from '@/shared/football/matchListStates';
+import type { Programme } from '@/shared/football/useSeason';
+import { Card, EmptyState, QueryView, Text } from '@/shared/ui';
+import { useIsNarrow } from '@/shared/useIsNarrow';
+import { useLeague, type Read } from '@/state';
 import { clubsSkeleton } from './ClubRow';
 import { DifficultyRow } from './DifficultyRow';
 

@@ -1,11 +1,11 @@
 import { ratedFixtures, type SeasonWeek, type TableRow } from '@floodlit/league/table';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { Crest, useClubLookup } from '../../shared/football';
-import { DifficultyCell, spokenDifficulty } from '../../shared/football/DifficultyCell';
-import { Text } from '../../shared/ui';
-import { useIsNarrow } from '../../shared/useIsNarrow';
-import { useMember } from '../../state';
+import { Crest, useClubLookup } from '@/shared/football';
+import { DifficultyCell, spokenDifficulty } from '@/shared/football/DifficultyCell';
+import { Text } from '@/shared/ui';
+import { useIsNarrow } from '@/shared/useIsNarrow';
+import { useMember } from '@/state';
 import { ClubRow } from './ClubRow';
 
 const restWeek = (

@@ -2,10 +2,10 @@ import type { Club } from '@floodlit/league/clubs';
 import { hasResults, type TableRow } from '@floodlit/league/table';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Crest, FormDots, FormKey, spokenForm, spokenStanding, useClubLookup } from '../../shared/football';
-import { Card, Notice, Text } from '../../shared/ui';
-import { useIsNarrow } from '../../shared/useIsNarrow';
-import { useMember } from '../../state';
+import { Crest, FormDots, FormKey, spokenForm, spokenStanding, useClubLookup } from '@/shared/football';
+import { Card, Notice, Text } from '@/shared/ui';
+import { useIsNarrow } from '@/shared/useIsNarrow';
+import { useMember } from '@/state';
 import { ClubRow } from './ClubRow';
 import { POINTS, RECORD } from './columns';
 

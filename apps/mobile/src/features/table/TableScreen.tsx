@@ -1,10 +1,10 @@
 import { RATED_WEEKS, tableRoutes } from '@floodlit/league/table';
 import { useState } from 'react';
-import { useWithClubs } from '../../shared/football';
-import { useSeason } from '../../shared/football/useSeason';
-import { Header, Screen } from '../../shared/frame';
-import { EmptyState, QueryView, UnderlineTabs } from '../../shared/ui';
-import { useRead } from '../../state';
+import { useWithClubs } from '@/shared/football';
+import { useSeason } from '@/shared/football/useSeason';
+import { Header, Screen } from '@/shared/frame';
+import { EmptyState, QueryView, UnderlineTabs } from '@/shared/ui';
+import { useRead } from '@/state';
 import { clubsSkeleton } from './ClubRow';
 import { DifficultyGrid } from './DifficultyGrid';
 import { Standings } from './Standings';

@@ -1,7 +1,7 @@
 import type { Player } from '@floodlit/league/accounts';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar, Text } from '../../shared/ui';
+import { Avatar, Text } from '@/shared/ui';
 import { PositionTag } from './PositionTag';
 
 /** A player at the start of a row. `children` follow the position, under the name. */

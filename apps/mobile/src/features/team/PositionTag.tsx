@@ -1,6 +1,6 @@
 import type { Position } from '@floodlit/league/accounts';
-import { POSITIONS } from '../../shared/football';
-import { Text } from '../../shared/ui';
+import { POSITIONS } from '@/shared/football';
+import { Text } from '@/shared/ui';
 
 export function PositionTag({ position }: { position: Position }) {
   return (

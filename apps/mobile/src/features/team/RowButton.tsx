@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { Text, Touchable } from '../../shared/ui';
+import { Text, Touchable } from '@/shared/ui';
 
 interface Props {
   text: string;

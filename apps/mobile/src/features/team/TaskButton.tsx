@@ -1,6 +1,6 @@
 import type { Due } from '@floodlit/league/due';
-import { CAPTAIN_TASKS } from '../../shared/football/captainTasks';
-import { Button } from '../../shared/ui';
+import { CAPTAIN_TASKS } from '@/shared/football/captainTasks';
+import { Button } from '@/shared/ui';
 import { useOpenTask } from './useOpenTask';
 
 export function TaskButton({ task, match, kind }: Due & { kind?: 'secondary' }) {

@@ -2,12 +2,12 @@ import { isRefusedWith } from '@floodlit/client/http';
 import type { Snapshot } from '@floodlit/league/matches';
 import { teamRoutes, type Dugout } from '@floodlit/league/team';
 import type { ComponentType, ReactNode } from 'react';
-import { useWithClubs } from '../../shared/football';
-import { Header, Screen } from '../../shared/frame';
-import type { FrameProps } from '../../shared/frame/Frame';
-import { EmptyState, QueryView } from '../../shared/ui';
-import { useIsNarrow } from '../../shared/useIsNarrow';
-import { refetchOpenReads, useMatch, useRead } from '../../state';
+import { useWithClubs } from '@/shared/football';
+import { Header, Screen } from '@/shared/frame';
+import type { FrameProps } from '@/shared/frame/Frame';
+import { EmptyState, QueryView } from '@/shared/ui';
+import { useIsNarrow } from '@/shared/useIsNarrow';
+import { refetchOpenReads, useMatch, useRead } from '@/state';
 import { useFixtureWords } from './useFixtureWords';
 
 export interface DugoutProps {

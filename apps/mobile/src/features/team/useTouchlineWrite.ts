@@ -1,14 +1,15 @@
 import { NoAnswer, pathOf } from '@floodlit/client/http';
 import { NOT_SAVED } from '@floodlit/client/wording';
-import { teamRoutes, type Breach, type Dugout } from '@floodlit/league/team';
+import type { Problem } from '@floodlit/league/api';
+import { teamRoutes, type Dugout } from '@floodlit/league/team';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { buzz } from '../../shared/senses';
-import { useAction } from '../../shared/useAction';
+import { buzz } from '@/shared/senses';
+import { useAction } from '@/shared/useAction';
 
 interface Write {
   /** A rule that the write would break. It is then not sent. */
-  breach?: Breach | null;
+  problem?: Problem | null;
   /** Gives the club's records as they stand afterwards. */
   send: () => Promise<Dugout>;
   /** Whether these records hold the write: one whose answer was lost may have been saved. */
@@ -22,9 +23,9 @@ export function useTouchlineWrite(dugout: Dugout) {
   const [failed, setFailed] = useState<{ message: string; isIn?: Write['isIn'] }>();
   if (failed?.isIn?.(dugout)) setFailed(undefined);
 
-  const { run, busy } = useAction(async ({ breach, send, isIn }: Write) => {
-    setFailed(breach ?? undefined);
-    if (breach) return;
+  const { run, busy } = useAction(async ({ problem, send, isIn }: Write) => {
+    setFailed(problem ?? undefined);
+    if (problem) return;
     try {
       queryClient.setQueryData(queryKey, await send());
       buzz();

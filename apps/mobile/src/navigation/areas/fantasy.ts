@@ -1,7 +1,7 @@
-import { defineScreen, type ScreenDefinition } from '../../shared/routing';
+import { defineScreen, type ScreenDefinition } from '@/shared/routing';
 import { later } from '../later';
 
-declare module '../../shared/routing' {
+declare module '@/shared/routing' {
   interface ScreenParams {
     Fantasy: undefined;
     FantasyTransfers: undefined;

@@ -1,7 +1,7 @@
-import { defineScreen } from '../../shared/routing';
+import { defineScreen } from '@/shared/routing';
 import { later } from '../later';
 
-declare module '../../shared/routing' {
+declare module '@/shared/routing' {
   interface TabParams {
     Pass: undefined;
   }

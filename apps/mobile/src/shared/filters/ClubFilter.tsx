@@ -1,5 +1,5 @@
 import { clubRoutes } from '@floodlit/league/clubs';
-import { useRead } from '../../state';
+import { useRead } from '@/state';
 import { Crest } from '../football';
 import { ChoiceChip } from '../ui/ChoiceChip';
 import { ChoiceGroup } from '../ui/ChoiceGroup';

@@ -1,5 +1,5 @@
 import type { Match } from '@floodlit/league/matches';
-import { useIsOffline } from '../../state';
+import { useIsOffline } from '@/state';
 import { Pill } from '../ui';
 import { useClockMinute } from './ticking';
 

@@ -3,7 +3,7 @@ import type { Club } from '@floodlit/league/clubs';
 import { involves, isInPlay, isOver, isProvisional, kickoffOf, type Match } from '@floodlit/league/matches';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useIsOffline, useLeague, useMember, useNewest } from '../../state';
+import { useIsOffline, useLeague, useMember, useNewest } from '@/state';
 import { Icon, Pill, Text, Touchable } from '../ui';
 import { ClockPill } from './ClockPill';
 import { useOpponents } from './clubs';

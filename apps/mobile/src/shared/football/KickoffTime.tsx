@@ -1,6 +1,6 @@
 import { timeLabel } from '@floodlit/league/calendar';
 import type { Match } from '@floodlit/league/matches';
-import { useLeague } from '../../state';
+import { useLeague } from '@/state';
 import { Text } from '../ui';
 import { useNearDay } from './ticking';
 

@@ -1,6 +1,6 @@
 import type { Match } from '@floodlit/league/matches';
 import { View } from 'react-native';
-import { useIsOffline } from '../../state';
+import { useIsOffline } from '@/state';
 import { Pulse } from '../motion';
 import { Icon, Text } from '../ui';
 

@@ -2,7 +2,7 @@ import { UNLISTED_CLUB } from '@floodlit/client/drawing';
 import { clubRoutes, type Club } from '@floodlit/league/clubs';
 import type { Sides } from '@floodlit/league/matches';
 import type { Side } from '@floodlit/league/timeline';
-import { refetchOpenReads, useRead, type Read } from '../../state';
+import { refetchOpenReads, useRead, type Read } from '@/state';
 
 export type Opponents = Record<Side, Club>;
 

@@ -1,7 +1,7 @@
 import { nounFor } from '@floodlit/league/plurals';
 import { hasResults, tableRoutes, type TableRow } from '@floodlit/league/table';
 import { enUS } from 'date-fns/locale/en-US';
-import { useRead } from '../../state';
+import { useRead } from '@/state';
 
 /** A club's row of the table and how many clubs it has. There is none until a result has been signed. */
 export function useStanding(clubId: string | null) {

@@ -2,7 +2,7 @@ import { nearDayLabel } from '@floodlit/league/calendar';
 import { clockMinute, msToNextMinute, type WhistleTimes } from '@floodlit/league/matches';
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { useClockOffset, useLeague } from '../../state';
+import { useClockOffset, useLeague } from '@/state';
 
 /** A value that depends on the server's time. Only the caller redraws, and only when it changes. */
 function useTicking<Value>(valueAt: (now: number) => Value, msToNextTick: (now: number) => number | null) {

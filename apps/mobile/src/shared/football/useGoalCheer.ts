@@ -1,7 +1,7 @@
 import { isGoal, type Match, type MatchEvent } from '@floodlit/league/matches';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useMatchEvent } from '../../state';
+import { useMatchEvent } from '@/state';
 import { announce, buzz } from '../senses';
 import type { Opponents } from './clubs';
 import { spokenGoal } from './spoken';

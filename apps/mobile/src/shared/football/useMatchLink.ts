@@ -1,5 +1,5 @@
 import type { Match } from '@floodlit/league/matches';
-import { useLeague } from '../../state';
+import { useLeague } from '@/state';
 import type { Opponents } from './clubs';
 import { spokenMatch } from './spoken';
 import { useOpen } from './useOpen';

@@ -1,7 +1,7 @@
 import { matchRoutes, type Match } from '@floodlit/league/matches';
 import { comingWeeks, currentWeek, weeksOf, type SeasonWeek } from '@floodlit/league/table';
 import { useMemo } from 'react';
-import { useLeague, useRead, type Read } from '../../state';
+import { useLeague, useRead, type Read } from '@/state';
 import { useWithClubs } from './clubs';
 import { useQuarterHour } from './ticking';
 

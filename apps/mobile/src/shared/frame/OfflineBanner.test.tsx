@@ -3,7 +3,7 @@ import { OfflineBanner } from './OfflineBanner';
 
 let mockState;
 
-jest.mock('../../state', () => ({
+jest.mock('@/state', () => ({
   serverNow: () => Date.parse('2026-10-22T19:00:00Z'),
   useLeague: () => ({ timeZone: 'Europe/London' }),
   useAccountPhase: () => mockState.phase,

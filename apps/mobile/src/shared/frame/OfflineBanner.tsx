@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { dayLabel, daysUntil, timeLabel } from '@floodlit/league/calendar';
-import { serverNow, useAccountPhase, useIsOffline, useLastSynced, useLeague } from '../../state';
+import { serverNow, useAccountPhase, useIsOffline, useLastSynced, useLeague } from '@/state';
 import { Icon, Text } from '../ui';
 
 function Banner() {

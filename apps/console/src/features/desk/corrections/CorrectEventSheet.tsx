@@ -4,16 +4,9 @@ import { EventKind, isGoal, playerClubOf } from '@floodlit/league/matches';
 import { useFormikContext } from 'formik';
 import { useEffect } from 'react';
 import { IoTrashOutline } from 'react-icons/io5';
-import {
-  FieldPair,
-  FormSheet,
-  namesById,
-  NumberField,
-  SelectField,
-  typedNumber,
-} from '../../../shared/forms';
-import { Button, Notice } from '../../../shared/ui';
-import { save, useSides } from '../../../state';
+import { FieldPair, FormSheet, namesById, NumberField, SelectField, typedNumber } from '@/shared/forms';
+import { Button, Notice } from '@/shared/ui';
+import { save, useSides } from '@/state';
 import { useSquad } from '../recording/squads';
 import { paramsOf, useEventLabel, type EventSheetProps } from './quickSheets';
 import { signingWarning } from './signing';

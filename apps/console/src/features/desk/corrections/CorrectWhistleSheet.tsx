@@ -1,9 +1,9 @@
 import { deskRoutes } from '@floodlit/league/desk';
 import { blownWhistles, WHISTLES, type Match, type Whistle } from '@floodlit/league/matches';
 import { IoArrowUndoOutline } from 'react-icons/io5';
-import { FormSheet, TimeField, useLeagueTime } from '../../../shared/forms';
-import { Button } from '../../../shared/ui';
-import { save, useSides } from '../../../state';
+import { FormSheet, TimeField, useLeagueTime } from '@/shared/forms';
+import { Button } from '@/shared/ui';
+import { save, useSides } from '@/state';
 
 interface Props {
   match: Match;

@@ -2,8 +2,8 @@ import { INCIDENT_NAMES } from '@floodlit/client/wording';
 import { deskRoutes } from '@floodlit/league/desk';
 import { isGoal, WHISTLES, type Match, type MatchEvent, type Whistle } from '@floodlit/league/matches';
 import { useMutation } from '@tanstack/react-query';
-import { ConfirmSheet, Notice, Sheet, toast } from '../../../shared/ui';
-import { save, useClubs, useSides } from '../../../state';
+import { ConfirmSheet, Notice, Sheet, toast } from '@/shared/ui';
+import { save, useClubs, useSides } from '@/state';
 import { PlayerTiles } from '../recording/PlayerTiles';
 import { signingWarning } from './signing';
 

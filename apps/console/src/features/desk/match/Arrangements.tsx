@@ -1,8 +1,8 @@
 import type { Match } from '@floodlit/league/matches';
 import { IoArrowUndoOutline, IoCalendarOutline, IoRibbonOutline, IoVideocamOutline } from 'react-icons/io5';
-import { dayAndTime } from '../../../shared/football';
-import { IconDisc, MenuRow, Section, useSheets } from '../../../shared/ui';
-import { useTimeZone } from '../../../state';
+import { dayAndTime } from '@/shared/football';
+import { IconDisc, MenuRow, Section, useSheets } from '@/shared/ui';
+import { useTimeZone } from '@/state';
 import { MoveSheet, StreamSheet, WithdrawAwardSheet } from './arrangementSheets';
 import { AwardSheet } from './AwardSheet';
 

@@ -1,9 +1,9 @@
 import { Award, deskRoutes } from '@floodlit/league/desk';
 import { isInPlay, type Match } from '@floodlit/league/matches';
 import { IoChatboxOutline } from 'react-icons/io5';
-import { FieldPair, FormSheet, NumberField, TextField, typedNumber } from '../../../shared/forms';
-import { Notice } from '../../../shared/ui';
-import { save, useSides } from '../../../state';
+import { FieldPair, FormSheet, NumberField, TextField, typedNumber } from '@/shared/forms';
+import { Notice } from '@/shared/ui';
+import { save, useSides } from '@/state';
 
 /** Settles a dispute, a result that nobody signs, or a walkover. */
 export function AwardSheet({ match, onClose }: { match: Match; onClose: () => void }) {

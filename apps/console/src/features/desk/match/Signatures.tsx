@@ -1,8 +1,8 @@
 import { signoffOf, type OpenResult } from '@floodlit/league/team';
 import { IoCheckmarkCircle, IoFlag, IoTimeOutline } from 'react-icons/io5';
-import { dayAndTime } from '../../../shared/football';
-import { Pill } from '../../../shared/ui';
-import { useSides, useTimeZone } from '../../../state';
+import { dayAndTime } from '@/shared/football';
+import { Pill } from '@/shared/ui';
+import { useSides, useTimeZone } from '@/state';
 
 const DECISIONS = {
   confirmed: (

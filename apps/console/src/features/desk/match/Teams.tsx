@@ -2,9 +2,9 @@ import type { Club } from '@floodlit/league/clubs';
 import { matchRoutes, type Match } from '@floodlit/league/matches';
 import { inboxRoutes, type NotedAvailability } from '@floodlit/league/team';
 import { IoPeopleOutline } from 'react-icons/io5';
-import { AvailabilityPill, Crest } from '../../../shared/football';
-import { counted, IconDisc, Loaded, MenuRow, Section, Sheet, useSheets } from '../../../shared/ui';
-import { useAnswer, useSides } from '../../../state';
+import { AvailabilityPill, Crest } from '@/shared/football';
+import { counted, IconDisc, Loaded, MenuRow, Section, Sheet, useSheets } from '@/shared/ui';
+import { useAnswer, useSides } from '@/state';
 import { EnterLineupSheet, LineupSheet } from './lineupSheets';
 
 function AvailabilitySheet({

@@ -8,9 +8,9 @@ import {
   TimeField,
   typedNumber,
   useLeagueTime,
-} from '../../../shared/forms';
-import { ConfirmSheet } from '../../../shared/ui';
-import { save, useSides } from '../../../state';
+} from '@/shared/forms';
+import { ConfirmSheet } from '@/shared/ui';
+import { save, useSides } from '@/state';
 
 interface Props {
   match: Match;

@@ -13,10 +13,10 @@ import {
 } from '@floodlit/league/team';
 import { Field, useFormikContext } from 'formik';
 import { IoCheckmarkCircle, IoEllipseOutline } from 'react-icons/io5';
-import { PlayerLabel } from '../../../shared/football';
-import { FormSheet } from '../../../shared/forms';
-import { Loaded, Pill, Section, Sheet } from '../../../shared/ui';
-import { save, together, useAdmin, useAnswer } from '../../../state';
+import { PlayerLabel } from '@/shared/football';
+import { FormSheet } from '@/shared/forms';
+import { Loaded, Pill, Section, Sheet } from '@/shared/ui';
+import { save, together, useAdmin, useAnswer } from '@/state';
 
 interface Props {
   club: Club;

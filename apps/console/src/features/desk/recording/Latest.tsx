@@ -2,9 +2,9 @@ import { INCIDENT_NAMES } from '@floodlit/client/wording';
 import { timeLabel } from '@floodlit/league/calendar';
 import { blownWhistles, WHISTLES, type Snapshot } from '@floodlit/league/matches';
 import { eventRowsOf } from '@floodlit/league/timeline';
-import { IncidentIcon } from '../../../shared/football';
-import { Button, type useSheets } from '../../../shared/ui';
-import { useTimeZone } from '../../../state';
+import { IncidentIcon } from '@/shared/football';
+import { Button, type useSheets } from '@/shared/ui';
+import { useTimeZone } from '@/state';
 import { DeleteEventSheet, NameSheet, UndoWhistleSheet } from '../corrections/quickSheets';
 
 /** The last thing recorded, to be completed or undone while it is fresh. */

@@ -1,8 +1,8 @@
 import { isInPlay, nextWhistles, WHISTLES, type Match, type Snapshot } from '@floodlit/league/matches';
 import { IoAdd, IoFootball } from 'react-icons/io5';
 import { Link } from 'wouter';
-import { Bone, Button, Chevron, useSheets } from '../../../shared/ui';
-import { useSides } from '../../../state';
+import { Bone, Button, Chevron, useSheets } from '@/shared/ui';
+import { useSides } from '@/state';
 import { Latest } from './Latest';
 import { useOutbox } from './outbox';
 import { RecordSheet, WhoSheet } from './RecordSheet';

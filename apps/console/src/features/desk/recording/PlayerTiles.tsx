@@ -2,8 +2,8 @@ import type { Player } from '@floodlit/league/accounts';
 import { isGoal, playerClubOf, type Match, type MatchEvent, type Snapshot } from '@floodlit/league/matches';
 import { INCIDENT_NAMES } from '@floodlit/client/wording';
 import { eventRowsOf } from '@floodlit/league/timeline';
-import { IncidentIcon, PlayerLabel } from '../../../shared/football';
-import { Loaded } from '../../../shared/ui';
+import { IncidentIcon, PlayerLabel } from '@/shared/football';
+import { Loaded } from '@/shared/ui';
 import { useSquad } from './squads';
 
 interface Props {

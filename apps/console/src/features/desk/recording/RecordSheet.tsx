@@ -12,10 +12,10 @@ import {
 import { clsx } from 'clsx';
 import { useState } from 'react';
 import { IoStopwatchOutline } from 'react-icons/io5';
-import { Crest, IncidentIcon } from '../../../shared/football';
-import { typedNumber, useRecordId } from '../../../shared/forms';
-import { Button, Notice, Sheet } from '../../../shared/ui';
-import { feed, useClubs, useSides } from '../../../state';
+import { Crest, IncidentIcon } from '@/shared/football';
+import { typedNumber, useRecordId } from '@/shared/forms';
+import { Button, Notice, Sheet } from '@/shared/ui';
+import { feed, useClubs, useSides } from '@/state';
 import { signingWarning } from '../corrections/signing';
 import { record } from './outbox';
 import { PlayerTiles } from './PlayerTiles';

@@ -2,9 +2,9 @@ import { kitGlow } from '@floodlit/client/drawing';
 import { timeLabel } from '@floodlit/league/calendar';
 import type { Club } from '@floodlit/league/clubs';
 import { isInPlay, isOver, scoreText, type Match } from '@floodlit/league/matches';
-import { Clock, Crest, NearDay, ResultPill } from '../../../shared/football';
-import { Pill } from '../../../shared/ui';
-import { useSides, useTimeZone } from '../../../state';
+import { Clock, Crest, NearDay, ResultPill } from '@/shared/football';
+import { Pill } from '@/shared/ui';
+import { useSides, useTimeZone } from '@/state';
 
 const Side = ({ club }: { club: Club }) => (
   <div className="flex flex-col items-center gap-1 text-center text-[length:min(0.875rem,4.5vw)] leading-tight font-semibold">

@@ -1,5 +1,5 @@
 import { IoAlertCircle, IoRefresh } from 'react-icons/io5';
-import { Button, ConfirmSheet, useSheets } from '../../../shared/ui';
+import { Button, ConfirmSheet, useSheets } from '@/shared/ui';
 import { discard, send, useOutbox, type Unconfirmed } from './outbox';
 
 const discarding = ({ id, label }: Unconfirmed) => ({

@@ -4,10 +4,10 @@ import { WHISTLES, type Match, type Whistle } from '@floodlit/league/matches';
 import { useState } from 'react';
 import type { IconType } from 'react-icons';
 import { IoFlag, IoPause, IoPlay } from 'react-icons/io5';
-import { dayAndTime } from '../../../shared/football';
-import { FormSheet, TimeField, useLeagueTime } from '../../../shared/forms';
-import { Button, Notice, Sheet } from '../../../shared/ui';
-import { feed, save, useSides, useTimeZone } from '../../../state';
+import { dayAndTime } from '@/shared/football';
+import { FormSheet, TimeField, useLeagueTime } from '@/shared/forms';
+import { Button, Notice, Sheet } from '@/shared/ui';
+import { feed, save, useSides, useTimeZone } from '@/state';
 import { record } from './outbox';
 
 export const WHISTLE_LOOKS: Record<Whistle, { icon: IconType; effect: string }> = {

@@ -3,7 +3,7 @@ import { deskRoutes, type EventEntry } from '@floodlit/league/desk';
 import { WHISTLES, type Stage, type Whistle } from '@floodlit/league/matches';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { api, feed, save } from '../../../state';
+import { api, feed, save } from '@/state';
 
 /** A goal, a card or a whistle. A goal's or a card's `id` is its id on the server, so a retry records it once. */
 type Recording = { id: string; matchId: string; label: string } & (

@@ -1,7 +1,7 @@
 import type { Player } from '@floodlit/league/accounts';
 import { clubRoutes } from '@floodlit/league/clubs';
 import { matchRoutes } from '@floodlit/league/matches';
-import { together, useAnswer, type Answer } from '../../../state';
+import { together, useAnswer, type Answer } from '@/state';
 
 /** Who may have played for a club in a match: those on its team sheet, who may have left since, and the rest. */
 export function useSquad(matchId: string, clubId: string): Answer<Record<'named' | 'others', Player[]>> {

@@ -3,8 +3,8 @@ import { NOT_SAVED } from '@floodlit/client/wording';
 import type { Route } from '@floodlit/league/api';
 import { fantasyRoutes, type FantasyTeam, type FirstPick, type TeamChange } from '@floodlit/league/fantasy';
 import { useEffect } from 'react';
-import { api, serverNow, useClockOffset, useRead } from '../../../state';
-import { feed, reads } from '../../../state/client';
+import { api, serverNow, useClockOffset, useRead } from '@/state';
+import { feed, reads } from '@/state/client';
 import { useWithRoster } from './roster';
 
 const { mine, player, season, standings, week } = fantasyRoutes;

@@ -1,8 +1,8 @@
 import type { Club } from '@floodlit/league/clubs';
 import { fantasyRoutes, type FantasyPlayer } from '@floodlit/league/fantasy';
 import { useMemo } from 'react';
-import { useClubLookup, useWithClubs } from '../../../shared/football';
-import { useRead, type Read } from '../../../state';
+import { useClubLookup, useWithClubs } from '@/shared/football';
+import { useRead, type Read } from '@/state';
 
 /** Anyone in a squad. One who has left the league has no `listing`, and members may not see who it was. */
 export interface Footballer {

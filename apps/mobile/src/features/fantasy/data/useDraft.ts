@@ -4,13 +4,13 @@ import {
   emptyHolding,
   NO_DRAFT,
   previewDraft,
-  selectionFoul,
+  selectionProblem,
   toggleInDraft,
   type FantasyTeam,
 } from '@floodlit/league/fantasy';
 import { create } from 'zustand';
-import { useLeague } from '../../../state';
-import { diskCache } from '../../../state/diskCache';
+import { useLeague } from '@/state';
+import { diskCache } from '@/state/diskCache';
 import { useRoster } from './roster';
 
 // The draft lives in the account's cache, to outlast the screen and the app. This only tells of edits.
@@ -38,7 +38,7 @@ export function useDraft(team: FantasyTeam | null) {
     squadSize,
     isStarted: outIds.length + inIds.length > 0,
     cost: team ? costOfTransfers(Math.max(outIds.length, inIds.length), team) : 0,
-    foul: selectionFoul(preview, squadSize),
+    problem: selectionProblem(preview, squadSize),
     toggle: (id: string) => keep(toggleInDraft(holding, draft, id)),
     appoint: (captainId: string) => keep({ ...draft, captainId }),
     discard: () => keep(undefined),

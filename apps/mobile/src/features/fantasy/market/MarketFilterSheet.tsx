@@ -1,10 +1,10 @@
 import { filterMarket, type FantasyPlayer, type MarketFilters } from '@floodlit/league/fantasy';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { ClubFilter, PositionFilter } from '../../../shared/filters';
-import { Sheet } from '../../../shared/sheet';
-import { Button } from '../../../shared/ui';
-import { FilterButton } from '../../../shared/ui/FilterButton';
+import { ClubFilter, PositionFilter } from '@/shared/filters';
+import { Sheet } from '@/shared/sheet';
+import { Button } from '@/shared/ui';
+import { FilterButton } from '@/shared/ui/FilterButton';
 import { useSheet } from '../parts/useSheet';
 import { counted } from '../wording';
 import { PriceRange } from './PriceRange';

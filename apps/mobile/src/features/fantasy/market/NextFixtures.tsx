@@ -1,10 +1,10 @@
 import type { Outing } from '@floodlit/league/fantasy';
 import { difficultyOf, tableRoutes } from '@floodlit/league/table';
 import { View } from 'react-native';
-import { useClubLookup, useOpen } from '../../../shared/football';
-import { DifficultyCell, spokenDifficulty } from '../../../shared/football/DifficultyCell';
-import { Card, QueryView, SectionHeading, Skeleton, Text, Touchable } from '../../../shared/ui';
-import { useRead } from '../../../state';
+import { useClubLookup, useOpen } from '@/shared/football';
+import { DifficultyCell, spokenDifficulty } from '@/shared/football/DifficultyCell';
+import { Card, QueryView, SectionHeading, Skeleton, Text, Touchable } from '@/shared/ui';
+import { useRead } from '@/state';
 
 export function NextFixtures({ fixtures }: { fixtures: Outing[] }) {
   const table = useRead(tableRoutes.table);

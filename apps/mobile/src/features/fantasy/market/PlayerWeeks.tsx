@@ -1,7 +1,7 @@
 import { totalPoints, type Outing } from '@floodlit/league/fantasy';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Card, SectionHeading, Text } from '../../../shared/ui';
+import { Card, SectionHeading, Text } from '@/shared/ui';
 import { Breakdown } from '../parts/Breakdown';
 import { WeekBars } from '../parts/WeekBars';
 import { counted } from '../wording';

@@ -1,6 +1,6 @@
 import { decimalLabel, type MarketFilters } from '@floodlit/league/fantasy';
 import { View } from 'react-native';
-import { Text } from '../../../shared/ui';
+import { Text } from '@/shared/ui';
 import { Stepper } from '../parts/Stepper';
 
 const STEP = 0.5;

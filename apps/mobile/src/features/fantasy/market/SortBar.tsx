@@ -1,5 +1,5 @@
 import type { MarketOrder } from '@floodlit/league/fantasy';
-import { Segmented } from '../../../shared/ui/Segmented';
+import { Segmented } from '@/shared/ui/Segmented';
 import { MEASURE_NAMES, MEASURES } from '../parts/figures';
 
 /** A second tap on the chosen measure reverses it. */

@@ -1,6 +1,6 @@
 import type { FantasyTeam } from '@floodlit/league/fantasy';
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../../shared/ui';
+import { Button } from '@/shared/ui';
 import { useDraft } from '../data/useDraft';
 
 /** Stages a player's move into or out of the squad, and goes to where it is confirmed. */

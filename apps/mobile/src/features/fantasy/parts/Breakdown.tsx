@@ -2,9 +2,9 @@ import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import type { Outing } from '@floodlit/league/fantasy';
 import { isInPlay, isProvisional } from '@floodlit/league/matches';
 import { View } from 'react-native';
-import { Crest, LiveLabel, useClubLookup, useOpen } from '../../../shared/football';
-import { Icon, Pill, Text, Touchable } from '../../../shared/ui';
-import { useLeague } from '../../../state';
+import { Crest, LiveLabel, useClubLookup, useOpen } from '@/shared/football';
+import { Icon, Pill, Text, Touchable } from '@/shared/ui';
+import { useLeague } from '@/state';
 import { counted, DEED_NAMES, figureOf } from '../wording';
 
 export function PointsRow({ label, points, strong }: { label: string; points: number; strong?: boolean }) {

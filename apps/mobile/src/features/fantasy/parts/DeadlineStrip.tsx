@@ -1,9 +1,9 @@
 import { timeLabel } from '@floodlit/league/calendar';
 import type { Deadline } from '@floodlit/league/fantasy';
 import { View } from 'react-native';
-import { useNearDay } from '../../../shared/football';
-import { Icon, Text } from '../../../shared/ui';
-import { useLeague } from '../../../state';
+import { useNearDay } from '@/shared/football';
+import { Icon, Text } from '@/shared/ui';
+import { useLeague } from '@/state';
 
 function When({ at }: { at: string }) {
   const { timeZone } = useLeague();

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, Text, type IconName } from '../../../shared/ui';
+import { Icon, Text, type IconName } from '@/shared/ui';
 
 /** One rule of the game, in a sentence or two. */
 export function Explainer({ icon, title, children }: { icon: IconName; title: string; children: ReactNode }) {

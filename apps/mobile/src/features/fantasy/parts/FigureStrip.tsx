@@ -1,7 +1,7 @@
 import type { ColorName } from '@floodlit/client/theme';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { Text } from '../../../shared/ui';
+import { Text } from '@/shared/ui';
 
 export interface Figure {
   label: string;

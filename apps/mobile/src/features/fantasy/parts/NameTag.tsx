@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { POSITIONS } from '../../../shared/football';
-import { Text } from '../../../shared/ui';
+import { POSITIONS } from '@/shared/football';
+import { Text } from '@/shared/ui';
 import type { Footballer } from '../data/roster';
 import { Shirt } from './Shirt';
 

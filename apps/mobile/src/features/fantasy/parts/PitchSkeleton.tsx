@@ -1,5 +1,5 @@
-import { FormationSkeleton } from '../../../shared/football/FormationSkeleton';
-import { Skeleton } from '../../../shared/ui';
+import { FormationSkeleton } from '@/shared/football/FormationSkeleton';
+import { Skeleton } from '@/shared/ui';
 
 export const squadSkeleton = <FormationSkeleton lines={[3, 4, 3, 1]} />;
 

@@ -1,10 +1,10 @@
 import { surnameOf } from '@floodlit/league/timeline';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { POSITIONS } from '../../../shared/football';
-import { Pop } from '../../../shared/motion';
-import { Text, Touchable } from '../../../shared/ui';
-import { useIsNarrow } from '../../../shared/useIsNarrow';
+import { POSITIONS } from '@/shared/football';
+import { Pop } from '@/shared/motion';
+import { Text, Touchable } from '@/shared/ui';
+import { useIsNarrow } from '@/shared/useIsNarrow';
 import type { Footballer } from '../data/roster';
 import { Shirt } from './Shirt';
 

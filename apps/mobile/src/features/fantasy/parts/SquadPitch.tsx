@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Pitch } from '../../../shared/football';
+import { Pitch } from '@/shared/football';
 import { ShirtToken, VacantToken, type Token } from './ShirtToken';
 
 const ABREAST = 4;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, Touchable, type IconName } from '../../../shared/ui';
+import { Icon, Touchable, type IconName } from '@/shared/ui';
 
 interface Step {
   label: string;

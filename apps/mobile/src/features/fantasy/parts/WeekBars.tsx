@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Text, Touchable } from '../../../shared/ui';
+import { Text, Touchable } from '@/shared/ui';
 import { counted, figureOf } from '../wording';
 
 const TALLEST = 64;

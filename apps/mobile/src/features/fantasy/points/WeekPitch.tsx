@@ -1,9 +1,9 @@
 import { fantasyRoutes, type Fielded } from '@floodlit/league/fantasy';
 import { isInPlay } from '@floodlit/league/matches';
 import { View } from 'react-native';
-import { useClubLookup } from '../../../shared/football';
-import { QueryView, Text } from '../../../shared/ui';
-import { useRead } from '../../../state';
+import { useClubLookup } from '@/shared/football';
+import { QueryView, Text } from '@/shared/ui';
+import { useRead } from '@/state';
 import { useRoster, useWithRoster } from '../data/roster';
 import { Breakdown, PointsRow } from '../parts/Breakdown';
 import { squadSkeleton } from '../parts/PitchSkeleton';

@@ -1,6 +1,6 @@
 import type { WeekScore } from '@floodlit/league/fantasy';
-import { LiveLabel } from '../../../shared/football';
-import { Pill } from '../../../shared/ui';
+import { LiveLabel } from '@/shared/football';
+import { Pill } from '@/shared/ui';
 
 export function WeekState({ state }: Pick<WeekScore, 'state'>) {
   if (state === 'live') return <LiveLabel match={{ status: 'live' }} />;

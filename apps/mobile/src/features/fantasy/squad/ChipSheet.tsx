@@ -1,8 +1,8 @@
 import { CHIP_NAMES, chipObstacle, type FantasyChip, type FantasyTeam } from '@floodlit/league/fantasy';
-import { buzz } from '../../../shared/senses';
-import { Sheet } from '../../../shared/sheet';
-import { Button, Notice } from '../../../shared/ui';
-import { useAction } from '../../../shared/useAction';
+import { buzz } from '@/shared/senses';
+import { Sheet } from '@/shared/sheet';
+import { Button, Notice } from '@/shared/ui';
+import { useAction } from '@/shared/useAction';
 import { changeTeam, isOpen } from '../data/game';
 import { Explainer } from '../parts/Explainer';
 import type { SheetControl } from '../parts/useSheet';

@@ -1,7 +1,7 @@
 import { CHIP_NAMES, FantasyChip, type FantasyTeam } from '@floodlit/league/fantasy';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { Icon, Text, Touchable } from '../../../shared/ui';
+import { Icon, Text, Touchable } from '@/shared/ui';
 import { useSheet } from '../parts/useSheet';
 import { CHIP_LOOKS } from '../wording';
 import { ChipSheet } from './ChipSheet';

@@ -1,9 +1,9 @@
 import { fantasyRoutes } from '@floodlit/league/fantasy';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { ordinal } from '../../../shared/football';
-import { Card, Icon, Skeleton, Text } from '../../../shared/ui';
-import { prefetchRead, useRead } from '../../../state';
+import { ordinal } from '@/shared/football';
+import { Card, Icon, Skeleton, Text } from '@/shared/ui';
+import { prefetchRead, useRead } from '@/state';
 import { WeekState } from '../points/WeekState';
 import { counted } from '../wording';
 

@@ -1,10 +1,10 @@
 import { captainMultiplier, decimalLabel, type Deadline, type FantasyTeam } from '@floodlit/league/fantasy';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Screen } from '../../../shared/frame';
-import { Button, Card, Notice } from '../../../shared/ui';
-import { useAction } from '../../../shared/useAction';
-import { refetchOpenReads } from '../../../state';
+import { Screen } from '@/shared/frame';
+import { Button, Card, Notice } from '@/shared/ui';
+import { useAction } from '@/shared/useAction';
+import { refetchOpenReads } from '@/state';
 import { changeTeam, isOpen } from '../data/game';
 import { useRoster, type Footballer } from '../data/roster';
 import { useDraft } from '../data/useDraft';

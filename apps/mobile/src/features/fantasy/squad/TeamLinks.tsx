@@ -1,9 +1,9 @@
 import { TeamNaming, type FantasyTeam } from '@floodlit/league/fantasy';
 import { useNavigation } from '@react-navigation/native';
-import { Sheet } from '../../../shared/sheet';
-import { Button, Card, Notice } from '../../../shared/ui';
-import { ListRow } from '../../../shared/ui/ListRow';
-import { useForm } from '../../../shared/useForm';
+import { Sheet } from '@/shared/sheet';
+import { Button, Card, Notice } from '@/shared/ui';
+import { ListRow } from '@/shared/ui/ListRow';
+import { useForm } from '@/shared/useForm';
 import { changeTeam, isOpen, type OpenTeam } from '../data/game';
 import { TeamNameField } from '../parts/TeamNameField';
 import { useSheet } from '../parts/useSheet';

@@ -1,7 +1,7 @@
 import { fantasyRoutes } from '@floodlit/league/fantasy';
-import { Header } from '../../../shared/frame';
-import type { ScreenProps } from '../../../shared/routing';
-import { useRead } from '../../../state';
+import { Header } from '@/shared/frame';
+import type { ScreenProps } from '@/shared/routing';
+import { useRead } from '@/state';
 import { TeamPoints } from '../points/TeamPoints';
 
 export function FantasyManagerScreen({

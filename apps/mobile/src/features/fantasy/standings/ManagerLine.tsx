@@ -1,9 +1,9 @@
 import type { ManagerRow } from '@floodlit/league/fantasy';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { ordinal } from '../../../shared/football';
-import { Icon, Text, Touchable } from '../../../shared/ui';
-import { ColumnHeadings } from '../../../shared/ui/ColumnHeadings';
+import { ordinal } from '@/shared/football';
+import { Icon, Text, Touchable } from '@/shared/ui';
+import { ColumnHeadings } from '@/shared/ui/ColumnHeadings';
 import { useNavigation } from '@react-navigation/native';
 import { counted, figureOf } from '../wording';
 

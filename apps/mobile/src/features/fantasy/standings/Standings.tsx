@@ -1,9 +1,9 @@
 import { fantasyRoutes, STANDINGS_PAGE } from '@floodlit/league/fantasy';
 import { useState } from 'react';
-import { CardRow, ListScreen } from '../../../shared/frame/ListScreen';
-import { Button, Card, EmptyState, SectionHeading, Text } from '../../../shared/ui';
-import { RowsSkeleton } from '../../../shared/ui/RowsSkeleton';
-import { useRead } from '../../../state';
+import { CardRow, ListScreen } from '@/shared/frame/ListScreen';
+import { Button, Card, EmptyState, SectionHeading, Text } from '@/shared/ui';
+import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
+import { useRead } from '@/state';
 import { Stepper } from '../parts/Stepper';
 import { counted } from '../wording';
 import { ManagerHeadings, ManagerLine } from './ManagerLine';

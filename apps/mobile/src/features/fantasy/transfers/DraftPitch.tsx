@@ -1,5 +1,5 @@
 import { captainMultiplier, decimalLabel, type FantasyTeam } from '@floodlit/league/fantasy';
-import { Text } from '../../../shared/ui';
+import { Text } from '@/shared/ui';
 import { useRoster, type Footballer } from '../data/roster';
 import type { Drafting } from '../data/useDraft';
 import { PlayerSheet, saleAction, type PlayerAction } from '../parts/PlayerSheet';

@@ -1,9 +1,9 @@
 import { suggestedTeamName, TeamNaming } from '@floodlit/league/fantasy';
 import { View } from 'react-native';
-import { Sheet } from '../../../shared/sheet';
-import { Button, Notice, Pill, Text } from '../../../shared/ui';
-import { useForm } from '../../../shared/useForm';
-import { useMember } from '../../../state';
+import { Sheet } from '@/shared/sheet';
+import { Button, Notice, Pill, Text } from '@/shared/ui';
+import { useForm } from '@/shared/useForm';
+import { useMember } from '@/state';
 import { enterTeam } from '../data/game';
 import { useRoster } from '../data/roster';
 import type { Drafting } from '../data/useDraft';

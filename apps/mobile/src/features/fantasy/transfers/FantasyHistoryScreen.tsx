@@ -1,11 +1,11 @@
 import { fantasyRoutes } from '@floodlit/league/fantasy';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Header } from '../../../shared/frame';
-import { ListScreen } from '../../../shared/frame/ListScreen';
-import { Card, EmptyState, Pill, Text } from '../../../shared/ui';
-import { RowsSkeleton } from '../../../shared/ui/RowsSkeleton';
-import { useRead } from '../../../state';
+import { Header } from '@/shared/frame';
+import { ListScreen } from '@/shared/frame/ListScreen';
+import { Card, EmptyState, Pill, Text } from '@/shared/ui';
+import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
+import { useRead } from '@/state';
 import { useRoster, useWithRoster } from '../data/roster';
 import { counted } from '../wording';
 import { Swap } from './Swap';

@@ -1,5 +1,5 @@
-import { Header, Screen } from '../../../shared/frame';
-import { EmptyState, QueryView } from '../../../shared/ui';
+import { Header, Screen } from '@/shared/frame';
+import { EmptyState, QueryView } from '@/shared/ui';
 import { useOwnGame } from '../data/game';
 import { PitchSkeleton } from '../parts/PitchSkeleton';
 import { SquadBuilder } from './SquadBuilder';

@@ -1,4 +1,4 @@
-import { Button, Notice } from '../../../shared/ui';
+import { Button, Notice } from '@/shared/ui';
 import type { Drafting } from '../data/useDraft';
 import { counted } from '../wording';
 
@@ -12,19 +12,19 @@ interface Props {
 
 /** The one thing to do next on the way to a legal squad, or what stands in its way. */
 export function NextStep({ draft, isFirstPick, onBrowse, onChooseCaptain, onReview }: Props) {
-  const { foul, isStarted, players, squadSize, transfers } = draft;
+  const { problem, isStarted, players, squadSize, transfers } = draft;
   const missing = squadSize - players.length;
   if (missing > 0)
     return <Button icon="add-outline" label={`Add ${counted(missing, 'player')}`} onPress={onBrowse} />;
   if (!isStarted)
     return <Button kind="secondary" icon="search-outline" label="Browse the market" onPress={onBrowse} />;
-  if (foul?.code === 'no_captain')
+  if (problem?.code === 'no_captain')
     return <Button icon="ribbon-outline" label="Choose a captain" onPress={onChooseCaptain} />;
-  const review = foul ? 'Review transfers' : `Review ${counted(transfers.length, 'transfer')}`;
+  const review = problem ? 'Review transfers' : `Review ${counted(transfers.length, 'transfer')}`;
   return (
     <>
-      {foul && <Notice message={foul.message} />}
-      <Button label={isFirstPick ? 'Review team' : review} disabled={foul !== null} onPress={onReview} />
+      {problem && <Notice message={problem.message} />}
+      <Button label={isFirstPick ? 'Review team' : review} disabled={problem !== null} onPress={onReview} />
     </>
   );
 }

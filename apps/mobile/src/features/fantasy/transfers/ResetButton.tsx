@@ -1,5 +1,5 @@
-import { Sheet } from '../../../shared/sheet';
-import { Button, Text } from '../../../shared/ui';
+import { Sheet } from '@/shared/sheet';
+import { Button, Text } from '@/shared/ui';
 import type { Drafting } from '../data/useDraft';
 import { useSheet } from '../parts/useSheet';
 

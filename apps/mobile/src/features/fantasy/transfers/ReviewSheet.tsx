@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Sheet } from '../../../shared/sheet';
-import { Button, Notice } from '../../../shared/ui';
-import { useAction } from '../../../shared/useAction';
+import { Sheet } from '@/shared/sheet';
+import { Button, Notice } from '@/shared/ui';
+import { useAction } from '@/shared/useAction';
 import { changeTeam, type OpenTeam } from '../data/game';
 import { useRoster } from '../data/roster';
 import type { Drafting } from '../data/useDraft';

@@ -2,9 +2,9 @@ import { fromTenths, decimalLabel, type FantasyTeam } from '@floodlit/league/fan
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { Header, Screen } from '../../../shared/frame';
-import { announce, buzz } from '../../../shared/senses';
-import { Card, UnderlineTabs } from '../../../shared/ui';
+import { Header, Screen } from '@/shared/frame';
+import { announce, buzz } from '@/shared/senses';
+import { Card, UnderlineTabs } from '@/shared/ui';
 import { useDraft, type Drafting } from '../data/useDraft';
 import { Market, useMarketView } from '../market/Market';
 import { bankFigure, costFigure } from '../parts/figures';

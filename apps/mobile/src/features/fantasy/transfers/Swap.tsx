@@ -1,6 +1,6 @@
 import { decimalLabel } from '@floodlit/league/fantasy';
 import { View } from 'react-native';
-import { Icon, Text, Touchable } from '../../../shared/ui';
+import { Icon, Text, Touchable } from '@/shared/ui';
 import type { Footballer } from '../data/roster';
 import { NameTag } from '../parts/NameTag';
 

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { Icon, Text, Touchable } from '../../../shared/ui';
+import { Icon, Text, Touchable } from '@/shared/ui';
 import { PlayerLine } from '../PlayerLine';
 import { NoteField } from './NoteField';
 import { StatePicker } from './StatePicker';

@@ -1,10 +1,10 @@
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import { nameAmong, preparationOf, type Dugout } from '@floodlit/league/team';
-import { Screen } from '../../../shared/frame';
-import { LeaveGuard } from '../../../shared/sheet/LeaveGuard';
-import { Button, Card, Notice, SectionHeading, Skeleton, Text } from '../../../shared/ui';
-import { RowsSkeleton } from '../../../shared/ui/RowsSkeleton';
-import { useLeague } from '../../../state';
+import { Screen } from '@/shared/frame';
+import { LeaveGuard } from '@/shared/sheet/LeaveGuard';
+import { Button, Card, Notice, SectionHeading, Skeleton, Text } from '@/shared/ui';
+import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
+import { useLeague } from '@/state';
 import { dugoutScreen, type DugoutViewProps } from '../dugoutScreen';
 import { TaskButton } from '../TaskButton';
 import { useScreenfulFirst } from '../useScreenfulFirst';

@@ -1,9 +1,9 @@
 import { colors } from '@floodlit/client/theme';
 import { MAX_NOTE_LENGTH } from '@floodlit/league/team';
 import { TextInput, View } from 'react-native';
-import { fontOf } from '../../../shared/fonts';
-import { Icon, Text } from '../../../shared/ui';
-import { INPUT_LOOK } from '../../../shared/ui/inputLook';
+import { fontOf } from '@/shared/fonts';
+import { Icon, Text } from '@/shared/ui';
+import { INPUT_LOOK } from '@/shared/ui/inputLook';
 
 interface Props {
   name: string;

@@ -1,8 +1,8 @@
 import { AvailabilityState } from '@floodlit/league/team';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { Icon, Text } from '../../../shared/ui';
-import { useIsNarrow } from '../../../shared/useIsNarrow';
+import { Icon, Text } from '@/shared/ui';
+import { useIsNarrow } from '@/shared/useIsNarrow';
 import { STATES } from '../states';
 import type { SquadRow } from './useAvailabilityForm';
 

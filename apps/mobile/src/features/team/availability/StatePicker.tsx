@@ -1,7 +1,7 @@
 import { colors, tintOf } from '@floodlit/client/theme';
 import { AvailabilityState } from '@floodlit/league/team';
 import { View } from 'react-native';
-import { Icon, Touchable } from '../../../shared/ui';
+import { Icon, Touchable } from '@/shared/ui';
 import { STATES } from '../states';
 
 interface Props {

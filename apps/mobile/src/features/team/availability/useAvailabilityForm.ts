@@ -1,8 +1,8 @@
 import type { Player } from '@floodlit/league/accounts';
 import { AvailabilitySave, currentSquad, teamRoutes, type AvailabilityState } from '@floodlit/league/team';
 import { useFormik } from 'formik';
-import { useAction } from '../../../shared/useAction';
-import { queueWrite, serverNow, useQueuedWrites } from '../../../state';
+import { useAction } from '@/shared/useAction';
+import { queueWrite, serverNow, useQueuedWrites } from '@/state';
 import type { DugoutProps } from '../dugoutScreen';
 import { inSquadOrder } from '../squadOrder';
 

@@ -1,8 +1,8 @@
 import { lineupProblem, teamRoutes } from '@floodlit/league/team';
-import { Screen } from '../../../shared/frame';
-import { LeaveGuard } from '../../../shared/sheet/LeaveGuard';
-import { Button, Notice } from '../../../shared/ui';
-import { api } from '../../../state';
+import { Screen } from '@/shared/frame';
+import { LeaveGuard } from '@/shared/sheet/LeaveGuard';
+import { Button, Notice } from '@/shared/ui';
+import { api } from '@/state';
 import { dugoutScreen, type DugoutViewProps } from '../dugoutScreen';
 import { Arrivals } from '../pitch/Arrivals';
 import { BenchSeats } from '../pitch/BenchSeats';
@@ -16,11 +16,11 @@ import { holdsSelection, useLineupDraft } from './useLineupDraft';
 function OpenLineup({ match, dugout, frame }: DugoutViewProps) {
   const { slots, eligible, selection, picked, ...draft } = useLineupDraft(dugout);
   const write = useTouchlineWrite(dugout);
-  const breach = lineupProblem(selection, eligible, dugout.rules);
+  const problem = lineupProblem(selection, eligible, dugout.rules);
 
   const submit = () =>
     write.run({
-      breach,
+      problem,
       send: async () => ({
         ...dugout,
         lineup: await api.call(teamRoutes.submitLineup, { params: { id: match.id }, body: selection }),
@@ -43,7 +43,7 @@ function OpenLineup({ match, dugout, frame }: DugoutViewProps) {
         <Notice tone="yellow" message="This newer lineup was just submitted from another phone." />
       )}
       <QuotaBar onPitch={slots} dugout={dugout} />
-      {holdsSelection(dugout, selection) && !breach ? (
+      {holdsSelection(dugout, selection) && !problem ? (
         <Notice
           tone="lime"
           icon="checkmark-done-outline"
@@ -52,8 +52,8 @@ function OpenLineup({ match, dugout, frame }: DugoutViewProps) {
       ) : (
         <Button
           label="Submit lineup"
-          kind={breach ? 'secondary' : 'primary'}
-          icon={breach ? 'lock-closed-outline' : undefined}
+          kind={problem ? 'secondary' : 'primary'}
+          icon={problem ? 'lock-closed-outline' : undefined}
           busy={write.busy}
           onPress={submit}
         />

@@ -1,5 +1,5 @@
 import { nameAmong, openingSlots, preparationOf } from '@floodlit/league/team';
-import { Notice } from '../../../shared/ui';
+import { Notice } from '@/shared/ui';
 import type { DugoutProps } from '../dugoutScreen';
 import { TaskButton } from '../TaskButton';
 

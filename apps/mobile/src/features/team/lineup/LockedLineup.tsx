@@ -1,6 +1,6 @@
 import { isInPlay } from '@floodlit/league/matches';
-import { Screen } from '../../../shared/frame';
-import { Notice } from '../../../shared/ui';
+import { Screen } from '@/shared/frame';
+import { Notice } from '@/shared/ui';
 import type { DugoutViewProps } from '../dugoutScreen';
 import { BenchSeats } from '../pitch/BenchSeats';
 import { NoLineup } from '../pitch/NoLineup';

@@ -9,10 +9,10 @@ import {
   Scoreline,
   useMatchLink,
   useOpponents,
-} from '../../../shared/football';
-import { CAPTAIN_TASKS } from '../../../shared/football/captainTasks';
-import { Card, SectionHeading, Touchable } from '../../../shared/ui';
-import { prefetchRead, useNewest } from '../../../state';
+} from '@/shared/football';
+import { CAPTAIN_TASKS } from '@/shared/football/captainTasks';
+import { Card, SectionHeading, Touchable } from '@/shared/ui';
+import { prefetchRead, useNewest } from '@/state';
 import { useOpenTask } from '../useOpenTask';
 import { StatusRow } from './StatusRow';
 import { stepsOf } from './steps';

@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
-import { Pill, Text } from '../../../shared/ui';
-import { ListRow } from '../../../shared/ui/ListRow';
-import { useIsNarrow } from '../../../shared/useIsNarrow';
+import { Pill, Text } from '@/shared/ui';
+import { ListRow } from '@/shared/ui/ListRow';
+import { useIsNarrow } from '@/shared/useIsNarrow';
 
 interface Props extends Omit<ComponentProps<typeof ListRow>, 'label' | 'trailing'> {
   detail: string;

@@ -1,12 +1,12 @@
 import { leadsClub } from '@floodlit/league/accounts';
 import { isInPlay } from '@floodlit/league/matches';
 import { dueNow, teamRoutes, type Duties } from '@floodlit/league/team';
-import { Crest, FaceOffSkeleton, useClubLookup, useWithClubs } from '../../../shared/football';
-import { Header, Screen } from '../../../shared/frame';
-import { Card, EmptyState, QueryView, Skeleton } from '../../../shared/ui';
-import { RowsSkeleton } from '../../../shared/ui/RowsSkeleton';
-import { useIsNarrow } from '../../../shared/useIsNarrow';
-import { useMember, useRead } from '../../../state';
+import { Crest, FaceOffSkeleton, useClubLookup, useWithClubs } from '@/shared/football';
+import { Header, Screen } from '@/shared/frame';
+import { Card, EmptyState, QueryView, Skeleton } from '@/shared/ui';
+import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
+import { useIsNarrow } from '@/shared/useIsNarrow';
+import { useMember, useRead } from '@/state';
 import { TaskButton } from '../TaskButton';
 import { FixtureSteps } from './FixtureSteps';
 import { UnsignedResults } from './UnsignedResults';

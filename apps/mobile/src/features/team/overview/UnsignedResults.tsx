@@ -1,8 +1,8 @@
 import { scoreText } from '@floodlit/league/matches';
 import { signoffOf, type OpenResult } from '@floodlit/league/team';
-import { Crest } from '../../../shared/football';
-import { Card, SectionHeading } from '../../../shared/ui';
-import { useMember } from '../../../state';
+import { Crest } from '@/shared/football';
+import { Card, SectionHeading } from '@/shared/ui';
+import { useMember } from '@/state';
 import { BADGES } from '../signoff/badges';
 import { useFixtureWords } from '../useFixtureWords';
 import { useOpenTask } from '../useOpenTask';

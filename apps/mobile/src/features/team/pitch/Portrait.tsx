@@ -2,8 +2,8 @@ import type { ColorName } from '@floodlit/client/theme';
 import type { Player } from '@floodlit/league/accounts';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { POSITIONS } from '../../../shared/football';
-import { Avatar, Text } from '../../../shared/ui';
+import { POSITIONS } from '@/shared/football';
+import { Avatar, Text } from '@/shared/ui';
 
 export const spokenPortrait = ({ name, position, gender }: Player, place: string) =>
   [name, POSITIONS[position].name, gender === 'F' && 'woman', place].filter(Boolean).join(', ');

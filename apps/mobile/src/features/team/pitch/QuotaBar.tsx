@@ -1,7 +1,7 @@
 import { colors, tintOf } from '@floodlit/client/theme';
 import { countWomen, quotaLabel, type Dugout, type Slots } from '@floodlit/league/team';
 import { View } from 'react-native';
-import { Icon, Text } from '../../../shared/ui';
+import { Icon, Text } from '@/shared/ui';
 
 export function QuotaBar({ onPitch, dugout: { players, rules } }: { onPitch: Slots; dugout: Dugout }) {
   const women = countWomen(onPitch, players);

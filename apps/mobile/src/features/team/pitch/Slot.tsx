@@ -2,9 +2,9 @@ import type { Player, Position } from '@floodlit/league/accounts';
 import { surnameOf } from '@floodlit/league/timeline';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { IncidentIcon, POSITIONS } from '../../../shared/football';
-import { Icon, Text, Touchable } from '../../../shared/ui';
-import { useIsNarrow } from '../../../shared/useIsNarrow';
+import { IncidentIcon, POSITIONS } from '@/shared/football';
+import { Icon, Text, Touchable } from '@/shared/ui';
+import { useIsNarrow } from '@/shared/useIsNarrow';
 import { PositionTag } from '../PositionTag';
 import { Portrait, spokenPortrait } from './Portrait';
 

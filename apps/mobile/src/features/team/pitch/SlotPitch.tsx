@@ -1,9 +1,9 @@
 import { Position, type Player } from '@floodlit/league/accounts';
 import { slotPositions, type Slots } from '@floodlit/league/team';
 import { View } from 'react-native';
-import { Pitch } from '../../../shared/football';
-import { FormationSkeleton } from '../../../shared/football/FormationSkeleton';
-import { SectionHeading, Skeleton, Text } from '../../../shared/ui';
+import { Pitch } from '@/shared/football';
+import { FormationSkeleton } from '@/shared/football/FormationSkeleton';
+import { SectionHeading, Skeleton, Text } from '@/shared/ui';
 import { LetterBadge } from './Portrait';
 import { Slot } from './Slot';
 

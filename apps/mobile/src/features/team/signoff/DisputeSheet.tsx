@@ -1,8 +1,8 @@
 import { DisputeReason, MAX_NOTE_LENGTH } from '@floodlit/league/team';
-import { Sheet } from '../../../shared/sheet';
-import { LeaveGuard } from '../../../shared/sheet/LeaveGuard';
-import { Button, Notice, Text, TextField } from '../../../shared/ui';
-import { useForm } from '../../../shared/useForm';
+import { Sheet } from '@/shared/sheet';
+import { LeaveGuard } from '@/shared/sheet/LeaveGuard';
+import { Button, Notice, Text, TextField } from '@/shared/ui';
+import { useForm } from '@/shared/useForm';
 
 interface Props {
   open: boolean;

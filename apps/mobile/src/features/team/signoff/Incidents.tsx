@@ -2,8 +2,8 @@ import type { Snapshot } from '@floodlit/league/matches';
 import { eventRowsOf, surnameOf, type EventRow, type Incident, type Side } from '@floodlit/league/timeline';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { INCIDENT_NAMES, IncidentIcon } from '../../../shared/football';
-import { Text } from '../../../shared/ui';
+import { INCIDENT_NAMES, IncidentIcon } from '@/shared/football';
+import { Text } from '@/shared/ui';
 
 const GROUPS: [Incident, ...Incident[]][] = [['goal', 'own_goal'], ['yellow'], ['red', 'second_yellow']];
 

@@ -1,7 +1,7 @@
 import { isProvisional, type Snapshot } from '@floodlit/league/matches';
 import { View } from 'react-native';
-import { FaceOff, KitGradient, Scoreline, useMatchLink, useOpponents } from '../../../shared/football';
-import { Card, Pill, Text, Touchable } from '../../../shared/ui';
+import { FaceOff, KitGradient, Scoreline, useMatchLink, useOpponents } from '@/shared/football';
+import { Card, Pill, Text, Touchable } from '@/shared/ui';
 import { Incidents } from './Incidents';
 
 export function RecordedResult({ match }: { match: Snapshot }) {

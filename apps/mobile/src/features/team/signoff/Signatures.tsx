@@ -3,9 +3,9 @@ import { opponentOf } from '@floodlit/league/matches';
 import { signoffOf } from '@floodlit/league/team';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { Crest, useClubLookup } from '../../../shared/football';
-import { Card, Pill, SectionHeading, Text } from '../../../shared/ui';
-import { useLeague, useMember } from '../../../state';
+import { Crest, useClubLookup } from '@/shared/football';
+import { Card, Pill, SectionHeading, Text } from '@/shared/ui';
+import { useLeague, useMember } from '@/state';
 import type { DugoutProps } from '../dugoutScreen';
 import { BADGES } from './badges';
 

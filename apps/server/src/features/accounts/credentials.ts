@@ -1,0 +1,57 @@
+import type { PasswordChange } from '@floodlit/league/accounts';
+import { and, eq } from 'drizzle-orm';
+import type { z } from 'zod';
+import type { Writing } from '../../platform/changes/changes';
+import type { Context } from '../../context';
+import type { Database } from '../../platform/database/store';
+import { found } from '../../platform/http/refusal';
+import { sessions } from '../../records/members/sessionTables';
+import { hashPassword, matchesHash } from './passwords';
+import { redeemCode, tryCode } from './resetCodes';
+import { endSessions, openSession } from './sessions';
+import { members, passwords } from '../../records/members/tables';
+
+/** Opens a session if the address and the password belong together. */
+export async function admitByPassword(db: Database, email: string, password: string) {
+  const [account] = await db
+    .select({ member: members, hash: passwords.hash })
+    .from(members)
+    .innerJoin(passwords, eq(passwords.memberId, members.id))
+    .where(eq(members.email, email));
+  const isRight = await matchesHash(account?.hash, password);
+  if (!account || !isRight) return undefined;
+
+  return db.transaction(async (tx) => {
+    // A reset made during the check must not leave the old password a session.
+    const [unchanged] = await tx
+      .select({ memberId: passwords.memberId })
+      .from(passwords)
+      .where(and(eq(passwords.memberId, account.member.id), eq(passwords.hash, account.hash)))
+      .for('share');
+    return unchanged && openSession(tx, account.member);
+  });
+}
+
+async function replacePassword(writing: Writing, memberId: string, hash: string) {
+  const { db } = writing;
+  await db
+    .insert(passwords)
+    .values({ memberId, hash })
+    .onConflictDoUpdate({ target: passwords.memberId, set: { hash } });
+  await endSessions(writing, eq(sessions.memberId, memberId));
+  return openSession(db, found(await db.select().from(members).where(eq(members.id, memberId)), 'member'));
+}
+
+/** If the code is right: sets the password, ends all the member's sessions and opens a new one. */
+export async function admitByCode({ db, write, settings }: Context, change: z.infer<typeof PasswordChange>) {
+  // Hashed whatever the outcome: that hides the time spent on counting a known address's try.
+  const [hash, codeId] = await Promise.all([
+    hashPassword(change.password),
+    tryCode(db, settings.TOKEN_SECRET, change.email, change.code),
+  ]);
+  if (!codeId) return undefined;
+  return write(async (writing) => {
+    const memberId = await redeemCode(writing.db, codeId);
+    return memberId ? replacePassword(writing, memberId, hash) : undefined;
+  });
+}

@@ -1,0 +1,60 @@
+import { accountRoutes } from '@floodlit/league/accounts';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { Refusal } from '../../platform/http/refusal';
+import { readRules } from '../../records/seasons/reading';
+import { sessions } from '../../records/members/sessionTables';
+import { createCodeSender } from './codeEmails';
+import { admitByCode, admitByPassword } from './credentials';
+import { editMember } from '../../records/members/editing';
+import { createGuessLimit } from './guessLimit';
+import { endSessions, renewSession, type Grant } from './sessions';
+
+const DONE = { ok: true } as const;
+const WRONG_CODE = 'This code is wrong or has expired. Check it, or ask for a new one.';
+
+export function serveAccounts(context: Context) {
+  const { serve, db, write, tokens, settings } = context;
+  const guesses = createGuessLimit();
+  const sendCode = createCodeSender(context);
+  const signedIn = async ({ member, ...claims }: Grant) => ({ ...(await tokens.issue(claims)), member });
+
+  serve(accountRoutes.about, () => ({ websiteUrl: settings.WEBSITE_URL ?? null }));
+
+  serve(accountRoutes.signIn, async ({ body: { email, password }, request: { ip } }) => {
+    const grant = await guesses.attempt({ email, ip }, () => admitByPassword(db, email, password));
+    if (!grant) throw new Refusal(401, 'wrong_credentials', 'Wrong e-mail address or password.');
+    return signedIn(grant);
+  });
+
+  serve(accountRoutes.refresh, async ({ body }) =>
+    signedIn(await renewSession(db, await tokens.verify('refresh', body.refreshToken))),
+  );
+
+  serve(accountRoutes.signOut, async ({ body }) => {
+    const { sessionId } = await tokens.verify('refresh', body.refreshToken);
+    await write((writing) => endSessions(writing, eq(sessions.id, sessionId)));
+    return DONE;
+  });
+
+  serve(accountRoutes.requestCode, async ({ body }) => {
+    await sendCode(body.email);
+    return DONE;
+  });
+
+  serve(accountRoutes.setPassword, async ({ body, request: { ip } }) => {
+    const grant = await admitByCode(context, body);
+    if (!grant) throw new Refusal(400, 'wrong_code', WRONG_CODE);
+    await guesses.forgive({ email: body.email, ip });
+    return signedIn(grant);
+  });
+
+  serve(accountRoutes.me, async ({ member }) => ({
+    member,
+    league: member.status === 'approved' ? { ...(await readRules(db)), timeZone: settings.TIME_ZONE } : null,
+  }));
+
+  serve(accountRoutes.setStatus, ({ params, body }) =>
+    write((writing) => editMember(writing, params.id, body)),
+  );
+}

@@ -1,0 +1,35 @@
+import { alertRoutes, keysWithdrawn, occasionsCaused } from '@floodlit/league/alerts';
+import { inArray } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { isRepeat } from '../../records/members/receipts';
+import { readPrefs, savePushToken } from './prefs';
+import { createRecorder } from './recorder';
+import { remindOfKickoffs } from './reminders';
+import { alertPrefs, alerts } from './tables';
+
+export async function serveAlerts(context: Context) {
+  const { serve, db, write, onMatchChange } = context;
+  const record = createRecorder(context);
+
+  serve(alertRoutes.prefs, (caller) => readPrefs(db, caller));
+
+  serve(alertRoutes.setPrefs, ({ body: { pushToken, writeId, ...choices }, ...caller }) =>
+    write(async ({ db, announce }) => {
+      const memberId = caller.member.id;
+      if (await isRepeat(db, memberId, writeId)) return readPrefs(db, caller);
+      if (pushToken !== undefined) await savePushToken(db, caller.sessionId, pushToken);
+      const row = { memberId, ...choices };
+      await db.insert(alertPrefs).values(row).onConflictDoUpdate({ target: alertPrefs.memberId, set: row });
+      announce('stale', { topics: ['alerts'], memberId });
+      return readPrefs(db, caller);
+    }),
+  );
+
+  onMatchChange(async ({ before, after }, writing) => {
+    const withdrawn = keysWithdrawn(before, after);
+    if (withdrawn.length > 0) await writing.db.delete(alerts).where(inArray(alerts.key, withdrawn));
+    await record(writing, after, occasionsCaused(before, after));
+  });
+
+  await remindOfKickoffs(context, record);
+}

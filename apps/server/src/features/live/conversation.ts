@@ -1,0 +1,45 @@
+import { ClientMessage, CLOSE_CODES, MAX_SUBSCRIPTIONS } from '@floodlit/league/live';
+import type { Context } from '../../context';
+import type { AlertDelivery } from './alerts';
+import type { Scoreboard } from './scoreboard';
+import { encode, type Viewer } from './viewer';
+
+function parse(text: string) {
+  try {
+    return ClientMessage.safeParse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
+
+function reply({ audience, changes }: Context, scoreboard: Scoreboard, viewer: Viewer, text: string) {
+  const { data: message, error } = parse(text) ?? {};
+  if (message?.type === 'subscribe') {
+    audience.subscribe(viewer, message.matchIds);
+    viewer.send(scoreboard.updates(viewer.matchIds));
+  } else if (message?.type === 'ping') {
+    // A pong vouches for the scores. Without one the app says that it is offline, which is then the truth.
+    if (!changes.isHearing()) return;
+    const revs = scoreboard.revs(viewer.matchIds);
+    const changedAt = scoreboard.staleness.seenBy(viewer);
+    viewer.send([encode({ type: 'pong', serverTime: Date.now(), revs, changedAt })]);
+  } else if (error?.issues.some(({ code }) => code === 'too_big')) {
+    viewer.socket.close(CLOSE_CODES.overLimit, `Subscribe to at most ${MAX_SUBSCRIPTIONS} matches.`);
+  }
+}
+
+/** Answers one socket until it closes. Messages that it doesn't understand are ignored. */
+export function converse(context: Context, scoreboard: Scoreboard, alerts: AlertDelivery, viewer: Viewer) {
+  const { socket } = viewer;
+  const admit = () => {
+    if (!viewer.admitMessage()) socket.close(CLOSE_CODES.overLimit, 'Too many messages.');
+    return socket.readyState === socket.OPEN;
+  };
+  context.audience.add(viewer);
+  alerts.catchUp(viewer);
+  socket
+    .on('message', (data: Buffer) => admit() && reply(context, scoreboard, viewer, data.toString()))
+    .on('ping', admit)
+    .on('pong', (receipt) => alerts.confirm(viewer, receipt.toString()) || admit())
+    .on('close', () => context.audience.remove(viewer));
+}

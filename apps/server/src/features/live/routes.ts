@@ -1,0 +1,59 @@
+import websocket from '@fastify/websocket';
+import { BEARER_PROTOCOL, LIVE_PATH, MAX_MESSAGE_BYTES } from '@floodlit/league/live';
+import type { FastifyRequest } from 'fastify';
+import type { Context } from '../../context';
+import { Refusal } from '../../platform/http/refusal';
+import { bearerToken, demandAccess } from '../../records/members/access';
+import type { Caller } from '../../platform/sessions/callers';
+import { deliverAlerts } from './alerts';
+import { broadcastChanges } from './broadcast';
+import { converse } from './conversation';
+import { evictViewers } from './eviction';
+import { Scoreboard } from './scoreboard';
+import { Viewer } from './viewer';
+
+function subprotocolToken({ headers }: FastifyRequest) {
+  const [name, token] = headers['sec-websocket-protocol']?.split(',') ?? [];
+  return name === BEARER_PROTOCOL ? token?.trim() : undefined;
+}
+
+export async function serveLive(context: Context) {
+  const { app, identify } = context;
+  const scoreboard = new Scoreboard();
+  const publishScore = await broadcastChanges(context, scoreboard);
+  const alerts = await deliverAlerts(context, publishScore);
+  evictViewers(context);
+
+  const options = {
+    maxPayload: MAX_MESSAGE_BYTES,
+    // A phone that has lost its signal never answers a close, and must not hold up a shutdown.
+    closeTimeout: 1_000,
+    handleProtocols: (offered: Set<string>) => offered.has(BEARER_PROTOCOL) && BEARER_PROTOCOL,
+  };
+  // The errors are clients' own, such as an oversized message, and the socket is already closing for them.
+  await app.register(websocket, { options, errorHandler: (_error, socket) => socket.close() });
+
+  const access = 'member';
+  app.route({
+    method: 'GET',
+    url: LIVE_PATH,
+    config: { access },
+    schema: { hide: true },
+    async onRequest(request) {
+      const caller = await identify(bearerToken(request) ?? subprotocolToken(request));
+      demandAccess(caller.member, access);
+      request.setDecorator('caller', caller);
+    },
+    handler() {
+      throw new Refusal(426, 'invalid', 'Open this address as a WebSocket.');
+    },
+    wsHandler(socket, request) {
+      converse(
+        context,
+        scoreboard,
+        alerts,
+        new Viewer(socket, request.socket, request.getDecorator<Caller>('caller')),
+      );
+    },
+  });
+}

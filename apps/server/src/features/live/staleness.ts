@@ -1,0 +1,30 @@
+import type { ChangeKinds } from '../../platform/changes/changes';
+import type { Viewer } from './viewer';
+
+const EVERYONE = 'everyone';
+
+/** When each topic last changed. Pongs carry this, so that an app notices a `league.changed` that it missed. */
+export class Staleness {
+  /** By who was told: everyone, a club's id or a member's id. */
+  private readonly stamps = new Map<string | null, Record<string, number>>();
+  private lastStamp = 0;
+
+  stamp({ topics, clubIds, memberId }: ChangeKinds['stale']) {
+    const at = (this.lastStamp = Math.max(this.lastStamp + 1, Date.now()));
+    const stamped = Object.fromEntries(topics.map((topic) => [topic, at]));
+    for (const told of clubIds ?? [memberId ?? EVERYONE]) {
+      this.stamps.set(told, { ...this.stamps.get(told), ...stamped });
+    }
+    return at;
+  }
+
+  seenBy({ clubId, memberId }: Viewer) {
+    const latest: Record<string, number> = {};
+    for (const told of [EVERYONE, clubId, memberId]) {
+      for (const [topic, at] of Object.entries(this.stamps.get(told) ?? {})) {
+        latest[topic] = Math.max(latest[topic] ?? 0, at);
+      }
+    }
+    return latest;
+  }
+}

@@ -1,0 +1,31 @@
+import { involves } from '@floodlit/league/matches';
+import { inboxRoutes } from '@floodlit/league/team';
+import type { Context } from '../../context';
+import { readTogether } from '../../platform/database/store';
+import { invalid } from '../../platform/http/refusal';
+import { enterMissingLineup } from './lineups';
+import { lockMatch, readMatch } from '../../records/matches/reading';
+import { readDugout } from './dugout';
+import { readNotedAvailability, readSeasonNotes } from './notes';
+import { readOpenResults } from './signoffs';
+
+export function serveInbox({ serve, serveShared, db, write }: Context) {
+  serve(inboxRoutes.availability, async ({ params }) => {
+    const { id } = await readMatch(db, params.id);
+    return { players: await readNotedAvailability(db, id) };
+  });
+
+  serveShared(inboxRoutes.notes, async () => ({ notes: await readSeasonNotes(db) }));
+
+  serve(inboxRoutes.openResults, async () => ({
+    results: await readTogether(db, (moment) => readOpenResults(moment)),
+  }));
+
+  serve(inboxRoutes.enterLineup, ({ params: { id, clubId }, body }) =>
+    write(async (writing) => {
+      const match = await lockMatch(writing.db, id);
+      if (!involves(match, clubId)) throw invalid("That club isn't playing in this match.");
+      return enterMissingLineup(writing, match, await readDugout(writing.db, match, clubId), body);
+    }),
+  );
+}

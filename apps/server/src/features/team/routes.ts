@@ -1,0 +1,81 @@
+import type { Member } from '@floodlit/league/accounts';
+import { dueRoutes } from '@floodlit/league/due';
+import type { Snapshot } from '@floodlit/league/matches';
+import { dueNow, teamRoutes, type Dugout } from '@floodlit/league/team';
+import type { Writing } from '../../platform/changes/changes';
+import type { Context } from '../../context';
+import { readTogether } from '../../platform/database/store';
+import { submitLineup } from './lineups';
+import { lockMatch, readMatch } from '../../records/matches/reading';
+import { readAvailability, saveAvailability } from './availability';
+import { checkIn, undoCheckIn } from './checkIns';
+import { readDugout } from './dugout';
+import { readDuties } from './duties';
+import { serveInbox } from './inbox';
+import { ownClubIn } from './sides';
+import { clearVoidSignatures, signOff } from './signoffs';
+import { makeSwap, undoSwap, undoSwapsWithKickoff } from './swaps';
+
+interface OnMatch {
+  params: { id: string };
+  member: Member;
+}
+
+export function serveTeam(context: Context) {
+  const { serve, db, write, editMatch, onMatchChange } = context;
+  onMatchChange(clearVoidSignatures);
+  onMatchChange(undoSwapsWithKickoff);
+  serveInbox(context);
+
+  const dutiesOf = (member: Member) => readTogether(db, (moment) => readDuties(moment, member));
+
+  const dugoutOf = ({ params, member }: OnMatch) =>
+    readTogether(db, async (moment) => {
+      const match = await readMatch(moment, params.id);
+      return readDugout(moment, match, ownClubIn(match, member));
+    });
+
+  /** The match's lock makes captain, vice and the admin's whistles and cards take turns. */
+  const inDugout = <Result>(
+    { params, member }: OnMatch,
+    change: (writing: Writing, match: Snapshot, dugout: Dugout) => Promise<Result>,
+  ) =>
+    write(async (writing) => {
+      const match = await lockMatch(writing.db, params.id);
+      return change(writing, match, await readDugout(writing.db, match, ownClubIn(match, member)));
+    });
+
+  serve(dueRoutes.now, async ({ member }) => ({ due: dueNow(await dutiesOf(member), member.clubId) }));
+  serve(teamRoutes.duties, ({ member }) => dutiesOf(member));
+  serve(teamRoutes.dugout, dugoutOf);
+
+  serve(teamRoutes.availability, async ({ params, member }) => {
+    const clubId = ownClubIn(await readMatch(db, params.id), member);
+    return { players: await readAvailability(db, { matchId: params.id, clubId }) };
+  });
+
+  serve(teamRoutes.saveAvailability, ({ params, member, body }) =>
+    write(async (writing) => {
+      const match = await lockMatch(writing.db, params.id);
+      await saveAvailability(writing, match, member, body);
+      return {
+        players: await readAvailability(writing.db, { matchId: match.id, clubId: ownClubIn(match, member) }),
+      };
+    }),
+  );
+
+  serve(teamRoutes.submitLineup, (call) => inDugout(call, (...held) => submitLineup(...held, call.body)));
+  serve(teamRoutes.checkIn, (call) => inDugout(call, (...held) => checkIn(...held, call.params.memberId)));
+  serve(teamRoutes.undoCheckIn, (call) =>
+    inDugout(call, (...held) => undoCheckIn(...held, call.params.memberId)),
+  );
+  serve(teamRoutes.swap, (call) =>
+    inDugout(call, (...held) => makeSwap(...held, call.params.subId, call.body)),
+  );
+  serve(teamRoutes.undoSwap, (call) => inDugout(call, (...held) => undoSwap(...held, call.params.subId)));
+
+  serve(teamRoutes.signOff, async (call) => {
+    await editMatch(call.params.id, (match, writing) => signOff(writing, match, call.member, call.body));
+    return dugoutOf(call);
+  });
+}

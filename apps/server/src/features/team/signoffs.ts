@@ -1,0 +1,63 @@
+import type { Member } from '@floodlit/league/accounts';
+import type { Match } from '@floodlit/league/matches';
+import {
+  signoffProblem,
+  stageAfter,
+  voidsSignatures,
+  type OpenResult,
+  type ResultSignoff,
+  type Verdict,
+} from '@floodlit/league/team';
+import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { members } from '../../records/members/tables';
+import type { Writing } from '../../platform/changes/changes';
+import { isAmong } from '../../platform/database/columns';
+import type { Database } from '../../platform/database/store';
+import type { MatchChange } from '../../records/matches/editing';
+import { selectMatches } from '../../records/matches/reading';
+import { matches } from '../../records/matches/tables';
+import { ownClubIn, refuseIf, tellClubsAndAdmins } from './sides';
+import { signoffs } from './tables';
+
+export const readSignoffs = (db: Database, matchIds: string[]): Promise<ResultSignoff[]> =>
+  db
+    .select({ ...getTableColumns(signoffs), signedByName: members.name })
+    .from(signoffs)
+    .innerJoin(members, eq(members.id, signoffs.signedBy))
+    .where(isAmong(signoffs.matchId, matchIds))
+    .orderBy(signoffs.at, signoffs.clubId);
+
+/** A club learns that the other disputes, but not why. */
+export const asSeenBy = (clubId: string, rows: ResultSignoff[]) =>
+  rows.map((row) => (row.clubId === clubId ? row : { ...row, reason: null }));
+
+export async function readOpenResults(db: Database, filter?: SQL): Promise<OpenResult[]> {
+  const open = await selectMatches(db, and(inArray(matches.status, ['fulltime', 'disputed']), filter));
+  const rows = await readSignoffs(
+    db,
+    open.map(({ id }) => id),
+  );
+  return open.map((match) => ({ match, signoffs: rows.filter(({ matchId }) => matchId === match.id) }));
+}
+
+export async function signOff(writing: Writing, match: Match, captain: Member, verdict: Verdict) {
+  const { db } = writing;
+  const clubId = ownClubIn(match, captain);
+  refuseIf(signoffProblem(match, verdict));
+  const { decision } = verdict;
+  const reason = decision === 'disputed' ? verdict.reason : null;
+  const signature = { decision, reason, signedBy: captain.id, at: new Date().toISOString() };
+  await db
+    .insert(signoffs)
+    .values({ ...signature, matchId: match.id, clubId })
+    .onConflictDoUpdate({ target: [signoffs.matchId, signoffs.clubId], set: signature });
+  await tellClubsAndAdmins(writing, [match.homeId, match.awayId]);
+  const status = stageAfter(await readSignoffs(db, [match.id]));
+  return status === match.status ? null : { status };
+}
+
+export async function clearVoidSignatures({ before, after }: MatchChange, writing: Writing) {
+  if (!voidsSignatures(before, after)) return;
+  await writing.db.delete(signoffs).where(eq(signoffs.matchId, after.id));
+  await tellClubsAndAdmins(writing, [after.homeId, after.awayId]);
+}
