@@ -31,5 +31,6 @@ export const UNLISTED_CLUB: Omit<Club, 'id'> = {
   name: 'New club',
   shortName: 'NEW',
   crestUrl: null,
+  withdrawal: null,
   kit: { primary: colors.raised, secondary: colors.secondary, pattern: 'halves' },
 };

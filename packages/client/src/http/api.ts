@@ -5,6 +5,8 @@ import { isRefusedWith, isTransient, Refused } from './errors';
 import { request, type InputArgs, type RequestParts, type Transport } from './request';
 import { holdTokens, type TokenStore } from './tokens';
 
+type BodyOf<R extends Route> = RouteInput<R> extends { body: infer Body } ? Body : never;
+
 interface ApiEvents {
   /** A signed-in call was answered. */
   answer(answer: unknown): void;
@@ -88,7 +90,7 @@ export function createApi({ tokens: store, ...options }: Transport & { tokens: T
 
   const enterBy =
     <R extends Entrance>(route: R) =>
-    async (body: RouteInput<R>['body']) => {
+    async (body: BodyOf<R>) => {
       const { member, ...fresh } = await request<Entrance>(transport, route, { body });
       session = {};
       await tokens.replace(fresh);

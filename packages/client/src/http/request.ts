@@ -12,7 +12,9 @@ export interface Transport {
 /** A route's input as trailing arguments, so that it can be left out where the route takes none. */
 export type InputArgs<R extends Route> = keyof RouteInput<R> extends never
   ? [input?: undefined]
-  : [input: RouteInput<R>];
+  : object extends RouteInput<R>
+    ? [input?: RouteInput<R>]
+    : [input: RouteInput<R>];
 
 export interface RequestParts {
   params?: unknown;

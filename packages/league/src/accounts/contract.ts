@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { defineRoutes, Done, IdParams } from '../api';
+import { defineRoutes, Done, Id, IdParams, Seen } from '../api';
+import { LeagueRules } from '../seasons';
 import { Member, MemberStatus } from './member';
 
 const MAX_PASSWORD_LENGTH = 200;
@@ -40,15 +41,6 @@ export type Tokens = z.infer<typeof Tokens>;
 
 const SignedIn = Tokens.extend({ member: Member });
 const RefreshTokenBody = Tokens.pick({ refreshToken: true });
-
-export const LeagueRules = z.object({
-  season: z.string(),
-  startersCount: z.int(),
-  minWomenOnPitch: z.int(),
-  fantasyBudget: z.number(),
-  squadSize: z.int(),
-});
-export type LeagueRules = z.infer<typeof LeagueRules>;
 
 export const accountRoutes = defineRoutes({
   about: {
@@ -101,9 +93,12 @@ export const accountRoutes = defineRoutes({
   me: {
     method: 'GET',
     path: '/me',
-    summary: "The caller's record and, once approved, the league's rules and time zone",
+    summary: "The caller's record and, if they may see the league, its rules and time zone",
     access: 'account',
-    answer: z.object({ member: Member, league: LeagueRules.extend({ timeZone: z.string() }).nullable() }),
+    answer: z.object({
+      member: Member,
+      league: LeagueRules.extend({ timeZone: z.string(), seasonId: Id.nullable().default(null) }).nullable(),
+    }),
     follows: ['members', 'rules'],
   },
   setStatus: {
@@ -112,7 +107,7 @@ export const accountRoutes = defineRoutes({
     summary: 'Approve or reject an account',
     access: 'admin',
     params: IdParams,
-    body: z.object({ status: MemberStatus }),
+    body: z.object({ status: MemberStatus, seen: Seen }),
     answer: Member,
   },
 });

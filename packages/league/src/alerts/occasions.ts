@@ -1,4 +1,13 @@
-import { isGoal, isInPlay, isOver, opponentOf, type Match, type MatchEvent, type Snapshot } from '../matches';
+import {
+  isGoal,
+  isInPlay,
+  isOver,
+  isToBePlayed,
+  opponentOf,
+  type Match,
+  type MatchEvent,
+  type Snapshot,
+} from '../matches';
 import type { AlertKind } from './alert';
 
 export const REMINDER_LEAD_MS = 10 * 60_000;
@@ -61,5 +70,5 @@ export const keysWithdrawn = (before: Snapshot, after: Snapshot) =>
 /** The 10-minute alert, from ten minutes before the scheduled kick-off until that time or the actual one. */
 export function reminderDue(match: Match, now: number) {
   const leftMs = Date.parse(match.scheduledKickoff) - now;
-  return match.status === 'scheduled' && leftMs > 0 && leftMs <= REMINDER_LEAD_MS ? reminderOf(match) : null;
+  return isToBePlayed(match) && leftMs > 0 && leftMs <= REMINDER_LEAD_MS ? reminderOf(match) : null;
 }

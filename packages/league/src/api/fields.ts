@@ -7,6 +7,16 @@ export const Id = z.uuid('Expected an id (a UUID)').toLowerCase();
 
 export const IdParams = z.object({ id: Id });
 
+/** The query that names a season. Without it, a call is about the current one. */
+export const InSeason = z.object({ season: Id.optional() });
+
+/**
+ * The fields of a record as its form showed them. The save is refused with `changed_meanwhile` if one of them
+ * now has a value that the author neither saw nor sent.
+ */
+export const Seen = z.record(z.string(), z.unknown()).optional();
+export type Seen = z.infer<typeof Seen>;
+
 export const Instant = z.iso
   .datetime({ offset: true, error: 'Give a date and time such as 2026-10-22T19:00:00Z.', abort: true })
   // Judged in UTC, as it is stored, so that whatever is accepted can be read back.

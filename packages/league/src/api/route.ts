@@ -24,12 +24,21 @@ export interface Route {
 
 export const defineRoutes = <const Routes extends Record<string, Route>>(routes: Routes) => routes;
 
-type Part = 'params' | 'query' | 'body';
+type RequestPart = 'params' | 'query' | 'body';
+
+/** A query whose fields are all optional may itself be left out. */
+type Omissible<R> = R extends { query: infer Query }
+  ? object extends z.input<Query>
+    ? 'query'
+    : never
+  : never;
 
 /** What a caller passes. */
-export type RouteInput<R extends Route> = { [P in Part & keyof R]: z.input<R[P]> };
+export type RouteInput<R extends Route> = {
+  [P in Exclude<RequestPart & keyof R, Omissible<R>>]: z.input<R[P]>;
+} & { [P in Omissible<R> & keyof R]?: z.input<R[P]> };
 
 /** The same, once validated. */
-export type ParsedInput<R extends Route> = { [P in Part & keyof R]: z.output<R[P]> };
+export type ParsedInput<R extends Route> = { [P in RequestPart & keyof R]: z.output<R[P]> };
 
 export type RouteAnswer<R extends Route> = z.output<R['answer']>;

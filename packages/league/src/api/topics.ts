@@ -6,6 +6,7 @@ export const TOPICS = [
   'clubs',
   'members',
   'rules',
+  'seasons',
   'events',
   'alerts',
   'team',

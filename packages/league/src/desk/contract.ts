@@ -1,6 +1,19 @@
 import { z } from 'zod';
-import { defineRoutes, Id, IdParams, Instant, typedText, WebUrl, wholeNumber } from '../api';
-import { Arena, EventKind, Minute, Snapshot, Stage, Week, Whistle } from '../matches';
+import { Player } from '../accounts';
+import {
+  defineRoutes,
+  Done,
+  Id,
+  IdParams,
+  InSeason,
+  Instant,
+  Seen,
+  typedText,
+  WebUrl,
+  wholeNumber,
+} from '../api';
+import { Arena, CalledOff, EventKind, Minute, Snapshot, Stage, Week, Whistle } from '../matches';
+import { PitchRules } from '../team';
 
 export const EventEntry = z.object({
   type: EventKind,
@@ -20,10 +33,20 @@ export const StatusChange = z.object({
 });
 export type StatusChange = z.infer<typeof StatusChange>;
 
-export const Move = z
-  .object({ scheduledKickoff: Instant, arena: Arena, week: Week })
-  .partial()
-  .refine((move) => Object.keys(move).length > 0, 'Give a new kick-off time, arena or week.');
+const Slot = z.object({ scheduledKickoff: Instant, arena: Arena, week: Week });
+
+export const FixtureEntry = Slot.extend({ homeId: Id, awayId: Id }).refine(
+  ({ homeId, awayId }) => homeId !== awayId,
+  { path: ['awayId'], message: "A club can't play itself." },
+);
+export type FixtureEntry = z.infer<typeof FixtureEntry>;
+
+export const Move = Slot.partial()
+  .extend({ seen: Seen })
+  .refine(
+    (move) => move.scheduledKickoff ?? move.arena ?? move.week,
+    'Give a new kick-off time, arena or week.',
+  );
 export type Move = z.infer<typeof Move>;
 
 export const Award = z.object({
@@ -31,10 +54,21 @@ export const Award = z.object({
   awayGoals: wholeNumber('The away score', 0, 99),
   /** Every member can read it. */
   reason: typedText('A reason', 200),
+  seen: Seen,
 });
 export type Award = z.infer<typeof Award>;
 
+export const SquadPlayer = Player.extend({
+  /** The match has them on this club's side. */
+  isNamed: z.boolean(),
+  /** They are named, or were at the club at kick-off. For anyone else, the admin must first correct the lineup. */
+  mayBeNamed: z.boolean(),
+});
+export type SquadPlayer = z.infer<typeof SquadPlayer>;
+
 const onMatch = { access: 'admin', params: IdParams, answer: Snapshot } as const;
+const onFixture = { ...onMatch, path: '/admin/matches/:id' };
+const onCallOff = { ...onMatch, path: '/admin/matches/:id/call-off' };
 const onAward = { ...onMatch, path: '/admin/matches/:id/award' };
 const onWhistle = {
   ...onMatch,
@@ -49,6 +83,14 @@ const onEvent = {
 
 /** What the admin records at the match desk. */
 export const deskRoutes = defineRoutes({
+  squads: {
+    ...onMatch,
+    method: 'GET',
+    path: '/admin/matches/:id/squads',
+    summary: 'Everyone who has been at either club this season, as at kick-off, and the rules for a lineup',
+    answer: z.object({ players: z.array(SquadPlayer), rules: PitchRules }),
+    follows: ['members', 'lineups', 'rules'],
+  },
   setStatus: {
     ...onMatch,
     method: 'POST',
@@ -60,13 +102,27 @@ export const deskRoutes = defineRoutes({
     ...onWhistle,
     method: 'PATCH',
     summary: "Correct a whistle's time",
-    body: z.object({ at: Instant }),
+    body: z.object({ at: Instant, seen: Seen }),
   },
   undoWhistle: { ...onWhistle, method: 'DELETE', summary: 'Undo the last whistle of an unsigned match' },
+  add: {
+    ...onFixture,
+    method: 'PUT',
+    summary: 'Add a match; a known id changes nothing',
+    query: InSeason,
+    body: FixtureEntry,
+  },
+  delete: { ...onFixture, method: 'DELETE', summary: 'Delete an unplayed match', answer: Done },
+  callOff: {
+    ...onCallOff,
+    method: 'PUT',
+    summary: 'Postpone or cancel a match',
+    body: CalledOff.extend({ reason: typedText('A reason', 200), seen: Seen }),
+  },
+  reinstate: { ...onCallOff, method: 'DELETE', summary: 'Put a called-off match back on' },
   move: {
-    ...onMatch,
+    ...onFixture,
     method: 'PATCH',
-    path: '/admin/matches/:id',
     summary: 'Move a scheduled match to another time, arena or week',
     body: Move,
   },
@@ -75,7 +131,7 @@ export const deskRoutes = defineRoutes({
     method: 'PUT',
     path: '/admin/matches/:id/stream',
     summary: 'Set or remove the stream link',
-    body: z.object({ streamUrl: WebUrl.nullable() }),
+    body: z.object({ streamUrl: WebUrl.nullable(), seen: Seen }),
   },
   award: {
     ...onAward,
@@ -94,7 +150,7 @@ export const deskRoutes = defineRoutes({
     ...onEvent,
     method: 'PATCH',
     summary: 'Correct a goal or a card',
-    body: EventEntry.partial(),
+    body: EventEntry.partial().extend({ seen: Seen }),
   },
   deleteEvent: { ...onEvent, method: 'DELETE', summary: 'Delete a goal or a card' },
 });

@@ -1,3 +1,4 @@
 export * from './award';
 export * from './contract';
 export * from './entries';
+export * from './clashes';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineRoutes, Done, Id, IdParams, Instant, typedText, wholeNumber } from '../api';
+import { defineRoutes, Done, Id, IdParams, Instant, Seen, typedText, wholeNumber } from '../api';
 
 export const EventTheme = z.enum(['networking', 'csr'], 'The type must be networking or csr.');
 export type EventTheme = z.infer<typeof EventTheme>;
@@ -22,6 +22,7 @@ export const EventDetails = z.object({
   startsAt: Instant,
   venue: typedText('The venue', 200),
   capacity: wholeNumber('The capacity', 1, 100_000).nullish(),
+  seen: Seen,
 });
 
 export const LeagueEvent = z.object({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineRoutes } from '../api';
+import { defineRoutes, InSeason } from '../api';
 
 export const MAX_IMPORT_BYTES = 2 * 1024 * 1024;
 export const MAX_IMPORT_ROWS = { clubs: 200, members: 10_000, fixtures: 3_000 };
@@ -43,6 +43,7 @@ const upload = {
   access: 'admin',
   // Strict, so that a misspelt `preview` can't import.
   query: z.strictObject({
+    ...InSeason.shape,
     preview: z.union([z.boolean(), z.stringbool()]).optional(),
     dateOrder: DateOrder.optional(),
   }),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineRoutes, IdParams } from '../api';
+import { defineRoutes, IdParams, InSeason } from '../api';
 import { TeamSheets } from './lineups';
 import { Match, Snapshot, Week } from './match';
 import { Matchday } from './matchday';
@@ -16,9 +16,11 @@ export const matchRoutes = defineRoutes({
   list: {
     method: 'GET',
     path: '/matches',
-    summary: "This season's matches, or one week's, by scheduled kick-off",
+    summary: "A season's matches, or one week's, by scheduled kick-off",
     access: 'member',
-    query: z.object({ week: z.coerce.number<number>('The week must be a number.').pipe(Week).optional() }),
+    query: InSeason.extend({
+      week: z.coerce.number<number>('The week must be a number.').pipe(Week).optional(),
+    }),
     answer: z.object({ matches: z.array(Match) }),
     follows: ['fixtures'],
   },

@@ -29,16 +29,25 @@ export const MatchEvent = z.object({
 });
 export type MatchEvent = z.infer<typeof MatchEvent>;
 
+export const CalledOff = z.object({
+  kind: z.enum(['postponed', 'cancelled'], 'A match can be postponed or cancelled.'),
+  reason: z.string(),
+});
+export type CalledOff = z.infer<typeof CalledOff>;
+
 /** A match as lists give it: a snapshot without its events. */
 export const Match = z.object({
   id: Id,
   rev: z.int(),
   season: z.string(),
+  /** Null only in a copy saved on a phone before seasons had ids. */
+  seasonId: Id.nullable().default(null),
   week: Week,
   arena: Arena,
   homeId: Id,
   awayId: Id,
   status: Stage,
+  calledOff: CalledOff.nullable().default(null),
   scheduledKickoff: Instant,
   actualKickoff: Instant.nullable(),
   halftimeAt: Instant.nullable(),
@@ -60,6 +69,9 @@ export type Sides = Pick<Match, 'homeId' | 'awayId'>;
 export type Score = Pick<Match, 'homeGoals' | 'awayGoals'>;
 
 export const isInPlay = ({ status }: Pick<Match, 'status'>) => status === 'live' || status === 'halftime';
+
+export const isToBePlayed = ({ status, calledOff }: Pick<Match, 'status' | 'calledOff'>) =>
+  status === 'scheduled' && !calledOff;
 
 export const isOver = (match: Pick<Match, 'status'>) => match.status !== 'scheduled' && !isInPlay(match);
 

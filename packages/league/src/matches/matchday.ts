@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isInPlay, isOver, Match, Snapshot } from './match';
+import { isInPlay, isOver, isToBePlayed, Match, Snapshot } from './match';
 
 /** All that Home needs. It is the same for every member, so the server builds it once. */
 export const Matchday = z.object({
@@ -19,7 +19,7 @@ export const kickoffOf = (match: Pick<Match, 'actualKickoff' | 'scheduledKickoff
 export const byKickoff = (a: Match, b: Match) =>
   Date.parse(kickoffOf(a)) - Date.parse(kickoffOf(b)) || a.arena.localeCompare(b.arena);
 
-function firstOfEachClub(matches: Match[]) {
+function firstOfEachClub(matches: readonly Match[]) {
   const seen = new Set<string>();
   return matches.filter(({ homeId, awayId }) => {
     const isFirst = !seen.has(homeId) || !seen.has(awayId);
@@ -28,11 +28,11 @@ function firstOfEachClub(matches: Match[]) {
   });
 }
 
-export function pickMatchday(season: readonly Match[]) {
+export function pickMatchday<Listed extends Match>(season: readonly Listed[]) {
   const inOrder = [...season].sort(byKickoff);
   return {
     live: inOrder.filter(isInPlay).sort((a, b) => a.arena.localeCompare(b.arena)),
-    upcoming: firstOfEachClub(inOrder.filter(({ status }) => status === 'scheduled')),
+    upcoming: firstOfEachClub(inOrder.filter(isToBePlayed)),
     recent: firstOfEachClub(inOrder.filter(isOver).reverse()),
   };
 }

@@ -21,7 +21,12 @@ export const blownWhistles = (match: WhistleTimes) =>
   });
 
 /** The whistles that may come next. Half-time may be skipped, and comes at most once. */
-export function nextWhistles({ status, halftimeAt }: Pick<Match, 'status' | 'halftimeAt'>): Whistle[] {
+export function nextWhistles({
+  status,
+  halftimeAt,
+  calledOff,
+}: Pick<Match, 'status' | 'halftimeAt' | 'calledOff'>): Whistle[] {
+  if (calledOff) return [];
   if (status === 'scheduled') return ['kickoff'];
   if (status === 'halftime') return ['resume'];
   if (status !== 'live') return [];

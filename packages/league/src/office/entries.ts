@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { Email, Gender, MemberStatus, Position, Role } from '../accounts';
-import { Id, typedText, WebUrl, wholeNumber } from '../api';
+import { Id, Seen, typedText, WebUrl, wholeNumber } from '../api';
 import { Kit } from '../clubs';
+import { Scoring } from '../seasons';
 
 /** A name on one line, spelled one way however it was typed or pasted. */
 const oneLine = (label: string, maxLength: number) =>
@@ -22,6 +23,7 @@ export const ClubEntry = z.object({
   crestUrl: WebUrl.nullish(),
   /** Left out, a club keeps its kit, and a new club is given one. */
   kit: Kit.optional(),
+  seen: Seen,
 });
 export type ClubEntry = z.infer<typeof ClubEntry>;
 
@@ -29,24 +31,28 @@ const MemberFields = z.object({
   name: oneLine('The name', 80),
   email: Email,
   gender: Gender.nullable(),
+  /** Null ends the member's registration for the season. */
   clubId: Id.nullable(),
   position: Position.nullable(),
+  /** A change to `admin` gives that grant and leaves the club role; a change from it to `member` takes it away. */
   role: Role,
   status: MemberStatus,
   /** Left out, a member keeps their number, and a new member is given one. */
   memberNo: oneLine('The member number', 30).optional(),
   photoUrl: WebUrl.nullish(),
+  seen: Seen,
 });
 export type MemberEntry = z.infer<typeof MemberFields>;
 
-type Standing = Pick<MemberEntry, 'role' | 'clubId' | 'gender' | 'position'>;
-
-/** What a member's record lacks. Only an admin who doesn't play can do without these. */
-export function gapsInRecord({ role, clubId, gender, position }: Standing) {
-  const gaps: { field: Exclude<keyof Standing, 'role'>; message: string }[] = [];
-  if (role === 'admin' && !clubId) return gaps;
+/** What the record of a club's member lacks. */
+export function gapsInRecord({
+  clubId,
+  gender,
+  position,
+}: Pick<MemberEntry, 'clubId' | 'gender' | 'position'>) {
+  const gaps: { field: 'gender' | 'position'; message: string }[] = [];
+  if (!clubId) return gaps;
   if (!gender) gaps.push({ field: 'gender', message: 'A player needs a gender.' });
-  if (!clubId) gaps.push({ field: 'clubId', message: 'Everyone but an admin needs a club.' });
   if (!position) gaps.push({ field: 'position', message: 'A player needs a position.' });
   return gaps;
 }
@@ -57,16 +63,36 @@ export const MemberEntry = MemberFields.superRefine((entry, issues) => {
   }
 });
 
-export const SeasonEntry = z.object({ season: oneLine("The season's name", 30) });
+export const AdjustmentEntry = z.object({
+  clubId: Id,
+  points: wholeNumber('The points', -99, 99).refine((points) => points !== 0, "The points can't be 0."),
+  /** Every member can read it. */
+  reason: oneLine('A reason', 200),
+  seen: Seen,
+});
+export type AdjustmentEntry = z.infer<typeof AdjustmentEntry>;
+
+const SeasonName = z.object({ season: oneLine("The season's name", 30) });
+
+/** Each comes back as they were in their last season. A member whose club doesn't return can't. */
+export const Returning = z.object({ clubIds: z.array(Id), memberIds: z.array(Id) });
+export type Returning = z.infer<typeof Returning>;
+
+/** Left out, the lists are the current season's clubs that haven't withdrawn, and their members. */
+export const SeasonEntry = SeasonName.extend({ ...Returning.partial().shape, draft: z.boolean().optional() });
+export type SeasonEntry = z.infer<typeof SeasonEntry>;
 
 const BUDGET = 'The fantasy budget must be from 1.0 to 999.9, in steps of 0.1.';
 
-export const RulesEntry = SeasonEntry.extend({
+export const RulesEntry = SeasonName.extend({
   startersCount: wholeNumber('The number of starters', 3, 11),
   minWomenOnPitch: wholeNumber('The number of women on the pitch', 0, 11),
   periodMinutes: wholeNumber('The length of a half', 1, 60),
   fantasyBudget: z.number(BUDGET).min(1, BUDGET).max(999.9, BUDGET).multipleOf(0.1, BUDGET),
   squadSize: wholeNumber('The fantasy squad size', 1, 20),
+  /** Left out, the season keeps its values. */
+  scoring: Scoring.optional(),
+  seen: Seen,
 }).refine((rules) => rules.minWomenOnPitch <= rules.startersCount, {
   path: ['minWomenOnPitch'],
   message: "The number of women on the pitch can't be above the number of starters.",

@@ -1,14 +1,23 @@
 import { z } from 'zod';
 import type { Position } from '../accounts';
 import { Id } from '../api';
-import { playerClubOf, sendingsOff, type Lineup, type Snapshot } from '../matches';
+import { sendingsOff, type Snapshot } from '../matches';
+
+/** Someone whom a match names, as they were at its kick-off. */
+export interface MatchPlayer {
+  memberId: string;
+  clubId: string;
+  position: Position;
+  /** Null for someone named only by a swap or an event. */
+  place: 'starter' | 'bench' | null;
+}
 
 /** All that is recorded of one match. */
 export interface MatchFacts {
   match: Snapshot;
-  lineups: readonly Pick<Lineup, 'clubId' | 'starters' | 'bench'>[];
+  players: readonly MatchPlayer[];
   /** Without those that were undone. */
-  substitutions: readonly { clubId: string; onId: string }[];
+  substitutions: readonly { onId: string }[];
 }
 
 /** What one player did in one match. */
@@ -29,50 +38,44 @@ export const PlayerStats = z.object({
 });
 export type PlayerStats = z.infer<typeof PlayerStats>;
 
-type PositionOf = (playerId: string) => Position | null | undefined;
-
-const ON_THE_BENCH = {
-  started: false,
-  appeared: false,
-  goals: 0,
-  assists: 0,
-  ownGoals: 0,
-  yellows: 0,
-  red: false,
-  cleanSheet: false,
-};
+const NO_EVENTS = { goals: 0, assists: 0, ownGoals: 0, yellows: 0, red: false };
 
 /** By player id, the stats of everyone named in a match, so far. One that never kicked off has none. */
-export function playerStatsIn({ match, lineups, substitutions }: MatchFacts, positionOf: PositionOf) {
-  const statsByPlayer = new Map<string, PlayerStats>();
+export function playerStatsIn({ match, players, substitutions }: MatchFacts) {
+  const statsByPlayer = new Map<string, PlayerStats & { position: Position }>();
   if (!match.actualKickoff) return statsByPlayer;
 
-  function named(playerId: string, clubId: string) {
-    const stats = statsByPlayer.get(playerId) ?? { playerId, clubId, ...ON_THE_BENCH };
-    statsByPlayer.set(playerId, stats);
-    return stats;
-  }
-  const playing = (playerId: string, clubId: string) =>
-    Object.assign(named(playerId, clubId), { appeared: true });
-
-  for (const { clubId, starters, bench } of lineups) {
+  const tookPart = new Set([
+    ...substitutions.map(({ onId }) => onId),
+    ...match.events.flatMap(({ playerId, assistId }) => [playerId, assistId]),
+  ]);
+  for (const { memberId: playerId, clubId, position, place } of players) {
+    const started = place === 'starter';
+    const appeared = started || tookPart.has(playerId);
     const conceded = clubId === match.homeId ? match.awayGoals : match.homeGoals;
-    for (const id of starters) {
-      const defends = positionOf(id) === 'GK' || positionOf(id) === 'DEF';
-      Object.assign(playing(id, clubId), { started: true, cleanSheet: defends && conceded === 0 });
+    const cleanSheet = started && conceded === 0 && (position === 'GK' || position === 'DEF');
+    if (appeared || place) {
+      statsByPlayer.set(playerId, {
+        playerId,
+        clubId,
+        position,
+        started,
+        appeared,
+        cleanSheet,
+        ...NO_EVENTS,
+      });
     }
-    for (const id of bench) named(id, clubId);
   }
-  for (const { onId, clubId } of substitutions) playing(onId, clubId);
 
   const sentOff = sendingsOff(match.events);
   for (const event of match.events) {
-    if (event.assistId) playing(event.assistId, event.clubId).assists += 1;
-    if (!event.playerId) continue;
-    const stats = playing(event.playerId, playerClubOf(match, event));
+    const assistant = statsByPlayer.get(event.assistId ?? '');
+    if (assistant) assistant.assists += 1;
+    const stats = statsByPlayer.get(event.playerId ?? '');
+    if (!stats) continue;
     if (event.type === 'goal') stats.goals += 1;
     else if (event.type === 'own_goal') stats.ownGoals += 1;
-    else if (sentOff.get(event.playerId) === event) stats.red = true;
+    else if (sentOff.get(stats.playerId) === event) stats.red = true;
     else if (event.type === 'yellow') stats.yellows += 1;
   }
   return statsByPlayer;

@@ -24,3 +24,9 @@ export function totalsOf(matches: readonly Counted[]): Totals {
     reds: sum('red'),
   };
 }
+
+export function sumOfTotals(all: readonly Totals[]) {
+  const sum = totalsOf([]);
+  for (const totals of all) for (const stat of Totals.keyof().options) sum[stat] += totals[stat];
+  return sum;
+}

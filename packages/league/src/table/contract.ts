@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineRoutes, Id } from '../api';
+import { defineRoutes, Id, InSeason } from '../api';
 import { Outcome } from './outcome';
 
 const Count = z.int().min(0);
@@ -13,19 +13,28 @@ export const TableRow = z.object({
   lost: Count,
   goalsFor: Count,
   goalsAgainst: Count,
-  points: Count,
+  /** With the adjustments, so it can be below zero. */
+  points: z.int(),
+  /** The sum of the club's points adjustments. */
+  adjustment: z.int().default(0),
+  withdrawn: z.boolean().default(false),
   /** The last five signed results, oldest first. */
   form: z.array(Outcome),
 });
 export type TableRow = z.infer<typeof TableRow>;
 
+/** A deduction is negative. */
+export const Adjustment = z.object({ id: Id, clubId: Id, points: z.int(), reason: z.string() });
+export type Adjustment = z.infer<typeof Adjustment>;
+
 export const tableRoutes = defineRoutes({
   table: {
     method: 'GET',
     path: '/table',
-    summary: "This season's table, from signed results only",
+    summary: "A season's table, from signed results only, and its points adjustments",
     access: 'member',
-    answer: z.object({ rows: z.array(TableRow) }),
+    query: InSeason,
+    answer: z.object({ rows: z.array(TableRow), adjustments: z.array(Adjustment).default([]) }),
     follows: ['table', 'clubs', 'rules'],
   },
 });

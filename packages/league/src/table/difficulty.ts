@@ -1,4 +1,4 @@
-import { involves, opponentOf } from '../matches';
+import { involves, isToBePlayed, opponentOf } from '../matches';
 import type { TableRow } from './contract';
 import { hasResults } from './standings';
 import type { SeasonWeek } from './weeks';
@@ -21,7 +21,7 @@ export function difficultyOf(rows: readonly TableRow[], opponentId: string): Dif
 /** What a club has yet to play in a week: usually one match, but after a move none or two. */
 export const ratedFixtures = (rows: readonly TableRow[], { matches }: SeasonWeek, clubId: string) =>
   matches
-    .filter((match) => match.status === 'scheduled' && involves(match, clubId))
+    .filter((match) => isToBePlayed(match) && involves(match, clubId))
     .map((match) => {
       const opponentId = opponentOf(match, clubId);
       return { matchId: match.id, opponentId, difficulty: difficultyOf(rows, opponentId) };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineRoutes, Id, IdParams } from '../api';
 import { Lineup } from '../matches';
-import { AvailabilitySave, Selection, Swap, Verdict } from './entries';
+import { AvailabilitySave, LineupCorrection, Selection, Swap, Verdict } from './entries';
 import { Availability, Dugout, Duties, NotedAvailability, OpenResult, PrivateNote } from './records';
 
 const onOwnMatch = { access: 'captain', params: IdParams, answer: Dugout } as const;
@@ -101,10 +101,10 @@ export const inboxRoutes = defineRoutes({
   enterLineup: {
     method: 'PUT',
     path: '/admin/matches/:id/lineups/:clubId',
-    summary: "Enter a club's missing lineup from its approved players, before or after kick-off",
+    summary: "Enter or correct a club's lineup, and after kick-off its players' positions",
     access: 'admin',
     params: IdParams.extend({ clubId: Id }),
-    body: Selection,
+    body: LineupCorrection,
     answer: Lineup,
   },
 });

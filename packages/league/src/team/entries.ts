@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { Position } from '../accounts';
 import { Id, Instant, typedText, wholeNumber } from '../api';
 import { Minute } from '../matches';
 import { AvailabilityState, Decision } from './records';
@@ -42,6 +43,10 @@ export const Selection = z.object({
   version: z.int().nullish(),
 });
 export type Selection = z.infer<typeof Selection>;
+
+/** The admin's word on who played. `positions` corrects, by player id, the position that each had at kick-off. */
+export const LineupCorrection = Selection.extend({ positions: z.record(Id, Position).optional() });
+export type LineupCorrection = z.infer<typeof LineupCorrection>;
 
 export const Swap = z.object({ offId: Id, onId: Id, minute: Minute.optional() });
 export type Swap = z.infer<typeof Swap>;

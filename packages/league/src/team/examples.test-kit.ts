@@ -35,6 +35,7 @@ export const aDugout = (fields: Partial<Dugout> = {}): Dugout => ({
     ...SIDE,
     id: 'lineup',
     starters: STARTERS,
+    gaps: [],
     bench: BENCH,
     submittedAt: AT,
     locked: false,

@@ -1,4 +1,5 @@
 import { Position, type Player } from '../accounts';
+import type { Lineup } from '../matches';
 import type { Dugout } from './records';
 import { eligiblePlayers } from './selection';
 
@@ -23,9 +24,15 @@ export function slotsFrom(starters: Slots, dugout: Dugout): Slots {
   );
 }
 
+export function slotsOf({ starters, gaps }: Pick<Lineup, 'starters' | 'gaps'>): Slots {
+  const slots: (string | null)[] = [...starters];
+  for (const gap of gaps) slots.splice(gap, 0, null);
+  return slots;
+}
+
 /** The submitted lineup, or else the club's last one. */
 export const openingSlots = (dugout: Dugout) =>
-  slotsFrom(dugout.lineup?.starters ?? dugout.lastStarters, dugout);
+  slotsFrom(dugout.lineup ? slotsOf(dugout.lineup) : dugout.lastStarters, dugout);
 
 /** An empty slot, of the player's own position if there is one, and in goal only if there is no other. */
 export function vacancyFor(slots: Slots, { position }: Pick<Player, 'position'>) {

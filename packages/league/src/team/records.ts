@@ -55,7 +55,7 @@ export const Dugout = z.object({
   matchId: Id,
   clubId: Id,
   rules: PitchRules,
-  /** The club's approved players, and any who have moved on since the lineup named them. */
+  /** The club's squad, and any who have left it since they played in this match. */
   players: z.array(Player),
   availability: z.array(Availability),
   checkIns: z.array(CheckIn),
@@ -91,5 +91,7 @@ export const Duties = z.object({
   /** The match in play, then the next one. */
   fixtures: z.array(Preparation),
   results: z.array(OpenResult),
+  /** Those who have left the squad in the last two weeks, newest first. */
+  departures: z.array(z.object({ memberId: Id, name: z.string(), at: Instant })).default([]),
 });
 export type Duties = z.infer<typeof Duties>;

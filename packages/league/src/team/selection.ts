@@ -17,8 +17,7 @@ export function isEligible(attendance: Attendance, id: string) {
   return state === 'confirmed' || state === 'unsure' || checkInOf(attendance, id) !== undefined;
 }
 
-export const currentSquad = ({ players, clubId }: Dugout) =>
-  players.filter((player) => player.clubId === clubId);
+export const currentSquad = ({ players }: Dugout) => players.filter(({ hasLeft }) => !hasLeft);
 
 /** Those whom a lineup may name. */
 export const eligiblePlayers = (dugout: Dugout) =>

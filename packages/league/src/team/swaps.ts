@@ -54,3 +54,28 @@ export function swapProblem(dugout: Dugout, events: Events, { offId, onId }: Swa
 }
 
 export const reversalOf = ({ offId, onId }: Swap): Swap => ({ offId: onId, onId: offId });
+
+/**
+ * A match's swaps once its starters are corrected. A player put in for a wrongly named starter takes over that
+ * starter's swaps. A swap that still can't have happened is left out.
+ */
+export function swapsAfterCorrection<Made extends Swap>(
+  swaps: readonly Made[],
+  before: readonly string[],
+  starters: string[],
+) {
+  const isSwapped = (id: string) => swaps.some(({ offId, onId }) => offId === id || onId === id);
+  const takenOut = before.filter((id) => !starters.includes(id));
+  const putIn = starters.filter((id) => !before.includes(id));
+  const rightId = (id: string) => {
+    const successor = putIn[takenOut.indexOf(id)];
+    return successor && !isSwapped(successor) ? successor : id;
+  };
+  const kept: Made[] = [];
+  for (const swap of swaps) {
+    const [offId, onId] = [rightId(swap.offId), rightId(swap.onId)];
+    const onPitch = afterSwaps(starters, kept);
+    if (onPitch.includes(offId) && !onPitch.includes(onId)) kept.push({ ...swap, offId, onId });
+  }
+  return kept;
+}

@@ -1,4 +1,4 @@
-import { leadsClub } from '@floodlit/league/accounts';
+import { permissionsOf } from '@floodlit/league/accounts';
 import { dueRoutes } from '@floodlit/league/due';
 import { opponentOf } from '@floodlit/league/matches';
 import { useNavigation } from '@react-navigation/native';
@@ -35,5 +35,7 @@ function DueCard({ clubId }: { clubId: string }) {
 export function CaptainDue() {
   const member = useMember();
   const hasPainted = useHasPainted();
-  return hasPainted && member.clubId && leadsClub(member) ? <DueCard clubId={member.clubId} /> : null;
+  return hasPainted && member.clubId && permissionsOf(member).leadClub ? (
+    <DueCard clubId={member.clubId} />
+  ) : null;
 }

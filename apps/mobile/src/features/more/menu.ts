@@ -1,5 +1,5 @@
 import type { ColorName } from '@floodlit/client/theme';
-import { leadsClub, type Member } from '@floodlit/league/accounts';
+import { permissionsOf, type Member } from '@floodlit/league/accounts';
 import type { ScreenParams } from '@/shared/routing';
 import type { IconName } from '@/shared/ui';
 
@@ -64,7 +64,7 @@ const OWN_ACCOUNT: Entry[] = [
 
 /** The menu's groups, top to bottom. */
 export const menuFor = (member: Member) => [
-  ...(leadsClub(member) ? [FOR_CAPTAINS] : []),
+  ...(permissionsOf(member).leadClub ? [FOR_CAPTAINS] : []),
   AROUND_THE_LEAGUE,
   OWN_ACCOUNT,
 ];

@@ -1,4 +1,4 @@
-import { leadsClub } from '@floodlit/league/accounts';
+import { permissionsOf } from '@floodlit/league/accounts';
 import { isInPlay } from '@floodlit/league/matches';
 import { dueNow, teamRoutes, type Duties } from '@floodlit/league/team';
 import { Crest, FaceOffSkeleton, useClubLookup, useWithClubs } from '@/shared/football';
@@ -70,7 +70,7 @@ function ClubDuties({ clubId }: { clubId: string }) {
 
 export function TeamAdminScreen() {
   const member = useMember();
-  if (member.clubId && leadsClub(member)) return <ClubDuties clubId={member.clubId} />;
+  if (member.clubId && permissionsOf(member).leadClub) return <ClubDuties clubId={member.clubId} />;
   return (
     <Screen header={<Header back title="Team Admin" />}>
       <EmptyState

@@ -1,0 +1,13 @@
+import type { Member } from './member';
+
+/** What a member may do. The server checks these, and the screens offer only what they allow. */
+export function permissionsOf({ status, clubId, role, grants }: Member) {
+  const isApproved = status === 'approved';
+  const isPlaying = isApproved && clubId !== null;
+  return {
+    seeLeague: isPlaying || (isApproved && (grants.admin || grants.scorer)),
+    showPass: isPlaying,
+    leadClub: isPlaying && (role === 'captain' || role === 'vice'),
+    runLeague: isApproved && grants.admin,
+  };
+}
