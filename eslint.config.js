@@ -9,6 +9,8 @@ import typescript from 'typescript-eslint';
 
 const root = import.meta.dirname;
 const FRONT_ENDS = ['apps/mobile/src', 'apps/console/src'];
+const SERVER = 'apps/server/src';
+const RECORDS = ['matches', 'members', 'clubs', 'seasons', 'history'];
 const TESTS = ['**/*.{test,spec}.*', '**/__mocks__/**', 'test/**', 'apps/mobile/jest/**'];
 const EXTENSIONS = ['.ts', '.tsx', '.js', '.native.ts', '.native.tsx', '.json'];
 
@@ -33,6 +35,12 @@ const apart = (folders, zone) =>
 const zones = [
   ...oneWay(['dev', 'test', 'bench'], ['apps'], ['packages/client'], ['packages/league']),
   ...apart(foldersIn('apps'), { message: 'Apps share code only through packages/.' }),
+  ...oneWay([`${SERVER}/features`], [`${SERVER}/context.ts`], [`${SERVER}/records`], [`${SERVER}/platform`]),
+  ...oneWay(...RECORDS.map((record) => [`${SERVER}/records/${record}`])),
+  ...apart(foldersIn(`${SERVER}/features`), {
+    except: ['./tables.ts'],
+    message: "A feature may read another's tables. Shared work belongs in records/ or followUps.ts.",
+  }),
   ...FRONT_ENDS.flatMap((src) => [
     ...oneWay([`${src}/navigation`], [`${src}/features`], [`${src}/shared`, `${src}/state`]),
     ...apart(foldersIn(`${src}/features`), {
@@ -108,6 +116,15 @@ export default defineConfig(
       'import/no-unresolved': 'off',
     },
   },
+  // `@/` is each front end's own src folder.
+  ...FRONT_ENDS.map((src) => ({
+    files: [`${src}/**`],
+    settings: {
+      'import/resolver': {
+        typescript: { extensions: EXTENSIONS, project: `${root}/${src}/../tsconfig.json` },
+      },
+    },
+  })),
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,

@@ -5,7 +5,9 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 const ROOT = join(import.meta.dirname, '..');
 const APP = 'apps/mobile/src';
+const SERVER = 'apps/server/src';
 
+const ALIASES = JSON.stringify({ compilerOptions: { paths: { '@/*': ['./src/*'] } } });
 const ZONE = 'import/no-restricted-paths';
 const COLOUR = 'no-restricted-syntax';
 const PHONE = 'no-restricted-syntax';
@@ -16,6 +18,8 @@ const modules = [
   'dev/value.ts',
   'test/value.ts',
   'apps/server/src/value.ts',
+  `${SERVER}/features/desk/value.ts`,
+  `${SERVER}/records/matches/value.ts`,
   'apps/console/src/features/desk/inner.ts',
   'packages/client/src/value.ts',
   'packages/league/src/value.ts',
@@ -31,6 +35,12 @@ const refused = [
   [ZONE, 'packages/client/src/uses-app.ts', uses('../../../apps/server/src/value')],
   [ZONE, 'apps/server/src/uses-dev.ts', uses('../../../dev/value')],
   [ZONE, 'apps/server/src/uses-test.test.ts', uses('../../../test/value')],
+  [ZONE, `${SERVER}/platform/uses-records.ts`, uses('../records/matches/value')],
+  [ZONE, `${SERVER}/records/uses-feature.ts`, uses('../features/desk/value')],
+  [ZONE, `${SERVER}/records/seasons/uses-matches.ts`, uses('../matches/value')],
+  [ZONE, `${SERVER}/features/team/uses-desk.ts`, uses('../desk/value')],
+  [ZONE, `${APP}/shared/uses-feature-by-alias.ts`, uses('@/features/match')],
+  [ZONE, 'apps/console/src/features/inbox/skips-index-by-alias.ts', uses('@/features/desk/inner')],
   [ZONE, `${APP}/uses-server.ts`, uses('../../server/src/value')],
   [ZONE, `${APP}/features/home/uses-navigation.ts`, uses('../../navigation/value')],
   [ZONE, `${APP}/features/home/skips-index.ts`, uses('../match/inner')],
@@ -92,8 +102,8 @@ beforeAll(async () => {
   ];
   for (const [path, code] of [
     ...files,
-    ['apps/mobile/tsconfig.json', '{}'],
-    ['apps/console/tsconfig.json', '{}'],
+    ['apps/mobile/tsconfig.json', ALIASES],
+    ['apps/console/tsconfig.json', ALIASES],
   ]) {
     await mkdir(dirname(join(project, path)), { recursive: true });
     await writeFile(join(project, path), code);

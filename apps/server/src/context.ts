@@ -1,22 +1,38 @@
+import type { Access } from '@floodlit/league/api';
 import type { FastifyInstance } from 'fastify';
-import { trackBackgroundWork } from './platform/jobs/background';
 import { followChanges } from './platform/changes/changes';
-import { trackTopics } from './platform/changes/derived';
+import { trackTopics, type Derive } from './platform/changes/derived';
 import type { Store } from './platform/database/store';
 import { createRouting } from './platform/http/routing';
-import { Audience } from './features/live/audience';
-import { createMatchEditor } from './records/matches/editing';
-import { identifyCallers } from './platform/sessions/callers';
+import { trackBackgroundWork } from './platform/jobs/background';
+import { identifyCallers } from './platform/sessions/identify';
 import { createTokens } from './platform/sessions/tokens';
 import type { Settings } from './platform/settings';
+import { demandAccess, readCallers } from './records/members/access';
+import { cacheBySeason } from './records/seasons/caching';
+import { createWriters, type FollowUps } from './records/writing';
 
-/** What every resource is given to build its routes with. */
-export async function createContext(app: FastifyInstance, store: Store, settings: Settings) {
+/** What every feature is given to build its routes with. */
+export async function createContext(
+  app: FastifyInstance,
+  store: Store,
+  settings: Settings,
+  listFollowUps: (derive: Derive, settings: Settings) => FollowUps,
+) {
   const { db } = store;
   const changes = await followChanges(store);
-  const derive = trackTopics(changes);
+  const { derive, expire } = trackTopics(changes);
+  // Apps learn of a goal from the match itself, but the lists kept here hold its score too.
+  changes.on('match', () => expire('fixtures'));
   const tokens = createTokens(settings);
-  const identify = identifyCallers(db, changes, tokens);
+  const identify = identifyCallers(changes, tokens, (sessionIds) => readCallers(db, sessionIds));
+
+  async function admit(accessToken: string | undefined, access: Access) {
+    const caller = await identify(accessToken);
+    demandAccess(caller.member, access);
+    return caller;
+  }
+  const routing = createRouting(app, admit, derive);
 
   return {
     app,
@@ -26,11 +42,11 @@ export async function createContext(app: FastifyInstance, store: Store, settings
     write: changes.write,
     derive,
     tokens,
-    identify,
-    audience: new Audience(),
+    admit,
+    ...routing,
     ...trackBackgroundWork(app),
-    ...createRouting(app, identify, derive),
-    ...createMatchEditor(changes),
+    ...cacheBySeason(db, derive, routing),
+    ...createWriters(changes, listFollowUps(derive, settings)),
   };
 }
 

@@ -18,24 +18,23 @@ import { serveOpenApi } from './platform/http/openapi';
 import { notFound } from './platform/http/refusal';
 import { serveSites, type Sites } from './platform/http/sites';
 import { serveImports } from './features/imports/routes';
-import { serveLineups } from './features/matches/lineups';
+import { listFollowUps } from './followUps';
 import { serveLive } from './features/live/routes';
 import { keepRevsAhead } from './records/matches/revs';
 import { serveMatches } from './features/matches/routes';
 import { serveOffice } from './features/office/routes';
 import { servePlayers } from './features/players/routes';
-import { openFirstSeason } from './records/seasons/reading';
+import { openFirstSeason } from './records/seasons/editing';
 import type { Settings } from './platform/settings';
 import { serveTable } from './features/table/routes';
 import { serveTeam } from './features/team/routes';
 
-const RESOURCES: ((context: Context) => Promise<void> | void)[] = [
+const FEATURES: ((context: Context) => Promise<void> | void)[] = [
   serveLive,
   serveHealth,
   serveAccounts,
   serveClubs,
   serveMatches,
-  serveLineups,
   serveDesk,
   serveTable,
   servePlayers,
@@ -77,10 +76,10 @@ export async function createServer({ store, settings, sites = {} }: ServerParts)
   await app.register(compress, { global: false });
   await serveOpenApi(app);
 
-  const context = await createContext(app, store, settings);
+  const context = await createContext(app, store, settings, listFollowUps);
   await openFirstSeason(store.db);
   await keepRevsAhead(context);
-  for (const serveResource of RESOURCES) await serveResource(context);
+  for (const serveFeature of FEATURES) await serveFeature(context);
   serveSites(app, sites);
   return app;
 }

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { MemberEntry } from '@floodlit/league/office';
 import { eq } from 'drizzle-orm';
+import { listFollowUps } from '../followUps';
+import { followChanges } from '../platform/changes/changes';
+import { trackTopics } from '../platform/changes/derived';
+import type { Settings } from '../platform/settings';
 import { editMember } from '../records/members/editing';
 import { members } from '../records/members/tables';
-import { followChanges } from '../platform/changes/changes';
-import { saveMember } from '../features/office/members';
-import { writeInTurn } from '../features/office/turns';
-import { openFirstSeason } from '../records/seasons/reading';
-import type { Settings } from '../platform/settings';
+import { openFirstSeason } from '../records/seasons/editing';
+import { createWriters } from '../records/writing';
 import { openDatabase } from './failure';
 
 const ADMIN = { role: 'admin', status: 'approved' } as const;
@@ -19,9 +20,11 @@ export async function appointAdmin(settings: Settings, person: { email: string; 
   const store = await openDatabase(settings);
   try {
     await openFirstSeason(store.db);
-    await writeInTurn(await followChanges(store), async (writing) => {
+    const changes = await followChanges(store);
+    const { writeInTurn } = createWriters(changes, listFollowUps(trackTopics(changes).derive, settings));
+    await writeInTurn(null, async (writing) => {
       const [known] = await writing.db.select().from(members).where(eq(members.email, entry.email));
-      await (known ? editMember(writing, known.id, ADMIN) : saveMember(writing, randomUUID(), entry));
+      await editMember(writing, known ? { ...ADMIN, id: known.id } : { ...entry, id: randomUUID() });
     });
   } finally {
     await store.close();

@@ -1,14 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Member } from '@floodlit/league/accounts';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { createMailer, type EmailMessage } from '../../platform/mail/mailer';
 import { CODE_MINUTES, issueCode } from './resetCodes';
 import { members } from '../../records/members/tables';
 
+type Account = typeof members.$inferSelect;
+
 const ANSWER_MS = 100;
 
-const codeEmail = ({ name, email }: Member, code: string): EmailMessage => ({
+const codeEmail = ({ name, email }: Account, code: string): EmailMessage => ({
   to: { name, address: email },
   subject: 'Your Floodlit code',
   text: [
@@ -27,7 +28,7 @@ const codeEmail = ({ name, email }: Member, code: string): EmailMessage => ({
 export function createCodeSender({ app, db, settings, finishBeforeClose }: Context) {
   const sendMail = createMailer(settings);
 
-  async function deliver(member: Member) {
+  async function deliver(member: Account) {
     const code = await issueCode(db, settings.TOKEN_SECRET, member);
     if (code) await sendMail(codeEmail(member, code));
   }

@@ -4,17 +4,16 @@ import type { z } from 'zod';
 import type { Writing } from '../../platform/changes/changes';
 import type { Context } from '../../context';
 import type { Database } from '../../platform/database/store';
-import { found } from '../../platform/http/refusal';
-import { sessions } from '../../records/members/sessionTables';
+import { passwords, sessions } from '../../records/members/loginTables';
 import { hashPassword, matchesHash } from './passwords';
 import { redeemCode, tryCode } from './resetCodes';
 import { endSessions, openSession } from './sessions';
-import { members, passwords } from '../../records/members/tables';
+import { members } from '../../records/members/tables';
 
 /** Opens a session if the address and the password belong together. */
 export async function admitByPassword(db: Database, email: string, password: string) {
   const [account] = await db
-    .select({ member: members, hash: passwords.hash })
+    .select({ id: members.id, hash: passwords.hash })
     .from(members)
     .innerJoin(passwords, eq(passwords.memberId, members.id))
     .where(eq(members.email, email));
@@ -26,9 +25,9 @@ export async function admitByPassword(db: Database, email: string, password: str
     const [unchanged] = await tx
       .select({ memberId: passwords.memberId })
       .from(passwords)
-      .where(and(eq(passwords.memberId, account.member.id), eq(passwords.hash, account.hash)))
+      .where(and(eq(passwords.memberId, account.id), eq(passwords.hash, account.hash)))
       .for('share');
-    return unchanged && openSession(tx, account.member);
+    return unchanged && openSession(tx, account.id);
   });
 }
 
@@ -39,7 +38,7 @@ async function replacePassword(writing: Writing, memberId: string, hash: string)
     .values({ memberId, hash })
     .onConflictDoUpdate({ target: passwords.memberId, set: { hash } });
   await endSessions(writing, eq(sessions.memberId, memberId));
-  return openSession(db, found(await db.select().from(members).where(eq(members.id, memberId)), 'member'));
+  return openSession(db, memberId);
 }
 
 /** If the code is right: sets the password, ends all the member's sessions and opens a new one. */

@@ -2,7 +2,11 @@ import { createHmac, randomInt } from 'node:crypto';
 import type { Member } from '@floodlit/league/accounts';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Database } from '../../platform/database/store';
-import { members, resetCodes } from '../../records/members/tables';
+import type { Writing } from '../../platform/changes/changes';
+import { isAmong } from '../../platform/database/columns';
+import { resetCodes } from '../../records/members/loginTables';
+import type { MemberChange } from '../../records/members/planning';
+import { members } from '../../records/members/tables';
 
 export const CODE_MINUTES = 15;
 const CODE_DIGITS = 8;
@@ -16,7 +20,11 @@ const digest = (secret: string, code: string) =>
   createHmac('sha256', secret).update(`reset code ${code}`).digest('base64url');
 
 /** Makes a code that voids the member's last, or gives null when they have had this hour's share. */
-export const issueCode = (db: Database, secret: string, { id: memberId, email }: Member) =>
+export const issueCode = (
+  db: Database,
+  secret: string,
+  { id: memberId, email }: Pick<Member, 'id' | 'email'>,
+) =>
   db.transaction(async (tx) => {
     const ofMember = eq(resetCodes.memberId, memberId);
     // Requests that arrive together take turns, so each counts the codes of those before it.
@@ -64,4 +72,12 @@ export async function redeemCode(db: Database, id: string) {
     .where(and(eq(resetCodes.id, id), gt(resetCodes.triesLeft, 0)))
     .returning({ memberId: resetCodes.memberId });
   return redeemed?.memberId;
+}
+
+export async function voidCodesToOldAddresses(changes: MemberChange[], { db }: Writing) {
+  const ids = changes.flatMap(({ before, after }) =>
+    before && before.email !== after.email ? after.id : [],
+  );
+  if (ids.length > 0)
+    await db.update(resetCodes).set({ triesLeft: 0 }).where(isAmong(resetCodes.memberId, ids));
 }

@@ -1,9 +1,9 @@
-import { accountRoutes } from '@floodlit/league/accounts';
+import { accountRoutes, permissionsOf } from '@floodlit/league/accounts';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { Refusal } from '../../platform/http/refusal';
-import { readRules } from '../../records/seasons/reading';
-import { sessions } from '../../records/members/sessionTables';
+import { rulesOf } from '../../records/seasons/reading';
+import { sessions } from '../../records/members/loginTables';
 import { createCodeSender } from './codeEmails';
 import { admitByCode, admitByPassword } from './credentials';
 import { editMember } from '../../records/members/editing';
@@ -14,7 +14,7 @@ const DONE = { ok: true } as const;
 const WRONG_CODE = 'This code is wrong or has expired. Check it, or ask for a new one.';
 
 export function serveAccounts(context: Context) {
-  const { serve, db, write, tokens, settings } = context;
+  const { serve, db, write, writeInTurn, seasonSeenBy, tokens, settings } = context;
   const guesses = createGuessLimit();
   const sendCode = createCodeSender(context);
   const signedIn = async ({ member, ...claims }: Grant) => ({ ...(await tokens.issue(claims)), member });
@@ -49,12 +49,13 @@ export function serveAccounts(context: Context) {
     return signedIn(grant);
   });
 
-  serve(accountRoutes.me, async ({ member }) => ({
-    member,
-    league: member.status === 'approved' ? { ...(await readRules(db)), timeZone: settings.TIME_ZONE } : null,
-  }));
+  serve(accountRoutes.me, async ({ member }) => {
+    if (!permissionsOf(member).seeLeague) return { member, league: null };
+    const season = await seasonSeenBy(member);
+    return { member, league: { ...rulesOf(season), seasonId: season.id, timeZone: settings.TIME_ZONE } };
+  });
 
-  serve(accountRoutes.setStatus, ({ params, body }) =>
-    write((writing) => editMember(writing, params.id, body)),
+  serve(accountRoutes.setStatus, ({ member, params, body }) =>
+    writeInTurn(member, (writing) => editMember(writing, { ...body, ...params })),
   );
 }

@@ -1,11 +1,11 @@
-import { and, eq, getTableColumns, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lt, lte, sql, type SQL } from 'drizzle-orm';
 import type { Writing } from '../../platform/changes/changes';
 import type { Database } from '../../platform/database/store';
 import { found, signedOut } from '../../platform/http/refusal';
-import type { Caller } from '../../platform/sessions/callers';
-import { sessions } from '../../records/members/sessionTables';
+import type { Caller } from '../../records/members/access';
+import { sessions } from '../../records/members/loginTables';
 import { SESSION_DAYS } from '../../platform/sessions/tokens';
-import { members } from '../../records/members/tables';
+import { readMember } from '../../records/members/reading';
 
 /** A session, and the generation that its next tokens carry. */
 export interface Grant extends Caller {
@@ -18,14 +18,14 @@ export async function endSessions({ db, announce }: Writing, filter: SQL) {
   for (const memberId of new Set(ended.map((session) => session.memberId))) announce('account', { memberId });
 }
 
-export async function openSession(db: Database, member: Caller['member']): Promise<Grant> {
+export async function openSession(db: Database, memberId: string): Promise<Grant> {
   const isExpired = lt(sessions.refreshedAt, sql`now() - make_interval(days => ${SESSION_DAYS})`);
-  await db.delete(sessions).where(and(eq(sessions.memberId, member.id), isExpired));
+  await db.delete(sessions).where(and(eq(sessions.memberId, memberId), isExpired));
   const opened = await db
     .insert(sessions)
-    .values({ memberId: member.id })
+    .values({ memberId })
     .returning({ sessionId: sessions.id, generation: sessions.generation });
-  return { ...found(opened, 'session'), member };
+  return { ...found(opened, 'session'), member: await readMember(db, memberId) };
 }
 
 /**
@@ -33,18 +33,11 @@ export async function openSession(db: Database, member: Caller['member']): Promi
  * can ask again, and one that is ahead of a restored backup stays signed in.
  */
 export async function renewSession(db: Database, { sessionId, generation }: Omit<Grant, 'member'>) {
-  const [member] = await db
+  const [renewed] = await db
     .update(sessions)
     .set({ generation, refreshedAt: sql`now()` })
-    .from(members)
-    .where(
-      and(
-        eq(sessions.id, sessionId),
-        lte(sessions.generation, generation),
-        eq(members.id, sessions.memberId),
-      ),
-    )
-    .returning(getTableColumns(members));
-  if (!member) throw signedOut();
-  return { sessionId, generation: generation + 1, member };
+    .where(and(eq(sessions.id, sessionId), lte(sessions.generation, generation)))
+    .returning();
+  if (!renewed) throw signedOut();
+  return { sessionId, generation: generation + 1, member: await readMember(db, renewed.memberId) };
 }

@@ -1,8 +1,8 @@
 import { eq, or } from 'drizzle-orm';
 import type { Database } from '../../platform/database/store';
 import { signedOut } from '../../platform/http/refusal';
-import type { Caller } from '../../platform/sessions/callers';
-import { sessions } from '../../records/members/sessionTables';
+import type { Caller } from '../../records/members/access';
+import { sessions } from '../../records/members/loginTables';
 import { alertPrefs, pushTokens } from './tables';
 
 const ALL_OFF = {

@@ -1,12 +1,16 @@
-import { wordAlert, type Occasion } from '@floodlit/league/alerts';
+import { keysWithdrawn, occasionsCaused, wordAlert, type Occasion } from '@floodlit/league/alerts';
 import type { Snapshot } from '@floodlit/league/matches';
-import { and, eq, sql } from 'drizzle-orm';
-import { members } from '../../records/members/tables';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Writing } from '../../platform/changes/changes';
-import { clubs } from '../../records/clubs/tables';
-import type { Context } from '../../context';
+import type { Derive } from '../../platform/changes/derived';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
+import type { Settings } from '../../platform/settings';
+import { readClubNames } from '../../records/clubs/reading';
+import type { MatchChange } from '../../records/matches/editing';
+import { isInSquad } from '../../records/members/players';
+import { registrations } from '../../records/members/tables';
+import { CURRENT_SEASON } from '../../records/seasons/reading';
 import { alertPrefs, alerts, type AlertRow } from './tables';
 
 declare module '../../platform/changes/changes' {
@@ -17,23 +21,22 @@ declare module '../../platform/changes/changes' {
 
 const whoWants = (db: Database, { kind, clubIds }: Occasion) =>
   db
-    .select({ id: members.id })
-    .from(members)
-    .innerJoin(alertPrefs, eq(alertPrefs.memberId, members.id))
-    .where(and(isAmong(members.clubId, clubIds), eq(members.status, 'approved'), eq(alertPrefs[kind], true)));
+    .select({ id: alertPrefs.memberId })
+    .from(registrations)
+    .innerJoin(alertPrefs, eq(alertPrefs.memberId, registrations.memberId))
+    .where(
+      and(isInSquad(CURRENT_SEASON), isAmong(registrations.clubId, clubIds), eq(alertPrefs[kind], true)),
+    );
 
 /** Gives `record`, which stores alerts and who gets them in one statement. A known key is skipped. */
-export function createRecorder({ derive, settings }: Context) {
-  const clubNames = derive<Map<string, string>>(['clubs']);
+export function createRecorder(derive: Derive, settings: Settings) {
+  const clubNames = derive<(id: string) => string>(['clubs']);
 
   return async function record({ db, announce }: Writing, match: Snapshot, occasions: Occasion[]) {
     if (occasions.length === 0) return;
-    const names = await clubNames('all', async () => {
-      const rows = await db.select({ id: clubs.id, name: clubs.name }).from(clubs);
-      return new Map(rows.map(({ id, name }) => [id, name]));
-    });
+    const nameOfClub = await clubNames('all', () => readClubNames(db, CURRENT_SEASON));
     const now = Date.now();
-    const setting = { nameOfClub: (id: string) => names.get(id) ?? '', timeZone: settings.TIME_ZONE, now };
+    const setting = { nameOfClub, timeZone: settings.TIME_ZONE, now };
     const rows = occasions.map((occasion) => ({
       ...wordAlert(match, occasion, setting),
       key: occasion.key,
@@ -50,3 +53,12 @@ export function createRecorder({ derive, settings }: Context) {
 }
 
 export type RecordAlerts = ReturnType<typeof createRecorder>;
+
+export function alertOfMatchChanges(derive: Derive, settings: Settings) {
+  const record = createRecorder(derive, settings);
+  return async ({ before, after }: MatchChange, writing: Writing) => {
+    const withdrawn = keysWithdrawn(before, after);
+    if (withdrawn.length > 0) await writing.db.delete(alerts).where(inArray(alerts.key, withdrawn));
+    await record(writing, after, occasionsCaused(before, after));
+  };
+}

@@ -1,15 +1,13 @@
-import { alertRoutes, keysWithdrawn, occasionsCaused } from '@floodlit/league/alerts';
-import { inArray } from 'drizzle-orm';
+import { alertRoutes } from '@floodlit/league/alerts';
 import type { Context } from '../../context';
 import { isRepeat } from '../../records/members/receipts';
 import { readPrefs, savePushToken } from './prefs';
 import { createRecorder } from './recorder';
 import { remindOfKickoffs } from './reminders';
-import { alertPrefs, alerts } from './tables';
+import { alertPrefs } from './tables';
 
 export async function serveAlerts(context: Context) {
-  const { serve, db, write, onMatchChange } = context;
-  const record = createRecorder(context);
+  const { serve, db, write, derive, settings } = context;
 
   serve(alertRoutes.prefs, (caller) => readPrefs(db, caller));
 
@@ -25,11 +23,5 @@ export async function serveAlerts(context: Context) {
     }),
   );
 
-  onMatchChange(async ({ before, after }, writing) => {
-    const withdrawn = keysWithdrawn(before, after);
-    if (withdrawn.length > 0) await writing.db.delete(alerts).where(inArray(alerts.key, withdrawn));
-    await record(writing, after, occasionsCaused(before, after));
-  });
-
-  await remindOfKickoffs(context, record);
+  await remindOfKickoffs(context, createRecorder(derive, settings));
 }

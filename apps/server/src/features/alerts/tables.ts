@@ -3,7 +3,7 @@ import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { members } from '../../records/members/tables';
 import { instant, oneOf } from '../../platform/database/columns';
 import { matches } from '../../records/matches/tables';
-import { sessions } from '../../records/members/sessionTables';
+import { sessions } from '../../records/members/loginTables';
 
 const toggle = () => boolean().notNull().default(false);
 

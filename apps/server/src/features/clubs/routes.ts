@@ -1,16 +1,13 @@
 import { clubRoutes } from '@floodlit/league/clubs';
-import { eq } from 'drizzle-orm';
-import { members } from '../../records/members/tables';
 import type { Context } from '../../context';
-import { found } from '../../platform/http/refusal';
-import { byName, readPlayers } from '../../records/members/players';
-import { clubs } from '../../records/clubs/tables';
+import { readClub, readClubs } from '../../records/clubs/reading';
+import { readSquad } from '../../records/members/players';
 
-export function serveClubs({ serveShared, db }: Context) {
-  serveShared(clubRoutes.list, async () => ({ clubs: (await db.select().from(clubs)).sort(byName) }));
+export function serveClubs({ serveBySeason, db }: Context) {
+  serveBySeason(clubRoutes.list, async (season) => ({ clubs: await readClubs(db, season.id) }));
 
-  serveShared(clubRoutes.one, async ({ params: { id } }) => ({
-    ...found(await db.select().from(clubs).where(eq(clubs.id, id)), 'club'),
-    squad: await readPlayers(db, eq(members.clubId, id)),
+  serveBySeason(clubRoutes.one, async (season, { params: { id } }) => ({
+    ...(await readClub(db, season.id, id)),
+    squad: await readSquad(db, season.id, id),
   }));
 }

@@ -1,3 +1,4 @@
+import type { Seen } from '@floodlit/league/api';
 import { entryProblem, type EventEntry } from '@floodlit/league/desk';
 import {
   defaultMinute,
@@ -5,34 +6,34 @@ import {
   playerClubOf,
   sentOffProblem,
   type MatchEvent,
-  type Snapshot,
 } from '@floodlit/league/matches';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../platform/database/store';
-import { conflict, invalid, notFound } from '../../platform/http/refusal';
+import { conflict, invalid, notFound, refuseIfChanged } from '../../platform/http/refusal';
 import { matchEvents } from '../../records/matches/tables';
-import { nameOfPlayer } from './players';
+import { namePlayer } from '../../records/matches/players';
+import type { StoredSnapshot } from '../../records/matches/reading';
 
 const MAX_EVENTS = 200;
 
 type EventRow = Omit<MatchEvent, 'playerName' | 'assistName'>;
 
-const without = (match: Snapshot, id: string) => match.events.filter((event) => event.id !== id);
+const without = (match: StoredSnapshot, id: string) => match.events.filter((event) => event.id !== id);
 
 /** The match's events with `row` among them, once it has passed every rule. */
-async function checkedWith(db: Database, match: Snapshot, row: EventRow) {
+async function checkedWith(db: Database, match: StoredSnapshot, row: EventRow) {
   const wrongEntry = entryProblem(match, row);
   if (wrongEntry) throw invalid(wrongEntry);
   const clubId = playerClubOf(match, row);
-  const playerName = await nameOfPlayer(db, match, clubId, row.playerId);
-  const assistName = await nameOfPlayer(db, match, clubId, row.assistId);
+  const playerName = row.playerId && (await namePlayer(db, match, clubId, row.playerId));
+  const assistName = row.assistId && (await namePlayer(db, match, clubId, row.assistId));
   const events = inMatchOrder([...without(match, row.id), { ...row, playerName, assistName }]);
   const sentOff = sentOffProblem(events);
   if (sentOff) throw conflict('sent_off', sentOff);
   return events;
 }
 
-async function wasRecorded(db: Database, match: Snapshot, id: string) {
+async function wasRecorded(db: Database, match: StoredSnapshot, id: string) {
   const [known] = await db
     .select({ matchId: matchEvents.matchId })
     .from(matchEvents)
@@ -41,7 +42,7 @@ async function wasRecorded(db: Database, match: Snapshot, id: string) {
   return known !== undefined;
 }
 
-export async function recordEvent(db: Database, match: Snapshot, id: string, entry: EventEntry) {
+export async function recordEvent(db: Database, match: StoredSnapshot, id: string, entry: EventEntry) {
   if (await wasRecorded(db, match, id)) return null;
   if (!match.actualKickoff)
     throw conflict('wrong_status', 'Kick off the match before recording a goal or a card.');
@@ -66,12 +67,14 @@ export async function recordEvent(db: Database, match: Snapshot, id: string, ent
 
 export async function correctEvent(
   db: Database,
-  match: Snapshot,
+  match: StoredSnapshot,
   id: string,
-  correction: Partial<EventEntry>,
+  form: Partial<EventEntry> & { seen?: Seen },
 ) {
   const event = match.events.find((recorded) => recorded.id === id);
   if (!event) throw notFound('goal or card');
+  refuseIfChanged(event, form);
+  const { seen, ...correction } = form;
   // A goal that turns out to be something else takes its assist with it.
   const keptAssistId = (correction.type ?? event.type) === 'goal' ? event.assistId : null;
   const changed = { assistId: keptAssistId, ...correction };
@@ -80,7 +83,7 @@ export async function correctEvent(
   return { events };
 }
 
-export async function deleteEvent(db: Database, match: Snapshot, id: string) {
+export async function deleteEvent(db: Database, match: StoredSnapshot, id: string) {
   if (!(await wasRecorded(db, match, id))) throw notFound('goal or card');
   const events = without(match, id);
   if (events.length === match.events.length) return null;

@@ -1,54 +1,74 @@
-import { awarded, deskRoutes, withoutAward } from '@floodlit/league/desk';
+import type { Member } from '@floodlit/league/accounts';
+import type { Seen } from '@floodlit/league/api';
+import { awarded, deskRoutes } from '@floodlit/league/desk';
 import { isSameScore } from '@floodlit/league/matches';
 import type { Context } from '../../context';
-import { conflict } from '../../platform/http/refusal';
+import { readTogether, type Database } from '../../platform/database/store';
+import { refuseIfChanged } from '../../platform/http/refusal';
+import { editMatch, type MatchPatch } from '../../records/matches/editing';
+import { readMatchSquads } from '../../records/matches/players';
+import { readMatch, readPitchRules, type StoredSnapshot } from '../../records/matches/reading';
 import { correctEvent, deleteEvent, recordEvent } from './events';
+import { serveFixtures } from './fixtures';
 import { changeStatus, correctWhistle, undoWhistle } from './whistles';
 
-export function serveDesk({ serve, editMatch }: Context) {
-  serve(deskRoutes.setStatus, ({ params, body }) =>
-    editMatch(params.id, (match) => changeStatus(match, body)),
+interface OnMatch {
+  member: Member;
+  params: { id: string };
+}
+
+export function serveDesk(context: Context) {
+  const { serve, db, writeAs } = context;
+  serveFixtures(context);
+
+  const edit = (
+    { member, params }: OnMatch,
+    patchOf: (match: StoredSnapshot, db: Database) => Promise<MatchPatch | null> | MatchPatch | null,
+  ) => writeAs(member, (writing) => editMatch(writing, params.id, (match) => patchOf(match, writing.db)));
+
+  const saveForm = (
+    call: OnMatch & { body: { seen?: Seen } },
+    patchOf: (match: StoredSnapshot) => MatchPatch | null,
+  ) =>
+    edit(call, (match) => {
+      const patch = patchOf(match);
+      if (patch) refuseIfChanged(match, { ...patch, seen: call.body.seen });
+      return patch;
+    });
+
+  serve(deskRoutes.squads, ({ params: { id } }) =>
+    readTogether(db, async (moment) => ({
+      players: await readMatchSquads(moment, await readMatch(moment, id)),
+      rules: await readPitchRules(moment, id),
+    })),
   );
 
-  serve(deskRoutes.correctWhistle, ({ params, body }) =>
-    editMatch(params.id, (match) => correctWhistle(match, params.whistle, body.at)),
+  serve(deskRoutes.setStatus, (call) => edit(call, (match) => changeStatus(match, call.body)));
+
+  serve(deskRoutes.correctWhistle, (call) =>
+    saveForm(call, (match) => correctWhistle(match, call.params.whistle, call.body.at)),
   );
 
-  serve(deskRoutes.undoWhistle, ({ params }) =>
-    editMatch(params.id, (match) => undoWhistle(match, params.whistle)),
-  );
+  serve(deskRoutes.undoWhistle, (call) => edit(call, (match) => undoWhistle(match, call.params.whistle)));
 
-  serve(deskRoutes.move, ({ params, body }) =>
-    editMatch(params.id, ({ status, scheduledKickoff }) => {
-      if (status !== 'scheduled')
-        throw conflict('wrong_status', "Only a match that hasn't started can be moved.");
-      const inUtc = new Date(body.scheduledKickoff ?? scheduledKickoff).toISOString();
-      return { ...body, scheduledKickoff: inUtc, movedByAdmin: true };
+  serve(deskRoutes.setStream, (call) => saveForm(call, () => ({ streamUrl: call.body.streamUrl })));
+
+  serve(deskRoutes.award, (call) =>
+    saveForm(call, (match) => {
+      const isRetry = match.awardReason === call.body.reason && isSameScore(match, call.body);
+      return isRetry ? null : awarded(match, call.body, Date.now());
     }),
   );
 
-  serve(deskRoutes.setStream, ({ params, body }) => editMatch(params.id, () => body));
-
-  serve(deskRoutes.award, ({ params, body }) =>
-    editMatch(params.id, (match) => {
-      const isRetry = match.awardReason === body.reason && isSameScore(match, body);
-      return isRetry ? null : awarded(match, body, Date.now());
-    }),
+  serve(deskRoutes.recordEvent, (call) =>
+    edit(call, (match, db) => recordEvent(db, match, call.params.eventId, call.body)),
   );
 
-  serve(deskRoutes.withdrawAward, ({ params }) =>
-    editMatch(params.id, (match) => (match.awardReason ? withoutAward(match) : null)),
+  serve(deskRoutes.correctEvent, (call) =>
+    edit(call, (match, db) => correctEvent(db, match, call.params.eventId, call.body)),
   );
 
-  serve(deskRoutes.recordEvent, ({ params, body }) =>
-    editMatch(params.id, (match, { db }) => recordEvent(db, match, params.eventId, body)),
-  );
-
-  serve(deskRoutes.correctEvent, ({ params, body }) =>
-    editMatch(params.id, (match, { db }) => correctEvent(db, match, params.eventId, body)),
-  );
-
-  serve(deskRoutes.deleteEvent, ({ params }) =>
-    editMatch(params.id, (match, { db }) => deleteEvent(db, match, params.eventId)),
+  serve(deskRoutes.deleteEvent, (call) =>
+    edit(call, (match, db) => deleteEvent(db, match, call.params.eventId)),
   );
 }

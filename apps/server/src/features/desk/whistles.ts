@@ -24,6 +24,7 @@ const STANDING: Record<Stage, string> = {
 };
 
 function wrongStatus(match: Snapshot) {
+  if (match.calledOff) return conflict('called_off', `This match is ${match.calledOff.kind}.`);
   const next = nextWhistles(match).map((whistle) => WHISTLES[whistle].label.toLowerCase());
   const advice = next.length > 0 ? ` Its next whistle is ${next.join(' or ')}.` : '';
   return conflict('wrong_status', `This match ${STANDING[match.status]}.${advice}`);

@@ -1,14 +1,17 @@
 import { eventRoutes, LISTED_AFTER_START_MS, rsvpProblem, withAnswer } from '@floodlit/league/events';
 import { eq, gt } from 'drizzle-orm';
 import { members } from '../../records/members/tables';
-import { byName } from '../../records/members/players';
+import { byName } from '../../platform/database/sorting';
 import type { Context } from '../../context';
 import { conflict, found } from '../../platform/http/refusal';
 import { isRepeat } from '../../records/members/receipts';
+import { demandAccess } from '../../records/members/access';
+import { lockMember } from '../../records/members/reading';
+import { cancelEvent, saveEvent } from './editing';
 import { lockEvent, readLeagueEvents } from './reading';
 import { events, rsvps } from './tables';
 
-export function serveEvents({ serve, db, write }: Context) {
+export function serveEvents({ serve, db, write, writeAs }: Context) {
   serve(eventRoutes.list, async ({ member }) => {
     const since = new Date(Date.now() - LISTED_AFTER_START_MS).toISOString();
     const upcoming = await readLeagueEvents(db, member.id, gt(events.startsAt, since));
@@ -21,6 +24,8 @@ export function serveEvents({ serve, db, write }: Context) {
 
   serve(eventRoutes.rsvp, ({ member, params: { id }, body: { answer, writeId } }) =>
     write(async ({ db, announce }) => {
+      // A member who is being removed must not take a place just after theirs were freed.
+      demandAccess(await lockMember(db, member.id), 'member');
       const event = await lockEvent(db, member.id, id);
       if (await isRepeat(db, member.id, writeId)) return event;
       const problem = rsvpProblem(event, answer, Date.now());
@@ -46,28 +51,12 @@ export function serveEvents({ serve, db, write }: Context) {
     return { rsvps: answers.sort(byName) };
   });
 
-  serve(eventRoutes.save, ({ member, params: { id }, body }) =>
-    write(async ({ db, announce }) => {
-      const details = { ...body, capacity: body.capacity ?? null };
-      await db
-        .insert(events)
-        .values({ id, ...details })
-        .onConflictDoUpdate({ target: events.id, set: details });
-      const event = await lockEvent(db, member.id, id);
-      if (event.isCancelled) throw conflict('cancelled', "A cancelled event can't be edited. Add a new one.");
-      if (event.going > (event.capacity ?? Infinity)) {
-        throw conflict('too_few_places', `${event.going} members are going, so the capacity can't be lower.`);
-      }
-      announce('stale', { topics: ['events'] });
-      return event;
-    }),
+  serve(eventRoutes.save, ({ member, params, body }) =>
+    writeAs(member, (writing) => saveEvent(writing, member.id, params.id, body)),
   );
 
-  serve(eventRoutes.cancel, ({ params: { id } }) =>
-    write(async ({ db, announce }) => {
-      found(await db.update(events).set({ isCancelled: true }).where(eq(events.id, id)).returning(), 'event');
-      announce('stale', { topics: ['events'] });
-      return { ok: true } as const;
-    }),
-  );
+  serve(eventRoutes.cancel, async ({ member, params }) => {
+    await writeAs(member, (writing) => cancelEvent(writing, params.id));
+    return { ok: true } as const;
+  });
 }

@@ -4,8 +4,8 @@ import type { Club } from '@floodlit/league/clubs';
 import { ClubEntry } from '@floodlit/league/office';
 import { freshKit } from '../../records/clubs/kits';
 import { nameKey } from '../../records/clubs/names';
-import { clubs } from '../../records/clubs/tables';
-import { insertMany, updateMany } from '../../platform/database/bulk';
+import { saveClubs } from '../../records/clubs/editing';
+import { readAllClubs, readClubs } from '../../records/clubs/reading';
 import { EMPTY, readCells } from './cells';
 import { differences } from './findings';
 import type { Importer } from './importer';
@@ -18,36 +18,42 @@ const CELLS = {
 
 const shown = ({ shortName, crestUrl }: Club) => ({ 'short name': shortName, crest: crestUrl });
 
-export const importClubs: Importer = async ({ rows, findings }, { db, announce }) => {
-  const known = await db.select().from(clubs);
-  const added: Club[] = [];
-  const changed: Club[] = [];
+export const importClubs: Importer = async ({ season, rows, findings }, writing) => {
+  const inSeason = await readClubs(writing.db, season.id);
+  const former = (await readAllClubs(writing.db)).filter(
+    ({ id }) => !inSeason.some((club) => club.id === id),
+  );
+  const saved: Club[] = [];
   const onlyOnce = findings.onlyOnce('name');
 
   for (const { row, name, short_name, crest_url } of readCells(rows, CELLS, findings)) {
     onlyOnce(row, nameKey(name), name);
-    const before = known.find((club) => nameKey(club.name) === nameKey(name));
-    if (before) {
+    const known = [...inSeason, ...former].find((club) => nameKey(club.name) === nameKey(name));
+    if (known) {
       const after = {
-        ...before,
-        shortName: short_name ?? before.shortName,
-        crestUrl: crest_url ?? before.crestUrl,
+        ...known,
+        shortName: short_name ?? known.shortName,
+        crestUrl: crest_url ?? known.crestUrl,
       };
-      const note = differences(shown(before), shown(after));
-      findings.outcome(row, before.name, note ? 'changed' : 'unchanged', note);
-      if (note) changed.push(after);
+      const isBack = former.includes(known);
+      const note = isBack ? 'Returns from another season' : differences(shown(known), shown(after));
+      findings.outcome(row, known.name, isBack ? 'added' : note ? 'changed' : 'unchanged', note);
+      if (note) saved.push(after);
     } else if (short_name) {
-      const kit = freshKit([...known, ...added].map((club) => club.kit));
-      added.push({ id: randomUUID(), name, shortName: short_name, crestUrl: crest_url ?? null, kit });
+      const kit = freshKit([...inSeason, ...saved].map((club) => club.kit));
+      saved.push({
+        id: randomUUID(),
+        name,
+        shortName: short_name,
+        crestUrl: crest_url ?? null,
+        kit,
+        withdrawal: null,
+      });
       findings.outcome(row, name, 'added', short_name);
     } else {
       findings.problem(row, 'short_name', EMPTY);
     }
   }
 
-  return async () => {
-    await insertMany(db, clubs, added);
-    await updateMany(db, clubs, changed);
-    announce('stale', { topics: ['clubs'] });
-  };
+  return () => saveClubs(writing, season.id, saved);
 };

@@ -36,6 +36,10 @@ export class Findings {
     this.problems.push({ row, column, cause });
   }
 
+  hasProblems() {
+    return this.problems.length > 0;
+  }
+
   outcome(row: number, label: string, outcome: RowOutcome['outcome'], note = '') {
     this.rows.push({ row, label, outcome, note: note || null });
   }

@@ -1,31 +1,28 @@
+import { randomUUID } from 'node:crypto';
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import type { Match, Score } from '@floodlit/league/matches';
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull } from 'drizzle-orm';
+import { keyBy } from 'es-toolkit';
 import type { Writing } from '../../platform/changes/changes';
-import { clubs } from '../../records/clubs/tables';
-import { insertMany, updateMany } from '../../platform/database/bulk';
-import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
-import { keepLocks } from '../fantasy/locks';
-import type { MatchChange } from '../../records/matches/editing';
-import { NEXT_REV } from '../../records/matches/revs';
+import { readClubs } from '../../records/clubs/reading';
+import type { MatchChange, MatchEdit } from '../../records/matches/editing';
+import { fixtureProblems, newFixture, saveFixtures } from '../../records/matches/fixtures';
+import { lockMatches, selectMatches, withEvents, type StoredMatch } from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
-import { readRules } from '../../records/seasons/reading';
 import { differences } from './findings';
 import { fixtureKey, readFixtures } from './fixtureRows';
 import type { Importer } from './importer';
 import { formerWeeks } from './tables';
 
-type StoredMatch = typeof matches.$inferSelect;
-
 const IMPORTED = 'Imported result';
-const UNPLAYED = { status: 'scheduled', homeGoals: 0, awayGoals: 0, awardReason: null } as const;
 
 const asResult = (score: Score | undefined) =>
   score && ({ ...score, status: 'signed', awardReason: IMPORTED } as const);
 
-function reasonToKeep({ actualKickoff, status, awardReason, movedByAdmin }: StoredMatch) {
+function reasonToKeep({ actualKickoff, status, awardReason, calledOff }: Match, movedByAdmin: boolean) {
   if (actualKickoff) return 'This match has started.';
+  if (calledOff) return `This match is ${calledOff.kind}.`;
   if (status !== 'scheduled' && awardReason !== IMPORTED) return 'The admin awarded this match.';
   return movedByAdmin ? 'The admin moved this match.' : undefined;
 }
@@ -36,74 +33,75 @@ export async function rememberFormerWeek({ before, after }: MatchChange, { db }:
 }
 
 /** The season's matches under every week that they have had. Those yet to start are locked. */
-async function lockProgramme(db: Database, season: string) {
-  const ofSeason = eq(matches.season, season);
-  await db
-    .select({ id: matches.id })
-    .from(matches)
-    .where(and(ofSeason, isNull(matches.actualKickoff)))
-    .orderBy(matches.id)
-    .for('no key update');
+async function lockProgramme(db: Database, seasonId: string) {
+  const ofSeason = eq(matches.seasonId, seasonId);
+  const unstarted = await lockMatches(db, and(ofSeason, isNull(matches.actualKickoff)));
+  const started = await withEvents(
+    db,
+    await selectMatches(db, and(ofSeason, isNotNull(matches.actualKickoff))),
+  );
+  const byId = keyBy([...unstarted, ...started], ({ id }) => id);
   const rows = await db
-    .select({ match: matches, formerWeek: formerWeeks.week })
+    .select({ id: matches.id, movedByAdmin: matches.movedByAdmin, formerWeek: formerWeeks.week })
     .from(matches)
     .leftJoin(formerWeeks, eq(formerWeeks.matchId, matches.id))
     .where(ofSeason)
     .orderBy(desc(matches.movedByAdmin), matches.id);
   // Where two matches share a key, the later one here wins: the one that has always had it.
   return new Map(
-    rows.flatMap(({ match, formerWeek }) =>
-      [formerWeek ?? match.week, match.week].map((week) => [fixtureKey(week, match), match]),
-    ),
+    rows.flatMap(({ id, movedByAdmin, formerWeek }) => {
+      const match = byId[id];
+      if (!match) return [];
+      return [formerWeek ?? match.week, match.week].map((week) => [
+        fixtureKey(week, match),
+        { match, movedByAdmin },
+      ]);
+    }),
   );
 }
 
-export const importFixtures: Importer = async (upload, { db, announce }) => {
-  const { findings, timeZone } = upload;
-  const { season, periodMinutes } = await readRules(db);
-  const listed = readFixtures(upload, await db.select().from(clubs));
-  const programme = await lockProgramme(db, season);
-  const added: (typeof matches.$inferInsert)[] = [];
-  const changed: StoredMatch[] = [];
-  const shown = (match: Pick<Match, 'scheduledKickoff' | 'arena' | 'status' | keyof Score>) => ({
+export const importFixtures: Importer = async (upload, writing) => {
+  const { db } = writing;
+  const { season, findings, timeZone } = upload;
+  const listed = readFixtures(upload, await readClubs(db, season.id));
+  const programme = await lockProgramme(db, season.id);
+  const added: StoredMatch[] = [];
+  const edits: MatchEdit[] = [];
+  const rowOf = new Map<string, number>();
+  const shown = (match: Match) => ({
     'kick-off': `${dayLabel(match.scheduledKickoff, timeZone, 'EEE d MMM yyyy')}, ${timeLabel(match.scheduledKickoff, timeZone)}`,
     arena: match.arena,
     score: match.status === 'scheduled' ? null : `${match.homeGoals}–${match.awayGoals}`,
   });
 
   for (const { row, label, fixture, score } of listed) {
-    const before = programme.get(fixtureKey(fixture.week, fixture));
-    if (!before) {
-      const match = { ...fixture, ...(asResult(score) ?? UNPLAYED), season, periodMinutes };
+    const known = programme.get(fixtureKey(fixture.week, fixture));
+    if (!known) {
+      const match = { ...newFixture(season, randomUUID(), fixture), ...asResult(score) };
       const summary = { ...shown(match), arena: `Arena ${match.arena}` };
       findings.outcome(row, label, 'added', Object.values(summary).filter(Boolean).join(' · '));
       added.push(match);
+      rowOf.set(match.id, row);
       continue;
     }
-    const after = { ...before, ...fixture, ...asResult(score) };
-    const note = differences(shown(before), shown(after));
-    const reason = reasonToKeep(before);
+    const { match: before, movedByAdmin } = known;
+    const patch = { ...fixture, ...asResult(score) };
+    const note = differences(shown(before), shown({ ...before, ...patch }));
+    const reason = reasonToKeep(before, movedByAdmin);
     if (!note) findings.outcome(row, label, 'unchanged');
     else if (reason) findings.outcome(row, label, 'kept', reason);
     else {
       findings.outcome(row, label, 'changed', note);
-      changed.push(after);
+      edits.push({ before, patch });
+      rowOf.set(before.id, row);
+    }
+  }
+  // A faulty row would be reported again as a clash.
+  if (!findings.hasProblems()) {
+    for (const { id, message } of await fixtureProblems(db, season, { added, edits })) {
+      findings.problem(rowOf.get(id) ?? null, null, message);
     }
   }
 
-  return async () => {
-    await keepLocks(db);
-    await insertMany(db, matches, added);
-    await updateMany(db, matches, changed);
-    await db
-      .update(matches)
-      .set({ rev: NEXT_REV })
-      .where(
-        isAmong(
-          matches.id,
-          changed.map(({ id }) => id),
-        ),
-      );
-    announce('everything', null);
-  };
+  return () => saveFixtures(writing, season, { added, edits });
 };

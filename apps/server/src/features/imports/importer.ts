@@ -1,9 +1,11 @@
 import type { DateOrder } from '@floodlit/league/imports';
-import type { Writing } from '../../platform/changes/changes';
+import type { SeasonRow } from '../../records/seasons/tables';
+import type { LeagueWriting } from '../../records/writing';
 import type { Findings } from './findings';
 import type { SheetRow } from './sheet';
 
 export interface Upload {
+  season: SeasonRow;
   rows: SheetRow[];
   findings: Findings;
   dateOrder: DateOrder | undefined;
@@ -11,4 +13,4 @@ export interface Upload {
 }
 
 /** Sets a file's rows against the league's records, and gives the step that would save the difference. */
-export type Importer = (upload: Upload, writing: Writing) => Promise<() => Promise<void>>;
+export type Importer = (upload: Upload, writing: LeagueWriting) => Promise<() => Promise<void>>;

@@ -1,24 +1,28 @@
 import { importRoutes, MAX_IMPORT_BYTES, type ImportKind } from '@floodlit/league/imports';
 import type { Context } from '../../context';
-import { writeInTurn } from '../office/turns';
+import { readOpenSeason } from '../../records/seasons/reading';
 import { importClubs } from './clubs';
 import { faultyFile, Findings } from './findings';
-import { importFixtures, rememberFormerWeek } from './fixtures';
+import { importFixtures } from './fixtures';
 import type { Importer } from './importer';
 import { importMembers } from './members';
 import { readSheet } from './sheet';
 
-export function serveImports({ app, serve, changes, settings, onMatchChange }: Context) {
+export function serveImports({ app, serve, writeInTurn, settings }: Context) {
   app.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
 
   const serveImport = (kind: ImportKind, importer: Importer) =>
     serve(
       importRoutes[kind],
-      async ({ body, query: { preview = false, dateOrder } }) => {
+      async ({ member, body, query: { preview = false, dateOrder, season: seasonId } }) => {
         const findings = new Findings();
         const rows = await readSheet(kind, body, findings);
-        return writeInTurn(changes, async (writing) => {
-          const save = await importer({ rows, findings, dateOrder, timeZone: settings.TIME_ZONE }, writing);
+        return writeInTurn(member, async (writing) => {
+          const season = await readOpenSeason(writing.db, seasonId);
+          const save = await importer(
+            { season, rows, findings, dateOrder, timeZone: settings.TIME_ZONE },
+            writing,
+          );
           const report = findings.report(!preview);
           if (preview) return report;
           if (report.problemCount > 0) throw faultyFile(report);
@@ -32,5 +36,4 @@ export function serveImports({ app, serve, changes, settings, onMatchChange }: C
   serveImport('clubs', importClubs);
   serveImport('members', importMembers);
   serveImport('fixtures', importFixtures);
-  onMatchChange(rememberFormerWeek);
 }

@@ -3,7 +3,7 @@ import { ALERT_LAPSES_MS } from '@floodlit/league/live';
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { debounce } from 'es-toolkit';
 import { alerts, type AlertRow } from '../alerts/tables';
-import type { Context } from '../../context';
+import type { LiveContext } from './context';
 import { isAmong } from '../../platform/database/columns';
 import { encode, type Viewer } from './viewer';
 
@@ -13,7 +13,7 @@ const GATHER_MS = 50;
 const lapsedBefore = () => new Date(Date.now() - ALERT_LAPSES_MS).toISOString();
 
 /** Sends each alert to its members' sockets: at once, or on their return until it lapses or is confirmed. */
-export async function deliverAlerts(context: Context, publishScore: (matchId: string) => Promise<void>) {
+export async function deliverAlerts(context: LiveContext, publishScore: (matchId: string) => Promise<void>) {
   const { app, db, changes, audience, inBackground } = context;
   const recent = new Map<string, ReturnType<typeof prepare>>();
   const unsaved = new Map<string, Set<string>>();

@@ -9,6 +9,10 @@ class Groups {
     return this.groups.get(key) ?? NOBODY;
   }
 
+  keys() {
+    return [...this.groups.keys()];
+  }
+
   join(key: string, viewer: Viewer) {
     this.groups.set(key, (this.groups.get(key) ?? new Set<Viewer>()).add(viewer));
   }
@@ -28,6 +32,10 @@ export class Audience {
 
   watching(matchId: string) {
     return this.byMatch.of(matchId);
+  }
+
+  watchedIds() {
+    return this.byMatch.keys();
   }
 
   devicesOf(memberId: string) {

@@ -1,16 +1,19 @@
 import { TOPICS } from '@floodlit/league/api';
 import type { Snapshot } from '@floodlit/league/matches';
-import { eq } from 'drizzle-orm';
+import { and, or } from 'drizzle-orm';
 import type { ChangeKinds } from '../../platform/changes/changes';
-import type { Context } from '../../context';
-import { readSnapshots } from '../../records/matches/reading';
+import type { LiveContext } from './context';
+import { NOT_IN_DRAFT, readSnapshots, THIS_SEASON } from '../../records/matches/reading';
+import { isAmong } from '../../platform/database/columns';
 import { matches } from '../../records/matches/tables';
 import type { Scoreboard } from './scoreboard';
 import { encode } from './viewer';
 
+const withIds = (ids: string[]) => and(isAmong(matches.id, ids), NOT_IN_DRAFT);
+
 /** Fills the scoreboard, then turns each committed change, from any instance, into messages. */
 export async function broadcastChanges(
-  { db, changes, audience, inBackground }: Context,
+  { db, changes, audience, inBackground }: LiveContext,
   scoreboard: Scoreboard,
 ) {
   function publish(snapshot: Snapshot, newEventId?: string) {
@@ -21,14 +24,15 @@ export async function broadcastChanges(
     for (const viewer of audience.watching(snapshot.id)) viewer.send(messages);
   }
 
-  async function publishStored(id: string, newEventId?: string) {
-    for (const snapshot of await readSnapshots(db, eq(matches.id, id))) publish(snapshot, newEventId);
+  async function publishStored(ids: string[], newEventId?: string) {
+    for (const snapshot of await readSnapshots(db, withIds(ids))) publish(snapshot, newEventId);
   }
 
+  /** Holds the current season's matches, and any older one that somebody is watching. */
   async function publishAll() {
     // A restored backup may lack matches that are held.
     const gone = scoreboard.matchIds();
-    for (const snapshot of await readSnapshots(db)) {
+    for (const snapshot of await readSnapshots(db, or(THIS_SEASON, withIds(audience.watchedIds())))) {
       gone.delete(snapshot.id);
       publish(snapshot);
     }
@@ -47,7 +51,7 @@ export async function broadcastChanges(
 
   changes.on('match', ({ id, newEventId, local }) => {
     if (local) publish(local, newEventId);
-    else inBackground(() => publishStored(id, newEventId));
+    else inBackground(() => publishStored([id], newEventId));
   });
   changes.on('stale', tellStale);
   changes.on('everything', () => {

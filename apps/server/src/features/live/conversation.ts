@@ -1,5 +1,5 @@
 import { ClientMessage, CLOSE_CODES, MAX_SUBSCRIPTIONS } from '@floodlit/league/live';
-import type { Context } from '../../context';
+import type { LiveContext } from './context';
 import type { AlertDelivery } from './alerts';
 import type { Scoreboard } from './scoreboard';
 import { encode, type Viewer } from './viewer';
@@ -12,11 +12,35 @@ function parse(text: string) {
   }
 }
 
-function reply({ audience, changes }: Context, scoreboard: Scoreboard, viewer: Viewer, text: string) {
+interface Sources {
+  scoreboard: Scoreboard;
+  alerts: AlertDelivery;
+  publishStored: (ids: string[]) => Promise<void>;
+}
+
+/** An earlier season's match is read when somebody subscribes to it. A socket has one such read at a time. */
+function loadOlderMatches(context: LiveContext, { scoreboard, publishStored }: Sources, viewer: Viewer) {
+  const missing = () => viewer.matchIds.filter((id) => !scoreboard.has(id));
+  if (viewer.isLoading || missing().length === 0) return;
+  viewer.isLoading = true;
+  context.inBackground(async () => {
+    let loaded;
+    while (loaded !== viewer.matchIds) {
+      loaded = viewer.matchIds;
+      await publishStored(missing());
+    }
+    viewer.isLoading = false;
+  });
+}
+
+function reply(context: LiveContext, sources: Sources, viewer: Viewer, text: string) {
+  const { audience, changes } = context;
+  const { scoreboard } = sources;
   const { data: message, error } = parse(text) ?? {};
   if (message?.type === 'subscribe') {
     audience.subscribe(viewer, message.matchIds);
     viewer.send(scoreboard.updates(viewer.matchIds));
+    loadOlderMatches(context, sources, viewer);
   } else if (message?.type === 'ping') {
     // A pong vouches for the scores. Without one the app says that it is offline, which is then the truth.
     if (!changes.isHearing()) return;
@@ -29,7 +53,8 @@ function reply({ audience, changes }: Context, scoreboard: Scoreboard, viewer: V
 }
 
 /** Answers one socket until it closes. Messages that it doesn't understand are ignored. */
-export function converse(context: Context, scoreboard: Scoreboard, alerts: AlertDelivery, viewer: Viewer) {
+export function converse(context: LiveContext, sources: Sources, viewer: Viewer) {
+  const { alerts } = sources;
   const { socket } = viewer;
   const admit = () => {
     if (!viewer.admitMessage()) socket.close(CLOSE_CODES.overLimit, 'Too many messages.');
@@ -38,7 +63,7 @@ export function converse(context: Context, scoreboard: Scoreboard, alerts: Alert
   context.audience.add(viewer);
   alerts.catchUp(viewer);
   socket
-    .on('message', (data: Buffer) => admit() && reply(context, scoreboard, viewer, data.toString()))
+    .on('message', (data: Buffer) => admit() && reply(context, sources, viewer, data.toString()))
     .on('ping', admit)
     .on('pong', (receipt) => alerts.confirm(viewer, receipt.toString()) || admit())
     .on('close', () => context.audience.remove(viewer));

@@ -1,13 +1,14 @@
+import { permissionsOf } from '@floodlit/league/accounts';
 import { CLOSE_CODES } from '@floodlit/league/live';
-import type { Context } from '../../context';
-import { readCallers } from '../../platform/sessions/callers';
+import type { LiveContext } from './context';
+import { readCallers } from '../../records/members/access';
 import type { Viewer } from './viewer';
 
 // Apps ping at least every 25 s. A socket quiet for longer is asked whether anyone is still there.
 const SWEEP_MS = 60_000;
 
-/** Closes the sockets whose session has ended or whose member has lost approval. */
-function recheck({ db, inBackground }: Context, viewers: Viewer[]) {
+/** Closes the sockets whose session has ended or whose member may no longer see the league. */
+function recheck({ db, inBackground }: LiveContext, viewers: Viewer[]) {
   if (viewers.length === 0) return;
   inBackground(async () => {
     const callers = await readCallers(
@@ -18,13 +19,13 @@ function recheck({ db, inBackground }: Context, viewers: Viewer[]) {
     for (const viewer of viewers) {
       const member = memberOf.get(viewer.sessionId);
       if (!member) viewer.socket.close(CLOSE_CODES.sessionEnded);
-      else if (member.status !== 'approved') viewer.socket.close(CLOSE_CODES.notApproved);
+      else if (!permissionsOf(member).seeLeague) viewer.socket.close(CLOSE_CODES.notApproved);
       else viewer.clubId = member.clubId;
     }
   });
 }
 
-export function evictViewers(context: Context) {
+export function evictViewers(context: LiveContext) {
   const { app, changes, audience } = context;
   changes.on('account', ({ memberId }) => recheck(context, [...audience.devicesOf(memberId)]));
   changes.on('everything', () => recheck(context, [...audience.everyone]));

@@ -3,9 +3,10 @@ import { BEARER_PROTOCOL, LIVE_PATH, MAX_MESSAGE_BYTES } from '@floodlit/league/
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../context';
 import { Refusal } from '../../platform/http/refusal';
-import { bearerToken, demandAccess } from '../../records/members/access';
-import type { Caller } from '../../platform/sessions/callers';
+import { bearerToken } from '../../platform/sessions/identify';
+import type { Caller } from '../../records/members/access';
 import { deliverAlerts } from './alerts';
+import { Audience } from './audience';
 import { broadcastChanges } from './broadcast';
 import { converse } from './conversation';
 import { evictViewers } from './eviction';
@@ -17,11 +18,12 @@ function subprotocolToken({ headers }: FastifyRequest) {
   return name === BEARER_PROTOCOL ? token?.trim() : undefined;
 }
 
-export async function serveLive(context: Context) {
-  const { app, identify } = context;
+export async function serveLive(shared: Context) {
+  const context = { ...shared, audience: new Audience() };
+  const { app, admit } = context;
   const scoreboard = new Scoreboard();
-  const publishScore = await broadcastChanges(context, scoreboard);
-  const alerts = await deliverAlerts(context, publishScore);
+  const publishStored = await broadcastChanges(context, scoreboard);
+  const alerts = await deliverAlerts(context, (matchId) => publishStored([matchId]));
   evictViewers(context);
 
   const options = {
@@ -40,8 +42,7 @@ export async function serveLive(context: Context) {
     config: { access },
     schema: { hide: true },
     async onRequest(request) {
-      const caller = await identify(bearerToken(request) ?? subprotocolToken(request));
-      demandAccess(caller.member, access);
+      const caller = await admit(bearerToken(request) ?? subprotocolToken(request), access);
       request.setDecorator('caller', caller);
     },
     handler() {
@@ -50,8 +51,7 @@ export async function serveLive(context: Context) {
     wsHandler(socket, request) {
       converse(
         context,
-        scoreboard,
-        alerts,
+        { scoreboard, alerts, publishStored },
         new Viewer(socket, request.socket, request.getDecorator<Caller>('caller')),
       );
     },

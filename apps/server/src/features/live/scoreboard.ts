@@ -2,7 +2,7 @@ import { isInPlay, type Snapshot } from '@floodlit/league/matches';
 import { Staleness } from './staleness';
 import { encode } from './viewer';
 
-/** The newest `match.update` of every match, so that a subscribe or a ping costs no query. */
+/** The newest `match.update` of this season's matches, so that a subscribe or a ping costs no query. */
 export class Scoreboard {
   readonly staleness = new Staleness();
   private readonly latest = new Map<string, { rev: number; update: Buffer }>();
@@ -16,6 +16,10 @@ export class Scoreboard {
     if (isInPlay(snapshot)) this.inPlay.add(id);
     else this.inPlay.delete(id);
     return true;
+  }
+
+  has(id: string) {
+    return this.latest.has(id);
   }
 
   matchIds() {

@@ -1,7 +1,7 @@
 import type { Socket } from 'node:net';
 import { FLOOD_LIMIT, type ServerMessage } from '@floodlit/league/live';
 import type { WebSocket } from '@fastify/websocket';
-import type { Caller } from '../../platform/sessions/callers';
+import type { Caller } from '../../records/members/access';
 
 const MAX_UNSENT_BYTES = 1024 * 1024;
 const AS_TEXT = { binary: false };
@@ -15,6 +15,8 @@ export class Viewer {
   readonly memberId: string;
   clubId: string | null;
   matchIds: readonly string[] = [];
+  /** Whether matches that it has subscribed to are being read from the database. */
+  isLoading = false;
   private windowEndsAt = 0;
   private messagesInWindow = 0;
   lastHeardAt = Date.now();

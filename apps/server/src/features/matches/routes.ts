@@ -1,12 +1,22 @@
+import { permissionsOf } from '@floodlit/league/accounts';
 import { matchRoutes, pickMatchday } from '@floodlit/league/matches';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { readTogether } from '../../platform/database/store';
 import { found } from '../../platform/http/refusal';
-import { readSnapshots, selectMatches, THIS_SEASON, withEvents } from '../../records/matches/reading';
+import { readLineups, readSubstitutions } from '../../records/matches/lineups';
+import { readMatchSquads } from '../../records/matches/players';
+import {
+  NOT_IN_DRAFT,
+  readMatch,
+  readSnapshots,
+  selectMatches,
+  THIS_SEASON,
+  withEvents,
+} from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
 
-export function serveMatches({ serve, serveShared, db }: Context) {
+export function serveMatches({ serve, serveShared, serveBySeason, db }: Context) {
   serveShared(matchRoutes.matchday, () =>
     readTogether(db, async (moment) => {
       const matchday = pickMatchday(await selectMatches(moment, THIS_SEASON));
@@ -14,11 +24,24 @@ export function serveMatches({ serve, serveShared, db }: Context) {
     }),
   );
 
-  serveShared(matchRoutes.list, async ({ query: { week } }) => ({
-    matches: await selectMatches(db, and(THIS_SEASON, week ? eq(matches.week, week) : undefined)),
+  serveBySeason(matchRoutes.list, async (season, { query: { week } }) => ({
+    matches: await selectMatches(
+      db,
+      and(eq(matches.seasonId, season.id), week ? eq(matches.week, week) : undefined),
+    ),
   }));
 
-  serve(matchRoutes.one, async ({ params }) =>
-    found(await readSnapshots(db, eq(matches.id, params.id)), 'match'),
+  serve(matchRoutes.one, async ({ member, params }) => {
+    const isVisible = permissionsOf(member).runLeague ? undefined : NOT_IN_DRAFT;
+    return found(await readSnapshots(db, and(eq(matches.id, params.id), isVisible)), 'match');
+  });
+
+  serveShared(matchRoutes.lineups, ({ params }) =>
+    readTogether(db, async (moment) => {
+      const match = await readMatch(moment, params.id, NOT_IN_DRAFT);
+      const lineups = await readLineups(moment, match);
+      const players = (await readMatchSquads(moment, match)).filter(({ isNamed }) => isNamed);
+      return { lineups, players, substitutions: await readSubstitutions(moment, lineups) };
+    }),
   );
 }

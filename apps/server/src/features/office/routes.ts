@@ -1,33 +1,109 @@
-import { officeRoutes } from '@floodlit/league/office';
-import { members } from '../../records/members/tables';
-import { byName } from '../../records/members/players';
+import type { Member } from '@floodlit/league/accounts';
+import { historyRoutes, officeRoutes } from '@floodlit/league/office';
+import { seasonRoutes } from '@floodlit/league/seasons';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { readRules } from '../../records/seasons/reading';
-import { keepPastSeasonsClosed, saveRules, startSeason } from '../../records/seasons/editing';
-import { saveClub } from '../../records/clubs/editing';
-import { saveMember } from './members';
-import { writeInTurn } from './turns';
+import { byName } from '../../platform/database/sorting';
+import { deleteAdjustment, saveAdjustment } from '../../records/clubs/adjustments';
+import { readClubs } from '../../records/clubs/reading';
+import { seasonClubs } from '../../records/clubs/tables';
+import { editMember } from '../../records/members/editing';
+import { readMembers } from '../../records/members/reading';
+import { readOpenSeason, readSeason, rulesOf } from '../../records/seasons/reading';
+import type { SeasonRow } from '../../records/seasons/tables';
+import type { LeagueWriting } from '../../records/writing';
+import { removeClubs, saveClub } from './clubs';
+import { changeReturning, discardDraft, readDraft } from './drafts';
+import { readHistory } from './history';
+import { changeRules, openDraft, startSeason } from './seasons';
+import { setWithdrawal } from './withdrawals';
 
-export function serveOffice({ serve, serveShared, db, changes, onMatchChange }: Context) {
-  serveShared(officeRoutes.members, async () => ({
-    members: (await db.select().from(members).orderBy(members.id)).sort(byName),
+const done = () => ({ ok: true }) as const;
+
+/** Room for the ids of 10,000 members, as many as can be imported. */
+const LISTS_MEMBERS = { bodyLimit: 512 * 1024 };
+
+const withRules = (season: SeasonRow) => ({ ...season, ...rulesOf(season) });
+
+export function serveOffice({ serve, serveShared, db, writeInTurn, seasonsSeenBy, seasonSeenBy }: Context) {
+  const inSeason = <Result>(
+    { member, query }: { member: Member; query: { season?: string } },
+    work: (writing: LeagueWriting, season: SeasonRow) => Promise<Result>,
+  ) => writeInTurn(member, async (writing) => work(writing, await readOpenSeason(writing.db, query.season)));
+
+  serveShared(officeRoutes.members, async ({ query }) => ({
+    members: (await readMembers(db, (await readSeason(db, query.season)).id)).sort(byName),
   }));
 
-  serve(officeRoutes.saveMember, ({ params, body }) =>
-    writeInTurn(changes, (writing) => saveMember(writing, params.id, body)),
+  serve(officeRoutes.saveMember, ({ member, params, query, body }) =>
+    writeInTurn(member, (writing) => editMember(writing, { ...body, ...params }, query.season)),
   );
 
-  serve(officeRoutes.saveClub, ({ params, body }) =>
-    writeInTurn(changes, (writing) => saveClub(writing, params.id, body)),
+  serve(officeRoutes.setGrants, ({ member, params, body: { seen, ...grants } }) =>
+    writeInTurn(member, (writing) => editMember(writing, { ...params, grants, seen })),
   );
 
-  serve(officeRoutes.rules, () => readRules(db));
-
-  serve(officeRoutes.saveRules, ({ body }) => writeInTurn(changes, (writing) => saveRules(writing, body)));
-
-  serve(officeRoutes.startSeason, ({ body }) =>
-    writeInTurn(changes, (writing) => startSeason(writing, body.season)),
+  serve(officeRoutes.saveClub, (call) =>
+    inSeason(call, (...open) => saveClub(...open, call.params.id, call.body)),
   );
 
-  onMatchChange(keepPastSeasonsClosed);
+  serve(officeRoutes.deleteClub, (call) =>
+    inSeason(call, async (writing, season) => {
+      const clubs = await readClubs(writing.db, season.id, eq(seasonClubs.clubId, call.params.id));
+      await removeClubs(writing, season, clubs);
+    }).then(done),
+  );
+
+  serve(officeRoutes.withdrawClub, ({ body: { results, seen }, ...call }) =>
+    inSeason(call, (...open) => setWithdrawal(...open, call.params.id, { withdrawal: results, seen })),
+  );
+
+  serve(officeRoutes.undoWithdrawal, (call) =>
+    inSeason(call, (...open) => setWithdrawal(...open, call.params.id, { withdrawal: null })),
+  );
+
+  serve(officeRoutes.saveAdjustment, ({ member, params, query, body }) =>
+    writeInTurn(member, (writing) => saveAdjustment(writing, params.id, body, query.season)),
+  );
+
+  serve(officeRoutes.deleteAdjustment, ({ member, params }) =>
+    writeInTurn(member, (writing) => deleteAdjustment(writing, params.id)).then(done),
+  );
+
+  serve(seasonRoutes.list, async ({ member }) => ({ seasons: await seasonsSeenBy(member) }));
+
+  serve(officeRoutes.rules, async ({ member, query }) => rulesOf(await seasonSeenBy(member, query.season)));
+
+  serve(officeRoutes.saveRules, (call) =>
+    inSeason(call, (...open) => changeRules(...open, call.body)).then(rulesOf),
+  );
+
+  serve(
+    officeRoutes.startSeason,
+    ({ member, body }) => writeInTurn(member, (writing) => startSeason(writing, body)).then(withRules),
+    LISTS_MEMBERS,
+  );
+
+  serve(
+    officeRoutes.setReturning,
+    ({ member, params, body }) =>
+      writeInTurn(member, async (writing) =>
+        changeReturning(writing, await readDraft(writing.db, params.id), body),
+      ).then(done),
+    LISTS_MEMBERS,
+  );
+
+  serve(officeRoutes.openSeason, ({ member, params }) =>
+    inSeason({ member, query: { season: params.id } }, async (writing, season) =>
+      withRules(season.state === 'draft' ? await openDraft(writing, season) : season),
+    ),
+  );
+
+  serve(officeRoutes.discardDraft, ({ member, params }) =>
+    writeInTurn(member, async (writing) =>
+      discardDraft(writing, await readDraft(writing.db, params.id)),
+    ).then(done),
+  );
+
+  serve(historyRoutes.list, ({ query }) => readHistory(db, query));
 }

@@ -1,41 +1,71 @@
-import { directoryOf, playerRoutes, STATS_TOPICS, type PlayerRecord } from '@floodlit/league/players';
-import { appearancesIn, leaderboardsOf, totalsOf } from '@floodlit/league/stats';
-import { and, eq } from 'drizzle-orm';
-import { readPlayers } from '../../records/members/players';
+import { directoryOf, playerRoutes, STATS_TOPICS } from '@floodlit/league/players';
+import { leaderboardsOf, sumOfTotals } from '@floodlit/league/stats';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { readTogether, type Database } from '../../platform/database/store';
 import { found } from '../../platform/http/refusal';
-import { matches } from '../../records/matches/tables';
-import { readRules } from '../../records/seasons/reading';
-import { readPlayerStats } from '../../records/matches/playerStats';
+import { readPlayers } from '../../records/members/players';
+import { registrations } from '../../records/members/tables';
+import type { SeasonRow } from '../../records/seasons/tables';
+import { readSeasonRecords, summarise, type SeasonRecord, type SeasonSummary } from './records';
 
-async function readRecords(db: Database): Promise<PlayerRecord[]> {
-  const { season } = await readRules(db);
-  const appearances = appearancesIn(
-    await readPlayerStats(db, and(eq(matches.season, season), eq(matches.status, 'signed'))),
+/** A season's records hold every appearance, so only a few seasons' are kept in memory. */
+const SEASONS_KEPT = 3;
+
+export function servePlayers({ serveShared, serveBySeason, deriveBySeason, allSeasons, db }: Context) {
+  const keptDirectory = deriveBySeason<ReturnType<typeof directoryOf>>(
+    playerRoutes.directory.follows,
+    SEASONS_KEPT,
   );
-  return (await readPlayers(db)).map((player) => {
-    const gameweeks = appearances.get(player.id) ?? [];
-    return { ...player, season, totals: totalsOf(gameweeks), gameweeks };
-  });
-}
+  const keptRecords = deriveBySeason<SeasonRecord[]>(STATS_TOPICS, SEASONS_KEPT);
+  const keptSummaries = deriveBySeason<SeasonSummary>(playerRoutes.career.follows);
 
-export function servePlayers({ serveShared, derive, db }: Context) {
-  const keptRecords = derive<PlayerRecord[]>(STATS_TOPICS, 1);
-  const records = () => keptRecords('season', () => readTogether(db, readRecords));
-  const keptDirectory = derive<ReturnType<typeof directoryOf>>(playerRoutes.directory.follows, 1);
+  const recordsOf = (of: SeasonRow) => keptRecords(of, '', (season) => readSeasonRecords(db, season));
+  const recordIn = async (season: SeasonRow, playerId: string) =>
+    (await recordsOf(season)).filter(({ id }) => id === playerId);
 
-  serveShared(playerRoutes.directory, async ({ query }) => {
-    const pageOf = await keptDirectory('everyone', async () => directoryOf(await readPlayers(db)));
+  /** One season at a time, so that a long history leaves database connections for everything else. */
+  async function summariesOf(seasons: SeasonRow[]) {
+    const summaries = [];
+    for (const of of seasons) {
+      summaries.push(
+        await keptSummaries(of, '', async (season) => summarise(db, season, await recordsOf(season))),
+      );
+    }
+    return summaries;
+  }
+
+  /** Newest first. Refuses someone who has never been in a squad. */
+  async function seasonsOf(playerId: string) {
+    const own = await db
+      .select({ id: registrations.seasonId })
+      .from(registrations)
+      .where(and(eq(registrations.memberId, playerId), isNotNull(registrations.startedAt)));
+    const seasons = (await allSeasons()).filter(
+      ({ id, state }) => state !== 'draft' && own.some((row) => row.id === id),
+    );
+    return { latest: found(seasons, 'player'), seasons };
+  }
+
+  serveBySeason(playerRoutes.directory, async (season, { query }) => {
+    const pageOf = await keptDirectory(season, '', async () => directoryOf(await readPlayers(db, season.id)));
     return pageOf(query);
   });
 
-  serveShared(playerRoutes.one, async ({ params }) =>
-    found(
-      (await records()).filter(({ id }) => id === params.id),
-      'player',
-    ),
-  );
+  serveBySeason(playerRoutes.one, async (season, { params: { id }, query }) => {
+    const record = await recordIn(season, id);
+    if (record.length > 0 || query.season) return found(record, 'player');
+    return found(await recordIn((await seasonsOf(id)).latest, id), 'player');
+  });
 
-  serveShared(playerRoutes.leaderboards, async () => leaderboardsOf(await records()));
+  serveShared(playerRoutes.career, async ({ params: { id } }) => {
+    const summaries = await summariesOf((await seasonsOf(id)).seasons);
+    const seasons = summaries.flatMap(({ players }) => players.get(id) ?? []);
+    return { seasons, totals: sumOfTotals(seasons.map(({ totals }) => totals)) };
+  });
+
+  serveShared(playerRoutes.honours, async () => ({
+    seasons: await summariesOf((await allSeasons()).filter(({ state }) => state === 'closed')),
+  }));
+
+  serveBySeason(playerRoutes.leaderboards, async (season) => leaderboardsOf(await recordsOf(season)));
 }

@@ -1,10 +1,10 @@
 import type { Member } from '@floodlit/league/accounts';
-import type { Match } from '@floodlit/league/matches';
 import type { Availability, AvailabilitySave } from '@floodlit/league/team';
 import { and, eq, sql } from 'drizzle-orm';
-import { members } from '../../records/members/tables';
+import { isAmong } from '../../platform/database/columns';
+import type { StoredMatch } from '../../records/matches/reading';
 import type { Writing } from '../../platform/changes/changes';
-import { readPlayers } from '../../records/members/players';
+import { readSquad } from '../../records/members/players';
 import type { Database } from '../../platform/database/store';
 import { conflict, invalid } from '../../platform/http/refusal';
 import { isRepeat } from '../../records/members/receipts';
@@ -23,15 +23,24 @@ export const WITHOUT_NOTE = {
   hasNote: sql<boolean>`${note} is not null`,
 };
 
+/** A leaver's row is not read, but stays stored, since it may hold a note to the admin. */
 export const readAvailability = (
   db: Database,
   side: { matchId: string; clubId: string },
+  players: { id: string }[],
 ): Promise<Availability[]> =>
   db
     .select(WITHOUT_NOTE)
     .from(availability)
-    .innerJoin(members, and(eq(members.id, memberId), eq(members.status, 'approved')))
-    .where(ofSide(availability, side))
+    .where(
+      and(
+        ofSide(availability, side),
+        isAmong(
+          memberId,
+          players.map(({ id }) => id),
+        ),
+      ),
+    )
     .orderBy(memberId);
 
 /** A state and a note each give way only to one that was saved later, in whatever order they arrive. */
@@ -63,7 +72,7 @@ async function keepLatest(db: Database, rows: (typeof availability.$inferInsert)
 
 export async function saveAvailability(
   writing: Writing,
-  match: Match,
+  match: StoredMatch,
   author: Member,
   { players, writeId, savedAt }: AvailabilitySave,
 ) {
@@ -72,7 +81,7 @@ export async function saveAvailability(
   if (players.length === 0 || (await isRepeat(db, author.id, writeId))) return;
   if (match.status === 'signed')
     throw conflict('wrong_status', 'This match is signed, so its availability is closed.');
-  const squad = await readPlayers(db, eq(members.clubId, side.clubId));
+  const squad = await readSquad(db, match.seasonId, side.clubId);
   if (!players.every((row) => squad.some(({ id }) => id === row.memberId))) {
     throw invalid("Availability can name only your own club's players.");
   }

@@ -3,16 +3,15 @@ import { inboxRoutes } from '@floodlit/league/team';
 import type { Context } from '../../context';
 import { readTogether } from '../../platform/database/store';
 import { invalid } from '../../platform/http/refusal';
-import { enterMissingLineup } from './lineups';
+import { correctLineup } from './lineups';
 import { lockMatch, readMatch } from '../../records/matches/reading';
 import { readDugout } from './dugout';
 import { readNotedAvailability, readSeasonNotes } from './notes';
 import { readOpenResults } from './signoffs';
 
-export function serveInbox({ serve, serveShared, db, write }: Context) {
+export function serveInbox({ serve, serveShared, db, writeAs }: Context) {
   serve(inboxRoutes.availability, async ({ params }) => {
-    const { id } = await readMatch(db, params.id);
-    return { players: await readNotedAvailability(db, id) };
+    return { players: await readNotedAvailability(db, await readMatch(db, params.id)) };
   });
 
   serveShared(inboxRoutes.notes, async () => ({ notes: await readSeasonNotes(db) }));
@@ -21,11 +20,11 @@ export function serveInbox({ serve, serveShared, db, write }: Context) {
     results: await readTogether(db, (moment) => readOpenResults(moment)),
   }));
 
-  serve(inboxRoutes.enterLineup, ({ params: { id, clubId }, body }) =>
-    write(async (writing) => {
+  serve(inboxRoutes.enterLineup, ({ member, params: { id, clubId }, body }) =>
+    writeAs(member, async (writing) => {
       const match = await lockMatch(writing.db, id);
       if (!involves(match, clubId)) throw invalid("That club isn't playing in this match.");
-      return enterMissingLineup(writing, match, await readDugout(writing.db, match, clubId), body);
+      return correctLineup(writing, match, await readDugout(writing.db, match, clubId), body);
     }),
   );
 }

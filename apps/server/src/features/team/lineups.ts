@@ -1,59 +1,91 @@
-import type { Player } from '@floodlit/league/accounts';
-import type { Match } from '@floodlit/league/matches';
+import type { Lineup, Substitution } from '@floodlit/league/matches';
 import {
-  currentSquad,
   eligiblePlayers,
   lineupProblem,
+  swapsAfterCorrection,
   type Dugout,
+  type LineupCorrection,
   type Selection,
 } from '@floodlit/league/team';
-import type { Writing } from '../../platform/changes/changes';
-import { conflict, found } from '../../platform/http/refusal';
-import { refuseIf, tellClubsAndAdmins } from './sides';
-import { withLock } from '../../records/matches/lineups';
-import { lineups } from '../../records/matches/lineupTables';
+import { eq } from 'drizzle-orm';
+import { isEqual, xor } from 'es-toolkit';
+import { conflict, refuseIf } from '../../platform/http/refusal';
+import { saveLineup } from '../../records/matches/lineups';
+import { readMatchSquads } from '../../records/matches/players';
+import type { StoredMatch } from '../../records/matches/reading';
+import { substitutions } from '../../records/matches/tables';
+import type { LeagueWriting } from '../../records/writing';
+import { tellClubsAndAdmins } from './sides';
+import { auditSwap } from './swaps';
 
-async function store(
-  writing: Writing,
-  match: Match,
-  dugout: Dugout,
-  { starters, bench }: Selection,
-  eligible: Player[],
-) {
-  const { clubId, lineup, rules } = dugout;
-  refuseIf(lineupProblem({ starters, bench }, eligible, rules));
-  const sheet = {
-    starters,
-    bench,
-    submittedAt: new Date().toISOString(),
-    version: (lineup?.version ?? 0) + 1,
-  };
-  const saved = await writing.db
-    .insert(lineups)
-    .values({ ...sheet, matchId: match.id, clubId })
-    .onConflictDoUpdate({ target: [lineups.matchId, lineups.clubId], set: sheet })
-    .returning();
-  await tellClubsAndAdmins(writing, [clubId]);
-  // A signed match's lineup counts toward appearances and clean sheets.
-  writing.announce('stale', { topics: match.status === 'signed' ? ['lineups', 'table'] : ['lineups'] });
-  return withLock(match, found(saved, 'lineup'));
+function refuseIfStale({ lineup }: Dugout, { version }: Selection) {
+  if (lineup && lineup.version !== version) {
+    throw conflict('stale_lineup', 'A newer lineup was submitted meanwhile. Check it before changing it.');
+  }
 }
 
-export function submitLineup(writing: Writing, match: Match, dugout: Dugout, selection: Selection) {
+export async function submitLineup(
+  writing: LeagueWriting,
+  match: StoredMatch,
+  dugout: Dugout,
+  selection: Selection,
+) {
   if (match.status !== 'scheduled') {
     throw conflict(
       'lineup_locked',
       'The lineup locked at kick-off. Only substitutions can change the side now.',
     );
   }
-  if (dugout.lineup && dugout.lineup.version !== selection.version) {
-    throw conflict('stale_lineup', 'A newer lineup was submitted meanwhile. Check it before changing it.');
-  }
-  return store(writing, match, dugout, selection, eligiblePlayers(dugout));
+  if (match.calledOff?.kind === 'cancelled') throw conflict('called_off', 'This match is cancelled.');
+  refuseIfStale(dugout, selection);
+  refuseIf(lineupProblem(selection, eligiblePlayers(dugout), dugout.rules));
+  await tellClubsAndAdmins(writing, [dugout.clubId]);
+  return saveLineup(writing, match, dugout.clubId, selection, dugout.players);
 }
 
-/** A club that sent no lineup has often marked no availability either, so any of its players may be named. */
-export function enterMissingLineup(writing: Writing, match: Match, dugout: Dugout, selection: Selection) {
-  if (dugout.lineup) throw conflict('has_lineup', 'This club already has a lineup for this match.');
-  return store(writing, match, dugout, selection, currentSquad(dugout));
+async function correctSwaps(
+  writing: LeagueWriting,
+  match: StoredMatch,
+  lineup: Lineup,
+  made: Substitution[],
+  starters: string[],
+) {
+  const kept = swapsAfterCorrection(made, lineup.starters, starters);
+  for (const before of made) {
+    const after = kept.find(({ id }) => id === before.id);
+    if (isEqual(before, after)) continue;
+    await writing.db
+      .update(substitutions)
+      .set(after ?? { undoneAt: new Date().toISOString() })
+      .where(eq(substitutions.id, before.id));
+    await auditSwap(writing, match, lineup.clubId, { before, after });
+  }
+}
+
+/**
+ * The admin's lineup needs no availability, which a club that sent none has seldom marked. After kick-off it may
+ * name anyone who has been at the club this season.
+ */
+export async function correctLineup(
+  writing: LeagueWriting,
+  match: StoredMatch,
+  dugout: Dugout,
+  correction: LineupCorrection,
+) {
+  const { clubId, lineup } = dugout;
+  const { starters, positions } = correction;
+  if (lineup && !correction.version)
+    throw conflict('has_lineup', 'This club already has a lineup for this match.');
+  refuseIfStale(dugout, correction);
+  const squad = (await readMatchSquads(writing.db, match))
+    .filter((player) => player.clubId === clubId && (match.actualKickoff || player.mayBeNamed))
+    .map((player) => ({ ...player, position: positions?.[player.id] ?? player.position }));
+
+  // Starters who have played are not judged again, as one's gender may have been corrected since.
+  const keepsStarters = match.actualKickoff && lineup && xor(lineup.starters, starters).length === 0;
+  const rules = keepsStarters ? { startersCount: starters.length, minWomenOnPitch: 0 } : dugout.rules;
+  refuseIf(lineupProblem(correction, squad, rules));
+  if (lineup) await correctSwaps(writing, match, lineup, dugout.substitutions, starters);
+  await tellClubsAndAdmins(writing, [clubId]);
+  return saveLineup(writing, match, clubId, correction, squad);
 }

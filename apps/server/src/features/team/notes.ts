@@ -2,10 +2,11 @@ import type { NotedAvailability, PrivateNote } from '@floodlit/league/team';
 import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { members } from '../../records/members/tables';
-import { byName } from '../../records/members/players';
+import { byName } from '../../platform/database/sorting';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
-import { selectMatches, THIS_SEASON } from '../../records/matches/reading';
+import { selectMatches, THIS_SEASON, type StoredMatch } from '../../records/matches/reading';
+import { readMatchSquads } from '../../records/matches/players';
 import { WITHOUT_NOTE } from './availability';
 import { availability } from './tables';
 
@@ -23,8 +24,13 @@ const selectNoted = (db: Database, filter?: SQL): Promise<NotedAvailability[]> =
     .where(filter)
     .orderBy(desc(notedAt), availability.memberId);
 
-export const readNotedAvailability = async (db: Database, matchId: string) =>
-  (await selectNoted(db, eq(availability.matchId, matchId))).sort(byName);
+/** Without those who left their club before the match. Their notes stay among the season's. */
+export async function readNotedAvailability(db: Database, match: StoredMatch) {
+  const squads = (await readMatchSquads(db, match)).filter(({ mayBeNamed }) => mayBeNamed);
+  return (await selectNoted(db, eq(availability.matchId, match.id)))
+    .filter((row) => squads.some((player) => player.id === row.memberId && player.clubId === row.clubId))
+    .sort(byName);
+}
 
 export async function readSeasonNotes(db: Database): Promise<PrivateNote[]> {
   const season = await selectMatches(db, THIS_SEASON);

@@ -1,20 +1,20 @@
 import type { Member } from '@floodlit/league/accounts';
 import { dueRoutes } from '@floodlit/league/due';
-import type { Snapshot } from '@floodlit/league/matches';
 import { dueNow, teamRoutes, type Dugout } from '@floodlit/league/team';
-import type { Writing } from '../../platform/changes/changes';
+import { editMatch } from '../../records/matches/editing';
+import type { LeagueWriting } from '../../records/writing';
 import type { Context } from '../../context';
 import { readTogether } from '../../platform/database/store';
 import { submitLineup } from './lineups';
-import { lockMatch, readMatch } from '../../records/matches/reading';
-import { readAvailability, saveAvailability } from './availability';
+import { lockMatch, NOT_IN_DRAFT, readMatch, type StoredSnapshot } from '../../records/matches/reading';
+import { saveAvailability } from './availability';
 import { checkIn, undoCheckIn } from './checkIns';
 import { readDugout } from './dugout';
 import { readDuties } from './duties';
 import { serveInbox } from './inbox';
 import { ownClubIn } from './sides';
-import { clearVoidSignatures, signOff } from './signoffs';
-import { makeSwap, undoSwap, undoSwapsWithKickoff } from './swaps';
+import { signOff } from './signoffs';
+import { makeSwap, undoSwap } from './swaps';
 
 interface OnMatch {
   params: { id: string };
@@ -22,25 +22,23 @@ interface OnMatch {
 }
 
 export function serveTeam(context: Context) {
-  const { serve, db, write, editMatch, onMatchChange } = context;
-  onMatchChange(clearVoidSignatures);
-  onMatchChange(undoSwapsWithKickoff);
+  const { serve, db, writeAs } = context;
   serveInbox(context);
 
   const dutiesOf = (member: Member) => readTogether(db, (moment) => readDuties(moment, member));
 
   const dugoutOf = ({ params, member }: OnMatch) =>
     readTogether(db, async (moment) => {
-      const match = await readMatch(moment, params.id);
+      const match = await readMatch(moment, params.id, NOT_IN_DRAFT);
       return readDugout(moment, match, ownClubIn(match, member));
     });
 
   /** The match's lock makes captain, vice and the admin's whistles and cards take turns. */
   const inDugout = <Result>(
     { params, member }: OnMatch,
-    change: (writing: Writing, match: Snapshot, dugout: Dugout) => Promise<Result>,
+    change: (writing: LeagueWriting, match: StoredSnapshot, dugout: Dugout) => Promise<Result>,
   ) =>
-    write(async (writing) => {
+    writeAs(member, async (writing) => {
       const match = await lockMatch(writing.db, params.id);
       return change(writing, match, await readDugout(writing.db, match, ownClubIn(match, member)));
     });
@@ -49,18 +47,13 @@ export function serveTeam(context: Context) {
   serve(teamRoutes.duties, ({ member }) => dutiesOf(member));
   serve(teamRoutes.dugout, dugoutOf);
 
-  serve(teamRoutes.availability, async ({ params, member }) => {
-    const clubId = ownClubIn(await readMatch(db, params.id), member);
-    return { players: await readAvailability(db, { matchId: params.id, clubId }) };
-  });
+  serve(teamRoutes.availability, async (call) => ({ players: (await dugoutOf(call)).availability }));
 
   serve(teamRoutes.saveAvailability, ({ params, member, body }) =>
-    write(async (writing) => {
+    writeAs(member, async (writing) => {
       const match = await lockMatch(writing.db, params.id);
       await saveAvailability(writing, match, member, body);
-      return {
-        players: await readAvailability(writing.db, { matchId: match.id, clubId: ownClubIn(match, member) }),
-      };
+      return { players: (await readDugout(writing.db, match, ownClubIn(match, member))).availability };
     }),
   );
 
@@ -75,7 +68,9 @@ export function serveTeam(context: Context) {
   serve(teamRoutes.undoSwap, (call) => inDugout(call, (...held) => undoSwap(...held, call.params.subId)));
 
   serve(teamRoutes.signOff, async (call) => {
-    await editMatch(call.params.id, (match, writing) => signOff(writing, match, call.member, call.body));
+    await writeAs(call.member, (writing) =>
+      editMatch(writing, call.params.id, (match) => signOff(writing, match, call.member, call.body)),
+    );
     return dugoutOf(call);
   });
 }

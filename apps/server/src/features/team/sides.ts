@@ -1,11 +1,10 @@
 import type { Member } from '@floodlit/league/accounts';
 import { involves, type Match } from '@floodlit/league/matches';
-import type { Problem } from '@floodlit/league/api';
 import { and, eq } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { members } from '../../records/members/tables';
 import type { Writing } from '../../platform/changes/changes';
-import { conflict, forbidden } from '../../platform/http/refusal';
+import { forbidden } from '../../platform/http/refusal';
 
 /** The club for which a captain acts in a match. */
 export function ownClubIn(match: Match, { clubId }: Member) {
@@ -19,13 +18,9 @@ export const ofSide = (
   side: { matchId: string; clubId: string },
 ) => and(eq(table.matchId, side.matchId), eq(table.clubId, side.clubId));
 
-export function refuseIf(problem: Problem | null) {
-  if (problem) throw conflict(problem.code, problem.message);
-}
-
 /** Has these clubs' phones, and the admins' consoles, read the captains' records again. */
 export async function tellClubsAndAdmins({ db, announce }: Writing, clubIds: string[]) {
   announce('stale', { topics: ['team'], clubIds });
-  const admins = await db.select({ id: members.id }).from(members).where(eq(members.role, 'admin'));
+  const admins = await db.select({ id: members.id }).from(members).where(eq(members.isAdmin, true));
   for (const { id } of admins) announce('stale', { topics: ['team'], memberId: id });
 }

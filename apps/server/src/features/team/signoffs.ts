@@ -1,6 +1,6 @@
 import type { Member } from '@floodlit/league/accounts';
-import type { Match } from '@floodlit/league/matches';
 import {
+  signoffOf,
   signoffProblem,
   stageAfter,
   voidsSignatures,
@@ -14,9 +14,13 @@ import type { Writing } from '../../platform/changes/changes';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import type { MatchChange } from '../../records/matches/editing';
-import { selectMatches } from '../../records/matches/reading';
+import { selectMatches, THIS_SEASON, type StoredMatch } from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
-import { ownClubIn, refuseIf, tellClubsAndAdmins } from './sides';
+import { audit } from '../../records/history/audit';
+import { aboutMatch } from '../../records/matches/auditing';
+import type { LeagueWriting } from '../../records/writing';
+import { conflict, refuseIf } from '../../platform/http/refusal';
+import { ownClubIn, tellClubsAndAdmins } from './sides';
 import { signoffs } from './tables';
 
 export const readSignoffs = (db: Database, matchIds: string[]): Promise<ResultSignoff[]> =>
@@ -32,7 +36,10 @@ export const asSeenBy = (clubId: string, rows: ResultSignoff[]) =>
   rows.map((row) => (row.clubId === clubId ? row : { ...row, reason: null }));
 
 export async function readOpenResults(db: Database, filter?: SQL): Promise<OpenResult[]> {
-  const open = await selectMatches(db, and(inArray(matches.status, ['fulltime', 'disputed']), filter));
+  const open = await selectMatches(
+    db,
+    and(THIS_SEASON, inArray(matches.status, ['fulltime', 'disputed']), filter),
+  );
   const rows = await readSignoffs(
     db,
     open.map(({ id }) => id),
@@ -40,10 +47,17 @@ export async function readOpenResults(db: Database, filter?: SQL): Promise<OpenR
   return open.map((match) => ({ match, signoffs: rows.filter(({ matchId }) => matchId === match.id) }));
 }
 
-export async function signOff(writing: Writing, match: Match, captain: Member, verdict: Verdict) {
+export async function signOff(writing: LeagueWriting, match: StoredMatch, captain: Member, verdict: Verdict) {
   const { db } = writing;
   const clubId = ownClubIn(match, captain);
   refuseIf(signoffProblem(match, verdict));
+  const earlier = await readSignoffs(db, [match.id]);
+  if (earlier.some((signoff) => signoff.signedBy === captain.id && signoff.clubId !== clubId)) {
+    throw conflict(
+      'signed_for_other_club',
+      'You signed this match for the other club, so someone else must sign for this one.',
+    );
+  }
   const { decision } = verdict;
   const reason = decision === 'disputed' ? verdict.reason : null;
   const signature = { decision, reason, signedBy: captain.id, at: new Date().toISOString() };
@@ -51,6 +65,9 @@ export async function signOff(writing: Writing, match: Match, captain: Member, v
     .insert(signoffs)
     .values({ ...signature, matchId: match.id, clubId })
     .onConflictDoUpdate({ target: [signoffs.matchId, signoffs.clubId], set: signature });
+  const own = signoffOf(earlier, clubId);
+  const fields = { before: own && { clubId, decision: own.decision }, after: { clubId, decision } };
+  await audit(writing, [{ ...aboutMatch(match), item: 'signoff', identifiedBy: ['clubId'], ...fields }]);
   await tellClubsAndAdmins(writing, [match.homeId, match.awayId]);
   const status = stageAfter(await readSignoffs(db, [match.id]));
   return status === match.status ? null : { status };

@@ -1,13 +1,17 @@
-import { defaultMinute, isInPlay, type Snapshot } from '@floodlit/league/matches';
+import { defaultMinute, isInPlay, type Substitution } from '@floodlit/league/matches';
 import { reversalOf, swapProblem, type Dugout, type Swap } from '@floodlit/league/team';
 import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 import type { Writing } from '../../platform/changes/changes';
 import type { Database } from '../../platform/database/store';
-import { conflict, notFound } from '../../platform/http/refusal';
-import { lineups } from '../../records/matches/lineupTables';
+import { conflict, notFound, refuseIf } from '../../platform/http/refusal';
+import { audit } from '../../records/history/audit';
+import { aboutMatch } from '../../records/matches/auditing';
+import type { LeagueWriting } from '../../records/writing';
+import { namePlayer } from '../../records/matches/players';
+import type { StoredMatch, StoredSnapshot } from '../../records/matches/reading';
+import { lineups, substitutions } from '../../records/matches/tables';
 import type { MatchChange } from '../../records/matches/editing';
-import { refuseIf } from './sides';
-import { substitutions } from './tables';
 
 async function wasMade(db: Database, { lineup }: Dugout, id: string) {
   if (!lineup) return false;
@@ -17,7 +21,7 @@ async function wasMade(db: Database, { lineup }: Dugout, id: string) {
 }
 
 /** Gives the lineup in which the swap may be made. */
-function checkSwap(match: Snapshot, dugout: Dugout, swap: Swap) {
+function checkSwap(match: StoredSnapshot, dugout: Dugout, swap: Swap) {
   if (!isInPlay(match))
     throw conflict('wrong_status', 'Substitutions can be changed only while the match is in play.');
   if (!dugout.lineup)
@@ -31,6 +35,21 @@ function tellOfSwaps({ announce }: Writing, clubIds: string[]) {
   announce('stale', { topics: ['lineups'] });
 }
 
+export function auditSwap(
+  writing: LeagueWriting,
+  match: StoredMatch,
+  clubId: string,
+  { before, after }: { before?: Substitution; after?: Substitution },
+) {
+  const fieldsOf = (swap?: Substitution) => swap && { clubId, ...pick(swap, ['offId', 'onId', 'minute']) };
+  const fields = {
+    before: fieldsOf(before),
+    after: fieldsOf(after),
+    identifiedBy: ['clubId', 'offId', 'onId', 'minute'],
+  };
+  return audit(writing, [{ ...aboutMatch(match), item: 'substitution', ...fields }]);
+}
+
 const markUndone = (db: Database, filter: SQL) =>
   db
     .update(substitutions)
@@ -38,8 +57,8 @@ const markUndone = (db: Database, filter: SQL) =>
     .where(and(filter, isNull(substitutions.undoneAt)));
 
 export async function makeSwap(
-  writing: Writing,
-  match: Snapshot,
+  writing: LeagueWriting,
+  match: StoredSnapshot,
   dugout: Dugout,
   id: string,
   swap: Swap,
@@ -50,13 +69,15 @@ export async function makeSwap(
   const made = { ...swap, id, lineupId, minute: swap.minute ?? defaultMinute(match, Date.now()) };
   const added = await db.insert(substitutions).values(made).onConflictDoNothing().returning();
   if (added.length === 0) throw conflict('id_taken', "This id is another lineup's substitution.");
+  await namePlayer(db, match, dugout.clubId, swap.onId);
+  await auditSwap(writing, match, dugout.clubId, { after: made });
   tellOfSwaps(writing, [dugout.clubId]);
   return { ...dugout, substitutions: [...dugout.substitutions, made] };
 }
 
 export async function undoSwap(
-  writing: Writing,
-  match: Snapshot,
+  writing: LeagueWriting,
+  match: StoredSnapshot,
   dugout: Dugout,
   id: string,
 ): Promise<Dugout> {
@@ -69,6 +90,7 @@ export async function undoSwap(
     throw conflict('not_last', 'Only the last substitution can be undone.');
   checkSwap(match, dugout, reversalOf(swap));
   await markUndone(writing.db, eq(substitutions.id, id));
+  await auditSwap(writing, match, dugout.clubId, { before: swap });
   tellOfSwaps(writing, [dugout.clubId]);
   return { ...dugout, substitutions: dugout.substitutions.slice(0, -1) };
 }

@@ -1,23 +1,9 @@
 import { AvailabilityState, Decision } from '@floodlit/league/team';
-import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { members } from '../../records/members/tables';
-import { clubs } from '../../records/clubs/tables';
+import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, oneOf } from '../../platform/database/columns';
-import { lineups } from '../../records/matches/lineupTables';
-import { matches } from '../../records/matches/tables';
-
-const aMember = () =>
-  uuid()
-    .notNull()
-    .references(() => members.id);
-const aMatch = () =>
-  uuid()
-    .notNull()
-    .references(() => matches.id, { onDelete: 'cascade' });
-const aClub = () =>
-  uuid()
-    .notNull()
-    .references(() => clubs.id);
+import { aClub } from '../../records/clubs/tables';
+import { aMatch } from '../../records/matches/tables';
+import { aMember, members } from '../../records/members/tables';
 
 export const availability = pgTable(
   'availability',
@@ -41,24 +27,6 @@ export const checkIns = pgTable(
   'check_ins',
   { matchId: aMatch(), clubId: aClub(), memberId: aMember(), at: instant().notNull() },
   (table) => [primaryKey({ columns: [table.matchId, table.clubId, table.memberId] })],
-);
-
-export const substitutions = pgTable(
-  'substitutions',
-  {
-    id: uuid().primaryKey(),
-    /** The order in which swaps were made, which their minutes needn't follow. */
-    sequence: integer().generatedAlwaysAsIdentity(),
-    lineupId: uuid()
-      .notNull()
-      .references(() => lineups.id, { onDelete: 'cascade' }),
-    offId: aMember(),
-    onId: aMember(),
-    minute: integer().notNull(),
-    /** An undone swap keeps its row, so that a late retry can't bring it back. */
-    undoneAt: instant(),
-  },
-  (table) => [index('substitutions_of_lineup').on(table.lineupId)],
 );
 
 export const signoffs = pgTable(

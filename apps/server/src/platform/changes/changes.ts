@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import type { Topic } from '@floodlit/league/api';
-import type { Snapshot } from '@floodlit/league/matches';
 import { sql } from 'drizzle-orm';
 import type { Database, Store } from '../database/store';
 
 const CHANNEL = 'floodlit';
 
+/** A write that changes more records than this announces `everything`, which is then cheaper to act on. */
+export const MAX_ANNOUNCED = 20;
+
 /** What a write can announce. Other instances get ids only: a field named `local` stays on this one. */
 export interface ChangeKinds {
-  match: { id: string; newEventId?: string; local?: Snapshot };
   /** Reads are out of date. With `clubIds` or `memberId`, only those members' apps are told. */
   stale: { topics: Topic[]; clubIds?: string[]; memberId?: string };
   /** A member's record or sessions changed. */

@@ -18,17 +18,17 @@ export function keptByVersion<Value>(changes: Changes, max: number, version: () 
 }
 
 /**
- * Gives `derive(topics)`, which makes a cache of values worked out from the database. They are
- * worked out again after any instance announces one of the topics. Every match write counts as `fixtures`.
+ * `derive(topics)` makes a cache of values worked out from the database. They are worked out again after
+ * any instance announces one of the topics, or this one calls `expire`, which tells no app.
  */
 export function trackTopics(changes: Changes) {
   const counts = new Map<Topic, number>();
   const countOf = (topic: Topic) => counts.get(topic) ?? 0;
-  const bump = (topic: Topic) => counts.set(topic, countOf(topic) + 1);
-  changes.on('match', () => bump('fixtures'));
-  changes.on('stale', ({ topics }) => topics.forEach(bump));
-  return <Value>(topics: readonly Topic[], max = 500) =>
+  const expire = (topic: Topic) => counts.set(topic, countOf(topic) + 1);
+  changes.on('stale', ({ topics }) => topics.forEach(expire));
+  const derive = <Value>(topics: readonly Topic[], max = 500) =>
     keptByVersion<Value>(changes, max, () => topics.reduce((sum, topic) => sum + countOf(topic), 0));
+  return { derive, expire };
 }
 
-export type Derive = ReturnType<typeof trackTopics>;
+export type Derive = ReturnType<typeof trackTopics>['derive'];

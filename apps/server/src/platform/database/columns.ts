@@ -12,6 +12,8 @@ export const instant = customType<{ data: string; driverData: string }>({
   fromDriver: inUtc,
 });
 
+export const DATABASE_TIME_MS = sql`(extract(epoch from clock_timestamp()) * 1000)::bigint`;
+
 /** Text typed as one of the contract's enums. */
 export const oneOf = <Value extends string>({ options }: z.ZodEnum<Record<Value, Value>>) =>
   text({ enum: options as [Value, ...Value[]] });

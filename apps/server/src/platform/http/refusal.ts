@@ -1,3 +1,6 @@
+import type { Problem, Seen } from '@floodlit/league/api';
+import { isEqual } from 'es-toolkit';
+
 /** A request that the server won't carry out, with a message fit to show a member. */
 export class Refusal extends Error {
   constructor(
@@ -23,4 +26,22 @@ export const conflict = (code: string, message: string) => new Refusal(409, code
 export function found<Row>([row]: Row[], thing: string) {
   if (row === undefined) throw notFound(thing);
   return row;
+}
+
+export function refuseIf(problem: Problem | null | undefined) {
+  if (problem) throw conflict(problem.code, problem.message);
+}
+
+/** Refuses a form whose record has changed since it was opened. A retry passes, as the record holds what it sent. */
+export function refuseIfChanged(record: object, form: { seen?: Seen }) {
+  const isChanged = Object.entries(record).some(
+    ([field, value]) =>
+      form.seen &&
+      field in form.seen &&
+      !isEqual(value, form.seen[field]) &&
+      !isEqual(value, Reflect.get(form, field)),
+  );
+  if (isChanged) {
+    throw conflict('changed_meanwhile', 'This was changed while you had it open. Check it and save again.');
+  }
 }

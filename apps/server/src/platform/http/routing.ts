@@ -1,8 +1,7 @@
 import type { Access, ParsedInput, Route, RouteAnswer } from '@floodlit/league/api';
 import type { FastifyInstance, FastifyRequest, RouteHandlerMethod, RouteShorthandOptions } from 'fastify';
 import type { Derive } from '../changes/derived';
-import { bearerToken, demandAccess } from '../../records/members/access';
-import type { Caller, Identify } from '../sessions/callers';
+import { bearerToken } from '../sessions/identify';
 import { prepareAnswer, sendPrepared, type PreparedAnswer } from './prepared';
 
 declare module 'fastify' {
@@ -11,27 +10,42 @@ declare module 'fastify' {
   }
 }
 
-type Call<R extends Route> = ParsedInput<R> & { request: FastifyRequest } & (R['access'] extends 'public'
-    ? unknown
-    : Caller);
+interface SignedIn {
+  member: { id: string };
+}
+
+export type SharedRoute = Route & Required<Pick<Route, 'follows'>>;
+
+/** Equal for two calls that get the same answer from a shared read. */
+export const keyOf = ({ request: { params, query } }: { request: FastifyRequest }) =>
+  JSON.stringify({ params, query });
+
+export const prepareFor = (route: Route, answer: unknown) =>
+  prepareAnswer(route.answer.parse(answer), route.access);
+
+type Call<R extends Route, Caller> = ParsedInput<R> & {
+  request: FastifyRequest;
+} & (R['access'] extends 'public' ? unknown : Caller);
 
 const logWrite: RouteShorthandOptions['onResponse'] = (request, { statusCode }, done) => {
-  const memberId = request.getDecorator<Caller | null>('caller')?.member.id;
+  const memberId = request.getDecorator<SignedIn | null>('caller')?.member.id;
   const { method, routeOptions, params } = request;
   request.log.info({ method, route: routeOptions.url, params, statusCode, memberId }, 'Write');
   done();
 };
 
 /** Binds handlers to the contract's routes, so that each gets its route's access check and validation. */
-export function createRouting(app: FastifyInstance, identify: Identify, derive: Derive) {
+export function createRouting<Caller extends SignedIn>(
+  app: FastifyInstance,
+  admit: (accessToken: string | undefined, access: Access) => Promise<Caller>,
+  derive: Derive,
+) {
   app.decorateRequest('caller', null);
 
   function register(route: Route, handler: RouteHandlerMethod, options?: RouteShorthandOptions) {
     const { method, path, access, summary, params, query, body, fileType, answer } = route;
     const checkAccess = async (request: FastifyRequest) => {
-      const caller = await identify(bearerToken(request));
-      demandAccess(caller.member, access);
-      request.setDecorator('caller', caller);
+      request.setDecorator('caller', await admit(bearerToken(request), access));
     };
     app.route({
       ...options,
@@ -52,39 +66,43 @@ export function createRouting(app: FastifyInstance, identify: Identify, derive: 
     });
   }
 
+  function callOf<R extends Route>(request: FastifyRequest) {
+    const { params, query, body } = request;
+    const caller = request.getDecorator<Caller | null>('caller');
+    return { ...caller, params, query, body, request } as unknown as Call<R, Caller>;
+  }
+
+  /** For a read whose answer is kept as bytes. */
+  function servePrepared<R extends Route>(
+    route: R,
+    answer: (call: Call<R, Caller>) => Promise<PreparedAnswer>,
+  ) {
+    const handler: RouteHandlerMethod = async (request, reply) =>
+      sendPrepared(await answer(callOf<R>(request)), request, reply);
+    register(route, handler, { compress: false });
+  }
+
   return {
+    servePrepared,
+
     serve<R extends Route>(
       route: R,
-      answer: (call: Call<R>) => Promise<RouteAnswer<R>> | RouteAnswer<R>,
+      answer: (call: Call<R, Caller>) => Promise<RouteAnswer<R>> | RouteAnswer<R>,
       options?: RouteShorthandOptions,
     ) {
       const handler: RouteHandlerMethod = async (request, reply) => {
-        const { params, query, body } = request;
         reply.header('cache-control', 'no-store');
-        return answer({
-          ...request.getDecorator<Caller | null>('caller'),
-          params,
-          query,
-          body,
-          request,
-        } as unknown as Call<R>);
+        return answer(callOf<R>(request));
       };
       register(route, handler, { compress: { encodings: ['br', 'gzip'] }, ...options });
     },
 
     /** For a read that is the same for every caller: its bytes are kept until a topic that it follows changes. */
-    serveShared<R extends Route & Required<Pick<Route, 'follows'>>>(
-      route: R,
-      answer: (input: ParsedInput<R>) => Promise<RouteAnswer<R>>,
-    ) {
-      const prepared = derive<PreparedAnswer>(route.follows);
-      const prepare = async (input: ParsedInput<R>) =>
-        prepareAnswer(route.answer.parse(await answer(input)), route.access);
-      const handler: RouteHandlerMethod = async (request, reply) => {
-        const input = { params: request.params, query: request.query } as unknown as ParsedInput<R>;
-        return sendPrepared(await prepared(JSON.stringify(input), () => prepare(input)), request, reply);
-      };
-      register(route, handler, { compress: false });
+    serveShared<R extends SharedRoute>(route: R, answer: (input: ParsedInput<R>) => Promise<RouteAnswer<R>>) {
+      const kept = derive<PreparedAnswer>(route.follows);
+      servePrepared(route, (call) => kept(keyOf(call), async () => prepareFor(route, await answer(call))));
     },
   };
 }
+
+export type Routing<Caller extends SignedIn> = ReturnType<typeof createRouting<Caller>>;

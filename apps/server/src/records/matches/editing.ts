@@ -3,32 +3,51 @@ import {
   isInPlay,
   isOver,
   isSameScore,
+  isToBePlayed,
   scoreOf,
-  type MatchEvent,
   type Snapshot,
 } from '@floodlit/league/matches';
 import { eq } from 'drizzle-orm';
-import type { Changes, Writing } from '../../platform/changes/changes';
+import { isEqual, uniq } from 'es-toolkit';
+import { MAX_ANNOUNCED } from '../../platform/changes/changes';
 import { brokenConstraint } from '../../platform/database/errors';
 import type { Database } from '../../platform/database/store';
 import { conflict, found } from '../../platform/http/refusal';
-import { lockMatch } from './reading';
+import { audit } from '../history/audit';
+import type { LeagueWriting } from '../writing';
+import { auditedChanges } from './auditing';
+import { lockMatch, readPitchRules, type StoredSnapshot } from './reading';
 import { NEXT_REV } from './revs';
 import { matches, ONE_MATCH_IN_PLAY } from './tables';
 
-/** The fields to change. `events` is the whole new list, whose rows the edit has itself written. */
-export type MatchPatch = Partial<Omit<Snapshot, 'id' | 'rev'>> & { movedByAdmin?: true };
-
-/** Gives null when there is nothing to change. */
-type MatchEdit = (match: Snapshot, writing: Writing) => Promise<MatchPatch | null> | MatchPatch | null;
-
-export interface MatchChange {
-  before: Snapshot;
-  after: Snapshot;
-  newEvent: MatchEvent | undefined;
+declare module '../../platform/changes/changes' {
+  interface ChangeKinds {
+    match: { id: string; newEventId?: string; local?: Snapshot };
+  }
 }
 
-type Reaction = (change: MatchChange, writing: Writing) => Promise<void> | void;
+declare module '../writing' {
+  interface FollowedChanges {
+    match: MatchChange;
+  }
+}
+
+/** The fields to change. `events` is the whole new list, whose rows the edit has itself written. */
+export type MatchPatch = Partial<
+  Omit<Snapshot, 'id' | 'rev' | 'season' | 'seasonId'> &
+    Pick<typeof matches.$inferSelect, 'movedByAdmin' | 'beforeWithdrawal'>
+>;
+
+/** `before` must be locked. */
+export interface MatchEdit {
+  before: StoredSnapshot;
+  patch: MatchPatch;
+}
+
+export interface MatchChange {
+  before: StoredSnapshot;
+  after: StoredSnapshot;
+}
 
 function withDerivedScore(before: Snapshot, patch: MatchPatch): MatchPatch {
   if (!patch.events || before.awardReason) return patch;
@@ -38,12 +57,25 @@ function withDerivedScore(before: Snapshot, patch: MatchPatch): MatchPatch {
   return { ...patch, ...score, ...(reopens && { status: 'fulltime' }) };
 }
 
-async function save(db: Database, before: Snapshot, patch: MatchPatch): Promise<Snapshot> {
-  const { events = before.events, movedByAdmin, ...fields } = withDerivedScore(before, patch);
+async function save(db: Database, { before, patch }: MatchEdit): Promise<StoredSnapshot> {
+  const {
+    events = before.events,
+    movedByAdmin,
+    beforeWithdrawal,
+    ...fields
+  } = withDerivedScore(before, patch);
+  const hidden = {
+    movedByAdmin,
+    // Once the admin has decided a match's fate, undoing a withdrawal leaves it alone.
+    beforeWithdrawal: beforeWithdrawal ?? ('status' in fields || 'calledOff' in fields ? null : undefined),
+    ...(fields.actualKickoff !== undefined && {
+      pitchRules: fields.actualKickoff ? await readPitchRules(db, before.id) : null,
+    }),
+  };
   try {
     const saved = await db
       .update(matches)
-      .set({ ...fields, movedByAdmin, rev: NEXT_REV })
+      .set({ ...fields, ...hidden, rev: NEXT_REV })
       .where(eq(matches.id, before.id))
       .returning({ rev: matches.rev });
     return { ...before, ...fields, ...found(saved, 'match'), events };
@@ -62,28 +94,48 @@ function staleTopics({ before, after }: MatchChange) {
   return topics;
 }
 
-export function createMatchEditor(changes: Changes) {
-  const reactions: Reaction[] = [];
-  return {
-    /** Adds work to the transaction of every change to a match. */
-    onMatchChange(reaction: Reaction) {
-      reactions.push(reaction);
-    },
+function announceAll({ announce }: LeagueWriting, changes: MatchChange[], isDraft: boolean) {
+  if (isDraft) return announce('stale', { topics: ['fixtures'] });
+  if (changes.length > MAX_ANNOUNCED) return announce('everything', null);
+  for (const { before, after } of changes) {
+    const newEvent = after.events.find((event) => !before.events.some(({ id }) => id === event.id));
+    announce('match', { id: after.id, newEventId: newEvent?.id, local: after });
+  }
+  const topics = uniq(changes.flatMap(staleTopics));
+  if (topics.length > 0) announce('stale', { topics });
+}
 
-    /** The one way to change a match: locked, scored from its events, given a new `rev`, and broadcast. */
-    editMatch: (id: string, edit: MatchEdit) =>
-      changes.write(async (writing) => {
-        const before = await lockMatch(writing.db, id);
-        const patch = await edit(before, writing);
-        if (!patch) return before;
-        const after = await save(writing.db, before, patch);
-        const known = new Set(before.events.map((event) => event.id));
-        const change = { before, after, newEvent: after.events.find((event) => !known.has(event.id)) };
-        writing.announce('match', { id, newEventId: change.newEvent?.id, local: after });
-        const topics = staleTopics(change);
-        if (topics.length > 0) writing.announce('stale', { topics });
-        for (const react of reactions) await react(change, writing);
-        return after;
-      }),
-  };
+const placeInProgramme = (match: Snapshot) => [
+  match.week,
+  match.scheduledKickoff,
+  match.actualKickoff,
+  isToBePlayed(match),
+];
+
+/** The one way to change a season's matches: scored from their events, given a new `rev`, audited and broadcast. */
+export async function changeMatches(writing: LeagueWriting, edits: MatchEdit[], { isDraft = false } = {}) {
+  const changes: MatchChange[] = [];
+  for (const edit of edits) changes.push({ before: edit.before, after: await save(writing.db, edit) });
+  await audit(
+    writing,
+    changes.flatMap(({ before, after }) => auditedChanges(before, after)),
+  );
+  announceAll(writing, changes, isDraft);
+  for (const change of changes) await writing.followUp('match', change);
+  const moved = changes.find(
+    ({ before, after }) => !isEqual(placeInProgramme(before), placeInProgramme(after)),
+  );
+  if (moved) await writing.followUp('programme', { seasonId: moved.after.seasonId });
+  return changes;
+}
+
+/** Locks and changes a match of the current season. `edit` gives null when there is nothing to change. */
+export async function editMatch(
+  writing: LeagueWriting,
+  id: string,
+  edit: (match: StoredSnapshot) => Promise<MatchPatch | null> | MatchPatch | null,
+) {
+  const before = await lockMatch(writing.db, id);
+  const patch = await edit(before);
+  return patch ? found(await changeMatches(writing, [{ before, patch }]), 'match').after : before;
 }

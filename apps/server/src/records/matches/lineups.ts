@@ -1,20 +1,38 @@
+import type { Player } from '@floodlit/league/accounts';
 import type { Lineup, Match, Substitution } from '@floodlit/league/matches';
-import { and, eq, isNull } from 'drizzle-orm';
+import type { Selection } from '@floodlit/league/team';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { difference, pick, range } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
-import { substitutions } from '../../features/team/tables';
-import { lineups } from './lineupTables';
+import { conflict, found } from '../../platform/http/refusal';
+import { audit } from '../history/audit';
+import type { LeagueWriting } from '../writing';
+import { aboutMatch } from './auditing';
+import { forgetUnnamed } from './players';
+import type { StoredMatch } from './reading';
+import { lineups, matchPlayers, substitutions } from './tables';
 
 const { id, lineupId, offId, onId, minute } = substitutions;
 
-export const withLock = (match: Match, row: typeof lineups.$inferSelect): Lineup => ({
-  ...row,
-  locked: match.status !== 'scheduled',
-});
+const readNamed = (db: Database, match: Match) =>
+  db.select().from(matchPlayers).where(eq(matchPlayers.matchId, match.id)).orderBy(matchPlayers.slot);
 
-export async function readLineups(db: Database, match: Match) {
+export async function readLineups(db: Database, match: Match): Promise<Lineup[]> {
   const rows = await db.select().from(lineups).where(eq(lineups.matchId, match.id)).orderBy(lineups.clubId);
-  return rows.map((row) => withLock(match, row));
+  const named = rows.length > 0 ? await readNamed(db, match) : [];
+  return rows.map((row) => {
+    const placed = (wanted: string) =>
+      named.filter(({ clubId, place }) => clubId === row.clubId && place === wanted);
+    const slots = placed('starter').map(({ slot }) => slot ?? 0);
+    return {
+      ...row,
+      starters: placed('starter').map(({ memberId }) => memberId),
+      gaps: difference(range(slots.at(-1) ?? 0), slots),
+      bench: placed('bench').map(({ memberId }) => memberId),
+      locked: match.status !== 'scheduled',
+    };
+  });
 }
 
 /** In the order made, without those undone. */
@@ -33,7 +51,71 @@ export const readSubstitutions = (db: Database, of: Lineup[]): Promise<Substitut
     )
     .orderBy(substitutions.sequence);
 
-export const namedPlayerIds = (submitted: Lineup[], swaps: Substitution[]) => [
-  ...submitted.flatMap(({ starters, bench }) => [...starters, ...bench]),
-  ...swaps.map((swap) => swap.onId),
-];
+/** The one way to store a lineup, once its rules are checked. `squad` gives the position of each of the club's players. */
+export async function saveLineup(
+  writing: LeagueWriting,
+  match: StoredMatch,
+  clubId: string,
+  { starters, bench }: Selection,
+  squad: Player[],
+) {
+  const { db, announce } = writing;
+  const readOwn = async () => (await readLineups(db, match)).filter((lineup) => lineup.clubId === clubId);
+  const [before] = await readOwn();
+  await forgetUnnamed(db, match.id);
+  const named = new Map((await readNamed(db, match)).map((row) => [row.memberId, row]));
+  const picked = [...starters, ...bench];
+  const side = squad.filter(
+    (player) => picked.includes(player.id) || named.get(player.id)?.clubId === clubId,
+  );
+  const opponent = side.find((player) => (named.get(player.id)?.clubId ?? clubId) !== clubId);
+  if (opponent) throw conflict('on_other_side', `${opponent.name} is on the other side in this match.`);
+
+  function placeOf(playerId: string) {
+    if (starters.includes(playerId)) return { place: 'starter', slot: starters.indexOf(playerId) } as const;
+    return bench.includes(playerId) ? ({ place: 'bench', slot: bench.indexOf(playerId) } as const) : {};
+  }
+  await db
+    .delete(matchPlayers)
+    .where(and(eq(matchPlayers.matchId, match.id), eq(matchPlayers.clubId, clubId)));
+  await db
+    .insert(matchPlayers)
+    .values(
+      side.map((player) => ({
+        matchId: match.id,
+        memberId: player.id,
+        clubId,
+        position: player.position,
+        ...placeOf(player.id),
+      })),
+    );
+  await forgetUnnamed(db, match.id);
+  const stamp = { submittedAt: new Date().toISOString(), version: (before?.version ?? 0) + 1 };
+  await db
+    .insert(lineups)
+    .values({ ...stamp, matchId: match.id, clubId })
+    .onConflictDoUpdate({ target: [lineups.matchId, lineups.clubId], set: stamp });
+
+  const corrected = side.filter(
+    (player) => match.actualKickoff && (named.get(player.id) ?? player).position !== player.position,
+  );
+  const positions = (of: (player: Player) => unknown) =>
+    corrected.length > 0 && {
+      positions: Object.fromEntries(corrected.map((player) => [player.id, of(player)])),
+    };
+  await audit(writing, [
+    {
+      ...aboutMatch(match),
+      item: 'lineup',
+      identifiedBy: ['clubId'],
+      before: before && {
+        ...pick(before, ['clubId', 'starters', 'bench']),
+        ...positions((player) => named.get(player.id)?.position),
+      },
+      after: { clubId, starters, bench, ...positions((player) => player.position) },
+    },
+  ]);
+  // A signed match's lineup counts toward appearances and clean sheets.
+  announce('stale', { topics: match.status === 'signed' ? ['lineups', 'table'] : ['lineups'] });
+  return found(await readOwn(), 'lineup');
+}

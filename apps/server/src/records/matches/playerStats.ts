@@ -1,42 +1,40 @@
-import type { Snapshot } from '@floodlit/league/matches';
-import { playerStatsIn, type PlayerStats } from '@floodlit/league/stats';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
-import { groupBy, uniq } from 'es-toolkit';
-import { members } from '../members/tables';
+import { playerStatsIn, type MatchPlayer } from '@floodlit/league/stats';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { groupBy, keyBy } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
-import { lineups } from './lineupTables';
 import { selectMatches, withEvents } from './reading';
-import { substitutions } from '../../features/team/tables';
+import { lineups, matchPlayers, substitutions } from './tables';
 
-const { matchId, clubId, starters, bench } = lineups;
+const { matchId, memberId, clubId, position, place } = matchPlayers;
 
-/** Each match that passes `filter`, with every player's part in it. Needs `readTogether` or a write's locks. */
-export async function readPlayerStats(
-  db: Database,
-  filter?: SQL,
-): Promise<{ match: Snapshot; statsByPlayer: Map<string, PlayerStats> }[]> {
+// One value for each match, since twenty times the rows take several times as long to arrive.
+const PLAYERS = sql<MatchPlayer[]>`json_agg(json_build_object(
+  'memberId', ${memberId}, 'clubId', ${clubId}, 'position', ${position}, 'place', ${place}))`;
+
+/** Each match that passes `filter`, with what every player did in it. Needs `readTogether` or a write's locks. */
+export async function readPlayerStats(db: Database, filter?: SQL) {
   const snapshots = await withEvents(db, await selectMatches(db, filter));
-  const ofThese = isAmong(
-    matchId,
-    snapshots.map(({ id }) => id),
-  );
-  const sheets = await db.select({ matchId, clubId, starters, bench }).from(lineups).where(ofThese);
+  const ids = snapshots.map(({ id }) => id);
+  const named = await db
+    .select({ matchId, players: PLAYERS })
+    .from(matchPlayers)
+    .where(isAmong(matchId, ids))
+    .groupBy(matchId);
   const swaps = await db
-    .select({ matchId, clubId, onId: substitutions.onId })
+    .select({ matchId: lineups.matchId, onId: substitutions.onId })
     .from(substitutions)
     .innerJoin(lineups, eq(lineups.id, substitutions.lineupId))
-    .where(and(ofThese, isNull(substitutions.undoneAt)));
-  const started = await db
-    .select({ id: members.id, position: members.position })
-    .from(members)
-    .where(isAmong(members.id, uniq(sheets.flatMap((sheet) => sheet.starters))));
+    .where(and(isAmong(lineups.matchId, ids), isNull(substitutions.undoneAt)));
 
-  const sheetsOf = groupBy(sheets, (sheet) => sheet.matchId);
-  const swapsOf = groupBy(swaps, (swap) => swap.matchId);
-  const positions = new Map(started.map(({ id, position }) => [id, position]));
+  const namedIn = keyBy(named, (row) => row.matchId);
+  const swapsIn = groupBy(swaps, (swap) => swap.matchId);
   return snapshots.map((match) => {
-    const facts = { match, lineups: sheetsOf[match.id] ?? [], substitutions: swapsOf[match.id] ?? [] };
-    return { match, statsByPlayer: playerStatsIn(facts, (id) => positions.get(id)) };
+    const facts = {
+      match,
+      players: namedIn[match.id]?.players ?? [],
+      substitutions: swapsIn[match.id] ?? [],
+    };
+    return { match, statsByPlayer: playerStatsIn(facts) };
   });
 }

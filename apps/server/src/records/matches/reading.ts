@@ -1,28 +1,53 @@
 import { inMatchOrder, type Match, type MatchEvent, type Snapshot } from '@floodlit/league/matches';
-import { and, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
+import type { PitchRules } from '@floodlit/league/team';
+import { and, eq, getTableColumns, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { omit } from 'es-toolkit';
 import { members } from '../members/tables';
 import { isAmong } from '../../platform/database/columns';
 import { readTogether, type Database } from '../../platform/database/store';
-import { found } from '../../platform/http/refusal';
-import { CURRENT_SEASON } from '../seasons/reading';
+import { conflict, found } from '../../platform/http/refusal';
+import { CURRENT_SEASON, readOpenSeason } from '../seasons/reading';
+import { seasons } from '../seasons/tables';
 import { matches, matchEvents } from './tables';
 
-const { movedByAdmin: _movedByAdmin, ...MATCH_COLUMNS } = getTableColumns(matches);
+/** On the server, a match always has its season's id. */
+export type StoredMatch = Match & { seasonId: string };
+export type StoredSnapshot = Snapshot & StoredMatch;
+
+const MATCH_COLUMNS = {
+  ...omit(getTableColumns(matches), ['pitchRules', 'movedByAdmin', 'beforeWithdrawal']),
+  rev: sql`greatest(${matches.rev}, ${seasons.leastRev})`.mapWith(Number),
+  season: seasons.name,
+};
 const { deletedAt, ...EVENT_COLUMNS } = getTableColumns(matchEvents);
 const assistants = alias(members, 'assistants');
 
-export const THIS_SEASON = eq(matches.season, CURRENT_SEASON);
+export const THIS_SEASON = eq(matches.seasonId, CURRENT_SEASON);
+
+export const NOT_IN_DRAFT = ne(seasons.state, 'draft');
 
 export const selectMatches = (db: Database, filter?: SQL) =>
   db
     .select(MATCH_COLUMNS)
     .from(matches)
+    .innerJoin(seasons, eq(seasons.id, matches.seasonId))
     .where(filter)
     .orderBy(matches.scheduledKickoff, matches.arena, matches.id);
 
-export const readMatch = async (db: Database, id: string): Promise<Match> =>
-  found(await selectMatches(db, eq(matches.id, id)), 'match');
+export const readMatch = async (db: Database, id: string, filter?: SQL): Promise<StoredMatch> =>
+  found(await selectMatches(db, and(eq(matches.id, id), filter)), 'match');
+
+export async function readPitchRules(db: Database, id: string): Promise<PitchRules> {
+  const { startersCount, minWomenOnPitch } = seasons;
+  const rows = await db
+    .select({ atKickoff: matches.pitchRules, today: { startersCount, minWomenOnPitch } })
+    .from(matches)
+    .innerJoin(seasons, eq(seasons.id, matches.seasonId))
+    .where(eq(matches.id, id));
+  const { atKickoff, today } = found(rows, 'match');
+  return atKickoff ?? today;
+}
 
 /** The events of the matches, earliest first. */
 const readEvents = async (db: Database, matchIds: string[]): Promise<MatchEvent[]> =>
@@ -36,8 +61,10 @@ const readEvents = async (db: Database, matchIds: string[]): Promise<MatchEvent[
   );
 
 /** Needs the matches locked or `readTogether`, or a score and its events could come from different moments. */
-export async function withEvents(db: Database, list: Match[]): Promise<Snapshot[]> {
-  const snapshots = new Map(list.map((match): [string, Snapshot] => [match.id, { ...match, events: [] }]));
+export async function withEvents(db: Database, list: StoredMatch[]): Promise<StoredSnapshot[]> {
+  const snapshots = new Map(
+    list.map((match): [string, StoredSnapshot] => [match.id, { ...match, events: [] }]),
+  );
   for (const event of await readEvents(db, [...snapshots.keys()])) {
     snapshots.get(event.matchId)?.events.push(event);
   }
@@ -48,6 +75,21 @@ export async function withEvents(db: Database, list: Match[]): Promise<Snapshot[
 export const readSnapshots = (db: Database, filter?: SQL) =>
   readTogether(db, async (moment) => withEvents(moment, await selectMatches(moment, filter)));
 
-/** Reads a match and holds off every other write to it until the transaction ends. */
-export const lockMatch = async (db: Database, id: string) =>
-  found(await withEvents(db, await selectMatches(db, eq(matches.id, id)).for('no key update')), 'match');
+/** Reads matches and holds off every other write to them until the transaction ends. */
+export async function lockMatches(db: Database, filter: SQL | undefined) {
+  // Always in the order of their ids, so that two writers can't deadlock.
+  const locked = selectMatches(db, filter)
+    .$dynamic()
+    .orderBy(matches.id)
+    .for('no key update', { of: matches });
+  return withEvents(db, await locked);
+}
+
+/** Locks a match for the desk or its captains, who work only in the current season. */
+export async function lockMatch(db: Database, id: string) {
+  const match = found(await lockMatches(db, eq(matches.id, id)), 'match');
+  // A statement of its own, since the season may have closed during the wait for the lock.
+  const season = await readOpenSeason(db, match.seasonId);
+  if (season.state === 'draft') throw conflict('season_not_open', "This match's season hasn't opened yet.");
+  return match;
+}

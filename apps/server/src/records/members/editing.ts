@@ -1,27 +1,90 @@
-import { and, eq } from 'drizzle-orm';
-import type { Writing } from '../../platform/changes/changes';
-import type { Database } from '../../platform/database/store';
-import { conflict, found } from '../../platform/http/refusal';
+import type { Seen } from '@floodlit/league/api';
+import { eq } from 'drizzle-orm';
+import { isEqual, omit, partition, pick } from 'es-toolkit';
+import { MAX_ANNOUNCED } from '../../platform/changes/changes';
+import { insertMany, updateMany } from '../../platform/database/bulk';
+import { isAmong } from '../../platform/database/columns';
+import { notFound, refuseIfChanged } from '../../platform/http/refusal';
+import { audit } from '../history/audit';
+import { readOpenSeason, readOpenSeasons } from '../seasons/reading';
+import { seasons, type SeasonRow } from '../seasons/tables';
+import type { LeagueWriting } from '../writing';
+import { planMembers, type MemberChange, type MemberPatch } from './planning';
+import { readMember, readMembers, type MemberRecord } from './reading';
+import { planInOtherSeason, saveRegistrations } from './registering';
 import { members } from './tables';
 
-const CAN_ADMINISTER = and(eq(members.role, 'admin'), eq(members.status, 'approved'));
-
-/** Two admins who remove each other at once take turns. */
-export const lockAdmins = (db: Database) =>
-  db.select({ id: members.id }).from(members).where(CAN_ADMINISTER).orderBy(members.id).for('no key update');
-
-/** Changes a member's record and tells every instance. Refuses a change that would leave no admin. */
-export async function editMember(
-  { db, announce }: Writing,
-  id: string,
-  patch: Partial<Omit<typeof members.$inferInsert, 'id'>>,
-) {
-  await lockAdmins(db);
-  const member = found(await db.update(members).set(patch).where(eq(members.id, id)).returning(), 'member');
-  if ((await db.$count(members, CAN_ADMINISTER)) === 0) {
-    throw conflict('last_admin', 'The league needs an admin. Approve another admin first.');
+declare module '../writing' {
+  interface FollowedChanges {
+    /** As the members stand in the current season. */
+    members: MemberChange[];
   }
-  announce('account', { memberId: id });
+}
+
+const accountOf = ({ after }: MemberChange) => ({
+  ...pick(after, ['id', 'authId', 'email', 'name', 'status', 'photoUrl', 'memberNo']),
+  isAdmin: after.grants.admin,
+  isScorer: after.grants.scorer,
+});
+
+const auditedFields = (member: MemberRecord) => omit(member, ['id', 'authId', 'season', 'formerClubId']);
+
+/** The one way to add or change members. Takes a plan that has no problems, in `writeInTurn`. */
+export async function saveMembers(writing: LeagueWriting, season: SeasonRow, planned: MemberChange[]) {
+  const { db, announce } = writing;
+  const changes = planned.filter(({ before, after }) => !isEqual(before, after));
+  if (changes.length === 0) return;
+  const [edited, added] = partition(changes, ({ before }) => before !== undefined);
+  const editedIds = edited.map(({ after }) => after.id);
+
+  await db
+    .select({ id: members.id })
+    .from(members)
+    .where(isAmong(members.id, editedIds))
+    .for('no key update');
+  await insertMany(db, members, added.map(accountOf));
+  await saveRegistrations(db, season, changes);
+  const other = (await readOpenSeasons(db)).find(({ id }) => id !== season.id);
+  const inOther = other ? await planInOtherSeason(db, other, edited) : [];
+  if (other) await saveRegistrations(db, other, inOther);
+  await writing.followUp('members', season.state === 'current' ? changes : inOther);
+  // Last, because a new address blocks goals that name the member, and a goal locks its match first.
+  await updateMany(db, members, edited.map(accountOf));
+
+  await audit(
+    writing,
+    changes.map(({ before, after }) => ({
+      ...{ subject: 'member', subjectId: after.id, seasonId: season.id },
+      ...{ before: before && auditedFields(before), after: auditedFields(after) },
+    })),
+  );
+  if (edited.length > MAX_ANNOUNCED) return announce('everything', null);
+  for (const memberId of editedIds) announce('account', { memberId });
   announce('stale', { topics: ['members'] });
-  return member;
+}
+
+/** Plans and saves one member's change. A patch with a name may add the member. */
+export async function editMember(
+  writing: LeagueWriting,
+  form: MemberPatch & { seen?: Seen },
+  seasonId?: string,
+) {
+  const { db } = writing;
+  const season = await readOpenSeason(db, seasonId);
+  const [known] = await readMembers(db, season.id, eq(members.id, form.id));
+  if (known) refuseIfChanged(known, form);
+  else if (!form.name) throw notFound('member');
+  const { changes, problems } = await planMembers(db, season, [omit(form, ['seen'])]);
+  if (problems[0]) throw problems[0].refusal;
+  await saveMembers(writing, season, changes);
+  return readMember(db, form.id, season.id);
+}
+
+/** A closed season shows today's names and photos, so phones must drop their copies of it when one changes. */
+export async function amendClosedSeasons(changes: MemberChange[], { db, announce }: LeagueWriting) {
+  const isShown = ({ before, after }: MemberChange) =>
+    before && (before.name !== after.name || before.photoUrl !== after.photoUrl);
+  if (!changes.some(isShown)) return;
+  await db.update(seasons).set({ amendedAt: new Date().toISOString() }).where(eq(seasons.state, 'closed'));
+  announce('stale', { topics: ['seasons'] });
 }

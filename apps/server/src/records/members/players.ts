@@ -1,21 +1,60 @@
 import type { Player } from '@floodlit/league/accounts';
-import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
-import { members } from './tables';
+import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { byName } from '../../platform/database/sorting';
 import type { Database } from '../../platform/database/store';
+import type { SeasonId } from '../seasons/reading';
+import { members, registrations } from './tables';
 
-const { id, name, gender, clubId, position, role, photoUrl } = members;
+const { id, name, photoUrl } = members;
+const { gender, clubId, position, role, startedAt, endedAt, startingTenths } = registrations;
 
-// Sorted here because a database's collation depends on how it was installed.
-const names = new Intl.Collator('en');
-export const byName = (a: { name: string }, b: { name: string }) => names.compare(a.name, b.name);
+/** Only the fields that other members may see. */
+const PLAYER = { id, name, photoUrl, gender, clubId, position, role };
 
-/** Approved members of a club, by name, with only the fields that other members may see. */
-export async function readPlayers(db: Database, filter?: SQL) {
+/** A player as they were from one time to another. `id` is the member's. */
+export type Registration = Player & {
+  startedAt: string;
+  endedAt: string | null;
+  startingTenths: number | null;
+};
+
+const hasStartedIn = (seasonId: SeasonId) => and(eq(registrations.seasonId, seasonId), isNotNull(startedAt));
+
+/** Picks the registrations of those who are in a squad, or were when the season closed. */
+export const isInSquad = (seasonId: SeasonId) => and(hasStartedIn(seasonId), isNull(endedAt));
+
+/** The squads' players, by name. */
+export async function readPlayers(db: Database, seasonId: SeasonId, filter?: SQL): Promise<Player[]> {
   const rows = await db
-    .select({ id, name, gender, clubId, position, role, photoUrl })
-    .from(members)
-    .where(and(eq(members.status, 'approved'), isNotNull(clubId), filter))
+    .select(PLAYER)
+    .from(registrations)
+    .innerJoin(members, eq(id, registrations.memberId))
+    .where(and(isInSquad(seasonId), filter))
     .orderBy(id);
-  // The table's check gives everyone in a club a gender and a position.
-  return (rows as Player[]).sort(byName);
+  return rows.sort(byName);
 }
+
+export const readSquad = (db: Database, seasonId: SeasonId, ofClub: string) =>
+  readPlayers(db, seasonId, eq(clubId, ofClub));
+
+/** A season's registrations, ended ones too, earliest first. */
+export const readRegistrations = (db: Database, seasonId: SeasonId, filter?: SQL) =>
+  db
+    .select({ ...PLAYER, startedAt, endedAt, startingTenths })
+    .from(registrations)
+    .innerJoin(members, eq(id, registrations.memberId))
+    .where(and(hasStartedIn(seasonId), filter))
+    .orderBy(endedAt, startedAt, id) as Promise<Registration[]>;
+
+/** Of one player's registrations, the one that held at this time, or else the next to start. */
+export const registrationAt = (own: readonly Registration[], time: string) =>
+  own.find((registration) => !registration.endedAt || registration.endedAt > time);
+
+export const asPlayer = ({ startedAt, endedAt, startingTenths, ...player }: Registration): Player =>
+  endedAt ? { ...player, role: 'member', hasLeft: true } : player;
+
+/** Each player as their latest registration has them, by name. */
+export const latestOf = (all: readonly Registration[]) =>
+  [...new Map(all.map((registration) => [registration.id, registration])).values()]
+    .map(asPlayer)
+    .sort((a, b) => byName(a, b) || a.id.localeCompare(b.id));

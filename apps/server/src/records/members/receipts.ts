@@ -1,5 +1,5 @@
 import type { Database } from '../../platform/database/store';
-import { receipts } from './receiptTables';
+import { receipts } from './loginTables';
 
 /**
  * Whether a queued write was applied before. Call it in the write's transaction. An app that lost the

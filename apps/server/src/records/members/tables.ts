@@ -1,57 +1,56 @@
-import { Gender, MemberStatus, Position, Role } from '@floodlit/league/accounts';
+import { ClubRole, Gender, MemberStatus, Position } from '@floodlit/league/accounts';
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { clubs } from '../clubs/tables';
+import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, oneOf } from '../../platform/database/columns';
-import { seasons } from '../seasons/tables';
+import { clubInSeason } from '../clubs/tables';
 
-export const members = pgTable(
-  'members',
-  {
-    id: uuid().primaryKey().defaultRandom(),
-    authId: uuid().notNull().defaultRandom(),
-    /** Trimmed and in lower case. */
-    email: text().notNull().unique('member_email'),
-    name: text().notNull(),
-    gender: oneOf(Gender),
-    clubId: uuid().references(() => clubs.id),
-    position: oneOf(Position),
-    role: oneOf(Role).notNull().default('member'),
-    status: oneOf(MemberStatus).notNull().default('pending'),
-    photoUrl: text(),
-    memberNo: text().notNull().unique('member_number'),
-    season: text()
-      .notNull()
-      .references(() => seasons.name, { onUpdate: 'cascade' }),
-  },
-  (table) => [
-    index('members_of_club').on(table.clubId),
-    check(
-      'player_is_complete',
-      sql`case when club_id is null then role = 'admin' else gender is not null and position is not null end`,
-    ),
-  ],
-);
-
-/** Apart from `members`, so that no read of a member can carry a hash. */
-export const passwords = pgTable('passwords', {
-  memberId: uuid()
-    .primaryKey()
-    .references(() => members.id),
-  hash: text().notNull(),
+/** The person and their login. */
+export const members = pgTable('members', {
+  id: uuid().primaryKey().defaultRandom(),
+  authId: uuid().notNull().defaultRandom(),
+  /** Trimmed and in lower case. */
+  email: text().notNull().unique('member_email'),
+  name: text().notNull(),
+  status: oneOf(MemberStatus).notNull().default('pending'),
+  photoUrl: text(),
+  memberNo: text().notNull().unique('member_number'),
+  isAdmin: boolean().notNull().default(false),
+  isScorer: boolean().notNull().default(false),
 });
 
-/** A used or voided code has no tries left. It stays for an hour, to count toward the hourly limit. */
-export const resetCodes = pgTable(
-  'reset_codes',
+export const aMember = () =>
+  uuid()
+    .notNull()
+    .references(() => members.id);
+
+/** A member's time at one club, in one position, in one season. A change of either starts a new row. */
+export const registrations = pgTable(
+  'registrations',
   {
     id: uuid().primaryKey().defaultRandom(),
-    memberId: uuid()
-      .notNull()
-      .references(() => members.id),
-    hash: text().notNull(),
-    triesLeft: integer().notNull(),
-    createdAt: instant().notNull(),
+    seasonId: uuid().notNull(),
+    memberId: aMember(),
+    clubId: uuid().notNull(),
+    /** Null while the member isn't approved. */
+    startedAt: instant(),
+    /** Null for the registration that stands, or that stood when its season closed. */
+    endedAt: instant(),
+    position: oneOf(Position).notNull(),
+    role: oneOf(ClubRole).notNull().default('member'),
+    /** The same in all of a member's rows for a season. */
+    gender: oneOf(Gender).notNull(),
+    /** The imported fantasy price, likewise. Without one, a player starts at their position's. */
+    startingTenths: integer(),
   },
-  (table) => [index('reset_codes_of_member').on(table.memberId)],
+  (table) => [
+    clubInSeason('registered_club', table.seasonId, table.clubId),
+    index('registrations_of_club').on(table.seasonId, table.clubId),
+    index('registrations_of_member').on(table.memberId, table.seasonId),
+    uniqueIndex('one_standing_registration')
+      .on(table.seasonId, table.memberId)
+      .where(sql`ended_at is null`),
+    uniqueIndex('one_captain_per_club')
+      .on(table.seasonId, table.clubId)
+      .where(sql`role = 'captain' and started_at is not null and ended_at is null`),
+  ],
 );

@@ -1,81 +1,80 @@
 import { toTenths } from '@floodlit/league/fantasy';
-import { isInPlay, isProvisional } from '@floodlit/league/matches';
-import type { SeasonRules } from '@floodlit/league/office';
-import { and, eq } from 'drizzle-orm';
-import { lockAdmins } from '../members/editing';
-import { members } from '../members/tables';
-import type { Writing } from '../../platform/changes/changes';
-import { fantasyTeams } from '../../features/fantasy/tables';
-import { conflict } from '../../platform/http/refusal';
-import type { MatchChange } from '../matches/editing';
-import { selectMatches } from '../matches/reading';
-import { restampMatches } from '../matches/revs';
-import { matches } from '../matches/tables';
-import { readRules } from './reading';
-import { seasons } from './tables';
+import type { RulesEntry } from '@floodlit/league/office';
+import { eq } from 'drizzle-orm';
+import { isEqual, pick } from 'es-toolkit';
+import type { Database } from '../../platform/database/store';
+import { conflict, found, refuseIfChanged } from '../../platform/http/refusal';
+import { audit } from '../history/audit';
+import type { LeagueWriting } from '../writing';
+import { rulesOf } from './reading';
+import { seasons, type SeasonRow } from './tables';
 
-const asRow = ({ season, fantasyBudget, ...rules }: SeasonRules) => ({
-  ...rules,
-  name: season,
-  fantasyBudgetTenths: toTenths(fantasyBudget),
-});
+const JULY = 6;
+const FANTASY_RULES = ['fantasyBudgetTenths', 'squadSize', 'scoring'] as const;
+const MATCH_RULES = ['startersCount', 'minWomenOnPitch', 'periodMinutes'] as const;
 
-export async function saveRules(writing: Writing, rules: SeasonRules) {
-  const { db } = writing;
-  const [before, after] = [asRow(await readRules(db)), asRow(rules)];
-  // Every match carries its season's name and the length of its halves.
-  if (after.name !== before.name || after.periodMinutes !== before.periodMinutes)
-    await restampMatches(writing);
-  else writing.announce('stale', { topics: ['rules'] });
-
-  if (after.fantasyBudgetTenths !== before.fantasyBudgetTenths || after.squadSize !== before.squadSize) {
-    // Waits for any first team that is being saved.
-    await db.select().from(seasons).where(eq(seasons.name, before.name)).for('no key update');
-    if (await db.$count(fantasyTeams, eq(fantasyTeams.season, before.name))) {
-      throw conflict(
-        'fantasy_started',
-        'Fantasy teams have been picked, so the budget and squad size are fixed until next season.',
-      );
-    }
-  }
-  // A new name reaches every member's row, and whoever changes members takes this lock first.
-  await lockAdmins(db);
-  await db.update(seasons).set(after).where(eq(seasons.name, before.name));
-  await db
-    .update(matches)
-    .set({ periodMinutes: after.periodMinutes })
-    .where(and(eq(matches.season, after.name), eq(matches.status, 'scheduled')));
-  return readRules(db);
+/** A name such as 2026/27 for the season that `date` falls in. */
+function seasonNameAt(date: Date) {
+  const firstYear = date.getFullYear() - (date.getMonth() < JULY ? 1 : 0);
+  return `${firstYear}/${String(firstYear + 1).slice(2)}`;
 }
 
-/** Clubs, members and rules carry over. Matches and fantasy teams stay with the old season. */
-export async function startSeason(writing: Writing, season: string) {
-  const { db } = writing;
-  const old = await readRules(db);
-  if (old.season === season) return old;
+/** Gives a new league a season with the default rules. Does nothing once there is a current one. */
+export async function openFirstSeason(db: Database) {
+  await db
+    .insert(seasons)
+    .values({ name: seasonNameAt(new Date()) })
+    .onConflictDoNothing();
+}
 
-  // This also holds off a kick-off until the new season is in place.
-  await restampMatches(writing);
-  const played = await selectMatches(db, eq(matches.season, old.season));
-  if (played.some(isInPlay)) throw conflict('season_unfinished', 'A match is in play. End it first.');
-  const open = played.find(isProvisional);
-  if (open) {
+async function recordChange(writing: LeagueWriting, id: string, before?: SeasonRow, after?: SeasonRow) {
+  const fieldsOf = (season?: SeasonRow) => season && { ...rulesOf(season), state: season.state };
+  await audit(writing, [
+    { subject: 'season', subjectId: id, seasonId: id, before: fieldsOf(before), after: fieldsOf(after) },
+  ]);
+  const isListed = before?.name === after?.name && before?.state === after?.state;
+  writing.announce('stale', { topics: isListed ? ['rules'] : ['rules', 'seasons'] });
+}
+
+async function changeSeason(writing: LeagueWriting, before: SeasonRow, patch: Partial<SeasonRow>) {
+  const saved = await writing.db.update(seasons).set(patch).where(eq(seasons.id, before.id)).returning();
+  const after = found(saved, 'season');
+  await recordChange(writing, before.id, before, after);
+  return after;
+}
+
+export async function saveRules(writing: LeagueWriting, before: SeasonRow, entry: RulesEntry) {
+  refuseIfChanged(rulesOf(before), entry);
+  const after = await changeSeason(writing, before, {
+    ...pick(entry, [...MATCH_RULES, 'squadSize', 'scoring']),
+    name: entry.season,
+    fantasyBudgetTenths: toTenths(entry.fantasyBudget),
+  });
+  // Judged on the saved row: the update has waited for any first team that was being picked.
+  if (after.firstPickAt && !isEqual(pick(before, FANTASY_RULES), pick(after, FANTASY_RULES))) {
     throw conflict(
-      'season_unfinished',
-      `A result of week ${open.week} is unsigned or disputed. Settle every result first.`,
+      'fantasy_started',
+      'Fantasy teams have been picked, so the budget, squad size and scoring are fixed until next season.',
     );
   }
-  await db.update(seasons).set({ isCurrent: false }).where(eq(seasons.name, old.season));
-  await db.insert(seasons).values(asRow({ ...old, season }));
-  await lockAdmins(db);
-  await db.update(members).set({ season });
-  return { ...old, season };
+  return after;
 }
 
-/** No screen lists a past season's match, so one that was reopened could never be ended or signed. */
-export async function keepPastSeasonsClosed({ before, after }: MatchChange, { db }: Writing) {
-  if (before.status === after.status || isInPlay(before)) return;
-  if ((await readRules(db)).season !== after.season) {
-    throw conflict('season_over', `This match belongs to ${after.season}, which has ended.`);
-  }
+/** Makes the draft, with the current season's rules and no clubs. */
+export async function addDraft(writing: LeagueWriting, current: SeasonRow, name: string) {
+  const row = { ...pick(current, [...MATCH_RULES, ...FANTASY_RULES]), name, state: 'draft' } as const;
+  const draft = found(await writing.db.insert(seasons).values(row).returning(), 'season');
+  await recordChange(writing, draft.id, undefined, draft);
+  return draft;
+}
+
+/** Takes a draft that has been emptied of its clubs. */
+export async function deleteDraft(writing: LeagueWriting, draft: SeasonRow) {
+  await writing.db.delete(seasons).where(eq(seasons.id, draft.id));
+  await recordChange(writing, draft.id, draft);
+}
+
+export async function replaceCurrent(writing: LeagueWriting, current: SeasonRow, draft: SeasonRow) {
+  await changeSeason(writing, current, { state: 'closed', amendedAt: new Date().toISOString() });
+  return changeSeason(writing, draft, { state: 'current' });
 }

@@ -1,31 +1,34 @@
 import { fromTenths } from '@floodlit/league/fantasy';
 import type { SeasonRules } from '@floodlit/league/office';
-import { eq, sql } from 'drizzle-orm';
+import { eq, ne, sql, type SQL } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 import type { Database } from '../../platform/database/store';
-import { found } from '../../platform/http/refusal';
-import { seasons } from './tables';
+import { conflict, found } from '../../platform/http/refusal';
+import { seasons, type SeasonRow } from './tables';
 
-const JULY = 6;
+/** The current season's id, for use inside a query. */
+export const CURRENT_SEASON = sql<string>`(select id from ${seasons} where state = 'current')`;
 
-/** The current season's name, for use inside a query. */
-export const CURRENT_SEASON = sql<string>`(select name from ${seasons} where is_current)`;
+/** A season's id, or `CURRENT_SEASON`. */
+export type SeasonId = string | SQL<string>;
 
-export async function readRules(db: Database): Promise<SeasonRules> {
-  const current = await db.select().from(seasons).where(eq(seasons.isCurrent, true));
-  const { name, isCurrent: _isCurrent, fantasyBudgetTenths, ...rules } = found(current, 'season');
-  return { ...rules, season: name, fantasyBudget: fromTenths(fantasyBudgetTenths) };
+export const readSeason = async (db: Database, id: SeasonId = CURRENT_SEASON) =>
+  found(await db.select().from(seasons).where(eq(seasons.id, id)), 'season');
+
+/** The season that a write is for. Refuses a closed one. */
+export async function readOpenSeason(db: Database, id?: SeasonId) {
+  const season = await readSeason(db, id);
+  if (season.state === 'closed') {
+    throw conflict('season_over', `The season ${season.name} is closed, so its records can't be changed.`);
+  }
+  return season;
 }
 
-/** A name such as 2026/27 for the season that `date` falls in. */
-function seasonNameAt(date: Date) {
-  const firstYear = date.getFullYear() - (date.getMonth() < JULY ? 1 : 0);
-  return `${firstYear}/${String(firstYear + 1).slice(2)}`;
-}
+/** The current season, and the draft if there is one. */
+export const readOpenSeasons = (db: Database) => db.select().from(seasons).where(ne(seasons.state, 'closed'));
 
-/** Gives a new league a season with the default rules. Does nothing once there is a current one. */
-export async function openFirstSeason(db: Database) {
-  await db
-    .insert(seasons)
-    .values({ name: seasonNameAt(new Date()) })
-    .onConflictDoNothing();
-}
+export const rulesOf = (season: SeasonRow): SeasonRules => ({
+  season: season.name,
+  fantasyBudget: fromTenths(season.fantasyBudgetTenths),
+  ...pick(season, ['startersCount', 'minWomenOnPitch', 'squadSize', 'periodMinutes', 'scoring']),
+});

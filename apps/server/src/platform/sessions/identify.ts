@@ -1,29 +1,18 @@
-import type { Member } from '@floodlit/league/accounts';
-import { eq } from 'drizzle-orm';
-import { members } from '../../records/members/tables';
+import type { FastifyRequest } from 'fastify';
 import type { Changes } from '../changes/changes';
 import { keptByVersion } from '../changes/derived';
-import { isAmong } from '../database/columns';
-import type { Database } from '../database/store';
 import { signedOut } from '../http/refusal';
-import { sessions } from '../../records/members/sessionTables';
 import type { TokenSigner } from './tokens';
 
-export interface Caller {
-  sessionId: string;
-  member: Member;
-}
-
-/** Those of the sessions that have not ended, each with its member. */
-export const readCallers = (db: Database, sessionIds: string[]): Promise<Caller[]> =>
-  db
-    .select({ sessionId: sessions.id, member: members })
-    .from(sessions)
-    .innerJoin(members, eq(members.id, sessions.memberId))
-    .where(isAmong(sessions.id, sessionIds));
+export const bearerToken = ({ headers }: FastifyRequest) =>
+  /^bearer /i.test(headers.authorization ?? '') ? headers.authorization?.slice('bearer '.length) : undefined;
 
 /** Gives `identify(accessToken)`. A known token costs no query until some account changes. */
-export function identifyCallers(db: Database, changes: Changes, tokens: TokenSigner) {
+export function identifyCallers<Caller>(
+  changes: Changes,
+  tokens: TokenSigner,
+  readCallers: (sessionIds: string[]) => Promise<Caller[]>,
+) {
   let accountChanges = 0;
   changes.on('account', () => accountChanges++);
   const known = keptByVersion<{ caller: Caller; exp: number }>(changes, 2_000, () => accountChanges);
@@ -33,7 +22,7 @@ export function identifyCallers(db: Database, changes: Changes, tokens: TokenSig
     const changesBefore = accountChanges;
     const { caller, exp } = await known(accessToken, async () => {
       const claims = await tokens.verify('access', accessToken);
-      const [current] = await readCallers(db, [claims.sessionId]);
+      const [current] = await readCallers([claims.sessionId]);
       if (!current) throw signedOut();
       return { caller: current, exp: claims.exp };
     });
@@ -42,5 +31,3 @@ export function identifyCallers(db: Database, changes: Changes, tokens: TokenSig
     return accountChanges === changesBefore ? caller : identify(accessToken);
   };
 }
-
-export type Identify = ReturnType<typeof identifyCallers>;

@@ -1,0 +1,76 @@
+import type { Member } from '@floodlit/league/accounts';
+import type { Seen } from '@floodlit/league/api';
+import { deskRoutes, withoutAward } from '@floodlit/league/desk';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context';
+import type { Database } from '../../platform/database/store';
+import { found, refuseIfChanged } from '../../platform/http/refusal';
+import { readClub } from '../../records/clubs/reading';
+import type { MatchPatch } from '../../records/matches/editing';
+import {
+  calledOff,
+  deleteFixtures,
+  moved,
+  newFixture,
+  restoreFixtures,
+  saveFixtures,
+} from '../../records/matches/fixtures';
+import { lockMatches, type StoredSnapshot } from '../../records/matches/reading';
+import { matches } from '../../records/matches/tables';
+import { readOpenSeason } from '../../records/seasons/reading';
+
+interface OnFixture {
+  member: Member;
+  params: { id: string };
+  body?: { seen?: Seen };
+}
+
+const lockById = (db: Database, id: string) => lockMatches(db, eq(matches.id, id));
+
+/** The routes that change the programme, of the current season or the draft. */
+export function serveFixtures({ serve, writeInTurn }: Context) {
+  const rearrange = (
+    { member, params, body }: OnFixture,
+    patchOf: (match: StoredSnapshot) => MatchPatch | null,
+    save = saveFixtures,
+  ) =>
+    writeInTurn(member, async (writing) => {
+      const before = found(await lockById(writing.db, params.id), 'match');
+      const season = await readOpenSeason(writing.db, before.seasonId);
+      const patch = patchOf(before);
+      if (!patch) return before;
+      refuseIfChanged(before, { ...patch, seen: body?.seen });
+      await save(writing, season, { edits: [{ before, patch }] });
+      return found(await lockById(writing.db, params.id), 'match');
+    });
+
+  serve(deskRoutes.add, ({ member, params: { id }, query, body }) =>
+    writeInTurn(member, async (writing) => {
+      const { db } = writing;
+      const [known] = await lockById(db, id);
+      const season = await readOpenSeason(db, known?.seasonId ?? query.season);
+      if (known) return known;
+      for (const clubId of [body.homeId, body.awayId]) await readClub(db, season.id, clubId);
+      await saveFixtures(writing, season, { added: [newFixture(season, id, body)] });
+      return found(await lockById(db, id), 'match');
+    }),
+  );
+
+  serve(deskRoutes.delete, ({ member, params }) =>
+    writeInTurn(member, async (writing) => {
+      const [match] = await lockById(writing.db, params.id);
+      if (match) await deleteFixtures(writing, await readOpenSeason(writing.db, match.seasonId), [match]);
+      return { ok: true } as const;
+    }),
+  );
+
+  serve(deskRoutes.move, (call) => rearrange(call, (match) => moved(match, call.body)));
+
+  serve(deskRoutes.callOff, (call) => rearrange(call, (match) => calledOff(match, call.body)));
+
+  serve(deskRoutes.reinstate, (call) => rearrange(call, (match) => match.calledOff && { calledOff: null }));
+
+  serve(deskRoutes.withdrawAward, (call) =>
+    rearrange(call, (match) => (match.awardReason ? withoutAward(match) : null), restoreFixtures),
+  );
+}

@@ -1,0 +1,62 @@
+import type { Seen } from '@floodlit/league/api';
+import type { Club, Withdrawal } from '@floodlit/league/clubs';
+import { involves, type Match } from '@floodlit/league/matches';
+import { and, eq, or } from 'drizzle-orm';
+import { refuseIfChanged } from '../../platform/http/refusal';
+import { saveClubs } from '../../records/clubs/editing';
+import { readClub, readClubs } from '../../records/clubs/reading';
+import type { MatchPatch } from '../../records/matches/editing';
+import { restoreFixtures, UNPLAYED } from '../../records/matches/fixtures';
+import { lockMatches } from '../../records/matches/reading';
+import { matches } from '../../records/matches/tables';
+import type { SeasonRow } from '../../records/seasons/tables';
+import type { LeagueWriting } from '../../records/writing';
+
+const WALKOVER_GOALS = 3;
+
+/** What its clubs' withdrawals make of an unplayed match, if either has withdrawn. */
+function outcomeOf(match: Match, clubs: Club[]): MatchPatch | undefined {
+  const [gone, alsoGone] = clubs.filter(({ id, withdrawal }) => withdrawal && involves(match, id));
+  if (!gone) return undefined;
+  const reason = alsoGone ? 'Both clubs withdrew' : `${gone.name} withdrew`;
+  if (alsoGone || gone.withdrawal === 'void')
+    return { ...UNPLAYED, calledOff: { kind: 'cancelled', reason } };
+  const goalsFor = (clubId: string) => (clubId === gone.id ? 0 : WALKOVER_GOALS);
+  const score = { homeGoals: goalsFor(match.homeId), awayGoals: goalsFor(match.awayId) };
+  return { ...score, status: 'signed', calledOff: null, awardReason: reason };
+}
+
+/** Withdraws a club, or with null puts it back. The table leaves out void matches that were played. */
+export async function setWithdrawal(
+  writing: LeagueWriting,
+  season: SeasonRow,
+  id: string,
+  form: { withdrawal: Withdrawal | null; seen?: Seen },
+) {
+  const { db } = writing;
+  const before = await readClub(db, season.id, id);
+  refuseIfChanged(before, form);
+  if (before.withdrawal === form.withdrawal) return before;
+  const club = { ...before, withdrawal: form.withdrawal };
+  await saveClubs(writing, season.id, [club]);
+
+  const clubs = await readClubs(db, season.id);
+  const isTheirs = and(eq(matches.seasonId, season.id), or(eq(matches.homeId, id), eq(matches.awayId, id)));
+  const theirs = await lockMatches(db, isTheirs);
+  const marks = await db
+    .select({ id: matches.id, was: matches.beforeWithdrawal })
+    .from(matches)
+    .where(isTheirs);
+  const edits = theirs.flatMap((match) => {
+    const isOpen = match.status === 'scheduled' && match.calledOff?.kind !== 'cancelled';
+    const was = marks.find((mark) => mark.id === match.id)?.was ?? (isOpen && { calledOff: match.calledOff });
+    if (!was) return [];
+    const outcome = outcomeOf(match, clubs);
+    return {
+      before: match,
+      patch: outcome ? { ...outcome, beforeWithdrawal: was } : { ...UNPLAYED, ...was },
+    };
+  });
+  await restoreFixtures(writing, season, { edits });
+  return club;
+}

@@ -1,0 +1,60 @@
+import type { PlayerRecord } from '@floodlit/league/players';
+import { appearancesIn, leaderboardsOf, totalsOf } from '@floodlit/league/stats';
+import { hasResults } from '@floodlit/league/table';
+import { and, eq } from 'drizzle-orm';
+import { groupBy, uniq } from 'es-toolkit';
+import { readTogether, type Database } from '../../platform/database/store';
+import { readLeagueTable } from '../../records/matches/leagueTable';
+import { readPlayerStats } from '../../records/matches/playerStats';
+import { matches } from '../../records/matches/tables';
+import { latestOf, readRegistrations } from '../../records/members/players';
+import type { SeasonRow } from '../../records/seasons/tables';
+
+export type SeasonRecord = PlayerRecord & { clubIds: string[] };
+
+/** The record of everyone who has been in a squad in this season, by name. */
+export const readSeasonRecords = (db: Database, season: SeasonRow): Promise<SeasonRecord[]> =>
+  readTogether(db, async (moment) => {
+    const signed = await readPlayerStats(
+      moment,
+      and(eq(matches.seasonId, season.id), eq(matches.status, 'signed')),
+    );
+    const appearances = appearancesIn(signed);
+    const registrations = await readRegistrations(moment, season.id);
+    const registrationsOf = groupBy(registrations, ({ id }) => id);
+    return latestOf(registrations).map((player) => {
+      const gameweeks = appearances.get(player.id) ?? [];
+      const clubIds = uniq((registrationsOf[player.id] ?? []).map(({ clubId }) => clubId));
+      return {
+        ...player,
+        season: season.name,
+        seasonId: season.id,
+        totals: totalsOf(gameweeks),
+        gameweeks,
+        clubIds,
+      };
+    });
+  });
+
+/** What careers and honours need of a season, which is small enough to keep for every one. */
+export async function summarise(db: Database, season: SeasonRow, records: SeasonRecord[]) {
+  const { clubs, rows } = await readLeagueTable(db, season.id);
+  const clubOf = (clubId?: string) => clubs.find(({ id }) => id === clubId);
+  const top = hasResults(rows) ? rows.find(({ withdrawn }) => !withdrawn) : undefined;
+  const champion = clubOf(top?.clubId);
+  return {
+    season,
+    champion: top && champion ? { ...champion, points: top.points } : null,
+    topScorers: Object.values(leaderboardsOf(records)).flatMap(({ goals }) =>
+      goals.filter(({ rank }) => rank === 1),
+    ),
+    players: new Map(
+      records.map(({ id, totals, clubIds }) => [
+        id,
+        { season, totals, clubs: clubIds.flatMap((clubId) => clubOf(clubId) ?? []) },
+      ]),
+    ),
+  };
+}
+
+export type SeasonSummary = Awaited<ReturnType<typeof summarise>>;

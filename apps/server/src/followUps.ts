@@ -1,0 +1,31 @@
+import { voidCodesToOldAddresses } from './features/accounts/resetCodes';
+import { alertOfMatchChanges } from './features/alerts/recorder';
+import { freeLeaversPlaces } from './features/events/leavers';
+import { rememberFormerWeek } from './features/imports/fixtures';
+import { clearVoidSignatures } from './features/team/signoffs';
+import { undoSwapsWithKickoff } from './features/team/swaps';
+import type { Derive } from './platform/changes/derived';
+import type { Settings } from './platform/settings';
+import { fixPlayersAtKickoff, leaveUnplayedLineups } from './records/matches/players';
+import { restampAfterRename } from './records/matches/revs';
+import { amendClosedSeasons } from './records/members/editing';
+import type { FollowUps } from './records/writing';
+
+/** What follows a change to the records, in order and in the change's own transaction. */
+export const listFollowUps = (derive: Derive, settings: Settings): FollowUps => ({
+  match: [
+    undoSwapsWithKickoff,
+    fixPlayersAtKickoff,
+    clearVoidSignatures,
+    rememberFormerWeek,
+    alertOfMatchChanges(derive, settings),
+  ],
+  programme: [],
+  members: [
+    restampAfterRename,
+    amendClosedSeasons,
+    leaveUnplayedLineups,
+    freeLeaversPlaces,
+    voidCodesToOldAddresses,
+  ],
+});

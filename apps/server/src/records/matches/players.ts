@@ -1,0 +1,145 @@
+import type { SquadPlayer } from '@floodlit/league/desk';
+import { involves, isOver } from '@floodlit/league/matches';
+import { and, eq, inArray, isNotNull, isNull, notExists, or, sql } from 'drizzle-orm';
+import { groupBy, keyBy, uniq } from 'es-toolkit';
+import type { Writing } from '../../platform/changes/changes';
+import { isAmong } from '../../platform/database/columns';
+import { byName } from '../../platform/database/sorting';
+import type { Database } from '../../platform/database/store';
+import { invalid } from '../../platform/http/refusal';
+import { readClub } from '../clubs/reading';
+import type { MemberChange } from '../members/planning';
+import { asPlayer, readRegistrations, registrationAt } from '../members/players';
+import { members, registrations } from '../members/tables';
+import { CURRENT_SEASON } from '../seasons/reading';
+import type { MatchChange } from './editing';
+import { lockMatches, THIS_SEASON, type StoredMatch } from './reading';
+import { lineups, matches, matchEvents, matchPlayers, substitutions } from './tables';
+
+/** Everyone who has been at either club this season, by name, with the position that they had at kick-off. */
+export async function readMatchSquads(db: Database, match: StoredMatch): Promise<SquadPlayer[]> {
+  const { id, seasonId, homeId, awayId, actualKickoff } = match;
+  const atEitherClub = db
+    .select({ id: registrations.memberId })
+    .from(registrations)
+    .where(and(eq(registrations.seasonId, seasonId), inArray(registrations.clubId, [homeId, awayId])));
+  const registered = await readRegistrations(db, seasonId, inArray(registrations.memberId, atEitherClub));
+  const rows = await db.select().from(matchPlayers).where(eq(matchPlayers.matchId, id));
+  const rowOf = keyBy(rows, ({ memberId }) => memberId);
+
+  const squads = Object.values(groupBy(registered, (player) => player.id)).flatMap((own) => {
+    const today = own.find(({ endedAt }) => !endedAt);
+    const atKickoff = actualKickoff ? registrationAt(own, actualKickoff) : today;
+    const lastAtEachClub = Object.values(keyBy(own, ({ clubId }) => clubId));
+    return lastAtEachClub
+      .filter(({ clubId }) => involves(match, clubId))
+      .map((last): SquadPlayer => {
+        const row = rowOf[last.id];
+        const isNamed = row?.clubId === last.clubId;
+        // A transfer that is entered late can still count while the match is being played.
+        const wasAtClub = atKickoff?.clubId === last.clubId || (last === today && !isOver(match));
+        const { position } = (actualKickoff && row) || atKickoff || last;
+        return { ...asPlayer(last), position, isNamed, mayBeNamed: row ? isNamed : wasAtClub };
+      });
+  });
+  return squads.sort((a, b) => byName(a, b) || a.id.localeCompare(b.id));
+}
+
+/** Has a match name a player on this club's side, and gives their name. Refuses someone who didn't play for it. */
+export async function namePlayer(db: Database, match: StoredMatch, clubId: string, memberId: string) {
+  const [known] = await db
+    .select({ name: members.name, clubId: matchPlayers.clubId })
+    .from(members)
+    .leftJoin(matchPlayers, and(eq(matchPlayers.matchId, match.id), eq(matchPlayers.memberId, members.id)))
+    .where(eq(members.id, memberId));
+  if (!known) throw invalid('There is no such player.');
+  if (known.clubId === clubId) return known.name;
+
+  const player = (await readMatchSquads(db, match)).find(
+    (each) => each.id === memberId && each.clubId === clubId,
+  );
+  if (!player?.mayBeNamed) {
+    throw invalid(`${known.name} doesn't play for ${(await readClub(db, match.seasonId, clubId)).name}.`);
+  }
+  await db.insert(matchPlayers).values({ matchId: match.id, memberId, clubId, position: player.position });
+  return known.name;
+}
+
+/** Deletes the rows of those whom no lineup, swap or event names any more. */
+export async function forgetUnnamed(db: Database, matchId: string) {
+  const { memberId } = matchPlayers;
+  const events = db
+    .select()
+    .from(matchEvents)
+    .where(
+      and(
+        eq(matchEvents.matchId, matchId),
+        isNull(matchEvents.deletedAt),
+        or(eq(matchEvents.playerId, memberId), eq(matchEvents.assistId, memberId)),
+      ),
+    );
+  const swaps = db
+    .select({ id: substitutions.id })
+    .from(substitutions)
+    .innerJoin(lineups, eq(lineups.id, substitutions.lineupId))
+    .where(
+      and(eq(lineups.matchId, matchId), isNull(substitutions.undoneAt), eq(substitutions.onId, memberId)),
+    );
+  await db
+    .delete(matchPlayers)
+    .where(
+      and(eq(matchPlayers.matchId, matchId), isNull(matchPlayers.place), notExists(events), notExists(swaps)),
+    );
+}
+
+const STILL_AT_CLUB = and(
+  eq(registrations.seasonId, CURRENT_SEASON),
+  eq(registrations.memberId, matchPlayers.memberId),
+  eq(registrations.clubId, matchPlayers.clubId),
+  isNotNull(registrations.startedAt),
+  isNull(registrations.endedAt),
+);
+
+async function dropLeavers({ db, announce }: Writing, matchIds: string[]) {
+  const dropped = await db
+    .delete(matchPlayers)
+    .where(
+      and(
+        isAmong(matchPlayers.matchId, matchIds),
+        notExists(db.select().from(registrations).where(STILL_AT_CLUB)),
+      ),
+    )
+    .returning();
+  if (dropped.length === 0) return;
+  announce('stale', { topics: ['team'], clubIds: uniq(dropped.map(({ clubId }) => clubId)) });
+  announce('stale', { topics: ['lineups'] });
+}
+
+/** Takes those who have left a club, or lost approval, out of its unplayed lineups. */
+export async function leaveUnplayedLineups(changes: MemberChange[], writing: Writing) {
+  const clubIds = changes.flatMap(({ before, after }) =>
+    before?.clubId && (before.clubId !== after.clubId || after.status !== 'approved') ? before.clubId : [],
+  );
+  if (clubIds.length === 0) return;
+  const isTheirs = or(isAmong(matches.homeId, clubIds), isAmong(matches.awayId, clubIds));
+  // The lock waits for a lineup that is being submitted, and holds off the next.
+  const unplayed = await lockMatches(writing.db, and(THIS_SEASON, isNull(matches.actualKickoff), isTheirs));
+  await dropLeavers(
+    writing,
+    unplayed.map(({ id }) => id),
+  );
+}
+
+/** A kick-off fixes each player's position. Undoing it makes the lineups unplayed again. */
+export async function fixPlayersAtKickoff({ before, after }: MatchChange, writing: Writing) {
+  if (!before.actualKickoff && after.actualKickoff) {
+    await writing.db
+      .update(matchPlayers)
+      .set({ position: sql`${registrations.position}` })
+      .from(registrations)
+      .where(and(eq(matchPlayers.matchId, after.id), STILL_AT_CLUB));
+  } else if (before.actualKickoff && !after.actualKickoff) {
+    await forgetUnnamed(writing.db, after.id);
+    await dropLeavers(writing, [after.id]);
+  }
+}

@@ -1,0 +1,52 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { aMember, members } from './tables';
+import { instant } from '../../platform/database/columns';
+
+/** One row for each signed-in device. Deleting the row ends the session. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    memberId: aMember(),
+    /** The highest generation of refresh token presented so far; lower ones are refused. */
+    generation: integer().notNull().default(0),
+    refreshedAt: instant()
+      .notNull()
+      .default(sql`now()`),
+  },
+  (table) => [index('sessions_of_member').on(table.memberId)],
+);
+
+/** Apart from `members`, so that no read of a member can carry a hash. */
+export const passwords = pgTable('passwords', {
+  memberId: uuid()
+    .primaryKey()
+    .references(() => members.id),
+  hash: text().notNull(),
+});
+
+/** A used or voided code has no tries left. It stays for an hour, to count toward the hourly limit. */
+export const resetCodes = pgTable(
+  'reset_codes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    memberId: aMember(),
+    hash: text().notNull(),
+    triesLeft: integer().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index('reset_codes_of_member').on(table.memberId)],
+);
+
+/** The queued writes that have been applied. */
+export const receipts = pgTable(
+  'receipts',
+  {
+    memberId: uuid()
+      .notNull()
+      .references(() => members.id, { onDelete: 'cascade' }),
+    writeId: uuid().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.memberId, table.writeId] })],
+);

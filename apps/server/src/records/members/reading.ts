@@ -1,0 +1,69 @@
+import type { ClubRole, Member } from '@floodlit/league/accounts';
+import { and, desc, eq, isNull, ne, type SQL } from 'drizzle-orm';
+import { keyBy } from 'es-toolkit';
+import { isAmong } from '../../platform/database/columns';
+import type { Database } from '../../platform/database/store';
+import { found } from '../../platform/http/refusal';
+import { CURRENT_SEASON, type SeasonId } from '../seasons/reading';
+import { seasons } from '../seasons/tables';
+import { members, registrations } from './tables';
+
+/** A member as they stand in one season. */
+export type MemberRecord = Member & { startingTenths: number | null };
+
+const { memberId, clubId, gender, position, role, startingTenths, endedAt } = registrations;
+const REGISTRATION = { clubId, gender, position, role, startingTenths };
+
+export const roleOf = (clubRole: ClubRole, isAdmin: boolean) =>
+  clubRole === 'member' && isAdmin ? 'admin' : clubRole;
+
+export const clubRoleOf = ({ role }: Member): ClubRole => (role === 'admin' ? 'member' : role);
+
+async function readLastRegistrations(db: Database, ids: string[]) {
+  if (ids.length === 0) return [];
+  return db
+    .selectDistinctOn([memberId], { ...REGISTRATION, memberId, season: seasons.name })
+    .from(registrations)
+    .innerJoin(seasons, eq(seasons.id, registrations.seasonId))
+    .where(and(isAmong(memberId, ids), ne(seasons.state, 'draft')))
+    .orderBy(memberId, desc(seasons.sequence), desc(endedAt));
+}
+
+/** Members, each with the registration that stands in this season, or else with what their last one said. */
+export async function readMembers(db: Database, seasonId: SeasonId, filter?: SQL): Promise<MemberRecord[]> {
+  const rows = await db
+    .select({ account: members, standing: REGISTRATION, season: seasons.name })
+    .from(members)
+    .innerJoin(seasons, eq(seasons.id, seasonId))
+    .leftJoin(
+      registrations,
+      and(eq(memberId, members.id), eq(registrations.seasonId, seasonId), isNull(endedAt)),
+    )
+    .where(filter)
+    .orderBy(members.id);
+  const unregistered = rows.flatMap(({ account, standing }) => (standing ? [] : account.id));
+  const lastOf = keyBy(await readLastRegistrations(db, unregistered), (last) => last.memberId);
+
+  return rows.map(({ account: { isAdmin, isScorer, ...person }, standing, season }) => {
+    const last = lastOf[person.id];
+    const { gender = null, position = null, startingTenths = null } = standing ?? last ?? {};
+    return {
+      ...person,
+      ...{ gender, position, startingTenths },
+      clubId: standing?.clubId ?? null,
+      formerClubId: last?.clubId ?? null,
+      role: roleOf(standing?.role ?? 'member', isAdmin),
+      season: last?.season ?? season,
+      grants: { admin: isAdmin, scorer: isScorer },
+    };
+  });
+}
+
+export const readMember = async (db: Database, id: string, seasonId: SeasonId = CURRENT_SEASON) =>
+  found(await readMembers(db, seasonId, eq(members.id, id)), 'member');
+
+/** Reads a member and holds off any change to them until the transaction ends. */
+export async function lockMember(db: Database, id: string) {
+  await db.select({ id: members.id }).from(members).where(eq(members.id, id)).for('share');
+  return readMember(db, id);
+}
