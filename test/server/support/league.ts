@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import type { Gender, Member, Position } from '@floodlit/league/accounts';
 import { hashPassword } from '@floodlit/server/features/accounts/passwords';
-import { members, passwords } from '@floodlit/server/records/members/tables';
-import { clubs } from '@floodlit/server/records/clubs/tables';
 import type { Database } from '@floodlit/server/platform/database/store';
-import { lineups } from '@floodlit/server/records/matches/lineupTables';
-import { matches, matchEvents } from '@floodlit/server/records/matches/tables';
+import { clubs, seasonClubs } from '@floodlit/server/records/clubs/tables';
+import { lineups, matches, matchEvents, matchPlayers } from '@floodlit/server/records/matches/tables';
+import { passwords } from '@floodlit/server/records/members/loginTables';
+import { members, registrations } from '@floodlit/server/records/members/tables';
 import { seasons } from '@floodlit/server/records/seasons/tables';
 import { addDays } from 'date-fns/addDays';
 import { eq } from 'drizzle-orm';
@@ -28,41 +29,66 @@ const SQUAD = [
   { name: 'Ivo', gender: 'M', position: 'MID' },
 ] as const;
 
+type Details = Partial<
+  Pick<Member, 'name' | 'email' | 'status' | 'photoUrl' | 'memberNo' | 'role' | 'clubId'> & {
+    gender: Gender;
+    position: Position;
+    startingTenths: number;
+  }
+>;
+
 const hash = await hashPassword(PASSWORD);
 
 /** Four clubs of nine and a scheduled match in each arena. Every account has the same password. */
 export async function seedSmallLeague(db: Database) {
+  const [season] = await db.insert(seasons).values({ name: SEASON }).returning();
+  const seasonId = season.id;
   let accounts = 0;
 
-  async function addMembers(...rows: Partial<typeof members.$inferInsert>[]) {
+  async function addMembers(...rows: Details[]) {
     const account = (number: number) => ({
+      ...{ id: randomUUID() as string, authId: randomUUID() as string, photoUrl: null, clubId: null },
       name: `Member ${number}`,
       email: `member${number}@example.com`,
       memberNo: `NO-${1000 + number}`,
-      season: SEASON,
-      ...({ gender: 'F', position: 'MID', status: 'approved' } as const),
+      ...({ gender: 'F', position: 'MID', status: 'approved', role: 'member' } as const),
     });
-    const added = await db
-      .insert(members)
-      .values(rows.map((row) => ({ ...account(++accounts), ...row })))
-      .returning();
+    const added = rows.map((row) => ({ ...account(++accounts), ...row }));
+    await db.insert(members).values(added.map((member) => ({ ...member, isAdmin: member.role === 'admin' })));
     await db.insert(passwords).values(added.map(({ id }) => ({ memberId: id, hash })));
+    const registered = added.flatMap(({ id, clubId, role, status, ...details }) => {
+      const startedAt = status === 'approved' ? ago({ years: 1 }) : null;
+      const clubRole = role === 'admin' ? 'member' : role;
+      return clubId ? { ...details, seasonId, memberId: id, clubId, startedAt, role: clubRole } : [];
+    });
+    if (registered.length > 0) await db.insert(registrations).values(registered);
     return added;
   }
 
   async function addClub(name: string) {
-    const shortName = name.slice(0, 3).toUpperCase();
-    const [club] = await db.insert(clubs).values({ name, shortName, kit: KIT }).returning();
-    const squad = SQUAD.map((player) => ({ ...player, name: `${player.name} ${name}`, clubId: club.id }));
-    return { ...club, squad: await addMembers(...squad) };
+    const [{ id }] = await db.insert(clubs).values({}).returning();
+    const details = { name, shortName: name.slice(0, 3).toUpperCase(), crestUrl: null, kit: KIT };
+    await db.insert(seasonClubs).values({ ...details, seasonId, clubId: id });
+    const squad = SQUAD.map((player) => ({ ...player, name: `${player.name} ${name}`, clubId: id }));
+    return { id, ...details, squad: await addMembers(...squad) };
   }
 
-  await db.insert(seasons).values({ name: SEASON });
   const allClubs = await Promise.all(['Ashby', 'Birch', 'Cedar', 'Dover'].map(addClub));
   const [home, away, third, fourth] = allClubs;
 
+  /** An earlier season, closed, with the same clubs and squads. Give its id to `addMatch`. */
+  async function addClosedSeason(name = '2025/26') {
+    const row = { name, state: 'closed', sequence: 0, amendedAt: ago({ years: 1 }) } as const;
+    const [closed] = await db.insert(seasons).values(row).returning();
+    const itsClubs = await db.select().from(seasonClubs).where(eq(seasonClubs.seasonId, seasonId));
+    await db.insert(seasonClubs).values(itsClubs.map((club) => ({ ...club, seasonId: closed.id })));
+    const squads = await db.select().from(registrations).where(eq(registrations.seasonId, seasonId));
+    await db.insert(registrations).values(squads.map(({ id, ...own }) => ({ ...own, seasonId: closed.id })));
+    return closed;
+  }
+
   async function addMatch(fields: Partial<typeof matches.$inferInsert> = {}) {
-    const fixture = { season: SEASON, week: 1, homeId: home.id, awayId: away.id, periodMinutes: 25 };
+    const fixture = { seasonId, week: 1, homeId: home.id, awayId: away.id, periodMinutes: 25 };
     const scheduledKickoff = addDays(new Date(), 7 * (fields.week ?? 1)).toISOString();
     const [match] = await db
       .insert(matches)
@@ -74,7 +100,13 @@ export async function seedSmallLeague(db: Database) {
   async function addLineup(match: { id: string }, club: typeof home) {
     const ids = club.squad.map(({ id }) => id);
     const sheet = { starters: ids.slice(0, 7), bench: ids.slice(7), submittedAt: new Date().toISOString() };
-    await db.insert(lineups).values({ ...sheet, matchId: match.id, clubId: club.id });
+    const side = { matchId: match.id, clubId: club.id };
+    await db.insert(lineups).values({ ...side, submittedAt: sheet.submittedAt });
+    const players = club.squad.map(({ id, position }, index) => ({
+      ...{ ...side, memberId: id, position, slot: index % 7 },
+      place: index < 7 ? ('starter' as const) : ('bench' as const),
+    }));
+    await db.insert(matchPlayers).values(players);
     return sheet;
   }
 
@@ -93,6 +125,13 @@ export async function seedSmallLeague(db: Database) {
       recordedAt: ago({ seconds }),
     }));
     await db.insert(matchEvents).values(goals);
+    const scorer = {
+      matchId: id,
+      memberId: goal.playerId,
+      clubId: home.id,
+      position: home.squad[0].position,
+    };
+    await db.insert(matchPlayers).values(scorer).onConflictDoNothing();
     await db.update(matches).set({ homeGoals }).where(eq(matches.id, id));
   }
 
@@ -105,9 +144,9 @@ export async function seedSmallLeague(db: Database) {
 
   return {
     ...{ admin, captain, vice, member, rival: away.squad[0], pending, rejected },
-    ...{ clubs: allClubs, home, away },
+    ...{ season, clubs: allClubs, home, away },
     matchA: await addMatch(),
     matchB: await addMatch({ arena: 'B', homeId: third.id, awayId: fourth.id }),
-    ...{ addMembers, addClub, addMatch, addLineup, addGoals },
+    ...{ addMembers, addClub, addClosedSeason, addMatch, addLineup, addGoals },
   };
 }
