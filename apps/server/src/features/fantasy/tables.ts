@@ -1,54 +1,41 @@
 import { FantasyChip } from '@floodlit/league/fantasy';
 import { sql } from 'drizzle-orm';
-import { check, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { members } from '../../records/members/tables';
+import { boolean, check, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, oneOf } from '../../platform/database/columns';
-import { seasons } from '../../records/seasons/tables';
+import { aMember } from '../../records/members/tables';
+import { aSeason, seasons } from '../../records/seasons/tables';
 
-const season = () =>
-  text()
-    .notNull()
-    .references(() => seasons.name, { onUpdate: 'cascade' });
-
-const member = () =>
-  uuid()
-    .notNull()
-    .references(() => members.id);
-
-/** Imported prices. A player without one starts at their position's. */
-export const startingPrices = pgTable('starting_prices', {
-  memberId: member().primaryKey(),
-  tenths: integer().notNull(),
-});
-
-/** Locks that had happened when the programme changed, and that it may no longer show. */
-export const fantasyLocks = pgTable(
-  'fantasy_locks',
+/** A week that was postponed whole, or has no match, has no row. */
+export const fantasyWeeks = pgTable(
+  'fantasy_weeks',
   {
-    season: season(),
+    seasonId: uuid()
+      .notNull()
+      .references(() => seasons.id, { onDelete: 'cascade' }),
     week: integer().notNull(),
-    at: instant().notNull(),
-    /** The match whose early kick-off locked the week, if one did. */
-    whistledIn: uuid(),
+    deadline: instant().notNull(),
+    isFinal: boolean().notNull(),
+    /** The matches that have kicked off and score in it. */
+    matchIds: uuid().array().notNull().default([]),
   },
-  (table) => [primaryKey({ columns: [table.season, table.week] })],
+  (table) => [primaryKey({ columns: [table.seasonId, table.week] })],
 );
 
 export const fantasyTeams = pgTable(
   'fantasy_teams',
   {
     id: uuid().primaryKey().defaultRandom(),
-    season: season(),
-    ownerId: member(),
+    seasonId: aSeason(),
+    ownerId: aMember(),
     name: text().notNull(),
     version: integer().notNull().default(1),
-    /** The request that made this version, by which a repeat of it is known. */
+    /** The manager's last request, by which a repeat of it is known. */
     lastChange: jsonb(),
   },
-  (table) => [unique('one_team_per_season').on(table.season, table.ownerId)],
+  (table) => [unique('one_team_per_season').on(table.seasonId, table.ownerId)],
 );
 
-const team = () =>
+const aTeam = () =>
   uuid()
     .notNull()
     .references(() => fantasyTeams.id);
@@ -57,12 +44,13 @@ const team = () =>
 export const fantasySquads = pgTable(
   'fantasy_squads',
   {
-    teamId: team(),
+    teamId: aTeam(),
     week: integer().notNull(),
     players: uuid().array().notNull(),
     /** In the order of `players`. */
     paidTenths: integer().array().notNull(),
     captainId: uuid().notNull(),
+    viceCaptainId: uuid(),
     bankTenths: integer().notNull(),
     chip: oneOf(FantasyChip),
   },
@@ -76,14 +64,16 @@ export const fantasySquads = pgTable(
 export const fantasyTransfers = pgTable(
   'fantasy_transfers',
   {
-    teamId: team(),
+    teamId: aTeam(),
     /** Counts a team's transfers from 0. */
     ordinal: integer().notNull(),
     week: integer().notNull(),
-    outId: member(),
-    inId: member(),
+    outId: aMember(),
+    inId: aMember(),
     soldTenths: integer().notNull(),
     paidTenths: integer().notNull(),
+    /** In points, as the manager was shown. Only a Wildcard or Free Hit changes it, to 0. */
+    cost: integer().notNull(),
   },
   (table) => [primaryKey({ columns: [table.teamId, table.ordinal] })],
 );
