@@ -3,6 +3,8 @@ import type { AvailabilityState } from '@floodlit/league/team';
 import type { Incident } from '@floodlit/league/timeline';
 import type { ColorName } from '../theme';
 
+export * from './matchState';
+
 /** For a write that is never queued. */
 export const NOT_SAVED = 'No connection — not saved';
 
@@ -35,3 +37,9 @@ export function initialsOf(name: string) {
     .map(([letter]) => letter);
   return (first + (others.at(-1) ?? '')).toUpperCase();
 }
+
+/** A number with a true minus sign. */
+export const figureOf = (value: number) => String(value).replace('-', '−');
+
+/** "+3", "0" or "−8" */
+export const signedFigureOf = (value: number) => (value > 0 ? `+${value}` : figureOf(value));

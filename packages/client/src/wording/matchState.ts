@@ -1,0 +1,26 @@
+import type { Club } from '@floodlit/league/clubs';
+import { isOver, type Match } from '@floodlit/league/matches';
+import { isVoid } from '@floodlit/league/table';
+import type { ColorName } from '../theme';
+
+export const MATCH_STATES = {
+  scheduled: { label: 'Scheduled', tone: 'secondary' },
+  live: { label: 'Live', tone: 'lime' },
+  halftime: { label: 'Half-time', tone: 'yellow' },
+  fulltime: { label: 'Provisional', tone: 'yellow' },
+  disputed: { label: 'Disputed', tone: 'redText' },
+  signed: { label: 'Signed', tone: 'green' },
+  awarded: { label: 'Awarded', tone: 'cyan' },
+  void: { label: 'Void', tone: 'white' },
+  postponed: { label: 'Postponed', tone: 'white' },
+  cancelled: { label: 'Cancelled', tone: 'white' },
+} as const satisfies Record<string, { label: string; tone: ColorName }>;
+
+export type MatchState = keyof typeof MATCH_STATES;
+
+/** The one word for where a match stands. Only its `clubs` can tell that a result is void. */
+export function matchStateOf(match: Match, clubs: readonly Club[] = []): MatchState {
+  if (match.calledOff) return match.calledOff.kind;
+  if (isOver(match) && isVoid(match, clubs)) return 'void';
+  return match.status === 'signed' && match.awardReason ? 'awarded' : match.status;
+}
