@@ -18,6 +18,9 @@ ALTER TABLE "matches"
 	ADD COLUMN "called_off" jsonb,
 	ADD COLUMN "pitch_rules" jsonb,
 	ADD COLUMN "before_withdrawal" jsonb;--> statement-breakpoint
+ALTER TABLE "fantasy_teams" ADD COLUMN "season_id" uuid;--> statement-breakpoint
+ALTER TABLE "fantasy_squads" ADD COLUMN "vice_captain_id" uuid;--> statement-breakpoint
+ALTER TABLE "fantasy_transfers" ADD COLUMN "cost" integer;--> statement-breakpoint
 CREATE TABLE "season_clubs" (
 	"season_id" uuid NOT NULL,
 	"club_id" uuid NOT NULL,
@@ -57,7 +60,6 @@ CREATE TABLE "registrations" (
 CREATE INDEX "registrations_of_club" ON "registrations" ("season_id","club_id");--> statement-breakpoint
 CREATE INDEX "registrations_of_member" ON "registrations" ("member_id","season_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_standing_registration" ON "registrations" ("season_id","member_id") WHERE ended_at is null;--> statement-breakpoint
-CREATE UNIQUE INDEX "one_captain_per_club" ON "registrations" ("season_id","club_id") WHERE role = 'captain' and started_at is not null and ended_at is null;--> statement-breakpoint
 CREATE TABLE "match_players" (
 	"match_id" uuid NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -69,6 +71,15 @@ CREATE TABLE "match_players" (
 	CONSTRAINT "match_players_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "matches" ON DELETE cascade,
 	CONSTRAINT "match_players_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "members",
 	CONSTRAINT "match_players_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "clubs"
+);--> statement-breakpoint
+CREATE TABLE "fantasy_weeks" (
+	"season_id" uuid NOT NULL,
+	"week" integer NOT NULL,
+	"deadline" timestamp (3) with time zone NOT NULL,
+	"is_final" boolean NOT NULL,
+	"match_ids" uuid[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "fantasy_weeks_season_id_week_pk" PRIMARY KEY("season_id","week"),
+	CONSTRAINT "fantasy_weeks_season_id_seasons_id_fk" FOREIGN KEY ("season_id") REFERENCES "seasons" ON DELETE cascade
 );--> statement-breakpoint
 CREATE TABLE "audit_entries" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
@@ -83,14 +94,257 @@ CREATE TABLE "audit_entries" (
 );--> statement-breakpoint
 CREATE INDEX "audit_entries_of_subject" ON "audit_entries" ("subject_id","id");--> statement-breakpoint
 
--- 2. What is stored moves over.
+-- 2. Seasons, clubs and grants.
 
-UPDATE "seasons" SET "state" = 'closed' WHERE NOT "is_current";--> statement-breakpoint
+-- Nothing stored says when a season began, so its matches give its place. The current one is last.
+UPDATE seasons SET
+	sequence = ordered.place,
+	state = CASE WHEN is_current THEN 'current' ELSE 'closed' END,
+	amended_at = CASE WHEN NOT is_current THEN now() END,
+	first_pick_at = CASE WHEN name IN (SELECT season FROM fantasy_teams) THEN now() END
+FROM (
+	SELECT s.id, row_number() OVER (
+		ORDER BY s.is_current, coalesce(max(m.actual_kickoff), max(m.scheduled_kickoff)) NULLS FIRST, s.name
+	) AS place
+	FROM seasons s LEFT JOIN matches m ON m.season = s.name
+	GROUP BY s.id
+) ordered
+WHERE ordered.id = seasons.id;--> statement-breakpoint
+SELECT setval('seasons_sequence_seq', count(*) + 1, false) FROM seasons;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_current_season_and_one_draft" ON "seasons" ("state") WHERE state <> 'closed';--> statement-breakpoint
-ALTER TABLE "fantasy_locks" ADD CONSTRAINT "fantasy_locks_season_seasons_name_fk" FOREIGN KEY ("season") REFERENCES "seasons"("name") ON UPDATE cascade;--> statement-breakpoint
-ALTER TABLE "fantasy_teams" ADD CONSTRAINT "fantasy_teams_season_seasons_name_fk" FOREIGN KEY ("season") REFERENCES "seasons"("name") ON UPDATE cascade;--> statement-breakpoint
 
--- 3. The old columns go.
+UPDATE matches SET
+	season_id = s.id,
+	called_off = CASE WHEN status = 'scheduled' AND NOT s.is_current
+		THEN '{"kind": "cancelled", "reason": "The season ended"}'::jsonb END
+FROM seasons s WHERE s.name = matches.season;--> statement-breakpoint
+
+-- Every club is in the current season. A closed one has those with a match in it.
+INSERT INTO season_clubs (season_id, club_id, name, short_name, crest_url, kit)
+SELECT s.id, c.id, c.name, c.short_name, c.crest_url, c.kit
+FROM seasons s, clubs c
+WHERE s.is_current OR (s.id, c.id) IN (SELECT season_id, unnest(ARRAY[home_id, away_id]) FROM matches);--> statement-breakpoint
+
+UPDATE members SET is_admin = true WHERE role = 'admin';--> statement-breakpoint
+
+-- 3. Match players, from lineups, swaps and events.
+
+-- A transfer could leave one player on both sides of a match. They played for the club for which they came on,
+-- scored, assisted or were booked, or else for the one that named them last.
+INSERT INTO match_players (match_id, member_id, club_id, position, place, slot)
+SELECT DISTINCT ON (match_id, member_id)
+	-- An admin with no club may have no position left, and was scored as a midfielder.
+	match_id, member_id, side_id, coalesce(members.position, 'MID'), place, slot
+FROM (
+	SELECT match_id, member_id, club_id AS side_id, submitted_at, 'starter' AS place, number - 1 AS slot
+	FROM lineups, unnest(starters) WITH ORDINALITY AS listed (member_id, number)
+	UNION ALL
+	SELECT match_id, member_id, club_id, submitted_at, 'bench', number - 1
+	FROM lineups, unnest(bench) WITH ORDINALITY AS listed (member_id, number)
+) picked
+FULL JOIN (
+	SELECT l.match_id, s.on_id AS member_id, l.club_id AS side_id
+	FROM substitutions s JOIN lineups l ON l.id = s.lineup_id WHERE s.undone_at IS NULL
+	UNION
+	SELECT match_id, assist_id, club_id FROM match_events WHERE deleted_at IS NULL
+	UNION
+	-- An own goal is stored under the club that gained by it.
+	SELECT e.match_id, e.player_id,
+		CASE WHEN e.type <> 'own_goal' THEN e.club_id WHEN e.club_id = m.home_id THEN m.away_id ELSE m.home_id END
+	FROM match_events e JOIN matches m ON m.id = e.match_id WHERE e.deleted_at IS NULL
+) took_part USING (match_id, member_id, side_id)
+JOIN members ON members.id = member_id
+ORDER BY match_id, member_id, took_part.side_id IS NULL, submitted_at DESC NULLS LAST, side_id;--> statement-breakpoint
+
+-- The planner knows nothing of rows and columns that this transaction has filled.
+ANALYZE seasons, season_clubs, members, matches, lineups, match_players;--> statement-breakpoint
+
+-- 4. The rules that each match kicked off under.
+
+CREATE TEMPORARY TABLE played_lineups ON COMMIT DROP AS
+SELECT m.season_id, l.match_id, l.starters, l.submitted_at,
+	count(*) FILTER (WHERE p.gender = 'F') AS women,
+	count(*) FILTER (WHERE p.gender IS NULL) AS without_gender
+FROM lineups l
+JOIN matches m ON m.id = l.match_id AND m.actual_kickoff IS NOT NULL
+CROSS JOIN unnest(l.starters) AS starter (id)
+JOIN members p ON p.id = starter.id
+GROUP BY m.season_id, l.id;--> statement-breakpoint
+
+-- The season's rules may have changed since, but a lineup shows what was allowed when it was submitted.
+UPDATE matches SET pitch_rules = jsonb_build_object(
+	'startersCount', coalesce(shown.starters, s.starters_count),
+	'minWomenOnPitch', least(shown.women, s.min_women_on_pitch)
+)
+FROM seasons s, (
+	SELECT m.id,
+		(array_agg(cardinality(l.starters) ORDER BY l.submitted_at > m.actual_kickoff, l.submitted_at DESC))[1] AS starters,
+		min(l.women + l.without_gender) AS women
+	FROM matches m LEFT JOIN played_lineups l ON l.match_id = m.id
+	WHERE m.actual_kickoff IS NOT NULL
+	GROUP BY m.id
+) shown
+WHERE shown.id = matches.id AND s.id = matches.season_id;--> statement-breakpoint
+
+-- 5. Registrations.
+
+-- An admin with no club may have no gender left either. The only sign is a lineup that is short of women without them.
+UPDATE members SET gender = CASE WHEN EXISTS (
+	SELECT FROM played_lineups l JOIN seasons s ON s.id = l.season_id
+	WHERE members.id = ANY (l.starters) AND l.women < least(
+		s.min_women_on_pitch,
+		(SELECT min(women) FROM played_lineups WHERE season_id = s.id AND without_gender = 0)
+	)
+) THEN 'F' ELSE 'M' END
+WHERE gender IS NULL;--> statement-breakpoint
+
+-- Each row says that a member was at a club until a time. No transfer's date was stored, so a player stays at a club
+-- until their last kick-off for it, which is also how fantasy prices were counted.
+CREATE TEMPORARY TABLE stays ON COMMIT DROP AS
+SELECT m.season_id, p.member_id, p.club_id, m.actual_kickoff + interval '1 ms' AS until
+FROM match_players p JOIN matches m ON m.id = p.match_id
+WHERE m.actual_kickoff IS NOT NULL;--> statement-breakpoint
+
+-- Someone who never played in a season was still in a squad if a captain listed them, or if they were in the fantasy
+-- game. The game names no club, so today's is taken.
+INSERT INTO stays
+SELECT DISTINCT ON (season_id, member_id) season_id, member_id, club_id, '-infinity'
+FROM (
+	SELECT m.season_id, listed.member_id, listed.club_id, listed.at
+	FROM (
+		SELECT match_id, member_id, club_id, updated_at AS at FROM availability
+		UNION ALL SELECT match_id, member_id, club_id, at FROM check_ins
+		UNION ALL SELECT match_id, unnest(starters || bench), club_id, submitted_at FROM lineups
+	) listed JOIN matches m ON m.id = listed.match_id
+	UNION
+	SELECT s.id, p.id, p.club_id, NULL
+	FROM (
+		SELECT id AS team_id, owner_id AS member_id FROM fantasy_teams
+		UNION ALL SELECT team_id, unnest(players) FROM fantasy_squads
+		UNION ALL SELECT team_id, out_id FROM fantasy_transfers
+	) in_game
+	JOIN fantasy_teams t ON t.id = in_game.team_id
+	JOIN seasons s ON s.name = t.season
+	JOIN members p ON p.id = in_game.member_id
+) known
+JOIN season_clubs USING (season_id, club_id)
+WHERE NOT EXISTS (SELECT FROM stays WHERE season_id = known.season_id AND member_id = known.member_id)
+ORDER BY season_id, member_id, at DESC NULLS LAST;--> statement-breakpoint
+
+-- An approved member is still at today's club. One who has lost approval stayed through the last signed match, so
+-- their price is unchanged.
+INSERT INTO stays
+SELECT s.id, p.id, p.club_id, CASE WHEN p.status = 'approved' THEN 'infinity' ELSE
+	greatest(seen.until, (SELECT max(actual_kickoff) FROM matches WHERE season_id = s.id AND status = 'signed'))
+		+ interval '1 ms' END
+FROM members p
+JOIN seasons s ON s.is_current
+LEFT JOIN (SELECT season_id, member_id, max(until) AS until FROM stays GROUP BY season_id, member_id) seen
+	ON seen.season_id = s.id AND seen.member_id = p.id
+WHERE p.club_id IS NOT NULL AND (p.status = 'approved' OR seen.until IS NOT NULL);--> statement-breakpoint
+
+-- A run of stays at one club is one registration. The first starts before the season's first match, and the last
+-- of a closed season stood when it closed. Only today's captains are known.
+INSERT INTO registrations (season_id, member_id, club_id, started_at, ended_at, position, role, gender)
+SELECT stay.season_id, stay.member_id, stay.club_id,
+	greatest(lag(stay.until) OVER (PARTITION BY stay.season_id, stay.member_id ORDER BY stay.until, stay.club_id), s.began_at),
+	CASE WHEN stay.until < 'infinity' AND (s.is_current OR stay.next_club_id IS NOT NULL)
+		THEN greatest(stay.until, s.began_at) END,
+	coalesce(p.position, 'MID'),
+	CASE WHEN stay.until = 'infinity' AND p.role <> 'admin' THEN p.role ELSE 'member' END,
+	p.gender
+FROM (
+	SELECT *, lead(club_id) OVER (PARTITION BY season_id, member_id ORDER BY until, club_id) AS next_club_id FROM stays
+) stay
+JOIN members p ON p.id = stay.member_id
+JOIN (
+	SELECT s.id, s.is_current, least(now(), min(m.scheduled_kickoff), min(m.actual_kickoff)) - interval '1 day' AS began_at
+	FROM seasons s LEFT JOIN matches m ON m.season_id = s.id
+	GROUP BY s.id
+) s ON s.id = stay.season_id
+WHERE stay.next_club_id IS DISTINCT FROM stay.club_id;--> statement-breakpoint
+
+-- A member who isn't approved has a registration that starts when they are.
+INSERT INTO registrations (season_id, member_id, club_id, position, role, gender)
+SELECT s.id, p.id, p.club_id, p.position, CASE WHEN p.role = 'admin' THEN 'member' ELSE p.role END, p.gender
+FROM members p JOIN seasons s ON s.is_current
+WHERE p.club_id IS NOT NULL AND p.status <> 'approved';--> statement-breakpoint
+
+UPDATE registrations SET starting_tenths = imported.tenths
+FROM starting_prices imported WHERE imported.member_id = registrations.member_id;--> statement-breakpoint
+
+-- Of a club's captains, the one who last signed a result stays captain. The others can do as much as vice-captains.
+UPDATE registrations SET role = 'vice'
+FROM (
+	SELECT r.id, row_number() OVER (PARTITION BY r.club_id ORDER BY max(s.at) DESC NULLS LAST, p.member_no) AS place
+	FROM registrations r
+	JOIN members p ON p.id = r.member_id
+	LEFT JOIN signoffs s ON s.signed_by = r.member_id AND s.club_id = r.club_id
+	WHERE r.role = 'captain' AND r.started_at IS NOT NULL
+	GROUP BY r.id, p.id
+) captains
+WHERE captains.id = registrations.id AND captains.place > 1;--> statement-breakpoint
+CREATE UNIQUE INDEX "one_captain_per_club" ON "registrations" ("season_id","club_id") WHERE role = 'captain' and started_at is not null and ended_at is null;--> statement-breakpoint
+
+-- Those who have left a club leave its unplayed lineups. The others keep their slots, so the captains see the gap.
+DELETE FROM match_players p USING matches m
+WHERE m.id = p.match_id AND m.actual_kickoff IS NULL AND NOT EXISTS (
+	SELECT FROM registrations r
+	WHERE (r.season_id, r.member_id, r.club_id) = (m.season_id, p.member_id, p.club_id)
+		AND r.started_at IS NOT NULL AND r.ended_at IS NULL
+);--> statement-breakpoint
+
+-- Those who have lost approval give up their places at events to come.
+DELETE FROM rsvps USING members, events
+WHERE members.id = rsvps.member_id AND members.status <> 'approved'
+	AND events.id = rsvps.event_id AND events.starts_at > now();--> statement-breakpoint
+
+-- 6. Fantasy.
+
+UPDATE fantasy_teams SET season_id = s.id FROM seasons s WHERE s.name = fantasy_teams.season;--> statement-breakpoint
+
+-- Transfers were free in a team's first week and under a Wildcard or Free Hit. Otherwise a week had one free.
+UPDATE fantasy_transfers t SET cost = CASE
+	WHEN week = (SELECT min(week) FROM fantasy_squads WHERE team_id = t.team_id) THEN 0
+	WHEN week IN (SELECT week FROM fantasy_squads WHERE team_id = t.team_id AND chip IN ('wildcard', 'free_hit')) THEN 0
+	WHEN ordinal = (SELECT min(ordinal) FROM fantasy_transfers WHERE team_id = t.team_id AND week = t.week) THEN 0
+	ELSE 4 END;--> statement-breakpoint
+
+INSERT INTO fantasy_weeks (season_id, week, deadline, is_final)
+SELECT s.id, l.week, l.at, true FROM fantasy_locks l JOIN seasons s ON s.name = l.season;--> statement-breakpoint
+
+-- What a manager did for a week that was then postponed whole counted in the next week to lock.
+CREATE TEMPORARY TABLE postponed ON COMMIT DROP AS
+SELECT q.team_id, q.week, min(w.week) AS counted_in
+FROM fantasy_squads q
+JOIN fantasy_teams t ON t.id = q.team_id
+JOIN fantasy_weeks w ON w.season_id = t.season_id AND w.week >= q.week
+GROUP BY q.team_id, q.week
+HAVING min(w.week) > q.week;--> statement-breakpoint
+UPDATE fantasy_transfers t SET week = p.counted_in
+FROM postponed p WHERE (p.team_id, p.week) = (t.team_id, t.week);--> statement-breakpoint
+UPDATE fantasy_squads q SET week = p.counted_in
+FROM postponed p WHERE (p.team_id, p.week) = (q.team_id, q.week) AND NOT EXISTS (
+	SELECT FROM fantasy_squads later WHERE later.team_id = q.team_id AND later.week BETWEEN q.week + 1 AND p.counted_in
+);--> statement-breakpoint
+
+-- Later deadlines were read off the programme. The server works the current season's out again when it starts.
+INSERT INTO fantasy_weeks (season_id, week, deadline, is_final)
+SELECT season_id, week, deadline, NOT is_current
+FROM (
+	SELECT m.season_id, m.week, s.is_current, min(kickoff) AS deadline,
+		min(min(kickoff)) OVER (PARTITION BY m.season_id ORDER BY m.week DESC) AS earliest_from_here
+	FROM matches m
+	JOIN seasons s ON s.id = m.season_id
+	CROSS JOIN least(m.scheduled_kickoff, m.actual_kickoff) AS kickoff
+	WHERE (s.is_current OR m.actual_kickoff IS NOT NULL) AND NOT EXISTS (
+		SELECT FROM fantasy_weeks w WHERE w.season_id = m.season_id AND (w.week >= m.week OR w.deadline >= kickoff)
+	)
+	GROUP BY m.season_id, m.week, s.is_current
+) coming
+WHERE deadline = earliest_from_here;--> statement-breakpoint
+
+-- 7. The old columns go.
 
 ALTER TABLE "seasons" DROP COLUMN "is_current";--> statement-breakpoint
 ALTER TABLE "clubs"
@@ -115,6 +369,13 @@ ALTER TABLE "matches"
 	ADD CONSTRAINT "away_club" FOREIGN KEY ("season_id","away_id") REFERENCES "season_clubs";--> statement-breakpoint
 CREATE INDEX "matches_of_week" ON "matches" ("season_id","week");--> statement-breakpoint
 CREATE INDEX "matches_by_kickoff" ON "matches" ("actual_kickoff");--> statement-breakpoint
+ALTER TABLE "fantasy_teams" DROP COLUMN "season";--> statement-breakpoint
+ALTER TABLE "fantasy_teams"
+	ALTER COLUMN "season_id" SET NOT NULL,
+	ADD CONSTRAINT "fantasy_teams_season_id_seasons_id_fk" FOREIGN KEY ("season_id") REFERENCES "seasons",
+	ADD CONSTRAINT "one_team_per_season" UNIQUE("season_id","owner_id");--> statement-breakpoint
+ALTER TABLE "fantasy_transfers" ALTER COLUMN "cost" SET NOT NULL;--> statement-breakpoint
+DROP TABLE "fantasy_locks", "starting_prices";--> statement-breakpoint
 
 -- A match can now be deleted, and takes its lineups and events with it.
 ALTER TABLE "lineups"
