@@ -1,7 +1,14 @@
 import type { Api } from '@floodlit/client/http';
 import { clubRoutes } from '@floodlit/league/clubs';
-import { deskRoutes, type StatusChange } from '@floodlit/league/desk';
-import { involves, isInPlay, matchRoutes, type Arena, type Match } from '@floodlit/league/matches';
+import { deskRoutes, findClashes, type StatusChange } from '@floodlit/league/desk';
+import {
+  involves,
+  isInPlay,
+  isToBePlayed,
+  matchRoutes,
+  type Arena,
+  type Match,
+} from '@floodlit/league/matches';
 
 /** An arena's earliest fixture whose clubs are not busy in the other arena. */
 export async function nextFixture(admin: Api, arena: Arena) {
@@ -9,8 +16,7 @@ export async function nextFixture(admin: Api, arena: Arena) {
   const elsewhere = matches.filter((match) => isInPlay(match) && match.arena !== arena);
   const isFree = (clubId: string) => !elsewhere.some((match) => involves(match, clubId));
   return matches.find(
-    (match) =>
-      match.arena === arena && match.status === 'scheduled' && isFree(match.homeId) && isFree(match.awayId),
+    (match) => match.arena === arena && isToBePlayed(match) && isFree(match.homeId) && isFree(match.awayId),
   );
 }
 
@@ -21,13 +27,15 @@ export const blowWhistle = (admin: Api, match: Match, status: StatusChange['stat
     body: { status, from: match.status, at: at?.toISOString() },
   });
 
-/** Moves a fixture to `at` and kicks it off then, so that the programme tells when it was played. */
-export async function bringForward(admin: Api, { id }: Match, at: Date) {
-  const moved = await admin.call(deskRoutes.move, {
-    params: { id },
-    body: { scheduledKickoff: at.toISOString() },
-  });
-  return blowWhistle(admin, moved, 'live', at);
+/** Kicks a fixture off at `at`. It is first moved there, unless it would clash with another that is still to come. */
+export async function bringForward(admin: Api, fixture: Match, at: Date) {
+  const { id } = fixture;
+  const body = { scheduledKickoff: at.toISOString() };
+  const { matches } = await admin.call(matchRoutes.list, { query: {} });
+  const planned = matches.map((match) => (match.id === id ? { ...match, ...body } : match));
+  if (findClashes(planned, new Set([id])).length === 0)
+    await admin.call(deskRoutes.move, { params: { id }, body });
+  return blowWhistle(admin, fixture, 'live', at);
 }
 
 export const squadOf = async (admin: Api, id: string) =>

@@ -1,7 +1,8 @@
 import type { Club, Kit } from '@floodlit/league/clubs';
+import { memoize } from 'es-toolkit';
 import { sampleId } from './chance';
 
-export const sampleClubId = (shortName: string) => sampleId('club', shortName);
+export const sampleClubId = memoize((shortName: string) => sampleId('club', shortName));
 
 const club = (
   name: string,
@@ -15,6 +16,7 @@ const club = (
   shortName,
   crestUrl: null,
   kit: { primary, secondary, pattern },
+  withdrawal: null,
 });
 
 /** Strongest first. */
@@ -36,3 +38,6 @@ export const SAMPLE_CLUBS: Club[] = [
   club('Saltmarsh', 'SAL', 'sash', '#5FE0C0', '#123B38'),
   club('Orchard End', 'ORC', 'halves', '#C8501E', '#FCEBCB'),
 ];
+
+/** It played in the past seasons only. */
+export const FORMER_CLUB: Club = club('Tannery Row', 'TAN', 'stripes', '#8A5A2B', '#F3E6D0');

@@ -4,14 +4,16 @@ import { addHours } from 'date-fns/addHours';
 import { addWeeks } from 'date-fns/addWeeks';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { set } from 'date-fns/set';
-import { range } from 'es-toolkit';
-import { sampleId } from './chance';
+import { mapValues, range } from 'es-toolkit';
 import { sampleClubId } from './clubs';
 
-export type SampleMatch = Omit<Match, 'rev'>;
+export type SampleMatch = Omit<Match, 'rev'> & { seasonId: string };
 
 interface Programme {
   season: string;
+  seasonId: string;
+  /** An even number of clubs, by short name. The first stays put and the others move round a seat each week. */
+  seating: string[];
   weeks: number;
   thisWeek: number;
   timeZone: string;
@@ -19,17 +21,16 @@ interface Programme {
   kickedOffAt: Record<Arena, Date>;
   /** How many matches each arena has finished today. */
   finishedToday: number;
+  matchIdOf: (week: number, pair: number) => string;
 }
 
-// The circle method: one club stays put and the others move round a seat each week.
-const HUB = sampleClubId('GAS');
-const CIRCLE = 'ORC COP DUN LAR ASH JUN BRK HIG IRO MAR SAL ELM FER NOR KIL'.split(' ').map(sampleClubId);
 /** This week's pairs from the two in play onward, Arena A and B in turn. */
 const RUNNING_ORDER = [3, 1, 2, 4, 5, 6, 0, 7];
 const FIRST_KICKOFF = { A: { hours: 18, minutes: 0 }, B: { hours: 18, minutes: 15 } };
 
 const UNPLAYED = {
   status: 'scheduled',
+  calledOff: null,
   actualKickoff: null,
   halftimeAt: null,
   resumedAt: null,
@@ -47,37 +48,45 @@ function around<Item>(items: readonly Item[], steps: number) {
   return item;
 }
 
-function sidesOf(pair: number, week: number, thisWeek: number): Sides {
-  const legOf = (ofWeek: number) => Math.floor((ofWeek - 1) / CIRCLE.length);
+function sidesOf(pair: number, week: number, { seating, thisWeek }: Programme): Sides {
+  const circle = seating.slice(1);
+  const legOf = (ofWeek: number) => Math.floor((ofWeek - 1) / circle.length);
   const legsOn = legOf(week) - legOf(thisWeek);
-  const turn = week - thisWeek - legsOn * CIRCLE.length;
-  const one = around(CIRCLE, turn + pair);
-  const other = pair === 0 ? HUB : around(CIRCLE, turn - pair);
+  const turn = week - thisWeek - legsOn * circle.length;
+  const one = sampleClubId(around(circle, turn + pair));
+  const other = sampleClubId(pair === 0 ? around(seating, 0) : around(circle, turn - pair));
   const isReversed = ((pair === 0 ? turn : pair + 1) + legsOn) % 2 !== 0;
   return isReversed ? { homeId: other, awayId: one } : { homeId: one, awayId: other };
 }
 
+/** Each arena's usual first kick-off on this day. */
+export const eveningOf = (day: Date, timeZone: string) =>
+  mapValues(
+    FIRST_KICKOFF,
+    (time) => new Date(+set(new TZDate(day, timeZone), { ...time, seconds: 0, milliseconds: 0 })),
+  );
+
 /** Today's matches follow the ones in play by the hour, whatever the time. Other weeks' are in the evening. */
-function firstKickoff(week: number, arena: Arena, programme: Programme) {
-  const { thisWeek, timeZone, kickedOffAt, finishedToday } = programme;
+function firstKickoffs(week: number, { thisWeek, timeZone, kickedOffAt, finishedToday }: Programme) {
   const due = (at: Date) => roundToNearestMinutes(at, { nearestTo: 5, roundingMethod: 'floor' });
-  if (week === thisWeek) return addHours(due(kickedOffAt[arena]), -finishedToday).getTime();
-  const day = addWeeks(new TZDate(due(kickedOffAt.A), timeZone), week - thisWeek);
-  return set(day, FIRST_KICKOFF[arena]).getTime();
+  if (week === thisWeek) return mapValues(kickedOffAt, (at) => addHours(due(at), -finishedToday));
+  return eveningOf(addWeeks(new TZDate(due(kickedOffAt.A), timeZone), week - thisWeek), timeZone);
 }
 
 function drawWeek(week: number, programme: Programme) {
-  const { season, thisWeek, finishedToday } = programme;
-  const opensAt = { A: firstKickoff(week, 'A', programme), B: firstKickoff(week, 'B', programme) };
-  return RUNNING_ORDER.map((_, place): SampleMatch => {
+  const { season, seasonId, seating, thisWeek, finishedToday, matchIdOf } = programme;
+  const pairs = RUNNING_ORDER.filter((pair) => pair < seating.length / 2);
+  const opensAt = firstKickoffs(week, programme);
+  return pairs.map((_, place): SampleMatch => {
     // Three places on each week, so that clubs share the arenas and the late kick-offs.
-    const pair = around(RUNNING_ORDER, place + 3 * (week - thisWeek) - 2 * finishedToday);
+    const pair = around(pairs, place + 3 * (week - thisWeek) - 2 * finishedToday);
     const arena = place % 2 === 0 ? 'A' : 'B';
     return {
       ...UNPLAYED,
-      ...sidesOf(pair, week, thisWeek),
-      id: sampleId('match', week, pair),
+      ...sidesOf(pair, week, programme),
+      id: matchIdOf(week, pair),
       season,
+      seasonId,
       week,
       arena,
       scheduledKickoff: addHours(opensAt[arena], Math.floor(place / 2)).toISOString(),
@@ -85,6 +94,6 @@ function drawWeek(week: number, programme: Programme) {
   });
 }
 
-/** A season in which each club meets each other once every 15 weeks, with nothing played yet. */
+/** A round robin by the circle method, repeated for as many weeks as there are, with nothing played yet. */
 export const drawFixtures = (programme: Programme) =>
   range(1, programme.weeks + 1).flatMap((week) => drawWeek(week, programme));

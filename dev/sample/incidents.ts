@@ -1,7 +1,7 @@
 import type { Player } from '@floodlit/league/accounts';
 import { opponentOf, sendingsOff, type MatchEvent, type Sides } from '@floodlit/league/matches';
 import type { Chance } from './chance';
-import { SAMPLE_CLUBS } from './clubs';
+import { FORMER_CLUB, SAMPLE_CLUBS } from './clubs';
 
 type Incident = Pick<MatchEvent, 'type' | 'clubId' | 'playerId' | 'assistId'>;
 
@@ -15,7 +15,8 @@ const SCORING = { GK: 0, DEF: 1, MID: 3, FWD: 8 };
 const ASSISTING = { GK: 1, DEF: 3, MID: 8, FWD: 5 };
 const FOULING = { GK: 1, DEF: 6, MID: 4, FWD: 2 };
 
-const strengthOf = (clubId: string) => 24 - SAMPLE_CLUBS.findIndex(({ id }) => id === clubId);
+const STRONGEST_FIRST = [...SAMPLE_CLUBS, FORMER_CLUB].map(({ id }) => id);
+const strengthOf = (clubId: string) => 24 - STRONGEST_FIRST.indexOf(clubId);
 
 function stillPlaying({ players, events }: Play) {
   const sentOff = sendingsOff(events);

@@ -1,15 +1,18 @@
+import type { Member } from '@floodlit/league/accounts';
 import { isInPlay, type Arena } from '@floodlit/league/matches';
 import { subMinutes } from 'date-fns/subMinutes';
-import { subMonths } from 'date-fns/subMonths';
 import { mapValues } from 'es-toolkit';
 import logins from '../logins.json' with { type: 'json' };
+import { sampleId } from './chance';
 import { SAMPLE_CLUBS } from './clubs';
 import { drawFixtures, type SampleMatch } from './fixtures';
 import { inventMembers } from './members';
-import { playFixture } from './results';
+import { inventMoves } from './moves';
+import { inventPastSeasons } from './past';
+import { leaveUnplayed, playFixture, recordsOf } from './results';
+import { FULL_SEASON, seasonNameAt, theOne, type SampleSeason } from './season';
 
 export const SAMPLE_TIME_ZONE = 'Europe/London';
-const SEASON_WEEKS = 30;
 
 /** How far today's programme has come. */
 const TODAY = {
@@ -27,43 +30,44 @@ export interface LeagueOptions {
   scale?: number;
   /** The weeks already played and signed. The next one is today's. */
   playedWeeks?: number;
+  /** This many closed seasons of full size, in place of the one short one. */
+  fullSeasons?: number;
   timeZone?: string;
   now?: Date;
 }
 
-function seasonAt(now: Date) {
-  const year = subMonths(now, 6).getUTCFullYear();
-  return `${year}/${String(year + 1).slice(2)}`;
-}
+const asFormer = (member: Member, season: string): Member => ({
+  ...member,
+  season,
+  clubId: null,
+  formerClubId: member.clubId,
+  role: 'member',
+});
 
-function theOne<Row>(rows: Row[], isWanted: (row: Row) => boolean, what: string) {
-  const row = rows.find(isWanted);
-  if (!row) throw new Error(`The sample league has no ${what}.`);
-  return row;
-}
-
-/** The sample league as rows. Only its dates differ from one run to the next. */
+/** The sample league as rows: the current season's at the top, and the others in `past`. Only its dates differ from one run to the next. */
 export function inventLeague(options: LeagueOptions = {}) {
   const {
     mode = 'still',
     scale = 1,
     playedWeeks = 7,
+    fullSeasons,
     timeZone = SAMPLE_TIME_ZONE,
     now = new Date(),
   } = options;
   const { finishedToday, minutesPlayed, streams } = TODAY[mode];
-  const season = seasonAt(now);
+  const season = seasonNameAt(now);
   const thisWeek = playedWeeks + 1;
   const kickedOffAt = mapValues(minutesPlayed, (minutes) => subMinutes(now, minutes));
-  const { players, others } = inventMembers(season, scale);
+  const people = inventMembers(season, scale);
+  const { players } = people;
 
   function playUntilNow(fixture: SampleMatch) {
     const { week, arena, scheduledKickoff } = fixture;
     const due = new Date(scheduledKickoff);
-    if (due > now) return { match: fixture, lineups: [], events: [] };
+    if (due > now) return leaveUnplayed(fixture);
     if (due < subMinutes(now, 60)) {
       const status = week === thisWeek && arena === 'B' ? 'fulltime' : 'signed';
-      return playFixture(fixture, players, { status, kickedOffAt: due });
+      return playFixture(fixture, moves.squadsIn(week), { status, kickedOffAt: due });
     }
     return playFixture({ ...fixture, streamUrl: streams[arena] }, players, {
       status: 'live',
@@ -72,31 +76,50 @@ export function inventLeague(options: LeagueOptions = {}) {
     });
   }
 
-  const weeks = SEASON_WEEKS * scale;
-  const played = drawFixtures({ season, weeks, thisWeek, timeZone, kickedOffAt, finishedToday }).map(
-    playUntilNow,
-  );
-  const matches = played.map(({ match }) => match);
-  const members = [...players, ...others];
+  const seasonId = sampleId('season', 0);
+  const fixtures = drawFixtures({
+    ...{ season, seasonId, thisWeek, timeZone, kickedOffAt, finishedToday },
+    seating: FULL_SEASON.seating,
+    weeks: FULL_SEASON.weeks * scale,
+    matchIdOf: (week, pair) => sampleId('match', week, pair),
+  });
+  const moves = inventMoves(people, seasonId, fixtures, playedWeeks);
+  const current: SampleSeason = {
+    ...{ seasonId, season, thisWeek, players },
+    ...recordsOf(fixtures.map(playUntilNow)),
+    closedAt: null,
+    clubs: SAMPLE_CLUBS,
+    registrations: moves.registrations,
+    adjustments: [],
+  };
+  const past = inventPastSeasons(people, moves.squadsIn(0), { now, timeZone, fullSeasons });
+
+  const members = [
+    ...players,
+    people.admin,
+    ...people.applicants,
+    asFormer(people.leaver, season),
+    ...past.slice(-1).flatMap((last) => people.formerSquad.map((player) => asFormer(player, last.season))),
+  ];
   const liveIn = (arena: Arena) =>
-    theOne(matches, (match) => match.arena === arena && isInPlay(match), `week ${thisWeek}`);
+    theOne(current.matches, (match) => match.arena === arena && isInPlay(match), `week ${thisWeek}`);
 
   return {
+    ...current,
     now,
     timeZone,
     scale,
-    season,
-    thisWeek,
-    clubs: SAMPLE_CLUBS,
+    /** The closed seasons, oldest first. */
+    past,
     members,
-    /** The approved members of clubs. */
-    players,
-    matches,
-    lineups: played.flatMap(({ lineups }) => lineups),
-    events: played.flatMap(({ events }) => events),
+    leaver: people.leaver,
+    transfer: moves.transfer,
     live: { A: liveIn('A'), B: liveIn('B') },
     accounts: mapValues(logins, ({ email }) => theOne(members, (member) => member.email === email, email)),
   };
 }
 
 export type SampleLeague = ReturnType<typeof inventLeague>;
+
+/** Oldest first. */
+export const seasonsOf = (league: SampleLeague): SampleSeason[] => [...league.past, league];

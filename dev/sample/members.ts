@@ -1,9 +1,9 @@
-import type { Member, Player, Role } from '@floodlit/league/accounts';
+import type { ClubRole, Member, Player } from '@floodlit/league/accounts';
 import type { Club } from '@floodlit/league/clubs';
 import { deburr, range } from 'es-toolkit';
 import logins from '../logins.json' with { type: 'json' };
 import { createChance, sampleId } from './chance';
-import { SAMPLE_CLUBS, sampleClubId } from './clubs';
+import { FORMER_CLUB, SAMPLE_CLUBS, sampleClubId } from './clubs';
 import { FAMILY_NAMES, GIVEN_NAMES } from './names';
 
 type Place = [Player['position'], Player['gender']];
@@ -18,7 +18,7 @@ const SQUAD_PLACES: Place[] = [
 ];
 
 /** The roles of a squad's first players. */
-const LEADERS: Role[] = ['captain', 'vice'];
+const LEADERS: ClubRole[] = ['captain', 'vice'];
 
 /** The players who head each squad. The rest get their names by chance. */
 const REGULARS: Record<string, Person[]> = {
@@ -52,7 +52,9 @@ const REGULARS: Record<string, Person[]> = {
 const emailOf = (name: string) =>
   `${deburr(name).toLowerCase().replaceAll("'", '').replaceAll(' ', '.')}@example.com`;
 
-/** Every account: the approved `players`, each club's captain and vice first, and the `others`. */
+export type SamplePlayer = Member & Player & { role: ClubRole };
+
+/** Everyone, as they are or last were. Each squad has its captain and vice first. */
 export function inventMembers(season: string, scale: number) {
   const chance = createChance('members');
   const takenNames = new Set<string>();
@@ -76,9 +78,15 @@ export function inventMembers(season: string, scale: number) {
     photoUrl: null,
     memberNo: `FL-${season.slice(2, 4)}-${String(++lastNumber).padStart(4, '0')}`,
     season,
+    formerClubId: null,
+    grants: { admin: false, scorer: false },
   });
 
-  const player = ([position, gender, name]: Person, clubId: string, role: Role = 'member') => ({
+  const player = (
+    [position, gender, name]: Person,
+    clubId: string,
+    role: ClubRole = 'member',
+  ): SamplePlayer => ({
     ...account(name),
     position,
     gender,
@@ -97,11 +105,19 @@ export function inventMembers(season: string, scale: number) {
   }
 
   const players = SAMPLE_CLUBS.flatMap(squadOf);
-  const noClub = { clubId: null, gender: null, position: null };
-  const others: Member[] = [
-    { ...account('Morgan Hale'), ...noClub, role: 'admin', email: logins.admin.email },
+  const admin: Member = {
+    ...account('Morgan Hale'),
+    ...{ clubId: null, gender: null, position: null },
+    role: 'admin',
+    email: logins.admin.email,
+    grants: { admin: true, scorer: false },
+  };
+  const applicants: SamplePlayer[] = [
     { ...player(['MID', 'F', 'Pia Lindqvist'], sampleClubId('LAR')), status: 'pending' },
     { ...player(['FWD', 'M', 'Rex Calloway'], sampleClubId('FER')), status: 'rejected' },
   ];
-  return { players, others };
+  const leaver = player(['FWD', 'M', 'Victor Lindo'], sampleClubId('SAL'));
+  return { players, admin, applicants, leaver, formerSquad: squadOf(FORMER_CLUB) };
 }
+
+export type People = ReturnType<typeof inventMembers>;

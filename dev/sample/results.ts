@@ -17,7 +17,7 @@ interface Progress {
   minutesPlayed?: number;
 }
 
-/** Plays a fixture as far as `progress` says, and gives the match, both lineups and the events. */
+/** Plays a fixture as far as `progress` says, and gives the match, both lineups, their players and the events. */
 export function playFixture(fixture: SampleMatch, everyone: Player[], progress: Progress) {
   const { id: matchId, homeId, awayId, periodMinutes } = fixture;
   const { status, kickedOffAt, minutesPlayed = 2 * periodMinutes } = progress;
@@ -37,6 +37,11 @@ export function playFixture(fixture: SampleMatch, everyone: Player[], progress: 
     bench: bench.map(({ id }) => id),
     submittedAt: after(-chance.between(20, 240)),
   }));
+  const matchPlayers = sides.flatMap(({ clubId, starters, bench }) => {
+    const named = (place: 'starter' | 'bench', players: Player[]) =>
+      players.map(({ id, position }, slot) => ({ matchId, memberId: id, clubId, position, place, slot }));
+    return [...named('starter', starters), ...named('bench', bench)];
+  });
 
   const events: Omit<MatchEvent, 'playerName' | 'assistName'>[] = [];
   const play = { homeId, awayId, events, players: sides.flatMap(({ starters }) => starters) };
@@ -63,5 +68,21 @@ export function playFixture(fixture: SampleMatch, everyone: Player[], progress: 
     resumedAt: isPastBreak ? after(periodMinutes + BREAK_MINUTES) : null,
     fulltimeAt: status === 'live' ? null : timeOf(minutesPlayed),
   };
-  return { match, lineups, events };
+  return { match, lineups, matchPlayers, events };
 }
+
+type Played = ReturnType<typeof playFixture>;
+
+export const leaveUnplayed = (match: SampleMatch): Played => ({
+  match,
+  lineups: [],
+  matchPlayers: [],
+  events: [],
+});
+
+export const recordsOf = (played: Played[]) => ({
+  matches: played.map(({ match }) => match),
+  lineups: played.flatMap(({ lineups }) => lineups),
+  matchPlayers: played.flatMap(({ matchPlayers }) => matchPlayers),
+  events: played.flatMap(({ events }) => events),
+});

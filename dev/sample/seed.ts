@@ -5,7 +5,8 @@ import { sql } from 'drizzle-orm';
 import { modulesIn } from '../discover';
 import { fromRoot } from '../paths';
 import { insertMembers } from './insert';
-import { inventLeague, type LeagueOptions, type SampleLeague } from './league';
+import { inventLeague, seasonsOf, type LeagueOptions, type SampleLeague } from './league';
+import type { SampleSeason } from './season';
 
 /** Each file in `seeds/` stores one feature's sample data. They run in the order of their names. */
 const SEEDS = modulesIn<(db: Database, league: SampleLeague) => Promise<void>>(fromRoot('dev/sample/seeds'));
@@ -14,6 +15,9 @@ export interface SeedOptions extends Omit<LeagueOptions, 'mode'> {
   /** `empty` stores nothing of the league but its season and the admin's account. */
   mode?: LeagueOptions['mode'] | 'empty';
 }
+
+const seasonRow = ({ seasonId, season, closedAt }: SampleSeason) =>
+  ({ id: seasonId, name: season, state: closedAt ? 'closed' : 'current', amendedAt: closedAt }) as const;
 
 /** Stores the sample league in a migrated database, unless that already has members, and gives its rows. */
 export async function seedLeague(database: Database, { mode, ...options }: SeedOptions = {}) {
@@ -24,7 +28,7 @@ export async function seedLeague(database: Database, { mode, ...options }: SeedO
     await db.execute(sql`set local idle_in_transaction_session_timeout = 0`);
     // A server that has run on this database has made a season of its own.
     await db.delete(seasons);
-    await db.insert(seasons).values({ name: league.season });
+    await db.insert(seasons).values((mode === 'empty' ? [league] : seasonsOf(league)).map(seasonRow));
     if (mode === 'empty') return insertMembers(db, [league.accounts.admin]);
     for (const { load } of SEEDS) {
       const seed = await load();

@@ -3,7 +3,7 @@ import { difference } from 'es-toolkit';
 import type { Chance } from './chance';
 
 const FORMATION = { GK: 1, DEF: 2, MID: 3, FWD: 1 };
-const WOMEN_STARTING = 2;
+export const PITCH_RULES = { startersCount: 7, minWomenOnPitch: 2 };
 const BENCH_OF_EACH_GENDER = 2;
 
 const ofGender = (players: Player[], gender: Player['gender']) =>
@@ -19,7 +19,7 @@ export function selectSide(squad: Player[], chance: Chance) {
     const starters = Object.entries(FORMATION).flatMap(([position, count]) =>
       byPreference.filter((player) => player.position === position).slice(0, count),
     );
-    if (ofGender(starters, 'F').length !== WOMEN_STARTING) continue;
+    if (ofGender(starters, 'F').length !== PITCH_RULES.minWomenOnPitch) continue;
     const rest = difference(byPreference, starters);
     const bench = (['M', 'F'] as const).flatMap((gender) =>
       ofGender(rest, gender).slice(0, BENCH_OF_EACH_GENDER),

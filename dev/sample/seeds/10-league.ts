@@ -1,14 +1,38 @@
-import { clubs } from '@floodlit/server/records/clubs/tables';
+import { insertMany } from '@floodlit/server/platform/database/bulk';
 import type { Database } from '@floodlit/server/platform/database/store';
-import { lineups } from '@floodlit/server/records/matches/lineupTables';
-import { matches, matchEvents } from '@floodlit/server/records/matches/tables';
-import { insertMembers, insertRows } from '../insert';
-import type { SampleLeague } from '../league';
+import { adjustments, clubs, seasonClubs } from '@floodlit/server/records/clubs/tables';
+import { lineups, matches, matchEvents, matchPlayers } from '@floodlit/server/records/matches/tables';
+import { registrations } from '@floodlit/server/records/members/tables';
+import { uniq } from 'es-toolkit';
+import { insertMembers } from '../insert';
+import { seasonsOf, type SampleLeague } from '../league';
+import type { SampleSeason } from '../season';
+import { PITCH_RULES } from '../selection';
+
+async function insertSeason(db: Database, sample: SampleSeason) {
+  const { seasonId } = sample;
+  const clubRows = sample.clubs.map(({ id, ...club }) => ({ ...club, seasonId, clubId: id }));
+  const matchRows = sample.matches.map(({ season, ...match }) => ({
+    ...match,
+    pitchRules: match.actualKickoff ? PITCH_RULES : null,
+  }));
+  const lineupRows = sample.lineups.map(({ starters, bench, ...lineup }) => lineup);
+  await insertMany(db, seasonClubs, clubRows);
+  await insertMany(db, adjustments, sample.adjustments);
+  await insertMany(db, registrations, sample.registrations);
+  await insertMany(db, matches, matchRows);
+  await insertMany(db, lineups, lineupRows);
+  await insertMany(db, matchPlayers, sample.matchPlayers);
+  await insertMany(db, matchEvents, sample.events);
+}
 
 export default async function seedClubsAndMatches(db: Database, league: SampleLeague) {
-  await insertRows(db, clubs, league.clubs);
+  const clubIds = uniq(seasonsOf(league).flatMap((season) => season.clubs.map(({ id }) => id)));
+  await insertMany(
+    db,
+    clubs,
+    clubIds.map((id) => ({ id })),
+  );
   await insertMembers(db, league.members);
-  await insertRows(db, matches, league.matches);
-  await insertRows(db, lineups, league.lineups);
-  await insertRows(db, matchEvents, league.events);
+  for (const season of seasonsOf(league)) await insertSeason(db, season);
 }

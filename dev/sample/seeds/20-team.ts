@@ -1,15 +1,18 @@
 import type { Player } from '@floodlit/league/accounts';
 import { involves } from '@floodlit/league/matches';
 import type { AvailabilityState } from '@floodlit/league/team';
+import { insertMany } from '@floodlit/server/platform/database/bulk';
 import type { Database } from '@floodlit/server/platform/database/store';
 import { availability, signoffs } from '@floodlit/server/features/team/tables';
 import { addMinutes } from 'date-fns/addMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
 import { createChance } from '../chance';
-import { insertRows } from '../insert';
-import type { SampleLeague } from '../league';
+import { seasonsOf, type SampleLeague } from '../league';
+import type { SampleSeason } from '../season';
 
 type Lineup = SampleLeague['lineups'][number];
+
+const NO_NOTE = { note: null, notedBy: null, notedAt: null };
 
 const ABSENCES: { state: AvailabilityState; notes: (string | null)[] }[] = [
   {
@@ -33,7 +36,7 @@ function availabilityBehind(
 ) {
   const chance = createChance(`availability ${matchId} ${clubId}`);
   const at = subMinutes(league.now, chance.between(300, 1_500)).toISOString();
-  const saved = { matchId, clubId, updatedBy: captain.id, updatedAt: at };
+  const saved = { matchId, clubId, updatedBy: captain.id, updatedAt: at, ...NO_NOTE };
   const named = [...starters, ...bench];
   const absent = league.players.filter((player) => player.clubId === clubId && !named.includes(player.id));
   return [
@@ -50,25 +53,12 @@ function availabilityBehind(
   ];
 }
 
-export default async function seedCaptainsWork(db: Database, league: SampleLeague) {
-  const { matches, lineups, live, accounts } = league;
-  const captains = league.players.filter(({ role }) => role === 'captain');
-  const next = matches.find(
-    (match) => match.status === 'scheduled' && involves(match, accounts.captain.clubId),
-  );
+const isCaptain = ({ role }: Player) => role === 'captain';
 
-  const marked = captains.flatMap((captain) => {
-    const today = lineups.find(
-      ({ matchId, clubId }) => clubId === captain.clubId && [live.A.id, live.B.id].includes(matchId),
-    );
-    if (!today) return [];
-    const matchIds = next && captain.id === accounts.captain.id ? [today.matchId, next.id] : [today.matchId];
-    return matchIds.flatMap((matchId) => availabilityBehind(today, matchId, captain, league));
-  });
-  await insertRows(db, availability, marked);
-
-  // A result that is still provisional has the home club's signature only.
-  const signed = matches.flatMap(({ id, status, homeId, awayId, fulltimeAt }) =>
+/** A result that is still provisional has the home club's signature only. */
+function signaturesIn({ matches, players }: SampleSeason) {
+  const captains = players.filter(isCaptain);
+  return matches.flatMap(({ id, status, homeId, awayId, fulltimeAt }) =>
     captains
       .filter(({ clubId }) => clubId === homeId || (clubId === awayId && status === 'signed'))
       .flatMap((captain, turn) =>
@@ -83,5 +73,23 @@ export default async function seedCaptainsWork(db: Database, league: SampleLeagu
           : [],
       ),
   );
-  await insertRows(db, signoffs, signed);
+}
+
+export default async function seedCaptainsWork(db: Database, league: SampleLeague) {
+  const { matches, lineups, live, accounts } = league;
+  const captains = league.players.filter(isCaptain);
+  const next = matches.find(
+    (match) => match.status === 'scheduled' && involves(match, accounts.captain.clubId),
+  );
+
+  const marked = captains.flatMap((captain) => {
+    const today = lineups.find(
+      ({ matchId, clubId }) => clubId === captain.clubId && [live.A.id, live.B.id].includes(matchId),
+    );
+    if (!today) return [];
+    const matchIds = next && captain.id === accounts.captain.id ? [today.matchId, next.id] : [today.matchId];
+    return matchIds.flatMap((matchId) => availabilityBehind(today, matchId, captain, league));
+  });
+  await insertMany(db, availability, marked);
+  await insertMany(db, signoffs, seasonsOf(league).flatMap(signaturesIn));
 }

@@ -1,11 +1,11 @@
 import { TZDate } from '@date-fns/tz';
+import { insertMany } from '@floodlit/server/platform/database/bulk';
 import type { Database } from '@floodlit/server/platform/database/store';
 import { events, rsvps } from '@floodlit/server/features/events/tables';
 import { addWeeks } from 'date-fns/addWeeks';
 import { nextDay } from 'date-fns/nextDay';
 import { set } from 'date-fns/set';
 import { createChance, sampleId } from '../chance';
-import { insertRows } from '../insert';
 import type { SampleLeague } from '../league';
 
 const TUESDAY_EVENING = { day: 2, hours: 18, minutes: 30 } as const;
@@ -59,7 +59,7 @@ export default async function seedEvents(db: Database, { now, timeZone, players,
     const startsAt = set(day, { ...slot, seconds: 0, milliseconds: 0 }).toISOString();
     const guests = createChance(event.title).shuffle(others).slice(0, going);
     await db.insert(events).values({ ...event, id, startsAt });
-    await insertRows(
+    await insertMany(
       db,
       rsvps,
       guests.map((guest) => ({ eventId: id, memberId: guest.id, answer: 'going' as const })),
