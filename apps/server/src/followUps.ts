@@ -2,6 +2,7 @@ import { voidCodesToOldAddresses } from './features/accounts/resetCodes';
 import { alertOfMatchChanges } from './features/alerts/recorder';
 import { freeLeaversPlaces } from './features/events/leavers';
 import { rememberFormerWeek } from './features/imports/fixtures';
+import { keepWithdrawnClubsKickoff } from './features/office/withdrawals';
 import { clearVoidSignatures } from './features/team/signoffs';
 import { undoSwapsWithKickoff } from './features/team/swaps';
 import type { Derive } from './platform/changes/derived';
@@ -14,6 +15,7 @@ import type { FollowUps } from './records/writing';
 /** What follows a change to the records, in order and in the change's own transaction. */
 export const listFollowUps = (derive: Derive, settings: Settings): FollowUps => ({
   match: [
+    keepWithdrawnClubsKickoff,
     undoSwapsWithKickoff,
     fixPlayersAtKickoff,
     clearVoidSignatures,

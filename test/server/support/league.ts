@@ -62,7 +62,11 @@ export async function seedSmallLeague(db: Database) {
       return clubId ? { ...details, seasonId, memberId: id, clubId, startedAt, role: clubRole } : [];
     });
     if (registered.length > 0) await db.insert(registrations).values(registered);
-    return added;
+    return added.map(({ startingTenths, ...member }) => ({
+      ...{ ...member, season: SEASON, formerClubId: null },
+      ...(!member.clubId && ({ gender: null, position: null } as object)),
+      grants: { admin: member.role === 'admin', scorer: false },
+    }));
   }
 
   async function addClub(name: string) {

@@ -3,6 +3,7 @@ import { fromTenths, toTenths } from '@floodlit/league/fantasy';
 import { readClubs } from '../../records/clubs/reading';
 import { saveMembers } from '../../records/members/editing';
 import { planMembers, type MemberPatch } from '../../records/members/planning';
+import { memberProblems } from '../../records/members/problems';
 import type { MemberRecord } from '../../records/members/reading';
 import { members } from '../../records/members/tables';
 import { EMPTY, readCells } from './cells';
@@ -10,7 +11,7 @@ import { differences, quoted } from './findings';
 import type { Importer } from './importer';
 import { memberCells } from './memberCells';
 
-const COLUMNS: Partial<Record<keyof MemberPatch, string>> = { clubId: 'club', startingTenths: 'price' };
+const COLUMNS: Partial<Record<keyof MemberRecord, string>> = { clubId: 'club', startingTenths: 'price' };
 
 export const importMembers: Importer = async ({ season, rows, findings }, writing) => {
   const { db } = writing;
@@ -22,7 +23,7 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
   const [emailOnce, numberOnce] = [findings.onlyOnce('email'), findings.onlyOnce('member_no')];
 
   const listed = new Map<string, { row: number; patch: MemberPatch }>();
-  for (const { row, club, member_no, photo_url, price, ...cells } of readCells(
+  for (const { row, club, member_no, photo_url, price, role, ...cells } of readCells(
     rows,
     memberCells(clubs),
     findings,
@@ -48,15 +49,19 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
       photoUrl: photo_url,
       startingTenths: price && toTenths(price),
     };
-    listed.set(id, { row, patch: { ...cells, ...renamed, id } });
+    // A cell means the same whatever the record held, so that a second import changes nothing.
+    const isDemoted = role === 'member' && season.state === 'current';
+    const roles = role === 'admin' ? { role } : { clubRole: role };
+    const grants = account && isDemoted ? { admin: false, scorer: account.isScorer } : undefined;
+    listed.set(id, { row, patch: { ...cells, ...renamed, ...roles, grants, id } });
   }
 
-  const { changes, problems } = await planMembers(
+  const changes = await planMembers(
     db,
     season,
     [...listed.values()].map(({ patch }) => patch),
   );
-  for (const { id, field, refusal } of problems) {
+  for (const { id, field, refusal } of await memberProblems(db, season, changes)) {
     findings.problem(listed.get(id)?.row ?? null, COLUMNS[field] ?? field, refusal.message);
   }
 
@@ -86,8 +91,7 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
   for (const { before, after } of changes) {
     const { row, patch } = listed.get(after.id) ?? {};
     if (!row) continue;
-    const isTransfer = before?.role === 'captain' && before.clubId !== after.clubId;
-    if (patch?.role === 'captain' && after.clubId && after.role !== 'captain' && !isTransfer) {
+    if (patch?.clubRole === 'captain' && after.clubId && after.role !== 'captain') {
       findings.problem(
         row,
         'role',

@@ -40,8 +40,15 @@ export function serveMatches({ serve, serveShared, serveBySeason, db }: Context)
     readTogether(db, async (moment) => {
       const match = await readMatch(moment, params.id, NOT_IN_DRAFT);
       const lineups = await readLineups(moment, match);
-      const players = (await readMatchSquads(moment, match)).filter(({ isNamed }) => isNamed);
-      return { lineups, players, substitutions: await readSubstitutions(moment, lineups) };
+      const substitutions = await readSubstitutions(moment, lineups);
+      const listed = new Set([
+        ...lineups.flatMap(({ starters, bench }) => [...starters, ...bench]),
+        ...substitutions.map(({ onId }) => onId),
+      ]);
+      const players = (await readMatchSquads(moment, match)).filter(
+        ({ id, isNamed }) => isNamed && listed.has(id),
+      );
+      return { lineups, players, substitutions };
     }),
   );
 }

@@ -6,8 +6,8 @@ import { isAmong } from '../../platform/database/columns';
 import { conflict, refuseIfChanged } from '../../platform/http/refusal';
 import { deleteClubs, saveClubs } from '../../records/clubs/editing';
 import { freshKit } from '../../records/clubs/kits';
-import { readClubs } from '../../records/clubs/reading';
-import { deleteFixtures } from '../../records/matches/fixtures';
+import { readAllClubs, readClubs } from '../../records/clubs/reading';
+import { deleteFixtures, mayBeDeleted } from '../../records/matches/fixtures';
 import { lockMatches } from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
 import { saveMembers } from '../../records/members/editing';
@@ -24,8 +24,9 @@ export async function saveClub(writing: LeagueWriting, season: SeasonRow, id: st
   const { seen, ...entry } = form;
   if (before) refuseIfChanged(before, form);
   else if (seen) throw conflict('changed_meanwhile', 'This club was deleted while you had it open.');
+  const known = before ?? (await readAllClubs(writing.db)).find((club) => club.id === id);
   const club = {
-    ...(before ?? { id, crestUrl: null, withdrawal: null, kit: freshKit(clubs.map(({ kit }) => kit)) }),
+    ...(known ?? { id, crestUrl: null, withdrawal: null, kit: freshKit(clubs.map(({ kit }) => kit)) }),
     ...entry,
   };
   await saveClubs(writing, season.id, [club]);
@@ -39,18 +40,19 @@ export async function removeClubs(writing: LeagueWriting, season: SeasonRow, clu
   const isTheirs = or(isAmong(matches.homeId, ids), isAmong(matches.awayId, ids));
   const fixtures = await lockMatches(db, and(eq(matches.seasonId, season.id), isTheirs));
   const played = clubs.find(({ id }) =>
-    fixtures.some((match) => match.status !== 'scheduled' && involves(match, id)),
+    fixtures.some((match) => !mayBeDeleted(match, season) && involves(match, id)),
   );
   if (played) throw conflict('has_played', `${played.name} has played this season. Withdraw it instead.`);
 
   await deleteFixtures(writing, season, fixtures);
   const squads = await readMembers(db, season.id, isAmong(registrations.clubId, ids));
-  const { changes } = await planMembers(
+  const changes = await planMembers(
     db,
     season,
     squads.map(({ id }) => ({ id, clubId: null })),
   );
-  await saveMembers(writing, season, changes);
+  // A club that was meant for next season keeps its squad there.
+  await saveMembers(writing, season, changes, { draftFollows: false });
   await deleteRegistrations(db, season.id, ids);
   await deleteClubs(writing, season.id, clubs);
   writing.announce('stale', { topics: ['members'] });

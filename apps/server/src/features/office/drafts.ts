@@ -25,7 +25,7 @@ export async function readDraft(db: Database, id: string) {
 }
 
 async function patchMembers(writing: LeagueWriting, draft: SeasonRow, patches: MemberPatch[]) {
-  await saveMembers(writing, draft, (await planMembers(writing.db, draft, patches)).changes);
+  await saveMembers(writing, draft, await planMembers(writing.db, draft, patches));
 }
 
 async function bringBackClubs(writing: LeagueWriting, draft: SeasonRow, ids: string[]) {
@@ -51,8 +51,9 @@ async function bringBackMembers(writing: LeagueWriting, draft: SeasonRow, ids: s
   const patches = wanted.flatMap((member): MemberPatch[] => {
     const clubId = clubs.find(({ id }) => id === (member.clubId ?? member.formerClubId))?.id;
     if (!clubId || presentIds.has(member.id)) return [];
-    const role = member.role === 'captain' && captainedIds.includes(clubId) ? 'member' : clubRoleOf(member);
-    return [{ ...pick(member, ['id', 'gender', 'position', 'startingTenths']), clubId, role }];
+    const clubRole =
+      member.role === 'captain' && captainedIds.includes(clubId) ? 'member' : clubRoleOf(member);
+    return [{ ...pick(member, ['id', 'gender', 'position', 'startingTenths']), clubId, clubRole }];
   });
   await patchMembers(writing, draft, patches);
 }

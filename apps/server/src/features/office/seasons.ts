@@ -6,7 +6,7 @@ import { calledOff, saveFixtures } from '../../records/matches/fixtures';
 import { lockMatches } from '../../records/matches/reading';
 import { restampMatches } from '../../records/matches/revs';
 import { matches } from '../../records/matches/tables';
-import { readMembers } from '../../records/members/reading';
+import { lockMembers, readMembers } from '../../records/members/reading';
 import { replaceCurrent, saveRules } from '../../records/seasons/editing';
 import { readOpenSeasons, readSeason } from '../../records/seasons/reading';
 import type { SeasonRow } from '../../records/seasons/tables';
@@ -31,6 +31,11 @@ export async function changeRules(writing: LeagueWriting, before: SeasonRow, ent
 export async function openDraft(writing: LeagueWriting, draft: SeasonRow) {
   const { db } = writing;
   const current = await readSeason(db);
+  const before = await readMembers(db, current.id);
+  await lockMembers(
+    db,
+    before.map(({ id }) => id),
+  );
   // This also holds off a kick-off until the new season is in place.
   await restampMatches(writing);
   const programme = await lockMatches(db, eq(matches.seasonId, current.id));
@@ -44,10 +49,9 @@ export async function openDraft(writing: LeagueWriting, draft: SeasonRow) {
   }
   const edits = programme
     .filter((match) => match.status === 'scheduled' && match.calledOff?.kind !== 'cancelled')
-    .map((before) => ({ before, patch: calledOff(before, SEASON_ENDED) }));
+    .map((match) => ({ before: match, patch: calledOff(match, SEASON_ENDED) }));
   await saveFixtures(writing, current, { edits });
 
-  const before = await readMembers(db, current.id);
   const opened = await replaceCurrent(writing, current, draft);
   const after = await readMembers(db, draft.id);
   await writing.followUp(

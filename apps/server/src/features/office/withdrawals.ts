@@ -2,10 +2,10 @@ import type { Seen } from '@floodlit/league/api';
 import type { Club, Withdrawal } from '@floodlit/league/clubs';
 import { involves, type Match } from '@floodlit/league/matches';
 import { and, eq, or } from 'drizzle-orm';
-import { refuseIfChanged } from '../../platform/http/refusal';
+import { conflict, refuseIfChanged } from '../../platform/http/refusal';
 import { saveClubs } from '../../records/clubs/editing';
 import { readClub, readClubs } from '../../records/clubs/reading';
-import type { MatchPatch } from '../../records/matches/editing';
+import type { MatchChange, MatchPatch } from '../../records/matches/editing';
 import { restoreFixtures, UNPLAYED } from '../../records/matches/fixtures';
 import { lockMatches } from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
@@ -14,9 +14,12 @@ import type { LeagueWriting } from '../../records/writing';
 
 const WALKOVER_GOALS = 3;
 
+const withdrawnFrom = (match: Match, clubs: Club[]) =>
+  clubs.filter(({ id, withdrawal }) => withdrawal && involves(match, id));
+
 /** What its clubs' withdrawals make of an unplayed match, if either has withdrawn. */
 function outcomeOf(match: Match, clubs: Club[]): MatchPatch | undefined {
-  const [gone, alsoGone] = clubs.filter(({ id, withdrawal }) => withdrawal && involves(match, id));
+  const [gone, alsoGone] = withdrawnFrom(match, clubs);
   if (!gone) return undefined;
   const reason = alsoGone ? 'Both clubs withdrew' : `${gone.name} withdrew`;
   if (alsoGone || gone.withdrawal === 'void')
@@ -26,7 +29,7 @@ function outcomeOf(match: Match, clubs: Club[]): MatchPatch | undefined {
   return { ...score, status: 'signed', calledOff: null, awardReason: reason };
 }
 
-/** Withdraws a club, or with null puts it back. The table leaves out void matches that were played. */
+/** Withdraws a club, or with null puts it back. A match that has kicked off is finished and signed as usual. */
 export async function setWithdrawal(
   writing: LeagueWriting,
   season: SeasonRow,
@@ -59,4 +62,12 @@ export async function setWithdrawal(
   });
   await restoreFixtures(writing, season, { edits });
   return club;
+}
+
+/** The withdrawal dealt with the matches that were unplayed then, so it must not gain another. */
+export async function keepWithdrawnClubsKickoff({ before, after }: MatchChange, { db }: LeagueWriting) {
+  if (!before.actualKickoff || after.actualKickoff) return;
+  const [gone] = withdrawnFrom(after, await readClubs(db, after.seasonId));
+  if (gone)
+    throw conflict('withdrawn', `${gone.name} has withdrawn. Undo that before undoing this kick-off.`);
 }

@@ -4,7 +4,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { isAmong } from '../../platform/database/columns';
 import type { StoredMatch } from '../../records/matches/reading';
 import type { Writing } from '../../platform/changes/changes';
-import { readSquad } from '../../records/members/players';
+import { readMatchSquads } from '../../records/matches/players';
 import type { Database } from '../../platform/database/store';
 import { conflict, invalid } from '../../platform/http/refusal';
 import { isRepeat } from '../../records/members/receipts';
@@ -81,7 +81,8 @@ export async function saveAvailability(
   if (players.length === 0 || (await isRepeat(db, author.id, writeId))) return;
   if (match.status === 'signed')
     throw conflict('wrong_status', 'This match is signed, so its availability is closed.');
-  const squad = await readSquad(db, match.seasonId, side.clubId);
+  // With those who have left, since a save made offline may arrive after they did.
+  const squad = (await readMatchSquads(db, match)).filter((player) => player.clubId === side.clubId);
   if (!players.every((row) => squad.some(({ id }) => id === row.memberId))) {
     throw invalid("Availability can name only your own club's players.");
   }

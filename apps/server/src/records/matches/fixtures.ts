@@ -127,10 +127,14 @@ export async function restoreFixtures(
   await saveFixtures(writing, season, { edits });
 }
 
+/** A draft's results are only imported, and no member has seen them. */
+export const mayBeDeleted = (match: Match, season: SeasonRow) =>
+  match.status === 'scheduled' || season.state === 'draft';
+
 /** Takes locked matches. Their lineups and availability go with them. */
 export async function deleteFixtures(writing: LeagueWriting, season: SeasonRow, deleted: StoredMatch[]) {
   if (deleted.length === 0) return;
-  for (const match of deleted) refuseIfPlayed(match, 'deleted');
+  for (const match of deleted) if (!mayBeDeleted(match, season)) refuseIfPlayed(match, 'deleted');
   await writing.db.delete(matches).where(
     isAmong(
       matches.id,

@@ -3,14 +3,14 @@ import { eq } from 'drizzle-orm';
 import { isEqual, omit, partition, pick } from 'es-toolkit';
 import { MAX_ANNOUNCED } from '../../platform/changes/changes';
 import { insertMany, updateMany } from '../../platform/database/bulk';
-import { isAmong } from '../../platform/database/columns';
 import { notFound, refuseIfChanged } from '../../platform/http/refusal';
 import { audit } from '../history/audit';
 import { readOpenSeason, readOpenSeasons } from '../seasons/reading';
 import { seasons, type SeasonRow } from '../seasons/tables';
 import type { LeagueWriting } from '../writing';
 import { planMembers, type MemberChange, type MemberPatch } from './planning';
-import { readMember, readMembers, type MemberRecord } from './reading';
+import { memberProblems } from './problems';
+import { lockMembers, readMember, readMembers, type MemberRecord } from './reading';
 import { planInOtherSeason, saveRegistrations } from './registering';
 import { members } from './tables';
 
@@ -30,21 +30,24 @@ const accountOf = ({ after }: MemberChange) => ({
 const auditedFields = (member: MemberRecord) => omit(member, ['id', 'authId', 'season', 'formerClubId']);
 
 /** The one way to add or change members. Takes a plan that has no problems, in `writeInTurn`. */
-export async function saveMembers(writing: LeagueWriting, season: SeasonRow, planned: MemberChange[]) {
+export async function saveMembers(
+  writing: LeagueWriting,
+  season: SeasonRow,
+  planned: MemberChange[],
+  { draftFollows = true } = {},
+) {
   const { db, announce } = writing;
   const changes = planned.filter(({ before, after }) => !isEqual(before, after));
   if (changes.length === 0) return;
   const [edited, added] = partition(changes, ({ before }) => before !== undefined);
   const editedIds = edited.map(({ after }) => after.id);
 
-  await db
-    .select({ id: members.id })
-    .from(members)
-    .where(isAmong(members.id, editedIds))
-    .for('no key update');
+  await lockMembers(db, editedIds);
   await insertMany(db, members, added.map(accountOf));
   await saveRegistrations(db, season, changes);
-  const other = (await readOpenSeasons(db)).find(({ id }) => id !== season.id);
+  const other = (await readOpenSeasons(db)).find(
+    ({ id, state }) => id !== season.id && (draftFollows || state === 'current'),
+  );
   const inOther = other ? await planInOtherSeason(db, other, edited) : [];
   if (other) await saveRegistrations(db, other, inOther);
   await writing.followUp('members', season.state === 'current' ? changes : inOther);
@@ -74,8 +77,9 @@ export async function editMember(
   const [known] = await readMembers(db, season.id, eq(members.id, form.id));
   if (known) refuseIfChanged(known, form);
   else if (!form.name) throw notFound('member');
-  const { changes, problems } = await planMembers(db, season, [omit(form, ['seen'])]);
-  if (problems[0]) throw problems[0].refusal;
+  const changes = await planMembers(db, season, [omit(form, ['seen'])]);
+  const [problem] = await memberProblems(db, season, changes);
+  if (problem) throw problem.refusal;
   await saveMembers(writing, season, changes);
   return readMember(db, form.id, season.id);
 }

@@ -1,29 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import { permissionsOf, type ClubRole } from '@floodlit/league/accounts';
-import { gapsInRecord } from '@floodlit/league/office';
+import type { ClubRole } from '@floodlit/league/accounts';
 import { eq, or } from 'drizzle-orm';
 import { isUndefined, omitBy, pick } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
-import { conflict, invalid, notFound, type Refusal } from '../../platform/http/refusal';
-import { readClubs } from '../clubs/reading';
 import type { SeasonRow } from '../seasons/tables';
 import { memberNumbers } from './numbers';
 import { clubRoleOf, readMembers, roleOf, type MemberRecord } from './reading';
 import { members, registrations } from './tables';
 
 /** A field left out stays as it is. An unknown id adds a member. */
-export type MemberPatch = { id: string } & Partial<Omit<MemberRecord, 'authId' | 'season' | 'formerClubId'>>;
+export interface MemberPatch extends Partial<Omit<MemberRecord, 'authId' | 'season' | 'formerClubId'>> {
+  id: string;
+  /** Unlike `role`, it holds through a transfer and never changes a grant. */
+  clubRole?: ClubRole;
+}
 
 export interface MemberChange {
   before: MemberRecord | undefined;
   after: MemberRecord;
-}
-
-interface MemberProblem {
-  id: string;
-  field: keyof MemberPatch;
-  refusal: Refusal;
 }
 
 const blankMember = (id: string, season: SeasonRow): MemberRecord => ({
@@ -40,20 +35,25 @@ function isAdminAfter(before: MemberRecord, { role, grants }: MemberPatch, seaso
 }
 
 function clubRoleAfter(before: MemberRecord, { role, clubId }: MemberRecord): ClubRole {
-  if (!clubId) return 'member';
   if (role !== before.role && role !== 'admin') return role;
   return clubId === before.clubId ? clubRoleOf(before) : 'member';
 }
 
-function patched(before: MemberRecord, patch: MemberPatch, season: SeasonRow): MemberRecord {
+function patched(before: MemberRecord, { clubRole, ...patch }: MemberPatch, season: SeasonRow): MemberRecord {
   const asked = { ...before, ...omitBy(patch, isUndefined) };
   const admin = isAdminAfter(before, patch, season);
+  const grants = { ...asked.grants, admin };
+  if (asked.clubId)
+    return { ...asked, grants, role: roleOf(clubRole ?? clubRoleAfter(before, asked), admin) };
+  // Only a registration holds these. Someone who left during this season is still on its leaderboards.
+  const hasLeft = before.formerClubId !== null && before.season === season.name;
+  const gender = ((before.clubId || hasLeft) && asked.gender) || before.gender;
   return {
     ...asked,
-    // Only a registration holds these.
-    ...(!asked.clubId && pick(before, ['gender', 'position', 'startingTenths'])),
-    role: roleOf(clubRoleAfter(before, asked), admin),
-    grants: { ...asked.grants, admin },
+    ...pick(before, ['position', 'startingTenths']),
+    gender,
+    grants,
+    role: roleOf('member', admin),
   };
 }
 
@@ -72,33 +72,6 @@ function withOneCaptainEach(changes: MemberChange[]): MemberChange[] {
   });
 }
 
-function problemsOf(
-  { before, after }: MemberChange,
-  season: SeasonRow,
-  clubIds: string[],
-  hasAdmin: boolean,
-) {
-  const problems: MemberProblem[] = [];
-  const add = (field: MemberProblem['field'], refusal: Refusal) =>
-    problems.push({ id: after.id, field, refusal });
-
-  for (const { field, message } of gapsInRecord(after)) add(field, invalid(message));
-  if (after.clubId && !clubIds.includes(after.clubId)) add('clubId', notFound('club'));
-  if (!before && !after.clubId && !after.grants.admin) {
-    add('clubId', invalid('Everyone but an admin needs a club.'));
-  }
-  if (!hasAdmin && before && permissionsOf(before).runLeague) {
-    const message = 'The league needs an admin. Approve another admin first.';
-    add(after.grants.admin ? 'status' : 'role', conflict('last_admin', message));
-  }
-  const wasOnSale = before?.season === season.name && before.position && before.status !== 'pending';
-  if (season.firstPickAt && wasOnSale && before.startingTenths !== after.startingTenths) {
-    const message = 'Fantasy teams have been picked, so this starting price is fixed until next season.';
-    add('startingTenths', conflict('fantasy_started', message));
-  }
-  return problems;
-}
-
 async function numberNewMembers(db: Database, season: SeasonRow, changes: MemberChange[]) {
   const unnumbered = changes.filter(({ after }) => !after.memberNo);
   if (unnumbered.length === 0) return;
@@ -108,12 +81,11 @@ async function numberNewMembers(db: Database, season: SeasonRow, changes: Member
   for (const { after } of unnumbered) after.memberNo = nextNumber();
 }
 
-/** What these patches would do in a season, by member id and with the captains stepped down. It writes nothing. */
+/** What these patches would do in a season, with the captains stepped down. It writes nothing. */
 export async function planMembers(db: Database, season: SeasonRow, patches: MemberPatch[]) {
   const ids = new Set(patches.map(({ id }) => id));
-  const isConcerned = or(isAmong(members.id, [...ids]), eq(registrations.role, 'captain'), members.isAdmin);
+  const isConcerned = or(isAmong(members.id, [...ids]), eq(registrations.role, 'captain'));
   const known = new Map((await readMembers(db, season.id, isConcerned)).map((member) => [member.id, member]));
-  const clubIds = (await readClubs(db, season.id)).map(({ id }) => id);
 
   const everyone = withOneCaptainEach([
     ...patches.map((patch) => {
@@ -122,8 +94,7 @@ export async function planMembers(db: Database, season: SeasonRow, patches: Memb
     }),
     ...[...known.values()].filter(({ id }) => !ids.has(id)).map((before) => ({ before, after: before })),
   ]);
-  const hasAdmin = everyone.some(({ after }) => permissionsOf(after).runLeague);
   const changes = everyone.filter(({ before, after }) => before !== after);
   await numberNewMembers(db, season, changes);
-  return { changes, problems: changes.flatMap((change) => problemsOf(change, season, clubIds, hasAdmin)) };
+  return changes;
 }

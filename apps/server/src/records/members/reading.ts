@@ -67,3 +67,7 @@ export async function lockMember(db: Database, id: string) {
   await db.select({ id: members.id }).from(members).where(eq(members.id, id)).for('share');
   return readMember(db, id);
 }
+
+/** Takes the lock that a change to members needs, which waits for `lockMember`. It comes before any match's. */
+export const lockMembers = (db: Database, ids: string[]) =>
+  db.select({ id: members.id }).from(members).where(isAmong(members.id, ids)).for('no key update');

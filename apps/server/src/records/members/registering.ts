@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, isNull, ne, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
-import { keyBy, pick } from 'es-toolkit';
+import { and, eq, isNull } from 'drizzle-orm';
+import { groupBy, isEqual, keyBy, pick } from 'es-toolkit';
 import { insertMany } from '../../platform/database/bulk';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
@@ -10,11 +9,6 @@ import type { SeasonRow } from '../seasons/tables';
 import { planMembers, type MemberChange, type MemberPatch } from './planning';
 import { clubRoleOf } from './reading';
 import { registrations } from './tables';
-
-const standing = alias(registrations, 'standing');
-
-const standsIn = (season: SeasonRow) =>
-  and(eq(registrations.seasonId, season.id), isNull(registrations.endedAt));
 
 /** Ends each registration whose club, position or approval has changed, and writes the ones that now stand. */
 export async function saveRegistrations(db: Database, season: SeasonRow, changes: MemberChange[]) {
@@ -26,17 +20,24 @@ export async function saveRegistrations(db: Database, season: SeasonRow, changes
   // Replaced and not updated, since a unique index would refuse two captains changing places in one statement.
   const replaced = await db
     .delete(registrations)
-    .where(and(standsIn(season), isChanged))
+    .where(and(eq(registrations.seasonId, season.id), isChanged))
     .returning();
-  const replacedOf = keyBy(replaced, ({ memberId }) => memberId);
+  const replacedOf = groupBy(replaced, ({ memberId }) => memberId);
 
   const rows = changes.flatMap(({ after }) => {
     const { id: memberId, clubId, gender, position, startingTenths } = after;
-    const old = replacedOf[memberId];
+    // Gender and starting price are the same all season.
+    const own = (replacedOf[memberId] ?? []).map((row) => ({
+      ...row,
+      gender: gender ?? row.gender,
+      startingTenths,
+    }));
+    const old = own.find(({ endedAt }) => !endedAt);
+    const ended = own.filter(({ endedAt }) => endedAt);
     const isApproved = after.status === 'approved';
     const goesOn = isApproved && old?.clubId === clubId && old.position === position;
     // Nothing has been played in a draft, so it needs no past.
-    const ended = old?.startedAt && !goesOn && season.state === 'current' ? [{ ...old, endedAt: now }] : [];
+    if (old?.startedAt && !goesOn && season.state === 'current') ended.push({ ...old, endedAt: now });
     if (!clubId || !gender || !position) return ended;
     const startedAt = isApproved ? (goesOn && old.startedAt) || now : null;
     const details = { clubId, gender, position, startingTenths, role: clubRoleOf(after) };
@@ -46,31 +47,21 @@ export async function saveRegistrations(db: Database, season: SeasonRow, changes
     ];
   });
   await insertMany(db, registrations, rows);
-
-  await db
-    .update(registrations)
-    .set({ gender: sql`${standing.gender}`, startingTenths: sql`${standing.startingTenths}` })
-    .from(standing)
-    .where(
-      and(
-        isChanged,
-        eq(registrations.seasonId, season.id),
-        eq(standing.seasonId, season.id),
-        eq(standing.memberId, registrations.memberId),
-        isNull(standing.endedAt),
-        ne(standing.id, registrations.id),
-      ),
-    );
 }
 
 /** Gives what a change in the current season does to the draft: the same, where the admin hasn't chosen otherwise. */
 async function draftFollower(db: Database, draft: SeasonRow, changes: MemberChange[]) {
-  const drafted = await db.select().from(registrations).where(standsIn(draft));
+  const drafted = await db
+    .select()
+    .from(registrations)
+    .where(and(eq(registrations.seasonId, draft.id), isNull(registrations.endedAt)));
   const draftedOf = keyBy(drafted, ({ memberId }) => memberId);
   const clubs = await readClubs(db, draft.id);
-  const changedIds = new Set(changes.map(({ after }) => after.id));
+  const todaysCaptainIds = new Set(
+    changes.flatMap(({ before }) => (before?.role === 'captain' ? before.id : [])),
+  );
   const chosenCaptains = drafted.filter(
-    ({ role, memberId }) => role === 'captain' && !changedIds.has(memberId),
+    ({ role, memberId }) => role === 'captain' && !todaysCaptainIds.has(memberId),
   );
 
   return ({ before, after }: MemberChange): Partial<MemberPatch> => {
@@ -82,7 +73,7 @@ async function draftFollower(db: Database, draft: SeasonRow, changes: MemberChan
       clubId: clubs.find(({ id }) => id === after.clubId)?.id ?? null,
       ...(own.gender === before.gender && { gender: after.gender }),
       ...(own.position === before.position && { position: after.position }),
-      ...(own.role === clubRoleOf(before) && !keepsOtherCaptain && { role: clubRoleOf(after) }),
+      ...(own.role === clubRoleOf(before) && !keepsOtherCaptain && { clubRole: clubRoleOf(after) }),
     };
   };
 }
@@ -94,7 +85,7 @@ export async function planInOtherSeason(db: Database, other: SeasonRow, changes:
     ...pick(change.after, ['id', 'name', 'email', 'photoUrl', 'memberNo', 'status', 'grants']),
     ...follow?.(change),
   }));
-  return (await planMembers(db, other, patches)).changes;
+  return (await planMembers(db, other, patches)).filter(({ before, after }) => !isEqual(before, after));
 }
 
 /** Forgets who was registered at clubs that are leaving a season without having played. */
