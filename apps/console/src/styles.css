@@ -37,6 +37,11 @@
     @apply card divide-y divide-raised;
   }
 
+  /* Rows that run to the edges of a sheet. */
+  .sheet-rows {
+    @apply -mx-4 divide-y divide-raised;
+  }
+
   /* As many columns of names as the text size leaves room for. */
   .name-grid {
     @apply grid grid-cols-[repeat(auto-fill,minmax(8.5rem,1fr))];

@@ -1,6 +1,7 @@
 import { matchRoutes } from '@floodlit/league/matches';
+import { inboxRoutes, teamRoutes } from '@floodlit/league/team';
 import { expect, expectAccessible, field } from '../support';
-import { finishSheet, press, section, sheet } from '../support/console';
+import { finishSheet, lineupRow, press, section, sheet } from '../support/console';
 import { test } from './fixtures';
 
 test("a fixture is moved, streamed, awarded, lined up and back-dated, in the league's time", async ({
@@ -50,7 +51,7 @@ test("a fixture is moved, streamed, awarded, lined up and back-dated, in the lea
   expect(await snapshot()).toMatchObject({ actualKickoff: '2025-01-09T19:04:00.000Z' });
 
   const [women, men] = ['F', 'M'].map((wanted) => home.squad.filter(({ gender }) => gender === wanted));
-  const toggle = ({ name }) => sheet(page).getByRole('checkbox', { name }).click();
+  const toggle = ({ name }) => lineupRow(page, name).getByLabel('Start').click();
   await press(section(page, 'Lineups'), home.name);
   for (const player of [women[0], ...men.slice(0, 6)]) await toggle(player);
   await press(sheet(page), 'Save lineup');
@@ -63,4 +64,62 @@ test("a fixture is moved, streamed, awarded, lined up and back-dated, in the lea
   expect(new Set(lineups[0].starters)).toEqual(
     new Set([...women.slice(0, 2), ...men.slice(0, 5)].map((player) => player.id)),
   );
+});
+
+test('a played lineup is corrected beside another admin, and the history tells both', async ({
+  openConsole,
+  api,
+  arenaA,
+}) => {
+  const { id, home } = arenaA;
+  const sheets = () => api('admin')(matchRoutes.lineups, { params: { id } });
+  const homeLineup = async () => (await sheets()).lineups.find(({ clubId }) => clubId === home.id);
+  const lineup = await homeLineup();
+  const [keeper, ...outfield] = lineup.starters.map((starter) =>
+    home.squad.find((player) => player.id === starter),
+  );
+  const [wrong, other] = outfield.filter(({ gender }) => gender === 'M');
+  const right = home.squad.find((player) => player.id === lineup.bench[0]);
+  await api('captain')(teamRoutes.swap, {
+    params: { id, subId: crypto.randomUUID() },
+    body: { offId: wrong.id, onId: right.id, minute: 1 },
+  });
+  await arenaA.whistle('fulltime');
+
+  const page = await openConsole(`matches/${id}`);
+  await press(section(page, 'Lineups'), home.name);
+  await lineupRow(page, wrong.name).getByLabel('Start').uncheck();
+  await lineupRow(page, right.name).getByLabel('Start').check();
+  await lineupRow(page, other.name).getByLabel('Position').selectOption('GK');
+  await expect(sheet(page)).toContainText(`Deletes the swap at 1', ${right.name} on for ${wrong.name}.`);
+  await expectAccessible(page);
+
+  await api('admin')(inboxRoutes.enterLineup, {
+    params: { id, clubId: home.id },
+    body: { ...lineup, positions: { [keeper.id]: 'FWD' } },
+  });
+  await press(sheet(page), 'Save lineup');
+  await expect(sheet(page).getByRole('alert')).toContainText(
+    `${keeper.name}’s position changed from GK to FWD.`,
+  );
+  await finishSheet(page, 'Save lineup');
+  expect((await homeLineup()).starters).toEqual(
+    lineup.starters.map((each) => (each === wrong.id ? right.id : each)),
+  );
+  const { players, substitutions } = await sheets();
+  expect(substitutions).toEqual([]);
+  expect([keeper, other].map((moved) => players.find((player) => player.id === moved.id).position)).toEqual([
+    'FWD',
+    'GK',
+  ]);
+
+  await press(page, 'History');
+  await expect(sheet(page).getByRole('listitem')).toContainText([
+    `corrected the lineup of ${home.name} in this match.Now starting: ${right.name}.Taken out: ${wrong.name}.`,
+    'deleted a swap',
+    'from GK to FWD',
+    'recorded full time',
+    'recorded a swap',
+  ]);
+  await expectAccessible(page);
 });

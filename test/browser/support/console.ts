@@ -1,5 +1,6 @@
 import type { ImportKind } from '@floodlit/league/imports';
 import { expect, type Locator, type Page } from '@playwright/test';
+import { escapeRegExp } from 'es-toolkit';
 import { button, field, sheet } from './page';
 
 export { sheet };
@@ -13,6 +14,24 @@ export function press(within: Page | Locator, name: string) {
   return within.getByRole('button', { name, exact: true }).or(row).click();
 }
 
+/** Presses a button or row of the page, and then one in each sheet that follows. */
+export async function pressInTurn(page: Page, first: string, ...inSheets: string[]) {
+  await press(page, first);
+  for (const name of inSheets) await press(sheet(page), name);
+}
+
+export const choose = (page: Page, name: string) =>
+  sheet(page).getByRole('radio', { name, exact: true }).check();
+
+export const lineupRow = (page: Page, name: string) => sheet(page).getByRole('group', { name, exact: true });
+
+/** Follows the page's link whose text starts so. */
+export const follow = (page: Page, name: string) =>
+  page
+    .getByRole('main')
+    .getByRole('link', { name: new RegExp(`^${escapeRegExp(name)}`) })
+    .click();
+
 /** Fills in the open sheet's fields by their labels, presses its button, and waits for it to close. */
 export async function finishSheet(page: Page, action: string, fields: Record<string, string> = {}) {
   for (const [label, text] of Object.entries(fields)) {
@@ -25,7 +44,7 @@ export async function finishSheet(page: Page, action: string, fields: Record<str
 /** Opens a tab, and then one of its rows. */
 export async function goTo(page: Page, tab: 'Desk' | 'Matches' | 'Inbox' | 'League', row?: string) {
   await page.getByRole('navigation').getByRole('link', { name: tab }).click();
-  if (row) await page.getByRole('main').getByRole('link', { name: row }).click();
+  if (row) await follow(page, row);
 }
 
 /** From the sign-in page. Ends signed in. */
@@ -45,6 +64,11 @@ export async function setPasswordByCode(
 
 export async function previewFile(page: Page, kind: ImportKind, csv: string | Buffer) {
   await goTo(page, 'League', 'Import');
+  await chooseFile(page, kind, csv);
+}
+
+/** On a season's Import page. */
+export async function chooseFile(page: Page, kind: ImportKind, csv: string | Buffer) {
   await page.getByRole('radio', { name: kind }).check();
   await page
     .getByLabel(`Choose a CSV file of ${kind}`)

@@ -16,7 +16,9 @@ function Item({
   icon: IconType;
   children?: ReactNode;
 }) {
-  const [path] = useLocation();
+  const [address] = useLocation();
+  // Other seasons are reached from League.
+  const path = address.startsWith('/seasons/') ? '/league' : address;
   return (
     <Link
       href={href}

@@ -1,16 +1,12 @@
 import { useLayoutEffect } from 'react';
 import { IoCloudOfflineOutline } from 'react-icons/io5';
-import { Redirect, Route, Switch, useLocation } from 'wouter';
-import { ClubsPage } from '@/features/clubs';
-import { DeskPage, MatchesPage, MatchPage, Unsaved } from '@/features/desk';
-import { EventsPage } from '@/features/events';
-import { ImportPage } from '@/features/import';
-import { InboxPage } from '@/features/inbox';
-import { LeaguePage } from '@/features/league';
-import { MembersPage } from '@/features/members';
+import { Route, useLocation } from 'wouter';
+import { Unsaved } from '@/features/desk';
+import { SeasonBanner } from '@/features/seasons';
 import { CrashGuard, Toast } from '@/shared/ui';
 import { useIsCutOff } from '@/state';
 import { Menu } from './Menu';
+import { Routes } from './Routes';
 
 function CutOffBanner() {
   if (!useIsCutOff()) return null;
@@ -38,21 +34,13 @@ export function Pages() {
       <main className="pb-[calc(5rem+env(safe-area-inset-bottom))] lg:pb-0 lg:pl-60">
         <div className="sticky top-0 z-10 max-h-[45dvh] overflow-y-auto bg-page">
           <CutOffBanner />
+          <Route path="/seasons/:seasonId" nest>
+            {({ seasonId }) => <SeasonBanner id={seasonId} />}
+          </Route>
           <Unsaved />
         </div>
         <CrashGuard key={path}>
-          <Switch>
-            <Route path="/" component={DeskPage} />
-            <Route path="/matches" component={MatchesPage} />
-            <Route path="/matches/:id">{({ id }) => <MatchPage key={id} id={id.toLowerCase()} />}</Route>
-            <Route path="/inbox" component={InboxPage} />
-            <Route path="/league" component={LeaguePage} />
-            <Route path="/league/members" component={MembersPage} />
-            <Route path="/league/clubs" component={ClubsPage} />
-            <Route path="/league/events" component={EventsPage} />
-            <Route path="/league/import" component={ImportPage} />
-            <Redirect to="/" replace />
-          </Switch>
+          <Routes />
         </CrashGuard>
         <Toast />
       </main>

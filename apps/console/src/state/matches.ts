@@ -1,10 +1,10 @@
 import { withTimeline } from '@floodlit/client/live';
-import { clubRoutes } from '@floodlit/league/clubs';
 import { byKickoff, matchRoutes, newest, type Match, type Snapshot } from '@floodlit/league/matches';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/shallow';
-import { feed } from './client';
-import { together, useAnswer, type Answer } from './reads';
+import { api, feed } from './client';
+import { together, useAnswer, useSeasonClubs, type Answer } from './reads';
+import { useSeason } from './season';
 
 function useBook<Picked>(pick: (book: typeof feed.matches) => Picked) {
   const pickStable = useShallow(pick);
@@ -13,7 +13,8 @@ function useBook<Picked>(pick: (book: typeof feed.matches) => Picked) {
 
 /** The newest copy of each of the season's matches, by kick-off, once their clubs can be named. */
 export function useSeasonMatches(): Answer<Match[]> {
-  const { data, error } = together(useAnswer(matchRoutes.list, { query: {} }), useAnswer(clubRoutes.list));
+  const { query } = useSeason();
+  const { data, error } = together(useAnswer(matchRoutes.list, { query }), useSeasonClubs());
   return {
     data: useBook(({ row }) => data?.matches.map((listed) => newest(row(listed.id), listed)).sort(byKickoff)),
     error,
@@ -27,3 +28,5 @@ export function useSnapshot(id: string): Answer<Snapshot> {
   useEffect(() => feed.watch(id), [id]);
   return { data: row && snapshot && withTimeline(row, snapshot), error };
 }
+
+export const fetchMatch = (id: string) => api.call(matchRoutes.one, { params: { id } });

@@ -3,8 +3,10 @@ import type { Api, InputArgs } from '@floodlit/client/http';
 import type { Route, RouteAnswer } from '@floodlit/league/api';
 import { clubRoutes, type Club } from '@floodlit/league/clubs';
 import type { Sides } from '@floodlit/league/matches';
+import { officeRoutes } from '@floodlit/league/office';
 import { useQuery } from '@tanstack/react-query';
 import { api, feed, reads } from './client';
+import { useSeason } from './season';
 
 export interface Answer<Data> {
   data: Data | undefined;
@@ -30,8 +32,14 @@ export const save: Api['call'] = async (route, ...input) => {
   return answer;
 };
 
+export const useSeasonClubs = () => useAnswer(clubRoutes.list, { query: useSeason().query });
+
+/** Every account as it stands in the page's season, with that season's clubs. */
+export const useSeasonMembers = () =>
+  together(useAnswer(officeRoutes.members, { query: useSeason().query }), useSeasonClubs());
+
 export function useClubs() {
-  const clubs = useAnswer(clubRoutes.list).data?.clubs ?? [];
+  const clubs = useSeasonClubs().data?.clubs ?? [];
   const clubOf = (id: string): Club => clubs.find((club) => club.id === id) ?? { ...UNLISTED_CLUB, id };
   return { clubs, clubOf };
 }

@@ -1,4 +1,5 @@
-import { accountRoutes, type LeagueRules, type Member } from '@floodlit/league/accounts';
+import { accountRoutes, type Member } from '@floodlit/league/accounts';
+import type { LeagueRules } from '@floodlit/league/seasons';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
 import { api, feed, reads } from './client';
@@ -22,7 +23,7 @@ void openSession();
 
 export const AdminContext = createContext<{
   admin: Member;
-  league: LeagueRules & { timeZone: string };
+  league: LeagueRules & { timeZone: string; seasonId: string };
 } | null>(null);
 
 export function useAdmin() {

@@ -1,4 +1,4 @@
-import { accountRoutes } from '@floodlit/league/accounts';
+import { accountRoutes, permissionsOf } from '@floodlit/league/accounts';
 import type { ReactNode } from 'react';
 import { IoLockClosedOutline } from 'react-icons/io5';
 import { Bone, Button, buttonLook, Empty, Loaded } from '@/shared/ui';
@@ -19,7 +19,7 @@ function NotAnAdmin({ email }: { email: string }) {
   );
   return (
     <Empty icon={IoLockClosedOutline} tone="yellow" title="For league admins only" action={ways}>
-      {email} isn’t an admin’s account. If it should be, ask an admin to change its role.
+      {email} isn’t an admin’s account. If it should be, ask an admin to make it one.
     </Empty>
   );
 }
@@ -27,7 +27,10 @@ function NotAnAdmin({ email }: { email: string }) {
 function SignedIn({ children }: { children: ReactNode }) {
   const me = useAnswer(accountRoutes.me);
   const { member, league } = me.data ?? {};
-  const signedIn = member?.role === 'admin' && league ? { admin: member, league } : null;
+  const signedIn =
+    member && permissionsOf(member).runLeague && league?.seasonId
+      ? { admin: member, league: { ...league, seasonId: league.seasonId } }
+      : null;
   useLiveFeed(signedIn !== null);
 
   if (signedIn) return <AdminContext value={signedIn}>{children}</AdminContext>;

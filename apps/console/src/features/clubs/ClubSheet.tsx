@@ -4,8 +4,9 @@ import { ClubEntry, officeRoutes } from '@floodlit/league/office';
 import { useFormikContext } from 'formik';
 import { IoShieldOutline, IoTextOutline } from 'react-icons/io5';
 import { Crest } from '@/shared/football';
-import { ChoiceField, FieldPair, FormSheet, LinkField, TextField, useRecordId } from '@/shared/forms';
-import { save } from '@/state';
+import { ChoiceField, EditSheet, FieldPair, LinkField, TextField, useRecordId } from '@/shared/forms';
+import { save, useSeason } from '@/state';
+import { fetchClub } from './reads';
 
 const FIRST_KIT: Kit = { primary: colors.pitchStripe, secondary: colors.white, pattern: 'sash' };
 
@@ -26,21 +27,25 @@ function PatternField() {
 
 export function ClubSheet({ club, onClose }: { club?: Club; onClose: () => void }) {
   const id = useRecordId(club);
+  const { query } = useSeason();
   return (
-    <FormSheet
+    <EditSheet
       title={club ? 'Edit club' : 'Add a club'}
       detail={club?.name}
       action="Save club"
       done="Club saved"
       schema={ClubEntry}
-      initial={{
-        name: club?.name ?? '',
-        shortName: club?.shortName ?? '',
-        crestUrl: club?.crestUrl ?? '',
-        kit: club?.kit ?? FIRST_KIT,
-      }}
+      record={club}
+      watched={['name', 'shortName', 'crestUrl', 'kit']}
+      reload={() => fetchClub(id, query)}
+      toValues={(stored) => ({
+        name: stored?.name ?? '',
+        shortName: stored?.shortName ?? '',
+        crestUrl: stored?.crestUrl ?? '',
+        kit: stored?.kit ?? FIRST_KIT,
+      })}
       read={(typed) => ({ ...typed, crestUrl: typed.crestUrl.trim() || null })}
-      onSubmit={(body) => save(officeRoutes.saveClub, { params: { id }, body })}
+      onSubmit={(body) => save(officeRoutes.saveClub, { params: { id }, query, body })}
       onClose={onClose}
     >
       <TextField name="name" label="Name" icon={IoShieldOutline} autoCapitalize="words" />
@@ -63,6 +68,6 @@ export function ClubSheet({ club, onClose }: { club?: Club; onClose: () => void 
         label="Crest link"
         hint="Optional. Without one, the club wears the shield above."
       />
-    </FormSheet>
+    </EditSheet>
   );
 }

@@ -1,11 +1,10 @@
 import type { Member } from '@floodlit/league/accounts';
-import { clubRoutes } from '@floodlit/league/clubs';
-import { officeRoutes } from '@floodlit/league/office';
 import { IoShieldOutline } from 'react-icons/io5';
 import { Crest } from '@/shared/football';
-import { counted, Empty, Loaded, MenuRow, RecordsPage, useSheets } from '@/shared/ui';
-import { together, useAnswer } from '@/state';
+import { counted, Empty, Loaded, MenuRow, Pill, RecordsPage, useSheets } from '@/shared/ui';
+import { useSeasonMembers } from '@/state';
 import { ImportLink } from '@/features/import';
+import { ClubMenu } from './ClubMenu';
 import { ClubSheet } from './ClubSheet';
 
 function SquadSummary({ squad }: { squad: Member[] }) {
@@ -18,7 +17,7 @@ function SquadSummary({ squad }: { squad: Member[] }) {
 }
 
 export function ClubsPage() {
-  const answer = together(useAnswer(clubRoutes.list), useAnswer(officeRoutes.members));
+  const answer = useSeasonMembers();
   const { sheet, open } = useSheets();
   return (
     <RecordsPage
@@ -46,7 +45,8 @@ export function ClubsPage() {
                       )}
                     />
                   }
-                  onClick={() => open(ClubSheet, { club })}
+                  trail={club.withdrawal && <Pill tone="secondary">Withdrawn</Pill>}
+                  onClick={() => open(ClubMenu, { club, open })}
                 />
               ))}
             </ul>

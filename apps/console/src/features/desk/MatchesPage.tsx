@@ -6,7 +6,7 @@ import { useSearchParams } from 'wouter';
 import { MatchList } from '@/shared/football';
 import { Select } from '@/shared/forms';
 import { Empty, IconButton, Loaded, Page } from '@/shared/ui';
-import { feed, useAdmin, useSeasonMatches, useTimeZone } from '@/state';
+import { feed, useSeason, useSeasonMatches, useTimeZone } from '@/state';
 import { ImportLink } from '@/features/import';
 
 function Weeks({ season }: { season: Match[] }) {
@@ -62,8 +62,10 @@ function Weeks({ season }: { season: Match[] }) {
 }
 
 export function MatchesPage() {
+  const { name, state } = useSeason();
+  const back = state === 'current' ? undefined : { href: '/league', label: name };
   return (
-    <Page title="Matches" detail={`Season ${useAdmin().league.season}`} wide>
+    <Page title="Matches" detail={`Season ${name}`} back={back} wide>
       <Loaded answer={useSeasonMatches()}>{(season) => <Weeks season={season} />}</Loaded>
     </Page>
   );

@@ -32,3 +32,9 @@ test("after the last whistle, today's results stay beside the next match day", (
   });
   expect(programme([played], '08T12:00')).toEqual({ current: undefined, others: [] });
 });
+
+test('a called-off match is listed with its day, but is never the next one', () => {
+  const [off, on] = [{ ...at('07T18:00'), calledOff: { kind: 'postponed' } }, at('07T19:00')];
+  expect(programme([off, on], '07T12:00')).toEqual({ current: on, others: [off] });
+  expect(programme([off], '07T12:00').current).toBeUndefined();
+});

@@ -1,5 +1,5 @@
 import { daysUntil } from '@floodlit/league/calendar';
-import { isInPlay, kickoffOf, type Match } from '@floodlit/league/matches';
+import { isInPlay, isToBePlayed, kickoffOf, type Match } from '@floodlit/league/matches';
 
 /** An evening that runs late may run past midnight. */
 const STILL_DUE_MS = 4 * 60 * 60_000;
@@ -11,7 +11,7 @@ const STILL_DUE_MS = 4 * 60 * 60_000;
 export function programmeOf(matches: readonly Match[], now: number, timeZone: string) {
   const dayOf = (match: Match) => daysUntil(kickoffOf(match), timeZone, now);
   const isDue = (match: Match) => Date.parse(kickoffOf(match)) > now - STILL_DUE_MS || dayOf(match) === 0;
-  const unplayed = matches.filter(({ status }) => status === 'scheduled');
+  const unplayed = matches.filter(isToBePlayed);
   const current = matches.find(isInPlay) ?? unplayed.find(isDue) ?? unplayed[0];
   const days = current ? [0, dayOf(current)] : [0];
   return { current, others: matches.filter((match) => match !== current && days.includes(dayOf(match))) };

@@ -84,6 +84,7 @@ export function EventsPage() {
 
   return (
     <RecordsPage
+      allSeasons
       title="Events"
       detail={answer.data && counted(answer.data.events.length, 'event')}
       add={{ label: 'Add an event', onClick: add }}

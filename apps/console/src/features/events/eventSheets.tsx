@@ -9,7 +9,7 @@ import {
 import { IoLocationOutline, IoPeopleOutline, IoTicketOutline } from 'react-icons/io5';
 import {
   ChoiceField,
-  FormSheet,
+  EditSheet,
   NumberField,
   TextField,
   TimeField,
@@ -18,7 +18,7 @@ import {
   useRecordId,
 } from '@/shared/forms';
 import { Button, ConfirmSheet, counted, Loaded, Section, Sheet } from '@/shared/ui';
-import { save, useAnswer } from '@/state';
+import { api, save, useAnswer } from '@/state';
 
 interface Props {
   event: LeagueEvent;
@@ -37,21 +37,24 @@ export function EventSheet({
   const id = useRecordId(event);
   const { toText, toInstant } = useLeagueTime();
   return (
-    <FormSheet
+    <EditSheet
       title={event ? 'Edit event' : 'Add an event'}
       action="Save event"
       done="Event saved"
       schema={EventDetails}
-      initial={{
-        type: event?.type ?? 'networking',
-        title: event?.title ?? '',
-        startsAt: event ? toText(event.startsAt) : '',
-        venue: event?.venue ?? '',
-        capacity: String(event?.capacity ?? ''),
-      }}
-      read={(typed) => ({
+      record={event}
+      watched={['type', 'title', 'startsAt', 'venue', 'capacity']}
+      reload={async () => (await api.call(eventRoutes.all)).events.find((each) => each.id === id)}
+      toValues={(stored) => ({
+        type: stored?.type ?? 'networking',
+        title: stored?.title ?? '',
+        startsAt: stored ? toText(stored.startsAt) : '',
+        venue: stored?.venue ?? '',
+        capacity: String(stored?.capacity ?? ''),
+      })}
+      read={(typed, stored) => ({
         ...typed,
-        startsAt: toInstant(typed.startsAt, event?.startsAt),
+        startsAt: toInstant(typed.startsAt, stored?.startsAt),
         capacity: typed.capacity.trim() ? typedNumber(typed.capacity) : null,
       })}
       onSubmit={(body) => save(eventRoutes.save, { params: { id }, body })}
@@ -72,7 +75,7 @@ export function EventSheet({
           Call off this event
         </Button>
       )}
-    </FormSheet>
+    </EditSheet>
   );
 }
 

@@ -1,24 +1,23 @@
-import { clubRoutes } from '@floodlit/league/clubs';
 import type { ImportKind } from '@floodlit/league/imports';
-import { officeRoutes } from '@floodlit/league/office';
 import { IoCheckmark } from 'react-icons/io5';
 import { Link } from 'wouter';
 import { buttonLook, counted, IconDisc, Loaded, MenuRow, Section } from '@/shared/ui';
-import { together, useAdmin, useAnswer } from '@/state';
+import { useSeason, useSeasonMembers } from '@/state';
 import { importPath, KINDS } from './kinds';
 
-export const ImportLink = ({ kind }: { kind: ImportKind }) => (
-  <Link href={importPath(kind)} className={buttonLook('primary')}>
-    Import {kind}
-  </Link>
-);
+export const ImportLink = ({ kind }: { kind: ImportKind }) =>
+  useSeason().state !== 'closed' && (
+    <Link href={importPath(kind)} className={buttonLook('primary')}>
+      Import {kind}
+    </Link>
+  );
 
 /** What a season without fixtures needs, in order. */
 export function FirstSteps() {
-  const answer = together(useAnswer(clubRoutes.list), useAnswer(officeRoutes.members));
+  const answer = useSeasonMembers();
   return (
     <div className="max-w-column">
-      <Section title={`Get ${useAdmin().league.season} ready`}>
+      <Section title={`Get ${useSeason().name} ready`}>
         <p className="text-sm text-secondary">
           No fixtures yet. Three spreadsheets set the league up, and there is a template for each. Both arenas
           then appear here.

@@ -14,7 +14,7 @@ import {
 } from 'react-icons/io5';
 import { Link } from 'wouter';
 import { Bone, Button, buttonLook, counted, IconDisc, Notice, Section, TwoLines } from '@/shared/ui';
-import { api, save } from '@/state';
+import { api, save, useSeason } from '@/state';
 import { importPath, KINDS } from './kinds';
 import { Outcomes, Problems } from './Report';
 
@@ -49,10 +49,11 @@ function DateQuestion({
 /** Choose a file, see what it would change, then import it: all of it or none. */
 export function Upload({ kind }: { kind: ImportKind }) {
   const route = importRoutes[kind];
+  const { query, state } = useSeason();
   const next = KINDS[KINDS.findIndex((each) => each.kind === kind) + 1]?.kind;
   const apply = useMutation({
     mutationFn: ({ body, dateOrder }: { body: Uint8Array<ArrayBuffer>; dateOrder?: DateOrder }) =>
-      save(route, { query: { dateOrder }, body }),
+      save(route, { query: { ...query, dateOrder }, body }),
   });
   const preview = useMutation({
     onMutate: apply.reset,
@@ -64,7 +65,7 @@ export function Upload({ kind }: { kind: ImportKind }) {
       return {
         body,
         dateOrder,
-        report: await api.call(route, { query: { preview: true, dateOrder }, body }),
+        report: await api.call(route, { query: { ...query, preview: true, dateOrder }, body }),
       };
     },
   });
@@ -114,7 +115,7 @@ export function Upload({ kind }: { kind: ImportKind }) {
         )}
         {apply.data && (
           <Link href={next ? importPath(next) : '/'} className={buttonLook('secondary')}>
-            Next: {next ?? 'the match desk'}
+            Next: {next ?? (state === 'draft' ? 'back to the draft' : 'the match desk')}
           </Link>
         )}
       </Outcomes>

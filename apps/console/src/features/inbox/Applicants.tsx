@@ -21,7 +21,10 @@ import { MemberDetail } from '@/features/members';
 function Applicant({ member }: { member: Member }) {
   const { sheet, open } = useSheets();
   const decide = (status: MemberStatus) =>
-    save(accountRoutes.setStatus, { params: { id: member.id }, body: { status } });
+    save(accountRoutes.setStatus, {
+      params: { id: member.id },
+      body: { status, seen: { status: member.status } },
+    });
   const approval = useMutation({
     mutationFn: () => decide('approved'),
     onSuccess: () => toast(`${member.name} approved`),

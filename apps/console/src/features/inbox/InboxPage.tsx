@@ -1,19 +1,14 @@
-import { clubRoutes } from '@floodlit/league/clubs';
-import { officeRoutes } from '@floodlit/league/office';
 import { inboxRoutes } from '@floodlit/league/team';
 import { IoCheckmarkDoneOutline } from 'react-icons/io5';
 import { Empty, Loaded, Page } from '@/shared/ui';
-import { together, useAnswer } from '@/state';
+import { together, useAnswer, useSeasonMembers } from '@/state';
 import { Applicants } from './Applicants';
 import { Notes } from './Notes';
 import { Results } from './Results';
 
 /** What waits for the admin's decision. Notes are only to be read, so they don't count. */
 function useWaiting() {
-  const { data, error } = together(
-    together(useAnswer(officeRoutes.members), useAnswer(inboxRoutes.openResults)),
-    useAnswer(clubRoutes.list),
-  );
+  const { data, error } = together(useSeasonMembers(), useAnswer(inboxRoutes.openResults));
   const applicants = data?.members.filter(({ status }) => status === 'pending') ?? [];
   return {
     data: data && { applicants, results: data.results, count: applicants.length + data.results.length },

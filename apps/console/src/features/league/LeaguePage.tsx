@@ -1,8 +1,8 @@
-import { officeRoutes } from '@floodlit/league/office';
+import { seasonRoutes } from '@floodlit/league/seasons';
 import {
   IoCloudUploadOutline,
-  IoOptionsOutline,
   IoPeopleOutline,
+  IoPodiumOutline,
   IoShieldOutline,
   IoTicketOutline,
   IoTrophyOutline,
@@ -13,7 +13,6 @@ import {
   ConfirmSheet,
   counted,
   IconDisc,
-  Loaded,
   MenuRow,
   Page,
   Section,
@@ -22,7 +21,8 @@ import {
 } from '@/shared/ui';
 import { api, useAdmin, useAnswer } from '@/state';
 import { useOutbox } from '@/features/desk';
-import { RulesSheet, SeasonSheet } from './seasonSheets';
+import { HistoryRow } from '@/features/history';
+import { RulesRow } from '@/features/seasons';
 
 function Account() {
   const { admin } = useAdmin();
@@ -51,7 +51,7 @@ function Account() {
 }
 
 export function LeaguePage() {
-  const { sheet, open } = useSheets();
+  const draft = useAnswer(seasonRoutes.list).data?.seasons.find(({ state }) => state === 'draft');
   return (
     <Page title="League" detail={`Season ${useAdmin().league.season}`}>
       <ul className="rows">
@@ -68,6 +68,12 @@ export function LeaguePage() {
           detail="Names, crests and colours"
         />
         <MenuRow
+          href="/league/table"
+          lead={<IconDisc icon={IoPodiumOutline} tone="yellow" />}
+          title="Table"
+          detail="Deductions and withdrawals"
+        />
+        <MenuRow
           href="/league/events"
           lead={<IconDisc icon={IoTicketOutline} tone="green" />}
           title="Events"
@@ -81,27 +87,18 @@ export function LeaguePage() {
         />
       </ul>
       <Section title="Season">
-        <Loaded answer={useAnswer(officeRoutes.rules)}>
-          {(rules) => (
-            <ul className="rows">
-              <MenuRow
-                lead={<IconDisc icon={IoOptionsOutline} tone="white" />}
-                title="Rules"
-                detail={`${rules.startersCount} a side · at least ${counted(rules.minWomenOnPitch, 'woman', 'women')}`}
-                onClick={() => open(RulesSheet, { rules })}
-              />
-              <MenuRow
-                lead={<IconDisc icon={IoTrophyOutline} tone="yellow" />}
-                title="Start a new season"
-                detail="This one’s data is kept"
-                onClick={() => open(SeasonSheet, { rules })}
-              />
-            </ul>
-          )}
-        </Loaded>
+        <ul className="rows">
+          <RulesRow />
+          <MenuRow
+            href="/league/seasons"
+            lead={<IconDisc icon={IoTrophyOutline} tone="yellow" />}
+            title="Seasons"
+            detail={draft ? `${draft.name} is being prepared` : 'Prepare the next, or look back'}
+          />
+          <HistoryRow href="/league/history" />
+        </ul>
       </Section>
       <Account />
-      {sheet}
     </Page>
   );
 }

@@ -1,81 +1,113 @@
-import { Position, type Member } from '@floodlit/league/accounts';
-import { MemberEntry, officeRoutes } from '@floodlit/league/office';
-import { IoIdCardOutline, IoPersonOutline, IoRibbonOutline, IoShieldOutline } from 'react-icons/io5';
+import { ClubRole, Position, type Member } from '@floodlit/league/accounts';
+import { pick } from 'es-toolkit';
+import { IoIdCardOutline, IoPersonOutline, IoShieldOutline } from 'react-icons/io5';
 import {
   ChoiceField,
+  EditSheet,
   EmailField,
-  FormSheet,
   LinkField,
   namesById,
   SelectField,
   TextField,
   useRecordId,
 } from '@/shared/forms';
-import { save, useClubs } from '@/state';
-import { ROLE_NAMES, STATUS_NAMES } from './labels';
+import { GENDER_NAMES, ROLE_NAMES, STATUS_NAMES } from '@/shared/wording';
+import { useClubs, useSeason } from '@/state';
+import { clubRoleOf, useMemberEditing } from './editing';
+import { MemberEffects } from './MemberEffects';
+
+const NO_CLUB = 'none';
+
+const toValues = (member?: Member) => ({
+  name: member?.name ?? '',
+  email: member?.email ?? '',
+  clubId: member ? (member.clubId ?? NO_CLUB) : '',
+  gender: member?.gender ?? '',
+  position: member?.position ?? '',
+  role: member ? clubRoleOf(member) : 'member',
+  status: member?.status ?? 'approved',
+  memberNo: member?.memberNo ?? '',
+  photoUrl: member?.photoUrl ?? '',
+});
+
+function toEntry(typed: ReturnType<typeof toValues>, member?: Member) {
+  const hasClub = typed.clubId !== NO_CLUB;
+  // Sending `member` for someone whose role reads `admin` would take their grant away.
+  const isAdmin = member ? member.role === 'admin' && typed.role === 'member' : !hasClub;
+  return {
+    ...typed,
+    clubId: hasClub ? typed.clubId : null,
+    gender: typed.gender || null,
+    position: typed.position || null,
+    role: isAdmin ? 'admin' : typed.role,
+    memberNo: typed.memberNo.trim() || undefined,
+    photoUrl: typed.photoUrl.trim() || null,
+  };
+}
 
 export function MemberSheet({ member, onClose }: { member?: Member; onClose: () => void }) {
-  const id = useRecordId(member);
+  const editing = useMemberEditing(useRecordId(member));
   const { clubs } = useClubs();
+  const season = useSeason();
   return (
-    <FormSheet
+    <EditSheet
       title={member ? 'Edit member' : 'Add a member'}
       detail={member?.name ?? 'They set a password in the app, by e-mailed code.'}
       action="Save member"
       done="Member saved"
-      schema={MemberEntry}
-      initial={{
-        name: member?.name ?? '',
-        email: member?.email ?? '',
-        clubId: member?.clubId ?? '',
-        gender: member?.gender ?? '',
-        position: member?.position ?? '',
-        role: member?.role ?? 'member',
-        status: member?.status ?? 'approved',
-        memberNo: member?.memberNo ?? '',
-        photoUrl: member?.photoUrl ?? '',
-      }}
-      read={(typed) => ({
-        ...typed,
-        clubId: typed.clubId || null,
-        gender: typed.gender || null,
-        position: typed.position || null,
-        memberNo: typed.memberNo.trim() || undefined,
-        photoUrl: typed.photoUrl.trim() || null,
-      })}
-      onSubmit={(body) => save(officeRoutes.saveMember, { params: { id }, body })}
+      record={member}
+      toValues={toValues}
+      read={toEntry}
       onClose={onClose}
+      {...editing}
     >
-      <TextField name="name" label="Name" icon={IoPersonOutline} autoCapitalize="words" />
-      <EmailField />
-      <SelectField
-        name="clubId"
-        label="Club"
-        icon={IoShieldOutline}
-        options={{ '': 'No club', ...namesById(clubs) }}
-      />
-      <ChoiceField name="gender" label="Gender" options={{ F: 'Woman', M: 'Man' }} />
-      <ChoiceField name="position" label="Position" options={Position.enum} />
-      <SelectField
-        name="role"
-        label="Role"
-        icon={IoRibbonOutline}
-        options={ROLE_NAMES}
-        hint="An admin can do everything in this console."
-      />
-      <ChoiceField
-        name="status"
-        label="Account"
-        options={STATUS_NAMES}
-        hint="Only approved members see the league."
-      />
-      <TextField
-        name="memberNo"
-        label="Member number"
-        icon={IoIdCardOutline}
-        hint={member ? 'Shown on their pass.' : 'Leave it empty to have one made.'}
-      />
-      <LinkField name="photoUrl" label="Photo link" hint="Optional" />
-    </FormSheet>
+      {(typed, stored) => (
+        <>
+          {member && season.state === 'draft' && (
+            <p className="text-sm text-secondary">
+              Gender, position and club role are for {season.name} only. The rest belongs to the account, and
+              changes now.
+            </p>
+          )}
+          <TextField name="name" label="Name" icon={IoPersonOutline} autoCapitalize="words" />
+          <EmailField />
+          {!member && (
+            <SelectField
+              name="clubId"
+              label="Club"
+              icon={IoShieldOutline}
+              options={{
+                '': 'Choose a club',
+                ...namesById(clubs),
+                [NO_CLUB]: 'None: an admin who doesn’t play',
+              }}
+              hint={typed.clubId === NO_CLUB ? 'They can do everything in this console.' : undefined}
+              errorText="Everyone but an admin needs a club."
+            />
+          )}
+          {typed.clubId !== NO_CLUB && (
+            <>
+              <ChoiceField name="gender" label="Gender" options={GENDER_NAMES} />
+              <ChoiceField name="position" label="Position" options={Position.enum} />
+              <ChoiceField name="role" label="Club role" options={pick(ROLE_NAMES, ClubRole.options)} />
+            </>
+          )}
+          <ChoiceField
+            name="status"
+            label="Status"
+            options={STATUS_NAMES}
+            hint="Only approved members see the league."
+          />
+          <MemberEffects before={stored} changes={toEntry(typed, stored)} />
+          <TextField
+            name="memberNo"
+            label="Member number"
+            icon={IoIdCardOutline}
+            hint={member ? 'Shown on their pass.' : 'Leave it empty to have one made.'}
+          />
+          <LinkField name="photoUrl" label="Photo link" hint="Optional" />
+        </>
+      )}
+    </EditSheet>
   );
 }

@@ -1,49 +1,34 @@
 import type { Member } from '@floodlit/league/accounts';
-import { clubRoutes } from '@floodlit/league/clubs';
-import { officeRoutes } from '@floodlit/league/office';
 import { searchableName, wordMatcher } from '@floodlit/league/search';
+import { mapValues } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { IoPeopleOutline, IoSearchOutline } from 'react-icons/io5';
 import { namesById, Select } from '@/shared/forms';
-import { Avatar, counted, Empty, Loaded, MenuRow, Paged, Pill, RecordsPage, useSheets } from '@/shared/ui';
-import { together, useAnswer, useClubs } from '@/state';
+import { Avatar, counted, Empty, Loaded, MenuRow, Paged, RecordsPage, useSheets } from '@/shared/ui';
+import { useClubs, useSeason, useSeasonMembers } from '@/state';
 import { ImportLink } from '@/features/import';
-import { ROLE_NAMES, STATUS_NAMES } from './labels';
+import { MemberDetail, Standing } from './MemberDetail';
+import { MemberMenu } from './MemberMenu';
 import { MemberSheet } from './MemberSheet';
 
-const STANDINGS = {
-  '': 'Everyone',
-  captain: 'Captains',
-  vice: 'Vice-captains',
-  admin: 'Admins',
-  ...STATUS_NAMES,
+const STANDINGS: Record<string, (member: Member) => boolean> = {
+  Everyone: () => true,
+  Registered: ({ clubId }) => clubId !== null,
+  'Not registered': ({ clubId }) => clubId === null,
+  Captains: ({ role }) => role === 'captain',
+  'Vice-captains': ({ role }) => role === 'vice',
+  Admins: ({ grants }) => grants.admin,
+  Scorers: ({ grants }) => grants.scorer,
+  Approved: ({ status }) => status === 'approved',
+  Pending: ({ status }) => status === 'pending',
+  Rejected: ({ status }) => status === 'rejected',
 };
-
-export function MemberDetail({ member: { clubId, position, email } }: { member: Member }) {
-  const { clubOf } = useClubs();
-  return (
-    <>
-      {clubId && (
-        <span className="block truncate">
-          {clubOf(clubId).name} · {position}
-        </span>
-      )}
-      <span className="block truncate text-xs">{email}</span>
-    </>
-  );
-}
-
-function Standing({ member: { status, role } }: { member: Member }) {
-  if (status !== 'approved')
-    return <Pill tone={status === 'pending' ? 'yellow' : 'redText'}>{STATUS_NAMES[status]}</Pill>;
-  return role !== 'member' && <Pill tone={role === 'admin' ? 'cyan' : 'lime'}>{ROLE_NAMES[role]}</Pill>;
-}
 
 function MemberList({ members, onOpen }: { members: Member[]; onOpen: (member: Member) => void }) {
   const { clubs } = useClubs();
   const [search, setSearch] = useState('');
   const [clubId, setClubId] = useState('');
-  const [standing, setStanding] = useState('');
+  const [standing, setStanding] = useState('Everyone');
   const texts = useMemo(
     () => members.map(({ name, email, memberNo }) => searchableName(`${name} ${email} ${memberNo}`)),
     [members],
@@ -51,9 +36,7 @@ function MemberList({ members, onOpen }: { members: Member[]; onOpen: (member: M
   const matches = wordMatcher(search);
   const found = members.filter(
     (member, index) =>
-      matches(texts[index] ?? '') &&
-      ['', member.clubId].includes(clubId) &&
-      ['', member.role, member.status].includes(standing),
+      matches(texts[index] ?? '') && ['', member.clubId].includes(clubId) && STANDINGS[standing]?.(member),
   );
 
   return (
@@ -80,7 +63,7 @@ function MemberList({ members, onOpen }: { members: Member[]; onOpen: (member: M
         <div className="well">
           <Select
             aria-label="Filter by role or status"
-            options={STANDINGS}
+            options={mapValues(STANDINGS, (_test, label) => label)}
             value={standing}
             onChange={({ target }) => setStanding(target.value)}
           />
@@ -98,7 +81,7 @@ function MemberList({ members, onOpen }: { members: Member[]; onOpen: (member: M
               lead={<Avatar member={member} />}
               title={
                 <span className="flex flex-wrap items-center gap-x-2">
-                  {member.name} <Standing member={member} />
+                  <span>{member.name}</span> <Standing member={member} />
                 </span>
               }
               detail={<MemberDetail member={member} />}
@@ -121,16 +104,18 @@ function MemberList({ members, onOpen }: { members: Member[]; onOpen: (member: M
 }
 
 export function MembersPage() {
-  const answer = together(useAnswer(officeRoutes.members), useAnswer(clubRoutes.list));
+  const { data, error } = useSeasonMembers();
+  const isClosed = useSeason().state === 'closed';
+  const members = isClosed ? data?.members.filter(({ clubId }) => clubId) : data?.members;
   const { sheet, open } = useSheets();
   return (
     <RecordsPage
       title="Members"
-      detail={answer.data && counted(answer.data.members.length, 'account')}
+      detail={members && counted(members.length, isClosed ? 'player' : 'account')}
       add={{ label: 'Add a member', onClick: () => open(MemberSheet, {}) }}
     >
-      <Loaded answer={answer}>
-        {({ members }) => <MemberList members={members} onOpen={(member) => open(MemberSheet, { member })} />}
+      <Loaded answer={{ data: members, error }}>
+        {(listed) => <MemberList members={listed} onOpen={(member) => open(MemberMenu, { member, open })} />}
       </Loaded>
       {sheet}
     </RecordsPage>

@@ -1,1 +1,2 @@
-export { MemberDetail, MembersPage } from './MembersPage';
+export { MemberDetail } from './MemberDetail';
+export { MembersPage } from './MembersPage';

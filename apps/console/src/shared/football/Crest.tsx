@@ -7,7 +7,7 @@ export function Crest({
   club: { kit, shortName, crestUrl },
   size,
 }: {
-  club: Omit<Club, 'id' | 'name'>;
+  club: Pick<Club, 'kit' | 'shortName' | 'crestUrl'>;
   size: number;
 }) {
   const clipId = useId();

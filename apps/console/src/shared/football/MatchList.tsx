@@ -7,7 +7,7 @@ import { Link } from 'wouter';
 import { useSides, useTimeZone } from '@/state';
 import { Chevron, Section } from '../ui';
 import { Crest } from './Crest';
-import { Clock, ResultPill } from './status';
+import { CalledOffPill, Clock, ResultPill } from './status';
 
 function ClubLine({ club, goals }: { club: Club; goals?: number }) {
   return (
@@ -29,9 +29,9 @@ function MatchRow({ match }: { match: Match }) {
       <Link href={`/matches/${match.id}`} className={clsx('row pl-3', isInPlay(match) && 'bg-lime/13')}>
         <span className="grid min-w-12 shrink-0 justify-items-center text-sm font-bold tabular-nums">
           {isOver(match) && 'FT'}
-          {isInPlay(match) ? (
-            <Clock match={match} />
-          ) : (
+          {isInPlay(match) && <Clock match={match} />}
+          {match.calledOff && <CalledOffPill {...match.calledOff} />}
+          {!isInPlay(match) && !match.calledOff && (
             <span className={clsx(isOver(match) && 'text-xs font-normal text-secondary')}>{time}</span>
           )}
         </span>

@@ -1,6 +1,6 @@
 import { colors } from '@floodlit/client/theme';
 import { POSITIONS } from '@floodlit/client/wording';
-import type { Player } from '@floodlit/league/accounts';
+import type { Member } from '@floodlit/league/accounts';
 import type { ReactNode } from 'react';
 
 /** A name over a position, and over any children. */
@@ -8,14 +8,14 @@ export function PlayerLabel({
   player: { name, position },
   children,
 }: {
-  player: Player;
+  player: Pick<Member, 'name' | 'position'>;
   children?: ReactNode;
 }) {
   return (
     <span className="flex-1 text-left">
       <span className="block text-sm/tight font-semibold text-white">{name}</span>{' '}
       <span className="block text-xs font-semibold text-secondary">
-        <span style={{ color: colors[POSITIONS[position].tone] }}>{position}</span>
+        {position && <span style={{ color: colors[POSITIONS[position].tone] }}>{position}</span>}
         {children}
       </span>
     </span>

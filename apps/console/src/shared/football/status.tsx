@@ -1,8 +1,9 @@
 import { dayLabel, nearDayLabel, timeLabel } from '@floodlit/league/calendar';
-import { clockMinute, type Match } from '@floodlit/league/matches';
+import { clockMinute, type CalledOff, type Match } from '@floodlit/league/matches';
 import { clsx } from 'clsx';
 import { useAtServerTime, useIsCutOff, useTimeZone } from '@/state';
 import { Pill } from '../ui';
+import { CALLED_OFF_NAMES } from '../wording';
 
 /** The clock of a match in play. Cut off, it runs on greyed, since another admin may have blown a whistle. */
 export function Clock({ match }: { match: Match }) {
@@ -28,6 +29,8 @@ export function ResultPill({ match }: { match: Match }) {
   if (match.status === 'fulltime') return <Pill tone="yellow">Unsigned</Pill>;
   return <Pill tone="green">{match.awardReason ? 'Awarded' : 'Signed'}</Pill>;
 }
+
+export const CalledOffPill = ({ kind }: CalledOff) => <Pill tone="secondary">{CALLED_OFF_NAMES[kind]}</Pill>;
 
 /** "Today", or "Thu 22 Oct". */
 export function NearDay({ at }: { at: string }) {

@@ -1,4 +1,12 @@
-import { Formik, useFormikContext, type FormikValues } from 'formik';
+import {
+  Formik,
+  getIn,
+  setIn,
+  useFormikContext,
+  type FormikErrors,
+  type FormikHelpers,
+  type FormikValues,
+} from 'formik';
 import type { ComponentProps, ReactNode } from 'react';
 import type { z } from 'zod';
 import { Button, Notice } from '../ui';
@@ -10,7 +18,7 @@ export interface FormProps<Values, Body> {
   /** Turns what was typed into what the schema takes, under the same names. */
   read?: (values: Values) => unknown;
   /** If it rejects, the form shows why and keeps what was typed. */
-  onSubmit: (body: Body) => unknown;
+  onSubmit: (body: Body, form: FormikHelpers<Values>) => unknown;
 }
 
 /** Holds a form's state for the fields inside it. */
@@ -22,9 +30,10 @@ export function FormState<Values extends FormikValues, Body>({
   children,
 }: FormProps<Values, Body> & { children: ReactNode }) {
   function firstErrors(values: Values) {
-    const errors: Record<string, string> = {};
+    let errors: FormikErrors<Values> = {};
     for (const { path, message } of schema.safeParse(read(values)).error?.issues ?? []) {
-      errors[String(path[0])] ??= message;
+      const name = path.join('.') || 'form';
+      if (!getIn(errors, name)) errors = setIn(errors, name, message);
     }
     return errors;
   }
@@ -33,12 +42,12 @@ export function FormState<Values extends FormikValues, Body>({
     <Formik
       initialValues={initial}
       validate={firstErrors}
-      onSubmit={async (values, { setStatus }) => {
-        setStatus(undefined);
+      onSubmit={async (values, form) => {
+        form.setStatus(undefined);
         try {
-          await onSubmit(schema.parse(read(values)));
+          await onSubmit(schema.parse(read(values)), form);
         } catch (error) {
-          setStatus(error);
+          form.setStatus(error);
         }
       }}
     >

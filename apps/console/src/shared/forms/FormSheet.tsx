@@ -1,4 +1,4 @@
-import { Form, useFormikContext, type FormikValues } from 'formik';
+import { Form, useFormikContext, type FormikHelpers, type FormikValues } from 'formik';
 import { useId, useState } from 'react';
 import { Sheet, toast, type SheetProps } from '../ui';
 import { FormState, Submit, type FormProps } from './Form';
@@ -6,13 +6,25 @@ import { FormState, Submit, type FormProps } from './Form';
 interface FrameProps extends SheetProps {
   /** The main button. */
   action: string;
+  /** Draws that button in red. */
+  danger?: boolean;
 }
 
-function Frame({ action, children, ...sheet }: FrameProps) {
+export type FormSheetProps<Values, Body> = FormProps<Values, Body> & FrameProps & { done: string };
+
+function Frame({ action, danger, children, ...sheet }: FrameProps) {
   const id = useId();
   const { dirty } = useFormikContext();
   return (
-    <Sheet {...sheet} hasChanges={dirty} footer={<Submit form={id}>{action}</Submit>}>
+    <Sheet
+      {...sheet}
+      hasChanges={dirty}
+      footer={
+        <Submit form={id} kind={danger ? 'danger' : 'primary'}>
+          {action}
+        </Submit>
+      }
+    >
       <Form id={id} noValidate className="grid grid-cols-1 gap-4">
         {children}
       </Form>
@@ -28,11 +40,11 @@ export function FormSheet<Values extends FormikValues, Body>({
   onSubmit,
   done,
   ...frame
-}: FormProps<Values, Body> & FrameProps & { done: string }) {
+}: FormSheetProps<Values, Body>) {
   // The record may change under an open form, which is no change of the admin's.
   const [opened] = useState(initial);
-  async function submit(body: Body) {
-    await onSubmit(body);
+  async function submit(body: Body, form: FormikHelpers<Values>) {
+    await onSubmit(body, form);
     frame.onClose();
     toast(done);
   }

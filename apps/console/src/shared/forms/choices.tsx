@@ -1,5 +1,6 @@
+import { useField } from 'formik';
 import type { ComponentProps, ReactNode } from 'react';
-import { IoChevronDown } from 'react-icons/io5';
+import { IoCheckmarkCircle, IoChevronDown, IoEllipseOutline } from 'react-icons/io5';
 import { FieldNote, Labelled, useEntry, type FieldProps } from './Labelled';
 
 /** The browser's own picker, for use inside a well. `options` maps each value to its label. */
@@ -49,5 +50,18 @@ export function ChoiceField({
       </div>
       <FieldNote error={error} hint={hint} />
     </fieldset>
+  );
+}
+
+/** A box to tick. With a `value`, its field is the list of the values ticked. */
+export function CheckField({ name, value, children }: { name: string; value?: string; children: ReactNode }) {
+  const [input] = useField({ name, value, type: 'checkbox' });
+  const Tick = input.checked ? IoCheckmarkCircle : IoEllipseOutline;
+  return (
+    <label className="option py-2 pl-3 text-left">
+      <input type="checkbox" {...input} />
+      {children}
+      <Tick aria-hidden size={20} className="shrink-0" />
+    </label>
   );
 }

@@ -36,7 +36,7 @@ export const NumberField = (props: Props) => <TextField inputMode="numeric" {...
 
 /** NaN, which every schema refuses, for anything but a plain number. Some keypads have only a decimal comma. */
 export const typedNumber = (text: string) =>
-  /^\s*\d+([.,]\d{1,2})?\s*$/.test(text) ? Number(text.replace(',', '.')) : NaN;
+  /^\s*[-−+]?\d+([.,]\d{1,2})?\s*$/.test(text) ? Number(text.replace(',', '.').replace('−', '-')) : NaN;
 
 export function SecretField(props: Props) {
   const [isShown, setIsShown] = useState(false);

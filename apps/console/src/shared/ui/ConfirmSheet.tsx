@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import type { ComponentProps } from 'react';
 import { Button } from './Button';
+import { Effects } from './Effects';
 import { ButtonPair, Sheet, type SheetProps } from './Sheet';
 import { Notice } from './tinted';
 import { toast } from './Toast';
@@ -9,11 +11,12 @@ interface Props extends SheetProps {
   action: string;
   /** What to say once it has worked. */
   done: string;
+  effects?: ComponentProps<typeof Effects>['of'];
   onConfirm: () => Promise<unknown>;
 }
 
 /** Asks before a step that is hard to take back. Its children say what will happen. */
-export function ConfirmSheet({ action, done, onConfirm, children, ...sheet }: Props) {
+export function ConfirmSheet({ action, done, effects = [], onConfirm, children, ...sheet }: Props) {
   const { mutate, isPending, error } = useMutation({
     mutationFn: onConfirm,
     onSuccess() {
@@ -37,6 +40,7 @@ export function ConfirmSheet({ action, done, onConfirm, children, ...sheet }: Pr
   return (
     <Sheet {...sheet} footer={footer}>
       <p className="text-secondary">{children}</p>
+      <Effects of={effects} />
     </Sheet>
   );
 }

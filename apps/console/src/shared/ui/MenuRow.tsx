@@ -18,18 +18,20 @@ export function TwoLines({ title, detail }: Lines) {
 
 export const Chevron = () => <IoChevronForward aria-hidden size={18} className="-mr-1 shrink-0 text-quiet" />;
 
-type Props = Lines & { lead: ReactNode; trail?: ReactNode } & ({ href: string } | { onClick: () => void });
+type Props = Lines & { lead: ReactNode; trail?: ReactNode } & ({ href: string } | { onClick?: () => void });
 
-/** A row that opens a page or a sheet. */
+/** A row that opens a page or a sheet, or with neither is only to be read. */
 export function MenuRow({ lead, title, detail, trail, ...opens }: Props) {
+  const isStill = !('href' in opens) && !opens.onClick;
   const content = (
     <>
       {lead}
       <TwoLines title={title} detail={detail} />
       {trail}
-      <Chevron />
+      {!isStill && <Chevron />}
     </>
   );
+  if (isStill) return <li className="row">{content}</li>;
   return (
     <li>
       {'href' in opens ? (

@@ -1,7 +1,9 @@
-import { useEffect, useId, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { use, useEffect, useId, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { IoClose } from 'react-icons/io5';
+import { SeasonContext } from '@/state';
 import { Button, IconButton } from './Button';
+import { SeasonPill } from './SeasonPill';
 import { ignoreSecondTap } from './secondTap';
 
 export interface SheetProps {
@@ -36,6 +38,7 @@ export function Sheet({
   const dialog = useRef<HTMLDialogElement>(null);
   const heading = useRef<HTMLHeadingElement>(null);
   const titleId = useId();
+  const otherSeason = use(SeasonContext);
   const [isAsking, setIsAsking] = useState(false);
   const dismiss = () => (hasChanges ? setIsAsking(true) : onClose());
   useWarningOnLeave(hasChanges);
@@ -95,6 +98,11 @@ export function Sheet({
               {title}
             </h2>
             {detail && <p className="line-clamp-2 text-sm text-secondary">{detail}</p>}
+            {otherSeason && (
+              <p className="mt-1.5">
+                <SeasonPill season={otherSeason} />
+              </p>
+            )}
           </div>
           <IconButton icon={IoClose} label="Close" className="bg-raised" onClick={dismiss} />
         </div>

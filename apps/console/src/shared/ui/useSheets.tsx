@@ -16,3 +16,5 @@ export function useSheets() {
 
   return { sheet, open };
 }
+
+export type OpenSheet = ReturnType<typeof useSheets>['open'];

@@ -2,11 +2,11 @@ import { INCIDENT_NAMES } from '@floodlit/client/wording';
 import { deskRoutes, EventEntry } from '@floodlit/league/desk';
 import { EventKind, isGoal, playerClubOf } from '@floodlit/league/matches';
 import { useFormikContext } from 'formik';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { IoTrashOutline } from 'react-icons/io5';
-import { FieldPair, FormSheet, namesById, NumberField, SelectField, typedNumber } from '@/shared/forms';
+import { EditSheet, FieldPair, namesById, NumberField, SelectField, typedNumber } from '@/shared/forms';
 import { Button, Notice } from '@/shared/ui';
-import { save, useSides } from '@/state';
+import { fetchMatch, save, useSides } from '@/state';
 import { useSquad } from '../recording/squads';
 import { paramsOf, useEventLabel, type EventSheetProps } from './quickSheets';
 import { signingWarning } from './signing';
@@ -19,9 +19,12 @@ function PlayerFields({ match, event }: Omit<EventSheetProps, 'onClose'>) {
   const { data: squad } = useSquad(match.id, clubId);
   // The players named so far belong to one club, and may have left it since.
   const kept = clubId === playerClubOf(match, event) ? event : undefined;
+  const lastClubId = useRef(clubId);
   useEffect(() => {
+    if (lastClubId.current === clubId) return;
+    lastClubId.current = clubId;
     void setValues((typed) => ({ ...typed, playerId: kept?.playerId ?? '', assistId: kept?.assistId ?? '' }));
-  }, [kept, setValues]);
+  }, [clubId, kept, setValues]);
 
   const players = namesById(squad ? [...squad.named, ...squad.others] : []);
   if (kept?.playerId) players[kept.playerId] ??= kept.playerName ?? '';
@@ -40,7 +43,7 @@ function PlayerFields({ match, event }: Omit<EventSheetProps, 'onClose'>) {
   );
 }
 
-function ClubField({ match }: Pick<EventSheetProps, 'match'>) {
+function SideField({ match }: Pick<EventSheetProps, 'match'>) {
   const { home, away } = useSides(match);
   const { values } = useFormikContext<EventEntry>();
   return (
@@ -58,16 +61,24 @@ export function CorrectEventSheet({
   onDelete,
   onClose,
 }: EventSheetProps & { onDelete: () => void }) {
-  const { type, clubId, playerId, assistId, minute } = event;
   const warning = signingWarning(match);
   return (
-    <FormSheet
+    <EditSheet
       title={`Correct this ${isGoal(event) ? 'goal' : 'card'}`}
       detail={useEventLabel(event)}
       action="Save"
       done="Correction saved"
       schema={EventEntry}
-      initial={{ type, clubId, playerId: playerId ?? '', assistId: assistId ?? '', minute: String(minute) }}
+      record={event}
+      watched={EventEntry.keyof().options}
+      reload={async () => (await fetchMatch(match.id)).events.find(({ id }) => id === event.id)}
+      toValues={({ type, clubId, playerId, assistId, minute }) => ({
+        type,
+        clubId,
+        playerId: playerId ?? '',
+        assistId: assistId ?? '',
+        minute: String(minute),
+      })}
       read={(typed) => ({
         ...typed,
         playerId: typed.playerId || null,
@@ -77,16 +88,20 @@ export function CorrectEventSheet({
       onSubmit={(body) => save(deskRoutes.correctEvent, { params: paramsOf(event), body })}
       onClose={onClose}
     >
-      <FieldPair>
-        <SelectField name="type" label="What" options={KINDS} />
-        <NumberField name="minute" label="Minute" />
-      </FieldPair>
-      <ClubField match={match} />
-      <PlayerFields match={match} event={event} />
-      {warning && <Notice tone="yellow">{warning}</Notice>}
-      <Button small kind="danger" icon={IoTrashOutline} onClick={onDelete}>
-        Delete
-      </Button>
-    </FormSheet>
+      {(_typed, stored) => (
+        <>
+          <FieldPair>
+            <SelectField name="type" label="What" options={KINDS} />
+            <NumberField name="minute" label="Minute" />
+          </FieldPair>
+          <SideField match={match} />
+          <PlayerFields match={match} event={stored} />
+          {warning && <Notice tone="yellow">{warning}</Notice>}
+          <Button small kind="danger" icon={IoTrashOutline} onClick={onDelete}>
+            Delete
+          </Button>
+        </>
+      )}
+    </EditSheet>
   );
 }

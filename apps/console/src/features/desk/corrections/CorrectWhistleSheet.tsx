@@ -1,9 +1,9 @@
 import { deskRoutes } from '@floodlit/league/desk';
 import { blownWhistles, WHISTLES, type Match, type Whistle } from '@floodlit/league/matches';
 import { IoArrowUndoOutline } from 'react-icons/io5';
-import { FormSheet, TimeField, useLeagueTime } from '@/shared/forms';
+import { EditSheet, TimeField, useLeagueTime } from '@/shared/forms';
 import { Button } from '@/shared/ui';
-import { save, useSides } from '@/state';
+import { fetchMatch, save, useSides } from '@/state';
 
 interface Props {
   match: Match;
@@ -15,17 +15,21 @@ interface Props {
 
 export function CorrectWhistleSheet({ match, whistle, at, onUndo, onClose }: Props) {
   const { toText, toInstant } = useLeagueTime();
-  const name = WHISTLES[whistle].label.toLowerCase();
+  const { field, label } = WHISTLES[whistle];
+  const name = label.toLowerCase();
   const canUndo = match.status !== 'signed' && blownWhistles(match).at(-1)?.whistle === whistle;
   return (
-    <FormSheet
+    <EditSheet
       title={`Correct ${name}`}
       detail={useSides(match).title}
       action="Save"
       done="Time corrected"
       schema={deskRoutes.correctWhistle.body}
-      initial={{ at: toText(at) }}
-      read={(typed) => ({ at: toInstant(typed.at, at) })}
+      record={match}
+      watched={[field]}
+      reload={() => fetchMatch(match.id)}
+      toValues={(stored) => ({ at: toText(stored[field] ?? at) })}
+      read={(typed, stored) => ({ at: toInstant(typed.at, stored[field] ?? at) })}
       onSubmit={(body) => save(deskRoutes.correctWhistle, { params: { id: match.id, whistle }, body })}
       onClose={onClose}
     >
@@ -35,6 +39,6 @@ export function CorrectWhistleSheet({ match, whistle, at, onUndo, onClose }: Pro
           Undo {name}
         </Button>
       )}
-    </FormSheet>
+    </EditSheet>
   );
 }

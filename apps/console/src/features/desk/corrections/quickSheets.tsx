@@ -2,6 +2,7 @@ import { INCIDENT_NAMES } from '@floodlit/client/wording';
 import { deskRoutes } from '@floodlit/league/desk';
 import { isGoal, WHISTLES, type Match, type MatchEvent, type Whistle } from '@floodlit/league/matches';
 import { useMutation } from '@tanstack/react-query';
+import { pick } from 'es-toolkit';
 import { ConfirmSheet, Notice, Sheet, toast } from '@/shared/ui';
 import { save, useClubs, useSides } from '@/state';
 import { PlayerTiles } from '../recording/PlayerTiles';
@@ -26,7 +27,10 @@ export function NameSheet({ match, event, onClose }: EventSheetProps) {
     mutationFn: (id: string) =>
       save(deskRoutes.correctEvent, {
         params: paramsOf(event),
-        body: event.playerId ? { assistId: id } : { playerId: id },
+        body: {
+          ...(event.playerId ? { assistId: id } : { playerId: id }),
+          seen: pick(event, ['type', 'clubId', 'playerId', 'assistId']),
+        },
       }),
     onSuccess() {
       onClose();

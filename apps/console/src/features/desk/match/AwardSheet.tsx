@@ -1,25 +1,28 @@
 import { Award, deskRoutes } from '@floodlit/league/desk';
 import { isInPlay, type Match } from '@floodlit/league/matches';
 import { IoChatboxOutline } from 'react-icons/io5';
-import { FieldPair, FormSheet, NumberField, TextField, typedNumber } from '@/shared/forms';
+import { EditSheet, FieldPair, NumberField, TextField, typedNumber } from '@/shared/forms';
 import { Notice } from '@/shared/ui';
-import { save, useSides } from '@/state';
+import { fetchMatch, save, useSides } from '@/state';
 
 /** Settles a dispute, a result that nobody signs, or a walkover. */
 export function AwardSheet({ match, onClose }: { match: Match; onClose: () => void }) {
   const { home, away, title } = useSides(match);
   return (
-    <FormSheet
+    <EditSheet
       title="Award a score"
       detail={title}
       action="Award and sign"
       done="Score awarded"
       schema={Award}
-      initial={{
-        homeGoals: String(match.homeGoals),
-        awayGoals: String(match.awayGoals),
-        reason: match.awardReason ?? '',
-      }}
+      record={match}
+      watched={['homeGoals', 'awayGoals', 'awardReason', 'status', 'calledOff']}
+      reload={() => fetchMatch(match.id)}
+      toValues={({ homeGoals, awayGoals, awardReason }) => ({
+        homeGoals: String(homeGoals),
+        awayGoals: String(awayGoals),
+        reason: awardReason ?? '',
+      })}
       read={({ homeGoals, awayGoals, reason }) => ({
         homeGoals: typedNumber(homeGoals),
         awayGoals: typedNumber(awayGoals),
@@ -37,6 +40,6 @@ export function AwardSheet({ match, onClose }: { match: Match; onClose: () => vo
         {isInPlay(match) && 'This ends the match. '}The score goes into the table at once, without the
         captains’ signatures.
       </Notice>
-    </FormSheet>
+    </EditSheet>
   );
 }

@@ -1,22 +1,35 @@
 import { isRefusedWith } from '@floodlit/client/http';
 import { dayLabel } from '@floodlit/league/calendar';
-import { clubRoutes } from '@floodlit/league/clubs';
 import { kickoffOf } from '@floodlit/league/matches';
 import { inboxRoutes } from '@floodlit/league/team';
 import { IoSearchOutline } from 'react-icons/io5';
-import { Empty, Loaded, Page, Section } from '@/shared/ui';
-import { together, useAnswer, useSnapshot, useTimeZone } from '@/state';
+import { Redirect } from 'wouter';
+import { Empty, Loaded, Notice, Page, Section } from '@/shared/ui';
+import {
+  seasonPath,
+  together,
+  useAnswer,
+  useSeason,
+  useSeasonClubs,
+  useSnapshot,
+  useTimeZone,
+} from '@/state';
 import { MatchPanel, PanelSkeleton } from '../recording/MatchPanel';
+import { Scoreboard } from '../recording/Scoreboard';
 import { Arrangements } from './Arrangements';
 import { Signatures } from './Signatures';
 import { Teams } from './Teams';
 import { Timeline } from './Timeline';
 
 export function MatchPage({ id }: { id: string }) {
-  const answer = together(useSnapshot(id), useAnswer(clubRoutes.list));
+  const answer = together(useSnapshot(id), useSeasonClubs());
   const result = useAnswer(inboxRoutes.openResults).data?.results.find(({ match }) => match.id === id);
   const timeZone = useTimeZone();
+  const season = useSeason();
   const { data } = answer;
+  if (data?.seasonId && data.seasonId !== season.id) {
+    return <Redirect to={seasonPath(data.seasonId, `/matches/${id}`)} replace />;
+  }
   return (
     <Page
       wide
@@ -33,7 +46,14 @@ export function MatchPage({ id }: { id: string }) {
           {(match) => (
             <div className="grid grid-cols-1 items-start gap-6 *:flex *:flex-col *:gap-6 md:grid-cols-2">
               <div>
-                <MatchPanel match={match} />
+                {season.state === 'current' ? (
+                  <MatchPanel match={match} />
+                ) : (
+                  <div className="card">
+                    <Scoreboard match={match} />
+                  </div>
+                )}
+                {match.calledOff && <Notice tone="secondary">{match.calledOff.reason}</Notice>}
                 {result && (
                   <Section title="Signatures">
                     <div className="card">
@@ -45,7 +65,7 @@ export function MatchPage({ id }: { id: string }) {
               </div>
               <div>
                 <Arrangements match={match} />
-                <Teams match={match} />
+                {season.state !== 'draft' && <Teams match={match} />}
               </div>
             </div>
           )}

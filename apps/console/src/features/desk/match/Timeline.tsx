@@ -4,17 +4,18 @@ import { blownWhistles, isGoal, scoreText, WHISTLES, type Snapshot } from '@floo
 import { eventRowsOf } from '@floodlit/league/timeline';
 import { IncidentIcon } from '@/shared/football';
 import { IconDisc, MenuRow, Pill, Section, useSheets } from '@/shared/ui';
-import { useSides, useTimeZone } from '@/state';
+import { useSeason, useSides, useTimeZone } from '@/state';
 import { CorrectEventSheet } from '../corrections/CorrectEventSheet';
 import { CorrectWhistleSheet } from '../corrections/CorrectWhistleSheet';
 import { DeleteEventSheet, UndoWhistleSheet } from '../corrections/quickSheets';
 import { WHISTLE_LOOKS } from '../recording/WhistleSheet';
 
-/** What has been recorded, newest first. Each row opens its correction. */
+/** What has been recorded, newest first. Each row opens its correction, until the season closes. */
 export function Timeline({ match }: { match: Snapshot }) {
   const sides = useSides(match);
   const timeZone = useTimeZone();
   const { sheet, open } = useSheets();
+  const isClosed = useSeason().state === 'closed';
   if (!match.actualKickoff) return null;
 
   return (
@@ -41,12 +42,15 @@ export function Timeline({ match }: { match: Snapshot }) {
                   </>
                 }
                 trail={isGoal(event) && <Pill>{scoreText(score)}</Pill>}
-                onClick={() =>
-                  open(CorrectEventSheet, {
-                    match,
-                    event,
-                    onDelete: () => open(DeleteEventSheet, { match, event }),
-                  })
+                onClick={
+                  isClosed
+                    ? undefined
+                    : () =>
+                        open(CorrectEventSheet, {
+                          match,
+                          event,
+                          onDelete: () => open(DeleteEventSheet, { match, event }),
+                        })
                 }
               />
             ))}
@@ -62,13 +66,16 @@ export function Timeline({ match }: { match: Snapshot }) {
                 lead={<IconDisc icon={WHISTLE_LOOKS[whistle].icon} tone="secondary" size={18} />}
                 title={WHISTLES[whistle].label}
                 trail={<span className="tabular-nums text-secondary">{timeLabel(at, timeZone)}</span>}
-                onClick={() =>
-                  open(CorrectWhistleSheet, {
-                    match,
-                    whistle,
-                    at,
-                    onUndo: () => open(UndoWhistleSheet, { match, whistle }),
-                  })
+                onClick={
+                  isClosed
+                    ? undefined
+                    : () =>
+                        open(CorrectWhistleSheet, {
+                          match,
+                          whistle,
+                          at,
+                          onUndo: () => open(UndoWhistleSheet, { match, whistle }),
+                        })
                 }
               />
             ))}

@@ -2,7 +2,7 @@ import { deskRoutes, Move } from '@floodlit/league/desk';
 import { Arena, type Match } from '@floodlit/league/matches';
 import {
   ChoiceField,
-  FormSheet,
+  EditSheet,
   LinkField,
   NumberField,
   TimeField,
@@ -10,7 +10,7 @@ import {
   useLeagueTime,
 } from '@/shared/forms';
 import { ConfirmSheet } from '@/shared/ui';
-import { save, useSides } from '@/state';
+import { fetchMatch, save, useSides } from '@/state';
 
 interface Props {
   match: Match;
@@ -22,19 +22,22 @@ const ARENAS = Object.fromEntries(Arena.options.map((arena) => [arena, `Arena ${
 export function MoveSheet({ match, onClose }: Props) {
   const { toText, toInstant } = useLeagueTime();
   return (
-    <FormSheet
+    <EditSheet
       title="Move this match"
       detail={useSides(match).title}
       action="Move"
       done="Match moved"
       schema={Move}
-      initial={{
-        scheduledKickoff: toText(match.scheduledKickoff),
-        arena: match.arena,
-        week: String(match.week),
-      }}
-      read={({ scheduledKickoff, arena, week }) => ({
-        scheduledKickoff: toInstant(scheduledKickoff, match.scheduledKickoff),
+      record={match}
+      watched={['scheduledKickoff', 'arena', 'week', 'calledOff']}
+      reload={() => fetchMatch(match.id)}
+      toValues={({ scheduledKickoff, arena, week }) => ({
+        scheduledKickoff: toText(scheduledKickoff),
+        arena,
+        week: String(week),
+      })}
+      read={({ scheduledKickoff, arena, week }, stored) => ({
+        scheduledKickoff: toInstant(scheduledKickoff, stored.scheduledKickoff),
         arena,
         week: typedNumber(week),
       })}
@@ -48,19 +51,22 @@ export function MoveSheet({ match, onClose }: Props) {
         label="Week"
         hint="Importing the fixtures again leaves a moved match where it is."
       />
-    </FormSheet>
+    </EditSheet>
   );
 }
 
 export function StreamSheet({ match, onClose }: Props) {
   return (
-    <FormSheet
+    <EditSheet
       title="Stream link"
       detail={useSides(match).title}
       action="Save"
       done="Stream link saved"
       schema={deskRoutes.setStream.body}
-      initial={{ streamUrl: match.streamUrl ?? '' }}
+      record={match}
+      watched={['streamUrl']}
+      reload={() => fetchMatch(match.id)}
+      toValues={({ streamUrl }) => ({ streamUrl: streamUrl ?? '' })}
       read={({ streamUrl }) => ({ streamUrl: streamUrl.trim() || null })}
       onSubmit={(body) => save(deskRoutes.setStream, { params: { id: match.id }, body })}
       onClose={onClose}
@@ -70,7 +76,7 @@ export function StreamSheet({ match, onClose }: Props) {
         label="Link"
         hint="Members get a Watch stream button. Leave it empty to take that away."
       />
-    </FormSheet>
+    </EditSheet>
   );
 }
 

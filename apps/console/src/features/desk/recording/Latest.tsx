@@ -3,12 +3,12 @@ import { timeLabel } from '@floodlit/league/calendar';
 import { blownWhistles, WHISTLES, type Snapshot } from '@floodlit/league/matches';
 import { eventRowsOf } from '@floodlit/league/timeline';
 import { IncidentIcon } from '@/shared/football';
-import { Button, type useSheets } from '@/shared/ui';
+import { Button, type OpenSheet } from '@/shared/ui';
 import { useTimeZone } from '@/state';
 import { DeleteEventSheet, NameSheet, UndoWhistleSheet } from '../corrections/quickSheets';
 
 /** The last thing recorded, to be completed or undone while it is fresh. */
-export function Latest({ match, open }: { match: Snapshot } & Pick<ReturnType<typeof useSheets>, 'open'>) {
+export function Latest({ match, open }: { match: Snapshot; open: OpenSheet }) {
   const timeZone = useTimeZone();
   const blown = blownWhistles(match).at(-1);
   if (!blown || match.status === 'signed') return null;

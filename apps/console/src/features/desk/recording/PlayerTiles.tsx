@@ -48,7 +48,7 @@ export function PlayerTiles({ match, event, onPick }: Props) {
     <Loaded answer={useSquad(match.id, playerClubOf(match, event))}>
       {({ named, others }) => (
         <>
-          {group('In the lineup', named)}
+          {group('In this match', named)}
           {group(named.length > 0 ? 'Rest of the squad' : 'Squad', others)}
           {named.length + others.length === 0 && (
             <p className="text-secondary">

@@ -1,8 +1,8 @@
 import { kitGlow } from '@floodlit/client/drawing';
 import { timeLabel } from '@floodlit/league/calendar';
 import type { Club } from '@floodlit/league/clubs';
-import { isInPlay, isOver, scoreText, type Match } from '@floodlit/league/matches';
-import { Clock, Crest, NearDay, ResultPill } from '@/shared/football';
+import { isInPlay, isOver, isToBePlayed, scoreText, type Match } from '@floodlit/league/matches';
+import { CalledOffPill, Clock, Crest, NearDay, ResultPill } from '@/shared/football';
 import { Pill } from '@/shared/ui';
 import { useSides, useTimeZone } from '@/state';
 
@@ -16,7 +16,7 @@ const Side = ({ club }: { club: Club }) => (
 export function Scoreboard({ match }: { match: Match }) {
   const { home, away } = useSides(match);
   const timeZone = useTimeZone();
-  const isDue = match.status === 'scheduled';
+  const isDue = isToBePlayed(match);
   return (
     <div
       className="grid grid-cols-[1fr_auto_1fr] gap-1 px-2 py-3"
@@ -26,9 +26,13 @@ export function Scoreboard({ match }: { match: Match }) {
     >
       <Side club={home} />
       <div className="flex flex-col items-center gap-1 whitespace-nowrap font-extrabold tabular-nums">
-        {isDue ? (
-          <p className="text-2xl/10">{timeLabel(match.scheduledKickoff, timeZone)}</p>
-        ) : (
+        {match.calledOff && (
+          <p className="pt-3">
+            <CalledOffPill {...match.calledOff} />
+          </p>
+        )}
+        {isDue && <p className="text-2xl/10">{timeLabel(match.scheduledKickoff, timeZone)}</p>}
+        {match.status !== 'scheduled' && (
           <p data-testid="match-score" aria-live="polite" className="text-[2.125rem]/10 tracking-wider">
             {scoreText(match)}
           </p>

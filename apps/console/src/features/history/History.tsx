@@ -1,0 +1,125 @@
+import { dayLabel, timeLabel } from '@floodlit/league/calendar';
+import { historyRoutes, type AuditEntry } from '@floodlit/league/office';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { groupBy } from 'es-toolkit';
+import { IoTimeOutline } from 'react-icons/io5';
+import {
+  Button,
+  Empty,
+  IconDisc,
+  Loaded,
+  MenuRow,
+  Notice,
+  Pill,
+  RecordsPage,
+  Section,
+  Sheet,
+} from '@/shared/ui';
+import { describeEntry } from '@/shared/wording';
+import { api, useCurrentSeason, useTimeZone } from '@/state';
+
+interface Subject {
+  /** Without it, the whole league's history. */
+  subjectId?: string;
+  /** What the sentences call the record, in place of its name. */
+  subjectName?: string;
+}
+
+function Entry({
+  entry,
+  names,
+  subjectName,
+}: { entry: AuditEntry; names: Record<string, string> } & Subject) {
+  const timeZone = useTimeZone();
+  const { author, action, details } = describeEntry(entry, names, timeZone, subjectName);
+  const otherSeasonId =
+    entry.seasonId !== useCurrentSeason().id && entry.subject !== 'season' && entry.seasonId;
+  return (
+    <li className="flex gap-3 px-4 py-3 text-sm">
+      <time dateTime={entry.at} className="shrink-0 tabular-nums text-secondary">
+        {timeLabel(entry.at, timeZone)}
+      </time>
+      <div className="grid min-w-0 justify-items-start gap-1">
+        <p>
+          <b className="font-semibold">{author}</b> {action}.
+        </p>
+        {details.map((detail) => (
+          <p key={detail} className="text-secondary">
+            {detail}
+          </p>
+        ))}
+        {otherSeasonId && <Pill tone="secondary">{names[otherSeasonId] ?? 'A discarded draft'}</Pill>}
+      </div>
+    </li>
+  );
+}
+
+function History({ subjectId, subjectName }: Subject) {
+  const timeZone = useTimeZone();
+  const history = useInfiniteQuery({
+    queryKey: ['history', subjectId],
+    meta: { route: historyRoutes.list },
+    queryFn: ({ pageParam }) => api.call(historyRoutes.list, { query: { subjectId, before: pageParam } }),
+    initialPageParam: undefined as number | undefined,
+    getNextPageParam: ({ next }) => next,
+    // The feed doesn't say when it is stale, so each visit starts afresh.
+    gcTime: 0,
+  });
+  return (
+    <Loaded answer={history}>
+      {({ pages }) => {
+        const rows = pages.flatMap(({ entries, names }) => entries.map((entry) => ({ entry, names })));
+        const days = groupBy(rows, ({ entry }) => dayLabel(entry.at, timeZone, 'EEE d MMM yyyy'));
+        return (
+          <>
+            {rows.length === 0 && (
+              <Empty icon={IoTimeOutline} title="No changes yet">
+                Each change will be listed here, with who made it and when.
+              </Empty>
+            )}
+            {Object.entries(days).map(([day, ofDay]) => (
+              <Section key={day} title={day}>
+                <ul className="rows">
+                  {ofDay.map((row) => (
+                    <Entry key={row.entry.id} subjectName={subjectName} {...row} />
+                  ))}
+                </ul>
+              </Section>
+            ))}
+            {history.isFetchNextPageError && <Notice>{history.error.message}</Notice>}
+            {history.hasNextPage && (
+              <Button kind="link" busy={history.isFetchingNextPage} onClick={() => history.fetchNextPage()}>
+                Show earlier changes
+              </Button>
+            )}
+          </>
+        );
+      }}
+    </Loaded>
+  );
+}
+
+export const HistoryRow = (opens: { href: string } | { onClick: () => void }) => (
+  <MenuRow
+    lead={<IconDisc icon={IoTimeOutline} tone="secondary" />}
+    title="History"
+    detail="Who changed what, and when"
+    {...opens}
+  />
+);
+
+export const HistorySheet = ({
+  detail,
+  onClose,
+  ...subject
+}: Subject & { detail: string; onClose: () => void }) => (
+  <Sheet title="History" detail={detail} onClose={onClose}>
+    <History {...subject} />
+  </Sheet>
+);
+
+export const HistoryPage = () => (
+  <RecordsPage allSeasons title="History" detail="Newest first">
+    <History />
+  </RecordsPage>
+);

@@ -1,0 +1,1 @@
+export { HistoryPage, HistoryRow, HistorySheet } from './History';

@@ -1,0 +1,62 @@
+import { Redirect, Route, Switch } from 'wouter';
+import { ClubsPage, TablePage } from '@/features/clubs';
+import { DeskPage, MatchesPage, MatchPage } from '@/features/desk';
+import { EventsPage } from '@/features/events';
+import { HistoryPage } from '@/features/history';
+import { ImportPage } from '@/features/import';
+import { InboxPage } from '@/features/inbox';
+import { LeaguePage } from '@/features/league';
+import { MembersPage } from '@/features/members';
+import { OpeningPage, OtherSeason, ReturningPage, SeasonPage, SeasonsPage } from '@/features/seasons';
+import { useSeason } from '@/state';
+
+function SeasonRoutes() {
+  const { id: seasonId, state } = useSeason();
+  return (
+    // Keyed, so that a form opened in one season can't be saved into the next.
+    <Switch key={seasonId}>
+      <Route path="/matches" component={MatchesPage} />
+      <Route path="/matches/:id">{({ id }) => <MatchPage key={id} id={id.toLowerCase()} />}</Route>
+      <Route path="/league/members" component={MembersPage} />
+      <Route path="/league/clubs" component={ClubsPage} />
+      {state !== 'draft' && <Route path="/league/table" component={TablePage} />}
+      {state !== 'closed' && <Route path="/league/import" component={ImportPage} />}
+      {state === 'draft' && (
+        <>
+          <Route path="/league/returning" component={ReturningPage} />
+          <Route path="/league/opening" component={OpeningPage} />
+        </>
+      )}
+      {state === 'current' ? (
+        <>
+          <Route path="/" component={DeskPage} />
+          <Route path="/inbox" component={InboxPage} />
+          <Route path="/league" component={LeaguePage} />
+          <Route path="/league/events" component={EventsPage} />
+          <Route path="/league/seasons" component={SeasonsPage} />
+          <Route path="/league/history" component={HistoryPage} />
+        </>
+      ) : (
+        <Route path="/league" component={SeasonPage} />
+      )}
+      <Route path="/league/*">
+        <Redirect to="/league" replace />
+      </Route>
+      <Redirect to={state === 'current' ? '/' : '/league'} replace />
+    </Switch>
+  );
+}
+
+/** Another season has the same addresses under /seasons/ID, so a link within a page stays in its season. */
+export const Routes = () => (
+  <Switch>
+    <Route path="/seasons/:seasonId" nest>
+      {({ seasonId }) => (
+        <OtherSeason id={seasonId}>
+          <SeasonRoutes />
+        </OtherSeason>
+      )}
+    </Route>
+    <Route component={SeasonRoutes} />
+  </Switch>
+);
