@@ -1,10 +1,11 @@
+import { figureOf, signedFigureOf } from '@floodlit/client/wording';
 import type { Club } from '@floodlit/league/clubs';
 import { tableRoutes, type Adjustment, type TableRow } from '@floodlit/league/table';
 import { clsx } from 'clsx';
 import { IoPodiumOutline } from 'react-icons/io5';
 import { Crest } from '@/shared/football';
 import { Empty, Loaded, MenuRow, Pill, RecordsPage, Section, useSheets, type OpenSheet } from '@/shared/ui';
-import { signed, WITHDRAWAL_NAMES } from '@/shared/wording';
+import { WITHDRAWAL_NAMES } from '@/shared/wording';
 import { together, useAnswer, useClubs, useSeason, useSeasonClubs } from '@/state';
 import { ImportLink } from '@/features/import';
 import { AdjustmentSheet, DeleteAdjustmentSheet } from './adjustmentSheets';
@@ -20,7 +21,7 @@ const COLUMNS: { heading: string; look: string; cell: (row: TableRow) => number 
   {
     heading: 'GD',
     look: 'w-10 max-[359px]:hidden sm:w-12',
-    cell: (row) => signed(row.goalsFor - row.goalsAgainst),
+    cell: (row) => signedFigureOf(row.goalsFor - row.goalsAgainst),
   },
 ];
 
@@ -59,7 +60,7 @@ function Standings({ rows, onOpen }: { rows: TableRow[]; onOpen: (club: Club) =>
                       {row.withdrawn && <span className="text-xs font-normal">Withdrawn</span>}
                       {row.adjustment !== 0 && (
                         <span className="text-xs font-normal text-yellow">
-                          Adjusted {signed(row.adjustment)}
+                          Adjusted {signedFigureOf(row.adjustment)}
                         </span>
                       )}
                     </span>
@@ -70,9 +71,7 @@ function Standings({ rows, onOpen }: { rows: TableRow[]; onOpen: (club: Club) =>
                     {cell(row)}
                   </td>
                 ))}
-                <td className="text-base font-bold text-white">
-                  {row.points < 0 ? signed(row.points) : row.points}
-                </td>
+                <td className="text-base font-bold text-white">{figureOf(row.points)}</td>
               </tr>
             );
           })}
@@ -98,7 +97,9 @@ function Notes({ adjustments, open }: { adjustments: Adjustment[]; open: OpenShe
             title={clubOf(adjustment.clubId).name}
             detail={adjustment.reason}
             trail={
-              <Pill tone={adjustment.points < 0 ? 'redText' : 'green'}>{signed(adjustment.points)}</Pill>
+              <Pill tone={adjustment.points < 0 ? 'redText' : 'green'}>
+                {signedFigureOf(adjustment.points)}
+              </Pill>
             }
             onClick={isOpen ? () => edit(adjustment) : undefined}
           />

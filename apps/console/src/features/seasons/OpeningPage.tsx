@@ -5,7 +5,7 @@ import { officeRoutes } from '@floodlit/league/office';
 import { differenceBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { CalledOffPill, Clock, Crest, dayAndTime, ResultPill } from '@/shared/football';
+import { Clock, Crest, dayAndTime, ResultPill } from '@/shared/football';
 import { FormSheet, TextField } from '@/shared/forms';
 import {
   Avatar,
@@ -82,8 +82,7 @@ function MatchRow({ match }: { match: Match }) {
       trail={
         <>
           {isInPlay(match) && <Clock match={match} />}
-          {isProvisional(match) && <ResultPill match={match} />}
-          {match.calledOff && <CalledOffPill {...match.calledOff} />}
+          {(isProvisional(match) || match.calledOff) && <ResultPill match={match} />}
         </>
       }
     />

@@ -1,3 +1,4 @@
+import { matchStateOf } from '@floodlit/client/wording';
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import type { Club } from '@floodlit/league/clubs';
 import { isInPlay, isOver, isProvisional, kickoffOf, type Match } from '@floodlit/league/matches';
@@ -7,7 +8,7 @@ import { Link } from 'wouter';
 import { useSides, useTimeZone } from '@/state';
 import { Chevron, Section } from '../ui';
 import { Crest } from './Crest';
-import { CalledOffPill, Clock, ResultPill } from './status';
+import { Clock, ResultPill } from './status';
 
 function ClubLine({ club, goals }: { club: Club; goals?: number }) {
   return (
@@ -30,7 +31,7 @@ function MatchRow({ match }: { match: Match }) {
         <span className="grid min-w-12 shrink-0 justify-items-center text-sm font-bold tabular-nums">
           {isOver(match) && 'FT'}
           {isInPlay(match) && <Clock match={match} />}
-          {match.calledOff && <CalledOffPill {...match.calledOff} />}
+          {match.calledOff && <ResultPill match={match} />}
           {!isInPlay(match) && !match.calledOff && (
             <span className={clsx(isOver(match) && 'text-xs font-normal text-secondary')}>{time}</span>
           )}
@@ -38,7 +39,7 @@ function MatchRow({ match }: { match: Match }) {
         <span className="grid flex-1 grid-cols-1 gap-0.5">
           <ClubLine club={home} goals={score?.homeGoals} />
           <ClubLine club={away} goals={score?.awayGoals} />
-          {isProvisional(match) && (
+          {(isProvisional(match) || matchStateOf(match, [home, away]) === 'void') && (
             <span>
               <ResultPill match={match} />
             </span>

@@ -1,9 +1,9 @@
+import { MATCH_STATES, matchStateOf } from '@floodlit/client/wording';
 import { dayLabel, nearDayLabel, timeLabel } from '@floodlit/league/calendar';
-import { clockMinute, type CalledOff, type Match } from '@floodlit/league/matches';
+import { clockMinute, type Match } from '@floodlit/league/matches';
 import { clsx } from 'clsx';
-import { useAtServerTime, useIsCutOff, useTimeZone } from '@/state';
+import { useAtServerTime, useClubs, useIsCutOff, useTimeZone } from '@/state';
 import { Pill } from '../ui';
-import { CALLED_OFF_NAMES } from '../wording';
 
 /** The clock of a match in play. Cut off, it runs on greyed, since another admin may have blown a whistle. */
 export function Clock({ match }: { match: Match }) {
@@ -23,14 +23,12 @@ export function Clock({ match }: { match: Match }) {
   );
 }
 
-/** How a finished match's result stands. */
+/** How a finished match's result stands, or why a called-off match has none. */
 export function ResultPill({ match }: { match: Match }) {
-  if (match.status === 'disputed') return <Pill tone="redText">Disputed</Pill>;
-  if (match.status === 'fulltime') return <Pill tone="yellow">Unsigned</Pill>;
-  return <Pill tone="green">{match.awardReason ? 'Awarded' : 'Signed'}</Pill>;
+  const state = matchStateOf(match, useClubs().clubs);
+  const { label, tone } = MATCH_STATES[state];
+  return <Pill tone={tone}>{state === 'fulltime' ? 'Unsigned' : label}</Pill>;
 }
-
-export const CalledOffPill = ({ kind }: CalledOff) => <Pill tone="secondary">{CALLED_OFF_NAMES[kind]}</Pill>;
 
 /** "Today", or "Thu 22 Oct". */
 export function NearDay({ at }: { at: string }) {

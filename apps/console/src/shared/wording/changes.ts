@@ -1,9 +1,9 @@
-import { INCIDENT_NAMES } from '@floodlit/client/wording';
+import { INCIDENT_NAMES, MATCH_STATES } from '@floodlit/client/wording';
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import { EVENT_THEME_NAMES } from '@floodlit/league/events';
-import { WHISTLES, type Stage } from '@floodlit/league/matches';
-import { difference, isPlainObject, union } from 'es-toolkit';
-import { CALLED_OFF_NAMES, GENDER_NAMES, listed, ROLE_NAMES, SCORING_NAMES, STATUS_NAMES } from './labels';
+import { WHISTLES } from '@floodlit/league/matches';
+import { difference, isPlainObject, mapValues, union } from 'es-toolkit';
+import { GENDER_NAMES, ROLE_NAMES, SCORING_NAMES, STATUS_NAMES } from './labels';
 
 export type Fields = Record<string, unknown>;
 
@@ -26,14 +26,8 @@ const oneOf =
   (value) =>
     names[String(value)] ?? String(value);
 
-const STAGE_NAMES: Record<Stage, string> = {
-  scheduled: 'Not started',
-  live: 'In play',
-  halftime: 'Half-time',
-  fulltime: 'Unsigned',
-  signed: 'Signed',
-  disputed: 'Disputed',
-};
+const MATCH_STATE_NAMES = mapValues(MATCH_STATES, ({ label }) => label);
+const LIST = new Intl.ListFormat('en-GB');
 
 /** By its path in a record, each field that is worth a sentence, in the order in which they are told. */
 const FIELDS: Record<string, FieldWording> = {
@@ -41,7 +35,7 @@ const FIELDS: Record<string, FieldWording> = {
   season: ['Name', quoted],
   title: ['Title', quoted],
   type: ['Type', oneOf({ ...INCIDENT_NAMES, ...EVENT_THEME_NAMES })],
-  status: ['Status', oneOf({ ...STATUS_NAMES, ...STAGE_NAMES })],
+  status: ['Status', oneOf({ ...STATUS_NAMES, ...MATCH_STATE_NAMES })],
   clubId: ['Club', name],
 
   email: ['E-mail'],
@@ -70,7 +64,7 @@ const FIELDS: Record<string, FieldWording> = {
   ...Object.fromEntries(Object.values(WHISTLES).map(({ field, label }) => [field, [label, time]])),
   score: ['Score'],
   awardReason: ['Reason for the award', quoted],
-  'calledOff.kind': ['Call-off', oneOf(CALLED_OFF_NAMES)],
+  'calledOff.kind': ['Call-off', oneOf(MATCH_STATE_NAMES)],
   'calledOff.reason': ['Reason', quoted],
   streamUrl: ['Stream link'],
   playerId: ['Player', name],
@@ -128,7 +122,9 @@ function lineupChanges(before: Fields, after: Fields, { nameOf }: Lookup) {
     'Taken out': difference(named(before), named(after)),
   });
   return [
-    ...moves.flatMap(([label, moved]) => (moved.length > 0 ? `${label}: ${listed(moved.map(nameOf))}.` : [])),
+    ...moves.flatMap(([label, moved]) =>
+      moved.length > 0 ? `${label}: ${LIST.format(moved.map(nameOf))}.` : [],
+    ),
     ...Object.entries(positions(before)).flatMap(([id, was]) =>
       changeSentence(`${nameOf(id)}’s position`, was, positions(after)[id] ?? was),
     ),

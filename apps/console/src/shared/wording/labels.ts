@@ -1,6 +1,5 @@
 import type { Gender, Grants, MemberStatus, Role } from '@floodlit/league/accounts';
 import type { Withdrawal } from '@floodlit/league/clubs';
-import type { CalledOff } from '@floodlit/league/matches';
 import type { Scoring, Season } from '@floodlit/league/seasons';
 
 export const ROLE_NAMES: Record<Role, string> = {
@@ -18,11 +17,6 @@ export const STATUS_NAMES: Record<MemberStatus, string> = {
   approved: 'Approved',
   pending: 'Pending',
   rejected: 'Rejected',
-};
-
-export const CALLED_OFF_NAMES: Record<CalledOff['kind'], string> = {
-  postponed: 'Postponed',
-  cancelled: 'Cancelled',
 };
 
 export const SEASON_STATE_NAMES: Record<Season['state'], string> = {
@@ -48,9 +42,3 @@ export const SCORING_NAMES: Record<keyof Scoring, string> = {
   yellow: 'Yellow card',
   red: 'Red card',
 };
-
-/** "+3", "0", "−6". */
-export const signed = (value: number) => (value > 0 ? `+${value}` : String(value).replace('-', '−'));
-
-/** "Ann, Bo and Cy". */
-export const listed = (names: readonly string[]) => new Intl.ListFormat('en-GB').format(names);

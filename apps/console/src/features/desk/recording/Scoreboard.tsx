@@ -2,7 +2,7 @@ import { kitGlow } from '@floodlit/client/drawing';
 import { timeLabel } from '@floodlit/league/calendar';
 import type { Club } from '@floodlit/league/clubs';
 import { isInPlay, isOver, isToBePlayed, scoreText, type Match } from '@floodlit/league/matches';
-import { CalledOffPill, Clock, Crest, NearDay, ResultPill } from '@/shared/football';
+import { Clock, Crest, NearDay, ResultPill } from '@/shared/football';
 import { Pill } from '@/shared/ui';
 import { useSides, useTimeZone } from '@/state';
 
@@ -28,7 +28,7 @@ export function Scoreboard({ match }: { match: Match }) {
       <div className="flex flex-col items-center gap-1 whitespace-nowrap font-extrabold tabular-nums">
         {match.calledOff && (
           <p className="pt-3">
-            <CalledOffPill {...match.calledOff} />
+            <ResultPill match={match} />
           </p>
         )}
         {isDue && <p className="text-2xl/10">{timeLabel(match.scheduledKickoff, timeZone)}</p>}
