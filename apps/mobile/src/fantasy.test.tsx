@@ -44,7 +44,7 @@ const row = {
   weekPoints: 4,
   total: 4,
 };
-const outing = {
+const playerMatch = {
   ...{ matchId: idOf(4), week: 1, status: 'fulltime', kickoff: '2026-10-22T18:00:00Z', opponentId: club.id },
   ...{ scored: 0, conceded: 1, lines: [{ deed: 'appearance', count: 1, points: 2 }], points: 2 },
 };
@@ -60,7 +60,7 @@ async function openFantasy(game) {
       ...captain,
       startingPrice: 7.1,
       points: 2,
-      played: [outing],
+      played: [playerMatch],
       fixtures: [],
     },
     [`/fantasy/teams/${team.id}`]: {
@@ -69,7 +69,7 @@ async function openFantasy(game) {
       weeks: [{ week: 1, points: 4, cost: 0, chip: null, state: 'provisional' }],
     },
     [`/fantasy/teams/${team.id}/weeks/1`]: {
-      squad: [{ memberId: captain.memberId, multiplier: 2, points: 4, outings: [outing] }],
+      squad: [{ memberId: captain.memberId, multiplier: 2, points: 4, outings: [playerMatch] }],
     },
   });
   await open();

@@ -1,6 +1,7 @@
 import { voidCodesToOldAddresses } from './features/accounts/resetCodes';
 import { alertOfMatchChanges } from './features/alerts/recorder';
 import { freeLeaversPlaces } from './features/events/leavers';
+import { updateDeadlines } from './features/fantasy/deadlines';
 import { rememberFormerWeek } from './features/imports/fixtures';
 import { keepWithdrawnClubsKickoff } from './features/office/withdrawals';
 import { clearVoidSignatures } from './features/team/signoffs';
@@ -22,7 +23,7 @@ export const listFollowUps = (derive: Derive, settings: Settings): FollowUps => 
     rememberFormerWeek,
     alertOfMatchChanges(derive, settings),
   ],
-  programme: [],
+  programme: [updateDeadlines],
   members: [
     restampAfterRename,
     amendClosedSeasons,

@@ -1,52 +1,48 @@
+import { lockedWeeks, STARTING_TENTHS } from '@floodlit/league/fantasy';
+import { readWeeks, updateDeadlines } from '@floodlit/server/features/fantasy/deadlines';
+import { updateMany } from '@floodlit/server/platform/database/bulk';
 import type { Database } from '@floodlit/server/platform/database/store';
-import {
-  fantasySquads,
-  fantasyTeams,
-  fantasyTransfers,
-  startingPrices,
-} from '@floodlit/server/features/fantasy/tables';
-import { sql, type Table } from 'drizzle-orm';
-import { mapKeys, memoize, snakeCase } from 'es-toolkit';
+import { readPlayers } from '@floodlit/server/records/members/players';
+import { registrations } from '@floodlit/server/records/members/tables';
+import { seasons } from '@floodlit/server/records/seasons/tables';
+import { eq } from 'drizzle-orm';
+import { noop, pick } from 'es-toolkit';
 import { createChance } from '../chance';
-import { inventPrices, inventTeams } from '../fantasy';
+import { addTeams } from '../fantasy';
 import type { SampleLeague } from '../league';
 
-const MANAGERS = 60;
+const MANAGERS = { current: 60, closed: 24, draft: 0 };
 
-const columnOf = memoize(snakeCase);
-
-/** Takes rows with no need of a default. As one parameter they go in several times faster than by `insertRows`. */
-async function insertWhole(db: Database, table: Table, rows: Record<string, unknown>[]) {
-  const json = JSON.stringify(rows.map((row) => mapKeys(row, (_, key) => columnOf(key))));
-  await db.execute(
-    sql`insert into ${table} select * from json_populate_recordset(null::${table}, ${json}::text::json)`,
+/** Spread around each position's usual price, as a league's own list would be. */
+async function setStartingPrices(db: Database, { players }: SampleLeague) {
+  const chance = createChance('starting prices');
+  const prices = new Map(
+    players.map(({ id, position }) => [id, STARTING_TENTHS[position] + 5 * chance.between(-4, 3)]),
   );
-}
-
-export async function insertTeams(db: Database, teams: ReturnType<typeof inventTeams>) {
-  await insertWhole(
+  const rows = await db.select(pick(registrations, ['id', 'memberId'])).from(registrations);
+  await updateMany(
     db,
-    fantasyTeams,
-    teams.map(({ squads, deals, ...team }) => ({ ...team, version: 1 })),
-  );
-  await insertWhole(
-    db,
-    fantasySquads,
-    teams.flatMap(({ id, squads }) => squads.map((squad) => ({ ...squad, teamId: id }))),
-  );
-  await insertWhole(
-    db,
-    fantasyTransfers,
-    teams.flatMap(({ id, deals }) => deals.map((deal, ordinal) => ({ ...deal, ordinal, teamId: id }))),
+    registrations,
+    rows.map(({ id, memberId }) => ({ id, startingTenths: prices.get(memberId) ?? null })),
   );
 }
 
 /** Of the test logins, only `member` has a team. */
 export default async function seedFantasy(db: Database, league: SampleLeague) {
+  await setStartingPrices(db, league);
   const loginIds = Object.values(league.accounts).map(({ id }) => id);
-  const others = createChance('fantasy managers').shuffle(
-    league.players.filter(({ id }) => !loginIds.includes(id)),
-  );
-  await insertWhole(db, startingPrices, inventPrices(league));
-  await insertTeams(db, inventTeams(league, [league.accounts.member, ...others.slice(0, MANAGERS - 1)]));
+  for (const season of await db.select().from(seasons)) {
+    await updateDeadlines({ seasonId: season.id }, { db, announce: noop });
+    const [first] = lockedWeeks(await readWeeks(db, season.id), Date.now());
+    if (!first) continue;
+    const firstPickAt = new Date(first.deadline).toISOString();
+    await db.update(seasons).set({ firstPickAt }).where(eq(seasons.id, season.id));
+
+    const players = await readPlayers(db, season.id);
+    const owners = [
+      ...players.filter(({ id }) => id === league.accounts.member.id),
+      ...createChance('fantasy managers').shuffle(players.filter(({ id }) => !loginIds.includes(id))),
+    ];
+    await addTeams(db, league, { ...season, firstPickAt }, owners.slice(0, MANAGERS[season.state]));
+  }
 }

@@ -2,31 +2,32 @@ import type { Problem } from '../api';
 import { CHIP_NAMES, type FantasyChip } from './chips';
 import type { FirstPick, TeamChange } from './contract';
 import {
-  countsIn,
-  isFirstRound,
+  allowanceIn,
+  costOfTransfers,
+  isFirstWeek,
   makesTransfersFree,
   sellingTenths,
   squadIn,
-  type Deal,
-  type Entry,
+  transfersIn,
   type PriceOf,
   type Squad,
-} from './entry';
-import type { Round } from './rounds';
+  type StoredTransfer,
+  type TeamHistory,
+} from './history';
 import { selectionProblem } from './selection';
 
 const MAX_WEEKLY_TRANSFERS = 200;
 
 /** What a change is judged against. */
-export interface Terms {
-  round: Round;
+export interface ChangeContext {
+  week: number;
   squadSize: number;
   budgetTenths: number;
   priceOf: PriceOf;
   isForSale: (playerId: string) => boolean;
 }
 
-export type Ruling = { problem: Problem } | { problem?: never; entry: Entry };
+type ChangeResult = { problem: Problem } | { problem?: never; history: TeamHistory };
 
 const refuse = (code: string, message: string) => ({ problem: { code, message } });
 
@@ -39,28 +40,29 @@ interface ChipState {
 }
 
 /** Why a chip can't be played now, if it can't. */
-export function chipObstacle(chip: FantasyChip, { chipsUsed, activeChip, isFirstWeek }: ChipState) {
+export function chipObstacle(chip: FantasyChip, state: ChipState) {
+  const { chipsUsed, activeChip } = state;
   if (chipsUsed.includes(chip)) return `You have already played your ${CHIP_NAMES[chip]} this season.`;
   if (activeChip) return `One chip a week: your ${CHIP_NAMES[activeChip]} is already active.`;
-  if (isFirstWeek && makesTransfersFree(chip)) {
+  if (state.isFirstWeek && makesTransfersFree(chip)) {
     return 'Transfers are free until your first deadline, so keep this chip for later.';
   }
   return null;
 }
 
-export function enterGame(
-  { players, captainId }: Pick<FirstPick, 'players' | 'captainId'>,
-  terms: Terms,
-): Ruling {
-  if (!players.every(terms.isForSale)) return NOT_FOR_SALE;
-  const paidTenths = players.map((id) => terms.priceOf(id) ?? 0);
-  const bankTenths = paidTenths.reduce((left, paid) => left - paid, terms.budgetTenths);
-  const squad = { week: terms.round.week, players, paidTenths, captainId, bankTenths, chip: null };
-  const problem = selectionProblem(squad, terms.squadSize);
-  return problem ? { problem } : { entry: { squads: [squad], deals: [] } };
+export function pickTeam(
+  { players, captainId, viceCaptainId = null }: Omit<FirstPick, 'name' | 'week'>,
+  { week, squadSize, budgetTenths, priceOf, isForSale }: ChangeContext,
+): ChangeResult {
+  if (!players.every(isForSale)) return NOT_FOR_SALE;
+  const paidTenths = players.map((id) => priceOf(id) ?? 0);
+  const bankTenths = paidTenths.reduce((left, paid) => left - paid, budgetTenths);
+  const squad = { week, players, paidTenths, captainId, viceCaptainId, bankTenths, chip: null };
+  const problem = selectionProblem(squad, squadSize);
+  return problem ? { problem } : { history: { squads: [squad], transfers: [] } };
 }
 
-function afterDeal(squad: Squad, { outId, inId, soldTenths, paidTenths }: Deal): Squad {
+function afterTransfer(squad: Squad, { outId, inId, soldTenths, paidTenths }: StoredTransfer): Squad {
   const place = squad.players.indexOf(outId);
   return {
     ...squad,
@@ -70,38 +72,50 @@ function afterDeal(squad: Squad, { outId, inId, soldTenths, paidTenths }: Deal):
   };
 }
 
+type Change = Omit<TeamChange, 'name' | 'week' | 'version'>;
+
+/** A vice-captain who is sold or made captain leaves the post empty, unless the change names another. */
+function withCaptains(squad: Squad, { captainId = squad.captainId, viceCaptainId }: Change): Squad {
+  const stays = squad.players.find((id) => id === squad.viceCaptainId && id !== captainId) ?? null;
+  return { ...squad, captainId, viceCaptainId: viceCaptainId === undefined ? stays : viceCaptainId };
+}
+
 /** Makes all of a change or none of it. */
-export function changeEntry(
-  entry: Entry,
-  { transfers = [], captainId, chip }: Pick<TeamChange, 'transfers' | 'captainId' | 'chip'>,
-  { round, squadSize, priceOf, isForSale }: Terms,
-): Ruling {
-  const before = squadIn(entry, round);
+export function applyChange(
+  history: TeamHistory,
+  change: Change,
+  { week, squadSize, priceOf, isForSale }: ChangeContext,
+): ChangeResult {
+  const before = squadIn(history, week);
   if (!before) return refuse('no_team', 'Pick a team first.');
 
-  const chipsUsed = entry.squads.map((squad) => squad.chip);
-  const chipState = { chipsUsed, activeChip: before.chip, isFirstWeek: isFirstRound(entry, round) };
+  const { chip } = change;
+  const chipsUsed = history.squads.map((squad) => squad.chip);
+  const chipState = { chipsUsed, activeChip: before.chip, isFirstWeek: isFirstWeek(history, week) };
   const obstacle = chip && chipObstacle(chip, chipState);
   if (obstacle) return refuse('chip_unavailable', obstacle);
 
   const unsold = sellingTenths(before, priceOf);
-  const deals: Deal[] = [];
-  for (const { outId, inId } of transfers) {
+  const allowance = allowanceIn(history, week);
+  const made: StoredTransfer[] = [];
+  for (const { outId, inId } of change.transfers ?? []) {
     const soldTenths = unsold.get(outId);
     if (soldTenths === undefined) return refuse('not_owned', 'Sell only players in your squad, each once.');
     if (before.players.includes(inId)) return refuse('duplicate_player', "Buy only players you don't have.");
     if (!isForSale(inId)) return NOT_FOR_SALE;
     unsold.delete(outId);
-    deals.push({ week: before.week, outId, inId, soldTenths, paidTenths: priceOf(inId) ?? 0 });
+    const cost = costOfTransfers(made.length + 1, allowance) - costOfTransfers(made.length, allowance);
+    made.push({ week, outId, inId, soldTenths, paidTenths: priceOf(inId) ?? 0, cost });
   }
-  const allDeals = [...entry.deals, ...deals];
-  if (allDeals.filter((deal) => countsIn(round, deal)).length > MAX_WEEKLY_TRANSFERS) {
+  if (made.length > 0 && transfersIn(history, week).length + made.length > MAX_WEEKLY_TRANSFERS) {
     return refuse('too_many_transfers', `A team can make at most ${MAX_WEEKLY_TRANSFERS} transfers a week.`);
   }
 
-  const chosen = { captainId: captainId ?? before.captainId, chip: chip ?? before.chip };
-  const squad = { ...deals.reduce(afterDeal, before), ...chosen };
+  const squad = { ...withCaptains(made.reduce(afterTransfer, before), change), chip: chip ?? before.chip };
   const problem = selectionProblem(squad, squadSize);
-  const earlier = entry.squads.filter(({ week }) => week < squad.week);
-  return problem ? { problem } : { entry: { squads: [...earlier, squad], deals: allDeals } };
+  if (problem) return { problem };
+  const transfers = [...history.transfers, ...made].map((transfer) =>
+    makesTransfersFree(chip) && transfer.week === week ? { ...transfer, cost: 0 } : transfer,
+  );
+  return { history: { squads: [...history.squads.filter((old) => old.week < week), squad], transfers } };
 }

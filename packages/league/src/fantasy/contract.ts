@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineRoutes, Id, IdParams, typedText, wholeNumber } from '../api';
+import { defineRoutes, Id, IdParams, InSeason, typedText, wholeNumber } from '../api';
 import { Week } from '../matches';
 import { surnameOf } from '../timeline';
 import { FantasyChip } from './chips';
@@ -7,9 +7,9 @@ import {
   Deadline,
   FantasyPlayer,
   FantasyTeam,
-  Fielded,
   ManagerRow,
-  Outing,
+  PlayerMatch,
+  ScoredPlayer,
   Transfer,
   WeekScore,
 } from './records';
@@ -31,6 +31,7 @@ export function suggestedTeamName(managerName: string) {
 export const FirstPick = TeamNaming.partial().extend({
   players: z.array(Id).max(MAX_LISTED, TOO_MANY),
   captainId: Id,
+  viceCaptainId: Id.nullish(),
   week: Week.optional(),
 });
 export type FirstPick = z.infer<typeof FirstPick>;
@@ -44,6 +45,8 @@ export const TeamChange = TeamNaming.partial().extend({
     .max(MAX_LISTED, TOO_MANY)
     .optional(),
   captainId: Id.optional(),
+  /** Null leaves the team without one. */
+  viceCaptainId: Id.nullish(),
   chip: FantasyChip.optional(),
 });
 export type TeamChange = z.infer<typeof TeamChange>;
@@ -55,9 +58,10 @@ export const fantasyRoutes = defineRoutes({
   market: {
     method: 'GET',
     path: '/fantasy/players',
-    summary: 'Every player, with price, form and selected %',
+    summary: 'The players for sale, with price, form and selected %, and those who have left',
     access: 'member',
-    answer: z.object({ players: z.array(FantasyPlayer) }),
+    query: InSeason,
+    answer: z.object({ players: z.array(FantasyPlayer), leavers: z.array(FantasyPlayer).default([]) }),
     follows: PRICES,
   },
   player: {
@@ -66,11 +70,12 @@ export const fantasyRoutes = defineRoutes({
     summary: "A player's points, match by match, and next fixtures",
     access: 'member',
     params: IdParams,
+    query: InSeason,
     answer: FantasyPlayer.extend({
       startingPrice: z.number(),
       points: z.int(),
-      played: z.array(Outing),
-      fixtures: z.array(Outing),
+      played: z.array(PlayerMatch),
+      fixtures: z.array(PlayerMatch),
     }),
     follows: POINTS,
   },
@@ -79,6 +84,7 @@ export const fantasyRoutes = defineRoutes({
     path: '/fantasy/team',
     summary: "The caller's team, if any, and its next deadline, unless the last has passed",
     access: 'member',
+    query: InSeason,
     answer: z.object({ team: FantasyTeam.nullable(), deadline: Deadline.nullable() }),
     follows: POINTS,
   },
@@ -103,6 +109,7 @@ export const fantasyRoutes = defineRoutes({
     path: '/fantasy/transfers',
     summary: "The caller's transfers, newest first",
     access: 'member',
+    query: InSeason,
     answer: z.object({ transfers: z.array(Transfer) }),
     follows: ['fantasy', 'fixtures', 'rules'],
   },
@@ -111,7 +118,7 @@ export const fantasyRoutes = defineRoutes({
     path: '/fantasy/standings',
     summary: `All managers by total points, ${STANDINGS_PAGE} to a page`,
     access: 'member',
-    query: z.object({
+    query: InSeason.extend({
       page: z.coerce
         .number<number>()
         .pipe(wholeNumber('The page', 1, 10_000))
@@ -129,10 +136,10 @@ export const fantasyRoutes = defineRoutes({
   season: {
     method: 'GET',
     path: '/fantasy/teams/:id',
-    summary: "Any team's rank, and its points in each locked week",
+    summary: "Any season's team: its rank, and its points in each locked week",
     access: 'member',
     params: IdParams,
-    answer: ManagerRow.extend({ managers: z.int(), weeks: z.array(WeekScore) }),
+    answer: ManagerRow.extend({ managers: z.int(), weeks: z.array(WeekScore), seasonId: Id.optional() }),
     follows: POINTS,
   },
   week: {
@@ -141,7 +148,7 @@ export const fantasyRoutes = defineRoutes({
     summary: "Any team's squad in a locked week, with each player's points",
     access: 'member',
     params: IdParams.extend({ week: z.coerce.number<number>().pipe(Week) }),
-    answer: z.object({ squad: z.array(Fielded) }),
+    answer: z.object({ squad: z.array(ScoredPlayer), seasonId: Id.optional() }),
     follows: POINTS,
   },
 });

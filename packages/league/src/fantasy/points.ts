@@ -1,20 +1,32 @@
 import { z } from 'zod';
 import type { Position } from '../accounts';
+import type { Match } from '../matches';
+import type { Scoring } from '../seasons';
 import type { PlayerStats } from '../stats';
 
-export const Deed = z.enum(['appearance', 'goal', 'assist', 'cleanSheet', 'yellow', 'red', 'ownGoal']);
-export type Deed = z.infer<typeof Deed>;
+export const ScoringAction = z.enum([
+  'appearance',
+  'goal',
+  'assist',
+  'cleanSheet',
+  'yellow',
+  'red',
+  'ownGoal',
+]);
+export type ScoringAction = z.infer<typeof ScoringAction>;
 
-export const PointsLine = z.object({ deed: Deed, count: z.int(), points: z.int() });
+export const PointsLine = z.object({ deed: ScoringAction, count: z.int(), points: z.int() });
 export type PointsLine = z.infer<typeof PointsLine>;
 
-export const GOAL_POINTS: Record<Position, number> = { GK: 6, DEF: 6, MID: 5, FWD: 4 };
+/** With the position held at kick-off. */
+type MatchStats = PlayerStats & { position: Position };
 
-export const DEED_POINTS = { appearance: 2, assist: 3, cleanSheet: 4, yellow: -1, red: -3, ownGoal: -2 };
+const pointsFor = (action: ScoringAction, position: Position, scoring: Scoring) =>
+  scoring[action === 'goal' ? (`goal${position}` as const) : action];
 
-/** What a player's part in a match earns, deed by deed. */
-export function pointsLines(stats: PlayerStats, position: Position): PointsLine[] {
-  const counts: Record<Deed, number> = {
+/** A player's points in a match, with a line for each thing that earned or lost some. */
+export function pointsLines(stats: MatchStats, scoring: Scoring): PointsLine[] {
+  const counts: Record<ScoringAction, number> = {
     appearance: Number(stats.appeared),
     goal: stats.goals,
     assist: stats.assists,
@@ -23,32 +35,41 @@ export function pointsLines(stats: PlayerStats, position: Position): PointsLine[
     red: Number(stats.red),
     ownGoal: stats.ownGoals,
   };
-  const worth = (deed: Deed) => (deed === 'goal' ? GOAL_POINTS[position] : DEED_POINTS[deed]);
-  return Deed.options
-    .filter((deed) => counts[deed] > 0)
-    .map((deed) => ({ deed, count: counts[deed], points: counts[deed] * worth(deed) }));
+  return ScoringAction.options
+    .filter((action) => counts[action] > 0)
+    .map((action) => ({
+      deed: action,
+      count: counts[action],
+      points: counts[action] * pointsFor(action, stats.position, scoring),
+    }));
 }
 
 export const totalPoints = (scored: readonly { points: number }[]) =>
   scored.reduce((sum, { points }) => sum + points, 0);
 
 /** One player's points from one match. */
-export interface Haul {
+interface MatchPoints {
   clubId: string;
+  appeared: boolean;
   lines: PointsLine[];
   points: number;
 }
 
-/** By player id. */
-export function haulsOf(
-  statsByPlayer: Map<string, PlayerStats>,
-  positionOf: (id: string) => Position | null | undefined,
-) {
-  const hauls = new Map<string, Haul>();
+export interface ScoredMatch {
+  match: Match;
+  /** By id, everyone whom the match names. */
+  players: Map<string, MatchPoints>;
+  /** The clubs that kicked off with a lineup. */
+  lineupClubIds: Set<string>;
+}
+
+export function scoreMatch(match: Match, statsByPlayer: Map<string, MatchStats>, scoring: Scoring) {
+  const scored: ScoredMatch = { match, players: new Map(), lineupClubIds: new Set() };
   for (const [id, stats] of statsByPlayer) {
-    // A player who has since become a non-playing admin has no position.
-    const lines = pointsLines(stats, positionOf(id) ?? 'MID');
-    hauls.set(id, { clubId: stats.clubId, lines, points: totalPoints(lines) });
+    const { clubId, appeared, started } = stats;
+    const lines = pointsLines(stats, scoring);
+    scored.players.set(id, { clubId, appeared, lines, points: totalPoints(lines) });
+    if (started) scored.lineupClubIds.add(clubId);
   }
-  return hauls;
+  return scored;
 }

@@ -1,7 +1,7 @@
 import type { Position } from '../accounts';
-import { involves, type Match } from '../matches';
+import { involves, kickoffOf } from '../matches';
 import { MAX_PRICE_TENTHS, MIN_PRICE_TENTHS } from './money';
-import { totalPoints, type Haul } from './points';
+import type { ScoredMatch } from './points';
 
 export const STARTING_TENTHS: Record<Position, number> = { GK: 70, DEF: 80, MID: 95, FWD: 110 };
 
@@ -9,40 +9,43 @@ export const PRICE_RISES_FROM = 6;
 export const PRICE_FALLS_UP_TO = 1;
 export const FORM_MATCHES = 4;
 
-export interface ScoredMatch {
-  match: Match;
-  hauls: Map<string, Haul>;
+interface RegisteredPlayer {
+  id: string;
+  registrations: readonly { clubId: string; startedAt: string; endedAt: string | null }[];
 }
 
-/**
- * A player's matches: those they were named in, and those their club played without them.
- * Before a move, their club is the one that next named them. Takes and gives the order of play.
- */
-export function outingsOf<Played extends ScoredMatch>(
-  player: { id: string; clubId: string | null },
-  matches: readonly Played[],
-) {
-  const outings: (Haul & { played: Played })[] = [];
-  let { clubId } = player;
-  for (const played of matches.slice().reverse()) {
-    const haul = played.hauls.get(player.id);
-    clubId = haul?.clubId ?? clubId;
-    if (!clubId || !involves(played.match, clubId)) continue;
-    outings.push({ played, clubId, lines: haul?.lines ?? [], points: haul?.points ?? 0 });
+/** A player's side in a match: the one that named them, or else the one that they were at when it kicked off. */
+export function clubIdIn({ match, players }: ScoredMatch, { id, registrations }: RegisteredPlayer) {
+  const named = players.get(id);
+  if (named) return named.clubId;
+  const kickoff = kickoffOf(match);
+  for (const { clubId, startedAt, endedAt } of registrations) {
+    if (startedAt <= kickoff && (!endedAt || kickoff < endedAt) && involves(match, clubId)) return clubId;
   }
-  return outings.reverse();
+  return undefined;
 }
 
-function stepPrice(tenths: number, { points }: { points: number }) {
+/** A player's points in each of these matches that moves price and form. */
+export function pricedPoints(player: RegisteredPlayer, matches: readonly ScoredMatch[]) {
+  const points: number[] = [];
+  for (const scored of matches) {
+    const clubId = scored.match.status === 'signed' && clubIdIn(scored, player);
+    if (clubId && scored.lineupClubIds.has(clubId)) points.push(scored.players.get(player.id)?.points ?? 0);
+  }
+  return points;
+}
+
+function stepPrice(tenths: number, points: number) {
   if (points >= PRICE_RISES_FROM) return Math.min(tenths + 1, MAX_PRICE_TENTHS);
   return points <= PRICE_FALLS_UP_TO ? Math.max(tenths - 1, MIN_PRICE_TENTHS) : tenths;
 }
 
-/** Price and form after a player's signed matches, earliest first. */
-export function valuationOf(startingTenths: number, signed: readonly { points: number }[]) {
-  const latest = signed.slice(-FORM_MATCHES);
+/** Price and form after these points, earliest first. */
+export function valuationOf(startingTenths: number, points: readonly number[]) {
+  const latest = points.slice(-FORM_MATCHES);
+  const total = latest.reduce((sum, earned) => sum + earned, 0);
   return {
-    tenths: signed.reduce(stepPrice, startingTenths),
-    form: latest.length > 0 ? Math.round((10 * totalPoints(latest)) / latest.length) / 10 : 0,
+    tenths: points.reduce(stepPrice, startingTenths),
+    form: latest.length > 0 ? Math.round((10 * total) / latest.length) / 10 : 0,
   };
 }

@@ -5,7 +5,7 @@ import { Stage, Week } from '../matches';
 import { FantasyChip } from './chips';
 import { PointsLine } from './points';
 
-export const FantasyPlayer = Player.pick({ name: true, clubId: true, position: true }).extend({
+export const FantasyPlayer = Player.pick({ name: true, clubId: true, position: true, hasLeft: true }).extend({
   memberId: Id,
   price: z.number(),
   form: z.number(),
@@ -14,7 +14,7 @@ export const FantasyPlayer = Player.pick({ name: true, clubId: true, position: t
 export type FantasyPlayer = z.infer<typeof FantasyPlayer>;
 
 /** One of a player's matches, played or to come. */
-export const Outing = z.object({
+export const PlayerMatch = z.object({
   matchId: Id,
   /** The week that it scores in. A match brought forward to before the first deadline has none. */
   week: Week.nullable(),
@@ -26,7 +26,7 @@ export const Outing = z.object({
   lines: z.array(PointsLine),
   points: z.int(),
 });
-export type Outing = z.infer<typeof Outing>;
+export type PlayerMatch = z.infer<typeof PlayerMatch>;
 
 export const Transfer = z.object({
   teamId: Id,
@@ -50,6 +50,7 @@ export const FantasyTeam = z.object({
   week: Week.nullable(),
   players: z.array(Id),
   captainId: Id,
+  viceCaptainId: Id.nullable().default(null),
   bank: z.number(),
   /** By player id. */
   sellingPrices: z.record(z.string(), z.number()),
@@ -91,10 +92,10 @@ export const WeekScore = z.object({
 export type WeekScore = z.infer<typeof WeekScore>;
 
 /** One of a locked squad. `points` has been multiplied. */
-export const Fielded = z.object({
+export const ScoredPlayer = z.object({
   memberId: Id,
   multiplier: z.int(),
   points: z.int(),
-  outings: z.array(Outing),
+  outings: z.array(PlayerMatch),
 });
-export type Fielded = z.infer<typeof Fielded>;
+export type ScoredPlayer = z.infer<typeof ScoredPlayer>;

@@ -5,13 +5,14 @@ import { fromTenths, decimalLabel } from './money';
 interface Selection {
   players: readonly string[];
   captainId: string | null;
+  viceCaptainId?: string | null;
   bankTenths: number;
 }
 
 const morePlayers = (count: number) => `${count} more ${nounFor(count, 'player')}`;
 
 export function selectionProblem(
-  { players, captainId, bankTenths }: Selection,
+  { players, captainId, viceCaptainId, bankTenths }: Selection,
   squadSize: number,
 ): Problem | null {
   const missing = squadSize - players.length;
@@ -28,6 +29,9 @@ export function selectionProblem(
   }
   if (!captainId || !players.includes(captainId)) {
     return { code: 'no_captain', message: 'Choose a captain from your squad.' };
+  }
+  if (viceCaptainId && (viceCaptainId === captainId || !players.includes(viceCaptainId))) {
+    return { code: 'bad_vice_captain', message: 'Choose a vice-captain from the rest of your squad.' };
   }
   return null;
 }

@@ -1,36 +1,36 @@
 import { Position } from '@floodlit/league/accounts';
 import {
   CHIP_NAMES,
-  Deed,
-  DEED_POINTS,
   FantasyChip,
   FORM_MATCHES,
   FREE_TRANSFERS,
-  GOAL_POINTS,
   decimalLabel,
   PRICE_FALLS_UP_TO,
   PRICE_RISES_FROM,
+  ScoringAction,
   TRANSFER_COST,
 } from '@floodlit/league/fantasy';
+import type { Scoring } from '@floodlit/league/seasons';
 import { POSITIONS } from '@/shared/football';
 import { Header, Screen } from '@/shared/frame';
 import { Card, SectionHeading, Text } from '@/shared/ui';
 import { useLeague } from '@/state';
 import { PointsRow } from './parts/Breakdown';
 import { Explainer } from './parts/Explainer';
-import { CHIP_LOOKS, counted, DEED_NAMES } from './wording';
+import { CHIP_LOOKS, counted, ACTION_NAMES } from './wording';
 
-const SCORING = Deed.options.flatMap((deed) =>
-  deed === 'goal'
-    ? Position.options.map((position) => ({
-        label: `Goal by a ${POSITIONS[position].name.toLowerCase()}`,
-        points: GOAL_POINTS[position],
-      }))
-    : { label: DEED_NAMES[deed], points: DEED_POINTS[deed] },
-);
+const scoringRows = (scoring: Scoring) =>
+  ScoringAction.options.flatMap((action) =>
+    action === 'goal'
+      ? Position.options.map((position) => ({
+          label: `Goal by a ${POSITIONS[position].name.toLowerCase()}`,
+          points: scoring[`goal${position}`],
+        }))
+      : { label: ACTION_NAMES[action], points: scoring[action] },
+  );
 
 export function FantasyRulesScreen() {
-  const { squadSize, fantasyBudget } = useLeague();
+  const { squadSize, fantasyBudget, scoring } = useLeague();
   return (
     <Screen header={<Header back title="How to play" />}>
       <Card className="gap-4 p-4">
@@ -48,7 +48,7 @@ export function FantasyRulesScreen() {
       </Card>
       <SectionHeading title="Points" />
       <Card className="gap-2 p-4">
-        {SCORING.map((row) => (
+        {scoringRows(scoring).map((row) => (
           <PointsRow key={row.label} {...row} />
         ))}
         <Text variant="caption" tone="secondary" className="mt-1 border-t border-raised pt-3">
@@ -71,8 +71,8 @@ export function FantasyRulesScreen() {
           {PRICE_FALLS_UP_TO} or fewer. You sell for what you paid or today’s price, whichever is lower.
         </Explainer>
         <Explainer icon="pulse-outline" title="Form and selected">
-          Form is a player’s mean points over the club’s last {FORM_MATCHES} signed matches. Selected is the
-          share of teams that own them.
+          Form is a player’s mean points over their last {FORM_MATCHES} signed club matches. A walkover, or a
+          match with no lineup, moves neither form nor price. Selected is the share of teams that own them.
         </Explainer>
       </Card>
     </Screen>

@@ -1,4 +1,4 @@
-import type { Deed, FantasyChip } from '@floodlit/league/fantasy';
+import type { ScoringAction, FantasyChip } from '@floodlit/league/fantasy';
 import { nounFor } from '@floodlit/league/plurals';
 import type { IconName } from '@/shared/ui';
 
@@ -7,7 +7,7 @@ export const figureOf = (value: number) => String(value).replace('-', '−');
 
 export const counted = (count: number, thing: string) => `${figureOf(count)} ${nounFor(count, thing)}`;
 
-export const DEED_NAMES: Record<Deed, string> = {
+export const ACTION_NAMES: Record<ScoringAction, string> = {
   appearance: 'Appearance',
   goal: 'Goal',
   assist: 'Assist',

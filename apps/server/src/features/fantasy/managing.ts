@@ -1,102 +1,86 @@
 import { randomUUID } from 'node:crypto';
 import type { Member } from '@floodlit/league/accounts';
 import {
-  changeEntry,
-  enterGame,
-  openRound,
+  applyChange,
+  openWeekFor,
+  pickTeam,
   suggestedTeamName,
-  type Entry,
   type FirstPick,
-  type Ruling,
   type TeamChange,
 } from '@floodlit/league/fantasy';
-import { and, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
-import type { Writing } from '../../platform/changes/changes';
-import type { Database } from '../../platform/database/store';
 import { conflict } from '../../platform/http/refusal';
-import { seasons } from '../../records/seasons/tables';
-import { holdDeadlines, readRounds } from './locks';
+import { readRegistrations } from '../../records/members/players';
+import { markFirstPick } from '../../records/seasons/editing';
+import { readOpenSeason } from '../../records/seasons/reading';
+import type { LeagueWriting } from '../../records/writing';
+import { lockDeadlines, readWeeks } from './deadlines';
 import { describeTeam } from './ownTeam';
-import type { Prices } from './prices';
-import { fantasySquads, fantasyTeams, fantasyTransfers } from './tables';
-import { OF_THIS_SEASON, readTeams, type Team } from './teams';
+import { playersOf, pricesOf, type Game } from './players';
+import { fantasyTeams } from './tables';
+import { ownedBy, readTeams, saveTeams, type Team } from './teams';
 
-export const ownedBy = (memberId: string) => and(OF_THIS_SEASON, eq(fantasyTeams.ownerId, memberId));
-
-const seasonOver = () => conflict('season_over', "The season's last deadline has passed.");
-
-/** Holds the rules, the manager's other requests and the deadlines still, in that order, and gives the rules. */
-async function holdStill(db: Database, memberId: string) {
-  const [season] = await db.select().from(seasons).where(eq(seasons.isCurrent, true)).for('share');
-  if (!season) throw seasonOver();
-  await db.execute(sql`select pg_advisory_xact_lock(hashtext('fantasy manager'), hashtext(${memberId}))`);
-  await holdDeadlines(db);
-  return season;
+interface TeamRequest {
+  seasonId: string;
+  member: Member;
+  body: FirstPick | TeamChange;
 }
 
-function allowed(ruling: Ruling): Entry {
-  if (ruling.problem) throw conflict(ruling.problem.code, ruling.problem.message);
-  return ruling.entry;
-}
+const newTeam = ({ id: ownerId, name }: Member): Team => ({
+  ...{ id: randomUUID(), ownerId, name: suggestedTeamName(name), manager: name },
+  ...{ version: 0, squads: [], transfers: [] },
+});
 
-async function save(
-  db: Database,
-  { squads, deals, ...team }: Team & { season: string; lastChange: unknown },
-  savedDeals: number,
-) {
-  const teamId = team.id;
-  await db.insert(fantasyTeams).values(team).onConflictDoUpdate({ target: fantasyTeams.id, set: team });
-  for (const squad of squads.slice(-1)) {
-    await db
-      .insert(fantasySquads)
-      .values({ ...squad, teamId })
-      .onConflictDoUpdate({ target: [fantasySquads.teamId, fantasySquads.week], set: squad });
+function refuseIfOutdated(body: TeamRequest['body'], team: Team | undefined, week: number) {
+  if (body.week !== undefined && body.week !== week) {
+    const advice = `Changes now count for week ${week}: check them and confirm again.`;
+    throw conflict('week_locked', `Week ${body.week} isn't open any more. ${advice}`);
   }
-  const added = deals.map((deal, ordinal) => ({ ...deal, teamId, ordinal })).slice(savedDeals);
-  if (added.length > 0) await db.insert(fantasyTransfers).values(added);
+  if (team && 'players' in body) {
+    throw conflict('team_exists', 'You already have a team. Change it with transfers.');
+  }
+  if (team && 'version' in body && body.version !== team.version) {
+    throw conflict('stale_team', 'Your team has changed since you last saw it. Check it and try again.');
+  }
 }
 
 /** Carries out a first pick or a change. A repeat of the last one changes nothing, and gets the team. */
 export async function manageTeam(
-  { db, announce }: Writing,
-  member: Member,
-  request: FirstPick | TeamChange,
-  { priceOf, forSale }: Prices,
+  { db, announce }: LeagueWriting,
+  { seasonId, member, body }: TeamRequest,
+  { prices }: Game,
 ) {
-  const { name: season, squadSize, fantasyBudgetTenths: budgetTenths } = await holdStill(db, member.id);
-  const [stored] = await db.select().from(fantasyTeams).where(ownedBy(member.id));
-  const [team] = await readTeams(db, ownedBy(member.id));
-  const rounds = await readRounds(db);
-  const now = Date.now();
-  if (team && isEqual(stored?.lastChange, request)) return describeTeam(team, rounds, now, priceOf);
+  await db.execute(sql`select pg_advisory_xact_lock(hashtext('fantasy manager'), hashtext(${member.id}))`);
+  await lockDeadlines(db);
+  const { squadSize, fantasyBudgetTenths: budgetTenths } = await readOpenSeason(db, seasonId);
+  const [stored] = await db.select().from(fantasyTeams).where(ownedBy(seasonId, member.id));
+  const [team] = await readTeams(db, ownedBy(seasonId, member.id));
+  const open = openWeekFor(team, await readWeeks(db, seasonId), Date.now());
+  if (team && isEqual(stored?.lastChange, body)) return describeTeam(team, open, prices.priceOf);
+  if (!open) throw conflict('season_over', "The season's last deadline has passed.");
+  refuseIfOutdated(body, team, open.week);
 
-  const round = openRound(rounds, now, team);
-  if (!round) throw seasonOver();
-  if (request.week !== undefined && request.week !== round.week) {
-    const advice = `Changes now count for week ${round.week}: check them and confirm again.`;
-    throw conflict('week_locked', `Week ${request.week} isn't open any more. ${advice}`);
-  }
-  if (team && 'players' in request)
-    throw conflict('team_exists', 'You already have a team. Change it with transfers.');
-  if (team && 'version' in request && request.version !== team.version) {
-    throw conflict('stale_team', 'Your team has changed since you last saw it. Check it and try again.');
-  }
-
-  const terms = { round, squadSize, budgetTenths, priceOf, isForSale: (id: string) => forSale.has(id) };
-  const before = team ?? {
-    id: randomUUID(),
-    ownerId: member.id,
-    name: suggestedTeamName(member.name),
-    version: 0,
-    squads: [],
-    deals: [],
-  };
-  const entry = allowed(
-    'players' in request ? enterGame(request, terms) : changeEntry(before, request, terms),
-  );
-  const after = { ...before, ...entry, name: request.name ?? before.name, version: before.version + 1 };
-  await save(db, { ...after, season, lastChange: request }, before.deals.length);
+  const before = team ?? newTeam(member);
+  const context = { ...prices, week: open.week, squadSize, budgetTenths };
+  const result = 'players' in body ? pickTeam(body, context) : applyChange(before, body, context);
+  if (result.problem) throw conflict(result.problem.code, result.problem.message);
+  const after = { ...before, ...result.history, name: body.name ?? before.name };
+  await db
+    .insert(fantasyTeams)
+    .values({ ...before, seasonId, lastChange: body })
+    .onConflictDoUpdate({ target: fantasyTeams.id, set: { lastChange: body } });
+  await saveTeams(db, [{ before, after }]);
   announce('stale', { topics: ['fantasy'], memberId: member.id });
-  return describeTeam(after, rounds, now, priceOf);
+  return describeTeam({ ...after, version: before.version + 1 }, open, prices.priceOf);
+}
+
+/**
+ * As `manageTeam`, for a season that may have no team yet. Its first team fixes the rules and starting prices,
+ * so this runs in `writeInTurn`, where neither can be changing, and reads them there.
+ */
+export async function manageFirstTeam(writing: LeagueWriting, request: TeamRequest, game: Game) {
+  const season = await markFirstPick(writing, await readOpenSeason(writing.db, request.seasonId));
+  const players = playersOf(season, await readRegistrations(writing.db, season.id));
+  return manageTeam(writing, request, { ...game, prices: pricesOf(players, game.programme.matches) });
 }

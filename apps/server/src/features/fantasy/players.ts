@@ -1,43 +1,57 @@
-import type { Player } from '@floodlit/league/accounts';
-import {
-  fromTenths,
-  outingsOf,
-  ownedSquad,
-  totalPoints,
-  type FantasyPlayer,
-  type Outing,
-} from '@floodlit/league/fantasy';
-import { kickoffOf, opponentOf } from '@floodlit/league/matches';
-import { RATED_WEEKS, resultFor } from '@floodlit/league/table';
-import { partition } from 'es-toolkit';
-import type { Prices } from './prices';
-import type { Scores } from './scores';
-import type { Team } from './teams';
+import { pricedPoints, STARTING_TENTHS, valuationOf } from '@floodlit/league/fantasy';
+import { involves } from '@floodlit/league/matches';
+import { groupBy, memoize, once } from 'es-toolkit';
+import { latestOf, registrationAt, type Registration } from '../../records/members/players';
+import type { SeasonRow } from '../../records/seasons/tables';
+import type { Programme, ProgrammeMatch } from './programme';
 
-export function marketOf({ forSale, valuations }: Prices, teams: Team[]) {
-  const owners = new Map<string, number>();
-  for (const team of teams) {
-    for (const id of ownedSquad(team)?.players ?? []) owners.set(id, (owners.get(id) ?? 0) + 1);
-  }
-  const list = ({ id, name, clubId, position }: Player) => {
-    const { startingTenths = 0, tenths = 0, form = 0 } = valuations.get(id) ?? {};
-    const selectedPct = Math.round((1000 * (owners.get(id) ?? 0)) / Math.max(teams.length, 1)) / 10;
-    const prices = { price: fromTenths(tenths), startingPrice: fromTenths(startingTenths) };
-    return { memberId: id, name, clubId, position, form, selectedPct, ...prices };
-  };
-  return [...forSale.values()].map(list);
+/** By id and in the order of their names, everyone who has been in a squad this season. */
+export function playersOf({ firstPickAt }: SeasonRow, all: Registration[]) {
+  const byPlayer = groupBy(all, ({ id }) => id);
+  const players = latestOf(all).map((player) => {
+    const registrations = byPlayer[player.id] ?? [];
+    const priced = (firstPickAt && registrationAt(registrations, firstPickAt)) || registrations.at(-1);
+    const startingTenths = priced?.startingTenths ?? STARTING_TENTHS[(priced ?? player).position];
+    return { ...player, registrations, startingTenths };
+  });
+  return new Map(players.map((player) => [player.id, player]));
 }
 
-/** A player's matches in a programme, played and to come. */
-export const outingsIn = (player: { id: string; clubId: string | null }, programme: Scores['programme']) =>
-  outingsOf(player, programme).map(({ played: { match, week }, clubId, lines, points }): Outing => {
-    const { scored, conceded } = resultFor(match, clubId);
-    const fixture = { matchId: match.id, kickoff: kickoffOf(match), opponentId: opponentOf(match, clubId) };
-    return { ...fixture, week, status: match.status, scored, conceded, lines, points };
-  });
+type Players = ReturnType<typeof playersOf>;
+export type SeasonPlayer = NonNullable<ReturnType<Players['get']>>;
 
-export function profileOf<Listed extends FantasyPlayer>(player: Listed, scores: Scores) {
-  const outings = outingsIn({ id: player.memberId, clubId: player.clubId }, scores.programme);
-  const [coming, played] = partition(outings, ({ status }) => status === 'scheduled');
-  return { ...player, points: totalPoints(played), played, fixtures: coming.slice(0, RATED_WEEKS) };
+/** Prices and form after these matches. Each is worked out when first asked for, as most reads need few. */
+export function pricesOf(players: Players, matches: ProgrammeMatch[]) {
+  const matchesOf = memoize((clubId: string) => matches.filter(({ match }) => involves(match, clubId)));
+  // A corrected lineup can name someone for a club that they were never registered at.
+  const namedElsewhere = once(() => {
+    const ids = new Set<string>();
+    for (const scored of matches) {
+      for (const [id, { clubId }] of scored.players) if (clubId !== players.get(id)?.clubId) ids.add(id);
+    }
+    return ids;
+  });
+  const valuationFor = memoize((player: SeasonPlayer) => {
+    const hasMoved =
+      player.registrations.some(({ clubId }) => clubId !== player.clubId) || namedElsewhere().has(player.id);
+    return valuationOf(
+      player.startingTenths,
+      pricedPoints(player, hasMoved ? matches : matchesOf(player.clubId)),
+    );
+  });
+  return {
+    valuationFor,
+    priceOf: (id: string) => {
+      const player = players.get(id);
+      return player && valuationFor(player).tenths;
+    },
+    isForSale: (id: string) => players.has(id) && !players.get(id)?.hasLeft,
+  };
+}
+
+/** A season's game apart from its managers. */
+export interface Game {
+  players: Players;
+  programme: Programme;
+  prices: ReturnType<typeof pricesOf>;
 }

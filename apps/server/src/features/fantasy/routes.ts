@@ -1,86 +1,77 @@
-import { fantasyRoutes } from '@floodlit/league/fantasy';
+import type { Member } from '@floodlit/league/accounts';
+import { fantasyRoutes, openWeekFor, weekScores } from '@floodlit/league/fantasy';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { readTogether } from '../../platform/database/store';
 import { found } from '../../platform/http/refusal';
-import { keepLocksThrough } from './locks';
-import { manageTeam, ownedBy } from './managing';
-import { deadlineFor, describeTeam, transfersOf } from './ownTeam';
-import { marketOf, profileOf } from './players';
-import { followPrices } from './prices';
-import { followScores } from './scores';
-import { followStandings, pageOf } from './standings';
-import { followTeams, readTeams } from './teams';
-import { fieldedIn, weeksPlayed } from './weeks';
+import { cacheFantasy } from './caching';
+import { updateOpenDeadlines } from './deadlines';
+import { manageFirstTeam, manageTeam } from './managing';
+import { marketOf, profileOf } from './market';
+import { deadlineOf, describeTeam, transfersOf } from './ownTeam';
+import { pageOf, scoredSquad } from './standings';
+import { fantasyTeams } from './tables';
+import { ownedBy, readTeams } from './teams';
 
-export function serveFantasy(context: Context) {
-  const { serve, serveShared, derive, write, db, onMatchChange } = context;
-  const prices = followPrices(context);
-  const scores = followScores(context, prices);
-  const teams = followTeams(context);
-  const standings = followStandings(context, { prices, scores, teams });
-  const keptMarket = derive<ReturnType<typeof marketOf>>(fantasyRoutes.market.follows, 1);
-  const market = () => keptMarket('', async () => marketOf(await prices(), await teams()));
+export async function serveFantasy(context: Context) {
+  const { db, serve, serveBySeason, seasonSeenBy, writeAs, writeInTurn } = context;
+  const { gameOf, gameAndTeamsOf, standingsIn } = cacheFantasy(context);
+  await writeInTurn(null, updateOpenDeadlines);
 
-  const teamOf = async (memberId: string) =>
-    (await readTogether(db, (moment) => readTeams(moment, ownedBy(memberId))))[0];
+  const ownTeam = async (seasonId: string, memberId: string) =>
+    (await readTogether(db, (moment) => readTeams(moment, ownedBy(seasonId, memberId))))[0];
 
-  async function rankedTeam(id: string) {
-    const { ranked, locked } = await standings();
-    return {
-      ...found(
-        ranked.filter(({ team }) => team.id === id),
-        'team',
-      ),
-      locked,
-      managers: ranked.length,
-    };
+  async function rankedTeam(member: Member, id: string) {
+    const stored = db.select({ seasonId: fantasyTeams.seasonId }).from(fantasyTeams);
+    const { seasonId } = found(await stored.where(eq(fantasyTeams.id, id)), 'team');
+    const standings = await standingsIn(await seasonSeenBy(member, seasonId));
+    const places = standings.ranked.filter(({ team }) => team.id === id);
+    return { ...standings, ...found(places, 'team'), seasonId };
   }
 
-  onMatchChange(keepLocksThrough);
+  serveBySeason(fantasyRoutes.market, async (season) => marketOf(...(await gameAndTeamsOf(season))));
 
-  serveShared(fantasyRoutes.market, async () => ({ players: await market() }));
+  serveBySeason(fantasyRoutes.player, async (season, { params }) =>
+    profileOf(...(await gameAndTeamsOf(season)), params.id),
+  );
 
-  serveShared(fantasyRoutes.player, async ({ params }) => {
-    const listed = (await market()).filter(({ memberId }) => memberId === params.id);
-    return profileOf(found(listed, 'player'), await scores());
-  });
-
-  serve(fantasyRoutes.mine, async ({ member }) => {
-    const [team, { rounds }, { priceOf }] = await Promise.all([teamOf(member.id), scores(), prices()]);
-    const now = Date.now();
+  serve(fantasyRoutes.mine, async ({ member, query }) => {
+    const season = await seasonSeenBy(member, query.season);
+    const [team, { programme, prices }] = await Promise.all([ownTeam(season.id, member.id), gameOf(season)]);
+    const open = season.state === 'closed' ? undefined : openWeekFor(team, programme.weeks, Date.now());
     return {
-      team: team ? describeTeam(team, rounds, now, priceOf) : null,
-      deadline: deadlineFor(team, rounds, now),
+      team: team ? describeTeam(team, open, prices.priceOf) : null,
+      deadline: open ? deadlineOf(open) : null,
     };
   });
 
   for (const route of [fantasyRoutes.enter, fantasyRoutes.change]) {
     serve(route, async ({ member, body }) => {
-      const today = await prices();
-      return write((writing) => manageTeam(writing, member, body, today));
+      const season = await seasonSeenBy(member);
+      const [request, game] = [{ seasonId: season.id, member, body }, await gameOf(season)];
+      return season.firstPickAt
+        ? writeAs(member, (writing) => manageTeam(writing, request, game))
+        : writeInTurn(member, (writing) => manageFirstTeam(writing, request, game));
     });
   }
 
-  serve(fantasyRoutes.transfers, async ({ member }) => {
-    const [team, { rounds }] = await Promise.all([teamOf(member.id), scores()]);
-    return { transfers: team ? transfersOf(team, rounds) : [] };
+  serve(fantasyRoutes.transfers, async ({ member, query }) => {
+    const team = await ownTeam((await seasonSeenBy(member, query.season)).id, member.id);
+    return { transfers: team ? transfersOf(team) : [] };
   });
 
   serve(fantasyRoutes.standings, async ({ member, query }) =>
-    pageOf(await standings(), query.page, member.id),
+    pageOf(await standingsIn(await seasonSeenBy(member, query.season)), query.page, member.id),
   );
 
-  serve(fantasyRoutes.season, async ({ params }) => {
-    const { team, row, locked, managers } = await rankedTeam(params.id);
-    return { ...row, managers, weeks: weeksPlayed(team, locked, await scores()) };
+  serve(fantasyRoutes.season, async ({ member, params }) => {
+    const { team, row, locked, ranked, seasonId } = await rankedTeam(member, params.id);
+    return { ...row, seasonId, managers: ranked.length, weeks: weekScores(team, locked) };
   });
 
-  serve(fantasyRoutes.week, async ({ params }) => {
-    const { team, locked } = await rankedTeam(params.id);
-    const round = found(
-      locked.filter(({ week }) => week === params.week),
-      'locked week',
-    );
-    return { squad: fieldedIn(team, round, await prices(), await scores()) };
+  serve(fantasyRoutes.week, async ({ member, params }) => {
+    const { game, team, locked, seasonId } = await rankedTeam(member, params.id);
+    const asked = locked.filter(({ week }) => week === params.week);
+    return { seasonId, squad: scoredSquad(game, team, found(asked, 'locked week')) };
   });
 }

@@ -1,81 +1,58 @@
 import {
-  lockedRounds,
+  actingCaptainId,
+  captainMultiplier,
+  lockedWeeks,
   ranksOf,
+  scoreWeek,
+  squadIn,
   STANDINGS_PAGE,
   totalPoints,
   weekScores,
-  type ScoredRound,
+  type ScoredWeek,
+  type ScoredPlayer,
 } from '@floodlit/league/fantasy';
-import type { Context } from '../../context';
-import type { Prices } from './prices';
-import { SCORE_TOPICS, type Scores } from './scores';
+import { notFound } from '../../platform/http/refusal';
+import { playerMatches } from './market';
+import type { Game } from './players';
 import type { Team } from './teams';
 
-/** A team's total over `rounds`, or null if it played in none, added up once for each version of the team. */
-function totalsOver(rounds: ScoredRound[]) {
-  const totals = new WeakMap<Team, number | null>();
-  return (team: Team) => {
-    if (!totals.has(team)) {
-      const weeks = weekScores(team, rounds);
-      totals.set(team, weeks.length > 0 ? totalPoints(weeks) : null);
-    }
-    return totals.get(team) ?? null;
-  };
-}
-
-interface Sources {
-  prices: () => Promise<Prices>;
-  scores: () => Promise<Scores>;
-  teams: () => Promise<Team[]>;
-}
-
-export function followStandings({ derive }: Context, sources: Sources) {
-  const earlierTotals = derive<ReturnType<typeof totalsOver>>([], 1);
-
-  async function rank(locked: ScoredRound[]) {
-    const [{ approvedNames }, teams] = await Promise.all([sources.prices(), sources.teams()]);
-    const [earlier, latest] = [locked.slice(0, -1), locked.slice(-1)];
-    // Keyed by their points, so that a goal tonight doesn't add up the whole season again.
-    const key = JSON.stringify(earlier.map(({ week, points }) => [week, ...points]));
-    const earlierTotalOf = await earlierTotals(key, async () => totalsOver(earlier));
-
-    const scored = teams.flatMap((team) => {
-      const manager = approvedNames.get(team.ownerId);
-      if (manager === undefined) return [];
-      const before = earlierTotalOf(team);
-      const weekPoints = totalPoints(weekScores(team, latest));
-      return { team, manager, before, weekPoints, total: (before ?? 0) + weekPoints };
-    });
-    const ranks = ranksOf(scored.map(({ total }) => total));
-    const lastRanks = ranksOf(scored.flatMap(({ before }) => before ?? []));
-    return scored
-      .sort((a, b) => b.total - a.total || b.weekPoints - a.weekPoints)
-      .map(({ team, manager, before, weekPoints, total }) => ({
-        team,
-        row: {
-          teamId: team.id,
-          name: team.name,
-          manager,
-          rank: ranks.get(total) ?? 1,
-          lastRank: before === null ? null : (lastRanks.get(before) ?? null),
-          weekPoints,
-          total,
-        },
-      }));
+function scoreLockedWeeks({ programme, players }: Game, now: number) {
+  function clubIdOf(id: string) {
+    const player = players.get(id);
+    return player && !player.hasLeft ? player.clubId : null;
   }
-
-  const kept = derive<Awaited<ReturnType<typeof rank>>>(['fantasy', ...SCORE_TOPICS], 2);
-
-  return async () => {
-    const now = Date.now();
-    const lockedNow = async () => lockedRounds((await sources.scores()).rounds, now);
-    const [locked] = await Promise.all([lockedNow(), sources.teams()]);
-    // Read again inside, so that what is kept is never older than the topics it is kept under.
-    return { locked, ranked: await kept(String(locked.length), async () => rank(await lockedNow())) };
-  };
+  return lockedWeeks(programme.weeks, now).map(({ week }, index, { length }) =>
+    scoreWeek({ week, matches: programme.matchesIn(week), isLatest: index === length - 1 }, clubIdOf),
+  );
 }
 
-export type Standings = Awaited<ReturnType<ReturnType<typeof followStandings>>>;
+export function standingsOf(game: Game, teams: Team[], now: number) {
+  const locked = scoreLockedWeeks(game, now);
+  const scored = teams.map((team) => {
+    const weeks = weekScores(team, locked);
+    const [total, weekPoints] = [totalPoints(weeks), weeks.at(-1)?.points ?? 0];
+    return { team, total, weekPoints, before: weeks.length > 1 ? total - weekPoints : null };
+  });
+  const ranks = ranksOf(scored.map(({ total }) => total));
+  const lastRanks = ranksOf(scored.flatMap(({ before }) => before ?? []));
+  const ranked = scored
+    .sort((a, b) => b.total - a.total || b.weekPoints - a.weekPoints)
+    .map(({ team, before, weekPoints, total }) => ({
+      team,
+      row: {
+        teamId: team.id,
+        name: team.name,
+        manager: team.manager,
+        rank: ranks.get(total) ?? 1,
+        lastRank: before === null ? null : (lastRanks.get(before) ?? null),
+        weekPoints,
+        total,
+      },
+    }));
+  return { game, locked, ranked };
+}
+
+export type Standings = ReturnType<typeof standingsOf>;
 
 export function pageOf({ locked, ranked }: Standings, page: number, memberId: string) {
   const place = ranked.findIndex(({ team }) => team.ownerId === memberId);
@@ -86,4 +63,16 @@ export function pageOf({ locked, ranked }: Standings, page: number, memberId: st
     rows: ranked.slice((page - 1) * STANDINGS_PAGE, page * STANDINGS_PAGE).map(({ row }) => row),
     own: own ? { ...own, page: Math.floor(place / STANDINGS_PAGE) + 1 } : null,
   };
+}
+
+/** The squad that played a locked week, with each player's points. */
+export function scoredSquad(game: Game, team: Team, scored: ScoredWeek): ScoredPlayer[] {
+  const squad = squadIn(team, scored.week);
+  if (!squad) throw notFound('week for this team');
+  const captainId = actingCaptainId(squad, scored);
+  return squad.players.map((id) => {
+    const matches = playerMatches(game, id, scored.week);
+    const multiplier = id === captainId ? captainMultiplier(squad.chip) : 1;
+    return { memberId: id, multiplier, points: multiplier * totalPoints(matches), outings: matches };
+  });
 }

@@ -1,33 +1,42 @@
-import type { Entry } from '@floodlit/league/fantasy';
-import { eq, sql, type SQL } from 'drizzle-orm';
-import { groupBy, memoize } from 'es-toolkit';
-import type { Context } from '../../context';
+import type { TeamHistory } from '@floodlit/league/fantasy';
+import { and, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { groupBy, isEqual, memoize, pick } from 'es-toolkit';
+import { insertMany, updateMany } from '../../platform/database/bulk';
 import { isAmong } from '../../platform/database/columns';
-import { readTogether, type Database } from '../../platform/database/store';
-import { CURRENT_SEASON } from '../../records/seasons/reading';
+import type { Database } from '../../platform/database/store';
+import { members } from '../../records/members/tables';
 import { fantasySquads, fantasyTeams, fantasyTransfers } from './tables';
+import { versionsBy } from './versioned';
 
-const { id, ownerId, name, version } = fantasyTeams;
-
-export interface Team extends Entry {
+export interface Team extends TeamHistory {
   id: string;
   ownerId: string;
   name: string;
+  /** The owner's name. */
+  manager: string;
   version: number;
 }
 
-export const OF_THIS_SEASON = eq(fantasyTeams.season, CURRENT_SEASON);
+const IS_OWNER = eq(members.id, fantasyTeams.ownerId);
+
+export const ownedBy = (seasonId: string, memberId: string) =>
+  and(eq(fantasyTeams.seasonId, seasonId), eq(fantasyTeams.ownerId, memberId));
 
 /** Teams with all that their managers have done. Needs them locked, or `readTogether`. */
 export async function readTeams(db: Database, filter: SQL | undefined): Promise<Team[]> {
-  const teams = await db.select({ id, ownerId, name, version }).from(fantasyTeams).where(filter);
+  const teams = await db
+    .select({ ...pick(fantasyTeams, ['id', 'ownerId', 'name', 'version']), manager: members.name })
+    .from(fantasyTeams)
+    .innerJoin(members, IS_OWNER)
+    .where(filter);
+  if (teams.length === 0) return [];
   const ids = teams.map((team) => team.id);
   const squads = await db
     .select()
     .from(fantasySquads)
     .where(isAmong(fantasySquads.teamId, ids))
     .orderBy(fantasySquads.week);
-  const deals = await db
+  const transfers = await db
     .select()
     .from(fantasyTransfers)
     .where(isAmong(fantasyTransfers.teamId, ids))
@@ -36,28 +45,63 @@ export async function readTeams(db: Database, filter: SQL | undefined): Promise<
   const shared = memoize((playerId: string) => playerId);
   for (const squad of squads) squad.players = squad.players.map((playerId) => shared(playerId));
   const squadsOf = groupBy(squads, ({ teamId }) => teamId);
-  const dealsOf = groupBy(deals, ({ teamId }) => teamId);
-  return teams.map((team) => ({ ...team, squads: squadsOf[team.id] ?? [], deals: dealsOf[team.id] ?? [] }));
+  const transfersOf = groupBy(transfers, ({ teamId }) => teamId);
+  return teams.map((team) => ({
+    ...team,
+    squads: squadsOf[team.id] ?? [],
+    transfers: transfersOf[team.id] ?? [],
+  }));
 }
 
-/** Gives this season's teams. After one manager's change, only that team is read again. */
-export function followTeams({ db, derive }: Context) {
-  const memory = derive<Map<string, Team>>(['rules'], 1);
-  const current = derive<Team[]>(['fantasy', 'rules'], 1);
+export const readTeamVersions = (db: Database, seasonId: string) =>
+  db
+    .select(versionsBy(fantasyTeams.id, sql`${fantasyTeams.version} || ' ' || ${members.name}`))
+    .from(fantasyTeams)
+    .innerJoin(members, IS_OWNER)
+    .where(eq(fantasyTeams.seasonId, seasonId));
 
-  async function catchUp(moment: Database) {
-    const held = await memory('', async () => new Map());
-    // As one value, since thousands of rows take several times as long to arrive.
-    const byId = sql<Record<string, number> | null>`json_object_agg(id, version order by id)`;
-    const [versions] = await moment.select({ byId }).from(fantasyTeams).where(OF_THIS_SEASON);
-    const listed = Object.entries(versions?.byId ?? {});
-    const isNews = (teamId: string, seen: number) => seen > (held.get(teamId)?.version ?? 0);
-    const changedIds = listed.filter((team) => isNews(...team)).map(([teamId]) => teamId);
-    for (const team of await readTeams(moment, isAmong(id, changedIds))) {
-      if (isNews(team.id, team.version)) held.set(team.id, team);
+interface TeamEdit {
+  before: Team;
+  after: Team;
+}
+
+/** The earliest week in which two lists of a team's rows differ, or Infinity. */
+function firstChangedWeek(before: { week: number }[], after: { week: number }[]) {
+  const changedIn = (rows: typeof before, others: typeof before) =>
+    rows.find((row, index) => !isEqual(row, others[index]))?.week ?? Infinity;
+  return Math.min(changedIn(before, after), changedIn(after, before));
+}
+
+/** Stores each team as its next version, rewriting only the weeks from the first that changed. */
+export async function saveTeams(db: Database, edits: TeamEdit[]) {
+  const teams = edits.map(({ before, after }) => ({
+    ...after,
+    fromWeek: Math.min(
+      firstChangedWeek(before.squads, after.squads),
+      firstChangedWeek(before.transfers, after.transfers),
+    ),
+  }));
+  await updateMany(
+    db,
+    fantasyTeams,
+    teams.map(({ id, name, version }) => ({ id, name, version: version + 1 })),
+  );
+  for (const fromWeek of new Set(teams.map((team) => team.fromWeek).filter(Number.isFinite))) {
+    const changed = teams.filter((team) => team.fromWeek === fromWeek);
+    const ids = changed.map(({ id }) => id);
+    for (const table of [fantasySquads, fantasyTransfers]) {
+      await db.delete(table).where(and(isAmong(table.teamId, ids), gte(table.week, fromWeek)));
     }
-    return listed.flatMap(([teamId]) => held.get(teamId) ?? []);
+    await insertHistories(db, changed, fromWeek);
   }
+}
 
-  return () => current('', () => readTogether(db, catchUp));
+export async function insertHistories(db: Database, teams: (TeamHistory & { id: string })[], fromWeek = 1) {
+  const isWanted = ({ week }: { week: number }) => week >= fromWeek;
+  const squads = teams.flatMap(({ id, squads }) => squads.map((squad) => ({ ...squad, teamId: id })));
+  const transfers = teams.flatMap(({ id, transfers }) =>
+    transfers.map((transfer, ordinal) => ({ ...transfer, teamId: id, ordinal })),
+  );
+  await insertMany(db, fantasySquads, squads.filter(isWanted));
+  await insertMany(db, fantasyTransfers, transfers.filter(isWanted));
 }

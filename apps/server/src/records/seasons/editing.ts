@@ -50,7 +50,6 @@ export async function saveRules(writing: LeagueWriting, before: SeasonRow, entry
     name: entry.season,
     fantasyBudgetTenths: toTenths(entry.fantasyBudget),
   });
-  // Judged on the saved row: the update has waited for any first team that was being picked.
   if (after.firstPickAt && !isEqual(pick(before, FANTASY_RULES), pick(after, FANTASY_RULES))) {
     throw conflict(
       'fantasy_started',
@@ -58,6 +57,13 @@ export async function saveRules(writing: LeagueWriting, before: SeasonRow, entry
     );
   }
   return after;
+}
+
+/** Fixes the season's fantasy rules and starting prices. Runs in `writeInTurn`, as every change to them does. */
+export async function markFirstPick(writing: LeagueWriting, season: SeasonRow) {
+  return season.firstPickAt
+    ? season
+    : changeSeason(writing, season, { firstPickAt: new Date().toISOString() });
 }
 
 /** Makes the draft, with the current season's rules and no clubs. */
@@ -76,5 +82,6 @@ export async function deleteDraft(writing: LeagueWriting, draft: SeasonRow) {
 
 export async function replaceCurrent(writing: LeagueWriting, current: SeasonRow, draft: SeasonRow) {
   await changeSeason(writing, current, { state: 'closed', amendedAt: new Date().toISOString() });
+  await writing.followUp('programme', { seasonId: current.id });
   return changeSeason(writing, draft, { state: 'current' });
 }

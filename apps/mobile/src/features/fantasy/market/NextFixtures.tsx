@@ -1,4 +1,4 @@
-import type { Outing } from '@floodlit/league/fantasy';
+import type { PlayerMatch } from '@floodlit/league/fantasy';
 import { difficultyOf, tableRoutes } from '@floodlit/league/table';
 import { View } from 'react-native';
 import { useClubLookup, useOpen } from '@/shared/football';
@@ -6,7 +6,7 @@ import { DifficultyCell, spokenDifficulty } from '@/shared/football/DifficultyCe
 import { Card, QueryView, SectionHeading, Skeleton, Text, Touchable } from '@/shared/ui';
 import { useRead } from '@/state';
 
-export function NextFixtures({ fixtures }: { fixtures: Outing[] }) {
+export function NextFixtures({ fixtures }: { fixtures: PlayerMatch[] }) {
   const table = useRead(tableRoutes.table);
   const clubOf = useClubLookup();
   const open = useOpen();

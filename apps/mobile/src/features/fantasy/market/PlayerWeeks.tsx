@@ -1,4 +1,4 @@
-import { totalPoints, type Outing } from '@floodlit/league/fantasy';
+import { totalPoints, type PlayerMatch } from '@floodlit/league/fantasy';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card, SectionHeading, Text } from '@/shared/ui';
@@ -6,11 +6,11 @@ import { Breakdown } from '../parts/Breakdown';
 import { WeekBars } from '../parts/WeekBars';
 import { counted } from '../wording';
 
-export function PlayerWeeks({ played, total }: { played: Outing[]; total: number }) {
+export function PlayerWeeks({ played, total }: { played: PlayerMatch[]; total: number }) {
   const [chosen, choose] = useState<number>();
   const weeks = [...new Set(played.flatMap(({ week }) => week ?? []))].map((week) => {
-    const outings = played.filter((outing) => outing.week === week);
-    return { week, outings, points: totalPoints(outings) };
+    const matches = played.filter((match) => match.week === week);
+    return { week, matches, points: totalPoints(matches) };
   });
   const shown = weeks.find(({ week }) => week === chosen) ?? weeks.at(-1);
   return (
@@ -20,9 +20,9 @@ export function PlayerWeeks({ played, total }: { played: Outing[]; total: number
         {shown ? (
           <>
             <WeekBars weeks={weeks} selected={shown.week} onSelect={choose} />
-            {shown.outings.map((outing) => (
-              <View key={outing.matchId} className="border-t border-raised p-3">
-                <Breakdown outing={outing} />
+            {shown.matches.map((match) => (
+              <View key={match.matchId} className="border-t border-raised p-3">
+                <Breakdown match={match} />
               </View>
             ))}
           </>

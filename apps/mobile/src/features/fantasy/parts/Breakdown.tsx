@@ -1,11 +1,11 @@
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
-import type { Outing } from '@floodlit/league/fantasy';
+import type { PlayerMatch } from '@floodlit/league/fantasy';
 import { isInPlay, isProvisional } from '@floodlit/league/matches';
 import { View } from 'react-native';
 import { Crest, LiveLabel, useClubLookup, useOpen } from '@/shared/football';
 import { Icon, Pill, Text, Touchable } from '@/shared/ui';
 import { useLeague } from '@/state';
-import { counted, DEED_NAMES, figureOf } from '../wording';
+import { counted, ACTION_NAMES, figureOf } from '../wording';
 
 export function PointsRow({ label, points, strong }: { label: string; points: number; strong?: boolean }) {
   return (
@@ -35,18 +35,18 @@ export function PointsRow({ label, points, strong }: { label: string; points: nu
 }
 
 /** How a player's points in one match came about. `onLeave` runs before the match opens. */
-export function Breakdown({ outing, onLeave }: { outing: Outing; onLeave?: () => void }) {
-  const { opponentId, status, kickoff, scored, conceded, lines } = outing;
+export function Breakdown({ match, onLeave }: { match: PlayerMatch; onLeave?: () => void }) {
+  const { opponentId, status, kickoff, scored, conceded, lines } = match;
   const { timeZone } = useLeague();
   const opponent = useClubLookup()(opponentId);
   const isToCome = status === 'scheduled';
-  const absence = isInPlay(outing) ? "Hasn't played yet" : "Didn't play";
+  const absence = isInPlay(match) ? "Hasn't played yet" : "Didn't play";
   const title = `${isToCome ? '' : `${scored}–${conceded} `}v ${opponent.name}`;
   const open = useOpen();
 
   function openMatch() {
     onLeave?.();
-    open.match(outing.matchId);
+    open.match(match.matchId);
   }
 
   return (
@@ -60,12 +60,12 @@ export function Breakdown({ outing, onLeave }: { outing: Outing; onLeave?: () =>
         <Text variant="label" weight="semibold" numberOfLines={2} className="min-w-24 flex-1">
           {title}
         </Text>
-        {isInPlay(outing) && <LiveLabel match={outing} />}
-        {isProvisional(outing) && <Pill tone="yellow" label="Provisional" />}
+        {isInPlay(match) && <LiveLabel match={match} />}
+        {isProvisional(match) && <Pill tone="yellow" label="Provisional" />}
         <Icon name="chevron-forward" size={16} tone="quiet" />
       </Touchable>
       {lines.map(({ deed, count, points }) => (
-        <PointsRow key={deed} label={DEED_NAMES[deed] + (count > 1 ? ` × ${count}` : '')} points={points} />
+        <PointsRow key={deed} label={ACTION_NAMES[deed] + (count > 1 ? ` × ${count}` : '')} points={points} />
       ))}
       {lines.length === 0 && (
         <Text variant="label" tone="secondary">

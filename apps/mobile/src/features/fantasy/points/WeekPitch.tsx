@@ -1,4 +1,4 @@
-import { fantasyRoutes, type Fielded } from '@floodlit/league/fantasy';
+import { fantasyRoutes, type ScoredPlayer } from '@floodlit/league/fantasy';
 import { isInPlay } from '@floodlit/league/matches';
 import { View } from 'react-native';
 import { useClubLookup } from '@/shared/football';
@@ -21,14 +21,14 @@ export function WeekPitch({ teamId, week }: { teamId: string; week: number }) {
   const sheet = useSheet<string>();
   const opened = read.data?.squad.find(({ memberId }) => memberId === sheet.subject);
 
-  function tokenOf({ memberId, multiplier, points, outings }: Fielded): Token {
-    const [next] = outings.every(({ status }) => status === 'scheduled') ? outings : [];
+  function tokenOf({ memberId, multiplier, points, outings: matches }: ScoredPlayer): Token {
+    const [next] = matches.every(({ status }) => status === 'scheduled') ? matches : [];
     const opponent = next && clubOf(next.opponentId);
     return {
       footballer: footballerOf(memberId),
       figure: opponent ? `v ${opponent.shortName}` : counted(points, 'pt'),
       spoken: opponent ? `yet to play ${opponent.name}` : counted(points, 'point'),
-      look: outings.some(isInPlay) ? 'live' : 'plain',
+      look: matches.some(isInPlay) ? 'live' : 'plain',
       multiplier,
       onPress: () => sheet.show(memberId),
     };
@@ -42,8 +42,8 @@ export function WeekPitch({ teamId, week }: { teamId: string; week: number }) {
       {opened && (
         <PlayerSheet footballer={footballerOf(opened.memberId)} {...sheet.control}>
           <View className="gap-3 rounded-2xl bg-page p-3">
-            {opened.outings.map((outing) => (
-              <Breakdown key={outing.matchId} outing={outing} onLeave={sheet.control.onClose} />
+            {opened.outings.map((match) => (
+              <Breakdown key={match.matchId} match={match} onLeave={sheet.control.onClose} />
             ))}
             {opened.outings.length === 0 && (
               <Text variant="label" tone="secondary">

@@ -1,0 +1,62 @@
+import {
+  clubIdIn,
+  fromTenths,
+  ownedSquad,
+  totalPoints,
+  type FantasyPlayer,
+  type PlayerMatch,
+} from '@floodlit/league/fantasy';
+import { kickoffOf, opponentOf } from '@floodlit/league/matches';
+import { RATED_WEEKS, resultFor } from '@floodlit/league/table';
+import { countBy, partition } from 'es-toolkit';
+import { notFound } from '../../platform/http/refusal';
+import type { Game, SeasonPlayer } from './players';
+import type { Team } from './teams';
+
+function listingsAmong(teams: Team[], { prices }: Game) {
+  const owners = countBy(
+    teams.flatMap((team) => ownedSquad(team)?.players ?? []),
+    (id) => id,
+  );
+  return (player: SeasonPlayer): FantasyPlayer => {
+    const { id, name, clubId, position, hasLeft } = player;
+    const { tenths, form } = prices.valuationFor(player);
+    const selectedPct = Math.round((1000 * (owners[id] ?? 0)) / Math.max(teams.length, 1)) / 10;
+    return { memberId: id, name, clubId, position, hasLeft, price: fromTenths(tenths), form, selectedPct };
+  };
+}
+
+export function marketOf(game: Game, teams: Team[]) {
+  const listed = [...game.players.values()].map(listingsAmong(teams, game));
+  const [players, leavers] = partition(listed, ({ hasLeft }) => !hasLeft);
+  return { players, leavers };
+}
+
+/** A player's matches, played and to come, in one week or the whole season. */
+export function playerMatches({ players, programme }: Game, id: string, week?: number) {
+  const player = players.get(id) ?? { id, registrations: [] };
+  const searched = week === undefined ? programme.matches : programme.matchesIn(week);
+  return searched.flatMap((played): PlayerMatch[] => {
+    const clubId = clubIdIn(played, player);
+    if (!clubId) return [];
+    const { match } = played;
+    const { lines = [], points = 0 } = played.players.get(id) ?? {};
+    const { scored, conceded } = resultFor(match, clubId);
+    const fixture = { matchId: match.id, kickoff: kickoffOf(match), opponentId: opponentOf(match, clubId) };
+    const result = { status: match.status, scored, conceded, lines, points };
+    return [{ ...fixture, ...result, week: programme.scoringWeekOf(match) }];
+  });
+}
+
+export function profileOf(game: Game, teams: Team[], id: string) {
+  const player = game.players.get(id);
+  if (!player) throw notFound('player');
+  const [coming, played] = partition(playerMatches(game, id), ({ status }) => status === 'scheduled');
+  return {
+    ...listingsAmong(teams, game)(player),
+    startingPrice: fromTenths(player.startingTenths),
+    points: totalPoints(played),
+    played,
+    fixtures: coming.slice(0, RATED_WEEKS),
+  };
+}
