@@ -5,7 +5,7 @@ import type { Database } from '@floodlit/server/platform/database/store';
 import { readPlayers } from '@floodlit/server/records/members/players';
 import { registrations } from '@floodlit/server/records/members/tables';
 import { seasons } from '@floodlit/server/records/seasons/tables';
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import { noop, pick } from 'es-toolkit';
 import { createChance } from '../chance';
 import { addTeams } from '../fantasy';
@@ -19,7 +19,7 @@ async function setStartingPrices(db: Database, { players }: SampleLeague) {
   const prices = new Map(
     players.map(({ id, position }) => [id, STARTING_TENTHS[position] + 5 * chance.between(-4, 3)]),
   );
-  const rows = await db.select(pick(registrations, ['id', 'memberId'])).from(registrations);
+  const rows = await db.select(pick(getTableColumns(registrations), ['id', 'memberId'])).from(registrations);
   await updateMany(
     db,
     registrations,

@@ -9,9 +9,25 @@ export const PRICE_RISES_FROM = 6;
 export const PRICE_FALLS_UP_TO = 1;
 export const FORM_MATCHES = 4;
 
+interface Registration {
+  clubId: string;
+  position: Position;
+  startingTenths: number | null;
+  startedAt: string;
+  endedAt: string | null;
+}
+
 interface RegisteredPlayer {
   id: string;
-  registrations: readonly { clubId: string; startedAt: string; endedAt: string | null }[];
+  /** Earliest first. */
+  registrations: readonly Registration[];
+}
+
+/** The imported price, or else that of the position held at the season's first pick, or on joining after it. */
+export function startingTenthsOf(registrations: readonly Registration[], firstPickAt: string | null) {
+  const held = registrations.find(({ endedAt }) => !endedAt || (firstPickAt && endedAt > firstPickAt));
+  const { startingTenths, position = 'MID' } = held ?? registrations.at(-1) ?? {};
+  return startingTenths ?? STARTING_TENTHS[position];
 }
 
 /** A player's side in a match: the one that named them, or else the one that they were at when it kicked off. */

@@ -5,7 +5,7 @@ import {
   newWeekFor,
   type FantasyWeek,
 } from '@floodlit/league/fantasy';
-import { and, eq, exists, gte, inArray, sql } from 'drizzle-orm';
+import { and, eq, exists, getTableColumns, gte, inArray, sql } from 'drizzle-orm';
 import { isEqual, pick, range } from 'es-toolkit';
 import type { Writing } from '../../platform/changes/changes';
 import { insertMany } from '../../platform/database/bulk';
@@ -24,7 +24,7 @@ export const lockDeadlines = (db: Database) =>
 
 export async function readWeeks(db: Database, seasonId: string): Promise<FantasyWeek[]> {
   const rows = await db
-    .select(pick(fantasyWeeks, ['week', 'deadline', 'isFinal', 'matchIds']))
+    .select(pick(getTableColumns(fantasyWeeks), ['week', 'deadline', 'isFinal', 'matchIds']))
     .from(fantasyWeeks)
     .where(eq(fantasyWeeks.seasonId, seasonId))
     .orderBy(fantasyWeeks.week);
@@ -76,7 +76,9 @@ export async function updateDeadlines({ seasonId }: { seasonId: string }, writin
   await db.execute(sql`select pg_advisory_xact_lock(${DEADLINES})`);
   const { state } = await readSeason(db, seasonId);
   const programme = await db
-    .select(pick(matches, ['id', 'week', 'scheduledKickoff', 'actualKickoff', 'movedByAdmin']))
+    .select(
+      pick(getTableColumns(matches), ['id', 'week', 'scheduledKickoff', 'actualKickoff', 'movedByAdmin']),
+    )
     .from(matches)
     .where(countsIn(seasonId))
     .orderBy(matches.id);

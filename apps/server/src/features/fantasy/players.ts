@@ -1,7 +1,7 @@
-import { pricedPoints, STARTING_TENTHS, valuationOf } from '@floodlit/league/fantasy';
+import { pricedPoints, startingTenthsOf, valuationOf } from '@floodlit/league/fantasy';
 import { involves } from '@floodlit/league/matches';
 import { groupBy, memoize, once } from 'es-toolkit';
-import { latestOf, registrationAt, type Registration } from '../../records/members/players';
+import { latestOf, type Registration } from '../../records/members/players';
 import type { SeasonRow } from '../../records/seasons/tables';
 import type { Programme, ProgrammeMatch } from './programme';
 
@@ -10,9 +10,7 @@ export function playersOf({ firstPickAt }: SeasonRow, all: Registration[]) {
   const byPlayer = groupBy(all, ({ id }) => id);
   const players = latestOf(all).map((player) => {
     const registrations = byPlayer[player.id] ?? [];
-    const priced = (firstPickAt && registrationAt(registrations, firstPickAt)) || registrations.at(-1);
-    const startingTenths = priced?.startingTenths ?? STARTING_TENTHS[(priced ?? player).position];
-    return { ...player, registrations, startingTenths };
+    return { ...player, registrations, startingTenths: startingTenthsOf(registrations, firstPickAt) };
   });
   return new Map(players.map((player) => [player.id, player]));
 }

@@ -1,5 +1,5 @@
 import type { TeamHistory } from '@floodlit/league/fantasy';
-import { and, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, sql, type SQL } from 'drizzle-orm';
 import { groupBy, isEqual, memoize, pick } from 'es-toolkit';
 import { insertMany, updateMany } from '../../platform/database/bulk';
 import { isAmong } from '../../platform/database/columns';
@@ -25,7 +25,10 @@ export const ownedBy = (seasonId: string, memberId: string) =>
 /** Teams with all that their managers have done. Needs them locked, or `readTogether`. */
 export async function readTeams(db: Database, filter: SQL | undefined): Promise<Team[]> {
   const teams = await db
-    .select({ ...pick(fantasyTeams, ['id', 'ownerId', 'name', 'version']), manager: members.name })
+    .select({
+      ...pick(getTableColumns(fantasyTeams), ['id', 'ownerId', 'name', 'version']),
+      manager: members.name,
+    })
     .from(fantasyTeams)
     .innerJoin(members, IS_OWNER)
     .where(filter);
