@@ -3,7 +3,6 @@ import { clubRoutes } from '@floodlit/league/clubs';
 import { deskRoutes } from '@floodlit/league/desk';
 import { healthRoutes } from '@floodlit/league/health';
 import { matchRoutes } from '@floodlit/league/matches';
-import { seasons } from '@floodlit/server/records/seasons/tables';
 import { expect } from 'vitest';
 import { test } from './support';
 
@@ -21,13 +20,16 @@ test('clubs and squads come by name', async ({ member, league }) => {
   expect(namesOf(squad)).toEqual(namesOf(league.home.squad));
 });
 
-test("lists hold this season's matches only", async ({ member, league, db }) => {
-  await db.insert(seasons).values({ name: '2019/20', isCurrent: false });
-  const old = await league.addMatch({ season: '2019/20', scheduledKickoff: '2019-09-05T18:00:00Z' });
+test("lists hold one season's matches only", async ({ member, league }) => {
+  const closed = await league.addClosedSeason('2019/20');
+  const old = await league.addMatch({ seasonId: closed.id, scheduledKickoff: '2019-09-05T18:00:00Z' });
   const thisSeason = [{ id: league.matchA.id }, { id: league.matchB.id }];
   expect(await member.call(matchRoutes.list, { query: {} })).toMatchObject({ matches: thisSeason });
   expect(await member.call(matchRoutes.matchday)).toMatchObject({ upcoming: thisSeason });
   expect(await member.call(matchRoutes.one, { params: old })).toMatchObject({ season: '2019/20' });
+  expect(await member.call(matchRoutes.list, { query: { season: closed.id } })).toMatchObject({
+    matches: [{ id: old.id }],
+  });
 });
 
 test('every read shows a write as soon as it is answered', async ({ member, live, scheduled }) => {

@@ -1,6 +1,5 @@
 import { deskRoutes } from '@floodlit/league/desk';
 import { tableRoutes } from '@floodlit/league/table';
-import { seasons } from '@floodlit/server/records/seasons/tables';
 import { expect } from 'vitest';
 import { test } from './support';
 
@@ -24,6 +23,8 @@ test('a result counts from the moment it is signed, and open apps are told', asy
   expect(rows[0]).toEqual({
     position: 1,
     clubId: live.away.id,
+    adjustment: 0,
+    withdrawn: false,
     ...{ played: 1, won: 1, drawn: 0, lost: 0, goalsFor: 2, goalsAgainst: 1, points: 3, form: ['W'] },
   });
   expect(rows[3]).toMatchObject({ clubId: live.home.id, points: 0, form: ['L'] });
@@ -35,9 +36,9 @@ test('a result counts from the moment it is signed, and open apps are told', asy
   expect(await pointsFor(member)).toEqual([0, 0, 0, 0]);
 });
 
-test("neither last season's results nor disputed ones count", async ({ db, league, member }) => {
-  await db.insert(seasons).values({ name: '2025/26', isCurrent: false });
-  await league.addMatch({ season: '2025/26', status: 'signed', awayGoals: 5 });
+test("neither last season's results nor disputed ones count", async ({ league, member }) => {
+  const closed = await league.addClosedSeason();
+  await league.addMatch({ seasonId: closed.id, status: 'signed', awayGoals: 5 });
   await league.addMatch({ status: 'disputed', awayGoals: 5 });
   expect(await rowsFor(member)).toMatchObject(league.clubs.map(({ id }) => ({ clubId: id, played: 0 })));
 });

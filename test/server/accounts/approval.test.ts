@@ -66,5 +66,5 @@ test('admins who all step down at once leave one', async ({ server, league, db }
   const admins = [league.admin, ...(await league.addMembers(...Array(5).fill({ role: 'admin' })))];
   const callers = await Promise.all(admins.map((admin) => server.as(admin)));
   await Promise.all(callers.map((caller) => setStatus(caller, caller.member, 'pending')));
-  expect(await db.$count(members, and(eq(members.role, 'admin'), eq(members.status, 'approved')))).toBe(1);
+  expect(await db.$count(members, and(eq(members.isAdmin, true), eq(members.status, 'approved')))).toBe(1);
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@floodlit/league/accounts';
 import { CLOSE_CODES } from '@floodlit/league/live';
-import { sessions } from '@floodlit/server/records/members/sessionTables';
+import { sessions } from '@floodlit/server/records/members/loginTables';
 import { expect } from 'vitest';
 import { ago, callerAt, skipAhead, statusCounts, test, together } from '../support';
 

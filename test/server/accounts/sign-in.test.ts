@@ -1,5 +1,5 @@
 import { accountRoutes } from '@floodlit/league/accounts';
-import { passwords } from '@floodlit/server/records/members/tables';
+import { passwords } from '@floodlit/server/records/members/loginTables';
 import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
 import { callerAt, PASSWORD, SEASON, skipAhead, statusCounts, test, together } from '../support';

@@ -2,7 +2,8 @@ import { accountRoutes } from '@floodlit/league/accounts';
 import { clubRoutes } from '@floodlit/league/clubs';
 import { CLOSE_CODES } from '@floodlit/league/live';
 import { officeRoutes } from '@floodlit/league/office';
-import { startingPrices } from '@floodlit/server/features/fantasy/tables';
+import { registrations } from '@floodlit/server/records/members/tables';
+import { isNotNull } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { MEMBERS, test } from './support';
 
@@ -39,7 +40,34 @@ test('new members get the defaults, and known ones change only in the cells give
   const { rows } = await imports.apply('members', [MEMBERS, ',ZOE@example.com,,Birch,,,,,,']);
   expect(rows).toEqual([{ row: 2, label: 'Zoë Berg', outcome: 'changed', note: 'club: Ashby → Birch' }]);
   expect(await named(admin, 'Zoë Berg')).toEqual({ ...zoe, status: 'pending', clubId: league.away.id });
-  expect(await db.select().from(startingPrices)).toEqual([{ memberId: zoe.id, tenths: 75 }]);
+  expect(await db.select().from(registrations).where(isNotNull(registrations.startingTenths))).toMatchObject([
+    { memberId: zoe.id, startingTenths: 75 },
+  ]);
+});
+
+test('a role cell means the same the second time, and a transfer without one ends a captaincy', async ({
+  imports,
+  admin,
+  league,
+}) => {
+  const { captain, rival, clubs } = league;
+  const [third, fourth] = [clubs[2].squad[0], clubs[3].squad[0]];
+  await admin.call(officeRoutes.setGrants, { params: third, body: { admin: true, scorer: false } });
+  const file = [
+    MEMBERS,
+    `,${captain.email},,Birch,,captain`,
+    `,${third.email},,,,member`,
+    `,${fourth.email},,Ashby`,
+  ];
+  expect(await imports.problems('members', [...file, `,${rival.email},,,,captain`])).toEqual([
+    '5 role This file gives Birch two captains. Make one a vice.',
+  ]);
+  expect((await imports.apply('members', file)).rows.map(({ note }) => note)).toEqual([
+    'club: Ashby → Birch; Ada Birch steps down',
+    'role: captain and admin → member',
+    'club: Dover → Ashby; role: captain → member',
+  ]);
+  expect((await imports.apply('members', file)).counts.unchanged).toBe(3);
 });
 
 test('every problem is named by row, column and cause', async ({ imports, league }) => {
@@ -65,7 +93,7 @@ test('every problem is named by row, column and cause', async ({ imports, league
     "5 name This cell can't be empty.",
     '5 club Everyone but an admin needs a club.',
     `6 member_no “${league.member.memberNo}” belongs to Cal Ashby (${league.member.email}).`,
-    '7 status This would leave the league without an admin.',
+    '7 status The league needs an admin. Approve another admin first.',
     "8 name “E\x1bd” can't be used. The name has a character that can't be shown.",
     "8 member_no “2.02601E+11” can't be used. The spreadsheet has rounded this number. Format its column as text.",
   ]);

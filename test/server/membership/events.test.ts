@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eventRoutes } from '@floodlit/league/events';
-import { sessions } from '@floodlit/server/records/members/sessionTables';
+import { sessions } from '@floodlit/server/records/members/loginTables';
 import { createTokens } from '@floodlit/server/platform/sessions/tokens';
 import { readSettings } from '@floodlit/server/platform/settings';
 import { expect } from 'vitest';

@@ -40,12 +40,9 @@ test('a change that would spoil the records is refused', async ({
     [newcomer(member, rival.email), 'Another member has this e-mail address.'],
     [edit(member, { memberNo: rival.memberNo }), 'Another member has this member number.'],
     [edit(member, { clubId: randomUUID() }), 'There is no such club.'],
-    [edit(member, { clubId: null }), 'Everyone but an admin needs a club.'],
+    [newcomer({ ...member, clubId: null }, 'new@example.com'), 'Everyone but an admin needs a club.'],
     [edit(member, { position: null }), 'A player needs a position.'],
-    [
-      edit(self, { role: 'member', clubId: member.clubId }),
-      'The league needs an admin. Approve another admin first.',
-    ],
+    [edit(self, { role: 'member' }), 'The league needs an admin. Approve another admin first.'],
   ]) {
     expect(await admin.refusal(saveMember, input)).toMatchObject({ message });
   }

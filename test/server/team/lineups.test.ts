@@ -1,9 +1,8 @@
 import { dueRoutes } from '@floodlit/league/due';
 import { matchRoutes } from '@floodlit/league/matches';
+import { officeRoutes } from '@floodlit/league/office';
 import { inboxRoutes, teamRoutes } from '@floodlit/league/team';
-import { members } from '@floodlit/server/records/members/tables';
 import { seasons } from '@floodlit/server/records/seasons/tables';
-import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { idsOf } from '../../support/touchline';
 import { refused, test } from './fixtures';
@@ -80,7 +79,7 @@ test('what is due follows the match, and the next one starts from its lineup', a
   side,
   desk,
   league,
-  db,
+  admin,
 }) => {
   const next = await league.addMatch({ week: 2 });
   const tasks = [];
@@ -88,7 +87,11 @@ test('what is due follows the match, and the next one starts from its lineup', a
     () => {},
     () => captain.mark(side.all, 'confirmed'),
     () => captain.submit(side.seven.with(2, side.ivo)),
-    () => db.update(members).set({ clubId: league.away.id }).where(eq(members.id, side.ivo.id)),
+    () =>
+      admin.call(officeRoutes.saveMember, {
+        params: side.ivo,
+        body: { ...side.ivo, clubId: league.away.id },
+      }),
     () => captain.submit(side.seven, [], 1),
     () => desk.whistle('live'),
     () => desk.whistle('fulltime'),

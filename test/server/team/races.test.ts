@@ -1,16 +1,8 @@
 import { deskRoutes } from '@floodlit/league/desk';
 import { expect } from 'vitest';
 import { idsOf } from '../../support/touchline';
+import { race, ROUNDS } from '../support/race';
 import { test } from './fixtures';
-
-// PGlite takes requests in turn, so it is on PostgreSQL that these truly race.
-const ROUNDS = 8;
-
-/** Starts both at once, each round with the other one first, and gives each one's refusal, if any. */
-async function race(round, ...requests) {
-  const inTurn = (list) => (round % 2 ? list.toReversed() : list);
-  return inTurn(await Promise.all(inTurn(requests).map((request) => request()))).map(({ code }) => code);
-}
 
 test('of two swaps that together break the quota, one is refused', async ({
   captain,

@@ -4,17 +4,24 @@ import { inMatchOrder, isGoal, scoreOf, sendingsOff, Stage } from '../matches';
 import { aMatch, anEvent, anyEvents, isoAfter, SEEDED } from '../matches/examples.test-kit';
 import { appearancesIn, playerStatsIn, totalsOf } from '.';
 
-const POSITIONS = { ana: 'GK', ben: 'DEF', cleo: 'MID', dev: 'DEF', eve: 'GK' };
-const lineups = [{ clubId: 'home', starters: ['ana', 'ben', 'cleo'], bench: ['dev', 'eve'] }];
+const players = [
+  ['ana', 'GK', 'starter'],
+  ['ben', 'DEF', 'starter'],
+  ['cleo', 'MID', 'starter'],
+  ['dev', 'DEF', 'bench'],
+  ['eve', 'GK', 'bench'],
+  ['late', 'MID', null],
+  ['visitor', 'DEF', null, 'away'],
+].map(([memberId, position, place, clubId = 'home']) => ({ memberId, position, place, clubId }));
 
 function play(events, fields = {}, substitutions = []) {
   const match = aMatch({ events, ...scoreOf(aMatch(), events), ...fields });
-  return { match, statsByPlayer: playerStatsIn({ match, lineups, substitutions }, (id) => POSITIONS[id]) };
+  return { match, statsByPlayer: playerStatsIn({ match, players, substitutions }) };
 }
 const who = ({ statsByPlayer }, flag) =>
   [...statsByPlayer.values()].filter((stats) => stats[flag]).map(({ playerId }) => playerId);
 
-describe('a stats in a match', () => {
+describe("a player's record of a match", () => {
   it('is an appearance for starting, coming on or being named in an event', () => {
     expect(who(play([]), 'appeared')).toEqual(['ana', 'ben', 'cleo']);
     const played = play([anEvent(3, { playerId: 'ana', assistId: 'late' })], {}, [

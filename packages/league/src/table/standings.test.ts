@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 import { expect, test } from 'vitest';
+import { involves } from '../matches';
 import { CLUBS, forAnySeason, matchOn } from './seasons.test-kit';
 import { goalDifference, tableOf } from './standings';
 
@@ -13,6 +14,8 @@ test('a win is worth 3 points, a draw 1 and a loss none', () => {
     position: 1,
     clubId: 'A',
     ...{ played: 3, won: 1, drawn: 1, lost: 1, goalsFor: 5, goalsAgainst: 8, points: 4 },
+    adjustment: 0,
+    withdrawn: false,
     form: ['W', 'D', 'L'],
   });
 });
@@ -79,4 +82,46 @@ test('one more win never costs a club a place', () =>
     const after = rowOf([...matches, signed('A', 1, 0, 'B', 200)], 'A');
     expect(after.position).toBeLessThanOrEqual(rowOf(matches, 'A').position);
     expect(after.form.at(-1)).toBe('W');
+  }));
+
+test("adjustments add up, change only their club's points, and decide its place", () =>
+  forAnySeason((matches) => {
+    const adjustments = matches
+      .slice(0, 8)
+      .map(({ homeId, homeGoals }) => ({ clubId: homeId, points: 4 * homeGoals - 9 }));
+    const [rows, plain] = [tableOf(CLUBS, matches, adjustments), tableOf(CLUBS, matches)];
+    for (const row of rows) {
+      const adjustment = sumBy(adjustments, ({ clubId, points }) => (clubId === row.clubId ? points : 0));
+      const earned = plain.find(({ clubId }) => clubId === row.clubId);
+      expect(row).toEqual({
+        ...earned,
+        position: row.position,
+        adjustment,
+        points: earned.points + adjustment,
+      });
+    }
+    expect(rows).toEqual(rows.toSorted((a, b) => b.points - a.points));
+  }));
+
+const withdrawing = (withdrawal) => CLUBS.with(0, { ...CLUBS[0], withdrawal });
+
+test('a club whose matches are void is last, under the table of a league that it never joined', () =>
+  forAnySeason((matches) => {
+    const others = tableOf(
+      CLUBS.slice(1),
+      matches.filter((match) => !involves(match, 'A')),
+    );
+    expect(tableOf(withdrawing('void'), matches)).toMatchObject([
+      ...others,
+      { clubId: 'A', position: 16, withdrawn: true, played: 0, form: [] },
+    ]);
+  }));
+
+test('a withdrawn club whose results stand keeps them, and is last all the same', () =>
+  forAnySeason((matches) => {
+    expect(tableOf(withdrawing('award'), matches).at(-1)).toEqual({
+      ...rowOf(matches, 'A'),
+      position: 16,
+      withdrawn: true,
+    });
   }));

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { SEEDED } from '../matches/examples.test-kit';
-import { aDugout, checkedIn, EVERYONE, marked } from './examples.test-kit';
-import { swapProblem, touchlineOf } from './swaps';
+import { aDugout, checkedIn, EVERYONE, marked, STARTERS } from './examples.test-kit';
+import { afterSwaps, swapProblem, swapsAfterCorrection, touchlineOf } from './swaps';
 
 const card = (type, playerId) => ({ type, playerId });
 const codeOf = (offId, onId, events = [], fields = {}) =>
@@ -60,5 +60,37 @@ test('whatever is tried, only red cards take a side below its numbers', () => {
       }
     }),
     { ...SEEDED, numRuns: 100 },
+  );
+});
+
+test("a corrected starter takes over the wrong one's swaps, unless they were that one's substitute", () => {
+  const swaps = [
+    { offId: 'm1', onId: 'm6' },
+    { offId: 'm2', onId: 'm1' },
+  ];
+  expect(swapsAfterCorrection(swaps, STARTERS, STARTERS.with(0, 'm7'))).toEqual([
+    { offId: 'm7', onId: 'm6' },
+    { offId: 'm2', onId: 'm7' },
+  ]);
+  expect(swapsAfterCorrection(swaps, STARTERS, STARTERS.with(0, 'm6'))).toEqual([swaps[1]]);
+});
+
+test('after any correction each swap could have been made, and reordering the starters changes none', () => {
+  const anyone = fc.constantFrom(...EVERYONE);
+  const tries = fc.array(fc.record({ offId: anyone, onId: anyone }), { minLength: 15 });
+  const sevenOf = (ids) => fc.shuffledSubarray(ids, { minLength: 7, maxLength: 7 });
+  const possible = (swaps, starters) =>
+    swaps.reduce((made, swap) => {
+      const onPitch = afterSwaps(starters, made);
+      return onPitch.includes(swap.offId) && !onPitch.includes(swap.onId) ? [...made, swap] : made;
+    }, []);
+  fc.assert(
+    fc.property(tries, sevenOf(EVERYONE), sevenOf(STARTERS), (tried, corrected, reordered) => {
+      const made = possible(tried, STARTERS);
+      const kept = swapsAfterCorrection(made, STARTERS, corrected);
+      expect(possible(kept, corrected)).toEqual(kept);
+      expect(swapsAfterCorrection(made, STARTERS, reordered)).toEqual(made);
+    }),
+    SEEDED,
   );
 });
