@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deskRoutes } from '@floodlit/league/desk';
-import { members } from '@floodlit/server/records/members/tables';
+import { officeRoutes } from '@floodlit/league/office';
 import { matches } from '@floodlit/server/records/matches/tables';
 import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
@@ -71,9 +71,16 @@ test.for([[['red']], [['yellow', 'yellow']]])(
   },
 );
 
-test('an event can still be corrected after its player has changed clubs', async ({ live, db }) => {
+test('an event can still be corrected after its player has changed clubs', async ({
+  live,
+  admin,
+  league,
+}) => {
   const id = await live.goal('home');
-  await db.update(members).set({ clubId: live.away.id }).where(eq(members.id, live.home.squad[0].id));
+  await admin.call(officeRoutes.saveMember, {
+    params: league.captain,
+    body: { ...league.captain, clubId: live.away.id },
+  });
   expect(await live.correct(id, { minute: 2 })).toMatchObject({ homeGoals: 1, events: [{ minute: 2 }] });
 });
 
