@@ -110,9 +110,12 @@ test('every route refuses a body that is oversized or not a JSON object', async 
 });
 
 test('every route refuses a match id that is unknown or malformed', async ({ admin, league }) => {
-  const award = { homeGoals: 3, awayGoals: 0, reason: 'Walkover' };
-  const body = { ...homeGoal(league), ...award, status: 'live', at: ago({}), week: 2, streamUrl: null };
-  for (const route of Object.values(deskRoutes)) {
+  const award = { homeGoals: 3, awayGoals: 0, reason: 'Walkover', kind: 'cancelled' };
+  const fitting = { ...homeGoal(league), ...award, status: 'live', at: ago({}), week: 2, streamUrl: null };
+  // An unknown id is what adding takes, and what a repeated deletion finds.
+  const { add, delete: remove, ...others } = deskRoutes;
+  for (const route of Object.values(others)) {
+    const body = route.body && fitting;
     const refusal = (id) =>
       admin.refusal(route, { params: { id, eventId: randomUUID(), whistle: 'kickoff' }, body });
     expect(await refusal(randomUUID())).toMatchObject({ status: 404, message: 'There is no such match.' });

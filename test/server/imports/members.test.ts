@@ -38,8 +38,15 @@ test('new members get the defaults, and known ones change only in the cells give
   expect(await named(admin, 'Kim Office')).toMatchObject({ role: 'admin', clubId: null });
 
   const { rows } = await imports.apply('members', [MEMBERS, ',ZOE@example.com,,Birch,,,,,,']);
-  expect(rows).toEqual([{ row: 2, label: 'Zoë Berg', outcome: 'changed', note: 'club: Ashby → Birch' }]);
-  expect(await named(admin, 'Zoë Berg')).toEqual({ ...zoe, status: 'pending', clubId: league.away.id });
+  expect(rows).toEqual([
+    { row: 2, label: 'Zoë Berg', outcome: 'changed', note: 'club: Ashby → Birch; role: vice → member' },
+  ]);
+  expect(await named(admin, 'Zoë Berg')).toEqual({
+    ...zoe,
+    role: 'member',
+    status: 'pending',
+    clubId: league.away.id,
+  });
   expect(await db.select().from(registrations).where(isNotNull(registrations.startingTenths))).toMatchObject([
     { memberId: zoe.id, startingTenths: 75 },
   ]);

@@ -9,7 +9,10 @@ export async function leavingUnchanged<Result>(
   action: () => Promise<Result>,
 ) {
   const read = () => caller.call(matchRoutes.one, { params: { id } });
-  const [before, socket] = await Promise.all([read(), caller.watch(id)]);
+  const [before, socket] = await Promise.all([read(), caller.watch()]);
+  // A match that a test inserted itself is read on demand, and so arrives after any pong.
+  socket.send({ type: 'subscribe', matchIds: [id] });
+  await socket.next('match.update');
   const result = await action();
   expect(await read()).toEqual(before);
   expect(await socket.drain()).toEqual([]);

@@ -41,6 +41,13 @@ async function notify(db: Database, notices: Notice[]) {
   await db.execute(sql`select pg_notify(${CHANNEL}, unnest(${sql.param(payloads)}::text[]))`);
 }
 
+/** Each `stale` or `everything` makes every open app fetch again, and one `everything` covers them all. */
+function withoutRepeats(notices: Notice[]) {
+  const everything = notices.find(({ kind }) => kind === 'everything');
+  if (!everything) return notices;
+  return [...notices.filter(({ kind }) => kind !== 'stale' && kind !== 'everything'), everything];
+}
+
 export async function followChanges(store: Store) {
   const origin = randomUUID();
   const listeners = new EventEmitter().setMaxListeners(0);
@@ -63,11 +70,12 @@ export async function followChanges(store: Store) {
   );
 
   async function write<Result>(work: (writing: Writing) => Promise<Result>) {
-    const notices: Notice[] = [];
+    let notices: Notice[] = [];
     let isCommitting = false;
     const result = await store.db
       .transaction(async (db) => {
         const done = await work({ db, announce: (kind, change) => notices.push({ origin, kind, change }) });
+        notices = withoutRepeats(notices);
         if (notices.length > 0) await notify(db, notices);
         isCommitting = true;
         return done;

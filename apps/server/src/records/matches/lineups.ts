@@ -3,6 +3,7 @@ import type { Lineup, Match, Substitution } from '@floodlit/league/matches';
 import type { Selection } from '@floodlit/league/team';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { difference, pick, range } from 'es-toolkit';
+import { insertMany } from '../../platform/database/bulk';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { conflict, found } from '../../platform/http/refusal';
@@ -73,22 +74,24 @@ export async function saveLineup(
 
   function placeOf(playerId: string) {
     if (starters.includes(playerId)) return { place: 'starter', slot: starters.indexOf(playerId) } as const;
-    return bench.includes(playerId) ? ({ place: 'bench', slot: bench.indexOf(playerId) } as const) : {};
+    return bench.includes(playerId)
+      ? ({ place: 'bench', slot: bench.indexOf(playerId) } as const)
+      : { place: null, slot: null };
   }
   await db
     .delete(matchPlayers)
     .where(and(eq(matchPlayers.matchId, match.id), eq(matchPlayers.clubId, clubId)));
-  await db
-    .insert(matchPlayers)
-    .values(
-      side.map((player) => ({
-        matchId: match.id,
-        memberId: player.id,
-        clubId,
-        position: player.position,
-        ...placeOf(player.id),
-      })),
-    );
+  await insertMany(
+    db,
+    matchPlayers,
+    side.map((player) => ({
+      matchId: match.id,
+      memberId: player.id,
+      clubId,
+      position: player.position,
+      ...placeOf(player.id),
+    })),
+  );
   await forgetUnnamed(db, match.id);
   const stamp = { submittedAt: new Date().toISOString(), version: (before?.version ?? 0) + 1 };
   await db
