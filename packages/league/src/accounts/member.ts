@@ -50,3 +50,5 @@ export const Member = Player.omit({ hasLeft: true }).extend({
   grants: Grants.default({ admin: false, scorer: false }),
 });
 export type Member = z.infer<typeof Member>;
+
+export const clubRoleOf = ({ role }: Member): ClubRole => (role === 'admin' ? 'member' : role);

@@ -1,8 +1,7 @@
-import type { Member } from '@floodlit/league/accounts';
+import { clubRoleOf, type Member } from '@floodlit/league/accounts';
 import { Pill } from '@/shared/ui';
 import { GRANT_NAMES, ROLE_NAMES, STATUS_NAMES } from '@/shared/wording';
 import { useClubs } from '@/state';
-import { clubRoleOf } from './editing';
 
 /** "Harbour Town · MID", or when a former player was last registered. */
 export function useRegistrationLabel({ clubId, formerClubId, position, season }: Member) {

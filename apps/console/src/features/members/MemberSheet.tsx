@@ -1,4 +1,4 @@
-import { ClubRole, Position, type Member } from '@floodlit/league/accounts';
+import { ClubRole, clubRoleOf, Position, type Member } from '@floodlit/league/accounts';
 import { pick } from 'es-toolkit';
 import { IoIdCardOutline, IoPersonOutline, IoShieldOutline } from 'react-icons/io5';
 import {
@@ -13,7 +13,7 @@ import {
 } from '@/shared/forms';
 import { GENDER_NAMES, ROLE_NAMES, STATUS_NAMES } from '@/shared/wording';
 import { useClubs, useSeason } from '@/state';
-import { clubRoleOf, useMemberEditing } from './editing';
+import { useMemberEditing } from './editing';
 import { MemberEffects } from './MemberEffects';
 
 const NO_CLUB = 'none';

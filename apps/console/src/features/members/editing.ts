@@ -1,8 +1,5 @@
-import type { ClubRole, Member } from '@floodlit/league/accounts';
 import { MemberEntry, officeRoutes } from '@floodlit/league/office';
 import { api, save, useSeason } from '@/state';
-
-export const clubRoleOf = ({ role }: Member): ClubRole => (role === 'admin' ? 'member' : role);
 
 /** A save sends the whole record, whichever fields its form shows. */
 const SAVED = [

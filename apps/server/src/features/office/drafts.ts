@@ -1,3 +1,4 @@
+import { clubRoleOf } from '@floodlit/league/accounts';
 import type { Returning, SeasonEntry } from '@floodlit/league/office';
 import { isNotNull } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
@@ -9,7 +10,7 @@ import { readAllClubs, readClubs } from '../../records/clubs/reading';
 import { seasonClubs } from '../../records/clubs/tables';
 import { saveMembers } from '../../records/members/editing';
 import { planMembers, type MemberPatch } from '../../records/members/planning';
-import { clubRoleOf, readMembers } from '../../records/members/reading';
+import { readMembers } from '../../records/members/reading';
 import { members, registrations } from '../../records/members/tables';
 import { addDraft, deleteDraft } from '../../records/seasons/editing';
 import { CURRENT_SEASON, readSeason } from '../../records/seasons/reading';

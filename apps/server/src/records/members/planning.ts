@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { ClubRole } from '@floodlit/league/accounts';
+import { clubRoleOf, type ClubRole } from '@floodlit/league/accounts';
 import { eq, or } from 'drizzle-orm';
 import { isUndefined, omitBy, pick } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import type { SeasonRow } from '../seasons/tables';
 import { memberNumbers } from './numbers';
-import { clubRoleOf, readMembers, roleOf, type MemberRecord } from './reading';
+import { readMembers, roleOf, type MemberRecord } from './reading';
 import { members, registrations } from './tables';
 
 /** A field left out stays as it is. An unknown id adds a member. */

@@ -17,8 +17,6 @@ const REGISTRATION = { clubId, gender, position, role, startingTenths };
 export const roleOf = (clubRole: ClubRole, isAdmin: boolean) =>
   clubRole === 'member' && isAdmin ? 'admin' : clubRole;
 
-export const clubRoleOf = ({ role }: Member): ClubRole => (role === 'admin' ? 'member' : role);
-
 async function readLastRegistrations(db: Database, ids: string[]) {
   if (ids.length === 0) return [];
   return db

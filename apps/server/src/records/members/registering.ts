@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { clubRoleOf } from '@floodlit/league/accounts';
 import { and, eq, isNull } from 'drizzle-orm';
 import { groupBy, isEqual, keyBy, pick } from 'es-toolkit';
 import { insertMany } from '../../platform/database/bulk';
@@ -7,7 +8,6 @@ import type { Database } from '../../platform/database/store';
 import { readClubs } from '../clubs/reading';
 import type { SeasonRow } from '../seasons/tables';
 import { planMembers, type MemberChange, type MemberPatch } from './planning';
-import { clubRoleOf } from './reading';
 import { registrations } from './tables';
 
 /** Ends each registration whose club, position or approval has changed, and writes the ones that now stand. */
