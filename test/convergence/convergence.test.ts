@@ -80,6 +80,8 @@ test('the history has every kind of edit, a restart and a restored backup', () =
     'correctWhistle',
     'undoWhistle',
     'move',
+    'callOff',
+    'reinstate',
     'setStream',
     'recordEvent',
     'correctEvent',

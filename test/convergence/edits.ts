@@ -29,6 +29,8 @@ export function randomEdit(chance, match, players) {
   } else {
     const scheduledKickoff = shifted(match.scheduledKickoff, chance.between(-48, 48) * HOUR_MS);
     offer(2, 'move', {}, { scheduledKickoff, week: chance.between(7, 10), arena: chance.pick(['A', 'B']) });
+    if (match.calledOff) offer(6, 'reinstate', {});
+    else offer(2, 'callOff', {}, { kind: chance.pick(['postponed', 'cancelled']), reason: 'Waterlogged' });
   }
   if (match.events.length > 0) {
     const eventId = chance.pick(match.events).id;

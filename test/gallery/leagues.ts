@@ -1,11 +1,11 @@
 import { signInAs } from '@floodlit/dev/sign-in';
-import { startStandIn, type StandIn } from '@floodlit/dev/stand-in';
+import { startStandIn, type StandIn, type StandInOptions } from '@floodlit/dev/stand-in';
 import { involves } from '@floodlit/league/matches';
 import { members } from '@floodlit/server/records/members/tables';
-import { clubs } from '@floodlit/server/records/clubs/tables';
+import { seasonClubs } from '@floodlit/server/records/clubs/tables';
 import type { Database } from '@floodlit/server/platform/database/store';
 import { events } from '@floodlit/server/features/events/tables';
-import { fantasyTeams } from '@floodlit/server/features/fantasy/tables';
+import { fantasyTeams, fantasyWeeks } from '@floodlit/server/features/fantasy/tables';
 import { matches } from '@floodlit/server/records/matches/tables';
 import { signoffs } from '@floodlit/server/features/team/tables';
 import { eq, sql } from 'drizzle-orm';
@@ -28,8 +28,8 @@ async function idsIn({ league, store }: StandIn) {
 
 type Ids = Awaited<ReturnType<typeof idsIn>>;
 
-async function start(mode: 'playing' | 'empty', alter?: (db: Database, ids: Ids) => Promise<unknown>) {
-  const standIn = await startStandIn({ mode });
+async function start(options: StandInOptions, alter?: (db: Database, ids: Ids) => Promise<unknown>) {
+  const standIn = await startStandIn(options);
   const ids = await idsIn(standIn);
   if (alter) await standIn.restart(() => alter(standIn.store.db, ids));
   const addressOf = (path: string) => path.replace(/:(\w+)/, (_, name: keyof Ids) => String(ids[name]));
@@ -40,7 +40,7 @@ export type League = Awaited<ReturnType<typeof start>>;
 
 /** Both arenas in play, with more goals for the logins' club, whose last result is still to be signed. */
 async function matchDay(goals: number, rename?: (db: Database) => Promise<void>) {
-  const league = await start('playing', async (db, { played = '' }) => {
+  const league = await start({ mode: 'playing' }, async (db, { played = '' }) => {
     await db.update(matches).set({ status: 'fulltime' }).where(eq(matches.id, played));
     await db.delete(signoffs).where(eq(signoffs.matchId, played));
     await rename?.(db);
@@ -55,7 +55,7 @@ async function matchDay(goals: number, rename?: (db: Database) => Promise<void>)
 
 async function lengthenNames(db: Database) {
   await db.update(members).set({ name: sql`left(name || '-Featherstonehaugh-Cholmondeley', 40)` });
-  await db.update(clubs).set({ name: sql`rtrim(left(name || ' and Wolverhampton Wanderers', 40))` });
+  await db.update(seasonClubs).set({ name: sql`rtrim(left(name || ' and Wolverhampton Wanderers', 40))` });
 }
 
 export const LEAGUES = {
@@ -63,7 +63,9 @@ export const LEAGUES = {
   longNames: () => matchDay(10, lengthenNames),
   /** Clubs and members, and nothing else. */
   preSeason: () =>
-    start('playing', (db) => db.execute(sql`truncate ${matches}, ${events}, ${fantasyTeams} cascade`)),
+    start({ mode: 'playing', fullSeasons: 0 }, (db) =>
+      db.execute(sql`truncate ${matches}, ${events}, ${fantasyTeams}, ${fantasyWeeks} cascade`),
+    ),
   /** Only the admin's account. */
-  brandNew: () => start('empty'),
+  brandNew: () => start({ mode: 'empty' }),
 };

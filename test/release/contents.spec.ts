@@ -2,7 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import logins from '@floodlit/dev/logins.json' with { type: 'json' };
 import { fromRoot } from '@floodlit/dev/paths';
-import { SAMPLE_CLUBS } from '@floodlit/dev/sample/clubs';
+import { FORMER_CLUB, SAMPLE_CLUBS } from '@floodlit/dev/sample/clubs';
 import { expect } from '@playwright/test';
 import { execa } from 'execa';
 import { test } from './fixtures';
@@ -10,7 +10,7 @@ import { test } from './fixtures';
 const FAKE_TOKEN = 'fake-push-token';
 const FROM_DEV = [
   ...Object.values(logins).flatMap(Object.values),
-  ...SAMPLE_CLUBS.map(({ name }) => name),
+  ...[...SAMPLE_CLUBS, FORMER_CLUB].map(({ name }) => name),
   FAKE_TOKEN,
 ];
 

@@ -2,12 +2,13 @@ import type { Route } from '@floodlit/league/api';
 import { importTemplate, type ImportKind } from '@floodlit/league/imports';
 import fc from 'fast-check';
 import { idsOf } from '../../support/touchline';
-import { PASSWORD, type seedSmallLeague } from '../support/league';
+import { PASSWORD, SEASON, type seedSmallLeague } from '../support/league';
 import { damaged, valuesFor, type Known } from './values';
 
 export interface Scene {
   league: Awaited<ReturnType<typeof seedSmallLeague>>;
-  matchIds: Record<'coming' | 'live' | 'ended', string>;
+  matchIds: Record<'coming' | 'live' | 'ended' | 'spare' | 'closed' | 'draft', string>;
+  seasonIds: Record<'closed' | 'current' | 'draft', string>;
   fantasyTeamId: string;
   refreshToken: string;
 }
@@ -15,15 +16,46 @@ export interface Scene {
 /** For records whose id the caller makes. There are few, so that later calls find what earlier ones made. */
 export const MADE_IDS = ['00000000-0000-4000-8000-000000000001', '00000000-0000-4000-8000-000000000002'];
 
+export const DRAFT_SEASON = '2027/28';
+
+/** What a form might say that it showed: some true of most records, some out of date, and some nonsense. */
+const SEEN = [
+  {},
+  { status: 'approved', streamUrl: null, calledOff: null, withdrawal: null },
+  { status: 'scheduled', awardReason: null, admin: false },
+  {
+    name: 'Earlier',
+    week: 77,
+    minute: 77,
+    points: 77,
+    squadSize: 77,
+    title: 'Earlier',
+    scorer: true,
+    at: '',
+  },
+  { kit: { length: 1e9 }, scoring: [[]], grants: { valueOf: 1 }, calledOff: { toString: null }, 'a\0b': 1 },
+];
+
 /** Real ids and the like, which take a call past the 404s. */
-function knownAt(path: string, { league, matchIds, fantasyTeamId, refreshToken }: Scene): Known {
+function knownAt(
+  { method, path }: Route,
+  { league, matchIds, seasonIds, fantasyTeamId, refreshToken }: Scene,
+): Known {
   const [home, away] = [idsOf(league.home.squad), idsOf(league.away.squad)];
   const clubIds = idsOf([league.home, league.away]);
   const matchesFavouring = (likeliest: string) => [
-    ...Array<string>(4).fill(likeliest),
+    MADE_IDS[1],
+    ...Array<string>(8).fill(likeliest),
     ...Object.values(matchIds),
   ];
+  const { closed, current, draft } = seasonIds;
   const byName: [RegExp, unknown[]][] = [
+    [/^seen /, SEEN],
+    [/^season .admin.seasons/, ['2025/26', SEASON, DRAFT_SEASON, '2028/29']],
+    [/^season /, [current, current, current, draft, draft, closed]],
+    [/^id .*seasons/, [draft, draft, current, closed]],
+    [/^id .admin.matches.:id$/, matchesFavouring(method === 'PUT' ? MADE_IDS[1] : matchIds.spare)],
+    [/^id .*call-off/, matchesFavouring(matchIds.spare)],
     [/^id .*matches.*(events|whistles|substitutions|check-ins)/, matchesFavouring(matchIds.live)],
     [/^id .*matches.*(signoff|award|lineups)/, matchesFavouring(matchIds.ended)],
     [/^id .*matches/, matchesFavouring(matchIds.coming)],
@@ -31,14 +63,15 @@ function knownAt(path: string, { league, matchIds, fantasyTeamId, refreshToken }
     [/^week .fantasy.team$/, [3]],
     [/^version/, [1, 1, 2]],
     [/^(home|away)Goals/, [0, 0, 1]],
-    [/^id .*clubs|^clubId/, clubIds],
+    [/^id .*clubs|^(home|away)Id|^clubIds item/, idsOf(league.clubs)],
+    [/^clubId /, clubIds],
     // Not the callers' own accounts, or they would soon be locked out.
     [/^id .*members/, [home[4], away[1], league.pending.id, ...MADE_IDS]],
-    [/^id .*events|^(event|sub|write)Id/, MADE_IDS],
-    [/^(off|out|captain)Id/, home.slice(1, 7)],
+    [/^id .*(events|adjustments)|^(event|sub|write)Id/, MADE_IDS],
+    [/^(off|out|captain|viceCaptain)Id/, home.slice(1, 7)],
     [/^onId/, home.slice(7)],
     [/^inId/, away.slice(2)],
-    [/^(id|\w+Id) /, [...home, away[1], league.rejected.id, league.admin.id]],
+    [/^(id|\w+Id|memberIds item) /, [...home, away[1], league.rejected.id, league.admin.id]],
     [/^starters \//, [home.slice(0, 7), away.slice(0, 7)]],
     [/^bench \//, [home.slice(7), []]],
     [
@@ -69,8 +102,9 @@ const inUrl = (values: unknown) =>
       .map(([name, value]) => [name, Buffer.from(String(value)).toString()]),
   );
 
-export function callsTo({ path, params, query, body, fileType }: Route, scene: Scene) {
-  const known = knownAt(path, scene);
+export function callsTo(route: Route, scene: Scene) {
+  const { path, params, query, body, fileType } = route;
+  const known = knownAt(route, scene);
   const texts = fileType
     ? damaged(damaged(fc.constant(importTemplate(path.split('/').at(-1) as ImportKind))))
     : body && valuesFor(body, known).map((value) => JSON.stringify(value) ?? '');

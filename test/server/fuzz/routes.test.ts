@@ -1,23 +1,28 @@
+import { randomUUID } from 'node:crypto';
 import { parseJson } from '@floodlit/client/http';
 import { ErrorAnswer, MAX_BODY_BYTES } from '@floodlit/league/api';
 import { deskRoutes } from '@floodlit/league/desk';
 import { fantasyRoutes } from '@floodlit/league/fantasy';
 import { MAX_IMPORT_BYTES } from '@floodlit/league/imports';
 import { matchRoutes, scoreOf } from '@floodlit/league/matches';
+import { officeRoutes } from '@floodlit/league/office';
+import { tableRoutes } from '@floodlit/league/table';
 import { teamRoutes } from '@floodlit/league/team';
 import { events } from '@floodlit/server/features/events/tables';
+import { matches } from '@floodlit/server/records/matches/tables';
+import { difference } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { ago, test as base } from '../support';
 import { fingerprinter } from '../support/fingerprint';
 import { nameOf, ROUTES } from '../support/routes';
-import { callsTo, MADE_IDS } from './calls';
+import { callsTo, DRAFT_SEASON, MADE_IDS } from './calls';
 import { draw, SEEDS } from './values';
 
 // A wrong code spends a try, and codes and reminders are written when no request waits for them.
 const IGNORING_BACKGROUND_WORK = { reset_codes: null, alerts: null };
 
-// The captain's club has a match to come, one in play and one to sign.
+// The captain's club has a match to come, one in play and one to sign. There is also a closed season and a draft.
 const test = base.extend('fuzzer', async ({ server, league, admin, member, live, db }) => {
   const ended = await league.addMatch({
     week: 2,
@@ -26,8 +31,23 @@ const test = base.extend('fuzzer', async ({ server, league, admin, member, live,
     fulltimeAt: ago({ hours: 1 }),
   });
   const coming = await league.addMatch({ week: 3, arena: 'B' });
-  await league.addMatch({ week: 9 });
-  for (const match of [live, ended]) await league.addLineup(match, league.home);
+  const spare = await league.addMatch({ week: 9 });
+  const closed = await league.addClosedSeason();
+  const old = await league.addMatch({
+    seasonId: closed.id,
+    status: 'signed',
+    actualKickoff: ago({ months: 9 }),
+  });
+  for (const match of [live, ended, old]) await league.addLineup(match, league.home);
+  await league.addGoals(old, 1);
+  const draft = await admin.call(officeRoutes.startSeason, { body: { season: DRAFT_SEASON, draft: true } });
+  const drafted = await admin.call(deskRoutes.add, {
+    params: { id: randomUUID() },
+    query: { season: draft.id },
+    body: spare,
+  });
+  const closedTable = () => admin.call(tableRoutes.table, { query: { season: closed.id } });
+  const finalTable = await closedTable();
   await db.insert(events).values({
     id: MADE_IDS[0],
     type: 'csr',
@@ -44,8 +64,16 @@ const test = base.extend('fuzzer', async ({ server, league, admin, member, live,
   const callers = { public: server.anyone, account: member, member, captain, admin };
   const picks = [...league.home.squad, ...league.away.squad.slice(0, 2)].map(({ id }) => id);
   const team = await member.call(fantasyRoutes.enter, { body: { players: picks, captainId: picks[0] } });
-  const matchIds = { coming: coming.id, live: live.id, ended: ended.id };
-  const scene = { league, refreshToken, matchIds, fantasyTeamId: team.id };
+  const matchIds = {
+    coming: coming.id,
+    live: live.id,
+    ended: ended.id,
+    spare: spare.id,
+    closed: old.id,
+    draft: drafted.id,
+  };
+  const seasonIds = { closed: closed.id, current: league.season.id, draft: draft.id };
+  const scene = { league, refreshToken, matchIds, seasonIds, fantasyTeamId: team.id };
   const inputs = new Map(ROUTES.map((route) => [route, callsTo(route, scene)]));
 
   return {
@@ -71,10 +99,13 @@ const test = base.extend('fuzzer', async ({ server, league, admin, member, live,
 
     async expectSoundLeague() {
       for (const route of ROUTES.filter(({ method, params }) => method === 'GET' && !params)) {
-        await callers[route.access].call(route);
+        const { status } = await callers[route.access].send(route);
+        // A caller may have lost their captaincy or their registration, but never the admin.
+        expect(route.access === 'admin' ? [200] : [200, 403], nameOf(route)).toContain(status);
       }
-      for (const id of Object.values(matchIds)) {
-        const match = await member.call(matchRoutes.one, { params: { id } });
+      expect(await closedTable()).toEqual(finalTable);
+      for (const { id } of await db.select().from(matches)) {
+        const match = await admin.call(matchRoutes.one, { params: { id } });
         if (!match.awardReason) expect(match).toMatchObject(scoreOf(match, match.events));
       }
     },
@@ -82,13 +113,20 @@ const test = base.extend('fuzzer', async ({ server, league, admin, member, live,
 });
 
 const WRITES = ROUTES.filter(({ method }) => method !== 'GET');
+// These come late, because most calls are refused once the scene's season or draft has gone.
+const SEASON_ENDERS = [officeRoutes.startSeason, officeRoutes.openSeason, officeRoutes.discardDraft];
 
 test.for(SEEDS)(
   'seed %i: no call fails the server, and a refused one writes nothing',
   async (seed, { fuzzer, db }) => {
     const fingerprint = await fingerprinter(db);
     let before = await fingerprint();
-    for (const call of fuzzer.plan(seed, [...ROUTES, ...WRITES], 3)) {
+    const calls = [
+      ...fuzzer.plan(seed, difference([...ROUTES, ...WRITES], SEASON_ENDERS), 2),
+      ...fuzzer.plan(seed, SEASON_ENDERS, 3),
+      ...fuzzer.plan(-seed, ROUTES, 1),
+    ];
+    for (const call of calls) {
       const { story, isRefused } = await fuzzer.send(call);
       if (call.route.method === 'GET') continue;
       const after = await fingerprint();

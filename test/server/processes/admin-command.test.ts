@@ -17,10 +17,10 @@ test('`floodlit admin` gives an empty database one admin with no password, and r
   expect(refused).toMatchObject({ exitCode: 1, stderr: expect.stringMatching(/^[^\n]*e-mail[^\n]*$/i) });
   const { rows } = await runSql(
     url,
-    'select email, name, role, status, hash from members left join passwords on member_id = id',
+    'select email, name, is_admin, status, hash from members left join passwords on member_id = id',
   );
   expect(rows).toEqual([
-    { email: 'sam@league.test', name: 'Sam Reed', role: 'admin', status: 'approved', hash: null },
+    { email: 'sam@league.test', name: 'Sam Reed', is_admin: true, status: 'approved', hash: null },
   ]);
 });
 
@@ -31,5 +31,7 @@ test('it promotes a member who has the address, and a running server hears of it
   await appoint(url, member.email);
   await expect
     .poll(() => caller.call(accountRoutes.me))
-    .toMatchObject({ member: { ...member, role: 'admin', status: 'approved' } });
+    .toMatchObject({
+      member: { ...member, role: 'admin', grants: { admin: true, scorer: false }, status: 'approved' },
+    });
 });

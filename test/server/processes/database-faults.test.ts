@@ -74,7 +74,7 @@ test('connections that die as a transaction begins are not lost to the pool', as
   link.cut();
   await together(10, () => expect(countMatches()).rejects.toThrow());
   link.restore();
-  expect(await countMatches()).toBe(3);
+  expect(await countMatches()).toBe(4);
   await store.close();
 });
 

@@ -64,8 +64,11 @@ export async function seededDatabase(clusterUrl = inject('clusterUrl')) {
   const league = await seedSmallLeague(store.db);
   const [deputy] = await league.addMembers({ role: 'admin' });
   const nextInArenaA = await league.addMatch({ week: 2 });
+  const { id: seasonId } = await league.addClosedSeason();
+  const oldMatch = await league.addMatch({ seasonId, status: 'signed' });
+  await league.addGoals(oldMatch, 1);
   await store.close();
-  return { url, league: { ...league, deputy, nextInArenaA } };
+  return { url, league: { ...league, deputy, nextInArenaA, oldMatch } };
 }
 
 /** A way to the database that can be cut or stalled. */
