@@ -1,10 +1,8 @@
 import type { PlayerRecord } from '@floodlit/league/players';
-import { appearancesIn, leaderboardsOf, totalsOf } from '@floodlit/league/stats';
-import { hasResults } from '@floodlit/league/table';
+import { appearancesIn, totalsOf } from '@floodlit/league/stats';
 import { and, eq } from 'drizzle-orm';
 import { groupBy, uniq } from 'es-toolkit';
 import { readTogether, type Database } from '../../platform/database/store';
-import { readLeagueTable } from '../../records/matches/leagueTable';
 import { readPlayerStats } from '../../records/matches/playerStats';
 import { matches } from '../../records/matches/tables';
 import { latestOf, readRegistrations } from '../../records/members/players';
@@ -35,26 +33,3 @@ export const readSeasonRecords = (db: Database, season: SeasonRow): Promise<Seas
       };
     });
   });
-
-/** What careers and honours need of a season, which is small enough to keep for every one. */
-export async function summarise(db: Database, season: SeasonRow, records: SeasonRecord[]) {
-  const { clubs, rows } = await readLeagueTable(db, season.id);
-  const clubOf = (clubId?: string) => clubs.find(({ id }) => id === clubId);
-  const top = hasResults(rows) ? rows.find(({ withdrawn }) => !withdrawn) : undefined;
-  const champion = clubOf(top?.clubId);
-  return {
-    season,
-    champion: top && champion ? { ...champion, points: top.points } : null,
-    topScorers: Object.values(leaderboardsOf(records)).flatMap(({ goals }) =>
-      goals.filter(({ rank }) => rank === 1),
-    ),
-    players: new Map(
-      records.map(({ id, totals, clubIds }) => [
-        id,
-        { season, totals, clubs: clubIds.flatMap((clubId) => clubOf(clubId) ?? []) },
-      ]),
-    ),
-  };
-}
-
-export type SeasonSummary = Awaited<ReturnType<typeof summarise>>;

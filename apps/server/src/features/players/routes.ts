@@ -2,22 +2,33 @@ import { directoryOf, playerRoutes, STATS_TOPICS } from '@floodlit/league/player
 import { leaderboardsOf, sumOfTotals } from '@floodlit/league/stats';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { keptUntilReconnect } from '../../platform/changes/derived';
 import { found } from '../../platform/http/refusal';
 import { readPlayers } from '../../records/members/players';
 import { registrations } from '../../records/members/tables';
 import type { SeasonRow } from '../../records/seasons/tables';
-import { readSeasonRecords, summarise, type SeasonRecord, type SeasonSummary } from './records';
+import { readSeasonRecords, type SeasonRecord } from './records';
+import { readHonours, summarise, type SeasonSummary } from './summaries';
 
 /** A season's records hold every appearance, so only a few seasons' are kept in memory. */
 const SEASONS_KEPT = 3;
+const SUMMARIES_KEPT = 200;
 
-export function servePlayers({ serveShared, serveBySeason, deriveBySeason, allSeasons, db }: Context) {
+export function servePlayers({
+  serveShared,
+  serveBySeason,
+  deriveBySeason,
+  allSeasons,
+  changes,
+  db,
+}: Context) {
   const keptDirectory = deriveBySeason<ReturnType<typeof directoryOf>>(
     playerRoutes.directory.follows,
     SEASONS_KEPT,
   );
   const keptRecords = deriveBySeason<SeasonRecord[]>(STATS_TOPICS, SEASONS_KEPT);
-  const keptSummaries = deriveBySeason<SeasonSummary>(playerRoutes.career.follows);
+  const currentSummary = deriveBySeason<SeasonSummary>(playerRoutes.career.follows, 1);
+  const closedSummaries = keptUntilReconnect<SeasonSummary>(changes, SUMMARIES_KEPT);
 
   const recordsOf = (of: SeasonRow) => keptRecords(of, '', (season) => readSeasonRecords(db, season));
   const recordIn = async (season: SeasonRow, playerId: string) =>
@@ -25,11 +36,14 @@ export function servePlayers({ serveShared, serveBySeason, deriveBySeason, allSe
 
   /** One season at a time, so that a long history leaves database connections for everything else. */
   async function summariesOf(seasons: SeasonRow[]) {
+    const load = async (season: SeasonRow) => summarise(db, season, await recordsOf(season));
     const summaries = [];
-    for (const of of seasons) {
-      summaries.push(
-        await keptSummaries(of, '', async (season) => summarise(db, season, await recordsOf(season))),
-      );
+    for (const season of seasons) {
+      const summary =
+        season.state === 'closed'
+          ? closedSummaries(season.id, () => load(season))
+          : currentSummary(season, '', load);
+      summaries.push({ ...(await summary), season });
     }
     return summaries;
   }
@@ -59,13 +73,17 @@ export function servePlayers({ serveShared, serveBySeason, deriveBySeason, allSe
 
   serveShared(playerRoutes.career, async ({ params: { id } }) => {
     const summaries = await summariesOf((await seasonsOf(id)).seasons);
-    const seasons = summaries.flatMap(({ players }) => players.get(id) ?? []);
+    const seasons = summaries.flatMap(({ season, players }) => {
+      const own = players.get(id);
+      return own ? { ...own, season } : [];
+    });
     return { seasons, totals: sumOfTotals(seasons.map(({ totals }) => totals)) };
   });
 
-  serveShared(playerRoutes.honours, async () => ({
-    seasons: await summariesOf((await allSeasons()).filter(({ state }) => state === 'closed')),
-  }));
+  serveShared(playerRoutes.honours, async () => {
+    const closed = (await allSeasons()).filter(({ state }) => state === 'closed');
+    return { seasons: await readHonours(db, await summariesOf(closed)) };
+  });
 
   serveBySeason(playerRoutes.leaderboards, async (season) => leaderboardsOf(await recordsOf(season)));
 }
