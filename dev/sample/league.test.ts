@@ -70,7 +70,7 @@ test('the leaver has started for one club this season, and the transferred playe
         .map(({ clubId }) => clubName(clubId)),
     );
   expect(startedFor(league.leaver)).toEqual(['Saltmarsh']);
-  expect(startedFor(league.transfer.player)).toEqual(['Ironbridge', 'Saltmarsh']);
+  expect(startedFor(league.transfer.player)).toEqual(['Northbank', 'Saltmarsh']);
 });
 
 test('the closed season was played out, and one of its clubs has left with its players', () => {

@@ -7,7 +7,7 @@ import { register, registrationDay, startOfWeek, theOne } from './season';
 const FIRST_WEEK_AFTER = 5;
 
 /**
- * The current season's comings and goings. A Saltmarsh forward leaves, one of Ironbridge's is transferred into
+ * The current season's comings and goings. A Saltmarsh forward leaves, one of Northbank's is transferred into
  * his place, and a newcomer fills that gap, so every squad keeps its size.
  */
 export function inventMoves(people: People, seasonId: string, fixtures: SampleMatch[], playedWeeks: number) {
@@ -20,7 +20,7 @@ export function inventMoves(people: People, seasonId: string, fixtures: SampleMa
       'player to move',
     );
   const transferred = counterpartAt(leaver.clubId);
-  const newcomer = counterpartAt(sampleClubId('IRO'));
+  const newcomer = counterpartAt(sampleClubId('NOR'));
   const replaced = new Map<SamplePlayer, SamplePlayer>([
     [transferred, leaver],
     [newcomer, { ...transferred, clubId: newcomer.clubId }],
