@@ -139,7 +139,11 @@ export const fantasyRoutes = defineRoutes({
     summary: "Any season's team: its rank, and its points in each locked week",
     access: 'member',
     params: IdParams,
-    answer: ManagerRow.extend({ managers: z.int(), weeks: z.array(WeekScore), seasonId: Id.optional() }),
+    answer: ManagerRow.extend({
+      managers: z.int(),
+      weeks: z.array(WeekScore),
+      seasonId: Id.nullable().default(null),
+    }),
     follows: POINTS,
   },
   week: {
@@ -148,7 +152,7 @@ export const fantasyRoutes = defineRoutes({
     summary: "Any team's squad in a locked week, with each player's points",
     access: 'member',
     params: IdParams.extend({ week: z.coerce.number<number>().pipe(Week) }),
-    answer: z.object({ squad: z.array(ScoredPlayer), seasonId: Id.optional() }),
+    answer: z.object({ squad: z.array(ScoredPlayer) }),
     follows: POINTS,
   },
 });

@@ -70,8 +70,8 @@ export async function serveFantasy(context: Context) {
   });
 
   serve(fantasyRoutes.week, async ({ member, params }) => {
-    const { game, team, locked, seasonId } = await rankedTeam(member, params.id);
+    const { game, team, locked } = await rankedTeam(member, params.id);
     const asked = locked.filter(({ week }) => week === params.week);
-    return { seasonId, squad: scoredSquad(game, team, found(asked, 'locked week')) };
+    return { squad: scoredSquad(game, team, found(asked, 'locked week')) };
   });
 }

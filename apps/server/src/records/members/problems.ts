@@ -1,8 +1,8 @@
 import { permissionsOf } from '@floodlit/league/accounts';
-import { STARTING_TENTHS } from '@floodlit/league/fantasy';
+import { startingTenthsOf } from '@floodlit/league/fantasy';
 import { gapsInRecord } from '@floodlit/league/office';
 import { eq } from 'drizzle-orm';
-import { keyBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { conflict, invalid, notFound, type Refusal } from '../../platform/http/refusal';
@@ -53,12 +53,11 @@ async function priceProblems(
     ({ before, after }) => before && before.startingTenths !== after.startingTenths,
   );
   if (!season.firstPickAt || repriced.length === 0) return [];
-  const latestFirst = (await readRegistrations(db, season.id, isAnyOf(repriced))).reverse();
-  const firstOf = keyBy(latestFirst, ({ id }) => id);
+  const registrationsOf = groupBy(await readRegistrations(db, season.id, isAnyOf(repriced)), ({ id }) => id);
   const message = 'Fantasy teams have been picked, so this starting price is fixed until next season.';
   return repriced.flatMap(({ after: { id, startingTenths } }) => {
-    const first = firstOf[id];
-    if (!first || startingTenths === (first.startingTenths ?? STARTING_TENTHS[first.position])) return [];
+    const own = registrationsOf[id];
+    if (!own || startingTenths === startingTenthsOf(own, season.firstPickAt)) return [];
     return { id, field: 'startingTenths', refusal: conflict('fantasy_started', message) };
   });
 }
