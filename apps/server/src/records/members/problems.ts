@@ -2,7 +2,7 @@ import { permissionsOf } from '@floodlit/league/accounts';
 import { startingTenthsOf } from '@floodlit/league/fantasy';
 import { gapsInRecord } from '@floodlit/league/office';
 import { eq } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { groupBy, keyBy } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { conflict, invalid, notFound, type Refusal } from '../../platform/http/refusal';
