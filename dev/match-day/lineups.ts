@@ -1,14 +1,7 @@
 import type { Api } from '@floodlit/client/http';
 import { accountRoutes, type Player } from '@floodlit/league/accounts';
-import { matchRoutes, type Match } from '@floodlit/league/matches';
-import {
-  countWomen,
-  inboxRoutes,
-  lineupProblem,
-  selectionOf,
-  slotPositions,
-  type PitchRules,
-} from '@floodlit/league/team';
+import { slotPositions, matchRoutes, type Match } from '@floodlit/league/matches';
+import { countWomen, inboxRoutes, lineupProblem, selectionOf, type PitchRules } from '@floodlit/league/team';
 import { squadOf } from './programme';
 
 /** Fills each slot from its own position where it can, keeping the last slots for any women still needed. */

@@ -8,19 +8,20 @@ import { PushGatewayContext, type PushGateway } from './features/alerts/PushGate
 import { Navigation } from './navigation/Navigation';
 import { useFontsSettled } from './shared/fonts';
 import { CrashGuard } from './shared/frame';
-import { DataProvider, useAccountPhase } from './state';
+import { DataProvider, useAccountPhase, useSeasonsOpened } from './state';
 
 void SplashScreen.preventAutoHideAsync();
 
 function Launch() {
   const phase = useAccountPhase();
+  const seasonsOpened = useSeasonsOpened();
   const ready = useFontsSettled() && phase !== 'restoring';
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
-  // The key gives each phase a fresh history, so that Back never crosses a sign-in or a sign-out.
+  // The key gives a fresh history, so that Back never crosses a sign-in, a sign-out or a season's end.
   return ready ? (
-    <CrashGuard key={phase}>
+    <CrashGuard key={phase + seasonsOpened}>
       <Navigation phase={phase} />
     </CrashGuard>
   ) : null;

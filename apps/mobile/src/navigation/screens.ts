@@ -4,7 +4,7 @@ import type { ScreenDefinition } from '@/shared/routing';
 import { fantasyScreens } from './areas/fantasy';
 import { fixturesScreen, leagueScreens, tableScreen } from './areas/league';
 import { eventsScreen, passScreen, settingsScreen } from './areas/membership';
-import { directoryScreen, leaderboardsScreen, moreScreen, playerScreen } from './areas/people';
+import { directoryScreen, honoursScreen, leaderboardsScreen, moreScreen, playerScreen } from './areas/people';
 import { teamScreens } from './areas/team';
 import { keepingTabBar } from './keepingTabBar';
 import type { Tab } from './TabBar';
@@ -18,7 +18,7 @@ export const TABS: Tab[] = [
   { screen: moreScreen, icon: 'ellipsis-horizontal-circle-outline' },
 ];
 
-const UNDER_MORE = [leaderboardsScreen, directoryScreen, eventsScreen, settingsScreen];
+const UNDER_MORE = [leaderboardsScreen, honoursScreen, directoryScreen, eventsScreen, settingsScreen];
 
 /** The screens that open over the tabs. */
 export const STACKED: ScreenDefinition[] = [

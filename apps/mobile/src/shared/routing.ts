@@ -10,6 +10,9 @@ export interface ScreenParams {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 }
 
+/** The id of a closed season. Without it, a screen is about the current one. */
+export type SeasonParam = { season?: string };
+
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {

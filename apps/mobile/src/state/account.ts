@@ -1,8 +1,8 @@
 import { isMadeStale } from '@floodlit/client/live';
-import { accountRoutes, type Member } from '@floodlit/league/accounts';
+import { accountRoutes, permissionsOf, type Member } from '@floodlit/league/accounts';
 import { noop, replaceEqualDeep } from '@tanstack/react-query';
 import { api, feed } from './client';
-import { eraseLeagueData, goLive, openLeagueData } from './leagueData';
+import { eraseLeagueData, forgetEndedSeason, goLive, openLeagueData } from './leagueData';
 import { closeOutbox, openOutbox } from './outbox';
 import { savedProfile, useAccountState, type Profile } from './profile';
 
@@ -12,6 +12,13 @@ const { getState, setState } = useAccountState;
 let lastTurn = 0;
 let shownTurn = 0;
 let hasCheckFailed = false;
+
+function isNewSeason({ seasonId, season }: NonNullable<Profile['league']>) {
+  const { phase, league: shown } = getState();
+  if (phase !== 'approved' || !shown) return false;
+  // A profile saved before seasons had ids has only the name.
+  return shown.seasonId ? shown.seasonId !== seasonId : shown.season !== season;
+}
 
 async function show(profile: Profile, turn = ++lastTurn) {
   if (turn < shownTurn) return;
@@ -26,7 +33,14 @@ async function show(profile: Profile, turn = ++lastTurn) {
   await Promise.all([openLeagueData(member.id), outbox]);
   if (turn < shownTurn) return;
   goLive();
-  setState((state) => replaceEqualDeep(state, { ...state, phase: 'approved', member, league }));
+  let { seasonsOpened } = getState();
+  if (isNewSeason(league)) {
+    forgetEndedSeason();
+    seasonsOpened++;
+  }
+  setState((state) =>
+    replaceEqualDeep(state, { ...state, phase: 'approved', member, league, seasonsOpened }),
+  );
 }
 
 async function leave(reason?: 'signedOut' | 'expired') {
@@ -53,7 +67,7 @@ const enterBy =
   <Body>(signIn: (body: Body) => Promise<Member>) =>
   async (body: Body) => {
     const member = await signIn(body);
-    if (member.status !== 'approved') return show({ member, league: null });
+    if (!permissionsOf(member).seeLeague) return show({ member, league: null });
     goLive();
     try {
       await recheck();

@@ -69,6 +69,8 @@ async function load(prefix: string) {
 export const diskCache = {
   get: (key: string) => rows.get(key)?.data,
 
+  keys: () => [...rows.keys()],
+
   all: () => [...rows.values()].map(({ data }) => data),
 
   /** Saves each key's data, or deletes the row where that is undefined. */

@@ -6,5 +6,6 @@ export { DataProvider } from './DataProvider';
 export { keepPicture } from './keptPictures';
 export { useMatch, useMatchday, useMatchEvent, useNewest } from './matches';
 export { queueWrite, useQueuedWrites, useRefusedWrite, useUnsentLabels } from './outbox';
-export { useAccountPhase, useLeague, useMember, useSessionExpired } from './profile';
+export { useAccountPhase, useLeague, useMember, useSeasonsOpened, useSessionExpired } from './profile';
 export { prefetchRead, refetchOpenReads, useRead, type Read } from './reads';
+export { InSeason, usePastSeason, useSeasonRead } from './seasons';

@@ -1,6 +1,7 @@
 import { copiesIn } from '@floodlit/client/live';
 import { clubRoutes } from '@floodlit/league/clubs';
 import { matchRoutes } from '@floodlit/league/matches';
+import { seasonRoutes } from '@floodlit/league/seasons';
 import { noop } from '@tanstack/react-query';
 import { feed, reads } from './client';
 import { recallSync } from './connection';
@@ -45,6 +46,15 @@ export function goLive() {
   feed.start();
   prefetchRead(matchRoutes.matchday);
   prefetchRead(clubRoutes.list);
+}
+
+/** Drops every answer that meant "this season", once that has closed. The screens must then be mounted anew. */
+export function forgetEndedSeason() {
+  const paths = diskCache.keys().filter((key) => key.startsWith('/') && key !== seasonRoutes.list.path);
+  diskCache.save(Object.fromEntries(paths.map((path) => [path, undefined])));
+  feed.matches.clear();
+  reads.forgetSignedIn();
+  recall();
 }
 
 export async function eraseLeagueData() {

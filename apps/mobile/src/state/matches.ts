@@ -12,6 +12,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useSyncExternalStore } from 'react';
 import { feed } from './client';
 import { useRead, type Read } from './reads';
+import { usePastSeasonWithId, useReadIn } from './seasons';
 
 const book = feed.matches;
 
@@ -22,10 +23,14 @@ export const useNewest = (match: Match): Match =>
 /** Follows one match. `listed` is its newest copy of any kind, often at hand before its events are. */
 export function useMatch(matchId: string): Read<Snapshot> & { listed: Match | undefined } {
   const id = matchId.toLowerCase();
-  const { error, refetch } = useRead(matchRoutes.one, { params: { id } });
   const row = useSyncExternalStore(book.subscribe, () => book.row(id));
-  const snapshot = useSyncExternalStore(book.subscribe, () => book.snapshot(id));
-  useEffect(() => feed.watch(id), [id]);
+  const past = usePastSeasonWithId(row?.seasonId);
+  const read = useReadIn(past, matchRoutes.one, { params: { id } });
+  const { error, refetch } = read;
+  const held = useSyncExternalStore(book.subscribe, () => book.snapshot(id));
+  // A name that is corrected in a closed season need not raise the match's rev.
+  const snapshot = (past && read.data) ?? held;
+  useEffect(() => (past ? undefined : feed.watch(id)), [id, past]);
 
   const listed = isWithdrawn(error) ? undefined : row;
   const data = useMemo(() => listed && snapshot && withTimeline(listed, snapshot), [listed, snapshot]);

@@ -11,14 +11,22 @@ export type Profile = RouteAnswer<typeof accountRoutes.me>;
 
 /** `member` and `league` outlast their phase, for the screens that are still on their way out. */
 interface AccountState extends Partial<Profile> {
-  /** `pending` also covers a rejected account. */
+  /** `pending` also covers an account that is rejected, or not registered for the season. */
   phase: 'restoring' | 'signedOut' | 'pending' | 'approved';
   hasExpired: boolean;
+  seasonsOpened: number;
 }
 
-export const useAccountState = create<AccountState>(() => ({ phase: 'restoring', hasExpired: false }));
+export const useAccountState = create<AccountState>(() => ({
+  phase: 'restoring',
+  hasExpired: false,
+  seasonsOpened: 0,
+}));
 
 export const useAccountPhase = () => useAccountState(({ phase }) => phase);
+
+/** How many new seasons the running app has moved over to. */
+export const useSeasonsOpened = () => useAccountState(({ seasonsOpened }) => seasonsOpened);
 
 /** Whether the server, and not the member, ended the last session. */
 export const useSessionExpired = () => useAccountState(({ hasExpired }) => hasExpired);

@@ -2,7 +2,7 @@ import type { InputArgs } from '@floodlit/client/http';
 import { isMadeStale } from '@floodlit/client/live';
 import { isWithdrawn } from '@floodlit/client/reads';
 import type { Route, RouteAnswer } from '@floodlit/league/api';
-import { noop, useQuery, type Query } from '@tanstack/react-query';
+import { noop, useQuery, type Query, type UseQueryOptions } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { feed, reads } from './client';
 
@@ -14,15 +14,18 @@ export interface Read<Data> {
   refetch: () => Promise<void>;
 }
 
-/** A route's answer: from the disk at once, then from the server, and again whenever it goes stale. */
-export function useRead<R extends Route>(route: R, ...input: InputArgs<R>): Read<RouteAnswer<R>> {
-  const { data, error, refetch } = useQuery<RouteAnswer<R>>(reads.options(route, ...input));
+export function useAnswer<Data>(options: UseQueryOptions<Data>): Read<Data> {
+  const { data, error, refetch } = useQuery(options);
   return {
     data: isWithdrawn(error) ? undefined : data,
     error,
     refetch: useCallback(() => refetch().then(noop), [refetch]),
   };
 }
+
+/** A route's answer: from the disk at once, then from the server, and again whenever it goes stale. */
+export const useRead = <R extends Route>(route: R, ...input: InputArgs<R>) =>
+  useAnswer<RouteAnswer<R>>(reads.options(route, ...input));
 
 /** Fetches and saves a read before any screen asks for it. */
 export function prefetchRead<R extends Route>(route: R, ...input: InputArgs<R>) {

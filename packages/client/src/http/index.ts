@@ -1,5 +1,5 @@
 export { createApi, type Api } from './api';
 export * from './errors';
 export * from './json';
-export { pathOf, type InputArgs } from './request';
+export { pathOf, type InputArgs, type RequestParts } from './request';
 export { memoryTokens, type TokenStore } from './tokens';

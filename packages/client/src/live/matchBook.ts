@@ -12,7 +12,8 @@ export function copiesIn(answer: unknown): Match[] {
 
 function keepNewest<Copy extends Match>(copies: Map<string, Copy>, arrived: Copy) {
   const held = copies.get(arrived.id);
-  const kept = newest(held, arrived);
+  // A copy saved before seasons had ids can have the same rev as one that names its season.
+  const kept = arrived.seasonId && !held?.seasonId ? arrived : newest(held, arrived);
   copies.set(arrived.id, kept);
   return kept !== held;
 }

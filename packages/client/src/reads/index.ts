@@ -1,12 +1,14 @@
 import type { Route, RouteAnswer } from '@floodlit/league/api';
 import { matchRoutes } from '@floodlit/league/matches';
+import type { Season } from '@floodlit/league/seasons';
 import { QueryClient, type QueryFilters } from '@tanstack/query-core';
+import { z } from 'zod';
 import { isRefusedWith, isTransient, pathOf, type Api, type InputArgs } from '../http';
 import { isMadeStale, type LiveFeed } from '../live';
 
 declare module '@tanstack/query-core' {
   interface Register {
-    /** An `unsaved` answer, such as a search's, is kept off the disk. */
+    /** An `unsaved` answer, such as a search's, isn't saved under its path. */
     queryMeta: { route: Route; unsaved?: boolean };
   }
 }
@@ -16,6 +18,8 @@ interface SavedAnswers {
   get(path: string): unknown;
   save(answers: Record<string, unknown>): void;
 }
+
+const ClosedAnswer = z.object({ amendedAt: z.string().nullable(), answer: z.unknown() });
 
 /** The feed says when a read goes stale, so this is only a backstop. */
 const FOLLOWED_FRESH_MS = 5 * 60_000;
@@ -56,6 +60,29 @@ export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers) {
     };
   }
 
+  /** For a read about a closed season. It is fetched once, and again only when the season has been amended. */
+  function closedOptions<R extends Route>(
+    { id, amendedAt }: Pick<Season, 'id' | 'amendedAt'>,
+    route: R,
+    ...input: InputArgs<R>
+  ) {
+    const key = `season:${id}:${pathOf(route, input[0])}`;
+    const kept = () => ClosedAnswer.safeParse(saved?.get(key)).data;
+    return {
+      queryKey: [key, amendedAt],
+      meta: { route: { ...route, follows: [] }, unsaved: true },
+      staleTime: ({ state }: { state: { dataUpdatedAt: number } }) =>
+        state.dataUpdatedAt > 0 ? ('static' as const) : 0,
+      initialData: () => route.answer.safeParse(kept()?.answer).data as RouteAnswer<R> | undefined,
+      initialDataUpdatedAt: () => (kept()?.amendedAt === amendedAt ? Date.now() : 0),
+      async queryFn() {
+        const answer = await api.call(route, ...input);
+        saved?.save({ [key]: { amendedAt, answer } });
+        return answer;
+      },
+    };
+  }
+
   async function refetch(filters?: QueryFilters) {
     // Invalidating alone would let a first fetch that is under way finish, with an answer from before the change.
     await queryClient.cancelQueries(filters);
@@ -75,6 +102,7 @@ export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers) {
   return {
     queryClient,
     options,
+    closedOptions,
     refetch,
     forgetSignedIn: () => queryClient.removeQueries(readsOf(({ access }) => access !== 'public')),
     /** Whether a screen shows data that the server has failed to renew. */

@@ -4,7 +4,12 @@ import { Match } from '../matches';
 
 // Apart from the rest of the captains' contract, so that Home can ask without downloading all of that.
 
-export const Due = z.object({ task: z.enum(['availability', 'lineup', 'bench', 'signoff']), match: Match });
+export const Due = z.object({
+  task: z.enum(['availability', 'lineup', 'bench', 'signoff']),
+  match: Match,
+  /** How many of the lineup's starters have left the club, if any have. */
+  gaps: z.int().optional(),
+});
 export type Due = z.infer<typeof Due>;
 
 export const dueRoutes = defineRoutes({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Player } from '../accounts';
+import { Player, Position } from '../accounts';
 import { Id, Instant } from '../api';
 import { Minute } from './match';
 
@@ -16,6 +16,15 @@ export const Lineup = z.object({
   version: z.int(),
 });
 export type Lineup = z.infer<typeof Lineup>;
+
+/** The position of each slot: 1-2-3-1 for seven, 1-4-4-2 for eleven. */
+export function slotPositions(count: number) {
+  const outfield = count - 1;
+  const FWD = Math.min(outfield, Math.max(1, Math.floor(outfield / 4)));
+  const DEF = Math.floor((outfield - FWD) / 2);
+  const lines = { GK: 1, DEF, MID: outfield - FWD - DEF, FWD };
+  return Position.options.flatMap((position) => Array.from({ length: lines[position] }, () => position));
+}
 
 export const Substitution = z.object({ id: Id, lineupId: Id, offId: Id, onId: Id, minute: Minute });
 export type Substitution = z.infer<typeof Substitution>;

@@ -20,6 +20,7 @@ export function preparationOf(match: Match, dugout: Dugout): Preparation {
       .length,
     hasEnoughPlayers: available >= dugout.rules.startersCount,
     lineup: lineupStanding(match, dugout),
+    gaps: dugout.lineup?.gaps.length || undefined,
     swaps: dugout.substitutions.length,
   };
 }
@@ -33,5 +34,5 @@ export function dueNow({ fixtures, results }: Duties, clubId: string | null): Du
   );
   if (unsigned) return { task: 'signoff', match: unsigned.match };
   if (!first || first.lineup === 'submitted') return null;
-  return { task: first.hasEnoughPlayers ? 'lineup' : 'availability', match: first.match };
+  return { task: first.hasEnoughPlayers ? 'lineup' : 'availability', match: first.match, gaps: first.gaps };
 }

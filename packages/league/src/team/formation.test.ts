@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { slotPositions } from '../matches';
 import { SEEDED } from '../matches/examples.test-kit';
 import { aDugout, EVERYONE, marked, STARTERS } from './examples.test-kit';
-import { openingSlots, slotPositions, vacancyFor, withSlotFilled } from './formation';
+import { openingSlots, vacancyFor, withSlotFilled } from './formation';
 
 test('a side of any size has that many slots, one of them in goal', () => {
   expect(slotPositions(7)).toEqual(['GK', 'DEF', 'DEF', 'MID', 'MID', 'MID', 'FWD']);

@@ -1,19 +1,10 @@
-import { Position, type Player } from '../accounts';
-import type { Lineup } from '../matches';
+import type { Player } from '../accounts';
+import { slotPositions, type Lineup } from '../matches';
 import type { Dugout } from './records';
 import { eligiblePlayers } from './selection';
 
 /** Who stands in each of the pitch's slots, from the goal outward. */
 export type Slots = readonly (string | null)[];
-
-/** The position of each slot: 1-2-3-1 for seven, 1-4-4-2 for eleven. */
-export function slotPositions(count: number) {
-  const outfield = count - 1;
-  const FWD = Math.min(outfield, Math.max(1, Math.floor(outfield / 4)));
-  const DEF = Math.floor((outfield - FWD) / 2);
-  const lines = { GK: 1, DEF, MID: outfield - FWD - DEF, FWD };
-  return Position.options.flatMap((position) => Array.from({ length: lines[position] }, () => position));
-}
 
 /** As many slots as the rules ask for, with a gap for each of these starters who can't play. */
 export function slotsFrom(starters: Slots, dugout: Dugout): Slots {

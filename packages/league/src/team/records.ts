@@ -77,6 +77,8 @@ export const Preparation = z.object({
   hasEnoughPlayers: z.boolean(),
   /** `outdated` was legal when submitted, but no longer is: a starter has dropped out, say. */
   lineup: z.enum(['missing', 'outdated', 'submitted']),
+  /** How many of the lineup's starters have left the club, if any have. */
+  gaps: z.int().optional(),
   swaps: z.int(),
 });
 export type Preparation = z.infer<typeof Preparation>;

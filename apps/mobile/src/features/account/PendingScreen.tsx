@@ -23,8 +23,20 @@ const REJECTED = {
   status: 'Rejected',
 } as const;
 
+const UNREGISTERED = {
+  icon: 'refresh-circle-outline',
+  tone: 'cyan',
+  title: 'Time to renew',
+  message:
+    "You aren't registered for this season. Once you have renewed, the season and your Pass open here.",
+  status: 'Not registered',
+} as const;
+
+const NEWS = { pending: PENDING, rejected: REJECTED, approved: UNREGISTERED };
+
 export function PendingScreen() {
-  const { status, ...news } = useMember().status === 'rejected' ? REJECTED : PENDING;
+  const member = useMember();
+  const { status, ...news } = NEWS[member.status];
   const recheck = useAction(account.recheck);
 
   return (
@@ -51,7 +63,9 @@ export function PendingScreen() {
             <Pill label={status} tone={news.tone} />
           </View>
         </Card>
-        <JoinNote lead="Joining and paying for a season happen on the" />
+        <JoinNote
+          lead={`${member.status === 'approved' ? 'Renewing' : 'Joining'} and paying for a season happen on the`}
+        />
       </View>
     </Screen>
   );

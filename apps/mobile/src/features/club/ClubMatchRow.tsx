@@ -1,19 +1,41 @@
+import { MATCH_STATES, type MatchState } from '@floodlit/client/wording';
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import { isInPlay, isOver, kickoffOf, type Match } from '@floodlit/league/matches';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Crest, FixtureRow, ResultPill, useMatchLink, useOpponents } from '@/shared/football';
+import {
+  Crest,
+  FixtureRow,
+  ResultPill,
+  shownStateOf,
+  StatePill,
+  useMatchLink,
+  useOpponents,
+} from '@/shared/football';
 import { Text } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { useLeague, useNewest } from '@/state';
 
-function Caveat({ match: { status, awardReason } }: { match: Match }) {
-  if (status === 'signed' && !awardReason) return null;
-  return (
-    <Text variant="caption" tone={awardReason ? 'secondary' : 'yellow'}>
-      {awardReason ? 'Awarded' : 'Provisional'}
-    </Text>
+function TimeOrResult({ match, clubId, state }: { match: Match; clubId: string; state: MatchState }) {
+  const { timeZone } = useLeague();
+  if (match.calledOff || state === 'void') return <StatePill state={state} />;
+  return isOver(match) ? (
+    <>
+      <ResultPill match={match} clubId={clubId} />
+      {state !== 'signed' && (
+        <Text variant="caption" tone={MATCH_STATES[state].tone}>
+          {MATCH_STATES[state].label}
+        </Text>
+      )}
+    </>
+  ) : (
+    <>
+      <Text weight="bold">{timeLabel(match.scheduledKickoff, timeZone)}</Text>
+      <Text variant="caption" tone="secondary">
+        Arena {match.arena}
+      </Text>
+    </>
   );
 }
 
@@ -33,19 +55,7 @@ export const ClubMatchRow = memo(function ClubMatchRow(props: { match: Match; cl
       Week {match.week} · {dayLabel(kickoffOf(match), timeZone)}
     </Text>
   );
-  const state = isOver(match) ? (
-    <>
-      <ResultPill match={match} clubId={props.clubId} />
-      <Caveat match={match} />
-    </>
-  ) : (
-    <>
-      <Text weight="bold">{timeLabel(match.scheduledKickoff, timeZone)}</Text>
-      <Text variant="caption" tone="secondary">
-        Arena {match.arena}
-      </Text>
-    </>
-  );
+  const state = <TimeOrResult match={match} clubId={props.clubId} state={shownStateOf(match, clubs)} />;
   return (
     <ListRow
       {...link}

@@ -4,13 +4,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { ClubGlow } from '@/shared/football/ClubGlow';
 import { groupSkeleton, noFixtures, noResults } from '@/shared/football/matchListStates';
-import { useSeason } from '@/shared/football/useSeason';
+import { useProgramme } from '@/shared/football/useProgramme';
 import { Header, Screen } from '@/shared/frame';
 import { GroupRow, inGroups } from '@/shared/frame/groups';
 import { ListScreen } from '@/shared/frame/ListScreen';
 import type { ScreenProps } from '@/shared/routing';
+import { LinkedSeason, useSeasonAside, useSeasons } from '@/shared/seasons';
 import { EmptyState, QueryView, SectionHeading, Skeleton, UnderlineTabs } from '@/shared/ui';
-import { refetchOpenReads, useLeague, useRead, type Read } from '@/state';
+import { InSeason, refetchOpenReads, useLeague, usePastSeason, useSeasonRead, type Read } from '@/state';
 import { ClubMatchRow } from './ClubMatchRow';
 import { ClubSummary } from './ClubSummary';
 import { matchSections, squadSections, type ClubSection } from './sections';
@@ -34,6 +35,22 @@ const EMPTY = {
   results: noResults,
 };
 
+const nothingRecorded = (
+  <EmptyState
+    icon="archive-outline"
+    title="Nothing recorded"
+    message="The league has no record of this for that season."
+  />
+);
+
+const notInSeason = (
+  <EmptyState
+    icon="calendar-outline"
+    title="Not in this season"
+    message="This club didn't take part. Choose another season above."
+  />
+);
+
 const notFound = (
   <EmptyState
     icon="search-outline"
@@ -54,29 +71,38 @@ const skeleton = (
   </>
 );
 
-const useProfile = (id: string) => useRead(clubRoutes.one, { params: { id } });
+const useProfile = (id: string) => useSeasonRead(clubRoutes.one, { params: { id } });
 
 function ClubView({ club }: { club: Club }) {
-  const [tab, setTab] = useState<(typeof TABS)[number]['key']>('squad');
-  const league = useLeague();
+  const [chosen, setTab] = useState<(typeof TABS)[number]['key']>('squad');
+  const aside = useSeasonAside(`Season ${useLeague().season}`);
+  const isClosed = usePastSeason() !== undefined;
+  const tab = isClosed && chosen === 'fixtures' ? 'results' : chosen;
   const profile = useProfile(club.id);
-  const season = useSeason();
+  const programme = useProgramme();
   const sections: Read<ClubSection[]> =
     tab === 'squad'
       ? { ...profile, data: profile.data && squadSections(profile.data.squad) }
-      : { ...season, data: season.data && matchSections(season.data.matches, club.id)[tab] };
+      : {
+          ...programme,
+          data: programme.data && matchSections(programme.data.matches, club.id, isClosed)[tab],
+        };
 
   return (
     <ListScreen
       header={
         <ClubGlow club={club}>
-          <Header back compact title="Club" aside={`Season ${league.season}`} />
+          <Header back compact title="Club" aside={aside} />
         </ClubGlow>
       }
       hero={
         <>
           <ClubSummary club={club} />
-          <UnderlineTabs tabs={TABS} selected={tab} onSelect={setTab} />
+          <UnderlineTabs
+            tabs={TABS.filter(({ key }) => !isClosed || key !== 'fixtures')}
+            selected={tab}
+            onSelect={setTab}
+          />
         </>
       }
       onRefresh={refetchOpenReads}
@@ -89,26 +115,49 @@ function ClubView({ club }: { club: Club }) {
         </GroupRow>
       )}
       skeleton={groupSkeleton}
-      empty={EMPTY[tab]}
+      empty={isClosed ? nothingRecorded : EMPTY[tab]}
     />
   );
 }
 
-export function ClubScreen({ route }: ScreenProps<'Club'>) {
-  const id = route.params.id.toLowerCase();
+/** With `looksBack`, a club that isn't in the season on show is sought in the one before. */
+function ClubInSeason({ id, looksBack }: { id: string; looksBack: boolean }) {
   const profile = useProfile(id);
+  const aside = useSeasonAside();
+  const past = usePastSeason();
+  const closed = useSeasons()?.filter(({ state }) => state === 'closed');
   // The list of clubs is always at hand, so all but the squad shows at once, and offline.
-  const club = useRead(clubRoutes.list).data?.clubs.find((listed) => listed.id === id) ?? profile.data;
-  if (club) return <ClubView key={id} club={club} />;
+  const club = useSeasonRead(clubRoutes.list).data?.clubs.find((listed) => listed.id === id) ?? profile.data;
+  if (club) return <ClubView club={club} />;
+
+  const earlier = closed?.[closed.findIndex((season) => season.id === past?.id) + 1];
+  if (looksBack && earlier && isRefusedWith(profile.error, 404)) {
+    return (
+      <InSeason id={earlier.id}>
+        <ClubInSeason id={id} looksBack />
+      </InSeason>
+    );
+  }
+  const absent = looksBack ? notFound : notInSeason;
   return (
-    <Screen header={<Header back compact title="Club" />}>
+    <Screen header={<Header back compact title="Club" aside={!looksBack && aside} />}>
       {isRefusedWith(profile.error, 400, 404) ? (
-        notFound
+        absent
       ) : (
         <QueryView query={profile} skeleton={skeleton}>
           {() => null}
         </QueryView>
       )}
     </Screen>
+  );
+}
+
+export function ClubScreen({ route: { params } }: ScreenProps<'Club'>) {
+  const id = params.id.toLowerCase();
+  // Picking the current season leaves `season` in the params, as undefined.
+  return (
+    <LinkedSeason season={params.season}>
+      <ClubInSeason key={id} id={id} looksBack={!('season' in params)} />
+    </LinkedSeason>
   );
 }

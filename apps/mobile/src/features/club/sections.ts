@@ -1,5 +1,5 @@
 import { Position, type Player } from '@floodlit/league/accounts';
-import { byKickoff, involves, isInPlay, isOver, type Match } from '@floodlit/league/matches';
+import { byKickoff, involves, isInPlay, isOver, isToBePlayed, type Match } from '@floodlit/league/matches';
 import { POSITIONS } from '@/shared/football';
 
 export interface ClubSection {
@@ -14,14 +14,18 @@ export const squadSections = (squad: readonly Player[]): ClubSection[] =>
     return { title: `${POSITIONS[position].name}s`, aside: String(items.length), items };
   });
 
-export function matchSections(season: readonly Match[], clubId: string) {
+/** A closed season has no fixtures left, so what was called off follows its results. */
+export function matchSections(season: readonly Match[], clubId: string, isClosed: boolean) {
   const own = season.filter((match) => involves(match, clubId)).sort(byKickoff);
-  const toPlay = own.filter(({ status }) => status === 'scheduled');
+  const toPlay = own.filter(isToBePlayed);
+  const calledOff = { title: 'Called off', items: own.filter((match) => match.calledOff) };
+  const played = { aside: 'Newest first', items: own.filter(isOver).reverse() };
   return {
     fixtures: [
       { title: 'Live now', items: own.filter(isInPlay) },
       { title: 'Coming up', aside: `${toPlay.length} to play`, items: toPlay },
+      calledOff,
     ],
-    results: [{ title: 'This season', aside: 'Newest first', items: own.filter(isOver).reverse() }],
+    results: isClosed ? [{ title: 'Played', ...played }, calledOff] : [{ title: 'This season', ...played }],
   } satisfies Record<string, ClubSection[]>;
 }

@@ -3,7 +3,7 @@ import { dueRoutes } from '@floodlit/league/due';
 import { opponentOf } from '@floodlit/league/matches';
 import { useNavigation } from '@react-navigation/native';
 import { useClubLookup } from '@/shared/football';
-import { CAPTAIN_TASKS } from '@/shared/football/captainTasks';
+import { CAPTAIN_TASKS, gapsLabel } from '@/shared/football/captainTasks';
 import { Card, Pill } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
 import { useHasPainted } from '@/shared/useHasPainted';
@@ -18,12 +18,13 @@ function DueCard({ clubId }: { clubId: string }) {
   if (!due) return null;
   const { id, week } = due.match;
   const { screen, icon, call } = CAPTAIN_TASKS[due.task];
+  const fixture = `Week ${week} · ${clubOf(opponentOf(due.match, clubId)).name}`;
   return (
     <Card highlighted>
       <ListRow
         icon={icon}
-        title={call}
-        detail={`Week ${week} · ${clubOf(opponentOf(due.match, clubId)).name}`}
+        title={due.gaps && due.task === 'lineup' ? 'Complete your lineup' : call}
+        detail={due.gaps ? `${gapsLabel(due.gaps)}\n${fixture}` : fixture}
         trailing={!isNarrow && <Pill tone="lime" label="Due now" />}
         onPress={() => navigation.navigate(screen, { id })}
       />

@@ -6,10 +6,11 @@ import { View } from 'react-native';
 import { useClubLookup, useWithClubs } from '@/shared/football';
 import { Header } from '@/shared/frame';
 import { CardRow, ListScreen, type RowPlace } from '@/shared/frame/ListScreen';
+import { inLinkedSeason, useSeasonAside } from '@/shared/seasons';
 import { EmptyState, Skeleton, UnderlineTabs } from '@/shared/ui';
 import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
 import { Segmented } from '@/shared/ui/Segmented';
-import { useMember, useRead } from '@/state';
+import { useMember, usePastSeason, useSeasonRead } from '@/state';
 import { BOARDS } from './boards';
 import { LeaderCard } from './LeaderCard';
 import { LeaderHeadings, LeaderRow } from './LeaderRow';
@@ -28,11 +29,13 @@ const skeleton = (
   </>
 );
 
-export function LeaderboardsScreen() {
+function Leaderboards() {
+  const aside = useSeasonAside(`Top ${BOARD_SIZE}`);
+  const past = usePastSeason();
   const member = useMember();
   const [gender, setGender] = useState<Gender>(member.gender ?? 'M');
   const [stat, setStat] = useState<RankedStat>('goals');
-  const boards = useWithClubs(useRead(playerRoutes.leaderboards));
+  const boards = useWithClubs(useSeasonRead(playerRoutes.leaderboards));
   const clubOf = useClubLookup();
   const board = BOARDS[stat];
   const leaders = boards.data?.[gender][stat] ?? [];
@@ -56,14 +59,14 @@ export function LeaderboardsScreen() {
     <ListScreen
       header={
         <>
-          <Header back title="Leaderboards" aside={`Top ${BOARD_SIZE}`} />
+          <Header back title="Leaderboards" aside={aside} />
           <View className="px-4 py-1">
             <Segmented label="Men or women" options={GENDERS} selected={gender} onSelect={setGender} />
           </View>
           <UnderlineTabs tabs={TABS} selected={stat} onSelect={setStat} />
         </>
       }
-      listKey={gender + stat}
+      listKey={gender + stat + past?.id}
       query={boards}
       rowsOf={() => leaders}
       keyOf={({ id }) => id}
@@ -73,10 +76,16 @@ export function LeaderboardsScreen() {
         <EmptyState
           icon={board.icon}
           tone={board.tone}
-          title={`No ${board.unit}s yet`}
-          message="Everyone is on zero. Stats count once both clubs have signed a result."
+          title={`No ${board.unit}s${past ? '' : ' yet'}`}
+          message={
+            past
+              ? 'Everyone ended this season on zero.'
+              : 'Everyone is on zero. Stats count once both clubs have signed a result.'
+          }
         />
       }
     />
   );
 }
+
+export const LeaderboardsScreen = inLinkedSeason(Leaderboards);

@@ -1,20 +1,18 @@
 import type { Club } from '@floodlit/league/clubs';
-import { matchRoutes, type Match, type Snapshot, type TeamSheets } from '@floodlit/league/matches';
+import { isToBePlayed, type Match, type Snapshot, type TeamSheets } from '@floodlit/league/matches';
 import { eventRowsOf, type Side } from '@floodlit/league/timeline';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Crest, Pitch, useOpen, type Opponents } from '@/shared/football';
 import { Card, EmptyState, Pill, QueryView, SectionHeading, Skeleton, Text, Touchable } from '@/shared/ui';
-import { useRead, type Read } from '@/state';
-import { Starter, Substitute } from './Players';
+import type { Read } from '@/state';
+import { Gap, Starter, Substitute } from './Players';
 import { Substitutions } from './Substitutions';
 import { clubSheetOf, type ClubSheet } from './teamSheet';
 
-export const useTeamSheets = (id: string) => useRead(matchRoutes.lineups, { params: { id } });
-
 function ClubStrip({ club, sheet }: { club: Club; sheet?: ClubSheet }) {
   const outfield = sheet?.lines.filter(({ position }) => position !== 'GK');
-  const shape = outfield?.map(({ players }) => players.length).join('-');
+  const shape = outfield?.map(({ players, gaps }) => players.length + gaps.length).join('-');
   const open = useOpen();
   return (
     <Touchable
@@ -46,10 +44,13 @@ function PitchHalf({ side, club, sheet }: { side: Side; club: Club; sheet?: Club
       )}
     >
       {!sheet && <Pill label="Lineup not submitted" />}
-      {sheet?.lines.map(({ position, players }) => (
+      {sheet?.lines.map(({ position, players, gaps }) => (
         <View key={position} className="w-full flex-row flex-wrap justify-center gap-y-1">
           {players.map((player) => (
             <Starter key={player.id} player={player} />
+          ))}
+          {gaps.map((slot) => (
+            <Gap key={slot} position={position} />
           ))}
         </View>
       ))}
@@ -84,20 +85,19 @@ interface Props {
 
 export function Lineups({ sheets, match, snapshot, clubs }: Props) {
   const rows = snapshot ? eventRowsOf(snapshot) : [];
-  const empty =
-    match.status === 'scheduled' ? (
-      <EmptyState
-        icon="shirt-outline"
-        title="No lineups yet"
-        message="Each lineup appears here once its captain submits it."
-      />
-    ) : (
-      <EmptyState
-        icon="shirt-outline"
-        title="No lineups"
-        message="Neither club submitted a lineup for this match."
-      />
-    );
+  const empty = isToBePlayed(match) ? (
+    <EmptyState
+      icon="shirt-outline"
+      title="No lineups yet"
+      message="Each lineup appears here once its captain submits it."
+    />
+  ) : (
+    <EmptyState
+      icon="shirt-outline"
+      title="No lineups"
+      message="Neither club submitted a lineup for this match."
+    />
+  );
   return (
     <QueryView
       query={sheets}

@@ -3,17 +3,18 @@ import { kickoffOf, type Match } from '@floodlit/league/matches';
 import { View } from 'react-native';
 import { KitGradient, type Opponents } from '@/shared/football';
 import { AlertsButton, Header } from '@/shared/frame';
-import { useLeague } from '@/state';
+import { useLeague, usePastSeason } from '@/state';
 
 export function MatchHeader({ match, clubs }: { match: Match; clubs: Opponents }) {
   const day = dayLabel(kickoffOf(match), useLeague().timeZone);
+  const season = usePastSeason() ? ` · ${match.season}` : '';
   return (
     <KitGradient clubs={clubs}>
       <Header
         back
         centered
         title={`Arena ${match.arena}`}
-        subtitle={`Week ${match.week} · ${day}`}
+        subtitle={`Week ${match.week} · ${day}${season}`}
         aside={
           <View className="-ml-2 -mr-3">
             <AlertsButton />

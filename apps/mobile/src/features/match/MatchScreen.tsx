@@ -1,16 +1,18 @@
-import type { Match, Snapshot } from '@floodlit/league/matches';
+import { matchRoutes, type Match, type Snapshot } from '@floodlit/league/matches';
 import { useState } from 'react';
 import { KitGradient, useOpponents, useWithClubs } from '@/shared/football';
 import { Screen } from '@/shared/frame';
+import { lazily } from '@/shared/lazily';
 import type { ScreenProps } from '@/shared/routing';
 import { UnderlineTabs } from '@/shared/ui';
-import { refetchOpenReads, useMatch, type Read } from '@/state';
-import { Lineups, useTeamSheets } from './Lineups';
+import { InSeason, refetchOpenReads, useMatch, useSeasonRead, type Read } from '@/state';
 import { MatchHeader } from './MatchHeader';
 import { NoMatchYet } from './NoMatchYet';
 import { ResultNote } from './ResultNote';
 import { Scoreboard } from './Scoreboard';
 import { Timeline } from './Timeline';
+
+const Lineups = lazily(async () => (await import('./Lineups')).Lineups);
 
 const TABS = [
   { key: 'timeline', label: 'Timeline' },
@@ -21,7 +23,7 @@ function MatchView({ match, snapshot }: { match: Match; snapshot: Read<Snapshot>
   const [tab, setTab] = useState<(typeof TABS)[number]['key']>('timeline');
   const clubs = useOpponents(match);
   // Read before their tab is opened, so that they are there if the signal goes.
-  const sheets = useTeamSheets(match.id);
+  const sheets = useSeasonRead(matchRoutes.lineups, { params: { id: match.id } });
   return (
     <Screen
       onRefresh={refetchOpenReads}
@@ -33,7 +35,7 @@ function MatchView({ match, snapshot }: { match: Match; snapshot: Read<Snapshot>
         </KitGradient>
       }
     >
-      <ResultNote match={match} />
+      <ResultNote match={match} clubs={clubs} />
       {tab === 'timeline' ? (
         <Timeline snapshot={snapshot} clubs={clubs} />
       ) : (
@@ -43,9 +45,17 @@ function MatchView({ match, snapshot }: { match: Match; snapshot: Read<Snapshot>
   );
 }
 
-export function MatchScreen({ route }: ScreenProps<'Match'>) {
-  const { listed, ...snapshot } = useMatch(route.params.id);
+function MatchWithClubs({ listed, ...snapshot }: ReturnType<typeof useMatch>) {
   const match = useWithClubs({ ...snapshot, data: listed });
   if (!match.data) return <NoMatchYet read={match} />;
   return <MatchView key={match.data.id} match={match.data} snapshot={snapshot} />;
+}
+
+export function MatchScreen({ route }: ScreenProps<'Match'>) {
+  const match = useMatch(route.params.id);
+  return (
+    <InSeason id={match.listed?.seasonId}>
+      <MatchWithClubs {...match} />
+    </InSeason>
+  );
 }

@@ -1,9 +1,12 @@
+import type { Position } from '@floodlit/league/accounts';
 import { initialAndSurname } from '@floodlit/league/timeline';
 import { View } from 'react-native';
 import { IncidentIcon, POSITIONS, useOpen } from '@/shared/football';
-import { Avatar, Text, Touchable } from '@/shared/ui';
+import { Avatar, Icon, Text, Touchable } from '@/shared/ui';
 import type { NamedPlayer } from './teamSheet';
 import { spokenPlayer } from './wording';
+
+const ON_PITCH = 'max-w-[40%] grow basis-1/4 items-center gap-0.5 px-0.5';
 
 function Tally({ player }: { player: NamedPlayer }) {
   return player.tally.map(([incident, count]) => (
@@ -21,11 +24,7 @@ function Tally({ player }: { player: NamedPlayer }) {
 export function Starter({ player }: { player: NamedPlayer }) {
   const open = useOpen();
   return (
-    <Touchable
-      label={spokenPlayer(player)}
-      onPress={() => open.player(player.id)}
-      className="max-w-[40%] grow basis-1/4 items-center gap-0.5 px-0.5"
-    >
+    <Touchable label={spokenPlayer(player)} onPress={() => open.player(player.id)} className={ON_PITCH}>
       <Avatar
         name={player.name}
         photoUrl={player.photoUrl}
@@ -50,6 +49,22 @@ export function Starter({ player }: { player: NamedPlayer }) {
         </Text>
       </View>
     </Touchable>
+  );
+}
+
+/** The place of a starter who has left the club. */
+export function Gap({ position }: { position: Position }) {
+  return (
+    <View accessible role="img" aria-label={`Empty slot, ${POSITIONS[position].name}`} className={ON_PITCH}>
+      <View className="size-[42px] items-center justify-center rounded-full border-2 border-dashed border-white/40 bg-black/25">
+        <Icon name="person-outline" />
+      </View>
+      <View className="rounded-lg bg-page px-1.5 py-0.5">
+        <Text variant="caption" weight="semibold" tone="secondary">
+          Empty
+        </Text>
+      </View>
+    </View>
   );
 }
 

@@ -1,4 +1,5 @@
-import { isInPlay, isOver, isProvisional, type Match } from '@floodlit/league/matches';
+import type { MatchState } from '@floodlit/client/wording';
+import { isInPlay, isOver, type Match } from '@floodlit/league/matches';
 import { View } from 'react-native';
 import {
   ClockPill,
@@ -6,18 +7,23 @@ import {
   KickoffTime,
   LiveLabel,
   Scoreline,
+  shownStateOf,
+  StatePill,
   useOpen,
   type Opponents,
 } from '@/shared/football';
-import { Pill } from '@/shared/ui';
+import { Pill, type IconName } from '@/shared/ui';
 import { HalvesBar } from './HalvesBar';
 import { StreamButton } from './StreamButton';
 
-function Standing({ match }: { match: Match }) {
-  if (isInPlay(match)) return <LiveLabel match={match} />;
-  if (isProvisional(match)) return <Pill tone="yellow" label="Provisional" />;
-  if (match.awardReason) return <Pill tone="cyan" icon="ribbon-outline" label="Awarded" />;
-  return <Pill tone="green" icon="checkmark-circle" label="Signed" />;
+const ICONS: Partial<Record<MatchState, IconName>> = {
+  awarded: 'ribbon-outline',
+  signed: 'checkmark-circle',
+};
+
+function Standing({ match, clubs }: { match: Match; clubs: Opponents }) {
+  const state = shownStateOf(match, clubs);
+  return isInPlay(match) ? <LiveLabel match={match} /> : <StatePill state={state} icon={ICONS[state]} />;
 }
 
 function Clock({ match }: { match: Match }) {
@@ -34,13 +40,13 @@ export function Scoreboard({ match, clubs }: { match: Match; clubs: Opponents })
           <KickoffTime match={match} testID="match-clock" />
         ) : (
           <>
-            <Standing match={match} />
+            <Standing match={match} clubs={clubs} />
             <Scoreline match={match} clubs={clubs} testID="match-score" />
           </>
         )}
       </FaceOff>
       {isInPlay(match) && <HalvesBar match={match} />}
-      <StreamButton url={match.streamUrl} />
+      {!match.calledOff && <StreamButton url={match.streamUrl} />}
     </View>
   );
 }

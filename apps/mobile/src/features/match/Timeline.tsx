@@ -9,8 +9,22 @@ import { WhistleLine } from './WhistleLine';
 
 const WHAT_COMES = 'Goals and cards appear here as soon as the league records them.';
 
+const CALLED_OFF = {
+  postponed: {
+    icon: 'calendar-outline',
+    title: 'Waiting for a new date',
+    message: 'It shows here as soon as the league sets one.',
+  },
+  cancelled: {
+    icon: 'close-circle-outline',
+    title: "This match won't be played",
+    message: 'It counts for nothing in the table or the stats.',
+  },
+} as const;
+
 function Story({ match, clubs }: { match: Snapshot; clubs: Opponents }) {
   const rows = timelineOf(match).reverse();
+  if (match.calledOff) return <EmptyState tone="secondary" {...CALLED_OFF[match.calledOff.kind]} />;
   if (match.status === 'scheduled') {
     return <EmptyState icon="stopwatch-outline" title="Waiting for kick-off" message={WHAT_COMES} />;
   }

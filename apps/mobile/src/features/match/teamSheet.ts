@@ -1,5 +1,5 @@
 import { Position, type Player } from '@floodlit/league/accounts';
-import type { TeamSheets } from '@floodlit/league/matches';
+import { slotPositions, type TeamSheets } from '@floodlit/league/matches';
 import type { EventRow, Incident } from '@floodlit/league/timeline';
 
 export interface NamedPlayer extends Player {
@@ -9,7 +9,7 @@ export interface NamedPlayer extends Player {
 
 export interface ClubSheet {
   /** The starters by position, from the goal outward, without empty lines. */
-  lines: { position: Position; players: NamedPlayer[] }[];
+  lines: { position: Position; players: NamedPlayer[]; gaps: number[] }[];
   bench: NamedPlayer[];
 }
 
@@ -36,10 +36,15 @@ export function clubSheetOf(
       .flatMap((id) => sheets.players.filter((player) => player.id === id))
       .map((player) => ({ ...player, tally: tallyOf(player.id, rows) }));
   const starters = named(lineup.starters);
+  const positions = slotPositions(lineup.starters.length + lineup.gaps.length);
   return {
     lines: Position.options
-      .map((position) => ({ position, players: starters.filter((player) => player.position === position) }))
-      .filter(({ players }) => players.length > 0),
+      .map((position) => ({
+        position,
+        players: starters.filter((player) => player.position === position),
+        gaps: lineup.gaps.filter((slot) => positions[slot] === position),
+      }))
+      .filter(({ players, gaps }) => players.length + gaps.length > 0),
     bench: named(lineup.bench),
   };
 }

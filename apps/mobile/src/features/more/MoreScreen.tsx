@@ -2,6 +2,7 @@ import { playerRoutes } from '@floodlit/league/players';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Header, Screen } from '@/shared/frame';
+import { useSeasons } from '@/shared/seasons';
 import { Card } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
 import { prefetchRead, useLeague, useMember } from '@/state';
@@ -13,6 +14,7 @@ export function MoreScreen() {
   const navigation = useNavigation();
   const member = useMember();
   const { season } = useLeague();
+  const seasons = useSeasons() ?? [];
 
   // What is one tap away then opens at once, and offline too.
   useEffect(() => {
@@ -24,7 +26,7 @@ export function MoreScreen() {
   return (
     <Screen header={<Header title="More" aside={`Season ${season}`} />}>
       <OwnProfileCard />
-      {menuFor(member).map((entries) => (
+      {menuFor(member, seasons.length > 1).map((entries) => (
         <Card key={entries[0]?.screen}>
           {entries.map(({ screen, ...entry }, place) => (
             <ListRow

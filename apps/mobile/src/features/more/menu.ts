@@ -37,6 +37,13 @@ const AROUND_THE_LEAGUE: Entry[] = [
     tone: 'yellow',
   },
   {
+    screen: 'Honours',
+    title: 'Honours',
+    detail: 'Past champions and top scorers',
+    icon: 'ribbon-outline',
+    tone: 'lime',
+  },
+  {
     screen: 'Directory',
     title: 'Directory',
     detail: 'Find anyone in the league',
@@ -63,8 +70,8 @@ const OWN_ACCOUNT: Entry[] = [
 ];
 
 /** The menu's groups, top to bottom. */
-export const menuFor = (member: Member) => [
+export const menuFor = (member: Member, hasPastSeason: boolean) => [
   ...(permissionsOf(member).leadClub ? [FOR_CAPTAINS] : []),
-  AROUND_THE_LEAGUE,
+  AROUND_THE_LEAGUE.filter(({ screen }) => screen !== 'Honours' || hasPastSeason),
   OWN_ACCOUNT,
 ];

@@ -1,11 +1,12 @@
 import { colors, withAlpha } from '@floodlit/client/theme';
+import { permissionsOf } from '@floodlit/league/accounts';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, { Line } from 'react-native-svg';
 import { Header, Screen } from '@/shared/frame';
 import { Rise } from '@/shared/motion';
-import { Gradient, Icon, Lamp, Text } from '@/shared/ui';
+import { EmptyState, Gradient, Icon, Lamp, Text } from '@/shared/ui';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { Holder } from './Holder';
 import { usePass } from './usePass';
@@ -79,11 +80,24 @@ function Stub({ memberNo }: { memberNo: string }) {
   );
 }
 
+const header = <Header title="Member Pass" />;
+
+const noPass = (
+  <Screen header={header}>
+    <EmptyState
+      icon="qr-code-outline"
+      title="No Pass for this account"
+      message="A Pass is for players. Yours appears here once you are registered with a club for this season."
+    />
+  </Screen>
+);
+
 export function PassScreen() {
   const pass = usePass();
   const isNarrow = useIsNarrow();
+  if (!permissionsOf(pass.member).showPass) return noPass;
   return (
-    <Screen header={<Header title="Member Pass" />}>
+    <Screen header={header}>
       <Rise>
         <View className="overflow-hidden rounded-3xl bg-card">
           <Masthead season={pass.member.season} />

@@ -6,9 +6,11 @@ import { ClubGlow } from '@/shared/football/ClubGlow';
 import { Header, Screen } from '@/shared/frame';
 import { CardRow, ListScreen } from '@/shared/frame/ListScreen';
 import type { ScreenProps } from '@/shared/routing';
-import { Card, EmptyState, QueryView, Skeleton } from '@/shared/ui';
+import { inLinkedSeason } from '@/shared/seasons';
+import { Card, EmptyState, QueryView, SectionHeading, Skeleton } from '@/shared/ui';
 import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
-import { refetchOpenReads, useRead } from '@/state';
+import { InSeason, refetchOpenReads, usePastSeason, useSeasonRead, type Read } from '@/state';
+import { Career, DepartureNote } from './Career';
 import { GameweekHeadings, GameweekRow } from './GameweekRow';
 import { PlayerIdentity } from './PlayerIdentity';
 import { SeasonSummary } from './SeasonSummary';
@@ -27,21 +29,22 @@ const skeleton = (
   </>
 );
 
-const noAppearances = (
-  <Card>
-    <EmptyState
-      icon="shirt-outline"
-      title="No appearances yet"
-      message="A match shows here once both clubs have signed its result."
-    />
-  </Card>
-);
+function NoAppearances() {
+  const words = usePastSeason()
+    ? { title: 'No appearances', message: 'They played in no signed match that season.' }
+    : { title: 'No appearances yet', message: 'A match shows here once both clubs have signed its result.' };
+  return (
+    <Card>
+      <EmptyState icon="shirt-outline" {...words} />
+    </Card>
+  );
+}
 
 const notFound = (
   <EmptyState
     icon="person-outline"
     title="No such player"
-    message="They may have left the league. The directory lists everyone who is in it."
+    message="The link may be incomplete. The directory lists everyone who is in the league."
   />
 );
 
@@ -60,7 +63,14 @@ function RecordView({ player }: { player: PlayerRecord }) {
           <PlayerIdentity player={player} large />
         </ClubGlow>
       }
-      above={<SeasonSummary club={club} totals={player.totals} />}
+      above={
+        <>
+          <DepartureNote player={player} />
+          <SeasonSummary club={club} totals={player.totals} />
+          <Career player={player} />
+          <SectionHeading title="Gameweeks" />
+        </>
+      }
       query={{ data: player, error: null, refetch: refetchOpenReads }}
       rowsOf={({ gameweeks }) => gameweeks}
       keyOf={({ matchId }) => matchId}
@@ -75,13 +85,13 @@ function RecordView({ player }: { player: PlayerRecord }) {
         </CardRow>
       )}
       skeleton={skeleton}
-      empty={noAppearances}
+      empty={<NoAppearances />}
     />
   );
 }
 
-export function PlayerScreen({ route }: ScreenProps<'Player'>) {
-  const record = useWithClubs(useRead(playerRoutes.one, { params: { id: route.params.id } }));
+function RecordWithClubs({ read }: { read: Read<PlayerRecord> }) {
+  const record = useWithClubs(read);
   if (record.data) return <RecordView player={record.data} />;
   return (
     <Screen header={<Header back compact title="Player" />}>
@@ -95,3 +105,16 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>) {
     </Screen>
   );
 }
+
+function Player({ route }: ScreenProps<'Player'>) {
+  const read = useSeasonRead(playerRoutes.one, { params: { id: route.params.id } });
+  // Asked for no season, the server gives a former player's last one.
+  const seasonId = usePastSeason()?.id ?? read.data?.seasonId;
+  return (
+    <InSeason id={seasonId}>
+      <RecordWithClubs read={read} />
+    </InSeason>
+  );
+}
+
+export const PlayerScreen = inLinkedSeason(Player);

@@ -5,7 +5,6 @@ import { Card, SectionHeading } from '@/shared/ui';
 import { StatTile } from '@/shared/ui/StatTile';
 import { ClubLink } from './ClubLink';
 
-/** All that stands between a player's name and the gameweek table. */
 export function SeasonSummary({ club, totals }: { club: Club; totals: Totals }) {
   return (
     <>
@@ -24,7 +23,6 @@ export function SeasonSummary({ club, totals }: { club: Club; totals: Totals }) 
         <StatTile icon="arrow-redo-outline" label="Assists" value={totals.assists} />
         <StatTile icon="shield-checkmark-outline" label="Clean sheets" value={totals.cleanSheets} />
       </View>
-      <SectionHeading title="Gameweeks" />
     </>
   );
 }

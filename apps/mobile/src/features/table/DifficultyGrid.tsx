@@ -9,7 +9,7 @@ import {
 } from '@floodlit/league/table';
 import { View } from 'react-native';
 import { noFixtures } from '@/shared/football/matchListStates';
-import type { Programme } from '@/shared/football/useSeason';
+import type { Programme } from '@/shared/football/useProgramme';
 import { Card, EmptyState, QueryView, Text } from '@/shared/ui';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { useLeague, type Read } from '@/state';
@@ -92,9 +92,11 @@ export function DifficultyGrid({ rows, season }: { rows: TableRow[]; season: Rea
             {scale}
             <Card className="pb-1">
               <Headings weeks={weeks} />
-              {rows.map(({ clubId }) => (
-                <DifficultyRow key={clubId} clubId={clubId} table={rows} weeks={weeks} />
-              ))}
+              {rows
+                .filter(({ withdrawn }) => !withdrawn)
+                .map(({ clubId }) => (
+                  <DifficultyRow key={clubId} clubId={clubId} table={rows} weeks={weeks} />
+                ))}
             </Card>
             <Text variant="caption" tone="quiet" className="text-center">
               {hasResults(rows)

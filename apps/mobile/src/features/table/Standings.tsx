@@ -1,13 +1,16 @@
+import { signedFigureOf } from '@floodlit/client/wording';
 import type { Club } from '@floodlit/league/clubs';
-import { hasResults, type TableRow } from '@floodlit/league/table';
+import { hasResults, type Adjustment, type TableRow } from '@floodlit/league/table';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Crest, FormDots, FormKey, spokenForm, spokenStanding, useClubLookup } from '@/shared/football';
 import { Card, Notice, Text } from '@/shared/ui';
 import { useIsNarrow } from '@/shared/useIsNarrow';
-import { useMember } from '@/state';
+import { useMember, usePastSeason } from '@/state';
+import { ChampionRow } from '@/features/honours';
 import { ClubRow } from './ClubRow';
 import { POINTS, RECORD } from './columns';
+import { adjustmentLabel, TableNotes } from './TableNotes';
 
 /** Room for a name beside six figures of two digits each. */
 const ONE_LINE_WIDTH = 384;
@@ -61,15 +64,27 @@ const Row = memo(function Row({ row, club, isOwn }: { row: TableRow; club: Club;
   const isNarrow = useIsNarrow();
   const record = RECORD.map(({ spoken, of }) => `${spoken} ${of(row)}`).join(', ');
   const name = (
-    <Text variant="label" weight="semibold" numberOfLines={2}>
-      {club.name}
-    </Text>
+    <>
+      <Text variant="label" weight="semibold" tone={row.withdrawn ? 'secondary' : 'white'} numberOfLines={2}>
+        {club.name}
+      </Text>
+      {row.withdrawn && (
+        <Text variant="caption" weight="semibold" tone="yellow">
+          Withdrawn
+        </Text>
+      )}
+    </>
   );
   return (
     <ClubRow
       club={club}
       isOwn={isOwn}
-      spoken={[spokenStanding(row), record, spokenForm(row.form)]}
+      spoken={[
+        spokenStanding(row),
+        ...(row.adjustment ? [adjustmentLabel(row.adjustment)] : []),
+        record,
+        spokenForm(row.form),
+      ]}
       testID="table-row"
       className="border-t border-raised px-1 pb-2 pt-1.5"
     >
@@ -85,7 +100,7 @@ const Row = memo(function Row({ row, club, isOwn }: { row: TableRow; club: Club;
       <View className="w-8 pl-px">
         <Crest club={club} size={26} />
       </View>
-      <Layout name={name} form={<FormDots form={row.form} size={isNarrow ? 7.5 : 9} />}>
+      <Layout name={name} form={!row.withdrawn && <FormDots form={row.form} size={isNarrow ? 7.5 : 9} />}>
         {RECORD.map(({ heading, flex, of }) => (
           <Text
             key={heading}
@@ -98,26 +113,40 @@ const Row = memo(function Row({ row, club, isOwn }: { row: TableRow; club: Club;
             {of(row)}
           </Text>
         ))}
-        <Text
-          weight="bold"
-          tone={isOwn ? 'lime' : 'white'}
-          maxFontSizeMultiplier={1.3}
-          className="text-center"
-          style={{ flex: POINTS.flex }}
-        >
-          {POINTS.of(row)}
-        </Text>
+        <View className="items-center" style={{ flex: POINTS.flex }}>
+          <Text weight="bold" tone={isOwn ? 'lime' : 'white'} maxFontSizeMultiplier={1.3}>
+            {POINTS.of(row)}
+          </Text>
+          {row.adjustment !== 0 && (
+            <Text
+              variant="caption"
+              weight="semibold"
+              tone={row.adjustment < 0 ? 'redText' : 'green'}
+              maxFontSizeMultiplier={1.3}
+              className="-mt-1"
+            >
+              {signedFigureOf(row.adjustment)}
+            </Text>
+          )}
+        </View>
       </Layout>
     </ClubRow>
   );
 });
 
-export function Standings({ rows }: { rows: TableRow[] }) {
+export function Standings({ rows, adjustments }: { rows: TableRow[]; adjustments: Adjustment[] }) {
   const clubOf = useClubLookup();
   const { clubId } = useMember();
+  const past = usePastSeason();
+  const champion = past && hasResults(rows) && rows.find(({ withdrawn }) => !withdrawn);
   return (
     <>
-      {!hasResults(rows) && (
+      {champion && (
+        <Card>
+          <ChampionRow club={clubOf(champion.clubId)} points={champion.points} seasonId={past.id} />
+        </Card>
+      )}
+      {!past && !hasResults(rows) && (
         <Notice
           tone="cyan"
           icon="information-circle-outline"
@@ -130,9 +159,10 @@ export function Standings({ rows }: { rows: TableRow[] }) {
           <Row key={row.clubId} row={row} club={clubOf(row.clubId)} isOwn={row.clubId === clubId} />
         ))}
       </Card>
+      <TableNotes rows={rows} adjustments={adjustments} />
       <FormKey />
       <Text variant="caption" tone="quiet" className="-mt-1 text-center">
-        Ties go to goal difference, then goals scored.
+        Only signed results count. Ties go to goal difference, then goals scored.
       </Text>
     </>
   );

@@ -1,10 +1,11 @@
 import { RATED_WEEKS, tableRoutes } from '@floodlit/league/table';
 import { useState } from 'react';
 import { useWithClubs } from '@/shared/football';
-import { useSeason } from '@/shared/football/useSeason';
+import { useProgramme } from '@/shared/football/useProgramme';
 import { Header, Screen } from '@/shared/frame';
+import { inLinkedSeason, useSeasonAside } from '@/shared/seasons';
 import { EmptyState, QueryView, UnderlineTabs } from '@/shared/ui';
-import { useRead } from '@/state';
+import { usePastSeason, useSeasonRead } from '@/state';
 import { clubsSkeleton } from './ClubRow';
 import { DifficultyGrid } from './DifficultyGrid';
 import { Standings } from './Standings';
@@ -22,21 +23,21 @@ const noClubs = (
   />
 );
 
-export function TableScreen() {
-  const [tab, setTab] = useState<(typeof TABS)[number]['key']>('table');
-  const table = useWithClubs(useRead(tableRoutes.table));
+function Table() {
+  const [chosen, setTab] = useState<(typeof TABS)[number]['key']>('table');
+  const past = usePastSeason();
+  const tab = past ? 'table' : chosen;
+  const aside = useSeasonAside(tab === 'table' ? 'Signed results only' : `Next ${RATED_WEEKS} weeks`);
+  const table = useWithClubs(useSeasonRead(tableRoutes.table));
   // Read before its tab is opened, so that it is there if the signal goes.
-  const season = useSeason();
+  const programme = useProgramme();
   return (
     <Screen
       onRefresh={table.refetch}
       header={
         <>
-          <Header
-            title="Table"
-            aside={tab === 'table' ? 'Signed results only' : `Next ${RATED_WEEKS} weeks`}
-          />
-          <UnderlineTabs tabs={TABS} selected={tab} onSelect={setTab} />
+          <Header title={past ? 'Final table' : 'Table'} aside={aside} />
+          {!past && <UnderlineTabs tabs={TABS} selected={tab} onSelect={setTab} />}
         </>
       }
     >
@@ -46,10 +47,16 @@ export function TableScreen() {
         isEmpty={({ rows }) => rows.length === 0}
         empty={noClubs}
       >
-        {({ rows }) =>
-          tab === 'table' ? <Standings rows={rows} /> : <DifficultyGrid rows={rows} season={season} />
+        {({ rows, adjustments }) =>
+          tab === 'table' ? (
+            <Standings rows={rows} adjustments={adjustments} />
+          ) : (
+            <DifficultyGrid rows={rows} season={programme} />
+          )
         }
       </QueryView>
     </Screen>
   );
 }
+
+export const TableScreen = inLinkedSeason(Table);

@@ -1,4 +1,5 @@
 import { isRefusedWith } from '@floodlit/client/http';
+import { MATCH_STATES } from '@floodlit/client/wording';
 import type { Snapshot } from '@floodlit/league/matches';
 import { teamRoutes, type Dugout } from '@floodlit/league/team';
 import type { ComponentType, ReactNode } from 'react';
@@ -32,6 +33,19 @@ export function dugoutScreen(title: string, skeleton: ReactNode, View: Component
     const dugout = useWithClubs(
       useRead(teamRoutes.dugout, { params: { id: route.params.id.toLowerCase() } }),
     );
+    const calledOff = match.listed?.calledOff;
+    if (calledOff) {
+      return (
+        <Screen header={<Header back compact title={title} />}>
+          <EmptyState
+            icon="calendar-outline"
+            tone="secondary"
+            title={MATCH_STATES[calledOff.kind].label}
+            message={calledOff.reason}
+          />
+        </Screen>
+      );
+    }
     if (match.data && dugout.data) {
       const frame = {
         header: <FixtureHeader title={title} match={match.data} />,

@@ -1,13 +1,13 @@
-import { defineScreen, type ScreenDefinition } from '@/shared/routing';
+import { defineScreen, type ScreenDefinition, type SeasonParam } from '@/shared/routing';
 import { later } from '../later';
 
 declare module '@/shared/routing' {
   interface TabParams {
-    Fixtures: undefined;
-    Table: undefined;
+    Fixtures: SeasonParam | undefined;
+    Table: SeasonParam | undefined;
   }
   interface ScreenParams {
-    Club: { id: string };
+    Club: { id: string } & SeasonParam;
   }
 }
 

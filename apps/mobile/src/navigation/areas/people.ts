@@ -1,4 +1,4 @@
-import { defineScreen } from '@/shared/routing';
+import { defineScreen, type SeasonParam } from '@/shared/routing';
 import { later } from '../later';
 
 declare module '@/shared/routing' {
@@ -6,8 +6,9 @@ declare module '@/shared/routing' {
     More: undefined;
   }
   interface ScreenParams {
-    Player: { id: string };
-    Leaderboards: undefined;
+    Player: { id: string } & SeasonParam;
+    Leaderboards: SeasonParam | undefined;
+    Honours: undefined;
     Directory: undefined;
   }
 }
@@ -31,6 +32,13 @@ export const leaderboardsScreen = defineScreen({
   path: 'leaderboards',
   title: 'Leaderboards',
   component: later('LeaderboardsScreen'),
+});
+
+export const honoursScreen = defineScreen({
+  name: 'Honours',
+  path: 'honours',
+  title: 'Honours',
+  component: later('HonoursScreen'),
 });
 
 export const directoryScreen = defineScreen({

@@ -1,13 +1,14 @@
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import type { Club } from '@floodlit/league/clubs';
-import { involves, isInPlay, isOver, isProvisional, kickoffOf, type Match } from '@floodlit/league/matches';
+import { involves, isInPlay, isOver, kickoffOf, type Match } from '@floodlit/league/matches';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useIsOffline, useLeague, useMember, useNewest } from '@/state';
 import { Icon, Pill, Text, Touchable } from '../ui';
 import { ClockPill } from './ClockPill';
-import { useOpponents } from './clubs';
+import { useOpponents, type Opponents } from './clubs';
 import { Crest } from './Crest';
+import { shownStateOf, StatePill } from './StatePill';
 import { useMatchLink } from './useMatchLink';
 
 interface Props {
@@ -19,6 +20,13 @@ interface Props {
 function When({ match, isDated = true }: Props) {
   const { timeZone } = useLeague();
   if (isInPlay(match)) return <ClockPill match={match} />;
+  if (match.calledOff) {
+    return (
+      <Text variant="caption" tone="secondary">
+        {dayLabel(match.scheduledKickoff, timeZone, 'd MMM')}
+      </Text>
+    );
+  }
   const time = timeLabel(kickoffOf(match), timeZone);
   const detail = isDated ? dayLabel(kickoffOf(match), timeZone, 'd MMM') : isOver(match) && time;
   return (
@@ -52,9 +60,9 @@ function ClubLine({ club, hasLost }: { club: Club; hasLost: boolean }) {
   );
 }
 
-function Remark({ match }: { match: Match }) {
-  if (isProvisional(match)) return <Pill tone="yellow" label="Provisional" />;
-  if (match.awardReason) return <Pill tone="white" label="Awarded" />;
+function Remark({ match, clubs }: { match: Match; clubs: Opponents }) {
+  const state = shownStateOf(match, clubs);
+  if (match.calledOff || (isOver(match) && state !== 'signed')) return <StatePill state={state} />;
   if (!match.streamUrl || isOver(match)) return null;
   return (
     <View className="flex-row items-center gap-1">
@@ -92,7 +100,7 @@ export const FixtureRow = memo(function FixtureRow({ match: listed, isDated }: P
             <ClubLine key={club.id} club={club} hasLost={hasLost} />
           ))}
         </View>
-        <Remark match={match} />
+        <Remark match={match} clubs={clubs} />
       </View>
       {match.status === 'scheduled' ? (
         <Icon name="chevron-forward" size={16} tone="quiet" />

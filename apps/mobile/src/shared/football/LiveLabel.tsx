@@ -1,3 +1,4 @@
+import { MATCH_STATES } from '@floodlit/client/wording';
 import type { Match } from '@floodlit/league/matches';
 import { View } from 'react-native';
 import { useIsOffline } from '@/state';
@@ -31,7 +32,7 @@ export function LiveLabel({ match }: { match: Pick<Match, 'status'> }) {
         tone={isPaused ? 'yellow' : runningTone}
         className="uppercase tracking-[0.7px]"
       >
-        {isPaused ? 'Half-time' : 'Live'}
+        {MATCH_STATES[isPaused ? 'halftime' : 'live'].label}
       </Text>
     </View>
   );

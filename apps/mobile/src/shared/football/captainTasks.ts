@@ -7,3 +7,6 @@ export const CAPTAIN_TASKS = {
   bench: { screen: 'LiveBench', icon: 'swap-vertical-outline', call: 'Run the bench' },
   signoff: { screen: 'ResultSignoff', icon: 'create-outline', call: 'Sign the result' },
 } as const satisfies Record<Due['task'], { screen: string; icon: IconName; call: string }>;
+
+export const gapsLabel = (count: number) =>
+  `${count > 1 ? `${count} starters have` : 'A starter has'} left the club`;

@@ -17,6 +17,7 @@ export { ResultPill } from './ResultPill';
 export { Scoreline } from './Scoreline';
 export { spokenScore } from './spoken';
 export { ordinal, spokenStanding, standingLabel, useStanding } from './standing';
+export { shownStateOf, StatePill } from './StatePill';
 export { useClockMinute, useNearDay } from './ticking';
 export { useMatchLink } from './useMatchLink';
 export { useOpen } from './useOpen';

@@ -1,11 +1,12 @@
+import { figureOf } from '@floodlit/client/wording';
 import { nounFor } from '@floodlit/league/plurals';
 import { hasResults, tableRoutes, type TableRow } from '@floodlit/league/table';
 import { enUS } from 'date-fns/locale/en-US';
-import { useRead } from '@/state';
+import { useSeasonRead } from '@/state';
 
 /** A club's row of the table and how many clubs it has. There is none until a result has been signed. */
 export function useStanding(clubId: string | null) {
-  const rows = useRead(tableRoutes.table).data?.rows ?? [];
+  const rows = useSeasonRead(tableRoutes.table).data?.rows ?? [];
   const row = rows.find((ranked) => ranked.clubId === clubId);
   return row && hasResults(rows) ? { ...row, clubCount: rows.length } : undefined;
 }
@@ -14,8 +15,8 @@ export function useStanding(clubId: string | null) {
 export const ordinal = (position: number) => enUS.localize.ordinalNumber(position);
 
 /** "3rd · 16 pts" */
-export const standingLabel = ({ position, points }: TableRow) =>
-  `${ordinal(position)} · ${points} ${nounFor(points, 'pt')}`;
+export const standingLabel = ({ position, points, withdrawn }: TableRow) =>
+  withdrawn ? 'Withdrawn' : `${ordinal(position)} · ${figureOf(points)} ${nounFor(points, 'pt')}`;
 
-export const spokenStanding = ({ position, points }: TableRow) =>
-  `${ordinal(position)}, ${points} ${nounFor(points, 'point')}`;
+export const spokenStanding = ({ position, points, withdrawn }: TableRow) =>
+  `${withdrawn ? 'Withdrawn' : ordinal(position)}, ${figureOf(points)} ${nounFor(points, 'point')}`;

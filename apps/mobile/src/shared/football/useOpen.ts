@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { usePastSeason } from '@/state';
 
-/** Opens a club's, a player's or a match's own screen. */
+/** Opens a club's, a player's or a match's own screen, in the season on show. */
 export function useOpen() {
   const navigation = useNavigation();
+  const past = usePastSeason();
+  const season = past && { season: past.id };
   return {
-    club: (id: string) => navigation.navigate('Club', { id }),
-    player: (id: string) => navigation.navigate('Player', { id }),
+    club: (id: string) => navigation.navigate('Club', { id, ...season }),
+    player: (id: string) => navigation.navigate('Player', { id, ...season }),
     match: (id: string) => navigation.navigate('Match', { id }),
   };
 }

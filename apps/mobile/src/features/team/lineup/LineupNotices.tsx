@@ -1,16 +1,20 @@
 import { nameAmong, openingSlots, preparationOf } from '@floodlit/league/team';
+import { gapsLabel } from '@/shared/football/captainTasks';
 import { Notice } from '@/shared/ui';
 import type { DugoutProps } from '../dugoutScreen';
 import { TaskButton } from '../TaskButton';
 
 /** Says why the pitch has gaps. */
 export function LineupNotices({ match, dugout }: DugoutProps) {
-  const { available, hasEnoughPlayers } = preparationOf(match, dugout);
+  const { available, hasEnoughPlayers, gaps } = preparationOf(match, dugout);
   const kept = openingSlots(dugout);
   const dropouts = dugout.lineup?.starters.filter((id) => !kept.includes(id)) ?? [];
   const names = dropouts.map((id) => nameAmong(dugout.players, id)).join(', ');
   return (
     <>
+      {gaps ? (
+        <Notice tone="yellow" message={`${gapsLabel(gaps)}. Complete the lineup and submit it again.`} />
+      ) : null}
       {dropouts.length > 0 && (
         <Notice tone="yellow" message={`${names} can no longer start. Submit a new lineup.`} />
       )}

@@ -1,4 +1,5 @@
 import { isInPlay } from '@floodlit/league/matches';
+import { slotsOf } from '@floodlit/league/team';
 import { Screen } from '@/shared/frame';
 import { Notice } from '@/shared/ui';
 import type { DugoutViewProps } from '../dugoutScreen';
@@ -20,7 +21,7 @@ export function LockedLineup({ match, dugout, frame }: DugoutViewProps) {
     <Screen {...frame} footer={footer}>
       {lineup ? (
         <>
-          <SlotPitch title="Starters" slots={lineup.starters} players={players} />
+          <SlotPitch title="Starters" isLocked slots={slotsOf(lineup)} players={players} />
           <BenchSeats dugout={dugout} players={players.filter(({ id }) => lineup.bench.includes(id))} />
         </>
       ) : (

@@ -8,6 +8,7 @@ import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { useMember, useRead } from '@/state';
 import { TaskButton } from '../TaskButton';
+import { Departures } from './Departures';
 import { FixtureSteps } from './FixtureSteps';
 import { UnsignedResults } from './UnsignedResults';
 
@@ -29,16 +30,18 @@ const empty = (
   />
 );
 
-function DutyList({ fixtures, results }: Duties) {
+function DutyList({ fixtures, results, departures }: Duties) {
   const stepsWhere = (inPlay: boolean) =>
     fixtures
       .filter(({ match }) => isInPlay(match) === inPlay)
       .map((fixture) => <FixtureSteps key={fixture.match.id} fixture={fixture} />);
   return (
     <>
+      {fixtures.length + results.length === 0 && empty}
       {stepsWhere(true)}
       <UnsignedResults results={results} />
       {stepsWhere(false)}
+      <Departures departures={departures} />
     </>
   );
 }
@@ -56,12 +59,7 @@ function ClubDuties({ clubId }: { clubId: string }) {
       footer={due && <TaskButton {...due} />}
       onRefresh={duties.refetch}
     >
-      <QueryView
-        query={duties}
-        skeleton={skeleton}
-        empty={empty}
-        isEmpty={({ fixtures, results }) => fixtures.length + results.length === 0}
-      >
+      <QueryView query={duties} skeleton={skeleton}>
         {(data) => <DutyList {...data} />}
       </QueryView>
     </Screen>

@@ -3,6 +3,7 @@ import type { Due } from '@floodlit/league/due';
 import { isInPlay } from '@floodlit/league/matches';
 import { nounFor } from '@floodlit/league/plurals';
 import type { Preparation } from '@floodlit/league/team';
+import { gapsLabel } from '@/shared/football/captainTasks';
 
 interface Standing {
   detail: string;
@@ -21,7 +22,7 @@ function availabilityStanding({ available, unmarked, hasEnoughPlayers }: Prepara
   };
 }
 
-function lineupStanding({ match, lineup }: Preparation): Standing {
+function lineupStanding({ match, lineup, gaps }: Preparation): Standing {
   if (isInPlay(match)) {
     return lineup === 'missing'
       ? { detail: 'Ask the league admin to enter it', badge: { label: 'Missing', tone: 'redText' } }
@@ -29,7 +30,10 @@ function lineupStanding({ match, lineup }: Preparation): Standing {
   }
   if (lineup === 'missing') return { detail: 'Due by kick-off', badge: TO_DO };
   return lineup === 'outdated'
-    ? { detail: 'It no longer meets the rules', badge: { label: 'Change', tone: 'redText' } }
+    ? {
+        detail: gaps ? gapsLabel(gaps) : 'It no longer meets the rules',
+        badge: { label: 'Change', tone: 'redText' },
+      }
     : { detail: 'Open until kick-off', badge: { label: 'Submitted', tone: 'green' } };
 }
 

@@ -10,15 +10,17 @@ import { Portrait, spokenPortrait } from './Portrait';
 
 interface SlotProps {
   position: Position;
-  /** `former` is someone who has left the league since the lineup named them. */
-  holder: Player | 'empty' | 'former';
+  /** A `gap` is empty and can't be filled. `former` is someone whom the club's records no longer name. */
+  holder: Player | 'empty' | 'gap' | 'former';
   isSentOff: boolean;
   isPicked: boolean;
   onPress?: () => void;
 }
 
 function wordsFor({ position, holder, isSentOff }: SlotProps) {
-  if (holder === 'empty') return { shown: 'Add', spoken: `Empty slot, ${POSITIONS[position].name}` };
+  if (holder === 'empty' || holder === 'gap') {
+    return { shown: holder === 'gap' ? 'Empty' : 'Add', spoken: `Empty slot, ${POSITIONS[position].name}` };
+  }
   if (holder === 'former') return { shown: 'Left league', spoken: 'A former player, on the pitch' };
   return {
     shown: surnameOf(holder.name),
@@ -35,7 +37,7 @@ export function Slot(props: SlotProps) {
   return (
     <Touchable
       label={isPicked ? `${spoken}, selected` : spoken}
-      disabled={!onPress || isSentOff}
+      disabled={!onPress || isSentOff || holder === 'gap'}
       onPress={() => onPress?.()}
       className={clsx(
         'max-w-[38%] flex-1 items-center gap-1 rounded-2xl border py-1',

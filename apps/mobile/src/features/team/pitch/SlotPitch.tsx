@@ -1,9 +1,11 @@
 import { Position, type Player } from '@floodlit/league/accounts';
-import { slotPositions, type Slots } from '@floodlit/league/team';
+import { slotPositions } from '@floodlit/league/matches';
+import type { Slots } from '@floodlit/league/team';
 import { View } from 'react-native';
 import { Pitch } from '@/shared/football';
+import { gapsLabel } from '@/shared/football/captainTasks';
 import { FormationSkeleton } from '@/shared/football/FormationSkeleton';
-import { SectionHeading, Skeleton, Text } from '@/shared/ui';
+import { Notice, SectionHeading, Skeleton, Text } from '@/shared/ui';
 import { LetterBadge } from './Portrait';
 import { Slot } from './Slot';
 
@@ -24,12 +26,16 @@ interface Props {
   players: Player[];
   sentOff?: ReadonlySet<string>;
   picked?: number;
+  /** After kick-off, only the admin can fill a gap. */
+  isLocked?: boolean;
   /** Without it, the pitch is only to be looked at. */
   onPick?: (slot: number) => void;
 }
 
-export function SlotPitch({ title, slots, players, sentOff, picked, onPick }: Props) {
+export function SlotPitch({ title, slots, players, sentOff, picked, isLocked, onPick }: Props) {
   const positions = slotPositions(slots.length);
+  const gaps = slots.filter((id) => !id).length;
+  const nobody = isLocked ? 'gap' : 'empty';
   const lineOf = (position: Position) =>
     slots.map(
       (id, slot) =>
@@ -37,7 +43,7 @@ export function SlotPitch({ title, slots, players, sentOff, picked, onPick }: Pr
           <Slot
             key={slot}
             position={position}
-            holder={id ? (players.find((player) => player.id === id) ?? 'former') : 'empty'}
+            holder={id ? (players.find((player) => player.id === id) ?? 'former') : nobody}
             isSentOff={Boolean(id && sentOff?.has(id))}
             isPicked={slot === picked}
             onPress={onPick && (() => onPick(slot))}
@@ -47,6 +53,9 @@ export function SlotPitch({ title, slots, players, sentOff, picked, onPick }: Pr
 
   return (
     <View className="gap-2">
+      {isLocked && gaps > 0 && (
+        <Notice tone="yellow" message={`${gapsLabel(gaps)}. Tell the league admin who played instead.`} />
+      )}
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <SectionHeading title={title} />
         <View className="flex-row items-center gap-1">

@@ -1,22 +1,24 @@
 import { matchRoutes, type Match } from '@floodlit/league/matches';
 import { comingWeeks, currentWeek, weeksOf, type SeasonWeek } from '@floodlit/league/table';
 import { useMemo } from 'react';
-import { useLeague, useRead, type Read } from '@/state';
+import { useLeague, usePastSeason, useSeasonRead, type Read } from '@/state';
 import { useWithClubs } from './clubs';
 import { useQuarterHour } from './ticking';
 
 export interface Programme {
   matches: Match[];
   weeks: SeasonWeek[];
+  /** A closed season has none. */
   current: SeasonWeek | undefined;
   coming: SeasonWeek[];
 }
 
 /** The whole season in one read, so that every week and every club's matches are there offline. */
-export function useSeason(): Read<Programme> {
+export function useProgramme(): Read<Programme> {
   const { timeZone } = useLeague();
+  const isClosed = usePastSeason() !== undefined;
   const now = useQuarterHour();
-  const read = useWithClubs(useRead(matchRoutes.list, { query: {} }));
+  const read = useWithClubs(useSeasonRead(matchRoutes.list));
   const matches = read.data?.matches;
   const data = useMemo(() => {
     if (!matches) return undefined;
@@ -24,9 +26,9 @@ export function useSeason(): Read<Programme> {
     return {
       matches,
       weeks,
-      current: currentWeek(weeks, now, timeZone),
+      current: isClosed ? undefined : currentWeek(weeks, now, timeZone),
       coming: comingWeeks(weeks, now, timeZone),
     };
-  }, [matches, now, timeZone]);
+  }, [matches, isClosed, now, timeZone]);
   return { ...read, data };
 }

@@ -1,0 +1,2 @@
+export { ChampionRow } from './ChampionRow';
+export { HonoursScreen } from './HonoursScreen';

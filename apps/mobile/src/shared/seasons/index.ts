@@ -1,0 +1,3 @@
+export { inLinkedSeason, LinkedSeason } from './LinkedSeason';
+export { useSeasonAside } from './SeasonPicker';
+export { useSeasons } from './useSeasons';
