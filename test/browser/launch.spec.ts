@@ -1,21 +1,21 @@
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
-import { ago, banner, button, clock, expect, liveCard, score, socketIsLive, test, timeline } from './support';
+import {
+  ago,
+  banner,
+  button,
+  clock,
+  expect,
+  liveCard,
+  relaunchOffline,
+  score,
+  socketIsLive,
+  test,
+  timeline,
+} from './support';
 
 const API_CALL = /^\w+ \/(?!app\/|live$|crests\/)/;
 const LAUNCH_CALLS = ['GET /clubs', 'GET /matchday', 'GET /me'];
-
-async function relaunchOffline(page, path, meanwhile = async () => {}) {
-  await page.goto('about:blank');
-  await meanwhile();
-  // A phone has the app's own files installed, so those still load.
-  await page.route(
-    ({ pathname }) => !pathname.startsWith('/app/'),
-    (route) => route.abort(),
-  );
-  await page.routeWebSocket('/live', (socket) => socket.close());
-  await page.goto(path);
-}
 
 async function backToTable(page) {
   await button(page, 'Back').click();

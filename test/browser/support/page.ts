@@ -26,6 +26,18 @@ export async function typeLogin(page: Page, { email, password }: { email: string
   await button(page, 'Sign in').click();
 }
 
+export async function relaunchOffline(page: Page, path: string, meanwhile = async () => {}) {
+  await page.goto('about:blank');
+  await meanwhile();
+  // A phone has the app's own files installed, so those still load.
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/app/'),
+    (route) => route.abort(),
+  );
+  await page.routeWebSocket('/live', (socket) => socket.close());
+  await page.goto(path);
+}
+
 /** Sends the app to the background, or brings it back. A headless page is otherwise always visible. */
 export const setVisibility = (page: Page, state: DocumentVisibilityState) =>
   page.evaluate((value) => {

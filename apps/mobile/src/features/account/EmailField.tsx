@@ -1,4 +1,4 @@
-import { TextField, type TextFieldProps } from '@/shared/ui';
+import { TextField, type TextFieldProps } from '@/shared/ui/TextField';
 
 export function EmailField(props: Omit<TextFieldProps, 'label' | 'icon'>) {
   return (

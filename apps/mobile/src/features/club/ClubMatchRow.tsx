@@ -3,15 +3,8 @@ import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import { isInPlay, isOver, kickoffOf, type Match } from '@floodlit/league/matches';
 import { memo } from 'react';
 import { View } from 'react-native';
-import {
-  Crest,
-  FixtureRow,
-  ResultPill,
-  shownStateOf,
-  StatePill,
-  useMatchLink,
-  useOpponents,
-} from '@/shared/football';
+import { Crest, FixtureRow, shownStateOf, StatePill, useMatchLink, useOpponents } from '@/shared/football';
+import { ResultPill } from '@/shared/football/ResultPill';
 import { Text } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
 import { useIsNarrow } from '@/shared/useIsNarrow';

@@ -13,7 +13,6 @@ export { KitGradient } from './KitGradient';
 export { LiveLabel } from './LiveLabel';
 export { OUTCOMES, spokenForm } from './outcomes';
 export { Pitch } from './Pitch';
-export { ResultPill } from './ResultPill';
 export { Scoreline } from './Scoreline';
 export { spokenScore } from './spoken';
 export { ordinal, spokenStanding, standingLabel, useStanding } from './standing';

@@ -14,6 +14,5 @@ export * from './QueryView';
 export * from './SectionHeading';
 export * from './Skeleton';
 export * from './Text';
-export * from './TextField';
 export * from './Touchable';
 export * from './UnderlineTabs';

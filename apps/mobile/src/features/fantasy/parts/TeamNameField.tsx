@@ -1,4 +1,4 @@
-import { TextField, type TextFieldProps } from '@/shared/ui';
+import { TextField, type TextFieldProps } from '@/shared/ui/TextField';
 
 export function TeamNameField(field: Pick<TextFieldProps, 'value' | 'error' | 'onChangeText'>) {
   return (

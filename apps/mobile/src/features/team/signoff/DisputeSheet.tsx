@@ -1,7 +1,8 @@
 import { DisputeReason, MAX_NOTE_LENGTH } from '@floodlit/league/team';
 import { Sheet } from '@/shared/sheet';
 import { LeaveGuard } from '@/shared/sheet/LeaveGuard';
-import { Button, Notice, Text, TextField } from '@/shared/ui';
+import { Button, Notice, Text } from '@/shared/ui';
+import { TextField } from '@/shared/ui/TextField';
 import { useForm } from '@/shared/useForm';
 
 interface Props {
