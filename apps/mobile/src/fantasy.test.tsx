@@ -52,7 +52,10 @@ const playerMatch = {
 async function openFantasy(game) {
   server.answer({
     '/clubs': { clubs: [club] },
-    '/fantasy/players': { players },
+    '/fantasy/players': {
+      players,
+      leavers: [{ ...captain, memberId: LEFT, name: 'Lee Gone', hasLeft: true }],
+    },
     '/fantasy/team': game,
     '/fantasy/transfers': { transfers: [] },
     '/fantasy/standings': { week: 1, managers: 1, rows: [row], own: null },
@@ -79,7 +82,7 @@ async function openFantasy(game) {
 
 it('replaces a player who has left, shows a refusal, and buzzes once the transfer is in', async () => {
   await openFantasy({ team, deadline: { week: 2, at: null } });
-  await press(/^Former player/);
+  await press(/^Lee Gone, Goalkeeper, has left/);
   await press('Transfer out');
   await type('Search players', 'k');
   await press('Add Player K');

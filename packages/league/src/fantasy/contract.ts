@@ -61,7 +61,12 @@ export const fantasyRoutes = defineRoutes({
     summary: 'The players for sale, with price, form and selected %, and those who have left',
     access: 'member',
     query: InSeason,
-    answer: z.object({ players: z.array(FantasyPlayer), leavers: z.array(FantasyPlayer).default([]) }),
+    answer: z.object({
+      players: z.array(FantasyPlayer),
+      leavers: z.array(FantasyPlayer).default([]),
+      /** Those whom a team has picked and whose club was then deleted, which leaves only a name. */
+      clubless: z.array(FantasyPlayer.pick({ memberId: true, name: true })).default([]),
+    }),
     follows: PRICES,
   },
   player: {

@@ -9,7 +9,10 @@ import {
 import { kickoffOf, opponentOf } from '@floodlit/league/matches';
 import { RATED_WEEKS, resultFor } from '@floodlit/league/table';
 import { countBy, partition } from 'es-toolkit';
+import { isAmong } from '../../platform/database/columns';
+import type { Database } from '../../platform/database/store';
 import { notFound } from '../../platform/http/refusal';
+import { members } from '../../records/members/tables';
 import type { Game, SeasonPlayer } from './players';
 import type { Team } from './teams';
 
@@ -26,10 +29,22 @@ function listingsAmong(teams: Team[], { prices }: Game) {
   };
 }
 
-export function marketOf(game: Game, teams: Team[]) {
+async function readClubless(db: Database, { players }: Game, teams: Team[]) {
+  const picked = new Set<string>();
+  for (const { squads, transfers } of teams) {
+    for (const id of squads[0]?.players ?? []) picked.add(id);
+    for (const { inId, outId } of transfers) picked.add(inId).add(outId);
+  }
+  const ids = [...picked].filter((id) => !players.has(id));
+  if (ids.length === 0) return [];
+  const { id: memberId, name } = members;
+  return db.select({ memberId, name }).from(members).where(isAmong(memberId, ids)).orderBy(memberId);
+}
+
+export async function readMarket(db: Database, game: Game, teams: Team[]) {
   const listed = [...game.players.values()].map(listingsAmong(teams, game));
   const [players, leavers] = partition(listed, ({ hasLeft }) => !hasLeft);
-  return { players, leavers };
+  return { players, leavers, clubless: await readClubless(db, game, teams) };
 }
 
 /** A player's matches, played and to come, in one week or the whole season. */

@@ -7,7 +7,7 @@ import { found } from '../../platform/http/refusal';
 import { cacheFantasy } from './caching';
 import { updateOpenDeadlines } from './deadlines';
 import { manageFirstTeam, manageTeam } from './managing';
-import { marketOf, profileOf } from './market';
+import { profileOf, readMarket } from './market';
 import { deadlineOf, describeTeam, transfersOf } from './ownTeam';
 import { pageOf, scoredSquad } from './standings';
 import { fantasyTeams } from './tables';
@@ -29,7 +29,7 @@ export async function serveFantasy(context: Context) {
     return { ...standings, ...found(places, 'team'), seasonId };
   }
 
-  serveBySeason(fantasyRoutes.market, async (season) => marketOf(...(await gameAndTeamsOf(season))));
+  serveBySeason(fantasyRoutes.market, async (season) => readMarket(db, ...(await gameAndTeamsOf(season))));
 
   serveBySeason(fantasyRoutes.player, async (season, { params }) =>
     profileOf(...(await gameAndTeamsOf(season)), params.id),

@@ -4,23 +4,24 @@ import { useMemo } from 'react';
 import { useClubLookup, useWithClubs } from '@/shared/football';
 import { useRead, type Read } from '@/state';
 
-/** Anyone in a squad. One who has left the league has no `listing`, and members may not see who it was. */
+/** Anyone in a squad. One whose club was deleted has no `club` or `listing`. */
 export interface Footballer {
   id: string;
   name: string;
+  hasLeft?: boolean;
   club?: Club;
   listing?: FantasyPlayer;
 }
 
 export function useRoster() {
-  const players = useRead(fantasyRoutes.market).data?.players;
+  const { players, leavers, clubless } = useRead(fantasyRoutes.market).data ?? {};
   const clubOf = useClubLookup();
   const market = useMemo(() => new Map(players?.map((player) => [player.memberId, player])), [players]);
   function footballerOf(id: string): Footballer {
-    const listing = market.get(id);
-    return listing
-      ? { id, name: listing.name, club: clubOf(listing.clubId), listing }
-      : { id, name: 'Former player' };
+    const isWanted = ({ memberId }: { memberId: string }) => memberId === id;
+    const listing = market.get(id) ?? leavers?.find(isWanted);
+    const name = (listing ?? clubless?.find(isWanted))?.name ?? 'Unknown player';
+    return { id, name, listing, hasLeft: !market.has(id), club: listing && clubOf(listing.clubId) };
   }
   return { market, footballerOf };
 }

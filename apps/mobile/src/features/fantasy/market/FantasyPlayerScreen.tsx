@@ -46,6 +46,7 @@ function Hero({ player, club }: { player: RouteAnswer<typeof fantasyRoutes.playe
         </Touchable>
         <View className="mt-1 flex-row flex-wrap gap-1.5">
           <Pill solid label={position.name} tone={position.tone} />
+          {player.hasLeft && <Pill tone="yellow" label="Has left the league" />}
           {rise !== 0 && (
             <Pill
               icon={rise > 0 ? 'trending-up' : 'trending-down'}
@@ -70,7 +71,7 @@ export function FantasyPlayerScreen({ route }: ScreenProps<'FantasyPlayer'>) {
     <Screen
       header={club ? <ClubGlow club={club}>{header}</ClubGlow> : header}
       hero={club && <Hero player={player} club={club} />}
-      footer={player && game?.deadline && <TradeButton playerId={player.memberId} team={game.team} />}
+      footer={player && game?.deadline && <TradeButton player={player} team={game.team} />}
       onRefresh={profile.refetch}
     >
       <QueryView query={profile} skeleton={skeleton}>

@@ -6,7 +6,7 @@ import { Shirt } from './Shirt';
 
 /** A shirt, a name, and "MID · Larkhill Rovers". `short` gives the club's three letters. It fills its row. */
 export function NameTag({
-  footballer: { name, listing, club },
+  footballer: { name, listing, club, hasLeft },
   short,
 }: {
   footballer: Footballer;
@@ -20,12 +20,12 @@ export function NameTag({
           {name}
         </Text>
         <Text variant="caption" tone="secondary" numberOfLines={1}>
-          {listing && (
+          {listing && !hasLeft && (
             <Text variant="caption" weight="bold" tone={POSITIONS[listing.position].tone}>
               {listing.position}
             </Text>
           )}
-          {club ? ` · ${short ? club.shortName : club.name}` : 'Has left the league'}
+          {club && !hasLeft ? ` · ${short ? club.shortName : club.name}` : 'Has left the league'}
         </Text>
       </View>
     </View>

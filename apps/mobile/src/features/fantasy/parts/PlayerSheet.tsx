@@ -36,7 +36,7 @@ interface Props extends SheetControl {
 
 /** What a tap on a shirt opens. */
 export function PlayerSheet({
-  footballer: { id, name, club, listing },
+  footballer: { id, name, club, listing, hasLeft },
   actions = [],
   children,
   ...control
@@ -55,7 +55,7 @@ export function PlayerSheet({
   const offered = [...actions, listing && profile].filter((action) => !!action);
   return (
     <Sheet title={name} {...control}>
-      {listing && club ? (
+      {listing && club && (
         <View className="-mt-1 flex-row flex-wrap items-center gap-2">
           <Pill label={POSITIONS[listing.position].name} tone={POSITIONS[listing.position].tone} />
           <Touchable
@@ -66,7 +66,8 @@ export function PlayerSheet({
             <ClubLine club={club} large />
           </Touchable>
         </View>
-      ) : (
+      )}
+      {hasLeft && (
         <Notice tone="yellow" message="This player has left the league, and scores no more points." />
       )}
       {children ??

@@ -39,7 +39,7 @@ function Badge({ label, className }: { label: string; className: string }) {
 }
 
 export function ShirtToken({
-  footballer: { name, club, listing },
+  footballer: { name, club, listing, hasLeft },
   figure,
   spoken,
   look,
@@ -51,7 +51,7 @@ export function ShirtToken({
   const armband = multiplier > 1 && (multiplier > 2 ? 'triple captain' : 'captain');
   const isCramped = useIsNarrow(ROOM_FOR_POSITIONS);
   const isSold = move === 'out';
-  const label = [name, position?.name, armband, move && `transferred ${move}`, spoken]
+  const label = [name, position?.name, hasLeft && 'has left', armband, move && `transferred ${move}`, spoken]
     .filter(Boolean)
     .join(', ');
   return (
@@ -62,9 +62,9 @@ export function ShirtToken({
         {move === 'in' && <Badge label="IN" className="-left-2.5 bg-cyan" />}
       </View>
       <View className="w-full overflow-hidden rounded-lg">
-        <View className={clsx('px-0.5 py-0.5', isSold || !listing ? 'bg-secondary' : 'bg-white')}>
+        <View className={clsx('px-0.5 py-0.5', isSold || hasLeft ? 'bg-secondary' : 'bg-white')}>
           <Text variant="caption" weight="bold" tone="page" numberOfLines={1} className="text-center">
-            {listing ? surnameOf(name) : 'Has left'}
+            {surnameOf(name)}
           </Text>
         </View>
         <View
@@ -73,9 +73,9 @@ export function ShirtToken({
             look === 'live' ? 'bg-lime' : 'bg-page',
           )}
         >
-          {listing && !look && !isCramped && (
-            <Text variant="caption" weight="bold" tone={position?.tone}>
-              {listing.position}
+          {!look && !isCramped && (
+            <Text variant="caption" weight="bold" tone={hasLeft ? 'yellow' : position?.tone}>
+              {hasLeft ? 'Left' : listing?.position}
             </Text>
           )}
           <Pop trigger={look === 'live' ? figure : null}>

@@ -3,7 +3,7 @@ import { Pitch } from '@/shared/football';
 import { ShirtToken, VacantToken, type Token } from './ShirtToken';
 
 const ABREAST = 4;
-/** From the far goal down. Those who have left the league, and so have no position, stand last. */
+/** From the far goal down. Those whose club was deleted have no position, and stand last. */
 const LINES = ['FWD', 'MID', 'DEF', 'GK', undefined] as const;
 
 /** As few rows as fit, of nearly equal length: five stand as two and three, not four and one. */
