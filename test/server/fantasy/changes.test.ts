@@ -37,10 +37,7 @@ test('a first pick is held to the budget and size, and is made once', async ({ g
   expect(await game.listing(captainId)).toMatchObject({ price: 11, form: 0, selectedPct: 100 });
 });
 
-test('transfers are free until the first lock, then one a week, and all or none', async ({
-  game,
-  member,
-}) => {
+test('transfers are free until the first lock, then one a week, and all or none', async ({ game }) => {
   await game.enter();
   await game.change({ transfers: [game.swap('Ada'), game.swap('Dee')] });
   await game.play(1);
@@ -67,8 +64,7 @@ test('transfers are free until the first lock, then one a week, and all or none'
     bank: 5,
     freeTransfers: 0,
   });
-  const { transfers } = await member.call(fantasyRoutes.transfers);
-  expect(transfers.map(({ week, cost }) => `${week}: ${cost}`)).toEqual(['3: 4', '3: 0', '1: 0', '1: 0']);
+  expect(await game.costs()).toEqual(['3: 4', '3: 0', '1: 0', '1: 0']);
   expect(await game.season()).toMatchObject({ total: 0 });
   await game.play(3);
   expect(await game.season()).toMatchObject({ total: -4, weeks: [{ cost: 0 }, { cost: 0 }, { cost: 4 }] });

@@ -1,10 +1,10 @@
 import { createChance } from '@floodlit/dev/sample/chance';
 import { FantasyChip, fantasyRoutes, totalPoints } from '@floodlit/league/fantasy';
-import { officeRoutes } from '@floodlit/league/office';
-import { startingPrices } from '@floodlit/server/features/fantasy/tables';
-import { addWeeks } from 'date-fns/addWeeks';
+import { inboxRoutes } from '@floodlit/league/team';
+import { registrations } from '@floodlit/server/records/members/tables';
+import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
-import { test } from './game';
+import { inWeeks, test } from './game';
 
 test('points move with each goal and correction, and prices only once the result is signed', async ({
   game,
@@ -14,7 +14,7 @@ test('points move with each goal and correction, and prices only once the result
 }) => {
   const [cal, gus, hana] = ['Cal', 'Gus', 'Hana'].map(game.ashby);
   await league.addLineup(league.matchA, league.home);
-  await db.insert(startingPrices).values({ memberId: cal, tenths: 125 });
+  await db.update(registrations).set({ startingTenths: 125 }).where(eq(registrations.memberId, cal));
   await game.enter();
   await game.change({ chip: 'triple_captain' });
   const desk = await game.kickOff(1);
@@ -58,37 +58,91 @@ test('points move with each goal and correction, and prices only once the result
   });
 });
 
-test('a player who leaves or changes club keeps the points earned, and can be sold', async ({
+test('leaving, or changing club or position, moves no points or rank, and a leaver can be sold', async ({
   game,
   league,
-  admin,
   member,
   server,
 }) => {
   const [ada, ben] = league.home.squad;
+  await league.addLineup(league.matchA, league.home);
   await Promise.all([game.enter(), game.managerOf(await server.as(ada)).enter()]);
   const desk = await game.kickOff(1);
   await desk.goal('home', { playerId: ada.id, assistId: ben.id });
   await game.sign(await desk.whistle('fulltime'));
+  await game.sign(await (await game.kickOff(1, league.matchB)).whistle('fulltime'));
   const standings = () => member.call(fantasyRoutes.standings, { query: {} });
-  expect((await standings()).rows).toMatchObject([
-    { rank: 1, total: 12 },
-    { rank: 1, total: 12 },
+  const [before, squad] = [await standings(), await game.squadIn(1)];
+  expect(before.rows).toMatchObject([
+    { rank: 1, total: 36 },
+    { rank: 1, total: 36 },
   ]);
 
-  await admin.call(officeRoutes.saveMember, { params: ada, body: { ...ada, status: 'rejected' } });
-  await admin.call(officeRoutes.saveMember, {
-    params: ben,
-    body: { ...ben, role: 'member', clubId: league.clubs[2].id },
-  });
-  expect(await standings()).toMatchObject({ managers: 1, own: { total: 12 } });
-  expect(totalPoints(await game.squadIn(1))).toBe(12);
+  await game.edit(ada, { status: 'rejected' });
+  await game.edit(ben, { role: 'member', position: 'FWD', clubId: league.clubs[2].id });
+  expect(await standings()).toEqual(before);
+  expect(await game.squadIn(1)).toEqual(squad);
+  expect(totalPoints(await game.squadIn(1))).toBe(36);
   expect(await game.listing(ada.id)).toBeUndefined();
-  expect(await game.listing(ben.id)).toMatchObject({ clubId: league.clubs[2].id, form: 5 });
+  const named = { memberId: ada.id, name: ada.name, hasLeft: true };
+  expect((await member.call(fantasyRoutes.market)).leavers).toMatchObject([named]);
+  expect(await member.call(fantasyRoutes.player, { params: ada })).toMatchObject({
+    ...named,
+    points: 7,
+    fixtures: [],
+  });
+  expect(await game.listing(ben.id)).toMatchObject({ clubId: league.clubs[2].id, form: 9 });
   expect(await game.change({ transfers: [game.swap('Dee')] })).toMatchObject({
     sellingPrices: { [ada.id]: 9.5 },
   });
   expect((await game.change({ transfers: [game.swap('Ada')] })).players).not.toContain(ada.id);
+  const back = { outId: game.birch('Ada'), inId: ada.id };
+  expect(await game.refusalOf({ transfers: [back] })).toMatchObject({ code: 'not_for_sale' });
+});
+
+test("correcting a signed match's lineup or positions corrects its points", async ({
+  game,
+  league,
+  admin,
+}) => {
+  const { starters, bench } = await league.addLineup(league.matchA, league.home);
+  await game.enter();
+  await game.sign(await game.play(1));
+  expect(await game.season()).toMatchObject({ total: 28 });
+  await admin.call(inboxRoutes.enterLineup, {
+    params: { id: league.matchA.id, clubId: league.home.id },
+    body: { starters, bench, version: 1, positions: { [game.ashby('Ben')]: 'FWD' } },
+  });
+  expect(await game.season()).toMatchObject({ total: 24 });
+});
+
+test('the vice-captain takes the multiplier once the captain can no longer appear', async ({
+  game,
+  league,
+}) => {
+  const [benched, keeper] = ['Hana', 'Gus'].map(game.ashby);
+  const multiplied = async (week) => (await game.squadIn(week)).filter(({ multiplier }) => multiplier > 1);
+  for (const match of game.fixtures.slice(0, 2)) await league.addLineup(match, league.home);
+  await game.enter({ captainId: benched, viceCaptainId: keeper });
+  await game.change({ chip: 'triple_captain' });
+  const desk = await game.kickOff(1);
+  expect(await multiplied(1)).toMatchObject([{ memberId: benched, points: 0 }]);
+  await desk.whistle('fulltime');
+  expect(await multiplied(1)).toMatchObject([{ memberId: keeper, multiplier: 3, points: 18 }]);
+  expect(await game.season()).toMatchObject({ total: 38 });
+
+  for (const viceCaptainId of [benched, game.birch('Cal')]) {
+    expect(await game.refusalOf({ viceCaptainId })).toMatchObject({ status: 409, code: 'bad_vice_captain' });
+  }
+  expect(await game.change({ captainId: game.ashby('Cal') })).toMatchObject({ viceCaptainId: keeper });
+  await game.play(2);
+  expect(await multiplied(2)).toMatchObject([{ memberId: game.ashby('Cal'), points: 4 }]);
+
+  const emptying = [{ viceCaptainId: null }, { captainId: keeper }, { transfers: [game.swap('Gus')] }];
+  for (const change of emptying) {
+    await game.change({ captainId: benched, viceCaptainId: keeper });
+    expect(await game.change(change)).toMatchObject({ viceCaptainId: null });
+  }
 });
 
 test('over a seeded 30-week season, totals stay the sum of the weeks and locked squads stand', async ({
@@ -99,7 +153,7 @@ test('over a seeded 30-week season, totals stay the sum of the weeks and locked 
   const chance = createChance('a fantasy season');
   const everyone = [...league.home.squad, ...league.away.squad].map(({ id }) => id);
   const scorer = () => ({ playerId: chance.pick(league.home.squad).id });
-  for (let week = 5; week <= 30; week++) game.fixtures.push(await league.addMatch({ week }));
+  for (let week = 5; week <= 30; week++) game.fixtures.push(await game.addFixture(week));
   await game.enter();
   const [goals, postponed, locked] = [[], [], new Map()];
 
@@ -113,7 +167,7 @@ test('over a seeded 30-week season, totals stay the sum of the weeks and locked 
       (await member.send(fantasyRoutes.change, await game.asSeen({ transfers, chip }))).status,
     );
     if (match.week % 7 === 0) {
-      postponed.push(await game.move(match, { scheduledKickoff: addWeeks(new Date(), 40).toISOString() }));
+      postponed.push(await game.move(match, inWeeks(40 + match.week)));
       continue;
     }
     locked.set(match.week, (await game.team()).players);

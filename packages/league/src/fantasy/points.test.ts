@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { DEFAULT_SCORING } from '../seasons';
 import { pointsLines, totalPoints } from './points';
 
 const PLAYED = {
@@ -22,5 +23,10 @@ it.each([
   ['a red, which replaces the yellow', 'FWD', { yellows: 1, red: true }, -1],
   ['two own goals', 'DEF', { ownGoals: 2 }, -2],
 ])('scores %s', (_, position, stats, points) => {
-  expect(totalPoints(pointsLines({ ...PLAYED, ...stats }, position))).toBe(points);
+  expect(totalPoints(pointsLines({ ...PLAYED, ...stats, position }, DEFAULT_SCORING))).toBe(points);
+});
+
+it("uses the season's own values", () => {
+  const scoring = { ...DEFAULT_SCORING, appearance: 1, goalDEF: 10, yellow: -2 };
+  expect(totalPoints(pointsLines({ ...PLAYED, position: 'DEF', goals: 2, yellows: 1 }, scoring))).toBe(19);
 });

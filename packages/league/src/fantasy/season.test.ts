@@ -1,13 +1,14 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { SEEDED } from '../matches/examples.test-kit';
-import { changeEntry, enterGame } from './changes';
+import { applyChange, pickTeam } from './changes';
 import { FantasyChip } from './chips';
-import { openRound, squadIn } from './entry';
+import { openWeekFor, squadIn } from './history';
 import { totalPoints } from './points';
-import { outingsOf, valuationOf } from './prices';
-import { lastingLocks, lockedRounds, roundsOf, scoringWeek } from './rounds';
-import { scoreRound, weekScores } from './scores';
+import { pricedPoints, valuationOf } from './prices';
+import { moveChanges, newWeekFor } from './rescheduling';
+import { scoreWeek, weekScores } from './scores';
+import { fantasyWeeksOf, lockedWeeks, scoringWeekAmong } from './weeks';
 
 const HOUR = 3_600_000;
 const WEEK = 168 * HOUR;
@@ -38,7 +39,7 @@ const anyStep = fc.oneof(
   }),
   fc.record({ act: fc.constant('correct'), pick: fc.nat(), points: anyPoints }),
 );
-/** Each week has steps on the day before its deadline, and steps just after it, before anything has kicked off. */
+/** Each week has steps on the day before its deadline, and steps just after its first kick-off. */
 const someSteps = fc.array(anyStep, { maxLength: 4 });
 const anySeason = fc.array(fc.record({ before: someSteps, after: someSteps, points: anyPoints }), {
   minLength: 30,
@@ -56,40 +57,42 @@ function startSeason() {
     },
     ...{
       scheduledKickoff: iso(START + (index >> 1) * WEEK + (index % 2) * HOUR),
+      status: 'scheduled',
       actualKickoff: null,
       movedByAdmin: false,
     },
   }));
   const played = [];
-  let [now, kept] = [START - WEEK, []];
-  let rounds = roundsOf(matches, kept);
+  let now = START - WEEK;
+  let weeks = fantasyWeeksOf(matches, []);
 
   function priceOf(id) {
     const player = PLAYERS.find((listed) => listed.id === id);
-    return valuationOf(player.tenths, outingsOf(player, played)).tenths;
+    return valuationOf(player.tenths, pricedPoints({ id, registrations: [] }, played)).tenths;
   }
-  const terms = () => ({
-    round: openRound(rounds, now),
+  const context = () => ({
+    week: openWeekFor(undefined, weeks, now)?.week,
     squadSize: 11,
     budgetTenths: 1000,
     priceOf,
     isForSale: () => true,
   });
-  const haulsIn = ({ homeId, awayId }, points) =>
+  const pointsIn = ({ homeId, awayId }, points) =>
     new Map(
       PLAYERS.filter(({ clubId }) => [homeId, awayId].includes(clubId)).map(({ id, clubId }, index) => [
         id,
-        { clubId, points: points[index % 5] },
+        { clubId, appeared: true, points: points[index % 5] },
       ]),
     );
   function reschedule(match, fields) {
-    kept = lastingLocks(rounds, now);
+    const before = weeks;
     Object.assign(match, fields);
-    rounds = roundsOf(matches, kept);
+    weeks = fantasyWeeksOf(matches, before);
+    history = moveChanges(history, newWeekFor(before, weeks, now));
   }
 
   const players = PLAYERS.slice(6, 17).map(({ id }) => id);
-  let { entry } = enterGame({ players, captainId: players[0] }, terms());
+  let { history } = pickTeam({ players, captainId: players[0] }, context());
   const paid = Object.fromEntries(players.map((id) => [id, priceOf(id)]));
   let owned = { paid, bank: 1000 - sum(Object.values(paid)), captainId: players[0] };
   let open = { ...structuredClone(owned), transfers: 0, chip: null };
@@ -98,10 +101,10 @@ function startSeason() {
   return {
     ledger,
     played,
-    state: () => ({ entry, rounds, locked: lockedRounds(rounds, now) }),
+    state: () => ({ history, weeks, locked: lockedWeeks(weeks, now) }),
     passTo(time) {
       now = time;
-      for (const { week } of lockedRounds(rounds, now).filter((round) => !ledger.has(round.week))) {
+      for (const { week } of lockedWeeks(weeks, now).filter((locked) => !ledger.has(locked.week))) {
         ledger.set(week, {
           ...open,
           isFree: ledger.size === 0 || open.chip === 'wildcard' || open.chip === 'free_hit',
@@ -111,14 +114,14 @@ function startSeason() {
       }
     },
     change({ swaps, chip }) {
-      const { round } = terms();
-      if (!round) return;
-      const squad = squadIn(entry, round);
+      const { week } = context();
+      if (!week) return;
+      const squad = squadIn(history, week);
       const transfers = swaps.map(([place, buy]) => ({ outId: squad.players[place], inId: PLAYERS[buy].id }));
       const captainId = transfers[0]?.inId ?? squad.captainId;
-      const ruling = changeEntry(entry, { transfers, chip, captainId }, terms());
-      if (ruling.problem) return ruling.problem.code;
-      entry = ruling.entry;
+      const result = applyChange(history, { transfers, chip, captainId }, context());
+      if (result.problem) return result.problem.code;
+      history = result.history;
       for (const { outId, inId } of transfers) {
         open.bank += Math.min(open.paid[outId], priceOf(outId)) - priceOf(inId);
         delete open.paid[outId];
@@ -139,27 +142,27 @@ function startSeason() {
     },
     correct({ pick, points }) {
       const result = played[pick % played.length];
-      if (result) result.hauls = haulsIn(result.match, points);
+      if (result) result.players = pointsIn(result.match, points);
     },
     playWhatIsDue(points) {
       for (const match of matches.filter((due) => !due.actualKickoff && due.scheduledKickoff <= iso(now))) {
-        reschedule(match, { actualKickoff: match.scheduledKickoff });
-        played.push({ match, hauls: haulsIn(match, points) });
+        reschedule(match, { actualKickoff: match.scheduledKickoff, status: 'signed' });
+        played.push({ match, players: pointsIn(match, points) });
       }
     },
   };
 }
 
 function expectLedgerToHold({ state, ledger, played }) {
-  const { entry, rounds, locked } = state();
+  const { history, weeks, locked } = state();
   expect(locked.map(({ week }) => week)).toEqual([...ledger.keys()]);
   expect(
-    entry.squads.filter(({ bankTenths, players }) => bankTenths < 0 || new Set(players).size !== 11),
+    history.squads.filter(({ bankTenths, players }) => bankTenths < 0 || new Set(players).size !== 11),
   ).toEqual([]);
 
-  const fielded = locked.map((round) => squadIn(entry, round));
+  const squads = locked.map(({ week }) => squadIn(history, week));
   expect(
-    fielded.map(({ players, bankTenths, captainId, chip }) =>
+    squads.map(({ players, bankTenths, captainId, chip }) =>
       [[...players].sort(), bankTenths, captainId, chip].join(),
     ),
   ).toEqual(
@@ -168,17 +171,18 @@ function expectLedgerToHold({ state, ledger, played }) {
     ),
   );
 
-  const resultsOf = (week) => played.filter(({ match }) => scoringWeek(match, rounds) === week);
+  const scoringWeekOf = scoringWeekAmong(weeks);
+  const resultsOf = (week) => played.filter(({ match }) => scoringWeekOf(match) === week);
   const due = [...ledger].map(([week, { paid, captainId, chip, transfers, isFree }]) => {
     const counted = [...Object.keys(paid), captainId, ...(chip === 'triple_captain' ? [captainId] : [])];
     const earned = sum(
-      resultsOf(week).flatMap(({ hauls }) => counted.map((id) => hauls.get(id)?.points ?? 0)),
+      resultsOf(week).flatMap(({ players }) => counted.map((id) => players.get(id)?.points ?? 0)),
     );
     return earned - (isFree ? 0 : 4 * Math.max(0, transfers - 1));
   });
   const scores = weekScores(
-    entry,
-    locked.map((round) => scoreRound(round, resultsOf(round.week))),
+    history,
+    locked.map(({ week }) => scoreWeek({ week, matches: resultsOf(week), isLatest: false }, () => null)),
   );
   expect(scores.map(({ points }) => points)).toEqual(due);
   expect(totalPoints(scores)).toBe(sum(due));
@@ -195,6 +199,7 @@ it('keeps every rule through random 30-week seasons', () => {
           [after, 0.1],
         ]) {
           season.passTo(START + index * WEEK + hours * HOUR);
+          season.playWhatIsDue(points);
           for (const step of steps) outcomes.add(season[step.act](step));
         }
         season.passTo(START + index * WEEK + 3 * HOUR);

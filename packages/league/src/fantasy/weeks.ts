@@ -81,13 +81,12 @@ function withLaterWeeks(final: readonly FantasyWeek[], programme: readonly Match
   }
   function add({ week, matchIds }: Pick<FantasyWeek, 'week' | 'matchIds'>, deadline: number) {
     weeks.push({ week, deadline, matchIds, isFinal: false });
-    kickoffs = kickoffs.filter((next) => next.week > week && next.at > deadline);
+    const settled = new Set(matchIds);
+    kickoffs = kickoffs.filter((next) => next.week > week && next.at > deadline && !settled.has(next.id));
   }
 
   // A whistle may have been back-dated to before the deadline.
   for (const stored of final) add(stored, Math.min(stored.deadline, firstWhistleOf(stored.week)));
-  const settled = new Set(final.flatMap(({ matchIds }) => matchIds));
-  kickoffs = kickoffs.filter(({ id }) => !settled.has(id));
   for (let first = firstOfNextWeek(kickoffs); first; first = firstOfNextWeek(kickoffs)) {
     const whistle = firstWhistleOf(first.week);
     // Otherwise one kick-off in a programme with last year's dates would make every week final.
@@ -113,6 +112,6 @@ export function fantasyWeeksOf(
   }
   const isFinal = (week: FantasyWeek) => week.isFinal;
   // Checked again, since the kick-off that made a week final may have been undone.
-  const final = withStartedMatches(stored.filter(isFinal)).filter(isFinal);
-  return withStartedMatches(withLaterWeeks(final, programme));
+  const stillFinal = withStartedMatches(stored.filter(isFinal)).filter(isFinal);
+  return withStartedMatches(withLaterWeeks(stored.slice(0, stillFinal.length), programme));
 }

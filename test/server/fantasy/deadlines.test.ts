@@ -1,15 +1,11 @@
 import { deskRoutes } from '@floodlit/league/desk';
 import { fantasyRoutes } from '@floodlit/league/fantasy';
-import { matches } from '@floodlit/server/records/matches/tables';
 import { addMinutes } from 'date-fns/addMinutes';
-import { addWeeks } from 'date-fns/addWeeks';
 import { expect } from 'vitest';
-import { openDesk, skipAhead } from '../support';
-import { test } from './game';
+import { ago, openDesk, skipAhead } from '../support';
+import { inWeeks, test } from './game';
 
-const inWeeks = (weeks) => ({ scheduledKickoff: addWeeks(new Date(), weeks).toISOString() });
-
-test('a scheduled kick-off locks the week with nobody watching, and no later move reopens it', async ({
+test('a scheduled kick-off locks the week with nobody watching, and once a match has begun no move reopens it', async ({
   game,
   member,
   league,
@@ -22,6 +18,8 @@ test('a scheduled kick-off locks the week with nobody watching, and no later mov
 
   skipAhead({ minutes: 2 });
   expect(await member.call(fantasyRoutes.standings, { query: {} })).toMatchObject({ week: 1 });
+  expect(await member.refusal(fantasyRoutes.change, late)).toMatchObject({ code: 'week_locked' });
+  await game.kickOff(1, league.matchB);
   await game.move(league.matchA, inWeeks(1));
   const elsewhere = await (await startServer()).as(league.member);
   expect(await elsewhere.refusal(fantasyRoutes.change, late)).toMatchObject({
@@ -29,6 +27,76 @@ test('a scheduled kick-off locks the week with nobody watching, and no later mov
     code: 'week_locked',
   });
   expect(await game.team()).toMatchObject({ week: 2, players: game.pick.players });
+});
+
+test("correcting last year's dates reopens the game", async ({ game, member, admin, league }) => {
+  const year = new Date().getFullYear();
+  const dated = (inYear) => [
+    'week,date,time,arena,home,away',
+    ...[1, 2].map((week) => `${week},${inYear}-0${week}-15,19:00,A,Ashby,Birch`),
+  ];
+  for (const params of [league.matchB, ...game.fixtures]) await admin.call(deskRoutes.delete, { params });
+  await game.enter();
+  await game.upload('fixtures', dated(year - 1));
+  expect(await member.call(fantasyRoutes.mine)).toMatchObject({ team: { week: null }, deadline: null });
+  await game.upload('fixtures', dated(year + 1));
+  expect(await member.call(fantasyRoutes.mine)).toMatchObject({
+    team: { week: 1, isFirstWeek: true },
+    deadline: { week: 1, at: `${year + 1}-01-15T19:00:00.000Z` },
+  });
+});
+
+test('a week that an overdue match locked reopens with its date, and changes made meanwhile stand', async ({
+  game,
+  league,
+  member,
+}) => {
+  await game.enter();
+  await game.move(league.matchB, { scheduledKickoff: ago({ minutes: 5 }) });
+  await (await game.kickOff(1)).kickedOff(ago({ minutes: 10 }));
+  await game.change({ transfers: [game.swap('Ada')] });
+  await game.move(league.matchB, { week: 2 });
+  const { week, players } = await game.change({ transfers: [game.swap('Dee'), game.swap('Eli')] });
+  expect(week).toBe(3);
+
+  const socket = await member.watch();
+  await game.move(league.matchB, inWeeks(2));
+  expect(await socket.drain()).toContainEqual(
+    expect.objectContaining({ stale: expect.arrayContaining(['fantasy']) }),
+  );
+  expect(await game.team()).toMatchObject({ week: 2, players, freeTransfers: 0 });
+  expect(await game.costs()).toEqual(['2: 4', '2: 0', '2: 0']);
+  await game.kickOff(2, league.matchB);
+  expect((await game.squadIn(2)).map(({ memberId }) => memberId)).toEqual(players);
+  expect(await game.season()).toMatchObject({ total: -4 });
+});
+
+test('a week called off after its deadline joins the next, at the costs shown', async ({
+  game,
+  admin,
+  member,
+}) => {
+  await game.enter();
+  await game.play(1);
+  await game.move(game.fixtures[1], { scheduledKickoff: addMinutes(new Date(), 1).toISOString() });
+  await game.change({ transfers: [game.swap('Ada')], chip: 'triple_captain' });
+  skipAhead({ minutes: 2 });
+  await game.change({ transfers: [game.swap('Dee')] });
+  const seenBefore = await game.asSeen({ transfers: [game.swap('Eli')] });
+
+  await admin.call(deskRoutes.callOff, {
+    params: game.fixtures[1],
+    body: { kind: 'postponed', reason: 'Snow' },
+  });
+  expect(await member.refusal(fantasyRoutes.change, seenBefore)).toMatchObject({ code: 'stale_team' });
+  await game.play(3);
+  expect((await game.season()).weeks).toMatchObject([
+    { week: 1 },
+    { week: 3, chip: 'triple_captain', cost: 0 },
+  ]);
+  expect(await game.costs()).toEqual(['3: 0', '3: 0']);
+  const { fixtures } = await member.call(fantasyRoutes.player, { params: { id: game.ashby('Cal') } });
+  expect(fixtures).toMatchObject([{ week: 4 }]);
 });
 
 test('undoing the kick-off reopens the week, except for a team already changed for the next', async ({
@@ -105,8 +173,8 @@ test("nobody sees another's squad before it locks, and nothing changes after the
   expect(await admin.refusal(fantasyRoutes.enter, { body: game.pick })).toMatchObject(over);
 });
 
-test('a team can be picked before the league has fixtures', async ({ game, member, db }) => {
-  await db.delete(matches);
+test('a team can be picked before the league has fixtures', async ({ game, member, admin, league }) => {
+  for (const params of [league.matchB, ...game.fixtures]) await admin.call(deskRoutes.delete, { params });
   await game.enter({ name: 'Early Birds' });
   expect(await member.call(fantasyRoutes.mine)).toMatchObject({
     team: { week: 1 },
