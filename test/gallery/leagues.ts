@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { signInAs } from '@floodlit/dev/sign-in';
 import { startStandIn, type StandIn, type StandInOptions } from '@floodlit/dev/stand-in';
 import { involves } from '@floodlit/league/matches';
+import { officeRoutes } from '@floodlit/league/office';
 import { members } from '@floodlit/server/records/members/tables';
 import { seasonClubs } from '@floodlit/server/records/clubs/tables';
 import type { Database } from '@floodlit/server/platform/database/store';
@@ -10,6 +12,7 @@ import { matches } from '@floodlit/server/records/matches/tables';
 import { signoffs } from '@floodlit/server/features/team/tables';
 import { eq, sql } from 'drizzle-orm';
 import { openDesk } from '../support/desk';
+import { touchlineAt } from '../support/touchline';
 
 async function idsIn({ league, store }: StandIn) {
   const { id: player, clubId } = league.accounts.member;
@@ -22,6 +25,10 @@ async function idsIn({ league, store }: StandIn) {
     manager: manager?.id,
     live: league.live.A.id,
     next: inWeek(league.thisWeek + 1),
+    later: inWeek(league.thisWeek + 2),
+    closed: league.past.at(-1)?.seasonId,
+    oldMatch: league.past.at(-1)?.matches[0]?.id,
+    leaver: league.leaver.id,
     played: inWeek(league.thisWeek - 1),
   };
 }
@@ -32,7 +39,7 @@ async function start(options: StandInOptions, alter?: (db: Database, ids: Ids) =
   const standIn = await startStandIn(options);
   const ids = await idsIn(standIn);
   if (alter) await standIn.restart(() => alter(standIn.store.db, ids));
-  const addressOf = (path: string) => path.replace(/:(\w+)/, (_, name: keyof Ids) => String(ids[name]));
+  const addressOf = (path: string) => path.replace(/:(\w+)/g, (_, name: keyof Ids) => String(ids[name]));
   return { standIn, addressOf };
 }
 
@@ -53,6 +60,41 @@ async function matchDay(goals: number, rename?: (db: Database) => Promise<void>)
   return league;
 }
 
+/** The logins' club has lost a starter of its next match, the opponent after that has withdrawn, and a rival is docked. */
+async function withUpsets(rename?: (db: Database) => Promise<void>) {
+  const league = await start({ mode: 'still' }, rename);
+  const { url, league: sample } = league.standIn;
+  const { next = '', later, club } = await idsIn(league.standIn);
+  const [admin, captain] = await Promise.all([signInAs('admin', url), signInAs('captain', url)]);
+  const { id, home, away, whistle } = await openDesk(admin.call, sample.live.A.id);
+  await whistle('fulltime');
+  await touchlineAt(captain.call, id).confirm();
+  await touchlineAt(captain.call, next).mark(home.squad, 'confirmed');
+  await touchlineAt(captain.call, next).submit(home.starters);
+
+  const starter = home.starters.find(({ role }) => role === 'member');
+  const { members: everyone } = await admin.call(officeRoutes.members);
+  for (const leaver of everyone.filter((member) =>
+    [starter?.id, sample.accounts.member.id].includes(member.id),
+  )) {
+    await admin.call(officeRoutes.saveMember, {
+      params: { id: leaver.id },
+      body: { ...leaver, clubId: null },
+    });
+  }
+  for (const { homeId, awayId } of sample.matches.filter((match) => match.id === later)) {
+    await admin.call(officeRoutes.withdrawClub, {
+      params: { id: homeId === club ? awayId : homeId },
+      body: { results: 'void' },
+    });
+  }
+  await admin.call(officeRoutes.saveAdjustment, {
+    params: { id: randomUUID() },
+    body: { clubId: away.id, points: -20, reason: 'Fielded a banned player in six matches.' },
+  });
+  return league;
+}
+
 async function lengthenNames(db: Database) {
   await db.update(members).set({ name: sql`left(name || '-Featherstonehaugh-Cholmondeley', 40)` });
   await db.update(seasonClubs).set({ name: sql`rtrim(left(name || ' and Wolverhampton Wanderers', 40))` });
@@ -61,6 +103,8 @@ async function lengthenNames(db: Database) {
 export const LEAGUES = {
   matchDay: () => matchDay(1),
   longNames: () => matchDay(10, lengthenNames),
+  upsets: () => withUpsets(),
+  longUpsets: () => withUpsets(lengthenNames),
   /** Clubs and members, and nothing else. */
   preSeason: () =>
     start({ mode: 'playing', fullSeasons: 0 }, (db) =>

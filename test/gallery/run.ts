@@ -46,17 +46,20 @@ const isWanted = (name: string) => options.names.length === 0 || options.names.i
 
 function leagueFor(tour: Tour, group: Group) {
   const empty = isConsole(group) ? 'brandNew' : 'preSeason';
-  const name = ({ loaded: 'matchDay', loading: 'matchDay', long: 'longNames', empty } as const)[tour];
+  const [loaded, long] = group.hasUpsets
+    ? (['upsets', 'longUpsets'] as const)
+    : (['matchDay', 'longNames'] as const);
+  const name = ({ loaded, loading: loaded, long, empty } as const)[tour];
   return (running[name] ??= LEAGUES[name]());
 }
 
-async function picture([name, { login, screens }]: [string, Group]) {
+async function picture([name, { screens, ...setting }]: [string, Group]) {
   const tours = options.tour.flatMap((tour) => {
     const needsData = tour === 'loading' || tour === 'empty';
     const wanted = Object.entries(screens).filter(
       ([screen, { isStatic }]) => (isWanted(name) || isWanted(screen)) && !(needsData && isStatic),
     );
-    return wanted.length > 0 ? [{ tour, group: { login, screens: Object.fromEntries(wanted) } }] : [];
+    return wanted.length > 0 ? [{ tour, group: { ...setting, screens: Object.fromEntries(wanted) } }] : [];
   });
   if (tours.length === 0) return;
   const album = createAlbum(name, options.width, options.height);

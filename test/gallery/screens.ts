@@ -16,11 +16,14 @@ export interface Entry {
 
 export interface Group {
   login: Login | null;
+  /** Its league has a leaver, a deduction and a withdrawal. */
+  hasUpsets?: true;
   /** By the name that the app or the console registers, and after a hyphen any variant. */
   screens: Record<string, Entry>;
 }
 
 const as = (login: Group['login'], screens: Group['screens']): Group => ({ login, screens });
+const afterUpsets = (group: Group): Group => ({ ...group, hasUpsets: true });
 const SHIRT = /, Midfielder/;
 
 export const GROUPS: Record<string, Group> = {
@@ -53,6 +56,29 @@ export const GROUPS: Record<string, Group> = {
     Leaderboards: { path: '/app/leaderboards' },
     Directory: { path: '/app/directory', views: { filters: ['Filters'] } },
   }),
+  seasons: as('member', {
+    'Table-closed': { path: '/app/table?season=:closed', views: { seasons: [/^Season /] } },
+    'Fixtures-closed': { path: '/app/fixtures?season=:closed' },
+    'Club-closed': { path: '/app/club/:club?season=:closed' },
+    'Match-closed': { path: '/app/match/:oldMatch' },
+    'Leaderboards-closed': { path: '/app/leaderboards?season=:closed' },
+    'Fantasy-closed': { path: '/app/fantasy?season=:closed', views: { manager: [/^1st/] } },
+    'Player-left': { path: '/app/player/:leaver' },
+    Honours: { path: '/app/honours' },
+  }),
+  upsets: afterUpsets(
+    as('captain', {
+      'Home-gap': { path: '/app/' },
+      'TeamAdmin-gap': { path: '/app/team' },
+      'LineupBuilder-gap': { path: '/app/team/:next/lineup' },
+      'Match-gap': { path: '/app/match/:next', views: { lineups: ['Lineups'] } },
+      'Match-cancelled': { path: '/app/match/:later' },
+      'Fixtures-void': { path: '/app/fixtures', views: { played: ['Previous week'] } },
+      'Table-notes': { path: '/app/table' },
+    }),
+  ),
+  unregistered: afterUpsets(as('member', { 'Pending-renew': { path: '/app/', isStatic: true } })),
+  nonPlaying: as('admin', { 'Pass-none': { path: '/app/pass', isStatic: true } }),
   membership: as('captain', {
     More: { path: '/app/more', isStatic: true },
     Pass: { path: '/app/pass' },

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Header, Screen } from '@/shared/frame';
+import type { ScreenProps } from '@/shared/routing';
+import { LinkedSeason } from '@/shared/seasons';
 import { IconButton, QueryView, UnderlineTabs } from '@/shared/ui';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { useOwnGame } from './data/game';
@@ -19,19 +21,26 @@ const TABS = [
   { key: 'standings', label: 'Standings' },
 ] as const;
 
-export function FantasyScreen() {
+export function FantasyScreen({ route }: ScreenProps<'Fantasy'>) {
+  const season = route.params?.season;
   const navigation = useNavigation();
   const game = useOwnGame();
   const isNarrow = useIsNarrow();
   const marketView = useMarketView();
-  const [chosen, setTab] = useState<(typeof TABS)[number]['key']>('squad');
+  const [chosen, setTab] = useState<(typeof TABS)[number]['key']>(season ? 'standings' : 'squad');
   const team = game.data?.team;
   const tab = chosen === 'points' && team === null ? 'squad' : chosen;
 
   // Each tab is a screen whose header is `false`, so that this one stays mounted above them all.
   function content() {
     if (tab === 'market') return <Market view={marketView} owned={team?.players} />;
-    if (tab === 'standings') return <Standings />;
+    if (tab === 'standings') {
+      return (
+        <LinkedSeason season={season}>
+          <Standings />
+        </LinkedSeason>
+      );
+    }
     if (!game.data) {
       return (
         <Screen header={false}>

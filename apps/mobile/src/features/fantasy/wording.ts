@@ -1,9 +1,7 @@
+import { figureOf } from '@floodlit/client/wording';
 import type { ScoringAction, FantasyChip } from '@floodlit/league/fantasy';
 import { nounFor } from '@floodlit/league/plurals';
 import type { IconName } from '@/shared/ui';
-
-/** With a true minus sign. */
-export const figureOf = (value: number) => String(value).replace('-', '−');
 
 export const counted = (count: number, thing: string) => `${figureOf(count)} ${nounFor(count, thing)}`;
 

@@ -1,14 +1,14 @@
-import { defineScreen, type ScreenDefinition } from '@/shared/routing';
+import { defineScreen, type ScreenDefinition, type SeasonParam } from '@/shared/routing';
 import { later } from '../later';
 
 declare module '@/shared/routing' {
   interface ScreenParams {
-    Fantasy: undefined;
+    Fantasy: SeasonParam | undefined;
     FantasyTransfers: undefined;
     FantasyHistory: undefined;
     FantasyRules: undefined;
     FantasyPlayer: { id: string };
-    FantasyManager: { id: string };
+    FantasyManager: { id: string } & SeasonParam;
   }
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { usePastSeason } from '@/state';
 
-/** Opens a club's, a player's or a match's own screen, in the season on show. */
+/** Opens a club's, a player's, a manager's or a match's own screen, in the season on show. */
 export function useOpen() {
   const navigation = useNavigation();
   const past = usePastSeason();
@@ -9,6 +9,7 @@ export function useOpen() {
   return {
     club: (id: string) => navigation.navigate('Club', { id, ...season }),
     player: (id: string) => navigation.navigate('Player', { id, ...season }),
+    manager: (id: string) => navigation.navigate('FantasyManager', { id, ...season }),
     match: (id: string) => navigation.navigate('Match', { id }),
   };
 }

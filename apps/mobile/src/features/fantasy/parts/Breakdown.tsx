@@ -1,3 +1,4 @@
+import { figureOf } from '@floodlit/client/wording';
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import type { PlayerMatch } from '@floodlit/league/fantasy';
 import { isInPlay, isProvisional } from '@floodlit/league/matches';
@@ -5,7 +6,7 @@ import { View } from 'react-native';
 import { Crest, LiveLabel, useClubLookup, useOpen } from '@/shared/football';
 import { Icon, Pill, Text, Touchable } from '@/shared/ui';
 import { useLeague } from '@/state';
-import { counted, ACTION_NAMES, figureOf } from '../wording';
+import { counted, ACTION_NAMES } from '../wording';
 
 export function PointsRow({ label, points, strong }: { label: string; points: number; strong?: boolean }) {
   return (

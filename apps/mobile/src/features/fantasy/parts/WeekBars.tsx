@@ -1,8 +1,9 @@
+import { figureOf } from '@floodlit/client/wording';
 import { clsx } from 'clsx';
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Text, Touchable } from '@/shared/ui';
-import { counted, figureOf } from '../wording';
+import { counted } from '../wording';
 
 const TALLEST = 64;
 const SHORTEST = 3;

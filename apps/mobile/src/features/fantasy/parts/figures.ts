@@ -1,3 +1,4 @@
+import { figureOf } from '@floodlit/client/wording';
 import {
   fromTenths,
   decimalLabel,
@@ -5,7 +6,6 @@ import {
   type FantasyPlayer,
   type MarketOrder,
 } from '@floodlit/league/fantasy';
-import { figureOf } from '../wording';
 import type { Figure } from './FigureStrip';
 
 export const MEASURES = ['price', 'form', 'selectedPct'] as const;

@@ -1,3 +1,4 @@
+import { figureOf } from '@floodlit/client/wording';
 import type { RouteAnswer } from '@floodlit/league/api';
 import { CHIP_NAMES, fantasyRoutes } from '@floodlit/league/fantasy';
 import { useState, type ReactNode } from 'react';
@@ -6,13 +7,13 @@ import { ordinal } from '@/shared/football';
 import { Screen } from '@/shared/frame';
 import { Pop } from '@/shared/motion';
 import { Card, EmptyState, Pill, QueryView, SectionHeading, Text } from '@/shared/ui';
-import { refetchOpenReads, useRead } from '@/state';
+import { refetchOpenReads, useSeasonRead } from '@/state';
 import { FigureStrip } from '../parts/FigureStrip';
 import { PitchSkeleton } from '../parts/PitchSkeleton';
 import { Stepper } from '../parts/Stepper';
 import { WeekBars } from '../parts/WeekBars';
 import { costFigure } from '../parts/figures';
-import { CHIP_LOOKS, counted, figureOf } from '../wording';
+import { CHIP_LOOKS, counted } from '../wording';
 import { WeekPitch } from './WeekPitch';
 import { WeekState } from './WeekState';
 
@@ -78,7 +79,7 @@ function Weeks({
 
 /** Any team's points, a week at a time. */
 export function TeamPoints({ teamId, header }: { teamId: string; header: ReactNode }) {
-  const season = useRead(fantasyRoutes.season, { params: { id: teamId } });
+  const season = useSeasonRead(fantasyRoutes.season, { params: { id: teamId } });
   return (
     <Screen header={header} onRefresh={refetchOpenReads}>
       <QueryView query={season} skeleton={<PitchSkeleton />}>

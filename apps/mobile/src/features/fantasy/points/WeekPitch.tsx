@@ -3,7 +3,7 @@ import { isInPlay } from '@floodlit/league/matches';
 import { View } from 'react-native';
 import { useClubLookup } from '@/shared/football';
 import { QueryView, Text } from '@/shared/ui';
-import { useRead } from '@/state';
+import { useSeasonRead } from '@/state';
 import { useRoster, useWithRoster } from '../data/roster';
 import { Breakdown, PointsRow } from '../parts/Breakdown';
 import { squadSkeleton } from '../parts/PitchSkeleton';
@@ -15,7 +15,7 @@ import { counted } from '../wording';
 
 /** The squad that played a week, with what each scored. */
 export function WeekPitch({ teamId, week }: { teamId: string; week: number }) {
-  const read = useWithRoster(useRead(fantasyRoutes.week, { params: { id: teamId, week } }));
+  const read = useWithRoster(useSeasonRead(fantasyRoutes.week, { params: { id: teamId, week } }));
   const { footballerOf } = useRoster();
   const clubOf = useClubLookup();
   const sheet = useSheet<string>();

@@ -1,19 +1,26 @@
-import { fantasyRoutes } from '@floodlit/league/fantasy';
+import { fantasyRoutes, type ManagerRow } from '@floodlit/league/fantasy';
 import { Header } from '@/shared/frame';
 import type { ScreenProps } from '@/shared/routing';
-import { useRead } from '@/state';
+import { inLinkedSeason } from '@/shared/seasons';
+import { InSeason, usePastSeason, useSeasonRead } from '@/state';
 import { TeamPoints } from '../points/TeamPoints';
 
-export function FantasyManagerScreen({
-  route: {
-    params: { id },
-  },
-}: ScreenProps<'FantasyManager'>) {
-  const team = useRead(fantasyRoutes.season, { params: { id } }).data;
+function TeamHeader({ team }: { team?: ManagerRow }) {
+  const past = usePastSeason();
   return (
-    <TeamPoints
-      teamId={id}
-      header={<Header back compact title={team?.name ?? 'Fantasy team'} subtitle={team?.manager} />}
-    />
+    <Header back compact title={team?.name ?? 'Fantasy team'} subtitle={team?.manager} aside={past?.name} />
   );
 }
+
+function FantasyManager({ route }: ScreenProps<'FantasyManager'>) {
+  const { id } = route.params;
+  const team = useSeasonRead(fantasyRoutes.season, { params: { id } }).data;
+  const seasonId = usePastSeason()?.id ?? team?.seasonId;
+  return (
+    <InSeason id={seasonId}>
+      <TeamPoints teamId={id} header={<TeamHeader team={team} />} />
+    </InSeason>
+  );
+}
+
+export const FantasyManagerScreen = inLinkedSeason(FantasyManager);

@@ -1,11 +1,11 @@
+import { figureOf } from '@floodlit/client/wording';
 import type { ManagerRow } from '@floodlit/league/fantasy';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { ordinal } from '@/shared/football';
+import { ordinal, useOpen } from '@/shared/football';
 import { Icon, Text, Touchable } from '@/shared/ui';
 import { ColumnHeadings } from '@/shared/ui/ColumnHeadings';
-import { useNavigation } from '@react-navigation/native';
-import { counted, figureOf } from '../wording';
+import { counted } from '../wording';
 
 const RANK = 'min-w-[2.5rem]';
 const WEEK = 'min-w-[2rem] text-right';
@@ -25,7 +25,7 @@ export function ManagerHeadings({ week }: { week: number | null }) {
 }
 
 export function ManagerLine({ row, isOwn }: { row: ManagerRow; isOwn: boolean }) {
-  const navigation = useNavigation();
+  const open = useOpen();
   const { teamId, name, manager, rank, lastRank, weekPoints, total } = row;
   const climb = (lastRank ?? rank) - rank;
   const movement = climb === 0 ? '' : `, ${climb > 0 ? 'up' : 'down'} ${Math.abs(climb)}`;
@@ -33,7 +33,7 @@ export function ManagerLine({ row, isOwn }: { row: ManagerRow; isOwn: boolean })
     <Touchable
       testID="manager-row"
       label={`${ordinal(rank)}${movement}: ${name}, ${isOwn ? 'your team' : manager}. ${counted(total, 'point')}, ${weekPoints} this week`}
-      onPress={() => navigation.navigate('FantasyManager', { id: teamId })}
+      onPress={() => open.manager(teamId)}
       className={clsx('flex-row items-center gap-2 px-2 py-2.5', isOwn && 'bg-lime/13')}
     >
       <View className={clsx(RANK, 'flex-row items-center justify-end gap-0.5')}>

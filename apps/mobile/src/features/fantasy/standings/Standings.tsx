@@ -1,16 +1,22 @@
 import { fantasyRoutes, STANDINGS_PAGE } from '@floodlit/league/fantasy';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { CardRow, ListScreen } from '@/shared/frame/ListScreen';
+import { useSeasonAside } from '@/shared/seasons';
 import { Button, Card, EmptyState, SectionHeading, Text } from '@/shared/ui';
 import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
-import { useRead } from '@/state';
+import { usePastSeason, useSeasonRead } from '@/state';
 import { Stepper } from '../parts/Stepper';
 import { counted } from '../wording';
 import { ManagerHeadings, ManagerLine } from './ManagerLine';
 
 export function Standings() {
-  const [page, setPage] = useState(1);
-  const standings = useRead(fantasyRoutes.standings, { query: { page } });
+  const past = usePastSeason();
+  const picker = useSeasonAside();
+  const [turnedTo, setTurnedTo] = useState({ seasonId: past?.id, page: 1 });
+  const page = turnedTo.seasonId === past?.id ? turnedTo.page : 1;
+  const setPage = (next: number) => setTurnedTo({ seasonId: past?.id, page: next });
+  const standings = useSeasonRead(fantasyRoutes.standings, { query: { page } });
   const { own, week = null, managers = 0 } = standings.data ?? {};
   const pages = Math.ceil(managers / STANDINGS_PAGE);
 
@@ -32,19 +38,23 @@ export function Standings() {
       footer={Math.max(page, pages) > 1 && pager}
       listKey={String(page)}
       above={
-        managers > 0 && (
-          <>
-            {own && (
-              <Card highlighted>
-                <ManagerLine row={own} isOwn />
-                {own.page !== page && (
-                  <Button kind="link" label="Show my place" onPress={() => setPage(own.page)} />
-                )}
-              </Card>
-            )}
-            <SectionHeading title="Overall" aside={counted(managers, 'manager')} />
-          </>
-        )
+        <>
+          {picker && (
+            <View className="-my-1 flex-row items-center justify-between gap-3">
+              <SectionHeading title={past ? 'Final standings' : 'This season'} />
+              {picker}
+            </View>
+          )}
+          {own && (
+            <Card highlighted>
+              <ManagerLine row={own} isOwn />
+              {own.page !== page && (
+                <Button kind="link" label="Show my place" onPress={() => setPage(own.page)} />
+              )}
+            </Card>
+          )}
+          {managers > 0 && <SectionHeading title="Overall" aside={counted(managers, 'manager')} />}
+        </>
       }
       query={standings}
       rowsOf={({ rows }) => rows}
@@ -59,8 +69,10 @@ export function Standings() {
       empty={
         <EmptyState
           icon="trophy-outline"
-          title="No managers yet"
-          message="Pick a team, and you are top of the standings."
+          title={past ? 'No managers' : 'No managers yet'}
+          message={
+            past ? 'Nobody picked a team that season.' : 'Pick a team, and you are top of the standings.'
+          }
         />
       }
     />
