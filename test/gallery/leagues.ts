@@ -92,7 +92,8 @@ async function withUpsets(rename?: (db: Database) => Promise<void>) {
     params: { id: randomUUID() },
     body: { clubId: away.id, points: -20, reason: 'Fielded a banned player in six matches.' },
   });
-  return league;
+  const draft = await admin.call(officeRoutes.startSeason, { body: { season: 'Summer 2040', draft: true } });
+  return { ...league, addressOf: (path: string) => league.addressOf(path.replace(':draft', draft.id)) };
 }
 
 async function lengthenNames(db: Database) {

@@ -16,7 +16,7 @@ export interface Entry {
 
 export interface Group {
   login: Login | null;
-  /** Its league has a leaver, a deduction and a withdrawal. */
+  /** Its league has a leaver, a deduction, a withdrawal and a draft season. */
   hasUpsets?: true;
   /** By the name that the app or the console registers, and after a hyphen any variant. */
   screens: Record<string, Entry>;
@@ -153,6 +153,7 @@ export const GROUPS: Record<string, Group> = {
         whistle: [/Kick-off/],
         award: [/^Award a score/],
         lineup: [/^Larkhill.*(start|bench)/],
+        history: [/^History/],
       },
     },
     'MatchPage-next': {
@@ -167,13 +168,55 @@ export const GROUPS: Record<string, Group> = {
     InboxPage: { path: '/console/inbox', views: { reject: [/^Reject /] } },
   }),
   office: as('admin', {
-    LeaguePage: { path: '/console/league', views: { rules: [/^Rules/], season: [/^Start a new season/] } },
-    MembersPage: { path: '/console/league/members', views: { add: ['Add a member'] } },
-    ClubsPage: { path: '/console/league/clubs', views: { edit: [/Larkhill/] } },
+    LeaguePage: { path: '/console/league', views: { rules: [/^Rules/] }, isStatic: true },
+    MembersPage: {
+      path: '/console/league/members',
+      views: {
+        add: ['Add a member'],
+        menu: [/Captain/],
+        edit: [/Captain/, /^Edit/],
+        transfer: [/Captain/, /^Transfer/],
+        grants: [/Captain/, /^Grants/],
+        leave: [/Captain/, /^Leave/],
+        renew: [/Not registered · last/, /^Renew/],
+      },
+    },
+    ClubsPage: { path: '/console/league/clubs', views: { edit: [/Larkhill/, /^Edit/] } },
+    SeasonsPage: { path: '/console/league/seasons', views: { prepare: [/^Prepare/] } },
     EventsPage: {
       path: '/console/league/events',
       views: { guests: [/going/], edit: [/^Edit /], cancel: [/^Edit /, 'Call off this event'] },
     },
     ImportPage: { path: '/console/league/import' },
   }),
+  records: afterUpsets(
+    as('admin', {
+      TablePage: {
+        path: '/console/league/table',
+        views: {
+          menu: [/^Larkhill/],
+          withdraw: [/^Larkhill/, /^Withdraw/],
+          undo: [/Withdrawn$/, /^Undo/],
+          adjustment: [/banned player/],
+          delete: [/banned player/, 'Delete'],
+        },
+      },
+      'MatchesPage-cancelled': { path: '/console/matches?week=10' },
+      'MatchPage-cancelled': { path: '/console/matches/:later', views: { history: [/^History/] } },
+      HistoryPage: { path: '/console/league/history' },
+      'SeasonPage-closed': { path: '/console/seasons/:closed/league', views: { rules: [/^Rules/] } },
+      'TablePage-closed': { path: '/console/seasons/:closed/league/table' },
+      'MatchPage-closed': { path: '/console/matches/:oldMatch', views: { lineup: [/starters/] } },
+    }),
+  ),
+  draft: afterUpsets(
+    as('admin', {
+      SeasonPage: { path: '/console/seasons/:draft/league', views: { discard: ['Discard the draft'] } },
+      ReturningPage: {
+        path: '/console/seasons/:draft/league/returning',
+        views: { squad: [/^Larkhill/], leave: [/^Larkhill/, 'Leave this club out'], former: [/Last in/] },
+      },
+      OpeningPage: { path: '/console/seasons/:draft/league/opening' },
+    }),
+  ),
 };
