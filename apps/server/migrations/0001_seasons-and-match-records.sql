@@ -115,6 +115,7 @@ CREATE UNIQUE INDEX "one_current_season_and_one_draft" ON "seasons" ("state") WH
 
 UPDATE matches SET
 	season_id = s.id,
+	rev = rev + 1,
 	called_off = CASE WHEN status = 'scheduled' AND NOT s.is_current
 		THEN '{"kind": "cancelled", "reason": "The season ended"}'::jsonb END
 FROM seasons s WHERE s.name = matches.season;--> statement-breakpoint
@@ -203,7 +204,13 @@ WHERE gender IS NULL;--> statement-breakpoint
 CREATE TEMPORARY TABLE stays ON COMMIT DROP AS
 SELECT m.season_id, p.member_id, p.club_id, m.actual_kickoff + interval '1 ms' AS until
 FROM match_players p JOIN matches m ON m.id = p.match_id
-WHERE m.actual_kickoff IS NOT NULL;--> statement-breakpoint
+WHERE m.actual_kickoff IS NOT NULL
+UNION ALL
+-- A player in both lineups was still at the other club when it named them.
+SELECT m.season_id, p.member_id, l.club_id, l.submitted_at
+FROM match_players p
+JOIN matches m ON m.id = p.match_id AND m.actual_kickoff IS NOT NULL
+JOIN lineups l ON l.match_id = m.id AND l.club_id <> p.club_id AND p.member_id = ANY (l.starters || l.bench);--> statement-breakpoint
 
 -- Someone who never played in a season was still in a squad if a captain listed them, or if they were in the fantasy
 -- game. The game names no club, so today's is taken.
@@ -244,7 +251,7 @@ LEFT JOIN (SELECT season_id, member_id, max(until) AS until FROM stays GROUP BY 
 WHERE p.club_id IS NOT NULL AND (p.status = 'approved' OR seen.until IS NOT NULL);--> statement-breakpoint
 
 -- A run of stays at one club is one registration. The first starts before the season's first match, and the last
--- of a closed season stood when it closed. Only today's captains are known.
+-- of a closed season stood when it closed.
 INSERT INTO registrations (season_id, member_id, club_id, started_at, ended_at, position, role, gender)
 SELECT stay.season_id, stay.member_id, stay.club_id,
 	greatest(lag(stay.until) OVER (PARTITION BY stay.season_id, stay.member_id ORDER BY stay.until, stay.club_id), s.began_at),
@@ -273,13 +280,25 @@ WHERE p.club_id IS NOT NULL AND p.status <> 'approved';--> statement-breakpoint
 UPDATE registrations SET starting_tenths = imported.tenths
 FROM starting_prices imported WHERE imported.member_id = registrations.member_id;--> statement-breakpoint
 
+-- A closed season's captains and vice-captains are those who signed its results.
+UPDATE registrations r SET role = CASE WHEN p.role = 'vice' THEN 'vice' ELSE 'captain' END
+FROM signoffs signed
+JOIN members p ON p.id = signed.signed_by
+JOIN matches m ON m.id = signed.match_id
+JOIN seasons s ON s.id = m.season_id AND NOT s.is_current
+WHERE (r.season_id, r.member_id, r.club_id) = (s.id, p.id, signed.club_id) AND r.ended_at IS NULL;--> statement-breakpoint
+
 -- Of a club's captains, the one who last signed a result stays captain. The others can do as much as vice-captains.
 UPDATE registrations SET role = 'vice'
 FROM (
-	SELECT r.id, row_number() OVER (PARTITION BY r.club_id ORDER BY max(s.at) DESC NULLS LAST, p.member_no) AS place
+	SELECT r.id, row_number() OVER (
+		PARTITION BY r.season_id, r.club_id
+		ORDER BY max(s.at) FILTER (WHERE m.season_id = r.season_id) DESC NULLS LAST, max(s.at) DESC NULLS LAST, p.member_no
+	) AS place
 	FROM registrations r
 	JOIN members p ON p.id = r.member_id
 	LEFT JOIN signoffs s ON s.signed_by = r.member_id AND s.club_id = r.club_id
+	LEFT JOIN matches m ON m.id = s.match_id
 	WHERE r.role = 'captain' AND r.started_at IS NOT NULL
 	GROUP BY r.id, p.id
 ) captains
