@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { clubRoutes } from '@floodlit/league/clubs';
 import { deskRoutes } from '@floodlit/league/desk';
+import { fantasyRoutes } from '@floodlit/league/fantasy';
 import { matchRoutes } from '@floodlit/league/matches';
 import { officeRoutes } from '@floodlit/league/office';
 import { tableRoutes } from '@floodlit/league/table';
@@ -145,4 +146,18 @@ test('a club that never played is deleted with its fixtures, and keeps its squad
   expect(await admin.refusal(officeRoutes.deleteClub, { params: league.clubs[2] })).toMatchObject(
     refused('has_played'),
   );
+});
+
+test("a deleted club's players can still be sold, for what they cost", async ({
+  admin,
+  member,
+  league,
+  pickTeam,
+}) => {
+  const { week, version, bank } = await pickTeam();
+  await admin.call(officeRoutes.deleteClub, { params: league.away });
+  const transfers = [{ outId: league.away.squad[1].id, inId: league.clubs[2].squad[1].id }];
+  expect(await member.call(fantasyRoutes.change, { body: { week, version, transfers } })).toMatchObject({
+    bank,
+  });
 });

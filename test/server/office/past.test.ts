@@ -23,7 +23,7 @@ function leagueInPlay({ admin: { call }, office, league }, choose) {
   const reads = new Map();
   let { season } = league;
   let team = null;
-  let week = 1;
+  let week = 0;
 
   const remember = (route, input, settled = (answer) => answer) =>
     reads.set(JSON.stringify([route.path, input]), async () => settled(await call(route, input)));
@@ -77,7 +77,9 @@ function leagueInPlay({ admin: { call }, office, league }, choose) {
         ({ totals, gameweeks }) => [totals, gameweeks],
       );
     }
-    expect((await call(fantasyRoutes.season, { params: team })).total).toBeGreaterThan(0);
+    const { weeks } = await call(fantasyRoutes.season, { params: team });
+    expect(weeks.filter(({ state }) => state === 'final')).toHaveLength(week);
+    expect(weeks.find((score) => score.week === 1).points).toBeGreaterThan(0);
     return sides.flat();
   }
 
@@ -86,7 +88,7 @@ function leagueInPlay({ admin: { call }, office, league }, choose) {
     readPast: () => Promise.all([...reads].map(async ([name, read]) => [name, await read()])),
     async startSeason() {
       season = await office.startSeason({ season: `${season.name}+`, clubIds: idsOf([home, away]) });
-      [team, week] = [null, 1];
+      [team, week] = [null, 0];
     },
   };
 }
@@ -117,6 +119,7 @@ test.for(SEEDS)(
         }),
       season: startSeason,
     };
+    for (const params of [league.matchA, league.matchB]) await admin.call(deskRoutes.delete, { params });
     // Enough that both clubs can field a side, whoever leaves.
     await league.addMembers(...[home, away].flatMap(({ id }) => Array(ROUNDS).fill({ clubId: id })));
 
