@@ -1,6 +1,6 @@
 import type { Member } from '@floodlit/league/accounts';
 import type { Availability, AvailabilitySave } from '@floodlit/league/team';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 import { isAmong } from '../../platform/database/columns';
 import type { StoredMatch } from '../../records/matches/reading';
 import type { Writing } from '../../platform/changes/changes';

@@ -1,7 +1,7 @@
 import type { Player } from '@floodlit/league/accounts';
 import type { Lineup, Match, Substitution } from '@floodlit/league/matches';
 import type { Selection } from '@floodlit/league/team';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { difference, pick, range } from 'es-toolkit';
 import { insertMany } from '../../platform/database/bulk';
 import { isAmong } from '../../platform/database/columns';
