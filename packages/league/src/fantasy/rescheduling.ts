@@ -17,7 +17,7 @@ export function newWeekFor(before: readonly FantasyWeek[], after: readonly Fanta
 const canMerge = (a: Squad, b: Squad) =>
   !(a.chip && b.chip) && a.chip !== 'free_hit' && b.chip !== 'free_hit';
 
-/** Moves a team's changes to their new weeks. Every transfer keeps its cost. */
+/** Moves a team's changes to their new weeks. No transfer costs more for it. */
 export function moveChanges(history: TeamHistory, weekFor: (week: number) => number): TeamHistory {
   const squads: Squad[] = [];
   let transfers: StoredTransfer[] = [];
@@ -36,7 +36,10 @@ export function moveChanges(history: TeamHistory, weekFor: (week: number) => num
         squads.pop();
         transfers = transfers.filter(({ week }) => week !== moved.week);
       } else {
-        // It stays as the squad that the team owned. Only a Wildcard has had its effect by now.
+        // It stays as the squad that the team owned. One of the two chips makes its transfers free.
+        transfers = transfers.map((made) =>
+          made.week === moved.week ? { ...made, week: previousWeek, cost: 0 } : made,
+        );
         previous.week = previousWeek;
         if (previous.chip === 'triple_captain') previous.chip = null;
       }

@@ -147,7 +147,11 @@ function startSeason() {
     playWhatIsDue(points) {
       for (const match of matches.filter((due) => !due.actualKickoff && due.scheduledKickoff <= iso(now))) {
         reschedule(match, { actualKickoff: match.scheduledKickoff, status: 'signed' });
-        played.push({ match, players: pointsIn(match, points) });
+        played.push({
+          match,
+          players: pointsIn(match, points),
+          lineupClubIds: new Set([match.homeId, match.awayId]),
+        });
       }
     },
   };

@@ -88,10 +88,12 @@ function withLaterWeeks(final: readonly FantasyWeek[], programme: readonly Match
   // A whistle may have been back-dated to before the deadline.
   for (const stored of final) add(stored, Math.min(stored.deadline, firstWhistleOf(stored.week)));
   for (let first = firstOfNextWeek(kickoffs); first; first = firstOfNextWeek(kickoffs)) {
-    const whistle = firstWhistleOf(first.week);
+    const { week, at } = first;
+    const whistle = least(kickoffs, 'actual');
+    const begun = whistle < Infinity ? kickoffs.find(({ actual }) => actual === whistle) : undefined;
     // Otherwise one kick-off in a programme with last year's dates would make every week final.
-    const hasWrongDate = whistle - first.at > ROUND_MS && whistle === least(kickoffs, 'actual');
-    add({ week: first.week, matchIds: [] }, hasWrongDate && whistle < Infinity ? whistle : first.at);
+    const hasWrongDate = begun?.week === week && whistle - begun.at > ROUND_MS;
+    add({ week, matchIds: [] }, hasWrongDate ? whistle : at);
   }
   return weeks;
 }

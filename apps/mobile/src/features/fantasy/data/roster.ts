@@ -2,7 +2,7 @@ import type { Club } from '@floodlit/league/clubs';
 import { fantasyRoutes, type FantasyPlayer } from '@floodlit/league/fantasy';
 import { useMemo } from 'react';
 import { useClubLookup, useWithClubs } from '@/shared/football';
-import { useRead, type Read } from '@/state';
+import { useSeasonRead, type Read } from '@/state';
 
 /** Anyone in a squad. One whose club was deleted has no `club` or `listing`. */
 export interface Footballer {
@@ -14,7 +14,7 @@ export interface Footballer {
 }
 
 export function useRoster() {
-  const { players, leavers, clubless } = useRead(fantasyRoutes.market).data ?? {};
+  const { players, leavers, clubless } = useSeasonRead(fantasyRoutes.market).data ?? {};
   const clubOf = useClubLookup();
   const market = useMemo(() => new Map(players?.map((player) => [player.memberId, player])), [players]);
   function footballerOf(id: string): Footballer {
@@ -28,6 +28,6 @@ export function useRoster() {
 
 /** Holds a read back until the players and clubs that it refers to can be named. */
 export function useWithRoster<Answer>(read: Read<Answer>): Read<Answer> {
-  const market = useRead(fantasyRoutes.market);
+  const market = useSeasonRead(fantasyRoutes.market);
   return useWithClubs({ ...read, data: market.data && read.data, error: read.error ?? market.error });
 }

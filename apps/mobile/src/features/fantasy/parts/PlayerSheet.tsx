@@ -7,6 +7,7 @@ import { ClubLine } from '@/shared/football/ClubLine';
 import { Sheet } from '@/shared/sheet';
 import { Notice, Pill, Touchable, type IconName } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
+import { usePastSeason } from '@/state';
 import type { Footballer } from '../data/roster';
 import { playerFigures } from './figures';
 import { FigureStrip } from './FigureStrip';
@@ -43,6 +44,7 @@ export function PlayerSheet({
 }: Props) {
   const navigation = useNavigation();
   const open = useOpen();
+  const past = usePastSeason();
   const closeThen = (act: () => void) => () => {
     control.onClose();
     act();
@@ -50,7 +52,7 @@ export function PlayerSheet({
   const profile: PlayerAction = {
     title: 'Player profile',
     icon: 'stats-chart-outline',
-    onPress: () => navigation.navigate('FantasyPlayer', { id }),
+    onPress: () => (past ? open.player(id) : navigation.navigate('FantasyPlayer', { id })),
   };
   const offered = [...actions, listing && profile].filter((action) => !!action);
   return (
