@@ -22,7 +22,6 @@ test('a draft is prepared while the season runs, then opened, and the old season
   arenaA,
   arenaB,
 }) => {
-  test.slow();
   const { home, away } = arenaA;
   const me = (login) => api(login)(accountRoutes.me);
   const today = await me('member');
@@ -99,5 +98,6 @@ test('a draft is prepared while the season runs, then opened, and the old season
   await goTo(page, 'League', 'History');
   await expect(page.getByRole('listitem').first()).toContainText('opened the season Next.');
   await press(page, 'Show earlier changes');
+  await press(page, 'Show 95 more like these');
   await expect(page.getByRole('listitem')).toHaveCount(100);
 });

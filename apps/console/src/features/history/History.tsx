@@ -1,57 +1,17 @@
-import { dayLabel, timeLabel } from '@floodlit/league/calendar';
-import { historyRoutes, type AuditEntry } from '@floodlit/league/office';
+import { dayLabel } from '@floodlit/league/calendar';
+import { historyRoutes } from '@floodlit/league/office';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { groupBy } from 'es-toolkit';
 import { IoTimeOutline } from 'react-icons/io5';
-import {
-  Button,
-  Empty,
-  IconDisc,
-  Loaded,
-  MenuRow,
-  Notice,
-  Pill,
-  RecordsPage,
-  Section,
-  Sheet,
-} from '@/shared/ui';
-import { describeEntry } from '@/shared/wording';
-import { api, useCurrentSeason, useTimeZone } from '@/state';
+import { Button, Empty, IconDisc, Loaded, MenuRow, Notice, RecordsPage, Section, Sheet } from '@/shared/ui';
+import { api, useTimeZone } from '@/state';
+import { Entries } from './Entries';
 
 interface Subject {
   /** Without it, the whole league's history. */
   subjectId?: string;
   /** What the sentences call the record, in place of its name. */
   subjectName?: string;
-}
-
-function Entry({
-  entry,
-  names,
-  subjectName,
-}: { entry: AuditEntry; names: Record<string, string> } & Subject) {
-  const timeZone = useTimeZone();
-  const { author, action, details } = describeEntry(entry, names, timeZone, subjectName);
-  const otherSeasonId =
-    entry.seasonId !== useCurrentSeason().id && entry.subject !== 'season' && entry.seasonId;
-  return (
-    <li className="flex gap-3 px-4 py-3 text-sm">
-      <time dateTime={entry.at} className="shrink-0 tabular-nums text-secondary">
-        {timeLabel(entry.at, timeZone)}
-      </time>
-      <div className="grid min-w-0 justify-items-start gap-1">
-        <p>
-          <b className="font-semibold">{author}</b> {action}.
-        </p>
-        {details.map((detail) => (
-          <p key={detail} className="text-secondary">
-            {detail}
-          </p>
-        ))}
-        {otherSeasonId && <Pill tone="secondary">{names[otherSeasonId] ?? 'A discarded draft'}</Pill>}
-      </div>
-    </li>
-  );
 }
 
 function History({ subjectId, subjectName }: Subject) {
@@ -68,7 +28,9 @@ function History({ subjectId, subjectName }: Subject) {
   return (
     <Loaded answer={history}>
       {({ pages }) => {
-        const rows = pages.flatMap(({ entries, names }) => entries.map((entry) => ({ entry, names })));
+        const rows = pages.flatMap(({ entries, names }) =>
+          entries.map((entry) => ({ entry, names, subjectName })),
+        );
         const days = groupBy(rows, ({ entry }) => dayLabel(entry.at, timeZone, 'EEE d MMM yyyy'));
         return (
           <>
@@ -79,11 +41,7 @@ function History({ subjectId, subjectName }: Subject) {
             )}
             {Object.entries(days).map(([day, ofDay]) => (
               <Section key={day} title={day}>
-                <ul className="rows">
-                  {ofDay.map((row) => (
-                    <Entry key={row.entry.id} subjectName={subjectName} {...row} />
-                  ))}
-                </ul>
+                <Entries rows={ofDay} />
               </Section>
             ))}
             {history.isFetchNextPageError && <Notice>{history.error.message}</Notice>}

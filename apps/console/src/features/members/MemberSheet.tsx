@@ -85,9 +85,12 @@ export function MemberSheet({ member, onClose }: { member?: Member; onClose: () 
               errorText="Everyone but an admin needs a club."
             />
           )}
+          {/* Someone who left this season is still on its leaderboards. */}
+          {(typed.clubId !== NO_CLUB || (stored?.formerClubId && stored.season === season.name)) && (
+            <ChoiceField name="gender" label="Gender" options={GENDER_NAMES} />
+          )}
           {typed.clubId !== NO_CLUB && (
             <>
-              <ChoiceField name="gender" label="Gender" options={GENDER_NAMES} />
               <ChoiceField name="position" label="Position" options={Position.enum} />
               <ChoiceField name="role" label="Club role" options={pick(ROLE_NAMES, ClubRole.options)} />
             </>

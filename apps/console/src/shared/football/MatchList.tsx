@@ -30,10 +30,17 @@ function MatchRow({ match }: { match: Match }) {
       <Link href={`/matches/${match.id}`} className={clsx('row pl-3', isInPlay(match) && 'bg-lime/13')}>
         <span className="grid min-w-12 shrink-0 justify-items-center text-sm font-bold tabular-nums">
           {isOver(match) && 'FT'}
-          {isInPlay(match) && <Clock match={match} />}
-          {match.calledOff && <ResultPill match={match} />}
-          {!isInPlay(match) && !match.calledOff && (
-            <span className={clsx(isOver(match) && 'text-xs font-normal text-secondary')}>{time}</span>
+          {isInPlay(match) ? (
+            <Clock match={match} />
+          ) : (
+            <span
+              className={clsx(
+                isOver(match) && 'text-xs font-normal text-secondary',
+                match.calledOff && 'font-normal text-quiet line-through',
+              )}
+            >
+              {time}
+            </span>
           )}
         </span>
         <span className="grid flex-1 grid-cols-1 gap-0.5">
@@ -45,6 +52,7 @@ function MatchRow({ match }: { match: Match }) {
             </span>
           )}
         </span>
+        {match.calledOff && <ResultPill match={match} />}
         <Chevron />
       </Link>
     </li>

@@ -1,9 +1,10 @@
 import { Refused } from '@floodlit/client/http';
 import type { Seen } from '@floodlit/league/api';
 import { isEqual, isPlainObject, mapValues } from 'es-toolkit';
-import { FormikConsumer, type FormikHelpers, type FormikValues } from 'formik';
+import { FormikConsumer, type FormikValues } from 'formik';
 import { useState, type ReactNode } from 'react';
 import { describeChanges } from '../wording';
+import type { Submitted } from './Form';
 import { FormSheet, type FormSheetProps } from './FormSheet';
 import { useLookup } from './useLookup';
 
@@ -23,7 +24,8 @@ interface Props<Stored, Values, Body> extends Omit<FormSheetProps<Values, Body>,
 }
 
 /** A lineup says what its author saw by its version, and so has codes of its own. */
-const STALE_CODES = ['changed_meanwhile', 'stale_lineup', 'has_lineup'];
+const VERSION_CODES = ['stale_lineup', 'has_lineup'];
+const STALE_CODES = ['changed_meanwhile', ...VERSION_CODES];
 
 /** What was typed, but with the newer value of each field that changed meanwhile. */
 function withNewer<Values extends FormikValues>(typed: Values, older: Values, newer: Values): Values {
@@ -49,7 +51,7 @@ export function EditSheet<Stored extends object | undefined, Values extends Form
   const watchedIn = (stored: NonNullable<Stored>) =>
     Object.fromEntries(watched.map((field) => [field, Reflect.get(stored, field)]));
 
-  async function submit(body: Body, { setValues }: FormikHelpers<Values>) {
+  async function submit(body: Body, { values, setValues }: Submitted<Values>) {
     const seen = record ? watchedIn(record) : undefined;
     try {
       await onSubmit({ ...body, seen });
@@ -57,6 +59,8 @@ export function EditSheet<Stored extends object | undefined, Values extends Form
       if (!seen || !(error instanceof Refused) || !STALE_CODES.includes(error.code)) throw error;
       const newer = await reload();
       if (!newer) throw error;
+      // A version also refuses the retry of a save whose answer was lost.
+      if (VERSION_CODES.includes(error.code) && isEqual(values, toValues(newer))) return;
       setRecord(newer);
       await setValues((typed) => withNewer(typed, toValues(record), toValues(newer)), false);
       const changes = describeChanges(seen, watchedIn(newer), lookup).join(' ');

@@ -11,6 +11,8 @@ import type { ComponentProps, ReactNode } from 'react';
 import type { z } from 'zod';
 import { Button, Notice } from '../ui';
 
+export type Submitted<Values> = Pick<FormikHelpers<Values>, 'setValues'> & { values: Values };
+
 export interface FormProps<Values, Body> {
   /** The route's own body schema, so that the form and the server refuse the same input. */
   schema: z.ZodType<Body>;
@@ -18,7 +20,7 @@ export interface FormProps<Values, Body> {
   /** Turns what was typed into what the schema takes, under the same names. */
   read?: (values: Values) => unknown;
   /** If it rejects, the form shows why and keeps what was typed. */
-  onSubmit: (body: Body, form: FormikHelpers<Values>) => unknown;
+  onSubmit: (body: Body, form: Submitted<Values>) => unknown;
 }
 
 /** Holds a form's state for the fields inside it. */
@@ -42,12 +44,12 @@ export function FormState<Values extends FormikValues, Body>({
     <Formik
       initialValues={initial}
       validate={firstErrors}
-      onSubmit={async (values, form) => {
-        form.setStatus(undefined);
+      onSubmit={async (values, { setStatus, setValues }) => {
+        setStatus(undefined);
         try {
-          await onSubmit(schema.parse(read(values)), form);
+          await onSubmit(schema.parse(read(values)), { values, setValues });
         } catch (error) {
-          form.setStatus(error);
+          setStatus(error);
         }
       }}
     >

@@ -1,7 +1,7 @@
-import { Form, useFormikContext, type FormikHelpers, type FormikValues } from 'formik';
+import { Form, useFormikContext, type FormikValues } from 'formik';
 import { useId, useState } from 'react';
 import { Sheet, toast, type SheetProps } from '../ui';
-import { FormState, Submit, type FormProps } from './Form';
+import { FormState, Submit, type FormProps, type Submitted } from './Form';
 
 interface FrameProps extends SheetProps {
   /** The main button. */
@@ -43,7 +43,7 @@ export function FormSheet<Values extends FormikValues, Body>({
 }: FormSheetProps<Values, Body>) {
   // The record may change under an open form, which is no change of the admin's.
   const [opened] = useState(initial);
-  async function submit(body: Body, form: FormikHelpers<Values>) {
+  async function submit(body: Body, form: Submitted<Values>) {
     await onSubmit(body, form);
     frame.onClose();
     toast(done);

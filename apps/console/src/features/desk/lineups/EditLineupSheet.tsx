@@ -11,6 +11,7 @@ import {
   quotaLabel,
   type Availability,
 } from '@floodlit/league/team';
+import { clsx } from 'clsx';
 import { useFormikContext } from 'formik';
 import { PlayerLabel } from '@/shared/football';
 import { EditSheet, Select } from '@/shared/forms';
@@ -25,7 +26,7 @@ function PlayerRow({ player, isPlayed }: { player: SquadPlayer; isPlayed: boolea
   return (
     <div role="group" aria-label={name} className="flex flex-wrap items-center justify-end gap-1.5 py-2">
       <span className="flex min-w-28 flex-1">
-        <PlayerLabel player={player}>
+        <PlayerLabel player={{ name, position: values.positions[id] ?? null }}>
           {player.gender === 'F' && ' · Woman'}
           {player.hasLeft && ' · Has left'}
         </PlayerLabel>
@@ -37,7 +38,13 @@ function PlayerRow({ player, isPlayed }: { player: SquadPlayer; isPlayed: boolea
           </div>
         )}
         {Object.entries({ starter: 'Start', bench: 'Bench' }).map(([option, label]) => (
-          <label key={option} className="option min-w-14">
+          <label
+            key={option}
+            className={clsx(
+              'option min-w-14',
+              option === 'bench' && place === option && '!border-cyan !bg-cyan/13 !text-cyan',
+            )}
+          >
             <input
               type="checkbox"
               checked={place === option}

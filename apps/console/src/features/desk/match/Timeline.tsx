@@ -20,7 +20,10 @@ export function Timeline({ match }: { match: Snapshot }) {
 
   return (
     <>
-      <Section title="Goals and cards" detail={match.events.length > 0 && 'Tap one to correct it'}>
+      <Section
+        title="Goals and cards"
+        detail={!isClosed && match.events.length > 0 && 'Tap one to correct it'}
+      >
         <ul className="rows">
           {match.events.length === 0 && <li className="row text-sm text-secondary">None recorded.</li>}
           {eventRowsOf(match)
