@@ -1,9 +1,8 @@
-import { FORM_LENGTH, Outcome } from '@floodlit/league/table';
+import { FORM_LENGTH, type Outcome } from '@floodlit/league/table';
 import { View } from 'react-native';
-import { Text } from '../ui';
-import { OUTCOMES, spokenForm } from './outcomes';
+import { spokenForm } from './outcomes';
 
-const DOTS = { W: 'bg-green', D: 'bg-quiet', L: 'border-2 border-red', unplayed: 'bg-muted/60' };
+export const DOTS = { W: 'bg-green', D: 'bg-quiet', L: 'border-2 border-red', unplayed: 'bg-muted/60' };
 
 /** A club's last five results, oldest first. A lost match is hollow, and a match still to come is faint. */
 export function FormDots({ form, size = 9 }: { form: readonly Outcome[]; size?: number }) {
@@ -16,25 +15,6 @@ export function FormDots({ form, size = 9 }: { form: readonly Outcome[]; size?: 
           style={{ width: size, height: size }}
         />
       ))}
-    </View>
-  );
-}
-
-/** Says what the dots mean. */
-export function FormKey() {
-  return (
-    <View aria-hidden className="flex-row flex-wrap justify-center gap-x-3">
-      {Outcome.options.map((outcome) => (
-        <View key={outcome} className="flex-row items-center gap-1">
-          <View className={`h-2.5 w-2.5 rounded-full ${DOTS[outcome]}`} />
-          <Text variant="caption" tone="secondary">
-            {OUTCOMES[outcome].name}
-          </Text>
-        </View>
-      ))}
-      <Text variant="caption" tone="secondary">
-        Latest on the right
-      </Text>
     </View>
   );
 }

@@ -6,7 +6,7 @@ export { FaceOff } from './FaceOff';
 export { FaceOffSkeleton } from './FaceOffSkeleton';
 export { FixtureList } from './FixtureList';
 export { FixtureRow } from './FixtureRow';
-export { FormDots, FormKey } from './FormDots';
+export { FormDots } from './FormDots';
 export { IncidentIcon } from './IncidentIcon';
 export { KickoffTime } from './KickoffTime';
 export { KitGradient } from './KitGradient';
