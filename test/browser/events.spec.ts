@@ -1,5 +1,5 @@
 import { eventRoutes } from '@floodlit/league/events';
-import { receipts } from '@floodlit/server/records/members/receiptTables';
+import { receipts } from '@floodlit/server/records/members/loginTables';
 import { appIsSaved, banner, button, expect, setVisibility, test } from './support';
 import { eventCard, rsvp } from './support/membership';
 

@@ -5,8 +5,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { ClubLine } from '@/shared/football/ClubLine';
-import { useSeasons } from '@/shared/seasons';
-import { Card, Notice, SectionHeading, Skeleton, Text, Touchable } from '@/shared/ui';
+import { Card, Notice, SectionHeading, Text, Touchable } from '@/shared/ui';
 import { ColumnHeadings } from '@/shared/ui/ColumnHeadings';
 import { useRead } from '@/state';
 
@@ -43,17 +42,14 @@ const Figures = ({ totals, isSum }: { totals: Totals; isSum?: boolean }) =>
     </Text>
   ));
 
-/** A player's totals in each season and in all, once the league has two. A row shows that season. */
+/** A player's totals in each season and in all, once they have had two. A row shows that season. */
 export function Career({ player }: { player: PlayerRecord }) {
   const navigation = useNavigation();
-  const { data, error } = useCareer(player);
-  const seasons = useSeasons() ?? [];
-  if (seasons.length < 2) return null;
-  if (!data) return !error && <Skeleton className="h-56 rounded-2xl" />;
-  const count = data.seasons.length;
+  const { data } = useCareer(player);
+  if (!data || data.seasons.length < 2) return null;
   return (
     <>
-      <SectionHeading title="Career" aside={`${count} ${nounFor(count, 'season')}`} />
+      <SectionHeading title="Career" aside={`${data.seasons.length} seasons`} />
       <Card className="mb-1">
         <ColumnHeadings columns={HEADINGS} />
         {data.seasons.map(({ season: { id, name, state }, clubs, totals }) => (
@@ -97,6 +93,6 @@ export function DepartureNote({ player }: { player: PlayerRecord }) {
   const message =
     last?.state === 'closed'
       ? `No longer in the league. Their last season was ${last.name}.`
-      : player.hasLeft && `Left the league during ${player.season}. Their record stays.`;
+      : player.hasLeft && `Left the league during ${player.season}.`;
   return message ? <Notice tone="secondary" icon="exit-outline" message={message} /> : null;
 }

@@ -163,7 +163,7 @@ export function Standings({ rows, adjustments }: { rows: TableRow[]; adjustments
       <TableNotes rows={rows} adjustments={adjustments} />
       <FormKey />
       <Text variant="caption" tone="quiet" className="-mt-1 text-center">
-        Only signed results count. Ties go to goal difference, then goals scored.
+        Only signed results count.{'\n'}Ties go to goal difference, then goals scored.
       </Text>
     </>
   );
