@@ -60,14 +60,10 @@ const askingAt =
 /** Each test gets the database as 0.1.0 left it, with this process's clock stopped at that moment. */
 export const test = base
   .extend('database', async ({}, { onCleanup }) => {
-    let database;
-    onCleanup(async () => {
-      await database?.close();
-      vi.useRealTimers();
-    });
     // Before PGlite starts, whose timers overflow if the clock goes back.
     vi.setSystemTime(now);
-    database = await (inject('engine') === 'pglite' ? onPglite() : onPostgres());
+    const database = await (inject('engine') === 'pglite' ? onPglite() : onPostgres());
+    onCleanup(() => database.close().finally(() => vi.useRealTimers()));
     await database.run(`${recorded('dump.sql')} reset all`);
     return database;
   })
