@@ -72,6 +72,8 @@ test('a transfer leaves a gap in an unplayed lineup, and the player gets one res
   const { lineup, availability } = await captain.dugout();
   expect(lineup).toMatchObject({ starters: idsOf(side.seven.toSpliced(2, 1)), gaps: [2] });
   expect(availability).toHaveLength(8);
+  await office.edit(side.gus, { clubId: null });
+  expect((await captain.dugout()).lineup.gaps, 'also in the last slot').toEqual([2, 6]);
   expect((await captain.call(teamRoutes.duties)).fixtures).toMatchObject([{ lineup: 'outdated' }]);
 
   await office.play(league.matchA);

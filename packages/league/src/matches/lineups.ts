@@ -8,7 +8,7 @@ export const Lineup = z.object({
   matchId: Id,
   clubId: Id,
   starters: z.array(Id),
-  /** The pitch's slots, counted from 0, whose starter has left the club since. `starters` skips them. */
+  /** The pitch's empty slots, counted from 0, as when a starter has left the club. `starters` skips them. */
   gaps: z.array(z.int()).default([]),
   bench: z.array(Id),
   submittedAt: Instant,

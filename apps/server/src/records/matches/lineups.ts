@@ -11,7 +11,7 @@ import { audit } from '../history/audit';
 import type { LeagueWriting } from '../writing';
 import { aboutMatch } from './auditing';
 import { forgetUnnamed } from './players';
-import type { StoredMatch } from './reading';
+import { readPitchRules, type StoredMatch } from './reading';
 import { lineups, matchPlayers, substitutions } from './tables';
 
 const { id, lineupId, offId, onId, minute } = substitutions;
@@ -21,7 +21,9 @@ const readNamed = (db: Database, match: Match) =>
 
 export async function readLineups(db: Database, match: Match): Promise<Lineup[]> {
   const rows = await db.select().from(lineups).where(eq(lineups.matchId, match.id)).orderBy(lineups.clubId);
-  const named = rows.length > 0 ? await readNamed(db, match) : [];
+  if (rows.length === 0) return [];
+  const named = await readNamed(db, match);
+  const { startersCount } = await readPitchRules(db, match.id);
   return rows.map((row) => {
     const placed = (wanted: string) =>
       named.filter(({ clubId, place }) => clubId === row.clubId && place === wanted);
@@ -29,7 +31,7 @@ export async function readLineups(db: Database, match: Match): Promise<Lineup[]>
     return {
       ...row,
       starters: placed('starter').map(({ memberId }) => memberId),
-      gaps: difference(range(slots.at(-1) ?? 0), slots),
+      gaps: difference(range(Math.max(startersCount, ...slots)), slots),
       bench: placed('bench').map(({ memberId }) => memberId),
       locked: match.status !== 'scheduled',
     };
