@@ -1,5 +1,5 @@
 import { officeRoutes, Returning } from '@floodlit/league/office';
-import { difference, partition } from 'es-toolkit';
+import { difference, partition, union } from 'es-toolkit';
 import { useField } from 'formik';
 import { PlayerLabel } from '@/shared/football';
 import { CheckField, FormSheet } from '@/shared/forms';
@@ -15,11 +15,11 @@ function MemberPicker({ members }: Pick<Candidate, 'members'>) {
   const [former, squad] = partition(members, ({ hadLeft }) => hadLeft);
   return (
     <>
-      <div className="sticky top-0 z-10 -mb-3 flex items-center gap-2 bg-card">
+      <div className="sticky top-0 z-10 -mb-3 flex items-center gap-3 bg-card">
         <span role="status" className="flex-1">
           <Pill tone="lime">{ticked.length} ticked</Pill>
         </span>
-        <Button kind="link" onClick={() => setValue(idsOf(squad))}>
+        <Button kind="link" onClick={() => setValue(union(ticked, idsOf(squad)))}>
           Whole squad
         </Button>
         <Button kind="link" onClick={() => setValue([])}>

@@ -46,13 +46,12 @@ function MatchRow({ match }: { match: Match }) {
         <span className="grid flex-1 grid-cols-1 gap-0.5">
           <ClubLine club={home} goals={score?.homeGoals} />
           <ClubLine club={away} goals={score?.awayGoals} />
-          {(isProvisional(match) || matchStateOf(match, [home, away]) === 'void') && (
+          {(isProvisional(match) || match.calledOff || matchStateOf(match, [home, away]) === 'void') && (
             <span>
               <ResultPill match={match} />
             </span>
           )}
         </span>
-        {match.calledOff && <ResultPill match={match} />}
         <Chevron />
       </Link>
     </li>
