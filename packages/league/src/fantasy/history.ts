@@ -39,12 +39,14 @@ export type PriceOf = (playerId: string) => number | undefined;
 export const ownedSquad = ({ squads }: TeamHistory, beforeWeek = Infinity) =>
   squads.findLast(({ week, chip }) => week < beforeWeek && chip !== 'free_hit');
 
-/** The squad that plays in a week, unless the team joined later. */
+/** The stored squad that plays in a week, unless the team joined later. Its chip counts only in its own week. */
+export const storedSquadIn = ({ squads }: TeamHistory, week: number) =>
+  squads.findLast((squad) => squad.week === week || (squad.week < week && squad.chip !== 'free_hit'));
+
+/** The same, as that week's own. */
 export function squadIn(history: TeamHistory, week: number): Squad | undefined {
-  const changed = history.squads.find((squad) => squad.week === week);
-  if (changed) return changed;
-  const owned = ownedSquad(history, week);
-  return owned && { ...owned, week, chip: null };
+  const squad = storedSquadIn(history, week);
+  return squad && squad.week < week ? { ...squad, week, chip: null } : squad;
 }
 
 /** The week that a team's changes count in, which is never before one that it has already changed. */

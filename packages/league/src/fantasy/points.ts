@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Position } from '../accounts';
-import type { Match } from '../matches';
+import { kickoffOf, type Match } from '../matches';
 import type { Scoring } from '../seasons';
 import type { PlayerStats } from '../stats';
 
@@ -57,6 +57,8 @@ interface MatchPoints {
 
 export interface ScoredMatch {
   match: Match;
+  /** Actual, or else scheduled, in milliseconds. */
+  kickoff: number;
   /** By id, everyone whom the match names. */
   players: Map<string, MatchPoints>;
   /** The clubs that kicked off with a lineup. */
@@ -64,7 +66,8 @@ export interface ScoredMatch {
 }
 
 export function scoreMatch(match: Match, statsByPlayer: Map<string, MatchStats>, scoring: Scoring) {
-  const scored: ScoredMatch = { match, players: new Map(), lineupClubIds: new Set() };
+  const kickoff = Date.parse(kickoffOf(match));
+  const scored: ScoredMatch = { match, kickoff, players: new Map(), lineupClubIds: new Set() };
   for (const [id, stats] of statsByPlayer) {
     const { clubId, appeared, started } = stats;
     const lines = pointsLines(stats, scoring);

@@ -1,5 +1,26 @@
 import { expect, it } from 'vitest';
-import { pricedPoints, startingTenthsOf, valuationOf } from './prices';
+import { startingTenthsOf, valuationsOf } from './prices';
+
+const day = (number) => `2026-09-0${number}T18:00:00.000Z`;
+const registered = (clubId, from, to?, position = 'MID') => ({
+  ...{ clubId, position, startingTenths: null },
+  ...{ startedAt: day(from), endedAt: to ? day(to) : null },
+});
+const played = (date, homeId, points?) => ({
+  match: { status: 'signed' },
+  kickoff: Date.parse(day(date)),
+  players: new Map(points ? [['ana', { clubId: homeId, points }]] : []),
+  lineupClubIds: new Set([homeId]),
+});
+
+const valued = (registrations, matches, startingTenths = 80) =>
+  valuationsOf([{ id: 'ana', registrations, startingTenths }], matches).get('ana');
+const valuationOf = (startingTenths, scores) =>
+  valued(
+    [registered('old', 1)],
+    scores.map((points) => played(2, 'old', points)),
+    startingTenths,
+  );
 
 it('moves a price a tenth for six points or more, and for one or fewer', () => {
   expect([6, 5, 2, 1, -3].map((points) => valuationOf(80, [points]).tenths)).toEqual([81, 80, 80, 79, 79]);
@@ -15,22 +36,11 @@ it('takes form over the last four matches, or as many as there are', () => {
   expect(forms).toEqual([0, 3.5, 2.3]);
 });
 
-const day = (number) => `2026-09-0${number}T18:00:00.000Z`;
-const registered = (clubId, from, to?, position = 'MID') => ({
-  ...{ clubId, position, startingTenths: null },
-  ...{ startedAt: day(from), endedAt: to ? day(to) : null },
-});
-const played = (date, homeId, points?) => ({
-  match: { homeId, awayId: 'other', status: 'signed', actualKickoff: day(date) },
-  players: new Map(points ? [['ana', { clubId: homeId, points }]] : []),
-  lineupClubIds: new Set([homeId]),
-});
-
 it("counts a club's matches without the player, but only while they were at it", () => {
-  const ana = { id: 'ana', registrations: [registered('old', 2, 5), registered('new', 5, 8)] };
+  const own = [registered('old', 2, 5), registered('new', 5, 8)];
   const before = [played(1, 'old'), played(2, 'old'), played(3, 'new'), played(4, 'old', 7)];
   const after = [played(5, 'new'), played(6, 'new', 2), played(7, 'old'), played(9, 'new')];
-  expect(pricedPoints(ana, [...before, ...after])).toEqual([0, 7, 0, 2]);
+  expect(valued(own, [...before, ...after])).toEqual({ tenths: 79, form: 2.3 });
 });
 
 it("counts no match that is unsigned, or in which the player's club had no lineup", () => {
@@ -39,7 +49,7 @@ it("counts no match that is unsigned, or in which the player's club had no lineu
     { ...scored, lineupClubIds: new Set(['other']) },
     { ...scored, match: { ...scored.match, status: 'fulltime' } },
   ];
-  expect(pricedPoints({ id: 'ana', registrations: [registered('old', 1)] }, matches)).toEqual([]);
+  expect(valued([registered('old', 1)], matches)).toEqual({ tenths: 80, form: 0 });
 });
 
 it("starts a player at the price of the position held at the season's first pick, or on joining", () => {

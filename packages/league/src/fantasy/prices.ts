@@ -41,27 +41,55 @@ export function clubIdIn({ match, players }: ScoredMatch, { id, registrations }:
   return undefined;
 }
 
-/** A player's points in each of these matches that moves price and form. */
-export function pricedPoints(player: RegisteredPlayer, matches: readonly ScoredMatch[]) {
-  const points: number[] = [];
-  for (const scored of matches) {
-    const clubId = scored.match.status === 'signed' && clubIdIn(scored, player);
-    if (clubId && scored.lineupClubIds.has(clubId)) points.push(scored.players.get(player.id)?.points ?? 0);
+interface Tally {
+  tenths: number;
+  played: number;
+  /** The last few matches' points, in no order. */
+  recent: number[];
+  lastNamedIn: ScoredMatch | null;
+}
+
+function addMatch(tally: Tally, points: number) {
+  if (points >= PRICE_RISES_FROM) tally.tenths = Math.min(tally.tenths + 1, MAX_PRICE_TENTHS);
+  if (points <= PRICE_FALLS_UP_TO) tally.tenths = Math.max(tally.tenths - 1, MIN_PRICE_TENTHS);
+  tally.recent[tally.played++ % FORM_MATCHES] = points;
+}
+
+function valuationOf({ tenths, recent }: Tally) {
+  const total = recent.reduce((sum, points) => sum + points, 0);
+  return { tenths, form: recent.length > 0 ? Math.round((10 * total) / recent.length) / 10 : 0 };
+}
+
+/** By player id, price and form after these matches, which are in the order of play. */
+export function valuationsOf(
+  players: Iterable<RegisteredPlayer & { startingTenths: number }>,
+  matches: readonly ScoredMatch[],
+) {
+  const tallies = new Map<string, Tally>();
+  const squads = new Map<string, { tally: Tally; from: number; to: number }[]>();
+  for (const { id, registrations, startingTenths } of players) {
+    const tally: Tally = { tenths: startingTenths, played: 0, recent: [], lastNamedIn: null };
+    tallies.set(id, tally);
+    for (const { clubId, startedAt, endedAt } of registrations) {
+      const squad = squads.get(clubId) ?? [];
+      squad.push({ tally, from: Date.parse(startedAt), to: endedAt ? Date.parse(endedAt) : Infinity });
+      squads.set(clubId, squad);
+    }
   }
-  return points;
-}
-
-function stepPrice(tenths: number, points: number) {
-  if (points >= PRICE_RISES_FROM) return Math.min(tenths + 1, MAX_PRICE_TENTHS);
-  return points <= PRICE_FALLS_UP_TO ? Math.max(tenths - 1, MIN_PRICE_TENTHS) : tenths;
-}
-
-/** Price and form after these points, earliest first. */
-export function valuationOf(startingTenths: number, points: readonly number[]) {
-  const latest = points.slice(-FORM_MATCHES);
-  const total = latest.reduce((sum, earned) => sum + earned, 0);
-  return {
-    tenths: points.reduce(stepPrice, startingTenths),
-    form: latest.length > 0 ? Math.round((10 * total) / latest.length) / 10 : 0,
-  };
+  // Match by match, which is many times faster than searching the matches for each player.
+  for (const scored of matches.filter(({ match }) => match.status === 'signed')) {
+    const { kickoff, lineupClubIds } = scored;
+    for (const [id, { clubId, points }] of scored.players) {
+      const tally = tallies.get(id);
+      if (!tally) continue;
+      tally.lastNamedIn = scored;
+      if (lineupClubIds.has(clubId)) addMatch(tally, points);
+    }
+    for (const clubId of lineupClubIds) {
+      for (const { tally, from, to } of squads.get(clubId) ?? []) {
+        if (tally.lastNamedIn !== scored && from <= kickoff && kickoff < to) addMatch(tally, 0);
+      }
+    }
+  }
+  return new Map([...tallies].map(([id, tally]) => [id, valuationOf(tally)]));
 }

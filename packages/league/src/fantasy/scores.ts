@@ -1,6 +1,6 @@
 import { isInPlay, isProvisional, involves } from '../matches';
 import type { FantasyChip } from './chips';
-import { squadIn, type Squad, type TeamHistory } from './history';
+import { storedSquadIn, type Squad, type TeamHistory } from './history';
 import type { ScoredMatch } from './points';
 import type { WeekScore } from './records';
 
@@ -54,13 +54,14 @@ export function weekScores(history: TeamHistory, weeks: readonly ScoredWeek[]) {
   const scores: WeekScore[] = [];
   for (const scored of weeks) {
     const { week, state } = scored;
-    const squad = squadIn(history, week);
+    const squad = storedSquadIn(history, week);
     if (!squad) continue;
+    const chip = squad.week === week ? squad.chip : null;
     const cost = costs.get(week) ?? 0;
     const captainPoints = scored.points.get(actingCaptainId(squad, scored)) ?? 0;
-    let points = captainPoints * (captainMultiplier(squad.chip) - 1) - cost;
+    let points = captainPoints * (captainMultiplier(chip) - 1) - cost;
     for (const id of squad.players) points += scored.points.get(id) ?? 0;
-    scores.push({ week, points, cost, chip: squad.chip, state });
+    scores.push({ week, points, cost, chip, state });
   }
   return scores;
 }

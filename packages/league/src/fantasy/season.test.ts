@@ -5,7 +5,7 @@ import { applyChange, pickTeam } from './changes';
 import { FantasyChip } from './chips';
 import { openWeekFor, squadIn } from './history';
 import { totalPoints } from './points';
-import { pricedPoints, valuationOf } from './prices';
+import { valuationsOf } from './prices';
 import { moveChanges, newWeekFor } from './rescheduling';
 import { scoreWeek, weekScores } from './scores';
 import { fantasyWeeksOf, lockedWeeks, scoringWeekAmong } from './weeks';
@@ -16,7 +16,8 @@ const START = Date.parse('2026-09-03T18:00:00Z');
 const PLAYERS = Array.from({ length: 24 }, (_, index) => ({
   id: `p${index}`,
   clubId: `c${index % 4}`,
-  tenths: 55 + 3 * index,
+  startingTenths: 55 + 3 * index,
+  registrations: [],
 }));
 const iso = (time) => new Date(time).toISOString();
 const sum = (values) => values.reduce((total, value) => total + value, 0);
@@ -66,10 +67,8 @@ function startSeason() {
   let now = START - WEEK;
   let weeks = fantasyWeeksOf(matches, []);
 
-  function priceOf(id) {
-    const player = PLAYERS.find((listed) => listed.id === id);
-    return valuationOf(player.tenths, pricedPoints({ id, registrations: [] }, played)).tenths;
-  }
+  let valuations = valuationsOf(PLAYERS, played);
+  const priceOf = (id) => valuations.get(id).tenths;
   const context = () => ({
     week: openWeekFor(undefined, weeks, now)?.week,
     squadSize: 11,
@@ -116,6 +115,7 @@ function startSeason() {
     change({ swaps, chip }) {
       const { week } = context();
       if (!week) return;
+      valuations = valuationsOf(PLAYERS, played);
       const squad = squadIn(history, week);
       const transfers = swaps.map(([place, buy]) => ({ outId: squad.players[place], inId: PLAYERS[buy].id }));
       const captainId = transfers[0]?.inId ?? squad.captainId;

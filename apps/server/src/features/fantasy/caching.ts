@@ -9,7 +9,7 @@ import type { SeasonRow } from '../../records/seasons/tables';
 import { readWeeks } from './deadlines';
 import { playersOf, pricesOf, type Game } from './players';
 import { programmeOf, readMatchVersions, readScoredMatches, type ProgrammeMatch } from './programme';
-import { standingsOf, type Standings } from './standings';
+import { earlierWeeksScorer, standingsOf, type Standings } from './standings';
 import { fantasyTeams } from './tables';
 import { readTeams, readTeamVersions, type Team } from './teams';
 import { versionedCopy } from './versioned';
@@ -28,6 +28,7 @@ export function cacheFantasy({ db, deriveBySeason }: Context) {
     scoring,
     updateMatches: versionedCopy<ProgrammeMatch>(),
     updateTeams: versionedCopy<Team>(),
+    scoreEarlierWeeks: earlierWeeksScorer(),
   }));
 
   const seasonPlayers = kept(['members', 'rules'], async (season) =>
@@ -63,7 +64,7 @@ export function cacheFantasy({ db, deriveBySeason }: Context) {
     const now = Date.now();
     // Nothing announces that a deadline has passed, so the key counts them.
     return keptStandings(season, String(lockedWeeks(programme.weeks, now).length), async () =>
-      standingsOf(...(await gameAndTeamsOf(season)), now),
+      standingsOf(...(await gameAndTeamsOf(season)), now, (await copies(season)).scoreEarlierWeeks),
     );
   }
 

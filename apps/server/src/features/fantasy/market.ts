@@ -8,7 +8,7 @@ import {
 } from '@floodlit/league/fantasy';
 import { kickoffOf, opponentOf } from '@floodlit/league/matches';
 import { RATED_WEEKS, resultFor } from '@floodlit/league/table';
-import { countBy, partition } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { notFound } from '../../platform/http/refusal';
@@ -17,14 +17,14 @@ import type { Game, SeasonPlayer } from './players';
 import type { Team } from './teams';
 
 function listingsAmong(teams: Team[], { prices }: Game) {
-  const owners = countBy(
-    teams.flatMap((team) => ownedSquad(team)?.players ?? []),
-    (id) => id,
-  );
+  const owners = new Map<string, number>();
+  for (const team of teams) {
+    for (const id of ownedSquad(team)?.players ?? []) owners.set(id, (owners.get(id) ?? 0) + 1);
+  }
   return (player: SeasonPlayer): FantasyPlayer => {
     const { id, name, clubId, position, hasLeft } = player;
-    const { tenths, form } = prices.valuationFor(player);
-    const selectedPct = Math.round((1000 * (owners[id] ?? 0)) / Math.max(teams.length, 1)) / 10;
+    const { tenths = 0, form = 0 } = prices.valuations().get(id) ?? {};
+    const selectedPct = Math.round((1000 * (owners.get(id) ?? 0)) / Math.max(teams.length, 1)) / 10;
     return { memberId: id, name, clubId, position, hasLeft, price: fromTenths(tenths), form, selectedPct };
   };
 }

@@ -1,6 +1,5 @@
-import { pricedPoints, startingTenthsOf, valuationOf } from '@floodlit/league/fantasy';
-import { involves } from '@floodlit/league/matches';
-import { groupBy, memoize, once } from 'es-toolkit';
+import { startingTenthsOf, valuationsOf } from '@floodlit/league/fantasy';
+import { groupBy, once } from 'es-toolkit';
 import { latestOf, type Registration } from '../../records/members/players';
 import type { SeasonRow } from '../../records/seasons/tables';
 import type { Programme, ProgrammeMatch } from './programme';
@@ -18,31 +17,12 @@ export function playersOf({ firstPickAt }: SeasonRow, all: Registration[]) {
 type Players = ReturnType<typeof playersOf>;
 export type SeasonPlayer = NonNullable<ReturnType<Players['get']>>;
 
-/** Prices and form after these matches. Each is worked out when first asked for, as most reads need few. */
+/** Prices and form after these matches, worked out when first asked for: the standings need none. */
 export function pricesOf(players: Players, matches: ProgrammeMatch[]) {
-  const matchesOf = memoize((clubId: string) => matches.filter(({ match }) => involves(match, clubId)));
-  // A corrected lineup can name someone for a club that they were never registered at.
-  const namedElsewhere = once(() => {
-    const ids = new Set<string>();
-    for (const scored of matches) {
-      for (const [id, { clubId }] of scored.players) if (clubId !== players.get(id)?.clubId) ids.add(id);
-    }
-    return ids;
-  });
-  const valuationFor = memoize((player: SeasonPlayer) => {
-    const hasMoved =
-      player.registrations.some(({ clubId }) => clubId !== player.clubId) || namedElsewhere().has(player.id);
-    return valuationOf(
-      player.startingTenths,
-      pricedPoints(player, hasMoved ? matches : matchesOf(player.clubId)),
-    );
-  });
+  const valuations = once(() => valuationsOf(players.values(), matches));
   return {
-    valuationFor,
-    priceOf: (id: string) => {
-      const player = players.get(id);
-      return player && valuationFor(player).tenths;
-    },
+    valuations,
+    priceOf: (id: string) => valuations().get(id)?.tenths,
     isForSale: (id: string) => players.has(id) && !players.get(id)?.hasLeft,
   };
 }

@@ -1,5 +1,4 @@
 import { scoreMatch, scoringWeekAmong, type FantasyWeek } from '@floodlit/league/fantasy';
-import { kickoffOf } from '@floodlit/league/matches';
 import type { Scoring } from '@floodlit/league/seasons';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { groupBy, omit } from 'es-toolkit';
@@ -24,8 +23,7 @@ export async function readScoredMatches(db: Database, scoring: Scoring, filter: 
   const movedIds = new Set(moved.map(({ id }) => id));
   return (await readPlayerStats(db, filter)).map(({ match: snapshot, statsByPlayer }) => {
     const match = { ...omit(snapshot, ['events']), movedByAdmin: movedIds.has(snapshot.id) };
-    const kickoff = Date.parse(kickoffOf(match));
-    return { ...scoreMatch(match, statsByPlayer, scoring), id: match.id, match, kickoff };
+    return { ...scoreMatch(match, statsByPlayer, scoring), id: match.id, match };
   });
 }
 

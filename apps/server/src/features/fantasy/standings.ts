@@ -8,30 +8,62 @@ import {
   STANDINGS_PAGE,
   totalPoints,
   weekScores,
-  type ScoredWeek,
+  type FantasyWeek,
   type ScoredPlayer,
+  type ScoredWeek,
 } from '@floodlit/league/fantasy';
+import { zip } from 'es-toolkit';
 import { notFound } from '../../platform/http/refusal';
 import { playerMatches } from './market';
 import type { Game } from './players';
 import type { Team } from './teams';
 
-function scoreLockedWeeks({ programme, players }: Game, now: number) {
+function scoreWeeks({ programme, players }: Game, weeks: FantasyWeek[], isLatest: boolean) {
   function clubIdOf(id: string) {
     const player = players.get(id);
     return player && !player.hasLeft ? player.clubId : null;
   }
-  return lockedWeeks(programme.weeks, now).map(({ week }, index, { length }) =>
-    scoreWeek({ week, matches: programme.matchesIn(week), isLatest: index === length - 1 }, clubIdOf),
-  );
+  return weeks.map(({ week }) => scoreWeek({ week, matches: programme.matchesIn(week), isLatest }, clubIdOf));
 }
 
-export function standingsOf(game: Game, teams: Team[], now: number) {
-  const locked = scoreLockedWeeks(game, now);
+/** Scores the weeks before the latest, and again only if their matches change: a goal needn't add up the season. */
+export function earlierWeeksScorer() {
+  let kept = {
+    sources: [] as unknown[],
+    scored: [] as ScoredWeek[],
+    totals: new WeakMap<Team, number | null>(),
+  };
+
+  return (game: Game, weeks: FantasyWeek[]) => {
+    const sources = weeks.flatMap(({ week }) => [week, ...game.programme.matchesIn(week)]);
+    if (zip(sources, kept.sources).some(([source, old]) => source !== old)) {
+      kept = { sources, scored: scoreWeeks(game, weeks, false), totals: new WeakMap() };
+    }
+    const { scored, totals } = kept;
+    /** Null for a team that played in none of them. */
+    const totalOf = (team: Team) => {
+      if (!totals.has(team)) {
+        const scores = weekScores(team, scored);
+        totals.set(team, scores.length > 0 ? totalPoints(scores) : null);
+      }
+      return totals.get(team) ?? null;
+    };
+    return { scored, totalOf };
+  };
+}
+
+export function standingsOf(
+  game: Game,
+  teams: Team[],
+  now: number,
+  scoreEarlierWeeks: ReturnType<typeof earlierWeeksScorer>,
+) {
+  const weeks = lockedWeeks(game.programme.weeks, now);
+  const earlier = scoreEarlierWeeks(game, weeks.slice(0, -1));
+  const latest = scoreWeeks(game, weeks.slice(-1), true);
   const scored = teams.map((team) => {
-    const weeks = weekScores(team, locked);
-    const [total, weekPoints] = [totalPoints(weeks), weeks.at(-1)?.points ?? 0];
-    return { team, total, weekPoints, before: weeks.length > 1 ? total - weekPoints : null };
+    const [before, weekPoints] = [earlier.totalOf(team), totalPoints(weekScores(team, latest))];
+    return { team, before, weekPoints, total: (before ?? 0) + weekPoints };
   });
   const ranks = ranksOf(scored.map(({ total }) => total));
   const lastRanks = ranksOf(scored.flatMap(({ before }) => before ?? []));
@@ -49,7 +81,7 @@ export function standingsOf(game: Game, teams: Team[], now: number) {
         total,
       },
     }));
-  return { game, locked, ranked };
+  return { game, locked: [...earlier.scored, ...latest], ranked };
 }
 
 export type Standings = ReturnType<typeof standingsOf>;

@@ -47,6 +47,7 @@ export async function readTeams(db: Database, filter: SQL | undefined): Promise<
   // A few hundred ids recur in thousands of squads: one string for each saves memory, and time in scoring.
   const shared = memoize((playerId: string) => playerId);
   for (const squad of squads) squad.players = squad.players.map((playerId) => shared(playerId));
+  for (const made of transfers) [made.outId, made.inId] = [shared(made.outId), shared(made.inId)];
   const squadsOf = groupBy(squads, ({ teamId }) => teamId);
   const transfersOf = groupBy(transfers, ({ teamId }) => teamId);
   return teams.map((team) => ({
