@@ -13,7 +13,8 @@ import { ENVIRONMENT } from '../support/environment';
 
 const recorded = (file: string) => readFileSync(new URL(`0.1.0/${file}`, import.meta.url), 'utf8').trim();
 
-export const { now, env, sessions, ids } = JSON.parse(recorded('league.json'));
+const { now, env, sessions, ids } = JSON.parse(recorded('league.json'));
+export { sessions };
 
 /** What 0.1.0 answered: `{ path, as, answer }`, with `<Name>` in place of each known id. */
 export const answersIn = (file: string) =>
