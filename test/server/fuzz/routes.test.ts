@@ -31,7 +31,10 @@ const test = base.extend('fuzzer', async ({ server, league, admin, member, live,
     fulltimeAt: ago({ hours: 1 }),
   });
   const coming = await league.addMatch({ week: 3, arena: 'B' });
-  const spare = await league.addMatch({ week: 9 });
+  const later = { ...coming, week: 9, scheduledKickoff: ago({ weeks: -9 }) };
+  const addFixtureTo = ({ id: season }) =>
+    admin.call(deskRoutes.add, { params: { id: randomUUID() }, query: { season }, body: later });
+  const spare = await addFixtureTo(league.season);
   const closed = await league.addClosedSeason();
   const old = await league.addMatch({
     seasonId: closed.id,
@@ -41,11 +44,7 @@ const test = base.extend('fuzzer', async ({ server, league, admin, member, live,
   for (const match of [live, ended, old]) await league.addLineup(match, league.home);
   await league.addGoals(old, 1);
   const draft = await admin.call(officeRoutes.startSeason, { body: { season: DRAFT_SEASON, draft: true } });
-  const drafted = await admin.call(deskRoutes.add, {
-    params: { id: randomUUID() },
-    query: { season: draft.id },
-    body: spare,
-  });
+  const drafted = await addFixtureTo(draft);
   const closedTable = () => admin.call(tableRoutes.table, { query: { season: closed.id } });
   const finalTable = await closedTable();
   await db.insert(events).values({
