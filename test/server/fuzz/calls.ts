@@ -1,5 +1,6 @@
 import type { Route } from '@floodlit/league/api';
 import { importTemplate, type ImportKind } from '@floodlit/league/imports';
+import { DEFAULT_SCORING } from '@floodlit/league/seasons';
 import fc from 'fast-check';
 import { idsOf } from '../../support/touchline';
 import { PASSWORD, SEASON, type seedSmallLeague } from '../support/league';
@@ -51,11 +52,13 @@ function knownAt(
   const { closed, current, draft } = seasonIds;
   const byName: [RegExp, unknown[]][] = [
     [/^seen /, SEEN],
-    [/^season .admin.seasons/, ['2025/26', SEASON, DRAFT_SEASON, '2028/29']],
-    [/^season /, [current, current, current, draft, draft, closed]],
+    [/^\?season /, [current, current, current, draft, draft, closed]],
+    [/^season /, ['2025/26', SEASON, DRAFT_SEASON, '2028/29']],
     [/^id .*seasons/, [draft, draft, current, closed]],
-    [/^id .admin.matches.:id$/, matchesFavouring(method === 'PUT' ? MADE_IDS[1] : matchIds.spare)],
-    [/^id .*call-off/, matchesFavouring(matchIds.spare)],
+    [
+      /^id .admin.matches.:id$/,
+      matchesFavouring({ PUT: MADE_IDS[1], DELETE: matchIds.spare }[method] ?? matchIds.coming),
+    ],
     [/^id .*matches.*(events|whistles|substitutions|check-ins)/, matchesFavouring(matchIds.live)],
     [/^id .*matches.*(signoff|award|lineups)/, matchesFavouring(matchIds.ended)],
     [/^id .*matches/, matchesFavouring(matchIds.coming)],
@@ -64,14 +67,14 @@ function knownAt(
     [/^version/, [1, 1, 2]],
     [/^(home|away)Goals/, [0, 0, 1]],
     [/^id .*clubs|^(home|away)Id|^clubIds item/, idsOf(league.clubs)],
-    [/^clubId /, clubIds],
+    [/^\??clubId /, clubIds],
     // Not the callers' own accounts, or they would soon be locked out.
     [/^id .*members/, [home[4], away[1], league.pending.id, ...MADE_IDS]],
     [/^id .*(events|adjustments)|^(event|sub|write)Id/, MADE_IDS],
     [/^(off|out|captain|viceCaptain)Id/, home.slice(1, 7)],
     [/^onId/, home.slice(7)],
     [/^inId/, away.slice(2)],
-    [/^(id|\w+Id|memberIds item) /, [...home, away[1], league.rejected.id, league.admin.id]],
+    [/^\??(id|\w+Id|memberIds item) /, [...home, away[1], league.rejected.id, league.admin.id]],
     [/^starters \//, [home.slice(0, 7), away.slice(0, 7)]],
     [/^bench \//, [home.slice(7), []]],
     [
@@ -86,6 +89,8 @@ function knownAt(
     [/^password/, [PASSWORD]],
     [/^code/, ['12345678']],
     [/^refreshToken/, [refreshToken]],
+    [/^(name|reason|title|venue) /, ['Elm', 'Fir', 'Ashby']],
+    [/^scoring /, [DEFAULT_SCORING]],
     [/^fantasyBudget/, [100]],
     [/^squadSize/, [11]],
     [/^shortName/, ['ELM']],
@@ -110,7 +115,7 @@ export function callsTo(route: Route, scene: Scene) {
     : body && valuesFor(body, known).map((value) => JSON.stringify(value) ?? '');
   return fc.record({
     params: params ? valuesFor(params, known).map(inUrl) : fc.constant(undefined),
-    query: query ? valuesFor(query, known).map(inUrl) : fc.constant(undefined),
+    query: query ? valuesFor(query, (field) => known(`?${field}`)).map(inUrl) : fc.constant(undefined),
     body: texts ? damaged(texts) : fc.constant(undefined),
   });
 }
