@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { subWeeks } from 'date-fns/subWeeks';
 import { subYears } from 'date-fns/subYears';
 import { rangeRight } from 'es-toolkit';
 import { sampleId } from './chance';
@@ -17,6 +18,8 @@ import {
 
 /** Small, because every stand-in stores it. */
 const SHORT_SEASON = { seating: 'GAS ORC COP DUN LAR ASH FER KIL'.split(' '), weeks: 7 };
+/** Less than a year, so that thirty seasons fit after 2000, the contract's earliest year. */
+const WEEKS_APART = 40;
 /** The club that took the former club's seat. */
 const SUCCESSOR = 'ORC';
 const DEDUCTION = {
@@ -31,7 +34,7 @@ interface History {
   fullSeasons: number | undefined;
 }
 
-/** The closed seasons, a year apart and oldest first. `returned` are the players who began the current one. */
+/** The closed seasons, oldest first. `returned` are the players who began the current one. */
 export function inventPastSeasons({ formerSquad }: People, returned: SamplePlayer[], history: History) {
   const { now, timeZone, fullSeasons } = history;
   const { weeks, seating: seats } = fullSeasons === undefined ? SHORT_SEASON : FULL_SEASON;
@@ -40,8 +43,8 @@ export function inventPastSeasons({ formerSquad }: People, returned: SamplePlaye
   const players = [...returned, ...formerSquad].filter(({ clubId }) => clubs.some(({ id }) => id === clubId));
 
   return rangeRight(1, (fullSeasons ?? 1) + 1).map((yearsAgo): SampleSeason => {
-    const lastDay = subYears(now, yearsAgo);
-    const season = seasonNameAt(lastDay);
+    const lastDay = subWeeks(subYears(now, 1), WEEKS_APART * (yearsAgo - 1));
+    const season = seasonNameAt(subYears(now, yearsAgo));
     const seasonId = sampleId('season', yearsAgo);
     const fixtures = drawFixtures({
       ...{ season, seasonId, seating, weeks, timeZone },
