@@ -147,7 +147,8 @@ test.for(SEEDS)('seed %i: writes sent all at once do not fail it either', async 
 
 test('every route refuses a body past its size limit, or nested without end', async ({ fuzzer }) => {
   for (const route of ROUTES.filter(({ body }) => body)) {
-    const limit = route.fileType ? MAX_IMPORT_BYTES : MAX_BODY_BYTES;
+    const listsMembers = [officeRoutes.startSeason, officeRoutes.setReturning].includes(route);
+    const limit = route.fileType ? MAX_IMPORT_BYTES : MAX_BODY_BYTES * (listsMembers ? 8 : 1);
     const params = Object.fromEntries(
       Object.keys(route.params?.shape ?? {}).map((name) => [name, MADE_IDS[0]]),
     );
