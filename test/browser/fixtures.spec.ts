@@ -1,7 +1,7 @@
 import { deskRoutes } from '@floodlit/league/desk';
 import { button, expect, expectAccessible, headings, liveCard, score, socketIsLive, test } from './support';
 
-const shownWeek = (page) => page.getByRole('button', { name: 'choose another' });
+const shownWeek = (page) => page.getByRole('button', { name: /^Week .*choose another/ });
 const matchRows = (page) => page.getByRole('button', { name: /, Arena [AB]$/ });
 
 test('Fixtures opens on this week, follows live rows, and passes a result on to Results', async ({

@@ -3,7 +3,7 @@ import { timeLabel } from '@floodlit/league/calendar';
 import { deskRoutes } from '@floodlit/league/desk';
 import { matchRoutes } from '@floodlit/league/matches';
 import { members } from '@floodlit/server/records/members/tables';
-import { clubs } from '@floodlit/server/records/clubs/tables';
+import { seasonClubs } from '@floodlit/server/records/clubs/tables';
 import type { Page } from '@playwright/test';
 import { eq } from 'drizzle-orm';
 import { touchlineAt } from '../support/touchline';
@@ -109,8 +109,8 @@ test('13–0 and 40-letter names fit a screen 320 wide', async ({ open, deskFor,
   const { db } = standIn.store;
   const { id, homeId } = standIn.league.live.A;
   const name = 'Wolverhamptonshire Featherstonehaugh-Lee';
-  await db.update(clubs).set({ name }).where(eq(clubs.id, homeId));
-  await db.update(members).set({ name }).where(eq(members.clubId, homeId));
+  await db.update(seasonClubs).set({ name }).where(eq(seasonClubs.clubId, homeId));
+  await db.update(members).set({ name });
   const desk = await deskFor(id);
   for (let minute = 1; minute <= 13; minute++) await desk.goal('home', { minute });
 

@@ -18,11 +18,11 @@ test('two captains and a watching member go from availability to the changed tab
     params: live.params,
     body: { homeGoals: 0, awayGoals: 0, reason: 'Floodlight failure' },
   });
-  const { season, week, arena, homeId, awayId, periodMinutes } = standIn.league.live.A;
+  const { seasonId, week, arena, homeId, awayId, periodMinutes } = standIn.league.live.A;
   const id = crypto.randomUUID();
   const fixture = {
     id,
-    season,
+    seasonId,
     week,
     arena,
     homeId,

@@ -92,7 +92,7 @@ function ClubView({ club }: { club: Club }) {
     <ListScreen
       header={
         <ClubGlow club={club}>
-          <Header back compact title="Club" aside={aside} />
+          <Header back compact title="Club" aside={aside} wideAside />
         </ClubGlow>
       }
       hero={
@@ -140,7 +140,7 @@ function ClubInSeason({ id, looksBack }: { id: string; looksBack: boolean }) {
   }
   const absent = looksBack ? notFound : notInSeason;
   return (
-    <Screen header={<Header back compact title="Club" aside={!looksBack && aside} />}>
+    <Screen header={<Header back compact title="Club" aside={!looksBack && aside} wideAside />}>
       {isRefusedWith(profile.error, 400, 404) ? (
         absent
       ) : (

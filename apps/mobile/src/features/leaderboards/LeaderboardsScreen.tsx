@@ -59,7 +59,7 @@ function Leaderboards() {
     <ListScreen
       header={
         <>
-          <Header back title="Leaderboards" aside={aside} />
+          <Header back title="Leaderboards" aside={aside} wideAside />
           <View className="px-4 py-1">
             <Segmented label="Men or women" options={GENDERS} selected={gender} onSelect={setGender} />
           </View>

@@ -1,12 +1,21 @@
 import type { Position } from '@floodlit/league/accounts';
 import { initialAndSurname } from '@floodlit/league/timeline';
 import { View } from 'react-native';
-import { IncidentIcon, POSITIONS, useOpen } from '@/shared/football';
+import { INCIDENT_NAMES, IncidentIcon, POSITIONS, useOpen } from '@/shared/football';
 import { Avatar, Icon, Text, Touchable } from '@/shared/ui';
 import type { NamedPlayer } from './teamSheet';
-import { spokenPlayer } from './wording';
 
 const ON_PITCH = 'max-w-[40%] grow basis-1/4 items-center gap-0.5 px-0.5';
+
+const spokenPlayer = ({ name, position, role, tally }: NamedPlayer) =>
+  [
+    name,
+    POSITIONS[position].name,
+    ...(role === 'captain' ? ['Captain'] : []),
+    ...tally.map(([incident, count]) =>
+      count > 1 ? `${count} ${INCIDENT_NAMES[incident]}s` : INCIDENT_NAMES[incident],
+    ),
+  ].join(', ');
 
 function Tally({ player }: { player: NamedPlayer }) {
   return player.tally.map(([incident, count]) => (

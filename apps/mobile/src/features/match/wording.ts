@@ -1,7 +1,6 @@
 import { isGoal } from '@floodlit/league/matches';
 import { initialAndSurname, type EventRow } from '@floodlit/league/timeline';
-import { INCIDENT_NAMES, POSITIONS, spokenScore, type Opponents } from '@/shared/football';
-import type { NamedPlayer } from './teamSheet';
+import { INCIDENT_NAMES, spokenScore, type Opponents } from '@/shared/football';
 
 const unnamed = ({ event }: EventRow) => `${isGoal(event) ? 'Scorer' : 'Player'} to be confirmed`;
 
@@ -30,13 +29,3 @@ export function spokenRow(row: EventRow, clubs: Opponents) {
     .filter(Boolean)
     .join('. ');
 }
-
-export const spokenPlayer = ({ name, position, role, tally }: NamedPlayer) =>
-  [
-    name,
-    POSITIONS[position].name,
-    ...(role === 'captain' ? ['Captain'] : []),
-    ...tally.map(([incident, count]) =>
-      count > 1 ? `${count} ${INCIDENT_NAMES[incident]}s` : INCIDENT_NAMES[incident],
-    ),
-  ].join(', ');

@@ -36,7 +36,7 @@ function Table() {
       onRefresh={table.refetch}
       header={
         <>
-          <Header title={past ? 'Final table' : 'Table'} aside={aside} />
+          <Header title={past ? 'Final table' : 'Table'} aside={aside} wideAside />
           {!past && <UnderlineTabs tabs={TABS} selected={tab} onSelect={setTab} />}
         </>
       }

@@ -10,6 +10,8 @@ interface Props {
   title: ReactNode;
   subtitle?: string;
   aside?: ReactNode;
+  /** The aside is a control that needs as much room as a note. */
+  wideAside?: boolean;
   back?: boolean;
   centered?: boolean;
   /** A smaller title, for a screen whose subject is named in large type below. */
@@ -26,11 +28,12 @@ function BackButton() {
 }
 
 /** Clears the status bar itself, so that a gradient around it reaches the top of the screen. */
-export function Header({ title, subtitle, aside, back, centered, compact }: Props) {
+export function Header({ title, subtitle, aside, wideAside, back, centered, compact }: Props) {
   const { top } = useSafeAreaInsets();
   // Where room is short, the title shrinks and a note beside it moves under it, so that no word is broken.
-  const isCrowded = useIsNarrow() && (back || typeof aside === 'string');
+  const isCrowded = useIsNarrow() && (back || wideAside || typeof aside === 'string');
   const tucked = isCrowded && typeof aside === 'string' && !subtitle ? aside : undefined;
+  const isAsideBelow = isCrowded && wideAside && !tucked;
   const largest = isCrowded ? 'figure' : 'title';
   const align = centered ? 'text-center' : undefined;
   return (
@@ -62,10 +65,11 @@ export function Header({ title, subtitle, aside, back, centered, compact }: Prop
               {!tucked && aside}
             </Text>
           ) : (
-            aside
+            !isAsideBelow && aside
           )}
         </View>
       </View>
+      {isAsideBelow && <View className="flex-row px-4">{aside}</View>}
     </View>
   );
 }

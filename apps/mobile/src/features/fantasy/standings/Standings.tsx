@@ -40,7 +40,7 @@ export function Standings() {
       above={
         <>
           {picker && (
-            <View className="-my-1 flex-row items-center justify-between gap-3">
+            <View className="-my-1 flex-row flex-wrap items-center justify-between gap-x-3">
               <SectionHeading title={past ? 'Final standings' : 'This season'} />
               {picker}
             </View>
