@@ -4,7 +4,7 @@ import { involves, isInPlay, isOver, kickoffOf, type Match } from '@floodlit/lea
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useIsOffline, useLeague, useMember, useNewest } from '@/state';
-import { Icon, Pill, Text, Touchable } from '../ui';
+import { Icon, Text, Touchable } from '../ui';
 import { ClockPill } from './ClockPill';
 import { useOpponents, type Opponents } from './clubs';
 import { Crest } from './Crest';
