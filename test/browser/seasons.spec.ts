@@ -197,11 +197,11 @@ test('a captain hears that a starter has left, sees the gap, and fills it', asyn
   await expect(page.getByRole('img', { name: 'Empty slot' })).toBeVisible();
 
   await page.goto('/app/');
-  await expect(button(page, 'Complete your lineup')).toContainText('A starter has left the club');
+  await expect(button(page, 'Complete your lineup')).toContainText('You are a starter short');
   await button(page, 'Complete your lineup').click();
   await expect(named(page, 'Empty slot')).toBeVisible();
   await named(page, 'on the bench').click();
   await button(page, 'Submit lineup').click();
   await expect(page.getByText('Lineup submitted.')).toBeVisible();
-  await expect(page.getByText('A starter has left the club')).toHaveCount(0);
+  await expect(page.getByText('You are a starter short')).toHaveCount(0);
 });

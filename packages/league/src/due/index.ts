@@ -7,7 +7,7 @@ import { Match } from '../matches';
 export const Due = z.object({
   task: z.enum(['availability', 'lineup', 'bench', 'signoff']),
   match: Match,
-  /** How many of the lineup's starters have left the club, if any have. */
+  /** How many slots of the submitted lineup are empty, if any are. */
   gaps: z.int().optional(),
 });
 export type Due = z.infer<typeof Due>;

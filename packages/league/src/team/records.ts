@@ -77,7 +77,7 @@ export const Preparation = z.object({
   hasEnoughPlayers: z.boolean(),
   /** `outdated` was legal when submitted, but no longer is: a starter has dropped out, say. */
   lineup: z.enum(['missing', 'outdated', 'submitted']),
-  /** How many of the lineup's starters have left the club, if any have. */
+  /** How many slots of the submitted lineup are empty, if any are. */
   gaps: z.int().optional(),
   swaps: z.int(),
 });

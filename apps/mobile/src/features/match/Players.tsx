@@ -61,7 +61,7 @@ export function Starter({ player }: { player: NamedPlayer }) {
   );
 }
 
-/** The place of a starter who has left the club. */
+/** An empty slot, as when its starter has left the club. */
 export function Gap({ position }: { position: Position }) {
   return (
     <View accessible role="img" aria-label={`Empty slot, ${POSITIONS[position].name}`} className={ON_PITCH}>

@@ -8,5 +8,4 @@ export const CAPTAIN_TASKS = {
   signoff: { screen: 'ResultSignoff', icon: 'create-outline', call: 'Sign the result' },
 } as const satisfies Record<Due['task'], { screen: string; icon: IconName; call: string }>;
 
-export const gapsLabel = (count: number) =>
-  `${count > 1 ? `${count} starters have` : 'A starter has'} left the club`;
+export const gapsLabel = (count: number) => `You are ${count > 1 ? `${count} starters` : 'a starter'} short`;
