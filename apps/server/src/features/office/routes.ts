@@ -1,9 +1,11 @@
-import type { Member } from '@floodlit/league/accounts';
+import { permissionsOf, type Member } from '@floodlit/league/accounts';
 import { historyRoutes, officeRoutes } from '@floodlit/league/office';
 import { seasonRoutes } from '@floodlit/league/seasons';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { byName } from '../../platform/database/sorting';
+import type { PreparedAnswer } from '../../platform/http/prepared';
+import { prepareFor } from '../../platform/http/routing';
 import { deleteAdjustment, saveAdjustment } from '../../records/clubs/adjustments';
 import { readClubs } from '../../records/clubs/reading';
 import { seasonClubs } from '../../records/clubs/tables';
@@ -25,7 +27,8 @@ const LISTS_MEMBERS = { bodyLimit: 512 * 1024 };
 
 const withRules = (season: SeasonRow) => ({ ...season, ...rulesOf(season) });
 
-export function serveOffice({ serve, serveShared, db, writeInTurn, seasonsSeenBy, seasonSeenBy }: Context) {
+export function serveOffice(context: Context) {
+  const { serve, serveShared, servePrepared, derive, db, writeInTurn, seasonsSeenBy, seasonSeenBy } = context;
   const inSeason = <Result>(
     { member, query }: { member: Member; query: { season?: string } },
     work: (writing: LeagueWriting, season: SeasonRow) => Promise<Result>,
@@ -70,7 +73,12 @@ export function serveOffice({ serve, serveShared, db, writeInTurn, seasonsSeenBy
     writeInTurn(member, (writing) => deleteAdjustment(writing, params.id)).then(done),
   );
 
-  serve(seasonRoutes.list, async ({ member }) => ({ seasons: await seasonsSeenBy(member) }));
+  const seasonLists = derive<PreparedAnswer>(seasonRoutes.list.follows);
+  servePrepared(seasonRoutes.list, ({ member }) =>
+    seasonLists(permissionsOf(member).runLeague ? 'admin' : 'member', async () =>
+      prepareFor(seasonRoutes.list, { seasons: await seasonsSeenBy(member) }),
+    ),
+  );
 
   serve(officeRoutes.rules, async ({ member, query }) => rulesOf(await seasonSeenBy(member, query.season)));
 
