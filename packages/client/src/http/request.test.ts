@@ -20,13 +20,18 @@ test("a refusal carries the server's status, code and message", async () => {
   await expect(refused).rejects.toMatchObject({ status: 409, code: 'full', message: 'This is full.' });
 });
 
+const page = (status) => async () => new Response('<h1>Sorry</h1>', { status });
+
 test.each([
-  ['a failed connection', () => Promise.reject(new TypeError('Network request failed'))],
-  ["a Wi-Fi portal's page", async () => new Response('<h1>Log in</h1>')],
-  ["a proxy's 401", async () => Response.json({ error: 'denied' }, { status: 401 })],
-  ['an answer of the wrong shape', async () => Response.json({ websiteUrl: 7 })],
-])('%s is no answer', async (_, fetch) => {
-  await expect(ask(fetch)).rejects.toThrow(NoAnswer);
+  ['a failed connection', "Can't connect", () => Promise.reject(new TypeError('Network request failed'))],
+  ["a Wi-Fi portal's page", "Can't connect", page(200)],
+  ["a Wi-Fi portal's 511", "Can't connect", page(511)],
+  ["a proxy's 401", "Can't connect", async () => Response.json({ error: 'denied' }, { status: 401 })],
+  ["a proxy's 502", 'The server is having trouble', page(502)],
+  ["a proxy's 503", 'The server is having trouble', page(503)],
+  ['the wrong shape', "Can't read the server's answer", async () => Response.json({ websiteUrl: 7 })],
+])('%s is no answer, and says "%s"', async (_, message, fetch) => {
+  await expect(ask(fetch)).rejects.toMatchObject({ name: 'NoAnswer', message });
 });
 
 test('a body that stalls is given up after 10 s', async () => {

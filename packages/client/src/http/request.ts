@@ -1,5 +1,6 @@
 import { ErrorAnswer, type Route, type RouteAnswer, type RouteInput } from '@floodlit/league/api';
-import { NoAnswer, Refused } from './errors';
+import { logFailure, logger } from '../log';
+import { NoAnswer, Refused, troubleOf } from './errors';
 
 const TIMEOUT_MS = 10_000;
 
@@ -35,6 +36,19 @@ export function pathOf(route: Route, { params, query }: RequestParts = {}) {
   return search ? `${path}?${search}` : path;
 }
 
+function answerOf<R extends Route>(route: R, { ok, status }: Pick<Response, 'ok' | 'status'>, body: unknown) {
+  if (!ok) {
+    const { data: refusal } = ErrorAnswer.safeParse(body);
+    if (refusal) throw new Refused(status, refusal);
+  }
+  // A page from a proxy or a Wi-Fi portal is not the server's word. 511 is a portal's own status.
+  if (!ok || body === undefined)
+    throw new NoAnswer(undefined, status >= 500 && status !== 511 ? 'server_trouble' : 'no_connection');
+  const { data, error } = route.answer.safeParse(body);
+  if (error) throw new NoAnswer(error, 'bad_answer');
+  return data as RouteAnswer<R>;
+}
+
 /** One exchange with the server: it gives a validated answer, or throws `Refused` or `NoAnswer`. */
 export async function request<R extends Route>(
   { baseUrl, fetch = globalThis.fetch, timeoutMs = TIMEOUT_MS }: Transport,
@@ -56,14 +70,17 @@ export async function request<R extends Route>(
       body: route.fileType ? (input.body as RequestInit['body']) : JSON.stringify(input.body),
       signal: abort.signal,
     });
-    const body: unknown = await response.json();
+    const body: unknown = await response
+      .json()
+      .catch(logFailure(`Status ${response.status} without JSON`, 'info'));
     // A pocketed phone runs no timers, and may wake to an answer whose tokens have long expired.
     if (Date.now() > deadline) throw new Error('The answer came too late.');
-    if (!response.ok) throw new Refused(response.status, ErrorAnswer.parse(body));
-    return route.answer.parse(body) as RouteAnswer<R>;
+    return answerOf(route, response, body);
   } catch (error) {
-    // A page from a proxy or a Wi-Fi portal is not the server's word, whatever its status.
-    throw error instanceof Refused ? error : new NoAnswer(error);
+    const failure = error instanceof Refused || error instanceof NoAnswer ? error : new NoAnswer(error);
+    const isRoutine = (troubleOf(failure) ?? 'no_connection') === 'no_connection';
+    logger[isRoutine ? 'info' : 'warn'](`${route.method} ${route.path}`, failure);
+    throw failure;
   } finally {
     clearTimeout(timer);
   }
