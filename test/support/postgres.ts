@@ -49,8 +49,8 @@ export async function backUp(url: string) {
   };
 }
 
-/** PostgreSQL refuses to run as root. */
-async function unprivilegedOwnerOf(folder: string) {
+/** PostgreSQL and PgBouncer refuse to run as root. */
+export async function unprivilegedOwnerOf(folder: string) {
   if (process.getuid?.() !== 0) return {};
   const idOfNobody = async (flag: string) => Number((await execa('id', [flag, 'nobody'])).stdout);
   const owner = { uid: await idOfNobody('-u'), gid: await idOfNobody('-g') };

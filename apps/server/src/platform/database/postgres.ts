@@ -6,14 +6,6 @@ import { MIGRATIONS_FOLDER } from '../package';
 import { keepListening } from './listener';
 import { DRIZZLE_OPTIONS, type Store } from './store';
 
-const POOL_LIMITS = {
-  min: 2,
-  // No client waits longer, and a silently dead connection must not keep its place in the pool.
-  query_timeout: 10_000,
-  // Frees the rows that an instance had locked when it froze or was cut off.
-  idle_in_transaction_session_timeout: 5_000,
-};
-
 // A broken connection also fails its query, which is where it is reported. Unheard, it would end the process.
 const leaveToQuery = () => {};
 
@@ -29,11 +21,42 @@ async function migrateOnce(config: pg.ClientConfig) {
   }
 }
 
+function openPool(config: pg.ClientConfig) {
+  const readOnly = new WeakSet<pg.ClientBase>();
+
+  async function prepare(client: pg.ClientBase) {
+    client.on('error', leaveToQuery);
+    // The timeout frees the rows that an instance had locked when it froze or was cut off.
+    // PgBouncer refuses it as a startup parameter.
+    const { rows } = await client.query<{ read_only: string }>(
+      `select set_config('idle_in_transaction_session_timeout', '5s', false),
+        current_setting('transaction_read_only') as read_only`,
+    );
+    if (rows[0]?.read_only === 'on') readOnly.add(client);
+  }
+
+  const pool = new pg.Pool({
+    ...config,
+    min: 2,
+    // No client waits longer, and a silently dead connection must not keep its place in the pool.
+    query_timeout: 10_000,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, though its types don't say so.
+    onConnect: prepare,
+  });
+  // A connection that began read-only may stay so after the database is mended, so it is used only once.
+  pool.on('release', (_error, client) => {
+    if (client instanceof pg.Client && readOnly.has(client)) void client.end();
+  });
+  return pool.on('error', leaveToQuery);
+}
+
 /** Drizzle's own pooled transaction never returns a connection whose BEGIN fails, so restarts would drain the pool. */
 function databaseOn(pool: pg.Pool) {
   const db = drizzle(pool, DRIZZLE_OPTIONS);
   db.transaction = async (work, config) => {
-    const client = await pool.connect();
+    const client = await pool.connect().catch((cause: Error) => {
+      throw new DrizzleQueryError('begin', [], cause);
+    });
     let isSuspect = false;
     try {
       return await drizzle(client, DRIZZLE_OPTIONS).transaction(work, config);
@@ -51,9 +74,7 @@ function databaseOn(pool: pg.Pool) {
 export async function openPostgres(connectionString: string): Promise<Store> {
   const config = { connectionString, connectionTimeoutMillis: 8_000, keepAlive: true };
   await migrateOnce(config);
-  const pool = new pg.Pool({ ...config, ...POOL_LIMITS })
-    .on('error', leaveToQuery)
-    .on('connect', (client) => client.on('error', leaveToQuery));
+  const pool = openPool(config);
   const closing = new AbortController();
   return {
     db: databaseOn(pool),

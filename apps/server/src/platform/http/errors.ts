@@ -1,5 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { withoutParameters } from '../database/errors';
+import { isDatabaseOutage, withoutParameters } from '../database/errors';
 import { invalid, Refusal } from './refusal';
 
 function validationMessage({ validation, validationContext }: FastifyError) {
@@ -20,6 +20,9 @@ function asRefusal(error: FastifyError, request: FastifyRequest) {
   }
   if (statusCode < 500) return new Refusal(statusCode, 'invalid', error.message);
   request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  if (isDatabaseOutage(error)) {
+    return new Refusal(503, 'unavailable', "The league's database is unavailable. Try again in a moment.");
+  }
   return new Refusal(500, 'server_error', 'Something went wrong on our side. Please try again.');
 }
 
