@@ -5,6 +5,8 @@ export const BEARER_PROTOCOL = 'bearer';
 
 export const MAX_MESSAGE_BYTES = 16 * 1024;
 export const MAX_SUBSCRIPTIONS = 256;
+/** For one member, on one instance. */
+export const MAX_SOCKETS_EACH = 50;
 export const FLOOD_LIMIT = { messages: 100, windowMs: 5_000 };
 
 export const CLOSE_CODES = {

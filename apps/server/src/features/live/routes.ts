@@ -11,6 +11,7 @@ import { broadcastChanges } from './broadcast';
 import { converse } from './conversation';
 import { evictViewers } from './eviction';
 import { Scoreboard } from './scoreboard';
+import { limitSockets } from './socketLimit';
 import { Viewer } from './viewer';
 
 function subprotocolToken({ headers }: FastifyRequest) {
@@ -25,6 +26,7 @@ export async function serveLive(shared: Context) {
   const publishStored = await broadcastChanges(context, scoreboard);
   const alerts = await deliverAlerts(context, (matchId) => publishStored([matchId]));
   evictViewers(context);
+  const limit = limitSockets(context.audience);
 
   const options = {
     maxPayload: MAX_MESSAGE_BYTES,
@@ -44,7 +46,11 @@ export async function serveLive(shared: Context) {
     async onRequest(request) {
       const caller = await admit(bearerToken(request) ?? subprotocolToken(request), access);
       request.setDecorator('caller', caller);
+      await limit.makeRoom(caller.member.id);
     },
+    // Not async, so that no other handshake comes between this count and the socket's joining the audience.
+    preHandler: (request, _reply, done) =>
+      done(limit.refusalOf(request.getDecorator<Caller>('caller').member.id)),
     handler() {
       throw new Refusal(426, 'invalid', 'Open this address as a WebSocket.');
     },

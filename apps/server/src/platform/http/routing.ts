@@ -3,6 +3,7 @@ import type { FastifyInstance, FastifyRequest, RouteHandlerMethod, RouteShorthan
 import type { Derive } from '../changes/derived';
 import { bearerToken } from '../sessions/identify';
 import { prepareAnswer, sendPrepared, type PreparedAnswer } from './prepared';
+import { createMemberTurns } from './turns';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -41,12 +42,17 @@ export function createRouting<Caller extends SignedIn>(
   derive: Derive,
 ) {
   app.decorateRequest('caller', null);
+  // Apart, so that a goal never waits behind its own author's reads.
+  const [readTurns, writeTurns] = [createMemberTurns(), createMemberTurns()];
 
   function register(route: Route, handler: RouteHandlerMethod, options?: RouteShorthandOptions) {
     const { method, path, access, summary, params, query, body, fileType, answer } = route;
     const checkAccess = async (request: FastifyRequest) => {
       request.setDecorator('caller', await admit(bearerToken(request), access));
     };
+    const turns = method === 'GET' ? readTurns : writeTurns;
+    const handleInTurn: RouteHandlerMethod = (request, reply) =>
+      turns(request.getDecorator<Caller>('caller').member.id, () => handler.call(app, request, reply));
     app.route({
       ...options,
       method,
@@ -62,7 +68,7 @@ export function createRouting<Caller extends SignedIn>(
       },
       onRequest: access === 'public' ? undefined : checkAccess,
       onResponse: method === 'GET' ? undefined : logWrite,
-      handler,
+      handler: access === 'public' ? handler : handleInTurn,
     });
   }
 
