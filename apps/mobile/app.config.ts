@@ -1,8 +1,9 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { colors } from '@floodlit/client/theme';
+import { readBuildSettings } from './buildSettings';
 
-const APP_ID = 'app.floodlit.members';
+const { APP_ID, BUILD_NUMBER } = readBuildSettings(process.env);
 
 /** Expo's template and the libraries' manifests ask for these, for calls that the app never makes. */
 const UNUSED_PERMISSIONS = [
@@ -26,11 +27,13 @@ export default {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
     infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -42,9 +45,12 @@ export default {
   },
   web: { bundler: 'metro', output: 'single', themeColor: colors.page, favicon: './assets/favicon.png' },
   plugins: [
+    // iOS 27 aborts an app that has no scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: colors.page }],
     './withLeftToRight.js',
+    './withNetworking.js',
   ],
   experiments: { baseUrl: '/app' },
 } satisfies ExpoConfig;
