@@ -9,6 +9,7 @@ import { identifyCallers } from './platform/sessions/identify';
 import { createTokens } from './platform/sessions/tokens';
 import type { Settings } from './platform/settings';
 import { demandAccess, readCallers } from './records/members/access';
+import { keepReceipts } from './records/members/receipts';
 import { cacheBySeason } from './records/seasons/caching';
 import { createWriters, type FollowUps } from './records/writing';
 
@@ -33,20 +34,22 @@ export async function createContext(
     return caller;
   }
   const routing = createRouting(app, admit, derive);
+  const { serve, write } = keepReceipts(db, routing, changes);
 
   return {
     app,
     db,
     settings,
     changes,
-    write: changes.write,
+    write,
     derive,
     tokens,
     admit,
     ...routing,
+    serve,
     ...trackBackgroundWork(app),
     ...cacheBySeason(db, derive, routing),
-    ...createWriters(changes, listFollowUps(derive, settings)),
+    ...createWriters({ ...changes, write }, listFollowUps(derive, settings)),
   };
 }
 

@@ -76,7 +76,7 @@ export function createApi({ tokens: store, ...options }: Transport & { tokens: T
     return send(fresh).catch(expireIf((error) => isRefusedWith(error, 401)));
   }
 
-  async function call<R extends Route>(route: R, ...[input]: InputArgs<R>): Promise<RouteAnswer<R>> {
+  async function call<R extends Route>(route: R, input?: RequestParts): Promise<RouteAnswer<R>> {
     if (route.access === 'public') return request(transport, route, input);
     try {
       const answer = await callSignedIn(route, input);
@@ -108,7 +108,10 @@ export function createApi({ tokens: store, ...options }: Transport & { tokens: T
 
   return {
     baseUrl: transport.baseUrl,
-    call,
+    call: <R extends Route>(route: R, ...[input]: InputArgs<R>) => call(route, input),
+    /** For the write layer, which screens use. */
+    write: <R extends Route>(writeId: string, route: R, { params, query, body }: RequestParts) =>
+      call(route, { params, query, body, writeId }),
     signIn: enterBy(accountRoutes.signIn),
     setPassword: enterBy(accountRoutes.setPassword),
     signOut,

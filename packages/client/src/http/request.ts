@@ -1,4 +1,5 @@
 import { ErrorAnswer, type Route, type RouteAnswer, type RouteInput } from '@floodlit/league/api';
+import { WRITE_ID_HEADER } from '@floodlit/league/receipts';
 import { logFailure, logger } from '../log';
 import { NoAnswer, Refused, troubleOf } from './errors';
 
@@ -21,6 +22,7 @@ export interface RequestParts {
   params?: unknown;
   query?: unknown;
   body?: unknown;
+  writeId?: string;
 }
 
 const textEntries = (values: unknown) =>
@@ -65,6 +67,7 @@ export async function request<R extends Route>(
       method: route.method,
       headers: {
         ...(hasBody && { 'content-type': route.fileType ?? 'application/json' }),
+        ...(input.writeId && { [WRITE_ID_HEADER]: input.writeId }),
         ...(accessToken && { authorization: `Bearer ${accessToken}` }),
       },
       body: route.fileType ? (input.body as RequestInit['body']) : JSON.stringify(input.body),

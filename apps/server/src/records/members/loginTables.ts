@@ -1,5 +1,6 @@
+import type { Skipped } from '@floodlit/league/receipts';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { aMember, members } from './tables';
 import { instant } from '../../platform/database/columns';
 
@@ -39,7 +40,7 @@ export const resetCodes = pgTable(
   (table) => [index('reset_codes_of_member').on(table.memberId)],
 );
 
-/** The queued writes that have been applied. */
+/** What became of each write that came with an id. */
 export const receipts = pgTable(
   'receipts',
   {
@@ -47,6 +48,11 @@ export const receipts = pgTable(
       .notNull()
       .references(() => members.id, { onDelete: 'cascade' }),
     writeId: uuid().notNull(),
+    isSaved: boolean().notNull().default(true),
+    skipped: jsonb().$type<Skipped>().notNull().default([]),
+    createdAt: instant()
+      .notNull()
+      .default(sql`now()`),
   },
   (table) => [primaryKey({ columns: [table.memberId, table.writeId] })],
 );
