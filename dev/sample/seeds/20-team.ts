@@ -3,16 +3,15 @@ import { involves } from '@floodlit/league/matches';
 import type { AvailabilityState } from '@floodlit/league/team';
 import { insertMany } from '@floodlit/server/platform/database/bulk';
 import type { Database } from '@floodlit/server/platform/database/store';
-import { availability, signoffs } from '@floodlit/server/features/team/tables';
+import { availability, notes, signoffs } from '@floodlit/server/features/team/tables';
 import { addMinutes } from 'date-fns/addMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
-import { createChance } from '../chance';
+import { omit } from 'es-toolkit';
+import { createChance, sampleId } from '../chance';
 import { seasonsOf, type SampleLeague } from '../league';
 import type { SampleSeason } from '../season';
 
 type Lineup = SampleLeague['lineups'][number];
-
-const NO_NOTE = { note: null, notedBy: null, notedAt: null };
 
 const ABSENCES: { state: AvailabilityState; notes: (string | null)[] }[] = [
   {
@@ -36,7 +35,7 @@ function availabilityBehind(
 ) {
   const chance = createChance(`availability ${matchId} ${clubId}`);
   const at = subMinutes(league.now, chance.between(300, 1_500)).toISOString();
-  const saved = { matchId, clubId, updatedBy: captain.id, updatedAt: at, ...NO_NOTE };
+  const saved = { matchId, clubId, updatedBy: captain.id, updatedAt: at, note: null };
   const named = [...starters, ...bench];
   const absent = league.players.filter((player) => player.clubId === clubId && !named.includes(player.id));
   return [
@@ -47,8 +46,7 @@ function availabilityBehind(
     })),
     ...ABSENCES.flatMap(({ state, notes }, index) => {
       const note = chance.pick(notes);
-      const noted = note ? { note, notedBy: captain.id, notedAt: at } : {};
-      return absent.slice(index, index + 1).map(({ id }) => ({ ...saved, ...noted, memberId: id, state }));
+      return absent.slice(index, index + 1).map(({ id }) => ({ ...saved, note, memberId: id, state }));
     }),
   ];
 }
@@ -90,6 +88,17 @@ export default async function seedCaptainsWork(db: Database, league: SampleLeagu
     const matchIds = next && captain.id === accounts.captain.id ? [today.matchId, next.id] : [today.matchId];
     return matchIds.flatMap((matchId) => availabilityBehind(today, matchId, captain, league));
   });
-  await insertMany(db, availability, marked);
+  await insertMany(
+    db,
+    availability,
+    marked.map((mark) => omit(mark, ['note'])),
+  );
+  const written = marked.flatMap(
+    ({ matchId, clubId, memberId, note, updatedBy: notedBy, updatedAt: notedAt }) =>
+      note
+        ? { id: sampleId('note', matchId, memberId), matchId, clubId, memberId, note, notedBy, notedAt }
+        : [],
+  );
+  await insertMany(db, notes, written);
   await insertMany(db, signoffs, seasonsOf(league).flatMap(signaturesIn));
 }

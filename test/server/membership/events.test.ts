@@ -102,3 +102,23 @@ test('an edit keeps the answers, and a bad one changes nothing', async ({ admin,
   }
   expect(await admin.call(eventRoutes.all)).toEqual({ events: [edited] });
 });
+
+test.for([
+  ['changed', 'maybe'],
+  ['given again', 'going'],
+])(
+  'a queued Not going gives way to an answer since %s on a second phone',
+  async ([, seen], { admin, member }) => {
+    const event = await addEvent(admin);
+    const rsvp = (body) => [eventRoutes.rsvp, { params: { id: event.id }, body }];
+    await member.call(...rsvp({ answer: seen, seen: null, savedAt: ago({ hours: 2 }) }));
+    await member.call(...rsvp({ answer: 'going', seen }));
+    expect(
+      await member.refusal(...rsvp({ answer: 'not_going', seen, savedAt: ago({ hours: 1 }) })),
+    ).toMatchObject({
+      code: 'changed_meanwhile',
+      message: 'You answered Going on another device meanwhile, so that stays.',
+    });
+    expect((await member.call(eventRoutes.list)).events).toMatchObject([{ myAnswer: 'going', going: 1 }]);
+  },
+);

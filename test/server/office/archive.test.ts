@@ -64,6 +64,7 @@ test('every write that can name a closed season or its match is refused', async 
       id: ids[named]?.id,
       eventId: events[0].id,
       subId: randomUUID(),
+      noteId: randomUUID(),
       memberId: side.cal.id,
       clubId: home.id,
       whistle: 'fulltime',

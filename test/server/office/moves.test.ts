@@ -96,7 +96,7 @@ test('a player who moves in mid-match stays in its lineup, unless the kick-off i
   expect((await captain.dugout()).lineup.gaps).toEqual([2]);
 });
 
-test('availability that was saved offline before a transfer still arrives, with its note', async ({
+test('of three rows queued before a transfer, two are saved, the third is named, and every note arrives', async ({
   office,
   admin,
   captain,
@@ -104,10 +104,10 @@ test('availability that was saved offline before a transfer still arrives, with 
   side,
 }) => {
   await office.edit(side.cal, { clubId: league.away.id });
-  expect((await captain.mark([side.ben, side.cal], 'injured', 'Collided')).players).toMatchObject([
-    { memberId: side.ben.id },
-  ]);
-  expect((await admin.call(inboxRoutes.notes)).notes).toHaveLength(2);
+  const { players, skipped } = await captain.mark([side.ben, side.cal, side.dee], 'injured', 'Collided');
+  expect(players.map(({ memberId }) => memberId)).toEqual(idsOf([side.ben, side.dee]).sort());
+  expect(skipped).toEqual([{ memberId: side.cal.id, code: 'left', message: 'Cal Ashby has left the club.' }]);
+  expect((await admin.call(inboxRoutes.notes)).notes).toHaveLength(3);
 });
 
 test("a transferred captain arrives as a member, and can't sign for both clubs", async ({

@@ -31,7 +31,7 @@ test('a result is signed by both clubs, after full time, for the score that each
   expect(await captain.mark(desk.home.squad, 'injured')).toMatchObject(refused('wrong_status'));
 });
 
-test('a dispute needs a reason, which goes to the admin, who alone can end it', async ({
+test('each club can give a reason for a dispute, which goes to the admin, who alone can end it', async ({
   captain,
   rival,
   admin,
@@ -53,6 +53,12 @@ test('a dispute needs a reason, which goes to the admin, who alone can end it', 
       match: { status: 'disputed' },
       signoffs: [{ decision: 'confirmed' }, { reason: REASON, signedByName: 'Ada Birch' }],
     },
+  ]);
+
+  await captain.dispute('It was offside');
+  expect(await rival.dispute('Another reason')).toMatchObject(refused('wrong_status'));
+  expect((await admin.call(inboxRoutes.openResults)).results).toMatchObject([
+    { match: { status: 'disputed' }, signoffs: [{ reason: REASON }, { reason: 'It was offside' }] },
   ]);
 
   const { params } = captain;

@@ -16,18 +16,20 @@ test('swaps are logged with a minute, for every member to see, while the match i
   expect(await captain.swap(side.cal, side.ivo)).toMatchObject(refused('wrong_status'));
   await kickOff();
   const socket = await vice.watch(desk.id);
-  await captain.swap(side.cal, side.ivo);
+  await captain.swap(side.cal, side.ivo, randomUUID(), 9);
   expect((await socket.drain()).flatMap(({ stale }) => stale ?? [])).toEqual(['team', 'lineups']);
   await desk.whistle('halftime');
-  await vice.swap(side.eli, side.cal, randomUUID(), 9);
+  for (const minute of [8, 14])
+    expect(await vice.swap(side.eli, side.cal, randomUUID(), minute)).toMatchObject(refused('wrong_minute'));
+  await vice.swap(side.eli, side.cal);
   await desk.whistle('live');
   await desk.whistle('fulltime');
   expect(await captain.swap(side.fin, side.eli)).toMatchObject(refused('wrong_status'));
   expect(await captain.checkIn(side.eli)).toMatchObject(refused('wrong_status'));
 
   expect((await member.call(matchRoutes.lineups, { params: captain.params })).substitutions).toMatchObject([
-    { offId: side.cal.id, onId: side.ivo.id, minute: 13 },
-    { offId: side.eli.id, onId: side.cal.id, minute: 9 },
+    { offId: side.cal.id, onId: side.ivo.id, minute: 9 },
+    { offId: side.eli.id, onId: side.cal.id, minute: 13 },
   ]);
 });
 

@@ -1,3 +1,4 @@
 export * from './fields';
+export * from './lateWrites';
 export * from './route';
 export * from './topics';

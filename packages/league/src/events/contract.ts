@@ -35,9 +35,20 @@ export const LeagueEvent = z.object({
   /** How many places are taken. */
   going: z.int(),
   myAnswer: RsvpAnswer.nullable(),
+  answeredAt: Instant.nullable().default(null),
   isCancelled: z.boolean(),
 });
 export type LeagueEvent = z.infer<typeof LeagueEvent>;
+
+export const Rsvp = z.object({
+  answer: RsvpAnswer,
+  /** The answer that the member saw, or null for none. If that has changed, the newer one stays. */
+  seen: RsvpAnswer.nullish(),
+  /** When it was tapped. One that arrives late leaves alone an answer given after this. */
+  savedAt: Instant.optional(),
+  writeId: Id.optional(),
+});
+export type Rsvp = z.infer<typeof Rsvp>;
 
 const EventList = z.object({ events: z.array(LeagueEvent) });
 
@@ -56,7 +67,7 @@ export const eventRoutes = defineRoutes({
     summary: 'Answer an invitation; a `writeId` that was seen before changes nothing',
     access: 'member',
     params: IdParams,
-    body: z.object({ answer: RsvpAnswer, writeId: Id.optional() }),
+    body: Rsvp,
     answer: LeagueEvent,
   },
   all: {

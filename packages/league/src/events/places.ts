@@ -1,4 +1,5 @@
-import type { LeagueEvent, RsvpAnswer } from './contract';
+import { madeAt, type Problem } from '../api';
+import { RSVP_NAMES, type LeagueEvent, type Rsvp, type RsvpAnswer } from './contract';
 
 /** An event stays listed for a while after it starts, for those on their way. */
 export const LISTED_AFTER_START_MS = 3 * 60 * 60_000;
@@ -22,3 +23,21 @@ export const withAnswer = (event: LeagueEvent, answer: RsvpAnswer): LeagueEvent 
   myAnswer: answer,
   going: event.going - Number(event.myAnswer === 'going') + Number(answer === 'going'),
 });
+
+/** The event after an RSVP that may have waited on a phone, or why it is refused. */
+export function planRsvp(
+  event: LeagueEvent,
+  { answer, seen, savedAt }: Rsvp,
+  now: number,
+): { after: LeagueEvent; problem: Problem | null } {
+  const { myAnswer, answeredAt } = event;
+  const at = madeAt(savedAt, now);
+  const isNewer = savedAt !== undefined && answeredAt !== null && answeredAt > at;
+  const isUnseen = seen !== undefined && seen !== myAnswer;
+  if (myAnswer && myAnswer !== answer && (isNewer || isUnseen)) {
+    const message = `You answered ${RSVP_NAMES[myAnswer]} on another device meanwhile, so that stays.`;
+    return { after: event, problem: { code: 'changed_meanwhile', message } };
+  }
+  const problem = rsvpProblem(event, answer, now);
+  return { after: problem || isNewer ? event : { ...withAnswer(event, answer), answeredAt: at }, problem };
+}

@@ -2,7 +2,16 @@ import { z } from 'zod';
 import { defineRoutes, Id, IdParams } from '../api';
 import { Lineup } from '../matches';
 import { AvailabilitySave, LineupCorrection, Selection, Swap, Verdict } from './entries';
-import { Availability, Dugout, Duties, NotedAvailability, OpenResult, PrivateNote } from './records';
+import {
+  Availability,
+  Dugout,
+  Duties,
+  Note,
+  NotedAvailability,
+  OpenResult,
+  PrivateNote,
+  SkippedMark,
+} from './records';
 
 const onOwnMatch = { access: 'captain', params: IdParams, answer: Dugout } as const;
 const onAvailability = {
@@ -47,8 +56,16 @@ export const teamRoutes = defineRoutes({
   saveAvailability: {
     ...onAvailability,
     method: 'PUT',
-    summary: 'Save availability, with private notes to the admin',
+    summary: 'Save availability, with private notes to the admin; `skipped` names any mark that was left out',
     body: AvailabilitySave,
+    answer: onAvailability.answer.extend({ skipped: z.array(SkippedMark).default([]) }),
+  },
+  withdrawNote: {
+    ...onOwnMatch,
+    method: 'DELETE',
+    path: '/matches/:id/notes/:noteId',
+    summary: 'Withdraw a note that the caller wrote',
+    params: IdParams.extend({ noteId: Id }),
   },
   submitLineup: {
     ...onOwnMatch,
@@ -76,10 +93,10 @@ export const inboxRoutes = defineRoutes({
   availability: {
     method: 'GET',
     path: '/admin/matches/:id/availability',
-    summary: "Both clubs' availability for a match, with the notes",
+    summary: "Both clubs' availability for a match, and every note, oldest first",
     access: 'admin',
     params: IdParams,
-    answer: z.object({ players: z.array(NotedAvailability) }),
+    answer: z.object({ players: z.array(NotedAvailability), notes: z.array(Note) }),
     follows: ['team', 'members'],
   },
   notes: {

@@ -21,9 +21,18 @@ const optionalText = (label: string) =>
     .optional();
 
 export const AvailabilitySave = z.object({
-  /** The changed rows. One without a note keeps the note that it has. */
+  /** Only what the author touched. */
   players: playerList(
-    z.object({ memberId: Id, state: AvailabilityState, note: optionalText('A note') }),
+    z
+      .object({
+        memberId: Id,
+        state: AvailabilityState.optional(),
+        /** The state that the author saw, or null for none. If that has changed, the newer one stays. */
+        seen: AvailabilityState.nullish(),
+        /** Is added to the player's notes. */
+        note: optionalText('A note'),
+      })
+      .refine(({ state, note }) => state ?? note, 'Give each player a state or a note.'),
   ).refine(
     (rows) => new Set(rows.map(({ memberId }) => memberId)).size === rows.length,
     'Name each player once.',

@@ -20,7 +20,23 @@ export const Availability = z.object({
 });
 export type Availability = z.infer<typeof Availability>;
 
-/** As the admin sees it. */
+/** A mark that a save left out, and why: its player has `left`, or it was `changed_meanwhile`. */
+export const SkippedMark = z.object({ memberId: Id, code: z.string(), message: z.string() });
+export type SkippedMark = z.infer<typeof SkippedMark>;
+
+const SentNote = z.object({ noteId: Id, memberId: Id, notedBy: Id, notedAt: Instant });
+
+/** A note with its text, which only the admin reads. */
+export const Note = SentNote.extend({
+  matchId: Id,
+  clubId: Id,
+  name: z.string(),
+  note: z.string(),
+  notedByName: z.string(),
+});
+export type Note = z.infer<typeof Note>;
+
+/** As the admin sees it. `note` holds all the player's notes, a paragraph each; the time and name are the last one's. */
 export const NotedAvailability = Availability.extend({
   clubId: Id,
   name: z.string(),
@@ -58,6 +74,8 @@ export const Dugout = z.object({
   /** The club's squad, and any who have left it since they played in this match. */
   players: z.array(Player),
   availability: z.array(Availability),
+  /** Who sent a note about whom, oldest first, without the text. */
+  notes: z.array(SentNote).default([]),
   checkIns: z.array(CheckIn),
   lineup: Lineup.nullable(),
   /** Until there is a lineup, the starters of the club's last one. */
@@ -83,7 +101,14 @@ export const Preparation = z.object({
 });
 export type Preparation = z.infer<typeof Preparation>;
 
-export const PrivateNote = NotedAvailability.extend({ note: z.string(), notedAt: Instant, match: Match });
+/** With its player's mark, whose fields are null if there is none. */
+export const PrivateNote = Note.extend({
+  match: Match,
+  hasNote: z.boolean(),
+  state: AvailabilityState.nullable(),
+  updatedBy: Id.nullable(),
+  updatedAt: Instant.nullable(),
+});
 export type PrivateNote = z.infer<typeof PrivateNote>;
 
 export const OpenResult = z.object({ match: Match, signoffs: z.array(ResultSignoff) });

@@ -2,19 +2,24 @@ import type { Player } from '../accounts';
 import type { Problem } from '../api';
 import { nounFor } from '../plurals';
 import type { Selection } from './entries';
-import type { Dugout, PitchRules } from './records';
+import type { AvailabilityState, Dugout, PitchRules } from './records';
 
 type Attendance = Pick<Dugout, 'availability' | 'checkIns'>;
 
 export const availabilityOf = ({ availability }: Attendance, id: string) =>
   availability.find(({ memberId }) => memberId === id)?.state;
 
-export const checkInOf = ({ checkIns }: Attendance, id: string) =>
-  checkIns.find(({ memberId }) => memberId === id);
+const isAway = (state: AvailabilityState) => state === 'not_coming' || state === 'injured';
+
+/** A player's check-in, unless they have since been marked injured or not coming. */
+export function checkInOf({ availability, checkIns }: Attendance, id: string) {
+  const away = availability.find(({ memberId, state }) => memberId === id && isAway(state));
+  return checkIns.find(({ memberId, at }) => memberId === id && (!away || away.updatedAt <= at));
+}
 
 export function isEligible(attendance: Attendance, id: string) {
   const state = availabilityOf(attendance, id);
-  return state === 'confirmed' || state === 'unsure' || checkInOf(attendance, id) !== undefined;
+  return (state !== undefined && !isAway(state)) || checkInOf(attendance, id) !== undefined;
 }
 
 export const currentSquad = ({ players }: Dugout) => players.filter(({ hasLeft }) => !hasLeft);

@@ -1,6 +1,7 @@
 import type { Problem } from '../api';
-import { isOver, isSameScore, scoreText, type Match, type Score, type Stage } from '../matches';
-import type { ResultSignoff } from './records';
+import { isOver, isSameScore, scoreText, type Match, type Stage } from '../matches';
+import type { Verdict } from './entries';
+import type { Decision, ResultSignoff } from './records';
 
 type Signature = Pick<ResultSignoff, 'clubId' | 'decision'>;
 
@@ -16,10 +17,16 @@ const CLOSED: Record<Exclude<Stage, 'fulltime'>, string> = {
 export const signoffOf = <Row extends Signature>(signoffs: readonly Row[], clubId: string | null) =>
   signoffs.find((signoff) => signoff.clubId === clubId);
 
-/** Why a captain who saw the score `seen` can't confirm or dispute it, or null. */
-export function signoffProblem(match: Match, seen: Score): Problem | null {
-  if (match.status !== 'fulltime') return { code: 'wrong_status', message: CLOSED[match.status] };
-  if (isSameScore(match, seen)) return null;
+/** A club can give its own reason after the other has disputed. `decided` is what it has said so far. */
+export const mayDispute = ({ status }: Match, decided?: Decision) =>
+  status === 'fulltime' || (status === 'disputed' && decided !== 'disputed');
+
+/** Why a club can't give this verdict on the score that it names, or null. */
+export function signoffProblem(match: Match, verdict: Verdict, decided?: Decision): Problem | null {
+  const addsDispute = verdict.decision === 'disputed' && mayDispute(match, decided);
+  if (match.status !== 'fulltime' && !addsDispute)
+    return { code: 'wrong_status', message: CLOSED[match.status] };
+  if (isSameScore(match, verdict)) return null;
   return {
     code: 'score_changed',
     message: `The score has been corrected to ${scoreText(match)}. Check it and sign again.`,

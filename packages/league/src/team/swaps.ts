@@ -53,6 +53,18 @@ export function swapProblem(dugout: Dugout, events: Events, { offId, onId }: Swa
   return breaksQuota ? quotaProblem(rules, `This swap would leave ${women}.`) : null;
 }
 
+/** The earliest minute that the next swap can have. A corrected whistle can put the clock before the last swap. */
+export const earliestSwapMinute = ({ substitutions }: Dugout, clock: number) =>
+  Math.min(substitutions.at(-1)?.minute ?? 1, clock);
+
+export function swapMinuteProblem(dugout: Dugout, minute: number, clock: number): Problem | null {
+  const earliest = earliestSwapMinute(dugout, clock);
+  if (minute >= earliest && minute <= clock) return null;
+  const limit =
+    minute > clock ? `later than the clock, at ${clock}'` : `earlier than the last one, at ${earliest}'`;
+  return { code: 'wrong_minute', message: `A swap can't be ${limit}.` };
+}
+
 export const reversalOf = ({ offId, onId }: Swap): Swap => ({ offId: onId, onId: offId });
 
 /**

@@ -11,8 +11,8 @@ export function Notes({ notes }: { notes: PrivateNote[] }) {
   return (
     <Section title="Private notes" detail="Only admins see these">
       <Paged items={notes} step={10}>
-        {({ match, memberId, clubId, name, state, note, notedAt, notedByName }) => (
-          <li key={match.id + memberId} className="flex flex-wrap items-center gap-x-3 gap-y-2 p-4">
+        {({ noteId, match, clubId, name, state, note, notedAt, notedByName }) => (
+          <li key={noteId} className="flex flex-wrap items-center gap-x-3 gap-y-2 p-4">
             <Crest club={clubOf(clubId)} size={40} />
             <TwoLines
               title={name}
@@ -22,7 +22,7 @@ export function Notes({ notes }: { notes: PrivateNote[] }) {
             <p className="flex-1 text-xs text-secondary">
               {notedByName} · {dayAndTime(notedAt, timeZone)}
             </p>
-            <AvailabilityPill state={state} />
+            {state && <AvailabilityPill state={state} />}
           </li>
         )}
       </Paged>

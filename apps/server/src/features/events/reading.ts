@@ -14,6 +14,7 @@ export const readLeagueEvents = (db: Database, memberId: string, filter?: SQL): 
       ...getTableColumns(events),
       going: db.$count(rsvps, and(eq(rsvps.eventId, events.id), eq(rsvps.answer, 'going'))),
       myAnswer: own.answer,
+      answeredAt: own.answeredAt,
     })
     .from(events)
     .leftJoin(own, and(eq(own.eventId, events.id), eq(own.memberId, memberId)))

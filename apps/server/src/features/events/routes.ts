@@ -1,9 +1,9 @@
-import { eventRoutes, LISTED_AFTER_START_MS, rsvpProblem, withAnswer } from '@floodlit/league/events';
+import { eventRoutes, LISTED_AFTER_START_MS, planRsvp } from '@floodlit/league/events';
 import { eq, gt } from 'drizzle-orm';
 import { members } from '../../records/members/tables';
 import { byName } from '../../platform/database/sorting';
 import type { Context } from '../../context';
-import { conflict, found } from '../../platform/http/refusal';
+import { found, refuseIf } from '../../platform/http/refusal';
 import { isRepeat } from '../../records/members/receipts';
 import { demandAccess } from '../../records/members/access';
 import { lockMember } from '../../records/members/reading';
@@ -22,20 +22,21 @@ export function serveEvents({ serve, db, write, writeAs }: Context) {
     };
   });
 
-  serve(eventRoutes.rsvp, ({ member, params: { id }, body: { answer, writeId } }) =>
+  serve(eventRoutes.rsvp, ({ member, params: { id }, body }) =>
     write(async ({ db, announce }) => {
       // A member who is being removed must not take a place just after theirs were freed.
       demandAccess(await lockMember(db, member.id), 'member');
       const event = await lockEvent(db, member.id, id);
-      if (await isRepeat(db, member.id, writeId)) return event;
-      const problem = rsvpProblem(event, answer, Date.now());
-      if (problem) throw conflict(problem.code, problem.message);
+      if (await isRepeat(db, member.id, body.writeId)) return event;
+      const { after, problem } = planRsvp(event, body, Date.now());
+      refuseIf(problem);
+      const given = { answer: body.answer, answeredAt: after.answeredAt };
       await db
         .insert(rsvps)
-        .values({ eventId: id, memberId: member.id, answer })
-        .onConflictDoUpdate({ target: [rsvps.eventId, rsvps.memberId], set: { answer } });
-      if (answer !== event.myAnswer) announce('stale', { topics: ['events'] });
-      return withAnswer(event, answer);
+        .values({ eventId: id, memberId: member.id, ...given })
+        .onConflictDoUpdate({ target: [rsvps.eventId, rsvps.memberId], set: given });
+      if (body.answer !== event.myAnswer) announce('stale', { topics: ['events'] });
+      return after;
     }),
   );
 

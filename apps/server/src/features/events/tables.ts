@@ -23,6 +23,8 @@ export const rsvps = pgTable(
       .notNull()
       .references(() => members.id, { onDelete: 'cascade' }),
     answer: oneOf(RsvpAnswer).notNull(),
+    /** When it was tapped. Null for an answer stored by 0.1.0. */
+    answeredAt: instant(),
   },
   (table) => [primaryKey({ columns: [table.eventId, table.memberId] })],
 );

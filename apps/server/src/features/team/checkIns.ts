@@ -22,7 +22,10 @@ export async function checkIn(
   if (checkInOf(dugout, memberId)) return dugout;
   checkArrival(match, dugout, memberId);
   const arrival = { matchId: match.id, clubId: dugout.clubId, memberId, at: new Date().toISOString() };
-  await db.insert(checkIns).values(arrival);
+  await db
+    .insert(checkIns)
+    .values(arrival)
+    .onConflictDoUpdate({ target: [checkIns.matchId, checkIns.clubId, checkIns.memberId], set: arrival });
   announce('stale', { topics: ['team'], clubIds: [dugout.clubId] });
   return { ...dugout, checkIns: [...dugout.checkIns, arrival] };
 }

@@ -1,14 +1,14 @@
-import type { Dugout } from '@floodlit/league/team';
-import { and, desc, eq, isNotNull } from 'drizzle-orm';
+import { checkInOf, type Dugout } from '@floodlit/league/team';
+import { and, desc, eq, getTableColumns, isNotNull } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 import type { Database } from '../../platform/database/store';
 import { readLineups, readSubstitutions } from '../../records/matches/lineups';
 import { readMatchSquads } from '../../records/matches/players';
 import { readPitchRules, type StoredMatch } from '../../records/matches/reading';
 import { lineups, matches, matchPlayers } from '../../records/matches/tables';
-import { readAvailability } from './availability';
 import { ofSide } from './sides';
 import { asSeenBy, readSignoffs } from './signoffs';
-import { checkIns } from './tables';
+import { availability, checkIns, notes } from './tables';
 
 async function readLastStarters(db: Database, clubId: string) {
   const lastMatch = db
@@ -32,6 +32,34 @@ async function readLastStarters(db: Database, clubId: string) {
   return starters.map(({ id }) => id);
 }
 
+/** A leaver's rows stay stored, but are not read. Nor is a note's text. */
+async function readAttendance(
+  db: Database,
+  side: Pick<Dugout, 'matchId' | 'clubId'>,
+  players: Dugout['players'],
+) {
+  const isInSquad = ({ memberId }: { memberId: string }) => players.some(({ id }) => id === memberId);
+  const sent = await db
+    .select({ noteId: notes.id, ...pick(getTableColumns(notes), ['memberId', 'notedBy', 'notedAt']) })
+    .from(notes)
+    .where(ofSide(notes, side))
+    .orderBy(notes.notedAt, notes.id);
+  const marks = await db
+    .select(pick(getTableColumns(availability), ['matchId', 'memberId', 'state', 'updatedBy', 'updatedAt']))
+    .from(availability)
+    .where(ofSide(availability, side))
+    .orderBy(availability.memberId);
+  const arrivals = await db.select().from(checkIns).where(ofSide(checkIns, side)).orderBy(checkIns.at);
+  const held = {
+    availability: marks
+      .filter(isInSquad)
+      .map((mark) => ({ ...mark, hasNote: sent.some(({ memberId }) => memberId === mark.memberId) })),
+    checkIns: arrivals.filter(isInSquad),
+    notes: sent.filter(isInSquad),
+  };
+  return { ...held, checkIns: held.checkIns.filter(({ memberId }) => checkInOf(held, memberId)) };
+}
+
 /** Needs the match locked or `readTogether`, so that all of it comes from one moment. */
 export async function readDugout(db: Database, match: StoredMatch, clubId: string): Promise<Dugout> {
   const side = { matchId: match.id, clubId };
@@ -40,15 +68,13 @@ export async function readDugout(db: Database, match: StoredMatch, clubId: strin
   const players = (await readMatchSquads(db, match)).filter(
     (player) => player.clubId === clubId && player.mayBeNamed,
   );
-  const arrivals = await db.select().from(checkIns).where(ofSide(checkIns, side)).orderBy(checkIns.at);
   return {
     ...side,
     lineup,
     players,
     substitutions: await readSubstitutions(db, own),
     rules: await readPitchRules(db, match.id),
-    availability: await readAvailability(db, side, players),
-    checkIns: arrivals.filter(({ memberId }) => players.some(({ id }) => id === memberId)),
+    ...(await readAttendance(db, side, players)),
     lastStarters: lineup ? [] : await readLastStarters(db, clubId),
     signoffs: asSeenBy(clubId, await readSignoffs(db, [match.id])),
   };

@@ -6,13 +6,13 @@ import { invalid } from '../../platform/http/refusal';
 import { correctLineup } from './lineups';
 import { lockMatch, readMatch } from '../../records/matches/reading';
 import { readDugout } from './dugout';
-import { readNotedAvailability, readSeasonNotes } from './notes';
+import { readNotedAvailability, readSeasonNotes } from './adminNotes';
 import { readOpenResults } from './signoffs';
 
 export function serveInbox({ serve, serveShared, db, writeAs }: Context) {
-  serve(inboxRoutes.availability, async ({ params }) => {
-    return { players: await readNotedAvailability(db, await readMatch(db, params.id)) };
-  });
+  serve(inboxRoutes.availability, ({ params }) =>
+    readTogether(db, async (moment) => readNotedAvailability(moment, await readMatch(moment, params.id))),
+  );
 
   serveShared(inboxRoutes.notes, async () => ({ notes: await readSeasonNotes(db) }));
 

@@ -1,43 +1,39 @@
-import type { NotedAvailability, PrivateNote } from '@floodlit/league/team';
-import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
-import { members } from '../../records/members/tables';
-import { byName } from '../../platform/database/sorting';
-import { isAmong } from '../../platform/database/columns';
+import type { Member } from '@floodlit/league/accounts';
+import { madeAt } from '@floodlit/league/api';
+import type { AvailabilitySave, Dugout } from '@floodlit/league/team';
+import { and, eq } from 'drizzle-orm';
+import type { Writing } from '../../platform/changes/changes';
 import type { Database } from '../../platform/database/store';
-import { selectMatches, THIS_SEASON, type StoredMatch } from '../../records/matches/reading';
-import { readMatchSquads } from '../../records/matches/players';
-import { WITHOUT_NOTE } from './availability';
-import { availability } from './tables';
+import { forbidden } from '../../platform/http/refusal';
+import { ofSide, tellClubsAndAdmins } from './sides';
+import { notes } from './tables';
 
-// The only reads of a note's text. They are for the admin's routes alone.
-
-const { clubId, note, notedAt } = availability;
-const authors = alias(members, 'authors');
-
-const selectNoted = (db: Database, filter?: SQL): Promise<NotedAvailability[]> =>
-  db
-    .select({ ...WITHOUT_NOTE, clubId, note, notedAt, name: members.name, notedByName: authors.name })
-    .from(availability)
-    .innerJoin(members, eq(members.id, availability.memberId))
-    .leftJoin(authors, eq(authors.id, availability.notedBy))
-    .where(filter)
-    .orderBy(desc(notedAt), availability.memberId);
-
-/** Without those who left their club before the match. Their notes stay among the season's. */
-export async function readNotedAvailability(db: Database, match: StoredMatch) {
-  const squads = (await readMatchSquads(db, match)).filter(({ mayBeNamed }) => mayBeNamed);
-  return (await selectNoted(db, eq(availability.matchId, match.id)))
-    .filter((row) => squads.some((player) => player.id === row.memberId && player.clubId === row.clubId))
-    .sort(byName);
+/** Adds a save's notes, but for any that its author has already sent in the same words. */
+export async function addNotes(
+  db: Database,
+  { matchId, clubId }: Dugout,
+  author: Member,
+  { players, savedAt }: AvailabilitySave,
+) {
+  if (!players.some(({ note }) => note)) return;
+  const about = { matchId, clubId, notedBy: author.id, notedAt: madeAt(savedAt, Date.now()) };
+  const sent = await db
+    .select()
+    .from(notes)
+    .where(and(ofSide(notes, about), eq(notes.notedBy, author.id)));
+  const added = players.flatMap(({ memberId, note }) =>
+    note && !sent.some((old) => old.memberId === memberId && old.note === note)
+      ? { ...about, memberId, note }
+      : [],
+  );
+  if (added.length > 0) await db.insert(notes).values(added);
 }
 
-export async function readSeasonNotes(db: Database): Promise<PrivateNote[]> {
-  const season = await selectMatches(db, THIS_SEASON);
-  const byId = new Map(season.map((match) => [match.id, match]));
-  const rows = await selectNoted(db, and(isNotNull(note), isAmong(availability.matchId, [...byId.keys()])));
-  return rows.flatMap((row) => {
-    const match = byId.get(row.matchId);
-    return match && row.note && row.notedAt ? [{ ...row, note: row.note, notedAt: row.notedAt, match }] : [];
-  });
+/** A note that is already gone counts as withdrawn, so a retry is safe. */
+export async function withdrawNote(writing: Writing, dugout: Dugout, member: Member, noteId: string) {
+  const note = dugout.notes.find((sent) => sent.noteId === noteId);
+  if (!note) return;
+  if (note.notedBy !== member.id) throw forbidden('Only its writer can withdraw a note.');
+  await writing.db.delete(notes).where(eq(notes.id, noteId));
+  await tellClubsAndAdmins(writing, [dugout.clubId]);
 }

@@ -12,6 +12,7 @@ import { checkIn, undoCheckIn } from './checkIns';
 import { readDugout } from './dugout';
 import { readDuties } from './duties';
 import { serveInbox } from './inbox';
+import { withdrawNote } from './notes';
 import { ownClubIn } from './sides';
 import { signOff } from './signoffs';
 import { makeSwap, undoSwap } from './swaps';
@@ -49,11 +50,17 @@ export function serveTeam(context: Context) {
 
   serve(teamRoutes.availability, async (call) => ({ players: (await dugoutOf(call)).availability }));
 
-  serve(teamRoutes.saveAvailability, ({ params, member, body }) =>
-    writeAs(member, async (writing) => {
-      const match = await lockMatch(writing.db, params.id);
-      await saveAvailability(writing, match, member, body);
-      return { players: (await readDugout(writing.db, match, ownClubIn(match, member))).availability };
+  serve(teamRoutes.saveAvailability, (call) =>
+    inDugout(call, async (writing, match, dugout) => {
+      const skipped = await saveAvailability(writing, match, dugout, call.member, call.body);
+      return { players: (await readDugout(writing.db, match, dugout.clubId)).availability, skipped };
+    }),
+  );
+
+  serve(teamRoutes.withdrawNote, (call) =>
+    inDugout(call, async (writing, match, dugout) => {
+      await withdrawNote(writing, dugout, call.member, call.params.noteId);
+      return readDugout(writing.db, match, dugout.clubId);
     }),
   );
 

@@ -50,8 +50,9 @@ export async function readOpenResults(db: Database, filter?: SQL): Promise<OpenR
 export async function signOff(writing: LeagueWriting, match: StoredMatch, captain: Member, verdict: Verdict) {
   const { db } = writing;
   const clubId = ownClubIn(match, captain);
-  refuseIf(signoffProblem(match, verdict));
   const earlier = await readSignoffs(db, [match.id]);
+  const own = signoffOf(earlier, clubId);
+  refuseIf(signoffProblem(match, verdict, own?.decision));
   if (earlier.some((signoff) => signoff.signedBy === captain.id && signoff.clubId !== clubId)) {
     throw conflict(
       'signed_for_other_club',
@@ -65,7 +66,6 @@ export async function signOff(writing: LeagueWriting, match: StoredMatch, captai
     .insert(signoffs)
     .values({ ...signature, matchId: match.id, clubId })
     .onConflictDoUpdate({ target: [signoffs.matchId, signoffs.clubId], set: signature });
-  const own = signoffOf(earlier, clubId);
   const fields = { before: own && { clubId, decision: own.decision }, after: { clubId, decision } };
   await audit(writing, [{ ...aboutMatch(match), item: 'signoff', identifiedBy: ['clubId'], ...fields }]);
   await tellClubsAndAdmins(writing, [match.homeId, match.awayId]);

@@ -1,5 +1,5 @@
 import { defaultMinute, isInPlay, type Substitution } from '@floodlit/league/matches';
-import { reversalOf, swapProblem, type Dugout, type Swap } from '@floodlit/league/team';
+import { reversalOf, swapMinuteProblem, swapProblem, type Dugout, type Swap } from '@floodlit/league/team';
 import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { Writing } from '../../platform/changes/changes';
@@ -66,7 +66,9 @@ export async function makeSwap(
   const { db } = writing;
   if (await wasMade(db, dugout, id)) return dugout;
   const lineupId = checkSwap(match, dugout, swap).id;
-  const made = { ...swap, id, lineupId, minute: swap.minute ?? defaultMinute(match, Date.now()) };
+  const clock = defaultMinute(match, Date.now());
+  const made = { ...swap, id, lineupId, minute: swap.minute ?? clock };
+  refuseIf(swapMinuteProblem(dugout, made.minute, clock));
   const added = await db.insert(substitutions).values(made).onConflictDoNothing().returning();
   if (added.length === 0) throw conflict('id_taken', "This id is another lineup's substitution.");
   await namePlayer(db, match, dugout.clubId, swap.onId);

@@ -1,9 +1,9 @@
 import { AvailabilityState, Decision } from '@floodlit/league/team';
-import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, oneOf } from '../../platform/database/columns';
 import { aClub } from '../../records/clubs/tables';
 import { aMatch } from '../../records/matches/tables';
-import { aMember, members } from '../../records/members/tables';
+import { aMember } from '../../records/members/tables';
 
 export const availability = pgTable(
   'availability',
@@ -14,12 +14,24 @@ export const availability = pgTable(
     state: oneOf(AvailabilityState).notNull(),
     updatedBy: aMember(),
     updatedAt: instant().notNull(),
-    /** Only the admin's routes may select this. */
-    note: text(),
-    notedBy: uuid().references(() => members.id),
-    notedAt: instant(),
   },
   (table) => [primaryKey({ columns: [table.matchId, table.clubId, table.memberId] })],
+);
+
+/** Captains' private notes to the admin. A player may have any number, marked or not. */
+export const notes = pgTable(
+  'notes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    matchId: aMatch(),
+    clubId: aClub(),
+    memberId: aMember(),
+    /** Only the admin's routes may give this out. */
+    note: text().notNull(),
+    notedBy: aMember(),
+    notedAt: instant().notNull(),
+  },
+  (table) => [index('notes_by_side').on(table.matchId, table.clubId)],
 );
 
 /** Kept by match and club, since a player may be checked in before there is a lineup. */

@@ -1,45 +1,15 @@
 import type { Club } from '@floodlit/league/clubs';
 import { deskRoutes } from '@floodlit/league/desk';
 import { matchRoutes, type Match } from '@floodlit/league/matches';
-import { inboxRoutes, type NotedAvailability } from '@floodlit/league/team';
+import { inboxRoutes } from '@floodlit/league/team';
 import { IoPeopleOutline } from 'react-icons/io5';
-import { AvailabilityPill, Crest } from '@/shared/football';
-import { counted, IconDisc, Loaded, MenuRow, Section, Sheet, useSheets } from '@/shared/ui';
+import { Crest } from '@/shared/football';
+import { counted, IconDisc, Loaded, MenuRow, Section, useSheets } from '@/shared/ui';
 import { together, useAnswer, useSeason, useSides } from '@/state';
 import { EditLineupSheet } from '../lineups/EditLineupSheet';
 import { LineupSheet } from '../lineups/LineupSheet';
 import { sideOf } from '../lineups/side';
-
-function AvailabilitySheet({
-  clubs,
-  marked,
-  onClose,
-}: {
-  clubs: Club[];
-  marked: NotedAvailability[];
-  onClose: () => void;
-}) {
-  return (
-    <Sheet title="Availability" detail="As marked by the captains" onClose={onClose}>
-      {clubs.map((club) => {
-        const players = marked.filter(({ clubId }) => clubId === club.id);
-        return (
-          <Section key={club.id} title={club.name} detail={`${players.length} marked`}>
-            <ul className="grid gap-2">
-              {players.map(({ memberId, name, state, note }) => (
-                <li key={memberId} className="flex flex-wrap items-center gap-2 text-sm">
-                  <span className="flex-1 font-semibold">{name}</span>
-                  <AvailabilityPill state={state} />
-                  {note && <blockquote className="quote">{note}</blockquote>}
-                </li>
-              ))}
-            </ul>
-          </Section>
-        );
-      })}
-    </Sheet>
-  );
-}
+import { AvailabilitySheet } from './AvailabilitySheet';
 
 export function Teams({ match }: { match: Match }) {
   const params = { id: match.id };
@@ -48,7 +18,7 @@ export function Teams({ match }: { match: Match }) {
   const squads = useAnswer(deskRoutes.squads, { params });
   const sheets = useAnswer(matchRoutes.lineups, { params });
   const availability = useAnswer(inboxRoutes.availability, { params });
-  const marked = availability.data?.players ?? [];
+  const { players: marked = [], notes = [] } = availability.data ?? {};
   const { sheet, open } = useSheets();
 
   function lineupRow(club: Club) {
@@ -77,12 +47,12 @@ export function Teams({ match }: { match: Match }) {
         {() => (
           <ul className="rows">
             {[home, away].map(lineupRow)}
-            {marked.length > 0 && (
+            {marked.length + notes.length > 0 && (
               <MenuRow
                 lead={<IconDisc icon={IoPeopleOutline} tone="green" />}
                 title="Availability"
-                detail={`${counted(marked.length, 'player')} marked`}
-                onClick={() => open(AvailabilitySheet, { clubs: [home, away], marked })}
+                detail={`${counted(marked.length, 'player')} marked${notes.length > 0 ? `, ${counted(notes.length, 'note')}` : ''}`}
+                onClick={() => open(AvailabilitySheet, { clubs: [home, away], marked, notes })}
               />
             )}
           </ul>

@@ -1,5 +1,5 @@
 import { isOver, scoreText, type Match } from '@floodlit/league/matches';
-import { signoffOf, teamRoutes, type Decision, type Dugout } from '@floodlit/league/team';
+import { mayDispute, signoffOf, teamRoutes, type Decision, type Dugout } from '@floodlit/league/team';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { FaceOffSkeleton } from '@/shared/football';
@@ -81,7 +81,7 @@ function SignoffView({ match, dugout, frame }: DugoutViewProps) {
   const choices = (
     <>
       {failure}
-      {!decided && (
+      {!decided && match.status === 'fulltime' && (
         <Button
           icon="checkmark-outline"
           label={`Confirm ${scoreText(match)}`}
@@ -89,12 +89,17 @@ function SignoffView({ match, dugout, frame }: DugoutViewProps) {
           onPress={() => decide('confirmed')}
         />
       )}
-      <Button kind="danger" icon="flag-outline" label="Dispute result" onPress={startDispute} />
+      <Button
+        kind="danger"
+        icon="flag-outline"
+        label={match.status === 'disputed' ? 'Give your club’s reason' : 'Dispute result'}
+        onPress={startDispute}
+      />
     </>
   );
 
   return (
-    <Screen {...frame} footer={match.status === 'fulltime' ? choices : failure}>
+    <Screen {...frame} footer={mayDispute(match, decided) ? choices : failure}>
       {isOver(match) ? (
         <>
           <RecordedResult match={match} />
