@@ -13,7 +13,7 @@ const noticeOf = ({ packageJson: { name, version, license }, licenseText }) =>
 
 rmSync(outdir, { recursive: true, force: true });
 await build({
-  entryPoints: { floodlit: 'apps/server/src/main.ts' },
+  entryPoints: { floodlit: 'apps/server/src/main.ts', worker: 'apps/server/src/worker/tasks.ts' },
   outdir,
   bundle: true,
   platform: 'node',

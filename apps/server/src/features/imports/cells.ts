@@ -1,5 +1,6 @@
 import type { Club } from '@floodlit/league/clubs';
 import { z } from 'zod';
+import { flatMapPaced } from '../../platform/pacing';
 import { nameKey } from '../../records/clubs/names';
 import { quoted, type Findings } from './findings';
 import { plainWord } from './headings';
@@ -54,7 +55,7 @@ export function clubAmong(clubs: Club[]) {
 /** The rows whose cells all fit the shape. Each cell that doesn't is a problem. */
 export function readCells<Shape extends z.ZodRawShape>(rows: SheetRow[], shape: Shape, findings: Findings) {
   const schema = z.object(shape);
-  return rows.flatMap(({ row, cells }) => {
+  return flatMapPaced(rows, ({ row, cells }) => {
     const given: SheetRow['cells'] = {};
     for (const [column, text = ''] of Object.entries(cells)) {
       if (FORMULA_ERROR.test(text)) {

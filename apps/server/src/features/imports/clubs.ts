@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { WebUrl } from '@floodlit/league/api';
 import type { Club } from '@floodlit/league/clubs';
 import { ClubEntry } from '@floodlit/league/office';
+import { paced } from '../../platform/pacing';
 import { freshKit } from '../../records/clubs/kits';
 import { nameKey } from '../../records/clubs/names';
 import { saveClubs } from '../../records/clubs/editing';
@@ -26,7 +27,7 @@ export const importClubs: Importer = async ({ season, rows, findings }, writing)
   const saved: Club[] = [];
   const onlyOnce = findings.onlyOnce('name');
 
-  for (const { row, name, short_name, crest_url } of readCells(rows, CELLS, findings)) {
+  for await (const { row, name, short_name, crest_url } of paced(await readCells(rows, CELLS, findings))) {
     onlyOnce(row, nameKey(name), name);
     const known = [...inSeason, ...former].find((club) => nameKey(club.name) === nameKey(name));
     if (known) {

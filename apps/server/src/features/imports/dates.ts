@@ -4,6 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { paced } from '../../platform/pacing';
 import { lookedUp } from './cells';
 import { quoted } from './findings';
 import type { Upload } from './importer';
@@ -100,13 +101,13 @@ function settleOrder(entries: Dated[], { dateOrder, findings }: Upload): DateOrd
 }
 
 /** Gives each entry its `day`, reading all of a file's dates in one order. */
-export function withDays<Entry extends Dated>(entries: Entry[], upload: Upload) {
+export async function withDays<Entry extends Dated>(entries: Entry[], upload: Upload) {
   const order = settleOrder(entries, upload);
   const dated = order ? entries.map((entry) => ({ ...entry, day: entry.date.readings[order] })) : [];
 
   // Catches a mistyped year, and 26-10-22 written year first.
   const middle = dated.map(({ day }) => day).sort()[Math.floor(dated.length / 2)] ?? '';
-  for (const { row, date, day } of dated) {
+  for await (const { row, date, day } of paced(dated)) {
     if (Math.abs(differenceInDays(day, middle)) <= LONGEST_SEASON_DAYS) continue;
     upload.findings.problem(
       row,

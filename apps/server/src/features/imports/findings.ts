@@ -27,10 +27,13 @@ export const differences = (before: Shown, after: Shown) =>
 
 /** What an import has learnt about its file so far. */
 export class Findings {
-  ignoredColumns: string[] = [];
   ambiguousDate: ImportReport['ambiguousDate'] = null;
-  private readonly problems: ImportProblem[] = [];
   private readonly rows: RowOutcome[] = [];
+
+  constructor(
+    private readonly problems: ImportProblem[],
+    private readonly ignoredColumns: string[],
+  ) {}
 
   problem(row: number | null, column: string | null, cause: string) {
     this.problems.push({ row, column, cause });

@@ -2,6 +2,7 @@ import type { Club } from '@floodlit/league/clubs';
 import { Award } from '@floodlit/league/desk';
 import { Week, type Arena } from '@floodlit/league/matches';
 import { instantAt } from '@floodlit/league/zoned';
+import { flatMapPaced } from '../../platform/pacing';
 import { choice, clubAmong, numeric, readCells } from './cells';
 import { DateCell, TimeCell, withDays } from './dates';
 import type { Upload } from './importer';
@@ -19,30 +20,34 @@ export const fixtureKey = (week: number, { homeId, awayId }: { homeId: string; a
   `${week} ${homeId} ${awayId}`;
 
 /** The matches that a file lists, each with its score if it gives one. */
-export function readFixtures(upload: Upload, clubs: Club[]) {
+export async function readFixtures(upload: Upload, clubs: Club[]) {
   const { rows, findings, timeZone } = upload;
   const club = clubAmong(clubs);
-  const entries = readCells(rows, { ...CELLS, home: club, away: club }, findings);
+  const entries = await readCells(rows, { ...CELLS, home: club, away: club }, findings);
   const onlyOnce = findings.onlyOnce(null);
 
-  return withDays(entries, upload).flatMap(({ row, week, day, time, arena, home, away, ...cells }) => {
-    const { home_goals: homeGoals, away_goals: awayGoals } = cells;
-    const sides = { homeId: home.id, awayId: away.id };
-    const label = `Week ${week}: ${home.name} v ${away.name}`;
-    const score = homeGoals !== undefined && awayGoals !== undefined ? { homeGoals, awayGoals } : undefined;
-    const scheduledKickoff = instantAt(`${day}T${time}`, timeZone);
+  return flatMapPaced(
+    await withDays(entries, upload),
+    ({ row, week, day, time, arena, home, away, ...cells }) => {
+      const { home_goals: homeGoals, away_goals: awayGoals } = cells;
+      const sides = { homeId: home.id, awayId: away.id };
+      const label = `Week ${week}: ${home.name} v ${away.name}`;
+      const score = homeGoals !== undefined && awayGoals !== undefined ? { homeGoals, awayGoals } : undefined;
+      const scheduledKickoff = instantAt(`${day}T${time}`, timeZone);
 
-    onlyOnce(row, fixtureKey(week, sides), label);
-    if (home === away) findings.problem(row, 'away', "A club can't play itself.");
-    if (!score && homeGoals !== awayGoals) {
-      findings.problem(
-        row,
-        homeGoals === undefined ? 'home_goals' : 'away_goals',
-        "A result needs both clubs' goals.",
-      );
-    }
-    if (scheduledKickoff) return { row, label, score, fixture: { ...sides, week, arena, scheduledKickoff } };
-    findings.problem(row, 'time', `There is no ${time} on ${day} in ${timeZone}: the clocks go forward.`);
-    return [];
-  });
+      onlyOnce(row, fixtureKey(week, sides), label);
+      if (home === away) findings.problem(row, 'away', "A club can't play itself.");
+      if (!score && homeGoals !== awayGoals) {
+        findings.problem(
+          row,
+          homeGoals === undefined ? 'home_goals' : 'away_goals',
+          "A result needs both clubs' goals.",
+        );
+      }
+      if (scheduledKickoff)
+        return { row, label, score, fixture: { ...sides, week, arena, scheduledKickoff } };
+      findings.problem(row, 'time', `There is no ${time} on ${day} in ${timeZone}: the clocks go forward.`);
+      return [];
+    },
+  );
 }

@@ -5,6 +5,7 @@ import { and, desc, eq, isNotNull, isNull } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit';
 import type { Writing } from '../../platform/changes/changes';
 import type { Database } from '../../platform/database/store';
+import { paced } from '../../platform/pacing';
 import { readClubs } from '../../records/clubs/reading';
 import type { MatchChange, MatchEdit } from '../../records/matches/editing';
 import { fixtureProblems, newFixture, saveFixtures } from '../../records/matches/fixtures';
@@ -63,7 +64,7 @@ async function lockProgramme(db: Database, seasonId: string) {
 export const importFixtures: Importer = async (upload, writing) => {
   const { db } = writing;
   const { season, findings, timeZone } = upload;
-  const listed = readFixtures(upload, await readClubs(db, season.id));
+  const listed = await readFixtures(upload, await readClubs(db, season.id));
   const programme = await lockProgramme(db, season.id);
   const added: StoredMatch[] = [];
   const edits: MatchEdit[] = [];
@@ -74,7 +75,7 @@ export const importFixtures: Importer = async (upload, writing) => {
     score: match.status === 'scheduled' ? null : `${match.homeGoals}–${match.awayGoals}`,
   });
 
-  for (const { row, label, fixture, score } of listed) {
+  for await (const { row, label, fixture, score } of paced(listed)) {
     const known = programme.get(fixtureKey(fixture.week, fixture));
     if (!known) {
       const match = { ...newFixture(season, randomUUID(), fixture), ...asResult(score) };

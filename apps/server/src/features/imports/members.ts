@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { fromTenths, toTenths } from '@floodlit/league/fantasy';
+import { paced } from '../../platform/pacing';
 import { readClubs } from '../../records/clubs/reading';
 import { saveMembers } from '../../records/members/editing';
 import { planMembers, type MemberPatch } from '../../records/members/planning';
@@ -23,11 +24,8 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
   const [emailOnce, numberOnce] = [findings.onlyOnce('email'), findings.onlyOnce('member_no')];
 
   const listed = new Map<string, { row: number; patch: MemberPatch }>();
-  for (const { row, club, member_no, photo_url, price, role, ...cells } of readCells(
-    rows,
-    memberCells(clubs),
-    findings,
-  )) {
+  const entries = await readCells(rows, memberCells(clubs), findings);
+  for await (const { row, club, member_no, photo_url, price, role, ...cells } of paced(entries)) {
     const account = byEmail.get(cells.email);
     emailOnce(row, cells.email);
     if (member_no) {
@@ -88,7 +86,7 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
   });
   const steppedDown = changes.filter(({ after }) => !listed.has(after.id));
 
-  for (const { before, after } of changes) {
+  for await (const { before, after } of paced(changes)) {
     const { row, patch } = listed.get(after.id) ?? {};
     if (!row) continue;
     if (patch?.clubRole === 'captain' && after.clubId && after.role !== 'captain') {

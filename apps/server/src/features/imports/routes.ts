@@ -1,12 +1,12 @@
 import { importRoutes, MAX_IMPORT_BYTES, type ImportKind } from '@floodlit/league/imports';
 import type { Context } from '../../context';
 import { readOpenSeason } from '../../records/seasons/reading';
+import { inWorker } from '../../worker/inWorker';
 import { importClubs } from './clubs';
 import { faultyFile, Findings } from './findings';
 import { importFixtures } from './fixtures';
 import type { Importer } from './importer';
 import { importMembers } from './members';
-import { readSheet } from './sheet';
 
 export function serveImports({ app, serve, writeInTurn, settings }: Context) {
   app.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
@@ -15,8 +15,8 @@ export function serveImports({ app, serve, writeInTurn, settings }: Context) {
     serve(
       importRoutes[kind],
       async ({ member, body, query: { preview = false, dateOrder, season: seasonId } }) => {
-        const findings = new Findings();
-        const rows = await readSheet(kind, body, findings);
+        const { rows, problems, ignoredColumns } = await inWorker('readSheet', { kind, bytes: body });
+        const findings = new Findings(problems, ignoredColumns);
         return writeInTurn(member, async (writing) => {
           const season = await readOpenSeason(writing.db, seasonId);
           const save = await importer(

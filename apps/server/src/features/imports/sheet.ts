@@ -1,18 +1,30 @@
-import { IMPORT_COLUMNS, MAX_IMPORT_ROWS, type ImportKind } from '@floodlit/league/imports';
+import {
+  IMPORT_COLUMNS,
+  MAX_IMPORT_ROWS,
+  type ImportKind,
+  type ImportProblem,
+} from '@floodlit/league/imports';
 import Papa from 'papaparse';
-import { quoted, type Findings } from './findings';
+import { quoted } from './findings';
 import { columnFinder } from './headings';
 import { textOf } from './text';
 
 const MAX_TITLE_ROWS = 30;
 const MAX_LINES = 100_000;
 const MAX_LINE_LENGTH = 20_000;
+const IGNORED_COLUMNS_LISTED = 100;
 
 export interface SheetRow {
   /** As a spreadsheet numbers it. */
   row: number;
   /** By column. Empty cells are left out. */
   cells: Partial<Record<string, string>>;
+}
+
+interface Sheet {
+  rows: SheetRow[];
+  ignoredColumns: string[];
+  problems: ImportProblem[];
 }
 
 const lineBreaksIn = (text: string) => text.split('\n').length - 1;
@@ -52,18 +64,15 @@ function splitRows(text: string, firstRow: number, limit: number) {
 }
 
 /** The rows below a CSV file's headings. A file that can't be read as a table gives none, and a problem. */
-export async function readSheet(
-  kind: ImportKind,
-  bytes: Uint8Array,
-  findings: Findings,
-): Promise<SheetRow[]> {
-  const unusable = (...problem: Parameters<Findings['problem']>) => {
-    findings.problem(...problem);
-    return [];
-  };
+export function readSheet({ kind, bytes }: { kind: ImportKind; bytes: Uint8Array }): Sheet {
+  const unusable = (row: number | null, column: string | null, cause: string) => ({
+    rows: [],
+    ignoredColumns: [],
+    problems: [{ row, column, cause }],
+  });
   const overLimit = (most: number, of: string) =>
     unusable(null, null, `A ${kind} file can have at most ${most.toLocaleString('en')} ${of}.`);
-  const text = await textOf(bytes);
+  const text = textOf(bytes);
   if (text === null) {
     return unusable(
       null,
@@ -94,15 +103,18 @@ export async function readSheet(
   if (repeated) return unusable(header.row, repeated, 'Two headings name this column. Remove or rename one.');
   if (rows.length === 0) return unusable(null, null, 'There are no rows below the headings.');
   if (rows.length > limit) return overLimit(limit, 'rows');
-  findings.ignoredColumns = header.cells.filter((heading) => heading && !columnNamed(heading));
+  const ignored = header.cells.filter((heading) => heading && !columnNamed(heading));
 
-  return rows.flatMap(({ row, cells, isMisquoted }) => {
-    if (isMisquoted)
-      return unusable(row, null, 'A cell opens with a quotation mark and does not end with one.');
+  const problems: ImportProblem[] = [];
+  const usable = rows.flatMap(({ row, cells, isMisquoted }) => {
+    const faulty = (column: string | null, cause: string) => {
+      problems.push({ row, column, cause });
+      return [];
+    };
+    if (isMisquoted) return faulty(null, 'A cell opens with a quotation mark and does not end with one.');
     const stray = cells.slice(columns.length).find(Boolean);
     if (stray) {
-      return unusable(
-        row,
+      return faulty(
         null,
         `${quoted(stray)} is past the last heading. A cell with a comma needs quotation marks.`,
       );
@@ -110,9 +122,12 @@ export async function readSheet(
     const filled = cells.flatMap((cell, index) =>
       cell && columns[index] ? [[columns[index], cell] as const] : [],
     );
+    const [column, long] = filled.find(([, cell]) => cell.length > MAX_LINE_LENGTH) ?? [];
+    if (column && long) return faulty(column, `${quoted(long)} is too long. Check its quotation marks.`);
     // Long printed lists repeat their headings.
     const isHeadings =
       filled.length >= required.length && filled.every(([column, cell]) => columnNamed(cell) === column);
     return filled.length === 0 || isHeadings ? [] : { row, cells: Object.fromEntries(filled) };
   });
+  return { rows: usable, ignoredColumns: ignored.slice(0, IGNORED_COLUMNS_LISTED), problems };
 }

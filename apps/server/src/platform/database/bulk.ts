@@ -1,13 +1,15 @@
 import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import { mapPaced } from '../pacing';
 import type { Database } from './store';
 
 /** Rows with the same keys as one parameter: a statement takes 65,535 at most, and each is slow to build. */
-function asRecordSet(table: PgTable, rows: object[]) {
+async function asRecordSet(table: PgTable, rows: object[]) {
   const names = new Map(Object.keys(rows[0] ?? {}).map((key) => [key, toSnakeCase(key)]));
   const renamed = (row: object) =>
     Object.fromEntries([...names].map(([key, name]): [string, unknown] => [name, Reflect.get(row, key)]));
+  const json = `[${(await mapPaced(rows, (row) => JSON.stringify(renamed(row)))).join()}]`;
   const identifiers = [...names.values()].map((name) => sql.identifier(name));
   return {
     columns: sql.join(identifiers, sql`, `),
@@ -15,7 +17,7 @@ function asRecordSet(table: PgTable, rows: object[]) {
       identifiers.map((name) => sql`given.${name}`),
       sql`, `,
     ),
-    given: sql`json_populate_recordset(null::${table}, ${JSON.stringify(rows.map(renamed))}::text::json) given`,
+    given: sql`json_populate_recordset(null::${table}, ${json}::text::json) given`,
   };
 }
 
@@ -25,7 +27,7 @@ export async function insertMany<Table extends PgTable>(
   rows: Table['$inferInsert'][],
 ) {
   if (rows.length === 0) return;
-  const { columns, values, given } = asRecordSet(table, rows);
+  const { columns, values, given } = await asRecordSet(table, rows);
   await db.execute(sql`insert into ${table} (${columns}) select ${values} from ${given}`);
 }
 
@@ -35,7 +37,7 @@ export async function updateMany<Table extends PgTable>(
   rows: (Partial<Table['$inferInsert']> & { id: string })[],
 ) {
   if (rows.length === 0) return;
-  const { columns, values, given } = asRecordSet(table, rows);
+  const { columns, values, given } = await asRecordSet(table, rows);
   await db.execute(
     sql`update ${table} set (${columns}) = row(${values}) from ${given} where ${table}.id = given.id`,
   );

@@ -1,6 +1,7 @@
 import type { AuditEntry } from '@floodlit/league/office';
 import { isEqual, pickBy } from 'es-toolkit';
 import { insertMany } from '../../platform/database/bulk';
+import { flatMapPaced } from '../../platform/pacing';
 import type { LeagueWriting } from '../writing';
 import { auditEntries } from './tables';
 
@@ -18,13 +19,15 @@ export interface AuditedChange extends Pick<AuditEntry, 'subject' | 'subjectId' 
 /** Writes who changed what, in the change's own transaction. A change that changed nothing is left out. */
 export async function audit({ db, authorId }: LeagueWriting, changes: AuditedChange[]) {
   const at = new Date().toISOString();
-  const entries = changes
-    .filter(({ before, after }) => !isEqual(before, after))
-    .map(({ subject, subjectId, seasonId, item = null, before, after, identifiedBy = [] }) => {
+  const entries = await flatMapPaced(
+    changes,
+    ({ subject, subjectId, seasonId, item = null, before, after, identifiedBy = [] }) => {
+      if (isEqual(before, after)) return [];
       const isKept = (_value: unknown, field: string) =>
         identifiedBy.includes(field) || !isEqual(before?.[field] ?? null, after?.[field] ?? null);
       const kept = (fields?: Fields) => (fields ? pickBy(fields, isKept) : null);
       return { at, authorId, seasonId, subject, subjectId, item, before: kept(before), after: kept(after) };
-    });
+    },
+  );
   await insertMany(db, auditEntries, entries);
 }

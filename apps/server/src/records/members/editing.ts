@@ -1,14 +1,15 @@
 import type { Seen } from '@floodlit/league/api';
 import { eq } from 'drizzle-orm';
-import { isEqual, omit, partition, pick } from 'es-toolkit';
+import { omit, partition, pick } from 'es-toolkit';
 import { MAX_ANNOUNCED } from '../../platform/changes/changes';
 import { insertMany, updateMany } from '../../platform/database/bulk';
 import { notFound, refuseIfChanged } from '../../platform/http/refusal';
+import { mapPaced } from '../../platform/pacing';
 import { audit } from '../history/audit';
 import { readOpenSeason, readOpenSeasons } from '../seasons/reading';
 import { seasons, type SeasonRow } from '../seasons/tables';
 import type { LeagueWriting } from '../writing';
-import { planMembers, type MemberChange, type MemberPatch } from './planning';
+import { planMembers, withoutUnchanged, type MemberChange, type MemberPatch } from './planning';
 import { memberProblems } from './problems';
 import { lockMembers, readMember, readMembers, type MemberRecord } from './reading';
 import { planInOtherSeason, saveRegistrations } from './registering';
@@ -37,13 +38,13 @@ export async function saveMembers(
   { draftFollows = true } = {},
 ) {
   const { db, announce } = writing;
-  const changes = planned.filter(({ before, after }) => !isEqual(before, after));
+  const changes = await withoutUnchanged(planned);
   if (changes.length === 0) return;
   const [edited, added] = partition(changes, ({ before }) => before !== undefined);
   const editedIds = edited.map(({ after }) => after.id);
 
   await lockMembers(db, editedIds);
-  await insertMany(db, members, added.map(accountOf));
+  await insertMany(db, members, await mapPaced(added, accountOf));
   await saveRegistrations(db, season, changes);
   const other = (await readOpenSeasons(db)).find(
     ({ id, state }) => id !== season.id && (draftFollows || state === 'current'),
@@ -52,11 +53,11 @@ export async function saveMembers(
   if (other) await saveRegistrations(db, other, inOther);
   await writing.followUp('members', season.state === 'current' ? changes : inOther);
   // Last, because a new address blocks goals that name the member, and a goal locks its match first.
-  await updateMany(db, members, edited.map(accountOf));
+  await updateMany(db, members, await mapPaced(edited, accountOf));
 
   await audit(
     writing,
-    changes.map(({ before, after }) => ({
+    await mapPaced(changes, ({ before, after }) => ({
       ...{ subject: 'member', subjectId: after.id, seasonId: season.id },
       ...{ before: before && auditedFields(before), after: auditedFields(after) },
     })),

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { clubRoleOf, type ClubRole } from '@floodlit/league/accounts';
 import { eq, or } from 'drizzle-orm';
-import { isUndefined, omitBy, pick } from 'es-toolkit';
+import { isEqual, isUndefined, omitBy, pick } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
+import { flatMapPaced, mapPaced } from '../../platform/pacing';
 import type { SeasonRow } from '../seasons/tables';
 import { memberNumbers } from './numbers';
 import { readMembers, roleOf, type MemberRecord } from './reading';
@@ -20,6 +21,9 @@ export interface MemberChange {
   before: MemberRecord | undefined;
   after: MemberRecord;
 }
+
+export const withoutUnchanged = (changes: MemberChange[]) =>
+  flatMapPaced(changes, (change) => (isEqual(change.before, change.after) ? [] : [change]));
 
 const blankMember = (id: string, season: SeasonRow): MemberRecord => ({
   ...{ id, authId: randomUUID(), name: '', email: '', memberNo: '', photoUrl: null, season: season.name },
@@ -88,10 +92,10 @@ export async function planMembers(db: Database, season: SeasonRow, patches: Memb
   const known = new Map((await readMembers(db, season.id, isConcerned)).map((member) => [member.id, member]));
 
   const everyone = withOneCaptainEach([
-    ...patches.map((patch) => {
+    ...(await mapPaced(patches, (patch) => {
       const before = known.get(patch.id);
       return { before, after: patched(before ?? blankMember(patch.id, season), patch, season) };
-    }),
+    })),
     ...[...known.values()].filter(({ id }) => !ids.has(id)).map((before) => ({ before, after: before })),
   ]);
   const changes = everyone.filter(({ before, after }) => before !== after);

@@ -6,6 +6,7 @@ import { groupBy, keyBy } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { conflict, invalid, notFound, type Refusal } from '../../platform/http/refusal';
+import { flatMapPaced } from '../../platform/pacing';
 import { readClubs } from '../clubs/reading';
 import { CURRENT_SEASON } from '../seasons/reading';
 import type { SeasonRow } from '../seasons/tables';
@@ -85,7 +86,7 @@ export async function memberProblems(db: Database, season: SeasonRow, changes: M
   const hasAdmin = Object.values(afterwards).some((member) => permissionsOf(member).runLeague);
   const clubIds = (await readClubs(db, season.id)).map(({ id }) => id);
   return [
-    ...changes.flatMap((change) => recordProblems(change, clubIds, hasAdmin)),
+    ...(await flatMapPaced(changes, (change) => recordProblems(change, clubIds, hasAdmin))),
     ...(await priceProblems(db, season, changes)),
     ...(await approvalProblems(db, season, changes)),
   ];

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { clubRoleOf } from '@floodlit/league/accounts';
 import { and, eq, isNull } from 'drizzle-orm';
-import { groupBy, isEqual, keyBy, pick } from 'es-toolkit';
+import { groupBy, keyBy, pick } from 'es-toolkit';
 import { insertMany } from '../../platform/database/bulk';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
+import { flatMapPaced, mapPaced } from '../../platform/pacing';
 import { readClubs } from '../clubs/reading';
 import type { SeasonRow } from '../seasons/tables';
-import { planMembers, type MemberChange, type MemberPatch } from './planning';
+import { planMembers, withoutUnchanged, type MemberChange, type MemberPatch } from './planning';
 import { registrations } from './tables';
 
 /** Ends each registration whose club, position or approval has changed, and writes the ones that now stand. */
@@ -24,7 +25,7 @@ export async function saveRegistrations(db: Database, season: SeasonRow, changes
     .returning();
   const replacedOf = groupBy(replaced, ({ memberId }) => memberId);
 
-  const rows = changes.flatMap(({ after }) => {
+  const rows = await flatMapPaced(changes, ({ after }) => {
     const { id: memberId, clubId, gender, position, startingTenths } = after;
     // Gender and starting price are the same all season.
     const own = (replacedOf[memberId] ?? []).map((row) => ({
@@ -81,11 +82,11 @@ async function draftFollower(db: Database, draft: SeasonRow, changes: MemberChan
 /** What changes made in the current season mean for the draft, or the other way round. */
 export async function planInOtherSeason(db: Database, other: SeasonRow, changes: MemberChange[]) {
   const follow = other.state === 'draft' ? await draftFollower(db, other, changes) : undefined;
-  const patches = changes.map((change) => ({
+  const patches = await mapPaced(changes, (change) => ({
     ...pick(change.after, ['id', 'name', 'email', 'photoUrl', 'memberNo', 'status', 'grants']),
     ...follow?.(change),
   }));
-  return (await planMembers(db, other, patches)).filter(({ before, after }) => !isEqual(before, after));
+  return withoutUnchanged(await planMembers(db, other, patches));
 }
 
 /** Forgets who was registered at clubs that are leaving a season without having played. */
