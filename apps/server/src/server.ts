@@ -26,6 +26,7 @@ import { serveOffice } from './features/office/routes';
 import { servePlayers } from './features/players/routes';
 import { openFirstSeason } from './records/seasons/editing';
 import type { Settings } from './platform/settings';
+import { serveSettings } from './features/settings/routes';
 import { serveTable } from './features/table/routes';
 import { serveTeam } from './features/team/routes';
 
@@ -44,6 +45,7 @@ const FEATURES: ((context: Context) => Promise<void> | void)[] = [
   serveFantasy,
   serveOffice,
   serveImports,
+  serveSettings,
 ];
 
 interface ServerParts {

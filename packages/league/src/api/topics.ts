@@ -11,6 +11,7 @@ export const TOPICS = [
   'alerts',
   'team',
   'fantasy',
+  'settings',
 ] as const;
 
 export type Topic = (typeof TOPICS)[number];

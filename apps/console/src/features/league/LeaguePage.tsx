@@ -23,6 +23,7 @@ import { api, useAdmin, useAnswer } from '@/state';
 import { useOutbox } from '@/features/desk';
 import { HistoryRow } from '@/features/history';
 import { RulesRow } from '@/features/seasons';
+import { AddressRow } from './Address';
 
 function Account() {
   const { admin } = useAdmin();
@@ -96,6 +97,11 @@ export function LeaguePage() {
             detail={draft ? `${draft.name} is being prepared` : 'Prepare the next, or look back'}
           />
           <HistoryRow href="/league/history" />
+        </ul>
+      </Section>
+      <Section title="Settings">
+        <ul className="rows">
+          <AddressRow />
         </ul>
       </Section>
       <Account />

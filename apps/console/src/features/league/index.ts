@@ -1,1 +1,2 @@
+export { AddressPrompt } from './Address';
 export { LeaguePage } from './LeaguePage';

@@ -1,0 +1,21 @@
+import type { LeagueSettings } from '@floodlit/league/settings';
+import { omit } from 'es-toolkit';
+import type { Writing } from '../../platform/changes/changes';
+import type { Database } from '../../platform/database/store';
+import { leagueSettings } from './tables';
+
+const UNSET: LeagueSettings = { address: null };
+
+export async function readLeagueSettings(db: Database): Promise<LeagueSettings> {
+  const [saved] = await db.select().from(leagueSettings);
+  return saved ? omit(saved, ['id']) : UNSET;
+}
+
+export async function saveLeagueSettings({ db, announce }: Writing, settings: LeagueSettings) {
+  await db
+    .insert(leagueSettings)
+    .values(settings)
+    .onConflictDoUpdate({ target: leagueSettings.id, set: settings });
+  announce('stale', { topics: ['settings'] });
+  return settings;
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { defineRoutes, Seen } from '../api';
+
+const ADDRESS_HINT = 'Give an address such as https://league.example.org.';
+
+/** The server is always at the root of its host, so a pasted page's address is cut down to that. */
+const Address = z
+  .url({ protocol: /^https?$/, error: ADDRESS_HINT, abort: true })
+  .max(300, ADDRESS_HINT)
+  .pipe(z.string().overwrite((url) => new URL(url).origin));
+
+/** What the admin sets once for the whole league, whatever the season. */
+export const LeagueSettings = z.object({
+  /** Where members reach this server. Links in e-mails start with it. */
+  address: Address.nullable(),
+});
+export type LeagueSettings = z.infer<typeof LeagueSettings>;
+
+export const settingsRoutes = defineRoutes({
+  read: {
+    method: 'GET',
+    path: '/admin/settings',
+    summary: "The league's settings",
+    access: 'admin',
+    answer: LeagueSettings,
+    follows: ['settings'],
+  },
+  save: {
+    method: 'PATCH',
+    path: '/admin/settings',
+    summary: 'Change the settings that are given',
+    access: 'admin',
+    body: LeagueSettings.partial().extend({ seen: Seen }),
+    answer: LeagueSettings,
+  },
+});
