@@ -1,10 +1,10 @@
 import { useLayoutEffect } from 'react';
 import { IoCloudOfflineOutline } from 'react-icons/io5';
-import { Route, useLocation } from 'wouter';
+import { useLocation, useRoute } from 'wouter';
 import { Unsaved } from '@/features/desk';
 import { SeasonBanner } from '@/features/seasons';
-import { CrashGuard, Toast } from '@/shared/ui';
-import { useIsCutOff } from '@/state';
+import { BannersContext, CrashGuard, Toast } from '@/shared/ui';
+import { SeasonContext, useIsCutOff } from '@/state';
 import { Menu } from './Menu';
 import { Routes } from './Routes';
 
@@ -28,19 +28,26 @@ export function Pages() {
     scrollTo(0, 0);
   }, [path]);
 
+  const [, params] = useRoute('/seasons/:seasonId/*?');
+  const banners = (
+    <>
+      <CutOffBanner />
+      {params && <SeasonBanner id={params.seasonId} />}
+      {/* These belong to the current season, whichever the page shows. */}
+      <SeasonContext value={null}>
+        <Unsaved />
+      </SeasonContext>
+    </>
+  );
+
   return (
     <>
       <Menu />
       <main className="pb-[calc(5rem+env(safe-area-inset-bottom))] lg:pb-0 lg:pl-60">
-        <div className="sticky top-0 z-10 max-h-[45dvh] overflow-y-auto bg-page">
-          <CutOffBanner />
-          <Route path="/seasons/:seasonId" nest>
-            {({ seasonId }) => <SeasonBanner id={seasonId} />}
-          </Route>
-          <Unsaved />
-        </div>
         <CrashGuard key={path}>
-          <Routes />
+          <BannersContext value={banners}>
+            <Routes />
+          </BannersContext>
         </CrashGuard>
         <Toast />
       </main>

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useEffect, useId, type ReactNode } from 'react';
+import { createContext, use, useEffect, useId, type ReactNode } from 'react';
 import { IoChevronBack } from 'react-icons/io5';
 import { Link } from 'wouter';
 import { ROUND_CONTROL } from './Button';
@@ -17,7 +17,11 @@ interface PageProps extends SectionProps {
   wide?: boolean;
 }
 
+/** What every page keeps in view. It sits below the heading, so that it can't cover it at any scroll. */
+export const BannersContext = createContext<ReactNode>(null);
+
 export function Page({ title, detail, back, action, wide, children }: PageProps) {
+  const banners = use(BannersContext);
   useEffect(() => {
     document.title = `${title} · Floodlit console`;
   }, [title]);
@@ -48,6 +52,9 @@ export function Page({ title, detail, back, action, wide, children }: PageProps)
         </div>
         {action}
       </header>
+      <div className="sticky top-0 z-10 -mx-4 max-h-[45dvh] overflow-y-auto bg-page empty:hidden md:mx-0 md:rounded-xl">
+        {banners}
+      </div>
       {children}
     </div>
   );

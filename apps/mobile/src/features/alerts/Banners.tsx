@@ -2,7 +2,7 @@ import type { MatchAlert } from '@floodlit/league/alerts';
 import { useNavigation } from '@react-navigation/native';
 import { use, useCallback, useEffect } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHeaderHeight } from '@/shared/frame';
 import { alertInbox, useAlertBanners, useRefusedWrite } from '@/state';
 import { Banner } from './Banner';
 import { ALERT_KINDS } from './kinds';
@@ -27,10 +27,10 @@ function AlertBanner({ alert, onOpen }: { alert: MatchAlert; onOpen: (alert: Mat
   );
 }
 
-/** Alerts, and queued writes that the server refused, over whichever screen is open. */
+/** Alerts, and queued writes that the server refused, under the header of whichever screen is open. */
 export function Banners() {
   const navigation = useNavigation();
-  const { top } = useSafeAreaInsets();
+  const top = useHeaderHeight();
   const gateway = use(PushGatewayContext);
   const alerts = useAlertBanners();
   const refused = useRefusedWrite();
@@ -49,7 +49,7 @@ export function Banners() {
   }, [gateway, open]);
 
   return (
-    <View className="absolute inset-x-2 gap-2" style={{ top: Math.max(top, 8) }}>
+    <View className="absolute inset-x-2 mt-1 gap-2" style={{ top }}>
       {refused && (
         <Banner
           key={refused.id}
