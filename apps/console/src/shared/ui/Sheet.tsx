@@ -5,6 +5,7 @@ import { SeasonContext } from '@/state';
 import { Button, IconButton } from './Button';
 import { SeasonPill } from './SeasonPill';
 import { ignoreSecondTap } from './secondTap';
+import { useLeaveGuard } from './useLeaveGuard';
 
 export interface SheetProps {
   title: string;
@@ -17,16 +18,7 @@ export const ButtonPair = ({ children }: { children: ReactNode }) => (
   <div className="flex flex-wrap gap-2 *:min-w-fit *:flex-1">{children}</div>
 );
 
-function useWarningOnLeave(isWanted: boolean) {
-  useEffect(() => {
-    if (!isWanted) return;
-    const warn = (leaving: Event) => leaving.preventDefault();
-    addEventListener('beforeunload', warn);
-    return () => removeEventListener('beforeunload', warn);
-  }, [isWanted]);
-}
-
-/** Open while mounted: a bottom sheet on a phone, a dialog on a wide screen. With `hasChanges`, closing asks first. */
+/** Open while mounted: a bottom sheet on a phone, a dialog on a wide screen. With `hasChanges`, closing or leaving asks first. */
 export function Sheet({
   title,
   detail,
@@ -39,9 +31,14 @@ export function Sheet({
   const heading = useRef<HTMLHeadingElement>(null);
   const titleId = useId();
   const otherSeason = use(SeasonContext);
-  const [isAsking, setIsAsking] = useState(false);
-  const dismiss = () => (hasChanges ? setIsAsking(true) : onClose());
-  useWarningOnLeave(hasChanges);
+  const [askingTo, setAskingTo] = useState<'close' | 'leave'>();
+  const dismiss = () => (hasChanges ? setAskingTo('close') : onClose());
+  useLeaveGuard(hasChanges, () => setAskingTo('leave'));
+
+  function discard() {
+    onClose();
+    if (askingTo === 'leave') history.back();
+  }
 
   useLayoutEffect(() => {
     const shown = dialog.current;
@@ -50,10 +47,7 @@ export function Sheet({
     return () => shown?.close();
   }, []);
 
-  useLayoutEffect(() => {
-    ignoreSecondTap();
-    return ignoreSecondTap;
-  }, [isAsking]);
+  useEffect(() => ignoreSecondTap, []);
 
   const question = (
     <>
@@ -61,10 +55,10 @@ export function Sheet({
         Discard your changes?
       </p>
       <ButtonPair>
-        <Button kind="secondary" autoFocus onClick={() => setIsAsking(false)}>
+        <Button kind="secondary" autoFocus onClick={() => setAskingTo(undefined)}>
           Keep editing
         </Button>
-        <Button kind="danger" onClick={onClose}>
+        <Button kind="danger" onClick={discard}>
           Discard
         </Button>
       </ButtonPair>
@@ -114,9 +108,9 @@ export function Sheet({
       >
         {children}
       </div>
-      {(isAsking || footer) && (
+      {(askingTo || footer) && (
         <footer className="grid grid-cols-1 gap-3 border-t border-raised p-4 pt-3 sm:px-6">
-          {isAsking ? question : footer}
+          {askingTo ? question : footer}
         </footer>
       )}
     </dialog>,
