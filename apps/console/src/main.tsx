@@ -7,7 +7,10 @@ import { createRoot } from 'react-dom/client';
 import { Router } from 'wouter';
 import { AdminGate } from './features/account';
 import { Pages } from './navigation/Pages';
+import { filterTaps } from './shared/ui';
 import { reads } from './state';
+
+filterTaps();
 
 createRoot(document.getElementById('root')!).render(
   <StrictMode>

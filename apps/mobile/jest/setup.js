@@ -2,8 +2,13 @@ process.env.EXPO_PUBLIC_SERVER_URL = 'https://league.test';
 
 require('react-native-gesture-handler/jestSetup');
 require('react-native-reanimated').setUpTests();
+const { configure, fireEvent } = require('@testing-library/react-native');
+
 // A lazy screen is transformed while a test waits for it.
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 30_000 });
+
+// Tests press faster than people, so a press has no place unless it is given one, and is never a double tap.
+fireEvent.press = (control, event = { nativeEvent: {} }) => fireEvent(control, 'press', event);
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -9,6 +9,7 @@ import {
   type Page,
 } from '@playwright/test';
 import type { Link } from '../../support/link';
+import { paceTaps } from '../../support/taps';
 
 export interface PhoneOptions extends BrowserContextOptions {
   /** Sends this phone's traffic through a fault proxy. */
@@ -52,6 +53,7 @@ export async function newPhone(
   // Playwright's own 'block' logs a warning, and leaves a page thinking that it can have a worker.
   if (options.serviceWorkers !== 'allow')
     await context.addInitScript('delete Navigator.prototype.serviceWorker');
+  await paceTaps(context);
   if (clock) await context.clock.install({ time: clock });
   const page = await context.newPage();
   if (login) await plantSession(page, serverUrl, login);

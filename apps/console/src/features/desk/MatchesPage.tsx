@@ -33,6 +33,7 @@ function Weeks({ season }: { season: Match[] }) {
     <>
       <div className="-mx-2 flex items-center gap-1 md:max-w-sm">
         <IconButton
+          data-repeats
           icon={IoChevronBack}
           label="Previous week"
           disabled={!before}
@@ -46,7 +47,13 @@ function Weeks({ season }: { season: Match[] }) {
             onChange={({ target }) => show(target.value)}
           />
         </div>
-        <IconButton icon={IoChevronForward} label="Next week" disabled={!after} onClick={() => show(after)} />
+        <IconButton
+          data-repeats
+          icon={IoChevronForward}
+          label="Next week"
+          disabled={!after}
+          onClick={() => show(after)}
+        />
       </div>
       <div className="grid grid-cols-1 gap-6 md:grid-cols-2">
         {Arena.options.map((arena) => (

@@ -21,7 +21,7 @@ export function Sheet(props: SheetProps) {
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/65">
         <Scrim onPress={onClose} />
         <View className="w-full max-w-column flex-1 self-center">
-          {/* A new title is a new question: it rises afresh, so that a double tap answers nothing. */}
+          {/* A new title is a new question, so it rises afresh. */}
           <Panel key={title} {...props} />
         </View>
       </KeyboardAvoidingView>

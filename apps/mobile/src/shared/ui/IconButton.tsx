@@ -6,6 +6,7 @@ interface Props {
   icon: IconName;
   label: string;
   onPress: () => unknown;
+  repeats?: boolean;
   tone?: ColorName;
 }
 

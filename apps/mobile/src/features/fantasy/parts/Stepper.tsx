@@ -11,6 +11,7 @@ interface Step {
 function StepButton({ label, onPress, icon }: Step & { icon: IconName }) {
   return (
     <Touchable
+      repeats
       label={label}
       disabled={!onPress}
       onPress={() => onPress && onPress()}

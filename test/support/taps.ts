@@ -1,0 +1,29 @@
+import type { BrowserContext, Locator } from '@playwright/test';
+
+/**
+ * Dates a test's taps as a person would make them, however fast or slow the machine: a second apart
+ * or more, but 150 ms within a `dblclick` or a `doubleTap`. Nothing waits.
+ */
+export const paceTaps = (context: BrowserContext) =>
+  context.addInitScript(() => {
+    let at = 0;
+    for (const type of ['mousedown', 'click'] as const) {
+      addEventListener(
+        type,
+        (event) => {
+          if (type === 'mousedown') at = event.detail > 1 ? at + 150 : Math.max(at, performance.now()) + 1000;
+          Object.defineProperty(event, 'timeStamp', { value: at });
+        },
+        { capture: true },
+      );
+    }
+  });
+
+/** Taps a control, and then whatever lies on that spot after `meanwhile`, which a `dblclick` would outrun. */
+export async function doubleTap(control: Locator, meanwhile: () => Promise<unknown>) {
+  const { mouse } = control.page();
+  await control.click();
+  await meanwhile();
+  await mouse.down({ clickCount: 2 });
+  await mouse.up({ clickCount: 2 });
+}
