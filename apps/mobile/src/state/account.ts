@@ -1,9 +1,10 @@
 import { isMadeStale } from '@floodlit/client/live';
+import { logFailure, logger } from '@floodlit/client/log';
 import { accountRoutes, permissionsOf, type Member } from '@floodlit/league/accounts';
-import { noop, replaceEqualDeep } from '@tanstack/react-query';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { api, feed } from './client';
 import { eraseLeagueData, forgetEndedSeason, goLive, openLeagueData } from './leagueData';
-import { closeOutbox, openOutbox } from './outbox';
+import { writes } from './outbox';
 import { savedProfile, useAccountState, type Profile } from './profile';
 
 const { getState, setState } = useAccountState;
@@ -25,7 +26,7 @@ async function show(profile: Profile, turn = ++lastTurn) {
   shownTurn = turn;
   void savedProfile.write(profile);
   const { member, league } = profile;
-  const outbox = openOutbox(member.id);
+  const outbox = writes.open(member.id);
   if (member.status !== 'approved' || !league) {
     setState({ phase: 'pending', member });
     return eraseLeagueData();
@@ -49,7 +50,7 @@ async function leave(reason?: 'signedOut' | 'expired') {
   await Promise.all([
     savedProfile.erase(),
     eraseLeagueData(),
-    closeOutbox({ discard: reason === 'signedOut' }),
+    writes.close({ discard: reason === 'signedOut' }),
   ]);
 }
 
@@ -60,7 +61,10 @@ async function recheck() {
 }
 
 function recheckQuietly() {
-  recheck().catch(() => (hasCheckFailed = true));
+  recheck().catch((error: unknown) => {
+    logger.info('Checking the account', error);
+    hasCheckFailed = true;
+  });
 }
 
 const enterBy =
@@ -87,9 +91,13 @@ export const account = {
 
 /** Opens the last session from the disk, without waiting for the server. */
 export async function restoreAccount() {
+  void api.finishSignOuts();
   const turn = ++lastTurn;
   // A secure store that can't be read just now is not an empty one.
-  const [token, profile] = await Promise.all([api.accessToken().catch(noop), savedProfile.read()]);
+  const [token, profile] = await Promise.all([
+    api.accessToken().catch(logFailure('Reading tokens')),
+    savedProfile.read(),
+  ]);
   if (turn < shownTurn) return;
   if (token === null) return leave();
   if (profile) {
@@ -98,11 +106,15 @@ export async function restoreAccount() {
   }
   // The keychain outlives a reinstall, and a new release may not accept what an old one saved.
   goLive();
-  await recheck().catch(() => (turn < shownTurn ? undefined : leave()));
+  await recheck().catch((error: unknown) => {
+    logger.info('Restoring the account', error);
+    return turn < shownTurn ? undefined : leave();
+  });
 }
 
 /** Catches up after time in a pocket, or a change of network. */
 export function catchUp() {
+  void api.finishSignOuts();
   if (getState().phase === 'pending') recheckQuietly();
   else feed.wake();
 }

@@ -8,8 +8,14 @@ const LOGIN = { email: MEMBER.email, password: 'correct horse' };
 const params = { id: idOf(80) };
 const PATH = `/events/${params.id}/rsvp`;
 
-const start = () =>
-  launch((state) => ({ queued: state.useQueuedWrites(eventRoutes.rsvp), refused: state.useRefusedWrite() }));
+function start() {
+  // The last launch's retries die with it.
+  jest.clearAllTimers();
+  return launch((state) => ({
+    queued: state.useQueuedWrites(eventRoutes.rsvp),
+    refused: state.useRefusedWrite(),
+  }));
+}
 
 const queue = (app, answer) =>
   app.queueWrite(eventRoutes.rsvp, { params, body: { answer } }, { label: 'RSVP', refreshes: ['events'] });
@@ -27,7 +33,8 @@ beforeEach(() => {
   received = [];
   server.scripted.set(PATH, [200, {}]);
   globalThis.fetch = (url, init) => {
-    if (url.endsWith(PATH) && server.network !== 'down') received.push(JSON.parse(init.body));
+    if (url.endsWith(PATH) && server.network !== 'down')
+      received.push({ ...JSON.parse(init.body), writeId: init.headers['write-id'] });
     return server.fetch(url, init);
   };
 });
@@ -37,7 +44,11 @@ test('writes made offline wait through a restart, then go once each, in order', 
   server.network = 'down';
   await answer(before, 'going', 'not_going', 'maybe');
   const app = await start();
-  expect(app.shown.queued.at(-1)).toEqual({ params, body: { answer: 'maybe' }, isWaiting: true });
+  expect(app.shown.queued.at(-1)).toMatchObject({
+    params,
+    body: { answer: 'maybe' },
+    progress: 'Waiting to send',
+  });
 
   server.network = 'up';
   await pass(60_000);
@@ -55,7 +66,8 @@ test('a write cut off by a restart, or met by a 503, goes again under the same i
   expect(before.shown.queued[0].isWaiting).toBe(true);
 
   server.scripted.set(PATH, refusal(503, 'unavailable'));
-  await start();
+  const app = await start();
+  expect(app.shown.queued[0].progress).toBe('The server is having trouble. Waiting to send');
   server.scripted.set(PATH, [200, {}]);
   await pass(5_000);
   expect(received.pop().answer).toBe('maybe');
@@ -103,6 +115,18 @@ test('signing out discards unsent writes, and a full disk refuses a new one', as
   await act(app.account.signOut);
   await pass();
   expect(await storedKeys()).toEqual([]);
+});
+
+test('a sign-out made offline ends the session at the next connection, even after a restart', async () => {
+  const app = await start();
+  server.network = 'down';
+  await act(app.account.signOut);
+  await start();
+  const triesOffline = server.bodiesOf('POST /auth/logout').length;
+  server.network = 'up';
+  await pass(60_000);
+  await start();
+  expect(server.bodiesOf('POST /auth/logout').slice(triesOffline)).toEqual([{ refreshToken: 'refresh-1' }]);
 });
 
 test('a write stored by the first release is still sent', async () => {

@@ -1,5 +1,12 @@
 import type { ClientMessage } from '@floodlit/league/live';
 import { isInPlay, pickMatchday, type Snapshot } from '@floodlit/league/matches';
+import {
+  ALREADY_SETTLED,
+  receiptRoutes,
+  skippedIn,
+  WRITE_ID_HEADER,
+  type Receipt,
+} from '@floodlit/league/receipts';
 import { FakeSocket } from './FakeSocket';
 import { homeGoal, LEAGUE, MATCH, MEMBER } from './samples';
 
@@ -23,6 +30,7 @@ export class FakeServer {
   readonly scripted = new Map<string, Reply>();
   readonly requests: string[] = [];
   readonly sockets: FakeSocket[] = [];
+  readonly receipts = new Map<string, Receipt>();
   private readonly calls: { route: string; body: unknown }[] = [];
   private generation = 1;
   private readonly gates = new Map<string, Promise<void>>();
@@ -79,7 +87,12 @@ export class FakeServer {
     this.calls.push({ route, body: sent && JSON.parse(String(sent)) });
     if (this.network === 'down') throw new TypeError('Network request failed');
     const token = new Headers(headers).get('authorization')?.replace('Bearer ', '');
-    const [status, body] = this.scripted.get(route) ?? this.scripted.get(path) ?? this.reply(path, token);
+    const writeId = new Headers(headers).get(WRITE_ID_HEADER) ?? '';
+    const [status, body] = this.receipts.has(writeId)
+      ? refusal(409, ALREADY_SETTLED)
+      : (this.scripted.get(route) ?? this.scripted.get(path) ?? this.reply(path, token));
+    if (writeId && status === 200)
+      this.receipts.set(writeId, { writeId, isSaved: true, skipped: skippedIn(body) });
     const gate = this.gates.get(path);
     this.gates.delete(path);
     await new Promise((resolve, reject) => {
@@ -101,16 +114,24 @@ export class FakeServer {
   private reply(path: string, token: string | undefined): Reply {
     const { member } = this;
     const isApproved = member.status === 'approved';
-    if (path === '/auth/logout' || path === '/auth/reset') return [200, { ok: true }];
+    if (['/auth/logout', '/auth/reset', '/health'].includes(path)) return [200, { ok: true }];
     if (path.startsWith('/auth/')) return [200, { ...this.tokens, member }];
     if (token !== this.tokens.accessToken) return refusal(401, 'signed_out');
     if (path === '/me') return [200, { member, league: isApproved ? LEAGUE : null }];
     if (!isApproved) return refusal(403, 'not_approved');
+    if (path === receiptRoutes.settle.path) return [200, { receipts: this.settle(this.calls.at(-1)?.body) }];
     if (path === '/clubs') return [200, { clubs: [] }];
     if (path === '/matches') return [200, { matches: [...this.matches.values()] }];
     if (path === '/matchday') return [200, pickMatchday([...this.matches.values()])];
     const match = this.matches.get(path.replace('/matches/', ''));
     return match ? [200, match] : refusal(404, 'not_found');
+  }
+
+  private settle(body: unknown) {
+    return receiptRoutes.settle.body.parse(body).writeIds.map((writeId) => {
+      if (!this.receipts.has(writeId)) this.receipts.set(writeId, { writeId, isSaved: false, skipped: [] });
+      return this.receipts.get(writeId);
+    });
   }
 
   private converse(socket: FakeSocket, { type }: ClientMessage) {

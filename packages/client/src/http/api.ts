@@ -1,8 +1,10 @@
 import { accountRoutes, Tokens } from '@floodlit/league/accounts';
 import type { Route, RouteAnswer, RouteInput } from '@floodlit/league/api';
 import { createNanoEvents } from 'nanoevents';
+import { logFailure } from '../log';
 import { isRefusedWith, isTransient, Refused } from './errors';
 import { request, type InputArgs, type RequestParts, type Transport } from './request';
+import { createSignOuts } from './signOuts';
 import { holdTokens, type TokenStore } from './tokens';
 
 type BodyOf<R extends Route> = RouteInput<R> extends { body: infer Body } ? Body : never;
@@ -22,6 +24,7 @@ const signedOut = () => new Refused(401, { code: 'signed_out', message: 'Sign in
 
 export function createApi({ tokens: store, ...options }: Transport & { tokens: TokenStore }) {
   const transport = { ...options, baseUrl: options.baseUrl.replace(/\/$/, '') };
+  const signOuts = createSignOuts(transport, store.signedOut);
   const events = createNanoEvents<ApiEvents>();
   // Replaced at each sign-in and sign-out, so that nothing begun in one session lands in the next.
   let session: { refreshing?: Promise<Tokens> } = {};
@@ -94,16 +97,16 @@ export function createApi({ tokens: store, ...options }: Transport & { tokens: T
       const { member, ...fresh } = await request<Entrance>(transport, route, { body });
       session = {};
       await tokens.replace(fresh);
+      void signOuts.retry();
       return member;
     };
 
-  /** Ends the session on this device at once, and on the server if that can be reached. */
+  /** Ends the session on this device at once, and on the server as soon as that can be reached. */
   async function signOut() {
-    const held = await tokens.reread().catch(() => null);
+    const held = await tokens.reread().catch(logFailure('Reading tokens'));
+    if (held) await signOuts.remember(held.refreshToken);
     await end('signedOut');
-    if (!held) return;
-    const body = { refreshToken: held.refreshToken };
-    await request(transport, accountRoutes.signOut, { body }).catch(() => undefined);
+    await signOuts.retry();
   }
 
   return {
@@ -115,6 +118,8 @@ export function createApi({ tokens: store, ...options }: Transport & { tokens: T
     signIn: enterBy(accountRoutes.signIn),
     setPassword: enterBy(accountRoutes.setPassword),
     signOut,
+    /** For a launch or a new connection: sends any sign-out that the server hasn't had. */
+    finishSignOuts: signOuts.retry,
     /** Null when signed out. Rejects while the token store can't be read. */
     accessToken: async () => (await tokens.current())?.accessToken ?? null,
     on: <Name extends keyof ApiEvents>(name: Name, listener: ApiEvents[Name]) => events.on(name, listener),

@@ -1,4 +1,5 @@
 import type { Tokens } from '@floodlit/league/accounts';
+import { logger } from '../log';
 import { NoAnswer } from './errors';
 
 export interface TokenStore {
@@ -6,6 +7,8 @@ export interface TokenStore {
   write(tokens: Tokens | null): Promise<void>;
   /** Reports what others write, for a store that browser tabs share. */
   watch?(listener: (tokens: Tokens | null) => void): void;
+  /** Holds the refresh tokens of sessions that were signed out here, until the server has ended them too. */
+  signedOut?: { read(): Promise<string | null>; write(text: string): Promise<void> };
 }
 
 export function memoryTokens(tokens: Tokens | null = null): TokenStore {
@@ -35,8 +38,9 @@ export function holdTokens(store: TokenStore, onSwitchedElsewhere: () => void) {
     try {
       await store.write(tokens);
       isSaved = held === tokens;
-    } catch {
+    } catch (error) {
       // `current` tries again.
+      logger.warn('Storing tokens', error);
     }
   }
 

@@ -1,10 +1,13 @@
 import type { Route, RouteAnswer } from '@floodlit/league/api';
 import { healthRoutes } from '@floodlit/league/health';
 import { troubleOf, type Api, type RequestParts } from '../http';
+import { failures } from './failures';
 import type { Outbox, Write } from './outbox';
 import { isTurnedDown, settle } from './receipts';
-import { retrying } from './retrying';
+import { retrying } from '../http/retrying';
 import { notSavedText } from './wording';
+
+const NEVER_ARRIVED = 'It never reached the league.';
 
 /** A write that surely wasn't saved, though the server didn't refuse it. */
 class NotSaved extends Error {
@@ -13,13 +16,6 @@ class NotSaved extends Error {
   constructor(cause: unknown) {
     super(notSavedText(troubleOf(cause)), { cause });
   }
-}
-
-const keepers = new WeakMap<Error, () => unknown>();
-
-/** For a failure of `send` whose form has closed meanwhile: lists the write as refused, so that its author is told. */
-export function keepUnseen(error: unknown) {
-  if (error instanceof Error) keepers.get(error)?.();
 }
 
 interface Options {
@@ -32,6 +28,7 @@ interface Options {
 /** Sends writes that would be wrong if they arrived later: once, and never again. */
 export function createDirectSender(outbox: Outbox, { api, isOnline, renew }: Options) {
   const authors = new Map<string, (isSaved: boolean) => void>();
+  const lastSaved = new Map<string, string>();
   const unknown = () => (outbox.isOpen() ? outbox.list().filter(({ state }) => state === 'unknown') : []);
   const refuse = (write: Write, message: string) =>
     outbox.put({ ...write, state: 'refused', refusal: { message } });
@@ -45,7 +42,7 @@ export function createDirectSender(outbox: Outbox, { api, isOnline, renew }: Opt
           outbox.mark(write.id, { state: 'sending' });
           tell(isSaved);
         } else if (isSaved) void outbox.markSaved(write).then(() => renew(write));
-        else void refuse(write, 'It never reached the league.');
+        else void refuse(write, NEVER_ARRIVED);
       }
     }
   }
@@ -55,7 +52,7 @@ export function createDirectSender(outbox: Outbox, { api, isOnline, renew }: Opt
     new Promise<boolean>((resolve) => {
       authors.set(write.id, resolve);
       outbox.mark(write.id, { state: 'unknown', trouble: troubleOf(failure) });
-      retry();
+      void retry();
     }).finally(() => authors.delete(write.id));
 
   /** A request that fails may still have arrived. Only a write that never left is surely not saved. */
@@ -84,6 +81,7 @@ export function createDirectSender(outbox: Outbox, { api, isOnline, renew }: Opt
   ): Promise<RouteAnswer<R> | undefined> {
     try {
       const answer = await attempt(write, route, input);
+      lastSaved.set(write.record, write.id);
       void outbox.markSaved(write);
       const renewed = renew(write);
       if (answer === undefined) await renewed;
@@ -91,7 +89,13 @@ export function createDirectSender(outbox: Outbox, { api, isOnline, renew }: Opt
     } catch (error) {
       // After a session's end, the row stays for its member's next sign-in to ask about.
       if (outbox.isOpen()) void outbox.remove(write.id);
-      if (error instanceof Error) keepers.set(error, () => refuse(write, error.message));
+      const savedBefore = lastSaved.get(write.record);
+      if (error instanceof Error) {
+        failures.set(error, {
+          keep: () => void refuse(write, error instanceof NotSaved ? NEVER_ARRIVED : error.message),
+          isMadeGood: () => lastSaved.get(write.record) !== savedBefore,
+        });
+      }
       // A refusal may mean that the screen is out of date.
       if (isTurnedDown(error)) void renew(write);
       throw error;

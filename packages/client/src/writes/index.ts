@@ -1,5 +1,5 @@
-export { keepUnseen } from './direct';
+export { failures } from './failures';
 export { isUnsent, type Write } from './outbox';
-export { memoryStorage, type WriteStorage } from './stored';
+export { browserStorage, memoryStorage, type WriteStorage } from './storage';
 export { progressText } from './wording';
 export { createWrites, type AboutWrite, type Writes } from './writes';

@@ -1,6 +1,7 @@
 import type { Trouble } from '../http';
 import { logFailure } from '../log';
-import { diskOf, type StoredWrite, type WriteStorage } from './stored';
+import type { WriteStorage } from './storage';
+import { diskOf, type StoredWrite } from './stored';
 
 export interface Write extends StoredWrite {
   /**

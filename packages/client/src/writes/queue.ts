@@ -2,7 +2,7 @@ import { ALREADY_SETTLED, skippedIn, type Skipped } from '@floodlit/league/recei
 import { isTransient, Refused, troubleOf, type Api } from '../http';
 import { isUnsent, type Outbox, type Write } from './outbox';
 import { settle } from './receipts';
-import { retrying } from './retrying';
+import { retrying } from '../http/retrying';
 import { routeOf } from './stored';
 
 /** A write that is through by now never says "Waiting to send". */
@@ -23,7 +23,7 @@ const isAboutSession = ({ status, code }: Refused) => status === 401 || code ===
 
 /** Sends queued writes until each is answered: in order for one record, and side by side for different ones. */
 export function createQueue(outbox: Outbox, api: Pick<Api, 'call' | 'write'>, renew: (write: Write) => void) {
-  const senders = new Map<string, () => void>();
+  const senders = new Map<string, () => Promise<void>>();
   const unsentOf = (record: string) =>
     outbox.isOpen() ? outbox.list().filter((write) => isUnsent(write) && write.record === record) : [];
 
@@ -83,7 +83,7 @@ export function createQueue(outbox: Outbox, api: Pick<Api, 'call' | 'write'>, re
   function send(record: string) {
     const sender = senders.get(record) ?? retrying(() => sendAll(record));
     senders.set(record, sender);
-    sender();
+    void sender();
   }
 
   return {

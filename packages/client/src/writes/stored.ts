@@ -1,6 +1,7 @@
 import { Skipped } from '@floodlit/league/receipts';
 import { z } from 'zod';
 import { parseJson, pathOf } from '../http';
+import type { WriteStorage } from './storage';
 
 const Fields = z.record(z.string(), z.unknown());
 
@@ -49,23 +50,6 @@ const Version1 = z
   }));
 
 const AnyVersion = z.union([StoredWrite, Version1]);
-
-export interface WriteStorage {
-  /** The text of each row whose key starts with `prefix`, by key. */
-  read(prefix: string): Promise<Record<string, string | null>>;
-  set(key: string, text: string): Promise<void>;
-  remove(key: string): Promise<void>;
-  /** Reports what others write, for a store that browser tabs share, until the function returned is called. */
-  watch?(listener: (key: string, text: string | null) => void): () => void;
-}
-
-export function memoryStorage(rows = new Map<string, string>()): WriteStorage {
-  return {
-    read: async (prefix) => Object.fromEntries([...rows].filter(([key]) => key.startsWith(prefix))),
-    set: async (key, text) => void rows.set(key, text),
-    remove: async (key) => void rows.delete(key),
-  };
-}
 
 /** One member's writes. Each has a row, so that two browser tabs never overwrite each other's. */
 export function diskOf(storage: WriteStorage, memberId: string) {

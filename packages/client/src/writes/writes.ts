@@ -6,7 +6,8 @@ import { logFailure } from '../log';
 import { createDirectSender } from './direct';
 import { createOutbox, type Write } from './outbox';
 import { createQueue } from './queue';
-import { StoredWrite, type WriteStorage } from './stored';
+import type { WriteStorage } from './storage';
+import { StoredWrite } from './stored';
 
 export interface AboutWrite {
   /** Names it to its author, as in "RSVP to Quiz night". */
@@ -93,7 +94,7 @@ export function createWrites({ api, feed, storage, newId, ...options }: Options)
 
   function retry() {
     if (feed.status() === 'stopped') return;
-    current?.direct.retry();
+    void current?.direct.retry();
     current?.queue.retry();
   }
 
@@ -141,12 +142,8 @@ export function createWrites({ api, feed, storage, newId, ...options }: Options)
     send: async <R extends Route>(route: R, input: RouteInput<R>, about: AboutWrite) =>
       signedIn().direct.send({ ...newWrite(route, input, about, false), state: 'sending' }, route, input),
 
-    /** Forgets a refused write. */
-    async dismiss(id: string) {
-      const { outbox } = signedIn();
-      if (outbox.list().some((write) => write.id === id && write.state === 'refused'))
-        await outbox.remove(id);
-    },
+    /** Forgets a refused write, or stops sending a waiting one. */
+    dismiss: async (id: string) => void (await current?.outbox.remove(id)),
 
     /** Tries at once whatever is waiting or not known. */
     retry,

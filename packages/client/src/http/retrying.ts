@@ -24,7 +24,7 @@ export function retrying(work: () => Promise<void>) {
         await work();
         backoff.reset();
       } catch (error) {
-        if (backoff.attempts === 0) logger.info('A write is held up', error);
+        if (backoff.attempts === 0) logger.info('Trying again later', error);
         // An answer that the failed work itself brought must not start it again at once.
         retry.set(isDue ? Math.min(backoff.duration(), TIMINGS.firstRetryMs) : backoff.duration());
         isDue = false;
@@ -33,5 +33,5 @@ export function retrying(work: () => Promise<void>) {
     isRunning = false;
   }
 
-  return () => void run();
+  return run;
 }
