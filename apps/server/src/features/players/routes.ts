@@ -2,24 +2,23 @@ import { directoryOf, playerRoutes, STATS_TOPICS } from '@floodlit/league/player
 import { leaderboardsOf, sumOfTotals } from '@floodlit/league/stats';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { keptUntilReconnect } from '../../platform/changes/derived';
 import { found } from '../../platform/http/refusal';
 import { readPlayers } from '../../records/members/players';
 import { registrations } from '../../records/members/tables';
 import type { SeasonRow } from '../../records/seasons/tables';
 import { readSeasonRecords, type SeasonRecord } from './records';
-import { readHonours, summarise, type SeasonSummary } from './summaries';
+import { readHonours, summarise, summariseClosedSeasons, type SeasonSummary } from './summaries';
+import { seasonTotals } from './tables';
 
 /** A season's records hold every appearance, so only a few seasons' are kept in memory. */
 const SEASONS_KEPT = 3;
-const SUMMARIES_KEPT = 200;
 
-export function servePlayers({
+export async function servePlayers({
   serveShared,
   serveBySeason,
+  derive,
   deriveBySeason,
   allSeasons,
-  changes,
   db,
 }: Context) {
   const keptDirectory = deriveBySeason<ReturnType<typeof directoryOf>>(
@@ -28,25 +27,13 @@ export function servePlayers({
   );
   const keptRecords = deriveBySeason<SeasonRecord[]>(STATS_TOPICS, SEASONS_KEPT);
   const currentSummary = deriveBySeason<SeasonSummary>(playerRoutes.career.follows, 1);
-  const closedSummaries = keptUntilReconnect<SeasonSummary>(changes, SUMMARIES_KEPT);
+  const summarised = derive<void>(['seasons'], 1);
+  const summariseClosed = () => summarised('', () => summariseClosedSeasons(db));
+  await summariseClosed();
 
   const recordsOf = (of: SeasonRow) => keptRecords(of, '', (season) => readSeasonRecords(db, season));
   const recordIn = async (season: SeasonRow, playerId: string) =>
     (await recordsOf(season)).filter(({ id }) => id === playerId);
-
-  /** One season at a time, so that a long history leaves database connections for everything else. */
-  async function summariesOf(seasons: SeasonRow[]) {
-    const load = async (season: SeasonRow) => summarise(db, season, await recordsOf(season));
-    const summaries = [];
-    for (const season of seasons) {
-      const summary =
-        season.state === 'closed'
-          ? closedSummaries(season.id, () => load(season))
-          : currentSummary(season, '', load);
-      summaries.push({ ...(await summary), season });
-    }
-    return summaries;
-  }
 
   /** Newest first. Refuses someone who has never been in a squad. */
   async function seasonsOf(playerId: string) {
@@ -72,17 +59,24 @@ export function servePlayers({
   });
 
   serveShared(playerRoutes.career, async ({ params: { id } }) => {
-    const summaries = await summariesOf((await seasonsOf(id)).seasons);
-    const seasons = summaries.flatMap(({ season, players }) => {
-      const own = players.get(id);
-      return own ? { ...own, season } : [];
-    });
+    const { latest, seasons: played } = await seasonsOf(id);
+    await summariseClosed();
+    const rows = await db.select().from(seasonTotals).where(eq(seasonTotals.memberId, id));
+    if (latest.state === 'current') {
+      const { players } = await currentSummary(latest, '', async (season) =>
+        summarise(db, season, await recordsOf(season)),
+      );
+      rows.push(...players.filter(({ memberId }) => memberId === id));
+    }
+    const seasons = played.flatMap((season) =>
+      rows.filter(({ seasonId }) => seasonId === season.id).map((row) => ({ ...row, season })),
+    );
     return { seasons, totals: sumOfTotals(seasons.map(({ totals }) => totals)) };
   });
 
   serveShared(playerRoutes.honours, async () => {
-    const closed = (await allSeasons()).filter(({ state }) => state === 'closed');
-    return { seasons: await readHonours(db, await summariesOf(closed)) };
+    await summariseClosed();
+    return { seasons: await readHonours(db) };
   });
 
   serveBySeason(playerRoutes.leaderboards, async (season) => leaderboardsOf(await recordsOf(season)));

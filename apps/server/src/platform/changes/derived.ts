@@ -2,9 +2,11 @@ import type { Topic } from '@floodlit/league/api';
 import { LRUCache } from 'lru-cache';
 import type { Changes } from './changes';
 
-function createCache<Value>(changes: Changes, max: number, version = () => 0) {
+/** Keeps what `load` gives for each key for as long as `version()` stays the same. Failures aren't kept. */
+export function keptByVersion<Value>(changes: Changes, max: number, version: () => number) {
   const kept = new LRUCache<string, { version: number; value: Promise<Value> }>({ max });
-  function get(key: string, load: () => Promise<Value>) {
+  changes.on('everything', () => kept.clear());
+  return (key: string, load: () => Promise<Value>) => {
     if (!changes.isHearing()) return load();
     const held = kept.get(key);
     if (held?.version === version()) return held.value;
@@ -12,22 +14,7 @@ function createCache<Value>(changes: Changes, max: number, version = () => 0) {
     kept.set(key, entry);
     entry.value.catch(() => kept.peek(key) === entry && kept.delete(key));
     return entry.value;
-  }
-  return { get, clear: () => kept.clear() };
-}
-
-/** Keeps what `load` gives for each key for as long as `version()` stays the same. Failures aren't kept. */
-export function keptByVersion<Value>(changes: Changes, max: number, version: () => number) {
-  const { get, clear } = createCache<Value>(changes, max, version);
-  changes.on('everything', clear);
-  return get;
-}
-
-/** For values that no write can change. A database that is met anew may be a restored backup. */
-export function keptUntilReconnect<Value>(changes: Changes, max: number) {
-  const { get, clear } = createCache<Value>(changes, max);
-  changes.onResumed(clear);
-  return get;
+  };
 }
 
 /**
