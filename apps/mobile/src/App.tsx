@@ -6,10 +6,12 @@ import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { PushGatewayContext, type PushGateway } from './features/alerts/PushGateway';
 import { Navigation } from './navigation/Navigation';
+import { logUncaught } from './shared/diagnostics';
 import { useFontsSettled } from './shared/fonts';
 import { CrashGuard } from './shared/frame';
 import { DataProvider, useAccountPhase, useSeasonsOpened } from './state';
 
+logUncaught();
 void SplashScreen.preventAutoHideAsync();
 
 function Launch() {

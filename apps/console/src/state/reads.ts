@@ -1,23 +1,15 @@
 import { UNLISTED_CLUB } from '@floodlit/client/drawing';
-import type { Api, InputArgs } from '@floodlit/client/http';
-import type { Route, RouteAnswer } from '@floodlit/league/api';
+import type { Api } from '@floodlit/client/http';
+import { createReadHooks, type Read } from '@floodlit/hooks/reads';
 import { clubRoutes, type Club } from '@floodlit/league/clubs';
 import type { Sides } from '@floodlit/league/matches';
 import { officeRoutes } from '@floodlit/league/office';
-import { useQuery } from '@tanstack/react-query';
 import { api, feed, reads } from './client';
 import { useSeason } from './season';
 
-export interface Answer<Data> {
-  data: Data | undefined;
-  error: Error | null;
-}
+export type Answer<Data> = Pick<Read<Data>, 'data' | 'error'>;
 
-/** A route's answer, fetched again whenever the feed says that it is stale. */
-export function useAnswer<R extends Route>(route: R, ...input: InputArgs<R>): Answer<RouteAnswer<R>> {
-  const { data, error } = useQuery<RouteAnswer<R>>(reads.options(route, ...input));
-  return { data, error };
-}
+export const { useRead: useAnswer } = createReadHooks(reads);
 
 /** Two answers as one, which has data once both have. */
 export const together = <A extends object, B extends object>(a: Answer<A>, b: Answer<B>): Answer<A & B> => ({

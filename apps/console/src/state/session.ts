@@ -1,3 +1,4 @@
+import { logFailure } from '@floodlit/client/log';
 import { accountRoutes, type Member } from '@floodlit/league/accounts';
 import type { LeagueRules } from '@floodlit/league/seasons';
 import { createContext, use } from 'react';
@@ -10,7 +11,7 @@ export const useSignIn = create<{ phase: 'opening' | 'signedIn' | 'signedOut' | 
 
 /** Follows the stored tokens, dropping whatever was read with earlier ones. */
 export async function openSession(without: 'signedOut' | 'expired' = 'signedOut') {
-  const token = await api.accessToken().catch(() => null);
+  const token = await api.accessToken().catch(logFailure('Reading the token'));
   feed.matches.clear();
   reads.forgetSignedIn();
   useSignIn.setState({ phase: token ? 'signedIn' : without });

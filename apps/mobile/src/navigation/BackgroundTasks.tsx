@@ -1,5 +1,6 @@
 import { later } from './later';
 
+const OfflineKeeper = later('OfflineKeeper');
 const PassKeeper = later('PassKeeper');
 const PushTokenKeeper = later('PushTokenKeeper');
 
@@ -7,6 +8,7 @@ const PushTokenKeeper = later('PushTokenKeeper');
 export function BackgroundTasks() {
   return (
     <>
+      <OfflineKeeper />
       <PassKeeper />
       <PushTokenKeeper />
     </>

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ScreenDefinition } from '@/shared/routing';
+import { screenLayout } from './screenLayout';
 
 const { Navigator, Screen } = createNativeStackNavigator();
 
@@ -8,7 +9,7 @@ const FADE = { animation: 'fade', animationDuration: 200, animationMatchesGestur
 /** Starts on the first of `screens`. Each screen draws its own header. */
 export function Stack({ screens }: { screens: ScreenDefinition[] }) {
   return (
-    <Navigator screenOptions={{ headerShown: false }}>
+    <Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
       {screens.map(({ name, title, component, fadesIn }) => (
         <Screen key={name} name={name} component={component} options={{ title, ...(fadesIn && FADE) }} />
       ))}

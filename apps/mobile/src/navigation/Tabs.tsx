@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { defineScreen } from '@/shared/routing';
+import { screenLayout } from './screenLayout';
 import { TABS } from './screens';
 import { TabBar } from './TabBar';
 
@@ -16,7 +17,7 @@ function drawTabBar({ state, navigation }: BottomTabBarProps) {
 
 function Tabs() {
   return (
-    <Navigator screenOptions={{ headerShown: false }} tabBar={drawTabBar}>
+    <Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }} tabBar={drawTabBar}>
       {TABS.map(({ screen: { name, title, component } }) => (
         <Screen key={name} name={name} component={component} options={{ title }} />
       ))}

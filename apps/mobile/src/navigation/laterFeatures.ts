@@ -10,6 +10,7 @@ export * from '@/features/fixtures';
 export * from '@/features/honours';
 export * from '@/features/leaderboards';
 export * from '@/features/more';
+export * from '@/features/offline';
 export * from '@/features/pass';
 export * from '@/features/player';
 export * from '@/features/settings';

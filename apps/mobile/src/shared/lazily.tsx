@@ -1,6 +1,7 @@
 import { useEffect, useState, type ComponentType } from 'react';
 import { View } from 'react-native';
 import { NoAnswer } from '@floodlit/client/http';
+import { logger } from '@floodlit/client/log';
 import { Card, ErrorState } from './ui';
 
 const loaders: (() => Promise<{ failed?: boolean }>)[] = [];
@@ -22,7 +23,8 @@ export function lazily<Props extends object>(download: () => Promise<ComponentTy
     try {
       outcome = { Loaded: await download() };
       return outcome;
-    } catch {
+    } catch (error) {
+      logger.warn('Downloading part of the app', error);
       return { failed: true };
     }
   };

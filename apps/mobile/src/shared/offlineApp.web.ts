@@ -1,4 +1,4 @@
-import { noop } from '@tanstack/react-query';
+import { logFailure, logger } from '@floodlit/client/log';
 import { AppState } from 'react-native';
 
 let started: Promise<void> | undefined;
@@ -9,7 +9,7 @@ async function start() {
   workbox.addEventListener('waiting', () => workbox.messageSkipWaiting());
   await workbox.register();
   AppState.addEventListener('change', (state) => {
-    if (state === 'active') workbox.update().catch(noop);
+    if (state === 'active') workbox.update().catch(logFailure('Looking for a new release', 'info'));
   });
 }
 
@@ -20,5 +20,8 @@ async function start() {
 export async function keepAppOffline() {
   // Expo's dev server has no worker to serve, and a browser allows none without HTTPS.
   if (__DEV__ || !('serviceWorker' in navigator)) return;
-  await (started ??= start().catch(() => (started = undefined)));
+  await (started ??= start().catch((error: unknown) => {
+    logger.warn('Saving the app for offline use', error);
+    started = undefined;
+  }));
 }

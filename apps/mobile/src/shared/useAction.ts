@@ -1,3 +1,4 @@
+import { logger } from '@floodlit/client/log';
 import { useRef, useState } from 'react';
 
 interface Progress {
@@ -20,6 +21,7 @@ export function useAction<Args extends unknown[]>(action: (...args: Args) => unk
       await action(...args);
       setProgress({ busy: false, done: true });
     } catch (error) {
+      logger.warn("A button's action failed", error);
       setProgress({
         busy: false,
         done: false,

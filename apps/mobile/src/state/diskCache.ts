@@ -1,6 +1,6 @@
 import { parseJson } from '@floodlit/client/http';
+import { logFailure } from '@floodlit/client/log';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { noop } from '@tanstack/react-query';
 import { z } from 'zod';
 
 const PREFIX = 'floodlit.cache:';
@@ -10,6 +10,8 @@ const MAX_ROW_BYTES = 2_000_000;
 const BUDGET_BYTES = 2_300_000;
 
 const NAMES_AN_ID = /[\da-f]{8}-[\da-f]{4}-/;
+
+export const MATCH_PREFIX = 'match:';
 
 const Row = z.object({ savedAt: z.number(), bytes: z.number(), data: z.unknown() });
 type Row = z.infer<typeof Row>;
@@ -26,8 +28,8 @@ function mirror(keys: string[]) {
   const written = keys
     .filter((key) => rows.has(key))
     .map((key): [string, string] => [prefix + key, JSON.stringify(rows.get(key))]);
-  if (removed.length > 0) AsyncStorage.multiRemove(removed).catch(noop);
-  if (written.length > 0) AsyncStorage.multiSet(written).catch(noop);
+  if (removed.length > 0) AsyncStorage.multiRemove(removed).catch(logFailure('Removing cached rows'));
+  if (written.length > 0) AsyncStorage.multiSet(written).catch(logFailure('Saving cached rows'));
 }
 
 /** Single players and matches go first, so that no amount of browsing costs Home, the table or the Pass. */
@@ -69,6 +71,8 @@ async function load(prefix: string) {
 export const diskCache = {
   get: (key: string) => rows.get(key)?.data,
 
+  savedAt: (key: string) => rows.get(key)?.savedAt,
+
   keys: () => [...rows.keys()],
 
   all: () => [...rows.values()].map(({ data }) => data),
@@ -87,13 +91,13 @@ export const diskCache = {
   async open(memberId: string) {
     const opening = (owner = { prefix: `${PREFIX}${memberId}:` });
     mirror([...rows.keys()]);
-    const stored = await load(opening.prefix).catch(() => []);
+    const stored = (await load(opening.prefix).catch(logFailure('Loading the cache'))) ?? [];
     if (owner === opening) rows = new Map([...stored.filter(([key]) => !rows.has(key)), ...rows]);
   },
 
   async erase() {
     owner = undefined;
     rows.clear();
-    await eraseOthers().catch(noop);
+    await eraseOthers().catch(logFailure('Erasing the cache'));
   },
 };

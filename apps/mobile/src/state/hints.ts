@@ -1,4 +1,4 @@
-import { noop } from '@tanstack/react-query';
+import { logFailure } from '@floodlit/client/log';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 
@@ -10,7 +10,10 @@ const nameOf = ({ type, isConnected }: NetworkState) => `${type} ${isConnected}`
  */
 export function onLinkInDoubt(listener: () => void) {
   let network: string | undefined;
-  getNetworkStateAsync().then((state) => (network ??= nameOf(state)), noop);
+  getNetworkStateAsync().then(
+    (state) => (network ??= nameOf(state)),
+    logFailure('Reading the network state'),
+  );
 
   const subscriptions = [
     AppState.addEventListener('change', (state) => {

@@ -1,11 +1,11 @@
 export { account } from './account';
 export { alertInbox, useAlertBanners } from './alertInbox';
 export { api } from './client';
-export { serverNow, useClockOffset, useIsOffline, useLastSynced } from './connection';
+export { serverNow, useClockOffset, useIsOffline, useServerIsNewer, useTrouble } from './connection';
 export { DataProvider } from './DataProvider';
 export { keepPicture } from './keptPictures';
 export { useMatch, useMatchday, useMatchEvent, useNewest } from './matches';
 export { queueWrite, useQueuedWrites, useRefusedWrite, useUnsentLabels } from './outbox';
 export { useAccountPhase, useLeague, useMember, useSeasonsOpened, useSessionExpired } from './profile';
-export { prefetchRead, refetchOpenReads, useRead, type Read } from './reads';
+export { prefetchRead, refetchOpenReads, useLastSynced, useRead, type Read } from './reads';
 export { InSeason, usePastSeason, useSeasonRead } from './seasons';

@@ -1,3 +1,5 @@
+import { logFailure } from '@floodlit/client/log';
+
 /** The service worker answers an image's request from this cache. */
 const CACHE = 'floodlit-pass';
 
@@ -8,10 +10,7 @@ export async function keepPicture(url: string) {
     (await cache.match(url)) !== undefined &&
     Object.assign(new Image(), { referrerPolicy: 'no-referrer', src: url })
       .decode()
-      .then(
-        () => true,
-        () => false,
-      );
+      .then(() => true, logFailure('Decoding a kept picture'));
   if (!(await isKept()))
     await cache.put(url, await fetch(url, { mode: 'no-cors', referrerPolicy: 'no-referrer' }));
   return url;

@@ -1,15 +1,15 @@
 import { copiesIn } from '@floodlit/client/live';
+import { logFailure } from '@floodlit/client/log';
+import { permissionsOf } from '@floodlit/league/accounts';
 import { clubRoutes } from '@floodlit/league/clubs';
 import { matchRoutes } from '@floodlit/league/matches';
 import { seasonRoutes } from '@floodlit/league/seasons';
-import { noop } from '@tanstack/react-query';
 import { feed, reads } from './client';
-import { recallSync } from './connection';
-import { diskCache } from './diskCache';
+import { recallClock } from './connection';
+import { diskCache, MATCH_PREFIX } from './diskCache';
 import { eraseKeptPictures } from './keptPictures';
+import { useAccountState } from './profile';
 import { prefetchRead } from './reads';
-
-const MATCH_PREFIX = 'match:';
 
 let opened: { memberId: string; recalled: Promise<void> } | undefined;
 let isRecalling = false;
@@ -27,11 +27,18 @@ feed.matches.subscribe((ids) => {
   diskCache.save(Object.fromEntries(rows.filter(([key, copies]) => copies ?? diskCache.get(key))));
 });
 
+// A captain's records go with the role, and with the club.
+useAccountState.subscribe(({ phase, member }, before) => {
+  if (phase !== 'approved' || !member) return;
+  const hasMoved = before.phase === 'approved' && before.member?.clubId !== member.clubId;
+  if (hasMoved || !permissionsOf(member).leadClub) reads.forgetCaptains();
+});
+
 function recall() {
   isRecalling = true;
   feed.matches.merge(copiesIn(diskCache.all()));
   isRecalling = false;
-  recallSync();
+  recallClock();
 }
 
 /** Brings a member's cache from the disk, once. */
@@ -63,6 +70,5 @@ export async function eraseLeagueData() {
   const erased = diskCache.erase();
   feed.matches.clear();
   reads.forgetSignedIn();
-  recallSync();
-  await Promise.all([erased, eraseKeptPictures().catch(noop)]);
+  await Promise.all([erased, eraseKeptPictures().catch(logFailure('Erasing kept pictures'))]);
 }

@@ -1,8 +1,8 @@
 import { parseJson } from '@floodlit/client/http';
+import { logFailure } from '@floodlit/client/log';
 import { accountRoutes } from '@floodlit/league/accounts';
 import type { RouteAnswer } from '@floodlit/league/api';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { noop } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 const KEY = 'floodlit.profile';
@@ -45,7 +45,12 @@ export function useLeague() {
 }
 
 export const savedProfile = {
-  read: async () => parseJson(accountRoutes.me.answer, await AsyncStorage.getItem(KEY).catch(noop)),
-  write: (profile: Profile) => AsyncStorage.setItem(KEY, JSON.stringify(profile)).catch(noop),
-  erase: () => AsyncStorage.removeItem(KEY).catch(noop),
+  read: async () =>
+    parseJson(
+      accountRoutes.me.answer,
+      await AsyncStorage.getItem(KEY).catch(logFailure('Reading the profile')),
+    ),
+  write: (profile: Profile) =>
+    AsyncStorage.setItem(KEY, JSON.stringify(profile)).catch(logFailure('Saving the profile')),
+  erase: () => AsyncStorage.removeItem(KEY).catch(logFailure('Erasing the profile')),
 };

@@ -5,7 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { reads } from './client';
 import { useLeague } from './profile';
-import { useAnswer, type Read } from './reads';
+import { useReadWith, type Read } from './reads';
 
 type PastSeason = Omit<Season, 'state'>;
 type SeasonId = string | null | undefined;
@@ -41,7 +41,7 @@ export function useReadIn<R extends Route>(
     const named = [{ params, query: Object.assign({ season: season.id }, query) }] as unknown as InputArgs<R>;
     return reads.closedOptions(season, route, ...(route.query?.shape.season ? named : input));
   }
-  return useAnswer<RouteAnswer<R>>(past ? optionsIn(past) : reads.options(route, ...input));
+  return useReadWith<RouteAnswer<R>>(past ? optionsIn(past) : reads.options(route, ...input));
 }
 
 /** `useRead` for what belongs to a season. */

@@ -2,6 +2,13 @@ import { Tokens } from '@floodlit/league/accounts';
 import { BEARER_PROTOCOL } from '@floodlit/league/live';
 import { parseJson, type TokenStore } from '../http';
 import type { OpenSocket } from '../live';
+import { logger } from '../log';
+
+/** Adds to the log what no code caught. */
+export function logUncaught() {
+  addEventListener('error', ({ error }) => logger.error('Uncaught error', error));
+  addEventListener('unhandledrejection', ({ reason }) => logger.error('Unhandled rejection', reason));
+}
 
 export const openBrowserSocket: OpenSocket = (url, accessToken) =>
   new WebSocket(url, [BEARER_PROTOCOL, accessToken]);

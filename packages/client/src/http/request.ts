@@ -2,6 +2,8 @@ import { ErrorAnswer, type Route, type RouteAnswer, type RouteInput } from '@flo
 import { WRITE_ID_HEADER } from '@floodlit/league/receipts';
 import { logFailure, logger } from '../log';
 import { NoAnswer, Refused, troubleOf } from './errors';
+import { parseKnown } from './parseKnown';
+import { serverIsNewer } from './serverIsNewer';
 
 const TIMEOUT_MS = 10_000;
 
@@ -39,6 +41,8 @@ export function pathOf(route: Route, { params, query }: RequestParts = {}) {
 }
 
 function answerOf<R extends Route>(route: R, { ok, status }: Pick<Response, 'ok' | 'status'>, body: unknown) {
+  // How a later server can turn this release away.
+  if (status === 426) throw new NoAnswer(undefined, 'app_too_old');
   if (!ok) {
     const { data: refusal } = ErrorAnswer.safeParse(body);
     if (refusal) throw new Refused(status, refusal);
@@ -46,8 +50,9 @@ function answerOf<R extends Route>(route: R, { ok, status }: Pick<Response, 'ok'
   // A page from a proxy or a Wi-Fi portal is not the server's word. 511 is a portal's own status.
   if (!ok || body === undefined)
     throw new NoAnswer(undefined, status >= 500 && status !== 511 ? 'server_trouble' : 'no_connection');
-  const { data, error } = route.answer.safeParse(body);
-  if (error) throw new NoAnswer(error, 'bad_answer');
+  const { data, error, hasUnknown } = parseKnown(route.answer, body);
+  if (hasUnknown) serverIsNewer.note(`${route.method} ${route.path}`);
+  if (error) throw new NoAnswer(error, hasUnknown ? 'app_too_old' : 'bad_answer');
   return data as RouteAnswer<R>;
 }
 

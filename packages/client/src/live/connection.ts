@@ -1,7 +1,10 @@
 import { ServerMessage, type ClientMessage } from '@floodlit/league/live';
-import { parseJson } from '../http';
+import { z } from 'zod';
+import { parseJson, parseKnown, serverIsNewer } from '../http';
 import { createAlarm } from './alarm';
 import type { Timings } from './timings';
+
+const ANY_JSON = z.unknown();
 
 /** What the WebSockets of browsers, React Native and `ws` have in common. */
 export interface LiveSocket {
@@ -71,9 +74,10 @@ export function superviseSocket(socket: LiveSocket, options: ConnectionOptions) 
   });
   socket.addEventListener('message', ({ data }) => {
     if (stage === 'ended') return;
-    const message = parseJson(ServerMessage, data);
+    const { data: message, hasUnknown } = parseKnown(ServerMessage, parseJson(ANY_JSON, data));
     // What can't be read is no sign of life: a link that brings nothing else must count as lost.
     if (!message) return;
+    if (hasUnknown) serverIsNewer.note(message.type);
     deadline.cancel();
     const answers = pingedAt;
     if (message.type === 'pong') pingedAt = undefined;

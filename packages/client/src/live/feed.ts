@@ -21,6 +21,8 @@ interface FeedEvents {
   pong(): void;
   stale(stale: Staleness): void;
   status(status: LinkStatus): void;
+  /** More is known of why the link is down. */
+  trouble(): void;
 }
 
 interface FeedOptions {
@@ -56,6 +58,7 @@ export function createLiveFeed({ api, openSocket, now = () => Date.now(), ...opt
       if (status !== 'online') announcer.dropWaiting();
       events.emit('status', status);
     },
+    onTrouble: () => events.emit('trouble'),
     onOpen(isAfterOutage) {
       isFirstPong = true;
       subscriptions.reset();
@@ -104,6 +107,8 @@ export function createLiveFeed({ api, openSocket, now = () => Date.now(), ...opt
     matches,
     clock,
     status: link.status,
+    /** Why the link is down, while it is. */
+    trouble: link.trouble,
     on: <Name extends keyof FeedEvents>(name: Name, listener: FeedEvents[Name]) => events.on(name, listener),
     /** Call before the first reads: it reports every change from this moment on. */
     start() {

@@ -1,4 +1,4 @@
-export { isMadeStale } from './changeLog';
+export { isMadeStale, type Pong } from './changeLog';
 export { createLiveFeed, type LiveFeed } from './feed';
 export type { OpenSocket } from './link';
 export { copiesIn } from './matchBook';

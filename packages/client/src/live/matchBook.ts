@@ -1,19 +1,26 @@
 import { isInPlay, Match, newest, Snapshot } from '@floodlit/league/matches';
 import { createNanoEvents } from 'nanoevents';
+import { parseKnown } from '../http';
 
 const hasEvents = (copy: Match): copy is Snapshot => 'events' in copy;
 
 /** Every match inside an answer, at any depth, so that no route can forget to report its own. */
 export function copiesIn(answer: unknown): Match[] {
   if (typeof answer !== 'object' || answer === null) return [];
-  const copy = 'rev' in answer && ('events' in answer ? Snapshot : Match).safeParse(answer).data;
+  const copy = 'rev' in answer && parseKnown('events' in answer ? Snapshot : Match, answer).data;
   return copy ? [copy] : Object.values(answer).flatMap(copiesIn);
 }
 
+const eventCount = (copy: Match) => (hasEvents(copy) ? copy.events.length : 0);
+
+/** An earlier release may have saved this rev without its season, or without events of a kind that it didn't know. */
+const isFuller = (arrived: Match, held: Match) =>
+  Boolean(arrived.seasonId && !held.seasonId) ||
+  (arrived.rev === held.rev && hasEvents(held) && eventCount(arrived) > eventCount(held));
+
 function keepNewest<Copy extends Match>(copies: Map<string, Copy>, arrived: Copy) {
   const held = copies.get(arrived.id);
-  // A copy saved before seasons had ids can have the same rev as one that names its season.
-  const kept = arrived.seasonId && !held?.seasonId ? arrived : newest(held, arrived);
+  const kept = held && isFuller(arrived, held) ? arrived : newest(held, arrived);
   copies.set(arrived.id, kept);
   return kept !== held;
 }

@@ -1,5 +1,3 @@
-import { createNanoEvents } from 'nanoevents';
-
 /** `info` is part of life on a poor signal, `warn` cost the user something, and `error` is a fault of ours. */
 type Level = 'info' | 'warn' | 'error';
 
@@ -32,7 +30,6 @@ function describe(error: unknown, withFrames: boolean, depth = 1): string {
   );
 }
 
-const events = createNanoEvents<{ entry(level: Level, what: string, error: unknown): void }>();
 let entries: LogEntry[] = [];
 
 /** `what` goes into the diagnostic report, so it is fixed text with nobody's data in it. */
@@ -43,7 +40,7 @@ const logAt = (level: Level) => (what: string, error?: unknown) => {
   const dropped = same ?? peers.at(-KEPT_ENTRIES);
   entries = entries.filter((entry) => entry !== dropped);
   entries.push({ at: Date.now(), level, what, cause, times: (same?.times ?? 0) + 1 });
-  events.emit('entry', level, what, error);
+  if (level === 'error') console.error(what, error);
 };
 
 /** The one log of the app or the console. It stays in memory until somebody copies a diagnostic report. */
@@ -53,7 +50,6 @@ export const logger = {
   error: logAt('error'),
   /** Oldest first. */
   entries: (): readonly LogEntry[] => entries,
-  subscribe: (listener: (level: Level, what: string, error: unknown) => void) => events.on('entry', listener),
 };
 
 /** For a promise that the caller can do without: `.catch(logFailure('Saving the profile'))`. */

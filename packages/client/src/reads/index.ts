@@ -1,22 +1,17 @@
 import type { Route, RouteAnswer } from '@floodlit/league/api';
-import { matchRoutes } from '@floodlit/league/matches';
 import type { Season } from '@floodlit/league/seasons';
-import { QueryClient, type QueryFilters } from '@tanstack/query-core';
+import { matchQuery, QueryClient, type Query, type QueryFilters } from '@tanstack/query-core';
 import { z } from 'zod';
-import { isRefusedWith, isTransient, pathOf, type Api, type InputArgs } from '../http';
+import { isRefusedWith, isTransient, parseKnown, pathOf, troubleOf, type Api, type InputArgs } from '../http';
 import { isMadeStale, type LiveFeed } from '../live';
+import { isCaptainsRow, isSavedRoute, type SavedAnswers } from './savedAnswers';
+import { createSyncTimes } from './syncTimes';
 
 declare module '@tanstack/query-core' {
   interface Register {
     /** An `unsaved` answer, such as a search's, isn't saved under its path. */
     queryMeta: { route: Route; unsaved?: boolean };
   }
-}
-
-/** Answers kept between launches, by path. Saving undefined deletes one. */
-interface SavedAnswers {
-  get(path: string): unknown;
-  save(answers: Record<string, unknown>): void;
 }
 
 const ClosedAnswer = z.object({ amendedAt: z.string().nullable(), answer: z.unknown() });
@@ -47,14 +42,15 @@ export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers) {
     },
   });
 
+  const syncTimes = createSyncTimes(feed, saved);
+
   function options<R extends Route>(route: R, ...input: InputArgs<R>) {
     const path = pathOf(route, input[0]);
     return {
       queryKey: [path],
-      // A match is saved from the feed's book, whichever way it came.
-      meta: { route, unsaved: route.path === matchRoutes.one.path },
+      meta: { route, unsaved: !isSavedRoute(route) },
       staleTime: route.follows ? FOLLOWED_FRESH_MS : 0,
-      initialData: () => route.answer.safeParse(saved?.get(path)).data as RouteAnswer<R> | undefined,
+      initialData: () => parseKnown(route.answer, saved?.get(path)).data as RouteAnswer<R> | undefined,
       initialDataUpdatedAt: 0,
       queryFn: () => api.call(route, ...input),
     };
@@ -73,7 +69,7 @@ export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers) {
       meta: { route: { ...route, follows: [] }, unsaved: true },
       staleTime: ({ state }: { state: { dataUpdatedAt: number } }) =>
         state.dataUpdatedAt > 0 ? ('static' as const) : 0,
-      initialData: () => route.answer.safeParse(kept()?.answer).data as RouteAnswer<R> | undefined,
+      initialData: () => parseKnown(route.answer, kept()?.answer).data as RouteAnswer<R> | undefined,
       initialDataUpdatedAt: () => (kept()?.amendedAt === amendedAt ? Date.now() : 0),
       async queryFn() {
         const answer = await api.call(route, ...input);
@@ -89,12 +85,62 @@ export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers) {
     await queryClient.invalidateQueries(filters);
   }
 
+  /** Resolves once the reads that follow these topics are fetched anew. Rejects while one of them shows old data. */
+  async function renew(topics: readonly string[]) {
+    const following = readsOf((route) => isMadeStale(route, topics));
+    const outdated: QueryFilters = {
+      predicate: (query) => query.state.isInvalidated && matchQuery(following, query),
+    };
+    await refetch(following);
+    // That leaves out closed screens, and the server's own word of the change may have cut it short.
+    await queryClient.refetchQueries(outdated, { cancelRefetch: false });
+    for (const { state } of queryClient.getQueryCache().findAll(outdated)) {
+      if (state.data !== undefined && isTransient(state.error)) throw state.error;
+    }
+  }
+
+  /** A route's answer as this device has it, without asking. */
+  function held<R extends Route>(route: R, ...input: InputArgs<R>) {
+    const { queryKey, initialData } = options(route, ...input);
+    return queryClient.getQueryData<RouteAnswer<R>>(queryKey) ?? initialData();
+  }
+
+  function forgetSignedIn() {
+    queryClient.removeQueries(readsOf(({ access }) => access !== 'public'));
+    syncTimes.forget(() => true);
+  }
+
+  function forgetCaptains() {
+    const captains = readsOf(({ access }) => access === 'captain');
+    saved?.save(
+      Object.fromEntries(
+        saved
+          .keys()
+          .filter(isCaptainsRow)
+          .map((key) => [key, undefined]),
+      ),
+    );
+    syncTimes.forget(isCaptainsRow);
+    queryClient.removeQueries({ ...captains, type: 'inactive' });
+    // An open screen would keep a removed read. Cancelling comes first, since it puts the old data back.
+    void refetch(captains);
+    for (const query of queryClient.getQueryCache().findAll(captains)) query.setState({ data: undefined });
+  }
+
   queryClient.getQueryCache().subscribe((change) => {
-    if (change.type !== 'updated' || change.query.meta?.unsaved) return;
-    const { action, query } = change;
-    const path = String(query.queryKey);
-    if (action.type === 'success') saved?.save({ [path]: action.data });
-    if (action.type === 'error' && isWithdrawn(action.error)) saved?.save({ [path]: undefined });
+    const { queryKey, meta } = change.query as Query;
+    if (change.type === 'removed') syncTimes.removed(queryKey);
+    if (change.type !== 'updated' || !meta) return;
+    const { action } = change;
+    const save = (data: unknown) => meta.unsaved || saved?.save({ [String(queryKey)]: data });
+    // A list's next page makes its first no newer.
+    if (action.type === 'fetch' && !action.meta?.fetchMore) syncTimes.asking(queryKey, meta.route);
+    if (action.type === 'success' && action.manual) syncTimes.edited(queryKey, () => save(action.data));
+    if (action.type === 'success' && !action.manual) {
+      save(action.data);
+      syncTimes.answered(queryKey);
+    }
+    if (action.type === 'error' && isWithdrawn(action.error)) save(undefined);
   });
   feed.on('stale', (stale) => void refetch(readsOf((route) => isMadeStale(route, stale))));
   feed.on('pong', () => void queryClient.refetchQueries(FAILED, { cancelRefetch: false }));
@@ -104,8 +150,31 @@ export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers) {
     options,
     closedOptions,
     refetch,
-    forgetSignedIn: () => queryClient.removeQueries(readsOf(({ access }) => access !== 'public')),
-    /** Whether a screen shows data that the server has failed to renew. */
-    isShowingOldData: () => queryClient.getQueriesData(FAILED).some(([, data]) => data !== undefined),
+    renew,
+    held,
+    forgetSignedIn,
+    /** For when the member stops leading the club that these reads were about. */
+    forgetCaptains,
+    lastSynced: syncTimes.lastSynced,
+    onSynced: syncTimes.subscribe,
+    /** Whether a read has been fetched since the last change or gap that could have outdated it. */
+    isCurrent: syncTimes.isCurrent,
+    /** Why a screen shows data that couldn't be renewed, if one does. */
+    trouble: () =>
+      troubleOf(
+        queryClient
+          .getQueryCache()
+          .findAll(FAILED)
+          .find(({ state }) => state.data !== undefined)?.state.error,
+      ),
   };
+}
+
+export type Reads = ReturnType<typeof createReads>;
+
+/** What `options` gives, whatever the route. */
+export interface ReadOptions {
+  queryKey: string[];
+  meta: { route: Route };
+  queryFn: () => Promise<unknown>;
 }

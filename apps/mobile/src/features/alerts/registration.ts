@@ -1,5 +1,5 @@
+import { logFailure } from '@floodlit/client/log';
 import { AlertKind, alertRoutes } from '@floodlit/league/alerts';
-import { noop } from '@tanstack/react-query';
 import { use, useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
@@ -10,7 +10,7 @@ import { PushGatewayContext, type PushGateway } from './PushGateway';
 const useDevice = create<{ token?: string | null }>(() => ({}));
 
 const register = (gateway: PushGateway) =>
-  gateway.register().then((token) => useDevice.setState({ token }), noop);
+  gateway.register().then((token) => useDevice.setState({ token }), logFailure('Registering for alerts'));
 
 /** While `isWanted`, asks the gateway for a token, and again after each visit to the system's settings. */
 export function usePushPermission(isWanted: boolean) {
@@ -40,7 +40,8 @@ export function PushTokenKeeper() {
   const canSave = !useIsOffline() && prefs !== undefined;
 
   const save = useEffectEvent((pushToken: string | null) => {
-    if (pushToken !== prefs?.pushToken) api.call(alertRoutes.setPrefs, { body: { pushToken } }).catch(noop);
+    if (pushToken !== prefs?.pushToken)
+      api.call(alertRoutes.setPrefs, { body: { pushToken } }).catch(logFailure('Saving the push token'));
   });
   useEffect(() => {
     if (canSave && token !== undefined) save(token);

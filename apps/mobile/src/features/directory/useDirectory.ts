@@ -1,3 +1,5 @@
+import { WHOLE_DIRECTORY } from '@floodlit/client/offline';
+import { useShown } from '@floodlit/hooks/reads';
 import type { Player } from '@floodlit/league/accounts';
 import {
   directoryOf,
@@ -14,10 +16,9 @@ import { api, prefetchRead, refetchOpenReads, useIsOffline, useRead } from '@/st
 export type DirectoryFilters = Pick<DirectoryQuery, 'clubId' | 'position'>;
 
 const route = playerRoutes.directory;
-const SAVED_COPY = { query: { limit: LARGEST_PAGE } };
 const TYPING_PAUSE_MS = 200;
 
-export const prefetchDirectory = () => prefetchRead(route, SAVED_COPY);
+export const prefetchDirectory = () => prefetchRead(route, WHOLE_DIRECTORY);
 
 /** Someone renamed between two pages could be on both. */
 const playersOn = (pages: DirectoryPage[]): Player[] => [
@@ -26,8 +27,10 @@ const playersOn = (pages: DirectoryPage[]): Player[] => [
 
 function usePages(query: DirectoryQuery) {
   const [settledSearch] = useDebounce(query.search, TYPING_PAUSE_MS);
+  const queryKey = [route.path, query];
+  useShown(queryKey);
   return useInfiniteQuery({
-    queryKey: [route.path, query],
+    queryKey,
     meta: { route, unsaved: true },
     enabled: settledSearch === query.search,
     initialPageParam: '',
@@ -43,7 +46,7 @@ function usePages(query: DirectoryQuery) {
 export function useDirectory(search: string, filters: DirectoryFilters) {
   const query = { ...filters, search: search.trim() || undefined };
   const pages = usePages(query);
-  const copy = useRead(route, SAVED_COPY).data;
+  const copy = useRead(route, WHOLE_DIRECTORY).data;
   const searchCopy = useMemo(() => copy && directoryOf(copy.players), [copy]);
   const isCutOff = useIsOffline() || pages.isError;
 

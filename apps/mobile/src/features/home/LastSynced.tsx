@@ -1,12 +1,11 @@
-import { timeLabel } from '@floodlit/league/calendar';
 import { View } from 'react-native';
 import { Icon, Text } from '@/shared/ui';
-import { useIsOffline, useLastSynced, useLeague } from '@/state';
+import { useSyncLabels } from '@/shared/useSyncLabels';
+import { useIsOffline } from '@/state';
 
 export function useSyncTime() {
-  const { timeZone } = useLeague();
-  const syncedAt = useLastSynced();
-  return syncedAt === null ? null : timeLabel(syncedAt, timeZone);
+  const synced = useSyncLabels();
+  return synced?.day ? `${synced.day}, ${synced.time}` : synced?.time;
 }
 
 /** Offline, the banner gives this time instead. */

@@ -1,20 +1,16 @@
 import { matchRoutes } from '@floodlit/league/matches';
-import { seasonRoutes } from '@floodlit/league/seasons';
 import { tableRoutes } from '@floodlit/league/table';
+import { useEffect } from 'react';
 import { useHasPainted } from '@/shared/useHasPainted';
-import { useRead } from '@/state';
+import { prefetchRead } from '@/state';
 
-function Reads() {
-  useRead(tableRoutes.table);
-  useRead(matchRoutes.list);
-  useRead(seasonRoutes.list);
-  return null;
-}
-
-/**
- * Once Home has painted, follows the table, the fixtures and the seasons. They are then there offline
- * though never opened, and as new as "last synced" says.
- */
+/** Once Home has painted, fetches what the next two tabs show. OfflineKeeper, which loads later, renews it. */
 export function ReadAhead() {
-  return useHasPainted() && <Reads />;
+  const hasPainted = useHasPainted();
+  useEffect(() => {
+    if (!hasPainted) return;
+    prefetchRead(tableRoutes.table);
+    prefetchRead(matchRoutes.list);
+  }, [hasPainted]);
+  return null;
 }

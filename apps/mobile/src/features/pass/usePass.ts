@@ -1,5 +1,5 @@
+import { logFailure } from '@floodlit/client/log';
 import { clubRoutes } from '@floodlit/league/clubs';
-import { noop } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { keepPicture, useIsOffline, useMember, useRead } from '@/state';
 
@@ -9,7 +9,7 @@ function useKeptPicture(url: string | null) {
   // A download that failed is tried again when the connection returns.
   const isOffline = useIsOffline();
   useEffect(() => {
-    if (url) keepPicture(url).then((copy) => setKept({ url, copy }), noop);
+    if (url) keepPicture(url).then((copy) => setKept({ url, copy }), logFailure('Keeping a picture', 'info'));
   }, [url, isOffline]);
   return kept && kept.url === url ? kept.copy : url;
 }

@@ -1,5 +1,7 @@
+import { logger } from '@floodlit/client/log';
 import { Component, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { CopyReportButton } from '../diagnostics';
 import { Button, EmptyState } from '../ui';
 
 /** Offers a fresh start when a screen throws, where React would leave a blank page. */
@@ -7,6 +9,10 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crashed: bo
   override state = { crashed: false };
 
   static getDerivedStateFromError = () => ({ crashed: true });
+
+  override componentDidCatch(error: unknown) {
+    logger.error('A screen crashed', error);
+  }
 
   override render() {
     if (!this.state.crashed) return this.props.children;
@@ -16,8 +22,13 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crashed: bo
           icon="flash-off-outline"
           tone="yellow"
           title="Something went wrong"
-          message="Floodlit couldn't draw this screen. If it happens again, tell the league admin."
-          action={<Button label="Try again" onPress={() => this.setState({ crashed: false })} />}
+          message="Floodlit couldn't draw this screen. If it happens again, send the league admin a report."
+          action={
+            <View className="w-72 gap-2">
+              <Button label="Try again" onPress={() => this.setState({ crashed: false })} />
+              <CopyReportButton />
+            </View>
+          }
         />
       </View>
     );

@@ -4,15 +4,18 @@ import { OfflineBanner } from './OfflineBanner';
 let mockState;
 
 jest.mock('@/state', () => ({
-  serverNow: () => Date.parse('2026-10-22T19:00:00Z'),
+  useClockOffset: () => 0,
+  useServerIsNewer: () => mockState.isNewer,
   useLeague: () => ({ timeZone: 'Europe/London' }),
   useAccountPhase: () => mockState.phase,
-  useIsOffline: () => mockState.offline,
+  useTrouble: () => mockState.trouble,
   useLastSynced: () => mockState.synced && Date.parse(mockState.synced),
 }));
 
+jest.useFakeTimers({ now: Date.parse('2026-10-22T19:00:00Z') });
+
 function bannerFor(state) {
-  mockState = { phase: 'approved', offline: true, synced: null, ...state };
+  mockState = { phase: 'approved', trouble: 'no_connection', synced: null, ...state };
   render(<OfflineBanner />);
   return screen.queryByTestId('offline-banner');
 }
@@ -26,6 +29,17 @@ it.each([
   expect(bannerFor({ synced })).toHaveTextContent(text);
 });
 
-it.each([{ offline: false }, { phase: 'signedOut' }, { phase: 'pending' }])('stays away for %j', (state) => {
-  expect(bannerFor(state)).toBeNull();
+it.each([
+  [{ trouble: 'server_trouble' }, 'Server trouble · last synced 19:42'],
+  [{ trouble: 'app_too_old' }, 'Update Floodlit · last synced 19:42'],
+  [{ trouble: undefined, isNewer: true }, 'Update Floodlit to see everything'],
+])('says why for %j', (state, text) => {
+  expect(bannerFor({ synced: '2026-10-22T18:42:00Z', ...state })).toHaveTextContent(text);
 });
+
+it.each([{ trouble: undefined }, { phase: 'signedOut' }, { phase: 'pending' }])(
+  'stays away for %j',
+  (state) => {
+    expect(bannerFor(state)).toBeNull();
+  },
+);

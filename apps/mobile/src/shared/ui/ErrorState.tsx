@@ -1,7 +1,15 @@
-import { isRefusedWith } from '@floodlit/client/http';
+import { isRefusedWith, troubleOf, type Trouble } from '@floodlit/client/http';
 import { useAction } from '../useAction';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import type { IconName } from './Icon';
+
+export const TROUBLE_ICONS: Record<Trouble, IconName> = {
+  no_connection: 'cloud-offline-outline',
+  server_trouble: 'warning-outline',
+  bad_answer: 'warning-outline',
+  app_too_old: 'arrow-up-circle-outline',
+};
 
 export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => unknown }) {
   const retry = useAction(onRetry);
@@ -9,7 +17,7 @@ export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => un
     return <EmptyState icon="search-outline" title="Not found" message={error.message} />;
   return (
     <EmptyState
-      icon="cloud-offline-outline"
+      icon={TROUBLE_ICONS[troubleOf(error) ?? 'server_trouble']}
       tone="yellow"
       title="This didn't load"
       message={error.message}

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { logger } from '@floodlit/client/log';
 import { Asset } from 'expo-asset';
 import { useEffect } from 'react';
 import { Text } from 'react-native';
@@ -17,7 +18,8 @@ async function loadFont() {
     const { uri } = Asset.fromModule(Ionicons.font[FAMILY]);
     document.fonts.add(await new FontFace(FAMILY, `url("${uri}")`).load());
     useFont.setState({ isLoaded: true });
-  } catch {
+  } catch (error) {
+    logger.info('Downloading the icons', error);
     setTimeout(loadFont, RETRY_MS);
   }
 }

@@ -1,0 +1,1 @@
+export { OfflineKeeper } from './OfflineKeeper';

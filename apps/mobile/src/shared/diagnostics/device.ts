@@ -1,0 +1,15 @@
+import { logger } from '@floodlit/client/log';
+import { Platform } from 'react-native';
+
+export { setStringAsync as copyText } from 'expo-clipboard';
+
+export const systemName = () => `${Platform.OS} ${Platform.Version}`;
+
+/** Adds to the log what no code caught. */
+export function logUncaught() {
+  const handle = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => {
+    logger.error('Uncaught error', error);
+    handle(error, isFatal);
+  });
+}

@@ -1,0 +1,2 @@
+export { CopyReportButton } from './CopyReportButton';
+export { logUncaught } from './device';

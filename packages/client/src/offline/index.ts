@@ -1,0 +1,1 @@
+export { keepOfflineCopy, WHOLE_DIRECTORY } from './offlineCopy';

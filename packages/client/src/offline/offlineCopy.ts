@@ -1,0 +1,46 @@
+import { permissionsOf, type Member } from '@floodlit/league/accounts';
+import { clubRoutes } from '@floodlit/league/clubs';
+import { dueRoutes } from '@floodlit/league/due';
+import { eventRoutes } from '@floodlit/league/events';
+import { matchRoutes } from '@floodlit/league/matches';
+import { LARGEST_PAGE, playerRoutes } from '@floodlit/league/players';
+import { seasonRoutes } from '@floodlit/league/seasons';
+import { tableRoutes } from '@floodlit/league/table';
+import { teamRoutes } from '@floodlit/league/team';
+import type { LiveFeed } from '../live';
+import type { Reads } from '../reads';
+import { keepRenewed, type Needs } from './renewal';
+
+export const WHOLE_DIRECTORY = { query: { limit: LARGEST_PAGE } };
+
+function needsOf(member: Member, { options, held }: Reads): Needs {
+  const { id, clubId } = member;
+  const isCaptain = permissionsOf(member).leadClub;
+  const fixtures = isCaptain ? (held(teamRoutes.duties)?.fixtures ?? []) : [];
+  const matchIds = fixtures.map(({ match }) => match.id);
+  return {
+    matchIds,
+    reads: [
+      options(matchRoutes.matchday),
+      options(matchRoutes.list),
+      options(tableRoutes.table),
+      options(clubRoutes.list),
+      options(seasonRoutes.list),
+      options(eventRoutes.list),
+      options(playerRoutes.leaderboards),
+      options(playerRoutes.directory, WHOLE_DIRECTORY),
+      ...(clubId
+        ? [options(clubRoutes.one, { params: { id: clubId } }), options(playerRoutes.one, { params: { id } })]
+        : []),
+      ...(isCaptain ? [options(dueRoutes.now), options(teamRoutes.duties)] : []),
+      ...matchIds.flatMap((matchId) => [
+        options(teamRoutes.dugout, { params: { id: matchId } }),
+        options(matchRoutes.one, { params: { id: matchId } }),
+      ]),
+    ],
+  };
+}
+
+/** Keeps what a member needs offline on the disk and up to date, until the function returned is called. */
+export const keepOfflineCopy = (reads: Reads, feed: LiveFeed, member: Member) =>
+  keepRenewed(reads, feed, () => needsOf(member, reads));

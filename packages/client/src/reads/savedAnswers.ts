@@ -1,0 +1,46 @@
+import type { Route } from '@floodlit/league/api';
+
+/** Rows kept between launches, a read's under its path. Saving undefined deletes one. */
+export interface SavedAnswers {
+  get(key: string): unknown;
+  keys(): string[];
+  /** By the device's clock. */
+  savedAt(key: string): number | undefined;
+  save(rows: Record<string, unknown>): void;
+}
+
+/** The only routes whose answers reach the disk. A match is saved from the feed's book, whichever way it came. */
+export const SAVED_ROUTES = {
+  member: [
+    '/about',
+    '/clubs',
+    '/clubs/:id',
+    '/events',
+    '/fantasy/players',
+    '/fantasy/players/:id',
+    '/fantasy/standings',
+    '/fantasy/team',
+    '/fantasy/teams/:id',
+    '/fantasy/teams/:id/weeks/:week',
+    '/fantasy/transfers',
+    '/honours',
+    '/leaderboards',
+    '/matchday',
+    '/matches',
+    '/matches/:id/lineups',
+    '/me/alerts',
+    '/players',
+    '/players/:id',
+    '/players/:id/career',
+    '/seasons',
+    '/table',
+  ],
+  /** Erased when the member stops leading that club. */
+  captain: ['/matches/:id/dugout', '/team/due', '/team/duties'],
+};
+
+export const isSavedRoute = ({ access, path }: Route) =>
+  SAVED_ROUTES[access === 'captain' ? 'captain' : 'member'].includes(path);
+
+export const isCaptainsRow = (key: string) =>
+  SAVED_ROUTES.captain.some((path) => new RegExp(`${path.replace(/:\w+/g, '[^/]+')}(\\?|$)`).test(key));
