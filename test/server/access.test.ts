@@ -21,14 +21,18 @@ async function expectRefusals(caller, routes, refusal) {
 
 test('only these routes are open to anyone unapproved', () => {
   expect(openTo('public', 'account').map(nameOf).sort()).toEqual([
+    'DELETE /me/erasure',
     'GET /about',
     'GET /health',
     'GET /me',
+    'GET /me/erasure',
+    'GET /privacy',
     'POST /auth/login',
     'POST /auth/logout',
     'POST /auth/refresh',
     'POST /auth/reset',
     'POST /auth/reset/confirm',
+    'PUT /me/erasure',
   ]);
 });
 

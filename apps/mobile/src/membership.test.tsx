@@ -45,8 +45,12 @@ test("the Pass's photo is on the phone before the Pass is opened, and until sign
   expect(screen.getByText(MEMBER.memberNo)).toBeOnTheScreen();
   const photo = new File(screen.getByTestId('pass-holder').findByType(Image).props.source.uri);
   expect(photo.exists).toBe(true);
+  const clearings = ['clearDiskCache', 'clearMemoryCache'].map((name) =>
+    jest.spyOn(Image, name).mockResolvedValue(true),
+  );
   await act(account.signOut);
   expect(photo.exists).toBe(false);
+  for (const clear of clearings) expect(clear).toHaveBeenCalled();
 });
 
 test('Events says when there are none, and takes an answer when there are', async () => {

@@ -8,6 +8,7 @@ import { serveClubs } from './features/clubs/routes';
 import { createContext, type Context } from './context';
 import type { Store } from './platform/database/store';
 import { serveDesk } from './features/desk/routes';
+import { serveErasure } from './features/erasure/routes';
 import { serveEvents } from './features/events/routes';
 import { serveFantasy } from './features/fantasy/routes';
 import { serveHealth } from './features/health/routes';
@@ -34,6 +35,7 @@ const FEATURES: ((context: Context) => Promise<void> | void)[] = [
   serveLive,
   serveHealth,
   serveAccounts,
+  serveErasure,
   serveClubs,
   serveMatches,
   serveDesk,

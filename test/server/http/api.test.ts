@@ -76,9 +76,9 @@ test('an oversized upload is refused at once, and may finish, so that a proxy ge
   expect(await text(socket)).toContain('HTTP/1.1 200 ');
 });
 
-test("no browser may store an admin's read", async ({ server, admin }) => {
+test('no device may store a read', async ({ server, admin }) => {
   const reads = ROUTES.filter(
-    ({ method, access, params }) => method === 'GET' && access === 'admin' && !params,
+    ({ method, access, params }) => method === 'GET' && access !== 'captain' && !params,
   );
   expect(reads.map(({ path }) => path)).toContain('/admin/notes');
   for (const { path } of reads) {

@@ -1,5 +1,6 @@
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 // Not expo-image's cache, which the system empties as it sees fit.
 const folder = () => new Directory(Paths.document, 'pass');
@@ -16,6 +17,8 @@ export async function keepPicture(url: string) {
   return kept.uri;
 }
 
+/** Erases the Pass's photo, and every other member's that has been shown. */
 export async function eraseKeptPictures() {
   if (folder().exists) folder().delete();
+  await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
 }

@@ -12,6 +12,7 @@ export const TOPICS = [
   'team',
   'fantasy',
   'settings',
+  'erasures',
 ] as const;
 
 export type Topic = (typeof TOPICS)[number];

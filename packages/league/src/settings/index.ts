@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineRoutes, Seen } from '../api';
+import { defineRoutes, Seen, WebUrl } from '../api';
 
 const ADDRESS_HINT = 'Give an address such as https://league.example.org.';
 
@@ -13,10 +13,19 @@ const Address = z
 export const LeagueSettings = z.object({
   /** Where members reach this server. Links in e-mails start with it. */
   address: Address.nullable(),
+  /** The league's privacy policy, which the app links to. */
+  privacyUrl: WebUrl.nullable(),
 });
 export type LeagueSettings = z.infer<typeof LeagueSettings>;
 
 export const settingsRoutes = defineRoutes({
+  privacy: {
+    method: 'GET',
+    path: '/privacy',
+    summary: "Where to read the league's privacy policy",
+    access: 'public',
+    answer: LeagueSettings.pick({ privacyUrl: true }),
+  },
   read: {
     method: 'GET',
     path: '/admin/settings',

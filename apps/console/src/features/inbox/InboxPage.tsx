@@ -1,17 +1,27 @@
+import { erasureRoutes } from '@floodlit/league/erasure';
 import { inboxRoutes } from '@floodlit/league/team';
 import { IoCheckmarkDoneOutline } from 'react-icons/io5';
 import { Empty, Loaded, Page } from '@/shared/ui';
 import { together, useAnswer, useSeasonMembers } from '@/state';
 import { Applicants } from './Applicants';
+import { ErasureRequests } from './ErasureRequests';
 import { Notes } from './Notes';
 import { Results } from './Results';
 
 /** What waits for the admin's decision. Notes are only to be read, so they don't count. */
 function useWaiting() {
-  const { data, error } = together(useSeasonMembers(), useAnswer(inboxRoutes.openResults));
+  const { data, error } = together(
+    useSeasonMembers(),
+    together(useAnswer(inboxRoutes.openResults), useAnswer(erasureRoutes.requests)),
+  );
   const applicants = data?.members.filter(({ status }) => status === 'pending') ?? [];
   return {
-    data: data && { applicants, results: data.results, count: applicants.length + data.results.length },
+    data: data && {
+      applicants,
+      results: data.results,
+      requests: data.requests,
+      count: applicants.length + data.results.length + data.requests.length,
+    },
     error,
   };
 }
@@ -32,11 +42,12 @@ export function InboxPage() {
   return (
     <Page title="Inbox" detail={inbox.data && `${inbox.data.count || 'Nothing'} waiting`}>
       <Loaded answer={inbox}>
-        {({ count, applicants, results, notes }) => (
+        {({ count, applicants, results, requests, notes }) => (
           <div className="flex flex-col gap-6">
             {count === 0 && (
               <Empty icon={IoCheckmarkDoneOutline} title="All clear">
-                Accounts to approve, disputes, unsigned results and captains’ private notes arrive here.
+                Accounts to approve or erase, disputes, unsigned results and captains’ private notes arrive
+                here.
               </Empty>
             )}
             <Results
@@ -45,6 +56,7 @@ export function InboxPage() {
               results={results.filter(({ match }) => match.status === 'disputed')}
             />
             <Applicants applicants={applicants} />
+            <ErasureRequests requests={requests} />
             <Results
               title="Unsigned results"
               action="Award score"

@@ -3,6 +3,7 @@ import { Header, Screen } from '@/shared/frame';
 import { Button, Card, EmptyState, Notice, Pill, Text, Wordmark } from '@/shared/ui';
 import { useAction } from '@/shared/useAction';
 import { account, useMember } from '@/state';
+import { AccountPrivacy } from '@/features/privacy';
 import { Identity } from './Identity';
 import { JoinNote } from './JoinNote';
 import { SignOutButton } from './SignOutButton';
@@ -67,6 +68,7 @@ export function PendingScreen() {
           lead={`${member.status === 'approved' ? 'Renewing' : 'Joining'} and paying for a season happen on the`}
         />
       </View>
+      <AccountPrivacy />
     </Screen>
   );
 }

@@ -7,6 +7,8 @@ import { Button, Notice } from '@/shared/ui';
 import { TextField } from '@/shared/ui/TextField';
 import { useForm } from '@/shared/useForm';
 import { account, useSessionExpired } from '@/state';
+import { InstallHint } from '@/features/install';
+import { PrivacyLink } from '@/features/privacy';
 import { EmailField } from './EmailField';
 import { FloodlightArt } from './FloodlightArt';
 import { JoinNote } from './JoinNote';
@@ -58,6 +60,8 @@ export function SignInScreen() {
       />
       <Button label="Sign in" busy={form.busy} onPress={form.submit} className="mb-2" />
       <JoinNote lead={'For approved league members.\nNew here? Join on the'} />
+      <InstallHint />
+      <PrivacyLink />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { Card } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
 import { prefetchRead, useLeague, useMember } from '@/state';
 import { prefetchDirectory } from '@/features/directory';
+import { InstallHint } from '@/features/install';
 import { menuFor } from './menu';
 import { OwnProfileCard } from './OwnProfileCard';
 
@@ -26,6 +27,7 @@ export function MoreScreen() {
   return (
     <Screen header={<Header title="More" aside={`Season ${season}`} />}>
       <OwnProfileCard />
+      <InstallHint />
       {menuFor(member, seasons.length > 1).map((entries) => (
         <Card key={entries[0]?.screen}>
           {entries.map(({ screen, ...entry }, place) => (

@@ -8,6 +8,7 @@ import { Header, Screen } from '@/shared/frame';
 import { Rise } from '@/shared/motion';
 import { EmptyState, Gradient, Icon, Lamp, Text } from '@/shared/ui';
 import { useIsNarrow } from '@/shared/useIsNarrow';
+import { InstallHint } from '@/features/install';
 import { Holder } from './Holder';
 import { usePass } from './usePass';
 
@@ -115,6 +116,7 @@ export function PassScreen() {
           Saved on this phone · works offline
         </Text>
       </View>
+      <InstallHint />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { Card, SectionHeading, Text } from '@/shared/ui';
 import { refetchOpenReads } from '@/state';
 import { AccountSummary, SignOutButton } from '@/features/account';
 import { AlertSettings } from '@/features/alerts';
+import { AccountPrivacy } from '@/features/privacy';
 
 export function SettingsScreen() {
   return (
@@ -16,6 +17,7 @@ export function SettingsScreen() {
           <AccountSummary />
         </Card>
         <SignOutButton />
+        <AccountPrivacy />
         <Text variant="caption" tone="quiet" className="mt-1 text-center">
           Floodlit {Constants.expoConfig?.version}
         </Text>

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton, Text } from '../ui';
 import { Scrim } from './Scrim';
+import { useKeyboardMargins } from './useKeyboardMargins';
 
 export interface SheetProps {
   open: boolean;
@@ -25,6 +26,7 @@ const Handle = () => <View className="mb-1 mt-2 h-1 w-10 self-center rounded-ful
 
 export function Panel({ open, title, onClose, action, cancelLabel = 'Cancel', children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const keyboardMargins = useKeyboardMargins();
   const sheet = useRef<BottomSheet>(null);
   const [swipes, setSwipes] = useState(0);
   // Also runs after a swipe, so that a sheet whose owner keeps it open comes back up.
@@ -36,7 +38,7 @@ export function Panel({ open, title, onClose, action, cancelLabel = 'Cancel', ch
   }
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={{ flex: 1, ...keyboardMargins }}>
       <Scrim onPress={onClose} />
       <BottomSheet
         ref={sheet}

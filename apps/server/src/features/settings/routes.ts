@@ -5,6 +5,8 @@ import { refuseIfChanged } from '../../platform/http/refusal';
 import { readLeagueSettings, saveLeagueSettings } from '../../records/settings/leagueSettings';
 
 export function serveSettings({ serve, db, writeInTurn }: Context) {
+  serve(settingsRoutes.privacy, async () => ({ privacyUrl: (await readLeagueSettings(db)).privacyUrl }));
+
   serve(settingsRoutes.read, () => readLeagueSettings(db));
 
   serve(settingsRoutes.save, ({ member, body }) =>

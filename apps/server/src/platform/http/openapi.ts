@@ -47,6 +47,6 @@ export async function serveOpenApi(app: FastifyInstance) {
   });
   let document: Promise<PreparedAnswer> | undefined;
   app.get('/openapi.json', { ...UNLISTED, compress: false }, async (request, reply) =>
-    sendPrepared(await (document ??= prepareAnswer(app.swagger(), 'public')), request, reply),
+    sendPrepared(await (document ??= prepareAnswer(app.swagger())), request, reply),
   );
 }

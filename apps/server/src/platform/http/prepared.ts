@@ -1,6 +1,5 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
-import type { Access } from '@floodlit/league/api';
 import etag from 'etag';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import fresh from 'fresh';
@@ -10,12 +9,12 @@ import Negotiator from 'negotiator';
 const compress = promisify(gzip);
 
 /** Serialises, compresses and tags an answer once, for all who ask. */
-export async function prepareAnswer(answer: unknown, access: Access) {
+export async function prepareAnswer(answer: unknown) {
   const plain = Buffer.from(JSON.stringify(answer));
   const headers = {
     'content-type': 'application/json; charset=utf-8',
-    // Addresses and private notes must not outlast the admin's session in a browser's cache.
-    'cache-control': access === 'admin' ? 'no-store' : 'private, no-cache',
+    // A device's HTTP cache would outlast sign-out. Clients hold the answer and its ETag in memory.
+    'cache-control': 'no-store',
     vary: 'accept-encoding',
     etag: etag(plain, { weak: true }),
   };

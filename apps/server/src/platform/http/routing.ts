@@ -21,8 +21,7 @@ export type SharedRoute = Route & Required<Pick<Route, 'follows'>>;
 export const keyOf = ({ request: { params, query } }: { request: FastifyRequest }) =>
   JSON.stringify({ params, query });
 
-export const prepareFor = (route: Route, answer: unknown) =>
-  prepareAnswer(route.answer.parse(answer), route.access);
+export const prepareFor = (route: Route, answer: unknown) => prepareAnswer(route.answer.parse(answer));
 
 type Call<R extends Route, Caller> = ParsedInput<R> & {
   request: FastifyRequest;

@@ -4,7 +4,7 @@ import type { Writing } from '../../platform/changes/changes';
 import type { Database } from '../../platform/database/store';
 import { leagueSettings } from './tables';
 
-const UNSET: LeagueSettings = { address: null };
+const UNSET: LeagueSettings = { address: null, privacyUrl: null };
 
 export async function readLeagueSettings(db: Database): Promise<LeagueSettings> {
   const [saved] = await db.select().from(leagueSettings);

@@ -4,4 +4,5 @@ import { boolean, pgTable, text } from 'drizzle-orm/pg-core';
 export const leagueSettings = pgTable('league_settings', {
   id: boolean().primaryKey().default(true),
   address: text(),
+  privacyUrl: text(),
 });

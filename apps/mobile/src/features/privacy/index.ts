@@ -1,0 +1,2 @@
+export { AccountPrivacy } from './AccountPrivacy';
+export { PrivacyLink } from './PrivacyLink';
