@@ -114,6 +114,37 @@ test('a free transfer, then a paid one that waits out a lost connection', async 
   ]);
 });
 
+test('a Wildcard whose answer is lost is checked, and an error goes once its change is saved', async ({
+  open,
+  api,
+}) => {
+  const { owned } = await tradeLists(api('member'));
+  const page = await open('member', '/app/fantasy', STILL);
+  const onEachChange = (fault) =>
+    page.route('**/fantasy/team', (route) =>
+      route.request().method() === 'GET' ? route.fallback() : fault(route),
+    );
+  await onEachChange((route) => route.abort());
+  await shirtOf(page, owned[0]).click();
+  await tap(sheet(page), 'Make captain');
+  await expect(page.getByRole('alert')).toContainText('No connection — not saved');
+  await page.unrouteAll();
+  await tap(page, 'Change captain');
+  await tap(sheet(page), owned[0].name, 'radio');
+  await confirm(page, 'Make captain');
+  await expect(page.getByRole('alert')).toBeHidden();
+
+  await onEachChange((route) => route.fetch().then(() => route.abort()));
+  await page.route('**/me/receipts', (route) => route.abort());
+  await tap(page, 'Wildcard');
+  await tap(sheet(page), 'Play Wildcard');
+  await expect(sheet(page)).toContainText('Checking whether it was saved');
+  await page.unrouteAll();
+  await expect(sheet(page)).toBeHidden();
+  await expect(page.getByRole('button', { name: /Wildcard.*active/i })).toBeVisible();
+  await expect(page.getByText('not saved')).toBeHidden();
+});
+
 test('each chip is confirmed in a sheet, does what it says, and then shows its week', async ({
   open,
   api,

@@ -18,10 +18,13 @@ test('clubs and members are added and edited, a club is deleted, and nothing typ
   await press(sheet(page), 'Keep editing');
   await field(page, 'Short name').fill('hbr');
   await choose(page, 'hoops');
-  await page.route('**/admin/clubs/*', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route('**/admin/clubs/*', (route) => route.abort(), { times: 1 });
   await press(sheet(page), 'Save club');
-  await expect(sheet(page).getByRole('alert')).toHaveText("Can't connect");
+  await expect(sheet(page).getByRole('alert')).toHaveText('No connection — not saved');
   await expectAccessible(page);
+  await page.route('**/admin/clubs/*', (route) => route.fulfill({ status: 503 }), { times: 1 });
+  await press(sheet(page), 'Save club');
+  await expect(sheet(page).getByRole('alert')).toHaveText('The server is having trouble — not saved');
   await finishSheet(page, 'Save club');
   await pressInTurn(page, 'Harbour Town', 'Edit');
   await finishSheet(page, 'Save club', { Name: 'Harbour City' });

@@ -4,3 +4,4 @@ export * from './matches';
 export * from './reads';
 export * from './season';
 export * from './session';
+export * from './writes';

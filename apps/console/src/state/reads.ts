@@ -1,10 +1,9 @@
 import { UNLISTED_CLUB } from '@floodlit/client/drawing';
-import type { Api } from '@floodlit/client/http';
 import { createReadHooks, type Read } from '@floodlit/hooks/reads';
 import { clubRoutes, type Club } from '@floodlit/league/clubs';
 import type { Sides } from '@floodlit/league/matches';
 import { officeRoutes } from '@floodlit/league/office';
-import { api, feed, reads } from './client';
+import { reads } from './client';
 import { useSeason } from './season';
 
 export type Answer<Data> = Pick<Read<Data>, 'data' | 'error'>;
@@ -16,13 +15,6 @@ export const together = <A extends object, B extends object>(a: Answer<A>, b: An
   data: a.data && b.data && { ...a.data, ...b.data },
   error: a.error ?? b.error,
 });
-
-/** A write. Without a socket to say what it made stale, it reconnects and reads everything again. */
-export const save: Api['call'] = async (route, ...input) => {
-  const answer = await api.call(route, ...input);
-  if (feed.status() !== 'online') feed.wake();
-  return answer;
-};
 
 export const useSeasonClubs = () => useAnswer(clubRoutes.list, { query: useSeason().query });
 

@@ -20,6 +20,8 @@ export async function openSession(without: 'signedOut' | 'expired' = 'signedOut'
 api.on('ended', (reason) => void openSession(reason));
 api.on('switched', () => void openSession());
 api.on('notApproved', () => void reads.refetch(reads.options(accountRoutes.me)));
+addEventListener('online', () => void api.finishSignOuts());
+void api.finishSignOuts();
 void openSession();
 
 export const AdminContext = createContext<{

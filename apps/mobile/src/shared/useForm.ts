@@ -8,14 +8,17 @@ interface Options<Values, Parsed> {
   initialValues: Values;
   /** If it rejects, its message becomes `failure` and what was typed stays. */
   onSubmit: (values: Parsed) => Promise<unknown>;
+  /** For a form in a sheet. */
+  open?: boolean;
 }
 
 export function useForm<Values extends Record<string, string>, Parsed>({
   schema,
   initialValues,
   onSubmit,
+  open,
 }: Options<Values, Parsed>) {
-  const { run, busy, failure } = useAction(onSubmit);
+  const { run, busy, failure } = useAction(onSubmit, { open });
   const form = useFormik<Record<string, string>>({
     initialValues,
     validate: (values) => {

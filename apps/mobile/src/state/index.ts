@@ -5,7 +5,15 @@ export { serverNow, useClockOffset, useIsOffline, useServerIsNewer, useTrouble }
 export { DataProvider } from './DataProvider';
 export { keepPicture } from './keptPictures';
 export { useMatch, useMatchday, useMatchEvent, useNewest } from './matches';
-export { queueWrite, useQueuedWrites, useRefusedWrite, useUnsentLabels } from './outbox';
+export {
+  queueWrite,
+  sendWrite,
+  useChecking,
+  useQueuedWrites,
+  useRefusedWrite,
+  useRefusedWrites,
+  useUnsentLabels,
+} from './outbox';
 export { useAccountPhase, useLeague, useMember, useSeasonsOpened, useSessionExpired } from './profile';
 export { prefetchRead, refetchOpenReads, useLastSynced, useRead, type Read } from './reads';
 export { InSeason, usePastSeason, useSeasonRead } from './seasons';

@@ -18,7 +18,3 @@ export function refetchOpenReads() {
   if (feed.status() === 'offline') feed.wake();
   return reads.refetch();
 }
-
-/** Resolves once the reads that follow these topics have been fetched anew, or have failed to be. */
-export const renewReads = (topics: readonly string[]) =>
-  reads.renew(topics).catch(logFailure('Renewing reads after a write', 'info'));

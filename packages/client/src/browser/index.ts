@@ -22,6 +22,10 @@ export function browserTokens(key: string): TokenStore {
       if (tokens) localStorage.setItem(key, JSON.stringify(tokens));
       else localStorage.removeItem(key);
     },
+    signedOut: {
+      read: async () => localStorage.getItem(`${key}.signedOut`),
+      write: async (text) => localStorage.setItem(`${key}.signedOut`, text),
+    },
     watch(listener) {
       addEventListener('storage', (change) => {
         const wasAllCleared = change.key === null;

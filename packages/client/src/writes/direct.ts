@@ -1,5 +1,6 @@
 import type { Route, RouteAnswer } from '@floodlit/league/api';
 import { healthRoutes } from '@floodlit/league/health';
+import { createNanoEvents } from 'nanoevents';
 import { troubleOf, type Api, type RequestParts } from '../http';
 import { failures } from './failures';
 import type { Outbox, Write } from './outbox';
@@ -28,7 +29,7 @@ interface Options {
 /** Sends writes that would be wrong if they arrived later: once, and never again. */
 export function createDirectSender(outbox: Outbox, { api, isOnline, renew }: Options) {
   const authors = new Map<string, (isSaved: boolean) => void>();
-  const lastSaved = new Map<string, string>();
+  const saves = createNanoEvents<Record<string, () => void>>();
   const unknown = () => (outbox.isOpen() ? outbox.list().filter(({ state }) => state === 'unknown') : []);
   const refuse = (write: Write, message: string) =>
     outbox.put({ ...write, state: 'refused', refusal: { message } });
@@ -81,7 +82,7 @@ export function createDirectSender(outbox: Outbox, { api, isOnline, renew }: Opt
   ): Promise<RouteAnswer<R> | undefined> {
     try {
       const answer = await attempt(write, route, input);
-      lastSaved.set(write.record, write.id);
+      saves.emit(write.record);
       void outbox.markSaved(write);
       const renewed = renew(write);
       if (answer === undefined) await renewed;
@@ -89,11 +90,10 @@ export function createDirectSender(outbox: Outbox, { api, isOnline, renew }: Opt
     } catch (error) {
       // After a session's end, the row stays for its member's next sign-in to ask about.
       if (outbox.isOpen()) void outbox.remove(write.id);
-      const savedBefore = lastSaved.get(write.record);
       if (error instanceof Error) {
         failures.set(error, {
           keep: () => void refuse(write, error instanceof NotSaved ? NEVER_ARRIVED : error.message),
-          isMadeGood: () => lastSaved.get(write.record) !== savedBefore,
+          madeGood: new Promise((resolve) => saves.on(write.record, resolve)),
         });
       }
       // A refusal may mean that the screen is out of date.

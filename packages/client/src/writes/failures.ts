@@ -2,8 +2,8 @@
 interface Failure {
   /** Lists the write as refused, for an author who has left its form. */
   keep: () => void;
-  /** Whether the same record has been saved since, so that there is nothing left to say. */
-  isMadeGood: () => boolean;
+  /** Resolves when the same record is next saved, which leaves nothing to say. */
+  madeGood: Promise<void>;
 }
 
 export const failures = new WeakMap<Error, Failure>();

@@ -8,7 +8,7 @@ export const notSavedText = (trouble?: Trouble) => `${causeOf(trouble) ?? 'No co
 
 /** What to say of a write that is waiting or not known. */
 export function progressText({ state, trouble }: Pick<Write, 'state' | 'trouble'>) {
-  const progress = state === 'unknown' ? 'Checking whether this was saved…' : 'Waiting to send';
+  const progress = state === 'unknown' ? 'Checking whether it was saved…' : 'Waiting to send';
   const cause = causeOf(trouble);
   return cause ? `${cause}. ${progress}` : progress;
 }

@@ -45,7 +45,7 @@ export function ClubSheet({ club, onClose }: { club?: Club; onClose: () => void 
         kit: stored?.kit ?? FIRST_KIT,
       })}
       read={(typed) => ({ ...typed, crestUrl: typed.crestUrl.trim() || null })}
-      onSubmit={(body) => save(officeRoutes.saveClub, { params: { id }, query, body })}
+      onSubmit={(body) => save(officeRoutes.saveClub, { params: { id }, query, body }, body.name)}
       onClose={onClose}
     >
       <TextField name="name" label="Name" icon={IoShieldOutline} autoCapitalize="words" />

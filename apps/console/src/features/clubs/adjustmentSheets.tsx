@@ -49,7 +49,9 @@ export function AdjustmentSheet({ adjustment, clubId = '', onDelete, onClose }: 
         reason: stored?.reason ?? '',
       })}
       read={(typed) => ({ ...typed, points: signedPoints(typed.direction, typed.points) })}
-      onSubmit={(body) => save(officeRoutes.saveAdjustment, { params: { id }, query, body })}
+      onSubmit={(body) =>
+        save(officeRoutes.saveAdjustment, { params: { id }, query, body }, 'The points adjustment')
+      }
       onClose={onClose}
     >
       <ClubField label="Club" />
@@ -83,7 +85,7 @@ export function DeleteAdjustmentSheet({
       detail={reason}
       action="Delete"
       done="Adjustment deleted"
-      onConfirm={() => save(officeRoutes.deleteAdjustment, { params: { id } })}
+      onConfirm={() => save(officeRoutes.deleteAdjustment, { params: { id } }, 'Deleting the adjustment')}
       onClose={onClose}
     >
       {useClubs().clubOf(clubId).name} {points < 0 ? 'gets back' : 'loses'}{' '}

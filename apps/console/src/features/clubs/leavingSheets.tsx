@@ -40,7 +40,9 @@ export function WithdrawSheet({ club, onClose }: Props) {
       watched={['withdrawal']}
       reload={() => fetchClub(club.id, query)}
       toValues={({ withdrawal }) => ({ results: withdrawal ?? 'void' })}
-      onSubmit={(body) => save(officeRoutes.withdrawClub, { params: { id: club.id }, query, body })}
+      onSubmit={(body) =>
+        save(officeRoutes.withdrawClub, { params: { id: club.id }, query, body }, `Withdrawing ${club.name}`)
+      }
       onClose={onClose}
     >
       {({ results }) => (
@@ -66,7 +68,9 @@ export function UndoWithdrawalSheet({ club, onClose }: Props) {
       detail={club.name}
       action="Undo"
       done={`${club.name} is back`}
-      onConfirm={() => save(officeRoutes.undoWithdrawal, { params: { id: club.id }, query })}
+      onConfirm={() =>
+        save(officeRoutes.undoWithdrawal, { params: { id: club.id }, query }, `Reinstating ${club.name}`)
+      }
       onClose={onClose}
     >
       It takes its place in the table again, and the matches that its withdrawal{' '}
@@ -93,7 +97,9 @@ export function DeleteClubSheet({ club, onClose }: Props) {
           `Leaves its ${counted(players, 'member')} with an account, but no club or Pass for ${name}.`,
         adjustments > 0 && `Deletes its ${counted(adjustments, 'points adjustment')}.`,
       ]}
-      onConfirm={() => save(officeRoutes.deleteClub, { params: { id: club.id }, query })}
+      onConfirm={() =>
+        save(officeRoutes.deleteClub, { params: { id: club.id }, query }, `Deleting ${club.name}`)
+      }
       onClose={onClose}
     >
       The club leaves this season. Any other season that it is in stays as it is.

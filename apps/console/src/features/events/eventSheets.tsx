@@ -57,7 +57,7 @@ export function EventSheet({
         startsAt: toInstant(typed.startsAt, stored?.startsAt),
         capacity: typed.capacity.trim() ? typedNumber(typed.capacity) : null,
       })}
-      onSubmit={(body) => save(eventRoutes.save, { params: { id }, body })}
+      onSubmit={(body) => save(eventRoutes.save, { params: { id }, body }, body.title)}
       onClose={onClose}
     >
       <ChoiceField name="type" label="Type" options={EVENT_THEME_NAMES} />
@@ -86,7 +86,7 @@ export function CancelEventSheet({ event, onClose }: Props) {
       detail={event.title}
       action="Call it off"
       done="Event cancelled"
-      onConfirm={() => save(eventRoutes.cancel, { params: { id: event.id } })}
+      onConfirm={() => save(eventRoutes.cancel, { params: { id: event.id } }, `Cancelling ${event.title}`)}
       onClose={onClose}
     >
       Members who meant to come will see that it is cancelled. This can’t be undone.

@@ -1,3 +1,4 @@
+import { useAction } from '@floodlit/hooks/writes';
 import {
   DateOrder,
   importRoutes,
@@ -13,7 +14,17 @@ import {
   IoRefresh,
 } from 'react-icons/io5';
 import { Link } from 'wouter';
-import { Bone, Button, buttonLook, counted, IconDisc, Notice, Section, TwoLines } from '@/shared/ui';
+import {
+  Bone,
+  Button,
+  buttonLook,
+  counted,
+  IconDisc,
+  Notice,
+  SaveNotice,
+  Section,
+  TwoLines,
+} from '@/shared/ui';
 import { api, save, useSeason } from '@/state';
 import { importPath, KINDS } from './kinds';
 import { Outcomes, Problems } from './Report';
@@ -51,10 +62,9 @@ export function Upload({ kind }: { kind: ImportKind }) {
   const route = importRoutes[kind];
   const { query, state } = useSeason();
   const next = KINDS[KINDS.findIndex((each) => each.kind === kind) + 1]?.kind;
-  const apply = useMutation({
-    mutationFn: ({ body, dateOrder }: { body: Uint8Array<ArrayBuffer>; dateOrder?: DateOrder }) =>
-      save(route, { query: { ...query, dateOrder }, body }),
-  });
+  const apply = useAction(({ body, dateOrder }: { body: Uint8Array<ArrayBuffer>; dateOrder?: DateOrder }) =>
+    save(route, { query: { ...query, dateOrder }, body }, `The import of ${kind}`),
+  );
   const preview = useMutation({
     onMutate: apply.reset,
     async mutationFn({ file, dateOrder }: Choice) {
@@ -102,18 +112,18 @@ export function Upload({ kind }: { kind: ImportKind }) {
 
     const changes = report.counts.added + report.counts.changed;
     return (
-      <Outcomes report={apply.data ?? report}>
-        {apply.error && <Notice>{apply.error.message}</Notice>}
-        {apply.data || changes === 0 ? (
+      <Outcomes report={{ ...report, applied: apply.done }}>
+        <SaveNotice {...apply} />
+        {apply.done || changes === 0 ? (
           <Notice tone="green" icon={IoCheckmarkCircleOutline}>
-            {apply.data ? `The ${kind} are imported.` : 'This file changes nothing.'}
+            {apply.done ? `The ${kind} are imported.` : 'This file changes nothing.'}
           </Notice>
         ) : (
-          <Button busy={apply.isPending} onClick={() => apply.mutate(previewed)}>
+          <Button busy={apply.busy} onClick={() => apply.run(previewed)}>
             Import {counted(changes, 'row')}
           </Button>
         )}
-        {apply.data && (
+        {apply.done && (
           <Link href={next ? importPath(next) : '/'} className={buttonLook('secondary')}>
             Next: {next ?? (state === 'draft' ? 'back to the draft' : 'the match desk')}
           </Link>
@@ -132,6 +142,7 @@ export function Upload({ kind }: { kind: ImportKind }) {
         />
         <input
           type="file"
+          disabled={apply.busy}
           accept=".csv,.txt,text/csv"
           aria-label={`Choose a CSV file of ${kind}`}
           className="absolute inset-0 size-full cursor-pointer rounded-2xl text-[0px] file:hidden"

@@ -1,5 +1,5 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { accountRoutes, type Member, type MemberStatus } from '@floodlit/league/accounts';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { IoCheckmark } from 'react-icons/io5';
 import {
@@ -8,8 +8,8 @@ import {
   ConfirmSheet,
   counted,
   ignoreSecondTap,
-  Notice,
   Paged,
+  SaveNotice,
   Section,
   toast,
   TwoLines,
@@ -21,13 +21,17 @@ import { MemberDetail } from '@/features/members';
 function Applicant({ member }: { member: Member }) {
   const { sheet, open } = useSheets();
   const decide = (status: MemberStatus) =>
-    save(accountRoutes.setStatus, {
-      params: { id: member.id },
-      body: { status, seen: { status: member.status } },
-    });
-  const approval = useMutation({
-    mutationFn: () => decide('approved'),
-    onSuccess: () => toast(`${member.name} approved`),
+    save(
+      accountRoutes.setStatus,
+      {
+        params: { id: member.id },
+        body: { status, seen: { status: member.status } },
+      },
+      `The decision on ${member.name}`,
+    );
+  const approval = useAction(async () => {
+    await decide('approved');
+    toast(`${member.name} approved`);
   });
   // When this row goes, the next one's buttons take its place.
   useEffect(() => ignoreSecondTap, []);
@@ -56,14 +60,14 @@ function Applicant({ member }: { member: Member }) {
             small
             icon={IoCheckmark}
             aria-label={`Approve ${member.name}`}
-            busy={approval.isPending}
-            onClick={() => approval.mutate()}
+            busy={approval.busy}
+            onClick={() => approval.run()}
           >
             Approve
           </Button>
         </div>
       </div>
-      {approval.error && <Notice>Not saved: {approval.error.message}</Notice>}
+      <SaveNotice {...approval} />
       {sheet}
     </li>
   );

@@ -15,7 +15,7 @@ function AddressSheet({ settings, onClose }: { settings: LeagueSettings; onClose
       watched={['address']}
       reload={() => api.call(settingsRoutes.read)}
       toValues={({ address }) => ({ address: address ?? location.origin })}
-      onSubmit={(body) => save(settingsRoutes.save, { body })}
+      onSubmit={(body) => save(settingsRoutes.save, { body }, 'The league’s address')}
       onClose={onClose}
     >
       <LinkField

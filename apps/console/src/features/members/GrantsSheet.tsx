@@ -24,7 +24,7 @@ export function GrantsSheet({ member, onClose }: { member: Member; onClose: () =
       watched={['grants']}
       reload={useMemberEditing(member.id).reload}
       toValues={({ grants }) => grants}
-      onSubmit={(body) => save(officeRoutes.setGrants, { params: { id: member.id }, body })}
+      onSubmit={(body) => save(officeRoutes.setGrants, { params: { id: member.id }, body }, member.name)}
       onClose={onClose}
     >
       {({ admin }) => (

@@ -22,6 +22,7 @@ export function useMemberEditing(id: string) {
     watched: SAVED,
     reload: async () =>
       (await api.call(officeRoutes.members, { query })).members.find((member) => member.id === id),
-    onSubmit: (body: MemberEntry) => save(officeRoutes.saveMember, { params: { id }, query, body }),
+    onSubmit: (body: MemberEntry) =>
+      save(officeRoutes.saveMember, { params: { id }, query, body }, body.name),
   };
 }

@@ -62,7 +62,7 @@ function OpenSeasonSheet({ effects, onClose }: { effects: (string | false)[]; on
           .pipe(z.literal(ending, `Type ${ending} to confirm.`)),
       })}
       initial={{ ending: '' }}
-      onSubmit={() => save(officeRoutes.openSeason, { params: { id } })}
+      onSubmit={() => save(officeRoutes.openSeason, { params: { id } }, 'Opening the season')}
       onClose={onClose}
     >
       <Effects of={effects} />

@@ -72,7 +72,7 @@ export function ReturningSheet({
       schema={Returning.pick({ memberIds: true })}
       initial={{ memberIds: isInDraft ? present : suggested }}
       onSubmit={({ memberIds }) =>
-        save(officeRoutes.setReturning, { params: { id }, body: changesTo(memberIds) })
+        save(officeRoutes.setReturning, { params: { id }, body: changesTo(memberIds) }, 'Returning members')
       }
       onClose={onClose}
     >

@@ -28,7 +28,7 @@ function RulesForm({ rules, onClose }: { rules: SeasonRules; onClose: () => void
         scoring: mapValues(scoring, typedNumber),
         ...mapValues(numbers, typedNumber),
       })}
-      onSubmit={(body) => save(officeRoutes.saveRules, { query, body })}
+      onSubmit={(body) => save(officeRoutes.saveRules, { query, body }, 'The rules')}
       onClose={onClose}
     >
       <TextField name="season" label="Season’s name" icon={IoTrophyOutline} />

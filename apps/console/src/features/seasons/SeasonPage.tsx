@@ -17,7 +17,7 @@ function DiscardSheet({ onClose }: { onClose: () => void }) {
   const { id } = useSeason();
   const [, navigate] = useLocation();
   async function discard() {
-    await save(officeRoutes.discardDraft, { params: { id } });
+    await save(officeRoutes.discardDraft, { params: { id } }, 'Discarding the draft');
     navigate(BACK_TO_SEASONS.href, { replace: true });
   }
   return (

@@ -18,9 +18,10 @@ function PrepareSheet({ onClose }: { onClose: () => void }) {
   const [, navigate] = useLocation();
 
   async function prepare(body: SeasonEntry) {
-    const draft = await save(officeRoutes.startSeason, { body });
+    await save(officeRoutes.startSeason, { body }, 'The next season');
     await reads.refetch(reads.options(seasonRoutes.list));
-    navigate(seasonPath(draft.id));
+    const draft = reads.held(seasonRoutes.list)?.seasons.find(({ state }) => state === 'draft');
+    if (draft) navigate(seasonPath(draft.id));
   }
 
   return (

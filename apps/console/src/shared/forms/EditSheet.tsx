@@ -24,8 +24,7 @@ interface Props<Stored, Values, Body> extends Omit<FormSheetProps<Values, Body>,
 }
 
 /** A lineup says what its author saw by its version, and so has codes of its own. */
-const VERSION_CODES = ['stale_lineup', 'has_lineup'];
-const STALE_CODES = ['changed_meanwhile', ...VERSION_CODES];
+const STALE_CODES = ['changed_meanwhile', 'stale_lineup', 'has_lineup'];
 
 /** What was typed, but with the newer value of each field that changed meanwhile. */
 function withNewer<Values extends FormikValues>(typed: Values, older: Values, newer: Values): Values {
@@ -59,8 +58,6 @@ export function EditSheet<Stored extends object | undefined, Values extends Form
       if (!seen || !(error instanceof Refused) || !STALE_CODES.includes(error.code)) throw error;
       const newer = await reload();
       if (!newer) throw error;
-      // A version also refuses the retry of a save whose answer was lost.
-      if (VERSION_CODES.includes(error.code) && isEqual(values, toValues(newer))) return;
       setRecord(newer);
       await setValues((typed) => withNewer(typed, toValues(record), toValues(newer)), false);
       const changes = describeChanges(seen, watchedIn(newer), lookup).join(' ');

@@ -1,3 +1,4 @@
+import { useAction } from '@floodlit/hooks/writes';
 import {
   Formik,
   getIn,
@@ -7,9 +8,9 @@ import {
   type FormikHelpers,
   type FormikValues,
 } from 'formik';
-import type { ComponentProps, ReactNode } from 'react';
+import { createContext, use, type ComponentProps, type ReactNode } from 'react';
 import type { z } from 'zod';
-import { Button, Notice } from '../ui';
+import { Button, Notice, SaveNotice } from '../ui';
 
 export type Submitted<Values> = Pick<FormikHelpers<Values>, 'setValues'> & { values: Values };
 
@@ -23,6 +24,8 @@ export interface FormProps<Values, Body> {
   onSubmit: (body: Body, form: Submitted<Values>) => unknown;
 }
 
+const Failure = createContext<string | undefined>(undefined);
+
 /** Holds a form's state for the fields inside it. */
 export function FormState<Values extends FormikValues, Body>({
   schema,
@@ -31,6 +34,8 @@ export function FormState<Values extends FormikValues, Body>({
   onSubmit,
   children,
 }: FormProps<Values, Body> & { children: ReactNode }) {
+  const { run, failure } = useAction(onSubmit);
+
   function firstErrors(values: Values) {
     let errors: FormikErrors<Values> = {};
     for (const { path, message } of schema.safeParse(read(values)).error?.issues ?? []) {
@@ -44,29 +49,23 @@ export function FormState<Values extends FormikValues, Body>({
     <Formik
       initialValues={initial}
       validate={firstErrors}
-      onSubmit={async (values, { setStatus, setValues }) => {
-        setStatus(undefined);
-        try {
-          await onSubmit(schema.parse(read(values)), { values, setValues });
-        } catch (error) {
-          setStatus(error);
-        }
-      }}
+      onSubmit={(values, { setValues }) => run(schema.parse(read(values)), { values, setValues })}
     >
-      {children}
+      <Failure value={failure}>{children}</Failure>
     </Formik>
   );
 }
 
 /** The form's main button, under the reason why its last try failed. */
 export function Submit(button: ComponentProps<typeof Button>) {
-  const { status, isSubmitting, isValid, submitCount } = useFormikContext();
+  const { isSubmitting, isValid, submitCount } = useFormikContext();
+  const failure = use(Failure);
   return (
     <>
       {submitCount > 0 && !isValid ? (
         <Notice>Check the fields marked in red.</Notice>
       ) : (
-        status instanceof Error && <Notice>{status.message}</Notice>
+        <SaveNotice busy={isSubmitting} failure={failure} />
       )}
       <Button type="submit" busy={isSubmitting} {...button} />
     </>

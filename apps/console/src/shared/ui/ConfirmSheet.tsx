@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
+import { useAction } from '@floodlit/hooks/writes';
 import type { ComponentProps } from 'react';
 import { Button } from './Button';
 import { Effects } from './Effects';
+import { SaveNotice } from './SaveNotice';
 import { ButtonPair, Sheet, type SheetProps } from './Sheet';
-import { Notice } from './tinted';
 import { toast } from './Toast';
 
 interface Props extends SheetProps {
@@ -17,21 +17,19 @@ interface Props extends SheetProps {
 
 /** Asks before a step that is hard to take back. Its children say what will happen. */
 export function ConfirmSheet({ action, done, effects = [], onConfirm, children, ...sheet }: Props) {
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: onConfirm,
-    onSuccess() {
-      sheet.onClose();
-      toast(done);
-    },
+  const { run, busy, failure } = useAction(async () => {
+    await onConfirm();
+    sheet.onClose();
+    toast(done);
   });
   const footer = (
     <>
-      {error && <Notice>{error.message}</Notice>}
+      <SaveNotice busy={busy} failure={failure} />
       <ButtonPair>
         <Button kind="secondary" onClick={sheet.onClose}>
           Cancel
         </Button>
-        <Button kind="danger" busy={isPending} onClick={() => mutate()}>
+        <Button kind="danger" busy={busy} onClick={() => run()}>
           {action}
         </Button>
       </ButtonPair>

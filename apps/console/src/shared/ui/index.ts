@@ -12,6 +12,7 @@ export * from './Paged';
 export * from './Picture';
 export * from './plural';
 export * from './RecordsPage';
+export * from './SaveNotice';
 export * from './SeasonPill';
 export * from './secondTap';
 export * from './Sheet';

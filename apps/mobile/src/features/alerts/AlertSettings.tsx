@@ -34,7 +34,7 @@ function Toggles({ saved, disabled }: { saved: Record<AlertKind, boolean>; disab
     queueWrite(
       alertRoutes.setPrefs,
       { body: { [kind]: isOn } },
-      { label: 'Alert settings', refreshes: ['alerts'] },
+      { label: 'Alert settings', refreshes: ['alerts'], replaces: true, form: '/settings' },
     ).then(() => setFailure(undefined), setFailure);
   return (
     <>
@@ -48,7 +48,7 @@ function Toggles({ saved, disabled }: { saved: Record<AlertKind, boolean>; disab
               key={kind}
               kind={kind}
               isOn={isOn}
-              isWaiting={unsent?.isWaiting ?? false}
+              progress={unsent?.progress}
               disabled={disabled}
               divided={index > 0}
               onToggle={() => choose(kind, !isOn)}

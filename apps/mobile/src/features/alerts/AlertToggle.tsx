@@ -9,13 +9,14 @@ import { SwitchFace } from './SwitchFace';
 interface Props {
   kind: AlertKind;
   isOn: boolean;
-  isWaiting: boolean;
+  /** What to say while the choice waits to be sent. */
+  progress?: string;
   disabled: boolean;
   divided: boolean;
   onToggle: () => unknown;
 }
 
-export function AlertToggle({ kind, isOn, isWaiting, disabled, divided, onToggle }: Props) {
+export function AlertToggle({ kind, isOn, progress, disabled, divided, onToggle }: Props) {
   const { name, icon, tone } = ALERT_KINDS[kind];
   return (
     <Touchable
@@ -31,9 +32,9 @@ export function AlertToggle({ kind, isOn, isWaiting, disabled, divided, onToggle
         <Text weight="semibold" tone={disabled ? 'quiet' : 'white'}>
           {name}
         </Text>
-        {isWaiting && (
+        {progress && (
           <Text variant="caption" weight="medium" tone="yellow">
-            Waiting to send
+            {progress}
           </Text>
         )}
       </View>

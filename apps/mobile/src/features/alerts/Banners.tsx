@@ -1,7 +1,7 @@
 import type { MatchAlert } from '@floodlit/league/alerts';
-import { useNavigation } from '@react-navigation/native';
+import { useLinkTo, useNavigation } from '@react-navigation/native';
 import { use, useCallback, useEffect } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useHeaderHeight } from '@/shared/frame';
 import { alertInbox, useAlertBanners, useRefusedWrite } from '@/state';
 import { Banner } from './Banner';
@@ -27,13 +27,32 @@ function AlertBanner({ alert, onOpen }: { alert: MatchAlert; onOpen: (alert: Mat
   );
 }
 
-/** Alerts, and queued writes that the server refused, under the header of whichever screen is open. */
+/** It stays over the form that it opens, since it gives the reason. */
+function RefusalBanner() {
+  const linkTo = useLinkTo();
+  const refused = useRefusedWrite();
+  if (!refused) return null;
+  const { id, label, form, refusal, reason, dismiss } = refused;
+  return (
+    <Banner
+      key={id}
+      icon="alert-circle-outline"
+      tone="redText"
+      title={`${label} ${refusal?.skipped ? 'not all saved' : 'not saved'}`}
+      body={reason}
+      testID="refusal-banner"
+      onPress={form ? () => linkTo(Platform.OS === 'web' ? `/app${form}` : form) : dismiss}
+      onDismiss={dismiss}
+    />
+  );
+}
+
+/** Alerts, and writes that weren't saved, under the header of whichever screen is open. */
 export function Banners() {
   const navigation = useNavigation();
   const top = useHeaderHeight();
   const gateway = use(PushGatewayContext);
   const alerts = useAlertBanners();
-  const refused = useRefusedWrite();
 
   const open = useCallback(
     (alert: MatchAlert) => {
@@ -50,18 +69,7 @@ export function Banners() {
 
   return (
     <View className="absolute inset-x-2 mt-1 gap-2" style={{ top }}>
-      {refused && (
-        <Banner
-          key={refused.id}
-          icon="alert-circle-outline"
-          tone="redText"
-          title={`${refused.label} not saved`}
-          body={refused.reason}
-          testID="refusal-banner"
-          onPress={refused.dismiss}
-          onDismiss={refused.dismiss}
-        />
-      )}
+      <RefusalBanner />
       {alerts.map((alert) => (
         <AlertBanner key={alert.id} alert={alert} onOpen={open} />
       ))}

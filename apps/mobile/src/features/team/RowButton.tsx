@@ -6,6 +6,7 @@ interface Props {
   /** What a screen reader says, which also names the row. */
   label: string;
   isMain?: boolean;
+  disabled?: boolean;
   onPress: () => unknown;
 }
 
@@ -13,9 +14,12 @@ export function RowButton({ text, isMain, ...touch }: Props) {
   return (
     <Touchable
       {...touch}
-      className={clsx('justify-center rounded-xl px-4', isMain ? 'bg-lime/13' : 'bg-raised')}
+      className={clsx(
+        'justify-center rounded-xl px-4',
+        isMain && !touch.disabled ? 'bg-lime/13' : 'bg-raised',
+      )}
     >
-      <Text variant="label" weight="bold" tone={isMain ? 'lime' : 'white'}>
+      <Text variant="label" weight="bold" tone={touch.disabled ? 'secondary' : isMain ? 'lime' : 'white'}>
         {text}
       </Text>
     </Touchable>

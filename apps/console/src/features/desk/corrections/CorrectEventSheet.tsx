@@ -85,7 +85,7 @@ export function CorrectEventSheet({
         assistId: (typed.type === 'goal' && typed.assistId) || null,
         minute: typedNumber(typed.minute),
       })}
-      onSubmit={(body) => save(deskRoutes.correctEvent, { params: paramsOf(event), body })}
+      onSubmit={(body) => save(deskRoutes.correctEvent, { params: paramsOf(event), body }, 'The correction')}
       onClose={onClose}
     >
       {(_typed, stored) => (

@@ -30,7 +30,9 @@ export function CorrectWhistleSheet({ match, whistle, at, onUndo, onClose }: Pro
       reload={() => fetchMatch(match.id)}
       toValues={(stored) => ({ at: toText(stored[field] ?? at) })}
       read={(typed, stored) => ({ at: toInstant(typed.at, stored[field] ?? at) })}
-      onSubmit={(body) => save(deskRoutes.correctWhistle, { params: { id: match.id, whistle }, body })}
+      onSubmit={(body) =>
+        save(deskRoutes.correctWhistle, { params: { id: match.id, whistle }, body }, 'The whistle’s time')
+      }
       onClose={onClose}
     >
       <TimeField name="at" label="When the whistle went" />

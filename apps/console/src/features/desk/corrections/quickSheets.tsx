@@ -1,10 +1,10 @@
 import { INCIDENT_NAMES } from '@floodlit/client/wording';
+import { useAction } from '@floodlit/hooks/writes';
 import { deskRoutes } from '@floodlit/league/desk';
 import { isGoal, WHISTLES, type Match, type MatchEvent, type Whistle } from '@floodlit/league/matches';
-import { useMutation } from '@tanstack/react-query';
 import { pick } from 'es-toolkit';
-import { ConfirmSheet, Notice, Sheet, toast } from '@/shared/ui';
-import { save, useClubs, useSides } from '@/state';
+import { ConfirmSheet, SaveNotice, Sheet, toast } from '@/shared/ui';
+import { save, useChecking, useClubs, useSides } from '@/state';
 import { PlayerTiles } from '../recording/PlayerTiles';
 import { signingWarning } from './signing';
 
@@ -23,29 +23,31 @@ export function useEventLabel({ type, clubId, minute, playerName }: MatchEvent) 
 
 /** Names a goal's scorer, or its assist once it has a scorer. */
 export function NameSheet({ match, event, onClose }: EventSheetProps) {
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: (id: string) =>
-      save(deskRoutes.correctEvent, {
+  const checking = useChecking();
+  const { run, busy, failure } = useAction(async (id: string) => {
+    await save(
+      deskRoutes.correctEvent,
+      {
         params: paramsOf(event),
         body: {
           ...(event.playerId ? { assistId: id } : { playerId: id }),
           seen: pick(event, ['type', 'clubId', 'playerId', 'assistId']),
         },
-      }),
-    onSuccess() {
-      onClose();
-      toast(event.playerId ? 'Assist added' : 'Scorer added');
-    },
+      },
+      'The correction',
+    );
+    onClose();
+    toast(event.playerId ? 'Assist added' : 'Scorer added');
   });
   return (
     <Sheet
       title={event.playerId ? 'Who assisted?' : 'Who scored?'}
       detail={useEventLabel(event)}
-      footer={error && <Notice>Not saved: {error.message}</Notice>}
+      footer={(failure ?? checking) && <SaveNotice busy={busy} failure={failure} />}
       onClose={onClose}
     >
-      <fieldset disabled={isPending} className="grid min-w-0 gap-4 disabled:opacity-50">
-        <PlayerTiles match={match} event={event} onPick={mutate} />
+      <fieldset disabled={busy} className="grid min-w-0 gap-4 disabled:opacity-50">
+        <PlayerTiles match={match} event={event} onPick={run} />
       </fieldset>
     </Sheet>
   );
@@ -59,7 +61,9 @@ export function DeleteEventSheet({ match, event, onClose }: EventSheetProps) {
       detail={useEventLabel(event)}
       action="Delete"
       done={`${name} deleted`}
-      onConfirm={() => save(deskRoutes.deleteEvent, { params: paramsOf(event) })}
+      onConfirm={() =>
+        save(deskRoutes.deleteEvent, { params: paramsOf(event) }, `Deleting the ${name.toLowerCase()}`)
+      }
       onClose={onClose}
     >
       It comes off the {isGoal(event) && 'score and the '}timeline on every member’s phone.{' '}
@@ -91,7 +95,9 @@ export function UndoWhistleSheet({
       detail={useSides(match).title}
       action="Undo"
       done={`${label} undone`}
-      onConfirm={() => save(deskRoutes.undoWhistle, { params: { id: match.id, whistle } })}
+      onConfirm={() =>
+        save(deskRoutes.undoWhistle, { params: { id: match.id, whistle } }, `Undoing ${label.toLowerCase()}`)
+      }
       onClose={onClose}
     >
       {UNDONE[whistle]}

@@ -134,7 +134,11 @@ export function EditLineupSheet({ match, club, side, availability, onClose }: Pr
       })}
       read={correctionOf}
       onSubmit={({ seen, ...body }) =>
-        save(inboxRoutes.enterLineup, { params: { ...params, clubId: club.id }, body })
+        save(
+          inboxRoutes.enterLineup,
+          { params: { ...params, clubId: club.id }, body },
+          `The lineup of ${club.name}`,
+        )
       }
       onClose={onClose}
     >

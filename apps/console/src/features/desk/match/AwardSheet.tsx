@@ -28,7 +28,7 @@ export function AwardSheet({ match, onClose }: { match: Match; onClose: () => vo
         awayGoals: typedNumber(awayGoals),
         reason,
       })}
-      onSubmit={(body) => save(deskRoutes.award, { params: { id: match.id }, body })}
+      onSubmit={(body) => save(deskRoutes.award, { params: { id: match.id }, body }, 'The awarded score')}
       onClose={onClose}
     >
       <FieldPair>

@@ -41,7 +41,7 @@ export function MoveSheet({ match, onClose }: Props) {
         arena,
         week: typedNumber(week),
       })}
-      onSubmit={(body) => save(deskRoutes.move, { params: { id: match.id }, body })}
+      onSubmit={(body) => save(deskRoutes.move, { params: { id: match.id }, body }, 'Moving the match')}
       onClose={onClose}
     >
       <TimeField name="scheduledKickoff" label="Kick-off" />
@@ -68,7 +68,7 @@ export function StreamSheet({ match, onClose }: Props) {
       reload={() => fetchMatch(match.id)}
       toValues={({ streamUrl }) => ({ streamUrl: streamUrl ?? '' })}
       read={({ streamUrl }) => ({ streamUrl: streamUrl.trim() || null })}
-      onSubmit={(body) => save(deskRoutes.setStream, { params: { id: match.id }, body })}
+      onSubmit={(body) => save(deskRoutes.setStream, { params: { id: match.id }, body }, 'The stream link')}
       onClose={onClose}
     >
       <LinkField
@@ -87,7 +87,7 @@ export function WithdrawAwardSheet({ match, onClose }: Props) {
       detail={useSides(match).title}
       action="Take back"
       done="Award taken back"
-      onConfirm={() => save(deskRoutes.withdrawAward, { params: { id: match.id } })}
+      onConfirm={() => save(deskRoutes.withdrawAward, { params: { id: match.id } }, 'Withdrawing the award')}
       onClose={onClose}
     >
       The result leaves the table.{' '}

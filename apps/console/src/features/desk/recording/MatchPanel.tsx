@@ -3,8 +3,8 @@ import { IoAdd, IoFootball } from 'react-icons/io5';
 import { Link } from 'wouter';
 import { Bone, Button, Chevron, useSheets } from '@/shared/ui';
 import { useSides } from '@/state';
+import { useUnsentEntries } from './entries';
 import { Latest } from './Latest';
-import { useOutbox } from './outbox';
 import { RecordSheet, WhoSheet } from './RecordSheet';
 import { Scoreboard } from './Scoreboard';
 import { useSquad } from './squads';
@@ -23,7 +23,9 @@ export const PanelSkeleton = () => (
 export function MatchPanel({ match, linked }: { match: Match | Snapshot; linked?: boolean }) {
   const { home, away } = useSides(match);
   const { sheet, open } = useSheets();
-  const sending = useOutbox().items.findLast(({ matchId, isSending }) => matchId === match.id && isSending);
+  const sending = useUnsentEntries().findLast(
+    ({ record, state }) => record === match.id && state === 'sending',
+  );
   // Read now, so that the players are at hand for a goal even if the signal has gone by then.
   useSquad(match.id, home.id);
   useSquad(match.id, away.id);

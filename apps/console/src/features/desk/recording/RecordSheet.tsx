@@ -1,4 +1,5 @@
 import { INCIDENT_NAMES } from '@floodlit/client/wording';
+import { useAction } from '@floodlit/hooks/writes';
 import {
   defaultMinute,
   EventKind,
@@ -17,7 +18,7 @@ import { typedNumber, useRecordId } from '@/shared/forms';
 import { Button, Notice, Sheet } from '@/shared/ui';
 import { feed, useClubs, useSides } from '@/state';
 import { signingWarning } from '../corrections/signing';
-import { record } from './outbox';
+import { recordEvent } from './entries';
 import { PlayerTiles } from './PlayerTiles';
 
 type Happening = Pick<MatchEvent, 'type' | 'clubId'>;
@@ -43,19 +44,15 @@ export function WhoSheet({ match, happening, onClose }: Props & { happening: Hap
   const what = `${INCIDENT_NAMES[happening.type]} for ${clubOf(happening.clubId).name}`;
   const warning = isGoal(happening) && signingWarning(match);
 
-  function finish(playerId: string | null) {
+  const { run: finish, failure } = useAction(async (playerId: string | null) => {
     if (!minute) return;
-    record({
-      id,
-      matchId: match.id,
-      label: `${what}, ${minute}'`,
-      entry: { ...happening, playerId, minute },
-    });
+    await recordEvent(match, id, { ...happening, playerId, minute }, `${what}, ${minute}'`);
     onClose();
-  }
+  });
 
-  const footer = error ? (
-    <Notice>{error.issues[0]?.message}</Notice>
+  const problem = error?.issues[0]?.message ?? failure;
+  const footer = problem ? (
+    <Notice>{problem}</Notice>
   ) : (
     isGoal(happening) && <Button onClick={() => finish(null)}>Record now, scorer later</Button>
   );

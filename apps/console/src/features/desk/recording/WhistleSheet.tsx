@@ -1,3 +1,4 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { daysUntil } from '@floodlit/league/calendar';
 import { deskRoutes } from '@floodlit/league/desk';
 import { WHISTLES, type Match, type Whistle } from '@floodlit/league/matches';
@@ -8,7 +9,7 @@ import { dayAndTime } from '@/shared/football';
 import { FormSheet, TimeField, useLeagueTime } from '@/shared/forms';
 import { Button, Notice, Sheet } from '@/shared/ui';
 import { feed, save, useSides, useTimeZone } from '@/state';
-import { record } from './outbox';
+import { recordWhistle } from './entries';
 
 export const WHISTLE_LOOKS: Record<Whistle, { icon: IconType; effect: string }> = {
   kickoff: { icon: IoPlay, effect: 'The clock starts on every member’s phone, and the lineups lock.' },
@@ -37,18 +38,7 @@ export function WhistleSheet({
     whistle === 'kickoff' && daysUntil(match.scheduledKickoff, timeZone, feed.clock.now()) !== 0;
   const sheet = { title: label, detail: title, onClose };
 
-  function blowNow() {
-    const tappedAt = new Date(feed.clock.now()).toISOString();
-    record({
-      id: `${match.id} ${whistle}`,
-      matchId: match.id,
-      label: `${label} in ${title}`,
-      whistle,
-      from: match.status,
-      tappedAt,
-    });
-    onClose();
-  }
+  const blowNow = useAction(() => recordWhistle(match, whistle, `${label} in ${title}`).then(onClose));
 
   if (isEarlier) {
     return (
@@ -60,7 +50,11 @@ export function WhistleSheet({
         initial={{ at: toText(feed.clock.now()) }}
         read={({ at }) => ({ at: toInstant(at) })}
         onSubmit={({ at }) =>
-          save(deskRoutes.setStatus, { params: { id: match.id }, body: { status, from: match.status, at } })
+          save(
+            deskRoutes.setStatus,
+            { params: { id: match.id }, body: { status, from: match.status, at } },
+            label,
+          )
         }
       >
         <TimeField name="at" label="When the whistle went" />
@@ -75,11 +69,12 @@ export function WhistleSheet({
           This match is set for {dayAndTime(match.scheduledKickoff, timeZone)}, not for today.
         </Notice>
       )}
+      {blowNow.failure && <Notice>{blowNow.failure}</Notice>}
       <div className="grid gap-2">
         <Button kind="secondary" onClick={() => setIsEarlier(true)}>
           It was earlier
         </Button>
-        <Button icon={icon} onClick={blowNow}>
+        <Button icon={icon} onClick={() => blowNow.run()}>
           {label} now
         </Button>
       </div>

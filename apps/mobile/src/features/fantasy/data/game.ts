@@ -1,9 +1,7 @@
-import { NoAnswer } from '@floodlit/client/http';
-import { NOT_SAVED } from '@floodlit/client/wording';
 import type { Route } from '@floodlit/league/api';
 import { fantasyRoutes, type FantasyTeam, type FirstPick, type TeamChange } from '@floodlit/league/fantasy';
 import { useEffect } from 'react';
-import { api, serverNow, useClockOffset, useRead } from '@/state';
+import { sendWrite, serverNow, useClockOffset, useRead } from '@/state';
 import { feed, reads } from '@/state/client';
 import { useWithRoster } from './roster';
 
@@ -35,24 +33,30 @@ export function useOwnGame() {
   return game;
 }
 
-async function save(sending: Promise<FantasyTeam>) {
-  try {
-    const team = await sending;
+const about = (label: string) => ({
+  label,
+  record: label,
+  refreshes: ['fantasy' as const],
+  form: '/fantasy',
+});
+
+/** If the answer was lost, the team has been read again already. */
+function show(team: FantasyTeam | undefined) {
+  if (team)
     reads.queryClient.setQueryData<object>(reads.options(mine).queryKey, (held) => held && { ...held, team });
-  } catch (error) {
-    throw error instanceof NoAnswer ? new Error(NOT_SAVED) : error;
-  } finally {
-    // A refusal may mean that what is on screen is out of date, and a lost answer that it was saved after all.
-    refresh();
-  }
 }
 
-export const enterTeam = (body: FirstPick) => save(api.call(fantasyRoutes.enter, { body }));
+export const enterTeam = (body: FirstPick) =>
+  sendWrite(fantasyRoutes.enter, { body }, about('Fantasy team')).then(show);
 
 /** A team that can still be changed. */
 export type OpenTeam = FantasyTeam & { week: number };
 
 export const isOpen = (team: FantasyTeam): team is OpenTeam => team.week !== null;
 
-export const changeTeam = (seen: OpenTeam, change: Omit<TeamChange, 'week' | 'version'>) =>
-  save(api.call(fantasyRoutes.change, { body: { ...change, week: seen.week, version: seen.version } }));
+export const changeTeam = (seen: OpenTeam, change: Omit<TeamChange, 'week' | 'version'>, label: string) =>
+  sendWrite(
+    fantasyRoutes.change,
+    { body: { ...change, week: seen.week, version: seen.version } },
+    about(label),
+  ).then(show);

@@ -2,8 +2,9 @@ import { decimalLabel } from '@floodlit/league/fantasy';
 import { clsx } from 'clsx';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { SaveNotice } from '@/shared/SaveNotice';
 import { Sheet } from '@/shared/sheet';
-import { Button, Icon, Notice, Text, Touchable } from '@/shared/ui';
+import { Button, Icon, Text, Touchable } from '@/shared/ui';
 import { useAction } from '@/shared/useAction';
 import { useRoster } from '../data/roster';
 import { NameTag } from './NameTag';
@@ -20,7 +21,7 @@ export function CaptainSheet({ squad: { players, captainId }, onChoose, ...contr
   const appoint = useAction(async () => {
     if (chosen && chosen !== captainId) await onChoose(chosen);
     control.onClose();
-  });
+  }, control);
   const inForm = players.map(footballerOf).sort((a, b) => (b.listing?.form ?? 0) - (a.listing?.form ?? 0));
   return (
     <Sheet
@@ -58,7 +59,7 @@ export function CaptainSheet({ squad: { players, captainId }, onChoose, ...contr
           );
         })}
       </View>
-      {appoint.failure && <Notice message={appoint.failure} />}
+      <SaveNotice failure={appoint.failure} />
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import { CHIP_NAMES, chipObstacle, type FantasyChip, type FantasyTeam } from '@floodlit/league/fantasy';
 import { buzz } from '@/shared/senses';
+import { SaveNotice } from '@/shared/SaveNotice';
 import { Sheet } from '@/shared/sheet';
 import { Button, Notice } from '@/shared/ui';
 import { useAction } from '@/shared/useAction';
@@ -21,10 +22,10 @@ export function ChipSheet({
   const { icon, effect } = CHIP_LOOKS[chip];
   const obstacle = isOpen(team) ? chipObstacle(chip, team) : "The season's last deadline has passed.";
   const play = useAction(async () => {
-    if (isOpen(team)) await changeTeam(team, { chip });
+    if (isOpen(team)) await changeTeam(team, { chip }, CHIP_NAMES[chip]);
     buzz();
     control.onClose();
-  });
+  }, control);
   return (
     <Sheet
       title={CHIP_NAMES[chip]}
@@ -41,7 +42,7 @@ export function ChipSheet({
           message={obstacle ?? "Once a season. It can't be taken back."}
         />
       )}
-      {play.failure && !obstacle && <Notice message={play.failure} />}
+      <SaveNotice failure={obstacle ? undefined : play.failure} />
     </Sheet>
   );
 }

@@ -2,7 +2,8 @@ import { captainMultiplier, decimalLabel, type Deadline, type FantasyTeam } from
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Screen } from '@/shared/frame';
-import { Button, Card, Notice } from '@/shared/ui';
+import { SaveNotice } from '@/shared/SaveNotice';
+import { Button, Card } from '@/shared/ui';
 import { useAction } from '@/shared/useAction';
 import { refetchOpenReads } from '@/state';
 import { changeTeam, isOpen } from '../data/game';
@@ -31,7 +32,7 @@ export function SquadTab({ team, deadline, onSeePoints }: Props) {
   const draft = useDraft(team);
   const playerSheet = useSheet<Footballer>();
   const captainSheet = useSheet();
-  const appoint = (captainId: string) => isOpen(team) && changeTeam(team, { captainId });
+  const appoint = (captainId: string) => isOpen(team) && changeTeam(team, { captainId }, 'Fantasy captain');
   const appointing = useAction(appoint);
 
   function sell(id: string) {
@@ -62,7 +63,7 @@ export function SquadTab({ team, deadline, onSeePoints }: Props) {
 
   const footer = (
     <>
-      {appointing.failure && <Notice message={appointing.failure} />}
+      <SaveNotice failure={appointing.failure} />
       <View className="flex-row gap-2">
         <Button
           kind="secondary"

@@ -1,7 +1,8 @@
 import { TeamNaming, type FantasyTeam } from '@floodlit/league/fantasy';
 import { useNavigation } from '@react-navigation/native';
+import { SaveNotice } from '@/shared/SaveNotice';
 import { Sheet } from '@/shared/sheet';
-import { Button, Card, Notice } from '@/shared/ui';
+import { Button, Card } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
 import { useForm } from '@/shared/useForm';
 import { changeTeam, isOpen, type OpenTeam } from '../data/game';
@@ -13,7 +14,8 @@ function Rename({ team }: { team: OpenTeam }) {
   const form = useForm({
     schema: TeamNaming,
     initialValues: { name: team.name },
-    onSubmit: (naming) => changeTeam(team, naming).then(control.onClose),
+    onSubmit: (naming) => changeTeam(team, naming, 'Team name').then(control.onClose),
+    open: control.open,
   });
   return (
     <>
@@ -24,7 +26,7 @@ function Rename({ team }: { team: OpenTeam }) {
         {...control}
       >
         <TeamNameField {...form.field('name')} />
-        {form.failure && <Notice message={form.failure} />}
+        <SaveNotice failure={form.failure} />
       </Sheet>
     </>
   );

@@ -1,7 +1,8 @@
 import { suggestedTeamName, TeamNaming } from '@floodlit/league/fantasy';
 import { View } from 'react-native';
+import { SaveNotice } from '@/shared/SaveNotice';
 import { Sheet } from '@/shared/sheet';
-import { Button, Notice, Pill, Text } from '@/shared/ui';
+import { Button, Pill, Text } from '@/shared/ui';
 import { useForm } from '@/shared/useForm';
 import { useMember } from '@/state';
 import { enterTeam } from '../data/game';
@@ -25,6 +26,7 @@ export function EntrySheet({ week, draft, onSaved, ...control }: Props) {
     schema: TeamNaming,
     initialValues: { name: suggestedTeamName(useMember().name) },
     onSubmit: ({ name }) => enterTeam({ name, week, players: draft.players, captainId }).then(onSaved),
+    open: control.open,
   });
   return (
     <Sheet
@@ -40,7 +42,7 @@ export function EntrySheet({ week, draft, onSaved, ...control }: Props) {
       <Text variant="label" tone="secondary">
         You can change anything for free until the week {week} deadline.
       </Text>
-      {form.failure && <Notice message={form.failure} />}
+      <SaveNotice failure={form.failure} />
     </Sheet>
   );
 }

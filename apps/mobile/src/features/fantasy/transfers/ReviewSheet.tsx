@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { SaveNotice } from '@/shared/SaveNotice';
 import { Sheet } from '@/shared/sheet';
 import { Button, Notice } from '@/shared/ui';
 import { useAction } from '@/shared/useAction';
@@ -21,7 +22,10 @@ export function ReviewSheet({ team, draft, onSaved, ...control }: Props) {
   const { transfers, bankTenths, cost, priceOf } = draft;
   const { footballerOf } = useRoster();
   const captainId = draft.captainId ?? team.captainId;
-  const confirm = useAction(() => changeTeam(team, { transfers, captainId }).then(onSaved));
+  const confirm = useAction(
+    () => changeTeam(team, { transfers, captainId }, 'Transfers').then(onSaved),
+    control,
+  );
   const sideOf = (id: string) => ({ footballer: footballerOf(id), price: priceOf(id) });
   return (
     <Sheet
@@ -51,7 +55,7 @@ export function ReviewSheet({ team, draft, onSaved, ...control }: Props) {
           message={`${footballerOf(captainId).name} becomes your captain.`}
         />
       )}
-      {confirm.failure && <Notice message={confirm.failure} />}
+      <SaveNotice failure={confirm.failure} />
     </Sheet>
   );
 }

@@ -1,45 +1,40 @@
-import { lineupProblem, teamRoutes } from '@floodlit/league/team';
+import { lineupProblem } from '@floodlit/league/team';
 import { Screen } from '@/shared/frame';
+import { SaveNotice } from '@/shared/SaveNotice';
 import { LeaveGuard } from '@/shared/sheet/LeaveGuard';
 import { Button, Notice } from '@/shared/ui';
-import { api } from '@/state';
+import { useAction } from '@/shared/useAction';
 import { dugoutScreen, type DugoutViewProps } from '../dugoutScreen';
 import { Arrivals } from '../pitch/Arrivals';
 import { BenchSeats } from '../pitch/BenchSeats';
 import { QuotaBar } from '../pitch/QuotaBar';
 import { pitchSkeleton, SlotPitch } from '../pitch/SlotPitch';
-import { useTouchlineWrite } from '../useTouchlineWrite';
+import { submitLineup } from '../touchlineWrites';
 import { LineupNotices } from './LineupNotices';
 import { LockedLineup } from './LockedLineup';
 import { holdsSelection, useLineupDraft } from './useLineupDraft';
 
 function OpenLineup({ match, dugout, frame }: DugoutViewProps) {
   const { slots, eligible, selection, picked, ...draft } = useLineupDraft(dugout);
-  const write = useTouchlineWrite(dugout);
   const problem = lineupProblem(selection, eligible, dugout.rules);
 
-  const submit = () =>
-    write.run({
-      problem,
-      send: async () => ({
-        ...dugout,
-        lineup: await api.call(teamRoutes.submitLineup, { params: { id: match.id }, body: selection }),
-      }),
-      isIn: (later) => holdsSelection(later, selection),
-    });
+  const submit = useAction(async () => {
+    if (problem) throw new Error(problem.message);
+    await submitLineup(match.id, selection);
+  });
 
   function onTap<Target>(pick: (target: Target) => void) {
-    if (write.busy) return undefined;
+    if (submit.busy) return undefined;
     return (target: Target) => {
-      write.dismiss();
+      submit.reset();
       pick(target);
     };
   }
 
   const footer = (
     <>
-      {write.failure && <Notice message={write.failure} />}
-      {draft.wasOvertaken && !write.failure && (
+      <SaveNotice failure={submit.failure} />
+      {draft.wasOvertaken && !submit.failure && (
         <Notice tone="yellow" message="This newer lineup was just submitted from another phone." />
       )}
       <QuotaBar onPitch={slots} dugout={dugout} />
@@ -54,8 +49,8 @@ function OpenLineup({ match, dugout, frame }: DugoutViewProps) {
           label="Submit lineup"
           kind={problem ? 'secondary' : 'primary'}
           icon={problem ? 'lock-closed-outline' : undefined}
-          busy={write.busy}
-          onPress={submit}
+          busy={submit.busy}
+          onPress={submit.run}
         />
       )}
     </>
@@ -78,7 +73,7 @@ function OpenLineup({ match, dugout, frame }: DugoutViewProps) {
         pickedId={picked.benchId}
         onPick={onTap(draft.pickSubstitute)}
       />
-      <Arrivals dugout={dugout} write={write} presentIds={eligible.map(({ id }) => id)} />
+      <Arrivals dugout={dugout} presentIds={eligible.map(({ id }) => id)} />
       <LeaveGuard when={draft.isEdited} message="This lineup hasn't been submitted." />
     </Screen>
   );

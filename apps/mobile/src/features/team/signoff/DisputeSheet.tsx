@@ -1,24 +1,39 @@
-import { DisputeReason, MAX_NOTE_LENGTH } from '@floodlit/league/team';
+import { DisputeReason, MAX_NOTE_LENGTH, teamRoutes } from '@floodlit/league/team';
+import { useEffect, useEffectEvent } from 'react';
+import { SaveNotice } from '@/shared/SaveNotice';
 import { Sheet } from '@/shared/sheet';
 import { LeaveGuard } from '@/shared/sheet/LeaveGuard';
-import { Button, Notice, Text } from '@/shared/ui';
+import { Button, Text } from '@/shared/ui';
 import { TextField } from '@/shared/ui/TextField';
 import { useForm } from '@/shared/useForm';
+import { useRefusedWrites } from '@/state';
 
 interface Props {
   open: boolean;
   score: string;
-  failure: string | undefined;
+  matchId: string;
   onSend: (reason: string) => Promise<void>;
+  onOpen: () => void;
   onClose: () => void;
 }
 
-export function DisputeSheet({ open, score, failure, onSend, onClose }: Props) {
+export function DisputeSheet({ open, score, matchId, onSend, onOpen, onClose }: Props) {
   const form = useForm({
     schema: DisputeReason,
     initialValues: { reason: '' },
     onSubmit: ({ reason }) => onSend(reason),
+    open,
   });
+  const unsaved = useRefusedWrites(teamRoutes.signOff).findLast(({ params }) => params.id === matchId)?.body
+    .reason;
+  const refill = useEffectEvent((reason: string) => {
+    form.field('reason').onChangeText(reason);
+    onOpen();
+  });
+  useEffect(() => {
+    if (typeof unsaved === 'string') refill(unsaved);
+  }, [unsaved]);
+
   return (
     <>
       <Sheet
@@ -40,7 +55,7 @@ export function DisputeSheet({ open, score, failure, onSend, onClose }: Props) {
           hint={`${form.values.reason.length}/${MAX_NOTE_LENGTH}`}
           {...form.field('reason')}
         />
-        {failure && <Notice message={failure} />}
+        <SaveNotice failure={form.failure} />
       </Sheet>
       <LeaveGuard
         when={form.values.reason.trim() !== ''}

@@ -1,14 +1,15 @@
 import { isOver, scoreText, type Match } from '@floodlit/league/matches';
-import { mayDispute, signoffOf, teamRoutes, type Decision, type Dugout } from '@floodlit/league/team';
+import { mayDispute, signoffOf, type Decision, type Dugout } from '@floodlit/league/team';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { FaceOffSkeleton } from '@/shared/football';
 import { Screen } from '@/shared/frame';
+import { SaveNotice } from '@/shared/SaveNotice';
 import { Button, Card, EmptyState, Icon, Notice, Skeleton, Text } from '@/shared/ui';
 import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
-import { api } from '@/state';
+import { useAction } from '@/shared/useAction';
 import { dugoutScreen, type DugoutViewProps } from '../dugoutScreen';
-import { useTouchlineWrite } from '../useTouchlineWrite';
+import { signOff } from '../touchlineWrites';
 import { DisputeSheet } from './DisputeSheet';
 import { RecordedResult } from './RecordedResult';
 import { Signatures } from './Signatures';
@@ -58,7 +59,6 @@ function WhatNext({ status, awardReason }: Match) {
 }
 
 function SignoffView({ match, dugout, frame }: DugoutViewProps) {
-  const write = useTouchlineWrite(dugout);
   const [isDisputing, setDisputing] = useState(false);
   const decided = decisionIn(dugout);
   if (isDisputing && decided === 'disputed') setDisputing(false);
@@ -66,18 +66,10 @@ function SignoffView({ match, dugout, frame }: DugoutViewProps) {
   // Names the score on screen, so that a corrected one is never signed unseen.
   const { id, homeGoals, awayGoals } = match;
   const decide = (decision: Decision, reason?: string) =>
-    write.run({
-      send: () =>
-        api.call(teamRoutes.signOff, { params: { id }, body: { decision, reason, homeGoals, awayGoals } }),
-      isIn: (later) => decisionIn(later) === decision,
-    });
+    signOff(id, { decision, reason, homeGoals, awayGoals });
+  const confirm = useAction(() => decide('confirmed'));
 
-  function startDispute() {
-    write.dismiss();
-    setDisputing(true);
-  }
-
-  const failure = write.failure && !isDisputing ? <Notice message={write.failure} /> : null;
+  const failure = !isDisputing && <SaveNotice failure={decided ? undefined : confirm.failure} />;
   const choices = (
     <>
       {failure}
@@ -85,21 +77,24 @@ function SignoffView({ match, dugout, frame }: DugoutViewProps) {
         <Button
           icon="checkmark-outline"
           label={`Confirm ${scoreText(match)}`}
-          busy={write.busy && !isDisputing}
-          onPress={() => decide('confirmed')}
+          busy={confirm.busy}
+          onPress={confirm.run}
         />
       )}
       <Button
         kind="danger"
         icon="flag-outline"
         label={match.status === 'disputed' ? 'Give your club’s reason' : 'Dispute result'}
-        onPress={startDispute}
+        onPress={() => setDisputing(true)}
       />
     </>
   );
 
   return (
-    <Screen {...frame} footer={mayDispute(match, decided) ? choices : failure}>
+    <Screen
+      {...frame}
+      footer={mayDispute(match, decided) ? choices : confirm.failure && !decided ? failure : null}
+    >
       {isOver(match) ? (
         <>
           <RecordedResult match={match} />
@@ -118,8 +113,9 @@ function SignoffView({ match, dugout, frame }: DugoutViewProps) {
         key={decided === 'disputed' ? 'sent' : 'unsent'}
         open={isDisputing}
         score={scoreText(match)}
-        failure={write.failure}
+        matchId={id}
         onSend={(reason) => decide('disputed', reason)}
+        onOpen={() => setDisputing(true)}
         onClose={() => setDisputing(false)}
       />
     </Screen>
