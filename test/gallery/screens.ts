@@ -33,12 +33,15 @@ export const GROUPS: Record<string, Group> = {
       isStatic: true,
       views: {
         refused: ['Sign in'],
+        privacy: ['Privacy policy'],
         RequestCode: ['Forgot password?'],
         NewPassword: ['E-mail', 'Send code'],
       },
     },
   }),
-  pending: as('pending', { Pending: { path: '/app/', isStatic: true } }),
+  pending: as('pending', {
+    Pending: { path: '/app/', isStatic: true, views: { erase: ['Erase my account'] } },
+  }),
   rejected: as('rejected', { 'Pending-rejected': { path: '/app/', isStatic: true } }),
   live: as('captain', {
     Home: { path: '/app/', views: { account: ['Your account'] } },

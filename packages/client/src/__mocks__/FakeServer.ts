@@ -99,7 +99,7 @@ export class FakeServer {
       signal?.addEventListener('abort', reject);
       if (this.network === 'up') void Promise.resolve(gate).then(resolve);
     });
-    return { ok: status === 200, status, json: async () => body };
+    return { ok: status === 200, status, headers: new Headers(), json: async () => body };
   };
 
   readonly openSocket = (_url: string, token: string) => {

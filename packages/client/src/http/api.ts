@@ -3,6 +3,7 @@ import type { Route, RouteAnswer, RouteInput } from '@floodlit/league/api';
 import { createNanoEvents } from 'nanoevents';
 import { logFailure } from '../log';
 import { isRefusedWith, isTransient, Refused } from './errors';
+import { createMemoryCache } from './memoryCache';
 import { request, type InputArgs, type RequestParts, type Transport } from './request';
 import { createSignOuts } from './signOuts';
 import { holdTokens, type TokenStore } from './tokens';
@@ -23,18 +24,21 @@ type Entrance = typeof accountRoutes.signIn | typeof accountRoutes.setPassword;
 const signedOut = () => new Refused(401, { code: 'signed_out', message: 'Sign in to continue.' });
 
 export function createApi({ tokens: store, ...options }: Transport & { tokens: TokenStore }) {
-  const transport = { ...options, baseUrl: options.baseUrl.replace(/\/$/, '') };
+  const cache = createMemoryCache();
+  const transport = { fetch: cache.fetch, ...options, baseUrl: options.baseUrl.replace(/\/$/, '') };
   const signOuts = createSignOuts(transport, store.signedOut);
   const events = createNanoEvents<ApiEvents>();
   // Replaced at each sign-in and sign-out, so that nothing begun in one session lands in the next.
   let session: { refreshing?: Promise<Tokens> } = {};
   const tokens = holdTokens(store, () => {
     session = {};
+    cache.clear();
     events.emit('switched');
   });
 
   async function end(reason: 'signedOut' | 'expired') {
     session = {};
+    cache.clear();
     const erased = tokens.replace(null);
     events.emit('ended', reason);
     await erased;
