@@ -33,7 +33,7 @@ const apart = (folders, zone) =>
   );
 
 const zones = [
-  ...oneWay(['dev', 'test', 'bench'], ['apps'], ['packages/client'], ['packages/league']),
+  ...oneWay(['dev', 'test', 'bench'], ['apps'], ['packages/hooks'], ['packages/client'], ['packages/league']),
   ...apart(foldersIn('apps'), { message: 'Apps share code only through packages/.' }),
   ...oneWay([`${SERVER}/features`], [`${SERVER}/context.ts`], [`${SERVER}/records`], [`${SERVER}/platform`]),
   ...oneWay(...RECORDS.map((record) => [`${SERVER}/records/${record}`])),
@@ -76,6 +76,15 @@ const phoneBans = Object.entries({
   'JSXAttribute[name.name=adjustsFontSizeToFit]':
     'With a line height, iOS may shrink the text to 4 points. Use maxFontSizeMultiplier.',
 }).map(([selector, message]) => ({ selector, message }));
+
+const IGNORES_ERROR =
+  ':matches(Identifier[name=noop], :function[params.length=0], :function[params.0.name=/^_/])';
+
+const silenceBans = [
+  'CatchClause[param=null]',
+  `CallExpression[callee.property.name=catch] > ${IGNORES_ERROR}`,
+  `CallExpression[callee.property.name=then] > ${IGNORES_ERROR}:nth-child(2)`,
+].map((selector) => ({ selector, message: 'Handle this error, or log it through @floodlit/client/log.' }));
 
 export default defineConfig(
   globalIgnores([
@@ -141,12 +150,22 @@ export default defineConfig(
     rules: { 'no-restricted-syntax': ['error', ...colourBans] },
   },
   {
-    files: ['{apps/mobile/src,packages}/**/*.{ts,tsx}'],
-    ignores: [...TESTS, 'packages/client/src/theme/**', '**/*.web.*'],
+    files: FRONT_ENDS.map((src) => `${src}/**/*.{ts,tsx}`),
+    ignores: TESTS,
+    rules: { 'no-restricted-syntax': ['error', ...colourBans, ...silenceBans] },
+  },
+  {
+    files: ['packages/league/**/*.ts'],
+    ignores: TESTS,
     rules: { 'no-restricted-syntax': ['error', ...colourBans, ...phoneBans] },
   },
   {
-    files: ['packages/**/*.{ts,tsx}'],
+    files: ['{apps/mobile/src,packages/client,packages/hooks}/**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'packages/client/src/theme/**', '**/*.web.*'],
+    rules: { 'no-restricted-syntax': ['error', ...colourBans, ...phoneBans, ...silenceBans] },
+  },
+  {
+    files: ['packages/{client,league}/**/*.{ts,tsx}'],
     rules: {
       'no-restricted-imports': [
         'error',
@@ -154,7 +173,7 @@ export default defineConfig(
           patterns: [
             {
               regex: String.raw`^(@|@[\w-]+/)?(react|expo|nativewind)\b`,
-              message: 'Packages also run on the server, so they hold no React.',
+              message: 'These packages also run on the server, so they hold no React.',
             },
           ],
         },

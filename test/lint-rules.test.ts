@@ -11,6 +11,7 @@ const ALIASES = JSON.stringify({ compilerOptions: { paths: { '@/*': ['./src/*'] 
 const ZONE = 'import/no-restricted-paths';
 const COLOUR = 'no-restricted-syntax';
 const PHONE = 'no-restricted-syntax';
+const SILENCE = 'no-restricted-syntax';
 const uses = (path) => `export { value } from '${path}';`;
 const holds = (expression) => `export const value = ${expression};`;
 
@@ -54,6 +55,14 @@ const refused = [
   ['import/no-cycle', `${APP}/shared/Egg.tsx`, uses('./Chicken')],
   ['no-restricted-imports', 'packages/client/src/uses-react.ts', uses('react')],
   ['no-restricted-imports', 'packages/client/src/uses-hooks.ts', uses('@tanstack/react-query')],
+  [SILENCE, `${APP}/noop.web.ts`, holds('(job, noop) => job.catch(noop)')],
+  [SILENCE, `${APP}/then.ts`, holds('(job) => job.then(String, () => null)')],
+  [SILENCE, 'apps/console/src/arrow.ts', holds('(job) => job.catch(() => null)')],
+  [
+    SILENCE,
+    'packages/client/src/bare.ts',
+    holds('(job) => { try { return job(); } catch { return null; } }'),
+  ],
   [COLOUR, `${APP}/hex.ts`, holds("'#C4F135'")],
   [COLOUR, `${APP}/rgba.ts`, holds('(alpha: number) => `rgba(0, 0, 0, ${alpha})`')],
   [COLOUR, `${APP}/arbitrary-class.tsx`, holds('<p className="p-4 bg-[tomato]" />')],

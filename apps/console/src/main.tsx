@@ -1,6 +1,7 @@
 // First, because it must run before any schema is made.
 import './jitless';
 import './styles.css';
+import { logUncaught } from '@floodlit/client/browser';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
@@ -10,6 +11,7 @@ import { Pages } from './navigation/Pages';
 import { filterTaps } from './shared/ui';
 import { reads } from './state';
 
+logUncaught();
 filterTaps();
 
 createRoot(document.getElementById('root')!).render(

@@ -32,6 +32,7 @@ export const SAVED_ROUTES = {
     '/players',
     '/players/:id',
     '/players/:id/career',
+    '/privacy',
     '/seasons',
     '/table',
   ],

@@ -1,2 +1,1 @@
 export { DirectoryScreen } from './DirectoryScreen';
-export { prefetchDirectory } from './useDirectory';

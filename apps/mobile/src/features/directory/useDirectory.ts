@@ -11,14 +11,12 @@ import {
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
-import { api, prefetchRead, refetchOpenReads, useIsOffline, useRead } from '@/state';
+import { api, refetchOpenReads, useIsOffline, useRead } from '@/state';
 
 export type DirectoryFilters = Pick<DirectoryQuery, 'clubId' | 'position'>;
 
 const route = playerRoutes.directory;
 const TYPING_PAUSE_MS = 200;
-
-export const prefetchDirectory = () => prefetchRead(route, WHOLE_DIRECTORY);
 
 /** Someone renamed between two pages could be on both. */
 const playersOn = (pages: DirectoryPage[]): Player[] => [

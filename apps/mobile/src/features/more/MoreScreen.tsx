@@ -1,12 +1,9 @@
-import { playerRoutes } from '@floodlit/league/players';
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { Header, Screen } from '@/shared/frame';
 import { useSeasons } from '@/shared/seasons';
 import { Card } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
-import { prefetchRead, useLeague, useMember } from '@/state';
-import { prefetchDirectory } from '@/features/directory';
+import { useLeague, useMember } from '@/state';
 import { InstallHint } from '@/features/install';
 import { menuFor } from './menu';
 import { OwnProfileCard } from './OwnProfileCard';
@@ -16,13 +13,6 @@ export function MoreScreen() {
   const member = useMember();
   const { season } = useLeague();
   const seasons = useSeasons() ?? [];
-
-  // What is one tap away then opens at once, and offline too.
-  useEffect(() => {
-    prefetchRead(playerRoutes.leaderboards);
-    prefetchDirectory();
-    if (member.clubId) prefetchRead(playerRoutes.one, { params: { id: member.id } });
-  }, [member.id, member.clubId]);
 
   return (
     <Screen header={<Header title="More" aside={`Season ${season}`} />}>

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { View } from 'react-native';
+import { CopyReportButton } from '@/shared/diagnostics';
 import { Header, Screen } from '@/shared/frame';
 import { Card, SectionHeading, Text } from '@/shared/ui';
 import { refetchOpenReads } from '@/state';
@@ -18,6 +19,13 @@ export function SettingsScreen() {
         </Card>
         <SignOutButton />
         <AccountPrivacy />
+      </View>
+      <View className="mt-2 gap-3">
+        <SectionHeading title="Something not working?" />
+        <Text variant="label" tone="secondary">
+          The report lists what has failed since you opened Floodlit. It holds no personal data.
+        </Text>
+        <CopyReportButton />
         <Text variant="caption" tone="quiet" className="mt-1 text-center">
           Floodlit {Constants.expoConfig?.version}
         </Text>
