@@ -1,13 +1,12 @@
 import { diagnosticReport } from '@floodlit/client/log';
-import Constants from 'expo-constants';
 import { feed } from '@/state/client';
 import { Button, Notice } from '../ui';
 import { useAction } from '../useAction';
-import { copyText, systemName } from './device';
+import { copyText, releaseName, systemName } from './device';
 
 const report = () =>
   diagnosticReport({
-    App: Constants.expoConfig?.version,
+    App: releaseName(),
     System: systemName(),
     Connection: feed.status(),
     'Clock offset (ms)': feed.clock.offset(),
