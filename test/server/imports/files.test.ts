@@ -115,6 +115,7 @@ test('what is not a table of the right kind is refused, with the reason', async 
     [['name,short_name', ...Array(MAX_IMPORT_ROWS.clubs + 1).fill('Elm,ELM')], 'at most 200 rows'],
     [['name,short_name', '"'.repeat(20_001)], 'at most 20,000 characters in a line'],
     [['name,short_name', '\n'.repeat(100_000)], 'at most 100,000 lines'],
+    [['name,short_name', `"${'Elm\n'.repeat(6_000)}",ELM`], 'is too long'],
   ]) {
     expect((await imports.send('clubs', file)).body.message).toContain(reason);
   }

@@ -4,7 +4,6 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { paced } from '../../platform/pacing';
 import { lookedUp } from './cells';
 import { quoted } from './findings';
 import type { Upload } from './importer';
@@ -67,10 +66,11 @@ const IN_WORDS: Record<DateOrder, string> = {
   'month-first': 'the month first',
 };
 
+type Reading = Pick<Upload, 'dateOrder' | 'findings'>;
 type Dated = { row: number; date: WrittenDate };
 
 /** The admin's choice, or else what the file's own dates prove. Undefined if it matters and nothing tells. */
-function settleOrder(entries: Dated[], { dateOrder, findings }: Upload): DateOrder | undefined {
+function settleOrder(entries: Dated[], { dateOrder, findings }: Reading): DateOrder | undefined {
   const witness = entries.find(({ date }) => provenOrder(date));
   const order = dateOrder ?? (witness && provenOrder(witness.date));
   if (order) {
@@ -101,15 +101,15 @@ function settleOrder(entries: Dated[], { dateOrder, findings }: Upload): DateOrd
 }
 
 /** Gives each entry its `day`, reading all of a file's dates in one order. */
-export async function withDays<Entry extends Dated>(entries: Entry[], upload: Upload) {
-  const order = settleOrder(entries, upload);
+export function withDays<Entry extends Dated>(entries: Entry[], reading: Reading) {
+  const order = settleOrder(entries, reading);
   const dated = order ? entries.map((entry) => ({ ...entry, day: entry.date.readings[order] })) : [];
 
   // Catches a mistyped year, and 26-10-22 written year first.
   const middle = dated.map(({ day }) => day).sort()[Math.floor(dated.length / 2)] ?? '';
-  for await (const { row, date, day } of paced(dated)) {
+  for (const { row, date, day } of dated) {
     if (Math.abs(differenceInDays(day, middle)) <= LONGEST_SEASON_DAYS) continue;
-    upload.findings.problem(
+    reading.findings.problem(
       row,
       'date',
       `${quoted(date.text)} reads as ${inFull(day)}, over a year from the other fixtures.`,

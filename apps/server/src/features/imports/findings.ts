@@ -31,8 +31,8 @@ export class Findings {
   private readonly rows: RowOutcome[] = [];
 
   constructor(
-    private readonly problems: ImportProblem[],
-    private readonly ignoredColumns: string[],
+    readonly problems: ImportProblem[] = [],
+    private readonly ignoredColumns: string[] = [],
   ) {}
 
   problem(row: number | null, column: string | null, cause: string) {

@@ -11,8 +11,9 @@ import type { MatchChange, MatchEdit } from '../../records/matches/editing';
 import { fixtureProblems, newFixture, saveFixtures } from '../../records/matches/fixtures';
 import { lockMatches, selectMatches, withEvents, type StoredMatch } from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
+import { inWorker } from '../../worker/inWorker';
 import { differences } from './findings';
-import { fixtureKey, readFixtures } from './fixtureRows';
+import { fixtureKey } from './fixtureKey';
 import type { Importer } from './importer';
 import { formerWeeks } from './tables';
 
@@ -63,8 +64,16 @@ async function lockProgramme(db: Database, seasonId: string) {
 
 export const importFixtures: Importer = async (upload, writing) => {
   const { db } = writing;
-  const { season, findings, timeZone } = upload;
-  const listed = await readFixtures(upload, await readClubs(db, season.id));
+  const { season, rows, findings, dateOrder, timeZone } = upload;
+  const clubs = await readClubs(db, season.id);
+  const { listed, problems, ambiguousDate } = await inWorker('readFixtures', {
+    rows,
+    dateOrder,
+    timeZone,
+    clubs,
+  });
+  findings.problems.push(...problems);
+  findings.ambiguousDate = ambiguousDate;
   const programme = await lockProgramme(db, season.id);
   const added: StoredMatch[] = [];
   const edits: MatchEdit[] = [];

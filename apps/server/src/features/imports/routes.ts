@@ -1,5 +1,6 @@
 import { importRoutes, MAX_IMPORT_BYTES, type ImportKind } from '@floodlit/league/imports';
 import type { Context } from '../../context';
+import { allowingIdle } from '../../platform/database/idling';
 import { readOpenSeason } from '../../records/seasons/reading';
 import { inWorker } from '../../worker/inWorker';
 import { importClubs } from './clubs';
@@ -19,10 +20,8 @@ export function serveImports({ app, serve, writeInTurn, settings }: Context) {
         const findings = new Findings(problems, ignoredColumns);
         return writeInTurn(member, async (writing) => {
           const season = await readOpenSeason(writing.db, seasonId);
-          const save = await importer(
-            { season, rows, findings, dateOrder, timeZone: settings.TIME_ZONE },
-            writing,
-          );
+          const upload = { season, rows, findings, dateOrder, timeZone: settings.TIME_ZONE };
+          const save = await allowingIdle(writing.db, () => importer(upload, writing));
           const report = findings.report(!preview);
           if (preview) return report;
           if (report.problemCount > 0) throw faultyFile(report);

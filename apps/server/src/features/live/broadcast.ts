@@ -5,6 +5,7 @@ import type { ChangeKinds } from '../../platform/changes/changes';
 import type { LiveContext } from './context';
 import { NOT_IN_DRAFT, readSnapshots, THIS_SEASON } from '../../records/matches/reading';
 import { isAmong } from '../../platform/database/columns';
+import { paced } from '../../platform/pacing';
 import { matches } from '../../records/matches/tables';
 import type { Scoreboard } from './scoreboard';
 import { encode } from './viewer';
@@ -32,7 +33,8 @@ export async function broadcastChanges(
   async function publishAll() {
     // A restored backup may lack matches that are held.
     const gone = scoreboard.matchIds();
-    for (const snapshot of await readSnapshots(db, or(THIS_SEASON, withIds(audience.watchedIds())))) {
+    const snapshots = await readSnapshots(db, or(THIS_SEASON, withIds(audience.watchedIds())));
+    for await (const snapshot of paced(snapshots)) {
       gone.delete(snapshot.id);
       publish(snapshot);
     }

@@ -4,6 +4,7 @@ import { keyBy } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { found } from '../../platform/http/refusal';
+import { mapPaced } from '../../platform/pacing';
 import { CURRENT_SEASON, type SeasonId } from '../seasons/reading';
 import { seasons } from '../seasons/tables';
 import { members, registrations } from './tables';
@@ -42,7 +43,7 @@ export async function readMembers(db: Database, seasonId: SeasonId, filter?: SQL
   const unregistered = rows.flatMap(({ account, standing }) => (standing ? [] : account.id));
   const lastOf = keyBy(await readLastRegistrations(db, unregistered), (last) => last.memberId);
 
-  return rows.map(({ account: { isAdmin, isScorer, ...person }, standing, season }) => {
+  return mapPaced(rows, ({ account: { isAdmin, isScorer, ...person }, standing, season }) => {
     const last = lastOf[person.id];
     const { gender = null, position = null, startingTenths = null } = standing ?? last ?? {};
     return {
