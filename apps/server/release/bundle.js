@@ -27,7 +27,9 @@ await build({
   legalComments: 'external',
   external: Object.keys(dependencies),
   // The CommonJS libraries inside require Node's own modules.
-  banner: { js: "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);" },
+  banner: {
+    js: "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);",
+  },
   plugins: [
     listLicences({
       banner: '// <%= pkg.name %> <%= pkg.version %>. The licences of its libraries are in licences.txt.',
