@@ -2,27 +2,33 @@ import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 export interface EmailMessage {
   to: string;
   subject: string;
   text: string;
+  html: string;
+  /** The first link in the text, if there is one. */
+  link: string | undefined;
   /** The eight-digit code in the text, if there is one. */
   code: string | undefined;
 }
 
 /** An SMTP server on loopback that keeps what it is sent and delivers nothing. */
-export async function startMailCatcher(onEmail?: (message: EmailMessage) => void) {
+export async function startMailCatcher(
+  onEmail?: (message: EmailMessage) => void,
+  options?: SMTPServerOptions,
+) {
   const emails: EmailMessage[] = [];
   const read = new Set<EmailMessage>();
   const arrivals = new EventEmitter().setMaxListeners(0);
 
   async function receive(stream: NodeJS.ReadableStream, recipients: { address: string }[]) {
-    const { subject = '', text = '' } = await PostalMime.parse(await buffer(stream));
+    const { subject = '', text = '', html = '' } = await PostalMime.parse(await buffer(stream));
     const code = /\b\d{4} ?\d{4}\b/.exec(text)?.[0].replace(' ', '');
     for (const { address } of recipients) {
-      const message = { to: address, subject, text, code };
+      const message = { to: address, subject, text, html, code, link: /https?:\S+/.exec(text)?.[0] };
       emails.push(message);
       onEmail?.(message);
     }
@@ -34,6 +40,7 @@ export async function startMailCatcher(onEmail?: (message: EmailMessage) => void
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    ...options,
     onData: (stream, { envelope }, done) => void receive(stream, envelope.rcptTo).then(() => done(), done),
   });
   // A sender that hangs up mid-message reports that itself. Unheard, it would end this process.

@@ -47,6 +47,7 @@ export async function openPglite(): Promise<Store> {
   const client = await migratedClient();
   return {
     db: drizzle(client, DRIZZLE_OPTIONS),
+    runScript: async (statements) => (await client.exec(statements)).at(-1) ?? { rows: [] },
     async listen(channel, onNotice) {
       await client.listen(channel, onNotice);
     },

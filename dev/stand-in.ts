@@ -1,4 +1,5 @@
 import type { Store } from '@floodlit/server/platform/database/store';
+import { leagueSettings } from '@floodlit/server/records/settings/tables';
 import { createServer } from '@floodlit/server/server';
 import { readSettings } from '@floodlit/server/platform/settings';
 import { builtSites, SAMPLE_ENVIRONMENT, type Environment } from './environment';
@@ -52,6 +53,9 @@ export async function startStandIn({ port = 0, store: given, env, onEmail, ...sa
         await release();
       },
     };
+    if (sample.mode !== 'empty') {
+      await store.db.insert(leagueSettings).values({ address: standIn.url }).onConflictDoNothing();
+    }
     return standIn;
   } catch (error) {
     await release();

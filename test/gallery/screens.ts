@@ -28,6 +28,7 @@ const SHIRT = /, Midfielder/;
 
 export const GROUPS: Record<string, Group> = {
   entrance: as(null, {
+    PasswordLink: { path: '/app/set-password#email=jo@example.com&code=0', isStatic: true },
     SignIn: {
       path: '/app/',
       isStatic: true,
@@ -141,6 +142,7 @@ export const GROUPS: Record<string, Group> = {
     },
   }),
   porch: as(null, {
+    PasswordLinkForm: { path: '/console/set-password#email=jo@example.com&code=0', isStatic: true },
     Entrance: { path: '/console/', isStatic: true, views: { reset: ['Set or reset your password'] } },
   }),
   desk: as('admin', {
@@ -149,6 +151,7 @@ export const GROUPS: Record<string, Group> = {
       views: { goal: [/^Goal /], event: ['Add event'], whistle: ['Half-time'], undo: ['Undo'] },
     },
     MatchesPage: { path: '/console/matches' },
+    MailPage: { path: '/console/league/mail' },
     MatchPage: {
       path: '/console/matches/:played',
       views: {
@@ -171,7 +174,11 @@ export const GROUPS: Record<string, Group> = {
     InboxPage: { path: '/console/inbox', views: { reject: [/^Reject /] } },
   }),
   office: as('admin', {
-    LeaguePage: { path: '/console/league', views: { rules: [/^Rules/] }, isStatic: true },
+    LeaguePage: {
+      path: '/console/league',
+      views: { rules: [/^Rules/], address: [/^Address/] },
+      isStatic: true,
+    },
     MembersPage: {
       path: '/console/league/members',
       views: {

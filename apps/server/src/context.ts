@@ -5,10 +5,13 @@ import { trackTopics, type Derive } from './platform/changes/derived';
 import type { Store } from './platform/database/store';
 import { createRouting } from './platform/http/routing';
 import { trackBackgroundWork } from './platform/jobs/background';
+import { startWorkers } from './platform/jobs/workers';
+import { createMailer } from './platform/mail/mailer';
 import { identifyCallers } from './platform/sessions/identify';
 import { createTokens } from './platform/sessions/tokens';
 import type { Settings } from './platform/settings';
 import { demandAccess, readCallers } from './records/members/access';
+import { createEmails } from './records/members/emails';
 import { keepReceipts } from './records/members/receipts';
 import { cacheBySeason } from './records/seasons/caching';
 import { createWriters, type FollowUps } from './records/writing';
@@ -36,6 +39,11 @@ export async function createContext(
   const routing = createRouting(app, admit, derive);
   const { serve, write } = keepReceipts(db, routing, changes);
 
+  const mailer = createMailer(settings);
+  // These hooks run last to first, so the workers end before the mailer does.
+  app.addHook('onClose', async () => mailer.close());
+  const workers = await startWorkers(app, store, changes);
+
   return {
     app,
     db,
@@ -45,6 +53,8 @@ export async function createContext(
     derive,
     tokens,
     admit,
+    workers,
+    emails: createEmails(db, workers, mailer),
     ...routing,
     serve,
     ...trackBackgroundWork(app),

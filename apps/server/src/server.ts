@@ -22,9 +22,12 @@ import { serveImports } from './features/imports/routes';
 import { listFollowUps } from './followUps';
 import { serveLive } from './features/live/routes';
 import { keepRevsAhead } from './records/matches/revs';
+import { serveMail } from './features/mail/routes';
 import { serveMatches } from './features/matches/routes';
 import { serveOffice } from './features/office/routes';
 import { servePlayers } from './features/players/routes';
+import { pruneHourly } from './features/pruning/pruning';
+import { isLoopback } from './platform/loopback';
 import { openFirstSeason } from './records/seasons/editing';
 import type { Settings } from './platform/settings';
 import { serveSettings } from './features/settings/routes';
@@ -48,6 +51,8 @@ const FEATURES: ((context: Context) => Promise<void> | void)[] = [
   serveOffice,
   serveImports,
   serveSettings,
+  serveMail,
+  pruneHourly,
 ];
 
 interface ServerParts {
@@ -67,7 +72,8 @@ export async function createServer({ store, settings, sites = {} }: ServerParts)
     frameworkErrors: answerError,
     // A request that has got in is answered, and its connection then closed.
     return503OnClosing: false,
-    trustProxy: settings.TRUST_PROXY,
+    // Only a proxy on this computer can bring the world to a server that listens on loopback.
+    trustProxy: settings.TRUST_PROXY ?? (isLoopback(settings.HOST) && 'loopback'),
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

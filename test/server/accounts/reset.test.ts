@@ -1,11 +1,16 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { accountRoutes } from '@floodlit/league/accounts';
+import { accountRoutes, passwordLinkIn } from '@floodlit/league/accounts';
 import { CLOSE_CODES } from '@floodlit/league/live';
+import { officeRoutes } from '@floodlit/league/office';
+import { settingsRoutes } from '@floodlit/league/settings';
+import { linkCodes } from '@floodlit/server/features/accounts/tables';
+import { jobs } from '@floodlit/server/platform/jobs/queue';
 import { passwords, resetCodes, sessions } from '@floodlit/server/records/members/loginTables';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { ago, callerAt, PASSWORD, statusCounts, test, together } from '../support';
+import { jobsDone } from '../support/jobs';
 
 const NEW_PASSWORD = 'crème brûlée at half-time';
 const WRONG_CODE = { status: 400, body: { code: 'wrong_code' } };
@@ -14,6 +19,7 @@ const ask = ({ anyone }, { email }) => anyone.send(accountRoutes.requestCode, { 
 const confirm = ({ anyone }, { email }, code, password = NEW_PASSWORD) =>
   anyone.send(accountRoutes.setPassword, { body: { email, code, password } });
 const otherThan = (code) => (code === '00000000' ? '11111111' : '00000000');
+const longCodeIn = ({ text }) => /[\da-f]{32}/.exec(text)[0];
 
 async function codeFor(server, mail, member) {
   await ask(server, member);
@@ -153,30 +159,93 @@ test('a new code voids the last', async ({ server, mail, league: { member } }) =
   expect(await confirm(server, member, second)).toMatchObject({ status: 200 });
 });
 
-test('an account gets three codes an hour, however many are asked for at once', async ({
-  startServer,
+test('an account gets three codes an hour, and then a link alone every ten minutes', async ({
+  server,
   mail,
   league,
   db,
 }) => {
-  async function emailsAfterBurst() {
-    const server = await startServer();
-    expect(statusCounts(await together(12, () => ask(server, league.member)))).toEqual({ 200: 12 });
-    // A closing server first sends its mail.
-    await server.app.close();
-    return mail.emails.length;
+  async function sentAfterAsking(times) {
+    for (let asked = 0; asked < times; asked++) {
+      await ask(server, league.member);
+      await jobsDone(db);
+    }
+    return mail.emails.splice(0).map(({ code }) => (code ? 'code' : 'link'));
   }
-  expect(await emailsAfterBurst()).toBe(3);
-  await db.update(resetCodes).set({ createdAt: ago({ minutes: 58 }) });
-  expect(await emailsAfterBurst()).toBe(3);
-  await db.update(resetCodes).set({ createdAt: ago({ minutes: 61 }) });
-  expect(await emailsAfterBurst()).toBe(6);
+  async function age(minutes) {
+    for (const table of [resetCodes, linkCodes]) await db.update(table).set({ createdAt: ago({ minutes }) });
+  }
+  expect(await sentAfterAsking(4)).toEqual(['code', 'code', 'code']);
+  await age(58);
+  expect(await sentAfterAsking(2)).toEqual(['link']);
+  await age(61);
+  expect(await sentAfterAsking(1)).toEqual(['code']);
+
+  expect(statusCounts(await together(30, () => ask(server, league.member)))).toEqual({ 200: 30 });
+  expect(await sentAfterAsking(2)).toEqual(['code', 'code']);
 });
 
-test('the database holds neither the code nor the password', async ({ server, mail, league, db }) => {
+test("a stranger who uses up an address's codes leaves its owner the link", async ({
+  server,
+  admin,
+  mail,
+  league,
+}) => {
+  await admin.call(settingsRoutes.save, { body: { address: 'https://league.test/console/league?x' } });
+  const stranger = callerAt(server.url, undefined, { 'x-forwarded-host': 'elsewhere.test' });
+  let code;
+  for (const site of ['console', 'app', undefined]) {
+    await stranger.call(accountRoutes.requestCode, { body: { email: league.admin.email, site } });
+    code = await mail.nextCode(league.admin.email);
+  }
+  await together(5, () => confirm(server, league.admin, otherThan(code)));
+  await together(6, () => confirm(server, league.admin, 'f'.repeat(32)));
+  expect(await confirm(server, league.admin, code)).toMatchObject(WRONG_CODE);
+
+  expect(mail.emails.map(({ link }) => link.split('#')[0])).toEqual(
+    ['console', 'app', 'app'].map((site) => `https://league.test/${site}/set-password`),
+  );
+  const [first, second] = mail.emails.map(({ link }) => passwordLinkIn(new URL(link)));
+  expect(await confirm(server, league.member, first.code)).toMatchObject(WRONG_CODE);
+  expect(statusCounts(await together(4, () => confirm(server, first, first.code)))).toEqual({
+    200: 1,
+    400: 3,
+  });
+  expect(await confirm(server, second, second.code)).toMatchObject(WRONG_CODE);
+});
+
+test.for([
+  { after: 'nothing', status: 200 },
+  { after: 'an hour', status: 400 },
+  { after: 'a reset', status: 400 },
+  { after: 'a new address', status: 400 },
+])(
+  'without a league address the long code is spelt out, and after $after gets $status',
+  async ({ after, status }, { server, admin, mail, league, db }) => {
+    const member = { ...league.member };
+    const code = await codeFor(server, mail, member);
+    expect(mail.emails[0].link).toBeUndefined();
+    if (after === 'an hour')
+      await db.update(linkCodes).set({ expiresAt: sql`expires_at - interval '1 hour'` });
+    if (after === 'a reset') await confirm(server, member, code);
+    if (after === 'a new address') {
+      member.email = 'moved@example.com';
+      await admin.call(officeRoutes.saveMember, { params: member, body: member });
+    }
+    expect(await confirm(server, member, longCodeIn(mail.emails[0]))).toMatchObject({ status });
+  },
+);
+
+test('the database holds no code, link or password', async ({ server, mail, league, db }) => {
   const code = await codeFor(server, mail, league.member);
+  await jobsDone(db);
+  const stored = JSON.stringify(
+    await Promise.all([resetCodes, linkCodes, jobs].map((table) => db.select().from(table))),
+  );
+  for (const secret of [code, longCodeIn(mail.emails[0]), league.member.email])
+    expect(stored).not.toContain(secret);
+
   await confirm(server, league.member, code);
-  expect(JSON.stringify(await db.select().from(resetCodes))).not.toContain(code);
   const [{ hash }] = await db.select().from(passwords).where(eq(passwords.memberId, league.member.id));
   expect(hash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,/);
 });

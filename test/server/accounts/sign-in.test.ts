@@ -93,11 +93,10 @@ describe('the limit on failed sign-ins', () => {
 
   const from = ({ url }, network) => callerAt(url, undefined, { 'x-forwarded-for': `192.0.2.${network}` });
 
-  test('spares a member on another network, until fifty guesses from all', async ({
-    startServer,
+  test('spares a member on another network behind a default proxy, until fifty guesses from all', async ({
+    server,
     league,
   }) => {
-    const server = await startServer({ TRUST_PROXY: 'loopback' });
     const { email } = league.member;
     await guess(from(server, 1), email, 60);
     expect(await signIn(from(server, 100), email)).toMatchObject({ status: 200 });
@@ -105,8 +104,56 @@ describe('the limit on failed sign-ins', () => {
     expect(await signIn(from(server, 100), email)).toMatchObject({ status: 429 });
   });
 
-  test('believes a forwarded address only from a trusted proxy', async ({ server, league }) => {
+  test('believes a forwarded address only from a trusted proxy', async ({ startServer, league }) => {
+    const server = await startServer({ TRUST_PROXY: '192.0.2.200' });
     await guess(from(server, 1), league.member.email, 10);
     expect(await signIn(from(server, 2), league.member.email)).toMatchObject({ status: 429 });
+  });
+
+  test('is shared by instances, and outlasts them', async ({ startServer, league: { member } }) => {
+    const servers = [await startServer(), await startServer()];
+    const answers = await together(2, (index) => guess(servers[index].anyone, member.email, 15));
+    expect(statusCounts(answers.flat())).toEqual({ 401: 10, 429: 20 });
+    for (const { app } of servers) await app.close();
+    expect(await signIn((await startServer()).anyone, member.email)).toMatchObject({ status: 429 });
+  });
+
+  /** A caller that keeps the cookie from one call, as a browser or a phone does. */
+  async function deviceAfter({ url }, { path }, body, headers = {}) {
+    const answer = await fetch(url + path, {
+      method: 'POST',
+      headers: { ...headers, 'content-type': 'application/json' },
+      body: JSON.stringify(body),
+    });
+    return callerAt(url, undefined, { cookie: answer.headers.get('set-cookie').split(';')[0] });
+  }
+  const deviceOf = (server, { email }, headers) =>
+    deviceAfter(server, accountRoutes.signIn, { email, password: PASSWORD }, headers);
+
+  test('never shuts out a device that has signed in before, even at the arena', async ({
+    server,
+    admin,
+    league,
+  }) => {
+    const { email } = league.admin;
+    const own = await deviceOf(server, league.admin);
+    const lent = await deviceOf(server, league.member, own.headers);
+    const stillSignedIn = await deviceAfter(server, accountRoutes.refresh, {
+      refreshToken: admin.refreshToken,
+    });
+    const anothers = await deviceOf(server, league.member);
+
+    expect(statusCounts(await guess(anothers, email, 11))).toEqual({ 401: 10, 429: 1 });
+    await together(4, (index) => guess(from(server, index), email, 10));
+    expect(await signIn(from(server, 100), email)).toMatchObject({ status: 429 });
+    for (const device of [own, lent, stillSignedIn])
+      expect(await signIn(device, email)).toMatchObject({ status: 200 });
+  });
+
+  test('gives a known device ten guesses, and all of them twenty', async ({ server, league: { member } }) => {
+    const devices = await together(3, () => deviceOf(server, member));
+    expect(statusCounts(await guess(devices[0], member.email, 12))).toEqual({ 401: 10, 429: 2 });
+    const answers = await together(2, (index) => guess(devices[1 + index], member.email, 10));
+    expect(statusCounts(answers.flat())).toEqual({ 401: 10, 429: 10 });
   });
 });

@@ -2,6 +2,7 @@ import { useLayoutEffect } from 'react';
 import { IoCloudOfflineOutline } from 'react-icons/io5';
 import { useLocation, useRoute } from 'wouter';
 import { Unsaved } from '@/features/desk';
+import { AddressPrompt } from '@/features/league';
 import { SeasonBanner } from '@/features/seasons';
 import { BannersContext, CrashGuard, Toast } from '@/shared/ui';
 import { SeasonContext, useIsCutOff } from '@/state';
@@ -44,6 +45,7 @@ export function Pages() {
     <>
       <Menu />
       <main className="pb-[calc(5rem+env(safe-area-inset-bottom))] lg:pb-0 lg:pl-60">
+        <AddressPrompt />
         <CrashGuard key={path}>
           <BannersContext value={banners}>
             <Routes />

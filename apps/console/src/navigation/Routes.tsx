@@ -6,6 +6,7 @@ import { HistoryPage } from '@/features/history';
 import { ImportPage } from '@/features/import';
 import { InboxPage } from '@/features/inbox';
 import { LeaguePage } from '@/features/league';
+import { MailPage } from '@/features/mail';
 import { MembersPage } from '@/features/members';
 import { OpeningPage, OtherSeason, ReturningPage, SeasonPage, SeasonsPage } from '@/features/seasons';
 import { useSeason } from '@/state';
@@ -34,6 +35,7 @@ function SeasonRoutes() {
           <Route path="/league" component={LeaguePage} />
           <Route path="/league/events" component={EventsPage} />
           <Route path="/league/seasons" component={SeasonsPage} />
+          <Route path="/league/mail" component={MailPage} />
           <Route path="/league/history" component={HistoryPage} />
         </>
       ) : (

@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer, type DocumentTitleOptions } from '@react-navigation/native';
 import { colors } from '@floodlit/client/theme';
-import { pendingScreen, signedOutScreens } from './areas/entrance';
+import { usePasswordLink } from '@/shared/passwordLink';
+import { passwordLinkScreen, pendingScreen, signedOutScreens } from './areas/entrance';
 import { BackgroundTasks } from './BackgroundTasks';
 import { linking } from './links';
 import { MemberScreens } from './MemberScreens';
@@ -18,16 +19,19 @@ const TITLES: DocumentTitleOptions = {
 
 /** Only an approved member's navigator follows links, so a link waits untouched through sign-in and approval. */
 export function Navigation({ phase }: { phase: 'signedOut' | 'pending' | 'approved' }) {
+  const shown = usePasswordLink() ? 'passwordLink' : phase;
   return (
     <NavigationContainer
+      key={shown}
       theme={THEME}
       documentTitle={TITLES}
-      linking={phase === 'approved' ? linking : undefined}
+      linking={shown === 'approved' ? linking : undefined}
     >
-      {phase === 'signedOut' && <Stack screens={signedOutScreens} />}
-      {phase === 'pending' && <Stack screens={[pendingScreen]} />}
-      {phase === 'approved' && <MemberScreens />}
-      {phase === 'approved' && (
+      {shown === 'passwordLink' && <Stack screens={[passwordLinkScreen]} />}
+      {shown === 'signedOut' && <Stack screens={signedOutScreens} />}
+      {shown === 'pending' && <Stack screens={[pendingScreen]} />}
+      {shown === 'approved' && <MemberScreens />}
+      {shown === 'approved' && (
         <Preloader>
           <BackgroundTasks />
         </Preloader>

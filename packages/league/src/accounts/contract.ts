@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineRoutes, Done, Id, IdParams, Seen } from '../api';
 import { LeagueRules } from '../seasons';
 import { Member, MemberStatus } from './member';
+import { Site } from './passwordLinks';
 
 const MAX_PASSWORD_LENGTH = 200;
 const PASSWORD_TOO_LONG = `A password can have at most ${MAX_PASSWORD_LENGTH} characters.`;
@@ -22,14 +23,19 @@ export const Credentials = z.object({
     .max(MAX_PASSWORD_LENGTH, PASSWORD_TOO_LONG),
 });
 
-export const CodeRequest = z.object({ email: Email });
+export const CodeRequest = z.object({
+  email: Email,
+  /** Where the e-mail's link opens: the app, unless given. */
+  site: Site.optional(),
+});
 
 export const PasswordChange = z.object({
   email: Email,
+  /** Eight digits, or the long code of the e-mail's link. */
   code: z
     .string('Enter the eight-digit code from the e-mail.')
     .overwrite((code) => code.replace(/[\s-]/g, ''))
-    .regex(/^\d{8}$/, 'Enter the eight-digit code from the e-mail.'),
+    .regex(/^(\d{8}|[\da-f]{32})$/, 'Enter the eight-digit code from the e-mail.'),
   password: z
     .string('Choose a password.')
     .min(8, 'Choose a password of at least 8 characters.')
@@ -77,7 +83,7 @@ export const accountRoutes = defineRoutes({
   requestCode: {
     method: 'POST',
     path: '/auth/reset',
-    summary: 'E-mail a code for setting a password',
+    summary: 'E-mail a code and a link for setting a password',
     access: 'public',
     body: CodeRequest,
     answer: Done,

@@ -1,3 +1,4 @@
 export * from './contract';
 export * from './member';
+export * from './passwordLinks';
 export * from './permissions';

@@ -1,9 +1,11 @@
-import { accountRoutes, permissionsOf } from '@floodlit/league/accounts';
-import type { ReactNode } from 'react';
+import { accountRoutes, passwordLinkIn, permissionsOf } from '@floodlit/league/accounts';
+import { useState, type ReactNode } from 'react';
 import { IoLockClosedOutline } from 'react-icons/io5';
+import { useLocation } from 'wouter';
 import { Bone, Button, buttonLook, Empty, Loaded } from '@/shared/ui';
 import { AdminContext, api, useAnswer, useLiveFeed, useSignIn } from '@/state';
 import { Entrance } from './Entrance';
+import { PasswordLinkForm } from './PasswordLinkForm';
 import { Porch } from './Porch';
 
 function NotAnAdmin({ email }: { email: string }) {
@@ -46,7 +48,20 @@ function SignedIn({ children }: { children: ReactNode }) {
 /** Shows its children to an approved admin, and the way in to anybody else. */
 export function AdminGate({ children }: { children: ReactNode }) {
   const { phase } = useSignIn();
+  const [link, setLink] = useState(() => passwordLinkIn(location));
+  const [, navigate] = useLocation();
+  function closeLink() {
+    navigate('/', { replace: true });
+    setLink(null);
+  }
+
   if (phase === 'opening') return null;
+  if (link)
+    return (
+      <Porch>
+        <PasswordLinkForm link={link} onClose={closeLink} />
+      </Porch>
+    );
   return phase === 'signedIn' ? (
     <SignedIn>{children}</SignedIn>
   ) : (

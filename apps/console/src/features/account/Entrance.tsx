@@ -5,6 +5,7 @@ import { IoKeypadOutline, IoTimeOutline } from 'react-icons/io5';
 import { EmailField, FormState, SecretField, Submit, TextField } from '@/shared/forms';
 import { Button, Notice } from '@/shared/ui';
 import { api, openSession, useSignIn } from '@/state';
+import { NewPasswordField } from './PasswordLinkForm';
 
 interface Place {
   step: 'signIn' | 'requestCode' | 'setPassword';
@@ -50,7 +51,7 @@ export function Entrance() {
   const { phase } = useSignIn();
 
   async function sendCode(body: { email: string }) {
-    await api.call(accountRoutes.requestCode, { body });
+    await api.call(accountRoutes.requestCode, { body: { ...body, site: 'console' } });
     go({ step: 'setPassword', ...body });
   }
 
@@ -103,7 +104,7 @@ export function Entrance() {
         >
           <Step
             title="Check your inbox"
-            lead="If the league knows this address, a code is on its way. It works for 15 minutes."
+            lead="If the league knows this address, we’ll e-mail it a code, which works for 15 minutes."
             action="Save and sign in"
             ways={{ 'Back to sign-in': 'signIn', 'Get a new code': 'requestCode' }}
             onGo={go}
@@ -117,12 +118,11 @@ export function Entrance() {
               inputMode="numeric"
               autoComplete="one-time-code"
             />
-            <SecretField
-              name="password"
-              label="New password"
-              hint="At least 8 characters. Your other devices will be signed out."
-              autoComplete="new-password"
-            />
+            <NewPasswordField />
+            <p className="text-sm text-secondary">
+              No e-mail after a few minutes? Check the address and your spam folder, then get a new code. If
+              none comes, the server’s log says why, and so does League → E-mail for another admin.
+            </p>
           </Step>
         </FormState>
       );

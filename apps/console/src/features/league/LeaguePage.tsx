@@ -22,6 +22,7 @@ import {
 import { api, useAdmin, useAnswer } from '@/state';
 import { useOutbox } from '@/features/desk';
 import { HistoryRow } from '@/features/history';
+import { MailRow } from '@/features/mail';
 import { RulesRow } from '@/features/seasons';
 import { AddressRow } from './Address';
 
@@ -102,6 +103,7 @@ export function LeaguePage() {
       <Section title="Settings">
         <ul className="rows">
           <AddressRow />
+          <MailRow />
         </ul>
       </Section>
       <Account />

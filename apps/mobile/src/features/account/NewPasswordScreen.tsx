@@ -2,11 +2,12 @@ import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { accountRoutes, PasswordChange } from '@floodlit/league/accounts';
 import type { ScreenProps } from '@/shared/routing';
-import { Button, Notice } from '@/shared/ui';
+import { Button, Notice, Text } from '@/shared/ui';
 import { TextField } from '@/shared/ui/TextField';
 import { useAction } from '@/shared/useAction';
 import { useForm } from '@/shared/useForm';
 import { account, api } from '@/state';
+import { NewPasswordField } from './NewPasswordField';
 import { ResetStep } from './ResetStep';
 
 export function NewPasswordScreen({ route }: ScreenProps<'NewPassword'>) {
@@ -23,7 +24,7 @@ export function NewPasswordScreen({ route }: ScreenProps<'NewPassword'>) {
     <ResetStep
       step={2}
       title="Check your inbox"
-      lead={`If ${email} belongs to a member, a code is on its way. It works for 15 minutes.`}
+      lead={`If ${email} belongs to a member, we'll e-mail it a code, which works for 15 minutes.`}
       failure={form.failure}
       action={<Button label="Save and sign in" busy={form.busy} onPress={form.submit} />}
     >
@@ -38,17 +39,11 @@ export function NewPasswordScreen({ route }: ScreenProps<'NewPassword'>) {
         submitBehavior="submit"
         onSubmitEditing={() => password.current?.focus()}
       />
-      <TextField
-        {...form.field('password')}
-        ref={password}
-        secret
-        label="New password"
-        icon="lock-closed-outline"
-        hint="At least 8 characters. Your other devices will be signed out."
-        autoComplete="new-password"
-        enterKeyHint="done"
-        onSubmitEditing={form.submit}
-      />
+      <NewPasswordField {...form.field('password')} ref={password} onSubmitEditing={form.submit} />
+      <Text variant="label" tone="secondary" className="pt-2">
+        No e-mail after a few minutes? Check your spam folder, then send a new code. If none comes, ask the
+        league admin which address they have for you.
+      </Text>
       <Button
         kind="link"
         label="Send a new code"
@@ -61,7 +56,7 @@ export function NewPasswordScreen({ route }: ScreenProps<'NewPassword'>) {
         <Notice
           tone="green"
           icon="checkmark-circle-outline"
-          message="Use the code in the newest e-mail. We send at most three an hour."
+          message="Use the newest e-mail. After three in an hour, we send at most one every ten minutes."
         />
       )}
     </ResetStep>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,9 +17,11 @@ interface Props {
 }
 
 export function ResetStep({ step, title, lead, failure, action, children }: Props) {
+  // An e-mailed link opens the second step alone.
+  const back = useNavigation().canGoBack();
   return (
     <Screen
-      header={<Header back title="Reset password" subtitle={`Step ${step} of ${STEPS.length}`} />}
+      header={<Header back={back} title="Reset password" subtitle={`Step ${step} of ${STEPS.length}`} />}
       footer={
         <>
           {failure ? <Notice message={failure} /> : null}

@@ -6,6 +6,7 @@ declare module '@/shared/routing' {
     SignIn: undefined;
     RequestCode: { email: string };
     NewPassword: { email: string };
+    PasswordLink: undefined;
     Pending: undefined;
   }
 }
@@ -15,6 +16,12 @@ export const signedOutScreens = [
   defineScreen({ name: 'RequestCode', title: 'Reset password', component: later('RequestCodeScreen') }),
   defineScreen({ name: 'NewPassword', title: 'New password', component: later('NewPasswordScreen') }),
 ];
+
+export const passwordLinkScreen = defineScreen({
+  name: 'PasswordLink',
+  title: 'New password',
+  component: later('PasswordLinkScreen'),
+});
 
 export const pendingScreen = defineScreen({
   name: 'Pending',

@@ -1,44 +1,61 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { passwordLinkTo, type CodeRequest, type Site } from '@floodlit/league/accounts';
 import { eq } from 'drizzle-orm';
+import type { z } from 'zod';
 import type { Context } from '../../context';
-import { createMailer, type EmailMessage } from '../../platform/mail/mailer';
-import { CODE_MINUTES, issueCode } from './resetCodes';
+import { queueJobs } from '../../platform/jobs/queue';
+import type { EmailContent } from '../../platform/mail/layout';
+import type { EmailKind } from '../../records/members/emails';
 import { members } from '../../records/members/tables';
+import { CODE_MINUTES, issueCodes, LINK_MINUTES } from './resetCodes';
 
-type Account = typeof members.$inferSelect;
+const CODE_EMAIL: EmailKind<{ memberId: string; site: Site }> = {
+  name: 'code e-mail',
+  label: 'Password code',
+  isUrgent: true,
+  keyOf: ({ memberId }) => memberId,
+};
 
-const ANSWER_MS = 100;
-
-const codeEmail = ({ name, email }: Account, code: string): EmailMessage => ({
-  to: { name, address: email },
-  subject: 'Your Floodlit code',
-  text: [
-    `Hello ${name},`,
-    'Enter this code in Floodlit to set your password:',
+/** A league that has no address can't link, so its e-mail spells the link's code out. */
+function contentOf(code: string | undefined, linkCode: string, url: string | null): EmailContent {
+  const otherWay = url ? 'the link' : 'the long code';
+  return {
+    subject: 'Your Floodlit code',
+    paragraphs: [
+      code
+        ? `Enter this code in Floodlit to set your password${url ? ', or follow the link' : ''}:`
+        : `Too many codes have been asked for this hour, so set your password with ${otherWay} below.`,
+    ],
     code,
-    `It works once, within ${CODE_MINUTES} minutes, and replaces any earlier code.`,
-    "If you didn't ask for it, ignore this e-mail. Your password hasn't changed.",
-  ].join('\n\n'),
-});
-
-/**
- * Gives `sendCode(email)`, which takes the same time for every address. Waiting for the e-mail would
- * tell the caller that the address is known.
- */
-export function createCodeSender({ app, db, settings, finishBeforeClose }: Context) {
-  const sendMail = createMailer(settings);
-
-  async function deliver(member: Account) {
-    const code = await issueCode(db, settings.TOKEN_SECRET, member);
-    if (code) await sendMail(codeEmail(member, code));
-  }
-
-  async function beginDelivery(email: string) {
-    const [member] = await db.select().from(members).where(eq(members.email, email));
-    if (!member) return;
-    const report = (err: unknown) => app.log.error({ err, memberId: member.id }, 'A reset code was not sent');
-    finishBeforeClose(deliver(member).catch(report));
-  }
-
-  return (email: string) => Promise.all([sleep(ANSWER_MS), beginDelivery(email)]);
+    button: url ? { label: 'Set your password', url } : undefined,
+    notes: [
+      ...(code
+        ? [`The code works once, within ${CODE_MINUTES} minutes, and replaces any earlier code.`]
+        : []),
+      url
+        ? `The link works once, within ${LINK_MINUTES} minutes, even if a code is refused.`
+        : `If a code is refused, paste this long one in its place, within ${LINK_MINUTES} minutes:\n${linkCode}`,
+      "If you didn't ask for this, ignore it. Your password hasn't changed.",
+    ],
+  };
 }
+
+export const composeCodeEmails = ({ db, emails, settings }: Context) =>
+  emails.compose(CODE_EMAIL, async ({ member, data, job, leagueAddress }) => {
+    const issued = await issueCodes(db, settings.TOKEN_SECRET, member, job);
+    if (!issued) return null;
+    const { code, linkCode, withdraw } = issued;
+    const url =
+      leagueAddress && passwordLinkTo(leagueAddress, data.site, { email: member.email, code: linkCode });
+    return { ...contentOf(code, linkCode, url), ifUnsent: withdraw };
+  });
+
+/** Runs the same statements whether or not the address is known, so that it also fails alike. */
+export const queueCodeEmail = ({ write }: Context, { email, site = 'app' }: z.infer<typeof CodeRequest>) =>
+  write(async (writing) => {
+    const known = await writing.db.select({ id: members.id }).from(members).where(eq(members.email, email));
+    await queueJobs(
+      writing,
+      CODE_EMAIL,
+      known.map(({ id }) => ({ memberId: id, site })),
+    );
+  });

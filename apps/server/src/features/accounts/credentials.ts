@@ -10,16 +10,19 @@ import { redeemCode, tryCode } from './resetCodes';
 import { endSessions, openSession } from './sessions';
 import { members } from '../../records/members/tables';
 
-/** Opens a session if the address and the password belong together. */
-export async function admitByPassword(db: Database, email: string, password: string) {
+/** Gives the account if the address and the password belong together. */
+export async function checkPassword(db: Database, email: string, password: string) {
   const [account] = await db
     .select({ id: members.id, hash: passwords.hash })
     .from(members)
     .innerJoin(passwords, eq(passwords.memberId, members.id))
     .where(eq(members.email, email));
   const isRight = await matchesHash(account?.hash, password);
-  if (!account || !isRight) return undefined;
+  return isRight ? account : undefined;
+}
 
+/** Opens a session for an account that `checkPassword` gave. */
+export function admitByPassword(db: Database, account: { id: string; hash: string }) {
   return db.transaction(async (tx) => {
     // A reset made during the check must not leave the old password a session.
     const [unchanged] = await tx
@@ -44,13 +47,13 @@ async function replacePassword(writing: Writing, memberId: string, hash: string)
 /** If the code is right: sets the password, ends all the member's sessions and opens a new one. */
 export async function admitByCode({ db, write, settings }: Context, change: z.infer<typeof PasswordChange>) {
   // Hashed whatever the outcome: that hides the time spent on counting a known address's try.
-  const [hash, codeId] = await Promise.all([
+  const [hash, isRight] = await Promise.all([
     hashPassword(change.password),
     tryCode(db, settings.TOKEN_SECRET, change.email, change.code),
   ]);
-  if (!codeId) return undefined;
+  if (!isRight) return undefined;
   return write(async (writing) => {
-    const memberId = await redeemCode(writing.db, codeId);
+    const memberId = await redeemCode(writing, settings.TOKEN_SECRET, change.email, change.code);
     return memberId ? replacePassword(writing, memberId, hash) : undefined;
   });
 }

@@ -1,13 +1,22 @@
 import AsyncLock from 'async-lock';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
 import { Refusal } from '../../platform/http/refusal';
+import { digest } from './digest';
+import { failedSignIns } from './tables';
 
-const WINDOW_SECONDS = 15 * 60;
+const WINDOW_MS = 15 * 60_000;
 
 interface Guesser {
   email: string;
   ip: string;
+  /** Set if the device has signed in with this address before. */
+  device: string | undefined;
 }
+
+/** Known devices are counted apart from strangers, who therefore can't use up their tries. */
+const limitsOf = ({ ip, device }: Guesser) =>
+  device ? { [`device ${device}`]: 10, devices: 20 } : { [`network ${ip}`]: 10, strangers: 50 };
 
 function tooManyTries(waitMs: number) {
   const minutes = Math.ceil(waitMs / 60_000);
@@ -19,31 +28,66 @@ function tooManyTries(waitMs: number) {
  * Limits the failed sign-ins for each e-mail address, known or not. Nothing is counted by network
  * address alone, which a whole arena shares.
  */
-export function createGuessLimit() {
-  // The tighter limit is for each network, so that a stranger elsewhere can't so easily lock a member out.
-  const fromOneNetwork = new RateLimiterMemory({ points: 10, duration: WINDOW_SECONDS });
-  const fromAnywhere = new RateLimiterMemory({ points: 50, duration: WINDOW_SECONDS });
-  const counters = ({ email, ip }: Guesser) => [
-    { limiter: fromOneNetwork, key: `${email} ${ip}` },
-    { limiter: fromAnywhere, key: email },
-  ];
+export function createGuessLimit({ db, settings }: Context) {
+  const { key, count, expiresAt } = failedSignIns;
   const turns = new AsyncLock({ maxPending: Infinity });
+  const limitsByKey = (guesser: Guesser) =>
+    new Map(
+      Object.entries(limitsOf(guesser)).map(([source, limit]) => [
+        digest(settings.TOKEN_SECRET, `failures ${guesser.email} ${source}`),
+        limit,
+      ]),
+    );
+
+  async function attempt<Account>(guesser: Guesser, guess: () => Promise<Account | undefined>) {
+    const limits = limitsByKey(guesser);
+    const keys = [...limits.keys()];
+    const now = new Date();
+
+    function refuseIfSpent(counters: (typeof failedSignIns.$inferSelect)[], ownFailures = 0) {
+      const ends = counters
+        .filter((counter) => counter.count - ownFailures >= (limits.get(counter.key) ?? 0))
+        .map((counter) => Date.parse(counter.expiresAt));
+      if (ends.length > 0) throw tooManyTries(Math.max(...ends) - now.getTime());
+    }
+
+    refuseIfSpent(
+      await db
+        .select()
+        .from(failedSignIns)
+        .where(and(inArray(key, keys), gt(expiresAt, now.toISOString()))),
+    );
+    const account = await guess();
+
+    // Another instance may have spent the last try meanwhile. Then even a right guess is refused, and not counted.
+    const failures = account ? 0 : 1;
+    const windowEnd = new Date(now.getTime() + WINDOW_MS).toISOString();
+    const startsAnew = sql`${count} = 0 or ${lte(expiresAt, now.toISOString())}`;
+    await db.transaction(async (tx) => {
+      const counters = await tx
+        .insert(failedSignIns)
+        .values(keys.map((each) => ({ key: each, count: failures, expiresAt: windowEnd })))
+        .onConflictDoUpdate({
+          target: key,
+          set: {
+            count: sql`excluded.count + case when ${startsAnew} then 0 else ${count} end`,
+            expiresAt: sql`case when ${startsAnew} then excluded.expires_at else ${expiresAt} end`,
+          },
+        })
+        .returning();
+      refuseIfSpent(counters, failures);
+    });
+    return account;
+  }
 
   return {
-    /** Counts a `guess` that gives nothing. An address's guesses take turns, so a burst gets no extra ones. */
+    /** Counts a `guess` that gives nothing. Guesses take turns, so that a burst's excess is refused unchecked. */
     attempt: <Account>(guesser: Guesser, guess: () => Promise<Account | undefined>) =>
-      turns.acquire(guesser.email, async () => {
-        for (const { limiter, key } of counters(guesser)) {
-          const count = await limiter.get(key);
-          if (count?.remainingPoints === 0 && count.msBeforeNext > 0) throw tooManyTries(count.msBeforeNext);
-        }
-        const account = await guess();
-        if (!account) for (const { limiter, key } of counters(guesser)) await limiter.penalty(key);
-        return account;
-      }),
+      turns.acquire(guesser.device ?? guesser.email, () => attempt(guesser, guess)),
 
     async forgive(guesser: Guesser) {
-      for (const { limiter, key } of counters(guesser)) await limiter.delete(key);
+      // One at a time, since locking both in another order than `attempt` does could deadlock.
+      for (const each of limitsByKey(guesser).keys()) await db.delete(failedSignIns).where(eq(key, each));
     },
   };
 }

@@ -1,53 +1,85 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomBytes, randomInt, randomUUID } from 'node:crypto';
 import type { Member } from '@floodlit/league/accounts';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import type { Database } from '../../platform/database/store';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Writing } from '../../platform/changes/changes';
 import { isAmong } from '../../platform/database/columns';
+import type { Database } from '../../platform/database/store';
+import type { RunningJob } from '../../platform/jobs/workers';
 import { resetCodes } from '../../records/members/loginTables';
 import type { MemberChange } from '../../records/members/planning';
 import { members } from '../../records/members/tables';
+import { digest } from './digest';
+import { linkCodes } from './tables';
 
+// A code is short enough to guess, so it has limits, which a stranger can use up. A link's code is too long to
+// guess, so it needs none, and neither wrong tries nor later requests void it.
 export const CODE_MINUTES = 15;
+export const LINK_MINUTES = 60;
 const CODE_DIGITS = 8;
 const TRIES = 5;
 const CODES_AN_HOUR = 3;
+/** Once the hour's codes are spent, a link alone is sent, but no more often than this. */
+const LINK_GAP_MINUTES = 10;
 
 const minutesAgo = (minutes: number) => sql`now() - make_interval(mins => ${minutes})`;
+const hashOf = (secret: string, code: string) => digest(secret, `reset code ${code}`);
+const LINK_IS_GOOD = gt(linkCodes.expiresAt, sql`now()`);
 
-// Keyed, because anyone who read a plain hash of eight digits could try them all.
-const digest = (secret: string, code: string) =>
-  createHmac('sha256', secret).update(`reset code ${code}`).digest('base64url');
+/** Work on one member's codes takes turns, so that each sees what the last did. */
+async function lockMember(db: Database, filter: SQL) {
+  const [member] = await db.select().from(members).where(filter).for('no key update');
+  return member;
+}
 
-/** Makes a code that voids the member's last, or gives null when they have had this hour's share. */
-export const issueCode = (
+/** Makes a link's code, and a code that voids the last if the hour allows one. Gives null if no e-mail is due. */
+export const issueCodes = (
   db: Database,
   secret: string,
   { id: memberId, email }: Pick<Member, 'id' | 'email'>,
+  job: RunningJob,
 ) =>
   db.transaction(async (tx) => {
-    const ofMember = eq(resetCodes.memberId, memberId);
-    // Requests that arrive together take turns, so each counts the codes of those before it.
-    const [current] = await tx.select().from(members).where(eq(members.id, memberId)).for('no key update');
+    const current = await lockMember(tx, eq(members.id, memberId));
     // The admin may have just changed the address that the code would go to.
     if (current?.email !== email) return null;
-    await tx.delete(resetCodes).where(and(ofMember, lt(resetCodes.createdAt, minutesAgo(60))));
-    if ((await tx.$count(resetCodes, ofMember)) >= CODES_AN_HOUR) return null;
+    await tx.delete(linkCodes).where(eq(linkCodes.id, job.id));
+    const hasLink = async (...filters: SQL[]) =>
+      (await tx.$count(linkCodes, and(eq(linkCodes.memberId, memberId), ...filters))) > 0;
+    // A later request has been answered, and its code must stay good.
+    if (await hasLink(gt(linkCodes.createdAt, job.queuedAt))) return null;
 
-    const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
-    await tx.update(resetCodes).set({ triesLeft: 0 }).where(ofMember);
+    const ofMember = eq(resetCodes.memberId, memberId);
+    const isSpent =
+      (await tx.$count(resetCodes, and(ofMember, gt(resetCodes.createdAt, minutesAgo(60))))) >= CODES_AN_HOUR;
+    if (isSpent && (await hasLink(LINK_IS_GOOD, gt(linkCodes.createdAt, minutesAgo(LINK_GAP_MINUTES)))))
+      return null;
+
+    const made = { memberId, createdAt: sql`now()` };
+    const linkCode = randomBytes(16).toString('hex');
     await tx
-      .insert(resetCodes)
-      .values({ memberId, hash: digest(secret, code), triesLeft: TRIES, createdAt: sql`now()` });
-    return code;
+      .insert(linkCodes)
+      .values({ ...made, id: job.id, hash: hashOf(secret, linkCode), expiresAt: minutesAgo(-LINK_MINUTES) });
+    const codeId = randomUUID();
+    const code = isSpent ? undefined : String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+    if (code) {
+      await tx.update(resetCodes).set({ triesLeft: 0 }).where(ofMember);
+      await tx
+        .insert(resetCodes)
+        .values({ ...made, id: codeId, hash: hashOf(secret, code), triesLeft: TRIES });
+    }
+
+    /** For codes that were never sent. One that has been guessed at still counts toward the hour's. */
+    async function withdraw() {
+      await db.delete(linkCodes).where(eq(linkCodes.id, job.id));
+      await db.delete(resetCodes).where(and(eq(resetCodes.id, codeId), eq(resetCodes.triesLeft, TRIES)));
+      await db.update(resetCodes).set({ triesLeft: 0 }).where(eq(resetCodes.id, codeId));
+    }
+    return { code, linkCode, withdraw };
   });
 
-/**
- * Gives the id of the address's code if this is it. Otherwise it spends one of that code's tries.
- * It is one statement, so that guesses sent together can't share a try.
- */
-export async function tryCode(db: Database, secret: string, email: string, code: string) {
-  const isRight = sql<boolean>`${resetCodes.hash} = ${digest(secret, code)}`;
+/** Spends one of the code's tries unless this is it. It is one statement, so that guesses can't share a try. */
+async function isRightCode(db: Database, email: string, hash: string) {
+  const isRight = sql<boolean>`${resetCodes.hash} = ${hash}`;
   const [tried] = await db
     .update(resetCodes)
     .set({ triesLeft: sql`${resetCodes.triesLeft} - case when ${isRight} then 0 else 1 end` })
@@ -60,24 +92,44 @@ export async function tryCode(db: Database, secret: string, email: string, code:
         gt(resetCodes.createdAt, minutesAgo(CODE_MINUTES)),
       ),
     )
-    .returning({ id: resetCodes.id, isRight });
-  return tried?.isRight ? tried.id : undefined;
+    .returning({ isRight });
+  return tried?.isRight ?? false;
 }
 
-/** Uses a code up and gives its member's id, unless another request got there first. */
-export async function redeemCode(db: Database, id: string) {
-  const [redeemed] = await db
-    .update(resetCodes)
-    .set({ triesLeft: 0 })
-    .where(and(eq(resetCodes.id, id), gt(resetCodes.triesLeft, 0)))
-    .returning({ memberId: resetCodes.memberId });
-  return redeemed?.memberId;
+async function isRightLinkCode(db: Database, email: string, hash: string) {
+  const links = await db
+    .select({ id: linkCodes.id })
+    .from(linkCodes)
+    .innerJoin(members, eq(members.id, linkCodes.memberId))
+    .where(and(eq(members.email, email), eq(linkCodes.hash, hash), LINK_IS_GOOD));
+  return links.length > 0;
+}
+
+export const isLinkCode = (code: string) => code.length > CODE_DIGITS;
+
+/** Whether a code, of either length, is good for the address. */
+export const tryCode = (db: Database, secret: string, email: string, code: string) =>
+  (isLinkCode(code) ? isRightLinkCode : isRightCode)(db, email, hashOf(secret, code));
+
+async function voidCodes(db: Database, memberIds: string[]) {
+  await db.update(resetCodes).set({ triesLeft: 0 }).where(isAmong(resetCodes.memberId, memberIds));
+  await db
+    .update(linkCodes)
+    .set({ expiresAt: linkCodes.createdAt })
+    .where(isAmong(linkCodes.memberId, memberIds));
+}
+
+/** Voids all of the member's codes and gives their id, unless another request used this one first. */
+export async function redeemCode({ db }: Writing, secret: string, email: string, code: string) {
+  const member = await lockMember(db, eq(members.email, email));
+  if (!member || !(await tryCode(db, secret, email, code))) return undefined;
+  await voidCodes(db, [member.id]);
+  return member.id;
 }
 
 export async function voidCodesToOldAddresses(changes: MemberChange[], { db }: Writing) {
   const ids = changes.flatMap(({ before, after }) =>
     before && before.email !== after.email ? after.id : [],
   );
-  if (ids.length > 0)
-    await db.update(resetCodes).set({ triesLeft: 0 }).where(isAmong(resetCodes.memberId, ids));
+  if (ids.length > 0) await voidCodes(db, ids);
 }

@@ -78,6 +78,7 @@ export async function openPostgres(connectionString: string): Promise<Store> {
   const closing = new AbortController();
   return {
     db: databaseOn(pool),
+    runScript: async (statements) => [await pool.query(statements)].flat().at(-1) ?? { rows: [] },
     listen: (channel, onNotice, onResume, onLost) =>
       keepListening({ config, channel, onNotice, onResume, onLost, signal: closing.signal }),
     async close() {

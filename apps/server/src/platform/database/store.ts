@@ -5,6 +5,8 @@ export type Database = PgDatabase<PgQueryResultHKT>;
 
 export interface Store {
   db: Database;
+  /** Runs SQL that has no parameters and may be several statements. Gives the last one's rows. */
+  runScript(statements: string): Promise<{ rows: unknown[] }>;
   /** Hears NOTIFY on a channel. Notices sent between an `onLost` and its `onResume` are missed. */
   listen(
     channel: string,

@@ -1,5 +1,11 @@
 import type { Access, ParsedInput, Route, RouteAnswer } from '@floodlit/league/api';
-import type { FastifyInstance, FastifyRequest, RouteHandlerMethod, RouteShorthandOptions } from 'fastify';
+import type {
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+  RouteHandlerMethod,
+  RouteShorthandOptions,
+} from 'fastify';
 import type { Derive } from '../changes/derived';
 import { bearerToken } from '../sessions/identify';
 import { prepareAnswer, sendPrepared, type PreparedAnswer } from './prepared';
@@ -25,6 +31,7 @@ export const prepareFor = (route: Route, answer: unknown) => prepareAnswer(route
 
 type Call<R extends Route, Caller> = ParsedInput<R> & {
   request: FastifyRequest;
+  reply: FastifyReply;
 } & (R['access'] extends 'public' ? unknown : Caller);
 
 const logWrite: RouteShorthandOptions['onResponse'] = (request, { statusCode }, done) => {
@@ -71,10 +78,10 @@ export function createRouting<Caller extends SignedIn>(
     });
   }
 
-  function callOf<R extends Route>(request: FastifyRequest) {
+  function callOf<R extends Route>(request: FastifyRequest, reply: FastifyReply) {
     const { params, query, body } = request;
     const caller = request.getDecorator<Caller | null>('caller');
-    return { ...caller, params, query, body, request } as unknown as Call<R, Caller>;
+    return { ...caller, params, query, body, request, reply } as unknown as Call<R, Caller>;
   }
 
   /** For a read whose answer is kept as bytes. */
@@ -83,7 +90,7 @@ export function createRouting<Caller extends SignedIn>(
     answer: (call: Call<R, Caller>) => Promise<PreparedAnswer>,
   ) {
     const handler: RouteHandlerMethod = async (request, reply) =>
-      sendPrepared(await answer(callOf<R>(request)), request, reply);
+      sendPrepared(await answer(callOf<R>(request, reply)), request, reply);
     register(route, handler, { compress: false });
   }
 
@@ -97,7 +104,7 @@ export function createRouting<Caller extends SignedIn>(
     ) {
       const handler: RouteHandlerMethod = async (request, reply) => {
         reply.header('cache-control', 'no-store');
-        return answer(callOf<R>(request));
+        return answer(callOf<R>(request, reply));
       };
       register(route, handler, { compress: { encodings: ['br', 'gzip'] }, ...options });
     },

@@ -8,18 +8,15 @@ export function trackBackgroundWork(app: FastifyInstance) {
   app.addHook('preClose', async () => closing.abort());
   app.addHook('onClose', () => Promise.all(underWay));
 
-  /** Takes work that reports its own failure. */
-  function finishBeforeClose(work: Promise<unknown>) {
-    const tracked = work.finally(() => underWay.delete(tracked));
-    underWay.add(tracked);
-  }
-
   /** Runs the work again if the database fails it, until the server starts to close. */
   function inBackground(work: () => Promise<void>) {
     const report = (err: unknown) =>
       closing.signal.aborted || app.log.warn({ err }, 'Background work failed');
-    finishBeforeClose(untilDatabaseAnswers(work, closing.signal, report).catch(report));
+    const tracked: Promise<unknown> = untilDatabaseAnswers(work, closing.signal, report)
+      .catch(report)
+      .finally(() => underWay.delete(tracked));
+    underWay.add(tracked);
   }
 
-  return { finishBeforeClose, inBackground };
+  return { inBackground };
 }

@@ -1,0 +1,115 @@
+import type { ColorName } from '@floodlit/client/theme';
+import { dayLabel, timeLabel } from '@floodlit/league/calendar';
+import { mailRoutes, type ListedEmail } from '@floodlit/league/mail';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { IoMailOutline, IoPaperPlaneOutline, IoRefresh } from 'react-icons/io5';
+import {
+  Button,
+  Empty,
+  IconDisc,
+  Loaded,
+  MenuRow,
+  Notice,
+  Page,
+  Pill,
+  Section,
+  toast,
+  TwoLines,
+} from '@/shared/ui';
+import { api, reads, useTimeZone } from '@/state';
+
+// Polled, since announcing each e-mail would wake every member's app too.
+const POLL_MS = 2_000;
+
+const STATES: Record<ListedEmail['state'], { label: string; tone: ColorName }> = {
+  waiting: { label: 'Waiting', tone: 'white' },
+  retrying: { label: 'Will retry', tone: 'yellow' },
+  failed: { label: 'Failed', tone: 'redText' },
+  sent: { label: 'Sent', tone: 'green' },
+};
+
+const useMailStatus = (refetchInterval?: number) =>
+  useQuery({ ...reads.options(mailRoutes.status), staleTime: 0, refetchInterval });
+
+function Emails({ title, total, emails }: { title: string; total: number; emails: ListedEmail[] }) {
+  const timeZone = useTimeZone();
+  if (emails.length === 0) return null;
+  return (
+    <Section title={title} detail={total > emails.length && `Newest ${emails.length} of ${total}`}>
+      <ul className="rows">
+        {emails.map(({ id, label, name, email, state, reason, queuedAt }) => (
+          <li key={id} className="grid grid-cols-1 gap-1 px-4 py-3">
+            <div className="flex items-start gap-3">
+              <TwoLines title={name} detail={email} />
+              <Pill tone={STATES[state].tone}>{STATES[state].label}</Pill>
+            </div>
+            <p className="text-xs text-quiet">
+              {label} · {dayLabel(queuedAt, timeZone)}, {timeLabel(queuedAt, timeZone)}
+            </p>
+            {reason && <p className="mt-1 rounded-xl bg-raised px-3 py-2 text-sm">{reason}</p>}
+          </li>
+        ))}
+      </ul>
+    </Section>
+  );
+}
+
+export function MailPage() {
+  const status = useMailStatus(POLL_MS);
+  const { mutate, isPending, variables, error } = useMutation({
+    mutationFn: (action: 'sendTest' | 'retry') => api.call(mailRoutes[action]),
+    onSuccess: (_answer, action) => {
+      toast(action === 'retry' ? 'Trying again' : 'A test to your address is queued');
+      return status.refetch();
+    },
+  });
+  const doing = (action: 'sendTest' | 'retry') => ({
+    busy: isPending && variables === action,
+    onClick: () => mutate(action),
+  });
+
+  return (
+    <Page
+      title="E-mail"
+      back={{ href: '/league', label: 'League' }}
+      action={
+        <Button small icon={IoPaperPlaneOutline} {...doing('sendTest')}>
+          Send a test
+        </Button>
+      }
+    >
+      {error && <Notice>{error.message}</Notice>}
+      <Loaded answer={status}>
+        {({ counts, failures, others }) => (
+          <>
+            {failures.length + others.length === 0 && (
+              <Empty icon={IoMailOutline} title="No recent e-mail">
+                Sent e-mails are listed here for a day. Failed ones stay for two weeks, with the reason.
+              </Empty>
+            )}
+            <Emails title="Not sent" total={counts.retrying + counts.failed} emails={failures} />
+            {failures.length > 0 && (
+              <Button kind="secondary" icon={IoRefresh} {...doing('retry')}>
+                Try again now
+              </Button>
+            )}
+            <Emails title="Recent" total={counts.waiting + counts.sent} emails={others} />
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}
+
+export function MailRow() {
+  const { retrying = 0, failed = 0 } = useMailStatus().data?.counts ?? {};
+  return (
+    <MenuRow
+      href="/league/mail"
+      lead={<IconDisc icon={IoMailOutline} />}
+      title="E-mail"
+      detail="Deliveries and a test"
+      trail={retrying + failed > 0 && <Pill tone="redText">{retrying + failed} not sent</Pill>}
+    />
+  );
+}

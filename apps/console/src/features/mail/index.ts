@@ -1,0 +1,1 @@
+export { MailPage, MailRow } from './MailPage';

@@ -1,0 +1,48 @@
+import { compact, escape } from 'es-toolkit';
+
+/** What an e-mail says, all as plain text. */
+export interface EmailContent {
+  subject: string;
+  paragraphs: string[];
+  /** Shown large, to be typed or copied. */
+  code?: string;
+  button?: { label: string; url: string };
+  /** Small print, a paragraph each. */
+  notes?: string[];
+}
+
+// Mail programs drop style sheets, so each element carries its own style.
+const STYLES = {
+  page: 'margin:0;padding:24px 12px;background:#f4f4f5;color:#0f0f13;font:16px/1.5 Inter,-apple-system,Segoe UI,Roboto,Arial,sans-serif',
+  card: 'max-width:440px;margin:0 auto;padding:28px 24px 16px;border-radius:16px;background:#ffffff;overflow-wrap:anywhere',
+  brand:
+    'margin:0 0 24px;padding-left:10px;border-left:4px solid #c4f135;font-size:22px;line-height:1.1;font-weight:800;letter-spacing:-0.5px',
+  paragraph: 'margin:0 0 16px;white-space:pre-line',
+  code: 'margin:0 0 16px;padding:14px;border-radius:12px;background:#f4f4f5;font-size:28px;font-weight:800;letter-spacing:4px;text-align:center',
+  button:
+    'display:block;margin:0 0 20px;padding:14px;border-radius:12px;background:#c4f135;color:#0f0f13;font-weight:700;text-align:center;text-decoration:none',
+  note: 'margin:0 0 12px;color:#52525b;font-size:14px;white-space:pre-line',
+};
+
+const paragraph = (style: keyof typeof STYLES) => (text: string) =>
+  `<p style="${STYLES[style]}">${escape(text)}</p>`;
+
+/** The one layout of every e-mail, as plain text and as HTML. */
+export function layOut(name: string, { subject, paragraphs, code, button, notes = [] }: EmailContent) {
+  const opening = [`Hello ${name},`, ...paragraphs];
+  return {
+    subject,
+    text: compact([...opening, code, button && `${button.label}:\n${button.url}`, ...notes]).join('\n\n'),
+    html: compact([
+      '<!doctype html><html lang="en"><head><meta charset="utf-8">',
+      `<meta name="viewport" content="width=device-width"><title>${escape(subject)}</title></head>`,
+      `<body style="${STYLES.page}"><div style="${STYLES.card}">`,
+      paragraph('brand')('Floodlit'),
+      ...opening.map(paragraph('paragraph')),
+      code && paragraph('code')(code),
+      button && `<a href="${escape(button.url)}" style="${STYLES.button}">${escape(button.label)}</a>`,
+      ...notes.map(paragraph('note')),
+      '</div></body></html>',
+    ]).join('\n'),
+  };
+}

@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { alerts } from '@floodlit/server/features/alerts/tables';
+import { jobs, queueJobs } from '@floodlit/server/platform/jobs/queue';
+import { receipts, sessions } from '@floodlit/server/records/members/loginTables';
+import { like, sql } from 'drizzle-orm';
+import { expect, onTestFinished, vi } from 'vitest';
+import { ago, test } from './support';
+
+test('old alerts, sessions, receipts and jobs go by themselves, and younger ones stay', async ({
+  startServer,
+  league,
+  db,
+}) => {
+  const memberId = league.member.id;
+  const alert = { kind: 'kickoff', matchId: league.matchA.id, title: '', body: '', memberIds: [] };
+  for (const days of [80, 360, 720, 740]) {
+    const createdAt = ago({ days });
+    await db.insert(alerts).values({ ...alert, key: String(days), createdAt });
+    await db.insert(sessions).values({ memberId, refreshedAt: createdAt });
+    await db.insert(receipts).values({ memberId, writeId: randomUUID(), createdAt });
+  }
+  for (const days of [13, 15]) {
+    await queueJobs({ db, announce() {} }, { name: `old ${days}` }, [null]);
+    await db
+      .update(jobs)
+      .set({ state: 'failed', completedOn: ago({ days }) })
+      .where(like(jobs.singletonKey, `old ${days}%`));
+  }
+  await db.execute(sql`update pgboss.version set maintained_on = null`);
+
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
+  await startServer();
+  vi.advanceTimersByTime(5 * 60_000);
+
+  const counts = async () => ({
+    alerts: await db.$count(alerts),
+    sessions: await db.$count(sessions),
+    receipts: await db.$count(receipts),
+    jobs: await db.$count(jobs, like(jobs.singletonKey, 'old%')),
+  });
+  await expect.poll(counts).toEqual({ alerts: 1, sessions: 2, receipts: 3, jobs: 1 });
+});
