@@ -1,18 +1,8 @@
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
-import { Refusal } from '../../platform/http/refusal';
 
 // Node's four worker threads also check tokens and compress scores, which must not queue behind sign-ins.
-const hashing = pLimit(2);
-// About as many as can be hashed before an app gives up on its request.
-const MAX_WAITING = 1_000;
-
-async function inTurn<Result>(work: () => Promise<Result>) {
-  if (hashing.pendingCount >= MAX_WAITING) {
-    throw new Refusal(503, 'busy', 'Too many people are signing in. Try again in a moment.');
-  }
-  return hashing(work);
-}
+const inTurn = pLimit(2);
 
 // Keyboards differ in how they encode an accented letter.
 const normalised = (password: string) => password.normalize('NFKC');

@@ -6,16 +6,20 @@ import { sessions } from '../../records/members/loginTables';
 import { editMember } from '../../records/members/editing';
 import { endSessions } from './sessions';
 import { serveSignIn } from './signIn';
+import { createSignInTurns } from './signInTurns';
 
 export function serveAccounts(context: Context) {
   const { serve, write, writeInTurn, seasonSeenBy, tokens, settings } = context;
-  serveSignIn(context);
+  const inTurn = createSignInTurns();
+  serveSignIn(context, inTurn);
 
   serve(accountRoutes.about, () => ({ websiteUrl: settings.WEBSITE_URL ?? null }));
 
-  serve(accountRoutes.signOut, async ({ body }) => {
+  serve(accountRoutes.signOut, async ({ body, request: { ip } }) => {
     const { sessionId } = await tokens.verify('refresh', body.refreshToken);
-    await write((writing) => endSessions(writing, eq(sessions.id, sessionId)));
+    await inTurn({ ip, knownAs: sessionId }, () =>
+      write((writing) => endSessions(writing, eq(sessions.id, sessionId))),
+    );
     return { ok: true } as const;
   });
 
