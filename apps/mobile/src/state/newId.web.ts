@@ -1,2 +1,2 @@
-// All that expo-crypto does here, and its ciphers stay out of the first download.
-export const newId = () => crypto.randomUUID();
+// expo-crypto would call crypto.randomUUID, which a page on plain HTTP lacks.
+export { v4 as newId } from 'uuid';
