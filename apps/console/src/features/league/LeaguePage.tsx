@@ -25,6 +25,7 @@ import { HistoryRow } from '@/features/history';
 import { MailRow } from '@/features/mail';
 import { RulesRow } from '@/features/seasons';
 import { AddressRow } from './Address';
+import { PrivacyPolicyRow } from './PrivacyPolicyRow';
 
 function Account() {
   const { admin } = useAdmin();
@@ -103,6 +104,7 @@ export function LeaguePage() {
       <Section title="Settings">
         <ul className="rows">
           <AddressRow />
+          <PrivacyPolicyRow />
           <MailRow />
         </ul>
       </Section>
