@@ -5,4 +5,4 @@ export { Signatures } from './match/Signatures';
 export { MatchesPage } from './MatchesPage';
 export { Unsaved } from './recording/Unsaved';
 export { Scoreboard } from './recording/Scoreboard';
-export { useOutbox } from './recording/entries';
+export { useUnsentEntries } from './recording/entries';

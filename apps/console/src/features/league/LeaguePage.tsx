@@ -20,7 +20,7 @@ import {
   useSheets,
 } from '@/shared/ui';
 import { api, useAdmin, useAnswer } from '@/state';
-import { useOutbox } from '@/features/desk';
+import { useUnsentEntries } from '@/features/desk';
 import { HistoryRow } from '@/features/history';
 import { MailRow } from '@/features/mail';
 import { RulesRow } from '@/features/seasons';
@@ -30,7 +30,7 @@ import { PrivacyPolicyRow } from './PrivacyPolicyRow';
 function Account() {
   const { admin } = useAdmin();
   const { sheet, open } = useSheets();
-  const unsaved = useOutbox().items.length;
+  const unsaved = useUnsentEntries().length;
   const askFirst = () =>
     open(ConfirmSheet, {
       title: 'Sign out?',

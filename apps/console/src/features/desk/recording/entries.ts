@@ -20,5 +20,3 @@ export function recordWhistle(match: Match, whistle: Whistle, label: string) {
 }
 
 export const useUnsentEntries = () => useWrites().filter(isUnsent);
-
-export const useOutbox = () => ({ items: useUnsentEntries() });
