@@ -1,7 +1,7 @@
 import { alertRoutes } from '@floodlit/league/alerts';
 import { enlargeText } from '../gallery/driving';
 import { test } from './console/fixtures';
-import { banner, button, expect, socketIsLive } from './support';
+import { banner, button, expect, score, socketIsLive } from './support';
 import { alertBanners } from './support/membership';
 
 const SMALL = { viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' } as const;
@@ -16,7 +16,7 @@ async function expectBelow(lower, ...uppers) {
   }).toPass();
 }
 
-test('the app’s banners stay below Back and the title, on a small phone with large text', async ({
+test('the app’s banners stay below Back, the title and the score, on a small phone with large text', async ({
   open,
   api,
   link,
@@ -35,6 +35,14 @@ test('the app’s banners stay below Back and the title, on a small phone with l
 
   await arenaA.goal('home');
   await expectBelow(alertBanners(page), ...header);
+
+  await page.getByRole('button', { name: /^Goal scored/ }).click();
+  await expect(score(page)).toHaveText('1–0');
+  await arenaA.goal('home');
+  await page.waitForTimeout(800);
+  await expectBelow(alertBanners(page), button(page, 'Back'), score(page));
+
+  await button(page, 'Back').click();
   link.cut();
   await expectBelow(banner(page), ...header);
 });

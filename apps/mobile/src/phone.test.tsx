@@ -1,6 +1,7 @@
 import { MATCH, MEMBER } from '@floodlit/client/__mocks__';
 import { colors } from '@floodlit/client/theme';
 import { alertRoutes } from '@floodlit/league/alerts';
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { execFileSync } from 'node:child_process';
 import { AccessibilityInfo, BackHandler, Modal, Platform, ScrollView, TextInput } from 'react-native';
@@ -96,7 +97,7 @@ test.each([
   jest
     .spyOn(TextInput.State, 'currentlyFocusedInput')
     .mockReturnValueOnce({ measureLayout: (_content, report) => report(0, top, 300, 64) });
-  render(<Screen />);
+  render(<Screen />, { wrapper: NavigationContainer });
   const scroller = screen.UNSAFE_getByType(ScrollView);
   scroller.instance.getNativeScrollRef.mockReturnValueOnce({});
   scroller.instance.scrollTo.mockClear();

@@ -4,6 +4,7 @@ import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../useAction';
+import { MeasuredTop } from './headerHeight';
 import { OfflineBanner } from './OfflineBanner';
 
 /** How far the tab bar's centre button rises over a screen. */
@@ -42,8 +43,10 @@ export function Frame({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.page }}>
-      {header ?? <View style={{ height: insets.top }} />}
-      <OfflineBanner />
+      <MeasuredTop of="frame">
+        {header ?? <View style={{ height: insets.top }} />}
+        <OfflineBanner />
+      </MeasuredTop>
       {children({
         keyboardShouldPersistTaps: 'handled',
         indicatorStyle: 'white',

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '../ui';
 import { useIsNarrow } from '../useIsNarrow';
-import { useMeasuredHeader } from './headerHeight';
+import { MeasuredTop } from './headerHeight';
 
 interface Props {
   title: ReactNode;
@@ -31,7 +31,6 @@ function BackButton() {
 /** Clears the status bar itself, so that a gradient around it reaches the top of the screen. */
 export function Header({ title, subtitle, aside, wideAside, back, centered, compact }: Props) {
   const { top } = useSafeAreaInsets();
-  const onLayout = useMeasuredHeader();
   // Where room is short, the title shrinks and a note beside it moves under it, so that no word is broken.
   const isCrowded = useIsNarrow() && (back || wideAside || typeof aside === 'string');
   const tucked = isCrowded && typeof aside === 'string' && !subtitle ? aside : undefined;
@@ -39,7 +38,7 @@ export function Header({ title, subtitle, aside, wideAside, back, centered, comp
   const largest = isCrowded ? 'figure' : 'title';
   const align = centered ? 'text-center' : undefined;
   return (
-    <View onLayout={onLayout} style={{ paddingTop: Math.max(top, 8), paddingBottom: tucked ? 4 : 0 }}>
+    <MeasuredTop of="header" style={{ paddingTop: Math.max(top, 8), paddingBottom: tucked ? 4 : 0 }}>
       <View className="min-h-12 flex-row items-center gap-2 px-4">
         {back && <BackButton />}
         <View className="flex-1">
@@ -72,6 +71,6 @@ export function Header({ title, subtitle, aside, wideAside, back, centered, comp
         </View>
       </View>
       {isAsideBelow && <View className="flex-row px-4">{aside}</View>}
-    </View>
+    </MeasuredTop>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Frame, type FrameProps } from './Frame';
+import { MeasuredTop } from './headerHeight';
 import { useFieldInView } from './useFieldInView';
 
 interface Props extends FrameProps {
@@ -16,7 +17,7 @@ export function Screen({ hero, children, ...frame }: Props) {
       {(scrolling) => (
         // Focusable, so that a keyboard can scroll a screen that holds no control.
         <ScrollView {...scrolling} tabIndex={0} {...keepingFieldInView}>
-          {hero}
+          {hero && <MeasuredTop of="hero">{hero}</MeasuredTop>}
           <View className="grow gap-3 px-4 pt-3">{children}</View>
         </ScrollView>
       )}
