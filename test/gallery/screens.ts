@@ -176,7 +176,7 @@ export const GROUPS: Record<string, Group> = {
   office: as('admin', {
     LeaguePage: {
       path: '/console/league',
-      views: { rules: [/^Rules/], address: [/^Address/] },
+      views: { rules: [/^Rules/], address: [/^Address/], privacy: [/^Privacy/] },
       isStatic: true,
     },
     MembersPage: {
