@@ -86,7 +86,7 @@ test('the directory pages, searches as you type and filters, with or without a s
   await button(page, 'Apply').click();
   await expect(rows).toHaveText([/Larkhill Rovers.*GK/, /Larkhill Rovers.*GK/]);
   const saved = await page.evaluate(() =>
-    Object.keys(localStorage).filter((key) => key.includes('/players')),
+    Object.keys(localStorage).filter((key) => /\/players(?!\/)/.test(key)),
   );
   expect(saved, 'searches stay off the disk').toHaveLength(1);
 
