@@ -8,7 +8,7 @@ import { useSeason } from './season';
 
 export type Answer<Data> = Pick<Read<Data>, 'data' | 'error'>;
 
-export const { useRead: useAnswer } = createReadHooks(reads);
+export const { useRead } = createReadHooks(reads);
 
 /** Two answers as one, which has data once both have. */
 export const together = <A extends object, B extends object>(a: Answer<A>, b: Answer<B>): Answer<A & B> => ({
@@ -16,11 +16,11 @@ export const together = <A extends object, B extends object>(a: Answer<A>, b: An
   error: a.error ?? b.error,
 });
 
-export const useSeasonClubs = () => useAnswer(clubRoutes.list, { query: useSeason().query });
+export const useSeasonClubs = () => useRead(clubRoutes.list, { query: useSeason().query });
 
 /** Every account as it stands in the page's season, with that season's clubs. */
 export const useSeasonMembers = () =>
-  together(useAnswer(officeRoutes.members, { query: useSeason().query }), useSeasonClubs());
+  together(useRead(officeRoutes.members, { query: useSeason().query }), useSeasonClubs());
 
 export function useClubs() {
   const clubs = useSeasonClubs().data?.clubs ?? [];

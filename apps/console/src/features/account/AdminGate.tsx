@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { IoLockClosedOutline } from 'react-icons/io5';
 import { useLocation } from 'wouter';
 import { Bone, Button, buttonLook, Empty, Loaded } from '@/shared/ui';
-import { AdminContext, api, useAnswer, useLiveFeed, useSignIn } from '@/state';
+import { AdminContext, api, useRead, useLiveFeed, useSignIn } from '@/state';
 import { Entrance } from './Entrance';
 import { PasswordLinkForm } from './PasswordLinkForm';
 import { Porch } from './Porch';
@@ -27,7 +27,7 @@ function NotAnAdmin({ email }: { email: string }) {
 }
 
 function SignedIn({ children }: { children: ReactNode }) {
-  const me = useAnswer(accountRoutes.me);
+  const me = useRead(accountRoutes.me);
   const { member, league } = me.data ?? {};
   const signedIn =
     member && permissionsOf(member).runLeague && league?.seasonId

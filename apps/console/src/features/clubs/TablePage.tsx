@@ -6,7 +6,7 @@ import { IoPodiumOutline } from 'react-icons/io5';
 import { Crest } from '@/shared/football';
 import { Empty, Loaded, MenuRow, Pill, RecordsPage, Section, useSheets, type OpenSheet } from '@/shared/ui';
 import { WITHDRAWAL_NAMES } from '@/shared/wording';
-import { together, useAnswer, useClubs, useSeason, useSeasonClubs } from '@/state';
+import { together, useRead, useClubs, useSeason, useSeasonClubs } from '@/state';
 import { ImportLink } from '@/features/import';
 import { AdjustmentSheet, DeleteAdjustmentSheet } from './adjustmentSheets';
 import { ClubMenu } from './ClubMenu';
@@ -122,7 +122,7 @@ function Notes({ adjustments, open }: { adjustments: Adjustment[]; open: OpenShe
 }
 
 export function TablePage() {
-  const answer = together(useAnswer(tableRoutes.table, { query: useSeason().query }), useSeasonClubs());
+  const answer = together(useRead(tableRoutes.table, { query: useSeason().query }), useSeasonClubs());
   const { sheet, open } = useSheets();
   const adjust = { label: 'Adjust points', text: 'Adjust', onClick: () => open(AdjustmentSheet, {}) };
   return (

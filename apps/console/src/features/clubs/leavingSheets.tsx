@@ -3,7 +3,7 @@ import { officeRoutes } from '@floodlit/league/office';
 import { tableRoutes } from '@floodlit/league/table';
 import { ChoiceField, EditSheet } from '@/shared/forms';
 import { ConfirmSheet, counted, Effects } from '@/shared/ui';
-import { save, useAnswer, useSeason, useSeasonMembers } from '@/state';
+import { save, useRead, useSeason, useSeasonMembers } from '@/state';
 import { fetchClub, useClubMatches } from './reads';
 
 interface Props {
@@ -84,7 +84,7 @@ export function DeleteClubSheet({ club, onClose }: Props) {
   const isIts = ({ clubId }: { clubId: string | null }) => clubId === club.id;
   const fixtures = useClubMatches(club.id)?.length ?? 0;
   const players = useSeasonMembers().data?.members.filter(isIts).length ?? 0;
-  const adjustments = useAnswer(tableRoutes.table, { query }).data?.adjustments.filter(isIts).length ?? 0;
+  const adjustments = useRead(tableRoutes.table, { query }).data?.adjustments.filter(isIts).length ?? 0;
   return (
     <ConfirmSheet
       title={`Delete from ${name}?`}

@@ -9,7 +9,7 @@ import {
 import { partition } from 'es-toolkit';
 import { IoTicketOutline } from 'react-icons/io5';
 import { Button, counted, Empty, Loaded, Paged, Pill, RecordsPage, Section, useSheets } from '@/shared/ui';
-import { feed, useAnswer, useTimeZone } from '@/state';
+import { feed, useRead, useTimeZone } from '@/state';
 import { CancelEventSheet, EventSheet, GuestsSheet } from './eventSheets';
 
 function Summary({ event }: { event: LeagueEvent }) {
@@ -42,7 +42,7 @@ function Summary({ event }: { event: LeagueEvent }) {
 
 export function EventsPage() {
   const { sheet, open } = useSheets();
-  const answer = useAnswer(eventRoutes.all);
+  const answer = useRead(eventRoutes.all);
   const add = () => open(EventSheet, {});
 
   const list = (title: string, events: LeagueEvent[]) =>

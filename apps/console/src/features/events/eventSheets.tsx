@@ -18,7 +18,7 @@ import {
   useRecordId,
 } from '@/shared/forms';
 import { Button, ConfirmSheet, counted, Loaded, Section, Sheet } from '@/shared/ui';
-import { api, save, useAnswer } from '@/state';
+import { api, save, useRead } from '@/state';
 
 interface Props {
   event: LeagueEvent;
@@ -97,7 +97,7 @@ export function CancelEventSheet({ event, onClose }: Props) {
 export function GuestsSheet({ event, onClose }: Props) {
   return (
     <Sheet title="Who’s coming" detail={event.title} onClose={onClose}>
-      <Loaded answer={useAnswer(eventRoutes.guests, { params: { id: event.id } })}>
+      <Loaded answer={useRead(eventRoutes.guests, { params: { id: event.id } })}>
         {({ rsvps }) =>
           RsvpAnswer.options.map((answer) => {
             const guests = rsvps.filter((rsvp) => rsvp.answer === answer);

@@ -2,7 +2,7 @@ import { erasureRoutes } from '@floodlit/league/erasure';
 import { inboxRoutes } from '@floodlit/league/team';
 import { IoCheckmarkDoneOutline } from 'react-icons/io5';
 import { Empty, Loaded, Page } from '@/shared/ui';
-import { together, useAnswer, useSeasonMembers } from '@/state';
+import { together, useRead, useSeasonMembers } from '@/state';
 import { Applicants } from './Applicants';
 import { ErasureRequests } from './ErasureRequests';
 import { Notes } from './Notes';
@@ -12,7 +12,7 @@ import { Results } from './Results';
 function useWaiting() {
   const { data, error } = together(
     useSeasonMembers(),
-    together(useAnswer(inboxRoutes.openResults), useAnswer(erasureRoutes.requests)),
+    together(useRead(inboxRoutes.openResults), useRead(erasureRoutes.requests)),
   );
   const applicants = data?.members.filter(({ status }) => status === 'pending') ?? [];
   return {
@@ -38,7 +38,7 @@ export function InboxCount() {
 }
 
 export function InboxPage() {
-  const inbox = together(useWaiting(), useAnswer(inboxRoutes.notes));
+  const inbox = together(useWaiting(), useRead(inboxRoutes.notes));
   return (
     <Page title="Inbox" detail={inbox.data && `${inbox.data.count || 'Nothing'} waiting`}>
       <Loaded answer={inbox}>

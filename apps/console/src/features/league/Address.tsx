@@ -2,7 +2,7 @@ import { LeagueSettings, settingsRoutes } from '@floodlit/league/settings';
 import { IoGlobeOutline } from 'react-icons/io5';
 import { EditSheet, LinkField } from '@/shared/forms';
 import { Button, IconDisc, MenuRow, useSheets } from '@/shared/ui';
-import { api, save, useAnswer } from '@/state';
+import { api, save, useRead } from '@/state';
 
 function AddressSheet({ settings, onClose }: { settings: LeagueSettings; onClose: () => void }) {
   return (
@@ -28,7 +28,7 @@ function AddressSheet({ settings, onClose }: { settings: LeagueSettings; onClose
 }
 
 export function AddressRow() {
-  const { data: settings } = useAnswer(settingsRoutes.read);
+  const { data: settings } = useRead(settingsRoutes.read);
   const { sheet, open } = useSheets();
   return (
     <>
@@ -45,7 +45,7 @@ export function AddressRow() {
 
 /** Asks for the address until the league has one. */
 export function AddressPrompt() {
-  const { data: settings } = useAnswer(settingsRoutes.read);
+  const { data: settings } = useRead(settingsRoutes.read);
   const { sheet, open } = useSheets();
   return (
     <>

@@ -19,7 +19,7 @@ import {
   TwoLines,
   useSheets,
 } from '@/shared/ui';
-import { api, useAdmin, useAnswer } from '@/state';
+import { api, useAdmin, useRead } from '@/state';
 import { useUnsentEntries } from '@/features/desk';
 import { HistoryRow } from '@/features/history';
 import { MailRow } from '@/features/mail';
@@ -54,7 +54,7 @@ function Account() {
 }
 
 export function LeaguePage() {
-  const draft = useAnswer(seasonRoutes.list).data?.seasons.find(({ state }) => state === 'draft');
+  const draft = useRead(seasonRoutes.list).data?.seasons.find(({ state }) => state === 'draft');
   return (
     <Page title="League" detail={`Season ${useAdmin().league.season}`}>
       <ul className="rows">

@@ -2,7 +2,7 @@ import { LeagueSettings, settingsRoutes } from '@floodlit/league/settings';
 import { IoShieldCheckmarkOutline } from 'react-icons/io5';
 import { EditSheet, LinkField } from '@/shared/forms';
 import { IconDisc, MenuRow, useSheets } from '@/shared/ui';
-import { api, save, useAnswer } from '@/state';
+import { api, save, useRead } from '@/state';
 
 function PrivacyPolicySheet({ settings, onClose }: { settings: LeagueSettings; onClose: () => void }) {
   return (
@@ -28,7 +28,7 @@ function PrivacyPolicySheet({ settings, onClose }: { settings: LeagueSettings; o
 }
 
 export function PrivacyPolicyRow() {
-  const { data: settings } = useAnswer(settingsRoutes.read);
+  const { data: settings } = useRead(settingsRoutes.read);
   const { sheet, open } = useSheets();
   return (
     <>

@@ -24,7 +24,7 @@ import {
   save,
   SeasonContext,
   together,
-  useAnswer,
+  useRead,
   useCurrentSeason,
   useSeason,
   useSides,
@@ -40,8 +40,8 @@ interface Records {
 
 const useRecords = ({ query }: { query: { season: string } }) =>
   together(
-    together(useAnswer(clubRoutes.list, { query }), useAnswer(officeRoutes.members, { query })),
-    useAnswer(matchRoutes.list, { query }),
+    together(useRead(clubRoutes.list, { query }), useRead(officeRoutes.members, { query })),
+    useRead(matchRoutes.list, { query }),
   );
 
 const passHolders = ({ members }: Records) => members.filter((member) => permissionsOf(member).showPass);

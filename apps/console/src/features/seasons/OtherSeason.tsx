@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { IoSearchOutline } from 'react-icons/io5';
 import { Link, Redirect, useLocation } from 'wouter';
 import { Empty, Loaded, Page, SEASON_LOOKS } from '@/shared/ui';
-import { SeasonContext, useAnswer, useCurrentSeason } from '@/state';
+import { SeasonContext, useRead, useCurrentSeason } from '@/state';
 
 export const BACK_TO_SEASONS = { href: '~/console/league/seasons', label: 'Seasons' };
 
 function useListedSeason(id: string) {
-  const answer = useAnswer(seasonRoutes.list);
+  const answer = useRead(seasonRoutes.list);
   return { answer, season: answer.data?.seasons.find((season) => season.id === id) };
 }
 

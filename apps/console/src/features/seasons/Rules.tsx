@@ -4,9 +4,9 @@ import { IoOptionsOutline, IoTrophyOutline } from 'react-icons/io5';
 import { EditSheet, FieldPair, NumberField, TextField, typedNumber, useLookup } from '@/shared/forms';
 import { counted, IconDisc, Loaded, MenuRow, Section, Sheet, useSheets } from '@/shared/ui';
 import { describeFields, SCORING_NAMES } from '@/shared/wording';
-import { api, save, useAnswer, useSeason } from '@/state';
+import { api, save, useRead, useSeason } from '@/state';
 
-const useRules = () => useAnswer(officeRoutes.rules, { query: useSeason().query });
+const useRules = () => useRead(officeRoutes.rules, { query: useSeason().query });
 
 function RulesForm({ rules, onClose }: { rules: SeasonRules; onClose: () => void }) {
   const { query } = useSeason();

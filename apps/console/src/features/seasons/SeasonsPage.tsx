@@ -5,7 +5,7 @@ import { useLocation } from 'wouter';
 import { ChoiceField, FormSheet, TextField } from '@/shared/forms';
 import { IconDisc, Loaded, MenuRow, Pill, RecordsPage, SEASON_LOOKS, useSheets } from '@/shared/ui';
 import { SEASON_STATE_NAMES } from '@/shared/wording';
-import { reads, save, seasonPath, useAnswer, useCurrentSeason } from '@/state';
+import { reads, save, seasonPath, useRead, useCurrentSeason } from '@/state';
 
 const PURPOSES: Record<Season['state'], string> = {
   draft: 'Only admins see it',
@@ -59,7 +59,7 @@ export function SeasonsPage() {
   const { sheet, open } = useSheets();
   return (
     <RecordsPage allSeasons title="Seasons">
-      <Loaded answer={useAnswer(seasonRoutes.list)}>
+      <Loaded answer={useRead(seasonRoutes.list)}>
         {({ seasons }) => (
           <ul className="rows">
             {seasons.every(({ state }) => state !== 'draft') && (

@@ -4,7 +4,7 @@ import { officeRoutes } from '@floodlit/league/office';
 import { seasonRoutes } from '@floodlit/league/seasons';
 import { useQueries } from '@tanstack/react-query';
 import { groupBy, uniqBy } from 'es-toolkit';
-import { reads, together, useAnswer, useCurrentSeason, useSeasonMembers, type Answer } from '@/state';
+import { reads, together, useRead, useCurrentSeason, useSeasonMembers, type Answer } from '@/state';
 
 /** A club that is in the draft, or that could come back to it. */
 export interface Candidate {
@@ -17,8 +17,8 @@ export interface Candidate {
 }
 
 export function useCandidates(): Answer<Candidate[]> {
-  const draft = together(useSeasonMembers(), useAnswer(seasonRoutes.list));
-  const today = useAnswer(officeRoutes.members, { query: useCurrentSeason().query });
+  const draft = together(useSeasonMembers(), useRead(seasonRoutes.list));
+  const today = useRead(officeRoutes.members, { query: useCurrentSeason().query });
   const earlier = draft.data?.seasons.filter(({ state }) => state !== 'draft') ?? [];
   const lists = useQueries({
     queries: earlier.map(({ id }) => reads.options(clubRoutes.list, { query: { season: id } })),

@@ -5,15 +5,7 @@ import { inboxRoutes } from '@floodlit/league/team';
 import { IoSearchOutline } from 'react-icons/io5';
 import { Redirect } from 'wouter';
 import { Empty, Loaded, Notice, Page, Section } from '@/shared/ui';
-import {
-  seasonPath,
-  together,
-  useAnswer,
-  useSeason,
-  useSeasonClubs,
-  useSnapshot,
-  useTimeZone,
-} from '@/state';
+import { seasonPath, together, useRead, useSeason, useSeasonClubs, useSnapshot, useTimeZone } from '@/state';
 import { MatchPanel, PanelSkeleton } from '../recording/MatchPanel';
 import { Scoreboard } from '../recording/Scoreboard';
 import { Arrangements } from './Arrangements';
@@ -23,7 +15,7 @@ import { Timeline } from './Timeline';
 
 export function MatchPage({ id }: { id: string }) {
   const answer = together(useSnapshot(id), useSeasonClubs());
-  const result = useAnswer(inboxRoutes.openResults).data?.results.find(({ match }) => match.id === id);
+  const result = useRead(inboxRoutes.openResults).data?.results.find(({ match }) => match.id === id);
   const timeZone = useTimeZone();
   const season = useSeason();
   const { data } = answer;

@@ -5,7 +5,7 @@ import { inboxRoutes } from '@floodlit/league/team';
 import { IoPeopleOutline } from 'react-icons/io5';
 import { Crest } from '@/shared/football';
 import { counted, IconDisc, Loaded, MenuRow, Section, useSheets } from '@/shared/ui';
-import { together, useAnswer, useSeason, useSides } from '@/state';
+import { together, useRead, useSeason, useSides } from '@/state';
 import { EditLineupSheet } from '../lineups/EditLineupSheet';
 import { LineupSheet } from '../lineups/LineupSheet';
 import { sideOf } from '../lineups/side';
@@ -15,9 +15,9 @@ export function Teams({ match }: { match: Match }) {
   const params = { id: match.id };
   const { home, away } = useSides(match);
   const isFixed = useSeason().state === 'closed' || match.calledOff?.kind === 'cancelled';
-  const squads = useAnswer(deskRoutes.squads, { params });
-  const sheets = useAnswer(matchRoutes.lineups, { params });
-  const availability = useAnswer(inboxRoutes.availability, { params });
+  const squads = useRead(deskRoutes.squads, { params });
+  const sheets = useRead(matchRoutes.lineups, { params });
+  const availability = useRead(inboxRoutes.availability, { params });
   const { players: marked = [], notes = [] } = availability.data ?? {};
   const { sheet, open } = useSheets();
 
