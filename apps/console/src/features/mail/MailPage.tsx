@@ -1,7 +1,8 @@
 import type { ColorName } from '@floodlit/client/theme';
+import { useAction } from '@floodlit/hooks/writes';
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import { mailRoutes, type ListedEmail } from '@floodlit/league/mail';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { IoMailOutline, IoPaperPlaneOutline, IoRefresh } from 'react-icons/io5';
 import {
   Button,
@@ -9,14 +10,14 @@ import {
   IconDisc,
   Loaded,
   MenuRow,
-  Notice,
   Page,
   Pill,
+  SaveNotice,
   Section,
   toast,
   TwoLines,
 } from '@/shared/ui';
-import { api, reads, useTimeZone } from '@/state';
+import { reads, save, useTimeZone } from '@/state';
 
 // Polled, since announcing each e-mail would wake every member's app too.
 const POLL_MS = 2_000;
@@ -56,16 +57,14 @@ function Emails({ title, total, emails }: { title: string; total: number; emails
 
 export function MailPage() {
   const status = useMailStatus(POLL_MS);
-  const { mutate, isPending, variables, error } = useMutation({
-    mutationFn: (action: 'sendTest' | 'retry') => api.call(mailRoutes[action]),
-    onSuccess: (_answer, action) => {
-      toast(action === 'retry' ? 'Trying again' : 'A test to your address is queued');
-      return status.refetch();
-    },
+  const test = useAction(async () => {
+    await save(mailRoutes.sendTest, {}, 'The test e-mail');
+    toast('A test to your address is queued');
+    await status.refetch();
   });
-  const doing = (action: 'sendTest' | 'retry') => ({
-    busy: isPending && variables === action,
-    onClick: () => mutate(action),
+  const retry = useAction(async () => {
+    await save(mailRoutes.retry, {}, 'Trying e-mails again');
+    toast('Trying again');
   });
 
   return (
@@ -73,12 +72,12 @@ export function MailPage() {
       title="E-mail"
       back={{ href: '/league', label: 'League' }}
       action={
-        <Button small icon={IoPaperPlaneOutline} {...doing('sendTest')}>
+        <Button small icon={IoPaperPlaneOutline} busy={test.busy} onClick={() => test.run()}>
           Send a test
         </Button>
       }
     >
-      {error && <Notice>{error.message}</Notice>}
+      <SaveNotice busy={test.busy || retry.busy} failure={test.failure ?? retry.failure} />
       <Loaded answer={status}>
         {({ counts, failures, others }) => (
           <>
@@ -89,7 +88,7 @@ export function MailPage() {
             )}
             <Emails title="Not sent" total={counts.retrying + counts.failed} emails={failures} />
             {failures.length > 0 && (
-              <Button kind="secondary" icon={IoRefresh} {...doing('retry')}>
+              <Button kind="secondary" icon={IoRefresh} busy={retry.busy} onClick={() => retry.run()}>
                 Try again now
               </Button>
             )}
