@@ -79,12 +79,11 @@ test('after three requests in an outage, and a restart, one code arrives with it
 });
 
 test('an outage gives a guesser no extra codes to try', async ({ startServer, league, db }) => {
-  let server;
   const mail = await mailServer({
     onMailFrom: (_from, _session, done) =>
       void confirm(server, league.member, '00000000').finally(() => done(refusal(451, 'Out of order'))),
   });
-  server = await startServer({ SMTP_URL: mail.url });
+  const server = await startServer({ SMTP_URL: mail.url });
   const admin = await server.as(league.admin);
   for (let asked = 0; asked < 5; asked++) {
     await ask(server, league.member);

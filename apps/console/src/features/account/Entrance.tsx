@@ -121,7 +121,7 @@ export function Entrance() {
             <NewPasswordField />
             <p className="text-sm text-secondary">
               No e-mail after a few minutes? Check the address and your spam folder, then get a new code. If
-              none comes, the server’s log says why, and so does League → E-mail for another admin.
+              none comes, look in the server’s log, or ask another admin to check the console’s deliveries.
             </p>
           </Step>
         </FormState>

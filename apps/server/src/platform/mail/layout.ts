@@ -11,17 +11,18 @@ export interface EmailContent {
   notes?: string[];
 }
 
+// eslint-disable-next-line no-restricted-syntax -- An e-mail is light, and the clients' theme is dark.
+const COLORS = { page: '#f4f4f5', card: '#ffffff', text: '#0f0f13', quiet: '#52525b', lime: '#c4f135' };
+
 // Mail programs drop style sheets, so each element carries its own style.
 const STYLES = {
-  page: 'margin:0;padding:24px 12px;background:#f4f4f5;color:#0f0f13;font:16px/1.5 Inter,-apple-system,Segoe UI,Roboto,Arial,sans-serif',
-  card: 'max-width:440px;margin:0 auto;padding:28px 24px 16px;border-radius:16px;background:#ffffff;overflow-wrap:anywhere',
-  brand:
-    'margin:0 0 24px;padding-left:10px;border-left:4px solid #c4f135;font-size:22px;line-height:1.1;font-weight:800;letter-spacing:-0.5px',
+  page: `margin:0;padding:24px 12px;background:${COLORS.page};color:${COLORS.text};font:16px/1.5 Inter,-apple-system,Segoe UI,Roboto,Arial,sans-serif`,
+  card: `max-width:440px;margin:0 auto;padding:28px 24px 16px;border-radius:16px;background:${COLORS.card};overflow-wrap:anywhere`,
+  brand: `margin:0 0 24px;padding-left:10px;border-left:4px solid ${COLORS.lime};font-size:22px;line-height:1.1;font-weight:800;letter-spacing:-0.5px`,
   paragraph: 'margin:0 0 16px;white-space:pre-line',
-  code: 'margin:0 0 16px;padding:14px;border-radius:12px;background:#f4f4f5;font-size:28px;font-weight:800;letter-spacing:4px;text-align:center',
-  button:
-    'display:block;margin:0 0 20px;padding:14px;border-radius:12px;background:#c4f135;color:#0f0f13;font-weight:700;text-align:center;text-decoration:none',
-  note: 'margin:0 0 12px;color:#52525b;font-size:14px;white-space:pre-line',
+  code: `margin:0 0 16px;padding:14px;border-radius:12px;background:${COLORS.page};font-size:28px;font-weight:800;letter-spacing:4px;text-align:center`,
+  button: `display:block;margin:0 0 20px;padding:14px;border-radius:12px;background:${COLORS.lime};color:${COLORS.text};font-weight:700;text-align:center;text-decoration:none`,
+  note: `margin:0 0 12px;color:${COLORS.quiet};font-size:14px;white-space:pre-line`,
 };
 
 const paragraph = (style: keyof typeof STYLES) => (text: string) =>
