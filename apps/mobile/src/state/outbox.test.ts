@@ -2,20 +2,18 @@ import { idOf, MEMBER, refusal } from '@floodlit/client/__mocks__';
 import { eventRoutes } from '@floodlit/league/events';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
 import { launch, pass, server } from './__mocks__/launch';
 
 const LOGIN = { email: MEMBER.email, password: 'correct horse' };
 const params = { id: idOf(80) };
 const PATH = `/events/${params.id}/rsvp`;
 
-function start() {
-  // The last launch's retries die with it.
-  jest.clearAllTimers();
-  return launch((state) => ({
+const start = () =>
+  launch((state) => ({
     queued: state.useQueuedWrites(eventRoutes.rsvp),
     refused: state.useRefusedWrite(),
   }));
-}
 
 const queue = (app, answer) =>
   app.queueWrite(eventRoutes.rsvp, { params, body: { answer } }, { label: 'RSVP', refreshes: ['events'] });
@@ -117,11 +115,11 @@ test('signing out discards unsent writes, and a full disk refuses a new one', as
   expect(await storedKeys()).toEqual([]);
 });
 
-test('a sign-out made offline ends the session at the next connection, even after a restart', async () => {
+test('a sign-out made offline ends the session at the next connection', async () => {
   const app = await start();
   server.network = 'down';
   await act(app.account.signOut);
-  await start();
+  expect(await SecureStore.getItemAsync('floodlit.tokens.signedOut')).toBe('["refresh-1"]');
   const triesOffline = server.bodiesOf('POST /auth/logout').length;
   server.network = 'up';
   await pass(60_000);

@@ -21,8 +21,15 @@ function inPlaceOf(older: Write, newer: Write): Write {
 /** These pass when the member signs in or is approved again. */
 const isAboutSession = ({ status, code }: Refused) => status === 401 || code === 'not_approved';
 
+interface Options {
+  api: Pick<Api, 'call' | 'write'>;
+  renew: (write: Write) => unknown;
+  /** True while the member can't see the league, when every write would be turned away. */
+  isPaused: () => boolean;
+}
+
 /** Sends queued writes until each is answered: in order for one record, and side by side for different ones. */
-export function createQueue(outbox: Outbox, api: Pick<Api, 'call' | 'write'>, renew: (write: Write) => void) {
+export function createQueue(outbox: Outbox, { api, renew, isPaused }: Options) {
   const senders = new Map<string, () => Promise<void>>();
   const unsentOf = (record: string) =>
     outbox.isOpen() ? outbox.list().filter((write) => isUnsent(write) && write.record === record) : [];
@@ -69,6 +76,7 @@ export function createQueue(outbox: Outbox, api: Pick<Api, 'call' | 'write'>, re
   }
 
   async function sendAll(record: string) {
+    if (isPaused()) return;
     try {
       for (let unsent = unsentOf(record); unsent[0]; unsent = unsentOf(record)) {
         const replaced = unsent.findIndex((_, index) => !unsent[index + 1]?.replaces);

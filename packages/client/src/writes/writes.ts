@@ -60,7 +60,7 @@ export function createWrites({ api, feed, storage, newId, ...options }: Options)
       }
     }
 
-    const queue = createQueue(outbox, api, (write) => void renew(write));
+    const queue = createQueue(outbox, { api, renew, isPaused: () => feed.status() === 'stopped' });
     const direct = createDirectSender(outbox, { api, renew, isOnline: () => feed.status() === 'online' });
     return { outbox, queue, direct, renewAgain: () => [...unrenewed].map(renew) };
   }
