@@ -5,9 +5,6 @@ import type { ColorName } from '../theme';
 
 export * from './matchState';
 
-/** For a write that is never queued. */
-export const NOT_SAVED = 'No connection — not saved';
-
 export const INCIDENT_NAMES: Record<Incident, string> = {
   goal: 'Goal',
   own_goal: 'Own goal',

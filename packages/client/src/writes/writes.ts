@@ -9,7 +9,7 @@ import { createQueue } from './queue';
 import type { WriteStorage } from './storage';
 import { StoredWrite } from './stored';
 
-export interface AboutWrite {
+interface AboutWrite {
   /** Names it to its author, as in "RSVP to Quiz night". */
   label: string;
   /** The topics that it changes. */

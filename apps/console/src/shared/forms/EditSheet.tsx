@@ -50,7 +50,7 @@ export function EditSheet<Stored extends object | undefined, Values extends Form
   const watchedIn = (stored: NonNullable<Stored>) =>
     Object.fromEntries(watched.map((field) => [field, Reflect.get(stored, field)]));
 
-  async function submit(body: Body, { values, setValues }: Submitted<Values>) {
+  async function submit(body: Body, { setValues }: Submitted<Values>) {
     const seen = record ? watchedIn(record) : undefined;
     try {
       await onSubmit({ ...body, seen });
