@@ -78,12 +78,13 @@ test("the bench shows the vice's swaps, and what the server holds after a lost a
   const page = await open('captain', `/app/team/${live.id}/bench`, { link, reducedMotion: 'reduce' });
   const log = page.getByTestId('substitution');
   await socketIsLive(page);
-  await touchlineAt(api('vice'), live.id).swap(live.woman, live.benchWoman);
-  await expect(log).toContainText(["21'"]);
+  await touchlineAt(api('vice'), live.id).swap(live.woman, live.benchWoman, undefined, 20);
+  await expect(log).toContainText(["20'"]);
 
-  await button(page, 'A minute earlier').click();
+  // The second tap would go back past the vice's swap.
+  await button(page, 'A minute earlier').dblclick();
   await tapSwap(page, live.man, live.benchMan);
-  await expect(log).toContainText(["20'", "21'"]);
+  await expect(log).toContainText(["20'", "20'"]);
   await expect(page.getByTestId('swap-minute')).toHaveText("21'");
   await button(page, 'Undo the last swap').click();
   await expect(log).toHaveCount(1);

@@ -1,4 +1,4 @@
-import { madeAt, type Problem } from '../api';
+import { madeAt, savedAtAfter, type Problem } from '../api';
 import { RSVP_NAMES, type LeagueEvent, type Rsvp, type RsvpAnswer } from './contract';
 
 /** An event stays listed for a while after it starts, for those on their way. */
@@ -22,6 +22,18 @@ export const withAnswer = (event: LeagueEvent, answer: RsvpAnswer): LeagueEvent 
   ...event,
   myAnswer: answer,
   going: event.going - Number(event.myAnswer === 'going') + Number(answer === 'going'),
+});
+
+/** What to send for a tap. `queued` is the last answer that this phone has on its way. */
+export const rsvpOf = (
+  event: LeagueEvent,
+  queued: Rsvp | undefined,
+  answer: RsvpAnswer,
+  now: number,
+): Rsvp => ({
+  answer,
+  seen: queued?.answer ?? event.myAnswer,
+  savedAt: savedAtAfter([event.answeredAt, queued?.savedAt ?? null], now),
 });
 
 /** The event after an RSVP that may have waited on a phone, or why it is refused. */

@@ -2,6 +2,7 @@ export * from './contract';
 export * from './duties';
 export * from './entries';
 export * from './formation';
+export * from './markEdits';
 export * from './marks';
 export * from './records';
 export * from './selection';

@@ -9,7 +9,7 @@ type Attendance = Pick<Dugout, 'availability' | 'checkIns'>;
 export const availabilityOf = ({ availability }: Attendance, id: string) =>
   availability.find(({ memberId }) => memberId === id)?.state;
 
-const isAway = (state: AvailabilityState) => state === 'not_coming' || state === 'injured';
+export const isAway = (state: AvailabilityState) => state === 'not_coming' || state === 'injured';
 
 /** A player's check-in, unless they have since been marked injured or not coming. */
 export function checkInOf({ availability, checkIns }: Attendance, id: string) {

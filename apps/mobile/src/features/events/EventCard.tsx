@@ -1,4 +1,11 @@
-import { eventRoutes, RSVP_NAMES, RsvpAnswer, rsvpProblem, type LeagueEvent } from '@floodlit/league/events';
+import {
+  eventRoutes,
+  RSVP_NAMES,
+  RsvpAnswer,
+  rsvpOf,
+  rsvpProblem,
+  type LeagueEvent,
+} from '@floodlit/league/events';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card, Notice, Text } from '@/shared/ui';
@@ -21,9 +28,13 @@ function Rsvp({ event }: { event: LeagueEvent }) {
   const rsvp = useAction(async (answer: RsvpAnswer) => {
     const problem = problemWith(answer);
     setBlocked(problem ? answer : undefined);
-    if (problem || answer === chosen) return;
-    const about = { label: `RSVP to ${title}`, refreshes: eventRoutes.list.follows };
-    await queueWrite(eventRoutes.rsvp, { params: { id }, body: { answer } }, about);
+    // The answer shown is sent again too, so that it outranks an older one waiting on another phone.
+    if (problem || (unsent?.state !== 'saved' && answer === unsent?.body.answer)) return;
+    await queueWrite(
+      eventRoutes.rsvp,
+      { params: { id }, body: rsvpOf(event, unsent?.body, answer, serverNow()) },
+      { label: `RSVP to ${title}`, refreshes: eventRoutes.list.follows, replaces: true, form: '/events' },
+    );
   });
   const failure = rsvp.failure ?? (blocked && problemWith(blocked)?.message);
 
@@ -43,7 +54,7 @@ function Rsvp({ event }: { event: LeagueEvent }) {
         ))}
       </View>
       {failure && <Notice message={failure} />}
-      {unsent?.isWaiting && <Notice tone="yellow" icon="time-outline" message="Waiting to send" />}
+      {unsent?.progress && <Notice tone="yellow" icon="time-outline" message={unsent.progress} />}
     </>
   );
 }

@@ -9,6 +9,7 @@ import type { FrameProps } from '@/shared/frame/Frame';
 import { EmptyState, QueryView } from '@/shared/ui';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { refetchOpenReads, useMatch, useRead } from '@/state';
+import { useWithQueued } from './availability/queue';
 import { useFixtureWords } from './useFixtureWords';
 
 export interface DugoutProps {
@@ -33,6 +34,7 @@ export function dugoutScreen(title: string, skeleton: ReactNode, View: Component
     const dugout = useWithClubs(
       useRead(teamRoutes.dugout, { params: { id: route.params.id.toLowerCase() } }),
     );
+    const records = useWithQueued(dugout.data);
     const calledOff = match.listed?.calledOff;
     if (calledOff) {
       return (
@@ -46,12 +48,12 @@ export function dugoutScreen(title: string, skeleton: ReactNode, View: Component
         </Screen>
       );
     }
-    if (match.data && dugout.data) {
+    if (match.data && records) {
       const frame = {
         header: <FixtureHeader title={title} match={match.data} />,
         onRefresh: refetchOpenReads,
       };
-      return <View key={match.data.id} match={match.data} dugout={dugout.data} frame={frame} />;
+      return <View key={match.data.id} match={match.data} dugout={records} frame={frame} />;
     }
 
     const error = dugout.error ?? match.error;

@@ -1,25 +1,29 @@
+import type { MarkEdit } from '@floodlit/league/team';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/shared/ui';
+import type { DugoutProps } from '../dugoutScreen';
 import { PlayerLine } from '../PlayerLine';
 import { NoteField } from './NoteField';
+import { SentNotes } from './SentNotes';
 import { StatePicker } from './StatePicker';
-import type { RowEdit, SquadRow } from './useAvailabilityForm';
+import type { SquadRow } from './useAvailabilityForm';
 
-interface Props {
+interface Props extends DugoutProps {
   row: SquadRow;
   divided: boolean;
   isClosed: boolean;
-  onEdit: (change: RowEdit) => void;
+  onEdit: (change: MarkEdit) => void;
 }
 
-function remarkOn({ isWaiting, hasSentNote }: SquadRow) {
+function remarkOn({ isWaiting, isCheckedIn, hasSentNote }: SquadRow) {
   if (isWaiting) return { label: 'Waiting to send', icon: 'time-outline', tone: 'yellow' } as const;
+  if (isCheckedIn) return { label: 'Checked in', icon: 'checkmark-circle', tone: 'green' } as const;
   if (hasSentNote) return { label: 'Note sent', icon: 'lock-closed', tone: 'green' } as const;
   return { label: 'Add note', icon: 'create-outline', tone: 'secondary' } as const;
 }
 
-export function AvailabilityRow({ row, divided, isClosed, onEdit }: Props) {
+export function AvailabilityRow({ row, divided, isClosed, onEdit, ...records }: Props) {
   const { player, state, note, hasSentNote } = row;
   const remark = remarkOn(row);
   return (
@@ -29,7 +33,7 @@ export function AvailabilityRow({ row, divided, isClosed, onEdit }: Props) {
         <Touchable
           label={`${player.name}: ${remark.label}`}
           aria-expanded={note !== undefined}
-          disabled={isClosed}
+          disabled={isClosed && !hasSentNote}
           className="grow-[99] basis-40 flex-row"
           onPress={() => onEdit({ note: note === '' ? undefined : (note ?? '') })}
         >
@@ -51,11 +55,12 @@ export function AvailabilityRow({ row, divided, isClosed, onEdit }: Props) {
           onPick={(picked) => onEdit({ state: picked })}
         />
       </View>
-      {note !== undefined && (
+      {note !== undefined && <SentNotes {...records} player={player} />}
+      {note !== undefined && (note !== '' || !isClosed) && (
         <NoteField
           name={player.name}
           note={note}
-          replaces={hasSentNote}
+          isAnother={hasSentNote}
           onChange={(typed) => onEdit({ note: typed })}
         />
       )}

@@ -49,10 +49,11 @@ function AvailabilityView({ match, dugout, frame }: DugoutViewProps) {
   ) : (
     <>
       {form.failure && <Notice message={form.failure} />}
-      {form.isWaiting && (
-        <Notice tone="yellow" icon="time-outline" message="Kept on this phone until you're back online." />
+      {form.overtaken.length > 0 && <Notice tone="yellow" message={form.overtaken.join(' ')} />}
+      {form.progress && (
+        <Notice tone="yellow" icon="time-outline" message={`${form.progress}. It is kept on this phone.`} />
       )}
-      {!form.isWaiting && !form.isChanged && !form.busy && <LastSaved {...dugout} />}
+      {!form.progress && !form.isChanged && !form.busy && <LastSaved {...dugout} />}
       <Button
         label="Save availability"
         busy={form.busy && !form.isChanged}
@@ -70,6 +71,8 @@ function AvailabilityView({ match, dugout, frame }: DugoutViewProps) {
         {shown.map((row, index) => (
           <AvailabilityRow
             key={row.player.id}
+            match={match}
+            dugout={dugout}
             row={row}
             divided={index > 0}
             isClosed={isClosed}

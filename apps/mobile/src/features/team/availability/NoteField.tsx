@@ -8,18 +8,18 @@ import { INPUT_LOOK } from '@/shared/ui/inputLook';
 interface Props {
   name: string;
   note: string;
-  replaces: boolean;
+  isAnother: boolean;
   onChange: (note: string) => void;
 }
 
-export function NoteField({ name, note, replaces, onChange }: Props) {
+export function NoteField({ name, note, isAnother, onChange }: Props) {
   return (
     <View className="mb-1 rounded-xl bg-raised">
       <TextInput
         {...INPUT_LOOK}
         aria-label={`Private note about ${name}`}
-        placeholder={replaces ? 'A new note replaces the one sent' : 'What should the league know?'}
-        autoFocus
+        placeholder={isAnother ? 'Add another note' : 'What should the league know?'}
+        autoFocus={note === '' && !isAnother}
         multiline
         maxLength={MAX_NOTE_LENGTH}
         value={note}

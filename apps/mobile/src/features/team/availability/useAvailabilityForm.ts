@@ -1,80 +1,99 @@
 import type { Player } from '@floodlit/league/accounts';
-import { AvailabilitySave, currentSquad, teamRoutes, type AvailabilityState } from '@floodlit/league/team';
+import {
+  availabilityOf,
+  AvailabilitySave,
+  checkInOf,
+  currentSquad,
+  saveOf,
+  teamRoutes,
+  type AvailabilityState,
+  type MarkEdit,
+} from '@floodlit/league/team';
 import { useFormik } from 'formik';
 import { useAction } from '@/shared/useAction';
-import { queueWrite, serverNow, useQueuedWrites } from '@/state';
+import { serverNow, useQueuedWrites, useRefusedWrites } from '@/state';
 import type { DugoutProps } from '../dugoutScreen';
 import { inSquadOrder } from '../squadOrder';
+import { queueSave } from './queue';
 
-export interface RowEdit {
-  state?: AvailabilityState;
-  /** Undefined while the note's field is closed. */
-  note?: string;
-}
+type Edits = Record<string, MarkEdit>;
 
-export interface SquadRow extends RowEdit {
+export interface SquadRow {
   player: Player;
-  isChanged: boolean;
+  state: AvailabilityState | undefined;
+  /** Undefined while the note's field is closed. */
+  note: string | undefined;
   isWaiting: boolean;
+  isCheckedIn: boolean;
   hasSentNote: boolean;
 }
 
-/** Each player's row: what the server holds, under the saves still on their way, under what isn't saved yet. */
+/** The edits that made these saves, with every note's text. */
+function editsBehind(saves: AvailabilitySave[]) {
+  const edits: Edits = {};
+  for (const { memberId, state, seen, note } of saves.flatMap(({ players }) => players)) {
+    const earlier = edits[memberId] ?? {};
+    edits[memberId] = {
+      state: state ?? earlier.state,
+      seen: earlier.state ? earlier.seen : seen,
+      note: [earlier.note, note].filter(Boolean).join('\n') || undefined,
+    };
+  }
+  return edits;
+}
+
+/** Each player's row: what is saved or queued, under any save that was refused, under what is being typed. */
 export function useAvailabilityForm({ match, dugout }: DugoutProps) {
-  const queued = useQueuedWrites(teamRoutes.saveAvailability)
-    .filter(({ params }) => params.id === match.id)
-    .flatMap(({ body, isWaiting }) => body.players.map((row) => ({ ...row, isWaiting })));
+  const isOurs = ({ params }: { params: { id: string } }) => params.id === match.id;
+  const queued = useQueuedWrites(teamRoutes.saveAvailability).filter(isOurs);
+  const withdrawals = useQueuedWrites(teamRoutes.withdrawNote).filter(isOurs);
+  const refused = useRefusedWrites(teamRoutes.saveAvailability).filter(
+    (write) => isOurs(write) && !write.refusal.skipped,
+  );
+  const restored = editsBehind(refused.map(({ body }) => AvailabilitySave.parse(body)));
+  const form = useFormik<Edits>({ initialValues: {}, onSubmit: (): Promise<void> => saving.run() });
+  const edits = { ...restored, ...form.values };
+  const { save, overtaken } = saveOf(dugout, edits, serverNow());
 
-  const rowsWith = (edits: Record<string, RowEdit>) =>
-    inSquadOrder(currentSquad(dugout)).map((player): SquadRow => {
-      const held = dugout.availability.find(({ memberId }) => memberId === player.id);
-      const unsent = queued.filter(({ memberId }) => memberId === player.id);
-      const saved = unsent.at(-1)?.state ?? held?.state;
-      const { state = saved, note } = edits[player.id] ?? {};
-      return {
-        player,
-        state,
-        note,
-        isChanged: state !== saved || Boolean(note?.trim()),
-        isWaiting: unsent.some(({ isWaiting }) => isWaiting),
-        hasSentNote: Boolean(held?.hasNote) || unsent.some((row) => row.note),
-      };
-    });
-
-  const form = useFormik<Record<string, RowEdit>>({
-    initialValues: {},
-    onSubmit: (edits, { resetForm }) =>
-      saving.run(
-        rowsWith(edits).filter((row) => row.isChanged),
-        resetForm,
-      ),
-  });
-
-  const saving = useAction(async (changed: SquadRow[], onQueued: () => void) => {
-    const unmarked = changed.find(({ state }) => !state);
-    if (unmarked) throw new Error(`Choose ${unmarked.player.name}'s availability to send the note.`);
-    const { data: body, error } = AvailabilitySave.safeParse({
-      players: changed.map(({ player, state, note }) => ({ memberId: player.id, state, note })),
-      savedAt: new Date(serverNow()).toISOString(),
-    });
+  const saving = useAction(async () => {
+    const { data: body, error } = AvailabilitySave.safeParse(saveOf(dugout, edits, serverNow()).save);
     if (error) throw new Error(error.issues[0]?.message);
-    const about = { label: `Availability for week ${match.week}`, refreshes: ['team' as const] };
-    await queueWrite(teamRoutes.saveAvailability, { params: { id: match.id }, body }, about);
-    onQueued();
+    await queueSave(match, body);
+    form.resetForm();
+    await Promise.all(refused.map(({ dismiss }) => dismiss()));
   });
 
-  const rows = rowsWith(form.values);
+  const rows = inSquadOrder(currentSquad(dugout)).map((player): SquadRow => {
+    const isTheirs = ({ memberId }: { memberId: string }) => memberId === player.id;
+    return {
+      player,
+      state: save.players.find(isTheirs)?.state ?? availabilityOf(dugout, player.id),
+      note: edits[player.id]?.note,
+      isWaiting: queued.some(({ isWaiting, body }) => isWaiting && body.players.some(isTheirs)),
+      isCheckedIn: Boolean(checkInOf(dugout, player.id)),
+      hasSentNote:
+        dugout.notes.some(isTheirs) || queued.some(({ body }) => body.players.find(isTheirs)?.note),
+    };
+  });
+
+  function edit(players: Player[], change: MarkEdit) {
+    const seenOf = (id: string) => change.state && { seen: availabilityOf(dugout, id) ?? null };
+    void form.setValues((typed) => ({
+      ...typed,
+      ...Object.fromEntries(
+        players.map(({ id }) => [id, { ...(typed[id] ?? restored[id]), ...change, ...seenOf(id) }]),
+      ),
+    }));
+  }
+
   return {
     rows,
-    isChanged: rows.some((row) => row.isChanged),
-    isWaiting: rows.some((row) => row.isWaiting),
-    busy: saving.busy || queued.some(({ isWaiting }) => !isWaiting),
+    edit,
+    overtaken,
+    isChanged: save.players.length > 0,
+    progress: [...queued, ...withdrawals].find(({ isWaiting }) => isWaiting)?.progress,
+    busy: saving.busy || queued.some(({ state }) => state === 'sending'),
     failure: saving.failure,
     submit: () => void form.submitForm(),
-    edit: (players: Player[], change: RowEdit) =>
-      void form.setValues((edits) => ({
-        ...edits,
-        ...Object.fromEntries(players.map(({ id }) => [id, { ...edits[id], ...change }])),
-      })),
   };
 }

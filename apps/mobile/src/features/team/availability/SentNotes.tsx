@@ -1,0 +1,64 @@
+import type { Player } from '@floodlit/league/accounts';
+import { dayLabel, timeLabel } from '@floodlit/league/calendar';
+import { nameAmong } from '@floodlit/league/team';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Sheet } from '@/shared/sheet';
+import { Button, Notice, Text } from '@/shared/ui';
+import { useAction } from '@/shared/useAction';
+import { useLeague, useMember } from '@/state';
+import type { DugoutProps } from '../dugoutScreen';
+import { RowButton } from '../RowButton';
+import { queueWithdrawal } from './queue';
+
+/** Who sent each note about a player, and when. Its text is for the admin alone. */
+export function SentNotes({ match, dugout, player }: DugoutProps & { player: Player }) {
+  const { timeZone } = useLeague();
+  const ownId = useMember().id;
+  const [chosenId, choose] = useState<string>();
+  const withdrawal = useAction(async () => {
+    if (chosenId) await queueWithdrawal(match, chosenId);
+    choose(undefined);
+  });
+
+  return (
+    <>
+      {dugout.notes
+        .filter(({ memberId }) => memberId === player.id)
+        .map(({ noteId, notedBy, notedAt }) => {
+          const when = `${dayLabel(notedAt, timeZone)}, ${timeLabel(notedAt, timeZone)}`;
+          return (
+            <View key={noteId} className="min-h-11 flex-row items-center gap-2 pl-1">
+              <View className="flex-1">
+                <Text variant="label" weight="medium">
+                  {notedBy === ownId ? 'Your note' : `${nameAmong(dugout.players, notedBy)}’s note`}
+                </Text>
+                <Text variant="caption" tone="secondary">
+                  Sent {when}
+                </Text>
+              </View>
+              {notedBy === ownId && (
+                <RowButton
+                  text="Withdraw"
+                  label={`Withdraw your note of ${when}`}
+                  onPress={() => choose(noteId)}
+                />
+              )}
+            </View>
+          );
+        })}
+      <Sheet
+        open={chosenId !== undefined}
+        title="Withdraw your note?"
+        cancelLabel="Keep it"
+        onClose={() => choose(undefined)}
+        action={
+          <Button kind="danger" label="Withdraw note" busy={withdrawal.busy} onPress={withdrawal.run} />
+        }
+      >
+        <Text tone="secondary">The league admin will no longer see this note about {player.name}.</Text>
+        {withdrawal.failure && <Notice message={withdrawal.failure} />}
+      </Sheet>
+    </>
+  );
+}
