@@ -63,6 +63,8 @@ test('a write cut off by a restart, or met by a 503, goes again under the same i
   await pass(1_000);
   expect(before.shown.queued[0].isWaiting).toBe(true);
 
+  // The held request never commits.
+  server.receipts.clear();
   server.scripted.set(PATH, refusal(503, 'unavailable'));
   const app = await start();
   expect(app.shown.queued[0].progress).toBe('The server is having trouble. Waiting to send');

@@ -10,6 +10,8 @@ for (const name of [
   'react',
   'react-native',
   'zod',
+  // Loading it again would replace the fake server's `fetch`.
+  'expo',
   'expo-network',
   'expo-secure-store',
   '@react-native-async-storage/async-storage',
