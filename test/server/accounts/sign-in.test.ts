@@ -93,14 +93,14 @@ describe('the limit on failed sign-ins', () => {
 
   const from = ({ url }, network) => callerAt(url, undefined, { 'x-forwarded-for': `192.0.2.${network}` });
 
-  test('spares a member on another network behind a default proxy, until fifty guesses from all', async ({
+  test('spares a member on another network behind a default proxy, until thirty guesses from all', async ({
     server,
     league,
   }) => {
     const { email } = league.member;
     await guess(from(server, 1), email, 60);
     expect(await signIn(from(server, 100), email)).toMatchObject({ status: 200 });
-    await together(4, (index) => guess(from(server, 2 + index), email, 10));
+    await together(2, (index) => guess(from(server, 2 + index), email, 10));
     expect(await signIn(from(server, 100), email)).toMatchObject({ status: 429 });
   });
 
@@ -144,7 +144,7 @@ describe('the limit on failed sign-ins', () => {
     const anothers = await deviceOf(server, league.member);
 
     expect(statusCounts(await guess(anothers, email, 11))).toEqual({ 401: 10, 429: 1 });
-    await together(4, (index) => guess(from(server, index), email, 10));
+    await together(2, (index) => guess(from(server, index), email, 10));
     expect(await signIn(from(server, 100), email)).toMatchObject({ status: 429 });
     for (const device of [own, lent, stillSignedIn])
       expect(await signIn(device, email)).toMatchObject({ status: 200 });

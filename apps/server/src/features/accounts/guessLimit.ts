@@ -16,7 +16,7 @@ interface Guesser {
 
 /** Known devices are counted apart from strangers, who therefore can't use up their tries. */
 const limitsOf = ({ ip, device }: Guesser) =>
-  device ? { [`device ${device}`]: 10, devices: 20 } : { [`network ${ip}`]: 10, strangers: 50 };
+  device ? { [`device ${device}`]: 10, devices: 20 } : { [`network ${ip}`]: 10, strangers: 30 };
 
 function tooManyTries(waitMs: number) {
   const minutes = Math.ceil(waitMs / 60_000);
