@@ -3,6 +3,7 @@ import { eventRoutes, planRsvp } from '@floodlit/league/events';
 import { pickMatchday } from '@floodlit/league/matches';
 import { ALREADY_SETTLED, skippedIn } from '@floodlit/league/receipts';
 import { planMarks, teamRoutes, withMarks } from '@floodlit/league/team';
+import { memoize } from 'es-toolkit';
 
 export const [MATCH_ID, CLUB_ID, EVENT_ID, CAPTAIN, VICE, MEMBER, ...PLAYERS] = Array.from(
   { length: 9 },
@@ -20,8 +21,10 @@ const aPlayer = (id) => ({
 });
 
 /** What a screen draws from an answer. */
-export const drawn = (answer) =>
-  JSON.stringify(answer, (key, value) => (key === 'answeredAt' ? undefined : value));
+export const drawn = memoize(
+  (answer) => JSON.stringify(answer, (key, value) => (key === 'answeredAt' ? undefined : value)),
+  { cache: new WeakMap() },
+);
 
 /**
  * One club's match and one event, in memory. Marks and RSVPs are decided by the functions that the server calls.
