@@ -22,7 +22,7 @@ export const notifications = {
 
   async show(alert: MatchAlert) {
     await Notifications.scheduleNotificationAsync({
-      identifier: alert.id,
+      identifier: alert.replaces ?? alert.id,
       content: { title: alert.title, body: alert.body, data: alert },
       trigger: { channelId: CHANNEL },
     });

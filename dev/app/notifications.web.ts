@@ -7,7 +7,7 @@ export const notifications = {
   askPermission: async () => (await Notification.requestPermission()) === 'granted',
 
   async show(alert: MatchAlert) {
-    const notification = new Notification(alert.title, { body: alert.body, tag: alert.id });
+    const notification = new Notification(alert.title, { body: alert.body, tag: alert.replaces ?? alert.id });
     notification.onclick = () => {
       focus();
       notification.close();

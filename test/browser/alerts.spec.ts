@@ -61,3 +61,32 @@ test('an alert is a notification in the background, or a banner after a gap, and
   await expect(alertBanners(page)).toHaveText([/Goal scored/]);
   expect(await titlesInTray()).toEqual(['Goal conceded']);
 });
+
+test('no banner comes while notifications are denied, nor for an alert switched off offline', async ({
+  open,
+  api,
+  link,
+  arenaA,
+}) => {
+  await api('member')(alertRoutes.setPrefs, { body: { goalFor: true, goalAgainst: true, fullTime: true } });
+  const page = await open('member', `/app/match/${arenaA.id}`, { link, permissions: [] });
+  await socketIsLive(page);
+  await page.getByRole('button', { name: /alerts/i }).click();
+  await expect(page.getByRole('switch', { disabled: true })).toHaveCount(6);
+  await arenaA.goal('away');
+  await arenaA.goal('away');
+  await expect(page.getByTestId('match-score')).toHaveText('0–2');
+  expect(await alertBanners(page).count()).toBe(0);
+
+  await page.context().grantPermissions(['notifications']);
+  await button(page, 'Open system settings').click();
+  await expect(toggle(page, 'Goal scored')).toBeEnabled();
+  link.cut();
+  await expect(banner(page)).toBeVisible();
+  await toggle(page, 'Goal scored').click();
+  await arenaA.goal('home');
+  await arenaA.whistle('fulltime');
+  link.restore();
+  await expect(alertBanners(page).last()).toHaveText(/Full time/);
+  expect(await alertBanners(page).count()).toBe(1);
+});

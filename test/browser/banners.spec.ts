@@ -23,7 +23,7 @@ test('the app’s banners stay below Back, the title and the score, on a small p
   arenaA,
 }) => {
   await api('member')(alertRoutes.setPrefs, { body: { goalFor: true } });
-  const page = await open('member', '/app/events', { ...SMALL, link });
+  const page = await open('member', '/app/events', { ...SMALL, link, permissions: ['notifications'] });
   await enlargeText(page);
   await page.reload();
   await socketIsLive(page);

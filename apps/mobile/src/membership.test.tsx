@@ -18,11 +18,11 @@ async function openAndRest(path) {
   await rest();
 }
 
-const deliver = (number, title) =>
+const deliver = (number, title, fields = {}) =>
   act(async () =>
     server.socket.deliver({
       type: 'alert',
-      alert: { id: idOf(number), kind: 'goalFor', matchId: MATCH.id, title, body: '1–0' },
+      alert: { id: idOf(number), kind: 'goalFor', matchId: MATCH.id, title, body: '1–0', ...fields },
     }),
   );
 
@@ -92,4 +92,19 @@ test('with no gateway, Settings says so, and each alert is a banner once, unless
   await deliver(92, 'Recent');
   await turn('active');
   expect(screen.getByTestId('alert-banner')).toHaveTextContent(/Recent/);
+});
+
+test('a correction takes the place of its goal’s banner, and is dropped with one that was never shown', async () => {
+  const ruleOut = (number, goal) =>
+    deliver(number, 'Goal ruled out', { kind: 'correction', replaces: idOf(goal) });
+  await openAndRest('');
+  await turn('background');
+  await deliver(90, 'Goal scored');
+  await ruleOut(91, 90);
+  await turn('active');
+  expect(screen.queryByTestId('alert-banner')).toBeNull();
+
+  await deliver(92, 'Goal scored');
+  await ruleOut(93, 92);
+  expect(screen.getByTestId('alert-banner')).toHaveTextContent(/Goal ruled out/);
 });

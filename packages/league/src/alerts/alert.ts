@@ -6,9 +6,12 @@ export type AlertKind = z.infer<typeof AlertKind>;
 
 export const MatchAlert = z.object({
   id: Id,
-  kind: AlertKind,
+  /** A correction has no switch: it goes to whoever had the alert that it takes back. */
+  kind: z.enum([...AlertKind.options, 'correction']),
   matchId: Id,
   title: z.string(),
   body: z.string(),
+  /** The alert that a correction takes back. */
+  replaces: Id.optional(),
 });
 export type MatchAlert = z.infer<typeof MatchAlert>;

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { after, aMatch, anEvent, anyEvents, isoAfter, SEEDED } from '../matches/examples.test-kit';
-import { keysWithdrawn, occasionsCaused, reminderDue } from './occasions';
+import {
+  keysFreed,
+  keysLapsed,
+  occasionsCaused,
+  occasionsCorrected,
+  occasionsWithdrawn,
+  reminderDue,
+} from './occasions';
 import { wordAlert } from './wording';
 
 const SCHEDULED = aMatch({ status: 'scheduled', scheduledKickoff: isoAfter(0), actualKickoff: null });
@@ -42,6 +49,29 @@ test.each([
   expect(occasionsCaused(before, then).map(({ kind }) => kind)).toEqual(kinds);
 });
 
+test.each([
+  [{}, { clubId: 'away' }, ['goalFor', 'goalAgainst']],
+  [{}, { type: 'own_goal', playerId: 'ben', minute: 6 }, []],
+  [{}, { type: 'yellow' }, ['cards']],
+  [{ type: 'yellow' }, { type: 'red' }, ['cards']],
+  [{ type: 'red' }, { type: 'yellow' }, []],
+])('the alerts of %o corrected to %o', (was, is, kinds) => {
+  const [before, then] = [was, is].map((fields) => aMatch({ events: [anEvent(5, fields)] }));
+  expect(occasionsCorrected(before, then).map(({ kind }) => kind)).toEqual(kinds);
+});
+
+test("a move lapses the reminder, and frees the once-a-match alerts only past the league's midnight", () => {
+  const movedBy = (minutes) => ({ ...SCHEDULED, scheduledKickoff: isoAfter(minutes) });
+  expect(keysLapsed(SCHEDULED, movedBy(15))).toEqual(['t10:match']);
+  expect(keysFreed(SCHEDULED, movedBy(299), 'Europe/London')).toEqual([]);
+  expect(keysFreed(SCHEDULED, movedBy(300), 'America/New_York')).toEqual([]);
+  expect(keysFreed(SCHEDULED, movedBy(300), 'Europe/London')).toEqual([
+    't10:match',
+    'kickoff:match',
+    'fullTime:match',
+  ]);
+});
+
 test('each event alerts each club once, under keys of its own, which deleting it withdraws', () => {
   fc.assert(
     fc.property(anyEvents, (events) => {
@@ -49,8 +79,8 @@ test('each event alerts each club once, under keys of its own, which deleting it
         const [before, then] = [index, index + 1].map((count) => aMatch({ events: events.slice(0, count) }));
         const caused = occasionsCaused(before, then);
         expect(caused.flatMap(({ clubIds }) => clubIds).sort()).toEqual(['away', 'home']);
-        expect(keysWithdrawn(then, before)).toEqual(caused.map(({ key }) => key));
-        return keysWithdrawn(then, before);
+        expect(occasionsWithdrawn(then, before)).toEqual(caused);
+        return caused.map(({ key }) => key);
       });
       expect(new Set(keys).size).toBe(keys.length);
     }),

@@ -1,3 +1,4 @@
+import { daysUntil } from '../calendar';
 import {
   isGoal,
   isInPlay,
@@ -23,17 +24,17 @@ export interface Occasion {
   event?: MatchEvent;
 }
 
+export type EventOccasion = Required<Occasion>;
+
 const forBothClubs = (match: Match, kind: AlertKind, cause = match.id): Occasion => ({
   key: `${kind}:${cause}`,
   kind,
   clubIds: [match.homeId, match.awayId],
 });
 
-const reminderOf = (match: Match) =>
-  forBothClubs(match, 't10', `${match.id}:${Date.parse(match.scheduledKickoff)}`);
-
-function occasionsOf(match: Match, event: MatchEvent): Occasion[] {
-  const as = (kind: AlertKind) => ({ ...forBothClubs(match, kind, `${event.id}:${event.clubId}`), event });
+function occasionsOf(match: Match, event: MatchEvent): EventOccasion[] {
+  const cause = `${event.id}:${event.clubId}${event.type === 'red' ? ':red' : ''}`;
+  const as = (kind: AlertKind) => ({ ...forBothClubs(match, kind, cause), event });
   if (!isGoal(event)) return [as('cards')];
   return [
     { ...as('goalFor'), clubIds: [event.clubId] },
@@ -41,34 +42,65 @@ function occasionsOf(match: Match, event: MatchEvent): Occasion[] {
   ];
 }
 
-const occasionsSoFar = (match: Snapshot) => [
-  reminderOf(match),
+const occasionsOfEvents = (match: Snapshot) => match.events.flatMap((event) => occasionsOf(match, event));
+
+const occasionsOfWhistles = (match: Match) => [
   ...(match.actualKickoff ? [forBothClubs(match, 'kickoff')] : []),
-  ...match.events.flatMap((event) => occasionsOf(match, event)),
   ...(isOver(match) ? [forBothClubs(match, 'fullTime')] : []),
 ];
 
-function onlyIn(match: Snapshot, other: Snapshot) {
-  const keys = new Set(occasionsSoFar(other).map(({ key }) => key));
-  return occasionsSoFar(match).filter(({ key }) => !keys.has(key));
+const keyOf = ({ key }: Occasion) => key;
+
+function onlyIn<Found extends Occasion>(
+  match: Snapshot,
+  other: Snapshot,
+  list: (match: Snapshot) => Found[],
+) {
+  const keys = new Set(list(other).map(keyOf));
+  return list(match).filter(({ key }) => !keys.has(key));
 }
 
-/** The alerts that a change to a match causes. Corrections and walkovers cause none. */
-export function occasionsCaused(before: Snapshot, after: Snapshot) {
-  return onlyIn(after, before).filter(({ kind, event }) => {
-    if (kind === 't10' || before.events.some(({ id }) => id === event?.id)) return false;
-    if (isInPlay(before) || isInPlay(after)) return true;
-    if (!event || !after.fulltimeAt) return false;
-    return Date.parse(event.recordedAt) - Date.parse(after.fulltimeAt) <= LATE_ENTRY_MS;
+const copyIn = (match: Snapshot, event: MatchEvent) => match.events.find(({ id }) => id === event.id);
+
+/** The alerts of a new whistle, goal or card. A walkover causes none. */
+export function occasionsCaused(before: Snapshot, after: Snapshot): Occasion[] {
+  const ofNewEvents = onlyIn(after, before, occasionsOfEvents).filter(({ event }) => !copyIn(before, event));
+  if (isInPlay(before) || isInPlay(after))
+    return [...ofNewEvents, ...onlyIn(after, before, occasionsOfWhistles)];
+  const { fulltimeAt } = after;
+  return ofNewEvents.filter(
+    ({ event }) => fulltimeAt && Date.parse(event.recordedAt) - Date.parse(fulltimeAt) <= LATE_ENTRY_MS,
+  );
+}
+
+/** The alerts of what corrected events have become. A card that becomes or stays a yellow is no news. */
+export const occasionsCorrected = (before: Snapshot, after: Snapshot) =>
+  onlyIn(after, before, occasionsOfEvents).filter(({ event }) => {
+    const was = copyIn(before, event);
+    return was && (isGoal(was) || event.type !== 'yellow');
   });
+
+/** The alerts that deleting or correcting an event makes untrue. */
+export const occasionsWithdrawn = (before: Snapshot, after: Snapshot) =>
+  onlyIn(before, after, occasionsOfEvents);
+
+/** The once-a-match alerts that a change makes untrue: an undone whistle's, and a moved or called-off match's reminder. */
+export function keysLapsed(before: Snapshot, after: Snapshot) {
+  const isOff = before.scheduledKickoff !== after.scheduledKickoff || (!before.calledOff && after.calledOff);
+  return [...onlyIn(before, after, occasionsOfWhistles), ...(isOff ? [forBothClubs(after, 't10')] : [])].map(
+    keyOf,
+  );
 }
 
-/** The keys of the alerts that a change makes untrue: a deleted or reassigned event's, an undone whistle's, a moved match's. */
-export const keysWithdrawn = (before: Snapshot, after: Snapshot) =>
-  onlyIn(before, after).map(({ key }) => key);
+/** The once-a-match alerts may come again once the match has moved to another day. */
+export const keysFreed = (before: Match, after: Match, timeZone: string) =>
+  before.scheduledKickoff === after.scheduledKickoff ||
+  daysUntil(after.scheduledKickoff, timeZone, Date.parse(before.scheduledKickoff)) === 0
+    ? []
+    : (['t10', 'kickoff', 'fullTime'] as const).map((kind) => forBothClubs(after, kind).key);
 
 /** The 10-minute alert, from ten minutes before the scheduled kick-off until that time or the actual one. */
 export function reminderDue(match: Match, now: number) {
   const leftMs = Date.parse(match.scheduledKickoff) - now;
-  return isToBePlayed(match) && leftMs > 0 && leftMs <= REMINDER_LEAD_MS ? reminderOf(match) : null;
+  return isToBePlayed(match) && leftMs > 0 && leftMs <= REMINDER_LEAD_MS ? forBothClubs(match, 't10') : null;
 }

@@ -1,5 +1,5 @@
 import { timeLabel } from '../calendar';
-import { scoreText, sendingsOff, type MatchEvent, type Snapshot } from '../matches';
+import { isGoal, scoreText, sendingsOff, type MatchEvent, type Snapshot } from '../matches';
 import { nounFor } from '../plurals';
 import { surnameOf } from '../timeline/names';
 import type { Occasion } from './occasions';
@@ -20,15 +20,23 @@ function cardName(match: Snapshot, card: MatchEvent) {
   return [...sendingsOff(match.events).values()].includes(card) ? 'Second yellow card' : 'Yellow card';
 }
 
+const between = (match: Snapshot, middle: string, { nameOfClub }: Setting) =>
+  `${nameOfClub(match.homeId)} ${middle} ${nameOfClub(match.awayId)}`;
+
+/** Takes back the alert of a goal that has since been deleted, or given to the other club. */
+export function wordCorrection(match: Snapshot, alerted: MatchEvent, setting: Setting) {
+  const goal = match.events.find((event) => event.id === alerted.id && isGoal(event));
+  return {
+    title: goal ? `Correction: goal for ${setting.nameOfClub(goal.clubId)}` : 'Goal ruled out',
+    body: `${between(match, scoreText(match), setting)} · ${mention(goal ?? alerted)}`,
+  };
+}
+
 /** Such as "Goal conceded" over "Larkhill Rovers 1–2 Ferry Road · Dale 29'". */
-export function wordAlert(
-  match: Snapshot,
-  { kind, event }: Occasion,
-  { nameOfClub, timeZone, now }: Setting,
-) {
-  const between = (middle: string) => `${nameOfClub(match.homeId)} ${middle} ${nameOfClub(match.awayId)}`;
-  const score = between(scoreText(match));
-  const fixture = `${between('v')} · Arena ${match.arena}`;
+export function wordAlert(match: Snapshot, { kind, event }: Occasion, setting: Setting) {
+  const { nameOfClub, timeZone, now } = setting;
+  const score = between(match, scoreText(match), setting);
+  const fixture = `${between(match, 'v', setting)} · Arena ${match.arena}`;
 
   if (event) {
     const body = `${score} · ${mention(event)}`;

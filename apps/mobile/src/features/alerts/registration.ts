@@ -3,7 +3,7 @@ import { AlertKind, alertRoutes } from '@floodlit/league/alerts';
 import { use, useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { api, useIsOffline, useRead } from '@/state';
+import { alertInbox, api, useIsOffline, useRead } from '@/state';
 import { PushGatewayContext, type PushGateway } from './PushGateway';
 
 /** `token` is undefined until the gateway has been asked, and null while permission is denied. */
@@ -33,10 +33,10 @@ export function usePushPermission(isWanted: boolean) {
   };
 }
 
-/** Keeps the server's copy of this device's token current. Nobody is asked for permission until they want alerts. */
+/** Keeps the server's token and the banners in step with the system's permission. Nobody is asked until they want alerts. */
 export function PushTokenKeeper() {
   const { data: prefs } = useRead(alertRoutes.prefs);
-  const { token } = usePushPermission(AlertKind.options.some((kind) => prefs?.[kind]));
+  const { token, hasGateway } = usePushPermission(AlertKind.options.some((kind) => prefs?.[kind]));
   const canSave = !useIsOffline() && prefs !== undefined;
 
   const save = useEffectEvent((pushToken: string | null) => {
@@ -46,6 +46,9 @@ export function PushTokenKeeper() {
   useEffect(() => {
     if (canSave && token !== undefined) save(token);
   }, [canSave, token]);
+  useEffect(() => {
+    if (token !== undefined || !hasGateway) alertInbox.setDenied(token === null);
+  }, [token, hasGateway]);
   useEffect(() => () => useDevice.setState({ token: undefined }), []);
   return null;
 }

@@ -1,5 +1,15 @@
-import { keysWithdrawn, occasionsCaused, wordAlert, type Occasion } from '@floodlit/league/alerts';
-import type { Snapshot } from '@floodlit/league/matches';
+import {
+  keysFreed,
+  keysLapsed,
+  occasionsCaused,
+  occasionsCorrected,
+  occasionsWithdrawn,
+  wordAlert,
+  wordCorrection,
+  type EventOccasion,
+  type Occasion,
+} from '@floodlit/league/alerts';
+import { isGoal, isInPlay, type MatchEvent, type Snapshot } from '@floodlit/league/matches';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Writing } from '../../platform/changes/changes';
 import type { Derive } from '../../platform/changes/derived';
@@ -28,23 +38,41 @@ const whoWants = (db: Database, { kind, clubIds }: Occasion) =>
       and(isInSquad(CURRENT_SEASON), isAmong(registrations.clubId, clubIds), eq(alertPrefs[kind], true)),
     );
 
+/** The alert of an event that no longer stands as it was told. */
+interface FalseAlert {
+  row: AlertRow;
+  event: MatchEvent;
+}
+
 /** Gives `record`, which stores alerts and who gets them in one statement. A known key is skipped. */
 export function createRecorder(derive: Derive, settings: Settings) {
   const clubNames = derive<(id: string) => string>(['clubs']);
 
-  return async function record({ db, announce }: Writing, match: Snapshot, occasions: Occasion[]) {
-    if (occasions.length === 0) return;
+  return async function record(
+    { db, announce }: Writing,
+    match: Snapshot,
+    occasions: Occasion[],
+    toCorrect: FalseAlert[] = [],
+  ) {
+    if (occasions.length + toCorrect.length === 0) return;
     const nameOfClub = await clubNames('all', () => readClubNames(db, CURRENT_SEASON));
     const now = Date.now();
     const setting = { nameOfClub, timeZone: settings.TIME_ZONE, now };
-    const rows = occasions.map((occasion) => ({
-      ...wordAlert(match, occasion, setting),
-      key: occasion.key,
-      kind: occasion.kind,
-      matchId: match.id,
-      memberIds: sql`array${whoWants(db, occasion)}`,
-      createdAt: new Date(now).toISOString(),
-    }));
+    const rows = [
+      ...toCorrect.map(({ row: { id, memberIds, receivedBy }, event }) => ({
+        ...wordCorrection(match, event, setting),
+        key: `correction:${id}`,
+        kind: 'correction' as const,
+        memberIds,
+        replaced: { id, receivedBy },
+      })),
+      ...occasions.map((occasion) => ({
+        ...wordAlert(match, occasion, setting),
+        key: occasion.key,
+        kind: occasion.kind,
+        memberIds: sql`array${whoWants(db, occasion)}`,
+      })),
+    ].map((row) => ({ ...row, matchId: match.id, createdAt: new Date(now).toISOString() }));
     const recorded = await db.insert(alerts).values(rows).onConflictDoNothing().returning();
     const wanted = recorded.filter(({ memberIds }) => memberIds.length > 0);
     if (wanted.length === 0) return;
@@ -54,11 +82,32 @@ export function createRecorder(derive: Derive, settings: Settings) {
 
 export type RecordAlerts = ReturnType<typeof createRecorder>;
 
+/** Deletes these alerts, and gives those that had been recorded. */
+async function withdraw(db: Database, occasions: EventOccasion[]) {
+  const withdrawn: FalseAlert[] = [];
+  for (const { key, event } of occasions) {
+    const [row] = await db.delete(alerts).where(eq(alerts.key, key)).returning();
+    if (row) withdrawn.push({ row, event });
+  }
+  return withdrawn;
+}
+
 export function alertOfMatchChanges(derive: Derive, settings: Settings) {
   const record = createRecorder(derive, settings);
   return async ({ before, after }: MatchChange, writing: Writing) => {
-    const withdrawn = keysWithdrawn(before, after);
-    if (withdrawn.length > 0) await writing.db.delete(alerts).where(inArray(alerts.key, withdrawn));
+    const { db } = writing;
+    const freed = keysFreed(before, after, settings.TIME_ZONE);
+    const lapsed = keysLapsed(before, after);
+    if (freed.length > 0) await db.delete(alerts).where(inArray(alerts.key, freed));
+    // The row stays, so that its key stops a second one.
+    else if (lapsed.length > 0)
+      await db.update(alerts).set({ memberIds: [] }).where(inArray(alerts.key, lapsed));
+    const withdrawn = await withdraw(db, occasionsWithdrawn(before, after));
+
+    if (withdrawn.length > 0 && isInPlay(after)) {
+      const goals = withdrawn.filter(({ event }) => isGoal(event));
+      await record(writing, after, occasionsCorrected(before, after), goals);
+    }
     await record(writing, after, occasionsCaused(before, after));
   };
 }

@@ -1,5 +1,5 @@
-import { AlertKind } from '@floodlit/league/alerts';
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { MatchAlert } from '@floodlit/league/alerts';
+import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { members } from '../../records/members/tables';
 import { instant, oneOf } from '../../platform/database/columns';
 import { matches } from '../../records/matches/tables';
@@ -32,7 +32,7 @@ export const alerts = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     key: text().notNull().unique('alert_key'),
-    kind: oneOf(AlertKind).notNull(),
+    kind: oneOf(MatchAlert.shape.kind).notNull(),
     matchId: uuid()
       .notNull()
       .references(() => matches.id, { onDelete: 'cascade' }),
@@ -40,8 +40,10 @@ export const alerts = pgTable(
     body: text().notNull(),
     /** Those who had this alert on at the time. */
     memberIds: uuid().array().notNull(),
-    /** The sessions whose socket has confirmed it. */
+    /** The sessions whose socket has confirmed it, and their members. */
     receivedBy: uuid().array().notNull().default([]),
+    /** For a correction, what is left of the alert that it takes back. */
+    replaced: jsonb().$type<{ id: string; receivedBy: string[] }>(),
     createdAt: instant().notNull(),
   },
   (table) => [index('alerts_by_age').on(table.createdAt)],

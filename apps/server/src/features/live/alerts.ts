@@ -2,7 +2,8 @@ import { MatchAlert } from '@floodlit/league/alerts';
 import { ALERT_LAPSES_MS } from '@floodlit/league/live';
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { debounce } from 'es-toolkit';
-import { alerts, type AlertRow } from '../alerts/tables';
+import { sessions } from '../../records/members/loginTables';
+import { alertPrefs, alerts, type AlertRow } from '../alerts/tables';
 import type { LiveContext } from './context';
 import { isAmong } from '../../platform/database/columns';
 import { encode, type Viewer } from './viewer';
@@ -29,20 +30,38 @@ export async function deliverAlerts(context: LiveContext, publishScore: (matchId
     const oldest = lapsedBefore();
     for (const [id, { createdAt }] of recent) if (createdAt <= oldest) recent.delete(id);
     for (const row of rows.filter(({ id }) => !recent.has(id))) {
-      const alert = prepare(row);
+      const alert = prepare(row, recent.get(row.replaced?.id ?? '')?.sentTo);
       recent.set(row.id, alert);
-      for (const memberId of row.memberIds) audience.devicesOf(memberId).forEach(alert.sendTo);
+      for (const memberId of alert.memberIds) audience.devicesOf(memberId).forEach(alert.sendTo);
     }
   }
 
+  /** Leaves out what was withdrawn or switched off meanwhile, and what the member had before signing in again. */
+  async function readMissed({ memberId, sessionId }: Viewer, ids: string[]) {
+    const rows = await db
+      .select({ alert: alerts, prefs: alertPrefs, signedInAt: sessions.createdAt })
+      .from(alerts)
+      .innerJoin(alertPrefs, eq(alertPrefs.memberId, memberId))
+      .innerJoin(sessions, eq(sessions.id, sessionId))
+      .where(and(gt(alerts.createdAt, lapsedBefore()), isAmong(alerts.id, ids)));
+    const missed = rows.filter(
+      ({ alert: { id, kind, memberIds, receivedBy, createdAt }, prefs, signedInAt }) => {
+        const receiver = Date.parse(signedInAt) > Date.parse(createdAt) ? memberId : sessionId;
+        const hasHadIt = receivedBy.includes(receiver) || recent.get(id)?.receivedBy.has(receiver);
+        return !hasHadIt && memberIds.includes(memberId) && (kind === 'correction' || prefs[kind]);
+      },
+    );
+    return ids.filter((id) => missed.some(({ alert }) => alert.id === id));
+  }
+
   async function saveConfirmations() {
-    for (const [id, sessionIds] of [...unsaved]) {
-      const saving = [...sessionIds];
+    for (const [id, receivers] of [...unsaved]) {
+      const saving = [...receivers];
       await db
         .update(alerts)
         .set({ receivedBy: sql`${alerts.receivedBy} || ${sql.param(saving)}::uuid[]` })
         .where(eq(alerts.id, id));
-      if (sessionIds.size === saving.length) unsaved.delete(id);
+      if (receivers.size === saving.length) unsaved.delete(id);
     }
   }
   const saveSoon = debounce(() => inBackground(saveConfirmations), GATHER_MS);
@@ -68,9 +87,7 @@ export async function deliverAlerts(context: LiveContext, publishScore: (matchId
       const missed = [...recent].filter(([, alert]) => alert.isOwedTo(viewer)).map(([id]) => id);
       if (missed.length === 0) return;
       inBackground(async () => {
-        for (const { id, receivedBy } of await readRecent(isAmong(alerts.id, missed))) {
-          if (!receivedBy.includes(viewer.sessionId)) recent.get(id)?.sendTo(viewer);
-        }
+        for (const id of await readMissed(viewer, missed)) recent.get(id)?.sendTo(viewer);
       });
     },
 
@@ -78,8 +95,8 @@ export async function deliverAlerts(context: LiveContext, publishScore: (matchId
     confirm(viewer: Viewer, id: string) {
       const alert = recent.get(id);
       if (!alert?.isOwedTo(viewer)) return false;
-      alert.receivedBy.add(viewer.sessionId);
-      unsaved.set(id, (unsaved.get(id) ?? new Set<string>()).add(viewer.sessionId));
+      alert.receivedBy.add(viewer.sessionId).add(viewer.memberId);
+      unsaved.set(id, (unsaved.get(id) ?? new Set<string>()).add(viewer.sessionId).add(viewer.memberId));
       saveSoon();
       return true;
     },
@@ -88,14 +105,23 @@ export async function deliverAlerts(context: LiveContext, publishScore: (matchId
 
 export type AlertDelivery = Awaited<ReturnType<typeof deliverAlerts>>;
 
-function prepare(row: AlertRow) {
-  const messages = [encode({ type: 'alert', alert: MatchAlert.parse(row) })];
-  const memberIds = new Set(row.memberIds);
+/** `sentReplaced` is whom this instance sent the alert that a correction takes back, confirmed or not. */
+function prepare({ replaced, ...row }: AlertRow, sentReplaced?: Set<string>) {
+  const messages = [encode({ type: 'alert', alert: MatchAlert.parse({ ...row, replaces: replaced?.id }) })];
+  const memberIds = new Set(
+    row.memberIds.filter((id) => !replaced || replaced.receivedBy.includes(id) || sentReplaced?.has(id)),
+  );
+  const sentTo = new Set<string>();
   const receivedBy = new Set(row.receivedBy);
   return {
     createdAt: row.createdAt,
+    memberIds,
+    sentTo,
     receivedBy,
     isOwedTo: ({ memberId, sessionId }: Viewer) => memberIds.has(memberId) && !receivedBy.has(sessionId),
-    sendTo: (viewer: Viewer) => viewer.send(messages, row.id),
+    sendTo: (viewer: Viewer) => {
+      sentTo.add(viewer.memberId);
+      viewer.send(messages, row.id);
+    },
   };
 }

@@ -12,6 +12,9 @@ export const sessions = pgTable(
     memberId: aMember(),
     /** The highest generation of refresh token presented so far; lower ones are refused. */
     generation: integer().notNull().default(0),
+    createdAt: instant()
+      .notNull()
+      .default(sql`now()`),
     refreshedAt: instant()
       .notNull()
       .default(sql`now()`),
