@@ -25,6 +25,7 @@ test("the test logins belong to the clubs of Arena A's live match", () => {
   expect([clubName(homeId), clubName(awayId), week]).toEqual(['Larkhill Rovers', 'Ferry Road', 8]);
   expect(league.accounts).toMatchObject({
     admin: { role: 'admin' },
+    scorer: { clubId: null, grants: { admin: false, scorer: true } },
     member: { role: 'member', clubId: homeId },
     captain: { role: 'captain', clubId: homeId, name: 'Nadia Brooks' },
     vice: { role: 'vice', clubId: homeId },

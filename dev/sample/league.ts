@@ -97,6 +97,7 @@ export function inventLeague(options: LeagueOptions = {}) {
   const members = [
     ...players,
     people.admin,
+    people.scorer,
     ...people.applicants,
     asFormer(people.leaver, season),
     ...past.slice(-1).flatMap((last) => people.formerSquad.map((player) => asFormer(player, last.season))),

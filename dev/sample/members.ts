@@ -54,6 +54,12 @@ const emailOf = (name: string) =>
 
 export type SamplePlayer = Member & Player & { role: ClubRole };
 
+/** A squad of more than the usual size leaves the rest without a number. */
+function withShirts(squad: SamplePlayer[]) {
+  const free = { GK: [1, 13], DEF: [2, 3, 4, 5], MID: [8, 6, 7, 12, 14], FWD: [9, 10, 11] };
+  return squad.map((player) => ({ ...player, shirtNumber: free[player.position].shift() ?? null }));
+}
+
 /** Everyone, as they are or last were. Each squad has its captain and vice first. */
 export function inventMembers(season: string, scale: number) {
   const chance = createChance('members');
@@ -76,6 +82,7 @@ export function inventMembers(season: string, scale: number) {
     name,
     status: 'approved' as const,
     photoUrl: null,
+    shirtNumber: null,
     memberNo: `FL-${season.slice(2, 4)}-${String(++lastNumber).padStart(4, '0')}`,
     season,
     formerClubId: null,
@@ -101,7 +108,9 @@ export function inventMembers(season: string, scale: number) {
       const filled = vacant.findIndex((place) => place[0] === position && place[1] === gender);
       vacant.splice(filled, 1);
     }
-    return [...regulars, ...vacant.map(named)].map((person, index) => player(person, id, LEADERS[index]));
+    return withShirts(
+      [...regulars, ...vacant.map(named)].map((person, index) => player(person, id, LEADERS[index])),
+    );
   }
 
   const players = SAMPLE_CLUBS.flatMap(squadOf);
@@ -117,7 +126,14 @@ export function inventMembers(season: string, scale: number) {
     { ...player(['FWD', 'M', 'Rex Calloway'], sampleClubId('FER')), status: 'rejected' },
   ];
   const leaver = player(['FWD', 'M', 'Victor Lindo'], sampleClubId('SAL'));
-  return { players, admin, applicants, leaver, formerSquad: squadOf(FORMER_CLUB) };
+  const formerSquad = squadOf(FORMER_CLUB);
+  const scorer: Member = {
+    ...admin,
+    ...account('Sid Barlow'),
+    role: 'member',
+    grants: { admin: false, scorer: true },
+  };
+  return { players, admin, scorer, applicants, leaver, formerSquad };
 }
 
 export type People = ReturnType<typeof inventMembers>;

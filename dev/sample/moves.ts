@@ -23,7 +23,7 @@ export function inventMoves(people: People, seasonId: string, fixtures: SampleMa
   const newcomer = counterpartAt(sampleClubId('NOR'));
   const replaced = new Map<SamplePlayer, SamplePlayer>([
     [transferred, leaver],
-    [newcomer, { ...transferred, clubId: newcomer.clubId }],
+    [newcomer, { ...transferred, clubId: newcomer.clubId, shirtNumber: newcomer.shirtNumber }],
   ]);
   const earlierSquads = players.map((player) => replaced.get(player) ?? player);
 

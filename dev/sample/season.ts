@@ -45,10 +45,10 @@ export const registrationDay = (fixtures: SampleMatch[]) =>
 
 export const register = (
   seasonId: string,
-  { id: memberId, clubId, position, gender, role }: SamplePlayer,
+  { id: memberId, clubId, position, shirtNumber, gender, role }: SamplePlayer,
   startedAt: string | null,
   endedAt: string | null = null,
 ) => ({
   id: sampleId('registration', seasonId, memberId, clubId),
-  ...{ seasonId, memberId, clubId, position, gender, role, startedAt, endedAt },
+  ...{ seasonId, memberId, clubId, position, shirtNumber, gender, role, startedAt, endedAt },
 });

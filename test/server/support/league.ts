@@ -30,10 +30,11 @@ const SQUAD = [
 ] as const;
 
 type Details = Partial<
-  Pick<Member, 'name' | 'email' | 'status' | 'photoUrl' | 'memberNo' | 'role' | 'clubId'> & {
+  Pick<Member, 'name' | 'email' | 'status' | 'photoUrl' | 'memberNo' | 'role' | 'clubId' | 'shirtNumber'> & {
     gender: Gender;
     position: Position;
     startingTenths: number;
+    isScorer: boolean;
   }
 >;
 
@@ -49,6 +50,7 @@ export async function seedSmallLeague(db: Database) {
     const account = (number: number) => ({
       ...{ id: randomUUID() as string, authId: randomUUID() as string, photoUrl: null, clubId: null },
       name: `Member ${number}`,
+      shirtNumber: null,
       email: `member${number}@example.com`,
       memberNo: `NO-${1000 + number}`,
       ...({ gender: 'F', position: 'MID', status: 'approved', role: 'member' } as const),
@@ -62,10 +64,10 @@ export async function seedSmallLeague(db: Database) {
       return clubId ? { ...details, seasonId, memberId: id, clubId, startedAt, role: clubRole } : [];
     });
     if (registered.length > 0) await db.insert(registrations).values(registered);
-    return added.map(({ startingTenths, ...member }) => ({
+    return added.map(({ startingTenths, isScorer = false, ...member }) => ({
       ...{ ...member, season: SEASON, formerClubId: null },
       ...(!member.clubId && ({ gender: null, position: null } as object)),
-      grants: { admin: member.role === 'admin', scorer: false },
+      grants: { admin: member.role === 'admin', scorer: isScorer },
     }));
   }
 

@@ -28,14 +28,17 @@ export const Player = z.object({
   clubId: Id,
   position: Position,
   role: Role,
+  shirtNumber: z.int().nullable().default(null),
   photoUrl: z.string().nullable(),
   /** Set where a record names someone who is no longer in this club's squad. */
   hasLeft: z.boolean().optional(),
+  /** In a match and in fantasy, what to show for a surname that a clubmate shares. */
+  distinctName: z.string().optional(),
 });
 export type Player = z.infer<typeof Player>;
 
 /** A whole record, for its owner and the admin. Someone who isn't registered for the season has no club. */
-export const Member = Player.omit({ hasLeft: true }).extend({
+export const Member = Player.omit({ hasLeft: true, distinctName: true }).extend({
   gender: Gender.nullable(),
   clubId: Id.nullable(),
   position: Position.nullable(),

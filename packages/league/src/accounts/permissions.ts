@@ -4,10 +4,12 @@ import type { Member } from './member';
 export function permissionsOf({ status, clubId, role, grants }: Member) {
   const isApproved = status === 'approved';
   const isPlaying = isApproved && clubId !== null;
+  const keepScore = isApproved && (grants.admin || grants.scorer);
   return {
-    seeLeague: isPlaying || (isApproved && (grants.admin || grants.scorer)),
+    seeLeague: isPlaying || keepScore,
     showPass: isPlaying,
     leadClub: isPlaying && (role === 'captain' || role === 'vice'),
+    keepScore,
     runLeague: isApproved && grants.admin,
   };
 }

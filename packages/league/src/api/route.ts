@@ -3,9 +3,10 @@ import type { Topic } from './topics';
 
 /**
  * Who may call a route. `account` is anyone signed in, approved or not. `captain` is an approved
- * captain or vice-captain; the handler then checks that the match is their club's.
+ * captain or vice-captain; the handler then checks that the match is their club's. `scorer` is a
+ * scorer or an admin; the handler then checks that the match is one that they may score.
  */
-export type Access = 'public' | 'account' | 'member' | 'captain' | 'admin';
+export type Access = 'public' | 'account' | 'member' | 'captain' | 'scorer' | 'admin';
 
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

@@ -5,7 +5,13 @@ import { Stage, Week } from '../matches';
 import { FantasyChip } from './chips';
 import { PointsLine } from './points';
 
-export const FantasyPlayer = Player.pick({ name: true, clubId: true, position: true, hasLeft: true }).extend({
+export const FantasyPlayer = Player.pick({
+  name: true,
+  clubId: true,
+  position: true,
+  hasLeft: true,
+  distinctName: true,
+}).extend({
   memberId: Id,
   price: z.number(),
   form: z.number(),

@@ -4,7 +4,7 @@ export const IMPORT_COLUMNS = {
   clubs: { required: ['name', 'short_name'], optional: ['crest_url'] },
   members: {
     required: ['name', 'email', 'gender', 'club', 'position'],
-    optional: ['role', 'status', 'member_no', 'photo_url', 'price'],
+    optional: ['role', 'status', 'member_no', 'photo_url', 'price', 'shirt_no'],
   },
   fixtures: {
     required: ['week', 'date', 'time', 'arena', 'home', 'away'],
@@ -15,8 +15,8 @@ export const IMPORT_COLUMNS = {
 const EXAMPLE_ROWS: Record<ImportKind, string[]> = {
   clubs: ['Example United,EXU,', 'Example Town,EXT,'],
   members: [
-    'Alex Example,alex@example.com,F,Example United,MID,captain,approved,,,9.5',
-    'Sam Example,sam@example.com,M,Example Town,GK,,,,,',
+    'Alex Example,alex@example.com,F,Example United,MID,captain,approved,,,9.5,8',
+    'Sam Example,sam@example.com,M,Example Town,GK,,,,,,',
   ],
   fixtures: [
     '1,2030-09-19,19:00,A,Example United,Example Town,,',

@@ -27,6 +27,8 @@ export const ClubEntry = z.object({
 });
 export type ClubEntry = z.infer<typeof ClubEntry>;
 
+export const ShirtNumber = wholeNumber('The shirt number', 1, 99);
+
 const MemberFields = z.object({
   name: oneLine('The name', 80),
   email: Email,
@@ -34,6 +36,8 @@ const MemberFields = z.object({
   /** Null ends the member's registration for the season. */
   clubId: Id.nullable(),
   position: Position.nullable(),
+  /** Left out, a member keeps their shirt number, unless a new clubmate wears it. */
+  shirtNumber: ShirtNumber.nullish(),
   /** A change to `admin` gives that grant and leaves the club role; a change from it to `member` takes it away. */
   role: Role,
   status: MemberStatus,

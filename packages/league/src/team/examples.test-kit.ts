@@ -16,6 +16,7 @@ const aPlayer = (id: string): Player => ({
   clubId: 'home',
   position: 'MID',
   role: 'member',
+  shirtNumber: null,
   photoUrl: null,
 });
 

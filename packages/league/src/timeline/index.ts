@@ -1,4 +1,4 @@
-export { initialAndSurname, surnameOf } from './names';
+export * from './names';
 export { halvesPlayed } from './halves';
 export * from './rows';
 export * from './scorers';

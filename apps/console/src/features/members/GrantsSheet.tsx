@@ -8,7 +8,7 @@ import { useMemberEditing } from './editing';
 
 const PURPOSES: Record<keyof Grants, string> = {
   admin: 'Can do everything in this console.',
-  scorer: 'Can follow the league in the app without a club.',
+  scorer: 'Can use the match desk, within a day of kick-off and until a result is signed.',
 };
 
 export function GrantsSheet({ member, onClose }: { member: Member; onClose: () => void }) {

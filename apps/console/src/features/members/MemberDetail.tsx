@@ -3,10 +3,10 @@ import { Pill } from '@/shared/ui';
 import { GRANT_NAMES, ROLE_NAMES, STATUS_NAMES } from '@/shared/wording';
 import { useClubs } from '@/state';
 
-/** "Harbour Town · MID", or when a former player was last registered. */
-export function useRegistrationLabel({ clubId, formerClubId, position, season }: Member) {
+/** "Harbour Town · MID · #8", or when a former player was last registered. */
+export function useRegistrationLabel({ clubId, formerClubId, position, shirtNumber, season }: Member) {
   const { clubOf } = useClubs();
-  if (clubId) return `${clubOf(clubId).name} · ${position}`;
+  if (clubId) return `${clubOf(clubId).name} · ${position}${shirtNumber ? ` · #${shirtNumber}` : ''}`;
   return formerClubId ? `Not registered · last in ${season}` : 'Not registered';
 }
 

@@ -28,7 +28,7 @@ function Changes({ member, open }: Props) {
       <MenuRow
         lead={<IconDisc icon={IoCreateOutline} />}
         title="Edit"
-        detail={member.clubId ? 'Name, position, club role, status' : 'Name, e-mail, status'}
+        detail={member.clubId ? 'Name, position, shirt, club role, status' : 'Name, e-mail, status'}
         onClick={() => open(MemberSheet, { member })}
       />
       {member.clubId ? (

@@ -15,6 +15,7 @@ import { GENDER_NAMES, ROLE_NAMES, STATUS_NAMES } from '@/shared/wording';
 import { useClubs, useSeason } from '@/state';
 import { useMemberEditing } from './editing';
 import { MemberEffects } from './MemberEffects';
+import { ShirtField, typedShirt } from './ShirtField';
 
 const NO_CLUB = 'none';
 
@@ -24,6 +25,7 @@ const toValues = (member?: Member) => ({
   clubId: member ? (member.clubId ?? NO_CLUB) : '',
   gender: member?.gender ?? '',
   position: member?.position ?? '',
+  shirtNumber: String(member?.shirtNumber ?? ''),
   role: member ? clubRoleOf(member) : 'member',
   status: member?.status ?? 'approved',
   memberNo: member?.memberNo ?? '',
@@ -39,6 +41,7 @@ function toEntry(typed: ReturnType<typeof toValues>, member?: Member) {
     clubId: hasClub ? typed.clubId : null,
     gender: typed.gender || null,
     position: typed.position || null,
+    shirtNumber: hasClub ? typedShirt(typed.shirtNumber) : null,
     role: isAdmin ? 'admin' : typed.role,
     memberNo: typed.memberNo.trim() || undefined,
     photoUrl: typed.photoUrl.trim() || null,
@@ -65,8 +68,8 @@ export function MemberSheet({ member, onClose }: { member?: Member; onClose: () 
         <>
           {member && season.state === 'draft' && (
             <p className="text-sm text-secondary">
-              Gender, position and club role are for {season.name} only. The rest belongs to the account, and
-              changes now.
+              Gender, position, shirt and club role are for {season.name} only. The rest belongs to the
+              account, and changes now.
             </p>
           )}
           <TextField name="name" label="Name" icon={IoPersonOutline} autoCapitalize="words" />
@@ -92,6 +95,7 @@ export function MemberSheet({ member, onClose }: { member?: Member; onClose: () 
           {typed.clubId !== NO_CLUB && (
             <>
               <ChoiceField name="position" label="Position" options={Position.enum} />
+              <ShirtField memberId={member?.id} typed={typed} />
               <ChoiceField name="role" label="Club role" options={pick(ROLE_NAMES, ClubRole.options)} />
             </>
           )}

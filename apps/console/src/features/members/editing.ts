@@ -8,6 +8,7 @@ const SAVED = [
   'gender',
   'clubId',
   'position',
+  'shirtNumber',
   'role',
   'status',
   'memberNo',

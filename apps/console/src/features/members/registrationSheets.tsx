@@ -4,6 +4,7 @@ import { GENDER_NAMES, STATUS_NAMES } from '@/shared/wording';
 import { useClubs, useSeason } from '@/state';
 import { useMemberEditing } from './editing';
 import { MemberEffects } from './MemberEffects';
+import { ShirtField, typedShirt } from './ShirtField';
 
 interface Props {
   member: Member;
@@ -18,8 +19,8 @@ export function TransferSheet({ member, onClose }: Props) {
       action="Transfer"
       done={`${member.name} transferred`}
       record={member}
-      toValues={() => ({ clubId: '' })}
-      read={(typed, stored) => ({ ...stored, ...typed })}
+      toValues={({ shirtNumber }) => ({ clubId: '', shirtNumber: String(shirtNumber ?? '') })}
+      read={(typed, stored) => ({ ...stored, ...typed, shirtNumber: typedShirt(typed.shirtNumber) })}
       onClose={onClose}
       {...useMemberEditing(member.id)}
     >
@@ -29,6 +30,7 @@ export function TransferSheet({ member, onClose }: Props) {
             It applies from now. Played matches keep the club that they played for.
           </p>
           <ClubField label="New club" except={member.clubId} />
+          {typed.clubId && <ShirtField memberId={member.id} typed={typed} />}
           {typed.clubId && <MemberEffects before={stored} changes={typed} />}
         </>
       )}
@@ -47,25 +49,31 @@ export function RegisterSheet({ member, title, onClose }: Props & { title: strin
       action="Register"
       done={`${member.name} registered`}
       record={member}
-      toValues={({ clubId, formerClubId, gender, position, status }) => ({
+      toValues={({ clubId, formerClubId, gender, position, shirtNumber, status }) => ({
         clubId: clubs.find(({ id }) => id === (clubId ?? formerClubId))?.id ?? '',
         gender,
         position,
+        shirtNumber: String(shirtNumber ?? ''),
         status,
       })}
-      read={(typed, stored) => ({ ...stored, ...typed })}
+      read={(typed, stored) => ({ ...stored, ...typed, shirtNumber: typedShirt(typed.shirtNumber) })}
       onClose={onClose}
       {...useMemberEditing(member.id)}
     >
-      <ClubField label="Club" />
-      <ChoiceField name="gender" label="Gender" options={GENDER_NAMES} />
-      <ChoiceField name="position" label="Position" options={Position.enum} />
-      <ChoiceField
-        name="status"
-        label="Status"
-        options={STATUS_NAMES}
-        hint={`An approved member joins the squad, and has a Pass for ${season.name}.`}
-      />
+      {(typed) => (
+        <>
+          <ClubField label="Club" />
+          <ChoiceField name="gender" label="Gender" options={GENDER_NAMES} />
+          <ChoiceField name="position" label="Position" options={Position.enum} />
+          <ShirtField memberId={member.id} typed={typed} />
+          <ChoiceField
+            name="status"
+            label="Status"
+            options={STATUS_NAMES}
+            hint={`An approved member joins the squad, and has a Pass for ${season.name}.`}
+          />
+        </>
+      )}
     </EditSheet>
   );
 }

@@ -41,6 +41,7 @@ const FIELDS: Record<string, FieldWording> = {
   email: ['E-mail'],
   gender: ['Gender', oneOf(GENDER_NAMES)],
   position: ['Position'],
+  shirtNumber: ['Shirt number'],
   // The admin grant has a sentence of its own.
   role: ['Club role', oneOf({ ...ROLE_NAMES, admin: ROLE_NAMES.member })],
   'grants.admin': ['Admin grant', onOrOff],

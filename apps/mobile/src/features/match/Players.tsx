@@ -2,12 +2,13 @@ import type { Position } from '@floodlit/league/accounts';
 import { initialAndSurname } from '@floodlit/league/timeline';
 import { View } from 'react-native';
 import { INCIDENT_NAMES, IncidentIcon, POSITIONS, useOpen } from '@/shared/football';
+import { ShirtNumber, spokenShirt } from '@/shared/football/ShirtNumber';
 import { Avatar, Icon, Text, Touchable } from '@/shared/ui';
 import type { NamedPlayer } from './teamSheet';
 
 const ON_PITCH = 'max-w-[40%] grow basis-1/4 items-center gap-0.5 px-0.5';
 
-const spokenPlayer = ({ name, position, role, tally }: NamedPlayer) =>
+const spokenPlayer = ({ name, position, role, shirtNumber, tally }: NamedPlayer) =>
   [
     name,
     POSITIONS[position].name,
@@ -15,6 +16,7 @@ const spokenPlayer = ({ name, position, role, tally }: NamedPlayer) =>
     ...tally.map(([incident, count]) =>
       count > 1 ? `${count} ${INCIDENT_NAMES[incident]}s` : INCIDENT_NAMES[incident],
     ),
+    ...spokenShirt({ shirtNumber }),
   ].join(', ');
 
 function Tally({ player }: { player: NamedPlayer }) {
@@ -47,6 +49,7 @@ export function Starter({ player }: { player: NamedPlayer }) {
           </Text>
         </View>
       )}
+      <ShirtNumber player={player} className="absolute right-1/2 top-[22px] mr-3.5" />
       {player.tally.length > 0 && (
         <View className="absolute left-1/2 top-0 ml-3 min-h-5 flex-row items-center rounded-full bg-raised px-[3px]">
           <Tally player={player} />
@@ -54,7 +57,7 @@ export function Starter({ player }: { player: NamedPlayer }) {
       )}
       <View className="max-w-full rounded-lg bg-page px-1.5 py-0.5">
         <Text variant="caption" weight="semibold" numberOfLines={1}>
-          {initialAndSurname(player.name)}
+          {player.distinctName ?? initialAndSurname(player.name)}
         </Text>
       </View>
     </Touchable>
@@ -85,6 +88,7 @@ export function Substitute({ player }: { player: NamedPlayer }) {
         {player.name}
       </Text>
       <View className="flex-row items-center gap-1.5">
+        <ShirtNumber player={player} />
         <Text variant="caption" weight="semibold" tone={POSITIONS[player.position].tone}>
           {player.position}
         </Text>

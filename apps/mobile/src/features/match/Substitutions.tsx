@@ -28,7 +28,7 @@ function Mover({ player, way, when }: { player: Player | undefined; way: keyof t
         numberOfLines={2}
         className="flex-1"
       >
-        {player ? initialAndSurname(player.name) : 'Former member'}
+        {player ? (player.distinctName ?? initialAndSurname(player.name)) : 'Former member'}
       </Text>
     </Touchable>
   );

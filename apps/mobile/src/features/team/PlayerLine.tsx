@@ -1,6 +1,7 @@
 import type { Player } from '@floodlit/league/accounts';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { ShirtNumber } from '@/shared/football/ShirtNumber';
 import { Avatar, Text } from '@/shared/ui';
 import { PositionTag } from './PositionTag';
 
@@ -14,6 +15,7 @@ export function PlayerLine({ player, children }: { player: Player; children: Rea
           {player.name}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-1.5">
+          <ShirtNumber player={player} />
           <PositionTag position={player.position} />
           {children}
         </View>

@@ -22,10 +22,11 @@ function listingsAmong(teams: Team[], { prices }: Game) {
     for (const id of ownedSquad(team)?.players ?? []) owners.set(id, (owners.get(id) ?? 0) + 1);
   }
   return (player: SeasonPlayer): FantasyPlayer => {
-    const { id, name, clubId, position, hasLeft } = player;
+    const { id, name, distinctName, clubId, position, hasLeft } = player;
     const { tenths = 0, form = 0 } = prices.valuations().get(id) ?? {};
     const selectedPct = Math.round((1000 * (owners.get(id) ?? 0)) / Math.max(teams.length, 1)) / 10;
-    return { memberId: id, name, clubId, position, hasLeft, price: fromTenths(tenths), form, selectedPct };
+    const price = fromTenths(tenths);
+    return { memberId: id, name, distinctName, clubId, position, hasLeft, price, form, selectedPct };
   };
 }
 

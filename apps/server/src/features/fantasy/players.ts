@@ -1,4 +1,5 @@
 import { startingTenthsOf, valuationsOf } from '@floodlit/league/fantasy';
+import { withDistinctNames } from '@floodlit/league/timeline';
 import { groupBy, once } from 'es-toolkit';
 import { latestOf, type Registration } from '../../records/members/players';
 import type { SeasonRow } from '../../records/seasons/tables';
@@ -7,7 +8,7 @@ import type { Programme, ProgrammeMatch } from './programme';
 /** By id and in the order of their names, everyone who has been in a squad this season. */
 export function playersOf({ firstPickAt }: SeasonRow, all: Registration[]) {
   const byPlayer = groupBy(all, ({ id }) => id);
-  const players = latestOf(all).map((player) => {
+  const players = withDistinctNames(latestOf(all)).map((player) => {
     const registrations = byPlayer[player.id] ?? [];
     return { ...player, registrations, startingTenths: startingTenthsOf(registrations, firstPickAt) };
   });

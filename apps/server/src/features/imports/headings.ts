@@ -12,6 +12,7 @@ const OTHER_HEADINGS: Partial<Record<string, string[]>> = {
   email: ['email address'],
   club: ['club name', 'team'],
   member_no: ['member number', 'member id'],
+  shirt_no: ['shirt', 'shirt number', 'squad no', 'squad number', 'jersey', 'jersey number'],
   photo_url: ['photo'],
   week: ['gameweek', 'round'],
   time: ['kick-off', 'kick-off time'],

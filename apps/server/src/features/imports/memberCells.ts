@@ -2,7 +2,7 @@ import type { Gender, MemberStatus, Position, Role } from '@floodlit/league/acco
 import { WebUrl } from '@floodlit/league/api';
 import type { Club } from '@floodlit/league/clubs';
 import { fromTenths, MAX_PRICE_TENTHS, MIN_PRICE_TENTHS } from '@floodlit/league/fantasy';
-import { MemberEntry } from '@floodlit/league/office';
+import { MemberEntry, ShirtNumber } from '@floodlit/league/office';
 import { z } from 'zod';
 import { choice, clubAmong, numeric } from './cells';
 
@@ -32,4 +32,5 @@ export const memberCells = (clubs: Club[]) => ({
   member_no: MemberNumber,
   photo_url: WebUrl.optional(),
   price: numeric(Price, /\p{Sc}|m$/giu).optional(),
+  shirt_no: numeric(ShirtNumber, /^(#|no\.?)/i).optional(),
 });

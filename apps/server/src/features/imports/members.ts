@@ -12,7 +12,11 @@ import { differences, quoted } from './findings';
 import type { Importer } from './importer';
 import { memberCells } from './memberCells';
 
-const COLUMNS: Partial<Record<keyof MemberRecord, string>> = { clubId: 'club', startingTenths: 'price' };
+const COLUMNS: Partial<Record<keyof MemberRecord, string>> = {
+  clubId: 'club',
+  shirtNumber: 'shirt_no',
+  startingTenths: 'price',
+};
 
 export const importMembers: Importer = async ({ season, rows, findings }, writing) => {
   const { db } = writing;
@@ -25,7 +29,7 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
 
   const listed = new Map<string, { row: number; patch: MemberPatch }>();
   const entries = await readCells(rows, memberCells(clubs), findings);
-  for await (const { row, club, member_no, photo_url, price, role, ...cells } of paced(entries)) {
+  for await (const { row, club, member_no, photo_url, price, shirt_no, role, ...cells } of paced(entries)) {
     const account = byEmail.get(cells.email);
     emailOnce(row, cells.email);
     if (member_no) {
@@ -45,6 +49,7 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
       clubId: club?.id,
       memberNo: member_no,
       photoUrl: photo_url,
+      shirtNumber: shirt_no,
       startingTenths: price && toTenths(price),
     };
     // A cell means the same whatever the record held, so that a second import changes nothing.
@@ -73,6 +78,7 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
     status,
     memberNo,
     photoUrl,
+    shirtNumber,
     startingTenths,
   }: MemberRecord) => ({
     ...{ name, gender, club: clubNames.get(clubId), position },
@@ -81,6 +87,7 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
       status,
       number: memberNo,
       photo: photoUrl,
+      shirt: shirtNumber && `#${shirtNumber}`,
       price: startingTenths && fromTenths(startingTenths).toFixed(1),
     },
   });
@@ -99,7 +106,9 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
     const now = shown(after);
     const own = before
       ? differences(shown(before), now)
-      : [after.email, now.club, now.position, now.role, now.status, now.price].filter(Boolean).join(' · ');
+      : [after.email, now.club, now.position, now.shirt, now.role, now.status, now.price]
+          .filter(Boolean)
+          .join(' · ');
     const replaced = steppedDown.filter(
       (other) => after.role === 'captain' && other.after.clubId === after.clubId,
     );

@@ -54,7 +54,8 @@ async function bringBackMembers(writing: LeagueWriting, draft: SeasonRow, ids: s
     if (!clubId || presentIds.has(member.id)) return [];
     const clubRole =
       member.role === 'captain' && captainedIds.includes(clubId) ? 'member' : clubRoleOf(member);
-    return [{ ...pick(member, ['id', 'gender', 'position', 'startingTenths']), clubId, clubRole }];
+    const kept = pick(member, ['id', 'gender', 'position', 'startingTenths']);
+    return [{ ...kept, clubId, clubRole, shirtIfFree: member.shirtNumber }];
   });
   await patchMembers(writing, draft, patches);
 }

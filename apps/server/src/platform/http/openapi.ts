@@ -11,6 +11,7 @@ const WHO_MAY_CALL: Record<Access, string> = {
   account: 'Anyone signed in, approved or not.',
   member: 'An approved member.',
   captain: 'An approved captain or vice-captain, for their own club.',
+  scorer: 'An approved league admin, or a scorer for an unsigned match within a day of its kick-off.',
   admin: 'An approved league admin.',
 };
 

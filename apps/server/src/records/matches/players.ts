@@ -1,5 +1,6 @@
 import type { SquadPlayer } from '@floodlit/league/desk';
 import { involves, isOver } from '@floodlit/league/matches';
+import { withDistinctNames } from '@floodlit/league/timeline';
 import { and, eq, inArray, isNotNull, isNull, notExists, or, sql } from 'drizzle-orm';
 import { groupBy, keyBy, uniq } from 'es-toolkit';
 import type { Writing } from '../../platform/changes/changes';
@@ -13,10 +14,11 @@ import { asPlayer, readRegistrations, registrationAt } from '../members/players'
 import { members, registrations } from '../members/tables';
 import { CURRENT_SEASON } from '../seasons/reading';
 import type { MatchChange } from './editing';
+import { registrationIn } from './namesakes';
 import { lockMatches, THIS_SEASON, type StoredMatch } from './reading';
 import { lineups, matches, matchEvents, matchPlayers, substitutions } from './tables';
 
-/** Everyone who has been at either club this season, by name, with the position that they had at kick-off. */
+/** Everyone who has been at either club this season, by name, with their position at kick-off and the shirt worn. */
 export async function readMatchSquads(db: Database, match: StoredMatch): Promise<SquadPlayer[]> {
   const { id, seasonId, homeId, awayId, actualKickoff } = match;
   const atEitherClub = db
@@ -39,10 +41,15 @@ export async function readMatchSquads(db: Database, match: StoredMatch): Promise
         // A transfer that is entered late can still count while the match is being played.
         const wasAtClub = atKickoff?.clubId === last.clubId || (last === today && !isOver(match));
         const { position } = (actualKickoff && row) || atKickoff || last;
-        return { ...asPlayer(last), position, isNamed, mayBeNamed: row ? isNamed : wasAtClub };
+        const { shirtNumber } =
+          registrationIn(
+            match,
+            own.filter(({ clubId }) => clubId === last.clubId),
+          ) ?? last;
+        return { ...asPlayer(last), position, shirtNumber, isNamed, mayBeNamed: row ? isNamed : wasAtClub };
       });
   });
-  return squads.sort((a, b) => byName(a, b) || a.id.localeCompare(b.id));
+  return withDistinctNames(squads).sort((a, b) => byName(a, b) || a.id.localeCompare(b.id));
 }
 
 /** Has a match name a player on this club's side, and gives their name. Refuses someone who didn't play for it. */

@@ -33,6 +33,8 @@ export function demandAccess(member: Member, access: Access) {
   const may = permissionsOf(member);
   if (!may.seeLeague) throw new Refusal(403, 'not_approved', "You aren't registered for this season.");
   if (access === 'admin' && !may.runLeague) throw forbidden('Only the league admin can do this.');
+  if (access === 'scorer' && !may.keepScore)
+    throw forbidden('Only a scorer or the league admin can do this.');
   if (access === 'captain' && !may.leadClub) {
     throw forbidden("Only a club's captain or vice-captain can do this.");
   }

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { clubRoleOf, type ClubRole } from '@floodlit/league/accounts';
 import { eq, or } from 'drizzle-orm';
-import { isEqual, isUndefined, omitBy, pick } from 'es-toolkit';
+import { isEqual, isUndefined, omitBy, partition, pick } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { flatMapPaced, mapPaced } from '../../platform/pacing';
 import type { SeasonRow } from '../seasons/tables';
 import { memberNumbers } from './numbers';
 import { readMembers, roleOf, type MemberRecord } from './reading';
+import { takenShirts } from './shirts';
 import { members, registrations } from './tables';
 
 /** A field left out stays as it is. An unknown id adds a member. */
@@ -15,6 +16,8 @@ export interface MemberPatch extends Partial<Omit<MemberRecord, 'authId' | 'seas
   id: string;
   /** Unlike `role`, it holds through a transfer and never changes a grant. */
   clubRole?: ClubRole;
+  /** Unlike `shirtNumber`, it is given up and not refused if a clubmate wears it. */
+  shirtIfFree?: number | null;
 }
 
 export interface MemberChange {
@@ -27,7 +30,14 @@ export const withoutUnchanged = (changes: MemberChange[]) =>
 
 const blankMember = (id: string, season: SeasonRow): MemberRecord => ({
   ...{ id, authId: randomUUID(), name: '', email: '', memberNo: '', photoUrl: null, season: season.name },
-  ...{ clubId: null, formerClubId: null, gender: null, position: null, startingTenths: null },
+  ...{
+    clubId: null,
+    formerClubId: null,
+    gender: null,
+    position: null,
+    shirtNumber: null,
+    startingTenths: null,
+  },
   ...{ role: 'member', status: 'approved', grants: { admin: false, scorer: false } },
 });
 
@@ -43,8 +53,12 @@ function clubRoleAfter(before: MemberRecord, { role, clubId }: MemberRecord): Cl
   return clubId === before.clubId ? clubRoleOf(before) : 'member';
 }
 
-function patched(before: MemberRecord, { clubRole, ...patch }: MemberPatch, season: SeasonRow): MemberRecord {
-  const asked = { ...before, ...omitBy(patch, isUndefined) };
+function patched(
+  before: MemberRecord,
+  { clubRole, shirtIfFree = before.shirtNumber, ...patch }: MemberPatch,
+  season: SeasonRow,
+): MemberRecord {
+  const asked = { ...before, shirtNumber: shirtIfFree, ...omitBy(patch, isUndefined) };
   const admin = isAdminAfter(before, patch, season);
   const grants = { ...asked.grants, admin };
   if (asked.clubId)
@@ -55,6 +69,7 @@ function patched(before: MemberRecord, { clubRole, ...patch }: MemberPatch, seas
   return {
     ...asked,
     ...pick(before, ['position', 'startingTenths']),
+    shirtNumber: null,
     gender,
     grants,
     role: roleOf('member', admin),
@@ -85,6 +100,20 @@ async function numberNewMembers(db: Database, season: SeasonRow, changes: Member
   for (const { after } of unnumbered) after.memberNo = nextNumber();
 }
 
+/** A number that a player only brings along, to another club or season, gives way to its wearer there. */
+async function giveUpTakenShirts(
+  db: Database,
+  season: SeasonRow,
+  changes: MemberChange[],
+  patches: MemberPatch[],
+) {
+  const chosenIds = new Set(patches.flatMap(({ id, shirtNumber }) => (shirtNumber ? id : [])));
+  const chosenFirst = partition(changes, ({ after }) => chosenIds.has(after.id)).flat();
+  for (const { member } of await takenShirts(db, season.id, chosenFirst)) {
+    if (!chosenIds.has(member.id)) member.shirtNumber = null;
+  }
+}
+
 /** What these patches would do in a season, with the captains stepped down. It writes nothing. */
 export async function planMembers(db: Database, season: SeasonRow, patches: MemberPatch[]) {
   const ids = new Set(patches.map(({ id }) => id));
@@ -100,5 +129,6 @@ export async function planMembers(db: Database, season: SeasonRow, patches: Memb
   ]);
   const changes = everyone.filter(({ before, after }) => before !== after);
   await numberNewMembers(db, season, changes);
+  await giveUpTakenShirts(db, season, changes, patches);
   return changes;
 }

@@ -6,10 +6,10 @@ import type { SeasonId } from '../seasons/reading';
 import { members, registrations } from './tables';
 
 const { id, name, photoUrl } = members;
-const { gender, clubId, position, role, startedAt, endedAt, startingTenths } = registrations;
+const { gender, clubId, position, shirtNumber, role, startedAt, endedAt, startingTenths } = registrations;
 
 /** Only the fields that other members may see. */
-const PLAYER = { id, name, photoUrl, gender, clubId, position, role };
+const PLAYER = { id, name, photoUrl, gender, clubId, position, shirtNumber, role };
 
 /** A player as they were from one time to another. `id` is the member's. */
 export type Registration = Player & {

@@ -13,6 +13,7 @@ import type { SeasonRow } from '../seasons/tables';
 import type { MemberChange } from './planning';
 import { readPlayers, readRegistrations } from './players';
 import { readMembers, type MemberRecord } from './reading';
+import { takenShirts } from './shirts';
 import { members, registrations } from './tables';
 
 interface MemberProblem {
@@ -79,6 +80,14 @@ async function approvalProblems(
   });
 }
 
+const shirtProblems = async (db: Database, season: SeasonRow, changes: MemberChange[]) =>
+  (await takenShirts(db, season.id, changes)).map(
+    ({ member: { id, shirtNumber }, wearer }): MemberProblem => {
+      const message = `${wearer} has number ${shirtNumber} at this club. Choose another, or none.`;
+      return { id, field: 'shirtNumber', refusal: conflict('shirt_taken', message) };
+    },
+  );
+
 /** Why these changes can't be saved. */
 export async function memberProblems(db: Database, season: SeasonRow, changes: MemberChange[]) {
   const admins = await readMembers(db, season.id, eq(members.isAdmin, true));
@@ -87,6 +96,7 @@ export async function memberProblems(db: Database, season: SeasonRow, changes: M
   const clubIds = (await readClubs(db, season.id)).map(({ id }) => id);
   return [
     ...(await flatMapPaced(changes, (change) => recordProblems(change, clubIds, hasAdmin))),
+    ...(await shirtProblems(db, season, changes)),
     ...(await priceProblems(db, season, changes)),
     ...(await approvalProblems(db, season, changes)),
   ];

@@ -12,8 +12,8 @@ import { members, registrations } from './tables';
 /** A member as they stand in one season. */
 export type MemberRecord = Member & { startingTenths: number | null };
 
-const { memberId, clubId, gender, position, role, startingTenths, endedAt } = registrations;
-const REGISTRATION = { clubId, gender, position, role, startingTenths };
+const { memberId, clubId, gender, position, shirtNumber, role, startingTenths, endedAt } = registrations;
+const REGISTRATION = { clubId, gender, position, shirtNumber, role, startingTenths };
 
 export const roleOf = (clubRole: ClubRole, isAdmin: boolean) =>
   clubRole === 'member' && isAdmin ? 'admin' : clubRole;
@@ -50,6 +50,7 @@ export async function readMembers(db: Database, seasonId: SeasonId, filter?: SQL
       ...person,
       ...{ gender, position, startingTenths },
       clubId: standing?.clubId ?? null,
+      shirtNumber: standing?.shirtNumber ?? null,
       formerClubId: last?.clubId ?? null,
       role: roleOf(standing?.role ?? 'member', isAdmin),
       season: last?.season ?? season,

@@ -11,7 +11,7 @@ import type { SeasonRow } from '../seasons/tables';
 import { planMembers, withoutUnchanged, type MemberChange, type MemberPatch } from './planning';
 import { registrations } from './tables';
 
-/** Ends each registration whose club, position or approval has changed, and writes the ones that now stand. */
+/** Ends each registration whose club, position, shirt or approval has changed, and writes the ones that now stand. */
 export async function saveRegistrations(db: Database, season: SeasonRow, changes: MemberChange[]) {
   const now = new Date().toISOString();
   const isChanged = isAmong(
@@ -26,7 +26,7 @@ export async function saveRegistrations(db: Database, season: SeasonRow, changes
   const replacedOf = groupBy(replaced, ({ memberId }) => memberId);
 
   const rows = await flatMapPaced(changes, ({ after }) => {
-    const { id: memberId, clubId, gender, position, startingTenths } = after;
+    const { id: memberId, clubId, gender, position, shirtNumber, startingTenths } = after;
     // Gender and starting price are the same all season.
     const own = (replacedOf[memberId] ?? []).map((row) => ({
       ...row,
@@ -36,12 +36,13 @@ export async function saveRegistrations(db: Database, season: SeasonRow, changes
     const old = own.find(({ endedAt }) => !endedAt);
     const ended = own.filter(({ endedAt }) => endedAt);
     const isApproved = after.status === 'approved';
-    const goesOn = isApproved && old?.clubId === clubId && old.position === position;
+    const goesOn =
+      isApproved && old?.clubId === clubId && old.position === position && old.shirtNumber === shirtNumber;
     // Nothing has been played in a draft, so it needs no past.
     if (old?.startedAt && !goesOn && season.state === 'current') ended.push({ ...old, endedAt: now });
     if (!clubId || !gender || !position) return ended;
     const startedAt = isApproved ? (goesOn && old.startedAt) || now : null;
-    const details = { clubId, gender, position, startingTenths, role: clubRoleOf(after) };
+    const details = { clubId, gender, position, shirtNumber, startingTenths, role: clubRoleOf(after) };
     return [
       ...ended,
       { ...details, id: randomUUID(), seasonId: season.id, memberId, startedAt, endedAt: null },
@@ -74,6 +75,7 @@ async function draftFollower(db: Database, draft: SeasonRow, changes: MemberChan
       clubId: clubs.find(({ id }) => id === after.clubId)?.id ?? null,
       ...(own.gender === before.gender && { gender: after.gender }),
       ...(own.position === before.position && { position: after.position }),
+      ...(own.shirtNumber === before.shirtNumber && { shirtIfFree: after.shirtNumber }),
       ...(own.role === clubRoleOf(before) && !keepsOtherCaptain && { clubRole: clubRoleOf(after) }),
     };
   };

@@ -23,7 +23,7 @@ export const aMember = () =>
     .notNull()
     .references(() => members.id);
 
-/** A member's time at one club, in one position, in one season. A change of either starts a new row. */
+/** A member's time at one club, in one position and shirt, in one season. A change of any starts a new row. */
 export const registrations = pgTable(
   'registrations',
   {
@@ -36,6 +36,7 @@ export const registrations = pgTable(
     /** Null for the registration that stands, or that stood when its season closed. */
     endedAt: instant(),
     position: oneOf(Position).notNull(),
+    shirtNumber: integer(),
     role: oneOf(ClubRole).notNull().default('member'),
     /** The same in all of a member's rows for a season. */
     gender: oneOf(Gender).notNull(),
@@ -49,6 +50,9 @@ export const registrations = pgTable(
     uniqueIndex('one_standing_registration')
       .on(table.seasonId, table.memberId)
       .where(sql`ended_at is null`),
+    uniqueIndex('one_wearer_per_shirt')
+      .on(table.seasonId, table.clubId, table.shirtNumber)
+      .where(sql`shirt_number is not null and ended_at is null`),
     uniqueIndex('one_captain_per_club')
       .on(table.seasonId, table.clubId)
       .where(sql`role = 'captain' and started_at is not null and ended_at is null`),

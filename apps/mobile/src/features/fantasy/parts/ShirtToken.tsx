@@ -64,7 +64,7 @@ export function ShirtToken({
       <View className="w-full overflow-hidden rounded-lg">
         <View className={clsx('px-0.5 py-0.5', isSold || hasLeft ? 'bg-secondary' : 'bg-white')}>
           <Text variant="caption" weight="bold" tone="page" numberOfLines={1} className="text-center">
-            {surnameOf(name)}
+            {listing?.distinctName ?? surnameOf(name)}
           </Text>
         </View>
         <View

@@ -38,7 +38,7 @@ export function BenchSeats({ players, dugout, hint, pickedId, onPick }: Props) {
         >
           <Portrait player={player} size={36} />
           <Text variant="caption" weight="semibold" numberOfLines={1} className="mt-1 max-w-full">
-            {initialAndSurname(player.name)}
+            {player.distinctName ?? initialAndSurname(player.name)}
           </Text>
           <View className="flex-row flex-wrap justify-center gap-x-1">
             <PositionTag position={player.position} />

@@ -23,7 +23,7 @@ function wordsFor({ position, holder, isSentOff }: SlotProps) {
   }
   if (holder === 'former') return { shown: 'Left league', spoken: 'A former player, on the pitch' };
   return {
-    shown: surnameOf(holder.name),
+    shown: holder.distinctName ?? surnameOf(holder.name),
     spoken: spokenPortrait(holder, isSentOff ? 'sent off' : 'on the pitch'),
   };
 }

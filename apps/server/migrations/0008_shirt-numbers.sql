@@ -1,0 +1,2 @@
+ALTER TABLE "registrations" ADD COLUMN "shirt_number" integer;--> statement-breakpoint
+CREATE UNIQUE INDEX "one_wearer_per_shirt" ON "registrations" USING btree ("season_id","club_id","shirt_number") WHERE shirt_number is not null and ended_at is null;
