@@ -4,6 +4,9 @@
     <meta charset="utf-8" />
     <title>Floodlit console</title>
     <link rel="icon" href="/favicon.png" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon-180.png" />
+    <meta name="apple-mobile-web-app-status-bar-style" content="black" />
     <meta name="color-scheme" content="dark" />
     <meta name="robots" content="noindex" />
     <meta

@@ -7,12 +7,15 @@ import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { Router } from 'wouter';
 import { AdminGate } from './features/account';
+import { keepDeskReady } from './features/desk';
 import { Pages } from './navigation/Pages';
 import { filterTaps } from './shared/ui';
-import { reads } from './state';
+import { keepConsoleOffline, reads } from './state';
 
 logUncaught();
 filterTaps();
+keepConsoleOffline();
+keepDeskReady();
 
 createRoot(document.getElementById('root')!).render(
   <StrictMode>

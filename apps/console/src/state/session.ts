@@ -1,19 +1,24 @@
 import { logFailure } from '@floodlit/client/log';
+import { saveFeed } from '@floodlit/client/reads';
 import { accountRoutes, type Member } from '@floodlit/league/accounts';
 import type { LeagueRules } from '@floodlit/league/seasons';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
 import { api, feed, reads } from './client';
+import { deskCache } from './deskCache';
 
 export const useSignIn = create<{ phase: 'opening' | 'signedIn' | 'signedOut' | 'expired' }>(() => ({
   phase: 'opening',
 }));
+
+const recall = saveFeed(feed, deskCache);
 
 /** Follows the stored tokens, dropping whatever was read with earlier ones. */
 export async function openSession(without: 'signedOut' | 'expired' = 'signedOut') {
   const token = await api.accessToken().catch(logFailure('Reading the token'));
   feed.matches.clear();
   reads.forgetSignedIn();
+  await (token ? deskCache.open().then(recall) : deskCache.erase());
   useSignIn.setState({ phase: token ? 'signedIn' : without });
 }
 

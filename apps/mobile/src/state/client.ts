@@ -1,7 +1,7 @@
 import { createApi } from '@floodlit/client/http';
 import { createLiveFeed } from '@floodlit/client/live';
-import { createReads } from '@floodlit/client/reads';
-import { diskCache, MATCH_PREFIX } from './diskCache';
+import { createReads, MATCH_PREFIX } from '@floodlit/client/reads';
+import { diskCache } from './diskCache';
 import { openSocket, serverUrl } from './server';
 import { tokenStore } from './tokenStore';
 

@@ -2,9 +2,6 @@ import { serverIsNewer } from '@floodlit/client/http';
 import { notifyManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { feed, reads } from './client';
-import { diskCache } from './diskCache';
-
-const OFFSET_KEY = 'clockOffset';
 
 /** The server's time in milliseconds, which a wrong clock on the phone doesn't affect. */
 export const serverNow = feed.clock.now;
@@ -29,14 +26,3 @@ export const useTrouble = () => useSyncExternalStore(onConnectionChange, trouble
 export const useIsOffline = () => useSyncExternalStore(onConnectionChange, () => trouble() !== undefined);
 
 export const useServerIsNewer = () => useSyncExternalStore(serverIsNewer.subscribe, serverIsNewer.get);
-
-/** Takes the clock's offset from the disk cache, as that now stands. */
-export function recallClock() {
-  const offset = diskCache.get(OFFSET_KEY);
-  if (typeof offset === 'number') feed.clock.setOffset(offset);
-}
-
-feed.on('pong', () => {
-  const offset = feed.clock.offset();
-  if (diskCache.get(OFFSET_KEY) !== offset) diskCache.save({ [OFFSET_KEY]: offset });
-});

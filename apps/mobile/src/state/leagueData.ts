@@ -1,31 +1,18 @@
-import { copiesIn } from '@floodlit/client/live';
 import { logFailure } from '@floodlit/client/log';
+import { saveFeed } from '@floodlit/client/reads';
 import { permissionsOf } from '@floodlit/league/accounts';
 import { clubRoutes } from '@floodlit/league/clubs';
 import { matchRoutes } from '@floodlit/league/matches';
 import { seasonRoutes } from '@floodlit/league/seasons';
 import { feed, reads } from './client';
-import { recallClock } from './connection';
-import { diskCache, MATCH_PREFIX } from './diskCache';
+import { diskCache } from './diskCache';
 import { eraseKeptPictures } from './keptPictures';
 import { useAccountState } from './profile';
 import { prefetchRead } from './reads';
 
 let opened: { memberId: string; recalled: Promise<void> } | undefined;
-let isRecalling = false;
 
-/** A match that only lists have brought is on the disk already, in their answers. */
-function copiesOf(id: string) {
-  const row = feed.matches.row(id);
-  const snapshot = feed.matches.snapshot(id);
-  return !snapshot || row?.rev === snapshot.rev ? snapshot : { row, snapshot };
-}
-
-feed.matches.subscribe((ids) => {
-  if (isRecalling) return;
-  const rows = ids.map((id) => [MATCH_PREFIX + id, copiesOf(id)] as const);
-  diskCache.save(Object.fromEntries(rows.filter(([key, copies]) => copies ?? diskCache.get(key))));
-});
+const recall = saveFeed(feed, diskCache);
 
 // A captain's records go with the role, and with the club.
 useAccountState.subscribe(({ phase, member }, before) => {
@@ -33,13 +20,6 @@ useAccountState.subscribe(({ phase, member }, before) => {
   const hasMoved = before.phase === 'approved' && before.member?.clubId !== member.clubId;
   if (hasMoved || !permissionsOf(member).leadClub) reads.forgetCaptains();
 });
-
-function recall() {
-  isRecalling = true;
-  feed.matches.merge(copiesIn(diskCache.all()));
-  isRecalling = false;
-  recallClock();
-}
 
 /** Brings a member's cache from the disk, once. */
 export function openLeagueData(memberId: string) {

@@ -1,1 +1,2 @@
 export { keepOfflineCopy, WHOLE_DIRECTORY } from './offlineCopy';
+export { keepRenewed } from './renewal';

@@ -7,6 +7,10 @@ import { isMadeStale, type LiveFeed } from '../live';
 import { isCaptainsRow, isSavedRoute, type SavedAnswers } from './savedAnswers';
 import { createSyncTimes } from './syncTimes';
 
+export { createDiskCache, MATCH_PREFIX } from './diskCache';
+export { isDeskRoute } from './savedAnswers';
+export { saveFeed } from './savedFeed';
+
 declare module '@tanstack/query-core' {
   interface Register {
     /** An `unsaved` answer, such as a search's, isn't saved under its path. */
@@ -29,7 +33,7 @@ const readsOf = (isWanted: (route: Route) => boolean): QueryFilters => ({
 const FAILED: QueryFilters = { type: 'active', predicate: ({ state }) => isTransient(state.error) };
 
 /** A TanStack Query cache of routes' answers, which the feed keeps fresh. */
-export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers) {
+export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers, isSaved = isSavedRoute) {
   const queryClient = new QueryClient({
     defaultOptions: {
       // A phone's network flag can stick at "offline", so only a request can tell.
@@ -48,7 +52,7 @@ export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers) {
     const path = pathOf(route, input[0]);
     return {
       queryKey: [path],
-      meta: { route, unsaved: !isSavedRoute(route) },
+      meta: { route, unsaved: !isSaved(route) },
       staleTime: route.follows ? FOLLOWED_FRESH_MS : 0,
       initialData: () => parseKnown(route.answer, saved?.get(path)).data as RouteAnswer<R> | undefined,
       initialDataUpdatedAt: 0,

@@ -38,10 +38,14 @@ export const SAVED_ROUTES = {
   ],
   /** Erased when the member stops leading that club. */
   captain: ['/matches/:id/dugout', '/team/due', '/team/duties'],
+  /** The console saves these and no others, since its other answers hold addresses and private notes. */
+  desk: ['/admin/matches/:id/squads', '/clubs', '/matches', '/me'],
 };
 
 export const isSavedRoute = ({ access, path }: Route) =>
   SAVED_ROUTES[access === 'captain' ? 'captain' : 'member'].includes(path);
+
+export const isDeskRoute = ({ path }: Route) => SAVED_ROUTES.desk.includes(path);
 
 export const isCaptainsRow = (key: string) =>
   SAVED_ROUTES.captain.some((path) => new RegExp(`${path.replace(/:\w+/g, '[^/]+')}(\\?|$)`).test(key));

@@ -92,6 +92,13 @@ export function createWrites({ api, feed, storage, newId, ...options }: Options)
     });
   }
 
+  async function enqueue(write: StoredWrite) {
+    await signedIn()
+      .queue.add({ ...write, state: feed.status() === 'offline' ? 'waiting' : 'sending' })
+      .catch((cause: unknown) => Promise.reject(new Error(NO_STORAGE, { cause })));
+    return write.id;
+  }
+
   function retry() {
     if (feed.status() === 'stopped') return;
     void current?.direct.retry();
@@ -127,12 +134,13 @@ export function createWrites({ api, feed, storage, newId, ...options }: Options)
     close,
 
     /** Resolves once the write is on the disk. It is sent when it can be, and `list` says how it stands. */
-    async queue<R extends Route>(route: R, input: RouteInput<R>, about: AboutQueuedWrite) {
-      const write = newWrite(route, input, about, true);
-      await signedIn()
-        .queue.add({ ...write, state: feed.status() === 'offline' ? 'waiting' : 'sending' })
-        .catch((cause: unknown) => Promise.reject(new Error(NO_STORAGE, { cause })));
-      return write.id;
+    queue: async <R extends Route>(route: R, input: RouteInput<R>, about: AboutQueuedWrite) =>
+      enqueue(newWrite(route, input, about, true)),
+
+    /** Queues a refused write again, with any `changes` to its body. It gets a new id, as its own is shut out. */
+    async resend({ refusal, ...write }: Write, changes?: Write['body']) {
+      await enqueue({ ...write, id: newId(), body: write.body && { ...write.body, ...changes } });
+      await current?.outbox.remove(write.id);
     },
 
     /**

@@ -1,4 +1,5 @@
 export { DeskPage } from './DeskPage';
+export { keepDeskReady } from './keepDeskReady';
 export { AwardSheet } from './match/AwardSheet';
 export { MatchPage } from './match/MatchPage';
 export { Signatures } from './match/Signatures';
