@@ -1,3 +1,4 @@
+import { forgetInvitationsToOldAddresses } from './features/accounts/invitations';
 import { voidCodesToOldAddresses } from './features/accounts/resetCodes';
 import { alertOfMatchChanges } from './features/alerts/recorder';
 import { freeLeaversPlaces } from './features/events/leavers';
@@ -30,5 +31,6 @@ export const listFollowUps = (derive: Derive, settings: Settings): FollowUps => 
     leaveUnplayedLineups,
     freeLeaversPlaces,
     voidCodesToOldAddresses,
+    forgetInvitationsToOldAddresses,
   ],
 });

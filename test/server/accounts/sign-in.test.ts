@@ -1,4 +1,5 @@
 import { accountRoutes } from '@floodlit/league/accounts';
+import { UNNAMED_ARENAS } from '@floodlit/league/identity';
 import { passwords } from '@floodlit/server/records/members/loginTables';
 import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
@@ -19,6 +20,7 @@ test('signing in gives tokens and the whole record', async ({ member, league }) 
       fantasyBudget: 100,
       squadSize: 11,
       timeZone: 'Europe/London',
+      ...{ name: null, logoUrl: null, arenas: UNNAMED_ARENAS },
     },
   });
 });
@@ -58,7 +60,7 @@ test.for(['https://league.example.com/join', null])(
   'anyone can learn that the website is %s',
   async (websiteUrl, { startServer }) => {
     const { anyone } = await startServer({ WEBSITE_URL: websiteUrl ?? '' });
-    expect(await anyone.call(accountRoutes.about)).toEqual({ websiteUrl });
+    expect(await anyone.call(accountRoutes.about)).toEqual({ websiteUrl, name: null, logoUrl: null });
   },
 );
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineRoutes, Done, Id, IdParams, Seen } from '../api';
+import { LeagueIdentity } from '../identity';
 import { LeagueRules } from '../seasons';
 import { Member, MemberStatus } from './member';
 import { Site } from './passwordLinks';
@@ -52,9 +53,9 @@ export const accountRoutes = defineRoutes({
   about: {
     method: 'GET',
     path: '/about',
-    summary: 'Where to join the league',
+    summary: "The league's name and logo, and where to join it",
     access: 'public',
-    answer: z.object({ websiteUrl: z.string().nullable() }),
+    answer: LeagueIdentity.omit({ arenas: true }).extend({ websiteUrl: z.string().nullable() }),
   },
   signIn: {
     method: 'POST',
@@ -99,13 +100,17 @@ export const accountRoutes = defineRoutes({
   me: {
     method: 'GET',
     path: '/me',
-    summary: "The caller's record and, if they may see the league, its rules and time zone",
+    summary: "The caller's record and, if they may see the league, its name, arenas, rules and time zone",
     access: 'account',
     answer: z.object({
       member: Member,
-      league: LeagueRules.extend({ timeZone: z.string(), seasonId: Id.nullable().default(null) }).nullable(),
+      league: LeagueRules.extend({
+        ...LeagueIdentity.shape,
+        timeZone: z.string(),
+        seasonId: Id.nullable().default(null),
+      }).nullable(),
     }),
-    follows: ['members', 'rules'],
+    follows: ['members', 'rules', 'settings'],
   },
   setStatus: {
     method: 'PUT',

@@ -29,6 +29,10 @@ export const WebUrl = z
   .url({ protocol: /^https?$/, normalize: true, error: 'Give a link that starts with http:// or https://.' })
   .max(2000, 'A link can have at most 2,000 characters.');
 
+/** An uploaded picture's address is a path on the league's server. */
+export const isUploaded = (url: string | null | undefined) =>
+  /^\/(pictures|photos)\/[\da-f-]{36}$/.test(url ?? '');
+
 /** Text that a person types. PostgreSQL can store neither NUL nor half a surrogate pair. */
 export const typedText = (label: string, maxLength: number) =>
   z
@@ -37,6 +41,14 @@ export const typedText = (label: string, maxLength: number) =>
     .min(1, `${label} is required.`)
     .max(maxLength, `${label} can have at most ${maxLength} characters.`)
     .refine((text) => !/[\0\ud800-\udfff]/u.test(text), `${label} has a character that can't be stored.`);
+
+/** A name on one line, spelled one way however it was typed or pasted. */
+export const oneLine = (label: string, maxLength: number) =>
+  z
+    .string(`${label} is required.`)
+    .overwrite((text) => text.normalize().replace(/\s+/g, ' '))
+    .regex(/^\P{Cc}*$/u, `${label} has a character that can't be shown.`)
+    .pipe(typedText(label, maxLength));
 
 export const wholeNumber = (label: string, min: number, max: number) => {
   const message = `${label} must be a whole number from ${min} to ${max}.`;

@@ -13,6 +13,7 @@ export const TOPICS = [
   'fantasy',
   'settings',
   'erasures',
+  'invitations',
 ] as const;
 
 export type Topic = (typeof TOPICS)[number];

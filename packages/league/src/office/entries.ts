@@ -1,16 +1,8 @@
 import { z } from 'zod';
 import { Email, Gender, MemberStatus, Position, Role } from '../accounts';
-import { Id, Seen, typedText, WebUrl, wholeNumber } from '../api';
+import { Id, oneLine, Seen, WebUrl, wholeNumber } from '../api';
 import { Kit } from '../clubs';
 import { Scoring } from '../seasons';
-
-/** A name on one line, spelled one way however it was typed or pasted. */
-const oneLine = (label: string, maxLength: number) =>
-  z
-    .string(`${label} is required.`)
-    .overwrite((text) => text.normalize().replace(/\s+/g, ' '))
-    .regex(/^\P{Cc}*$/u, `${label} has a character that can't be shown.`)
-    .pipe(typedText(label, maxLength));
 
 export const ClubEntry = z.object({
   name: oneLine('The name', 60),

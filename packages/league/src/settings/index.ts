@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineRoutes, Seen, WebUrl } from '../api';
+import { defineRoutes, oneLine, Seen, WebUrl } from '../api';
 
 const ADDRESS_HINT = 'Give an address such as https://league.example.org.';
 
@@ -9,8 +9,21 @@ const Address = z
   .max(300, ADDRESS_HINT)
   .pipe(z.string().overwrite((url) => new URL(url).origin));
 
+const ArenaEntry = z.object({
+  name: oneLine("The arena's name", 24),
+  address: oneLine("The arena's address", 160).nullable(),
+});
+
 /** What the admin sets once for the whole league, whatever the season. */
 export const LeagueSettings = z.object({
+  name: oneLine("The league's name", 60).nullable(),
+  logoUrl: z.string().nullable(),
+  arenas: z
+    .object({ A: ArenaEntry, B: ArenaEntry })
+    .refine(({ A, B }) => A.name.toLowerCase() !== B.name.toLowerCase(), {
+      path: ['B', 'name'],
+      message: 'The two arenas need different names.',
+    }),
   /** Where members reach this server. Links in e-mails start with it. */
   address: Address.nullable(),
   /** The league's privacy policy, which the app links to. */
@@ -39,7 +52,7 @@ export const settingsRoutes = defineRoutes({
     path: '/admin/settings',
     summary: 'Change the settings that are given',
     access: 'admin',
-    body: LeagueSettings.partial().extend({ seen: Seen }),
+    body: LeagueSettings.omit({ logoUrl: true }).partial().extend({ seen: Seen }),
     answer: LeagueSettings,
   },
 });

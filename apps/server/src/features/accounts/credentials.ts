@@ -35,7 +35,9 @@ export function admitByPassword(db: Database, account: { id: string; hash: strin
 }
 
 async function replacePassword(writing: Writing, memberId: string, hash: string) {
-  const { db } = writing;
+  const { db, announce } = writing;
+  const isFirst = (await db.$count(passwords, eq(passwords.memberId, memberId))) === 0;
+  if (isFirst) announce('stale', { topics: ['invitations'] });
   await db
     .insert(passwords)
     .values({ memberId, hash })

@@ -15,6 +15,7 @@ import { linkCodes } from './tables';
 // guess, so it needs none, and neither wrong tries nor later requests void it.
 export const CODE_MINUTES = 15;
 export const LINK_MINUTES = 60;
+const INVITATION_MINUTES = 7 * 24 * 60;
 const CODE_DIGITS = 8;
 const TRIES = 5;
 const CODES_AN_HOUR = 3;
@@ -31,20 +32,48 @@ async function lockMember(db: Database, filter: SQL) {
   return member;
 }
 
-/** Makes a link's code, and a code that voids the last if the hour allows one. Gives null if no e-mail is due. */
-export const issueCodes = (
+type Recipient = Pick<Member, 'id' | 'email'>;
+
+/** Locks the member and drops the link of the job's last try. False if the admin has just changed their address. */
+async function startIssuing(db: Database, { id, email }: Recipient, job: RunningJob) {
+  const current = await lockMember(db, eq(members.id, id));
+  await dropLink(db, job);
+  return current?.email === email;
+}
+
+async function dropLink(db: Database, job: RunningJob) {
+  await db.delete(linkCodes).where(eq(linkCodes.id, job.id));
+}
+
+async function addLink(
   db: Database,
   secret: string,
-  { id: memberId, email }: Pick<Member, 'id' | 'email'>,
-  job: RunningJob,
-) =>
+  link: { id: string; memberId: string; isInvitation: boolean },
+) {
+  const code = randomBytes(16).toString('hex');
+  const expiresAt = minutesAgo(link.isInvitation ? -INVITATION_MINUTES : -LINK_MINUTES);
+  await db
+    .insert(linkCodes)
+    .values({ ...link, hash: hashOf(secret, code), createdAt: sql`now()`, expiresAt });
+  return code;
+}
+
+/** Makes the code of a link that lasts a week. */
+export const issueInvitation = (db: Database, secret: string, member: Recipient, job: RunningJob) =>
   db.transaction(async (tx) => {
-    const current = await lockMember(tx, eq(members.id, memberId));
-    // The admin may have just changed the address that the code would go to.
-    if (current?.email !== email) return null;
-    await tx.delete(linkCodes).where(eq(linkCodes.id, job.id));
+    if (!(await startIssuing(tx, member, job))) return null;
+    const code = await addLink(tx, secret, { id: job.id, memberId: member.id, isInvitation: true });
+    return { code, withdraw: () => dropLink(db, job) };
+  });
+
+/** Makes a link's code, and a code that voids the last if the hour allows one. Gives null if no e-mail is due. */
+export const issueCodes = (db: Database, secret: string, member: Recipient, job: RunningJob) =>
+  db.transaction(async (tx) => {
+    if (!(await startIssuing(tx, member, job))) return null;
+    const memberId = member.id;
+    const wasAskedFor = and(eq(linkCodes.memberId, memberId), eq(linkCodes.isInvitation, false));
     const hasLink = async (...filters: SQL[]) =>
-      (await tx.$count(linkCodes, and(eq(linkCodes.memberId, memberId), ...filters))) > 0;
+      (await tx.$count(linkCodes, and(wasAskedFor, ...filters))) > 0;
     // A later request has been answered, and its code must stay good.
     if (await hasLink(gt(linkCodes.createdAt, job.queuedAt))) return null;
 
@@ -54,23 +83,25 @@ export const issueCodes = (
     if (isSpent && (await hasLink(LINK_IS_GOOD, gt(linkCodes.createdAt, minutesAgo(LINK_GAP_MINUTES)))))
       return null;
 
-    const made = { memberId, createdAt: sql`now()` };
-    const linkCode = randomBytes(16).toString('hex');
-    await tx
-      .insert(linkCodes)
-      .values({ ...made, id: job.id, hash: hashOf(secret, linkCode), expiresAt: minutesAgo(-LINK_MINUTES) });
+    const linkCode = await addLink(tx, secret, { id: job.id, memberId, isInvitation: false });
     const codeId = randomUUID();
     const code = isSpent ? undefined : String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
     if (code) {
       await tx.update(resetCodes).set({ triesLeft: 0 }).where(ofMember);
       await tx
         .insert(resetCodes)
-        .values({ ...made, id: codeId, hash: hashOf(secret, code), triesLeft: TRIES });
+        .values({
+          id: codeId,
+          memberId,
+          createdAt: sql`now()`,
+          hash: hashOf(secret, code),
+          triesLeft: TRIES,
+        });
     }
 
     /** For codes that were never sent. One that has been guessed at still counts toward the hour's. */
     async function withdraw() {
-      await db.delete(linkCodes).where(eq(linkCodes.id, job.id));
+      await dropLink(db, job);
       await db.delete(resetCodes).where(and(eq(resetCodes.id, codeId), eq(resetCodes.triesLeft, TRIES)));
       await db.update(resetCodes).set({ triesLeft: 0 }).where(eq(resetCodes.id, codeId));
     }
@@ -127,9 +158,11 @@ export async function redeemCode({ db }: Writing, secret: string, email: string,
   return member.id;
 }
 
+/** The ids of the members whose e-mail address these change. */
+export const withNewAddress = (changes: MemberChange[]) =>
+  changes.flatMap(({ before, after }) => (before && before.email !== after.email ? after.id : []));
+
 export async function voidCodesToOldAddresses(changes: MemberChange[], { db }: Writing) {
-  const ids = changes.flatMap(({ before, after }) =>
-    before && before.email !== after.email ? after.id : [],
-  );
+  const ids = withNewAddress(changes);
   if (ids.length > 0) await voidCodes(db, ids);
 }

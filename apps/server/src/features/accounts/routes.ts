@@ -1,19 +1,29 @@
 import { accountRoutes, permissionsOf } from '@floodlit/league/accounts';
+import type { LeagueIdentity } from '@floodlit/league/identity';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { rulesOf } from '../../records/seasons/reading';
 import { sessions } from '../../records/members/loginTables';
 import { editMember } from '../../records/members/editing';
+import { readLeagueSettings } from '../../records/settings/leagueSettings';
+import { serveInvitations } from './invitations';
 import { endSessions } from './sessions';
 import { serveSignIn } from './signIn';
 import { createSignInTurns } from './signInTurns';
 
 export function serveAccounts(context: Context) {
-  const { serve, write, writeInTurn, seasonSeenBy, tokens, settings } = context;
+  const { serve, db, derive, write, writeInTurn, seasonSeenBy, tokens, settings } = context;
   const inTurn = createSignInTurns();
   serveSignIn(context, inTurn);
+  serveInvitations(context);
 
-  serve(accountRoutes.about, () => ({ websiteUrl: settings.WEBSITE_URL ?? null }));
+  const kept = derive<LeagueIdentity>(['settings']);
+  const identity = () => kept('identity', () => readLeagueSettings(db));
+
+  serve(accountRoutes.about, async () => ({
+    ...(await identity()),
+    websiteUrl: settings.WEBSITE_URL ?? null,
+  }));
 
   serve(accountRoutes.signOut, async ({ body, request: { ip } }) => {
     const { sessionId } = await tokens.verify('refresh', body.refreshToken);
@@ -26,7 +36,15 @@ export function serveAccounts(context: Context) {
   serve(accountRoutes.me, async ({ member }) => {
     if (!permissionsOf(member).seeLeague) return { member, league: null };
     const season = await seasonSeenBy(member);
-    return { member, league: { ...rulesOf(season), seasonId: season.id, timeZone: settings.TIME_ZONE } };
+    return {
+      member,
+      league: {
+        ...(await identity()),
+        ...rulesOf(season),
+        seasonId: season.id,
+        timeZone: settings.TIME_ZONE,
+      },
+    };
   });
 
   serve(accountRoutes.setStatus, ({ member, params, body }) =>

@@ -1,6 +1,7 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../platform/database/columns';
-import { aMember } from '../../records/members/tables';
+import { aMember, members } from '../../records/members/tables';
 
 /** The long codes that e-mailed links carry. Using or voiding one makes it expire. */
 export const linkCodes = pgTable(
@@ -12,9 +13,20 @@ export const linkCodes = pgTable(
     hash: text().notNull(),
     createdAt: instant().notNull(),
     expiresAt: instant().notNull(),
+    isInvitation: boolean().notNull().default(false),
   },
   (table) => [index('link_codes_of_member').on(table.memberId)],
 );
+
+/** The last invitation to each member's present address. */
+export const invitations = pgTable('invitations', {
+  memberId: uuid()
+    .primaryKey()
+    .references(() => members.id, { onDelete: 'cascade' }),
+  invitedAt: instant()
+    .notNull()
+    .default(sql`now()`),
+});
 
 export const failedSignIns = pgTable('failed_sign_ins', {
   /** A digest, since people mistype other people's addresses. */

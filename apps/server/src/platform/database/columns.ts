@@ -12,6 +12,11 @@ export const instant = customType<{ data: string; driverData: string }>({
   fromDriver: inUtc,
 });
 
+export const binary = customType<{ data: Buffer<ArrayBuffer>; driverData: Uint8Array }>({
+  dataType: () => 'bytea',
+  fromDriver: (bytes) => Buffer.from(bytes),
+});
+
 export const DATABASE_TIME_MS = sql`(extract(epoch from clock_timestamp()) * 1000)::bigint`;
 
 /** Text typed as one of the contract's enums. */

@@ -11,6 +11,15 @@ export interface EmailContent {
   notes?: string[];
 }
 
+/** The league's own name, and its logo as a PNG. */
+export interface Letterhead {
+  name: string | null;
+  logo?: Buffer;
+}
+
+// Attached, since mail programs hold back pictures that they would have to fetch.
+const LOGO = { cid: 'logo@floodlit', filename: 'logo.png' };
+
 // eslint-disable-next-line no-restricted-syntax -- An e-mail is light, and the clients' theme is dark.
 const COLORS = { page: '#f4f4f5', card: '#ffffff', text: '#0f0f13', quiet: '#52525b', lime: '#c4f135' };
 
@@ -19,6 +28,8 @@ const STYLES = {
   page: `margin:0;padding:24px 12px;background:${COLORS.page};color:${COLORS.text};font:16px/1.5 Inter,-apple-system,Segoe UI,Roboto,Arial,sans-serif`,
   card: `max-width:440px;margin:0 auto;padding:28px 24px 16px;border-radius:16px;background:${COLORS.card};overflow-wrap:anywhere`,
   brand: `margin:0 0 24px;padding-left:10px;border-left:4px solid ${COLORS.lime};font-size:22px;line-height:1.1;font-weight:800;letter-spacing:-0.5px`,
+  logo: 'display:block;margin:0 0 16px',
+  byline: `margin:-20px 0 24px;padding-left:14px;color:${COLORS.quiet};font-size:14px`,
   paragraph: 'margin:0 0 16px;white-space:pre-line',
   code: `margin:0 0 16px;padding:14px;border-radius:12px;background:${COLORS.page};font-size:28px;font-weight:800;letter-spacing:4px;text-align:center`,
   button: `display:block;margin:0 0 20px;padding:14px;border-radius:12px;background:${COLORS.lime};color:${COLORS.text};font-weight:700;text-align:center;text-decoration:none`,
@@ -29,16 +40,29 @@ const paragraph = (style: keyof typeof STYLES) => (text: string) =>
   `<p style="${STYLES[style]}">${escape(text)}</p>`;
 
 /** The one layout of every e-mail, as plain text and as HTML. */
-export function layOut(name: string, { subject, paragraphs, code, button, notes = [] }: EmailContent) {
+export function layOut(
+  name: string,
+  { subject, paragraphs, code, button, notes = [] }: EmailContent,
+  league: Letterhead,
+) {
   const opening = [`Hello ${name},`, ...paragraphs];
   return {
     subject,
-    text: compact([...opening, code, button && `${button.label}:\n${button.url}`, ...notes]).join('\n\n'),
+    attachments: league.logo && [{ ...LOGO, content: league.logo }],
+    text: compact([
+      ...opening,
+      code,
+      button && `${button.label}:\n${button.url}`,
+      ...notes,
+      league.name && `${league.name}, on Floodlit`,
+    ]).join('\n\n'),
     html: compact([
       '<!doctype html><html lang="en"><head><meta charset="utf-8">',
       `<meta name="viewport" content="width=device-width"><title>${escape(subject)}</title></head>`,
       `<body style="${STYLES.page}"><div style="${STYLES.card}">`,
-      paragraph('brand')('Floodlit'),
+      league.logo && `<img src="cid:${LOGO.cid}" alt="" height="64" style="${STYLES.logo}">`,
+      paragraph('brand')(league.name ?? 'Floodlit'),
+      league.name && paragraph('byline')('on Floodlit'),
       ...opening.map(paragraph('paragraph')),
       code && paragraph('code')(code),
       button && `<a href="${escape(button.url)}" style="${STYLES.button}">${escape(button.label)}</a>`,

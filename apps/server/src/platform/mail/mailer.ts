@@ -2,7 +2,7 @@ import { createTransport } from 'nodemailer';
 import { FinalFailure, WORKERS } from '../jobs/workers';
 import { isLoopback } from '../loopback';
 import type { Settings } from '../settings';
-import { layOut, type EmailContent } from './layout';
+import { layOut, type EmailContent, type Letterhead } from './layout';
 
 // Nodemailer's own limits are minutes long, and a closing server waits for the e-mails under way.
 const TIMEOUT_MS = 20_000;
@@ -43,8 +43,10 @@ export function createMailer({ SMTP_URL, MAIL_FROM }: Settings) {
     { from: MAIL_FROM },
   );
   return {
-    send: ({ name, email }: { name: string; email: string }, content: EmailContent) =>
-      transport.sendMail({ to: { name, address: email }, ...layOut(name, content) }).catch(explain),
+    send: ({ name, email }: { name: string; email: string }, content: EmailContent, letterhead: Letterhead) =>
+      transport
+        .sendMail({ to: { name, address: email }, ...layOut(name, content, letterhead) })
+        .catch(explain),
     close: () => transport.close(),
   };
 }

@@ -4,6 +4,7 @@ import type { JobKind } from '../../platform/jobs/queue';
 import type { RunningJob, Workers } from '../../platform/jobs/workers';
 import type { EmailContent } from '../../platform/mail/layout';
 import type { Mailer } from '../../platform/mail/mailer';
+import { readPicture } from '../pictures/reading';
 import { readLeagueSettings } from '../settings/leagueSettings';
 import { members } from './tables';
 
@@ -23,6 +24,7 @@ interface Occasion<Data> {
   job: RunningJob;
   /** What links start with. Null until the admin has given it. */
   leagueAddress: string | null;
+  leagueName: string | null;
 }
 
 /** Gives null if there is no longer anything to say. `ifUnsent` undoes what composing stored. */
@@ -40,11 +42,12 @@ export function createEmails(db: Database, workers: Workers, mailer: Mailer) {
     labels.set(kind.name, kind.label);
     workers.handle(kind, async (data, job) => {
       const [member] = await db.select().from(members).where(eq(members.id, data.memberId));
-      const { address: leagueAddress } = await readLeagueSettings(db);
-      const content = member && (await contentOf({ member, data, job, leagueAddress }));
+      const { address: leagueAddress, name: leagueName, logoUrl } = await readLeagueSettings(db);
+      const logo = await readPicture(db, logoUrl);
+      const content = member && (await contentOf({ member, data, job, leagueAddress, leagueName }));
       if (!content) return null;
       try {
-        await mailer.send(member, content);
+        await mailer.send(member, content, { name: leagueName, logo: logo?.bytes });
         return SENT;
       } catch (error) {
         await content.ifUnsent?.();

@@ -1,10 +1,17 @@
+import { UNNAMED_ARENAS } from '@floodlit/league/identity';
 import type { LeagueSettings } from '@floodlit/league/settings';
 import { omit } from 'es-toolkit';
 import type { Writing } from '../../platform/changes/changes';
 import type { Database } from '../../platform/database/store';
 import { leagueSettings } from './tables';
 
-const UNSET: LeagueSettings = { address: null, privacyUrl: null };
+const UNSET: LeagueSettings = {
+  address: null,
+  privacyUrl: null,
+  name: null,
+  logoUrl: null,
+  arenas: UNNAMED_ARENAS,
+};
 
 export async function readLeagueSettings(db: Database): Promise<LeagueSettings> {
   const [saved] = await db.select().from(leagueSettings);

@@ -1,0 +1,2 @@
+export { InviteRow, InviteStep } from './InviteRow';
+export { InviteSheet } from './InviteSheet';
