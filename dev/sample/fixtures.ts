@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import type { Arena, Match, Sides } from '@floodlit/league/matches';
+import { NEW_MATCH, type Arena, type Match, type Sides } from '@floodlit/league/matches';
 import { addHours } from 'date-fns/addHours';
 import { addWeeks } from 'date-fns/addWeeks';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
@@ -27,20 +27,6 @@ interface Programme {
 /** This week's pairs from the two in play onward, Arena A and B in turn. */
 const RUNNING_ORDER = [3, 1, 2, 4, 5, 6, 0, 7];
 const FIRST_KICKOFF = { A: { hours: 18, minutes: 0 }, B: { hours: 18, minutes: 15 } };
-
-const UNPLAYED = {
-  status: 'scheduled',
-  calledOff: null,
-  actualKickoff: null,
-  halftimeAt: null,
-  resumedAt: null,
-  fulltimeAt: null,
-  homeGoals: 0,
-  awayGoals: 0,
-  awardReason: null,
-  streamUrl: null,
-  periodMinutes: 25,
-} as const;
 
 function around<Item>(items: readonly Item[], steps: number) {
   const item = items.at(steps % items.length);
@@ -82,7 +68,8 @@ function drawWeek(week: number, programme: Programme) {
     const pair = around(pairs, place + 3 * (week - thisWeek) - 2 * finishedToday);
     const arena = place % 2 === 0 ? 'A' : 'B';
     return {
-      ...UNPLAYED,
+      ...NEW_MATCH,
+      periodMinutes: 25,
       ...sidesOf(pair, week, programme),
       id: matchIdOf(week, pair),
       season,

@@ -54,6 +54,7 @@ export function playFixture(fixture: SampleMatch, everyone: Player[], progress: 
       id: sampleId('event', matchId, minute),
       matchId,
       minute,
+      half: null,
       recordedAt: timeOf(minute - 0.5),
     });
   }

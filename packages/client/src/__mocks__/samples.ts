@@ -1,5 +1,5 @@
 import type { Member } from '@floodlit/league/accounts';
-import type { MatchEvent, Snapshot } from '@floodlit/league/matches';
+import { NEW_MATCH, type MatchEvent, type Snapshot } from '@floodlit/league/matches';
 
 export const idOf = (number: number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 
@@ -22,6 +22,7 @@ export const MEMBER: Member = {
   gender: 'F',
   clubId: idOf(801),
   position: 'MID',
+  shirtNumber: null,
   role: 'member',
   grants: { admin: false, scorer: false },
   formerClubId: null,
@@ -32,6 +33,7 @@ export const MEMBER: Member = {
 };
 
 export const MATCH: Snapshot = {
+  ...NEW_MATCH,
   id: idOf(1),
   rev: 1,
   season: LEAGUE.season,
@@ -41,18 +43,11 @@ export const MATCH: Snapshot = {
   awayId: idOf(802),
   status: 'live',
   seasonId: null,
-  calledOff: null,
   scheduledKickoff: KICKOFF,
   actualKickoff: KICKOFF,
-  halftimeAt: null,
-  resumedAt: null,
-  fulltimeAt: null,
-  homeGoals: 0,
-  awayGoals: 0,
-  awardReason: null,
-  streamUrl: null,
   periodMinutes: 25,
   events: [],
+  ruledOut: [],
 };
 
 export const homeGoal = (match: Snapshot): MatchEvent => ({
@@ -65,5 +60,6 @@ export const homeGoal = (match: Snapshot): MatchEvent => ({
   assistId: null,
   assistName: null,
   minute: 5,
+  half: null,
   recordedAt: KICKOFF,
 });

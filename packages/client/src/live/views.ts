@@ -3,19 +3,21 @@ import type { MatchBook } from './matchBook';
 
 /** The newest score and whistles, with the newest timeline at hand until its own arrives. */
 export const withTimeline = (row: Match, snapshot: Snapshot | undefined): Snapshot =>
-  snapshot?.rev === row.rev ? snapshot : { ...row, events: snapshot?.events ?? [] };
+  snapshot?.rev === row.rev
+    ? snapshot
+    : { ...row, events: snapshot?.events ?? [], ruledOut: snapshot?.ruledOut ?? [] };
 
 /** A fetched matchday brought up to date, so that a whistle regroups it without waiting for a refetch. */
-export function currentMatchday(fetched: Matchday, book: MatchBook): Matchday {
+export function currentMatchday(fetched: Matchday, book: MatchBook, now?: number): Matchday {
   const listed = [...fetched.live, ...fetched.upcoming, ...fetched.recent];
   // A rev is a time. An unlisted match in play either began after this answer, or ended long before it.
   const begunSince = book
     .inPlay()
     .filter((row) => listed.every(({ id, rev }) => id !== row.id && rev < row.rev));
-  const { live, ...rest } = pickMatchday([
-    ...listed.map((row) => newest(book.row(row.id), row)),
-    ...begunSince,
-  ]);
+  const { live, ...rest } = pickMatchday(
+    [...listed.map((row) => newest(book.row(row.id), row)), ...begunSince],
+    now,
+  );
 
   function timelineOf(id: string) {
     const answered = fetched.live.find((match) => match.id === id);

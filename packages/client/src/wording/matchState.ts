@@ -1,5 +1,5 @@
 import type { Club } from '@floodlit/league/clubs';
-import { isOver, type Match } from '@floodlit/league/matches';
+import { currentStoppage, isAwaitingResult, isNotPlayed, isOver, type Match } from '@floodlit/league/matches';
 import { isVoid } from '@floodlit/league/table';
 import type { ColorName } from '../theme';
 
@@ -14,13 +14,20 @@ export const MATCH_STATES = {
   void: { label: 'Void', tone: 'white' },
   postponed: { label: 'Postponed', tone: 'white' },
   cancelled: { label: 'Cancelled', tone: 'white' },
+  abandoned: { label: 'Abandoned', tone: 'white' },
+  stopped: { label: 'Play stopped', tone: 'yellow' },
+  notPlayed: { label: 'Not played', tone: 'white' },
+  awaitingResult: { label: 'Awaiting result', tone: 'yellow' },
 } as const satisfies Record<string, { label: string; tone: ColorName }>;
 
 export type MatchState = keyof typeof MATCH_STATES;
 
-/** The one word for where a match stands. Only its `clubs` can tell that a result is void. */
-export function matchStateOf(match: Match, clubs: readonly Club[] = []): MatchState {
+/** The one word for where a match stands. Only its `clubs` can tell that a result is void, and only `now` that it is overdue. */
+export function matchStateOf(match: Match, clubs: readonly Club[] = [], now = -Infinity): MatchState {
   if (match.calledOff) return match.calledOff.kind;
+  if (isNotPlayed(match, now)) return 'notPlayed';
+  if (isAwaitingResult(match, now)) return 'awaitingResult';
+  if (currentStoppage(match)) return 'stopped';
   if (isOver(match) && isVoid(match, clubs)) return 'void';
   return match.status === 'signed' && match.awardReason ? 'awarded' : match.status;
 }

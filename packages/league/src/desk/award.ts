@@ -1,24 +1,55 @@
-import { isInPlay, scoreOf, type Match, type Snapshot } from '../matches';
+import { isInPlay, isSameScore, NO_ADMIN_RESULT, scoreOf, type Match, type Snapshot } from '../matches';
 import type { Award } from './contract';
+import type { SnapshotPatch } from './entries';
+import { EntryRefused } from './refusal';
 
-type Outcome = Partial<Omit<Match, 'seasonId'>>;
-
-/** What awarding a score changes. A match in play ends there: at half-time, on the minute that froze. */
-export function awarded(match: Match, { reason, homeGoals, awayGoals }: Award, now: number): Outcome {
-  const endedAt = match.status === 'halftime' ? match.halftimeAt : new Date(now).toISOString();
+/** A match in play or abandoned ends there: at half-time, on the minute that froze. */
+function signedByAdmin(match: Match, now: number): SnapshotPatch {
+  const isUnfinished = isInPlay(match) || (match.abandonedAt && !match.fulltimeAt);
+  const fulltimeAt =
+    (!match.resumedAt && match.halftimeAt) || match.abandonedAt || new Date(now).toISOString();
   return {
-    homeGoals,
-    awayGoals,
+    ...NO_ADMIN_RESULT,
     status: 'signed',
     calledOff: null,
-    awardReason: reason,
-    ...(isInPlay(match) && { fulltimeAt: endedAt }),
+    abandonedAt: null,
+    replayId: null,
+    ...(isUnfinished && { fulltimeAt }),
   };
 }
 
-/** What taking an award back changes: the match is unplayed again, or waits for its clubs to sign. */
-export const withoutAward = (match: Snapshot): Outcome => ({
+/** What accepting the recorded score changes. It is then an ordinary result. */
+export function accepted(match: Match, reason: string | undefined, now: number): SnapshotPatch | null {
+  if (match.awardReason)
+    throw new EntryRefused('wrong_status', 'This score was awarded. Take the award back first.');
+  if (match.status === 'signed') return null;
+  if (!match.actualKickoff || isInPlay(match))
+    throw new EntryRefused('wrong_status', 'A score can be accepted only after full time.');
+  return { ...signedByAdmin(match, now), accepted: true, resultNote: reason ?? null };
+}
+
+/** What awarding a score changes, or null for a repeat. The score that was played is accepted, and not marked as an award. */
+export function awarded(match: Snapshot, award: Award, now: number): SnapshotPatch | null {
+  const { reason, homeGoals, awayGoals, goalsStand = true } = award;
+  const wasPlayed = match.actualKickoff && goalsStand && isSameScore(award, scoreOf(match, match.events));
+  const isRepeat =
+    (wasPlayed ? match.resultNote : match.awardReason) === reason &&
+    match.goalsStand === goalsStand &&
+    isSameScore(match, award);
+  if (isRepeat) return null;
+  const signed = { ...signedByAdmin(match, now), homeGoals, awayGoals };
+  if (wasPlayed) return { ...signed, accepted: true, resultNote: reason };
+  return {
+    ...signed,
+    awardReason: reason,
+    awardedAt: match.awardedAt ?? new Date(now).toISOString(),
+    goalsStand,
+  };
+}
+
+/** What taking back an award or an acceptance changes: the match is unplayed again, or waits for its clubs to sign. */
+export const withoutAward = (match: Snapshot): SnapshotPatch => ({
   ...scoreOf(match, match.events),
+  ...NO_ADMIN_RESULT,
   status: match.actualKickoff ? 'fulltime' : 'scheduled',
-  awardReason: null,
 });

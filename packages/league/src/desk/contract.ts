@@ -12,8 +12,19 @@ import {
   WebUrl,
   wholeNumber,
 } from '../api';
-import { Arena, CalledOff, EventKind, Minute, Snapshot, Stage, Week, Whistle } from '../matches';
+import { Arena, CalledOff, EventKind, Half, Match, Minute, Snapshot, Stage, Week, Whistle } from '../matches';
 import { PitchRules } from '../team';
+
+/** When the desk made an entry that may have waited for a signal. It stands in for the time of arrival. */
+const Tapped = z.object({ tappedAt: Instant.optional() });
+
+/** `at` back-dates a whistle or a stoppage. */
+const Timed = Tapped.extend({ at: Instant.optional() });
+
+/** Every member can read it. */
+const Reason = typedText('A reason', 200);
+
+export const MAX_EVENTS = 200;
 
 export const EventEntry = z.object({
   type: EventKind,
@@ -21,13 +32,30 @@ export const EventEntry = z.object({
   playerId: Id.nullish(),
   assistId: Id.nullish(),
   minute: Minute.optional(),
+  /** Without it, the whistles and the minute decide. */
+  half: Half.nullish(),
 });
 export type EventEntry = z.infer<typeof EventEntry>;
 
-export const StatusChange = z.object({
+export const NewEvent = EventEntry.extend({
+  ...Tapped.shape,
+  /** The events that the desk showed. One like this among the others is refused with `possible_duplicate`. */
+  seenEventIds: z
+    .array(Id)
+    .max(2 * MAX_EVENTS)
+    .optional(),
+  /** Answers `possible_duplicate`. */
+  keepBoth: z.boolean().optional(),
+});
+export type NewEvent = z.infer<typeof NewEvent>;
+
+const NightsMatches = z
+  .array(Id)
+  .min(1, 'Choose at least one match.')
+  .max(100, 'Choose at most 100 matches.');
+
+export const StatusChange = Timed.extend({
   status: z.enum(['live', 'halftime', 'fulltime'], 'The status must be live, halftime or fulltime.'),
-  /** Back-dates the whistle. */
-  at: Instant.optional(),
   /** The status that the caller saw, so that a late retry of a kick-off can't start the second half. */
   from: Stage.optional(),
 });
@@ -52,8 +80,9 @@ export type Move = z.infer<typeof Move>;
 export const Award = z.object({
   homeGoals: wholeNumber('The home score', 0, 99),
   awayGoals: wholeNumber('The away score', 0, 99),
-  /** Every member can read it. */
-  reason: typedText('A reason', 200),
+  reason: Reason,
+  /** Whether players keep the goals and assists that were recorded. They do, unless this is false. */
+  goalsStand: z.boolean().optional(),
   seen: Seen,
 });
 export type Award = z.infer<typeof Award>;
@@ -75,6 +104,12 @@ const onWhistle = {
   path: '/admin/matches/:id/whistles/:whistle',
   params: IdParams.extend({ whistle: Whistle }),
 };
+const onStoppage = {
+  ...onMatch,
+  path: '/admin/matches/:id/stoppages/:stoppageId',
+  params: IdParams.extend({ stoppageId: Id }),
+};
+const onNight = { access: 'admin', method: 'POST', answer: z.object({ matches: z.array(Match) }) } as const;
 const onEvent = {
   ...onMatch,
   path: '/admin/matches/:id/events/:eventId',
@@ -102,9 +137,26 @@ export const deskRoutes = defineRoutes({
     ...onWhistle,
     method: 'PATCH',
     summary: "Correct a whistle's time",
-    body: z.object({ at: Instant, seen: Seen }),
+    body: Tapped.extend({ at: Instant, seen: Seen }),
   },
   undoWhistle: { ...onWhistle, method: 'DELETE', summary: 'Undo the last whistle of an unsigned match' },
+  stopPlay: {
+    ...onStoppage,
+    method: 'PUT',
+    summary: 'Stop play, which freezes the clock; a known id changes nothing',
+    body: Timed.extend({ reason: Reason }),
+  },
+  resumePlay: {
+    ...onStoppage,
+    method: 'PATCH',
+    summary: 'Resume play after a stoppage or, with `at`, correct when it resumed',
+    body: Timed,
+  },
+  deleteStoppage: {
+    ...onStoppage,
+    method: 'DELETE',
+    summary: 'Delete a stoppage, as if the clock had run on',
+  },
   add: {
     ...onFixture,
     method: 'PUT',
@@ -116,10 +168,31 @@ export const deskRoutes = defineRoutes({
   callOff: {
     ...onCallOff,
     method: 'PUT',
-    summary: 'Postpone or cancel a match',
-    body: CalledOff.extend({ reason: typedText('A reason', 200), seen: Seen }),
+    summary: 'Postpone or cancel a match, or abandon one that has started, which adds its replay',
+    body: CalledOff.extend({ ...Timed.shape, reason: Reason, seen: Seen }),
   },
-  reinstate: { ...onCallOff, method: 'DELETE', summary: 'Put a called-off match back on' },
+  reinstate: {
+    ...onCallOff,
+    method: 'DELETE',
+    summary: "Put a called-off match back on; an abandoned one's replay is deleted",
+  },
+  postponeNight: {
+    ...onNight,
+    path: '/admin/nights/postpone',
+    summary: 'Postpone several matches, all or none',
+    body: z.object({ matchIds: NightsMatches, reason: Reason }),
+  },
+  moveNight: {
+    ...onNight,
+    path: '/admin/nights/move',
+    summary: 'Move several matches to another day, all or none; each keeps its time and arena',
+    body: z.object({
+      matchIds: NightsMatches,
+      date: z.iso
+        .date('Give a date such as 2026-10-22.')
+        .startsWith('2', 'Give a date from the year 2000 to 2999.'),
+    }),
+  },
   move: {
     ...onFixture,
     method: 'PATCH',
@@ -136,21 +209,33 @@ export const deskRoutes = defineRoutes({
   award: {
     ...onAward,
     method: 'PUT',
-    summary: 'Award a score, which signs the match whatever its status',
+    summary:
+      'Award a score, which signs the match whatever its status; the score that was played is accepted instead',
     body: Award,
   },
-  withdrawAward: { ...onAward, method: 'DELETE', summary: 'Take back an awarded score' },
+  withdrawAward: {
+    ...onAward,
+    method: 'DELETE',
+    summary: 'Take back an awarded, accepted or imported score',
+  },
+  acceptScore: {
+    ...onMatch,
+    method: 'PUT',
+    path: '/admin/matches/:id/acceptance',
+    summary: "Sign the recorded score in the captains' place, as an ordinary result",
+    body: z.object({ reason: Reason.optional(), seen: Seen }),
+  },
   recordEvent: {
     ...onEvent,
     method: 'PUT',
     summary: 'Record a goal or a card; a known id changes nothing',
-    body: EventEntry,
+    body: NewEvent,
   },
   correctEvent: {
     ...onEvent,
     method: 'PATCH',
     summary: 'Correct a goal or a card',
-    body: EventEntry.partial().extend({ seen: Seen }),
+    body: EventEntry.partial().extend({ ...Tapped.shape, seen: Seen }),
   },
-  deleteEvent: { ...onEvent, method: 'DELETE', summary: 'Delete a goal or a card' },
+  deleteEvent: { ...onEvent, method: 'DELETE', summary: 'Delete a goal or a card', query: Tapped },
 });

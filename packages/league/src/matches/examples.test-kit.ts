@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { EventKind, MAX_MINUTE, type MatchEvent, type Snapshot } from './match';
+import { EventKind, MAX_MINUTE, NEW_MATCH, type MatchEvent, type Snapshot } from './match';
 
 export const SEEDED = { seed: 2026, numRuns: 300 };
 
@@ -10,6 +10,7 @@ export const after = (minutes: number, seconds = 0) => KICKOFF + (minutes * 60 +
 export const isoAfter = (minutes: number, seconds = 0) => new Date(after(minutes, seconds)).toISOString();
 
 export const aMatch = (fields: Partial<Snapshot> = {}): Snapshot => ({
+  ...NEW_MATCH,
   id: 'match',
   rev: 1,
   season: '2026/27',
@@ -19,18 +20,11 @@ export const aMatch = (fields: Partial<Snapshot> = {}): Snapshot => ({
   homeId: 'home',
   awayId: 'away',
   status: 'live',
-  calledOff: null,
   scheduledKickoff: isoAfter(-5),
   actualKickoff: isoAfter(0),
-  halftimeAt: null,
-  resumedAt: null,
-  fulltimeAt: null,
-  homeGoals: 0,
-  awayGoals: 0,
-  awardReason: null,
-  streamUrl: null,
   periodMinutes: 25,
   events: [],
+  ruledOut: [],
   ...fields,
 });
 
@@ -44,6 +38,7 @@ export const anEvent = (minute: number, fields: Partial<MatchEvent> = {}): Match
   assistId: null,
   assistName: null,
   minute,
+  half: null,
   recordedAt: isoAfter(minute - 1),
   ...fields,
 });

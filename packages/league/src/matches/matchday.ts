@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { isInPlay, isOver, isToBePlayed, Match, Snapshot } from './match';
+import { isOverdue } from './overdue';
 
 /** All that Home needs. It is the same for every member, so the server builds it once. */
 export const Matchday = z.object({
@@ -19,6 +20,16 @@ export const kickoffOf = (match: Pick<Match, 'actualKickoff' | 'scheduledKickoff
 export const byKickoff = (a: Match, b: Match) =>
   Date.parse(kickoffOf(a)) - Date.parse(kickoffOf(b)) || a.arena.localeCompare(b.arena);
 
+/** When a match was played. A walkover that was awarded ahead of its day is dated by its award. */
+export function resultDateOf(match: Match) {
+  const { actualKickoff, awardedAt, scheduledKickoff } = match;
+  const isEarly = !actualKickoff && awardedAt && Date.parse(awardedAt) < Date.parse(scheduledKickoff);
+  return isEarly ? awardedAt : kickoffOf(match);
+}
+
+export const byResultDate = (a: Match, b: Match) =>
+  Date.parse(resultDateOf(a)) - Date.parse(resultDateOf(b)) || byKickoff(a, b);
+
 function firstOfEachClub(matches: readonly Match[]) {
   const seen = new Set<string>();
   return matches.filter(({ homeId, awayId }) => {
@@ -28,11 +39,12 @@ function firstOfEachClub(matches: readonly Match[]) {
   });
 }
 
-export function pickMatchday<Listed extends Match>(season: readonly Listed[]) {
-  const inOrder = [...season].sort(byKickoff);
+/** Leaves out the matches that by `now` are not played, or awaiting their result. */
+export function pickMatchday<Listed extends Match>(season: readonly Listed[], now = -Infinity) {
+  const inOrder = season.filter((match) => !isOverdue(match, now)).sort(byKickoff);
   return {
     live: inOrder.filter(isInPlay).sort((a, b) => a.arena.localeCompare(b.arena)),
     upcoming: firstOfEachClub(inOrder.filter(isToBePlayed)),
-    recent: firstOfEachClub(inOrder.filter(isOver).reverse()),
+    recent: firstOfEachClub(inOrder.filter(isOver).sort(byResultDate).reverse()),
   };
 }

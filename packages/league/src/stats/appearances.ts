@@ -12,6 +12,8 @@ export const Appearance = PlayerStats.extend({
   scored: z.int(),
   conceded: z.int(),
   outcome: Outcome,
+  /** The result isn't the one played, so the player's goals needn't agree with it. */
+  awarded: z.boolean().default(false),
 });
 export type Appearance = z.infer<typeof Appearance>;
 
@@ -31,6 +33,7 @@ export function appearancesIn(
         week: match.week,
         opponentId: opponentOf(match, stats.clubId),
         ...resultFor(match, stats.clubId),
+        awarded: match.awardReason !== null,
         ...stats,
       });
     }

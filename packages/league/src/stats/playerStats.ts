@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Position } from '../accounts';
 import { Id } from '../api';
-import { sendingsOff, type Snapshot } from '../matches';
+import { isGoal, scoreOf, sendingsOff, type Snapshot } from '../matches';
 
 /** Someone whom a match names, as they were at its kick-off. */
 export interface MatchPlayer {
@@ -49,10 +49,13 @@ export function playerStatsIn({ match, players, substitutions }: MatchFacts) {
     ...substitutions.map(({ onId }) => onId),
     ...match.events.flatMap(({ playerId, assistId }) => [playerId, assistId]),
   ]);
+  const recorded = scoreOf(match, match.events);
   for (const { memberId: playerId, clubId, position, place } of players) {
     const started = place === 'starter';
     const appeared = started || tookPart.has(playerId);
-    const conceded = clubId === match.homeId ? match.awayGoals : match.homeGoals;
+    const against = clubId === match.homeId ? 'awayGoals' : 'homeGoals';
+    // The two differ after an award.
+    const conceded = Math.max(match[against], recorded[against]);
     const cleanSheet = started && conceded === 0 && (position === 'GK' || position === 'DEF');
     if (appeared || place) {
       statsByPlayer.set(playerId, {
@@ -69,6 +72,7 @@ export function playerStatsIn({ match, players, substitutions }: MatchFacts) {
 
   const sentOff = sendingsOff(match.events);
   for (const event of match.events) {
+    if (isGoal(event) && !match.goalsStand) continue;
     const assistant = statsByPlayer.get(event.assistId ?? '');
     if (assistant) assistant.assists += 1;
     const stats = statsByPlayer.get(event.playerId ?? '');

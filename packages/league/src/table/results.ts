@@ -1,13 +1,13 @@
-import { byKickoff, isOver, kickoffOf, type Match } from '../matches';
-import { isInRoundOf, type SeasonWeek } from './weeks';
+import { byResultDate, isOver, resultDateOf, type Match } from '../matches';
+import { isSameRound, type SeasonWeek } from './weeks';
 
 /** Every past match, newest first, in runs of one week. A match played out of turn gets a run of its own. */
 export function resultsOf(season: readonly Match[]) {
   const runs: SeasonWeek[] = [];
-  for (const match of season.filter(isOver).sort(byKickoff).reverse()) {
+  for (const match of season.filter(isOver).sort(byResultDate).reverse()) {
     const run = runs.findLast(({ week }) => week === match.week);
-    if (run && isInRoundOf(run.date, match)) run.matches.push(match);
-    else runs.push({ week: match.week, date: kickoffOf(match), matches: [match] });
+    if (run && isSameRound(run.date, resultDateOf(match))) run.matches.push(match);
+    else runs.push({ week: match.week, date: resultDateOf(match), matches: [match], movedAway: [] });
   }
   return runs;
 }

@@ -1,5 +1,5 @@
 import type { Club } from '../clubs';
-import { byKickoff, involves, type Match, type Sides } from '../matches';
+import { byResultDate, involves, type Match, type Sides } from '../matches';
 import type { Adjustment, TableRow } from './contract';
 import { resultFor, type Outcome } from './outcome';
 
@@ -56,7 +56,7 @@ export function tableOf(
 ): TableRow[] {
   const signed = matches
     .filter((match) => match.status === 'signed' && !isVoid(match, clubs))
-    .sort((a, b) => byKickoff(a, b) || a.week - b.week);
+    .sort((a, b) => byResultDate(a, b) || a.week - b.week);
   return clubs
     .map((club) => ({ name: club.name, record: recordOf(club, signed, adjustments) }))
     .sort(

@@ -1,34 +1,56 @@
+import { groupBy } from 'es-toolkit';
 import { daysUntil } from '../calendar';
 import { byKickoff, isInPlay, kickoffOf, type Match } from '../matches';
 
 /** Matches this close count as one round. */
 export const ROUND_MS = 4 * 24 * 60 * 60_000;
 
+/** A match moved onto another week's day may kick off this long before that week's first. */
+const EARLY_KICKOFF_MS = 12 * 60 * 60_000;
+
 export interface SeasonWeek {
   week: number;
   /** The kick-off of its middle match, which moving a few of its matches doesn't shift. */
   date: string;
-  /** By kick-off. */
+  /** The matches played in it, whatever their week number, by kick-off. */
   matches: Match[];
+  /** The matches with its number that are played in another week. */
+  movedAway: Match[];
 }
+
+export const isSameRound = (a: string, b: string) => Math.abs(Date.parse(a) - Date.parse(b)) < ROUND_MS;
 
 /** The weeks that have a match, by number. */
 export function weeksOf(season: readonly Match[]): SeasonWeek[] {
-  const byWeek = new Map<number, Match[]>();
-  for (const match of season) byWeek.set(match.week, [...(byWeek.get(match.week) ?? []), match]);
-  return [...byWeek]
-    .flatMap(([week, matches]) => {
-      const middle = matches.sort(byKickoff)[Math.floor((matches.length - 1) / 2)];
-      return middle ? [{ week, date: kickoffOf(middle), matches }] : [];
-    })
-    .sort((a, b) => a.week - b.week);
+  const inOrder = [...season].sort(byKickoff);
+  const rounds = Object.values(groupBy(inOrder, ({ week }) => week)).flatMap((numbered) => {
+    const kickoffs = numbered.map(kickoffOf);
+    const middle = numbered[Math.floor((numbered.length - 1) / 2)];
+    if (!middle) return [];
+    const week: SeasonWeek = { week: middle.week, date: kickoffOf(middle), matches: [], movedAway: [] };
+    const first = kickoffs.find((kickoff) => isSameRound(week.date, kickoff)) ?? week.date;
+    return { week, opensAt: Date.parse(first) - EARLY_KICKOFF_MS };
+  });
+  const byNumber = new Map(rounds.map(({ week }) => [week.week, week]));
+  rounds.sort((a, b) => a.opensAt - b.opensAt);
+
+  for (const match of inOrder) {
+    const own = byNumber.get(match.week);
+    if (!own) continue;
+    const kickoff = kickoffOf(match);
+    const hasMoved = !isSameRound(own.date, kickoff) && (!match.calledOff || match.actualKickoff);
+    // As in fantasy, a match between two weeks belongs to the one that has begun.
+    const played =
+      (hasMoved && rounds.findLast(({ opensAt }) => opensAt <= Date.parse(kickoff))?.week) || own;
+    played.matches.push(match);
+    if (played !== own) own.movedAway.push(match);
+  }
+  return [...byNumber.values()].sort((a, b) => a.week - b.week);
 }
 
-export const isInRoundOf = (date: string, match: Match) =>
-  Math.abs(Date.parse(kickoffOf(match)) - Date.parse(date)) < ROUND_MS;
-
 /** A week's matches, without those postponed or brought forward to another date. */
-const roundOf = ({ date, matches }: SeasonWeek) => matches.filter((match) => isInRoundOf(date, match));
+const roundOf = ({ date, matches }: SeasonWeek) =>
+  matches.filter((match) => isSameRound(date, kickoffOf(match)));
 
 // By date and not by number, since a whole week may be postponed too.
 const inOrderOfPlay = (weeks: readonly SeasonWeek[]) =>

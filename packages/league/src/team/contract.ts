@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoutes, Id, IdParams } from '../api';
-import { Lineup } from '../matches';
+import { Lineup, Match } from '../matches';
 import { AvailabilitySave, LineupCorrection, Selection, Swap, Verdict } from './entries';
 import {
   Availability,
@@ -35,7 +35,7 @@ export const teamRoutes = defineRoutes({
   duties: {
     method: 'GET',
     path: '/team/duties',
-    summary: "The club's match in play, next match and unsigned results, with how far each has got",
+    summary: "The club's match in play, coming matches and unsigned results, with how far each has got",
     access: 'captain',
     answer: Duties,
     follows: ['team', 'fixtures', 'members', 'rules'],
@@ -112,7 +112,11 @@ export const inboxRoutes = defineRoutes({
     path: '/admin/results',
     summary: "Unsigned and disputed results, oldest first, with each club's decision and reason",
     access: 'admin',
-    answer: z.object({ results: z.array(OpenResult) }),
+    answer: z.object({
+      results: z.array(OpenResult),
+      /** The matches that read "Not played" or "Awaiting result", oldest first. */
+      overdue: z.array(Match).default([]),
+    }),
     follows: ['team', 'fixtures', 'members'],
   },
   enterLineup: {

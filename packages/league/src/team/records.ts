@@ -117,6 +117,8 @@ export type OpenResult = z.infer<typeof OpenResult>;
 export const Duties = z.object({
   /** The match in play, then the next one. */
   fixtures: z.array(Preparation),
+  /** Every other coming match, soonest first. */
+  later: z.array(Match).default([]),
   results: z.array(OpenResult),
   /** Those who have left the squad in the last two weeks, newest first. */
   departures: z.array(z.object({ memberId: Id, name: z.string(), at: Instant })).default([]),

@@ -1,5 +1,5 @@
 import type { Problem } from '../api';
-import { isOver, isSameScore, scoreText, type Match, type Stage } from '../matches';
+import { isAbandoned, isOver, isSameScore, scoreText, type Match, type Stage } from '../matches';
 import type { Verdict } from './entries';
 import type { Decision, ResultSignoff } from './records';
 
@@ -23,6 +23,8 @@ export const mayDispute = ({ status }: Match, decided?: Decision) =>
 
 /** Why a club can't give this verdict on the score that it names, or null. */
 export function signoffProblem(match: Match, verdict: Verdict, decided?: Decision): Problem | null {
+  if (isAbandoned(match))
+    return { code: 'called_off', message: 'This match was abandoned, so it has no result to sign.' };
   const addsDispute = verdict.decision === 'disputed' && mayDispute(match, decided);
   if (match.status !== 'fulltime' && !addsDispute)
     return { code: 'wrong_status', message: CLOSED[match.status] };

@@ -1,4 +1,5 @@
 import {
+  halfOf,
   inMatchOrder,
   scoreOf,
   sendingsOff,
@@ -9,7 +10,6 @@ import {
   type Snapshot,
   type Whistle,
 } from '../matches';
-import { isInSecondHalf } from './halves';
 
 export type Side = 'home' | 'away';
 export type Incident = EventKind | 'second_yellow';
@@ -34,7 +34,7 @@ export interface WhistleRow {
 
 /** A match's goals and cards, earliest first. */
 export function eventRowsOf(match: Snapshot): EventRow[] {
-  const events = inMatchOrder(match.events);
+  const events = inMatchOrder(match.events).sort((a, b) => halfOf(match, a) - halfOf(match, b));
   const dismissals = new Set(sendingsOff(events).values());
   return events.map((event, index) => ({
     kind: 'event',
@@ -49,8 +49,7 @@ export function eventRowsOf(match: Snapshot): EventRow[] {
 /** A match's goals, cards and whistles, earliest first. An awarded score changes none of them. */
 export function timelineOf(match: Snapshot): (EventRow | WhistleRow)[] {
   const rows = eventRowsOf(match);
-  const restart = rows.findIndex(({ event }) => isInSecondHalf(match, event));
-  const firstHalf = restart < 0 ? rows : rows.slice(0, restart);
+  const firstHalf = rows.filter(({ event }) => halfOf(match, event) === 1);
 
   const whistle = (id: WhistleRow['id'], before: EventRow[]): WhistleRow[] => {
     const at = match[WHISTLES[id].field];
@@ -62,6 +61,6 @@ export function timelineOf(match: Snapshot): (EventRow | WhistleRow)[] {
     ...firstHalf,
     ...whistle('halftime', firstHalf),
     ...rows.slice(firstHalf.length),
-    ...whistle('fulltime', rows),
+    ...(match.abandonedAt ? [] : whistle('fulltime', rows)),
   ];
 }

@@ -24,7 +24,8 @@ const CALLED_OFF = {
 
 function Story({ match, clubs }: { match: Snapshot; clubs: Opponents }) {
   const rows = timelineOf(match).reverse();
-  if (match.calledOff) return <EmptyState tone="secondary" {...CALLED_OFF[match.calledOff.kind]} />;
+  if (match.calledOff && match.calledOff.kind !== 'abandoned')
+    return <EmptyState tone="secondary" {...CALLED_OFF[match.calledOff.kind]} />;
   if (match.status === 'scheduled') {
     return <EmptyState icon="stopwatch-outline" title="Waiting for kick-off" message={WHAT_COMES} />;
   }

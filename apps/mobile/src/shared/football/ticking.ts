@@ -1,5 +1,5 @@
 import { nearDayLabel } from '@floodlit/league/calendar';
-import { clockMinute, msToNextMinute, type WhistleTimes } from '@floodlit/league/matches';
+import { clockMinute, msToNextMinute, type ClockTimes } from '@floodlit/league/matches';
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useClockOffset, useLeague } from '@/state';
@@ -30,7 +30,7 @@ function useTicking<Value>(valueAt: (now: number) => Value, msToNextTick: (now: 
 }
 
 /** The minute on the match clock. Call it in the smallest component that shows it. */
-export const useClockMinute = (match: WhistleTimes) =>
+export const useClockMinute = (match: ClockTimes) =>
   useTicking(
     (now) => clockMinute(match, now),
     useCallback((now) => msToNextMinute(match, now), [match]),

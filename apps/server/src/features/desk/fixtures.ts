@@ -1,6 +1,14 @@
 import type { Member } from '@floodlit/league/accounts';
 import type { Seen } from '@floodlit/league/api';
-import { deskRoutes, withoutAward } from '@floodlit/league/desk';
+import {
+  accepted,
+  arrivedLate,
+  awarded,
+  deskRoutes,
+  patchOfEntry,
+  undoAbandonment,
+  withoutAward,
+} from '@floodlit/league/desk';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Database } from '../../platform/database/store';
@@ -18,11 +26,13 @@ import {
 import { lockMatches, type StoredSnapshot } from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
 import { readOpenSeason } from '../../records/seasons/reading';
+import { byTheRules } from './entries';
+import { saveWithReplay } from './replays';
 
 interface OnFixture {
   member: Member;
   params: { id: string };
-  body?: { seen?: Seen };
+  body?: { seen?: Seen; tappedAt?: string };
 }
 
 const lockById = (db: Database, id: string) => lockMatches(db, eq(matches.id, id));
@@ -32,15 +42,15 @@ export function serveFixtures({ serve, writeInTurn }: Context) {
   const rearrange = (
     { member, params, body }: OnFixture,
     patchOf: (match: StoredSnapshot) => MatchPatch | null,
-    save = saveFixtures,
+    save = saveWithReplay,
   ) =>
     writeInTurn(member, async (writing) => {
       const before = found(await lockById(writing.db, params.id), 'match');
       const season = await readOpenSeason(writing.db, before.seasonId);
-      const patch = patchOf(before);
+      const patch = byTheRules(() => patchOf(before));
       if (!patch) return before;
       refuseIfChanged(before, { ...patch, seen: body?.seen });
-      await save(writing, season, { edits: [{ before, patch }] });
+      await save(writing, season, { before, patch, isLate: arrivedLate(body ?? {}, Date.now()) });
       return found(await lockById(writing.db, params.id), 'match');
     });
 
@@ -66,11 +76,31 @@ export function serveFixtures({ serve, writeInTurn }: Context) {
 
   serve(deskRoutes.move, (call) => rearrange(call, (match) => moved(match, call.body)));
 
-  serve(deskRoutes.callOff, (call) => rearrange(call, (match) => calledOff(match, call.body)));
+  serve(deskRoutes.callOff, (call) =>
+    rearrange(call, (match) => {
+      const { kind } = call.body;
+      if (kind !== 'abandoned') return calledOff(match, call.body);
+      return patchOfEntry(match, { ...call.body, action: 'callOff', kind }, { now: Date.now() });
+    }),
+  );
 
-  serve(deskRoutes.reinstate, (call) => rearrange(call, (match) => match.calledOff && { calledOff: null }));
+  serve(deskRoutes.reinstate, (call) =>
+    rearrange(call, (match) =>
+      match.abandonedAt ? undoAbandonment(match) : match.calledOff && { calledOff: null },
+    ),
+  );
+
+  serve(deskRoutes.award, (call) => rearrange(call, (match) => awarded(match, call.body, Date.now())));
+
+  serve(deskRoutes.acceptScore, (call) =>
+    rearrange(call, (match) => accepted(match, call.body.reason, Date.now())),
+  );
 
   serve(deskRoutes.withdrawAward, (call) =>
-    rearrange(call, (match) => (match.awardReason ? withoutAward(match) : null), restoreFixtures),
+    rearrange(
+      call,
+      (match) => (match.awardReason || match.accepted ? withoutAward(match) : null),
+      (writing, season, edit) => restoreFixtures(writing, season, { edits: [edit] }),
+    ),
   );
 }

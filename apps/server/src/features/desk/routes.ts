@@ -1,16 +1,14 @@
 import type { Member } from '@floodlit/league/accounts';
-import type { Seen } from '@floodlit/league/api';
-import { awarded, deskRoutes } from '@floodlit/league/desk';
-import { isSameScore } from '@floodlit/league/matches';
+import { arrivedLate, deskRoutes, type DeskEntry } from '@floodlit/league/desk';
 import type { Context } from '../../context';
 import { readTogether, type Database } from '../../platform/database/store';
 import { refuseIfChanged } from '../../platform/http/refusal';
 import { editMatch, type MatchPatch } from '../../records/matches/editing';
 import { readMatchSquads } from '../../records/matches/players';
 import { readMatch, readPitchRules, type StoredSnapshot } from '../../records/matches/reading';
-import { correctEvent, deleteEvent, recordEvent } from './events';
+import { applyEntry } from './entries';
 import { serveFixtures } from './fixtures';
-import { changeStatus, correctWhistle, undoWhistle } from './whistles';
+import { serveNights } from './nights';
 
 interface OnMatch {
   member: Member;
@@ -20,21 +18,19 @@ interface OnMatch {
 export function serveDesk(context: Context) {
   const { serve, db, writeAs } = context;
   serveFixtures(context);
+  serveNights(context);
 
   const edit = (
     { member, params }: OnMatch,
     patchOf: (match: StoredSnapshot, db: Database) => Promise<MatchPatch | null> | MatchPatch | null,
-  ) => writeAs(member, (writing) => editMatch(writing, params.id, (match) => patchOf(match, writing.db)));
-
-  const saveForm = (
-    call: OnMatch & { body: { seen?: Seen } },
-    patchOf: (match: StoredSnapshot) => MatchPatch | null,
+    isLate = false,
   ) =>
-    edit(call, (match) => {
-      const patch = patchOf(match);
-      if (patch) refuseIfChanged(match, { ...patch, seen: call.body.seen });
-      return patch;
-    });
+    writeAs(member, (writing) =>
+      editMatch(writing, params.id, (match) => patchOf(match, writing.db), { isLate }),
+    );
+
+  const enter = (call: OnMatch, entry: DeskEntry) =>
+    edit(call, (match, db) => applyEntry(db, match, entry), arrivedLate(entry, Date.now()));
 
   serve(deskRoutes.squads, ({ params: { id } }) =>
     readTogether(db, async (moment) => ({
@@ -43,32 +39,28 @@ export function serveDesk(context: Context) {
     })),
   );
 
-  serve(deskRoutes.setStatus, (call) => edit(call, (match) => changeStatus(match, call.body)));
-
+  serve(deskRoutes.setStatus, (call) => enter(call, { action: 'setStatus', ...call.body }));
   serve(deskRoutes.correctWhistle, (call) =>
-    saveForm(call, (match) => correctWhistle(match, call.params.whistle, call.body.at)),
+    enter(call, { action: 'correctWhistle', ...call.params, ...call.body }),
   );
-
-  serve(deskRoutes.undoWhistle, (call) => edit(call, (match) => undoWhistle(match, call.params.whistle)));
-
-  serve(deskRoutes.setStream, (call) => saveForm(call, () => ({ streamUrl: call.body.streamUrl })));
-
-  serve(deskRoutes.award, (call) =>
-    saveForm(call, (match) => {
-      const isRetry = match.awardReason === call.body.reason && isSameScore(match, call.body);
-      return isRetry ? null : awarded(match, call.body, Date.now());
-    }),
-  );
-
+  serve(deskRoutes.undoWhistle, (call) => enter(call, { action: 'undoWhistle', ...call.params }));
+  serve(deskRoutes.stopPlay, (call) => enter(call, { action: 'stopPlay', ...call.params, ...call.body }));
+  serve(deskRoutes.resumePlay, (call) => enter(call, { action: 'resumePlay', ...call.params, ...call.body }));
+  serve(deskRoutes.deleteStoppage, (call) => enter(call, { action: 'deleteStoppage', ...call.params }));
   serve(deskRoutes.recordEvent, (call) =>
-    edit(call, (match, db) => recordEvent(db, match, call.params.eventId, call.body)),
+    enter(call, { action: 'recordEvent', ...call.params, ...call.body }),
   );
-
   serve(deskRoutes.correctEvent, (call) =>
-    edit(call, (match, db) => correctEvent(db, match, call.params.eventId, call.body)),
+    enter(call, { action: 'correctEvent', ...call.params, ...call.body }),
+  );
+  serve(deskRoutes.deleteEvent, (call) =>
+    enter(call, { action: 'deleteEvent', ...call.params, ...call.query }),
   );
 
-  serve(deskRoutes.deleteEvent, (call) =>
-    edit(call, (match, db) => deleteEvent(db, match, call.params.eventId)),
+  serve(deskRoutes.setStream, (call) =>
+    edit(call, (match) => {
+      refuseIfChanged(match, call.body);
+      return { streamUrl: call.body.streamUrl };
+    }),
   );
 }

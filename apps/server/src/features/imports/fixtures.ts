@@ -17,15 +17,13 @@ import { fixtureKey } from './fixtureKey';
 import type { Importer } from './importer';
 import { formerWeeks } from './tables';
 
-const IMPORTED = 'Imported result';
-
 const asResult = (score: Score | undefined) =>
-  score && ({ ...score, status: 'signed', awardReason: IMPORTED } as const);
+  score && ({ ...score, status: 'signed', accepted: true } as const);
 
-function reasonToKeep({ actualKickoff, status, awardReason, calledOff }: Match, movedByAdmin: boolean) {
+function reasonToKeep({ actualKickoff, awardReason, calledOff }: Match, movedByAdmin: boolean) {
   if (actualKickoff) return 'This match has started.';
   if (calledOff) return `This match is ${calledOff.kind}.`;
-  if (status !== 'scheduled' && awardReason !== IMPORTED) return 'The admin awarded this match.';
+  if (awardReason) return 'The admin awarded this match.';
   return movedByAdmin ? 'The admin moved this match.' : undefined;
 }
 

@@ -15,11 +15,18 @@ import {
   withEvents,
 } from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
+import { announceWhenOverdue } from './overdue';
 
-export function serveMatches({ serve, serveShared, serveBySeason, db }: Context) {
+export function serveMatches(context: Context) {
+  const { serve, serveShared, serveBySeason, db } = context;
+  const watchForOverdue = announceWhenOverdue(context);
+
   serveShared(matchRoutes.matchday, () =>
     readTogether(db, async (moment) => {
-      const matchday = pickMatchday(await selectMatches(moment, THIS_SEASON));
+      const season = await selectMatches(moment, THIS_SEASON);
+      const now = Date.now();
+      watchForOverdue(season, now);
+      const matchday = pickMatchday(season, now);
       return { ...matchday, live: await withEvents(moment, matchday.live) };
     }),
   );

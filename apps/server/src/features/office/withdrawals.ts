@@ -18,7 +18,7 @@ const withdrawnFrom = (match: Match, clubs: Club[]) =>
   clubs.filter(({ id, withdrawal }) => withdrawal && involves(match, id));
 
 /** What its clubs' withdrawals make of an unplayed match, if either has withdrawn. */
-function outcomeOf(match: Match, clubs: Club[]): MatchPatch | undefined {
+function outcomeOf(match: Match, clubs: Club[], now: string): MatchPatch | undefined {
   const [gone, alsoGone] = withdrawnFrom(match, clubs);
   if (!gone) return undefined;
   const reason = alsoGone ? 'Both clubs withdrew' : `${gone.name} withdrew`;
@@ -26,7 +26,13 @@ function outcomeOf(match: Match, clubs: Club[]): MatchPatch | undefined {
     return { ...UNPLAYED, calledOff: { kind: 'cancelled', reason } };
   const goalsFor = (clubId: string) => (clubId === gone.id ? 0 : WALKOVER_GOALS);
   const score = { homeGoals: goalsFor(match.homeId), awayGoals: goalsFor(match.awayId) };
-  return { ...score, status: 'signed', calledOff: null, awardReason: reason };
+  return {
+    ...score,
+    status: 'signed',
+    calledOff: null,
+    awardReason: reason,
+    awardedAt: match.awardedAt ?? now,
+  };
 }
 
 /** Withdraws a club, or with null puts it back. A match that has kicked off is finished and signed as usual. */
@@ -50,11 +56,12 @@ export async function setWithdrawal(
     .select({ id: matches.id, was: matches.beforeWithdrawal })
     .from(matches)
     .where(isTheirs);
+  const now = new Date().toISOString();
   const edits = theirs.flatMap((match) => {
     const isOpen = match.status === 'scheduled' && match.calledOff?.kind !== 'cancelled';
     const was = marks.find((mark) => mark.id === match.id)?.was ?? (isOpen && { calledOff: match.calledOff });
     if (!was) return [];
-    const outcome = outcomeOf(match, clubs);
+    const outcome = outcomeOf(match, clubs, now);
     return {
       before: match,
       patch: outcome ? { ...outcome, beforeWithdrawal: was } : { ...UNPLAYED, ...was },

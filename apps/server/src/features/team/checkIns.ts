@@ -7,7 +7,8 @@ import { ofSide } from './sides';
 import { checkIns } from './tables';
 
 function checkArrival(match: Match, dugout: Dugout, memberId: string) {
-  if (isOver(match)) throw conflict('wrong_status', 'This match has ended, so check-in is closed.');
+  if (isOver(match) || match.abandonedAt)
+    throw conflict('wrong_status', 'This match has ended, so check-in is closed.');
   if (!currentSquad(dugout).some(({ id }) => id === memberId)) {
     throw invalid("You can check in only your own club's players.");
   }

@@ -1,7 +1,8 @@
 import type { Member } from '@floodlit/league/accounts';
+import { isComing, isLive } from '@floodlit/league/matches';
 import { preparationOf, type Duties } from '@floodlit/league/team';
 import { subDays } from 'date-fns/subDays';
-import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit';
 import type { Database } from '../../platform/database/store';
 import { selectMatches, THIS_SEASON } from '../../records/matches/reading';
@@ -25,18 +26,20 @@ async function readDepartures(db: Database, clubId: string) {
 }
 
 export async function readDuties(db: Database, { clubId }: Member): Promise<Duties> {
-  if (!clubId) return { fixtures: [], results: [], departures: [] };
+  if (!clubId) return { fixtures: [], later: [], results: [], departures: [] };
   const isOurs = and(THIS_SEASON, or(eq(matches.homeId, clubId), eq(matches.awayId, clubId)));
-  const inPlay = await selectMatches(db, and(isOurs, inArray(matches.status, ['live', 'halftime'])));
-  const isToCome = and(eq(matches.status, 'scheduled'), isNull(matches.calledOff));
-  const next = await selectMatches(db, and(isOurs, isToCome)).limit(1);
+  const ours = await selectMatches(db, isOurs);
+  const now = Date.now();
+  const live = ours.filter((match) => isLive(match, now));
+  const coming = ours.filter((match) => isComing(match, now));
 
   const fixtures = [];
-  for (const match of [...inPlay, ...next])
+  for (const match of [...live, ...coming.slice(0, 1)])
     fixtures.push(preparationOf(match, await readDugout(db, match, clubId)));
   const open = await readOpenResults(db, isOurs);
   return {
     fixtures,
+    later: coming.slice(1),
     results: open.map(({ match, signoffs }) => ({ match, signoffs: asSeenBy(clubId, signoffs) })),
     departures: await readDepartures(db, clubId),
   };

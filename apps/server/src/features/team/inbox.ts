@@ -1,10 +1,10 @@
-import { involves } from '@floodlit/league/matches';
+import { involves, isOverdue } from '@floodlit/league/matches';
 import { inboxRoutes } from '@floodlit/league/team';
 import type { Context } from '../../context';
 import { readTogether } from '../../platform/database/store';
 import { invalid } from '../../platform/http/refusal';
 import { correctLineup } from './lineups';
-import { lockMatch, readMatch } from '../../records/matches/reading';
+import { lockMatch, readMatch, selectMatches, THIS_SEASON } from '../../records/matches/reading';
 import { readDugout } from './dugout';
 import { readNotedAvailability, readSeasonNotes } from './adminNotes';
 import { readOpenResults } from './signoffs';
@@ -16,9 +16,12 @@ export function serveInbox({ serve, serveShared, db, writeAs }: Context) {
 
   serveShared(inboxRoutes.notes, async () => ({ notes: await readSeasonNotes(db) }));
 
-  serve(inboxRoutes.openResults, async () => ({
-    results: await readTogether(db, (moment) => readOpenResults(moment)),
-  }));
+  serve(inboxRoutes.openResults, () =>
+    readTogether(db, async (moment) => ({
+      results: await readOpenResults(moment),
+      overdue: (await selectMatches(moment, THIS_SEASON)).filter((match) => isOverdue(match, Date.now())),
+    })),
+  );
 
   serve(inboxRoutes.enterLineup, ({ member, params: { id, clubId }, body }) =>
     writeAs(member, async (writing) => {

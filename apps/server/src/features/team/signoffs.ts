@@ -8,7 +8,7 @@ import {
   type ResultSignoff,
   type Verdict,
 } from '@floodlit/league/team';
-import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNull, type SQL } from 'drizzle-orm';
 import { members } from '../../records/members/tables';
 import type { Writing } from '../../platform/changes/changes';
 import { isAmong } from '../../platform/database/columns';
@@ -38,7 +38,7 @@ export const asSeenBy = (clubId: string, rows: ResultSignoff[]) =>
 export async function readOpenResults(db: Database, filter?: SQL): Promise<OpenResult[]> {
   const open = await selectMatches(
     db,
-    and(THIS_SEASON, inArray(matches.status, ['fulltime', 'disputed']), filter),
+    and(THIS_SEASON, inArray(matches.status, ['fulltime', 'disputed']), isNull(matches.calledOff), filter),
   );
   const rows = await readSignoffs(
     db,

@@ -1,4 +1,4 @@
-import type { MatchEvent } from '@floodlit/league/matches';
+import { currentStoppage, type MatchEvent } from '@floodlit/league/matches';
 import { omit, pick, uniq } from 'es-toolkit';
 import type { AuditedChange } from '../history/audit';
 import type { StoredMatch, StoredSnapshot } from './reading';
@@ -6,14 +6,21 @@ import type { StoredMatch, StoredSnapshot } from './reading';
 export const aboutMatch = ({ id, seasonId }: StoredMatch) =>
   ({ subject: 'match', subjectId: id, seasonId }) as const;
 
-export function matchFields(match: StoredMatch & { events?: unknown }) {
+export function matchFields(match: StoredMatch & { events?: unknown; ruledOut?: unknown }) {
   // A score that follows the events is told by their entries.
-  const score = match.awardReason ? [] : (['homeGoals', 'awayGoals'] as const);
-  return omit(match, ['id', 'rev', 'season', 'seasonId', 'events', ...score]);
+  const score = match.awardReason || match.accepted ? [] : (['homeGoals', 'awayGoals'] as const);
+  const unshown = ['id', 'rev', 'season', 'seasonId', 'events', 'ruledOut', 'stoppages'] as const;
+  const implied = ['abandonedAt', 'replayId', 'replayOfId', 'awardedAt', 'goalsStand', 'accepted'] as const;
+  return {
+    ...omit(match, [...unshown, ...implied, ...score]),
+    stoppage: currentStoppage(match)?.reason ?? null,
+    accepted: match.accepted || null,
+    goalsStand: match.goalsStand && null,
+  };
 }
 
 const eventFields = (event?: MatchEvent) =>
-  event && pick(event, ['type', 'clubId', 'playerId', 'assistId', 'minute']);
+  event && pick(event, ['type', 'clubId', 'playerId', 'assistId', 'minute', 'half']);
 
 /** A change to a match as the audit trail holds it: its events, then its own fields. */
 export const auditedChanges = (before: StoredSnapshot, after: StoredSnapshot): AuditedChange[] => [

@@ -1,12 +1,6 @@
 import type { Topic } from '@floodlit/league/api';
-import {
-  isInPlay,
-  isOver,
-  isSameScore,
-  isToBePlayed,
-  scoreOf,
-  type Snapshot,
-} from '@floodlit/league/matches';
+import type { SnapshotPatch } from '@floodlit/league/desk';
+import { isLive, isToBePlayed, type Snapshot } from '@floodlit/league/matches';
 import { eq } from 'drizzle-orm';
 import { isEqual, uniq } from 'es-toolkit';
 import { MAX_ANNOUNCED } from '../../platform/changes/changes';
@@ -32,38 +26,32 @@ declare module '../writing' {
   }
 }
 
-/** The fields to change. `events` is the whole new list, whose rows the edit has itself written. */
-export type MatchPatch = Partial<
-  Omit<Snapshot, 'id' | 'rev' | 'season' | 'seasonId'> &
-    Pick<typeof matches.$inferSelect, 'movedByAdmin' | 'beforeWithdrawal'>
->;
+/** The fields to change. The edit has itself written the rows of `events` and `ruledOut`. */
+export type MatchPatch = SnapshotPatch &
+  Partial<Pick<typeof matches.$inferSelect, 'movedByAdmin' | 'beforeWithdrawal'>>;
 
 /** `before` must be locked. */
 export interface MatchEdit {
   before: StoredSnapshot;
   patch: MatchPatch;
+  isLate?: boolean;
 }
 
 export interface MatchChange {
   before: StoredSnapshot;
   after: StoredSnapshot;
-}
-
-function withDerivedScore(before: Snapshot, patch: MatchPatch): MatchPatch {
-  if (!patch.events || before.awardReason) return patch;
-  const score = scoreOf(before, patch.events);
-  // The clubs signed, or disputed, another score than this one.
-  const reopens = isOver(before) && !isSameScore(before, score);
-  return { ...patch, ...score, ...(reopens && { status: 'fulltime' }) };
+  /** The desk made it minutes before it arrived, so it is no longer news. */
+  isLate: boolean;
 }
 
 async function save(db: Database, { before, patch }: MatchEdit): Promise<StoredSnapshot> {
   const {
     events = before.events,
+    ruledOut = before.ruledOut,
     movedByAdmin,
     beforeWithdrawal,
     ...fields
-  } = withDerivedScore(before, patch);
+  } = patch;
   const hidden = {
     movedByAdmin,
     // Once the admin has decided a match's fate, undoing a withdrawal leaves it alone.
@@ -78,7 +66,7 @@ async function save(db: Database, { before, patch }: MatchEdit): Promise<StoredS
       .set({ ...fields, ...hidden, rev: NEXT_REV })
       .where(eq(matches.id, before.id))
       .returning({ rev: matches.rev });
-    return { ...before, ...fields, ...found(saved, 'match'), events };
+    return { ...before, ...fields, ...found(saved, 'match'), events, ruledOut };
   } catch (error) {
     if (brokenConstraint(error) !== ONE_MATCH_IN_PLAY) throw error;
     throw conflict('arena_busy', `Arena ${before.arena} already has a match in play. End that one first.`);
@@ -88,7 +76,7 @@ async function save(db: Database, { before, patch }: MatchEdit): Promise<StoredS
 function staleTopics({ before, after }: MatchChange) {
   const topics: Topic[] = [];
   // Every app subscribes to the matches in play, so a goal need not make them all refetch their lists.
-  if (!isInPlay(before) || !isInPlay(after)) topics.push('fixtures');
+  if (!isLive(before, Date.now()) || !isLive(after, Date.now())) topics.push('fixtures');
   if (before.status === 'signed' || after.status === 'signed') topics.push('table');
   if (!before.actualKickoff !== !after.actualKickoff) topics.push('lineups');
   return topics;
@@ -97,9 +85,9 @@ function staleTopics({ before, after }: MatchChange) {
 function announceAll({ announce }: LeagueWriting, changes: MatchChange[], isDraft: boolean) {
   if (isDraft) return announce('stale', { topics: ['fixtures'] });
   if (changes.length > MAX_ANNOUNCED) return announce('everything', null);
-  for (const { before, after } of changes) {
+  for (const { before, after, isLate } of changes) {
     const newEvent = after.events.find((event) => !before.events.some(({ id }) => id === event.id));
-    announce('match', { id: after.id, newEventId: newEvent?.id, local: after });
+    announce('match', { id: after.id, newEventId: isLate ? undefined : newEvent?.id, local: after });
   }
   const topics = uniq(changes.flatMap(staleTopics));
   if (topics.length > 0) announce('stale', { topics });
@@ -109,13 +97,15 @@ const placeInProgramme = (match: Snapshot) => [
   match.week,
   match.scheduledKickoff,
   match.actualKickoff,
+  match.abandonedAt,
   isToBePlayed(match),
 ];
 
 /** The one way to change a season's matches: scored from their events, given a new `rev`, audited and broadcast. */
 export async function changeMatches(writing: LeagueWriting, edits: MatchEdit[], { isDraft = false } = {}) {
   const changes: MatchChange[] = [];
-  for (const edit of edits) changes.push({ before: edit.before, after: await save(writing.db, edit) });
+  for (const edit of edits)
+    changes.push({ before: edit.before, after: await save(writing.db, edit), isLate: edit.isLate ?? false });
   await audit(
     writing,
     changes.flatMap(({ before, after }) => auditedChanges(before, after)),
@@ -134,8 +124,9 @@ export async function editMatch(
   writing: LeagueWriting,
   id: string,
   edit: (match: StoredSnapshot) => Promise<MatchPatch | null> | MatchPatch | null,
+  { isLate = false } = {},
 ) {
   const before = await lockMatch(writing.db, id);
   const patch = await edit(before);
-  return patch ? found(await changeMatches(writing, [{ before, patch }]), 'match').after : before;
+  return patch ? found(await changeMatches(writing, [{ before, patch, isLate }]), 'match').after : before;
 }

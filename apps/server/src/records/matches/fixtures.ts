@@ -1,5 +1,11 @@
 import { findClashes, type FixtureEntry, type Move } from '@floodlit/league/desk';
-import { isToBePlayed, type CalledOff, type Match } from '@floodlit/league/matches';
+import {
+  isToBePlayed,
+  NEW_MATCH,
+  NO_ADMIN_RESULT,
+  type CalledOff,
+  type Match,
+} from '@floodlit/league/matches';
 import { eq } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import { insertMany } from '../../platform/database/bulk';
@@ -12,7 +18,7 @@ import type { SeasonRow } from '../seasons/tables';
 import type { LeagueWriting } from '../writing';
 import { aboutMatch, matchFields } from './auditing';
 import { changeMatches, type MatchEdit, type MatchPatch } from './editing';
-import { selectMatches, type StoredMatch } from './reading';
+import { lockMatches, selectMatches, type StoredMatch } from './reading';
 import { matches } from './tables';
 
 // The programme is changed only here, and only in `writeInTurn`, so that two writers can't take one slot.
@@ -22,19 +28,11 @@ interface FixturePlan {
   edits?: MatchEdit[];
 }
 
-export const UNPLAYED = { status: 'scheduled', homeGoals: 0, awayGoals: 0, awardReason: null } as const;
+export const UNPLAYED = { status: 'scheduled', homeGoals: 0, awayGoals: 0, ...NO_ADMIN_RESULT } as const;
 
 export const newFixture = (season: SeasonRow, id: string, entry: FixtureEntry): StoredMatch => ({
   ...{ id, rev: 0, season: season.name, seasonId: season.id, periodMinutes: season.periodMinutes },
-  ...{
-    actualKickoff: null,
-    halftimeAt: null,
-    resumedAt: null,
-    fulltimeAt: null,
-    calledOff: null,
-    streamUrl: null,
-  },
-  ...UNPLAYED,
+  ...NEW_MATCH,
   ...entry,
   scheduledKickoff: new Date(entry.scheduledKickoff).toISOString(),
 });
@@ -135,6 +133,17 @@ export const mayBeDeleted = (match: Match, season: SeasonRow) =>
 export async function deleteFixtures(writing: LeagueWriting, season: SeasonRow, deleted: StoredMatch[]) {
   if (deleted.length === 0) return;
   for (const match of deleted) if (!mayBeDeleted(match, season)) refuseIfPlayed(match, 'deleted');
+  const replayed = await lockMatches(
+    writing.db,
+    isAmong(
+      matches.replayId,
+      deleted.map(({ id }) => id),
+    ),
+  );
+  await changeMatches(
+    writing,
+    replayed.map((before) => ({ before, patch: { replayId: null } })),
+  );
   await writing.db.delete(matches).where(
     isAmong(
       matches.id,

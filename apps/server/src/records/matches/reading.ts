@@ -1,6 +1,6 @@
-import { inMatchOrder, type Match, type MatchEvent, type Snapshot } from '@floodlit/league/matches';
+import { inMatchOrder, type Match, type Snapshot } from '@floodlit/league/matches';
 import type { PitchRules } from '@floodlit/league/team';
-import { and, eq, getTableColumns, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { omit } from 'es-toolkit';
 import { members } from '../members/tables';
@@ -49,24 +49,28 @@ export async function readPitchRules(db: Database, id: string): Promise<PitchRul
   return atKickoff ?? today;
 }
 
-/** The events of the matches, earliest first. */
-const readEvents = async (db: Database, matchIds: string[]): Promise<MatchEvent[]> =>
+/** The events of the matches and their goals ruled out, earliest first. */
+const readEvents = async (db: Database, matchIds: string[]) =>
   inMatchOrder(
     await db
       .select({ ...EVENT_COLUMNS, playerName: members.name, assistName: assistants.name })
       .from(matchEvents)
       .leftJoin(members, eq(members.id, matchEvents.playerId))
       .leftJoin(assistants, eq(assistants.id, matchEvents.assistId))
-      .where(and(isAmong(matchEvents.matchId, matchIds), isNull(deletedAt))),
+      .where(
+        and(isAmong(matchEvents.matchId, matchIds), or(isNull(deletedAt), isNotNull(matchEvents.ruledOutAt))),
+      ),
   );
 
 /** Needs the matches locked or `readTogether`, or a score and its events could come from different moments. */
 export async function withEvents(db: Database, list: StoredMatch[]): Promise<StoredSnapshot[]> {
   const snapshots = new Map(
-    list.map((match): [string, StoredSnapshot] => [match.id, { ...match, events: [] }]),
+    list.map((match): [string, StoredSnapshot] => [match.id, { ...match, events: [], ruledOut: [] }]),
   );
-  for (const event of await readEvents(db, [...snapshots.keys()])) {
-    snapshots.get(event.matchId)?.events.push(event);
+  for (const { ruledOutAt, ...event } of await readEvents(db, [...snapshots.keys()])) {
+    const snapshot = snapshots.get(event.matchId);
+    if (ruledOutAt) snapshot?.ruledOut.push({ ...event, ruledOutAt });
+    else snapshot?.events.push(event);
   }
   return [...snapshots.values()];
 }

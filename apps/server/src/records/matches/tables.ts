@@ -1,5 +1,5 @@
 import { Position } from '@floodlit/league/accounts';
-import { Arena, EventKind, Stage, type CalledOff } from '@floodlit/league/matches';
+import { Arena, EventKind, Stage, type CalledOff, type Half, type Stoppage } from '@floodlit/league/matches';
 import type { PitchRules } from '@floodlit/league/team';
 import { sql } from 'drizzle-orm';
 import {
@@ -39,9 +39,17 @@ export const matches = pgTable(
     halftimeAt: instant(),
     resumedAt: instant(),
     fulltimeAt: instant(),
+    stoppages: jsonb().$type<Stoppage[]>().notNull().default([]),
+    abandonedAt: instant(),
+    replayId: uuid(),
+    replayOfId: uuid(),
     homeGoals: integer().notNull().default(0),
     awayGoals: integer().notNull().default(0),
     awardReason: text(),
+    awardedAt: instant(),
+    goalsStand: boolean().notNull().default(true),
+    accepted: boolean().notNull().default(false),
+    resultNote: text(),
     streamUrl: text(),
     periodMinutes: integer().notNull(),
     /** The starters and quota that it kicked off under. Until then, the season's apply. */
@@ -78,9 +86,12 @@ export const matchEvents = pgTable(
     playerId: uuid().references(() => members.id),
     assistId: uuid().references(() => members.id),
     minute: integer().notNull(),
+    half: integer().$type<Half>(),
     recordedAt: instant().notNull(),
     /** A deleted event keeps its row, so that a late retry can't bring it back. */
     deletedAt: instant(),
+    /** Set for a deleted goal that stays on the timeline. */
+    ruledOutAt: instant(),
   },
   (table) => [index('events_of_match').on(table.matchId)],
 );
