@@ -36,8 +36,23 @@ test('only these routes are open to anyone unapproved', () => {
   ]);
 });
 
+test('only these routes are open to a scorer, beyond those of a member', () => {
+  expect(openTo('scorer').map(nameOf).sort()).toEqual([
+    'DELETE /admin/matches/:id/events/:eventId',
+    'DELETE /admin/matches/:id/stoppages/:stoppageId',
+    'DELETE /admin/matches/:id/whistles/:whistle',
+    'GET /admin/matches/:id/squads',
+    'PATCH /admin/matches/:id/events/:eventId',
+    'PATCH /admin/matches/:id/stoppages/:stoppageId',
+    'PATCH /admin/matches/:id/whistles/:whistle',
+    'POST /admin/matches/:id/status',
+    'PUT /admin/matches/:id/events/:eventId',
+    'PUT /admin/matches/:id/stoppages/:stoppageId',
+  ]);
+});
+
 test('without a token, everything else gets a 401', async ({ server: { anyone } }) => {
-  await expectRefusals(anyone, openTo('account', 'member', 'captain', 'admin'), {
+  await expectRefusals(anyone, openTo('account', 'member', 'captain', 'scorer', 'admin'), {
     status: 401,
     code: 'signed_out',
   });
@@ -48,9 +63,9 @@ test.for(['pending', 'rejected'])(
   'a %s account, of any role, gets a 403 on all league data and on the socket',
   async (status, { server, league }) => {
     const roles = ['member', 'captain', 'admin'].map((role) => ({ role, status, clubId: league.home.id }));
-    for (const account of await league.addMembers(...roles)) {
+    for (const account of await league.addMembers(...roles, { status, isScorer: true })) {
       const caller = await server.as(account);
-      await expectRefusals(caller, openTo('member', 'captain', 'admin'), {
+      await expectRefusals(caller, openTo('member', 'captain', 'scorer', 'admin'), {
         status: 403,
         code: 'not_approved',
       });
@@ -81,15 +96,17 @@ test('every route lets in the roles that it states, and a captain only for their
   league,
 }) => {
   const isForCaptains = ({ access }) => access === 'captain';
+  const [scorer] = await league.addMembers({ isScorer: true });
   const roles = {
     member: [league.member, () => false],
     'own captain': [league.captain, isForCaptains],
     'own vice': [league.vice, isForCaptains],
     "the opponents' captain": [league.rival, isForCaptains],
     "another club's captain": [league.clubs[2].squad[0], (route) => isForCaptains(route) && !route.params],
-    admin: [league.admin, ({ access }) => access === 'admin'],
+    scorer: [scorer, ({ access }) => access === 'scorer'],
+    admin: [league.admin, ({ access }) => access === 'scorer' || access === 'admin'],
   };
-  const { id } = league.matchA;
+  const { id } = await league.addMatch({ scheduledKickoff: new Date().toISOString() });
   // Fit for every captain's write, since a body is checked before whose match it is.
   const fitting = {
     players: [],
@@ -102,10 +119,12 @@ test('every route lets in the roles that it states, and a captain only for their
     awayGoals: 0,
   };
 
-  expect(ROUTES.filter(({ path, access }) => path.startsWith('/admin') && access !== 'admin')).toEqual([]);
+  expect(
+    openTo('public', 'account', 'member', 'captain').filter(({ path }) => path.startsWith('/admin')),
+  ).toEqual([]);
   for (const [role, [account, mayAlsoCall]] of Object.entries(roles)) {
     const caller = await server.as(account);
-    for (const route of openTo('member', 'captain', 'admin')) {
+    for (const route of openTo('member', 'captain', 'scorer', 'admin')) {
       const body = route.body && isForCaptains(route) ? fitting : undefined;
       const { status } = await caller.send(route, { ...withEveryParam(route, id), body });
       const expected = route.access === 'member' || mayAlsoCall(route) ? [200, 400, 404, 409, 415] : [403];

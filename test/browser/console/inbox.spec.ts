@@ -2,7 +2,7 @@ import { accountRoutes } from '@floodlit/league/accounts';
 import { matchRoutes, involves } from '@floodlit/league/matches';
 import { teamRoutes } from '@floodlit/league/team';
 import { expect, expectAccessible } from '../support';
-import { finishSheet, press, section } from '../support/console';
+import { choose, finishSheet, press, section } from '../support/console';
 import { test } from './fixtures';
 
 test('accounts, results and notes arrive in the inbox, and leave it once decided', async ({
@@ -36,6 +36,7 @@ test('accounts, results and notes arrive in the inbox, and leave it once decided
   await expectAccessible(page);
 
   await press(page, 'Settle');
+  await choose(page, 'They stand');
   await finishSheet(page, 'Award and sign', {
     [`${arenaA.away.shortName} goals`]: '1',
     Reason: 'The referee agrees',

@@ -11,7 +11,7 @@ test('only an admin gets in, for as long as they are one', async ({ open, api })
   await expectAccessible(page);
 
   await typeLogin(page, logins.member);
-  const refusal = page.getByRole('heading', { name: 'For league admins only' });
+  const refusal = page.getByRole('heading', { name: 'For admins and scorers only' });
   await expect(refusal).toBeVisible();
 
   const { members } = await api('admin')(officeRoutes.members);

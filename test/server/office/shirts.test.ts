@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { deskRoutes } from '@floodlit/league/desk';
 import { fantasyRoutes } from '@floodlit/league/fantasy';
 import { matchRoutes } from '@floodlit/league/matches';
 import { teamRoutes } from '@floodlit/league/team';
+import { scorerSummary } from '@floodlit/league/timeline';
 import { expect } from 'vitest';
 import { test } from './fixtures';
 
@@ -92,6 +94,35 @@ test('a new season keeps numbers, and a draft keeps those that the admin chose f
   await office.open(draft);
   const numberOf = async (member) => (await office.member(member)).shirtNumber;
   expect(await Promise.all([side.ben, side.cal, league.captain].map(numberOf))).toEqual([4, 9, null]);
+});
+
+test('a timeline tells a scorer apart once a namesake joins, also through a correction', async ({
+  office,
+  member,
+  league,
+  side,
+  live,
+}) => {
+  const smith = await office.edit(side.ben, { name: 'Ben Smith' });
+  await office.edit(side.cal, { name: 'Cal Jones' });
+  const eventId = await live.goal('home', { playerId: smith.id, minute: 5 });
+  const scorersIn = ({ events }) => scorerSummary(events, league.home.id, 80).named.map(({ label }) => label);
+  const alone = await live.snapshot();
+  expect(scorersIn(alone)).toEqual(["Smith 5'"]);
+
+  await office.edit(
+    { id: randomUUID() },
+    { ...smith, name: 'Al Smith', email: 'al@example.com', memberNo: undefined },
+  );
+  const joined = await live.snapshot();
+  expect(scorersIn(joined)).toEqual(["B. Smith 5'"]);
+  expect(joined.rev).toBeGreaterThan(alone.rev);
+  expect((await member.call(matchRoutes.matchday)).live).toEqual([joined]);
+
+  const corrected = await live.correct(eventId, { playerId: side.cal.id, assistId: smith.id });
+  expect(scorersIn(corrected)).toEqual(["Jones 5'"]);
+  expect(corrected.events).toMatchObject([{ assistDistinctName: 'B. Smith' }]);
+  expect(await live.snapshot()).toEqual(corrected);
 });
 
 test('namesakes are told apart in lineups and in fantasy', async ({ office, member, league, side }) => {

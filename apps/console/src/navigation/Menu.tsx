@@ -1,8 +1,15 @@
 import type { ReactNode } from 'react';
 import type { IconType } from 'react-icons';
-import { IoCalendarOutline, IoFileTrayOutline, IoShieldOutline, IoStopwatchOutline } from 'react-icons/io5';
+import {
+  IoCalendarOutline,
+  IoFileTrayOutline,
+  IoPersonCircleOutline,
+  IoShieldOutline,
+  IoStopwatchOutline,
+} from 'react-icons/io5';
 import { Link, useLocation } from 'wouter';
 import { InboxCount } from '@/features/inbox';
+import { useRunsLeague } from '@/shared/football';
 import { Wordmark } from '@/shared/ui';
 
 function Item({
@@ -34,6 +41,7 @@ function Item({
 
 /** Tabs along the bottom of a phone, and down the side of a wide screen. */
 export function Menu() {
+  const runsLeague = useRunsLeague();
   return (
     <nav
       aria-label="Console"
@@ -44,12 +52,18 @@ export function Menu() {
       </div>
       <Item href="/" label="Desk" icon={IoStopwatchOutline} />
       <Item href="/matches" label="Matches" icon={IoCalendarOutline} />
-      <Item href="/inbox" label="Inbox" icon={IoFileTrayOutline}>
-        <span className="absolute left-1/2 top-1 ml-1.5 lg:static lg:ml-auto">
-          <InboxCount />
-        </span>
-      </Item>
-      <Item href="/league" label="League" icon={IoShieldOutline} />
+      {runsLeague ? (
+        <>
+          <Item href="/inbox" label="Inbox" icon={IoFileTrayOutline}>
+            <span className="absolute left-1/2 top-1 ml-1.5 lg:static lg:ml-auto">
+              <InboxCount />
+            </span>
+          </Item>
+          <Item href="/league" label="League" icon={IoShieldOutline} />
+        </>
+      ) : (
+        <Item href="/account" label="Account" icon={IoPersonCircleOutline} />
+      )}
     </nav>
   );
 }

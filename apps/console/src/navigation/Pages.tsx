@@ -4,6 +4,7 @@ import { useLocation, useRoute } from 'wouter';
 import { Unsaved } from '@/features/desk';
 import { AddressPrompt } from '@/features/league';
 import { SeasonBanner } from '@/features/seasons';
+import { useRunsLeague } from '@/shared/football';
 import { BannersContext, CrashGuard, Toast } from '@/shared/ui';
 import { SeasonContext, useIsCutOff } from '@/state';
 import { Menu } from './Menu';
@@ -24,6 +25,7 @@ function CutOffBanner() {
 }
 
 export function Pages() {
+  const runsLeague = useRunsLeague();
   const [path] = useLocation();
   useLayoutEffect(() => {
     scrollTo(0, 0);
@@ -45,7 +47,7 @@ export function Pages() {
     <>
       <Menu />
       <main className="pb-[calc(5rem+env(safe-area-inset-bottom))] lg:pb-0 lg:pl-60">
-        <AddressPrompt />
+        {runsLeague && <AddressPrompt />}
         <CrashGuard key={path}>
           <BannersContext value={banners}>
             <Routes />

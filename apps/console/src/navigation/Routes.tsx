@@ -1,15 +1,18 @@
 import { Redirect, Route, Switch } from 'wouter';
 import { ClubsPage, TablePage } from '@/features/clubs';
-import { DeskPage, MatchesPage, MatchPage } from '@/features/desk';
+import { DeskPage, MatchesPage, MatchPage, ScorerMatchesPage } from '@/features/desk';
 import { EventsPage } from '@/features/events';
 import { HistoryPage } from '@/features/history';
 import { ImportPage } from '@/features/import';
 import { InboxPage } from '@/features/inbox';
-import { LeaguePage } from '@/features/league';
+import { LeaguePage, ScorerAccountPage } from '@/features/league';
 import { MailPage } from '@/features/mail';
 import { MembersPage } from '@/features/members';
 import { OpeningPage, OtherSeason, ReturningPage, SeasonPage, SeasonsPage } from '@/features/seasons';
+import { useRunsLeague } from '@/shared/football';
 import { useSeason } from '@/state';
+
+const matchPage = ({ id }: { id: string }) => <MatchPage key={id} id={id.toLowerCase()} />;
 
 function SeasonRoutes() {
   const { id: seasonId, state } = useSeason();
@@ -17,7 +20,7 @@ function SeasonRoutes() {
     // Keyed, so that a form opened in one season can't be saved into the next.
     <Switch key={seasonId}>
       <Route path="/matches" component={MatchesPage} />
-      <Route path="/matches/:id">{({ id }) => <MatchPage key={id} id={id.toLowerCase()} />}</Route>
+      <Route path="/matches/:id">{matchPage}</Route>
       <Route path="/league/members" component={MembersPage} />
       <Route path="/league/clubs" component={ClubsPage} />
       {state !== 'draft' && <Route path="/league/table" component={TablePage} />}
@@ -50,7 +53,7 @@ function SeasonRoutes() {
 }
 
 /** Another season has the same addresses under /seasons/ID, so a link within a page stays in its season. */
-export const Routes = () => (
+const AdminRoutes = () => (
   <Switch>
     <Route path="/seasons/:seasonId" nest>
       {({ seasonId }) => (
@@ -62,3 +65,15 @@ export const Routes = () => (
     <Route component={SeasonRoutes} />
   </Switch>
 );
+
+const ScorerRoutes = () => (
+  <Switch>
+    <Route path="/" component={DeskPage} />
+    <Route path="/matches" component={ScorerMatchesPage} />
+    <Route path="/matches/:id">{matchPage}</Route>
+    <Route path="/account" component={ScorerAccountPage} />
+    <Redirect to="/" replace />
+  </Switch>
+);
+
+export const Routes = () => (useRunsLeague() ? <AdminRoutes /> : <ScorerRoutes />);

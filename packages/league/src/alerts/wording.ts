@@ -10,8 +10,8 @@ interface Setting {
   now: number;
 }
 
-const mention = ({ playerName, minute, type }: MatchEvent) =>
-  [playerName && surnameOf(playerName), `${minute}'`, type === 'own_goal' && '(OG)']
+const mention = ({ playerName, playerDistinctName, minute, type }: MatchEvent) =>
+  [playerName && (playerDistinctName ?? surnameOf(playerName)), `${minute}'`, type === 'own_goal' && '(OG)']
     .filter(Boolean)
     .join(' ');
 

@@ -96,30 +96,31 @@ export const SquadPlayer = Player.extend({
 export type SquadPlayer = z.infer<typeof SquadPlayer>;
 
 const onMatch = { access: 'admin', params: IdParams, answer: Snapshot } as const;
+const atDesk = { ...onMatch, access: 'scorer' } as const;
 const onFixture = { ...onMatch, path: '/admin/matches/:id' };
 const onCallOff = { ...onMatch, path: '/admin/matches/:id/call-off' };
 const onAward = { ...onMatch, path: '/admin/matches/:id/award' };
 const onWhistle = {
-  ...onMatch,
+  ...atDesk,
   path: '/admin/matches/:id/whistles/:whistle',
   params: IdParams.extend({ whistle: Whistle }),
 };
 const onStoppage = {
-  ...onMatch,
+  ...atDesk,
   path: '/admin/matches/:id/stoppages/:stoppageId',
   params: IdParams.extend({ stoppageId: Id }),
 };
 const onNight = { access: 'admin', method: 'POST', answer: z.object({ matches: z.array(Match) }) } as const;
 const onEvent = {
-  ...onMatch,
+  ...atDesk,
   path: '/admin/matches/:id/events/:eventId',
   params: IdParams.extend({ eventId: Id }),
 };
 
-/** What the admin records at the match desk. */
+/** What a scorer records at the match desk, and what the admin decides about a match. */
 export const deskRoutes = defineRoutes({
   squads: {
-    ...onMatch,
+    ...atDesk,
     method: 'GET',
     path: '/admin/matches/:id/squads',
     summary: 'Everyone who has been at either club this season, as at kick-off, and the rules for a lineup',
@@ -127,7 +128,7 @@ export const deskRoutes = defineRoutes({
     follows: ['members', 'lineups', 'rules'],
   },
   setStatus: {
-    ...onMatch,
+    ...atDesk,
     method: 'POST',
     path: '/admin/matches/:id/status',
     summary: 'Kick off, pause, resume or end a match',

@@ -27,6 +27,9 @@ export const MatchEvent = z.object({
   playerName: z.string().nullable(),
   assistId: Id.nullable(),
   assistName: z.string().nullable(),
+  /** What to show for a surname that a clubmate shares. */
+  playerDistinctName: z.string().optional(),
+  assistDistinctName: z.string().optional(),
   minute: Minute,
   /** Null where the whistles and the minute decide. `halfOf` gives the half either way. */
   half: Half.nullable().default(null),

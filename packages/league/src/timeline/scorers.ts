@@ -1,8 +1,8 @@
 import { inMatchOrder, isGoal, type MatchEvent } from '../matches';
 import { surnameOf } from './names';
 
-const goalLabel = ({ type, playerName, minute }: MatchEvent) =>
-  `${playerName ? surnameOf(playerName) : 'Goal'} ${minute}'${type === 'own_goal' ? ' (OG)' : ''}`;
+const goalLabel = ({ type, playerName, playerDistinctName, minute }: MatchEvent) =>
+  `${playerName ? (playerDistinctName ?? surnameOf(playerName)) : 'Goal'} ${minute}'${type === 'own_goal' ? ' (OG)' : ''}`;
 
 /**
  * A club's goals for one line of about `room` characters: all of them if they fit, or else the

@@ -20,8 +20,8 @@ function NotAnAdmin({ email }: { email: string }) {
     </>
   );
   return (
-    <Empty icon={IoLockClosedOutline} tone="yellow" title="For league admins only" action={ways}>
-      {email} isn’t an admin’s account. If it should be, ask an admin to make it one.
+    <Empty icon={IoLockClosedOutline} tone="yellow" title="For admins and scorers only" action={ways}>
+      {email} isn’t an admin’s or a scorer’s account. If it should be, ask an admin to make it one.
     </Empty>
   );
 }
@@ -30,7 +30,7 @@ function SignedIn({ children }: { children: ReactNode }) {
   const me = useRead(accountRoutes.me);
   const { member, league } = me.data ?? {};
   const signedIn =
-    member && permissionsOf(member).runLeague && league?.seasonId
+    member && permissionsOf(member).keepScore && league?.seasonId
       ? { admin: member, league: { ...league, seasonId: league.seasonId } }
       : null;
   useLiveFeed(signedIn !== null);
@@ -45,7 +45,7 @@ function SignedIn({ children }: { children: ReactNode }) {
   );
 }
 
-/** Shows its children to an approved admin, and the way in to anybody else. */
+/** Shows its children to an approved admin or scorer, and the way in to anybody else. */
 export function AdminGate({ children }: { children: ReactNode }) {
   const { phase } = useSignIn();
   const [link, setLink] = useState(() => passwordLinkIn(location));

@@ -8,9 +8,11 @@ import { Select } from '@/shared/forms';
 import { Empty, IconButton, Loaded, Page } from '@/shared/ui';
 import { feed, useSeason, useSeasonMatches, useTimeZone } from '@/state';
 import { ImportLink } from '@/features/import';
+import { Nights } from './nights/Nights';
 
 function Weeks({ season }: { season: Match[] }) {
   const timeZone = useTimeZone();
+  const isClosed = useSeason().state === 'closed';
   const [search, setSearch] = useSearchParams();
   const weeks = weeksOf(season);
   const shown =
@@ -55,6 +57,7 @@ function Weeks({ season }: { season: Match[] }) {
           onClick={() => show(after)}
         />
       </div>
+      {!isClosed && <Nights matches={shown.matches} />}
       <div className="grid grid-cols-1 gap-6 md:grid-cols-2">
         {Arena.options.map((arena) => (
           <MatchList
@@ -63,6 +66,7 @@ function Weeks({ season }: { season: Match[] }) {
             matches={shown.matches.filter((match) => match.arena === arena)}
           />
         ))}
+        <MatchList title="Moved to another week" matches={shown.movedAway} />
       </div>
     </>
   );

@@ -1,9 +1,13 @@
 export { DeskPage } from './DeskPage';
 export { keepDeskReady } from './keepDeskReady';
 export { AwardSheet } from './match/AwardSheet';
+export { CallOffSheet } from './match/callOffSheets';
 export { MatchPage } from './match/MatchPage';
+export { AcceptScoreSheet, WalkoverSheet } from './match/resultSheets';
 export { Signatures } from './match/Signatures';
 export { MatchesPage } from './MatchesPage';
+export { Nights } from './nights/Nights';
+export { ScorerMatchesPage } from './ScorerMatchesPage';
 export { Unsaved } from './recording/Unsaved';
 export { Scoreboard } from './recording/Scoreboard';
 export { useUnsentEntries } from './recording/entries';

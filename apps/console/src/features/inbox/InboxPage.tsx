@@ -1,4 +1,5 @@
 import { erasureRoutes } from '@floodlit/league/erasure';
+import { isInPlay, isToBePlayed } from '@floodlit/league/matches';
 import { inboxRoutes } from '@floodlit/league/team';
 import { IoCheckmarkDoneOutline } from 'react-icons/io5';
 import { Empty, Loaded, Page } from '@/shared/ui';
@@ -7,8 +8,9 @@ import { Applicants } from './Applicants';
 import { ErasureRequests } from './ErasureRequests';
 import { Notes } from './Notes';
 import { Results } from './Results';
+import { AwaitingResult, NotPlayed, Postponed } from './Unfinished';
 
-/** What waits for the admin's decision. Notes are only to be read, so they don't count. */
+/** What waits for the admin's decision. Notes are only to be read, and a postponed match may wait, so they don't count. */
 function useWaiting() {
   const { data, error } = together(
     useSeasonMembers(),
@@ -19,8 +21,9 @@ function useWaiting() {
     data: data && {
       applicants,
       results: data.results,
+      overdue: data.overdue,
       requests: data.requests,
-      count: applicants.length + data.results.length + data.requests.length,
+      count: applicants.length + data.results.length + data.overdue.length + data.requests.length,
     },
     error,
   };
@@ -42,26 +45,27 @@ export function InboxPage() {
   return (
     <Page title="Inbox" detail={inbox.data && `${inbox.data.count || 'Nothing'} waiting`}>
       <Loaded answer={inbox}>
-        {({ count, applicants, results, requests, notes }) => (
+        {({ count, applicants, results, overdue, requests, notes }) => (
           <div className="flex flex-col gap-6">
             {count === 0 && (
               <Empty icon={IoCheckmarkDoneOutline} title="All clear">
-                Accounts to approve or erase, disputes, unsigned results and captains’ private notes arrive
-                here.
+                Accounts to approve or erase, disputes, unfinished matches, unsigned results and captains’
+                private notes arrive here.
               </Empty>
             )}
             <Results
               title="Disputes to settle"
-              action="Settle"
               results={results.filter(({ match }) => match.status === 'disputed')}
             />
+            <AwaitingResult matches={overdue.filter(isInPlay)} />
+            <NotPlayed matches={overdue.filter(isToBePlayed)} />
             <Applicants applicants={applicants} />
             <ErasureRequests requests={requests} />
             <Results
               title="Unsigned results"
-              action="Award score"
               results={results.filter(({ match }) => match.status !== 'disputed')}
             />
+            <Postponed />
             <Notes notes={notes} />
           </div>
         )}

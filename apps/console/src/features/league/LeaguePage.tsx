@@ -7,51 +7,14 @@ import {
   IoTicketOutline,
   IoTrophyOutline,
 } from 'react-icons/io5';
-import {
-  Avatar,
-  Button,
-  ConfirmSheet,
-  counted,
-  IconDisc,
-  MenuRow,
-  Page,
-  Section,
-  TwoLines,
-  useSheets,
-} from '@/shared/ui';
-import { api, useAdmin, useRead } from '@/state';
-import { useUnsentEntries } from '@/features/desk';
+import { IconDisc, MenuRow, Page, Section } from '@/shared/ui';
+import { useAdmin, useRead } from '@/state';
 import { HistoryRow } from '@/features/history';
 import { MailRow } from '@/features/mail';
 import { RulesRow } from '@/features/seasons';
+import { Account } from './Account';
 import { AddressRow } from './Address';
 import { PrivacyPolicyRow } from './PrivacyPolicyRow';
-
-function Account() {
-  const { admin } = useAdmin();
-  const { sheet, open } = useSheets();
-  const unsaved = useUnsentEntries().length;
-  const askFirst = () =>
-    open(ConfirmSheet, {
-      title: 'Sign out?',
-      children: `${counted(unsaved, 'entry', 'entries')} from the match desk never reached the server, and will be lost.`,
-      action: 'Sign out',
-      done: 'Signed out',
-      onConfirm: api.signOut,
-    });
-  return (
-    <Section title="Your account">
-      <div className="card row flex-wrap py-4">
-        <Avatar member={admin} />
-        <TwoLines title={admin.name} detail={admin.email} />
-        <Button small kind="danger" className="w-full sm:w-32" onClick={unsaved > 0 ? askFirst : api.signOut}>
-          Sign out
-        </Button>
-      </div>
-      {sheet}
-    </Section>
-  );
-}
 
 export function LeaguePage() {
   const draft = useRead(seasonRoutes.list).data?.seasons.find(({ state }) => state === 'draft');

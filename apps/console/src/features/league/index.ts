@@ -1,2 +1,3 @@
+export { ScorerAccountPage } from './Account';
 export { AddressPrompt } from './Address';
 export { LeaguePage } from './LeaguePage';

@@ -1,14 +1,17 @@
-import { matchStateOf } from '@floodlit/client/wording';
+import type { MatchState } from '@floodlit/client/wording';
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import type { Club } from '@floodlit/league/clubs';
-import { isInPlay, isOver, isProvisional, kickoffOf, type Match } from '@floodlit/league/matches';
+import { isInPlay, isOver, kickoffOf, type Match } from '@floodlit/league/matches';
 import { clsx } from 'clsx';
 import { Fragment } from 'react';
 import { Link } from 'wouter';
 import { useSides, useTimeZone } from '@/state';
-import { Chevron, Section } from '../ui';
+import { Chevron, Pill, Section } from '../ui';
 import { Crest } from './Crest';
-import { Clock, ResultPill } from './status';
+import { Clock, ResultPill, useMatchState } from './status';
+
+/** The states that a row's time, clock or score already tells. */
+const PLAIN_STATES: MatchState[] = ['scheduled', 'live', 'halftime', 'signed'];
 
 function ClubLine({ club, goals }: { club: Club; goals?: number }) {
   return (
@@ -24,13 +27,15 @@ function ClubLine({ club, goals }: { club: Club; goals?: number }) {
 function MatchRow({ match }: { match: Match }) {
   const { home, away } = useSides(match);
   const time = timeLabel(kickoffOf(match), useTimeZone());
-  const score = match.status === 'scheduled' ? undefined : match;
+  const state = useMatchState(match);
+  const isLive = isInPlay(match) && state !== 'awaitingResult';
+  const score = match.status === 'scheduled' || match.calledOff ? undefined : match;
   return (
     <li>
-      <Link href={`/matches/${match.id}`} className={clsx('row pl-3', isInPlay(match) && 'bg-lime/13')}>
+      <Link href={`/matches/${match.id}`} className={clsx('row pl-3', isLive && 'bg-lime/13')}>
         <span className="grid min-w-12 shrink-0 justify-items-center text-sm font-bold tabular-nums">
           {isOver(match) && 'FT'}
-          {isInPlay(match) ? (
+          {isLive ? (
             <Clock match={match} />
           ) : (
             <span
@@ -46,11 +51,10 @@ function MatchRow({ match }: { match: Match }) {
         <span className="grid flex-1 grid-cols-1 gap-0.5">
           <ClubLine club={home} goals={score?.homeGoals} />
           <ClubLine club={away} goals={score?.awayGoals} />
-          {(isProvisional(match) || match.calledOff || matchStateOf(match, [home, away]) === 'void') && (
-            <span>
-              <ResultPill match={match} />
-            </span>
-          )}
+          <span className="flex flex-wrap gap-1.5 empty:hidden">
+            {!PLAIN_STATES.includes(state) && <ResultPill match={match} />}
+            {match.replayOfId && <Pill tone="cyan">Replay</Pill>}
+          </span>
         </span>
         <Chevron />
       </Link>

@@ -9,6 +9,7 @@ import { toast } from './Toast';
 interface Props extends SheetProps {
   /** The button that goes ahead. */
   action: string;
+  kind?: 'danger' | 'primary';
   /** What to say once it has worked. */
   done: string;
   effects?: ComponentProps<typeof Effects>['of'];
@@ -16,7 +17,15 @@ interface Props extends SheetProps {
 }
 
 /** Asks before a step that is hard to take back. Its children say what will happen. */
-export function ConfirmSheet({ action, done, effects = [], onConfirm, children, ...sheet }: Props) {
+export function ConfirmSheet({
+  action,
+  kind = 'danger',
+  done,
+  effects = [],
+  onConfirm,
+  children,
+  ...sheet
+}: Props) {
   const { run, busy, failure } = useAction(async () => {
     await onConfirm();
     sheet.onClose();
@@ -29,7 +38,7 @@ export function ConfirmSheet({ action, done, effects = [], onConfirm, children, 
         <Button kind="secondary" onClick={sheet.onClose}>
           Cancel
         </Button>
-        <Button kind="danger" busy={busy} onClick={() => run()}>
+        <Button kind={kind} busy={busy} onClick={() => run()}>
           {action}
         </Button>
       </ButtonPair>

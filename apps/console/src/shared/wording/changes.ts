@@ -65,6 +65,9 @@ const FIELDS: Record<string, FieldWording> = {
   ...Object.fromEntries(Object.values(WHISTLES).map(({ field, label }) => [field, [label, time]])),
   score: ['Score'],
   awardReason: ['Reason for the award', quoted],
+  goalsStand: ['Recorded goals', () => 'taken away'],
+  stoppage: ['Reason', quoted],
+  resultNote: ['Note on the result', quoted],
   'calledOff.kind': ['Call-off', oneOf(MATCH_STATE_NAMES)],
   'calledOff.reason': ['Reason', quoted],
   streamUrl: ['Stream link'],
@@ -73,6 +76,7 @@ const FIELDS: Record<string, FieldWording> = {
   offId: ['Player going off', name],
   onId: ['Player coming on', name],
   minute: ['Minute'],
+  half: ['Half'],
 
   startersCount: ['Starters'],
   minWomenOnPitch: ['Fewest women on the pitch'],

@@ -27,14 +27,18 @@ const EVENT_NOUNS: Fields = {
 function matchAction({ kind, subject, before, after }: Change): Action {
   if (kind !== 'changed') return [`${kind} ${subject}`];
   if (after.awardReason) return [`awarded ${subject}`, 'status'];
+  if (after.accepted) return [`accepted the score of ${subject}`, 'status'];
+  if (before.accepted) return [`took back the result of ${subject}`];
   if (before.awardReason) return [`took back the award of ${subject}`];
-  if (after.calledOff) return [`called off ${subject}`];
+  if (after.calledOff) return [`called off ${subject}`, 'status', 'stoppage'];
   if (after.scheduledKickoff || after.arena || after.week) return [`moved ${subject}`];
   if (before.calledOff) return [`put ${subject} back on`, 'calledOff'];
   const whistle = Object.values(WHISTLES).find(({ field }) => field in after);
+  if (after.stoppage) return [`stopped play in ${subject}`];
+  if (before.stoppage && !whistle) return [`resumed play in ${subject}`, 'stoppage'];
   if (!whistle) return [`changed ${subject}`];
   const verb = before[whistle.field] ? (after[whistle.field] ? 'corrected' : 'undid') : 'recorded';
-  return [`${verb} ${whistle.label.toLowerCase()} in ${subject}`, 'status'];
+  return [`${verb} ${whistle.label.toLowerCase()} in ${subject}`, 'status', 'stoppage'];
 }
 
 function memberAction({ kind, subject, before, after, nameOf }: Change): Action {

@@ -6,12 +6,12 @@ const unnamed = ({ event }: EventRow) => `${isGoal(event) ? 'Scorer' : 'Player'}
 
 /** A row's two lines. Until the player is known, what happened takes the first. */
 export function linesOf(row: EventRow) {
-  const { playerName, assistName } = row.event;
+  const { playerName, playerDistinctName, assistName, assistDistinctName } = row.event;
   const incident = INCIDENT_NAMES[row.incident];
   if (!playerName) return { title: incident, detail: unnamed(row) };
   return {
-    title: initialAndSurname(playerName),
-    detail: assistName ? `Assist: ${initialAndSurname(assistName)}` : incident,
+    title: playerDistinctName ?? initialAndSurname(playerName),
+    detail: assistName ? `Assist: ${assistDistinctName ?? initialAndSurname(assistName)}` : incident,
   };
 }
 

@@ -6,6 +6,7 @@ import { compact, omit } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { conflict, notFound, Refusal, refuseIfChanged } from '../../platform/http/refusal';
+import { DISTINCT_NAMES, readNamesakes, tellNamesakesApart } from '../../records/matches/namesakes';
 import { namePlayer } from '../../records/matches/players';
 import type { StoredSnapshot } from '../../records/matches/reading';
 import { matchEvents } from '../../records/matches/tables';
@@ -60,7 +61,7 @@ async function saveEvent(
   }
   for (const memberId of compact([event.playerId, event.assistId]))
     await namePlayer(db, match, playerClubOf(match, event), memberId);
-  const row = omit(event, ['playerName', 'assistName']);
+  const row = omit(event, ['playerName', 'assistName', ...DISTINCT_NAMES]);
   await (match.events.some((known) => known.id === id)
     ? db.update(matchEvents).set(row).where(eq(matchEvents.id, id))
     : db.insert(matchEvents).values(row));
@@ -75,8 +76,10 @@ async function changeEvent(db: Database, match: StoredSnapshot, entry: EventChan
   const { playerId, assistId } = { ...event, ...entry };
   const nameOf = await readNames(db, compact([playerId, assistId]));
   const patch = byTheRules(() => patchOfEntry(match, entry, { now: Date.now(), nameOf }));
-  if (patch) await saveEvent(db, match, entry.eventId, patch);
-  return patch;
+  if (!patch) return null;
+  await saveEvent(db, match, entry.eventId, patch);
+  const namesakes = await readNamesakes(db, match.seasonId, [match.homeId, match.awayId]);
+  return { ...patch, ...tellNamesakesApart({ ...match, ...patch }, namesakes) };
 }
 
 /** Checks a desk entry against a locked match, writes its events' rows, and gives what it changes. */

@@ -1,11 +1,12 @@
-import type { Member } from '@floodlit/league/accounts';
+import { permissionsOf, type Member } from '@floodlit/league/accounts';
 import { arrivedLate, deskRoutes, type DeskEntry } from '@floodlit/league/desk';
+import { scorerProblem } from '@floodlit/league/scorers';
 import type { Context } from '../../context';
 import { readTogether, type Database } from '../../platform/database/store';
-import { refuseIfChanged } from '../../platform/http/refusal';
+import { forbidden, refuseIfChanged } from '../../platform/http/refusal';
 import { editMatch, type MatchPatch } from '../../records/matches/editing';
 import { readMatchSquads } from '../../records/matches/players';
-import { readMatch, readPitchRules, type StoredSnapshot } from '../../records/matches/reading';
+import { NOT_IN_DRAFT, readMatch, readPitchRules, type StoredSnapshot } from '../../records/matches/reading';
 import { applyEntry } from './entries';
 import { serveFixtures } from './fixtures';
 import { serveNights } from './nights';
@@ -26,18 +27,28 @@ export function serveDesk(context: Context) {
     isLate = false,
   ) =>
     writeAs(member, (writing) =>
-      editMatch(writing, params.id, (match) => patchOf(match, writing.db), { isLate }),
+      editMatch(
+        writing,
+        params.id,
+        (match) => {
+          const problem = scorerProblem(member, match, Date.now());
+          if (problem) throw forbidden(problem);
+          return patchOf(match, writing.db);
+        },
+        { isLate },
+      ),
     );
 
   const enter = (call: OnMatch, entry: DeskEntry) =>
     edit(call, (match, db) => applyEntry(db, match, entry), arrivedLate(entry, Date.now()));
 
-  serve(deskRoutes.squads, ({ params: { id } }) =>
-    readTogether(db, async (moment) => ({
-      players: await readMatchSquads(moment, await readMatch(moment, id)),
+  serve(deskRoutes.squads, ({ member, params: { id } }) => {
+    const isVisible = permissionsOf(member).runLeague ? undefined : NOT_IN_DRAFT;
+    return readTogether(db, async (moment) => ({
+      players: await readMatchSquads(moment, await readMatch(moment, id, isVisible)),
       rules: await readPitchRules(moment, id),
-    })),
-  );
+    }));
+  });
 
   serve(deskRoutes.setStatus, (call) => enter(call, { action: 'setStatus', ...call.body }));
   serve(deskRoutes.correctWhistle, (call) =>

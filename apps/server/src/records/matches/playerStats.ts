@@ -3,7 +3,7 @@ import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { groupBy, keyBy } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
-import { selectMatches, withEvents } from './reading';
+import { selectMatches, withPlainEvents } from './reading';
 import { lineups, matchPlayers, substitutions } from './tables';
 
 const { matchId, memberId, clubId, position, place } = matchPlayers;
@@ -14,7 +14,7 @@ const PLAYERS = sql<MatchPlayer[]>`json_agg(json_build_object(
 
 /** Each match that passes `filter`, with what every player did in it. Needs `readTogether` or a write's locks. */
 export async function readPlayerStats(db: Database, filter?: SQL) {
-  const snapshots = await withEvents(db, await selectMatches(db, filter));
+  const snapshots = await withPlainEvents(db, await selectMatches(db, filter));
   const ids = snapshots.map(({ id }) => id);
   const named = await db
     .select({ matchId, players: PLAYERS })

@@ -2,13 +2,14 @@ import { inMatchOrder, type Match, type Snapshot } from '@floodlit/league/matche
 import type { PitchRules } from '@floodlit/league/team';
 import { and, eq, getTableColumns, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { omit } from 'es-toolkit';
+import { groupBy, omit } from 'es-toolkit';
 import { members } from '../members/tables';
 import { isAmong } from '../../platform/database/columns';
 import { readTogether, type Database } from '../../platform/database/store';
 import { conflict, found } from '../../platform/http/refusal';
 import { CURRENT_SEASON, readOpenSeason } from '../seasons/reading';
 import { seasons } from '../seasons/tables';
+import { readNamesakes, tellNamesakesApart } from './namesakes';
 import { matches, matchEvents } from './tables';
 
 /** On the server, a match always has its season's id. */
@@ -62,8 +63,8 @@ const readEvents = async (db: Database, matchIds: string[]) =>
       ),
   );
 
-/** Needs the matches locked or `readTogether`, or a score and its events could come from different moments. */
-export async function withEvents(db: Database, list: StoredMatch[]): Promise<StoredSnapshot[]> {
+/** As `withEvents` without the distinct names, which stats don't need. */
+export async function withPlainEvents(db: Database, list: StoredMatch[]): Promise<StoredSnapshot[]> {
   const snapshots = new Map(
     list.map((match): [string, StoredSnapshot] => [match.id, { ...match, events: [], ruledOut: [] }]),
   );
@@ -73,6 +74,18 @@ export async function withEvents(db: Database, list: StoredMatch[]): Promise<Sto
     else snapshot?.events.push(event);
   }
   return [...snapshots.values()];
+}
+
+/** Needs the matches locked or `readTogether`, or a score and its events could come from different moments. */
+export async function withEvents(db: Database, list: StoredMatch[]) {
+  const snapshots = await withPlainEvents(db, list);
+  const eventful = snapshots.filter(({ events, ruledOut }) => events.length + ruledOut.length > 0);
+  for (const [seasonId, played] of Object.entries(groupBy(eventful, (match) => match.seasonId))) {
+    const clubIds = played.flatMap(({ homeId, awayId }) => [homeId, awayId]);
+    const namesakes = await readNamesakes(db, seasonId, clubIds);
+    for (const match of played) Object.assign(match, tellNamesakesApart(match, namesakes));
+  }
+  return snapshots;
 }
 
 /** For use outside a transaction. */

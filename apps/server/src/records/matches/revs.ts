@@ -1,9 +1,11 @@
+import { namesakeKey } from '@floodlit/league/timeline';
 import { eq, sql } from 'drizzle-orm';
 import type { Changes, Writing } from '../../platform/changes/changes';
 import { DATABASE_TIME_MS, isAmong } from '../../platform/database/columns';
 import type { MemberChange } from '../members/planning';
-import { readOpenSeasons } from '../seasons/reading';
+import { CURRENT_SEASON, readOpenSeasons } from '../seasons/reading';
 import { seasons } from '../seasons/tables';
+import { readNamesakes } from './namesakes';
 import { matches } from './tables';
 
 export const NEXT_REV = sql`greatest(${matches.rev} + 1, ${DATABASE_TIME_MS})`;
@@ -25,10 +27,22 @@ export async function restampMatches({ db, announce }: Writing) {
   announce('everything', null);
 }
 
-/** Timelines carry players' names. */
+/** Whether a player who shares a clubmate's surname has joined, or has a new shirt or position. */
+async function changesNamesake(changes: MemberChange[], { db }: Writing) {
+  const fields = ['clubId', 'status', 'position', 'shirtNumber'] as const;
+  const players = changes.flatMap(({ before, after: { name, clubId }, after }) =>
+    clubId && fields.some((field) => before?.[field] !== after[field]) ? { name, clubId } : [],
+  );
+  if (players.length === 0) return false;
+  const clubIds = players.map(({ clubId }) => clubId);
+  const namesakes = await readNamesakes(db, CURRENT_SEASON, clubIds);
+  return players.some((player) => namesakes.has(namesakeKey(player)));
+}
+
+/** Timelines carry players' names, and the distinct names of namesakes. */
 export async function restampAfterRename(changes: MemberChange[], writing: Writing) {
-  if (changes.some(({ before, after }) => before && before.name !== after.name))
-    await restampMatches(writing);
+  const isRename = changes.some(({ before, after }) => before && before.name !== after.name);
+  if (isRename || (await changesNamesake(changes, writing))) await restampMatches(writing);
 }
 
 interface Keeper {

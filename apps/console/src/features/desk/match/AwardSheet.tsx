@@ -1,32 +1,43 @@
 import { Award, deskRoutes } from '@floodlit/league/desk';
-import { isInPlay, type Match } from '@floodlit/league/matches';
-import { IoChatboxOutline } from 'react-icons/io5';
-import { EditSheet, FieldPair, NumberField, TextField, typedNumber } from '@/shared/forms';
+import type { Match } from '@floodlit/league/matches';
+import { z } from 'zod';
+import { ChoiceField, EditSheet, FieldPair, NumberField, typedNumber } from '@/shared/forms';
 import { Notice } from '@/shared/ui';
 import { fetchMatch, save, useSides } from '@/state';
+import { ReasonField } from './ReasonField';
+import { RESULT_FIELDS, signingEffects } from './resultSheets';
 
-/** Settles a dispute, a result that nobody signs, or a walkover. */
+const AwardOverGoals = Award.extend({ goalsStand: z.boolean('Say whether the recorded goals stand.') });
+
+/** An earlier award hides the recorded score. */
+const mayHaveGoals = ({ actualKickoff, awardReason, homeGoals, awayGoals }: Match) =>
+  actualKickoff !== null && (awardReason !== null || homeGoals + awayGoals > 0);
+
+/** Settles a dispute, or gives any score other than the one played. */
 export function AwardSheet({ match, onClose }: { match: Match; onClose: () => void }) {
   const { home, away, title } = useSides(match);
+  const asksAboutGoals = mayHaveGoals(match);
   return (
     <EditSheet
       title="Award a score"
       detail={title}
       action="Award and sign"
       done="Score awarded"
-      schema={Award}
+      schema={asksAboutGoals ? AwardOverGoals : Award}
       record={match}
-      watched={['homeGoals', 'awayGoals', 'awardReason', 'status', 'calledOff']}
+      watched={RESULT_FIELDS}
       reload={() => fetchMatch(match.id)}
-      toValues={({ homeGoals, awayGoals, awardReason }) => ({
+      toValues={({ homeGoals, awayGoals, awardReason, goalsStand }) => ({
         homeGoals: String(homeGoals),
         awayGoals: String(awayGoals),
         reason: awardReason ?? '',
+        goalsStand: awardReason ? String(goalsStand) : '',
       })}
-      read={({ homeGoals, awayGoals, reason }) => ({
+      read={({ homeGoals, awayGoals, reason, goalsStand }) => ({
         homeGoals: typedNumber(homeGoals),
         awayGoals: typedNumber(awayGoals),
         reason,
+        goalsStand: goalsStand ? goalsStand === 'true' : undefined,
       })}
       onSubmit={(body) => save(deskRoutes.award, { params: { id: match.id }, body }, 'The awarded score')}
       onClose={onClose}
@@ -35,11 +46,16 @@ export function AwardSheet({ match, onClose }: { match: Match; onClose: () => vo
         <NumberField name="homeGoals" label={`${home.shortName} goals`} />
         <NumberField name="awayGoals" label={`${away.shortName} goals`} />
       </FieldPair>
-      <TextField name="reason" label="Reason" icon={IoChatboxOutline} hint="Every member can read it." />
-      <Notice tone="yellow">
-        {isInPlay(match) && 'This ends the match. '}The score goes into the table at once, without the
-        captains’ signatures.
-      </Notice>
+      <ReasonField />
+      {asksAboutGoals && (
+        <ChoiceField
+          name="goalsStand"
+          label="Do the recorded goals stand?"
+          options={{ true: 'They stand', false: 'Take them away' }}
+          hint="Goals that stand stay in players’ stats and fantasy points."
+        />
+      )}
+      <Notice tone="yellow">{signingEffects(match)}</Notice>
     </EditSheet>
   );
 }

@@ -4,18 +4,32 @@ import { kickoffOf } from '@floodlit/league/matches';
 import { inboxRoutes } from '@floodlit/league/team';
 import { IoSearchOutline } from 'react-icons/io5';
 import { Redirect } from 'wouter';
-import { Empty, Loaded, Notice, Page, Section } from '@/shared/ui';
+import { useRunsLeague } from '@/shared/football';
+import { Empty, Loaded, Page, Section } from '@/shared/ui';
 import { seasonPath, together, useRead, useSeason, useSeasonClubs, useSnapshot, useTimeZone } from '@/state';
 import { MatchPanel, PanelSkeleton } from '../recording/MatchPanel';
 import { Scoreboard } from '../recording/Scoreboard';
 import { Arrangements } from './Arrangements';
+import { MatchNotes } from './MatchNotes';
 import { Signatures } from './Signatures';
 import { Teams } from './Teams';
 import { Timeline } from './Timeline';
 
+function OpenSignatures({ id }: { id: string }) {
+  const result = useRead(inboxRoutes.openResults).data?.results.find(({ match }) => match.id === id);
+  if (!result) return null;
+  return (
+    <Section title="Signatures">
+      <div className="card">
+        <Signatures {...result} />
+      </div>
+    </Section>
+  );
+}
+
 export function MatchPage({ id }: { id: string }) {
   const answer = together(useSnapshot(id), useSeasonClubs());
-  const result = useRead(inboxRoutes.openResults).data?.results.find(({ match }) => match.id === id);
+  const runsLeague = useRunsLeague();
   const timeZone = useTimeZone();
   const season = useSeason();
   const { data } = answer;
@@ -45,20 +59,16 @@ export function MatchPage({ id }: { id: string }) {
                     <Scoreboard match={match} />
                   </div>
                 )}
-                {match.calledOff && <Notice tone="secondary">{match.calledOff.reason}</Notice>}
-                {result && (
-                  <Section title="Signatures">
-                    <div className="card">
-                      <Signatures {...result} />
-                    </div>
-                  </Section>
-                )}
+                <MatchNotes match={match} />
+                {runsLeague && <OpenSignatures id={id} />}
                 <Timeline match={match} />
               </div>
-              <div>
-                <Arrangements match={match} />
-                {season.state !== 'draft' && <Teams match={match} />}
-              </div>
+              {runsLeague && (
+                <div>
+                  <Arrangements match={match} />
+                  {season.state !== 'draft' && <Teams match={match} />}
+                </div>
+              )}
             </div>
           )}
         </Loaded>

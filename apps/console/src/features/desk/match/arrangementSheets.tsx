@@ -9,7 +9,6 @@ import {
   typedNumber,
   useLeagueTime,
 } from '@/shared/forms';
-import { ConfirmSheet } from '@/shared/ui';
 import { fetchMatch, save, useSides } from '@/state';
 
 interface Props {
@@ -23,10 +22,10 @@ export function MoveSheet({ match, onClose }: Props) {
   const { toText, toInstant } = useLeagueTime();
   return (
     <EditSheet
-      title="Move this match"
+      title={match.calledOff ? 'Give it a date' : 'Move this match'}
       detail={useSides(match).title}
-      action="Move"
-      done="Match moved"
+      action={match.calledOff ? 'Put back on' : 'Move'}
+      done={match.calledOff ? 'Match is back on' : 'Match moved'}
       schema={Move}
       record={match}
       watched={['scheduledKickoff', 'arena', 'week', 'calledOff']}
@@ -77,23 +76,5 @@ export function StreamSheet({ match, onClose }: Props) {
         hint="Members get a Watch stream button. Leave it empty to take that away."
       />
     </EditSheet>
-  );
-}
-
-export function WithdrawAwardSheet({ match, onClose }: Props) {
-  return (
-    <ConfirmSheet
-      title="Take back this award?"
-      detail={useSides(match).title}
-      action="Take back"
-      done="Award taken back"
-      onConfirm={() => save(deskRoutes.withdrawAward, { params: { id: match.id } }, 'Withdrawing the award')}
-      onClose={onClose}
-    >
-      The result leaves the table.{' '}
-      {match.actualKickoff
-        ? 'The score goes back to the goals recorded, for both captains to sign.'
-        : 'The match goes back to not started.'}
-    </ConfirmSheet>
   );
 }

@@ -9,13 +9,13 @@ const GROUPS: [Incident, ...Incident[]][] = [['goal', 'own_goal'], ['yellow'], [
 
 /** One player's: "Marsh 4', 47'". A long name is cut, and never its minutes. */
 function Line({ rows, side }: { rows: EventRow[]; side: Side }) {
-  const name = rows[0]?.event.playerName;
+  const { playerName: name, playerDistinctName } = rows[0]?.event ?? {};
   const minutes = rows.map(({ event }) => `${event.minute}'${event.type === 'own_goal' ? ' (OG)' : ''}`);
   const look = clsx('max-w-full', side === 'home' && 'text-right');
   return (
     <View className={clsx('flex-row flex-wrap gap-x-1', side === 'home' && 'justify-end')}>
       <Text variant="label" tone="secondary" numberOfLines={name ? 1 : undefined} className={look}>
-        {name ? surnameOf(name) : 'Scorer to be confirmed'}
+        {name ? (playerDistinctName ?? surnameOf(name)) : 'Scorer to be confirmed'}
       </Text>
       <Text variant="label" tone="secondary" className={look}>
         {minutes.join(', ')}
