@@ -22,6 +22,8 @@ export function callerAt(url: string, accessToken?: string, extraHeaders: Record
       },
       body,
     });
+    if (route.answerType && response.ok)
+      return { status: response.status, body: Buffer.from(await response.arrayBuffer()) };
     const isJson = response.headers.get('content-type')?.includes('json');
     return { status: response.status, body: await (isJson ? response.json() : response.text()) };
   }

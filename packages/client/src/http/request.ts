@@ -6,10 +6,13 @@ import { parseKnown } from './parseKnown';
 import { serverIsNewer } from './serverIsNewer';
 
 const TIMEOUT_MS = 10_000;
+const UPLOAD_TIMEOUT_MS = 60_000;
+
+type Answered = Pick<Response, 'ok' | 'status' | 'json'> & Partial<Pick<Response, 'arrayBuffer'>>;
 
 export interface Transport {
   baseUrl: string;
-  fetch?: (url: string, init: RequestInit) => Promise<Pick<Response, 'ok' | 'status' | 'json'>>;
+  fetch?: (url: string, init: RequestInit) => Promise<Answered>;
   timeoutMs?: number;
 }
 
@@ -40,6 +43,11 @@ export function pathOf(route: Route, { params, query }: RequestParts = {}) {
   return search ? `${path}?${search}` : path;
 }
 
+async function bodyOf({ answerType }: Route, response: Answered): Promise<unknown> {
+  if (answerType && response.ok) return response.arrayBuffer?.().then((bytes) => new Uint8Array(bytes));
+  return response.json().catch(logFailure(`Status ${response.status} without JSON`, 'info'));
+}
+
 function answerOf<R extends Route>(route: R, { ok, status }: Pick<Response, 'ok' | 'status'>, body: unknown) {
   // How a later server can turn this release away.
   if (status === 426) throw new NoAnswer(undefined, 'app_too_old');
@@ -58,11 +66,12 @@ function answerOf<R extends Route>(route: R, { ok, status }: Pick<Response, 'ok'
 
 /** One exchange with the server: it gives a validated answer, or throws `Refused` or `NoAnswer`. */
 export async function request<R extends Route>(
-  { baseUrl, fetch = globalThis.fetch, timeoutMs = TIMEOUT_MS }: Transport,
+  { baseUrl, fetch = globalThis.fetch, ...transport }: Transport,
   route: R,
   input: RequestParts = {},
   accessToken?: string,
 ): Promise<RouteAnswer<R>> {
+  const { timeoutMs = route.fileType ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS } = transport;
   const hasBody = input.body !== undefined;
   const deadline = Date.now() + timeoutMs;
   const abort = new AbortController();
@@ -78,9 +87,7 @@ export async function request<R extends Route>(
       body: route.fileType ? (input.body as RequestInit['body']) : JSON.stringify(input.body),
       signal: abort.signal,
     });
-    const body: unknown = await response
-      .json()
-      .catch(logFailure(`Status ${response.status} without JSON`, 'info'));
+    const body = await bodyOf(route, response);
     // A pocketed phone runs no timers, and may wake to an answer whose tokens have long expired.
     if (Date.now() > deadline) throw new Error('The answer came too late.');
     return answerOf(route, response, body);

@@ -17,8 +17,10 @@ export interface Route {
   query?: z.ZodObject;
   body?: z.ZodType;
   /** Set when the body is a file's bytes, sent with this content type, and not JSON. */
-  fileType?: 'text/csv';
+  fileType?: string;
   answer: z.ZodType;
+  /** Set when the answer is a file's bytes, of this content type, and not JSON. */
+  answerType?: string;
   /** The changes that make this read stale, in the server's cache and in every client's. */
   follows?: readonly Topic[];
 }

@@ -20,6 +20,8 @@ export const UNLISTED = { config: { access: 'public' }, schema: { hide: true } }
 
 const REFUSAL = ErrorAnswer.describe('A refusal or a failure. Its message is fit to show a member.');
 
+const FILE_OR_REFUSAL = { 200: z.file(), default: { content: { 'application/json': { schema: REFUSAL } } } };
+
 const describeRoute: SwaggerTransform = ({ schema, ...operation }) => {
   const access = operation.route.config?.access;
   if (!access) return { schema: { hide: true }, url: operation.url };
@@ -30,7 +32,7 @@ const describeRoute: SwaggerTransform = ({ schema, ...operation }) => {
       ...(schema.consumes && { body: z.file() }),
       tags: [access],
       security: access === 'public' ? [] : [{ accessToken: [] }],
-      response: { ...(schema.response as object), default: REFUSAL },
+      response: schema.produces ? FILE_OR_REFUSAL : { ...(schema.response as object), default: REFUSAL },
     },
   });
 };

@@ -52,7 +52,7 @@ export function createRouting<Caller extends SignedIn>(
   const [readTurns, writeTurns] = [createMemberTurns(), createMemberTurns()];
 
   function register(route: Route, handler: RouteHandlerMethod, options?: RouteShorthandOptions) {
-    const { method, path, access, summary, params, query, body, fileType, answer } = route;
+    const { method, path, access, summary, params, query, body, fileType, answer, answerType } = route;
     const checkAccess = async (request: FastifyRequest) => {
       request.setDecorator('caller', await admit(bearerToken(request), access));
     };
@@ -70,6 +70,7 @@ export function createRouting<Caller extends SignedIn>(
         ...(query && { querystring: query }),
         ...(body && { body }),
         ...(fileType && { consumes: [fileType] }),
+        ...(answerType && { produces: [answerType] }),
         response: { 200: answer },
       },
       onRequest: access === 'public' ? undefined : checkAccess,
