@@ -150,13 +150,14 @@ export const GROUPS: Record<string, Group> = {
       path: '/console/',
       views: { goal: [/^Goal /], event: ['Add event'], whistle: ['Half-time'], undo: ['Undo'] },
     },
-    MatchesPage: { path: '/console/matches' },
+    MatchesPage: { path: '/console/matches', views: { postpone: ['Postpone all'], move: ['Move all'] } },
     MailPage: { path: '/console/league/mail' },
     MatchPage: {
       path: '/console/matches/:played',
       views: {
         correct: [/Goal|assist/i],
         whistle: [/Kick-off/],
+        accept: [/^Accept the recorded/],
         award: [/^Award a score/],
         lineup: [/^Larkhill.*(start|bench)/],
         history: [/^History/],
@@ -167,11 +168,19 @@ export const GROUPS: Record<string, Group> = {
       views: {
         stream: [/^Stream link/],
         move: [/^Move this match/],
+        postpone: [/^Postpone/],
+        cancel: [/^Cancel this match/],
+        walkover: [/^Walkover/],
         availability: [/^Availability/],
         lineup: [/Enter the lineup/],
       },
     },
     InboxPage: { path: '/console/inbox', views: { reject: [/^Reject /] } },
+  }),
+  scorer: as('scorer', {
+    ScorerMatchesPage: { path: '/console/matches' },
+    'MatchPage-scorer': { path: '/console/matches/:played' },
+    ScorerAccountPage: { path: '/console/account', isStatic: true },
   }),
   office: as('admin', {
     LeaguePage: {

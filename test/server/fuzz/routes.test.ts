@@ -60,14 +60,7 @@ const test = base.extend('fuzzer', async ({ server, league, admin, member, live,
   const [captain, { refreshToken }] = await Promise.all([server.as(league.captain), server.as(league.vice)]);
   const players = league.home.squad.map(({ id }) => ({ memberId: id, state: 'confirmed' }));
   await captain.call(teamRoutes.saveAvailability, { params: coming, body: { players } });
-  const callers = {
-    scorer: admin,
-    public: server.anyone,
-    account: member,
-    member,
-    captain,
-    admin,
-  };
+  const callers = { public: server.anyone, account: member, member, captain, scorer: admin, admin };
   const picks = [...league.home.squad, ...league.away.squad.slice(0, 2)].map(({ id }) => id);
   const team = await member.call(fantasyRoutes.enter, { body: { players: picks, captainId: picks[0] } });
   const matchIds = {
