@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import type { Api } from '@floodlit/client/http';
 import { signInAs } from '@floodlit/dev/sign-in';
 import { startStandIn, type StandIn, type StandInOptions } from '@floodlit/dev/stand-in';
+import { deskRoutes } from '@floodlit/league/desk';
 import { involves } from '@floodlit/league/matches';
 import { officeRoutes } from '@floodlit/league/office';
 import { members } from '@floodlit/server/records/members/tables';
@@ -11,7 +13,7 @@ import { fantasyTeams, fantasyWeeks } from '@floodlit/server/features/fantasy/ta
 import { matches } from '@floodlit/server/records/matches/tables';
 import { signoffs } from '@floodlit/server/features/team/tables';
 import { eq, sql } from 'drizzle-orm';
-import { openDesk } from '../support/desk';
+import { ago, openDesk } from '../support/desk';
 import { touchlineAt } from '../support/touchline';
 
 async function idsIn({ league, store }: StandIn) {
@@ -60,6 +62,23 @@ async function matchDay(goals: number, rename?: (db: Database) => Promise<void>)
   return league;
 }
 
+/** Leaves Arena B's match running overnight, and in week 20 one match unplayed and one abandoned, whose id it gives. */
+async function leaveUnfinished(call: Api['call'], sample: StandIn['league'], withdrawnId: string) {
+  await (await openDesk(call, sample.live.B.id)).kickedOff(ago({ hours: 12 }));
+  const [unplayed = '', abandoned = ''] = sample.matches
+    .filter((match) => match.week === 20 && match.arena === 'A' && !involves(match, withdrawnId))
+    .map(({ id }) => id);
+  await call(deskRoutes.move, { params: { id: unplayed }, body: { scheduledKickoff: ago({ hours: 14 }) } });
+  const desk = await openDesk(call, abandoned);
+  await desk.whistle('live', ago({ minutes: 30 }));
+  await desk.goal('home');
+  await call(deskRoutes.callOff, {
+    params: { id: abandoned },
+    body: { kind: 'abandoned', reason: 'The floodlights failed.' },
+  });
+  return abandoned;
+}
+
 /** The logins' club has lost a starter of its next match, the opponent after that has withdrawn, and a rival is docked. */
 async function withUpsets(rename?: (db: Database) => Promise<void>) {
   const league = await start({ mode: 'still' }, rename);
@@ -82,18 +101,20 @@ async function withUpsets(rename?: (db: Database) => Promise<void>) {
       body: { ...leaver, clubId: null },
     });
   }
-  for (const { homeId, awayId } of sample.matches.filter((match) => match.id === later)) {
-    await admin.call(officeRoutes.withdrawClub, {
-      params: { id: homeId === club ? awayId : homeId },
-      body: { results: 'void' },
-    });
-  }
+  const { homeId = '', awayId = '' } = sample.matches.find((match) => match.id === later) ?? {};
+  const withdrawn = { id: homeId === club ? awayId : homeId };
+  await admin.call(officeRoutes.withdrawClub, { params: withdrawn, body: { results: 'void' } });
+  const abandoned = await leaveUnfinished(admin.call, sample, withdrawn.id);
   await admin.call(officeRoutes.saveAdjustment, {
     params: { id: randomUUID() },
     body: { clubId: away.id, points: -20, reason: 'Fielded a banned player in six matches.' },
   });
   const draft = await admin.call(officeRoutes.startSeason, { body: { season: 'Summer 2040', draft: true } });
-  return { ...league, addressOf: (path: string) => league.addressOf(path.replace(':draft', draft.id)) };
+  return {
+    ...league,
+    addressOf: (path: string) =>
+      league.addressOf(path.replace(':draft', draft.id).replace(':abandoned', abandoned)),
+  };
 }
 
 async function lengthenNames(db: Database) {

@@ -222,6 +222,12 @@ export const GROUPS: Record<string, Group> = {
       },
       'MatchesPage-cancelled': { path: '/console/matches?week=10' },
       'MatchPage-cancelled': { path: '/console/matches/:later', views: { history: [/^History/] } },
+      'MatchPage-abandoned': {
+        path: '/console/matches/:abandoned',
+        views: { back: [/^Put back on/], replay: [/^The replay/], date: [/^Give it a date/] },
+      },
+      'MatchesPage-unfinished': { path: '/console/matches?week=8' },
+      'InboxPage-unfinished': { path: '/console/inbox' },
       HistoryPage: { path: '/console/league/history' },
       'SeasonPage-closed': { path: '/console/seasons/:closed/league', views: { rules: [/^Rules/] } },
       'TablePage-closed': { path: '/console/seasons/:closed/league/table' },
