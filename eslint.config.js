@@ -10,7 +10,7 @@ import typescript from 'typescript-eslint';
 const root = import.meta.dirname;
 const FRONT_ENDS = ['apps/mobile/src', 'apps/console/src'];
 const SERVER = 'apps/server/src';
-const RECORDS = ['matches', 'members', 'clubs', 'seasons', 'history'];
+const RECORDS = ['matches', 'members', 'clubs', 'seasons', 'history', 'pictures'];
 const TESTS = ['**/*.{test,spec}.*', '**/__mocks__/**', 'test/**', 'apps/mobile/jest/**'];
 const EXTENSIONS = ['.ts', '.tsx', '.js', '.native.ts', '.native.tsx', '.json'];
 

@@ -26,6 +26,7 @@ test('only these routes are open to anyone unapproved', () => {
     'GET /health',
     'GET /me',
     'GET /me/erasure',
+    'GET /pictures/:id',
     'GET /privacy',
     'POST /auth/login',
     'POST /auth/logout',

@@ -5,6 +5,7 @@ import { freeLeaversPlaces } from './features/events/leavers';
 import { updateDeadlines } from './features/fantasy/deadlines';
 import { rememberFormerWeek } from './features/imports/fixtures';
 import { keepWithdrawnClubsKickoff } from './features/office/withdrawals';
+import { deleteReplacedPhotos } from './features/pictures/editing';
 import { clearVoidSignatures } from './features/team/signoffs';
 import { undoSwapsWithKickoff } from './features/team/swaps';
 import type { Derive } from './platform/changes/derived';
@@ -32,5 +33,6 @@ export const listFollowUps = (derive: Derive, settings: Settings): FollowUps => 
     freeLeaversPlaces,
     voidCodesToOldAddresses,
     forgetInvitationsToOldAddresses,
+    deleteReplacedPhotos,
   ],
 });

@@ -25,6 +25,7 @@ import { keepRevsAhead } from './records/matches/revs';
 import { serveMail } from './features/mail/routes';
 import { serveMatches } from './features/matches/routes';
 import { serveOffice } from './features/office/routes';
+import { servePictures } from './features/pictures/routes';
 import { servePlayers } from './features/players/routes';
 import { pruneHourly } from './features/pruning/pruning';
 import { isLoopback } from './platform/loopback';
@@ -51,6 +52,7 @@ const FEATURES: ((context: Context) => Promise<void> | void)[] = [
   serveOffice,
   serveImports,
   serveSettings,
+  servePictures,
   serveMail,
   pruneHourly,
 ];

@@ -110,8 +110,10 @@ const inUrl = (values: unknown) =>
 export function callsTo(route: Route, scene: Scene) {
   const { path, params, query, body, fileType } = route;
   const known = knownAt(route, scene);
+  const file = () =>
+    fileType === 'image/*' ? 'GIF89a' : importTemplate(path.split('/').at(-1) as ImportKind);
   const texts = fileType
-    ? damaged(damaged(fc.constant(importTemplate(path.split('/').at(-1) as ImportKind))))
+    ? damaged(damaged(fc.constant(file())))
     : body && valuesFor(body, known).map((value) => JSON.stringify(value) ?? '');
   return fc.record({
     params: params ? valuesFor(params, known).map(inUrl) : fc.constant(undefined),

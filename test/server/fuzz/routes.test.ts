@@ -8,6 +8,7 @@ import { matchRoutes, scoreOf } from '@floodlit/league/matches';
 import { officeRoutes } from '@floodlit/league/office';
 import { tableRoutes } from '@floodlit/league/table';
 import { teamRoutes } from '@floodlit/league/team';
+import { MAX_PICTURE_BYTES } from '@floodlit/league/uploads';
 import { events } from '@floodlit/server/features/events/tables';
 import { matches } from '@floodlit/server/records/matches/tables';
 import { difference } from 'es-toolkit';
@@ -148,7 +149,8 @@ test.for(SEEDS)('seed %i: writes sent all at once do not fail it either', async 
 test('every route refuses a body past its size limit, or nested without end', async ({ fuzzer }) => {
   for (const route of ROUTES.filter(({ body }) => body)) {
     const listsMembers = [officeRoutes.startSeason, officeRoutes.setReturning].includes(route);
-    const limit = route.fileType ? MAX_IMPORT_BYTES : MAX_BODY_BYTES * (listsMembers ? 8 : 1);
+    const fileLimit = route.fileType === 'image/*' ? MAX_PICTURE_BYTES : MAX_IMPORT_BYTES;
+    const limit = route.fileType ? fileLimit : MAX_BODY_BYTES * (listsMembers ? 8 : 1);
     const params = Object.fromEntries(
       Object.keys(route.params?.shape ?? {}).map((name) => [name, MADE_IDS[0]]),
     );

@@ -33,6 +33,14 @@ export const WebUrl = z
 export const isUploaded = (url: string | null | undefined) =>
   /^\/(pictures|photos)\/[\da-f-]{36}$/.test(url ?? '');
 
+/** A link to a picture. An upload's path, sent back as it was read, leaves the record's picture as it is. */
+export const PictureLink = z
+  .string()
+  .nullish()
+  .transform((url) => (isUploaded(url) ? undefined : url))
+  .pipe(WebUrl.nullish())
+  .optional();
+
 /** Text that a person types. PostgreSQL can store neither NUL nor half a surrogate pair. */
 export const typedText = (label: string, maxLength: number) =>
   z

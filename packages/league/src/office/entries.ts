@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Email, Gender, MemberStatus, Position, Role } from '../accounts';
-import { Id, oneLine, Seen, WebUrl, wholeNumber } from '../api';
+import { Id, oneLine, PictureLink, Seen, wholeNumber } from '../api';
 import { Kit } from '../clubs';
 import { Scoring } from '../seasons';
 
@@ -12,7 +12,7 @@ export const ClubEntry = z.object({
     .toUpperCase()
     .normalize()
     .regex(/^[\p{L}\p{N}]{2,3}$/u, 'The short name must be two or three letters or digits.'),
-  crestUrl: WebUrl.nullish(),
+  crestUrl: PictureLink,
   /** Left out, a club keeps its kit, and a new club is given one. */
   kit: Kit.optional(),
   seen: Seen,
@@ -35,7 +35,7 @@ const MemberFields = z.object({
   status: MemberStatus,
   /** Left out, a member keeps their number, and a new member is given one. */
   memberNo: oneLine('The member number', 30).optional(),
-  photoUrl: WebUrl.nullish(),
+  photoUrl: PictureLink,
   seen: Seen,
 });
 export type MemberEntry = z.infer<typeof MemberFields>;

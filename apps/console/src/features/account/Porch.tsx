@@ -1,6 +1,20 @@
 import { LIT_PITCH } from '@floodlit/client/drawing';
+import { accountRoutes } from '@floodlit/league/accounts';
 import type { ReactNode } from 'react';
 import { Floodlight } from '@/shared/ui';
+import { useRead } from '@/state';
+import { Logo } from '@/features/pictures';
+
+function LeagueMark() {
+  const { name, logoUrl } = useRead(accountRoutes.about).data ?? {};
+  if (!name && !logoUrl) return null;
+  return (
+    <p className="flex items-center justify-center gap-3 font-bold lg:justify-start">
+      {logoUrl && <Logo url={logoUrl} size={36} />}
+      {name}
+    </p>
+  );
+}
 
 /** The frame of everything that comes before the console itself. */
 export function Porch({ children }: { children: ReactNode }) {
@@ -25,7 +39,10 @@ export function Porch({ children }: { children: ReactNode }) {
           The league admin’s console
         </text>
       </svg>
-      {children}
+      <div className="grid grid-cols-1 gap-5">
+        <LeagueMark />
+        {children}
+      </div>
     </main>
   );
 }

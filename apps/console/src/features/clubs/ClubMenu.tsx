@@ -10,6 +10,7 @@ import { IconDisc, MenuRow, Sheet, type OpenSheet } from '@/shared/ui';
 import { WITHDRAWAL_NAMES } from '@/shared/wording';
 import { useSeason } from '@/state';
 import { HistoryRow, HistorySheet } from '@/features/history';
+import { CrestRow } from '@/features/pictures';
 import { AdjustmentSheet } from './adjustmentSheets';
 import { ClubSheet } from './ClubSheet';
 import { DeleteClubSheet, UndoWithdrawalSheet, WithdrawSheet } from './leavingSheets';
@@ -30,10 +31,11 @@ export function ClubMenu({ club, open, onClose }: { club: Club; open: OpenSheet;
           <MenuRow
             lead={<IconDisc icon={IoCreateOutline} />}
             title="Edit"
-            detail={`Name, crest and colours in ${name}`}
+            detail={`Name and colours in ${name}`}
             onClick={() => open(ClubSheet, { club })}
           />
         )}
+        {state !== 'closed' && <CrestRow club={club} open={open} />}
         {state === 'current' && (
           <>
             <MenuRow

@@ -1,4 +1,5 @@
 import { colors } from '@floodlit/client/theme';
+import { isUploaded } from '@floodlit/league/api';
 import { Kit, type Club } from '@floodlit/league/clubs';
 import { ClubEntry, officeRoutes } from '@floodlit/league/office';
 import { useFormikContext } from 'formik';
@@ -63,11 +64,13 @@ export function ClubSheet({ club, onClose }: { club?: Club; onClose: () => void 
         <TextField name="kit.secondary" label="Second colour" type="color" />
       </FieldPair>
       <PatternField />
-      <LinkField
-        name="crestUrl"
-        label="Crest link"
-        hint="Optional. Without one, the club wears the shield above."
-      />
+      {!isUploaded(club?.crestUrl) && (
+        <LinkField
+          name="crestUrl"
+          label="Crest link"
+          hint="Optional. Without one, the club wears the shield above."
+        />
+      )}
     </EditSheet>
   );
 }

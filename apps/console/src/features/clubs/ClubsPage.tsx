@@ -2,8 +2,9 @@ import type { Member } from '@floodlit/league/accounts';
 import { IoShieldOutline } from 'react-icons/io5';
 import { Crest } from '@/shared/football';
 import { counted, Empty, Loaded, MenuRow, Pill, RecordsPage, useSheets } from '@/shared/ui';
-import { useSeasonMembers } from '@/state';
+import { useSeason, useSeasonMembers } from '@/state';
 import { ImportLink } from '@/features/import';
+import { CrestsRow } from '@/features/pictures';
 import { ClubMenu } from './ClubMenu';
 import { ClubSheet } from './ClubSheet';
 
@@ -18,6 +19,7 @@ function SquadSummary({ squad }: { squad: Member[] }) {
 
 export function ClubsPage() {
   const answer = useSeasonMembers();
+  const takesCrests = useSeason().state !== 'closed' && Boolean(answer.data?.clubs.length);
   const { sheet, open } = useSheets();
   return (
     <RecordsPage
@@ -53,6 +55,11 @@ export function ClubsPage() {
           )
         }
       </Loaded>
+      {takesCrests && (
+        <ul className="rows">
+          <CrestsRow />
+        </ul>
+      )}
       {sheet}
     </RecordsPage>
   );

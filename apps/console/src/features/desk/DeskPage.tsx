@@ -5,6 +5,7 @@ import { MatchList } from '@/shared/football';
 import { Empty, Loaded, Page, Section } from '@/shared/ui';
 import { feed, useAtServerTime, useSeasonMatches, useSnapshot, useTimeZone } from '@/state';
 import { FirstSteps } from '@/features/import';
+import { InviteStep } from '@/features/invitations';
 import { programmeOf } from './programme';
 import { MatchPanel, PanelSkeleton } from './recording/MatchPanel';
 
@@ -57,7 +58,16 @@ export function DeskPage() {
   return (
     <Page title="Match desk" detail={today} wide>
       <Loaded answer={useSeasonMatches()} skeleton={skeleton}>
-        {(season) => (season.length > 0 ? <Arenas season={season} /> : <FirstSteps />)}
+        {(season) =>
+          season.length > 0 ? (
+            <>
+              {season.every(({ status }) => status === 'scheduled') && <InviteStep />}
+              <Arenas season={season} />
+            </>
+          ) : (
+            <FirstSteps />
+          )
+        }
       </Loaded>
     </Page>
   );

@@ -10,10 +10,13 @@ import {
 import { IconDisc, MenuRow, Page, Section } from '@/shared/ui';
 import { useAdmin, useRead } from '@/state';
 import { HistoryRow } from '@/features/history';
+import { InviteRow } from '@/features/invitations';
 import { MailRow } from '@/features/mail';
+import { PhotosRow } from '@/features/pictures';
 import { RulesRow } from '@/features/seasons';
 import { Account } from './Account';
 import { AddressRow } from './Address';
+import { IdentityRows } from './identityRows';
 import { PrivacyPolicyRow } from './PrivacyPolicyRow';
 
 export function LeaguePage() {
@@ -51,6 +54,8 @@ export function LeaguePage() {
           title="Import"
           detail="From a spreadsheet"
         />
+        <PhotosRow />
+        <InviteRow />
       </ul>
       <Section title="Season">
         <ul className="rows">
@@ -66,6 +71,7 @@ export function LeaguePage() {
       </Section>
       <Section title="Settings">
         <ul className="rows">
+          <IdentityRows />
           <AddressRow />
           <PrivacyPolicyRow />
           <MailRow />

@@ -9,6 +9,7 @@ import {
 import { IconDisc, MenuRow, Sheet, type OpenSheet } from '@/shared/ui';
 import { useSeason } from '@/state';
 import { HistoryRow, HistorySheet } from '@/features/history';
+import { PhotoRow } from '@/features/pictures';
 import { GrantsSheet } from './GrantsSheet';
 import { Standing, useRegistrationLabel } from './MemberDetail';
 import { MemberSheet } from './MemberSheet';
@@ -31,6 +32,7 @@ function Changes({ member, open }: Props) {
         detail={member.clubId ? 'Name, position, shirt, club role, status' : 'Name, e-mail, status'}
         onClick={() => open(MemberSheet, { member })}
       />
+      <PhotoRow member={member} open={open} />
       {member.clubId ? (
         <MenuRow
           lead={<IconDisc icon={IoSwapHorizontal} tone="link" />}

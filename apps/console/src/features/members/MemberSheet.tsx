@@ -1,4 +1,5 @@
 import { ClubRole, clubRoleOf, Position, type Member } from '@floodlit/league/accounts';
+import { isUploaded } from '@floodlit/league/api';
 import { pick } from 'es-toolkit';
 import { IoIdCardOutline, IoPersonOutline, IoShieldOutline } from 'react-icons/io5';
 import {
@@ -112,7 +113,7 @@ export function MemberSheet({ member, onClose }: { member?: Member; onClose: () 
             icon={IoIdCardOutline}
             hint={member ? 'Shown on their pass.' : 'Leave it empty to have one made.'}
           />
-          <LinkField name="photoUrl" label="Photo link" hint="Optional" />
+          {!isUploaded(member?.photoUrl) && <LinkField name="photoUrl" label="Photo link" hint="Optional" />}
         </>
       )}
     </EditSheet>

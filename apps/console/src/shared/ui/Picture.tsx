@@ -1,5 +1,7 @@
+import { photoIdIn } from '@floodlit/league/pictures';
 import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
+import { usePhoto } from '@/state/photos';
 
 interface Props {
   url: string | null;
@@ -9,9 +11,14 @@ interface Props {
   children: ReactNode;
 }
 
+const UploadedPhoto = (props: Props & { url: string }) => (
+  <Picture {...props} url={usePhoto(props.url) ?? null} />
+);
+
 /** Hidden from screen readers: a name always stands beside it. */
 export function Picture({ url, size, className, children }: Props) {
   const [loadedUrl, setLoadedUrl] = useState<string>();
+  if (url && photoIdIn(url)) return <UploadedPhoto {...{ url, size, className, children }} />;
   const isLoaded = url === loadedUrl;
   return (
     <span aria-hidden className="block shrink-0" style={{ width: size, height: size }}>

@@ -1,4 +1,5 @@
 import { INCIDENT_NAMES, MATCH_STATES } from '@floodlit/client/wording';
+import { isUploaded } from '@floodlit/league/api';
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import { EVENT_THEME_NAMES } from '@floodlit/league/events';
 import { WHISTLES } from '@floodlit/league/matches';
@@ -18,6 +19,7 @@ type FieldWording = [label: string, format?: Format];
 
 const name: Format = (id, { nameOf }) => nameOf(id);
 const quoted: Format = (text) => `“${text}”`;
+const picture: Format = (url) => (isUploaded(String(url)) ? `upload ${String(url).slice(-6)}` : String(url));
 const onOrOff: Format = (isOn) => (isOn ? 'on' : 'off');
 const time: Format = (at, { timeZone }) =>
   `${dayLabel(String(at), timeZone, 'd MMM yyyy')} at ${timeLabel(String(at), timeZone)}`;
@@ -47,11 +49,11 @@ const FIELDS: Record<string, FieldWording> = {
   'grants.admin': ['Admin grant', onOrOff],
   'grants.scorer': ['Scorer grant', onOrOff],
   memberNo: ['Member number'],
-  photoUrl: ['Photo link'],
+  photoUrl: ['Photo', picture],
   startingTenths: ['Starting price', (tenths) => (Number(tenths) / 10).toFixed(1)],
 
   shortName: ['Short name'],
-  crestUrl: ['Crest link'],
+  crestUrl: ['Crest', picture],
   'kit.primary': ['Main colour'],
   'kit.secondary': ['Second colour'],
   'kit.pattern': ['Pattern'],
@@ -86,6 +88,11 @@ const FIELDS: Record<string, FieldWording> = {
   ...Object.fromEntries(
     Object.entries(SCORING_NAMES).map(([key, label]) => [`scoring.${key}`, [`${label} in fantasy`]]),
   ),
+
+  'arenas.A.name': ['Name of arena A', quoted],
+  'arenas.A.address': ['Address of arena A', quoted],
+  'arenas.B.name': ['Name of arena B', quoted],
+  'arenas.B.address': ['Address of arena B', quoted],
 
   startsAt: ['Start', time],
   venue: ['Venue', quoted],

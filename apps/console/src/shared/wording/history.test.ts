@@ -36,7 +36,7 @@ test.each([
     'member',
     { position: 'DEF', photoUrl: 'https://a.test/' },
     { position: 'FWD', photoUrl: null },
-    'Ada changed Bo’s details. Position changed from DEF to FWD. Photo link removed (was https://a.test/).',
+    'Ada changed Bo’s details. Position changed from DEF to FWD. Photo removed (was https://a.test/).',
   ],
   [
     'club.adjustment',

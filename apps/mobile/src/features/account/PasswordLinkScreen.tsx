@@ -17,7 +17,6 @@ function ChoosePassword({ email, code, close }: Link) {
   });
   return (
     <ResetStep
-      step={2}
       title="Choose a password"
       lead={`You'll sign in with it as ${email}, here or in the installed app.`}
       failure={form.failure}
@@ -35,7 +34,6 @@ function WhileSignedIn(link: Link) {
   if (email === link.email) return <ChoosePassword {...link} />;
   return (
     <ResetStep
-      step={2}
       title="Sign out first"
       lead={`This link is for ${link.email}, and ${name} is signed in here.`}
       failure={undefined}

@@ -7,6 +7,16 @@ import { api } from '@/state';
 import { EmailField } from './EmailField';
 import { ResetStep } from './ResetStep';
 
+const FIRST_TIME = {
+  title: 'Welcome',
+  lead: "If you have joined the league, your account is waiting. Enter the address that you joined with, and we'll send you a code for choosing a password.",
+};
+
+const FORGOTTEN = {
+  title: 'Get a code',
+  lead: "Enter the address that the league has for you, and we'll send you an eight-digit code.",
+};
+
 export function RequestCodeScreen({ route }: ScreenProps<'RequestCode'>) {
   const navigation = useNavigation();
   const form = useForm({
@@ -28,8 +38,7 @@ export function RequestCodeScreen({ route }: ScreenProps<'RequestCode'>) {
   return (
     <ResetStep
       step={1}
-      title="Get a code"
-      lead="Enter the address that the league has for you, and we'll send you an eight-digit code. New members set their first password this way too."
+      {...(route.params.isFirstTime ? FIRST_TIME : FORGOTTEN)}
       failure={form.failure}
       action={<Button label="Send code" busy={form.busy} onPress={form.submit} />}
     >

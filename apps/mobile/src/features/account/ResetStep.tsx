@@ -1,14 +1,18 @@
+import { accountRoutes } from '@floodlit/league/accounts';
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Header, Screen } from '@/shared/frame';
+import { LeagueMark } from '@/shared/LeagueMark';
 import { Notice, Text } from '@/shared/ui';
+import { useRead } from '@/state';
 
 const STEPS = [1, 2] as const;
 
 interface Props {
-  step: (typeof STEPS)[number];
+  /** An e-mailed link needs no steps. */
+  step?: (typeof STEPS)[number];
   title: string;
   lead: string;
   failure: string | undefined;
@@ -17,11 +21,13 @@ interface Props {
 }
 
 export function ResetStep({ step, title, lead, failure, action, children }: Props) {
-  // An e-mailed link opens the second step alone.
+  const league = useRead(accountRoutes.about).data;
   const back = useNavigation().canGoBack();
   return (
     <Screen
-      header={<Header back={back} title="Reset password" subtitle={`Step ${step} of ${STEPS.length}`} />}
+      header={
+        <Header back={back} title="Set a password" subtitle={step && `Step ${step} of ${STEPS.length}`} />
+      }
       footer={
         <>
           {failure ? <Notice message={failure} /> : null}
@@ -29,14 +35,17 @@ export function ResetStep({ step, title, lead, failure, action, children }: Prop
         </>
       }
     >
-      <View className="flex-row gap-1">
-        {STEPS.map((each) => (
-          <View
-            key={each}
-            className={clsx('h-1 flex-1 rounded-full', each <= step ? 'bg-lime' : 'bg-raised')}
-          />
-        ))}
-      </View>
+      {step && (
+        <View className="flex-row gap-1">
+          {STEPS.map((each) => (
+            <View
+              key={each}
+              className={clsx('h-1 flex-1 rounded-full', each <= step ? 'bg-lime' : 'bg-raised')}
+            />
+          ))}
+        </View>
+      )}
+      <LeagueMark {...league} className="pt-2" />
       <View className="gap-2 py-3">
         <Text role="heading" aria-level={2} variant="title">
           {title}

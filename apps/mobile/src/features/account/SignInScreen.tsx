@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import type { TextInput } from 'react-native';
-import { Credentials } from '@floodlit/league/accounts';
+import { View, type TextInput } from 'react-native';
+import { accountRoutes, Credentials } from '@floodlit/league/accounts';
 import { Screen } from '@/shared/frame';
+import { LeagueMark } from '@/shared/LeagueMark';
 import { Button, Notice } from '@/shared/ui';
 import { TextField } from '@/shared/ui/TextField';
 import { useForm } from '@/shared/useForm';
-import { account, useSessionExpired } from '@/state';
+import { account, useRead, useSessionExpired } from '@/state';
 import { InstallHint } from '@/features/install';
 import { PrivacyLink } from '@/features/privacy';
 import { EmailField } from './EmailField';
@@ -15,6 +16,7 @@ import { JoinNote } from './JoinNote';
 
 export function SignInScreen() {
   const navigation = useNavigation();
+  const league = useRead(accountRoutes.about).data;
   const expired = useSessionExpired();
   const password = useRef<TextInput>(null);
   const form = useForm({
@@ -22,9 +24,12 @@ export function SignInScreen() {
     initialValues: { email: '', password: '' },
     onSubmit: account.signIn,
   });
+  const askForCode = (isFirstTime: boolean) =>
+    navigation.navigate('RequestCode', { email: form.values.email, isFirstTime });
 
   return (
     <Screen hero={<FloodlightArt />}>
+      <LeagueMark {...league} className="justify-center" />
       {form.failure ? (
         <Notice message={form.failure} />
       ) : (
@@ -52,14 +57,12 @@ export function SignInScreen() {
         returnKeyType="go"
         onSubmitEditing={form.submit}
       />
-      <Button
-        kind="link"
-        label="Forgot password?"
-        className="-my-2 self-end"
-        onPress={() => navigation.navigate('RequestCode', { email: form.values.email })}
-      />
+      <View className="-my-2 flex-row flex-wrap justify-between gap-x-2">
+        <Button kind="link" label="First time here?" onPress={() => askForCode(true)} />
+        <Button kind="link" label="Forgot password?" onPress={() => askForCode(false)} />
+      </View>
       <Button label="Sign in" busy={form.busy} onPress={form.submit} className="mb-2" />
-      <JoinNote lead={'For approved league members.\nNew here? Join on the'} />
+      <JoinNote lead={'For approved league members.\nNot one yet? Join on the'} />
       <InstallHint />
       <PrivacyLink />
     </Screen>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, { Line } from 'react-native-svg';
 import { Header, Screen } from '@/shared/frame';
+import { LeagueMark } from '@/shared/LeagueMark';
 import { Rise } from '@/shared/motion';
 import { EmptyState, Gradient, Icon, Lamp, Text } from '@/shared/ui';
 import { useIsNarrow } from '@/shared/useIsNarrow';
@@ -104,6 +105,10 @@ export function PassScreen() {
           <Masthead season={pass.member.season} />
           {/* On a small phone the code comes first, so that it scans without scrolling. */}
           <View className={clsx('gap-3 py-5', isNarrow && 'flex-col-reverse')}>
+            <LeagueMark
+              {...pass.league}
+              className={clsx('mx-5 border-raised', isNarrow ? 'border-t pt-3' : '-mt-2 border-b pb-3')}
+            />
             <Holder {...pass} />
             <Perforation />
             <Stub memberNo={pass.member.memberNo} />

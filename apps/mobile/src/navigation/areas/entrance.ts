@@ -4,7 +4,7 @@ import { later } from '../later';
 declare module '@/shared/routing' {
   interface ScreenParams {
     SignIn: undefined;
-    RequestCode: { email: string };
+    RequestCode: { email: string; isFirstTime: boolean };
     NewPassword: { email: string };
     PasswordLink: undefined;
     Pending: undefined;
@@ -13,7 +13,7 @@ declare module '@/shared/routing' {
 
 export const signedOutScreens = [
   defineScreen({ name: 'SignIn', title: 'Sign in', component: later('SignInScreen') }),
-  defineScreen({ name: 'RequestCode', title: 'Reset password', component: later('RequestCodeScreen') }),
+  defineScreen({ name: 'RequestCode', title: 'Set a password', component: later('RequestCodeScreen') }),
   defineScreen({ name: 'NewPassword', title: 'New password', component: later('NewPasswordScreen') }),
 ];
 

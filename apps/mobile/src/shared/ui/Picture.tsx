@@ -1,4 +1,6 @@
+import { photoIdIn } from '@floodlit/league/pictures';
 import { useState, type ReactNode } from 'react';
+import { absoluteUrl, usePhoto } from '@/state/pictures';
 import type { RemoteImageProps } from './imageProps';
 import { RemoteImage } from './RemoteImage';
 
@@ -10,8 +12,11 @@ interface Props {
   fit?: RemoteImageProps['fit'];
 }
 
+const UploadedPhoto = (props: Props & { uri: string }) => <Picture {...props} uri={usePhoto(props.uri)} />;
+
 export function Picture({ uri, size, fallback, fit = 'contain' }: Props) {
   const [failedUri, setFailedUri] = useState<string>();
   if (!uri || uri === failedUri) return fallback;
-  return <RemoteImage uri={uri} size={size} fit={fit} onError={() => setFailedUri(uri)} />;
+  if (photoIdIn(uri)) return <UploadedPhoto {...{ uri, size, fallback, fit }} />;
+  return <RemoteImage uri={absoluteUrl(uri)} size={size} fit={fit} onError={() => setFailedUri(uri)} />;
 }

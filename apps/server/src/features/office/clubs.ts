@@ -21,13 +21,14 @@ import type { LeagueWriting } from '../../records/writing';
 export async function saveClub(writing: LeagueWriting, season: SeasonRow, id: string, form: ClubEntry) {
   const clubs = await readClubs(writing.db, season.id);
   const before = clubs.find((club) => club.id === id);
-  const { seen, ...entry } = form;
+  const { seen, crestUrl, ...entry } = form;
   if (before) refuseIfChanged(before, form);
   else if (seen) throw conflict('changed_meanwhile', 'This club was deleted while you had it open.');
   const known = before ?? (await readAllClubs(writing.db)).find((club) => club.id === id);
   const club = {
     ...(known ?? { id, crestUrl: null, withdrawal: null, kit: freshKit(clubs.map(({ kit }) => kit)) }),
     ...entry,
+    ...(crestUrl !== undefined && { crestUrl }),
   };
   await saveClubs(writing, season.id, [club]);
   return club;
