@@ -75,7 +75,7 @@ test('a goal given to the wrong club is taken back once, and then alerts those w
   const both = await listening(server, league.member, 'goalFor', 'goalAgainst');
   const scoredOnly = await listening(server, league.captain, 'goalFor');
   const rival = await listening(server, league.rival, 'goalFor');
-  const eventId = await live.goal('away');
+  const eventId = await live.goal('away', { playerId: null });
   const [wrong] = await alertsOn(both.socket);
   await live.correct(eventId, { clubId: league.home.id });
   await live.correct(eventId, { clubId: league.home.id });
@@ -109,7 +109,7 @@ test('a deleted goal is ruled out for whoever had its alert, even after a gap, b
   expect((await back.next('alert')).alert).toMatchObject({
     replaces: first.id,
     title: 'Goal ruled out',
-    body: "Ashby 1–0 Birch · 13'",
+    body: "Ashby 1–0 Birch · Ashby 13'",
   });
   await live.whistle('fulltime');
   await live.remove(goals[1]);
@@ -143,6 +143,36 @@ test('signing out and in repeats nothing, while a second device that was away st
   expect((await again.next('alert')).alert.kind).toBe('fullTime');
   const tablet = await openSocket(server.url, { headers: member.headers });
   expect((await tablet.next('alert')).alert.kind).toBe('goalFor');
+});
+
+test('entries that arrive minutes late send nothing, even once corrected', async ({
+  server,
+  admin,
+  league,
+  live,
+}) => {
+  const { socket } = await listening(server, league.member, ...ALL);
+  const late = { tappedAt: ago({ minutes: 3 }) };
+  const eventId = await live.goal('away', { playerId: null, ...late });
+  await live.correct(eventId, { clubId: league.home.id });
+  await admin.call(deskRoutes.setStatus, { params: { id: live.id }, body: { status: 'fulltime', ...late } });
+  expect(await alertsOn(socket)).toEqual([]);
+});
+
+test('an abandoned match sends no full time', async ({ server, admin, league, live }) => {
+  const { socket } = await listening(server, league.member, ...ALL);
+  await admin.call(deskRoutes.callOff, {
+    params: { id: live.id },
+    body: { kind: 'abandoned', reason: 'Lightning' },
+  });
+  expect(await alertsOn(socket)).toEqual([]);
+});
+
+test('a full time blown the next morning is no news', async ({ server, league, live }) => {
+  const { socket } = await listening(server, league.member, ...ALL);
+  await live.kickedOff(ago({ hours: 11 }));
+  await live.whistle('fulltime');
+  expect(await alertsOn(socket)).toEqual([]);
 });
 
 test('a missed alert is not sent once it has been switched off', async ({ server, member, live }) => {

@@ -15,5 +15,5 @@ export {
   useUnsentLabels,
 } from './outbox';
 export { useAccountPhase, useLeague, useMember, useSeasonsOpened, useSessionExpired } from './profile';
-export { prefetchRead, refetchOpenReads, useLastSynced, useRead, type Read } from './reads';
+export { heldRead, prefetchRead, refetchOpenReads, useLastSynced, useRead, type Read } from './reads';
 export { InSeason, usePastSeason, useSeasonRead } from './seasons';

@@ -18,3 +18,6 @@ export function refetchOpenReads() {
   if (feed.status() === 'offline') feed.wake();
   return reads.refetch();
 }
+
+/** What the phone already holds of a read, with no request. */
+export const heldRead = reads.held;

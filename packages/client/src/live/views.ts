@@ -9,7 +9,7 @@ export const withTimeline = (row: Match, snapshot: Snapshot | undefined): Snapsh
 
 /** A fetched matchday brought up to date, so that a whistle regroups it without waiting for a refetch. */
 export function currentMatchday(fetched: Matchday, book: MatchBook, now?: number): Matchday {
-  const listed = [...fetched.live, ...fetched.upcoming, ...fetched.recent];
+  const listed = [...fetched.live, ...fetched.awaitingResult, ...fetched.upcoming, ...fetched.recent];
   // A rev is a time. An unlisted match in play either began after this answer, or ended long before it.
   const begunSince = book
     .inPlay()

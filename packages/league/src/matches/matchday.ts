@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { isInPlay, isOver, isToBePlayed, Match, Snapshot } from './match';
-import { isOverdue } from './overdue';
+import { isAwaitingResult, isOverdue } from './overdue';
 
 /** All that Home needs. It is the same for every member, so the server builds it once. */
 export const Matchday = z.object({
   /** The matches in play, Arena A first. */
   live: z.array(Snapshot),
+  /** Those whose full time was never blown. */
+  awaitingResult: z.array(Match).default([]),
   /** Each club's next match, soonest first. */
   upcoming: z.array(Match),
   /** Each club's last result, newest first. */
@@ -19,6 +21,8 @@ export const kickoffOf = (match: Pick<Match, 'actualKickoff' | 'scheduledKickoff
 
 export const byKickoff = (a: Match, b: Match) =>
   Date.parse(kickoffOf(a)) - Date.parse(kickoffOf(b)) || a.arena.localeCompare(b.arena);
+
+export const isWalkover = (match: Match) => !match.actualKickoff && match.awardReason !== null;
 
 /** When a match was played. A walkover that was awarded ahead of its day is dated by its award. */
 export function resultDateOf(match: Match) {
@@ -39,11 +43,12 @@ function firstOfEachClub(matches: readonly Match[]) {
   });
 }
 
-/** Leaves out the matches that by `now` are not played, or awaiting their result. */
+/** Leaves out the matches that by `now` are not played. */
 export function pickMatchday<Listed extends Match>(season: readonly Listed[], now = -Infinity) {
   const inOrder = season.filter((match) => !isOverdue(match, now)).sort(byKickoff);
   return {
     live: inOrder.filter(isInPlay).sort((a, b) => a.arena.localeCompare(b.arena)),
+    awaitingResult: season.filter((match) => isAwaitingResult(match, now)).sort(byKickoff),
     upcoming: firstOfEachClub(inOrder.filter(isToBePlayed)),
     recent: firstOfEachClub(inOrder.filter(isOver).sort(byResultDate).reverse()),
   };

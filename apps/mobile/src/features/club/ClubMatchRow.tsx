@@ -1,9 +1,19 @@
-import { MATCH_STATES, type MatchState } from '@floodlit/client/wording';
+import type { MatchState } from '@floodlit/client/wording';
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
-import { isInPlay, isOver, kickoffOf, type Match } from '@floodlit/league/matches';
+import { isOver, resultDateOf, type Match } from '@floodlit/league/matches';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Crest, FixtureRow, shownStateOf, StatePill, useMatchLink, useOpponents } from '@/shared/football';
+import {
+  Crest,
+  FixtureRow,
+  isOff,
+  lookOfState,
+  showsClock,
+  StatePill,
+  useMatchLink,
+  useMatchState,
+  useOpponents,
+} from '@/shared/football';
 import { ResultPill } from '@/shared/football/ResultPill';
 import { Text } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
@@ -12,13 +22,13 @@ import { useLeague, useNewest } from '@/state';
 
 function TimeOrResult({ match, clubId, state }: { match: Match; clubId: string; state: MatchState }) {
   const { timeZone } = useLeague();
-  if (match.calledOff || state === 'void') return <StatePill state={state} />;
+  if (isOff(state) || state === 'awaitingResult' || state === 'void') return <StatePill state={state} />;
   return isOver(match) ? (
     <>
       <ResultPill match={match} clubId={clubId} />
       {state !== 'signed' && (
-        <Text variant="caption" tone={MATCH_STATES[state].tone}>
-          {MATCH_STATES[state].label}
+        <Text variant="caption" tone={lookOfState(state).tone}>
+          {lookOfState(state).label}
         </Text>
       )}
     </>
@@ -39,16 +49,17 @@ export const ClubMatchRow = memo(function ClubMatchRow(props: { match: Match; cl
   const clubs = useOpponents(match);
   const link = useMatchLink(match, clubs);
   const isNarrow = useIsNarrow();
-  if (isInPlay(match)) return <FixtureRow match={match} />;
+  const state = useMatchState(match, clubs);
+  if (showsClock(state)) return <FixtureRow match={match} />;
 
   const isAtHome = match.homeId === props.clubId;
   const opponent = isAtHome ? clubs.away : clubs.home;
   const when = (
     <Text variant="caption" tone="secondary">
-      Week {match.week} · {dayLabel(kickoffOf(match), timeZone)}
+      Week {match.week} · {state === 'postponed' ? 'No date' : dayLabel(resultDateOf(match), timeZone)}
     </Text>
   );
-  const state = <TimeOrResult match={match} clubId={props.clubId} state={shownStateOf(match, clubs)} />;
+  const standing = <TimeOrResult match={match} clubId={props.clubId} state={state} />;
   return (
     <ListRow
       {...link}
@@ -57,10 +68,10 @@ export const ClubMatchRow = memo(function ClubMatchRow(props: { match: Match; cl
       detail={
         <>
           {when}
-          {isNarrow && <View className="flex-row flex-wrap items-center gap-x-2 pt-1">{state}</View>}
+          {isNarrow && <View className="flex-row flex-wrap items-center gap-x-2 pt-1">{standing}</View>}
         </>
       }
-      trailing={!isNarrow && <View className="items-center gap-0.5">{state}</View>}
+      trailing={!isNarrow && <View className="items-center gap-0.5">{standing}</View>}
     />
   );
 });

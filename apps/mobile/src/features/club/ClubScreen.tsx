@@ -85,7 +85,7 @@ function ClubView({ club }: { club: Club }) {
       ? { ...profile, data: profile.data && squadSections(profile.data.squad) }
       : {
           ...programme,
-          data: programme.data && matchSections(programme.data.matches, club.id, isClosed)[tab],
+          data: programme.data && matchSections(programme.data, club.id, isClosed)[tab],
         };
 
   return (

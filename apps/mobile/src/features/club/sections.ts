@@ -1,6 +1,16 @@
 import { Position, type Player } from '@floodlit/league/accounts';
-import { byKickoff, involves, isInPlay, isOver, isToBePlayed, type Match } from '@floodlit/league/matches';
+import {
+  byResultDate,
+  involves,
+  isAwaitingResult,
+  isComing,
+  isLive,
+  isNotPlayed,
+  isOver,
+  type Match,
+} from '@floodlit/league/matches';
 import { POSITIONS } from '@/shared/football';
+import type { Programme } from '@/shared/football/useProgramme';
 
 export interface ClubSection {
   title: string;
@@ -15,14 +25,20 @@ export const squadSections = (squad: readonly Player[]): ClubSection[] =>
   });
 
 /** A closed season has no fixtures left, so what was called off follows its results. */
-export function matchSections(season: readonly Match[], clubId: string, isClosed: boolean) {
-  const own = season.filter((match) => involves(match, clubId)).sort(byKickoff);
-  const toPlay = own.filter(isToBePlayed);
-  const calledOff = { title: 'Called off', items: own.filter((match) => match.calledOff) };
-  const played = { aside: 'Newest first', items: own.filter(isOver).reverse() };
+export function matchSections({ matches, now }: Programme, clubId: string, isClosed: boolean) {
+  const own = matches.filter((match) => involves(match, clubId)).sort(byResultDate);
+  const toPlay = own.filter((match) => isComing(match, now));
+  const calledOff = {
+    title: 'Called off',
+    items: own.filter((match) => match.calledOff ?? isNotPlayed(match, now)),
+  };
+  const played = {
+    aside: 'Newest first',
+    items: own.filter((match) => isOver(match) || isAwaitingResult(match, now)).reverse(),
+  };
   return {
     fixtures: [
-      { title: 'Live now', items: own.filter(isInPlay) },
+      { title: 'Live now', items: own.filter((match) => isLive(match, now)) },
       { title: 'Coming up', aside: `${toPlay.length} to play`, items: toPlay },
       calledOff,
     ],

@@ -1,8 +1,9 @@
 import { permissionsOf } from '@floodlit/league/accounts';
 import { dueRoutes } from '@floodlit/league/due';
-import { opponentOf } from '@floodlit/league/matches';
+import { isOverdue, opponentOf } from '@floodlit/league/matches';
 import { useNavigation } from '@react-navigation/native';
-import { useClubLookup } from '@/shared/football';
+import { useMemo } from 'react';
+import { useClubLookup, useOverdueTime } from '@/shared/football';
 import { CAPTAIN_TASKS, gapsLabel } from '@/shared/football/captainTasks';
 import { Card, Pill } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
@@ -15,7 +16,8 @@ function DueCard({ clubId }: { clubId: string }) {
   const clubOf = useClubLookup();
   const isNarrow = useIsNarrow();
   const due = useRead(dueRoutes.now).data?.due;
-  if (!due) return null;
+  const now = useOverdueTime(useMemo(() => (due ? [due.match] : []), [due]));
+  if (!due || isOverdue(due.match, now)) return null;
   const { id, week } = due.match;
   const { screen, icon, call } = CAPTAIN_TASKS[due.task];
   const fixture = `Week ${week} · ${clubOf(opponentOf(due.match, clubId)).name}`;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { FixtureList } from '@/shared/football';
 import { EmptyState, SectionHeading } from '@/shared/ui';
 import { useIsOffline, useLeague, useMember } from '@/state';
-import { agendaOf } from './agenda';
+import { useAgenda } from './agenda';
 import { CaptainDue } from './CaptainDue';
 import { LastSynced, useSyncTime } from './LastSynced';
 import { NextFixtureCard, NextFixtureHero } from './NextFixture';
@@ -52,11 +52,11 @@ function Fixtures({ title, matches }: { title: string; matches: Match[] }) {
 
 export function MatchdayView({ matchday }: { matchday: Matchday }) {
   const { clubId } = useMember();
-  const { next, results, comingUp } = agendaOf(matchday, clubId);
-  const isQuiet = matchday.live.length === 0;
+  const { live, next, results, comingUp } = useAgenda(matchday, clubId);
+  const isQuiet = live.length === 0;
   return (
     <View className="-mt-1 gap-4">
-      <LiveNow matches={matchday.live} />
+      <LiveNow matches={live} />
       <CaptainDue />
       {next && (
         <Section title="Next fixture" aside={weekOf([next])}>

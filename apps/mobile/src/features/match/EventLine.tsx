@@ -1,12 +1,11 @@
 import { isGoal, scoreText } from '@floodlit/league/matches';
-import type { EventRow } from '@floodlit/league/timeline';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { IncidentIcon, type Opponents } from '@/shared/football';
-import { Pill, Text } from '@/shared/ui';
+import { Icon, Pill, Text } from '@/shared/ui';
 import { EventLink } from './EventLink';
 import { Rail, type RailEnds } from './Rail';
-import { linesOf, spokenRow } from './wording';
+import { incidentOf, linesOf, spokenRow, type IncidentRow } from './wording';
 
 /** Each side reads outward from the rail. The score stands across it, which leaves a name the whole half. */
 const SIDES = {
@@ -17,26 +16,30 @@ const SIDES = {
 const withInitialsJoined = (text: string) => text.replace('. ', '.\u00a0');
 
 interface Props {
-  row: EventRow;
+  row: IncidentRow;
   rail: RailEnds;
   clubs: Opponents;
+  /** During play, or by an award. */
+  isRuledOut: boolean;
   isLit: boolean;
 }
 
-export function EventLine({ row, rail, clubs, isLit }: Props) {
+export function EventLine({ row, rail, clubs, isRuledOut, isLit }: Props) {
   const { outward, align, other } = SIDES[row.side];
   const { title, detail } = linesOf(row);
-  const isOwnGoal = row.incident === 'own_goal';
+  const isOwnGoal = !isRuledOut && row.event.type === 'own_goal';
   return (
     <View role="listitem">
       <EventLink
         event={row.event}
-        label={spokenRow(row, clubs)}
+        label={spokenRow(row, clubs, isRuledOut)}
         className={clsx(outward, 'items-center gap-2 py-1.5')}
       >
         <Rail {...rail} />
         <View className={clsx(outward, 'flex-1 justify-end')}>
-          {isGoal(row.event) && <Pill tone={isLit ? 'lime' : 'white'} label={scoreText(row.score)} />}
+          {row.kind === 'event' && !isRuledOut && isGoal(row.event) && (
+            <Pill tone={isLit ? 'lime' : 'white'} label={scoreText(row.score)} />
+          )}
         </View>
         <View
           className={clsx(
@@ -44,14 +47,24 @@ export function EventLine({ row, rail, clubs, isLit }: Props) {
             isLit ? 'bg-lime' : 'bg-raised',
           )}
         >
-          <Text variant="caption" weight="bold" tone={isLit ? 'page' : 'white'}>
+          <Text variant="caption" weight="bold" tone={isLit ? 'page' : isRuledOut ? 'secondary' : 'white'}>
             {`${row.event.minute}'`}
           </Text>
         </View>
         <View className={clsx(outward, 'flex-1 items-center gap-2')}>
-          <IncidentIcon incident={row.incident} size={19} />
+          {isRuledOut ? (
+            <Icon name="close-circle-outline" size={19} tone="quiet" />
+          ) : (
+            <IncidentIcon incident={incidentOf(row)} size={19} />
+          )}
           <View className="flex-1">
-            <Text variant="label" weight="semibold" numberOfLines={2} className={align}>
+            <Text
+              variant="label"
+              weight="semibold"
+              tone={isRuledOut ? 'quiet' : 'white'}
+              numberOfLines={2}
+              className={clsx(align, isRuledOut && 'line-through')}
+            >
               {title}
             </Text>
             <Text
@@ -60,7 +73,7 @@ export function EventLine({ row, rail, clubs, isLit }: Props) {
               numberOfLines={3}
               className={align}
             >
-              {withInitialsJoined(detail)}
+              {isRuledOut ? 'Goal ruled out' : withInitialsJoined(detail)}
               {isOwnGoal && (
                 <Text variant="caption" tone="secondary">
                   {` (${clubs[other].shortName})`}

@@ -1,12 +1,13 @@
 import { dayLabel } from '@floodlit/league/calendar';
-import { kickoffOf, type Match } from '@floodlit/league/matches';
+import { resultDateOf, type Match } from '@floodlit/league/matches';
 import { View } from 'react-native';
 import { KitGradient, type Opponents } from '@/shared/football';
 import { AlertsButton, Header } from '@/shared/frame';
 import { useLeague, usePastSeason } from '@/state';
 
 export function MatchHeader({ match, clubs }: { match: Match; clubs: Opponents }) {
-  const day = dayLabel(kickoffOf(match), useLeague().timeZone);
+  const { timeZone } = useLeague();
+  const day = match.calledOff?.kind === 'postponed' ? 'No date' : dayLabel(resultDateOf(match), timeZone);
   const season = usePastSeason() ? ` · ${match.season}` : '';
   return (
     <KitGradient clubs={clubs}>

@@ -1,6 +1,6 @@
 import { matchRoutes, type Match, type Snapshot } from '@floodlit/league/matches';
 import { useState } from 'react';
-import { KitGradient, useOpponents, useWithClubs } from '@/shared/football';
+import { KitGradient, useMatchState, useOpponents, useWithClubs } from '@/shared/football';
 import { Screen } from '@/shared/frame';
 import { lazily } from '@/shared/lazily';
 import type { ScreenProps } from '@/shared/routing';
@@ -8,6 +8,7 @@ import { UnderlineTabs } from '@/shared/ui';
 import { InSeason, refetchOpenReads, useMatch, useSeasonRead, type Read } from '@/state';
 import { MatchHeader } from './MatchHeader';
 import { NoMatchYet } from './NoMatchYet';
+import { ReplayLinks } from './ReplayLinks';
 import { ResultNote } from './ResultNote';
 import { Scoreboard } from './Scoreboard';
 import { Timeline } from './Timeline';
@@ -22,6 +23,7 @@ const TABS = [
 function MatchView({ match, snapshot }: { match: Match; snapshot: Read<Snapshot> }) {
   const [tab, setTab] = useState<(typeof TABS)[number]['key']>('timeline');
   const clubs = useOpponents(match);
+  const state = useMatchState(match, clubs);
   // Read before their tab is opened, so that they are there if the signal goes.
   const sheets = useSeasonRead(matchRoutes.lineups, { params: { id: match.id } });
   return (
@@ -30,14 +32,15 @@ function MatchView({ match, snapshot }: { match: Match; snapshot: Read<Snapshot>
       header={<MatchHeader match={match} clubs={clubs} />}
       hero={
         <KitGradient clubs={clubs}>
-          <Scoreboard match={match} clubs={clubs} />
+          <Scoreboard match={match} state={state} clubs={clubs} />
           <UnderlineTabs tabs={TABS} selected={tab} onSelect={setTab} />
         </KitGradient>
       }
     >
-      <ResultNote match={match} clubs={clubs} />
+      <ResultNote match={match} state={state} clubs={clubs} />
+      <ReplayLinks match={match} />
       {tab === 'timeline' ? (
-        <Timeline snapshot={snapshot} clubs={clubs} />
+        <Timeline snapshot={snapshot} state={state} clubs={clubs} />
       ) : (
         <Lineups sheets={sheets} match={match} snapshot={snapshot.data} clubs={clubs} />
       )}

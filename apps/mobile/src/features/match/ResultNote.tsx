@@ -1,30 +1,56 @@
-import { MATCH_STATES } from '@floodlit/client/wording';
-import type { Match } from '@floodlit/league/matches';
-import { shownStateOf, type Opponents } from '@/shared/football';
+import { MATCH_STATES, type MatchState } from '@floodlit/client/wording';
+import { currentStoppage, type Match } from '@floodlit/league/matches';
+import type { ComponentProps } from 'react';
+import type { Opponents } from '@/shared/football';
 import { Notice } from '@/shared/ui';
+import { useSpokenChange } from './useSpokenChange';
 
-/** Says why a match is called off, why its result doesn't count, or why that isn't the one that was played. */
-export function ResultNote({ match, clubs }: { match: Match; clubs: Opponents }) {
-  const { status, awardReason, calledOff } = match;
-  if (calledOff) {
-    const message = `${MATCH_STATES[calledOff.kind].label}: ${calledOff.reason}`;
-    return <Notice tone="secondary" icon="information-circle-outline" message={message} />;
-  }
-  if (shownStateOf(match, clubs) === 'void') {
+interface Props {
+  match: Match;
+  state: MatchState;
+  clubs: Opponents;
+}
+
+const plain = (message: string) =>
+  ({ tone: 'secondary', icon: 'information-circle-outline', message }) as const;
+
+function noteOn({ match, state, clubs }: Props): ComponentProps<typeof Notice> | undefined {
+  const { awardReason, calledOff, resultNote } = match;
+  const { label } = MATCH_STATES[state];
+  const stoppage = currentStoppage(match);
+  if (calledOff) return plain(`${label}: ${calledOff.reason}`);
+  if (state === 'notPlayed') return plain('No kick-off was recorded for this match.');
+  if (state === 'awaitingResult')
+    return {
+      tone: 'yellow',
+      icon: 'stopwatch-outline',
+      message: "Full time hasn't been recorded, so this score may not be the final one.",
+    };
+  if (stoppage) return { tone: 'yellow', icon: 'pause-circle', message: `${label}: ${stoppage.reason}` };
+  if (state === 'void') {
     const { name } = clubs.home.withdrawal === 'void' ? clubs.home : clubs.away;
-    const message = `${name} withdrew, so this result is out of the table. Its players keep their stats.`;
-    return <Notice tone="secondary" icon="information-circle-outline" message={message} />;
+    return plain(`${name} withdrew, so this result is out of the table. Its players keep their stats.`);
   }
-  if (status === 'fulltime') {
-    return (
-      <Notice tone="yellow" icon="create-outline" message="This result counts once both clubs confirm it." />
-    );
-  }
-  if (status === 'disputed') {
-    return (
-      <Notice icon="flag-outline" message="Disputed. This result counts once the league admin settles it." />
-    );
-  }
-  if (!awardReason) return null;
-  return <Notice tone="cyan" icon="ribbon-outline" message={`The league set this score: ${awardReason}`} />;
+  if (state === 'fulltime')
+    return {
+      tone: 'yellow',
+      icon: 'create-outline',
+      message: 'This result counts once both clubs confirm it.',
+    };
+  if (state === 'disputed')
+    return {
+      icon: 'flag-outline',
+      message: 'Disputed. This result counts once the league admin settles it.',
+    };
+  if (awardReason)
+    return { tone: 'cyan', icon: 'ribbon-outline', message: `The league set this score: ${awardReason}` };
+  return resultNote ? plain(`The league accepted this score: ${resultNote}`) : undefined;
+}
+
+/** Says why a match is off or stopped, why its result doesn't count, or why that isn't the one that was played. */
+export function ResultNote(props: Props) {
+  const note = noteOn(props);
+  // A note with no tone is a warning, which Notice speaks itself.
+  useSpokenChange(props.state, props.state === 'live' ? 'Play is under way' : note?.tone && note.message);
+  return note && <Notice {...note} />;
 }

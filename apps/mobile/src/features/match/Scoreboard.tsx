@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import {
   ClockPill,
   FaceOff,
+  isOff,
   KickoffTime,
   LiveLabel,
   Scoreline,
-  shownStateOf,
+  showsClock,
   StatePill,
   useOpen,
   type Opponents,
@@ -21,9 +22,8 @@ const ICONS: Partial<Record<MatchState, IconName>> = {
   signed: 'checkmark-circle',
 };
 
-function Standing({ match, clubs }: { match: Match; clubs: Opponents }) {
-  const state = shownStateOf(match, clubs);
-  return isInPlay(match) ? <LiveLabel match={match} /> : <StatePill state={state} icon={ICONS[state]} />;
+function Standing({ state }: { state: MatchState }) {
+  return showsClock(state) ? <LiveLabel state={state} /> : <StatePill state={state} icon={ICONS[state]} />;
 }
 
 function Clock({ match }: { match: Match }) {
@@ -31,22 +31,22 @@ function Clock({ match }: { match: Match }) {
   return isOver(match) && <Pill size="large" label="Full time" testID="match-clock" />;
 }
 
-export function Scoreboard({ match, clubs }: { match: Match; clubs: Opponents }) {
+export function Scoreboard({ match, state, clubs }: { match: Match; state: MatchState; clubs: Opponents }) {
   const open = useOpen();
   return (
     <View className="gap-3 pb-1 pt-2">
       <FaceOff clubs={clubs} crestSize={66} below={<Clock match={match} />} onOpenClub={open.club}>
-        {match.status === 'scheduled' ? (
+        {state === 'scheduled' || isOff(state) ? (
           <KickoffTime match={match} testID="match-clock" />
         ) : (
           <>
-            <Standing match={match} clubs={clubs} />
+            {state !== 'awaitingResult' && <Standing state={state} />}
             <Scoreline match={match} clubs={clubs} testID="match-score" />
           </>
         )}
       </FaceOff>
-      {isInPlay(match) && <HalvesBar match={match} />}
-      {!match.calledOff && <StreamButton url={match.streamUrl} />}
+      {showsClock(state) && <HalvesBar match={match} />}
+      {!isOff(state) && <StreamButton url={match.streamUrl} />}
     </View>
   );
 }

@@ -1,15 +1,24 @@
-import { isGoal, isInPlay, type Snapshot } from '@floodlit/league/matches';
-import { timelineOf } from '@floodlit/league/timeline';
+import type { MatchState } from '@floodlit/client/wording';
+import { isGoal, type Snapshot } from '@floodlit/league/matches';
+import { fullTimelineOf } from '@floodlit/league/timeline';
+import type { ComponentProps } from 'react';
 import { View } from 'react-native';
-import type { Opponents } from '@/shared/football';
+import { showsClock, spokenScore, type Opponents } from '@/shared/football';
 import { Card, EmptyState, QueryView, Skeleton, Text } from '@/shared/ui';
 import type { Read } from '@/state';
 import { EventLine } from './EventLine';
-import { WhistleLine } from './WhistleLine';
+import { MarkerLine } from './MarkerLine';
+import { useSpokenChange } from './useSpokenChange';
 
 const WHAT_COMES = 'Goals and cards appear here as soon as the league records them.';
 
-const CALLED_OFF = {
+const NOT_STARTED: Partial<Record<MatchState, ComponentProps<typeof EmptyState>>> = {
+  scheduled: { icon: 'stopwatch-outline', tone: 'lime', title: 'Waiting for kick-off', message: WHAT_COMES },
+  notPlayed: {
+    icon: 'calendar-outline',
+    title: 'Waiting for the league',
+    message: 'A new date or a result shows here as soon as the league gives one.',
+  },
   postponed: {
     icon: 'calendar-outline',
     title: 'Waiting for a new date',
@@ -20,15 +29,21 @@ const CALLED_OFF = {
     title: "This match won't be played",
     message: 'It counts for nothing in the table or the stats.',
   },
-} as const;
+};
 
-function Story({ match, clubs }: { match: Snapshot; clubs: Opponents }) {
-  const rows = timelineOf(match).reverse();
-  if (match.calledOff && match.calledOff.kind !== 'abandoned')
-    return <EmptyState tone="secondary" {...CALLED_OFF[match.calledOff.kind]} />;
-  if (match.status === 'scheduled') {
-    return <EmptyState icon="stopwatch-outline" title="Waiting for kick-off" message={WHAT_COMES} />;
-  }
+interface Props {
+  state: MatchState;
+  clubs: Opponents;
+}
+
+function Story({ match, state, clubs }: Props & { match: Snapshot }) {
+  const rows = fullTimelineOf(match).reverse();
+  const notStarted = NOT_STARTED[state] ?? NOT_STARTED[match.status];
+  useSpokenChange(
+    match.ruledOut.length,
+    match.ruledOut[0] && `Goal ruled out. ${spokenScore(match, clubs)}.`,
+  );
+  if (notStarted) return <EmptyState tone="secondary" {...notStarted} />;
   if (rows.length === 0) {
     return (
       <EmptyState
@@ -42,7 +57,7 @@ function Story({ match, clubs }: { match: Snapshot; clubs: Opponents }) {
   const latestGoal = rows.find((row) => row.kind === 'event' && isGoal(row.event));
   return (
     <Card className="px-2 py-3">
-      {isInPlay(match) && match.events.length === 0 && (
+      {showsClock(state) && match.events.length === 0 && (
         <Text variant="label" tone="secondary" className="max-w-[260px] self-center py-4 text-center">
           {WHAT_COMES}
         </Text>
@@ -50,15 +65,16 @@ function Story({ match, clubs }: { match: Snapshot; clubs: Opponents }) {
       <View role="list" aria-label="Timeline, newest first">
         {rows.map((row, index) => {
           const rail = { above: index > 0, below: index < rows.length - 1 };
-          return row.kind === 'whistle' ? (
-            <WhistleLine key={row.id} row={row} rail={rail} />
-          ) : (
+          if (!('event' in row))
+            return <MarkerLine key={row.id} row={row} rail={rail} isAwarded={match.awardReason !== null} />;
+          return (
             <EventLine
               key={row.id}
               row={row}
               rail={rail}
               clubs={clubs}
-              isLit={isInPlay(match) && row === latestGoal}
+              isRuledOut={row.kind === 'ruledOut' || (isGoal(row.event) && !match.goalsStand)}
+              isLit={showsClock(state) && row === latestGoal}
             />
           );
         })}
@@ -67,10 +83,10 @@ function Story({ match, clubs }: { match: Snapshot; clubs: Opponents }) {
   );
 }
 
-export function Timeline({ snapshot, clubs }: { snapshot: Read<Snapshot>; clubs: Opponents }) {
+export function Timeline({ snapshot, ...story }: Props & { snapshot: Read<Snapshot> }) {
   return (
     <QueryView query={snapshot} skeleton={<Skeleton className="h-72 rounded-2xl" />}>
-      {(match) => <Story match={match} clubs={clubs} />}
+      {(match) => <Story match={match} {...story} />}
     </QueryView>
   );
 }

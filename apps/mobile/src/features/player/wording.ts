@@ -18,7 +18,12 @@ export const spokenAppearance = (appearance: Appearance, opponent: Club) =>
     .join('. ');
 
 /** What the table has no column for. */
-export const noteOn = ({ cleanSheet, ownGoals }: Appearance, formerClub?: Club) =>
-  [formerClub && `For ${formerClub.shortName}`, cleanSheet && 'Clean sheet', tally(ownGoals, 'own goal')]
+export const noteOn = ({ awarded, cleanSheet, ownGoals }: Appearance, formerClub?: Club) =>
+  [
+    formerClub && `For ${formerClub.shortName}`,
+    awarded && 'Awarded',
+    cleanSheet && 'Clean sheet',
+    tally(ownGoals, 'own goal'),
+  ]
     .filter(Boolean)
     .join(', ');

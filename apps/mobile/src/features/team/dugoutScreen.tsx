@@ -1,12 +1,12 @@
 import { isRefusedWith } from '@floodlit/client/http';
 import { MATCH_STATES } from '@floodlit/client/wording';
-import type { Snapshot } from '@floodlit/league/matches';
+import type { CalledOff, Snapshot } from '@floodlit/league/matches';
 import { teamRoutes, type Dugout } from '@floodlit/league/team';
 import type { ComponentType, ReactNode } from 'react';
-import { useWithClubs } from '@/shared/football';
+import { useMatchState, useOpen, useWithClubs } from '@/shared/football';
 import { Header, Screen } from '@/shared/frame';
 import type { FrameProps } from '@/shared/frame/Frame';
-import { EmptyState, QueryView } from '@/shared/ui';
+import { Button, EmptyState, QueryView } from '@/shared/ui';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { refetchOpenReads, useMatch, useRead } from '@/state';
 import { useWithQueued } from './availability/queue';
@@ -24,7 +24,22 @@ export interface DugoutViewProps extends DugoutProps {
 
 function FixtureHeader({ title, match }: { title: string; match: Snapshot }) {
   const { versus, when } = useFixtureWords(match, useIsNarrow() ? 'shortName' : 'name');
-  return <Header back title={title} subtitle={`Week ${match.week} · ${versus} · ${when}`} />;
+  const state = useMatchState(match);
+  const standing = state === 'notPlayed' || state === 'awaitingResult' ? MATCH_STATES[state].label : when;
+  return <Header back title={title} subtitle={`Week ${match.week} · ${versus} · ${standing}`} />;
+}
+
+function MatchIsOff({ id, kind, reason }: CalledOff & { id: string }) {
+  const open = useOpen();
+  return (
+    <EmptyState
+      icon="calendar-outline"
+      tone="secondary"
+      title={MATCH_STATES[kind].label}
+      message={reason}
+      action={<Button kind="secondary" label="See the match" onPress={() => open.match(id)} />}
+    />
+  );
 }
 
 /** A screen about the club's part in one match. It shows `View` once the match and the club's records are at hand. */
@@ -39,12 +54,7 @@ export function dugoutScreen(title: string, skeleton: ReactNode, View: Component
     if (calledOff) {
       return (
         <Screen header={<Header back compact title={title} />}>
-          <EmptyState
-            icon="calendar-outline"
-            tone="secondary"
-            title={MATCH_STATES[calledOff.kind].label}
-            message={calledOff.reason}
-          />
+          <MatchIsOff id={route.params.id} {...calledOff} />
         </Screen>
       );
     }

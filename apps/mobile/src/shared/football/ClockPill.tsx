@@ -1,7 +1,9 @@
 import type { Match } from '@floodlit/league/matches';
 import { useIsOffline } from '@/state';
 import { Pill } from '../ui';
+import { StatePill } from './StatePill';
 import { useClockMinute } from './ticking';
+import { useMatchState } from './useMatchState';
 
 interface Props {
   match: Match;
@@ -14,8 +16,11 @@ interface Props {
 export function ClockPill({ match, keepsMinute = false, testID }: Props) {
   const minute = `${useClockMinute(match)}'`;
   const isOffline = useIsOffline();
-  if (match.status === 'halftime') {
-    return <Pill size="large" tone="yellow" label={keepsMinute ? minute : 'HT'} testID={testID} />;
+  const state = useMatchState(match);
+  if (state === 'awaitingResult') return <StatePill state={state} testID={testID} />;
+  if (state !== 'live') {
+    const label = state === 'halftime' && !keepsMinute ? 'HT' : minute;
+    return <Pill size="large" tone="yellow" label={label} testID={testID} />;
   }
   return (
     <Pill

@@ -1,29 +1,33 @@
+import type { MatchState } from '@floodlit/client/wording';
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import type { Club } from '@floodlit/league/clubs';
-import { involves, isInPlay, isOver, kickoffOf, type Match } from '@floodlit/league/matches';
+import { involves, isOver, isWalkover, kickoffOf, resultDateOf, type Match } from '@floodlit/league/matches';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useIsOffline, useLeague, useMember, useNewest } from '@/state';
-import { Icon, Text, Touchable } from '../ui';
+import { Icon, Pill, Text, Touchable } from '../ui';
 import { ClockPill } from './ClockPill';
-import { useOpponents, type Opponents } from './clubs';
+import { useOpponents } from './clubs';
 import { Crest } from './Crest';
-import { shownStateOf, StatePill } from './StatePill';
+import { StatePill } from './StatePill';
 import { useMatchLink } from './useMatchLink';
+import { isOff, showsClock, useMatchState } from './useMatchState';
 
 interface Props {
   match: Match;
   /** Off where a heading already gives the day. */
   isDated?: boolean;
+  /** Says why it is in this list, such as "From week 10". */
+  note?: string;
 }
 
-function When({ match, isDated = true }: Props) {
+function When({ match, state, isDated = true }: Props & { state: MatchState }) {
   const { timeZone } = useLeague();
-  if (isInPlay(match)) return <ClockPill match={match} />;
-  if (match.calledOff) {
+  if (showsClock(state)) return <ClockPill match={match} />;
+  if (isOff(state) || state === 'awaitingResult' || isWalkover(match)) {
     return (
       <Text variant="caption" tone="secondary">
-        {dayLabel(match.scheduledKickoff, timeZone, 'd MMM')}
+        {state === 'postponed' ? 'No date' : dayLabel(resultDateOf(match), timeZone, 'd MMM')}
       </Text>
     );
   }
@@ -60,9 +64,12 @@ function ClubLine({ club, hasLost }: { club: Club; hasLost: boolean }) {
   );
 }
 
-function Remark({ match, clubs }: { match: Match; clubs: Opponents }) {
-  const state = shownStateOf(match, clubs);
-  if (match.calledOff || (isOver(match) && state !== 'signed')) return <StatePill state={state} />;
+/** The row's time or clock says these already. */
+const PLAIN_STATES: MatchState[] = ['scheduled', 'live', 'halftime', 'signed'];
+
+function Remark({ match, state, note }: Props & { state: MatchState }) {
+  if (!PLAIN_STATES.includes(state)) return <StatePill state={state} />;
+  if (note) return <Pill label={note} />;
   if (!match.streamUrl || isOver(match)) return null;
   return (
     <View className="flex-row items-center gap-1">
@@ -75,12 +82,13 @@ function Remark({ match, clubs }: { match: Match; clubs: Opponents }) {
 }
 
 /** A match in a list. It keeps itself up to date, and is tinted when the member's club plays. */
-export const FixtureRow = memo(function FixtureRow({ match: listed, isDated }: Props) {
+export const FixtureRow = memo(function FixtureRow({ match: listed, isDated, note }: Props) {
   const match = useNewest(listed);
   const clubs = useOpponents(match);
   const link = useMatchLink(match, clubs);
+  const state = useMatchState(match, clubs);
   const isOwn = involves(match, useMember().clubId);
-  const scoreTone = !useIsOffline() && isInPlay(match) ? 'lime' : 'white';
+  const scoreTone = !useIsOffline() && showsClock(state) ? 'lime' : 'white';
   const sides = [
     { club: clubs.home, goals: match.homeGoals, hasLost: isOver(match) && match.homeGoals < match.awayGoals },
     { club: clubs.away, goals: match.awayGoals, hasLost: isOver(match) && match.awayGoals < match.homeGoals },
@@ -89,10 +97,11 @@ export const FixtureRow = memo(function FixtureRow({ match: listed, isDated }: P
   return (
     <Touchable
       {...link}
+      label={note ? `${link.label}. ${note}` : link.label}
       className={`flex-row items-center gap-2 py-2 pl-2 pr-4 ${isOwn ? 'bg-lime/13' : ''}`}
     >
       <View className="min-w-[52px] items-center">
-        <When match={match} isDated={isDated} />
+        <When match={match} state={state} isDated={isDated} />
       </View>
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <View className="shrink grow basis-36 gap-0.5">
@@ -100,9 +109,9 @@ export const FixtureRow = memo(function FixtureRow({ match: listed, isDated }: P
             <ClubLine key={club.id} club={club} hasLost={hasLost} />
           ))}
         </View>
-        <Remark match={match} clubs={clubs} />
+        <Remark match={match} state={state} note={note} />
       </View>
-      {match.status === 'scheduled' ? (
+      {state === 'scheduled' || isOff(state) ? (
         <Icon name="chevron-forward" size={16} tone="quiet" />
       ) : (
         <View className="min-w-4 items-end self-start">

@@ -4,12 +4,14 @@ import { useLeague } from '@/state';
 import { Text } from '../ui';
 import { StatePill } from './StatePill';
 import { useNearDay } from './ticking';
+import { isOff, useMatchState } from './useMatchState';
 
-/** When a match is due, or that it is called off, in the place that its score will take. */
+/** When a match is due, or that it is off, in the place that its score will take. */
 export function KickoffTime({ match, testID }: { match: Match; testID?: string }) {
   const { timeZone } = useLeague();
   const day = useNearDay(match.scheduledKickoff);
-  if (match.calledOff) return <StatePill state={match.calledOff.kind} size="large" testID={testID} />;
+  const state = useMatchState(match);
+  if (isOff(state)) return <StatePill state={state} size="large" testID={testID} />;
   return (
     <>
       <Text variant="title" testID={testID}>

@@ -1,5 +1,4 @@
-import { MATCH_STATES } from '@floodlit/client/wording';
-import type { Match } from '@floodlit/league/matches';
+import { MATCH_STATES, type MatchState } from '@floodlit/client/wording';
 import { View } from 'react-native';
 import { useIsOffline } from '@/state';
 import { Pulse } from '../motion';
@@ -18,10 +17,10 @@ function Dot({ isLit }: { isLit: boolean }) {
   );
 }
 
-/** Says whether a match in play is running or at half-time. */
-export function LiveLabel({ match }: { match: Pick<Match, 'status'> }) {
+/** Says whether a match in play is running, at half-time or stopped. */
+export function LiveLabel({ state }: { state: MatchState }) {
   const isOffline = useIsOffline();
-  const isPaused = match.status === 'halftime';
+  const isPaused = state !== 'live';
   const runningTone = isOffline ? 'secondary' : 'lime';
   return (
     <View className="flex-row items-center gap-1.5">
@@ -32,7 +31,7 @@ export function LiveLabel({ match }: { match: Pick<Match, 'status'> }) {
         tone={isPaused ? 'yellow' : runningTone}
         className="uppercase tracking-[0.7px]"
       >
-        {MATCH_STATES[isPaused ? 'halftime' : 'live'].label}
+        {MATCH_STATES[state].label}
       </Text>
     </View>
   );

@@ -1,25 +1,36 @@
-import { MATCH_STATES, matchStateOf } from '@floodlit/client/wording';
+import { MATCH_STATES, type MatchState } from '@floodlit/client/wording';
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
-import { isOver, type Match, type MatchEvent, type Score } from '@floodlit/league/matches';
+import {
+  currentStoppage,
+  isOver,
+  isWalkover,
+  type Match,
+  type MatchEvent,
+  type Score,
+} from '@floodlit/league/matches';
 import type { Opponents } from './clubs';
+import { isOff } from './useMatchState';
 
 export const spokenScore = ({ homeGoals, awayGoals }: Score, { home, away }: Opponents) =>
   `${home.name} ${homeGoals}, ${away.name} ${awayGoals}`;
 
-function spokenState(match: Match, { home, away }: Opponents, timeZone: string) {
+function spokenState(match: Match, state: MatchState, timeZone: string) {
   const due = match.scheduledKickoff;
-  const state = matchStateOf(match, [home, away]);
   const { label } = MATCH_STATES[state];
+  const stoppage = currentStoppage(match);
   if (state === 'scheduled') return `${dayLabel(due, timeZone)} ${timeLabel(due, timeZone)}`;
+  if (state === 'stopped' && stoppage) return `${label}: ${stoppage.reason}`;
   if (state === 'signed') return 'Full time';
   if (state === 'disputed') return 'Full time, provisional and disputed';
-  return isOver(match) ? `Full time, ${label.toLowerCase()}` : label;
+  return isOver(match) && !isWalkover(match) ? `Full time, ${label.toLowerCase()}` : label;
 }
 
-export function spokenMatch(match: Match, clubs: Opponents, timeZone: string) {
+export function spokenMatch(match: Match, state: MatchState, clubs: Opponents, timeZone: string) {
   const sides =
-    match.status === 'scheduled' ? `${clubs.home.name} v ${clubs.away.name}` : spokenScore(match, clubs);
-  return `${sides}. ${spokenState(match, clubs, timeZone)}, Arena ${match.arena}`;
+    state === 'scheduled' || isOff(state)
+      ? `${clubs.home.name} v ${clubs.away.name}`
+      : spokenScore(match, clubs);
+  return `${sides}. ${spokenState(match, state, timeZone)}, Arena ${match.arena}`;
 }
 
 export function spokenGoal({ type, clubId, playerName }: MatchEvent, score: Score, clubs: Opponents) {

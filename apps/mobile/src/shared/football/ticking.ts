@@ -1,6 +1,6 @@
 import { nearDayLabel } from '@floodlit/league/calendar';
-import { clockMinute, msToNextMinute, type ClockTimes } from '@floodlit/league/matches';
-import { useCallback, useSyncExternalStore } from 'react';
+import { clockMinute, lapsesAt, msToNextMinute, type ClockTimes, type Match } from '@floodlit/league/matches';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useClockOffset, useLeague } from '@/state';
 
@@ -35,6 +35,27 @@ export const useClockMinute = (match: ClockTimes) =>
     (now) => clockMinute(match, now),
     useCallback((now) => msToNextMinute(match, now), [match]),
   );
+
+/** A longer wait would overflow a timer. */
+const LONGEST_WAIT_MS = 2 ** 31 - 1;
+
+/**
+ * A `now` by which to tell which of these matches are "Not played" or "Awaiting result". It moves only when one
+ * becomes so, which needs no connection.
+ */
+export function useOverdueTime(matches: readonly Match[]) {
+  const lapses = useMemo(() => matches.map(lapsesAt).sort((a, b) => a - b), [matches]);
+  return useTicking(
+    (now) => lapses.findLast((at) => at <= now) ?? 0,
+    useCallback(
+      (now) => {
+        const next = lapses.find((at) => at > now) ?? Infinity;
+        return next === Infinity ? null : Math.min(next - now, LONGEST_WAIT_MS);
+      },
+      [lapses],
+    ),
+  );
+}
 
 // Every time zone's midnight falls on a quarter of an hour.
 const QUARTER_HOUR_MS = 15 * 60_000;

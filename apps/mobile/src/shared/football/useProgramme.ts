@@ -3,7 +3,7 @@ import { comingWeeks, currentWeek, weeksOf, type SeasonWeek } from '@floodlit/le
 import { useMemo } from 'react';
 import { useLeague, usePastSeason, useSeasonRead, type Read } from '@/state';
 import { useWithClubs } from './clubs';
-import { useQuarterHour } from './ticking';
+import { useOverdueTime, useQuarterHour } from './ticking';
 
 export interface Programme {
   matches: Match[];
@@ -11,21 +11,26 @@ export interface Programme {
   /** A closed season has none. */
   current: SeasonWeek | undefined;
   coming: SeasonWeek[];
+  /** Exact enough to tell the day, and which matches are overdue. */
+  now: number;
 }
+
+const NONE: Match[] = [];
 
 /** The whole season in one read, so that every week and every club's matches are there offline. */
 export function useProgramme(): Read<Programme> {
   const { timeZone } = useLeague();
   const isClosed = usePastSeason() !== undefined;
-  const now = useQuarterHour();
   const read = useWithClubs(useSeasonRead(matchRoutes.list));
   const matches = read.data?.matches;
+  const now = Math.max(useQuarterHour(), useOverdueTime(matches ?? NONE));
   const data = useMemo(() => {
     if (!matches) return undefined;
     const weeks = weeksOf(matches);
     return {
       matches,
       weeks,
+      now,
       current: isClosed ? undefined : currentWeek(weeks, now, timeZone),
       coming: comingWeeks(weeks, now, timeZone),
     };

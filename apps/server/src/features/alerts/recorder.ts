@@ -9,7 +9,7 @@ import {
   type EventOccasion,
   type Occasion,
 } from '@floodlit/league/alerts';
-import { isGoal, isInPlay, type MatchEvent, type Snapshot } from '@floodlit/league/matches';
+import { isAwaitingResult, isGoal, isInPlay, type MatchEvent, type Snapshot } from '@floodlit/league/matches';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Writing } from '../../platform/changes/changes';
 import type { Derive } from '../../platform/changes/derived';
@@ -94,7 +94,7 @@ async function withdraw(db: Database, occasions: EventOccasion[]) {
 
 export function alertOfMatchChanges(derive: Derive, settings: Settings) {
   const record = createRecorder(derive, settings);
-  return async ({ before, after }: MatchChange, writing: Writing) => {
+  return async ({ before, after, isLate }: MatchChange, writing: Writing) => {
     const { db } = writing;
     const freed = keysFreed(before, after, settings.TIME_ZONE);
     const lapsed = keysLapsed(before, after);
@@ -103,6 +103,7 @@ export function alertOfMatchChanges(derive: Derive, settings: Settings) {
     else if (lapsed.length > 0)
       await db.update(alerts).set({ memberIds: [] }).where(inArray(alerts.key, lapsed));
     const withdrawn = await withdraw(db, occasionsWithdrawn(before, after));
+    if (isLate || [before, after].some((match) => isAwaitingResult(match, Date.now()))) return;
 
     if (withdrawn.length > 0 && isInPlay(after)) {
       const goals = withdrawn.filter(({ event }) => isGoal(event));

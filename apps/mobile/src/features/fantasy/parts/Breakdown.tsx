@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Crest, LiveLabel, useClubLookup, useOpen } from '@/shared/football';
 import { Icon, Pill, Text, Touchable } from '@/shared/ui';
 import { useLeague } from '@/state';
+import { useOutingState } from '../data/useOutingState';
 import { counted, ACTION_NAMES } from '../wording';
 
 export function PointsRow({ label, points, strong }: { label: string; points: number; strong?: boolean }) {
@@ -44,6 +45,7 @@ export function Breakdown({ match, onLeave }: { match: PlayerMatch; onLeave?: ()
   const absence = isInPlay(match) ? "Hasn't played yet" : "Didn't play";
   const title = `${isToCome ? '' : `${scored}–${conceded} `}v ${opponent.name}`;
   const open = useOpen();
+  const stateOf = useOutingState();
 
   function openMatch() {
     onLeave?.();
@@ -61,7 +63,7 @@ export function Breakdown({ match, onLeave }: { match: PlayerMatch; onLeave?: ()
         <Text variant="label" weight="semibold" numberOfLines={2} className="min-w-24 flex-1">
           {title}
         </Text>
-        {isInPlay(match) && <LiveLabel match={match} />}
+        {isInPlay(match) && <LiveLabel state={stateOf(match)} />}
         {isProvisional(match) && <Pill tone="yellow" label="Provisional" />}
         <Icon name="chevron-forward" size={16} tone="quiet" />
       </Touchable>

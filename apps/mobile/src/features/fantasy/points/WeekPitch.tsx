@@ -1,10 +1,10 @@
 import { fantasyRoutes, type ScoredPlayer } from '@floodlit/league/fantasy';
-import { isInPlay } from '@floodlit/league/matches';
 import { View } from 'react-native';
-import { useClubLookup } from '@/shared/football';
+import { showsClock, useClubLookup } from '@/shared/football';
 import { QueryView, Text } from '@/shared/ui';
 import { useSeasonRead } from '@/state';
 import { useRoster, useWithRoster } from '../data/roster';
+import { useOutingState } from '../data/useOutingState';
 import { Breakdown, PointsRow } from '../parts/Breakdown';
 import { squadSkeleton } from '../parts/PitchSkeleton';
 import { PlayerSheet } from '../parts/PlayerSheet';
@@ -18,6 +18,7 @@ export function WeekPitch({ teamId, week }: { teamId: string; week: number }) {
   const read = useWithRoster(useSeasonRead(fantasyRoutes.week, { params: { id: teamId, week } }));
   const { footballerOf } = useRoster();
   const clubOf = useClubLookup();
+  const stateOf = useOutingState();
   const sheet = useSheet<string>();
   const opened = read.data?.squad.find(({ memberId }) => memberId === sheet.subject);
 
@@ -28,7 +29,7 @@ export function WeekPitch({ teamId, week }: { teamId: string; week: number }) {
       footballer: footballerOf(memberId),
       figure: opponent ? `v ${opponent.shortName}` : counted(points, 'pt'),
       spoken: opponent ? `yet to play ${opponent.name}` : counted(points, 'point'),
-      look: matches.some(isInPlay) ? 'live' : 'plain',
+      look: matches.map(stateOf).some(showsClock) ? 'live' : 'plain',
       multiplier,
       onPress: () => sheet.show(memberId),
     };

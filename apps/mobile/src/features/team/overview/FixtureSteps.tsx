@@ -1,4 +1,4 @@
-import { isInPlay, matchRoutes } from '@floodlit/league/matches';
+import { currentStoppage, isInPlay, matchRoutes } from '@floodlit/league/matches';
 import { teamRoutes, type Preparation } from '@floodlit/league/team';
 import { useEffect } from 'react';
 import {
@@ -35,14 +35,18 @@ export function FixtureSteps({ fixture }: { fixture: Preparation }) {
   return (
     <>
       <SectionHeading
-        title={isToCome ? 'Next match' : 'In play'}
+        title={isToCome ? 'Next match' : currentStoppage(match) ? 'Play stopped' : 'In play'}
         aside={`Week ${match.week} · Arena ${match.arena}`}
       />
       <Card highlighted={!isToCome}>
         <Touchable {...link}>
           <KitGradient clubs={clubs} className="pb-3 pt-4">
             <FaceOff clubs={clubs} crestSize={52} below={isInPlay(match) && <ClockPill match={match} />}>
-              {isToCome ? <KickoffTime match={match} /> : <Scoreline match={match} clubs={clubs} />}
+              {isToCome || match.calledOff ? (
+                <KickoffTime match={match} />
+              ) : (
+                <Scoreline match={match} clubs={clubs} />
+              )}
             </FaceOff>
           </KitGradient>
         </Touchable>

@@ -1,16 +1,18 @@
 import { permissionsOf } from '@floodlit/league/accounts';
 import { isInPlay } from '@floodlit/league/matches';
-import { dueNow, teamRoutes, type Duties } from '@floodlit/league/team';
-import { Crest, FaceOffSkeleton, useClubLookup, useWithClubs } from '@/shared/football';
+import { dueNow, type Duties } from '@floodlit/league/team';
+import { Crest, FaceOffSkeleton, useClubLookup } from '@/shared/football';
 import { Header, Screen } from '@/shared/frame';
 import { Card, EmptyState, QueryView, Skeleton } from '@/shared/ui';
 import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
 import { useIsNarrow } from '@/shared/useIsNarrow';
-import { useMember, useRead } from '@/state';
+import { useMember } from '@/state';
 import { TaskButton } from '../TaskButton';
 import { Departures } from './Departures';
 import { FixtureSteps } from './FixtureSteps';
+import { LaterMatches } from './LaterMatches';
 import { UnsignedResults } from './UnsignedResults';
+import { useDuties } from './useDuties';
 
 const skeleton = (
   <>
@@ -30,24 +32,25 @@ const empty = (
   />
 );
 
-function DutyList({ fixtures, results, departures }: Duties) {
+function DutyList({ fixtures, later, results, departures }: Duties) {
   const stepsWhere = (inPlay: boolean) =>
     fixtures
       .filter(({ match }) => isInPlay(match) === inPlay)
       .map((fixture) => <FixtureSteps key={fixture.match.id} fixture={fixture} />);
   return (
     <>
-      {fixtures.length + results.length === 0 && empty}
+      {fixtures.length + later.length + results.length === 0 && empty}
       {stepsWhere(true)}
       <UnsignedResults results={results} />
       {stepsWhere(false)}
       <Departures departures={departures} />
+      <LaterMatches matches={later} />
     </>
   );
 }
 
 function ClubDuties({ clubId }: { clubId: string }) {
-  const duties = useWithClubs(useRead(teamRoutes.duties));
+  const duties = useDuties();
   const club = useClubLookup()(clubId);
   const isNarrow = useIsNarrow();
   const due = duties.data && dueNow(duties.data, clubId);

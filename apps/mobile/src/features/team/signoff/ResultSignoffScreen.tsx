@@ -26,7 +26,7 @@ const skeleton = (
 
 const decisionIn = ({ signoffs, clubId }: Dugout) => signoffOf(signoffs, clubId)?.decision;
 
-function WhatNext({ status, awardReason }: Match) {
+function WhatNext({ status, awardReason, accepted }: Match) {
   if (awardReason)
     return (
       <Notice tone="cyan" icon="ribbon-outline" message={`The league awarded this score: ${awardReason}`} />
@@ -36,7 +36,7 @@ function WhatNext({ status, awardReason }: Match) {
       <Notice
         tone="green"
         icon="checkmark-circle"
-        message="Both clubs have signed. The result counts in the table."
+        message={`${accepted ? 'The league has accepted this score' : 'Both clubs have signed'}. The result counts in the table.`}
       />
     );
   if (status === 'disputed')
