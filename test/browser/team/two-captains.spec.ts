@@ -48,7 +48,7 @@ test("a captain's edits, online and queued, leave the vice's marks and notes sta
   expect((await notes()).sort()).toEqual(['Limping', 'Out for a month']);
 
   await button(page, `${noted.name}: Note sent`).click();
-  await expect(says(page, `${viceName}’s note`)).toBeVisible();
+  await expect(says(page, `Note from ${viceName}`)).toBeVisible();
   await page.getByRole('button', { name: /^Withdraw your note/ }).click();
   await button(page, 'Withdraw note').click();
   await expect.poll(notes).toEqual(['Out for a month']);

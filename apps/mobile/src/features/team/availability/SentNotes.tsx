@@ -31,7 +31,7 @@ export function SentNotes({ match, dugout, player }: DugoutProps & { player: Pla
             <View key={noteId} className="min-h-11 flex-row items-center gap-2 pl-1">
               <View className="flex-1">
                 <Text variant="label" weight="medium">
-                  {notedBy === ownId ? 'Your note' : `${nameAmong(dugout.players, notedBy)}’s note`}
+                  {notedBy === ownId ? 'Your note' : `Note from ${nameAmong(dugout.players, notedBy)}`}
                 </Text>
                 <Text variant="caption" tone="secondary">
                   Sent {when}
