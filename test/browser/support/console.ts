@@ -85,6 +85,37 @@ export async function importFile(page: Page, kind: ImportKind, csv: string | Buf
   await applyPreview(page);
 }
 
+interface SeasonPlan {
+  firstDate: string;
+  times: string[];
+  legs: 1 | 2;
+}
+
+/** From a page that links to the generator: a draft's, or the Desk or Matches of a season without fixtures. */
+export async function fillSchedule(page: Page, { firstDate, times, legs }: SeasonPlan) {
+  await follow(page, 'Generate fixtures');
+  await page.getByLabel('First match day').fill(firstDate);
+  await page.getByRole('radio', { name: legs === 1 ? 'Once' : 'Twice' }).check();
+  const offered = await page.getByLabel(/^Kick-off \d/).count();
+  for (let last = offered; last > times.length; last--) await press(page, `Remove time ${last}`);
+  for (const [index, time] of times.entries()) {
+    if (index >= offered) await press(page, 'Add a time');
+    await page.getByLabel(`Kick-off ${index + 1}`, { exact: true }).fill(time);
+  }
+}
+
+/** Ends on the season's Matches page. */
+export async function saveSchedule(page: Page) {
+  await page.getByRole('button', { name: /^Save \d+ matches/ }).click();
+  await expect(page.getByRole('heading', { name: 'Matches', exact: true })).toBeVisible();
+}
+
+export async function generateSeason(page: Page, plan: SeasonPlan) {
+  await fillSchedule(page, plan);
+  await press(page, 'Preview fixtures');
+  await saveSchedule(page);
+}
+
 /** An arena's part of the desk, which holds its match in play or else its next one. */
 export async function deskOf(page: Page, arena: 'A' | 'B') {
   await goTo(page, 'Desk');

@@ -8,6 +8,7 @@ import { InboxPage } from '@/features/inbox';
 import { LeaguePage, ScorerAccountPage } from '@/features/league';
 import { MailPage } from '@/features/mail';
 import { MembersPage } from '@/features/members';
+import { GENERATE_PATH, GeneratePage } from '@/features/schedule';
 import { OpeningPage, OtherSeason, ReturningPage, SeasonPage, SeasonsPage } from '@/features/seasons';
 import { useRunsLeague } from '@/shared/football';
 import { useSeason } from '@/state';
@@ -20,6 +21,7 @@ function SeasonRoutes() {
     // Keyed, so that a form opened in one season can't be saved into the next.
     <Switch key={seasonId}>
       <Route path="/matches" component={MatchesPage} />
+      {state !== 'closed' && <Route path={GENERATE_PATH} component={GeneratePage} />}
       <Route path="/matches/:id">{matchPage}</Route>
       <Route path="/league/members" component={MembersPage} />
       <Route path="/league/clubs" component={ClubsPage} />

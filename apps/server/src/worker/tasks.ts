@@ -1,5 +1,6 @@
 /** What `inWorker` can run, each loaded on first use. A task takes and gives plain data, and has no database. */
 const TASKS = {
+  generateSchedule: async () => (await import('@floodlit/league/schedule')).generateSchedule,
   readSheet: async () => (await import('../features/imports/sheet')).readSheet,
   readFixtures: async () => (await import('../features/imports/fixtureRows')).readFixtures,
 };

@@ -8,6 +8,7 @@ import { Select } from '@/shared/forms';
 import { Empty, IconButton, Loaded, Page } from '@/shared/ui';
 import { feed, useSeason, useSeasonMatches, useTimeZone } from '@/state';
 import { ImportLink } from '@/features/import';
+import { AddMatchButton, GenerateLink } from '@/features/schedule';
 import { Nights } from './nights/Nights';
 
 function Weeks({ season }: { season: Match[] }) {
@@ -20,8 +21,17 @@ function Weeks({ season }: { season: Match[] }) {
     currentWeek(weeks, feed.clock.now(), timeZone);
   if (!shown) {
     return (
-      <Empty icon={IoCalendarOutline} title="No fixtures yet" action={<ImportLink kind="fixtures" />}>
-        Import the season’s programme from a spreadsheet, and every match will be listed here.
+      <Empty
+        icon={IoCalendarOutline}
+        title="No fixtures yet"
+        action={
+          <>
+            <GenerateLink />
+            <ImportLink kind="fixtures" look="secondary" />
+          </>
+        }
+      >
+        Generate the season’s programme or import it, and every match will be listed here.
       </Empty>
     );
   }
@@ -68,6 +78,7 @@ function Weeks({ season }: { season: Match[] }) {
         ))}
         <MatchList title="Moved to another week" matches={shown.movedAway} />
       </div>
+      <GenerateLink />
     </>
   );
 }
@@ -76,7 +87,7 @@ export function MatchesPage() {
   const { name, state } = useSeason();
   const back = state === 'current' ? undefined : { href: '/league', label: name };
   return (
-    <Page title="Matches" detail={`Season ${name}`} back={back} wide>
+    <Page title="Matches" detail={`Season ${name}`} back={back} action={<AddMatchButton />} wide>
       <Loaded answer={useSeasonMatches()}>{(season) => <Weeks season={season} />}</Loaded>
     </Page>
   );

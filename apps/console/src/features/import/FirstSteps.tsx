@@ -3,14 +3,26 @@ import { IoCheckmark } from 'react-icons/io5';
 import { Link } from 'wouter';
 import { buttonLook, counted, IconDisc, Loaded, MenuRow, Section } from '@/shared/ui';
 import { useSeason, useSeasonMembers } from '@/state';
+import { InviteRow } from '@/features/invitations';
+import { GENERATE_PATH, GenerateLink } from '@/features/schedule';
 import { importPath, KINDS } from './kinds';
 
-export const ImportLink = ({ kind }: { kind: ImportKind }) =>
+export const ImportLink = ({
+  kind,
+  look = 'primary',
+}: {
+  kind: ImportKind;
+  look?: 'primary' | 'secondary';
+}) =>
   useSeason().state !== 'closed' && (
-    <Link href={importPath(kind)} className={buttonLook('primary')}>
+    <Link href={importPath(kind)} className={buttonLook(look)}>
       Import {kind}
     </Link>
   );
+
+const stepNumber = (step: number) => (
+  <span className="grid size-10 shrink-0 place-items-center rounded-full bg-raised font-bold">{step}</span>
+);
 
 /** What a season without fixtures needs, in order. */
 export function FirstSteps() {
@@ -19,8 +31,8 @@ export function FirstSteps() {
     <div className="max-w-column">
       <Section title={`Get ${useSeason().name} ready`}>
         <p className="text-sm text-secondary">
-          No fixtures yet. Three spreadsheets set the league up, and there is a template for each. Both arenas
-          then appear here.
+          No fixtures yet. Import the clubs and members, then generate the fixtures. Both arenas then appear
+          here.
         </p>
         <Loaded answer={answer}>
           {({ clubs, members }) => {
@@ -30,28 +42,23 @@ export function FirstSteps() {
               members: players > 0 && counted(players, 'player'),
               fixtures: false,
             };
+            const next = KINDS.find(({ kind }) => !done[kind])?.kind ?? 'fixtures';
             return (
               <>
                 <ol className="rows my-1">
                   {KINDS.map(({ kind, title, purpose }, index) => (
                     <MenuRow
                       key={kind}
-                      href={importPath(kind)}
-                      lead={
-                        done[kind] ? (
-                          <IconDisc icon={IoCheckmark} tone="green" />
-                        ) : (
-                          <span className="grid size-10 shrink-0 place-items-center rounded-full bg-raised font-bold">
-                            {index + 1}
-                          </span>
-                        )
-                      }
+                      href={kind === 'fixtures' ? GENERATE_PATH : importPath(kind)}
+                      lead={done[kind] ? <IconDisc icon={IoCheckmark} tone="green" /> : stepNumber(index + 1)}
                       title={title}
                       detail={done[kind] ? `${done[kind]} so far` : purpose}
                     />
                   ))}
+                  <InviteRow lead={stepNumber(KINDS.length + 1)} />
                 </ol>
-                <ImportLink kind={KINDS.find(({ kind }) => !done[kind])?.kind ?? 'fixtures'} />
+                {next === 'fixtures' && <GenerateLink />}
+                <ImportLink kind={next} look={next === 'fixtures' ? 'secondary' : 'primary'} />
               </>
             );
           }}

@@ -5,6 +5,7 @@ import { EditSheet, FieldPair, NumberField, TextField, typedNumber, useLookup } 
 import { counted, IconDisc, Loaded, MenuRow, Section, Sheet, useSheets } from '@/shared/ui';
 import { describeFields, SCORING_NAMES } from '@/shared/wording';
 import { api, save, useRead, useSeason } from '@/state';
+import { LongerHalves } from '@/features/schedule';
 
 const useRules = () => useRead(officeRoutes.rules, { query: useSeason().query });
 
@@ -41,6 +42,7 @@ function RulesForm({ rules, onClose }: { rules: SeasonRules; onClose: () => void
         label="Minutes in a half"
         hint="A match keeps the rules that it kicked off under."
       />
+      <LongerHalves savedMinutes={rules.periodMinutes} />
       <Section title="Fantasy" detail="Fixed once a team is picked">
         <FieldPair>
           <NumberField name="fantasyBudget" label="Budget" inputMode="decimal" />

@@ -6,10 +6,12 @@ import {
   IoPodiumOutline,
   IoRepeat,
   IoShieldOutline,
+  IoShuffle,
 } from 'react-icons/io5';
 import { Link, useLocation } from 'wouter';
 import { Button, buttonLook, ConfirmSheet, counted, IconDisc, MenuRow, Page, useSheets } from '@/shared/ui';
 import { save, useCurrentSeason, useSeason, useSeasonMatches, useSeasonMembers } from '@/state';
+import { GENERATE_PATH } from '@/features/schedule';
 import { BACK_TO_SEASONS } from './OtherSeason';
 import { RulesRow } from './Rules';
 
@@ -80,6 +82,14 @@ export function SeasonPage() {
           title="Matches"
           detail={matches && counted(matches.length, 'match', 'matches')}
         />
+        {isDraft && (
+          <MenuRow
+            href={GENERATE_PATH}
+            lead={<IconDisc icon={IoShuffle} />}
+            title="Generate fixtures"
+            detail="A fair season on both arenas"
+          />
+        )}
         {isDraft && (
           <MenuRow
             href="/league/import"

@@ -4,6 +4,7 @@ export * from './EditSheet';
 export * from './Form';
 export * from './FormSheet';
 export * from './inputs';
+export { FieldNote, useEntry } from './Labelled';
 export * from './TimeField';
 export * from './useLookup';
 export * from './useRecordId';

@@ -1,8 +1,9 @@
 import { isInPlay, isProvisional } from '@floodlit/league/matches';
 import type { RulesEntry, SeasonEntry } from '@floodlit/league/office';
+import { delaysFor } from '@floodlit/league/schedule';
 import { and, eq, isNull } from 'drizzle-orm';
 import { conflict } from '../../platform/http/refusal';
-import { calledOff, saveFixtures } from '../../records/matches/fixtures';
+import { calledOff, moved, saveFixtures } from '../../records/matches/fixtures';
 import { lockMatches } from '../../records/matches/reading';
 import { restampMatches } from '../../records/matches/revs';
 import { matches } from '../../records/matches/tables';
@@ -15,6 +16,15 @@ import { prepareDraft } from './drafts';
 
 const SEASON_ENDED = { kind: 'cancelled', reason: 'The season ended' } as const;
 
+async function makeRoomForLongerHalves(writing: LeagueWriting, season: SeasonRow) {
+  const programme = await lockMatches(writing.db, eq(matches.seasonId, season.id));
+  const edits = delaysFor(programme, season.periodMinutes).map(({ match, scheduledKickoff }) => ({
+    before: match,
+    patch: moved(match, { scheduledKickoff }),
+  }));
+  await saveFixtures(writing, season, { edits });
+}
+
 export async function changeRules(writing: LeagueWriting, before: SeasonRow, entry: RulesEntry) {
   // Every match carries its season's name and the length of its halves.
   if (entry.season !== before.name || entry.periodMinutes !== before.periodMinutes) {
@@ -24,6 +34,8 @@ export async function changeRules(writing: LeagueWriting, before: SeasonRow, ent
       .set({ periodMinutes: entry.periodMinutes })
       .where(and(eq(matches.seasonId, before.id), isNull(matches.actualKickoff)));
   }
+  if (entry.periodMinutes > before.periodMinutes)
+    await makeRoomForLongerHalves(writing, { ...before, periodMinutes: entry.periodMinutes });
   return saveRules(writing, before, entry);
 }
 

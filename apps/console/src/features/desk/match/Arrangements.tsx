@@ -3,6 +3,7 @@ import { IoVideocamOutline } from 'react-icons/io5';
 import { IconDisc, MenuRow, Section, useSheets } from '@/shared/ui';
 import { useSeason, useSides } from '@/state';
 import { HistoryRow, HistorySheet } from '@/features/history';
+import { FixtureRows } from '@/features/schedule';
 import { StreamSheet } from './arrangementSheets';
 import { CallOffRows } from './CallOffRows';
 import { ResultRows } from './ResultRows';
@@ -26,6 +27,7 @@ export function Arrangements({ match }: { match: Match }) {
             />
           </>
         )}
+        <FixtureRows match={match} open={open} />
         <HistoryRow
           onClick={() =>
             open(HistorySheet, { subjectId: match.id, subjectName: 'this match', detail: title })

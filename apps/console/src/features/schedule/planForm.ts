@@ -1,0 +1,32 @@
+import { ScheduleEntry, timesNeeded, timesProblem } from '@floodlit/league/schedule';
+import { clamp, range } from 'es-toolkit';
+
+const WEEK_MS = 7 * 24 * 60 * 60_000;
+const CHANGEOVER_MINUTES = 10;
+
+export type PlanValues = Pick<ScheduleEntry, 'firstDate' | 'times' | 'skipDates' | 'avoid'> & {
+  legs: string;
+};
+
+/** Just enough times, on the quarter hour: from 18:00, or earlier if the last would be after 22:00. */
+export function firstValues(clubCount: number, periodMinutes: number): PlanValues {
+  const count = timesNeeded(clubCount);
+  const gap = Math.ceil((2 * periodMinutes + CHANGEOVER_MINUTES) / 15) * 15;
+  const first = clamp(22 * 60 - (count - 1) * gap, 0, 18 * 60);
+  const times = range(count).map((index) =>
+    new Date((first + index * gap) * 60_000).toISOString().slice(11, 16),
+  );
+  return { firstDate: '', legs: '2', times, skipDates: [], avoid: [] };
+}
+
+/** The route's schema with the season's own limits. An error about the times as a whole is named `slots`. */
+export const planSchema = (clubCount: number, periodMinutes: number) =>
+  ScheduleEntry.superRefine(({ firstDate, times, skipDates }, context) => {
+    const problem = timesProblem(times, clubCount, periodMinutes);
+    if (problem) context.addIssue({ code: 'custom', path: ['slots'], message: problem });
+    for (const [index, day] of skipDates.entries()) {
+      if (day >= firstDate && (Date.parse(day) - Date.parse(firstDate)) % WEEK_MS === 0) continue;
+      const message = 'No match falls on this date. Choose a match day.';
+      context.addIssue({ code: 'custom', path: ['skipDates', index], message });
+    }
+  });
