@@ -62,6 +62,7 @@ const FIELDS: Record<string, FieldWording> = {
   reason: ['Reason', quoted],
 
   week: ['Week'],
+  homeId: ['Home club', name],
   arena: ['Arena'],
   scheduledKickoff: ['Date', time],
   ...Object.fromEntries(Object.values(WHISTLES).map(({ field, label }) => [field, [label, time]])),
