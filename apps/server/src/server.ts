@@ -31,6 +31,7 @@ import { pruneHourly } from './features/pruning/pruning';
 import { isLoopback } from './platform/loopback';
 import { openFirstSeason } from './records/seasons/editing';
 import type { Settings } from './platform/settings';
+import { serveSchedule } from './features/schedule/routes';
 import { serveSettings } from './features/settings/routes';
 import { serveTable } from './features/table/routes';
 import { serveTeam } from './features/team/routes';
@@ -51,6 +52,7 @@ const FEATURES: ((context: Context) => Promise<void> | void)[] = [
   serveFantasy,
   serveOffice,
   serveImports,
+  serveSchedule,
   serveSettings,
   servePictures,
   serveMail,
