@@ -1,6 +1,7 @@
 import { deskRoutes } from '@floodlit/league/desk';
 import { involves } from '@floodlit/league/matches';
 import { tableRoutes } from '@floodlit/league/table';
+import { lateIn } from '../support/desk';
 import { banner, button, expect, expectAccessible, score, socketIsLive, test } from './support';
 
 const tab = (page, name) => page.getByRole('tab', { name }).first();
@@ -33,7 +34,7 @@ test('on a small phone, an open table follows a signed result, and leads to diff
   await expectAccessible(page);
 
   const next = standIn.league.matches.find((match) => match.week === 9 && involves(match, arenaA.home.id));
-  await api('admin')(deskRoutes.move, { params: { id: next.id }, body: { week: 10 } });
+  await api('admin')(deskRoutes.move, { params: { id: next.id }, body: { scheduledKickoff: lateIn(standIn.league.matches, 10) } });
   await tab(page, 'Difficulty').click();
   await expect(page.getByTestId('difficulty-row')).toHaveCount(16);
   await expect(ownRow(page)).toHaveAccessibleName(

@@ -13,7 +13,7 @@ import { fantasyTeams, fantasyWeeks } from '@floodlit/server/features/fantasy/ta
 import { matches } from '@floodlit/server/records/matches/tables';
 import { signoffs } from '@floodlit/server/features/team/tables';
 import { eq, sql } from 'drizzle-orm';
-import { ago, openDesk } from '../support/desk';
+import { ago, lateIn, openDesk } from '../support/desk';
 import { touchlineAt } from '../support/touchline';
 
 async function idsIn({ league, store }: StandIn) {
@@ -62,11 +62,11 @@ async function matchDay(goals: number, rename?: (db: Database) => Promise<void>)
   return league;
 }
 
-/** Leaves Arena B's match running overnight, and in week 20 one match unplayed and one abandoned, whose id it gives. */
-async function leaveUnfinished(call: Api['call'], sample: StandIn['league'], withdrawnId: string) {
+/** Leaves Arena B's match running overnight, and in week 20 one match unplayed and one abandoned. */
+async function leaveUnfinished(call: Api['call'], sample: StandIn['league'], sparedClubId: string) {
   await (await openDesk(call, sample.live.B.id)).kickedOff(ago({ hours: 12 }));
   const [unplayed = '', abandoned = ''] = sample.matches
-    .filter((match) => match.week === 20 && match.arena === 'A' && !involves(match, withdrawnId))
+    .filter((match) => match.week === 20 && match.arena === 'A' && !involves(match, sparedClubId))
     .map(({ id }) => id);
   await call(deskRoutes.move, { params: { id: unplayed }, body: { scheduledKickoff: ago({ hours: 14 }) } });
   const desk = await openDesk(call, abandoned);
@@ -76,7 +76,7 @@ async function leaveUnfinished(call: Api['call'], sample: StandIn['league'], wit
     params: { id: abandoned },
     body: { kind: 'abandoned', reason: 'The floodlights failed.' },
   });
-  return abandoned;
+  return { abandoned, unplayed };
 }
 
 /** The logins' club has lost a starter of its next match, the opponent after that has withdrawn, and a rival is docked. */
@@ -104,7 +104,7 @@ async function withUpsets(rename?: (db: Database) => Promise<void>) {
   const { homeId = '', awayId = '' } = sample.matches.find((match) => match.id === later) ?? {};
   const withdrawn = { id: homeId === club ? awayId : homeId };
   await admin.call(officeRoutes.withdrawClub, { params: withdrawn, body: { results: 'void' } });
-  const abandoned = await leaveUnfinished(admin.call, sample, withdrawn.id);
+  const { abandoned } = await leaveUnfinished(admin.call, sample, withdrawn.id);
   await admin.call(officeRoutes.saveAdjustment, {
     params: { id: randomUUID() },
     body: { clubId: away.id, points: -20, reason: 'Fielded a banned player in six matches.' },
@@ -114,6 +114,31 @@ async function withUpsets(rename?: (db: Database) => Promise<void>) {
     ...league,
     addressOf: (path: string) =>
       league.addressOf(path.replace(':draft', draft.id).replace(':abandoned', abandoned)),
+  };
+}
+
+/** The logins' match is stopped with a goal ruled out, and every other thing that can befall a match has befallen one. */
+async function badNight(rename?: (db: Database) => Promise<void>) {
+  const league = await start({ mode: 'still' }, rename);
+  const { url, league: sample } = league.standIn;
+  const { club, live, next = '', played = '' } = await idsIn(league.standIn);
+  const { call } = await signInAs('admin', url);
+  const desk = await openDesk(call, live);
+  await desk.whistle('fulltime');
+  const { abandoned, unplayed } = await leaveUnfinished(call, sample, club ?? '');
+  await call(deskRoutes.undoWhistle, { params: { id: live, whistle: 'fulltime' } });
+  await desk.goal('home');
+  await desk.remove(await desk.goal('away', { tappedAt: ago({ minutes: 1 }) }));
+  await desk.stopPlay('A player is injured, and an ambulance is on its way');
+
+  await (await openDesk(call, next)).move(lateIn(sample.matches, sample.thisWeek + 2));
+  const walkover = sample.matches.findLast((match) => involves(match, club))?.id ?? '';
+  const body = { homeGoals: 3, awayGoals: 0, reason: 'An ineligible player', goalsStand: false };
+  for (const id of [played, walkover]) await call(deskRoutes.award, { params: { id }, body });
+  return {
+    ...league,
+    addressOf: (path: string) =>
+      league.addressOf(path.replace(':awaiting', sample.live.B.id).replace(':abandoned', abandoned).replace(':unplayed', unplayed)),
   };
 }
 
@@ -127,6 +152,8 @@ export const LEAGUES = {
   longNames: () => matchDay(10, lengthenNames),
   upsets: () => withUpsets(),
   longUpsets: () => withUpsets(lengthenNames),
+  badNight: () => badNight(),
+  longBadNight: () => badNight(lengthenNames),
   /** Clubs and members, and nothing else. */
   preSeason: () =>
     start({ mode: 'playing', fullSeasons: 0 }, (db) =>

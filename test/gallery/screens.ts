@@ -16,14 +16,14 @@ export interface Entry {
 
 export interface Group {
   login: Login | null;
-  /** Its league has a leaver, a deduction, a withdrawal and a draft season. */
-  hasUpsets?: true;
+  /** One of leagues.ts, in place of a match day that goes to plan. */
+  league?: 'upsets' | 'badNight';
   /** By the name that the app or the console registers, and after a hyphen any variant. */
   screens: Record<string, Entry>;
 }
 
 const as = (login: Group['login'], screens: Group['screens']): Group => ({ login, screens });
-const afterUpsets = (group: Group): Group => ({ ...group, hasUpsets: true });
+const afterUpsets = (group: Group): Group => ({ ...group, league: 'upsets' });
 const SHIRT = /, Midfielder/;
 
 export const GROUPS: Record<string, Group> = {
@@ -81,6 +81,21 @@ export const GROUPS: Record<string, Group> = {
       'Table-notes': { path: '/app/table' },
     }),
   ),
+  badNight: {
+    league: 'badNight',
+    ...as('captain', {
+      'Home-stopped': { path: '/app/' },
+      'Match-stopped': { path: '/app/match/:live' },
+      'Match-awaiting': { path: '/app/match/:awaiting' },
+      'Match-abandoned': { path: '/app/match/:abandoned', views: { replay: ['See the replay'] } },
+      'Match-unplayed': { path: '/app/match/:unplayed' },
+      'Match-awarded': { path: '/app/match/:played' },
+      'Fixtures-off': { path: '/app/fixtures', views: { moved: ['Next week'], arrived: ['Next week'], walkover: ['Results'] } },
+      'Club-off': { path: '/app/club/:club', views: { results: ['Results'] } },
+      'TeamAdmin-stopped': { path: '/app/team', views: { later: [/Week 11 ·/] } },
+      'LiveBench-stopped': { path: '/app/team/:live/bench' },
+    }),
+  },
   unregistered: afterUpsets(as('member', { 'Pending-renew': { path: '/app/', isStatic: true } })),
   nonPlaying: as('admin', { 'Pass-none': { path: '/app/pass', isStatic: true } }),
   membership: as('captain', {

@@ -2,11 +2,17 @@ import { randomUUID } from 'node:crypto';
 import type { Api } from '@floodlit/client/http';
 import { clubRoutes } from '@floodlit/league/clubs';
 import { deskRoutes, type EventEntry, type StatusChange } from '@floodlit/league/desk';
-import { matchRoutes } from '@floodlit/league/matches';
+import { matchRoutes, type CalledOff } from '@floodlit/league/matches';
 import type { Duration } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { max } from 'date-fns/max';
 import { sub } from 'date-fns/sub';
 
 export const ago = (duration: Duration) => sub(new Date(), duration).toISOString();
+
+/** A free slot at the end of a week's night. */
+export const lateIn = (matches: readonly { week: number; scheduledKickoff: string }[], week: number) =>
+  addHours(max(matches.filter((match) => match.week === week).map((match) => match.scheduledKickoff)), 1).toISOString();
 
 export type Desk = Awaited<ReturnType<typeof openDesk>>;
 
@@ -43,6 +49,9 @@ export async function openDesk(call: Api['call'], id: string) {
     remove: (eventId: string) => call(deskRoutes.deleteEvent, { params: { id, eventId } }),
     whistle: (status: StatusChange['status'], at?: string) =>
       call(deskRoutes.setStatus, { params, body: { status, at } }),
+    stopPlay: (reason: string) => call(deskRoutes.stopPlay, { params: { id, stoppageId: randomUUID() }, body: { reason } }),
+    callOff: (kind: CalledOff['kind'], reason: string) => call(deskRoutes.callOff, { params, body: { kind, reason } }),
+    move: (scheduledKickoff: string) => call(deskRoutes.move, { params, body: { scheduledKickoff } }),
     /** Corrects the time of the kick-off. */
     kickedOff: (at: string) =>
       call(deskRoutes.correctWhistle, { params: { id, whistle: 'kickoff' }, body: { at } }),
