@@ -4,15 +4,34 @@ import { deskRoutes } from '@floodlit/league/desk';
 import { involves } from '@floodlit/league/matches';
 import { visit } from '../gallery/driving';
 import { lateIn } from '../support/desk';
-import { ago, banner, button, clock, expect, expectAccessible, liveCard, score, socketIsLive, test, timeline } from './support';
+import {
+  ago,
+  banner,
+  button,
+  clock,
+  expect,
+  expectAccessible,
+  liveCard,
+  score,
+  socketIsLive,
+  test,
+  timeline,
+} from './support';
 import { alertBanners } from './support/membership';
 
-const ownMatch = ({ league }, week) => league.matches.find((match) => match.week === week && involves(match, league.live.A.homeId));
+const ownMatch = ({ league }, week) =>
+  league.matches.find((match) => match.week === week && involves(match, league.live.A.homeId));
 const named = (page, name) => page.getByRole('button', { name });
 const rows = (page) => page.getByRole('list', { name: 'Timeline' }).getByRole('listitem');
 const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
-test('a goal is ruled out, play stops, and the match is abandoned for a replay', async ({ open, api, arenaA, deskFor, standIn }) => {
+test('a goal is ruled out, play stops, and the match is abandoned for a replay', async ({
+  open,
+  api,
+  arenaA,
+  deskFor,
+  standIn,
+}) => {
   await api('member')(alertRoutes.setPrefs, { body: { goalFor: true } });
   await arenaA.kickedOff(ago({ minutes: 35 }));
   await arenaA.whistle('halftime', ago({ minutes: 10, seconds: 30 }));
@@ -53,7 +72,14 @@ test('a goal is ruled out, play stops, and the match is abandoned for a replay',
   await expect(fixture).toHaveAccessibleName(/From week 8$/);
 });
 
-test('with no signal, a stopped clock stays frozen, and time alone ends a live match and a fixture', async ({ open, link, arenaA, arenaB, deskFor, standIn }) => {
+test('with no signal, a stopped clock stays frozen, and time alone ends a live match and a fixture', async ({
+  open,
+  link,
+  arenaA,
+  arenaB,
+  deskFor,
+  standIn,
+}) => {
   await arenaA.kickedOff(ago({ minutes: 12 }));
   await arenaA.stopPlay('An injury');
   await (await deskFor(ownMatch(standIn, 10).id)).callOff('postponed', 'Rain');
@@ -79,7 +105,12 @@ test('with no signal, a stopped clock stays frozen, and time alone ends a live m
   await expect(clock(page)).toHaveText('Not played');
 });
 
-test('an award agrees with its timeline and its scorer, a walkover is dated today, and a captain opens a later match', async ({ open, api, arenaA, standIn }) => {
+test('an award agrees with its timeline and its scorer, a walkover is dated today, and a captain opens a later match', async ({
+  open,
+  api,
+  arenaA,
+  standIn,
+}) => {
   const award = ({ id }, body) => api('admin')(deskRoutes.award, { params: { id }, body });
   await arenaA.goal('home');
   await arenaA.whistle('fulltime');

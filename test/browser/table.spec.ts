@@ -34,7 +34,10 @@ test('on a small phone, an open table follows a signed result, and leads to diff
   await expectAccessible(page);
 
   const next = standIn.league.matches.find((match) => match.week === 9 && involves(match, arenaA.home.id));
-  await api('admin')(deskRoutes.move, { params: { id: next.id }, body: { scheduledKickoff: lateIn(standIn.league.matches, 10) } });
+  await api('admin')(deskRoutes.move, {
+    params: { id: next.id },
+    body: { scheduledKickoff: lateIn(standIn.league.matches, 10) },
+  });
   await tab(page, 'Difficulty').click();
   await expect(page.getByTestId('difficulty-row')).toHaveCount(16);
   await expect(ownRow(page)).toHaveAccessibleName(

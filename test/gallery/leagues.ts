@@ -138,7 +138,12 @@ async function badNight(rename?: (db: Database) => Promise<void>) {
   return {
     ...league,
     addressOf: (path: string) =>
-      league.addressOf(path.replace(':awaiting', sample.live.B.id).replace(':abandoned', abandoned).replace(':unplayed', unplayed)),
+      league.addressOf(
+        path
+          .replace(':awaiting', sample.live.B.id)
+          .replace(':abandoned', abandoned)
+          .replace(':unplayed', unplayed),
+      ),
   };
 }
 

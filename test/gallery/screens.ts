@@ -90,7 +90,10 @@ export const GROUPS: Record<string, Group> = {
       'Match-abandoned': { path: '/app/match/:abandoned', views: { replay: ['See the replay'] } },
       'Match-unplayed': { path: '/app/match/:unplayed' },
       'Match-awarded': { path: '/app/match/:played' },
-      'Fixtures-off': { path: '/app/fixtures', views: { moved: ['Next week'], arrived: ['Next week'], walkover: ['Results'] } },
+      'Fixtures-off': {
+        path: '/app/fixtures',
+        views: { moved: ['Next week'], arrived: ['Next week'], walkover: ['Results'] },
+      },
       'Club-off': { path: '/app/club/:club', views: { results: ['Results'] } },
       'TeamAdmin-stopped': { path: '/app/team', views: { later: [/Week 11 ·/] } },
       'LiveBench-stopped': { path: '/app/team/:live/bench' },

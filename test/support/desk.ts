@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Api } from '@floodlit/client/http';
 import { clubRoutes } from '@floodlit/league/clubs';
-import { deskRoutes, type EventEntry, type StatusChange } from '@floodlit/league/desk';
+import { deskRoutes, type EventEntry, type NewEvent, type StatusChange } from '@floodlit/league/desk';
 import { matchRoutes, type CalledOff } from '@floodlit/league/matches';
 import type { Duration } from 'date-fns';
 import { addHours } from 'date-fns/addHours';
@@ -12,7 +12,10 @@ export const ago = (duration: Duration) => sub(new Date(), duration).toISOString
 
 /** A free slot at the end of a week's night. */
 export const lateIn = (matches: readonly { week: number; scheduledKickoff: string }[], week: number) =>
-  addHours(max(matches.filter((match) => match.week === week).map((match) => match.scheduledKickoff)), 1).toISOString();
+  addHours(
+    max(matches.filter((match) => match.week === week).map((match) => match.scheduledKickoff)),
+    1,
+  ).toISOString();
 
 export type Desk = Awaited<ReturnType<typeof openDesk>>;
 
@@ -29,7 +32,7 @@ export async function openDesk(call: Api['call'], id: string) {
   }
   const sides = { home: await side(match.homeId), away: await side(match.awayId) };
 
-  async function record(body: EventEntry) {
+  async function record(body: NewEvent) {
     const eventId = randomUUID();
     await call(deskRoutes.recordEvent, { params: { id, eventId }, body });
     return eventId;
@@ -42,15 +45,17 @@ export async function openDesk(call: Api['call'], id: string) {
     snapshot,
     record,
     /** By default, the side's first starter scores. */
-    goal: (by: keyof typeof sides, details?: Partial<EventEntry>) =>
+    goal: (by: keyof typeof sides, details?: Partial<NewEvent>) =>
       record({ type: 'goal', clubId: sides[by].id, playerId: sides[by].starters[0]?.id, ...details }),
     correct: (eventId: string, body: Partial<EventEntry>) =>
       call(deskRoutes.correctEvent, { params: { id, eventId }, body }),
     remove: (eventId: string) => call(deskRoutes.deleteEvent, { params: { id, eventId } }),
     whistle: (status: StatusChange['status'], at?: string) =>
       call(deskRoutes.setStatus, { params, body: { status, at } }),
-    stopPlay: (reason: string) => call(deskRoutes.stopPlay, { params: { id, stoppageId: randomUUID() }, body: { reason } }),
-    callOff: (kind: CalledOff['kind'], reason: string) => call(deskRoutes.callOff, { params, body: { kind, reason } }),
+    stopPlay: (reason: string) =>
+      call(deskRoutes.stopPlay, { params: { id, stoppageId: randomUUID() }, body: { reason } }),
+    callOff: (kind: CalledOff['kind'], reason: string) =>
+      call(deskRoutes.callOff, { params, body: { kind, reason } }),
     move: (scheduledKickoff: string) => call(deskRoutes.move, { params, body: { scheduledKickoff } }),
     /** Corrects the time of the kick-off. */
     kickedOff: (at: string) =>

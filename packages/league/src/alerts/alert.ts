@@ -12,6 +12,6 @@ export const MatchAlert = z.object({
   title: z.string(),
   body: z.string(),
   /** The alert that a correction takes back. */
-  replaces: Id.optional(),
+  replaces: Id.nullish(),
 });
 export type MatchAlert = z.infer<typeof MatchAlert>;
