@@ -8,14 +8,14 @@ const SIGNED_OUT_KEY = `${KEY}.signedOut`;
 // A refresh may finish after the phone is locked and pocketed, and tokens shouldn't travel in a backup.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
+const store = (key: string, text: string | null) =>
+  text ? SecureStore.setItemAsync(key, text, OPTIONS) : SecureStore.deleteItemAsync(key, OPTIONS);
+
 export const tokenStore: TokenStore = {
   read: async () => parseJson(Tokens, await SecureStore.getItemAsync(KEY, OPTIONS)) ?? null,
-  write: (tokens) =>
-    tokens
-      ? SecureStore.setItemAsync(KEY, JSON.stringify(tokens), OPTIONS)
-      : SecureStore.deleteItemAsync(KEY, OPTIONS),
+  write: (tokens) => store(KEY, tokens && JSON.stringify(tokens)),
   signedOut: {
     read: () => SecureStore.getItemAsync(SIGNED_OUT_KEY, OPTIONS),
-    write: (text) => SecureStore.setItemAsync(SIGNED_OUT_KEY, text, OPTIONS),
+    write: (text) => store(SIGNED_OUT_KEY, text),
   },
 };

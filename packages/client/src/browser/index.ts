@@ -13,18 +13,18 @@ export function logUncaught() {
 export const openBrowserSocket: OpenSocket = (url, accessToken) =>
   new WebSocket(url, [BEARER_PROTOCOL, accessToken]);
 
+const store = async (key: string, text: string | null) =>
+  text ? localStorage.setItem(key, text) : localStorage.removeItem(key);
+
 /** Tokens in local storage, shared by every tab. */
 export function browserTokens(key: string): TokenStore {
   const tokensIn = (text: string | null) => parseJson(Tokens, text) ?? null;
   return {
     read: async () => tokensIn(localStorage.getItem(key)),
-    async write(tokens) {
-      if (tokens) localStorage.setItem(key, JSON.stringify(tokens));
-      else localStorage.removeItem(key);
-    },
+    write: (tokens) => store(key, tokens && JSON.stringify(tokens)),
     signedOut: {
       read: async () => localStorage.getItem(`${key}.signedOut`),
-      write: async (text) => localStorage.setItem(`${key}.signedOut`, text),
+      write: (text) => store(`${key}.signedOut`, text),
     },
     watch(listener) {
       addEventListener('storage', (change) => {

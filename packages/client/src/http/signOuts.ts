@@ -15,7 +15,8 @@ export function createSignOuts(transport: Transport, store: TokenStore['signedOu
   const stored = async () => parseJson(RefreshTokens, await store?.read()) ?? [];
   const restore = (change: (tokens: string[]) => string[]) =>
     stored()
-      .then((tokens) => store?.write(JSON.stringify(change(tokens))))
+      .then(change)
+      .then((tokens) => store?.write(tokens.length > 0 ? JSON.stringify(tokens) : null))
       .catch(logFailure('Storing a sign-out'));
 
   async function sendAll() {

@@ -8,7 +8,7 @@ export interface TokenStore {
   /** Reports what others write, for a store that browser tabs share. */
   watch?(listener: (tokens: Tokens | null) => void): void;
   /** Holds the refresh tokens of sessions that were signed out here, until the server has ended them too. */
-  signedOut?: { read(): Promise<string | null>; write(text: string): Promise<void> };
+  signedOut?: { read(): Promise<string | null>; write(text: string | null): Promise<void> };
 }
 
 export function memoryTokens(tokens: Tokens | null = null): TokenStore {
