@@ -86,10 +86,19 @@ test('the history has every kind of edit, a restart and a restored backup', () =
     'recordEvent',
     'correctEvent',
     'deleteEvent',
+    'stopPlay',
+    'resumePlay',
+    'deleteStoppage',
+    'award',
+    'acceptScore',
+    'withdrawAward',
   ];
   expect(new Set(history.steps.map(({ cause }) => cause))).toEqual(
     new Set(['start', 'restart', 'restore', ...edits]),
   );
+  const pushed = history.steps.flatMap((step) => step.pushed);
+  expect(pushed.some(({ abandonedAt }) => abandonedAt)).toBe(true);
+  expect(pushed.some(({ ruledOut }) => ruledOut?.length > 0)).toBe(true);
 });
 
 test(

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deskRoutes } from '@floodlit/league/desk';
-import { blownWhistles, nextWhistles, WHISTLES } from '@floodlit/league/matches';
+import { blownWhistles, currentStoppage, isOver, nextWhistles, WHISTLES } from '@floodlit/league/matches';
 
 const HOUR_MS = 3_600_000;
 
@@ -20,21 +20,40 @@ export function randomEdit(chance, match, players) {
   for (const whistle of nextWhistles(match)) offer(3, 'setStatus', {}, { status: WHISTLES[whistle].status });
   if (lastWhistle) {
     const { whistle, at } = lastWhistle;
-    const entry = { clubId, minute: chance.between(1, 50) };
+    // A goal tapped a minute ago is ruled out when it is deleted, and an older one is never announced.
+    const tappedAt = new Date(Date.now() - chance.pick([0, 1, 1, 5]) * 60_000).toISOString();
+    const entry = { clubId, minute: chance.between(1, 50), tappedAt };
     const card = { type: chance.pick(['yellow', 'red']), playerId: playerOf(clubId) };
     offer(5, 'undoWhistle', { whistle });
     offer(1, 'correctWhistle', { whistle }, { at: shifted(at, -1) });
     offer(4, 'recordEvent', { eventId: randomUUID() }, { ...entry, type: chance.pick(['goal', 'own_goal']) });
     offer(1, 'recordEvent', { eventId: randomUUID() }, { ...entry, ...card });
+    if (match.calledOff) offer(12, 'reinstate', {});
+    else offer(1, 'callOff', {}, { kind: 'abandoned', reason: 'Floodlights failed' });
   } else {
     const scheduledKickoff = shifted(match.scheduledKickoff, chance.between(-48, 48) * HOUR_MS);
     offer(2, 'move', {}, { scheduledKickoff, week: chance.between(7, 10), arena: chance.pick(['A', 'B']) });
     if (match.calledOff) offer(6, 'reinstate', {});
     else offer(2, 'callOff', {}, { kind: chance.pick(['postponed', 'cancelled']), reason: 'Waterlogged' });
   }
+  const stoppage = currentStoppage(match);
+  if (stoppage) offer(6, 'resumePlay', { stoppageId: stoppage.id }, {});
+  else if (match.status === 'live') offer(3, 'stopPlay', { stoppageId: randomUUID() }, { reason: 'Injury' });
+  for (const { id: stoppageId } of match.stoppages) offer(2, 'deleteStoppage', { stoppageId });
+  if (match.awardReason || match.accepted) offer(20, 'withdrawAward', {});
+  else if (isOver(match)) {
+    offer(3, 'award', {}, { homeGoals: 9, awayGoals: 0, reason: 'Ineligible player', goalsStand: false });
+    if (match.status !== 'signed') offer(4, 'acceptScore', {}, {});
+  }
   if (match.events.length > 0) {
     const eventId = chance.pick(match.events).id;
     offer(2, 'correctEvent', { eventId }, { minute: chance.between(1, 50) });
+    offer(
+      1,
+      'correctEvent',
+      { eventId },
+      { type: 'goal', clubId, playerId: null, assistId: null, half: chance.pick([1, 2]) },
+    );
     offer(1 + match.events.length, 'deleteEvent', { eventId });
   }
   return chance.pick(choices, ({ weight }) => weight);

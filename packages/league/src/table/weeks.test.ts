@@ -84,3 +84,40 @@ test('results hold every past match once', () => {
     expect(listed.reverse()).toEqual(season.filter(isOver).map(({ id }) => id));
   });
 });
+
+test.for([
+  ["on the next week's night, before its first kick-off", 6.9, 4],
+  ['between two weeks', 12, 4],
+  ['ahead, to an earlier week', -7, 2],
+  ['by two days', 2, 3],
+  ['to before the season', -30, 3],
+])('a match moved %s is listed where it is played', ([, day, playedIn]) => {
+  const moved = matchOn(day, { week: 3 });
+  const weeks = weeksOf([...SEASON, moved]);
+  const weeksWith = (list) => weeks.filter((week) => week[list].includes(moved)).map(({ week }) => week);
+  expect(weeksWith('matches')).toEqual([playedIn]);
+  expect(weeksWith('movedAway')).toEqual(playedIn === 3 ? [] : [3]);
+});
+
+test('a match moved onto a midweek round is listed there, unless it is then postponed', () => {
+  const season = [...TONIGHT, ...round(4, 3)];
+  const moved = matchOn(3, { week: 3 });
+  expect(weeksOf([...season, moved])[1].matches).toContain(moved);
+  const postponed = { ...moved, calledOff: { kind: 'postponed', reason: 'Snow' } as const };
+  expect(weeksOf([...season, postponed])[0].matches).toContain(postponed);
+});
+
+test("next month's walkover is listed under the day of its award", () => {
+  const awardedAt = new Date(after(-10 * DAY_MINUTES)).toISOString();
+  const walkover = {
+    ...matchOn(28, { week: 7 }),
+    status: 'signed' as const,
+    awardReason: 'No team',
+    awardedAt,
+  };
+  expect(resultsOf([...SEASON, walkover])).toMatchObject([
+    { week: 2 },
+    { week: 7, date: awardedAt },
+    { week: 1 },
+  ]);
+});

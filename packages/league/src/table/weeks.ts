@@ -5,8 +5,8 @@ import { byKickoff, isInPlay, kickoffOf, type Match } from '../matches';
 /** Matches this close count as one round. */
 export const ROUND_MS = 4 * 24 * 60 * 60_000;
 
-/** A match moved onto another week's day may kick off this long before that week's first. */
-const EARLY_KICKOFF_MS = 12 * 60 * 60_000;
+/** Kick-offs this close are on one day of play. */
+const SAME_DAY_MS = 12 * 60 * 60_000;
 
 export interface SeasonWeek {
   week: number;
@@ -29,7 +29,7 @@ export function weeksOf(season: readonly Match[]): SeasonWeek[] {
     if (!middle) return [];
     const week: SeasonWeek = { week: middle.week, date: kickoffOf(middle), matches: [], movedAway: [] };
     const first = kickoffs.find((kickoff) => isSameRound(week.date, kickoff)) ?? week.date;
-    return { week, opensAt: Date.parse(first) - EARLY_KICKOFF_MS };
+    return { week, opensAt: Date.parse(first) - SAME_DAY_MS };
   });
   const byNumber = new Map(rounds.map(({ week }) => [week.week, week]));
   rounds.sort((a, b) => a.opensAt - b.opensAt);
@@ -38,7 +38,12 @@ export function weeksOf(season: readonly Match[]): SeasonWeek[] {
     const own = byNumber.get(match.week);
     if (!own) continue;
     const kickoff = kickoffOf(match);
-    const hasMoved = !isSameRound(own.date, kickoff) && (!match.calledOff || match.actualKickoff);
+    const isOnDayOf = ({ date }: SeasonWeek) =>
+      Math.abs(Date.parse(date) - Date.parse(kickoff)) < SAME_DAY_MS;
+    // Midweek rounds are closer together than a round is long.
+    const isElsewhere =
+      !isOnDayOf(own) && (!isSameRound(own.date, kickoff) || rounds.some(({ week }) => isOnDayOf(week)));
+    const hasMoved = isElsewhere && (!match.calledOff || match.actualKickoff);
     // As in fantasy, a match between two weeks belongs to the one that has begun.
     const played =
       (hasMoved && rounds.findLast(({ opensAt }) => opensAt <= Date.parse(kickoff))?.week) || own;

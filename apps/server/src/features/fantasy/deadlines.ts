@@ -5,7 +5,7 @@ import {
   newWeekFor,
   type FantasyWeek,
 } from '@floodlit/league/fantasy';
-import { and, eq, exists, getTableColumns, gte, inArray, sql } from 'drizzle-orm';
+import { and, eq, exists, getTableColumns, gte, inArray, isNotNull, or, sql } from 'drizzle-orm';
 import { isEqual, pick, range } from 'es-toolkit';
 import type { Writing } from '../../platform/changes/changes';
 import { insertMany } from '../../platform/database/bulk';
@@ -80,7 +80,8 @@ export async function updateDeadlines({ seasonId }: { seasonId: string }, writin
       pick(getTableColumns(matches), ['id', 'week', 'scheduledKickoff', 'actualKickoff', 'movedByAdmin']),
     )
     .from(matches)
-    .where(countsIn(seasonId))
+    // An abandoned match scores nothing, but its kick-off still made its week's deadline final.
+    .where(or(countsIn(seasonId), and(eq(matches.seasonId, seasonId), isNotNull(matches.abandonedAt))))
     .orderBy(matches.id);
   const before = await readWeeks(db, seasonId);
   const weeks = fantasyWeeksOf(programme, before);

@@ -6,7 +6,7 @@ import {
   type FantasyPlayer,
   type PlayerMatch,
 } from '@floodlit/league/fantasy';
-import { kickoffOf, opponentOf } from '@floodlit/league/matches';
+import { isNotPlayed, kickoffOf, opponentOf } from '@floodlit/league/matches';
 import { RATED_WEEKS, resultFor } from '@floodlit/league/table';
 import { partition } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
@@ -56,6 +56,7 @@ export function playerMatches({ players, programme }: Game, id: string, week?: n
     const clubId = clubIdIn(played, player);
     if (!clubId) return [];
     const { match } = played;
+    if (isNotPlayed(match, Date.now())) return [];
     const { lines = [], points = 0 } = played.players.get(id) ?? {};
     const { scored, conceded } = resultFor(match, clubId);
     const fixture = { matchId: match.id, kickoff: kickoffOf(match), opponentId: opponentOf(match, clubId) };

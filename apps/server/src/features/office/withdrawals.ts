@@ -1,7 +1,7 @@
 import type { Seen } from '@floodlit/league/api';
 import type { Club, Withdrawal } from '@floodlit/league/clubs';
 import { involves, type Match } from '@floodlit/league/matches';
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, or, type SQL } from 'drizzle-orm';
 import { conflict, refuseIfChanged } from '../../platform/http/refusal';
 import { saveClubs } from '../../records/clubs/editing';
 import { readClub, readClubs } from '../../records/clubs/reading';
@@ -49,8 +49,15 @@ export async function setWithdrawal(
   const club = { ...before, withdrawal: form.withdrawal };
   await saveClubs(writing, season.id, [club]);
 
+  await applyWithdrawals(writing, season, or(eq(matches.homeId, id), eq(matches.awayId, id)));
+  return club;
+}
+
+/** Awards, cancels or restores the unplayed matches that pass `filter`, as their clubs' withdrawals require. */
+export async function applyWithdrawals(writing: LeagueWriting, season: SeasonRow, filter: SQL | undefined) {
+  const { db } = writing;
   const clubs = await readClubs(db, season.id);
-  const isTheirs = and(eq(matches.seasonId, season.id), or(eq(matches.homeId, id), eq(matches.awayId, id)));
+  const isTheirs = and(eq(matches.seasonId, season.id), filter);
   const theirs = await lockMatches(db, isTheirs);
   const marks = await db
     .select({ id: matches.id, was: matches.beforeWithdrawal })
@@ -68,7 +75,6 @@ export async function setWithdrawal(
     };
   });
   await restoreFixtures(writing, season, { edits });
-  return club;
 }
 
 /** The withdrawal dealt with the matches that were unplayed then, so it must not gain another. */
