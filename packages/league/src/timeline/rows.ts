@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import {
   halfOf,
   inMatchOrder,
@@ -32,9 +33,20 @@ export interface WhistleRow {
   score: Score;
 }
 
+/** Each half's events, earliest first. */
+function eventsByHalf(match: Snapshot) {
+  const events = inMatchOrder(match.events);
+  // A minute typed ahead of the clock in the first half must not put the timeline out of order.
+  const restart = events.find((event) => !event.half && halfOf(match, event) === 2)?.minute ?? Infinity;
+  return partition(
+    events,
+    (event) => halfOf(match, event) === 1 && (event.half === 1 || event.minute <= restart),
+  );
+}
+
 /** A match's goals and cards, earliest first. */
 export function eventRowsOf(match: Snapshot): EventRow[] {
-  const events = inMatchOrder(match.events).sort((a, b) => halfOf(match, a) - halfOf(match, b));
+  const events = eventsByHalf(match).flat();
   const dismissals = new Set(sendingsOff(events).values());
   return events.map((event, index) => ({
     kind: 'event',
@@ -49,7 +61,7 @@ export function eventRowsOf(match: Snapshot): EventRow[] {
 /** A match's goals, cards and whistles, earliest first. An awarded score changes none of them. */
 export function timelineOf(match: Snapshot): (EventRow | WhistleRow)[] {
   const rows = eventRowsOf(match);
-  const firstHalf = rows.filter(({ event }) => halfOf(match, event) === 1);
+  const firstHalf = rows.slice(0, eventsByHalf(match)[0].length);
 
   const whistle = (id: WhistleRow['id'], before: EventRow[]): WhistleRow[] => {
     const at = match[WHISTLES[id].field];
