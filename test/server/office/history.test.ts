@@ -162,6 +162,13 @@ test('every admin form is refused if its record has changed since it was opened,
       { homeGoals: 3, awayGoals: 0, reason: 'Walkover' },
       { homeGoals: 2 },
     ],
+    [
+      deskRoutes.acceptScore,
+      await league.addMatch({ week: 9, status: 'fulltime', actualKickoff }),
+      { resultNote: null },
+      { reason: 'No reply' },
+      { reason: 'Agreed' },
+    ],
     [officeRoutes.withdrawClub, clubs[2], { withdrawal: null }, { results: 'void' }, { results: 'award' }],
   ];
   expect(forms.map(([route]) => nameOf(route)).sort()).toEqual(

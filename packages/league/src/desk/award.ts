@@ -22,7 +22,8 @@ function signedByAdmin(match: Match, now: number): SnapshotPatch {
 export function accepted(match: Match, reason: string | undefined, now: number): SnapshotPatch | null {
   if (match.awardReason)
     throw new EntryRefused('wrong_status', 'This score was awarded. Take the award back first.');
-  if (match.status === 'signed') return null;
+  const rewords = match.accepted && reason && reason !== match.resultNote;
+  if (match.status === 'signed') return rewords ? { resultNote: reason } : null;
   if (!match.actualKickoff || isInPlay(match))
     throw new EntryRefused('wrong_status', 'A score can be accepted only after full time.');
   return { ...signedByAdmin(match, now), accepted: true, resultNote: reason ?? null };
