@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
-import PostalMime from 'postal-mime';
+import PostalMime, { type Attachment } from 'postal-mime';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 export interface EmailMessage {
@@ -9,6 +9,7 @@ export interface EmailMessage {
   subject: string;
   text: string;
   html: string;
+  attachments: Attachment[];
   /** The first link in the text, if there is one. */
   link: string | undefined;
   /** The eight-digit code in the text, if there is one. */
@@ -25,10 +26,18 @@ export async function startMailCatcher(
   const arrivals = new EventEmitter().setMaxListeners(0);
 
   async function receive(stream: NodeJS.ReadableStream, recipients: { address: string }[]) {
-    const { subject = '', text = '', html = '' } = await PostalMime.parse(await buffer(stream));
+    const { subject = '', text = '', html = '', attachments } = await PostalMime.parse(await buffer(stream));
     const code = /\b\d{4} ?\d{4}\b/.exec(text)?.[0].replace(' ', '');
     for (const { address } of recipients) {
-      const message = { to: address, subject, text, html, code, link: /https?:\S+/.exec(text)?.[0] };
+      const message = {
+        to: address,
+        subject,
+        text,
+        html,
+        attachments,
+        code,
+        link: /https?:\S+/.exec(text)?.[0],
+      };
       emails.push(message);
       onEmail?.(message);
     }
