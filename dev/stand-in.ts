@@ -5,6 +5,7 @@ import { readSettings } from '@floodlit/server/platform/settings';
 import { builtSites, SAMPLE_ENVIRONMENT, type Environment } from './environment';
 import { startMailCatcher, type EmailMessage } from './mail-catcher';
 import { openPglite } from './pglite';
+import { SAMPLE_IDENTITY } from './sample/identity';
 import { seedLeague, type SeedOptions } from './sample/seed';
 
 export interface StandInOptions extends Omit<SeedOptions, 'timeZone'> {
@@ -54,7 +55,10 @@ export async function startStandIn({ port = 0, store: given, env, onEmail, ...sa
       },
     };
     if (sample.mode !== 'empty') {
-      await store.db.insert(leagueSettings).values({ address: standIn.url }).onConflictDoNothing();
+      await store.db
+        .insert(leagueSettings)
+        .values({ ...SAMPLE_IDENTITY, address: standIn.url })
+        .onConflictDoNothing();
     }
     return standIn;
   } catch (error) {

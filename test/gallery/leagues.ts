@@ -11,6 +11,7 @@ import type { Database } from '@floodlit/server/platform/database/store';
 import { events } from '@floodlit/server/features/events/tables';
 import { fantasyTeams, fantasyWeeks } from '@floodlit/server/features/fantasy/tables';
 import { matches } from '@floodlit/server/records/matches/tables';
+import { leagueSettings } from '@floodlit/server/records/settings/tables';
 import { signoffs } from '@floodlit/server/features/team/tables';
 import { eq, sql } from 'drizzle-orm';
 import { ago, lateIn, openDesk } from '../support/desk';
@@ -148,6 +149,14 @@ async function badNight(rename?: (db: Database) => Promise<void>) {
 }
 
 async function lengthenNames(db: Database) {
+  const address = 'Behind the Queen Elizabeth II Leisure Centre, 1402 Old Wolverhampton Road, EW14 9QT';
+  await db.update(leagueSettings).set({
+    name: 'Eastwater and Wolverhampton District Mixed Football League',
+    arenas: {
+      A: { name: 'Wolverhampton Park North', address },
+      B: { name: 'Wolverhampton Park South', address },
+    },
+  });
   await db.update(members).set({ name: sql`left(name || '-Featherstonehaugh-Cholmondeley', 40)` });
   await db.update(seasonClubs).set({ name: sql`rtrim(left(name || ' and Wolverhampton Wanderers', 40))` });
 }

@@ -35,6 +35,7 @@ export const GROUPS: Record<string, Group> = {
       views: {
         refused: ['Sign in'],
         privacy: ['Privacy policy'],
+        firstTime: ['First time here?'],
         RequestCode: ['Forgot password?'],
         NewPassword: ['E-mail', 'Send code'],
       },
@@ -203,7 +204,16 @@ export const GROUPS: Record<string, Group> = {
   office: as('admin', {
     LeaguePage: {
       path: '/console/league',
-      views: { rules: [/^Rules/], address: [/^Address/], privacy: [/^Privacy/] },
+      views: {
+        rules: [/^Rules/],
+        photos: [/^Upload photos/],
+        invite: [/^Invitations/],
+        name: [/^Name/],
+        logo: [/^Logo/],
+        arenas: [/^Arenas/],
+        address: [/^Address/],
+        privacy: [/^Privacy/],
+      },
       isStatic: true,
     },
     MembersPage: {
@@ -212,13 +222,17 @@ export const GROUPS: Record<string, Group> = {
         add: ['Add a member'],
         menu: [/Captain/],
         edit: [/Captain/, /^Edit/],
+        photo: [/Captain/, /^Photo/],
         transfer: [/Captain/, /^Transfer/],
         grants: [/Captain/, /^Grants/],
         leave: [/Captain/, /^Leave/],
         renew: [/Not registered · last/, /^Renew/],
       },
     },
-    ClubsPage: { path: '/console/league/clubs', views: { edit: [/Larkhill/, /^Edit/] } },
+    ClubsPage: {
+      path: '/console/league/clubs',
+      views: { edit: [/Larkhill/, /^Edit/], crest: [/Larkhill/, /^Crest/], crests: [/^Upload crests/] },
+    },
     SeasonsPage: { path: '/console/league/seasons', views: { prepare: [/^Prepare/] } },
     EventsPage: {
       path: '/console/league/events',

@@ -17,7 +17,7 @@ test('OpenAPI holds the whole contract and nothing else, with access and the err
   server,
 }) => {
   const { paths } = await (await fetch(`${server.url}/openapi.json`)).json();
-  for (const { method, path, summary, access, body, fileType = 'application/json' } of ROUTES) {
+  for (const { method, path, summary, access, body, answerType, fileType = 'application/json' } of ROUTES) {
     expect(
       paths[path.replaceAll(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()],
       `${method} ${path}`,
@@ -27,7 +27,7 @@ test('OpenAPI holds the whole contract and nothing else, with access and the err
       security: access === 'public' ? [] : [{ accessToken: [] }],
       ...(body && { requestBody: { content: { [fileType]: { schema: expect.anything() } } } }),
       responses: {
-        200: { content: { 'application/json': { schema: expect.anything() } } },
+        200: { content: { [answerType ?? 'application/json']: { schema: expect.anything() } } },
         default: { content: { 'application/json': { schema: { required: ['code', 'message'] } } } },
       },
     });

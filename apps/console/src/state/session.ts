@@ -1,6 +1,7 @@
 import { logFailure } from '@floodlit/client/log';
 import { saveFeed } from '@floodlit/client/reads';
 import { accountRoutes, type Member } from '@floodlit/league/accounts';
+import { arenaNamer, type LeagueIdentity } from '@floodlit/league/identity';
 import type { LeagueRules } from '@floodlit/league/seasons';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
@@ -31,7 +32,7 @@ void openSession();
 
 export const AdminContext = createContext<{
   admin: Member;
-  league: LeagueRules & { timeZone: string; seasonId: string };
+  league: LeagueRules & LeagueIdentity & { timeZone: string; seasonId: string };
 } | null>(null);
 
 export function useAdmin() {
@@ -41,3 +42,5 @@ export function useAdmin() {
 }
 
 export const useTimeZone = () => useAdmin().league.timeZone;
+
+export const useArenaName = () => arenaNamer(useAdmin().league);

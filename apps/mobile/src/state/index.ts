@@ -14,6 +14,13 @@ export {
   useRefusedWrites,
   useUnsentLabels,
 } from './outbox';
-export { useAccountPhase, useLeague, useMember, useSeasonsOpened, useSessionExpired } from './profile';
+export {
+  useAccountPhase,
+  useArenaName,
+  useLeague,
+  useMember,
+  useSeasonsOpened,
+  useSessionExpired,
+} from './profile';
 export { heldRead, prefetchRead, refetchOpenReads, useLastSynced, useRead, type Read } from './reads';
 export { InSeason, usePastSeason, useSeasonRead } from './seasons';

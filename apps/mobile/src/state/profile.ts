@@ -2,6 +2,7 @@ import { parseJson } from '@floodlit/client/http';
 import { logFailure } from '@floodlit/client/log';
 import { accountRoutes } from '@floodlit/league/accounts';
 import type { RouteAnswer } from '@floodlit/league/api';
+import { arenaNamer } from '@floodlit/league/identity';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
@@ -37,12 +38,14 @@ export function useMember() {
   return member;
 }
 
-/** The season's rules and the league's time zone. */
+/** The season's rules and the league's name, arenas and time zone. */
 export function useLeague() {
   const league = useAccountState((state) => state.league);
   if (!league) throw new Error('useLeague needs an approved member.');
   return league;
 }
+
+export const useArenaName = () => arenaNamer(useLeague());
 
 export const savedProfile = {
   read: async () =>

@@ -18,6 +18,7 @@ const NAMES = { home: 'Larkhill Rovers', away: 'Ferry Road' };
 function worded(match, occasion, now = 0) {
   const { title, body } = wordAlert(match, occasion, {
     nameOfClub: (id) => NAMES[id],
+    arenaName: (arena) => `Arena ${arena}`,
     timeZone: 'Europe/London',
     now,
   });

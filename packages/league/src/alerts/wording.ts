@@ -1,4 +1,5 @@
 import { timeLabel } from '../calendar';
+import type { ArenaNamer } from '../identity';
 import { isGoal, scoreText, sendingsOff, type MatchEvent, type Snapshot } from '../matches';
 import { nounFor } from '../plurals';
 import { surnameOf } from '../timeline/names';
@@ -6,6 +7,7 @@ import type { Occasion } from './occasions';
 
 interface Setting {
   nameOfClub: (id: string) => string;
+  arenaName: ArenaNamer;
   timeZone: string;
   now: number;
 }
@@ -36,7 +38,7 @@ export function wordCorrection(match: Snapshot, alerted: MatchEvent, setting: Se
 export function wordAlert(match: Snapshot, { kind, event }: Occasion, setting: Setting) {
   const { nameOfClub, timeZone, now } = setting;
   const score = between(match, scoreText(match), setting);
-  const fixture = `${between(match, 'v', setting)} · Arena ${match.arena}`;
+  const fixture = `${between(match, 'v', setting)} · ${setting.arenaName(match.arena)}`;
 
   if (event) {
     const body = `${score} · ${mention(event)}`;

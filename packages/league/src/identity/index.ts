@@ -18,4 +18,7 @@ export const LeagueIdentity = z.object({
 });
 export type LeagueIdentity = z.infer<typeof LeagueIdentity>;
 
-export const arenaName = (arenas: Arenas, arena: keyof Arenas) => arenas[arena].name;
+/** Gives the function that names an arena, wherever one is shown. */
+export const arenaNamer = (league: { arenas: Arenas }) => (arena: keyof Arenas) => league.arenas[arena].name;
+
+export type ArenaNamer = ReturnType<typeof arenaNamer>;

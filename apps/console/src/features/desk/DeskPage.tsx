@@ -3,7 +3,7 @@ import { Arena, type Match } from '@floodlit/league/matches';
 import { IoMoonOutline } from 'react-icons/io5';
 import { MatchList } from '@/shared/football';
 import { Empty, Loaded, Page, Section } from '@/shared/ui';
-import { feed, useAtServerTime, useSeasonMatches, useSnapshot, useTimeZone } from '@/state';
+import { feed, useArenaName, useAtServerTime, useSeasonMatches, useSnapshot, useTimeZone } from '@/state';
 import { FirstSteps } from '@/features/import';
 import { InviteStep } from '@/features/invitations';
 import { programmeOf } from './programme';
@@ -17,10 +17,11 @@ function CurrentMatch({ listed }: { listed: Match }) {
 }
 
 function Arenas({ season }: { season: Match[] }) {
+  const arenaName = useArenaName();
   const timeZone = useTimeZone();
   const programmes = Arena.options.map((arena) => {
     const matches = season.filter((match) => match.arena === arena);
-    return { name: `Arena ${arena}`, ...programmeOf(matches, feed.clock.now(), timeZone) };
+    return { name: arenaName(arena), ...programmeOf(matches, feed.clock.now(), timeZone) };
   });
   return (
     <div className={COLUMNS}>

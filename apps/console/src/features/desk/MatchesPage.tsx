@@ -6,12 +6,13 @@ import { useSearchParams } from 'wouter';
 import { MatchList } from '@/shared/football';
 import { Select } from '@/shared/forms';
 import { Empty, IconButton, Loaded, Page } from '@/shared/ui';
-import { feed, useSeason, useSeasonMatches, useTimeZone } from '@/state';
+import { feed, useArenaName, useSeason, useSeasonMatches, useTimeZone } from '@/state';
 import { ImportLink } from '@/features/import';
 import { AddMatchButton, GenerateLink } from '@/features/schedule';
 import { Nights } from './nights/Nights';
 
 function Weeks({ season }: { season: Match[] }) {
+  const arenaName = useArenaName();
   const timeZone = useTimeZone();
   const isClosed = useSeason().state === 'closed';
   const [search, setSearch] = useSearchParams();
@@ -72,7 +73,7 @@ function Weeks({ season }: { season: Match[] }) {
         {Arena.options.map((arena) => (
           <MatchList
             key={arena}
-            title={`Arena ${arena}`}
+            title={arenaName(arena)}
             matches={shown.matches.filter((match) => match.arena === arena)}
           />
         ))}

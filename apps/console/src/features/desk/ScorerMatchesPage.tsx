@@ -3,9 +3,10 @@ import { scorerProblem } from '@floodlit/league/scorers';
 import { IoCalendarOutline } from 'react-icons/io5';
 import { MatchList } from '@/shared/football';
 import { Empty, Loaded, Page } from '@/shared/ui';
-import { feed, useAdmin, useSeasonMatches } from '@/state';
+import { feed, useAdmin, useArenaName, useSeasonMatches } from '@/state';
 
 function OpenMatches({ season }: { season: Match[] }) {
+  const arenaName = useArenaName();
   const { admin: scorer } = useAdmin();
   const matches = season.filter((match) => !scorerProblem(scorer, match, feed.clock.now()));
   if (matches.length === 0) {
@@ -20,7 +21,7 @@ function OpenMatches({ season }: { season: Match[] }) {
       {Arena.options.map((arena) => (
         <MatchList
           key={arena}
-          title={`Arena ${arena}`}
+          title={arenaName(arena)}
           matches={matches.filter((match) => match.arena === arena)}
         />
       ))}

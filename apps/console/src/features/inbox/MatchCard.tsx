@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Link } from 'wouter';
 import { dayAndTime } from '@/shared/football';
 import { buttonLook } from '@/shared/ui';
-import { useTimeZone } from '@/state';
+import { useArenaName, useTimeZone } from '@/state';
 import { Scoreboard } from '@/features/desk';
 
 interface Props {
@@ -13,18 +13,21 @@ interface Props {
   children?: ReactNode;
 }
 
-export const MatchCard = ({ match, actions, children }: Props) => (
-  <article className="card">
-    <h3 className="px-4 py-2 text-xs font-medium text-secondary">
-      Week {match.week} · Arena {match.arena} · {dayAndTime(kickoffOf(match), useTimeZone())}
-    </h3>
-    <Scoreboard match={match} />
-    {children}
-    <div className="flex flex-wrap justify-end gap-2 border-t border-raised p-3 max-sm:*:flex-auto sm:*:min-w-32">
-      <Link href={`/matches/${match.id}`} className={buttonLook('secondary', true)}>
-        Open match
-      </Link>
-      {actions}
-    </div>
-  </article>
-);
+export function MatchCard({ match, actions, children }: Props) {
+  const arenaName = useArenaName();
+  return (
+    <article className="card">
+      <h3 className="px-4 py-2 text-xs font-medium text-secondary">
+        Week {match.week} · {arenaName(match.arena)} · {dayAndTime(kickoffOf(match), useTimeZone())}
+      </h3>
+      <Scoreboard match={match} />
+      {children}
+      <div className="flex flex-wrap justify-end gap-2 border-t border-raised p-3 max-sm:*:flex-auto sm:*:min-w-32">
+        <Link href={`/matches/${match.id}`} className={buttonLook('secondary', true)}>
+          Open match
+        </Link>
+        {actions}
+      </div>
+    </article>
+  );
+}

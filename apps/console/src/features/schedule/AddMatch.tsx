@@ -1,10 +1,9 @@
 import { deskRoutes, FixtureEntry } from '@floodlit/league/desk';
-import { Arena } from '@floodlit/league/matches';
 import { currentWeek, weeksOf } from '@floodlit/league/table';
 import { IoAdd, IoShieldOutline } from 'react-icons/io5';
 import { useSearchParams } from 'wouter';
 import {
-  ChoiceField,
+  ArenaField,
   FormSheet,
   NumberField,
   SelectField,
@@ -16,8 +15,6 @@ import {
 import { Button, useSheets } from '@/shared/ui';
 import { feed, save, useSeason, useSeasonMatches, useTimeZone } from '@/state';
 import { pickingFrom, usePlayingClubs } from './clubs';
-
-const ARENAS = Object.fromEntries(Arena.options.map((arena) => [arena, `Arena ${arena}`]));
 
 function AddMatchSheet({ onClose }: { onClose: () => void }) {
   const id = useRecordId();
@@ -51,7 +48,7 @@ function AddMatchSheet({ onClose }: { onClose: () => void }) {
       <SelectField name="homeId" label="Home" {...club} />
       <SelectField name="awayId" label="Away" {...club} errorText="Choose a club other than the home one." />
       <TimeField name="scheduledKickoff" label="Kick-off" />
-      <ChoiceField name="arena" label="Arena" options={ARENAS} />
+      <ArenaField />
       <NumberField name="week" label="Week" />
     </FormSheet>
   );

@@ -1,10 +1,11 @@
 import { timeLabel } from '@floodlit/league/calendar';
 import type { PlannedMatch } from '@floodlit/league/schedule';
 import { Crest } from '@/shared/football';
-import { useSides, useTimeZone } from '@/state';
+import { useArenaName, useSides, useTimeZone } from '@/state';
 
 /** A match's time, clubs and arena, to go inside a row. */
 export function FixtureLine({ match, day }: { match: PlannedMatch; day?: string }) {
+  const arenaName = useArenaName();
   const { home, away } = useSides(match);
   const time = timeLabel(match.scheduledKickoff, useTimeZone());
   return (
@@ -18,9 +19,9 @@ export function FixtureLine({ match, day }: { match: PlannedMatch; day?: string 
           </span>
         ))}
       </span>
-      <span className="grid shrink-0 text-right text-xs font-normal text-secondary">
+      <span className="grid max-w-24 shrink-0 text-right text-xs font-normal text-secondary">
         {day && <span>{day}</span>}
-        <span>Arena {match.arena}</span>
+        <span>{arenaName(match.arena)}</span>
       </span>
     </>
   );

@@ -6,12 +6,13 @@ import { IoCalendarOutline } from 'react-icons/io5';
 import { dayAndTime } from '@/shared/football';
 import { FieldNote, FormSheet, SelectField, useEntry } from '@/shared/forms';
 import { Effects } from '@/shared/ui';
-import { save, useClubs, useSeasonMatches, useSides, useTimeZone } from '@/state';
+import { save, useArenaName, useClubs, useSeasonMatches, useSides, useTimeZone } from '@/state';
 import { FixtureLine } from './FixtureLine';
 
 const inWeek = (matches: Match[], week: string) => matches.filter((match) => String(match.week) === week);
 
 function OtherMatchField({ match, others }: { match: Match; others: Match[] }) {
+  const arenaName = useArenaName();
   const timeZone = useTimeZone();
   const { clubOf } = useClubs();
   const { input, error } = useEntry('otherId');
@@ -19,7 +20,7 @@ function OtherMatchField({ match, others }: { match: Match; others: Match[] }) {
   const listed = inWeek(others, week.value);
   const chosen = listed.find(({ id }) => id === input.value);
   const moveOf = ({ homeId, awayId }: Match, to: Match) =>
-    `${clubOf(homeId).name} v ${clubOf(awayId).name} moves to ${dayAndTime(to.scheduledKickoff, timeZone)}, Arena ${to.arena}.`;
+    `${clubOf(homeId).name} v ${clubOf(awayId).name} moves to ${dayAndTime(to.scheduledKickoff, timeZone)}, ${arenaName(to.arena)}.`;
   return (
     <>
       <fieldset className="min-w-0">

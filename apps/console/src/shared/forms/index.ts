@@ -1,3 +1,4 @@
+export * from './ArenaField';
 export * from './choices';
 export * from './ClubField';
 export * from './EditSheet';

@@ -18,9 +18,10 @@ import { ResultPill } from '@/shared/football/ResultPill';
 import { Text } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
 import { useIsNarrow } from '@/shared/useIsNarrow';
-import { useLeague, useNewest } from '@/state';
+import { useArenaName, useLeague, useNewest } from '@/state';
 
 function TimeOrResult({ match, clubId, state }: { match: Match; clubId: string; state: MatchState }) {
+  const arenaName = useArenaName();
   const { timeZone } = useLeague();
   if (isOff(state) || state === 'awaitingResult' || state === 'void') return <StatePill state={state} />;
   return isOver(match) ? (
@@ -35,8 +36,8 @@ function TimeOrResult({ match, clubId, state }: { match: Match; clubId: string; 
   ) : (
     <>
       <Text weight="bold">{timeLabel(match.scheduledKickoff, timeZone)}</Text>
-      <Text variant="caption" tone="secondary">
-        Arena {match.arena}
+      <Text variant="caption" tone="secondary" numberOfLines={2} className="max-w-24 text-center">
+        {arenaName(match.arena)}
       </Text>
     </>
   );

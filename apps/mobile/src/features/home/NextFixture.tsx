@@ -11,10 +11,11 @@ import {
   useOpponents,
 } from '@/shared/football';
 import { Card, Icon, Text } from '@/shared/ui';
-import { useLeague, useMember } from '@/state';
+import { useArenaName, useLeague, useMember } from '@/state';
 
 /** The next match of the member's club, by its opponent. */
 export function NextFixtureCard({ match }: { match: Match }) {
+  const arenaName = useArenaName();
   const { timeZone } = useLeague();
   const isAtHome = useMember().clubId === match.homeId;
   const clubs = useOpponents(match);
@@ -32,7 +33,7 @@ export function NextFixtureCard({ match }: { match: Match }) {
           {opponent.name}
         </Text>
         <Text variant="caption" tone="secondary">
-          {day} · Arena {match.arena}
+          {day} · {arenaName(match.arena)}
         </Text>
       </View>
       <Text variant="section">{timeLabel(match.scheduledKickoff, timeZone)}</Text>
@@ -43,6 +44,7 @@ export function NextFixtureCard({ match }: { match: Match }) {
 
 /** The next match at the top of Home, when nothing is in play. */
 export function NextFixtureHero({ match }: { match: Match }) {
+  const arenaName = useArenaName();
   const clubs = useOpponents(match);
   const link = useMatchLink(match, clubs);
   return (
@@ -55,7 +57,7 @@ export function NextFixtureHero({ match }: { match: Match }) {
       <View className="flex-row items-center gap-2 border-t border-raised p-3">
         <Icon name="location-outline" size={16} tone="secondary" />
         <Text variant="label" tone="secondary" className="flex-1">
-          Arena {match.arena}
+          {arenaName(match.arena)}
           {match.streamUrl && ' · Streamed live'}
         </Text>
         <Icon name="chevron-forward" size={16} tone="quiet" />

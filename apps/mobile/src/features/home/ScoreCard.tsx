@@ -11,11 +11,12 @@ import {
   useOpponents,
 } from '@/shared/football';
 import { Card, Text } from '@/shared/ui';
-import { useIsOffline, useMember } from '@/state';
+import { useArenaName, useIsOffline, useMember } from '@/state';
 import { Scorers } from './Scorers';
 
 /** A match in play. A goal in one arena leaves the other's card alone. */
 export const ScoreCard = memo(function ScoreCard({ match }: { match: Snapshot }) {
+  const arenaName = useArenaName();
   const { clubId } = useMember();
   const isOffline = useIsOffline();
   const clubs = useOpponents(match);
@@ -28,7 +29,7 @@ export const ScoreCard = memo(function ScoreCard({ match }: { match: Snapshot })
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
           <LiveLabel state={state} />
           <Text variant="caption" tone="secondary">
-            Arena {match.arena}
+            {arenaName(match.arena)}
           </Text>
         </View>
         <ClockPill match={match} />

@@ -3,9 +3,10 @@ import { resultDateOf, type Match } from '@floodlit/league/matches';
 import { View } from 'react-native';
 import { KitGradient, type Opponents } from '@/shared/football';
 import { AlertsButton, Header } from '@/shared/frame';
-import { useLeague, usePastSeason } from '@/state';
+import { useArenaName, useLeague, usePastSeason } from '@/state';
 
 export function MatchHeader({ match, clubs }: { match: Match; clubs: Opponents }) {
+  const arenaName = useArenaName();
   const { timeZone } = useLeague();
   const day = match.calledOff?.kind === 'postponed' ? 'No date' : dayLabel(resultDateOf(match), timeZone);
   const season = usePastSeason() ? ` · ${match.season}` : '';
@@ -14,7 +15,7 @@ export function MatchHeader({ match, clubs }: { match: Match; clubs: Opponents }
       <Header
         back
         centered
-        title={`Arena ${match.arena}`}
+        title={arenaName(match.arena)}
         subtitle={`Week ${match.week} · ${day}${season}`}
         aside={
           <View className="-ml-2 -mr-3">

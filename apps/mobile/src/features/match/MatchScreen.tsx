@@ -6,6 +6,7 @@ import { lazily } from '@/shared/lazily';
 import type { ScreenProps } from '@/shared/routing';
 import { UnderlineTabs } from '@/shared/ui';
 import { InSeason, refetchOpenReads, useMatch, useSeasonRead, type Read } from '@/state';
+import { ArenaAddress } from './ArenaAddress';
 import { MatchHeader } from './MatchHeader';
 import { NoMatchYet } from './NoMatchYet';
 import { ReplayLinks } from './ReplayLinks';
@@ -37,6 +38,7 @@ function MatchView({ match, snapshot }: { match: Match; snapshot: Read<Snapshot>
         </KitGradient>
       }
     >
+      {state === 'scheduled' && <ArenaAddress arena={match.arena} />}
       <ResultNote match={match} state={state} clubs={clubs} />
       <ReplayLinks match={match} />
       {tab === 'timeline' ? (

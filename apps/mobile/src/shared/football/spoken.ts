@@ -1,5 +1,6 @@
 import { MATCH_STATES, type MatchState } from '@floodlit/client/wording';
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
+import { arenaNamer, type Arenas } from '@floodlit/league/identity';
 import {
   currentStoppage,
   isOver,
@@ -25,12 +26,17 @@ function spokenState(match: Match, state: MatchState, timeZone: string) {
   return isOver(match) && !isWalkover(match) ? `Full time, ${label.toLowerCase()}` : label;
 }
 
-export function spokenMatch(match: Match, state: MatchState, clubs: Opponents, timeZone: string) {
+export function spokenMatch(
+  match: Match,
+  state: MatchState,
+  clubs: Opponents,
+  league: { arenas: Arenas; timeZone: string },
+) {
   const sides =
     state === 'scheduled' || isOff(state)
       ? `${clubs.home.name} v ${clubs.away.name}`
       : spokenScore(match, clubs);
-  return `${sides}. ${spokenState(match, state, timeZone)}, Arena ${match.arena}`;
+  return `${sides}. ${spokenState(match, state, league.timeZone)}, ${arenaNamer(league)(match.arena)}`;
 }
 
 export function spokenGoal({ type, clubId, playerName }: MatchEvent, score: Score, clubs: Opponents) {

@@ -8,10 +8,10 @@ import { useOpen } from './useOpen';
 /** The props of a card or a row that opens Match. */
 export function useMatchLink(match: Match, clubs: Opponents) {
   const open = useOpen();
-  const { timeZone } = useLeague();
+  const league = useLeague();
   const state = useMatchState(match, clubs);
   return {
-    label: spokenMatch(match, state, clubs, timeZone),
+    label: spokenMatch(match, state, clubs, league),
     onPress: () => open.match(match.id),
   };
 }

@@ -9,6 +9,7 @@ import {
   type EventOccasion,
   type Occasion,
 } from '@floodlit/league/alerts';
+import type { ArenaNamer } from '@floodlit/league/identity';
 import { isAwaitingResult, isGoal, isInPlay, type MatchEvent, type Snapshot } from '@floodlit/league/matches';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Writing } from '../../platform/changes/changes';
@@ -21,6 +22,7 @@ import type { MatchChange } from '../../records/matches/editing';
 import { isInSquad } from '../../records/members/players';
 import { registrations } from '../../records/members/tables';
 import { CURRENT_SEASON } from '../../records/seasons/reading';
+import { readArenaNames } from '../../records/settings/leagueSettings';
 import { alertPrefs, alerts, type AlertRow } from './tables';
 
 declare module '../../platform/changes/changes' {
@@ -47,6 +49,7 @@ interface FalseAlert {
 /** Gives `record`, which stores alerts and who gets them in one statement. A known key is skipped. */
 export function createRecorder(derive: Derive, settings: Settings) {
   const clubNames = derive<(id: string) => string>(['clubs']);
+  const arenaNames = derive<ArenaNamer>(['settings']);
 
   return async function record(
     { db, announce }: Writing,
@@ -56,8 +59,9 @@ export function createRecorder(derive: Derive, settings: Settings) {
   ) {
     if (occasions.length + toCorrect.length === 0) return;
     const nameOfClub = await clubNames('all', () => readClubNames(db, CURRENT_SEASON));
+    const arenaName = await arenaNames('all', () => readArenaNames(db));
     const now = Date.now();
-    const setting = { nameOfClub, timeZone: settings.TIME_ZONE, now };
+    const setting = { nameOfClub, arenaName, timeZone: settings.TIME_ZONE, now };
     const rows = [
       ...toCorrect.map(({ row: { id, memberIds, receivedBy }, event }) => ({
         ...wordCorrection(match, event, setting),

@@ -8,6 +8,7 @@ import { brokenConstraint } from '../../platform/database/errors';
 import type { Database } from '../../platform/database/store';
 import { conflict, found } from '../../platform/http/refusal';
 import { audit } from '../history/audit';
+import { readArenaNames } from '../settings/leagueSettings';
 import type { LeagueWriting } from '../writing';
 import { auditedChanges } from './auditing';
 import { lockMatch, readPitchRules, type StoredSnapshot } from './reading';
@@ -60,6 +61,8 @@ async function save(db: Database, { before, patch }: MatchEdit): Promise<StoredS
       pitchRules: fields.actualKickoff ? await readPitchRules(db, before.id) : null,
     }),
   };
+  // Only a whistle can find the arena busy, and nothing can be read once it has.
+  const arena = fields.status && (await readArenaNames(db))(before.arena);
   try {
     const saved = await db
       .update(matches)
@@ -69,7 +72,7 @@ async function save(db: Database, { before, patch }: MatchEdit): Promise<StoredS
     return { ...before, ...fields, ...found(saved, 'match'), events, ruledOut };
   } catch (error) {
     if (brokenConstraint(error) !== ONE_MATCH_IN_PLAY) throw error;
-    throw conflict('arena_busy', `Arena ${before.arena} already has a match in play. End that one first.`);
+    throw conflict('arena_busy', `${arena} already has a match in play. End that one first.`);
   }
 }
 

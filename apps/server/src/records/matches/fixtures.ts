@@ -15,6 +15,7 @@ import { conflict, refuseIf } from '../../platform/http/refusal';
 import { readClubs } from '../clubs/reading';
 import { audit } from '../history/audit';
 import type { SeasonRow } from '../seasons/tables';
+import { readArenaNames } from '../settings/leagueSettings';
 import type { LeagueWriting } from '../writing';
 import { aboutMatch, matchFields } from './auditing';
 import { changeMatches, type MatchEdit, type MatchPatch } from './editing';
@@ -78,8 +79,9 @@ export async function fixtureProblems(
     [...stored, ...added, ...edited.map(({ after }) => after)].map((match) => [match.id, match]),
   );
   const clubs = new Map((await readClubs(db, season.id)).map((club) => [club.id, club]));
+  const arenaName = await readArenaNames(db);
   const nameOf = ({ week, homeId, awayId, arena }: Match) =>
-    `${clubs.get(homeId)?.name} v ${clubs.get(awayId)?.name} (week ${week}, Arena ${arena})`;
+    `${clubs.get(homeId)?.name} v ${clubs.get(awayId)?.name} (week ${week}, ${arenaName(arena)})`;
 
   const withdrawn = placed.flatMap(({ id, homeId, awayId }) => {
     const club = [clubs.get(homeId), clubs.get(awayId)].find((side) => side?.withdrawal);

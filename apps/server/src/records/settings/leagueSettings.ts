@@ -1,4 +1,4 @@
-import { UNNAMED_ARENAS } from '@floodlit/league/identity';
+import { arenaNamer, UNNAMED_ARENAS } from '@floodlit/league/identity';
 import type { LeagueSettings } from '@floodlit/league/settings';
 import { omit } from 'es-toolkit';
 import type { Writing } from '../../platform/changes/changes';
@@ -17,6 +17,8 @@ export async function readLeagueSettings(db: Database): Promise<LeagueSettings> 
   const [saved] = await db.select().from(leagueSettings);
   return saved ? omit(saved, ['id']) : UNSET;
 }
+
+export const readArenaNames = async (db: Database) => arenaNamer(await readLeagueSettings(db));
 
 export async function saveLeagueSettings({ db, announce }: Writing, settings: LeagueSettings) {
   await db

@@ -2,13 +2,14 @@ import { isAbandoned, isToBePlayed, type Match } from '@floodlit/league/matches'
 import { IoArrowUndoOutline, IoCalendarOutline, IoCloseCircleOutline, IoRainyOutline } from 'react-icons/io5';
 import { dayAndTime } from '@/shared/football';
 import { IconDisc, MenuRow, type OpenSheet } from '@/shared/ui';
-import { useTimeZone } from '@/state';
+import { useArenaName, useTimeZone } from '@/state';
 import { MoveSheet } from './arrangementSheets';
 import { CallOffSheet, ReinstateSheet } from './callOffSheets';
 
 /** The rows that change when, or whether, a match is played. */
 export function CallOffRows({ match, open }: { match: Match; open: OpenSheet }) {
-  const slot = `${dayAndTime(match.scheduledKickoff, useTimeZone())} · Arena ${match.arena}`;
+  const arenaName = useArenaName();
+  const slot = `${dayAndTime(match.scheduledKickoff, useTimeZone())} · ${arenaName(match.arena)}`;
   const isOwed = match.status === 'scheduled' && match.calledOff?.kind !== 'cancelled';
   // A replay's old slot is the abandoned match's.
   const canReinstate = match.calledOff && !(isOwed && match.replayOfId);

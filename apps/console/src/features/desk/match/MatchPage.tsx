@@ -6,7 +6,16 @@ import { IoSearchOutline } from 'react-icons/io5';
 import { Redirect } from 'wouter';
 import { useRunsLeague } from '@/shared/football';
 import { Empty, Loaded, Page, Section } from '@/shared/ui';
-import { seasonPath, together, useRead, useSeason, useSeasonClubs, useSnapshot, useTimeZone } from '@/state';
+import {
+  seasonPath,
+  together,
+  useArenaName,
+  useRead,
+  useSeason,
+  useSeasonClubs,
+  useSnapshot,
+  useTimeZone,
+} from '@/state';
 import { MatchPanel, PanelSkeleton } from '../recording/MatchPanel';
 import { Scoreboard } from '../recording/Scoreboard';
 import { Arrangements } from './Arrangements';
@@ -28,6 +37,7 @@ function OpenSignatures({ id }: { id: string }) {
 }
 
 export function MatchPage({ id }: { id: string }) {
+  const arenaName = useArenaName();
   const answer = together(useSnapshot(id), useSeasonClubs());
   const runsLeague = useRunsLeague();
   const timeZone = useTimeZone();
@@ -39,7 +49,7 @@ export function MatchPage({ id }: { id: string }) {
   return (
     <Page
       wide
-      title={data ? `Arena ${data.arena}` : 'Match'}
+      title={data ? arenaName(data.arena) : 'Match'}
       detail={data && `Week ${data.week} · ${dayLabel(kickoffOf(data), timeZone)}`}
       back={{ href: data ? `/matches?week=${data.week}` : '/matches', label: 'Matches' }}
     >

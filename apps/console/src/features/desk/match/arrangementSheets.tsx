@@ -1,7 +1,7 @@
 import { deskRoutes, Move } from '@floodlit/league/desk';
-import { Arena, type Match } from '@floodlit/league/matches';
+import { type Match } from '@floodlit/league/matches';
 import {
-  ChoiceField,
+  ArenaField,
   EditSheet,
   LinkField,
   NumberField,
@@ -15,8 +15,6 @@ interface Props {
   match: Match;
   onClose: () => void;
 }
-
-const ARENAS = Object.fromEntries(Arena.options.map((arena) => [arena, `Arena ${arena}`]));
 
 export function MoveSheet({ match, onClose }: Props) {
   const { toText, toInstant } = useLeagueTime();
@@ -44,7 +42,7 @@ export function MoveSheet({ match, onClose }: Props) {
       onClose={onClose}
     >
       <TimeField name="scheduledKickoff" label="Kick-off" />
-      <ChoiceField name="arena" label="Arena" options={ARENAS} />
+      <ArenaField />
       <NumberField
         name="week"
         label="Week"

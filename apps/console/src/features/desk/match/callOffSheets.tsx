@@ -3,7 +3,7 @@ import { isAbandoned, type Match } from '@floodlit/league/matches';
 import { dayAndTime } from '@/shared/football';
 import { EditSheet } from '@/shared/forms';
 import { ConfirmSheet } from '@/shared/ui';
-import { fetchMatch, save, useSides, useTimeZone } from '@/state';
+import { fetchMatch, save, useArenaName, useSides, useTimeZone } from '@/state';
 import { ReasonField } from './ReasonField';
 
 interface Props {
@@ -46,7 +46,8 @@ export function CallOffSheet({ match, kind, onClose }: Props & { kind: keyof typ
 }
 
 export function ReinstateSheet({ match, onClose }: Props) {
-  const slot = `${dayAndTime(match.scheduledKickoff, useTimeZone())}, in Arena ${match.arena}`;
+  const arenaName = useArenaName();
+  const slot = `${dayAndTime(match.scheduledKickoff, useTimeZone())}, in ${arenaName(match.arena)}`;
   return (
     <ConfirmSheet
       kind="primary"

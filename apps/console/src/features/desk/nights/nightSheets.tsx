@@ -5,7 +5,7 @@ import { instantAt } from '@floodlit/league/zoned';
 import { useField } from 'formik';
 import { CheckField, FormSheet, TextField } from '@/shared/forms';
 import { Notice } from '@/shared/ui';
-import { save, useSides, useTimeZone } from '@/state';
+import { save, useArenaName, useSides, useTimeZone } from '@/state';
 import { ReasonField } from '../match/ReasonField';
 
 interface Props {
@@ -15,12 +15,13 @@ interface Props {
 }
 
 function MatchChoice({ match }: { match: Match }) {
+  const arenaName = useArenaName();
   return (
     <CheckField name="matchIds" value={match.id}>
       <span className="flex-1">
         <span className="block text-white">{useSides(match).title}</span>{' '}
         <span className="text-xs font-normal text-secondary">
-          {timeLabel(match.scheduledKickoff, useTimeZone())} · Arena {match.arena}
+          {timeLabel(match.scheduledKickoff, useTimeZone())} · {arenaName(match.arena)}
           {match.calledOff && ' · Postponed'}
         </span>
       </span>

@@ -16,7 +16,7 @@ import { IoStopwatchOutline } from 'react-icons/io5';
 import { Crest, IncidentIcon } from '@/shared/football';
 import { typedNumber, useRecordId } from '@/shared/forms';
 import { Button, Notice, Sheet } from '@/shared/ui';
-import { feed, useClubs, useSides } from '@/state';
+import { feed, useArenaName, useClubs, useSides } from '@/state';
 import { signingWarning } from '../corrections/signing';
 import { recordEvent } from './entries';
 import { PlayerTiles } from './PlayerTiles';
@@ -82,6 +82,7 @@ export function WhoSheet({ match, happening, onClose }: Props & { happening: Hap
 
 /** Big tiles, a column for each club, so that one tap says both what happened and whose player did it. */
 export function RecordSheet({ match, onClose }: Props) {
+  const arenaName = useArenaName();
   const { home, away } = useSides(match);
   const [happening, setHappening] = useState<Happening>();
   if (happening) return <WhoSheet match={match} happening={happening} onClose={onClose} />;
@@ -94,7 +95,7 @@ export function RecordSheet({ match, onClose }: Props) {
   return (
     <Sheet
       title="What happened?"
-      detail={`Arena ${match.arena} · ${home.shortName} ${scoreText(match)} ${away.shortName}`}
+      detail={`${arenaName(match.arena)} · ${home.shortName} ${scoreText(match)} ${away.shortName}`}
       onClose={onClose}
     >
       <div className="grid grid-cols-2 gap-3">

@@ -12,13 +12,14 @@ import {
 } from '@/shared/football';
 import { CAPTAIN_TASKS } from '@/shared/football/captainTasks';
 import { Card, SectionHeading, Touchable } from '@/shared/ui';
-import { prefetchRead, useNewest } from '@/state';
+import { prefetchRead, useArenaName, useNewest } from '@/state';
 import { useOpenTask } from '../useOpenTask';
 import { StatusRow } from './StatusRow';
 import { stepsOf } from './steps';
 
 /** A match in play or to come, and how far the club has got with each step of it. */
 export function FixtureSteps({ fixture }: { fixture: Preparation }) {
+  const arenaName = useArenaName();
   const match = useNewest(fixture.match);
   const clubs = useOpponents(match);
   const link = useMatchLink(match, clubs);
@@ -36,7 +37,7 @@ export function FixtureSteps({ fixture }: { fixture: Preparation }) {
     <>
       <SectionHeading
         title={isToCome ? 'Next match' : currentStoppage(match) ? 'Play stopped' : 'In play'}
-        aside={`Week ${match.week} · Arena ${match.arena}`}
+        aside={`Week ${match.week} · ${arenaName(match.arena)}`}
       />
       <Card highlighted={!isToCome}>
         <Touchable {...link}>
