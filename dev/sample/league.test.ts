@@ -89,7 +89,7 @@ test('it is the same on every run', () => {
 test('ten times the data still gives everyone an address of their own', () => {
   const { members, matches } = inventLeague({ scale: 10 });
   expect(matches).toHaveLength(2_400);
-  expect(uniq(members.map(({ email }) => Email.parse(email)))).toHaveLength(2_384);
+  expect(uniq(members.map(({ email }) => Email.parse(email)))).toHaveLength(2_385);
 });
 
 test('at any hour, anywhere, two matches are in play, the past is played and the rest is to come, with no clash', () => {

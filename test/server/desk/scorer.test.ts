@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deskRoutes } from '@floodlit/league/desk';
-import { officeRoutes } from '@floodlit/league/office';
+import { historyRoutes, officeRoutes } from '@floodlit/league/office';
 import { expect } from 'vitest';
 import { inSeason, test as base } from '../office/fixtures';
 import { ago, openDesk } from '../support';
@@ -28,7 +28,7 @@ test('a scorer records and corrects a match, under their own name', async ({ sco
     awayGoals: 0,
     events: [{ minute: 4 }],
   });
-  const { entries } = await admin.call(officeRoutes.history, { query: { subjectId: id } });
+  const { entries } = await admin.call(historyRoutes.list, { query: { subjectId: id } });
   expect(new Set(entries.map(({ authorId }) => authorId))).toEqual(new Set([scorer.member.id]));
 });
 
