@@ -30,6 +30,8 @@ export const notes = pgTable(
     note: text().notNull(),
     notedBy: aMember(),
     notedAt: instant().notNull(),
+    /** When an admin marked it as read. */
+    readAt: instant(),
   },
   (table) => [index('notes_by_side').on(table.matchId, table.clubId)],
 );

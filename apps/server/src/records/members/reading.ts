@@ -28,7 +28,7 @@ async function readLastRegistrations(db: Database, ids: string[]) {
     .orderBy(memberId, desc(seasons.sequence), desc(endedAt));
 }
 
-/** Members, each with the registration that stands in this season, or else with what their last one said. */
+/** Members who aren't erased, each with the registration that stands in this season, or else with their last. */
 export async function readMembers(db: Database, seasonId: SeasonId, filter?: SQL): Promise<MemberRecord[]> {
   const rows = await db
     .select({ account: members, standing: REGISTRATION, season: seasons.name })
@@ -38,12 +38,12 @@ export async function readMembers(db: Database, seasonId: SeasonId, filter?: SQL
       registrations,
       and(eq(memberId, members.id), eq(registrations.seasonId, seasonId), isNull(endedAt)),
     )
-    .where(filter)
+    .where(and(isNull(members.erasedAt), filter))
     .orderBy(members.id);
   const unregistered = rows.flatMap(({ account, standing }) => (standing ? [] : account.id));
   const lastOf = keyBy(await readLastRegistrations(db, unregistered), (last) => last.memberId);
 
-  return mapPaced(rows, ({ account: { isAdmin, isScorer, ...person }, standing, season }) => {
+  return mapPaced(rows, ({ account: { isAdmin, isScorer, erasedAt, ...person }, standing, season }) => {
     const last = lastOf[person.id];
     const { gender = null, position = null, startingTenths = null } = standing ?? last ?? {};
     return {

@@ -16,6 +16,8 @@ export const members = pgTable('members', {
   memberNo: text().notNull().unique('member_number'),
   isAdmin: boolean().notNull().default(false),
   isScorer: boolean().notNull().default(false),
+  /** The row stays, with nothing personal in it, for the matches that name it. */
+  erasedAt: instant(),
 });
 
 export const aMember = () =>

@@ -20,6 +20,8 @@ export const seasons = pgTable(
     fantasyBudgetTenths: integer().notNull().default(1000),
     squadSize: integer().notNull().default(11),
     periodMinutes: integer().notNull().default(25),
+    sendingOffBan: integer().notNull().default(0),
+    yellowsPerBan: integer().notNull().default(0),
     scoring: jsonb().$type<Scoring>().notNull().default(DEFAULT_SCORING),
     /** When the first fantasy team was picked, which fixes the budget, squad size, scoring and starting prices. */
     firstPickAt: instant(),
