@@ -73,7 +73,7 @@ async function leaveUnfinished(call: Api['call'], sample: StandIn['league'], spa
   const desk = await openDesk(call, abandoned);
   await desk.whistle('live', ago({ minutes: 30 }));
   await desk.goal('home');
-  await call(deskRoutes.callOff, {
+  return call(deskRoutes.callOff, {
     params: { id: abandoned },
     body: { kind: 'abandoned', reason: 'The floodlights failed.' },
   });
@@ -114,7 +114,12 @@ async function withUpsets(rename?: (db: Database) => Promise<void>) {
   return {
     ...league,
     addressOf: (path: string) =>
-      league.addressOf(path.replace(':draft', draft.id).replace(':abandoned', abandoned)),
+      league.addressOf(
+        path
+          .replace(':draft', draft.id)
+          .replace(':abandoned', abandoned.id)
+          .replace(':replay', String(abandoned.replayId)),
+      ),
   };
 }
 
@@ -142,7 +147,8 @@ async function badNight(rename?: (db: Database) => Promise<void>) {
       league.addressOf(
         path
           .replace(':awaiting', sample.live.B.id)
-          .replace(':abandoned', abandoned)
+          .replace(':abandoned', abandoned.id)
+          .replace(':replay', String(abandoned.replayId))
           .replace(':unplayed', unplayed),
       ),
   };

@@ -256,8 +256,9 @@ export const GROUPS: Record<string, Group> = {
       'MatchPage-cancelled': { path: '/console/matches/:later', views: { history: [/^History/] } },
       'MatchPage-abandoned': {
         path: '/console/matches/:abandoned',
-        views: { back: [/^Put back on/], replay: [/^The replay/], date: [/^Give it a date/] },
+        views: { back: [/^Put back on/] },
       },
+      'MatchPage-replay': { path: '/console/matches/:replay', views: { date: [/^Give it a date/] } },
       'MatchesPage-unfinished': { path: '/console/matches?week=8' },
       'InboxPage-unfinished': { path: '/console/inbox' },
       HistoryPage: { path: '/console/league/history' },

@@ -50,7 +50,12 @@ test('an admin becomes captain, transfers, leaves and is renewed, and keeps the 
   await pressInTurn(page, name, 'Transfer');
   await sheet(page).getByLabel('New club').selectOption(away.name);
   await expect(sheet(page)).toContainText(`They step down as captain of ${home.name}.`);
-  await finishSheet(page, 'Transfer');
+  await expect(sheet(page)).toContainText('Imani Cole wears 9. Left empty, they have no number.');
+  await sheet(page).getByLabel('Shirt number').fill('9');
+  await press(sheet(page), 'Transfer');
+  await expect(sheet(page).getByRole('alert')).toContainText('Imani Cole has number 9');
+  await finishSheet(page, 'Transfer', { 'Shirt number': '19' });
+  expect(await member()).toMatchObject({ shirtNumber: 19 });
   await expect(row).toContainText(away.name);
   await pressInTurn(page, name, 'Leave the league');
   await expect(sheet(page)).toContainText(`unplayed lineups and availability of ${away.name}`);

@@ -1,7 +1,7 @@
 import { dayLabel } from '@floodlit/league/calendar';
 import { Arena, type Match } from '@floodlit/league/matches';
 import { IoMoonOutline } from 'react-icons/io5';
-import { MatchList } from '@/shared/football';
+import { MatchList, useRunsLeague } from '@/shared/football';
 import { Empty, Loaded, Page, Section } from '@/shared/ui';
 import { feed, useArenaName, useAtServerTime, useSeasonMatches, useSnapshot, useTimeZone } from '@/state';
 import { FirstSteps } from '@/features/import';
@@ -48,6 +48,7 @@ function Arenas({ season }: { season: Match[] }) {
 }
 
 export function DeskPage() {
+  const runsLeague = useRunsLeague();
   const timeZone = useTimeZone();
   const today = useAtServerTime((now) => dayLabel(now, timeZone));
   const skeleton = (
@@ -60,9 +61,9 @@ export function DeskPage() {
     <Page title="Match desk" detail={today} wide>
       <Loaded answer={useSeasonMatches()} skeleton={skeleton}>
         {(season) =>
-          season.length > 0 ? (
+          season.length > 0 || !runsLeague ? (
             <>
-              {season.every(({ status }) => status === 'scheduled') && <InviteStep />}
+              {runsLeague && season.every(({ status }) => status === 'scheduled') && <InviteStep />}
               <Arenas season={season} />
             </>
           ) : (

@@ -19,8 +19,12 @@ export function TransferSheet({ member, onClose }: Props) {
       action="Transfer"
       done={`${member.name} transferred`}
       record={member}
-      toValues={({ shirtNumber }) => ({ clubId: '', shirtNumber: String(shirtNumber ?? '') })}
-      read={(typed, stored) => ({ ...stored, ...typed, shirtNumber: typedShirt(typed.shirtNumber) })}
+      toValues={() => ({ clubId: '', shirtNumber: '' })}
+      read={(typed, stored) => ({
+        ...stored,
+        ...typed,
+        shirtNumber: typedShirt(typed.shirtNumber) ?? undefined,
+      })}
       onClose={onClose}
       {...useMemberEditing(member.id)}
     >
@@ -30,7 +34,7 @@ export function TransferSheet({ member, onClose }: Props) {
             It applies from now. Played matches keep the club that they played for.
           </p>
           <ClubField label="New club" except={member.clubId} />
-          {typed.clubId && <ShirtField memberId={member.id} typed={typed} />}
+          {typed.clubId && <ShirtField memberId={member.id} typed={typed} brought={stored.shirtNumber} />}
           {typed.clubId && <MemberEffects before={stored} changes={typed} />}
         </>
       )}

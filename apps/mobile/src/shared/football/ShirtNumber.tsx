@@ -11,7 +11,7 @@ export const spokenShirt = ({ shirtNumber }: Wearer) => (shirtNumber ? [`number 
 export function ShirtNumber({ player, className }: { player: Wearer; className?: string }) {
   if (!player.shirtNumber) return null;
   return (
-    <View className={clsx('h-5 min-w-5 items-center justify-center rounded-md bg-raised px-0.5', className)}>
+    <View className={clsx('h-5 min-w-5 items-center justify-center rounded-md bg-page px-0.5', className)}>
       <Text weight="heavy" allowFontScaling={false} style={{ fontSize: 11, lineHeight: 14 }}>
         {player.shirtNumber}
       </Text>
