@@ -98,7 +98,12 @@ test('a stream link must be http or https', async ({ admin, live }) => {
 });
 
 test('every route refuses a body that is oversized or not a JSON object', async ({ admin, live }) => {
-  const params = { id: live.id, eventId: await live.goal('home'), whistle: 'kickoff' };
+  const params = {
+    id: live.id,
+    eventId: await live.goal('home'),
+    stoppageId: randomUUID(),
+    whistle: 'kickoff',
+  };
   for (const route of Object.values(deskRoutes).filter(({ body }) => body)) {
     await expectRefused(admin, route, params, [
       [{ padding: 'x'.repeat(MAX_BODY_BYTES) }, 413, 'The limit is 64 KB.'],
@@ -114,10 +119,13 @@ test('every route refuses a match id that is unknown or malformed', async ({ adm
   const fitting = { ...homeGoal(league), ...award, status: 'live', at: ago({}), week: 2, streamUrl: null };
   // An unknown id is what adding takes, and what a repeated deletion finds.
   const { add, delete: remove, ...others } = deskRoutes;
-  for (const route of Object.values(others)) {
+  for (const route of Object.values(others).filter(({ params }) => params)) {
     const body = route.body && fitting;
     const refusal = (id) =>
-      admin.refusal(route, { params: { id, eventId: randomUUID(), whistle: 'kickoff' }, body });
+      admin.refusal(route, {
+        params: { id, eventId: randomUUID(), stoppageId: randomUUID(), whistle: 'kickoff' },
+        body,
+      });
     expect(await refusal(randomUUID())).toMatchObject({ status: 404, message: 'There is no such match.' });
     expect(await refusal('7')).toMatchObject({ status: 400, message: 'id: Expected an id (a UUID).' });
   }

@@ -35,7 +35,9 @@ test('an unnamed scorer can be named later, and the rest stays', async ({ live }
   } = await live.snapshot();
   expect(unnamed).toMatchObject({ playerId: null, playerName: null });
   const corrected = await live.correct(id, { playerId: scorer.id });
-  expect(corrected.events).toEqual([{ ...unnamed, playerId: scorer.id, playerName: scorer.name }]);
+  expect(corrected.events).toEqual([
+    { ...unnamed, playerId: scorer.id, playerName: scorer.name, playerDistinctName: 'A. Ashby' },
+  ]);
   expect(await live.snapshot()).toEqual(corrected);
 });
 

@@ -58,7 +58,7 @@ test("an own goal is conceded by its player's club: after the score, on both dev
   expect(alert).toMatchObject({
     kind: 'goalAgainst',
     title: 'Goal conceded',
-    body: "Ashby 0–1 Birch · Ashby 13' (OG)",
+    body: "Ashby 0–1 Birch · A. Ashby 13' (OG)",
   });
   expect(await tablet.drain()).toMatchObject([{ type: 'match.update' }, { type: 'match.event' }, { alert }]);
 
@@ -109,7 +109,7 @@ test('a deleted goal is ruled out for whoever had its alert, even after a gap, b
   expect((await back.next('alert')).alert).toMatchObject({
     replaces: first.id,
     title: 'Goal ruled out',
-    body: "Ashby 1–0 Birch · Ashby 13'",
+    body: "Ashby 1–0 Birch · A. Ashby 13'",
   });
   await live.whistle('fulltime');
   await live.remove(goals[1]);

@@ -196,3 +196,8 @@ test.for([
 ] as const)('refuses: %s', ([message, steps]) => {
   expect(() => play(...steps)).toThrow(message);
 });
+
+test("a goal just after the restart stays in the second half when that whistle's time is corrected", () => {
+  const earlier = { action: 'correctWhistle', whistle: 'resume', at: isoAfter(26) };
+  expect(halftimeScore(play(HALFTIME, RESTART, [30.2, goal('quick')], [35, earlier]))).toBe('0–0');
+});

@@ -83,7 +83,6 @@ export function recordEvent(match: Snapshot, id: string, entry: NewEvent, now: n
     clubId,
     playerId = null,
     assistId = null,
-    half = null,
     minute = Math.min(minuteAt(match, now), MAX_MINUTE),
   } = entry;
   refuseDuplicate(match, entry, minute);
@@ -92,6 +91,9 @@ export function recordEvent(match: Snapshot, id: string, entry: NewEvent, now: n
   let time = now;
   while (taken.has(time)) time += 1;
   const recordedAt = new Date(time).toISOString();
+  // Settled now for the minute that the halves share, so that correcting the restart's time can't move it.
+  const half =
+    entry.half ?? (halfOfMinute(match, minute) ? null : halfOf(match, { half: null, minute, recordedAt }));
   return withEvent(
     match,
     { id, matchId: match.id, type, clubId, playerId, assistId, minute, half, recordedAt },
