@@ -1,5 +1,6 @@
 export * from './client';
 export * from './connection';
+export * from './entries';
 export * from './matches';
 export * from './offlineConsole';
 export * from './reads';

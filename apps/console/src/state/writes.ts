@@ -1,17 +1,17 @@
-import { browserStorage, createWrites } from '@floodlit/client/writes';
+import { browserStorage, createWrites, isUnsent, type Writes } from '@floodlit/client/writes';
 import { createWriteHooks } from '@floodlit/hooks/writes';
 import { accountRoutes } from '@floodlit/league/accounts';
 import type { Route, RouteInput } from '@floodlit/league/api';
 import { v4 } from 'uuid';
 import { api, feed, reads } from './client';
 
-export const writes = createWrites({
+export const writes: Writes = createWrites({
   api,
   feed,
   storage: browserStorage('console.'),
   newId: v4,
-  // Without a socket to say what a write made stale, it reconnects and reads everything again.
-  renew: async () => feed.status() === 'online' || feed.wake(),
+  // Without a socket to say what a write made stale, it reconnects and reads everything again, after the last.
+  renew: async () => feed.status() === 'online' || writes.list().some(isUnsent) || feed.wake(),
 });
 
 export const { useWrites, useChecking } = createWriteHooks(writes);

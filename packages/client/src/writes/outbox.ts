@@ -25,7 +25,8 @@ const asFound = (write: StoredWrite): Write => ({
 });
 
 const saysTheSame = (a: Write, b: Write) =>
-  JSON.stringify([a.method, a.path, a.body]) === JSON.stringify([b.method, b.path, b.body]);
+  JSON.stringify([a.method, a.path, a.params, a.body]) ===
+  JSON.stringify([b.method, b.path, b.params, b.body]);
 
 /** One member's unfinished writes, oldest first, in memory and on the disk. */
 export function createOutbox(memberId: string, storage: WriteStorage, onChange: () => void) {

@@ -1,10 +1,12 @@
+import { NEW_MATCH } from '@floodlit/league/matches';
 import { expect, test } from 'vitest';
 import { programmeOf } from './programme';
 
 const at = (time, status = 'scheduled') => ({
+  ...NEW_MATCH,
   status,
   scheduledKickoff: `2027-01-${time}:00Z`,
-  actualKickoff: null,
+  actualKickoff: status === 'scheduled' ? null : `2027-01-${time}:00Z`,
 });
 const programme = (matches, now) => programmeOf(matches, Date.parse(`2027-01-${now}:00Z`), 'Europe/London');
 
@@ -16,7 +18,13 @@ test('the match in play comes before one that was due earlier', () => {
 test("a match left unplayed last week doesn't stand in the way of today's", () => {
   const [forgotten, tonight] = [at('01T18:00'), at('07T19:00')];
   expect(programme([forgotten, tonight], '07T12:00').current).toBe(tonight);
-  expect(programme([forgotten], '07T12:00').current).toBe(forgotten);
+  expect(programme([forgotten], '07T12:00').current).toBeUndefined();
+});
+
+test("a match that nobody ended stays on the desk, and gives way to tonight's", () => {
+  const [unended, next] = [at('01T18:00', 'live'), at('07T19:00')];
+  expect(programme([unended, next], '02T09:00')).toEqual({ current: unended, others: [next] });
+  expect(programme([unended, next], '07T12:00')).toEqual({ current: next, others: [unended] });
 });
 
 test('a late match is still the next one after midnight', () => {

@@ -1,14 +1,22 @@
 import { INCIDENT_NAMES } from '@floodlit/client/wording';
-import { deskRoutes, EventEntry } from '@floodlit/league/desk';
-import { EventKind, isGoal, playerClubOf } from '@floodlit/league/matches';
+import { EventEntry } from '@floodlit/league/desk';
+import { EventKind, halfOf, halfOfMinute, isGoal, playerClubOf } from '@floodlit/league/matches';
 import { useFormikContext } from 'formik';
 import { useEffect, useRef } from 'react';
 import { IoTrashOutline } from 'react-icons/io5';
-import { EditSheet, FieldPair, namesById, NumberField, SelectField, typedNumber } from '@/shared/forms';
+import {
+  ChoiceField,
+  EditSheet,
+  FieldPair,
+  namesById,
+  NumberField,
+  SelectField,
+  typedNumber,
+} from '@/shared/forms';
 import { Button, Notice } from '@/shared/ui';
-import { fetchMatch, save, useSides } from '@/state';
+import { asShown, queueEntry, useSides } from '@/state';
 import { useSquad } from '../recording/squads';
-import { paramsOf, useEventLabel, type EventSheetProps } from './quickSheets';
+import { useEventLabel, type EventSheetProps } from './quickSheets';
 import { signingWarning } from './signing';
 
 const KINDS = Object.fromEntries(EventKind.options.map((kind) => [kind, INCIDENT_NAMES[kind]]));
@@ -55,37 +63,56 @@ function SideField({ match }: Pick<EventSheetProps, 'match'>) {
   );
 }
 
+/** Follows the minute as that is typed, and can then be set apart from it. */
+function HalfField({ match }: Pick<EventSheetProps, 'match'>) {
+  const { values, setFieldValue } = useFormikContext<{ minute: string }>();
+  const lastMinute = useRef(values.minute);
+  useEffect(() => {
+    if (lastMinute.current === values.minute) return;
+    lastMinute.current = values.minute;
+    const minute = typedNumber(values.minute);
+    const half = minute > 0 && halfOfMinute(match, minute);
+    if (half) void setFieldValue('half', String(half));
+  }, [match, values.minute, setFieldValue]);
+  return <ChoiceField name="half" label="Half" options={{ 1: 'First half', 2: 'Second half' }} />;
+}
+
 export function CorrectEventSheet({
   match,
   event,
   onDelete,
   onClose,
 }: EventSheetProps & { onDelete: () => void }) {
+  const label = useEventLabel(event);
   const warning = signingWarning(match);
   return (
     <EditSheet
       title={`Correct this ${isGoal(event) ? 'goal' : 'card'}`}
-      detail={useEventLabel(event)}
+      detail={label}
       action="Save"
       done="Correction saved"
       schema={EventEntry}
       record={event}
       watched={EventEntry.keyof().options}
-      reload={async () => (await fetchMatch(match.id)).events.find(({ id }) => id === event.id)}
-      toValues={({ type, clubId, playerId, assistId, minute }) => ({
+      reload={async () => asShown(match).events.find(({ id }) => id === event.id)}
+      toValues={({ type, clubId, playerId, assistId, minute, half, recordedAt }) => ({
         type,
         clubId,
         playerId: playerId ?? '',
         assistId: assistId ?? '',
         minute: String(minute),
+        half: String(halfOf(match, { half, minute, recordedAt })),
       })}
       read={(typed) => ({
         ...typed,
         playerId: typed.playerId || null,
         assistId: (typed.type === 'goal' && typed.assistId) || null,
         minute: typedNumber(typed.minute),
+        half: match.halftimeAt ? Number(typed.half) : undefined,
       })}
-      onSubmit={(body) => save(deskRoutes.correctEvent, { params: paramsOf(event), body }, 'The correction')}
+      onSubmit={(body) =>
+        queueEntry(match, { action: 'correctEvent', eventId: event.id, ...body }, `Correction: ${label}`)
+      }
       onClose={onClose}
     >
       {(_typed, stored) => (
@@ -94,6 +121,7 @@ export function CorrectEventSheet({
             <SelectField name="type" label="What" options={KINDS} />
             <NumberField name="minute" label="Minute" />
           </FieldPair>
+          {match.halftimeAt && <HalfField match={match} />}
           <SideField match={match} />
           <PlayerFields match={match} event={stored} />
           {warning && <Notice tone="yellow">{warning}</Notice>}

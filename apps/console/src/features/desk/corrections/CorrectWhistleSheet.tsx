@@ -3,7 +3,7 @@ import { blownWhistles, WHISTLES, type Match, type Whistle } from '@floodlit/lea
 import { IoArrowUndoOutline } from 'react-icons/io5';
 import { EditSheet, TimeField, useLeagueTime } from '@/shared/forms';
 import { Button } from '@/shared/ui';
-import { fetchMatch, save, useSides } from '@/state';
+import { asShown, queueEntry, useSides } from '@/state';
 
 interface Props {
   match: Match;
@@ -16,22 +16,24 @@ interface Props {
 export function CorrectWhistleSheet({ match, whistle, at, onUndo, onClose }: Props) {
   const { toText, toInstant } = useLeagueTime();
   const { field, label } = WHISTLES[whistle];
+  const { title } = useSides(match);
   const name = label.toLowerCase();
-  const canUndo = match.status !== 'signed' && blownWhistles(match).at(-1)?.whistle === whistle;
+  const canUndo =
+    match.status !== 'signed' && !match.calledOff && blownWhistles(match).at(-1)?.whistle === whistle;
   return (
     <EditSheet
       title={`Correct ${name}`}
-      detail={useSides(match).title}
+      detail={title}
       action="Save"
       done="Time corrected"
       schema={deskRoutes.correctWhistle.body}
       record={match}
       watched={[field]}
-      reload={() => fetchMatch(match.id)}
+      reload={async () => asShown(match)}
       toValues={(stored) => ({ at: toText(stored[field] ?? at) })}
       read={(typed, stored) => ({ at: toInstant(typed.at, stored[field] ?? at) })}
       onSubmit={(body) =>
-        save(deskRoutes.correctWhistle, { params: { id: match.id, whistle }, body }, 'The whistle’s time')
+        queueEntry(match, { action: 'correctWhistle', whistle, ...body }, `Correcting ${name} in ${title}`)
       }
       onClose={onClose}
     >

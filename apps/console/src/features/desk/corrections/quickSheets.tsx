@@ -1,10 +1,10 @@
 import { INCIDENT_NAMES } from '@floodlit/client/wording';
 import { useAction } from '@floodlit/hooks/writes';
-import { deskRoutes } from '@floodlit/league/desk';
+import { patchOfEntry } from '@floodlit/league/desk';
 import { isGoal, WHISTLES, type Match, type MatchEvent, type Whistle } from '@floodlit/league/matches';
 import { pick } from 'es-toolkit';
-import { ConfirmSheet, SaveNotice, Sheet, toast } from '@/shared/ui';
-import { save, useChecking, useClubs, useSides } from '@/state';
+import { ConfirmSheet, Notice, Sheet, toast } from '@/shared/ui';
+import { asShown, feed, queueEntry, useClubs, useSides } from '@/state';
 import { PlayerTiles } from '../recording/PlayerTiles';
 import { signingWarning } from './signing';
 
@@ -14,8 +14,6 @@ export interface EventSheetProps {
   onClose: () => void;
 }
 
-export const paramsOf = ({ matchId, id }: MatchEvent) => ({ id: matchId, eventId: id });
-
 export function useEventLabel({ type, clubId, minute, playerName }: MatchEvent) {
   const what = `${INCIDENT_NAMES[type]} for ${useClubs().clubOf(clubId).name}, ${minute}'`;
   return playerName ? `${what} · ${playerName}` : what;
@@ -23,18 +21,17 @@ export function useEventLabel({ type, clubId, minute, playerName }: MatchEvent) 
 
 /** Names a goal's scorer, or its assist once it has a scorer. */
 export function NameSheet({ match, event, onClose }: EventSheetProps) {
-  const checking = useChecking();
-  const { run, busy, failure } = useAction(async (id: string) => {
-    await save(
-      deskRoutes.correctEvent,
+  const label = useEventLabel(event);
+  const { run, failure } = useAction(async (id: string) => {
+    await queueEntry(
+      match,
       {
-        params: paramsOf(event),
-        body: {
-          ...(event.playerId ? { assistId: id } : { playerId: id }),
-          seen: pick(event, ['type', 'clubId', 'playerId', 'assistId']),
-        },
+        action: 'correctEvent',
+        eventId: event.id,
+        ...(event.playerId ? { assistId: id } : { playerId: id }),
+        seen: pick(event, ['type', 'clubId', 'playerId', 'assistId']),
       },
-      'The correction',
+      `${event.playerId ? 'Assist' : 'Scorer'}: ${label}`,
     );
     onClose();
     toast(event.playerId ? 'Assist added' : 'Scorer added');
@@ -42,31 +39,32 @@ export function NameSheet({ match, event, onClose }: EventSheetProps) {
   return (
     <Sheet
       title={event.playerId ? 'Who assisted?' : 'Who scored?'}
-      detail={useEventLabel(event)}
-      footer={(failure ?? checking) && <SaveNotice busy={busy} failure={failure} />}
+      detail={label}
+      footer={failure && <Notice>{failure}</Notice>}
       onClose={onClose}
     >
-      <fieldset disabled={busy} className="grid min-w-0 gap-4 disabled:opacity-50">
-        <PlayerTiles match={match} event={event} onPick={run} />
-      </fieldset>
+      <PlayerTiles match={match} event={event} onPick={run} />
     </Sheet>
   );
 }
 
 export function DeleteEventSheet({ match, event, onClose }: EventSheetProps) {
   const name = INCIDENT_NAMES[event.type];
+  const label = useEventLabel(event);
+  const entry = { action: 'deleteEvent', eventId: event.id } as const;
+  const isRuledOut = patchOfEntry(asShown(match), entry, { now: feed.clock.now() })?.ruledOut;
   return (
     <ConfirmSheet
       title={`Delete this ${name.toLowerCase()}?`}
-      detail={useEventLabel(event)}
+      detail={label}
       action="Delete"
       done={`${name} deleted`}
-      onConfirm={() =>
-        save(deskRoutes.deleteEvent, { params: paramsOf(event) }, `Deleting the ${name.toLowerCase()}`)
-      }
+      onConfirm={() => queueEntry(match, entry, `Deletion: ${label}`)}
       onClose={onClose}
     >
-      It comes off the {isGoal(event) && 'score and the '}timeline on every member’s phone.{' '}
+      {isRuledOut
+        ? 'It comes off the score, and stays on the timeline as “Goal ruled out”.'
+        : `It comes off the ${isGoal(event) ? 'score and the ' : ''}timeline on every member’s phone.`}{' '}
       {isGoal(event) && signingWarning(match)}
     </ConfirmSheet>
   );
@@ -89,14 +87,15 @@ export function UndoWhistleSheet({
   onClose: () => void;
 }) {
   const { label } = WHISTLES[whistle];
+  const { title } = useSides(match);
   return (
     <ConfirmSheet
       title={`Undo ${label.toLowerCase()}?`}
-      detail={useSides(match).title}
+      detail={title}
       action="Undo"
       done={`${label} undone`}
       onConfirm={() =>
-        save(deskRoutes.undoWhistle, { params: { id: match.id, whistle } }, `Undoing ${label.toLowerCase()}`)
+        queueEntry(match, { action: 'undoWhistle', whistle }, `Undoing ${label.toLowerCase()} in ${title}`)
       }
       onClose={onClose}
     >

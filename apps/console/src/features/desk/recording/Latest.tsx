@@ -1,21 +1,33 @@
 import { INCIDENT_NAMES } from '@floodlit/client/wording';
 import { timeLabel } from '@floodlit/league/calendar';
-import { blownWhistles, WHISTLES, type Snapshot } from '@floodlit/league/matches';
+import { blownWhistles, currentStoppage, WHISTLES, type Snapshot } from '@floodlit/league/matches';
 import { eventRowsOf } from '@floodlit/league/timeline';
 import { IncidentIcon } from '@/shared/football';
 import { Button, type OpenSheet } from '@/shared/ui';
 import { useTimeZone } from '@/state';
 import { DeleteEventSheet, NameSheet, UndoWhistleSheet } from '../corrections/quickSheets';
+import { DeleteStoppageSheet } from '../corrections/stoppageCorrections';
 
 /** The last thing recorded, to be completed or undone while it is fresh. */
 export function Latest({ match, open }: { match: Snapshot; open: OpenSheet }) {
   const timeZone = useTimeZone();
   const blown = blownWhistles(match).at(-1);
-  if (!blown || match.status === 'signed') return null;
+  if (!blown || match.status === 'signed' || match.calledOff) return null;
+  const stoppage = currentStoppage(match);
 
   const row = eventRowsOf(match)
     .sort((a, b) => Date.parse(a.event.recordedAt) - Date.parse(b.event.recordedAt))
-    .findLast(({ event }) => Date.parse(event.recordedAt) > Date.parse(blown.at));
+    .findLast(({ event }) => Date.parse(event.recordedAt) > Date.parse(stoppage?.stoppedAt ?? blown.at));
+  if (!row && stoppage) {
+    return (
+      <>
+        <p className="flex-1 truncate text-yellow">Play stopped: {stoppage.reason}</p>
+        <Button kind="link" onClick={() => open(DeleteStoppageSheet, { match, stoppage })}>
+          Undo
+        </Button>
+      </>
+    );
+  }
   if (!row) {
     return (
       <>

@@ -1,14 +1,17 @@
-import { isInPlay, nextWhistles, WHISTLES, type Match, type Snapshot } from '@floodlit/league/matches';
-import { IoAdd, IoFootball } from 'react-icons/io5';
+import { timeLabel } from '@floodlit/league/calendar';
+import { isInPlay, isToBePlayed, WHISTLES, type Match, type Snapshot } from '@floodlit/league/matches';
+import { IoAlarmOutline, IoLockClosedOutline } from 'react-icons/io5';
 import { Link } from 'wouter';
-import { Bone, Button, Chevron, useSheets } from '@/shared/ui';
-import { useSides } from '@/state';
-import { useUnsentEntries } from './entries';
+import { useScorerProblem } from '@/shared/football';
+import { Bone, Chevron, Notice, useSheets } from '@/shared/ui';
+import { useAtServerTime, useTimeZone } from '@/state';
+import { useUnsentEntries } from '../unsent/entries';
+import { Controls } from './Controls';
 import { Latest } from './Latest';
-import { RecordSheet, WhoSheet } from './RecordSheet';
+import { dueTimeOf, missedWhistle } from './missedWhistles';
 import { Scoreboard } from './Scoreboard';
 import { useSquad } from './squads';
-import { WHISTLE_LOOKS, WhistleSheet } from './WhistleSheet';
+import { useWakeLock } from './useWakeLock';
 
 export const PanelSkeleton = () => (
   <div className="card grid grid-cols-2 gap-2 p-3">
@@ -19,16 +22,32 @@ export const PanelSkeleton = () => (
   </div>
 );
 
+function WhistlePrompt({ match }: { match: Match }) {
+  const timeZone = useTimeZone();
+  const prompt = useAtServerTime((now) => {
+    const whistle = missedWhistle(match, now);
+    if (!whistle) return null;
+    const due = timeLabel(dueTimeOf(match, whistle, now), timeZone);
+    return `${WHISTLES[whistle].label} was due at ${due}. Has the whistle gone?`;
+  });
+  if (!prompt) return null;
+  return (
+    <Notice tone="yellow" icon={IoAlarmOutline}>
+      {prompt}
+    </Notice>
+  );
+}
+
 /** A match's score, with everything that can happen to it next. `linked` makes the score open its page. */
 export function MatchPanel({ match, linked }: { match: Match | Snapshot; linked?: boolean }) {
-  const { home, away } = useSides(match);
+  const problem = useScorerProblem(match);
   const { sheet, open } = useSheets();
   const sending = useUnsentEntries().findLast(
-    ({ record, state }) => record === match.id && state === 'sending',
+    ({ params, state }) => params?.id === match.id && state === 'sending',
   );
   // Read now, so that the players are at hand for a goal even if the signal has gone by then.
-  useSquad(match.id, home.id);
-  useSquad(match.id, away.id);
+  useSquad(match.id, match.homeId);
+  useWakeLock(isInPlay(match) || isToBePlayed(match));
 
   return (
     <div className="card">
@@ -42,45 +61,17 @@ export function MatchPanel({ match, linked }: { match: Match | Snapshot; linked?
       ) : (
         <Scoreboard match={match} />
       )}
-      <div className="flex flex-wrap gap-2 p-3 empty:hidden">
-        {isInPlay(match) && (
-          <div className="grid w-full grid-cols-2 gap-2">
-            {[home, away].map(({ id, shortName }) => (
-              <Button
-                key={id}
-                icon={IoFootball}
-                className="!gap-1 whitespace-nowrap !px-0"
-                onClick={() => open(WhoSheet, { match, happening: { type: 'goal', clubId: id } })}
-              >
-                Goal {shortName}
-              </Button>
-            ))}
-          </div>
+      <div className="flex flex-wrap gap-2 p-3 empty:hidden [&>p]:w-full">
+        {problem ? (
+          <Notice tone="secondary" icon={IoLockClosedOutline}>
+            {problem}
+          </Notice>
+        ) : (
+          <>
+            <Controls match={match} open={open} />
+            <WhistlePrompt match={match} />
+          </>
         )}
-        {match.actualKickoff && (
-          <Button
-            small
-            kind="secondary"
-            icon={IoAdd}
-            aria-label="Add event"
-            className="flex-auto !px-2"
-            onClick={() => open(RecordSheet, { match })}
-          >
-            {isInPlay(match) ? 'Event' : 'Add event'}
-          </Button>
-        )}
-        {nextWhistles(match).map((whistle) => (
-          <Button
-            key={whistle}
-            small={isInPlay(match)}
-            kind={isInPlay(match) ? 'secondary' : 'primary'}
-            icon={match.status === 'live' ? undefined : WHISTLE_LOOKS[whistle].icon}
-            className="flex-auto !px-2"
-            onClick={() => open(WhistleSheet, { match, whistle })}
-          >
-            {WHISTLES[whistle].label}
-          </Button>
-        ))}
       </div>
       <div className="flex min-h-[45px] items-center gap-x-3 border-t border-raised px-3 text-sm empty:hidden">
         {sending ? (
@@ -88,7 +79,7 @@ export function MatchPanel({ match, linked }: { match: Match | Snapshot; linked?
             Saving: {sending.label}
           </p>
         ) : (
-          'events' in match && <Latest match={match} open={open} />
+          'events' in match && !problem && <Latest match={match} open={open} />
         )}
       </div>
       {sheet}

@@ -1,27 +1,11 @@
 import { INCIDENT_NAMES } from '@floodlit/client/wording';
-import { useAction } from '@floodlit/hooks/writes';
-import {
-  defaultMinute,
-  EventKind,
-  isGoal,
-  Minute,
-  playerClubOf,
-  scoreText,
-  type Match,
-  type MatchEvent,
-} from '@floodlit/league/matches';
+import { EventKind, playerClubOf, scoreText, type Match } from '@floodlit/league/matches';
 import { clsx } from 'clsx';
 import { useState } from 'react';
-import { IoStopwatchOutline } from 'react-icons/io5';
 import { Crest, IncidentIcon } from '@/shared/football';
-import { typedNumber, useRecordId } from '@/shared/forms';
-import { Button, Notice, Sheet } from '@/shared/ui';
-import { feed, useArenaName, useClubs, useSides } from '@/state';
-import { signingWarning } from '../corrections/signing';
-import { recordEvent } from './entries';
-import { PlayerTiles } from './PlayerTiles';
-
-type Happening = Pick<MatchEvent, 'type' | 'clubId'>;
+import { Sheet } from '@/shared/ui';
+import { useArenaName, useSides } from '@/state';
+import { WhoSheet, type Happening } from './WhoSheet';
 
 interface Props {
   match: Match;
@@ -34,51 +18,6 @@ const TILE_BORDERS: Record<EventKind, string> = {
   yellow: 'border-yellow/40',
   red: 'border-red/40',
 };
-
-/** The last step of a goal or a card: a tap on a player records it. */
-export function WhoSheet({ match, happening, onClose }: Props & { happening: Happening }) {
-  const { clubOf } = useClubs();
-  const id = useRecordId();
-  const [typed, setTyped] = useState(() => String(defaultMinute(match, feed.clock.now())));
-  const { data: minute, error } = Minute.safeParse(typedNumber(typed));
-  const what = `${INCIDENT_NAMES[happening.type]} for ${clubOf(happening.clubId).name}`;
-  const warning = isGoal(happening) && signingWarning(match);
-
-  const { run: finish, failure } = useAction(async (playerId: string | null) => {
-    if (!minute) return;
-    await recordEvent(match, id, { ...happening, playerId, minute }, `${what}, ${minute}'`);
-    onClose();
-  });
-
-  const problem = error?.issues[0]?.message ?? failure;
-  const footer = problem ? (
-    <Notice>{problem}</Notice>
-  ) : (
-    isGoal(happening) && <Button onClick={() => finish(null)}>Record now, scorer later</Button>
-  );
-  return (
-    <Sheet
-      title={isGoal(happening) ? 'Who scored?' : 'Who got the card?'}
-      detail={what}
-      footer={footer}
-      onClose={onClose}
-    >
-      <label className="well text-sm font-semibold">
-        <IoStopwatchOutline aria-hidden size={20} />
-        Minute
-        <input
-          inputMode="numeric"
-          aria-invalid={!minute}
-          value={typed}
-          onFocus={({ target }) => target.select()}
-          onChange={({ target }) => setTyped(target.value)}
-        />
-      </label>
-      {warning && <Notice tone="yellow">{warning}</Notice>}
-      <PlayerTiles match={match} event={happening} onPick={finish} />
-    </Sheet>
-  );
-}
 
 /** Big tiles, a column for each club, so that one tap says both what happened and whose player did it. */
 export function RecordSheet({ match, onClose }: Props) {

@@ -1,15 +1,20 @@
-import { useAction } from '@floodlit/hooks/writes';
 import { daysUntil } from '@floodlit/league/calendar';
-import { deskRoutes } from '@floodlit/league/desk';
-import { WHISTLES, type Match, type Whistle } from '@floodlit/league/matches';
+import {
+  isAwaitingResult,
+  isInPlay,
+  scoreText,
+  WHISTLES,
+  type Match,
+  type Whistle,
+} from '@floodlit/league/matches';
 import { useState } from 'react';
 import type { IconType } from 'react-icons';
 import { IoFlag, IoPause, IoPlay } from 'react-icons/io5';
 import { dayAndTime } from '@/shared/football';
-import { FormSheet, TimeField, useLeagueTime } from '@/shared/forms';
-import { Button, Notice, Sheet } from '@/shared/ui';
-import { feed, save, useSides, useTimeZone } from '@/state';
-import { recordWhistle } from './entries';
+import { Notice } from '@/shared/ui';
+import { feed, queueEntry, useSeasonMatches, useSides, useTimeZone } from '@/state';
+import { dueTimeOf, missedWhistle } from './missedWhistles';
+import { WhenSheet } from './WhenSheet';
 
 export const WHISTLE_LOOKS: Record<Whistle, { icon: IconType; effect: string }> = {
   kickoff: { icon: IoPlay, effect: 'The clock starts on every member’s phone, and the lineups lock.' },
@@ -18,7 +23,15 @@ export const WHISTLE_LOOKS: Record<Whistle, { icon: IconType; effect: string }> 
   fulltime: { icon: IoFlag, effect: 'The match ends, and both captains are asked to sign the result.' },
 };
 
-/** Asks before a whistle, since one from a pocket would reach every member. It can also be back-dated. */
+/** Gives the function that records a whistle of this match, now or `at` an earlier time. */
+export function useWhistle(match: Match) {
+  const { title } = useSides(match);
+  return (whistle: Whistle, at?: string) => {
+    const { status, label } = WHISTLES[whistle];
+    return queueEntry(match, { action: 'setStatus', status, from: match.status, at }, `${label} in ${title}`);
+  };
+}
+
 export function WhistleSheet({
   match,
   whistle,
@@ -28,56 +41,51 @@ export function WhistleSheet({
   whistle: Whistle;
   onClose: () => void;
 }) {
-  const { label, status } = WHISTLES[whistle];
+  const { label } = WHISTLES[whistle];
   const { icon, effect } = WHISTLE_LOOKS[whistle];
-  const { title } = useSides(match);
-  const { toText, toInstant } = useLeagueTime();
-  const [isEarlier, setIsEarlier] = useState(false);
   const timeZone = useTimeZone();
-  const isWrongDay =
-    whistle === 'kickoff' && daysUntil(match.scheduledKickoff, timeZone, feed.clock.now()) !== 0;
-  const sheet = { title: label, detail: title, onClose };
+  const [now] = useState(feed.clock.now);
+  const isKickoff = whistle === 'kickoff';
+  const unfinished = useSeasonMatches().data?.find(
+    (other) => isKickoff && other.id !== match.id && other.arena === match.arena && isInPlay(other),
+  );
+  const unfinishedTitle = useSides(unfinished ?? match).title;
+  const blow = useWhistle(match);
+  const blowInUnfinished = useWhistle(unfinished ?? match);
 
-  const blowNow = useAction(() => recordWhistle(match, whistle, `${label} in ${title}`).then(onClose));
-
-  if (isEarlier) {
-    return (
-      <FormSheet
-        {...sheet}
-        action="Record at this time"
-        done={`${label} recorded`}
-        schema={deskRoutes.correctWhistle.body}
-        initial={{ at: toText(feed.clock.now()) }}
-        read={({ at }) => ({ at: toInstant(at) })}
-        onSubmit={({ at }) =>
-          save(
-            deskRoutes.setStatus,
-            { params: { id: match.id }, body: { status, from: match.status, at } },
-            label,
-          )
-        }
-      >
-        <TimeField name="at" label="When the whistle went" />
-      </FormSheet>
-    );
+  async function record(at?: string) {
+    if (unfinished) {
+      const latest = at ? Date.parse(at) : feed.clock.now();
+      await blowInUnfinished('fulltime', dueTimeOf(unfinished, 'fulltime', latest));
+    }
+    await blow(whistle, at);
   }
+
+  const missed = missedWhistle(match, now);
+  const dueAt = missed === whistle ? dueTimeOf(match, missed, now) : undefined;
+  const nowAction = unfinished ? 'End it and kick off' : `${label} now`;
   return (
-    <Sheet {...sheet}>
+    <WhenSheet
+      title={label}
+      detail={useSides(match).title}
+      icon={icon}
+      nowAction={dueAt && isAwaitingResult(match, now) ? undefined : nowAction}
+      dueAt={dueAt}
+      onRecord={record}
+      onClose={onClose}
+    >
       <p className="text-secondary">{effect}</p>
-      {isWrongDay && (
+      {isKickoff && daysUntil(match.scheduledKickoff, timeZone, now) !== 0 && (
         <Notice tone="yellow">
           This match is set for {dayAndTime(match.scheduledKickoff, timeZone)}, not for today.
         </Notice>
       )}
-      {blowNow.failure && <Notice>{blowNow.failure}</Notice>}
-      <div className="grid gap-2">
-        <Button kind="secondary" onClick={() => setIsEarlier(true)}>
-          It was earlier
-        </Button>
-        <Button icon={icon} onClick={() => blowNow.run()}>
-          {label} now
-        </Button>
-      </div>
-    </Sheet>
+      {unfinished && (
+        <Notice tone="yellow">
+          {unfinishedTitle} is still in play in Arena {match.arena}. Kicking off ends it at{' '}
+          {scoreText(unfinished)}.
+        </Notice>
+      )}
+    </WhenSheet>
   );
 }
