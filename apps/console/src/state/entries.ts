@@ -4,7 +4,7 @@ import { isUnsent, type Write } from '@floodlit/client/writes';
 import type { Route, RouteInput, Seen } from '@floodlit/league/api';
 import { deskRoutes, EntryRefused, MAX_EVENTS, withEntry, type DeskEntry } from '@floodlit/league/desk';
 import type { Match, Snapshot } from '@floodlit/league/matches';
-import { findKey, isEqual } from 'es-toolkit';
+import { findKey, intersection, isEqual } from 'es-toolkit';
 import { z } from 'zod';
 import { feed, reads } from './client';
 import { deskCache } from './deskCache';
@@ -53,8 +53,10 @@ export function asShown(match: Match): Snapshot {
   return withUnsent(withTimeline(row(match.id) ?? match, snapshot(match.id)), writes.list());
 }
 
-/** The goals and cards that this device recorded. A new one is never taken for a repeat of these. */
-export const ownEventIds = () => z.array(z.string()).catch([]).parse(deskCache.get(OWN_EVENTS));
+const recordedHere = () => z.array(z.string()).catch([]).parse(deskCache.get(OWN_EVENTS));
+
+/** The match's goals and cards that this device recorded. A new one is never taken for a repeat of these. */
+export const ownEventIds = ({ events }: Snapshot) => intersection(events.map(({ id }) => id), recordedHere());
 
 /**
  * Checks an entry by the server's own rules, and queues it with the time of the tap. Resolves once it is
@@ -77,5 +79,5 @@ export async function queueEntry(match: Match, tapped: DeskEntry & { seen?: Seen
   const [params, query, body] = [route.params, route.query, route.body].map((part) => part?.parse(entry));
   await writes.queue(route, { params, query, body } as RouteInput<Route>, { label, record: DESK });
   if (entry.action === 'recordEvent')
-    deskCache.save({ [OWN_EVENTS]: [...ownEventIds(), entry.eventId].slice(-MAX_EVENTS) });
+    deskCache.save({ [OWN_EVENTS]: [...recordedHere(), entry.eventId].slice(-MAX_EVENTS) });
 }

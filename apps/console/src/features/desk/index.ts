@@ -8,6 +8,6 @@ export { Signatures } from './match/Signatures';
 export { MatchesPage } from './MatchesPage';
 export { Nights } from './nights/Nights';
 export { ScorerMatchesPage } from './ScorerMatchesPage';
-export { Unsaved } from './recording/Unsaved';
+export { Unsaved } from './unsent/Unsaved';
 export { Scoreboard } from './recording/Scoreboard';
-export { useUnsentEntries } from './recording/entries';
+export { useUnsentEntries } from './unsent/entries';

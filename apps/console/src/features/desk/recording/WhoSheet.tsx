@@ -65,7 +65,7 @@ export function WhoSheet({
     const text = !answers.half && halfQuestion(shown, minute);
     if (text) return setQuestion({ about: 'half', text, answers });
     try {
-      const entry = { ...happening, ...answers, eventId, minute, seenEventIds: ownEventIds() };
+      const entry = { ...happening, ...answers, eventId, minute, seenEventIds: ownEventIds(shown) };
       await queueEntry(match, { action: 'recordEvent', ...entry }, `${what}, ${minute}'`);
     } catch (refusal) {
       if (refusal instanceof EntryRefused && refusal.code === 'possible_duplicate')
