@@ -29,7 +29,7 @@ export function Controls({ match, open }: { match: Match; open: OpenSheet }) {
   const blow = (whistle: Whistle) => () => open(WhistleSheet, { match, whistle });
   const isPlaying = isInPlay(match) && state !== 'awaitingResult';
   const whistles = nextWhistles(match);
-  const mainWhistle = isPlaying ? undefined : whistles.at(-1);
+  const mainWhistle = state === 'awaitingResult' ? 'fulltime' : whistles.find((next) => next === 'kickoff');
 
   return (
     <>
@@ -49,7 +49,11 @@ export function Controls({ match, open }: { match: Match; open: OpenSheet }) {
         </div>
       )}
       {isPlaying && stoppage && (
-        <Button icon={IoPlay} className="w-full" onClick={() => open(ResumePlaySheet, { match, stoppage })}>
+        <Button
+          icon={IoPlay}
+          className="w-full [&~button]:basis-2/5"
+          onClick={() => open(ResumePlaySheet, { match, stoppage })}
+        >
           Resume play
         </Button>
       )}

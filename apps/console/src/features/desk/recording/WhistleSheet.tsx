@@ -5,6 +5,7 @@ import {
   scoreText,
   WHISTLES,
   type Match,
+  type Stage,
   type Whistle,
 } from '@floodlit/league/matches';
 import { useState } from 'react';
@@ -12,7 +13,7 @@ import type { IconType } from 'react-icons';
 import { IoFlag, IoPause, IoPlay } from 'react-icons/io5';
 import { dayAndTime } from '@/shared/football';
 import { Notice } from '@/shared/ui';
-import { feed, queueEntry, useSeasonMatches, useSides, useTimeZone } from '@/state';
+import { asShown, feed, queueEntry, useSeasonMatches, useSides, useTimeZone } from '@/state';
 import { dueTimeOf, missedWhistle } from './missedWhistles';
 import { WhenSheet } from './WhenSheet';
 
@@ -26,9 +27,15 @@ export const WHISTLE_LOOKS: Record<Whistle, { icon: IconType; effect: string }> 
 /** Gives the function that records a whistle of this match, now or `at` an earlier time. */
 export function useWhistle(match: Match) {
   const { title } = useSides(match);
-  return (whistle: Whistle, at?: string) => {
+  function queue(whistle: Whistle, from: Stage, at?: string) {
     const { status, label } = WHISTLES[whistle];
-    return queueEntry(match, { action: 'setStatus', status, from: match.status, at }, `${label} in ${title}`);
+    return queueEntry(match, { action: 'setStatus', status, from, at }, `${label} in ${title}`);
+  }
+  return async (whistle: Whistle, at?: string) => {
+    // A match that was left at half-time has to restart before it can end.
+    const mustRestart = whistle === 'fulltime' && match.status === 'halftime';
+    if (mustRestart) await queue('resume', 'halftime', at);
+    await queue(whistle, mustRestart ? 'live' : match.status, at);
   };
 }
 
@@ -56,7 +63,7 @@ export function WhistleSheet({
   async function record(at?: string) {
     if (unfinished) {
       const latest = at ? Date.parse(at) : feed.clock.now();
-      await blowInUnfinished('fulltime', dueTimeOf(unfinished, 'fulltime', latest));
+      await blowInUnfinished('fulltime', dueTimeOf(asShown(unfinished), 'fulltime', latest));
     }
     await blow(whistle, at);
   }

@@ -16,6 +16,10 @@ test('a forgotten whistle is offered at the time when it was due, allowing for s
   expect(dueTimeOf({ ...atBreak, status: 'live', resumedAt: iso(32) }, 'fulltime', after(600))).toBe(iso(57));
 });
 
+test('full time is never put before a recorded goal', () => {
+  expect(dueTimeOf({ ...firstHalf, events: [{ minute: 56 }] }, 'fulltime', after(600))).toBe(iso(55));
+});
+
 test('a match that is ended early ends now, and one left at half-time ends there', () => {
   expect(dueTimeOf(firstHalf, 'fulltime', after(20))).toBe(iso(20));
   expect(missedWhistle(atBreak, after(600))).toBe('fulltime');

@@ -7,6 +7,7 @@ import {
   overdueWhistle,
   playedMsAt,
   type Match,
+  type Snapshot,
 } from '@floodlit/league/matches';
 
 function sinceLastChange(match: Match, time: number, now: number) {
@@ -14,10 +15,11 @@ function sinceLastChange(match: Match, time: number, now: number) {
 }
 
 /** When a half or the match would have ended had it run to time, or `now` if it still has time to run. */
-export function dueTimeOf(match: Match, whistle: 'halftime' | 'fulltime', now: number) {
+export function dueTimeOf(match: Match | Snapshot, whistle: 'halftime' | 'fulltime', now: number) {
   const halfMs = match.periodMinutes * MINUTE_MS;
   const firstHalfMs = match.resumedAt ? playedMsAt(match, Date.parse(match.resumedAt)) : halfMs;
-  const dueMs = whistle === 'halftime' ? halfMs : firstHalfMs + halfMs;
+  const eventsMs = 'events' in match ? match.events.map(({ minute }) => (minute - 1) * MINUTE_MS) : [];
+  const dueMs = whistle === 'halftime' ? halfMs : Math.max(firstHalfMs + halfMs, ...eventsMs);
   return frozenAt(match) ?? sinceLastChange(match, now - playedMsAt(match, now) + dueMs, now);
 }
 
