@@ -178,6 +178,18 @@ describe('a queued write', () => {
     expect([app.states(), rows.size]).toEqual([[], 0]);
   });
 
+  test('that was refused outlasts a like write to another path, and can be sent again with changes', async () => {
+    const app = await openTab();
+    server.scripted.set(pathOf(QUIZ), refusal(409, 'full'));
+    for (const id of [QUIZ, GALA]) await app.queue({ answer: 'going' }, { id, record: 'both' });
+    const refused = app.list();
+    expect(refused).toMatchObject([{ state: 'refused', params: { id: QUIZ } }]);
+    server.answer({ [pathOf(QUIZ)]: {} });
+    await app.resend(refused[0], { note: 'Again' });
+    await pass();
+    expect([applied.at(-1), rows.size]).toEqual([{ answer: 'going', note: 'Again' }, 0]);
+  });
+
   test('shows in both tabs, which send each once and in order', async () => {
     server.network = 'down';
     const tabs = [await openTab(), await openTab()];
