@@ -13,7 +13,7 @@ import type { IconType } from 'react-icons';
 import { IoFlag, IoPause, IoPlay } from 'react-icons/io5';
 import { dayAndTime } from '@/shared/football';
 import { Notice } from '@/shared/ui';
-import { asShown, feed, queueEntry, useSeasonMatches, useSides, useTimeZone } from '@/state';
+import { asShown, feed, queueEntry, useArenaName, useSeasonMatches, useSides, useTimeZone } from '@/state';
 import { dueTimeOf, missedWhistle } from './missedWhistles';
 import { WhenSheet } from './WhenSheet';
 
@@ -51,6 +51,7 @@ export function WhistleSheet({
   const { label } = WHISTLES[whistle];
   const { icon, effect } = WHISTLE_LOOKS[whistle];
   const timeZone = useTimeZone();
+  const arenaName = useArenaName();
   const [now] = useState(feed.clock.now);
   const isKickoff = whistle === 'kickoff';
   const unfinished = useSeasonMatches().data?.find(
@@ -89,7 +90,7 @@ export function WhistleSheet({
       )}
       {unfinished && (
         <Notice tone="yellow">
-          {unfinishedTitle} is still in play in Arena {match.arena}. Kicking off ends it at{' '}
+          {unfinishedTitle} is still in play in {arenaName(match.arena)}. Kicking off ends it at{' '}
           {scoreText(unfinished)}.
         </Notice>
       )}
