@@ -73,11 +73,11 @@ async function leaveUnfinished(call: Api['call'], sample: StandIn['league'], spa
   const desk = await openDesk(call, abandoned);
   await desk.whistle('live', ago({ minutes: 30 }));
   await desk.goal('home');
-  return call(deskRoutes.callOff, {
+  const { replayId } = await call(deskRoutes.callOff, {
     params: { id: abandoned },
     body: { kind: 'abandoned', reason: 'The floodlights failed.' },
   });
-  return { abandoned, unplayed };
+  return { abandoned, unplayed, replay: String(replayId) };
 }
 
 /** The logins' club has lost a starter of its next match, the opponent after that has withdrawn, and a rival is docked. */
@@ -105,7 +105,7 @@ async function withUpsets(rename?: (db: Database) => Promise<void>) {
   const { homeId = '', awayId = '' } = sample.matches.find((match) => match.id === later) ?? {};
   const withdrawn = { id: homeId === club ? awayId : homeId };
   await admin.call(officeRoutes.withdrawClub, { params: withdrawn, body: { results: 'void' } });
-  const { abandoned } = await leaveUnfinished(admin.call, sample, withdrawn.id);
+  const { abandoned, replay } = await leaveUnfinished(admin.call, sample, withdrawn.id);
   await admin.call(officeRoutes.saveAdjustment, {
     params: { id: randomUUID() },
     body: { clubId: away.id, points: -20, reason: 'Fielded a banned player in six matches.' },
@@ -115,10 +115,7 @@ async function withUpsets(rename?: (db: Database) => Promise<void>) {
     ...league,
     addressOf: (path: string) =>
       league.addressOf(
-        path
-          .replace(':draft', draft.id)
-          .replace(':abandoned', abandoned.id)
-          .replace(':replay', String(abandoned.replayId)),
+        path.replace(':draft', draft.id).replace(':abandoned', abandoned).replace(':replay', replay),
       ),
   };
 }
@@ -147,8 +144,7 @@ async function badNight(rename?: (db: Database) => Promise<void>) {
       league.addressOf(
         path
           .replace(':awaiting', sample.live.B.id)
-          .replace(':abandoned', abandoned.id)
-          .replace(':replay', String(abandoned.replayId))
+          .replace(':abandoned', abandoned)
           .replace(':unplayed', unplayed),
       ),
   };

@@ -2,7 +2,7 @@ import { kitGlow } from '@floodlit/client/drawing';
 import { timeLabel } from '@floodlit/league/calendar';
 import type { Club } from '@floodlit/league/clubs';
 import { isInPlay, isOver, isToBePlayed, scoreText, type Match } from '@floodlit/league/matches';
-import { Clock, Crest, NearDay, ResultPill } from '@/shared/football';
+import { Clock, Crest, NearDay, ResultPill, useMatchState } from '@/shared/football';
 import { Pill } from '@/shared/ui';
 import { useSides, useTimeZone } from '@/state';
 
@@ -16,7 +16,7 @@ const Side = ({ club }: { club: Club }) => (
 export function Scoreboard({ match }: { match: Match }) {
   const { home, away } = useSides(match);
   const timeZone = useTimeZone();
-  const isDue = isToBePlayed(match);
+  const state = useMatchState(match);
   return (
     <div
       className="grid grid-cols-[1fr_auto_1fr] gap-1 px-2 py-3"
@@ -31,19 +31,19 @@ export function Scoreboard({ match }: { match: Match }) {
             <ResultPill match={match} />
           </p>
         )}
-        {isDue && <p className="text-2xl/10">{timeLabel(match.scheduledKickoff, timeZone)}</p>}
+        {isToBePlayed(match) && <p className="text-2xl/10">{timeLabel(match.scheduledKickoff, timeZone)}</p>}
         {match.status !== 'scheduled' && (
           <p data-testid="match-score" aria-live="polite" className="text-[2.125rem]/10 tracking-wider">
             {scoreText(match)}
           </p>
         )}
-        {isDue && (
+        {state === 'scheduled' && (
           <Pill>
             <NearDay at={match.scheduledKickoff} />
           </Pill>
         )}
         {isInPlay(match) && <Clock match={match} />}
-        {isOver(match) && <ResultPill match={match} />}
+        {(isOver(match) || state === 'notPlayed') && <ResultPill match={match} />}
       </div>
       <Side club={away} />
     </div>
