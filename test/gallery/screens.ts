@@ -167,7 +167,14 @@ export const GROUPS: Record<string, Group> = {
   desk: as('admin', {
     DeskPage: {
       path: '/console/',
-      views: { goal: [/^Goal /], event: ['Add event'], whistle: ['Half-time'], undo: ['Undo'] },
+      views: {
+        goal: [/^Goal /],
+        event: ['Add event'],
+        whistle: ['Half-time'],
+        stop: ['Stop play'],
+        abandon: ['Stop play', 'Abandon the match'],
+        undo: ['Undo'],
+      },
     },
     MatchesPage: { path: '/console/matches', views: { postpone: ['Postpone all'], move: ['Move all'] } },
     MailPage: { path: '/console/league/mail' },
