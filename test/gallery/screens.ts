@@ -246,6 +246,7 @@ export const GROUPS: Record<string, Group> = {
       views: { guests: [/going/], edit: [/^Edit /], cancel: [/^Edit /, 'Call off this event'] },
     },
     ImportPage: { path: '/console/league/import' },
+    ExportPage: { path: '/console/league/export' },
   }),
   records: afterUpsets(
     as('admin', {

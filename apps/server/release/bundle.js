@@ -11,6 +11,13 @@ const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 const noticeOf = ({ packageJson: { name, version, license }, licenseText }) =>
   `${name} ${version} (${license})\n\n${licenseText}`;
 
+// This entry point has a package.json of its own, whose name listLicences can't read. Its other files list the library.
+const loadWorkbookReader = {
+  name: 'load-workbook-reader',
+  setup: ({ onLoad }) =>
+    onLoad({ filter: /read-excel-file.universal.index/ }, ({ path }) => ({ contents: readFileSync(path) })),
+};
+
 rmSync(outdir, { recursive: true, force: true });
 await build({
   entryPoints: { floodlit: 'apps/server/src/main.ts', worker: 'apps/server/src/worker/tasks.ts' },
@@ -31,6 +38,7 @@ await build({
     js: "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);",
   },
   plugins: [
+    loadWorkbookReader,
     listLicences({
       banner: '// <%= pkg.name %> <%= pkg.version %>. The licences of its libraries are in licences.txt.',
       thirdParty: { output: { file: 'licences.txt', template: (all) => all.map(noticeOf).join('\n\n') } },

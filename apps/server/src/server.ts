@@ -18,6 +18,7 @@ import { secureAnswers } from './platform/http/headers';
 import { serveOpenApi } from './platform/http/openapi';
 import { notFound } from './platform/http/refusal';
 import { serveSites, type Sites } from './platform/http/sites';
+import { serveExports } from './features/exports/routes';
 import { serveImports } from './features/imports/routes';
 import { listFollowUps } from './followUps';
 import { serveLive } from './features/live/routes';
@@ -52,6 +53,7 @@ const FEATURES: ((context: Context) => Promise<void> | void)[] = [
   serveFantasy,
   serveOffice,
   serveImports,
+  serveExports,
   serveSchedule,
   serveSettings,
   servePictures,

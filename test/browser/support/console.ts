@@ -71,7 +71,7 @@ export async function previewFile(page: Page, kind: ImportKind, csv: string | Bu
 export async function chooseFile(page: Page, kind: ImportKind, csv: string | Buffer) {
   await page.getByRole('radio', { name: kind }).check();
   await page
-    .getByLabel(`Choose a CSV file of ${kind}`)
+    .getByLabel(`Choose a file of ${kind}`)
     .setInputFiles({ name: `${kind}.csv`, mimeType: 'text/csv', buffer: Buffer.from(csv) });
 }
 

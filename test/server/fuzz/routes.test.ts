@@ -3,7 +3,7 @@ import { parseJson } from '@floodlit/client/http';
 import { ErrorAnswer, MAX_BODY_BYTES } from '@floodlit/league/api';
 import { deskRoutes } from '@floodlit/league/desk';
 import { fantasyRoutes } from '@floodlit/league/fantasy';
-import { MAX_IMPORT_BYTES } from '@floodlit/league/imports';
+import { guidedImportRoutes, MAX_GUIDED_IMPORT_BYTES, MAX_IMPORT_BYTES } from '@floodlit/league/imports';
 import { matchRoutes, scoreOf } from '@floodlit/league/matches';
 import { officeRoutes } from '@floodlit/league/office';
 import { tableRoutes } from '@floodlit/league/table';
@@ -150,7 +150,9 @@ test('every route refuses a body past its size limit, or nested without end', as
   for (const route of ROUTES.filter(({ body }) => body)) {
     const listsMembers = [officeRoutes.startSeason, officeRoutes.setReturning].includes(route);
     const fileLimit = route.fileType === 'image/*' ? MAX_PICTURE_BYTES : MAX_IMPORT_BYTES;
-    const limit = route.fileType ? fileLimit : MAX_BODY_BYTES * (listsMembers ? 8 : 1);
+    const jsonLimit =
+      route === guidedImportRoutes.run ? MAX_GUIDED_IMPORT_BYTES : MAX_BODY_BYTES * (listsMembers ? 8 : 1);
+    const limit = route.fileType ? fileLimit : jsonLimit;
     const params = Object.fromEntries(
       Object.keys(route.params?.shape ?? {}).map((name) => [name, MADE_IDS[0]]),
     );

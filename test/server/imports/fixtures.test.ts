@@ -29,7 +29,8 @@ test("times are the league's, results are signed, and a corrected row reaches op
     scheduledKickoff: '2026-10-22T18:00:00.000Z',
     status: 'signed',
     homeGoals: 2,
-    awardReason: 'Imported result',
+    accepted: true,
+    awardReason: null,
   });
   expect(fixture).toMatchObject({
     scheduledKickoff: '2026-10-29T19:00:00.000Z',
@@ -179,7 +180,7 @@ test('rows that make no match are named', async ({ imports }) => {
     "3 away A club can't play itself.",
     "4 away_goals A result needs both clubs' goals.",
     '5 “Week 4: Ashby v Birch” is also in row 4.',
-    '6 date “2062-04-19” reads as 19 April 2062, over a year from the other fixtures.',
+    '6 date “2062-04-19” reads as 19 April 2062, over a year from the other fixtures. Check the year, 2062.',
     "7 week “0” can't be used. The week must be a whole number from 1 to 999.",
     "7 time This cell can't be empty.",
     "7 arena “C” can't be used. Write A or B.",

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deskRoutes } from '@floodlit/league/desk';
+import { guidedImportRoutes } from '@floodlit/league/imports';
 import { officeRoutes } from '@floodlit/league/office';
 import { playerRoutes } from '@floodlit/league/players';
 import { seasonRoutes } from '@floodlit/league/seasons';
@@ -49,6 +50,10 @@ test('every write that can name a closed season or its match is refused', async 
     members: `${MEMBERS}\n,${side.cal.email},F`,
     fixtures: `${FIXTURES}\n9,2090-09-07,19:00,A,Ashby,Birch`,
   };
+  const unusual = new Map<unknown, object>([
+    [deskRoutes.setStatus, { status: 'live' }],
+    [guidedImportRoutes.run, { kind: 'clubs', file: btoa(files.clubs), answers: {} }],
+  ]);
   const writes = ROUTES.filter(
     ({ method, path, query }) =>
       method !== 'GET' && (query?.shape.season || /(matches|seasons)\/:id/.test(path)),
@@ -64,12 +69,13 @@ test('every write that can name a closed season or its match is refused', async 
       id: ids[named]?.id,
       eventId: events[0].id,
       subId: randomUUID(),
+      stoppageId: randomUUID(),
       noteId: randomUUID(),
       memberId: side.cal.id,
       clubId: home.id,
       whistle: 'fulltime',
     };
-    const json = route === deskRoutes.setStatus ? { status: 'live' } : fitting;
+    const json = unusual.get(route) ?? fitting;
     const body = route.fileType ? files[route.path.split('/').at(-1)] : route.body && json;
     // A match or an adjustment is refused for its own season, whichever the query names.
     const query = inSeason(['matches', 'adjustments'].includes(named) ? undefined : season);

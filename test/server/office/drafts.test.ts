@@ -20,7 +20,7 @@ async function draftWithElm(office, returning?) {
   await office.import('members', [MEMBERS, 'Eve Elm,eve@example.com,F,Elm,GK'], draft);
   await office.import(
     'fixtures',
-    [FIXTURES, '1,2090-09-07,19:00,A,Ashby,Elm,1,0', '2,2090-09-14,19:00,A,Ashby,Elm'],
+    [FIXTURES, '1,2020-09-07,19:00,A,Ashby,Elm,1,0', '2,2020-09-14,19:00,A,Ashby,Elm'],
     draft,
   );
   return draft;

@@ -2,6 +2,7 @@ import { Redirect, Route, Switch } from 'wouter';
 import { ClubsPage, TablePage } from '@/features/clubs';
 import { DeskPage, MatchesPage, MatchPage, ScorerMatchesPage } from '@/features/desk';
 import { EventsPage } from '@/features/events';
+import { ExportPage } from '@/features/export';
 import { HistoryPage } from '@/features/history';
 import { ImportPage } from '@/features/import';
 import { InboxPage } from '@/features/inbox';
@@ -25,6 +26,7 @@ function SeasonRoutes() {
       <Route path="/matches/:id">{matchPage}</Route>
       <Route path="/league/members" component={MembersPage} />
       <Route path="/league/clubs" component={ClubsPage} />
+      <Route path="/league/export" component={ExportPage} />
       {state !== 'draft' && <Route path="/league/table" component={TablePage} />}
       {state !== 'closed' && <Route path="/league/import" component={ImportPage} />}
       {state === 'draft' && (

@@ -1,2 +1,4 @@
+export * from './answers';
+export * from './cellText';
 export * from './contract';
 export * from './templates';

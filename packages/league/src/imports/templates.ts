@@ -1,7 +1,7 @@
 import type { ImportKind } from './contract';
 
 export const IMPORT_COLUMNS = {
-  clubs: { required: ['name', 'short_name'], optional: ['crest_url'] },
+  clubs: { required: ['name'], optional: ['short_name', 'crest_url'] },
   members: {
     required: ['name', 'email', 'gender', 'club', 'position'],
     optional: ['role', 'status', 'member_no', 'photo_url', 'price', 'shirt_no'],
@@ -11,6 +11,23 @@ export const IMPORT_COLUMNS = {
     optional: ['home_goals', 'away_goals'],
   },
 } as const satisfies Record<ImportKind, { required: string[]; optional: string[] }>;
+
+/** Everything that a column of this kind of file can be read as. A member's name may come in two parts. */
+export const readableColumns = (kind: ImportKind): string[] => [
+  ...IMPORT_COLUMNS[kind].required,
+  ...(kind === 'members' ? ['first_name', 'last_name'] : []),
+  ...IMPORT_COLUMNS[kind].optional,
+];
+
+/** The required columns that a file lacks, and the first that it has twice. */
+export function columnProblems(kind: ImportKind, columns: (string | null)[]) {
+  const hasNameInParts = columns.includes('first_name') && columns.includes('last_name');
+  const required: readonly string[] = IMPORT_COLUMNS[kind].required;
+  return {
+    missing: required.filter((column) => !columns.includes(column) && !(column === 'name' && hasNameInParts)),
+    repeated: columns.find((column, index) => column && columns.indexOf(column) < index),
+  };
+}
 
 const EXAMPLE_ROWS: Record<ImportKind, string[]> = {
   clubs: ['Example United,EXU,', 'Example Town,EXT,'],

@@ -6,6 +6,7 @@ import {
   RsvpAnswer,
   type LeagueEvent,
 } from '@floodlit/league/events';
+import { exportRoutes } from '@floodlit/league/exports';
 import { IoLocationOutline, IoPeopleOutline, IoTicketOutline } from 'react-icons/io5';
 import {
   ChoiceField,
@@ -19,6 +20,7 @@ import {
 } from '@/shared/forms';
 import { Button, ConfirmSheet, counted, Loaded, Section, Sheet } from '@/shared/ui';
 import { api, save, useRead } from '@/state';
+import { DownloadButton } from '@/features/export';
 
 interface Props {
   event: LeagueEvent;
@@ -96,7 +98,19 @@ export function CancelEventSheet({ event, onClose }: Props) {
 
 export function GuestsSheet({ event, onClose }: Props) {
   return (
-    <Sheet title="Who’s coming" detail={event.title} onClose={onClose}>
+    <Sheet
+      title="Who’s coming"
+      detail={event.title}
+      footer={
+        <DownloadButton
+          fileName={`guests ${event.title}`}
+          read={() => api.call(exportRoutes.guests, { params: { id: event.id } })}
+        >
+          Download the list
+        </DownloadButton>
+      }
+      onClose={onClose}
+    >
       <Loaded answer={useRead(eventRoutes.guests, { params: { id: event.id } })}>
         {({ rsvps }) =>
           RsvpAnswer.options.map((answer) => {

@@ -38,8 +38,8 @@ export function ImportPage() {
             </div>
           ))}
           <p>
-            Rows are matched by {matchedBy}, so importing again never duplicates. An empty cell changes
-            nothing.
+            Your own headings will do. Rows are matched by {matchedBy}, so importing again never duplicates.
+            An empty cell changes nothing.
           </p>
           <a
             download={`${kind}.csv`}

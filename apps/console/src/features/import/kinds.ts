@@ -1,4 +1,5 @@
 import type { ImportKind } from '@floodlit/league/imports';
+import { upperFirst } from 'es-toolkit';
 
 /** In the order in which a new league needs them. */
 export const KINDS = [
@@ -6,7 +7,7 @@ export const KINDS = [
     kind: 'clubs',
     title: 'Clubs',
     purpose: 'Their names come first: members and fixtures refer to them.',
-    matchedBy: 'name',
+    matchedBy: 'name or short name',
   },
   {
     kind: 'members',
@@ -18,8 +19,20 @@ export const KINDS = [
     kind: 'fixtures',
     title: 'Fixtures',
     purpose: 'The season’s programme, with any results so far.',
-    matchedBy: 'week, home club and away club',
+    matchedBy: 'their clubs, and week or kick-off',
   },
 ] as const satisfies { kind: ImportKind; title: string; purpose: string; matchedBy: string }[];
 
 export const importPath = (kind: ImportKind) => `/league/import?kind=${kind}`;
+
+const COLUMN_NAMES: Partial<Record<string, string>> = {
+  email: 'E-mail',
+  member_no: 'Member number',
+  shirt_no: 'Shirt number',
+  photo_url: 'Photo link',
+  crest_url: 'Crest link',
+  home: 'Home club',
+  away: 'Away club',
+};
+
+export const columnName = (column: string) => COLUMN_NAMES[column] ?? upperFirst(column.replace('_', ' '));

@@ -9,6 +9,7 @@ import {
 } from 'react-icons/io5';
 import { IconDisc, MenuRow, Page, Section } from '@/shared/ui';
 import { useAdmin, useRead } from '@/state';
+import { ExportRow } from '@/features/export';
 import { HistoryRow } from '@/features/history';
 import { InviteRow } from '@/features/invitations';
 import { MailRow } from '@/features/mail';
@@ -54,6 +55,7 @@ export function LeaguePage() {
           title="Import"
           detail="From a spreadsheet"
         />
+        <ExportRow />
         <PhotosRow />
         <InviteRow />
       </ul>

@@ -12,6 +12,7 @@ import { Link, useLocation } from 'wouter';
 import { Button, buttonLook, ConfirmSheet, counted, IconDisc, MenuRow, Page, useSheets } from '@/shared/ui';
 import { save, useCurrentSeason, useSeason, useSeasonMatches, useSeasonMembers } from '@/state';
 import { GENERATE_PATH } from '@/features/schedule';
+import { ExportRow } from '@/features/export';
 import { BACK_TO_SEASONS } from './OtherSeason';
 import { RulesRow } from './Rules';
 
@@ -98,6 +99,7 @@ export function SeasonPage() {
             detail="From a spreadsheet into this draft"
           />
         )}
+        <ExportRow />
         <RulesRow />
       </ul>
       {isDraft && (

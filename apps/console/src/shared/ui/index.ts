@@ -2,6 +2,7 @@ export * from './Avatar';
 export * from './Button';
 export * from './ConfirmSheet';
 export { CrashGuard } from './CrashGuard';
+export * from './download';
 export * from './Effects';
 export * from './Empty';
 export * from './Floodlight';

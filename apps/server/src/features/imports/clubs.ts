@@ -2,13 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { WebUrl } from '@floodlit/league/api';
 import type { Club } from '@floodlit/league/clubs';
 import { ClubEntry } from '@floodlit/league/office';
-import { paced } from '../../platform/pacing';
-import { freshKit } from '../../records/clubs/kits';
-import { nameKey } from '../../records/clubs/names';
+import { compact } from 'es-toolkit';
 import { saveClubs } from '../../records/clubs/editing';
-import { readAllClubs, readClubs } from '../../records/clubs/reading';
-import { EMPTY, readCells } from './cells';
-import { differences } from './findings';
+import { freshKit } from '../../records/clubs/kits';
+import { freshShortName } from '../../records/clubs/names';
+import { readClubs } from '../../records/clubs/reading';
+import { paced } from '../../platform/pacing';
+import { readCells } from './cells';
+import { matchClubs } from './clubMatching';
+import { differences, quoted } from './findings';
 import type { Importer } from './importer';
 
 const CELLS = {
@@ -17,43 +19,59 @@ const CELLS = {
   crest_url: WebUrl.optional(),
 };
 
-const shown = ({ shortName, crestUrl }: Club) => ({ 'short name': shortName, crest: crestUrl });
+/** Nothing else in a list of names would show that its last row is no club. */
+const TOTALS = /^(grand )?totals?\b([\s:\d]|clubs|teams)*$/i;
+
+const shown = ({ name, shortName, crestUrl }: Club) => ({ name, 'short name': shortName, crest: crestUrl });
 
 export const importClubs: Importer = async ({ season, rows, findings }, writing) => {
   const inSeason = await readClubs(writing.db, season.id);
-  const former = (await readAllClubs(writing.db)).filter(
-    ({ id }) => !inSeason.some((club) => club.id === id),
-  );
+  const entries = await matchClubs(writing.db, await readCells(rows, CELLS, findings), inSeason, findings);
+  const afterwards = new Map(inSeason.map((club) => [club.id, club]));
+  const asked = compact(entries.map(({ short_name }) => short_name));
   const saved: Club[] = [];
-  const onlyOnce = findings.onlyOnce('name');
+  const newShortNames: { row: number; club: Club }[] = [];
 
-  for await (const { row, name, short_name, crest_url } of paced(await readCells(rows, CELLS, findings))) {
-    onlyOnce(row, nameKey(name), name);
-    const known = [...inSeason, ...former].find((club) => nameKey(club.name) === nameKey(name));
-    if (known) {
-      const after = {
-        ...known,
-        shortName: short_name ?? known.shortName,
-        crestUrl: crest_url ?? known.crestUrl,
-      };
-      const isBack = former.includes(known);
-      const note = isBack ? 'Returns from another season' : differences(shown(known), shown(after));
-      findings.outcome(row, known.name, isBack ? 'added' : note ? 'changed' : 'unchanged', note);
-      if (note) saved.push(after);
-    } else if (short_name) {
-      const kit = freshKit([...inSeason, ...saved].map((club) => club.kit));
-      saved.push({
-        id: randomUUID(),
-        name,
-        shortName: short_name,
-        crestUrl: crest_url ?? null,
-        kit,
-        withdrawal: null,
-      });
-      findings.outcome(row, name, 'added', short_name);
-    } else {
-      findings.problem(row, 'short_name', EMPTY);
+  for await (const { row, name, short_name, crest_url, known, isRenamed } of paced(entries)) {
+    if (!known && TOTALS.test(`${name} ${short_name ?? ''}`)) {
+      findings.problem(
+        row,
+        'short_name',
+        'This looks like a row of totals. If it is a club, give it a short name.',
+      );
     }
+    const others = [...afterwards.values()];
+    const before = inSeason.find(({ id }) => id === known?.id);
+    const taken = [...asked, ...others.map(({ shortName }) => shortName)];
+    const ownShortName = known && (before || !taken.includes(known.shortName)) ? known.shortName : undefined;
+    const club: Club = {
+      ...(known ?? { id: randomUUID(), kit: freshKit(others.map(({ kit }) => kit)), withdrawal: null }),
+      name: known && !isRenamed ? known.name : name,
+      shortName: short_name ?? ownShortName ?? freshShortName(name, taken),
+      crestUrl: crest_url ?? known?.crestUrl ?? null,
+    };
+    const note = before
+      ? differences(shown(before), shown(club))
+      : compact([
+          known && 'Returns from another season',
+          known?.shortName !== club.shortName && club.shortName,
+        ]).join(' as ');
+    findings.outcome(row, club.name, before ? (note ? 'changed' : 'unchanged') : 'added', note);
+    afterwards.set(club.id, club);
+    if (note) saved.push(club);
+    if (club.shortName !== before?.shortName) newShortNames.push({ row, club });
+  }
+
+  for (const { row, club } of newShortNames) {
+    const holder = [...afterwards.values()].find(
+      (other) => other !== club && other.shortName === club.shortName,
+    );
+    if (holder)
+      findings.problem(
+        row,
+        'short_name',
+        `${quoted(club.shortName)} is also the short name of ${holder.name}.`,
+      );
   }
 
   return () => saveClubs(writing, season.id, saved);

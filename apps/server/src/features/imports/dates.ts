@@ -1,21 +1,23 @@
-import type { DateOrder } from '@floodlit/league/imports';
+import { DateOrder } from '@floodlit/league/imports';
 import { casual, GB, type Chrono, type Component } from 'chrono-node/en';
 import { addDays } from 'date-fns/addDays';
-import { differenceInDays } from 'date-fns/differenceInDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { lookedUp } from './cells';
-import { quoted } from './findings';
-import type { Upload } from './importer';
+import { quoted, type Findings } from './findings';
 
 const LONGEST_SPELLING = 50;
 const LONGEST_SEASON_DAYS = 366;
+// A match may be put back to the season's end, but is seldom brought far forward.
+const MOST_DAYS_LATE = 280;
+const MOST_DAYS_EARLY = 200;
 const SPREADSHEET_DAY_ZERO = new Date(1899, 11, 30, 12);
 // Counted from here, "tomorrow" is out of range, and not another date at each import.
 const LONG_AGO = new Date(1970, 0, 15, 12);
 
 /** The parts of a date or a time, in two digits or more, if the whole text is one and states them all. */
-function statedParts(reader: Chrono, text: string, parts: Component[]) {
+export function statedParts(reader: Chrono, text: string, parts: Component[]) {
   const [result] = text.length > LONGEST_SPELLING ? [] : reader.parse(text, LONG_AGO);
   if (result?.text !== text || result.end) return undefined;
   const { start } = result;
@@ -47,12 +49,6 @@ function readDate(text: string): WrittenDate | undefined {
 
 export const DateCell = lookedUp(readDate, 'Write a date that exists, such as 2026-10-22 or 22 Oct 2026.');
 
-// A bare 7 may be morning or evening.
-export const TimeCell = lookedUp(
-  (text) => (/^\d+\D/.test(text) ? statedParts(GB, `at ${text}`, ['hour', 'minute'])?.join(':') : undefined),
-  'Write a time such as 19:30 or 7:30 pm.',
-);
-
 /** The order that a date such as 22/10/2026 proves, as 22 is no month. */
 function provenOrder({ text }: WrittenDate): DateOrder | undefined {
   const [, first, second] = /^\D*(\d\d?)[./-](\d\d?)[./-]/.exec(text) ?? [];
@@ -66,11 +62,11 @@ const IN_WORDS: Record<DateOrder, string> = {
   'month-first': 'the month first',
 };
 
-type Reading = Pick<Upload, 'dateOrder' | 'findings'>;
-type Dated = { row: number; date: WrittenDate };
+type Dated = { row: number; week: number; date: WrittenDate };
 
 /** The admin's choice, or else what the file's own dates prove. Undefined if it matters and nothing tells. */
-function settleOrder(entries: Dated[], { dateOrder, findings }: Reading): DateOrder | undefined {
+function settleOrder(entries: Dated[], findings: Findings): DateOrder | undefined {
+  const dateOrder = DateOrder.safeParse(findings.answerTo('dateOrder')).data;
   const witness = entries.find(({ date }) => provenOrder(date));
   const order = dateOrder ?? (witness && provenOrder(witness.date));
   if (order) {
@@ -91,29 +87,47 @@ function settleOrder(entries: Dated[], { dateOrder, findings }: Reading): DateOr
   if (!unclear) return 'day-first';
   const { text, readings } = unclear.date;
   const [dayFirst, monthFirst] = [inFull(readings['day-first']), inFull(readings['month-first'])];
-  findings.ambiguousDate = { text, readings: { 'day-first': dayFirst, 'month-first': monthFirst } };
-  findings.problem(
-    unclear.row,
-    'date',
-    `${quoted(text)} may be ${dayFirst} or ${monthFirst}. Choose whether the day or the month comes first.`,
+  findings.ask(
+    {
+      id: 'dateOrder',
+      title: `Which day is ${text}?`,
+      detail: 'This file’s dates can be read either way round. Your answer goes for all of them.',
+      options: [
+        { value: 'day-first', label: `Day first: ${dayFirst}` },
+        { value: 'month-first', label: `Month first: ${monthFirst}` },
+      ],
+    },
+    {
+      row: unclear.row,
+      column: 'date',
+      cause: `${quoted(text)} may be ${dayFirst} or ${monthFirst}. Choose whether the day or the month comes first.`,
+    },
   );
+  findings.found.ambiguousDate = { text, readings: { 'day-first': dayFirst, 'month-first': monthFirst } };
   return undefined;
 }
 
-/** Gives each entry its `day`, reading all of a file's dates in one order. */
-export function withDays<Entry extends Dated>(entries: Entry[], reading: Reading) {
-  const order = settleOrder(entries, reading);
-  const dated = order ? entries.map((entry) => ({ ...entry, day: entry.date.readings[order] })) : [];
+/** Gives a check for a mistyped year, or 26-10-22 written year first: a date far from where its week puts it. */
+function yearChecker(dated: (Dated & { day: string })[]) {
+  const middleOf = (values: number[]) => values.sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
+  const dayNumber = (day: string) => Date.parse(day) / millisecondsInDay;
+  const middle = middleOf(dated.map(({ day }) => dayNumber(day)));
+  const weekZero = middleOf(dated.map(({ day, week }) => dayNumber(day) - 7 * week));
 
-  // Catches a mistyped year, and 26-10-22 written year first.
-  const middle = dated.map(({ day }) => day).sort()[Math.floor(dated.length / 2)] ?? '';
-  for (const { row, date, day } of dated) {
-    if (Math.abs(differenceInDays(day, middle)) <= LONGEST_SEASON_DAYS) continue;
-    reading.findings.problem(
-      row,
-      'date',
-      `${quoted(date.text)} reads as ${inFull(day)}, over a year from the other fixtures.`,
-    );
-  }
-  return dated;
+  return ({ date, day, week }: (typeof dated)[number]) => {
+    const fromMiddle = Math.abs(dayNumber(day) - middle);
+    const daysLate = dayNumber(day) - (weekZero + 7 * week);
+    const isOutOfOrder = daysLate < -MOST_DAYS_EARLY || daysLate > MOST_DAYS_LATE;
+    if (fromMiddle <= LONGEST_SEASON_DAYS / (isOutOfOrder ? 2 : 1)) return undefined;
+    const distance = fromMiddle > LONGEST_SEASON_DAYS ? 'over a year' : 'far';
+    return `${quoted(date.text)} reads as ${inFull(day)}, ${distance} from the other fixtures. Check the year, ${day.slice(0, 4)}.`;
+  };
+}
+
+/** Gives each entry its `day`, reading all of a file's dates in one order, and any doubt about its year. */
+export function withDays<Entry extends Dated>(entries: Entry[], findings: Findings) {
+  const order = settleOrder(entries, findings);
+  const dated = order ? entries.map((entry) => ({ ...entry, day: entry.date.readings[order] })) : [];
+  const yearProblemOf = yearChecker(dated);
+  return dated.map((entry) => ({ ...entry, yearProblem: yearProblemOf(entry) }));
 }

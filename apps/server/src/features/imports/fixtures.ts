@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
+import { arenaNamer } from '@floodlit/league/identity';
 import type { Match, Score } from '@floodlit/league/matches';
-import { and, desc, eq, isNotNull, isNull } from 'drizzle-orm';
-import { keyBy } from 'es-toolkit';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { compact, groupBy } from 'es-toolkit';
 import type { Writing } from '../../platform/changes/changes';
 import type { Database } from '../../platform/database/store';
 import { paced } from '../../platform/pacing';
@@ -11,9 +12,11 @@ import type { MatchChange, MatchEdit } from '../../records/matches/editing';
 import { fixtureProblems, newFixture, saveFixtures } from '../../records/matches/fixtures';
 import { lockMatches, selectMatches, withEvents, type StoredMatch } from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
+import { readLeagueSettings } from '../../records/settings/leagueSettings';
 import { inWorker } from '../../worker/inWorker';
 import { differences } from './findings';
-import { fixtureKey } from './fixtureKey';
+import { matchFixtures } from './fixtureMatching';
+import type { ListedFixture } from './fixtureRows';
 import type { Importer } from './importer';
 import { formerWeeks } from './tables';
 
@@ -32,7 +35,7 @@ export async function rememberFormerWeek({ before, after }: MatchChange, { db }:
   await db.insert(formerWeeks).values({ matchId: before.id, week: before.week }).onConflictDoNothing();
 }
 
-/** The season's matches under every week that they have had. Those yet to start are locked. */
+/** The season's matches, with the weeks that they have had. Those yet to start are locked. */
 async function lockProgramme(db: Database, seasonId: string) {
   const ofSeason = eq(matches.seasonId, seasonId);
   const unstarted = await lockMatches(db, and(ofSeason, isNull(matches.actualKickoff)));
@@ -40,65 +43,83 @@ async function lockProgramme(db: Database, seasonId: string) {
     db,
     await selectMatches(db, and(ofSeason, isNotNull(matches.actualKickoff))),
   );
-  const byId = keyBy([...unstarted, ...started], ({ id }) => id);
-  const rows = await db
-    .select({ id: matches.id, movedByAdmin: matches.movedByAdmin, formerWeek: formerWeeks.week })
+  const moves = await db
+    .select({ id: matches.id, movedByAdmin: matches.movedByAdmin, week: formerWeeks.week })
     .from(matches)
     .leftJoin(formerWeeks, eq(formerWeeks.matchId, matches.id))
-    .where(ofSeason)
-    .orderBy(desc(matches.movedByAdmin), matches.id);
-  // Where two matches share a key, the later one here wins: the one that has always had it.
-  return new Map(
-    rows.flatMap(({ id, movedByAdmin, formerWeek }) => {
-      const match = byId[id];
-      if (!match) return [];
-      return [formerWeek ?? match.week, match.week].map((week) => [
-        fixtureKey(week, match),
-        { match, movedByAdmin },
-      ]);
-    }),
-  );
+    .where(ofSeason);
+  const movesOf = groupBy(moves, ({ id }) => id);
+  return [...unstarted, ...started].map((match) => ({
+    match,
+    movedByAdmin: movesOf[match.id]?.[0]?.movedByAdmin ?? false,
+    formerWeeks: compact(movesOf[match.id]?.map(({ week }) => week) ?? []),
+  }));
 }
 
-export const importFixtures: Importer = async (upload, writing) => {
+export const importFixtures: Importer = async ({ season, rows, findings, timeZone }, writing) => {
   const { db } = writing;
-  const { season, rows, findings, dateOrder, timeZone } = upload;
   const clubs = await readClubs(db, season.id);
-  const { listed, problems, ambiguousDate } = await inWorker('readFixtures', {
-    rows,
-    dateOrder,
-    timeZone,
-    clubs,
-  });
-  findings.problems.push(...problems);
-  findings.ambiguousDate = ambiguousDate;
+  const { arenas } = await readLeagueSettings(db);
+  const { choices } = findings;
+  const { listed, found } = await inWorker('readFixtures', { rows, choices, timeZone, clubs, arenas });
+  findings.add(found);
   const programme = await lockProgramme(db, season.id);
   const added: StoredMatch[] = [];
   const edits: MatchEdit[] = [];
   const rowOf = new Map<string, number>();
+  const clubNames = new Map(clubs.map(({ id, name }) => [id, name]));
   const shown = (match: Match) => ({
+    week: match.week,
+    clubs: `${clubNames.get(match.homeId)} v ${clubNames.get(match.awayId)}`,
     'kick-off': `${dayLabel(match.scheduledKickoff, timeZone, 'EEE d MMM yyyy')}, ${timeLabel(match.scheduledKickoff, timeZone)}`,
     arena: match.arena,
     score: match.status === 'scheduled' ? null : `${match.homeGoals}–${match.awayGoals}`,
   });
+  const matched = await matchFixtures(
+    listed,
+    programme,
+    findings,
+    (match) => `${shown(match).clubs} in week ${match.week} (${shown(match)['kick-off']})`,
+  );
 
-  for await (const { row, label, fixture, score } of paced(listed)) {
-    const known = programme.get(fixtureKey(fixture.week, fixture));
+  /** For a row that would change something. One that repeats the record, as an export does, is never in doubt. */
+  function checkDate({ row, fixture, score, yearProblem }: ListedFixture) {
+    if (yearProblem) findings.problem(row, 'date', yearProblem);
+    else if (score && Date.parse(fixture.scheduledKickoff) > Date.now()) {
+      findings.problem(row, 'home_goals', "This match hasn't been played. Leave its goals empty.");
+    }
+  }
+
+  for await (const entry of paced(listed)) {
+    const { row, label, fixture, score } = entry;
+    const known = matched.get(row);
     if (!known) {
       const match = { ...newFixture(season, randomUUID(), fixture), ...asResult(score) };
-      const summary = { ...shown(match), arena: `Arena ${match.arena}` };
-      findings.outcome(row, label, 'added', Object.values(summary).filter(Boolean).join(' · '));
+      const { 'kick-off': kickoff, score: result } = shown(match);
+      checkDate(entry);
+      findings.outcome(
+        row,
+        label,
+        'added',
+        compact([kickoff, arenaNamer(arenas)(match.arena), result]).join(' · '),
+      );
       added.push(match);
       rowOf.set(match.id, row);
       continue;
     }
     const { match: before, movedByAdmin } = known;
-    const patch = { ...fixture, ...asResult(score) };
+    // Each club keeps its goals when home and away change places.
+    const swapped = before.homeId !== fixture.homeId && {
+      homeGoals: before.awayGoals,
+      awayGoals: before.homeGoals,
+    };
+    const patch = { ...fixture, ...swapped, ...asResult(score) };
     const note = differences(shown(before), shown({ ...before, ...patch }));
     const reason = reasonToKeep(before, movedByAdmin);
     if (!note) findings.outcome(row, label, 'unchanged');
     else if (reason) findings.outcome(row, label, 'kept', reason);
     else {
+      checkDate(entry);
       findings.outcome(row, label, 'changed', note);
       edits.push({ before, patch });
       rowOf.set(before.id, row);

@@ -1,14 +1,11 @@
-import type { DateOrder } from '@floodlit/league/imports';
 import type { SeasonRow } from '../../records/seasons/tables';
 import type { LeagueWriting } from '../../records/writing';
-import type { Findings } from './findings';
-import type { SheetRow } from './sheet';
+import type { Findings, SheetRow } from './findings';
 
 export interface Upload {
   season: SeasonRow;
   rows: SheetRow[];
   findings: Findings;
-  dateOrder: DateOrder | undefined;
   timeZone: string;
 }
 

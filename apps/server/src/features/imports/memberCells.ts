@@ -19,16 +19,28 @@ const MemberNumber = MemberEntry.shape.memberNo.refine(
 export const memberCells = (clubs: Club[]) => ({
   name: MemberEntry.shape.name.optional(),
   email: MemberEntry.shape.email,
-  gender: choice<Gender>({ M: ['male', 'man', 'men'], F: ['female', 'woman', 'women', 'W'] }).optional(),
-  club: clubAmong(clubs).optional(),
-  position: choice<Position>({
-    GK: ['goalkeeper', 'keeper', 'goalie'],
-    DEF: ['defender', 'defence', 'defense', 'DF'],
-    MID: ['midfielder', 'midfield', 'MF'],
-    FWD: ['forward', 'striker', 'attacker', 'FW'],
+  gender: choice<Gender>('gender', {
+    M: ['Male', 'man', 'men'],
+    F: ['Female', 'woman', 'women', 'W'],
   }).optional(),
-  role: choice<Role>({ member: ['player'], captain: [], vice: ['vice-captain'], admin: [] }).optional(),
-  status: choice<MemberStatus>({ approved: [], pending: [], rejected: [] }).optional(),
+  club: clubAmong(clubs).optional(),
+  position: choice<Position>('position', {
+    GK: ['Goalkeeper', 'keeper', 'goalie'],
+    DEF: ['Defender', 'defence', 'defense', 'DF'],
+    MID: ['Midfielder', 'midfield', 'MF'],
+    FWD: ['Forward', 'striker', 'attacker', 'FW'],
+  }).optional(),
+  role: choice<Role>('role', {
+    member: ['Member', 'player'],
+    captain: ['Captain'],
+    vice: ['Vice-captain'],
+    admin: ['Admin'],
+  }).optional(),
+  status: choice<MemberStatus>('status', {
+    approved: ['Approved'],
+    pending: ['Pending'],
+    rejected: ['Rejected'],
+  }).optional(),
   member_no: MemberNumber,
   photo_url: WebUrl.optional(),
   price: numeric(Price, /\p{Sc}|m$/giu).optional(),

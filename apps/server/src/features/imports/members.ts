@@ -1,16 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { fromTenths, toTenths } from '@floodlit/league/fantasy';
+import { tidyCell } from '@floodlit/league/imports';
+import { compact } from 'es-toolkit';
 import { paced } from '../../platform/pacing';
 import { readClubs } from '../../records/clubs/reading';
 import { saveMembers } from '../../records/members/editing';
 import { planMembers, type MemberPatch } from '../../records/members/planning';
 import { memberProblems } from '../../records/members/problems';
-import type { MemberRecord } from '../../records/members/reading';
-import { members } from '../../records/members/tables';
+import { readMembers, type MemberRecord } from '../../records/members/reading';
 import { EMPTY, readCells } from './cells';
-import { differences, quoted } from './findings';
+import { differences } from './findings';
 import type { Importer } from './importer';
 import { memberCells } from './memberCells';
+import { memberMatcher } from './memberMatching';
+import { personKey } from './names';
 
 const COLUMNS: Partial<Record<keyof MemberRecord, string>> = {
   clubId: 'club',
@@ -18,36 +21,27 @@ const COLUMNS: Partial<Record<keyof MemberRecord, string>> = {
   startingTenths: 'price',
 };
 
+/** Stored text may hold invisible marks, which no cell keeps. */
+const ifDifferent = (cell?: string, stored?: string) =>
+  cell && stored && tidyCell(cell) === tidyCell(stored) ? undefined : cell;
+
 export const importMembers: Importer = async ({ season, rows, findings }, writing) => {
   const { db } = writing;
   const clubs = await readClubs(db, season.id);
   const clubNames = new Map<string | null, string>(clubs.map(({ id, name }) => [id, name]));
-  const known = await db.select().from(members);
-  const byEmail = new Map(known.map((member) => [member.email, member]));
-  const byNumber = new Map(known.map((member) => [member.memberNo, member]));
-  const [emailOnce, numberOnce] = [findings.onlyOnce('email'), findings.onlyOnce('member_no')];
+  const entries = await readCells(rows, memberCells(clubs), findings);
+  const memberOf = await memberMatcher(entries, await readMembers(db, season.id), findings);
 
   const listed = new Map<string, { row: number; patch: MemberPatch }>();
-  const entries = await readCells(rows, memberCells(clubs), findings);
-  for await (const { row, club, member_no, photo_url, price, shirt_no, role, ...cells } of paced(entries)) {
-    const account = byEmail.get(cells.email);
-    emailOnce(row, cells.email);
-    if (member_no) {
-      numberOnce(row, member_no);
-      const holder = byNumber.get(member_no);
-      if (holder && holder !== account) {
-        findings.problem(
-          row,
-          'member_no',
-          `${quoted(member_no)} belongs to ${holder.name} (${holder.email}).`,
-        );
-      }
-    }
+  for await (const entry of paced(entries)) {
+    const { row, club, member_no, photo_url, price, shirt_no, role, ...cells } = entry;
+    const account = memberOf(entry);
     if (!account && !cells.name) findings.problem(row, 'name', EMPTY);
     const id = account?.id ?? randomUUID();
     const renamed = {
       clubId: club?.id,
-      memberNo: member_no,
+      name: ifDifferent(cells.name, account?.name),
+      memberNo: ifDifferent(member_no, account?.memberNo),
       photoUrl: photo_url,
       shirtNumber: shirt_no,
       startingTenths: price && toTenths(price),
@@ -55,7 +49,7 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
     // A cell means the same whatever the record held, so that a second import changes nothing.
     const isDemoted = role === 'member' && season.state === 'current';
     const roles = role === 'admin' ? { role } : { clubRole: role };
-    const grants = account && isDemoted ? { admin: false, scorer: account.isScorer } : undefined;
+    const grants = account && isDemoted ? { admin: false, scorer: account.grants.scorer } : undefined;
     listed.set(id, { row, patch: { ...cells, ...renamed, ...roles, grants, id } });
   }
 
@@ -70,6 +64,7 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
 
   const shown = ({
     name,
+    email,
     gender,
     clubId,
     position,
@@ -81,7 +76,7 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
     shirtNumber,
     startingTenths,
   }: MemberRecord) => ({
-    ...{ name, gender, club: clubNames.get(clubId), position },
+    ...{ name, email, gender, club: clubNames.get(clubId), position },
     role: grants.admin && role !== 'admin' ? `${role} and admin` : role,
     ...{
       status,
@@ -91,6 +86,7 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
       price: startingTenths && fromTenths(startingTenths).toFixed(1),
     },
   });
+  const rowOfName = new Map<string, number>();
   const steppedDown = changes.filter(({ after }) => !listed.has(after.id));
 
   for await (const { before, after } of paced(changes)) {
@@ -112,7 +108,14 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
     const replaced = steppedDown.filter(
       (other) => after.role === 'captain' && other.after.clubId === after.clubId,
     );
-    const note = [own, ...replaced.map((other) => `${other.after.name} steps down`)].join('; ');
+    // Perhaps someone who sent the form twice, from two addresses.
+    const namesakeRow = before ? undefined : rowOfName.get(personKey(after.name));
+    rowOfName.set(personKey(after.name), row);
+    const note = compact([
+      own,
+      ...replaced.map((other) => `${other.after.name} steps down`),
+      namesakeRow && `row ${namesakeRow} has the same name`,
+    ]).join('; ');
     findings.outcome(row, after.name, before ? (note ? 'changed' : 'unchanged') : 'added', note);
   }
 

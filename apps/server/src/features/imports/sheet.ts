@@ -1,133 +1,136 @@
 import {
+  columnProblems,
   IMPORT_COLUMNS,
   MAX_IMPORT_ROWS,
+  readableColumns,
+  tidyCell,
+  type FileColumn,
+  type ImportAnswers,
   type ImportKind,
-  type ImportProblem,
 } from '@floodlit/league/imports';
-import Papa from 'papaparse';
-import { quoted } from './findings';
-import { columnFinder } from './headings';
+import { isEqual, mapValues } from 'es-toolkit';
+import { readCsv } from './csv';
+import { MAX_COLUMNS, MAX_LINE_LENGTH, overLimit, UnreadableFile, type FileRow } from './files';
+import { Findings, quoted, shortened, type SheetRow } from './findings';
+import { headingReader, kindOfFile, plainWord } from './headings';
+import { withWholeName } from './names';
 import { textOf } from './text';
+import { isWorkbook, readWorkbook } from './workbook';
 
-const MAX_TITLE_ROWS = 30;
-const MAX_LINES = 100_000;
-const MAX_LINE_LENGTH = 20_000;
-const IGNORED_COLUMNS_LISTED = 100;
-
-export interface SheetRow {
-  /** As a spreadsheet numbers it. */
-  row: number;
-  /** By column. Empty cells are left out. */
-  cells: Partial<Record<string, string>>;
+export interface SentFile {
+  kind: ImportKind;
+  bytes: Uint8Array;
+  answers: ImportAnswers;
+  /** Sent as it stands, and not through the console's preview. */
+  isScripted: boolean;
 }
 
-interface Sheet {
-  rows: SheetRow[];
-  ignoredColumns: string[];
-  problems: ImportProblem[];
+const NOTHING_READ = { rows: [] as SheetRow[], fileColumns: [] as FileColumn[], needsColumns: false };
+
+/** The table's rows, headings first. Undefined while a question about the whole file is open. */
+async function readTable({ kind, bytes, isScripted }: SentFile, findings: Findings) {
+  if (isWorkbook(bytes)) return readWorkbook(kind, bytes, findings);
+  const text = textOf(bytes, findings, isScripted);
+  return text === undefined ? undefined : readCsv(kind, text, MAX_IMPORT_ROWS[kind] + 1);
 }
 
-const lineBreaksIn = (text: string) => text.split('\n').length - 1;
-
-const tidy = (cell: string) =>
-  cell
-    .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .replace(/^"([^"]*)"$/, '$1')
-    .normalize();
-
-/** How many lines lie above the one that names the most columns. Negative if none names any. */
-function titleLength(lines: string[], isHeading: (cell: string) => unknown) {
-  const scores = lines
-    .slice(0, MAX_TITLE_ROWS + 1)
-    .map((line) => line.split(/[,;\t|]/).filter(isHeading).length);
-  return scores.indexOf(Math.max(1, ...scores));
+/** What each of the file's columns is read as: the admin's word, or else its heading's. */
+function readColumns({ kind, answers }: SentFile, header: FileRow, rows: FileRow[]): FileColumn[] {
+  const lastFilled = Math.max(...[header, ...rows].map(({ cells }) => cells.findLastIndex(Boolean)));
+  const headings = header.cells.slice(0, lastFilled + 1);
+  if (headings.length > MAX_COLUMNS) throw overLimit(MAX_COLUMNS, 'columns');
+  // Microsoft Forms has an Email column of its own, which says this of every reply.
+  const examples = headings.map(
+    (_, index) => rows.find(({ cells }) => cells[index] && cells[index] !== 'anonymous')?.cells[index] ?? '',
+  );
+  const columns =
+    answers.columns ?? headingReader(kind).columnsOf(headings, (index) => examples[index] !== '');
+  return examples.map((example, index) => ({
+    heading: shortened(headings[index] ?? ''),
+    example: shortened(example),
+    column: readableColumns(kind).find((column) => column === columns[index]) ?? null,
+  }));
 }
 
-/** The rows that hold anything, numbered from `firstRow`. It stops at the first past `limit`. */
-function splitRows(text: string, firstRow: number, limit: number) {
-  const rows: { row: number; cells: string[]; isMisquoted: boolean }[] = [];
-  let [row, position] = [firstRow - 1, 0];
-  Papa.parse<string[]>(text, {
-    newline: '\n',
-    skipEmptyLines: 'greedy',
-    step({ data, errors, meta: { cursor } }, parser) {
-      // Skipped rows count, and a line break inside a cell doesn't.
-      row += 1 + lineBreaksIn(text.slice(position, cursor - 1)) - lineBreaksIn(data.join(''));
-      position = cursor;
-      const isMisquoted = errors.some(({ type }) => type === 'Quotes');
-      if (rows.push({ row, cells: data.map(tidy), isMisquoted }) > limit) parser.abort();
-    },
-  });
-  return rows;
-}
-
-/** The rows below a CSV file's headings. A file that can't be read as a table gives none, and a problem. */
-export function readSheet({ kind, bytes }: { kind: ImportKind; bytes: Uint8Array }): Sheet {
-  const unusable = (row: number | null, column: string | null, cause: string) => ({
-    rows: [],
-    ignoredColumns: [],
-    problems: [{ row, column, cause }],
-  });
-  const overLimit = (most: number, of: string) =>
-    unusable(null, null, `A ${kind} file can have at most ${most.toLocaleString('en')} ${of}.`);
-  const text = textOf(bytes);
-  if (text === null) {
-    return unusable(
-      null,
-      null,
-      "This isn't a CSV file. In your spreadsheet, choose Save As, then CSV UTF-8.",
-    );
+function checkColumns(
+  { kind, answers }: SentFile,
+  header: FileRow,
+  columns: (string | null)[],
+  findings: Findings,
+) {
+  const { missing, repeated } = columnProblems(kind, columns);
+  const expected = `A ${kind} file has the headings ${IMPORT_COLUMNS[kind].required.join(', ')}.`;
+  const seemsToBe = kindOfFile(header.cells) ?? kind;
+  if (!answers.columns && seemsToBe !== kind && seemsToBe !== 'clubs') {
+    findings.problem(null, null, `This looks like a file of ${seemsToBe}, not of ${kind}.`);
+  } else if (!columns.some(Boolean)) {
+    findings.problem(null, null, `No row of headings was found. ${expected}`);
+  } else if (missing.length > 0) {
+    findings.problem(header.row, null, `There is no heading for ${missing.join(', ')}. ${expected}`);
+  } else if (repeated) {
+    findings.problem(header.row, repeated, 'Two headings name this column. Keep one of them.');
   }
-  if (!text.trim()) return unusable(null, null, 'This file is empty.');
+}
 
-  const { required, optional } = IMPORT_COLUMNS[kind];
-  const expected = `A ${kind} file has the headings ${required.join(', ')}.`;
-  const columnNamed = columnFinder([...required, ...optional]);
-  const lines = text.split(/\r\n?|\n/, MAX_LINES + 1);
-  if (lines.length > MAX_LINES) return overLimit(MAX_LINES, 'lines, empty ones included');
-  if (lines.some((line) => line.length > MAX_LINE_LENGTH))
-    return overLimit(MAX_LINE_LENGTH, 'characters in a line');
-  const skipped = titleLength(lines, columnNamed);
-  const limit = MAX_IMPORT_ROWS[kind];
-  const [header, ...rows] =
-    skipped < 0 ? [] : splitRows(lines.slice(skipped).join('\n').trimEnd(), skipped + 1, limit + 1);
-  if (!header) return unusable(null, null, `No row of headings was found. ${expected}`);
+/** Why a row's cells can't be trusted to lie under their headings. */
+function layoutProblem({ cells, isMisquoted }: FileRow, header: FileRow) {
+  if (isMisquoted) return 'A cell opens with a quotation mark and does not end with one.';
+  const stray = cells.slice(header.cells.length).find(Boolean);
+  if (stray) return `${quoted(stray)} is past the last heading. A cell with a comma needs quotation marks.`;
+  const long = cells.find((cell) => cell.length > MAX_LINE_LENGTH);
+  return long && `${quoted(long)} is too long. Check its quotation marks.`;
+}
 
-  const columns = header.cells.map(columnNamed);
-  const missing = required.filter((column) => !columns.includes(column));
-  const repeated = columns.find((column, index) => column && columns.indexOf(column) < index);
-  if (missing.length > 0)
-    return unusable(header.row, null, `There is no heading for ${missing.join(', ')}. ${expected}`);
-  if (repeated) return unusable(header.row, repeated, 'Two headings name this column. Remove or rename one.');
-  if (rows.length === 0) return unusable(null, null, 'There are no rows below the headings.');
-  if (rows.length > limit) return overLimit(limit, 'rows');
-  const ignored = header.cells.filter((heading) => heading && !columnNamed(heading));
+async function readRows(file: SentFile, findings: Findings) {
+  const { kind, answers } = file;
+  const table = await readTable(file, findings);
+  if (!table) return NOTHING_READ;
+  const [header] = table;
+  if (!header) throw new UnreadableFile('This file is empty.');
+  const below = answers.hasNoHeadings ? table : table.slice(1);
+  if (below.length > MAX_IMPORT_ROWS[kind]) throw overLimit(MAX_IMPORT_ROWS[kind], 'rows');
 
-  const problems: ImportProblem[] = [];
-  const usable = rows.flatMap(({ row, cells, isMisquoted }) => {
-    const faulty = (column: string | null, cause: string) => {
-      problems.push({ row, column, cause });
-      return [];
-    };
-    if (isMisquoted) return faulty(null, 'A cell opens with a quotation mark and does not end with one.');
-    const stray = cells.slice(columns.length).find(Boolean);
-    if (stray) {
-      return faulty(
-        null,
-        `${quoted(stray)} is past the last heading. A cell with a comma needs quotation marks.`,
-      );
-    }
-    const filled = cells.flatMap((cell, index) =>
-      cell && columns[index] ? [[columns[index], cell] as const] : [],
+  const fileColumns = readColumns(file, header, below);
+  const columns = fileColumns.map(({ column }) => column);
+  checkColumns(file, header, columns, findings);
+  if (findings.hasProblems()) return { rows: [], fileColumns, needsColumns: true };
+  if (below.length === 0) findings.problem(null, null, 'There are no rows below the headings.');
+
+  const byColumn = ({ cells }: FileRow): SheetRow['cells'] =>
+    Object.fromEntries(
+      columns.flatMap((column, index) => (column && cells[index] ? [[column, cells[index]]] : [])),
     );
-    const [column, long] = filled.find(([, cell]) => cell.length > MAX_LINE_LENGTH) ?? [];
-    if (column && long) return faulty(column, `${quoted(long)} is too long. Check its quotation marks.`);
+  const headings = mapValues(byColumn(header), plainWord);
+  const skipped = new Set(answers.skippedRows);
+
+  const rows = below.flatMap((fileRow): SheetRow | [] => {
+    const { row, isMisquoted } = fileRow;
+    const [cells, fix, problem] = [byColumn(fileRow), answers.fixes?.[row], layoutProblem(fileRow, header)];
+    // An open quotation swallows the rows below it, so skipping or fixing this one would lose them.
+    if (problem && isMisquoted) {
+      findings.problem(row, null, problem);
+      return [];
+    }
+    if (skipped.has(row)) return [];
+    if (fix) return { row, cells: { ...withWholeName(cells), ...mapValues(fix, tidyCell) } };
+    if (problem) {
+      findings.problem(row, null, problem);
+      return { row, cells: withWholeName(mapValues(cells, shortened)), isMisaligned: true };
+    }
     // Long printed lists repeat their headings.
-    const isHeadings =
-      filled.length >= required.length && filled.every(([column, cell]) => columnNamed(cell) === column);
-    return filled.length === 0 || isHeadings ? [] : { row, cells: Object.fromEntries(filled) };
+    const isHeadings = !answers.hasNoHeadings && isEqual(mapValues(cells, plainWord), headings);
+    return Object.keys(cells).length === 0 || isHeadings ? [] : { row, cells: withWholeName(cells) };
   });
-  return { rows: usable, ignoredColumns: ignored.slice(0, IGNORED_COLUMNS_LISTED), problems };
+  return { rows, fileColumns, needsColumns: false };
+}
+
+/** The records in a CSV file or a workbook. A file that can't be read as a table gives none, and a problem. */
+export async function readSheet(file: SentFile) {
+  const findings = new Findings(file.answers.choices);
+  const sheet = await readRows(file, findings).catch((error: unknown) => {
+    if (!(error instanceof UnreadableFile)) throw error;
+    findings.problem(null, null, error.message);
+    return NOTHING_READ;
+  });
+  return { ...sheet, found: findings.found };
 }

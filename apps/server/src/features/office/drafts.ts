@@ -6,6 +6,7 @@ import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { conflict, notFound } from '../../platform/http/refusal';
 import { saveClubs } from '../../records/clubs/editing';
+import { withFreeShortNames } from '../../records/clubs/names';
 import { readAllClubs, readClubs } from '../../records/clubs/reading';
 import { seasonClubs } from '../../records/clubs/tables';
 import { saveMembers } from '../../records/members/editing';
@@ -33,11 +34,8 @@ async function bringBackClubs(writing: LeagueWriting, draft: SeasonRow, ids: str
   const wanted = (await readAllClubs(writing.db)).filter(({ id }) => ids.includes(id));
   if (wanted.length < new Set(ids).size) throw notFound('club');
   const present = await readClubs(writing.db, draft.id);
-  await saveClubs(
-    writing,
-    draft.id,
-    wanted.filter(({ id }) => !present.some((club) => club.id === id)),
-  );
+  const joining = wanted.filter(({ id }) => !present.some((club) => club.id === id));
+  await saveClubs(writing, draft.id, withFreeShortNames(joining, present));
 }
 
 async function bringBackMembers(writing: LeagueWriting, draft: SeasonRow, ids: string[]) {

@@ -6,7 +6,7 @@ import { found } from '../../platform/http/refusal';
 import { readPlayers } from '../../records/members/players';
 import { registrations } from '../../records/members/tables';
 import type { SeasonRow } from '../../records/seasons/tables';
-import { readSeasonRecords, type SeasonRecord } from './records';
+import { readSeasonRecords, type SeasonRecord } from '../../records/matches/seasonRecords';
 import { readHonours, summarise, summariseClosedSeasons, type SeasonSummary } from './summaries';
 import { seasonTotals } from './tables';
 

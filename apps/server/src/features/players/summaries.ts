@@ -9,7 +9,7 @@ import type { Database } from '../../platform/database/store';
 import { readLeagueTable } from '../../records/matches/leagueTable';
 import { members } from '../../records/members/tables';
 import { seasons, type SeasonRow } from '../../records/seasons/tables';
-import { readSeasonRecords, type SeasonRecord } from './records';
+import { readSeasonRecords, type SeasonRecord } from '../../records/matches/seasonRecords';
 import { seasonHonours, seasonTotals } from './tables';
 
 /** What careers and honours need of a season. */

@@ -2,6 +2,7 @@ import type { Club } from '@floodlit/league/clubs';
 import { and, eq, notExists } from 'drizzle-orm';
 import { keyBy, omit } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
+import { conflict } from '../../platform/http/refusal';
 import { audit, type AuditedChange } from '../history/audit';
 import { alreadyTaken, type LeagueWriting } from '../writing';
 import { nameKey } from './names';
@@ -23,6 +24,11 @@ export async function saveClubs(writing: LeagueWriting, seasonId: string, saved:
   const after = Object.values({ ...before, ...keyBy(saved, ({ id }) => id) });
   if (new Set(after.map(({ name }) => nameKey(name))).size < after.length) {
     throw alreadyTaken('club_name_in_season');
+  }
+  // Only a short name that changes is checked, and no index holds the rule: an upgraded league may have two alike.
+  for (const { id, shortName } of saved.filter((club) => club.shortName !== before[club.id]?.shortName)) {
+    const holder = after.find((other) => other.id !== id && other.shortName === shortName);
+    if (holder) throw conflict('already_taken', `${holder.name} has the short name ${shortName}.`);
   }
   for (const { id, ...details } of saved) {
     await db.insert(clubs).values({ id }).onConflictDoNothing();

@@ -1,7 +1,7 @@
 import { colors, type ColorName } from '@floodlit/client/theme';
 import type { ImportReport, RowOutcome } from '@floodlit/league/imports';
 import type { ReactNode } from 'react';
-import { counted, Notice, Paged, Pill, Section, TwoLines } from '@/shared/ui';
+import { counted, Paged, Pill, Section, TwoLines } from '@/shared/ui';
 
 /** Those that most deserve a look come first. */
 const OUTCOMES: { outcome: RowOutcome['outcome']; name: string; tone: ColorName }[] = [
@@ -10,32 +10,6 @@ const OUTCOMES: { outcome: RowOutcome['outcome']; name: string; tone: ColorName 
   { outcome: 'added', name: 'New', tone: 'lime' },
   { outcome: 'unchanged', name: 'Same', tone: 'white' },
 ];
-
-const IgnoredColumns = ({ report: { ignoredColumns } }: { report: ImportReport }) =>
-  ignoredColumns.length > 0 && <Notice tone="yellow">Columns not read: {ignoredColumns.join(', ')}.</Notice>;
-
-export function Problems({ report }: { report: ImportReport }) {
-  const { problems, problemCount } = report;
-  return (
-    <Section
-      title={counted(problemCount, 'problem')}
-      detail={problemCount > problems.length && `The first ${problems.length}`}
-    >
-      <Notice>Nothing was imported. Mend the file, then choose it again.</Notice>
-      <IgnoredColumns report={report} />
-      <Paged items={problems} step={20}>
-        {({ row, column, cause }, index) => (
-          <li key={index} className="row">
-            <TwoLines
-              title={[row === null ? 'The file' : `Row ${row}`, column].filter(Boolean).join(' · ')}
-              detail={cause}
-            />
-          </li>
-        )}
-      </Paged>
-    </Section>
-  );
-}
 
 export function Outcomes({ report, children }: { report: ImportReport; children: ReactNode }) {
   const rows = OUTCOMES.flatMap((look) =>
@@ -56,7 +30,6 @@ export function Outcomes({ report, children }: { report: ImportReport; children:
           </div>
         ))}
       </dl>
-      <IgnoredColumns report={report} />
       {children}
       <Paged items={rows} step={20}>
         {({ row, label, note, name, tone }) => (

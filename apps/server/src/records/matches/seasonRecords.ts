@@ -3,10 +3,10 @@ import { appearancesIn, totalsOf } from '@floodlit/league/stats';
 import { and, eq } from 'drizzle-orm';
 import { groupBy, uniq } from 'es-toolkit';
 import { readTogether, type Database } from '../../platform/database/store';
-import { readPlayerStats } from '../../records/matches/playerStats';
-import { matches } from '../../records/matches/tables';
-import { latestOf, readRegistrations } from '../../records/members/players';
-import type { SeasonRow } from '../../records/seasons/tables';
+import { readPlayerStats } from './playerStats';
+import { matches } from './tables';
+import { latestOf, readRegistrations } from '../members/players';
+import type { SeasonRow } from '../seasons/tables';
 
 export type SeasonRecord = PlayerRecord & { clubIds: string[] };
 

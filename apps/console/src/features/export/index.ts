@@ -1,0 +1,2 @@
+export { ExportPage, ExportRow } from './ExportPage';
+export { DownloadButton } from './DownloadButton';

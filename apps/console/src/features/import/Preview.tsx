@@ -1,0 +1,74 @@
+import { useAction } from '@floodlit/hooks/writes';
+import { guidedImportRoutes, type ImportKind, type ImportReport } from '@floodlit/league/imports';
+import { useState } from 'react';
+import { IoCheckmarkCircleOutline } from 'react-icons/io5';
+import { Link } from 'wouter';
+import { Button, buttonLook, counted, Notice, SaveNotice } from '@/shared/ui';
+import { api, save, useSeason } from '@/state';
+import { AnswerList } from './AnswerList';
+import { combined, withAnswer, withoutAnswer, type Answer } from './answers';
+import { Columns } from './Columns';
+import { importPath, KINDS } from './kinds';
+import { Outcomes } from './Outcomes';
+import { Problems } from './Problems';
+import { Questions } from './Questions';
+
+interface Props {
+  kind: ImportKind;
+  /** In base64. */
+  file: string;
+  /** Before any answer. */
+  firstReport: ImportReport;
+}
+
+/** Settles a file's questions and problems, shows what it would change, and imports it. */
+export function Preview({ kind, file, firstReport }: Props) {
+  const { query, state } = useSeason();
+  const [{ given, report }, setPreviewed] = useState({ given: [] as Answer[], report: firstReport });
+  const bodyWith = (answers: Answer[]) => ({ kind, file, answers: combined(answers) });
+
+  const apply = useAction(() =>
+    save(guidedImportRoutes.run, { query, body: bodyWith(given) }, `The import of ${kind}`),
+  );
+  const review = useAction(async (answers: Answer[]) => {
+    apply.reset();
+    const input = { query: { ...query, preview: true }, body: bodyWith(answers) };
+    setPreviewed({ given: answers, report: await api.call(guidedImportRoutes.run, input) });
+  });
+  const onAnswer = (answer: Answer) => void review.run(withAnswer(given, answer));
+  const onUndo = (answer: Answer) => void review.run(withoutAnswer(given, answer));
+
+  const isSettled = apply.busy || apply.done;
+  const changes = report.counts.added + report.counts.changed;
+  const next = KINDS[KINDS.findIndex((each) => each.kind === kind) + 1]?.kind;
+  return (
+    <div aria-busy={review.busy} className="flex flex-col gap-4 aria-busy:opacity-60 lg:gap-6">
+      {review.failure && <Notice>{review.failure}</Notice>}
+      {!isSettled && (
+        <Columns {...{ kind, report, onAnswer }} hasNoHeadings={combined(given).hasNoHeadings ?? false} />
+      )}
+      <Questions questions={report.questions} onAnswer={onAnswer} />
+      {!report.needsColumns && <Problems report={report} onAnswer={onAnswer} />}
+      <AnswerList given={given} onUndo={isSettled ? undefined : onUndo} />
+      {report.problemCount === 0 && (
+        <Outcomes report={{ ...report, applied: apply.done }}>
+          <SaveNotice {...apply} />
+          {apply.done || changes === 0 ? (
+            <Notice tone="green" icon={IoCheckmarkCircleOutline}>
+              {apply.done ? `The ${kind} are imported.` : 'This file changes nothing.'}
+            </Notice>
+          ) : (
+            <Button busy={apply.busy || review.busy} onClick={() => apply.run()}>
+              Import {counted(changes, 'row')}
+            </Button>
+          )}
+          {apply.done && (
+            <Link href={next ? importPath(next) : '/'} className={buttonLook('secondary')}>
+              Next: {next ?? (state === 'draft' ? 'back to the draft' : 'the match desk')}
+            </Link>
+          )}
+        </Outcomes>
+      )}
+    </div>
+  );
+}
