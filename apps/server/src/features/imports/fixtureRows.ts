@@ -24,8 +24,9 @@ type FixturesFile = Pick<Upload, 'rows' | 'timeZone'> &
 export async function readFixtures({ rows, choices, timeZone, clubs, arenas }: FixturesFile) {
   const findings = new Findings(choices);
   const club = clubAmong(clubs);
+  const arenaName = arenaNamer({ arenas });
   const namesOf = (arena: Arena): [string, ...string[]] => [
-    arenaNamer(arenas)(arena),
+    arenaName(arena),
     `arena ${arena}`,
     `pitch ${arena}`,
   ];

@@ -60,6 +60,7 @@ export const importFixtures: Importer = async ({ season, rows, findings, timeZon
   const { db } = writing;
   const clubs = await readClubs(db, season.id);
   const { arenas } = await readLeagueSettings(db);
+  const arenaName = arenaNamer({ arenas });
   const { choices } = findings;
   const { listed, found } = await inWorker('readFixtures', { rows, choices, timeZone, clubs, arenas });
   findings.add(found);
@@ -97,12 +98,7 @@ export const importFixtures: Importer = async ({ season, rows, findings, timeZon
       const match = { ...newFixture(season, randomUUID(), fixture), ...asResult(score) };
       const { 'kick-off': kickoff, score: result } = shown(match);
       checkDate(entry);
-      findings.outcome(
-        row,
-        label,
-        'added',
-        compact([kickoff, arenaNamer(arenas)(match.arena), result]).join(' · '),
-      );
+      findings.outcome(row, label, 'added', compact([kickoff, arenaName(match.arena), result]).join(' · '));
       added.push(match);
       rowOf.set(match.id, row);
       continue;
