@@ -24,6 +24,8 @@ test('a season is generated as previewed, and then put right by hand', async ({ 
   await press(page, 'Add a wish');
   await page.getByLabel('Club', { exact: true }).selectOption(clubs[0].id);
   await page.getByLabel('Avoids').selectOption('21:00');
+  await follow(page, 'Back to Matches');
+  await follow(page, 'Generate fixtures');
   await expectAccessible(page);
   await press(page, 'Preview fixtures');
 

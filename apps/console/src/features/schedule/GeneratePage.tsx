@@ -5,11 +5,11 @@ import { IoFootballOutline, IoShieldOutline } from 'react-icons/io5';
 import { Link } from 'wouter';
 import { FormState } from '@/shared/forms';
 import { buttonLook, Empty, Loaded, Page } from '@/shared/ui';
-import { api, useRead, useSeason, useSeasonMatches } from '@/state';
+import { api, useRead, useSeason, useSeasonMatches, useTimeZone } from '@/state';
 import { usePlayingClubs } from './clubs';
 import { isUnderWay } from './GenerateLink';
 import { PlanFields } from './PlanFields';
-import { firstValues, planSchema } from './planForm';
+import { firstValues, planSchema, typedPlans } from './planForm';
 import { Preview, type Previewed } from './Preview';
 
 const linkTo = (href: string, text: string) => (
@@ -19,8 +19,10 @@ const linkTo = (href: string, text: string) => (
 );
 
 function Generator({ periodMinutes }: { periodMinutes: number }) {
-  const { query } = useSeason();
+  const { id, query } = useSeason();
+  const timeZone = useTimeZone();
   const clubCount = usePlayingClubs().length;
+  const [initial] = useState(() => typedPlans.get(id) ?? firstValues(clubCount, periodMinutes, timeZone));
   const [previewed, setPreviewed] = useState<Previewed>();
 
   async function preview(entry: ScheduleEntry) {
@@ -47,7 +49,7 @@ function Generator({ periodMinutes }: { periodMinutes: number }) {
   return (
     <FormState
       schema={planSchema(clubCount, periodMinutes)}
-      initial={firstValues(clubCount, periodMinutes)}
+      initial={initial}
       read={(values) => ({ ...values, legs: Number(values.legs) })}
       onSubmit={preview}
     >

@@ -3,13 +3,13 @@ import { roundCount, SCHEDULE_LIMITS, ScheduleEntry, timesNeeded } from '@floodl
 import { clsx } from 'clsx';
 import { compact } from 'es-toolkit';
 import { FieldArray, Form, useFormikContext } from 'formik';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { IoAdd, IoClose } from 'react-icons/io5';
 import { ChoiceField, FieldNote, SelectField, Submit, TextField, useEntry } from '@/shared/forms';
 import { Button, counted, IconButton, Section } from '@/shared/ui';
-import { useTimeZone } from '@/state';
+import { useSeason, useTimeZone } from '@/state';
 import { pickingFrom, usePlayingClubs } from './clubs';
-import type { PlanValues } from './planForm';
+import { typedPlans, type PlanValues } from './planForm';
 
 /** A date said back in words, since the browser may put the month before the day. */
 const inWords = (day: string) =>
@@ -57,7 +57,13 @@ function ListField({ name, noun, blank, className, children }: ListProps) {
 export function PlanFields({ periodMinutes }: { periodMinutes: number }) {
   const clubs = usePlayingClubs();
   const zone = useTimeZone().replaceAll('_', ' ');
-  const { firstDate, times, skipDates } = useFormikContext<PlanValues>().values;
+  const seasonId = useSeason().id;
+  const { values } = useFormikContext<PlanValues>();
+  useEffect(() => {
+    typedPlans.set(seasonId, values);
+  }, [seasonId, values]);
+
+  const { firstDate, times, skipDates } = values;
   const slots = useEntry('slots');
   const firstDay = inWords(firstDate);
   const weeksIn = (legs: number) => counted(roundCount(clubs.length, legs), 'week');
