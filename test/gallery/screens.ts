@@ -176,7 +176,10 @@ export const GROUPS: Record<string, Group> = {
         undo: ['Undo'],
       },
     },
-    MatchesPage: { path: '/console/matches', views: { postpone: ['Postpone all'], move: ['Move all'] } },
+    MatchesPage: {
+      path: '/console/matches',
+      views: { postpone: ['Postpone all'], move: ['Move all'], add: ['Add a match'] },
+    },
     MailPage: { path: '/console/league/mail' },
     MatchPage: {
       path: '/console/matches/:played',
@@ -197,6 +200,9 @@ export const GROUPS: Record<string, Group> = {
         postpone: [/^Postpone/],
         cancel: [/^Cancel this match/],
         walkover: [/^Walkover/],
+        slots: [/^Swap slots/, /Arena/],
+        sides: [/^Swap home/],
+        delete: [/^Delete this match/],
         availability: [/^Availability/],
         lineup: [/Enter the lineup/],
       },
@@ -282,6 +288,11 @@ export const GROUPS: Record<string, Group> = {
         path: '/console/seasons/:draft/league/returning',
         views: { squad: [/^Larkhill/], leave: [/^Larkhill/, 'Leave this club out'], former: [/Last in/] },
       },
+      GeneratePage: {
+        path: '/console/seasons/:draft/matches/generate',
+        views: { preview: ['Preview fixtures'], wishes: ['Edit', 'Add a week off', 'Add a wish'] },
+      },
+      'GeneratePage-underWay': { path: '/console/matches/generate' },
       OpeningPage: { path: '/console/seasons/:draft/league/opening' },
     }),
   ),
