@@ -10,7 +10,10 @@ import { PushGatewayContext, type PushGateway } from './PushGateway';
 const useDevice = create<{ token?: string | null }>(() => ({}));
 
 const register = (gateway: PushGateway) =>
-  gateway.register().then((token) => useDevice.setState({ token }), logFailure('Registering for alerts'));
+  gateway.register().then((token) => {
+    useDevice.setState({ token });
+    alertInbox.setDenied(token === null);
+  }, logFailure('Registering for alerts'));
 
 /** While `isWanted`, asks the gateway for a token, and again after each visit to the system's settings. */
 export function usePushPermission(isWanted: boolean) {
@@ -47,8 +50,9 @@ export function PushTokenKeeper() {
     if (canSave && token !== undefined) save(token);
   }, [canSave, token]);
   useEffect(() => {
-    if (token !== undefined || !hasGateway) alertInbox.setDenied(token === null);
-  }, [token, hasGateway]);
+    // A build that has dropped its gateway could never lift a saved denial.
+    if (!hasGateway) alertInbox.setDenied(false);
+  }, [hasGateway]);
   useEffect(() => () => useDevice.setState({ token: undefined }), []);
   return null;
 }
