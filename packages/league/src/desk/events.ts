@@ -41,7 +41,9 @@ function withEvent(match: Snapshot, event: Omit<MatchEvent, 'playerName' | 'assi
   const problem = entryProblem(match, event);
   if (problem) throw new EntryRefused('invalid', problem);
   const name = (id: string | null) => (id && nameOf(id, playerClubOf(match, event))) ?? null;
-  const named = { ...event, playerName: name(event.playerId), assistName: name(event.assistId) };
+  // A correction may name other players, whose distinct names only the server knows.
+  const { playerDistinctName, assistDistinctName, ...fields } = event;
+  const named = { ...fields, playerName: name(event.playerId), assistName: name(event.assistId) };
   const events = inMatchOrder([...without(match, event.id), named]);
   const sentOff = sentOffProblem(events);
   if (sentOff) throw new EntryRefused('sent_off', sentOff);

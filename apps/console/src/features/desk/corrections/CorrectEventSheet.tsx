@@ -34,7 +34,12 @@ function PlayerFields({ match, event }: Omit<EventSheetProps, 'onClose'>) {
     void setValues((typed) => ({ ...typed, playerId: kept?.playerId ?? '', assistId: kept?.assistId ?? '' }));
   }, [clubId, kept, setValues]);
 
-  const players = namesById(squad ? [...squad.named, ...squad.others] : []);
+  const players = namesById(
+    (squad ? [...squad.named, ...squad.others] : []).map(({ id, name, distinctName }) => ({
+      id,
+      name: distinctName ?? name,
+    })),
+  );
   if (kept?.playerId) players[kept.playerId] ??= kept.playerName ?? '';
   if (kept?.assistId) players[kept.assistId] ??= kept.assistName ?? '';
   return (

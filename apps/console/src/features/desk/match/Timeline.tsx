@@ -64,11 +64,16 @@ function EventRow({ match, row, open }: Props & { row: TimelineRow }) {
   return (
     <MenuRow
       lead={<Moment minute={event.minute} incident={incident} />}
-      title={event.playerName ?? <span className="text-yellow">Scorer to be confirmed</span>}
+      title={
+        event.playerDistinctName ??
+        event.playerName ?? <span className="text-yellow">Scorer to be confirmed</span>
+      }
       detail={
         <>
           {INCIDENT_NAMES[incident]} for {sides[side].shortName}
-          {event.assistName && <span className="block truncate">Assist: {event.assistName}</span>}
+          {event.assistName && (
+            <span className="block truncate">Assist: {event.assistDistinctName ?? event.assistName}</span>
+          )}
         </>
       }
       trail={isGoal(event) && <Pill>{scoreText(score)}</Pill>}

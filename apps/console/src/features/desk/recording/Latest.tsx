@@ -46,7 +46,7 @@ export function Latest({ match, open }: { match: Snapshot; open: OpenSheet }) {
   return (
     <>
       <IncidentIcon incident={incident} size={18} />
-      <p className="-ml-1 flex-1 truncate">{`${event.minute}' ${event.playerName ?? INCIDENT_NAMES[incident]}`}</p>
+      <p className="-ml-1 flex-1 truncate">{`${event.minute}' ${event.playerDistinctName ?? event.playerName ?? INCIDENT_NAMES[incident]}`}</p>
       {lacksName && (
         <Button kind="link" onClick={() => open(NameSheet, { match, event })}>
           {event.playerId ? 'Add assist' : 'Add scorer'}
