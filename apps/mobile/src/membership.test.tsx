@@ -1,11 +1,12 @@
-import { idOf, MATCH, MEMBER } from '@floodlit/client/__mocks__';
+import { idOf, LEAGUE, MATCH, MEMBER } from '@floodlit/client/__mocks__';
 import { AlertKind } from '@floodlit/league/alerts';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { AppState } from 'react-native';
 import { open, pass, server, settle } from '../jest/app';
-import { account } from './state';
+import { account, api } from './state';
 
 const PREFS = { ...Object.fromEntries(AlertKind.options.map((kind) => [kind, false])), pushToken: null };
 
@@ -51,6 +52,30 @@ test("the Pass's photo is on the phone before the Pass is opened, and until sign
   await act(account.signOut);
   expect(photo.exists).toBe(false);
   for (const clear of clearings) expect(clear).toHaveBeenCalled();
+});
+
+test('an uploaded photo is fetched with the token and kept until sign-out, and a logo from the server', async () => {
+  const [photoUrl, logoUrl] = [`/photos/${idOf(70)}`, `/pictures/${idOf(71)}`];
+  const photo = new TextEncoder().encode('RIFF0000WEBP');
+  const copy = `data:image/webp;base64,${btoa('RIFF0000WEBP')}`;
+  server.scripted.set('/me', [200, { member: { ...MEMBER, photoUrl }, league: { ...LEAGUE, logoUrl } }]);
+  const otherwise = globalThis.fetch;
+  globalThis.fetch = async (url, init) =>
+    url.endsWith(photoUrl) && init.headers.authorization
+      ? { ok: true, status: 200, headers: new Headers(), arrayBuffer: async () => photo }
+      : otherwise(url, init);
+  const download = jest.spyOn(File, 'downloadFileAsync');
+  const disk = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+
+  await openAndRest('pass');
+  expect(screen.getByTestId('pass-holder').findByType(Image).props.source.uri).toBe(copy);
+  expect(download).toHaveBeenCalledWith(api.baseUrl + logoUrl, expect.anything());
+  expect(await disk()).toContain(copy);
+  await act(account.signOut);
+  await rest();
+  expect(await disk()).not.toContain(copy);
+  download.mockRestore();
+  globalThis.fetch = otherwise;
 });
 
 test('Events says when there are none, and takes an answer when there are', async () => {

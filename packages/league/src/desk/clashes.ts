@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array';
 import { isToBePlayed, type Match } from '../matches';
 
 const MINUTE_MS = 60_000;

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array';
 import {
   halfOf,
   inMatchOrder,

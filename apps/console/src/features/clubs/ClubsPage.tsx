@@ -27,6 +27,11 @@ export function ClubsPage() {
       detail={answer.data && counted(answer.data.clubs.length, 'club')}
       add={{ label: 'Add a club', onClick: () => open(ClubSheet, {}) }}
     >
+      {takesCrests && (
+        <ul className="rows">
+          <CrestsRow />
+        </ul>
+      )}
       <Loaded answer={answer}>
         {({ clubs, members }) =>
           clubs.length === 0 ? (
@@ -55,11 +60,6 @@ export function ClubsPage() {
           )
         }
       </Loaded>
-      {takesCrests && (
-        <ul className="rows">
-          <CrestsRow />
-        </ul>
-      )}
       {sheet}
     </RecordsPage>
   );

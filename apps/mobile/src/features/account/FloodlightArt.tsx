@@ -52,7 +52,7 @@ export function FloodlightArt() {
   const [scale, setScale] = useState<number>();
   return (
     <View
-      className="min-h-14 grow-[100] items-center justify-center overflow-hidden"
+      className="min-h-14 grow items-center justify-center overflow-hidden"
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen that is covered by another measures nothing on the web.
         if (layout.width > 0) setScale(Math.min(layout.width / WIDTH, layout.height / HEIGHT));

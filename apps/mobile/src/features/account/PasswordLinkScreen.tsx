@@ -17,8 +17,8 @@ function ChoosePassword({ email, code, close }: Link) {
   });
   return (
     <ResetStep
-      title="Choose a password"
-      lead={`You'll sign in with it as ${email}, here or in the installed app.`}
+      title="Almost there"
+      lead={`Choose a password. You'll sign in with it as ${email}, here or in the installed app.`}
       failure={form.failure}
       action={<Button label="Save and sign in" busy={form.busy} onPress={form.submit} />}
     >

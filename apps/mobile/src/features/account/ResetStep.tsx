@@ -1,12 +1,10 @@
-import { accountRoutes } from '@floodlit/league/accounts';
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Header, Screen } from '@/shared/frame';
-import { LeagueMark } from '@/shared/LeagueMark';
 import { Notice, Text } from '@/shared/ui';
-import { useRead } from '@/state';
+import { LeagueMark } from './LeagueMark';
 
 const STEPS = [1, 2] as const;
 
@@ -21,7 +19,6 @@ interface Props {
 }
 
 export function ResetStep({ step, title, lead, failure, action, children }: Props) {
-  const league = useRead(accountRoutes.about).data;
   const back = useNavigation().canGoBack();
   return (
     <Screen
@@ -45,7 +42,7 @@ export function ResetStep({ step, title, lead, failure, action, children }: Prop
           ))}
         </View>
       )}
-      <LeagueMark {...league} className="pt-2" />
+      <LeagueMark className="pt-2" />
       <View className="gap-2 py-3">
         <Text role="heading" aria-level={2} variant="title">
           {title}

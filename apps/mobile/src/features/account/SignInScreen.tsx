@@ -1,22 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { View, type TextInput } from 'react-native';
-import { accountRoutes, Credentials } from '@floodlit/league/accounts';
+import { Credentials } from '@floodlit/league/accounts';
 import { Screen } from '@/shared/frame';
-import { LeagueMark } from '@/shared/LeagueMark';
 import { Button, Notice } from '@/shared/ui';
 import { TextField } from '@/shared/ui/TextField';
 import { useForm } from '@/shared/useForm';
-import { account, useRead, useSessionExpired } from '@/state';
+import { account, useSessionExpired } from '@/state';
 import { InstallHint } from '@/features/install';
 import { PrivacyLink } from '@/features/privacy';
 import { EmailField } from './EmailField';
 import { FloodlightArt } from './FloodlightArt';
 import { JoinNote } from './JoinNote';
+import { LeagueMark } from './LeagueMark';
 
 export function SignInScreen() {
   const navigation = useNavigation();
-  const league = useRead(accountRoutes.about).data;
   const expired = useSessionExpired();
   const password = useRef<TextInput>(null);
   const form = useForm({
@@ -28,8 +27,8 @@ export function SignInScreen() {
     navigation.navigate('RequestCode', { email: form.values.email, isFirstTime });
 
   return (
-    <Screen hero={<FloodlightArt />}>
-      <LeagueMark {...league} className="justify-center" />
+    <Screen heroGrows hero={<FloodlightArt />}>
+      <LeagueMark className="justify-center" />
       {form.failure ? (
         <Notice message={form.failure} />
       ) : (

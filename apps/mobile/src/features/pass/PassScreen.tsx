@@ -5,33 +5,51 @@ import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, { Line } from 'react-native-svg';
 import { Header, Screen } from '@/shared/frame';
-import { LeagueMark } from '@/shared/LeagueMark';
+import { LeagueLogo } from '@/shared/LeagueLogo';
 import { Rise } from '@/shared/motion';
 import { EmptyState, Gradient, Icon, Lamp, Text } from '@/shared/ui';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { InstallHint } from '@/features/install';
 import { Holder } from './Holder';
-import { usePass } from './usePass';
+import { usePass, type PassDetails } from './usePass';
 
 /** Eight points a module for an ID of usual length, inside the four-module margin that scanners need. */
 const QR_SIZE = 168;
 
-function Masthead({ season }: { season: string }) {
+function Masthead({ league: { name, logoUrl }, member: { season } }: PassDetails) {
   return (
     <Gradient
       direction="across"
       colors={[withAlpha(colors.green, 0), withAlpha(colors.green, 0.3)]}
       className="flex-row flex-wrap items-center justify-between gap-x-2 bg-lime px-5 py-3"
     >
-      <View className="flex-row items-center gap-2">
-        <View className="rounded-xl bg-page p-1.5">
-          <Svg aria-hidden width={30} height={30} viewBox="0 0 112 80">
-            <Lamp x={0} y={0} />
-          </Svg>
-        </View>
-        <Text variant="title" tone="page">
-          Floodlit
-        </Text>
+      <View
+        testID="league-mark"
+        className={clsx('flex-row items-center gap-2', name && 'shrink grow basis-40')}
+      >
+        {logoUrl ? (
+          <LeagueLogo url={logoUrl} />
+        ) : (
+          <View className="rounded-xl bg-page p-1.5">
+            <Svg aria-hidden width={30} height={30} viewBox="0 0 112 80">
+              <Lamp x={0} y={0} />
+            </Svg>
+          </View>
+        )}
+        {name ? (
+          <View className="flex-1">
+            <Text weight="heavy" tone="page">
+              {name}
+            </Text>
+            <Text variant="caption" weight="semibold" tone="page">
+              on Floodlit
+            </Text>
+          </View>
+        ) : (
+          <Text variant="title" tone="page">
+            Floodlit
+          </Text>
+        )}
       </View>
       <View accessible className="ml-auto shrink items-end">
         <Text variant="caption" weight="semibold" tone="page">
@@ -102,13 +120,9 @@ export function PassScreen() {
     <Screen header={header}>
       <Rise>
         <View className="overflow-hidden rounded-3xl bg-card">
-          <Masthead season={pass.member.season} />
+          <Masthead {...pass} />
           {/* On a small phone the code comes first, so that it scans without scrolling. */}
           <View className={clsx('gap-3 py-5', isNarrow && 'flex-col-reverse')}>
-            <LeagueMark
-              {...pass.league}
-              className={clsx('mx-5 border-raised', isNarrow ? 'border-t pt-3' : '-mt-2 border-b pb-3')}
-            />
             <Holder {...pass} />
             <Perforation />
             <Stub memberNo={pass.member.memberNo} />
