@@ -37,7 +37,7 @@ test('every read shows a write as soon as it is answered', async ({ member, live
   const listed = async () => (await member.call(matchRoutes.list, { query: { week: 1 } })).matches[0];
   for (const write of [() => live.goal('home'), () => live.whistle('halftime'), () => live.whistle('live')]) {
     await Promise.all([matchday(), listed(), write()]);
-    const { events, ...match } = await live.snapshot();
+    const { events, ruledOut, ...match } = await live.snapshot();
     expect(await matchday()).toMatchObject({
       live: [{ ...match, events }],
       upcoming: [{ id: scheduled.id }],

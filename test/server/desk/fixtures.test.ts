@@ -51,7 +51,7 @@ test('a match is added once, and can be deleted until it is played', async ({
   const inWeekTwo = async () => (await member.call(matchRoutes.list, { query: { week: 2 } })).matches;
   expect(await inWeekTwo()).toEqual([]);
   const entry = adding(league.clubs, '19:00');
-  const { events, ...added } = await admin.call(deskRoutes.add, entry);
+  const { events, ruledOut, ...added } = await admin.call(deskRoutes.add, entry);
   await admin.call(deskRoutes.add, { ...entry, body: { ...entry.body, arena: 'B' } });
   expect(await inWeekTwo()).toEqual([added]);
 

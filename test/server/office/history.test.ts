@@ -3,6 +3,7 @@ import { accountRoutes } from '@floodlit/league/accounts';
 import { deskRoutes } from '@floodlit/league/desk';
 import { eventRoutes } from '@floodlit/league/events';
 import { HISTORY_PAGE, historyRoutes, officeRoutes } from '@floodlit/league/office';
+import { settingsRoutes } from '@floodlit/league/settings';
 import { expect } from 'vitest';
 import { MEMBERS } from '../imports/support';
 import { ago } from '../support';
@@ -169,10 +170,11 @@ test('every admin form is refused if its record has changed since it was opened,
       { reason: 'No reply' },
       { reason: 'Agreed' },
     ],
+    [settingsRoutes.save, {}, { name: null }, { name: 'Riverside' }, { name: 'Hillside' }],
     [officeRoutes.withdrawClub, clubs[2], { withdrawal: null }, { results: 'void' }, { results: 'award' }],
   ];
   expect(forms.map(([route]) => nameOf(route)).sort()).toEqual(
-    ROUTES.filter(({ body }) => body?.shape?.seen)
+    ROUTES.filter(({ access, body }) => access !== 'member' && body?.shape?.seen)
       .map(nameOf)
       .sort(),
   );

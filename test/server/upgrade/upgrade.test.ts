@@ -108,3 +108,28 @@ test.for([
     team: { players: ['<Ben>', '<Cleo>', '<Bud>'], freeTransfers: 0 },
   });
 });
+
+test('imported results, and awards of the score that was played, become ordinary results', async ({
+  database,
+  upgradeAndServe,
+}) => {
+  await database.run(
+    `update matches set award_reason = 'No reply' where status = 'signed' and award_reason is null`,
+  );
+  await database.run(
+    `update matches set status = 'signed', home_goals = 2, award_reason = 'Imported result' where week = 6`,
+  );
+  const ask = await upgradeAndServe();
+  const ordinary = { status: 'signed', accepted: true, awardReason: null, awardedAt: null };
+  expect(await ask('Ada', 'GET', '/matches/<W1A>')).toMatchObject({ ...ordinary, resultNote: 'No reply' });
+  expect(await ask('Ada', 'GET', '/matches/<W6A>')).toMatchObject({
+    ...ordinary,
+    homeGoals: 2,
+    resultNote: null,
+  });
+  const { matches } = await ask('Ada', 'GET', '/matches');
+  expect(matches.find(({ awardReason }) => awardReason)).toMatchObject({
+    accepted: false,
+    awardedAt: expect.any(String),
+  });
+});

@@ -53,9 +53,9 @@ export function weeksOf(season: readonly Match[]): SeasonWeek[] {
   return [...byNumber.values()].sort((a, b) => a.week - b.week);
 }
 
-/** A week's matches, without those postponed or brought forward to another date. */
-const roundOf = ({ date, matches }: SeasonWeek) =>
-  matches.filter((match) => isSameRound(date, kickoffOf(match)));
+/** The matches that say when a week starts and ends: its own, on its own days. */
+const roundOf = ({ week, date, matches }: SeasonWeek) =>
+  matches.filter((match) => match.week === week && isSameRound(date, kickoffOf(match)));
 
 // By date and not by number, since a whole week may be postponed too.
 const inOrderOfPlay = (weeks: readonly SeasonWeek[]) =>
