@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array';
 import { daysUntil } from '../calendar';
 import { byKickoff, isInPlay, kickoffOf, type Match } from '../matches';
 
