@@ -1,6 +1,6 @@
 import type { ColorName } from '@floodlit/client/theme';
 import { timeLabel } from '@floodlit/league/calendar';
-import { MINUTE_MS, scoreText, WHISTLES } from '@floodlit/league/matches';
+import { MINUTE_MS, scoreText, WHISTLES, type Match } from '@floodlit/league/matches';
 import type { TimelineRow } from '@floodlit/league/timeline';
 import { View } from 'react-native';
 import { Icon, Text, type IconName } from '@/shared/ui';
@@ -10,8 +10,7 @@ import { Rail, type RailEnds } from './Rail';
 interface Props {
   row: Exclude<TimelineRow, { event: unknown }>;
   rail: RailEnds;
-  /** The award's row then gives the final score, so that the timeline doesn't have two. */
-  isAwarded: boolean;
+  match: Match;
 }
 
 interface Marker {
@@ -21,7 +20,7 @@ interface Marker {
   tone?: ColorName;
 }
 
-function markerOf({ row, isAwarded }: Props, timeZone: string): Marker {
+function markerOf({ row, match }: Props, timeZone: string): Marker {
   if (row.kind === 'award')
     return { icon: 'ribbon-outline', tone: 'cyan', label: `Awarded ${scoreText(row.score)}` };
   if (row.kind === 'abandoned')
@@ -35,10 +34,11 @@ function markerOf({ row, isAwarded }: Props, timeZone: string): Marker {
   const { label } = WHISTLES[row.id];
   if (row.id === 'kickoff')
     return { icon: 'stopwatch-outline', label: `${label} ${timeLabel(row.at, timeZone)}` };
-  const scored = `${label} ${scoreText(row.score)}`;
+  // A whistle gives no score that an award has overturned.
+  const scored = match.goalsStand ? `${label} ${scoreText(row.score)}` : label;
   return row.id === 'halftime'
     ? { icon: 'pause', label: scored }
-    : { icon: 'flag-outline', label: isAwarded ? label : scored };
+    : { icon: 'flag-outline', label: match.awardReason ? label : scored };
 }
 
 /** A row across the timeline: a whistle, a stoppage, an abandonment or an award. */

@@ -65,8 +65,7 @@ function Story({ match, state, clubs }: Props & { match: Snapshot }) {
       <View role="list" aria-label="Timeline, newest first">
         {rows.map((row, index) => {
           const rail = { above: index > 0, below: index < rows.length - 1 };
-          if (!('event' in row))
-            return <MarkerLine key={row.id} row={row} rail={rail} isAwarded={match.awardReason !== null} />;
+          if (!('event' in row)) return <MarkerLine key={row.id} row={row} rail={rail} match={match} />;
           return (
             <EventLine
               key={row.id}

@@ -68,7 +68,13 @@ function ClubLine({ club, hasLost }: { club: Club; hasLost: boolean }) {
 const PLAIN_STATES: MatchState[] = ['scheduled', 'live', 'halftime', 'signed'];
 
 function Remark({ match, state, note }: Props & { state: MatchState }) {
-  if (!PLAIN_STATES.includes(state)) return <StatePill state={state} />;
+  // A pill's tint over the row's would leave its text too little contrast.
+  if (!PLAIN_STATES.includes(state))
+    return (
+      <View className="rounded-full bg-card">
+        <StatePill state={state} />
+      </View>
+    );
   if (note) return <Pill label={note} />;
   if (!match.streamUrl || isOver(match)) return null;
   return (

@@ -27,13 +27,13 @@ export async function deliverAlerts(context: LiveContext, publishScore: (matchId
       .orderBy(alerts.createdAt);
 
   function sendNew(rows: AlertRow[]) {
-    const oldest = lapsedBefore();
-    for (const [id, { createdAt }] of recent) if (createdAt <= oldest) recent.delete(id);
     for (const row of rows.filter(({ id }) => !recent.has(id))) {
       const alert = prepare(row, recent.get(row.replaced?.id ?? '')?.sentTo);
       recent.set(row.id, alert);
       for (const memberId of alert.memberIds) audience.devicesOf(memberId).forEach(alert.sendTo);
     }
+    const oldest = lapsedBefore();
+    for (const [id, { createdAt }] of recent) if (createdAt <= oldest) recent.delete(id);
   }
 
   /** Leaves out what was withdrawn or switched off meanwhile, and what the member had before signing in again. */
