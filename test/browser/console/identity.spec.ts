@@ -42,6 +42,8 @@ test("a league's name, arenas and pictures reach an open app and the offline Pas
   await expect(section(page, 'The Cage').locator('img').first()).toBeVisible();
 
   await expect(phone.getByRole('button', { name: /Phoenix.*Live.*The Cage/ })).toBeVisible();
+  await phone.goto(`/app/match/${standIn.league.matches.findLast(({ arena }) => arena === 'A').id}`);
+  await expect(phone.getByText('1 Weir Lane')).toBeVisible();
   const isPhotoKept = () => phone.evaluate(() => JSON.stringify(localStorage).includes('data:image'));
   const keptPictures = () =>
     phone.evaluate(async () => (await (await caches.open('floodlit-pass')).keys()).length);
