@@ -1,4 +1,5 @@
 export * from './appearances';
 export * from './leaders';
+export * from './minutes';
 export * from './playerStats';
 export * from './totals';
