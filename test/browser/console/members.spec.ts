@@ -65,7 +65,7 @@ test('an admin becomes captain, transfers, leaves and is renewed, and keeps the 
   await pressInTurn(page, name, 'History');
   await expect(sheet(page).getByRole('listitem')).toContainText([
     `ended ${name}’s registration with ${away.name}.`,
-    `transferred ${name} from ${home.name} to ${away.name}.Club role changed from Captain to Member.`,
+    `transferred ${name} from ${home.name} to ${away.name}.Shirt number changed from 9 to 19.Club role changed from Captain to Member.`,
     'Club role changed from Member to Captain.',
     'Admin grant changed from off to on.',
   ]);
