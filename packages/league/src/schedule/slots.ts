@@ -8,7 +8,7 @@ const timeOf = (slot: number) => slot >> 1;
 const arenaOf = (slot: number) => slot & 1;
 
 // A wish outweighs a perfectly even share, but never another club's fair one.
-const COSTS = { uneven: 1, unwanted: 20, unfair: 100 };
+const COSTS = { uneven: 1, unwanted: 4, unfair: 100 };
 
 // The search is bounded by steps, not by the clock, so that a seed gives the same season on any machine.
 const COOLING_STEPS = 300_000;

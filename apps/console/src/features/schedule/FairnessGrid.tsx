@@ -37,9 +37,7 @@ export function FairnessGrid({ matches, entry }: { matches: PlannedMatch[]; entr
   return (
     <Section title="Fairness" detail="Matches by time and arena">
       {unmet.length > 0 ? (
-        <Notice tone="yellow">
-          Not every wish fits. {unmet.join(' ')} Another kick-off time would help.
-        </Notice>
+        <Notice tone="yellow">Not every wish fits. {unmet.join(' ')} Shuffle, or add a kick-off time.</Notice>
       ) : (
         entry.avoid.length > 0 && (
           <Notice tone="green" icon={IoCheckmarkCircleOutline}>
