@@ -38,8 +38,7 @@ export async function createDatabase(clusterUrl: string, copyOf?: string) {
 
 /** Dumps a database, and gives a function that drops it, with its connections, and restores the dump. */
 export async function backUp(url: string) {
-  const program = (name: string) => join(findPostgres() ?? '', name);
-  const { stdout: dump } = await execa(program('pg_dump'), [url]);
+  const dump = await dumpOf(url);
   return async () => {
     const clusterUrl = new URL('/postgres', url).href;
     const restored = await createDatabase(clusterUrl);
@@ -48,6 +47,10 @@ export async function backUp(url: string) {
     await runSql(clusterUrl, `alter database ${databaseName(restored)} rename to ${databaseName(url)}`);
   };
 }
+
+const program = (name: string) => join(findPostgres() ?? '', name);
+
+export const dumpOf = async (url: string) => (await execa(program('pg_dump'), [url])).stdout;
 
 /** PostgreSQL and PgBouncer refuse to run as root. */
 export async function unprivilegedOwnerOf(folder: string) {

@@ -1,6 +1,12 @@
 import { forgetInvitationsToOldAddresses } from './features/accounts/invitations';
 import { voidCodesToOldAddresses } from './features/accounts/resetCodes';
 import { alertOfMatchChanges } from './features/alerts/recorder';
+import {
+  announceBansOfCards,
+  announceMovedBans,
+  dropBannedAtKickoff,
+  keepBanRules,
+} from './features/bans/following';
 import { freeLeaversPlaces } from './features/events/leavers';
 import { updateDeadlines } from './features/fantasy/deadlines';
 import { rememberFormerWeek } from './features/imports/fixtures';
@@ -21,11 +27,14 @@ export const listFollowUps = (derive: Derive, settings: Settings): FollowUps => 
     keepWithdrawnClubsKickoff,
     undoSwapsWithKickoff,
     fixPlayersAtKickoff,
+    keepBanRules,
+    dropBannedAtKickoff,
+    announceBansOfCards,
     clearVoidSignatures,
     rememberFormerWeek,
     alertOfMatchChanges(derive, settings),
   ],
-  programme: [updateDeadlines],
+  programme: [updateDeadlines, announceMovedBans],
   members: [
     restampAfterRename,
     amendClosedSeasons,

@@ -4,6 +4,7 @@ import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { serveAccounts } from './features/accounts/routes';
 import { serveAlerts } from './features/alerts/routes';
+import { serveBans } from './features/bans/routes';
 import { serveClubs } from './features/clubs/routes';
 import { createContext, type Context } from './context';
 import type { Store } from './platform/database/store';
@@ -48,6 +49,7 @@ const FEATURES: ((context: Context) => Promise<void> | void)[] = [
   serveTable,
   servePlayers,
   serveTeam,
+  serveBans,
   serveEvents,
   serveAlerts,
   serveFantasy,

@@ -148,7 +148,11 @@ test.for(SEEDS)('seed %i: writes sent all at once do not fail it either', async 
 
 test('every route refuses a body past its size limit, or nested without end', async ({ fuzzer }) => {
   for (const route of ROUTES.filter(({ body }) => body)) {
-    const listsMembers = [officeRoutes.startSeason, officeRoutes.setReturning].includes(route);
+    const listsMembers = [
+      officeRoutes.startSeason,
+      officeRoutes.setReturning,
+      officeRoutes.changeMembers,
+    ].includes(route);
     const fileLimit = route.fileType === 'image/*' ? MAX_PICTURE_BYTES : MAX_IMPORT_BYTES;
     const jsonLimit =
       route === guidedImportRoutes.run ? MAX_GUIDED_IMPORT_BYTES : MAX_BODY_BYTES * (listsMembers ? 8 : 1);

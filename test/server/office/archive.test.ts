@@ -43,6 +43,7 @@ test('every write that can name a closed season or its match is refused', async 
       decision: 'confirmed',
     },
     ...{ week: 9, arena: 'A', scheduledKickoff: ago({ days: -1 }), homeId: home.id, awayId: away.id },
+    ...{ action: 'approve', memberIds: [side.cal.id] },
     ...{ players: [], starters: [], bench: [], offId: side.cal.id, onId: side.ivo.id },
   };
   const files = {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@floodlit/league/accounts';
+import { banRoutes } from '@floodlit/league/bans';
 import { deskRoutes } from '@floodlit/league/desk';
 import { eventRoutes } from '@floodlit/league/events';
 import { HISTORY_PAGE, historyRoutes, officeRoutes } from '@floodlit/league/office';
@@ -169,6 +170,13 @@ test('every admin form is refused if its record has changed since it was opened,
       { resultNote: null },
       { reason: 'No reply' },
       { reason: 'Agreed' },
+    ],
+    [
+      banRoutes.save,
+      { id: randomUUID() },
+      { matches: 1 },
+      { memberId: league.rival.id, matches: 2, reason: 'Abuse' },
+      { matches: 3 },
     ],
     [settingsRoutes.save, {}, { name: null }, { name: 'Riverside' }, { name: 'Hillside' }],
     [officeRoutes.withdrawClub, clubs[2], { withdrawal: null }, { results: 'void' }, { results: 'award' }],

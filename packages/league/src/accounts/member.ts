@@ -20,6 +20,9 @@ export type Grants = z.infer<typeof Grants>;
 export const MemberStatus = z.enum(['pending', 'approved', 'rejected']);
 export type MemberStatus = z.infer<typeof MemberStatus>;
 
+/** What an erased member's matches call them. */
+export const FORMER_MEMBER = 'Former member';
+
 /** What members may see of each other. */
 export const Player = z.object({
   id: Id,

@@ -14,6 +14,7 @@ export const TOPICS = [
   'settings',
   'erasures',
   'invitations',
+  'bans',
 ] as const;
 
 export type Topic = (typeof TOPICS)[number];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { defineRoutes, Id, Instant } from '../api';
+import { Member } from '../accounts';
+import { defineRoutes, Done, Id, IdParams, Instant } from '../api';
 
 const OwnRequest = z.object({ requestedAt: Instant.nullable() });
 
@@ -35,5 +36,28 @@ export const erasureRoutes = defineRoutes({
     access: 'admin',
     answer: z.object({ requests: z.array(ErasureRequest) }),
     follows: ['erasures', 'members'],
+  },
+  erase: {
+    method: 'DELETE',
+    path: '/admin/members/:id',
+    summary: 'Erase a member for good; their matches keep a "Former member"',
+    access: 'admin',
+    params: IdParams,
+    answer: Done,
+  },
+  memberData: {
+    method: 'GET',
+    path: '/admin/members/:id/data',
+    summary: 'All that the league holds about one member, with the private notes by or about them',
+    access: 'admin',
+    params: IdParams,
+    answer: z.object({
+      member: Member,
+      /** An uploaded photo, as a data URL. */
+      photo: z.string().nullable(),
+      records: z.record(z.string(), z.array(z.record(z.string(), z.unknown()))),
+      /** By id, the name of each member, club, match, season and event in the records. */
+      names: z.record(z.string(), z.string()),
+    }),
   },
 });

@@ -39,6 +39,6 @@ export const matchRoutes = defineRoutes({
     access: 'member',
     params: IdParams,
     answer: TeamSheets,
-    follows: ['lineups', 'members'],
+    follows: ['lineups', 'bans', 'members'],
   },
 });

@@ -4,9 +4,16 @@ import { defineRoutes, Done, IdParams, InSeason, Seen } from '../api';
 import { Club, Withdrawal } from '../clubs';
 import { LeagueRules, Season } from '../seasons';
 import { Adjustment } from '../table';
+import { BulkChange } from './bulkChanges';
 import { AdjustmentEntry, ClubEntry, MemberEntry, Returning, RulesEntry, SeasonEntry } from './entries';
 
-export const SeasonRules = LeagueRules.extend({ periodMinutes: z.int() });
+export const SeasonRules = LeagueRules.extend({
+  periodMinutes: z.int(),
+  /** The matches missed for a sending-off. */
+  sendingOffBan: z.int().default(0),
+  /** The yellow cards that earn a one-match ban, or 0 if none do. */
+  yellowsPerBan: z.int().default(0),
+});
 export type SeasonRules = z.infer<typeof SeasonRules>;
 
 const SeasonWithRules = Season.extend(SeasonRules.shape);
@@ -36,6 +43,14 @@ export const officeRoutes = defineRoutes({
     summary: 'Add, edit, transfer or renew a member, or end their registration',
     body: MemberEntry,
     answer: Member,
+  },
+  changeMembers: {
+    ...inSeason,
+    method: 'PATCH',
+    path: '/admin/members',
+    summary: 'Approve members, move them to a club or renew them at their last one: all of them, or none',
+    body: BulkChange,
+    answer: Done,
   },
   setGrants: {
     method: 'PUT',

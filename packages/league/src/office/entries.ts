@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { Email, Gender, MemberStatus, Position, Role } from '../accounts';
 import { Id, oneLine, PictureLink, Seen, wholeNumber } from '../api';
+import { MAX_BAN } from '../bans';
 import { Kit } from '../clubs';
 import { Scoring } from '../seasons';
 
@@ -86,8 +87,10 @@ export const RulesEntry = SeasonName.extend({
   periodMinutes: wholeNumber('The length of a half', 1, 60),
   fantasyBudget: z.number(BUDGET).min(1, BUDGET).max(999.9, BUDGET).multipleOf(0.1, BUDGET),
   squadSize: wholeNumber('The fantasy squad size', 1, 20),
-  /** Left out, the season keeps its values. */
+  /** Left out, the season keeps its values for these three. */
   scoring: Scoring.optional(),
+  sendingOffBan: wholeNumber('The ban for a sending-off', 0, MAX_BAN).optional(),
+  yellowsPerBan: wholeNumber('The number of yellow cards', 0, 99).optional(),
   seen: Seen,
 }).refine((rules) => rules.minWomenOnPitch <= rules.startersCount, {
   path: ['minWomenOnPitch'],

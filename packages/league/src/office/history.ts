@@ -4,7 +4,7 @@ import { defineRoutes, Id, Instant, wholeNumber } from '../api';
 export const AuditSubject = z.enum(['match', 'member', 'club', 'season', 'event']);
 
 /** What was changed, when it is something that belongs to the subject. */
-export const AuditItem = z.enum(['matchEvent', 'lineup', 'substitution', 'signoff', 'adjustment']);
+export const AuditItem = z.enum(['matchEvent', 'lineup', 'substitution', 'signoff', 'adjustment', 'ban']);
 
 const Fields = z.record(z.string(), z.unknown());
 

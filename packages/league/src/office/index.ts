@@ -1,3 +1,4 @@
+export * from './bulkChanges';
 export * from './contract';
 export * from './entries';
 export * from './history';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineRoutes, Id, IdParams } from '../api';
+import { defineRoutes, Done, Id, IdParams } from '../api';
 import { Lineup, Match } from '../matches';
 import { AvailabilitySave, LineupCorrection, Selection, Swap, Verdict } from './entries';
 import {
@@ -38,14 +38,14 @@ export const teamRoutes = defineRoutes({
     summary: "The club's match in play, coming matches and unsigned results, with how far each has got",
     access: 'captain',
     answer: Duties,
-    follows: ['team', 'fixtures', 'members', 'rules'],
+    follows: ['team', 'fixtures', 'members', 'rules', 'bans'],
   },
   dugout: {
     ...onOwnMatch,
     method: 'GET',
     path: '/matches/:id/dugout',
     summary: "The club's squad, availability, check-ins, lineup and swaps for a match, and its sign-offs",
-    follows: ['team', 'members', 'rules'],
+    follows: ['team', 'members', 'rules', 'bans'],
   },
   availability: {
     ...onAvailability,
@@ -106,6 +106,14 @@ export const inboxRoutes = defineRoutes({
     access: 'admin',
     answer: z.object({ notes: z.array(PrivateNote) }),
     follows: ['team', 'fixtures', 'members'],
+  },
+  markNotesRead: {
+    method: 'POST',
+    path: '/admin/notes/read',
+    summary: 'Mark private notes as read, for every admin',
+    access: 'admin',
+    body: z.object({ noteIds: z.array(Id) }),
+    answer: Done,
   },
   openResults: {
     method: 'GET',

@@ -31,6 +31,7 @@ export const aDugout = (fields: Partial<Dugout> = {}): Dugout => ({
   rules: { startersCount: 7, minWomenOnPitch: 2 },
   players: EVERYONE.map(aPlayer),
   availability: marked('confirmed', ...STARTERS, ...BENCH),
+  bannedIds: [],
   notes: [],
   checkIns: [],
   lineup: {

@@ -73,6 +73,8 @@ export const Dugout = z.object({
   rules: PitchRules,
   /** The club's squad, and any who have left it since they played in this match. */
   players: z.array(Player),
+  /** Those of them who must miss this match. */
+  bannedIds: z.array(Id).default([]),
   availability: z.array(Availability),
   /** Who sent a note about whom, oldest first, without the text. */
   notes: z.array(SentNote).default([]),
@@ -103,6 +105,7 @@ export type Preparation = z.infer<typeof Preparation>;
 
 /** With its player's mark, whose fields are null if there is none. */
 export const PrivateNote = Note.extend({
+  readAt: Instant.nullable().default(null),
   match: Match,
   hasNote: z.boolean(),
   state: AvailabilityState.nullable(),

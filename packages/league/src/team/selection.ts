@@ -24,12 +24,22 @@ export function isEligible(attendance: Attendance, id: string) {
 
 export const currentSquad = ({ players }: Dugout) => players.filter(({ hasLeft }) => !hasLeft);
 
+export const isBanned = ({ bannedIds }: Dugout, id: string) => bannedIds.includes(id);
+
 /** Those whom a lineup may name. */
 export const eligiblePlayers = (dugout: Dugout) =>
-  currentSquad(dugout).filter(({ id }) => isEligible(dugout, id));
+  currentSquad(dugout).filter(({ id }) => isEligible(dugout, id) && !isBanned(dugout, id));
 
 export const nameAmong = (players: readonly Player[], id: string) =>
   players.find((player) => player.id === id)?.name ?? 'A former player';
+
+/** Names the first of these players who must miss the match. */
+export function banProblem(dugout: Dugout, ids: readonly string[]): Problem | null {
+  const id = ids.find((each) => isBanned(dugout, each));
+  return id
+    ? { code: 'banned', message: `${nameAmong(dugout.players, id)} is banned for this match.` }
+    : null;
+}
 
 export const countWomen = (ids: readonly (string | null)[], players: readonly Player[]) =>
   players.filter(({ id, gender }) => gender === 'F' && ids.includes(id)).length;

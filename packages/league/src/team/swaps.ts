@@ -2,7 +2,16 @@ import type { Problem } from '../api';
 import { sendingsOff, type MatchEvent } from '../matches';
 import type { Swap } from './entries';
 import type { Dugout } from './records';
-import { availabilityOf, checkInOf, countWomen, currentSquad, isEligible, quotaProblem } from './selection';
+import {
+  availabilityOf,
+  banProblem,
+  checkInOf,
+  countWomen,
+  currentSquad,
+  isBanned,
+  isEligible,
+  quotaProblem,
+} from './selection';
 
 type Events = readonly Pick<MatchEvent, 'type' | 'playerId'>[];
 
@@ -17,6 +26,7 @@ export function touchlineOf(dugout: Dugout, events: Events) {
   const slots = afterSwaps(starters, substitutions);
 
   function isPresent(id: string) {
+    if (isBanned(dugout, id)) return false;
     const hasPlayed = starters.includes(id) || substitutions.some(({ onId }) => onId === id);
     if (hasPlayed || checkInOf(dugout, id)) return true;
     // The admin may enter a lineup for a club that marked nobody.
@@ -46,7 +56,10 @@ export function swapProblem(dugout: Dugout, events: Events, { offId, onId }: Swa
   if (!onPitch.includes(offId)) return about(offId, 'not_on_pitch', "isn't on the pitch.");
   if (onPitch.includes(onId)) return about(onId, 'already_on', 'is already on the pitch.');
   if (!bench.some(({ id }) => id === onId)) {
-    return about(onId, 'not_eligible', "isn't on the bench. Check in a late arrival first.");
+    return (
+      banProblem(dugout, [onId]) ??
+      about(onId, 'not_eligible', "isn't on the bench. Check in a late arrival first.")
+    );
   }
   const women = countWomen([...onPitch.filter((id) => id !== offId), onId], players);
   const breaksQuota = women < rules.minWomenOnPitch && women < countWomen(onPitch, players);

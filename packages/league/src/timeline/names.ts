@@ -1,8 +1,8 @@
 import { countBy, groupBy } from 'es-toolkit/array';
-import type { Player } from '../accounts';
+import { FORMER_MEMBER, type Player } from '../accounts';
 import { plainText } from '../search/names';
 
-const wordsOf = (name: string) => name.trim().split(/\s+/);
+const wordsOf = (name: string) => (name === FORMER_MEMBER ? [name] : name.trim().split(/\s+/));
 
 /** "van der Berg" of "Maria van der Berg". A single name stays whole. */
 export const surnameOf = (name: string) => wordsOf(name).slice(1).join(' ') || name;

@@ -1,7 +1,10 @@
 import { erasureRoutes } from '@floodlit/league/erasure';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { readTogether } from '../../platform/database/store';
 import { members } from '../../records/members/tables';
+import { eraseMember } from './erasing';
+import { readMemberData } from './memberData';
 import { erasureRequests } from './tables';
 
 const { memberId, requestedAt } = erasureRequests;
@@ -12,7 +15,7 @@ async function readRequest(db: Context['db'], id: string) {
   return request ?? NO_REQUEST;
 }
 
-export function serveErasure({ serve, db, write }: Context) {
+export function serveErasure({ serve, db, write, writeInTurn }: Context) {
   serve(erasureRoutes.ownRequest, ({ member }) => readRequest(db, member.id));
 
   serve(erasureRoutes.request, ({ member }) =>
@@ -33,6 +36,15 @@ export function serveErasure({ serve, db, write }: Context) {
       if (removed.length > 0) writing.announce('stale', { topics: ['erasures'] });
       return NO_REQUEST;
     }),
+  );
+
+  serve(erasureRoutes.erase, async ({ member, params }) => {
+    await writeInTurn(member, (writing) => eraseMember(writing, params.id));
+    return { ok: true } as const;
+  });
+
+  serve(erasureRoutes.memberData, ({ params }) =>
+    readTogether(db, (moment) => readMemberData(moment, params.id)),
   );
 
   serve(erasureRoutes.requests, async () => ({

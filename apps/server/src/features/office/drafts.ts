@@ -9,8 +9,8 @@ import { saveClubs } from '../../records/clubs/editing';
 import { withFreeShortNames } from '../../records/clubs/names';
 import { readAllClubs, readClubs } from '../../records/clubs/reading';
 import { seasonClubs } from '../../records/clubs/tables';
-import { saveMembers } from '../../records/members/editing';
-import { planMembers, type MemberPatch } from '../../records/members/planning';
+import { patchMembers } from '../../records/members/editing';
+import type { MemberPatch } from '../../records/members/planning';
 import { readMembers } from '../../records/members/reading';
 import { members, registrations } from '../../records/members/tables';
 import { addDraft, deleteDraft } from '../../records/seasons/editing';
@@ -24,10 +24,6 @@ export async function readDraft(db: Database, id: string) {
   if (season.state !== 'draft')
     throw conflict('not_a_draft', `The season ${season.name} has already been opened.`);
   return season;
-}
-
-async function patchMembers(writing: LeagueWriting, draft: SeasonRow, patches: MemberPatch[]) {
-  await saveMembers(writing, draft, await planMembers(writing.db, draft, patches));
 }
 
 async function bringBackClubs(writing: LeagueWriting, draft: SeasonRow, ids: string[]) {

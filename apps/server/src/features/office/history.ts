@@ -13,7 +13,9 @@ import { events } from '../events/tables';
 
 const ANY_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
-async function readNames(db: Database, ids: string[]) {
+/** By id, today's name of everything that these records mention. */
+export async function readNamesIn(db: Database, records: unknown) {
+  const ids: string[] = uniq(JSON.stringify(records).match(ANY_ID) ?? []);
   const clubs = await readAllClubs(db);
   const clubName = (clubId: string) => clubs.find(({ id }) => id === clubId)?.name;
   const named = [
@@ -53,7 +55,7 @@ export async function readHistory(
   const entries = rows.slice(0, HISTORY_PAGE);
   return {
     entries,
-    names: await readNames(db, uniq(JSON.stringify(entries).match(ANY_ID) ?? [])),
+    names: await readNamesIn(db, entries),
     next: rows.length > HISTORY_PAGE ? (entries.at(-1)?.id ?? null) : null,
   };
 }

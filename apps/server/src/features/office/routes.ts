@@ -14,6 +14,7 @@ import { readMembers } from '../../records/members/reading';
 import { readOpenSeason, readSeason, rulesOf } from '../../records/seasons/reading';
 import type { SeasonRow } from '../../records/seasons/tables';
 import type { LeagueWriting } from '../../records/writing';
+import { changeMembers } from './bulkChanges';
 import { removeClubs, saveClub } from './clubs';
 import { changeReturning, discardDraft, readDraft } from './drafts';
 import { readHistory } from './history';
@@ -40,6 +41,12 @@ export function serveOffice(context: Context) {
 
   serve(officeRoutes.saveMember, ({ member, params, query, body }) =>
     writeInTurn(member, (writing) => editMember(writing, { ...body, ...params }, query.season)),
+  );
+
+  serve(
+    officeRoutes.changeMembers,
+    (call) => inSeason(call, (...open) => changeMembers(...open, call.body)).then(done),
+    LISTS_MEMBERS,
   );
 
   serve(officeRoutes.setGrants, ({ member, params, body: { seen, ...grants } }) =>

@@ -1,8 +1,8 @@
 import { isOver, type Match } from '@floodlit/league/matches';
-import { checkInOf, currentSquad, type Dugout } from '@floodlit/league/team';
+import { banProblem, checkInOf, currentSquad, type Dugout } from '@floodlit/league/team';
 import { and, eq } from 'drizzle-orm';
 import type { Writing } from '../../platform/changes/changes';
-import { conflict, invalid } from '../../platform/http/refusal';
+import { conflict, invalid, refuseIf } from '../../platform/http/refusal';
 import { ofSide } from './sides';
 import { checkIns } from './tables';
 
@@ -20,6 +20,7 @@ export async function checkIn(
   dugout: Dugout,
   memberId: string,
 ): Promise<Dugout> {
+  refuseIf(banProblem(dugout, [memberId]));
   if (checkInOf(dugout, memberId)) return dugout;
   checkArrival(match, dugout, memberId);
   const arrival = { matchId: match.id, clubId: dugout.clubId, memberId, at: new Date().toISOString() };

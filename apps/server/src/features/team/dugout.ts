@@ -2,6 +2,7 @@ import { checkInOf, type Dugout } from '@floodlit/league/team';
 import { and, desc, eq, getTableColumns, isNotNull } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { Database } from '../../platform/database/store';
+import { readBannedIds } from '../../records/bans/reading';
 import { readLineups, readSubstitutions } from '../../records/matches/lineups';
 import { readMatchSquads } from '../../records/matches/players';
 import { readPitchRules, type StoredMatch } from '../../records/matches/reading';
@@ -72,6 +73,11 @@ export async function readDugout(db: Database, match: StoredMatch, clubId: strin
     ...side,
     lineup,
     players,
+    bannedIds: await readBannedIds(
+      db,
+      match,
+      players.map(({ id }) => id),
+    ),
     substitutions: await readSubstitutions(db, own),
     rules: await readPitchRules(db, match.id),
     ...(await readAttendance(db, side, players)),

@@ -7,6 +7,7 @@ import { correctLineup } from './lineups';
 import { lockMatch, readMatch, selectMatches, THIS_SEASON } from '../../records/matches/reading';
 import { readDugout } from './dugout';
 import { readNotedAvailability, readSeasonNotes } from './adminNotes';
+import { markNotesRead } from './notes';
 import { readOpenResults } from './signoffs';
 
 export function serveInbox({ serve, serveShared, db, writeAs }: Context) {
@@ -15,6 +16,11 @@ export function serveInbox({ serve, serveShared, db, writeAs }: Context) {
   );
 
   serveShared(inboxRoutes.notes, async () => ({ notes: await readSeasonNotes(db) }));
+
+  serve(inboxRoutes.markNotesRead, async ({ member, body }) => {
+    await writeAs(member, (writing) => markNotesRead(writing, body.noteIds));
+    return { ok: true } as const;
+  });
 
   serve(inboxRoutes.openResults, () =>
     readTogether(db, async (moment) => ({

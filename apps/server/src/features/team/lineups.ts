@@ -1,5 +1,6 @@
-import type { Lineup, Substitution } from '@floodlit/league/matches';
+import { isOver, type Lineup, type Substitution } from '@floodlit/league/matches';
 import {
+  banProblem,
   eligiblePlayers,
   lineupProblem,
   swapsAfterCorrection,
@@ -38,6 +39,7 @@ export async function submitLineup(
   }
   if (match.calledOff?.kind === 'cancelled') throw conflict('called_off', 'This match is cancelled.');
   refuseIfStale(dugout, selection);
+  refuseIf(banProblem(dugout, [...selection.starters, ...selection.bench]));
   refuseIf(lineupProblem(selection, eligiblePlayers(dugout), dugout.rules));
   await tellClubsAndAdmins(writing, [dugout.clubId]);
   return saveLineup(writing, match, dugout.clubId, selection, dugout.players);
@@ -77,6 +79,8 @@ export async function correctLineup(
   if (lineup && !correction.version)
     throw conflict('has_lineup', 'This club already has a lineup for this match.');
   refuseIfStale(dugout, correction);
+  // After the match, the record says who did play, banned or not.
+  if (!isOver(match)) refuseIf(banProblem(dugout, [...starters, ...correction.bench]));
   const squad = (await readMatchSquads(writing.db, match))
     .filter((player) => player.clubId === clubId && (match.actualKickoff || player.mayBeNamed))
     .map((player) => ({ ...player, position: positions?.[player.id] ?? player.position }));

@@ -1,8 +1,9 @@
 import type { Member } from '@floodlit/league/accounts';
 import { madeAt } from '@floodlit/league/api';
 import type { AvailabilitySave, Dugout } from '@floodlit/league/team';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Writing } from '../../platform/changes/changes';
+import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { forbidden } from '../../platform/http/refusal';
 import { ofSide, tellClubsAndAdmins } from './sides';
@@ -27,6 +28,14 @@ export async function addNotes(
       : [],
   );
   if (added.length > 0) await db.insert(notes).values(added);
+}
+
+export async function markNotesRead(writing: Writing, noteIds: string[]) {
+  await writing.db
+    .update(notes)
+    .set({ readAt: new Date().toISOString() })
+    .where(and(isAmong(notes.id, noteIds), isNull(notes.readAt)));
+  await tellClubsAndAdmins(writing, []);
 }
 
 /** A note that is already gone counts as withdrawn, so a retry is safe. */

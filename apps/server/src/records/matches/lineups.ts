@@ -7,6 +7,7 @@ import { insertMany } from '../../platform/database/bulk';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { conflict, found } from '../../platform/http/refusal';
+import { readBannedIds } from '../bans/reading';
 import { audit } from '../history/audit';
 import type { LeagueWriting } from '../writing';
 import { aboutMatch } from './auditing';
@@ -19,10 +20,19 @@ const { id, lineupId, offId, onId, minute } = substitutions;
 const readNamed = (db: Database, match: Match) =>
   db.select().from(matchPlayers).where(eq(matchPlayers.matchId, match.id)).orderBy(matchPlayers.slot);
 
+/** A ban leaves a gap in a lineup that is still to be played. */
+async function readAllowed(db: Database, match: Match) {
+  const named = await readNamed(db, match);
+  if (match.status !== 'scheduled') return named;
+  const namedIds = named.map(({ memberId }) => memberId);
+  const bannedIds = await readBannedIds(db, match, namedIds);
+  return named.filter(({ memberId }) => !bannedIds.includes(memberId));
+}
+
 export async function readLineups(db: Database, match: Match): Promise<Lineup[]> {
   const rows = await db.select().from(lineups).where(eq(lineups.matchId, match.id)).orderBy(lineups.clubId);
   if (rows.length === 0) return [];
-  const named = await readNamed(db, match);
+  const named = await readAllowed(db, match);
   const { startersCount } = await readPitchRules(db, match.id);
   return rows.map((row) => {
     const placed = (wanted: string) =>

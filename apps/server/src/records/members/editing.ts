@@ -67,6 +67,14 @@ export async function saveMembers(
   announce('stale', { topics: ['members'] });
 }
 
+/** Plans and saves these changes, or refuses them all for the first problem. */
+export async function patchMembers(writing: LeagueWriting, season: SeasonRow, patches: MemberPatch[]) {
+  const changes = await planMembers(writing.db, season, patches);
+  const [problem] = await memberProblems(writing.db, season, changes);
+  if (problem) throw problem.refusal;
+  await saveMembers(writing, season, changes);
+}
+
 /** Plans and saves one member's change. A patch with a name may add the member. */
 export async function editMember(
   writing: LeagueWriting,
@@ -77,11 +85,9 @@ export async function editMember(
   const season = await readOpenSeason(db, seasonId);
   const [known] = await readMembers(db, season.id, eq(members.id, form.id));
   if (known) refuseIfChanged(known, form);
-  else if (!form.name) throw notFound('member');
-  const changes = await planMembers(db, season, [omit(form, ['seen'])]);
-  const [problem] = await memberProblems(db, season, changes);
-  if (problem) throw problem.refusal;
-  await saveMembers(writing, season, changes);
+  // An erased member keeps their row, which a form opened earlier must not fill again.
+  else if (!form.name || (await db.$count(members, eq(members.id, form.id)))) throw notFound('member');
+  await patchMembers(writing, season, [omit(form, ['seen'])]);
   return readMember(db, form.id, season.id);
 }
 

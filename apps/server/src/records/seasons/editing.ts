@@ -6,12 +6,12 @@ import type { Database } from '../../platform/database/store';
 import { conflict, found, refuseIfChanged } from '../../platform/http/refusal';
 import { audit } from '../history/audit';
 import type { LeagueWriting } from '../writing';
-import { rulesOf } from './reading';
+import { BAN_RULES, rulesOf } from './reading';
 import { seasons, type SeasonRow } from './tables';
 
 const JULY = 6;
 const FANTASY_RULES = ['fantasyBudgetTenths', 'squadSize', 'scoring'] as const;
-const MATCH_RULES = ['startersCount', 'minWomenOnPitch', 'periodMinutes'] as const;
+const MATCH_RULES = ['startersCount', 'minWomenOnPitch', 'periodMinutes', ...BAN_RULES] as const;
 
 /** A name such as 2026/27 for the season that `date` falls in. */
 function seasonNameAt(date: Date) {
@@ -23,7 +23,7 @@ function seasonNameAt(date: Date) {
 export async function openFirstSeason(db: Database) {
   await db
     .insert(seasons)
-    .values({ name: seasonNameAt(new Date()) })
+    .values({ name: seasonNameAt(new Date()), sendingOffBan: 1 })
     .onConflictDoNothing();
 }
 

@@ -27,8 +27,17 @@ export async function readOpenSeason(db: Database, id?: SeasonId) {
 /** The current season, and the draft if there is one. */
 export const readOpenSeasons = (db: Database) => db.select().from(seasons).where(ne(seasons.state, 'closed'));
 
+export const BAN_RULES = ['sendingOffBan', 'yellowsPerBan'] as const;
+
 export const rulesOf = (season: SeasonRow): SeasonRules => ({
   season: season.name,
   fantasyBudget: fromTenths(season.fantasyBudgetTenths),
-  ...pick(season, ['startersCount', 'minWomenOnPitch', 'squadSize', 'periodMinutes', 'scoring']),
+  ...pick(season, [
+    'startersCount',
+    'minWomenOnPitch',
+    'squadSize',
+    'periodMinutes',
+    'scoring',
+    ...BAN_RULES,
+  ]),
 });

@@ -1,0 +1,49 @@
+import { isGoal, type Snapshot } from '@floodlit/league/matches';
+import { and, eq } from 'drizzle-orm';
+import { isEqual, pick } from 'es-toolkit';
+import type { Writing } from '../../platform/changes/changes';
+import { isAmong } from '../../platform/database/columns';
+import { readBannedIds, readBans } from '../../records/bans/reading';
+import { matchBanRules } from '../../records/bans/tables';
+import type { MatchChange } from '../../records/matches/editing';
+import { matchPlayers } from '../../records/matches/tables';
+import { BAN_RULES, readSeason } from '../../records/seasons/reading';
+
+export const announceBans = ({ announce }: Writing) => announce('stale', { topics: ['bans'] });
+
+export async function keepBanRules({ before, after }: MatchChange, { db }: Writing) {
+  if (before.status !== 'scheduled' || after.status === 'scheduled') return;
+  const rules = pick(await readSeason(db, after.seasonId), BAN_RULES);
+  await db
+    .insert(matchBanRules)
+    .values({ ...rules, matchId: after.id })
+    .onConflictDoUpdate({ target: matchBanRules.matchId, set: rules });
+}
+
+/** Until kick-off a lineup only hides a banned player, who so has their place back if the ban goes. */
+export async function dropBannedAtKickoff({ before, after }: MatchChange, writing: Writing) {
+  if (before.actualKickoff || !after.actualKickoff) return;
+  const { db } = writing;
+  const inMatch = eq(matchPlayers.matchId, after.id);
+  const namedIds = (await db.select().from(matchPlayers).where(inMatch)).map(({ memberId }) => memberId);
+  const bannedIds = await readBannedIds(db, after, namedIds, { isKickingOff: true });
+  if (bannedIds.length === 0) return;
+  await db.delete(matchPlayers).where(and(inMatch, isAmong(matchPlayers.memberId, bannedIds)));
+  announceBans(writing);
+}
+
+const cardsIn = ({ events }: Snapshot) =>
+  events.flatMap((event) => (isGoal(event) ? [] : pick(event, ['type', 'playerId'])));
+
+export async function announceBansOfCards({ before, after }: MatchChange, writing: Writing) {
+  if (isEqual(cardsIn(before), cardsIn(after))) return;
+  const { db } = writing;
+  const startedUnder = await db.select().from(matchBanRules).where(eq(matchBanRules.matchId, after.id));
+  const rules = [...startedUnder, await readSeason(db, after.seasonId)];
+  if (rules.some(({ sendingOffBan, yellowsPerBan }) => sendingOffBan || yellowsPerBan)) announceBans(writing);
+}
+
+/** A ban covers whichever matches come next. */
+export async function announceMovedBans(_programme: unknown, writing: Writing) {
+  if ((await readBans(writing.db)).some(({ matchesLeft }) => matchesLeft > 0)) announceBans(writing);
+}
