@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Api } from '@floodlit/client/http';
 import { signInAs } from '@floodlit/dev/sign-in';
 import { startStandIn, type StandIn, type StandInOptions } from '@floodlit/dev/stand-in';
+import { banRoutes } from '@floodlit/league/bans';
 import { deskRoutes } from '@floodlit/league/desk';
 import { involves } from '@floodlit/league/matches';
 import { officeRoutes } from '@floodlit/league/office';
@@ -109,6 +110,10 @@ async function withUpsets(rename?: (db: Database) => Promise<void>) {
   await admin.call(officeRoutes.saveAdjustment, {
     params: { id: randomUUID() },
     body: { clubId: away.id, points: -20, reason: 'Fielded a banned player in six matches.' },
+  });
+  await admin.call(banRoutes.save, {
+    params: { id: randomUUID() },
+    body: { memberId: home.squad.at(-1)?.id ?? '', matches: 2, reason: 'Abused the referee' },
   });
   const draft = await admin.call(officeRoutes.startSeason, { body: { season: 'Summer 2040', draft: true } });
   return {

@@ -239,6 +239,9 @@ export const GROUPS: Record<string, Group> = {
         transfer: [/Captain/, /^Transfer/],
         grants: [/Captain/, /^Grants/],
         leave: [/Captain/, /^Leave/],
+        bans: [/Captain/, /^Bans/],
+        data: [/Captain/, /^Download their/],
+        erase: [/Captain/, /^Erase/],
         renew: [/Not registered · last/, /^Renew/],
       },
     },
@@ -266,6 +269,7 @@ export const GROUPS: Record<string, Group> = {
           delete: [/banned player/, 'Delete'],
         },
       },
+      BansPage: { path: '/console/league/bans', views: { add: ['Add a ban'], edit: [/referee/] } },
       'MatchesPage-cancelled': { path: '/console/matches?week=10' },
       'MatchPage-cancelled': { path: '/console/matches/:later', views: { history: [/^History/] } },
       'MatchPage-abandoned': {

@@ -24,6 +24,13 @@ test('accounts, results and notes arrive in the inbox, and leave it once decided
     'Broke a <b>toe</b>',
   );
 
+  await expect(section(page, 'Private notes').getByRole('listitem').first()).toContainText('Unread');
+  const markRead = page.getByRole('button', { name: /^Mark \d+ as read/ });
+  const unread = Number((await markRead.innerText()).split(' ')[1]);
+  await expect(page.getByRole('link', { name: `Inbox ${2 + unread} waiting` })).toBeVisible();
+  await markRead.click();
+  await expect(page.getByText('Unread')).toHaveCount(0);
+
   await arenaA.goal('home');
   await arenaA.whistle('fulltime');
   await expect(section(page, 'Unsigned results')).toContainText('1–0');

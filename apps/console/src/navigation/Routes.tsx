@@ -1,4 +1,5 @@
 import { Redirect, Route, Switch } from 'wouter';
+import { BansPage } from '@/features/bans';
 import { ClubsPage, TablePage } from '@/features/clubs';
 import { DeskPage, MatchesPage, MatchPage, ScorerMatchesPage } from '@/features/desk';
 import { EventsPage } from '@/features/events';
@@ -40,6 +41,7 @@ function SeasonRoutes() {
           <Route path="/" component={DeskPage} />
           <Route path="/inbox" component={InboxPage} />
           <Route path="/league" component={LeaguePage} />
+          <Route path="/league/bans" component={BansPage} />
           <Route path="/league/events" component={EventsPage} />
           <Route path="/league/seasons" component={SeasonsPage} />
           <Route path="/league/mail" component={MailPage} />

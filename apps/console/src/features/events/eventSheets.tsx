@@ -7,7 +7,9 @@ import {
   type LeagueEvent,
 } from '@floodlit/league/events';
 import { exportRoutes } from '@floodlit/league/exports';
+import { useRef } from 'react';
 import { IoLocationOutline, IoPeopleOutline, IoTicketOutline } from 'react-icons/io5';
+import type { z } from 'zod';
 import {
   ChoiceField,
   EditSheet,
@@ -19,8 +21,8 @@ import {
   useRecordId,
 } from '@/shared/forms';
 import { Button, ConfirmSheet, counted, Loaded, Section, Sheet } from '@/shared/ui';
-import { api, save, useRead } from '@/state';
 import { DownloadButton } from '@/features/export';
+import { api, feed, save, useRead } from '@/state';
 
 interface Props {
   event: LeagueEvent;
@@ -38,6 +40,18 @@ export function EventSheet({
 }) {
   const id = useRecordId(event);
   const { toText, toInstant } = useLeagueTime();
+  const acceptedStart = useRef(event?.startsAt);
+
+  function submit(body: z.infer<typeof EventDetails>) {
+    if (body.startsAt !== acceptedStart.current && Date.parse(body.startsAt) < feed.clock.now()) {
+      acceptedStart.current = body.startsAt;
+      throw new Error(
+        'Is the date right? It has passed, so members won’t see this event. Change it, or save again to keep it.',
+      );
+    }
+    return save(eventRoutes.save, { params: { id }, body }, body.title);
+  }
+
   return (
     <EditSheet
       title={event ? 'Edit event' : 'Add an event'}
@@ -59,7 +73,7 @@ export function EventSheet({
         startsAt: toInstant(typed.startsAt, stored?.startsAt),
         capacity: typed.capacity.trim() ? typedNumber(typed.capacity) : null,
       })}
-      onSubmit={(body) => save(eventRoutes.save, { params: { id }, body }, body.title)}
+      onSubmit={submit}
       onClose={onClose}
     >
       <ChoiceField name="type" label="Type" options={EVENT_THEME_NAMES} />

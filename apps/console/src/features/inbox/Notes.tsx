@@ -1,23 +1,45 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { opponentOf } from '@floodlit/league/matches';
-import type { PrivateNote } from '@floodlit/league/team';
+import { inboxRoutes, type PrivateNote } from '@floodlit/league/team';
+import { chunk, partition } from 'es-toolkit';
+import { IoCheckmarkDone } from 'react-icons/io5';
 import { AvailabilityPill, Crest, dayAndTime } from '@/shared/football';
-import { Paged, Section, TwoLines } from '@/shared/ui';
-import { useClubs, useTimeZone } from '@/state';
+import { Button, Paged, Pill, SaveNotice, Section, TwoLines } from '@/shared/ui';
+import { save, useClubs, useTimeZone } from '@/state';
 
 export function Notes({ notes }: { notes: PrivateNote[] }) {
   const { clubOf } = useClubs();
   const timeZone = useTimeZone();
+  const [read, unread] = partition(notes, ({ readAt }) => readAt !== null);
+  const marking = useAction(async () => {
+    // A request has room for about 1,600 ids.
+    for (const batch of chunk(unread, 1_000))
+      await save(inboxRoutes.markNotesRead, { body: { noteIds: batch.map(({ noteId }) => noteId) } });
+  });
   if (notes.length === 0) return null;
   return (
     <Section title="Private notes" detail="Only admins see these">
-      <Paged items={notes} step={10}>
-        {({ noteId, match, clubId, name, state, note, notedAt, notedByName }) => (
+      {unread.length > 0 && (
+        <Button
+          small
+          kind="secondary"
+          icon={IoCheckmarkDone}
+          busy={marking.busy}
+          onClick={() => marking.run()}
+        >
+          Mark {unread.length} as read
+        </Button>
+      )}
+      <SaveNotice {...marking} />
+      <Paged items={[...unread, ...read]} step={10}>
+        {({ noteId, match, clubId, name, state, note, notedAt, notedByName, readAt }) => (
           <li key={noteId} className="flex flex-wrap items-center gap-x-3 gap-y-2 p-4">
             <Crest club={clubOf(clubId)} size={40} />
             <TwoLines
               title={name}
               detail={`${clubOf(clubId).name} · week ${match.week} v ${clubOf(opponentOf(match, clubId)).shortName}`}
             />
+            {!readAt && <Pill tone="lime">Unread</Pill>}
             <blockquote className="quote">{note}</blockquote>
             <p className="flex-1 text-xs text-secondary">
               {notedByName} · {dayAndTime(notedAt, timeZone)}

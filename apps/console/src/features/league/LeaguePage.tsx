@@ -10,6 +10,7 @@ import {
 import { IconDisc, MenuRow, Page, Section } from '@/shared/ui';
 import { useAdmin, useRead } from '@/state';
 import { ExportRow } from '@/features/export';
+import { BansRow } from '@/features/bans';
 import { HistoryRow } from '@/features/history';
 import { InviteRow } from '@/features/invitations';
 import { MailRow } from '@/features/mail';
@@ -62,6 +63,7 @@ export function LeaguePage() {
       <Section title="Season">
         <ul className="rows">
           <RulesRow />
+          <BansRow />
           <MenuRow
             href="/league/seasons"
             lead={<IconDisc icon={IoTrophyOutline} tone="yellow" />}

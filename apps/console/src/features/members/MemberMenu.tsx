@@ -1,27 +1,34 @@
-import type { Member } from '@floodlit/league/accounts';
 import {
   IoCreateOutline,
+  IoDownloadOutline,
   IoExitOutline,
   IoIdCardOutline,
   IoKeyOutline,
+  IoMailOutline,
   IoSwapHorizontal,
+  IoTrashOutline,
 } from 'react-icons/io5';
 import { IconDisc, MenuRow, Sheet, type OpenSheet } from '@/shared/ui';
-import { useSeason } from '@/state';
+import { useSeason, useTimeZone } from '@/state';
+import { MemberBansRow } from '@/features/bans';
 import { HistoryRow, HistorySheet } from '@/features/history';
+import { InviteSheet } from '@/features/invitations';
 import { PhotoRow } from '@/features/pictures';
 import { GrantsSheet } from './GrantsSheet';
 import { Standing, useRegistrationLabel } from './MemberDetail';
 import { MemberSheet } from './MemberSheet';
+import { invitedLabel, type ListedMember } from './newcomers';
+import { DownloadDataSheet, EraseSheet } from './personalData';
 import { LeaveSheet, RegisterSheet, TransferSheet } from './registrationSheets';
 
 interface Props {
-  member: Member;
+  member: ListedMember;
   open: OpenSheet;
 }
 
 function Changes({ member, open }: Props) {
   const season = useSeason();
+  const timeZone = useTimeZone();
   const register = `${member.formerClubId ? 'Renew' : 'Register'} for ${season.name}`;
   const leave = season.state === 'draft' ? `Leave out of ${season.name}` : 'Leave the league';
   return (
@@ -33,6 +40,14 @@ function Changes({ member, open }: Props) {
         onClick={() => open(MemberSheet, { member })}
       />
       <PhotoRow member={member} open={open} />
+      {member.newcomer?.canBeInvited && (
+        <MenuRow
+          lead={<IconDisc icon={IoMailOutline} tone="green" />}
+          title={member.newcomer.invitedAt ? 'Invite again' : 'Invite'}
+          detail={`Never signed in · ${invitedLabel(member.newcomer, timeZone)}`}
+          onClick={() => open(InviteSheet, { memberIds: [member.id] })}
+        />
+      )}
       {member.clubId ? (
         <MenuRow
           lead={<IconDisc icon={IoSwapHorizontal} tone="link" />}
@@ -56,6 +71,7 @@ function Changes({ member, open }: Props) {
           onClick={() => open(GrantsSheet, { member })}
         />
       )}
+      {season.state === 'current' && member.position && <MemberBansRow member={member} open={open} />}
       {member.clubId && (
         <MenuRow
           lead={<IconDisc icon={IoExitOutline} tone="redText" />}
@@ -79,6 +95,18 @@ export function MemberMenu({ member, open, onClose }: Props & { onClose: () => v
       <ul className="sheet-rows">
         {state !== 'closed' && <Changes member={member} open={open} />}
         <HistoryRow onClick={() => open(HistorySheet, { subjectId: member.id, detail: member.name })} />
+        <MenuRow
+          lead={<IconDisc icon={IoDownloadOutline} tone="link" />}
+          title="Download their data"
+          detail="All that the league holds"
+          onClick={() => open(DownloadDataSheet, { member })}
+        />
+        <MenuRow
+          lead={<IconDisc icon={IoTrashOutline} tone="redText" />}
+          title="Erase"
+          detail="From every season, for good"
+          onClick={() => open(EraseSheet, { member })}
+        />
       </ul>
     </Sheet>
   );

@@ -1,20 +1,35 @@
-import type { Member } from '@floodlit/league/accounts';
 import { searchableName, wordMatcher } from '@floodlit/league/search';
 import { mapValues } from 'es-toolkit';
 import { useMemo, useState } from 'react';
-import { IoPeopleOutline, IoSearchOutline } from 'react-icons/io5';
+import { IoMailOutline, IoPeopleOutline, IoSearchOutline } from 'react-icons/io5';
 import { namesById, Select } from '@/shared/forms';
-import { Avatar, counted, Empty, Loaded, MenuRow, Paged, RecordsPage, useSheets } from '@/shared/ui';
-import { useClubs, useSeason, useSeasonMembers } from '@/state';
+import {
+  Avatar,
+  Button,
+  type OpenSheet,
+  counted,
+  Empty,
+  Loaded,
+  MenuRow,
+  Paged,
+  RecordsPage,
+  useSheets,
+} from '@/shared/ui';
+import { useClubs, useSeason } from '@/state';
 import { ImportLink } from '@/features/import';
+import { InviteSheet } from '@/features/invitations';
 import { MemberDetail, Standing } from './MemberDetail';
 import { MemberMenu } from './MemberMenu';
 import { MemberSheet } from './MemberSheet';
+import { MemberTable } from './MemberTable';
+import { useListedMembers, type ListedMember } from './newcomers';
+import { useIsWide } from './useIsWide';
 
-const STANDINGS: Record<string, (member: Member) => boolean> = {
+const STANDINGS: Record<string, (member: ListedMember) => boolean> = {
   Everyone: () => true,
   Registered: ({ clubId }) => clubId !== null,
   'Not registered': ({ clubId }) => clubId === null,
+  'Never signed in': ({ newcomer }) => newcomer !== undefined,
   Captains: ({ role }) => role === 'captain',
   'Vice-captains': ({ role }) => role === 'vice',
   Admins: ({ grants }) => grants.admin,
@@ -24,7 +39,8 @@ const STANDINGS: Record<string, (member: Member) => boolean> = {
   Rejected: ({ status }) => status === 'rejected',
 };
 
-function MemberList({ members, onOpen }: { members: Member[]; onOpen: (member: Member) => void }) {
+function MemberList({ members, open }: { members: ListedMember[]; open: OpenSheet }) {
+  const isWide = useIsWide();
   const { clubs } = useClubs();
   const [search, setSearch] = useState('');
   const [clubId, setClubId] = useState('');
@@ -69,11 +85,22 @@ function MemberList({ members, onOpen }: { members: Member[]; onOpen: (member: M
           />
         </div>
       </div>
-      {found.length === 0 ? (
+      {found.length === 0 && (
         <Empty icon={IoSearchOutline} title="Nobody found">
           Try fewer letters, or other filters.
         </Empty>
-      ) : (
+      )}
+      {isWide && <MemberTable members={members} found={found} open={open} />}
+      {!isWide && found.length > 0 && standing === 'Never signed in' && (
+        <Button
+          kind="secondary"
+          icon={IoMailOutline}
+          onClick={() => open(InviteSheet, { memberIds: found.map(({ id }) => id) })}
+        >
+          Invite {counted(found.length, 'member')}
+        </Button>
+      )}
+      {!isWide && found.length > 0 && (
         <Paged key={[search, clubId, standing].join()} items={found} step={50}>
           {(member) => (
             <MenuRow
@@ -85,7 +112,7 @@ function MemberList({ members, onOpen }: { members: Member[]; onOpen: (member: M
                 </span>
               }
               detail={<MemberDetail member={member} />}
-              onClick={() => onOpen(member)}
+              onClick={() => open(MemberMenu, { member, open })}
             />
           )}
         </Paged>
@@ -104,18 +131,19 @@ function MemberList({ members, onOpen }: { members: Member[]; onOpen: (member: M
 }
 
 export function MembersPage() {
-  const { data, error } = useSeasonMembers();
+  const { data, error } = useListedMembers();
   const isClosed = useSeason().state === 'closed';
-  const members = isClosed ? data?.members.filter(({ clubId }) => clubId) : data?.members;
+  const members = isClosed ? data?.filter(({ clubId }) => clubId) : data;
   const { sheet, open } = useSheets();
   return (
     <RecordsPage
+      wide
       title="Members"
       detail={members && counted(members.length, isClosed ? 'player' : 'account')}
       add={{ label: 'Add a member', onClick: () => open(MemberSheet, {}) }}
     >
       <Loaded answer={{ data: members, error }}>
-        {(listed) => <MemberList members={listed} onOpen={(member) => open(MemberMenu, { member, open })} />}
+        {(listed) => <MemberList members={listed} open={open} />}
       </Loaded>
       {sheet}
     </RecordsPage>

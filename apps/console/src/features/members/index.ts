@@ -1,2 +1,3 @@
 export { MemberDetail } from './MemberDetail';
 export { MembersPage } from './MembersPage';
+export { DownloadDataSheet, EraseSheet } from './personalData';

@@ -43,6 +43,12 @@ function RulesForm({ rules, onClose }: { rules: SeasonRules; onClose: () => void
         hint="A match keeps the rules that it kicked off under."
       />
       <LongerHalves savedMinutes={rules.periodMinutes} />
+      <Section title="Bans" detail="For cards in matches still to start">
+        <FieldPair>
+          <NumberField name="sendingOffBan" label="Sending-off" hint="Matches missed" />
+          <NumberField name="yellowsPerBan" label="Yellow cards" hint="For a one-match ban; 0 for none" />
+        </FieldPair>
+      </Section>
       <Section title="Fantasy" detail="Fixed once a team is picked">
         <FieldPair>
           <NumberField name="fantasyBudget" label="Budget" inputMode="decimal" />

@@ -8,18 +8,25 @@ interface Props<Item> {
   children: (item: Item, index: number) => ReactNode;
 }
 
+/** The first `step` items, and a button that adds as many again. */
+export function usePaged<Item>(items: readonly Item[], step: number) {
+  const [count, setCount] = useState(step);
+  const left = items.length - count;
+  const more = left > 0 && (
+    <Button kind="link" onClick={() => setCount(count + step)}>
+      Show more ({left.toLocaleString('en-GB')} left)
+    </Button>
+  );
+  return { shown: items.slice(0, count), more };
+}
+
 /** A list that draws `step` rows at a time, so that thousands cost no more than a few. */
 export function Paged<Item>({ items, step, children }: Props<Item>) {
-  const [shown, setShown] = useState(step);
-  const left = items.length - shown;
+  const { shown, more } = usePaged(items, step);
   return (
     <>
-      <ul className="rows">{items.slice(0, shown).map(children)}</ul>
-      {left > 0 && (
-        <Button kind="link" onClick={() => setShown(shown + step)}>
-          Show more ({left.toLocaleString('en-GB')} left)
-        </Button>
-      )}
+      <ul className="rows">{shown.map(children)}</ul>
+      {more}
     </>
   );
 }

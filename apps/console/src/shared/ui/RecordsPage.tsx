@@ -10,6 +10,7 @@ interface Props {
   detail?: string;
   /** Its records belong to no one season, so the heading names none. */
   allSeasons?: boolean;
+  wide?: boolean;
   add?: { label: string; text?: string; onClick: () => void };
   children: ReactNode;
 }

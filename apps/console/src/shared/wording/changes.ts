@@ -59,6 +59,8 @@ const FIELDS: Record<string, FieldWording> = {
   'kit.pattern': ['Pattern'],
   withdrawal: ['Withdrawal', oneOf({ void: 'matches void', award: 'matches awarded' })],
   points: ['Points'],
+  matches: ['Matches'],
+  isLifted: ['Ban', (isLifted) => (isLifted ? 'lifted' : 'standing')],
   reason: ['Reason', quoted],
 
   week: ['Week'],
@@ -84,6 +86,8 @@ const FIELDS: Record<string, FieldWording> = {
   startersCount: ['Starters'],
   minWomenOnPitch: ['Fewest women on the pitch'],
   periodMinutes: ['Minutes in a half'],
+  sendingOffBan: ['Matches missed for a sending-off'],
+  yellowsPerBan: ['Yellow cards for a ban', (count) => String(count || 'none')],
   fantasyBudget: ['Fantasy budget'],
   squadSize: ['Fantasy squad'],
   ...Object.fromEntries(

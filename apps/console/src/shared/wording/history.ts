@@ -44,6 +44,7 @@ function matchAction({ kind, subject, before, after }: Change): Action {
 function memberAction({ kind, subject, before, after, nameOf }: Change): Action {
   const [from, to] = [before.clubId, after.clubId].map((id) => id && nameOf(id));
   if (kind !== 'changed') return [`${kind} ${subject}${to ? ` to ${to}` : ''}`];
+  if (after.isErased) return ['erased a member'];
   if (from && to) return [`transferred ${subject} from ${from} to ${to}`, 'clubId'];
   if (to) return [`registered ${subject} with ${to}`, 'clubId'];
   if (from) return [`ended ${subject}’s registration with ${from}`, 'clubId'];
@@ -82,6 +83,10 @@ const ACTIONS: Record<NonNullable<AuditEntry['item']> | AuditEntry['subject'], (
   club: clubAction,
   season: seasonAction,
   adjustment: adjustmentAction,
+  ban: ({ kind, subject, after }) => {
+    if (kind === 'added') return [`banned ${subject}`];
+    return after.isLifted ? [`lifted ${subject}’s ban`, 'isLifted'] : [`changed ${subject}’s ban`];
+  },
   event: ({ kind, subject, after }) => [`${after.isCancelled ? 'called off' : kind} the event ${subject}`],
   matchEvent: ({ kind, subject, last, nameOf }) => [
     `${VERBS[kind]} ${EVENT_NOUNS[String(last.type)]} (${nameOf(last.playerId ?? last.clubId)}, ${last.minute}') in ${subject}`,
@@ -98,7 +103,15 @@ const ACTIONS: Record<NonNullable<AuditEntry['item']> | AuditEntry['subject'], (
 };
 
 /** An added record's entry holds all its fields, of which few are news. */
-const TOLD_WHEN_ADDED = ['scheduledKickoff', 'startsAt', 'reason', 'assistId', 'starters', 'bench'];
+const TOLD_WHEN_ADDED = [
+  'scheduledKickoff',
+  'startsAt',
+  'matches',
+  'reason',
+  'assistId',
+  'starters',
+  'bench',
+];
 
 /** An audit entry in words: who, what they did, and a sentence for each value. `subjectName` replaces the record's name. */
 export function describeEntry(

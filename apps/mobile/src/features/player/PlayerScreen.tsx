@@ -10,6 +10,7 @@ import { inLinkedSeason } from '@/shared/seasons';
 import { Card, EmptyState, QueryView, SectionHeading, Skeleton } from '@/shared/ui';
 import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
 import { InSeason, refetchOpenReads, usePastSeason, useSeasonRead, type Read } from '@/state';
+import { BanNote } from './BanNote';
 import { Career, DepartureNote } from './Career';
 import { GameweekHeadings, GameweekRow } from './GameweekRow';
 import { PlayerIdentity } from './PlayerIdentity';
@@ -66,6 +67,7 @@ function RecordView({ player }: { player: PlayerRecord }) {
       above={
         <>
           <DepartureNote player={player} />
+          <BanNote playerId={player.id} />
           <SeasonSummary club={club} totals={player.totals} />
           <Career player={player} />
           <SectionHeading title="Gameweeks" />

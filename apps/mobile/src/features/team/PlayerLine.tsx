@@ -5,8 +5,14 @@ import { ShirtNumber } from '@/shared/football/ShirtNumber';
 import { Avatar, Text } from '@/shared/ui';
 import { PositionTag } from './PositionTag';
 
+interface Props {
+  player: Player;
+  isBanned: boolean;
+  children: ReactNode;
+}
+
 /** A player at the start of a row. `children` follow the position, under the name. */
-export function PlayerLine({ player, children }: { player: Player; children: ReactNode }) {
+export function PlayerLine({ player, isBanned, children }: Props) {
   return (
     <View className="flex-1 flex-row items-center gap-2">
       <Avatar name={player.name} photoUrl={player.photoUrl} />
@@ -17,6 +23,11 @@ export function PlayerLine({ player, children }: { player: Player; children: Rea
         <View className="flex-row flex-wrap items-center gap-x-1.5">
           <ShirtNumber player={player} />
           <PositionTag position={player.position} />
+          {isBanned && (
+            <Text variant="caption" weight="semibold" tone="yellow">
+              Banned
+            </Text>
+          )}
           {children}
         </View>
       </View>

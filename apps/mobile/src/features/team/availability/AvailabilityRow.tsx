@@ -1,4 +1,4 @@
-import type { MarkEdit } from '@floodlit/league/team';
+import { isBanned, type MarkEdit } from '@floodlit/league/team';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/shared/ui';
@@ -26,18 +26,19 @@ function remarkOn({ isWaiting, isCheckedIn, hasSentNote }: SquadRow) {
 export function AvailabilityRow({ row, divided, isClosed, onEdit, ...records }: Props) {
   const { player, state, note, hasSentNote } = row;
   const remark = remarkOn(row);
+  const banned = isBanned(records.dugout, player.id);
   return (
     <View className={clsx('gap-1.5 py-1.5 pl-2 pr-1.5', divided && 'border-t border-raised')}>
       {/* On a narrow phone the picker drops below the name, and takes the whole width. */}
       <View className="flex-row flex-wrap items-center">
         <Touchable
-          label={`${player.name}: ${remark.label}`}
+          label={`${player.name}${banned ? ', banned' : ''}: ${remark.label}`}
           aria-expanded={note !== undefined}
           disabled={isClosed && !hasSentNote}
           className="grow-[99] basis-40 flex-row"
           onPress={() => onEdit({ note: note === '' ? undefined : (note ?? '') })}
         >
-          <PlayerLine player={player}>
+          <PlayerLine player={player} isBanned={banned}>
             {(hasSentNote || !isClosed) && (
               <View className="flex-row items-center gap-0.5">
                 <Icon name={remark.icon} size={12} tone={remark.tone} />

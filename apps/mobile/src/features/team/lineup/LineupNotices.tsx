@@ -10,8 +10,12 @@ export function LineupNotices({ match, dugout }: DugoutProps) {
   const kept = openingSlots(dugout);
   const dropouts = dugout.lineup?.starters.filter((id) => !kept.includes(id)) ?? [];
   const names = dropouts.map((id) => nameAmong(dugout.players, id)).join(', ');
+  const banned = dugout.bannedIds.map((id) => nameAmong(dugout.players, id)).join(', ');
   return (
     <>
+      {banned ? (
+        <Notice tone="yellow" icon="ban-outline" message={`Banned for this match: ${banned}.`} />
+      ) : null}
       {gaps ? (
         <Notice tone="yellow" message={`${gapsLabel(gaps)}. Complete the lineup and submit it again.`} />
       ) : null}

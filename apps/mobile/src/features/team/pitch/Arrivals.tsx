@@ -1,6 +1,6 @@
 import type { Player } from '@floodlit/league/accounts';
 import { timeLabel } from '@floodlit/league/calendar';
-import { availabilityOf, checkInOf, currentSquad, type Dugout } from '@floodlit/league/team';
+import { availabilityOf, checkInOf, currentSquad, isBanned, type Dugout } from '@floodlit/league/team';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Card, Notice, SectionHeading, Text } from '@/shared/ui';
@@ -22,23 +22,28 @@ function Arrival({ player, dugout }: Props & { player: Player }) {
   const arrival = checkInOf(dugout, player.id);
   const state = availabilityOf(dugout, player.id);
   const marked = state ? STATES[state].label : 'Not marked';
+  const banned = isBanned(dugout, player.id);
   const toggle = useAction(() => setCheckIn(dugout.matchId, player, !arrival));
 
   return (
     <>
       <View className="flex-row items-center gap-2">
-        <PlayerLine player={player}>
-          <Text variant="caption" tone={arrival ? 'green' : 'secondary'}>
-            {arrival ? `Checked in ${timeLabel(arrival.at, timeZone)}` : marked}
-          </Text>
+        <PlayerLine player={player} isBanned={banned}>
+          {!banned && (
+            <Text variant="caption" tone={arrival ? 'green' : 'secondary'}>
+              {arrival ? `Checked in ${timeLabel(arrival.at, timeZone)}` : marked}
+            </Text>
+          )}
         </PlayerLine>
-        <RowButton
-          text={toggle.busy ? 'Saving…' : arrival ? 'Undo' : 'Check in'}
-          label={arrival ? `Undo check-in of ${player.name}` : `Check in ${player.name}`}
-          isMain={!arrival}
-          disabled={toggle.busy}
-          onPress={toggle.run}
-        />
+        {!banned && (
+          <RowButton
+            text={toggle.busy ? 'Saving…' : arrival ? 'Undo' : 'Check in'}
+            label={arrival ? `Undo check-in of ${player.name}` : `Check in ${player.name}`}
+            isMain={!arrival}
+            disabled={toggle.busy}
+            onPress={toggle.run}
+          />
+        )}
       </View>
       {toggle.failure && <Notice message={toggle.failure} />}
     </>

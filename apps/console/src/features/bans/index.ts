@@ -1,0 +1,2 @@
+export { BansPage } from './BansPage';
+export { BansRow, MemberBansRow } from './rows';
