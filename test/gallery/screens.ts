@@ -200,7 +200,7 @@ export const GROUPS: Record<string, Group> = {
         postpone: [/^Postpone/],
         cancel: [/^Cancel this match/],
         walkover: [/^Walkover/],
-        slots: [/^Swap slots/, /Arena/],
+        slots: [/^Swap slots/],
         sides: [/^Swap home/],
         delete: [/^Delete this match/],
         availability: [/^Availability/],
@@ -294,7 +294,11 @@ export const GROUPS: Record<string, Group> = {
       },
       GeneratePage: {
         path: '/console/seasons/:draft/matches/generate',
-        views: { preview: ['Preview fixtures'], wishes: ['Edit', 'Add a week off', 'Add a wish'] },
+        views: {
+          programme: ['Preview fixtures', /^Week 2 /],
+          fairness: ['Shuffle'],
+          wishes: ['Edit', 'Add a week off', 'Add a wish'],
+        },
       },
       'GeneratePage-underWay': { path: '/console/matches/generate' },
       OpeningPage: { path: '/console/seasons/:draft/league/opening' },
