@@ -53,7 +53,7 @@ test('a first admin sets a password, and fills an empty league from spreadsheets
   const signUps = await workbookOf({
     Replies: [
       ['First name', 'Last name', 'Email Address', 'Gender', 'Who are you with?', 'Preferred position'],
-      ['Al', 'Reid', 'al@example', 'M', 'Example Town', 'GK'],
+      ['Al', 'Reid', 'al.example.com', 'M', 'Example Town', 'GK'],
       ...replies,
       ['Total', null, 301],
     ],
@@ -63,7 +63,7 @@ test('a first admin sets a password, and fills an empty league from spreadsheets
   await press(page, 'Match the columns');
   await page.getByLabel('Who are you with?').selectOption('Club');
   await finishSheet(page, 'Use these columns');
-  await expect(section(page, '2 rows to fix or skip')).toContainText('“al@example” can');
+  await expect(section(page, '2 rows to fix or skip')).toContainText('“al.example.com” can');
   await expectAccessible(page);
   await press(page.getByRole('group', { name: 'Which position is “Winger”?' }), 'Forward');
   await expect(section(page, 'Your answers')).toContainText('Forward');

@@ -64,9 +64,18 @@ test('clubs without short names are given different ones, once', async ({ import
   const file = ['Club Name', 'Elm Town', 'Elmwood', 'FC Oak', 'X', '★'];
   expect(notesOf(await imports.apply('clubs', file))).toEqual(['ELT', 'ELW', 'OAK', 'X1', 'C1']);
   expect((await imports.apply('clubs', file)).counts.unchanged).toBe(5);
-  expect(await imports.problems('clubs', [...file, 'Total: 5'])).toEqual([
-    expect.stringContaining('row of totals'),
-  ]);
+});
+
+test('a total or a note under the clubs is no club, and half a name renames nobody', async ({ imports }) => {
+  for (const file of [
+    ['Club', 'Oak', 'Total: 1'],
+    ['name,short_name', 'Oak,OAK', 'Fir,FIR', 'Updated on Monday'],
+  ]) {
+    expect(await imports.problems('clubs', file)).toEqual([expect.stringContaining('a total or a note')]);
+  }
+  expect(
+    await imports.problems('members', ['First,Last,email,gender,club,position', 'Ola,,berg@example.org,,,']),
+  ).toEqual(['2 This row has only a first or a last name.']);
 });
 
 test('a known name at an unknown address is a question', async ({ imports, admin, ola }) => {
@@ -209,7 +218,7 @@ test('an unknown value is settled once, and a bad row is fixed or skipped', asyn
     MEMBERS,
     'Al One,al@example.org,M,Elm Pk,Winger',
     'Bo Two,bo@example.org,M,Elm Park,winger',
-    'Cy Three,cy@example,M,Elm Park,Winger',
+    'Cy Three,cy.example.org,M,Elm Park,Winger',
     'Di Four,di@example.org,F,Elm Park,Coach',
     'Five, Ed,ed@example.org,M,Elm Park,GK',
     'Total,5,,,5',

@@ -109,8 +109,8 @@ export function readCells<Shape extends z.ZodRawShape>(rows: SheetRow[], shape: 
     });
   }
 
-  return flatMapPaced(rows, ({ row, cells, isMisaligned }) => {
-    if (isMisaligned) return [];
+  return flatMapPaced(rows, ({ row, cells, isFaulty }) => {
+    if (isFaulty) return [];
     const given: SheetRow['cells'] = {};
     for (const [column, text] of Object.entries(cells)) {
       const damage = damageIn(text);

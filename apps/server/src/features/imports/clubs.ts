@@ -33,11 +33,14 @@ export const importClubs: Importer = async ({ season, rows, findings }, writing)
   const newShortNames: { row: number; club: Club }[] = [];
 
   for await (const { row, name, short_name, crest_url, known, isRenamed } of paced(entries)) {
-    if (!known && TOTALS.test(`${name} ${short_name ?? ''}`)) {
+    const isOddLastRow =
+      row === entries.at(-1)?.row && asked.length > 1 && asked.length === entries.length - 1;
+    const isFootnote = isOddLastRow && !rows.at(-1)?.cells.short_name;
+    if (!known && (isFootnote || TOTALS.test(`${name} ${short_name ?? ''}`))) {
       findings.problem(
         row,
         'short_name',
-        'This looks like a row of totals. If it is a club, give it a short name.',
+        'This looks like a total or a note. If it is a club, give it a short name.',
       );
     }
     const others = [...afterwards.values()];

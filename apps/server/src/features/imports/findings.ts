@@ -42,8 +42,8 @@ export interface SheetRow {
   row: number;
   /** By column. */
   cells: Record<string, string>;
-  /** Its cells may lie under the wrong headings, so they are shown for fixing but not read. */
-  isMisaligned?: boolean;
+  /** It already has a problem, so its cells are shown for fixing but not read. */
+  isFaulty?: boolean;
 }
 
 /** Findings as plain data, which can come back from the worker. */

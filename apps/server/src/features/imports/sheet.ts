@@ -81,6 +81,10 @@ function layoutProblem({ cells, isMisquoted }: FileRow, header: FileRow) {
   return long && `${quoted(long)} is too long. Check its quotation marks.`;
 }
 
+/** Half a name would rename a known member. A dash in the other half says that there is no more. */
+const nameProblem = ({ name, first_name, last_name, email }: SheetRow['cells']) =>
+  email?.includes('@') && !name && !first_name !== !last_name && 'This row has only a first or a last name.';
+
 async function readRows(file: SentFile, findings: Findings) {
   const { kind, answers } = file;
   const table = await readTable(file, findings);
@@ -105,7 +109,8 @@ async function readRows(file: SentFile, findings: Findings) {
 
   const rows = below.flatMap((fileRow): SheetRow | [] => {
     const { row, isMisquoted } = fileRow;
-    const [cells, fix, problem] = [byColumn(fileRow), answers.fixes?.[row], layoutProblem(fileRow, header)];
+    const [cells, fix] = [byColumn(fileRow), answers.fixes?.[row]];
+    const problem = layoutProblem(fileRow, header) ?? nameProblem(cells);
     // An open quotation swallows the rows below it, so skipping or fixing this one would lose them.
     if (problem && isMisquoted) {
       findings.problem(row, null, problem);
@@ -115,7 +120,7 @@ async function readRows(file: SentFile, findings: Findings) {
     if (fix) return { row, cells: { ...withWholeName(cells), ...mapValues(fix, tidyCell) } };
     if (problem) {
       findings.problem(row, null, problem);
-      return { row, cells: withWholeName(mapValues(cells, shortened)), isMisaligned: true };
+      return { row, cells: withWholeName(mapValues(cells, shortened)), isFaulty: true };
     }
     // Long printed lists repeat their headings.
     const isHeadings = !answers.hasNoHeadings && isEqual(mapValues(cells, plainWord), headings);
