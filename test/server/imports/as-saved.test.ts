@@ -211,6 +211,9 @@ test('names in an 8-bit file are right after one question', async ({ imports }) 
     const report = await imports.guided('members', file, { choices: { encoding: right[0].value } });
     expect(labelsOf(report.rows)).toEqual(names);
   }
+  const readAlike = Buffer.from('name\nMalmö', 'latin1');
+  const { body } = await imports.send('clubs', readAlike, { encoding: 'windows-1250' });
+  expect(labelsOf(body.rows)).toEqual(['Malmö']);
 });
 
 test('an unknown value is settled once, and a bad row is fixed or skipped', async ({ imports }) => {

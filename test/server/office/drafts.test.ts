@@ -9,6 +9,7 @@ import { idsOf } from '../../support/touchline';
 import { FIXTURES, MEMBERS } from '../imports/support';
 import { SEASON } from '../support';
 import { nameOf, ROUTES } from '../support/routes';
+import { ago } from '../support';
 import { inSeason, refused, test } from './fixtures';
 
 const clubsIn = async (caller, season?) => (await caller.call(clubRoutes.list, inSeason(season))).clubs;
@@ -20,7 +21,11 @@ async function draftWithElm(office, returning?) {
   await office.import('members', [MEMBERS, 'Eve Elm,eve@example.com,F,Elm,GK'], draft);
   await office.import(
     'fixtures',
-    [FIXTURES, '1,2020-09-07,19:00,A,Ashby,Elm,1,0', '2,2020-09-14,19:00,A,Ashby,Elm'],
+    [
+      FIXTURES,
+      `1,${ago({ weeks: 1 }).slice(0, 10)},19:00,A,Ashby,Elm,1,0`,
+      `2,${ago({ weeks: -1 }).slice(0, 10)},19:00,A,Ashby,Elm`,
+    ],
     draft,
   );
   return draft;

@@ -12,6 +12,7 @@ import { importPath, KINDS } from './kinds';
 import { Outcomes } from './Outcomes';
 import { Problems } from './Problems';
 import { Questions } from './Questions';
+import { PreviewFailure } from './PreviewFailure';
 
 interface Props {
   kind: ImportKind;
@@ -24,33 +25,47 @@ interface Props {
 /** Settles a file's questions and problems, shows what it would change, and imports it. */
 export function Preview({ kind, file, firstReport }: Props) {
   const { query, state } = useSeason();
-  const [{ given, report }, setPreviewed] = useState({ given: [] as Answer[], report: firstReport });
+  const [report, setReport] = useState(firstReport);
   const bodyWith = (answers: Answer[]) => ({ kind, file, answers: combined(answers) });
 
+  const review = useMutation({
+    mutationFn: (answers: Answer[]) =>
+      api.call(guidedImportRoutes.run, { query: { ...query, preview: true }, body: bodyWith(answers) }),
+  });
+  // An answer is kept even if its preview fails, or another is given before that arrives.
+  const given = review.variables ?? [];
   const apply = useAction(() =>
     save(guidedImportRoutes.run, { query, body: bodyWith(given) }, `The import of ${kind}`),
   );
-  const review = useAction(async (answers: Answer[]) => {
+  function previewWith(answers: Answer[]) {
     apply.reset();
-    const input = { query: { ...query, preview: true }, body: bodyWith(answers) };
-    setPreviewed({ given: answers, report: await api.call(guidedImportRoutes.run, input) });
-  });
-  const onAnswer = (answer: Answer) => void review.run(withAnswer(given, answer));
-  const onUndo = (answer: Answer) => void review.run(withoutAnswer(given, answer));
+    review.mutate(answers, { onSuccess: (latest) => setReport(latest) });
+  }
+  const onAnswer = (answer: Answer) => previewWith(withAnswer(given, answer));
+  const onUndo = (answer: Answer) => previewWith(withoutAnswer(given, answer));
 
   const isSettled = apply.busy || apply.done;
   const changes = report.counts.added + report.counts.changed;
   const next = KINDS[KINDS.findIndex((each) => each.kind === kind) + 1]?.kind;
+  const answerList = <AnswerList given={given} onUndo={isSettled ? undefined : onUndo} />;
+  if (review.error) {
+    return (
+      <>
+        <PreviewFailure error={review.error} onRetry={() => previewWith(given)} />
+        {answerList}
+      </>
+    );
+  }
   return (
-    <div aria-busy={review.busy} className="flex flex-col gap-4 aria-busy:opacity-60 lg:gap-6">
-      {review.failure && <Notice>{review.failure}</Notice>}
+    <div aria-busy={review.isPending} className="flex flex-col gap-4 aria-busy:opacity-60 lg:gap-6">
       {!isSettled && (
         <Columns {...{ kind, report, onAnswer }} hasNoHeadings={combined(given).hasNoHeadings ?? false} />
       )}
       <Questions questions={report.questions} onAnswer={onAnswer} />
       {!report.needsColumns && <Problems report={report} onAnswer={onAnswer} />}
-      <AnswerList given={given} onUndo={isSettled ? undefined : onUndo} />
-      {report.problemCount === 0 && (
+      {report.problemCount > 0 ? (
+        answerList
+      ) : (
         <Outcomes report={{ ...report, applied: apply.done }}>
           <SaveNotice {...apply} />
           {apply.done || changes === 0 ? (
@@ -58,7 +73,7 @@ export function Preview({ kind, file, firstReport }: Props) {
               {apply.done ? `The ${kind} are imported.` : 'This file changes nothing.'}
             </Notice>
           ) : (
-            <Button busy={apply.busy || review.busy} onClick={() => apply.run()}>
+            <Button busy={apply.busy || review.isPending} onClick={() => apply.run()}>
               Import {counted(changes, 'row')}
             </Button>
           )}
@@ -67,6 +82,7 @@ export function Preview({ kind, file, firstReport }: Props) {
               Next: {next ?? (state === 'draft' ? 'back to the draft' : 'the match desk')}
             </Link>
           )}
+          {answerList}
         </Outcomes>
       )}
     </div>

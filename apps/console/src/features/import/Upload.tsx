@@ -1,10 +1,11 @@
 import { guidedImportRoutes, MAX_IMPORT_BYTES, type ImportKind } from '@floodlit/league/imports';
 import { useMutation } from '@tanstack/react-query';
-import { IoCloudUploadOutline, IoDocumentTextOutline, IoRefresh } from 'react-icons/io5';
+import { IoCloudUploadOutline, IoDocumentTextOutline } from 'react-icons/io5';
 import { z } from 'zod';
-import { Bone, Button, IconDisc, Notice, TwoLines } from '@/shared/ui';
+import { Bone, IconDisc, TwoLines } from '@/shared/ui';
 import { api, useSeason } from '@/state';
 import { Preview } from './Preview';
+import { PreviewFailure } from './PreviewFailure';
 
 /** Takes a file, and opens its preview. */
 export function Upload({ kind }: { kind: ImportKind }) {
@@ -47,14 +48,7 @@ export function Upload({ kind }: { kind: ImportKind }) {
           <Bone className="h-32" />
         </div>
       )}
-      {error && chosen && (
-        <>
-          <Notice>{error.message}</Notice>
-          <Button kind="secondary" icon={IoRefresh} onClick={() => reading.mutate(chosen)}>
-            Try again
-          </Button>
-        </>
-      )}
+      {error && chosen && <PreviewFailure error={error} onRetry={() => reading.mutate(chosen)} />}
       {read && <Preview key={reading.submittedAt} kind={kind} {...read} />}
     </>
   );

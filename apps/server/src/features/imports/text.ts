@@ -41,13 +41,15 @@ export function textOf(bytes: Uint8Array, findings: Findings, isScripted: boolea
     );
   }
   if (unicode === western || isUtf8(bytes)) return unicode;
-  if (isScripted && !findings.answerTo('encoding') && !/\P{ASCII}/u.test(western.replace(WESTERN, ''))) {
+  const { data: encoding } = Encoding.safeParse(findings.answerTo('encoding'));
+  if (encoding) return decode(bytes, encoding);
+  if (isScripted && !/\P{ASCII}/u.test(western.replace(WESTERN, ''))) {
     return western;
   }
 
   const options = readingsOf(bytes);
   const named = options.slice(0, 3).map(({ value, label }) => `${quoted(label)} (${value})`);
-  const encoding = findings.ask(
+  findings.ask(
     {
       id: 'encoding',
       title: 'Which is spelt rightly?',
@@ -56,5 +58,5 @@ export function textOf(bytes: Uint8Array, findings: Findings, isScripted: boolea
     },
     { row: null, column: null, cause: `This file may say ${either.format(named)}. Choose its encoding.` },
   );
-  return encoding && decode(bytes, encoding);
+  return undefined;
 }
