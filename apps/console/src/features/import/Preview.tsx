@@ -1,5 +1,6 @@
 import { useAction } from '@floodlit/hooks/writes';
 import { guidedImportRoutes, type ImportKind, type ImportReport } from '@floodlit/league/imports';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { IoCheckmarkCircleOutline } from 'react-icons/io5';
 import { Link } from 'wouter';
