@@ -5,6 +5,7 @@ import { officeRoutes } from '@floodlit/league/office';
 import { playerRoutes } from '@floodlit/league/players';
 import { seasonRoutes } from '@floodlit/league/seasons';
 import { expect } from 'vitest';
+import { crestFile } from '../../support/pictures';
 import { FIXTURES, MEMBERS } from '../imports/support';
 import { ago, SEASON } from '../support';
 import { nameOf, ROUTES } from '../support/routes';
@@ -43,10 +44,12 @@ test('every write that can name a closed season or its match is refused', async 
       decision: 'confirmed',
     },
     ...{ week: 9, arena: 'A', scheduledKickoff: ago({ days: -1 }), homeId: home.id, awayId: away.id },
+    ...{ firstDate: '2090-09-07', times: ['19:00'], legs: 1, skipDates: [], otherId: league.matchB.id },
     ...{ action: 'approve', memberIds: [side.cal.id] },
     ...{ players: [], starters: [], bench: [], offId: side.cal.id, onId: side.ivo.id },
   };
   const files = {
+    crest: await crestFile(),
     clubs: 'name,short_name\nElm,ELM',
     members: `${MEMBERS}\n,${side.cal.email},F`,
     fixtures: `${FIXTURES}\n9,2090-09-07,19:00,A,Ashby,Birch`,
