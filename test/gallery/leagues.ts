@@ -113,7 +113,7 @@ async function withUpsets(rename?: (db: Database) => Promise<void>) {
   });
   await admin.call(banRoutes.save, {
     params: { id: randomUUID() },
-    body: { memberId: home.squad.at(-1)?.id ?? '', matches: 2, reason: 'Abused the referee' },
+    body: { memberId: home.squad.at(-1)?.id ?? '', matchCount: 2, reason: 'Abused the referee' },
   });
   const draft = await admin.call(officeRoutes.startSeason, { body: { season: 'Summer 2040', draft: true } });
   return {

@@ -61,7 +61,7 @@ test("after an erasure a dump holds nothing of the member's, and no score, table
   });
   await admin.call(banRoutes.save, {
     params: { id: randomUUID() },
-    body: { memberId: zoe.id, matches: 1, reason: 'Spitting' },
+    body: { memberId: zoe.id, matchCount: 1, reason: 'Spitting' },
   });
   const draft = await admin.call(officeRoutes.startSeason, { body: { season: '2027/28', draft: true } });
   await admin.call(officeRoutes.changeMembers, {

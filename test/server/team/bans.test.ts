@@ -23,7 +23,7 @@ const test = base
       (player, fields?, id: string = randomUUID()) =>
         admin.call(banRoutes.save, {
           params: { id },
-          body: { memberId: player.id, matches: 1, reason: 'Abuse', ...fields },
+          body: { memberId: player.id, matchCount: 1, reason: 'Abuse', ...fields },
         }),
   )
   .extend('start', ({ admin }) => async ({ id }) => {
@@ -103,7 +103,7 @@ test("a banned player can't start, be benched, be checked in or come on, until t
   expect((await admin.call(historyRoutes.list, { query: { subjectId: side.ivo.id } })).entries).toMatchObject(
     [
       { item: 'ban', after: { isLifted: true } },
-      { item: 'ban', before: null, after: { matches: 1, reason: 'Abuse' } },
+      { item: 'ban', before: null, after: { matchCount: 1, reason: 'Abuse' } },
     ],
   );
 });
@@ -123,7 +123,10 @@ test('only matches that reach full time serve a ban, at any club and in any seas
   const desk = await start(league.matchA);
   const card = await desk.card('red', side.eli);
   await desk.callOff('abandoned', 'A brawl');
-  expect(await ban(side.eli, { matches: 3 }, card)).toMatchObject({ cause: 'sending_off', matchesLeft: 3 });
+  expect(await ban(side.eli, { matchCount: 3 }, card)).toMatchObject({
+    cause: 'sending_off',
+    matchesLeft: 3,
+  });
 
   await office.award(await office.addMatch(home, away, 2), 3, 0);
   await (await start(await office.addMatch(home, away, 3))).callOff('abandoned', 'Fog');
@@ -153,8 +156,8 @@ test('a new rule rewrites no past ban', async ({ office, admin, league, side, st
   await play(4, ['yellow', side.eli], ['yellow', side.eli]);
   await office.changeRules({ sendingOffBan: 5, yellowsPerBan: 0 });
   expect((await admin.call(banRoutes.all)).bans).toMatchObject([
-    { memberId: side.eli.id, cause: 'sending_off', matches: 2, matchesLeft: 2 },
-    { memberId: side.dee.id, cause: 'yellows', matches: 1, matchesLeft: 0 },
+    { memberId: side.eli.id, cause: 'sending_off', matchCount: 2, matchesLeft: 2 },
+    { memberId: side.dee.id, cause: 'yellows', matchCount: 1, matchesLeft: 0 },
   ]);
 });
 
@@ -170,7 +173,7 @@ test("a form for a deleted card's ban can't bring it back", async ({
   const desk = await start(league.matchA);
   const id = await desk.card('red', side.cal);
   await desk.remove(id);
-  const body = { memberId: side.cal.id, matches: 3, reason: 'Violent' };
+  const body = { memberId: side.cal.id, matchCount: 3, reason: 'Violent' };
   expect(await admin.refusal(banRoutes.save, { params: { id }, body })).toMatchObject(refused('ban_gone'));
   expect(await banned()).toEqual([]);
 });

@@ -12,7 +12,7 @@ export const Ban = z.object({
   matchId: Id.nullable(),
   /** It covers the matches that kick off after this. */
   startsAt: Instant,
-  matches: z.int(),
+  matchCount: z.int(),
   matchesLeft: z.int(),
   /** Why the admin gave or changed it. */
   reason: z.string().nullable(),
@@ -23,7 +23,7 @@ export type Ban = z.infer<typeof Ban>;
 export const BanEntry = z.object({
   memberId: Id,
   /** In all, with those already served. */
-  matches: wholeNumber('The number of matches', 1, MAX_BAN),
+  matchCount: wholeNumber('The number of matches', 1, MAX_BAN),
   reason: oneLine('A reason', 200),
   isLifted: z.boolean().default(false),
   seen: Seen,

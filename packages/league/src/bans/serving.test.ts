@@ -26,7 +26,7 @@ test.for([
   ],
 ])('%j earns %j', ([matches, expected]) => {
   const bans = bansOf(matches.map((types, index) => booking(index, types)));
-  expect(bans.map(({ cause, matches }) => `${cause} ${matches}`)).toEqual(expected);
+  expect(bans.map(({ cause, matchCount }) => `${cause} ${matchCount}`)).toEqual(expected);
 });
 
 test('yellows are counted afresh each season', () => {
@@ -34,7 +34,7 @@ test('yellows are counted afresh each season', () => {
 });
 
 test("the admin's change to a card's ban goes with the card", () => {
-  const ruling = { id: 'c1.0', startsAt: null, matches: 3, reason: 'Violent', liftedAt: null };
+  const ruling = { id: 'c1.0', startsAt: null, matchCount: 3, reason: 'Violent', liftedAt: null };
   const absences = [played(0), played(2), coming(3), coming(4), coming(5)];
   const served = (change) =>
     withMatchesServed(bansOf([booking(1, ['red'])], [{ ...ruling, ...change }]), absences);
@@ -65,7 +65,7 @@ test('each match serves one earlier ban, and exactly what is left falls on the n
     fc.property(anyCareer, ({ bookings, absences }) => {
       const bans = withMatchesServed(bansOf(bookings), [...absences, ...future]);
       const covered = bans.flatMap(({ matchIds }) => matchIds);
-      expect(new Set(covered).size).toBe(sumBy(bans, ({ matches }) => matches));
+      expect(new Set(covered).size).toBe(sumBy(bans, ({ matchCount }) => matchCount));
       expect(future.filter(({ matchId }) => covered.includes(matchId))).toEqual(
         future.slice(
           0,

@@ -22,7 +22,7 @@ export interface Conduct {
   rulings: {
     id: string;
     startsAt: string | null;
-    matches: number;
+    matchCount: number;
     reason: string;
     liftedAt: string | null;
   }[];
@@ -41,8 +41,17 @@ function bansFromCards({ memberId, bookings }: Conduct) {
   const earned: Incurred[] = [];
   const yellowsIn = new Map<string, number>();
   for (const { matchId, seasonId, kickoff, cards, sendingOffBan, yellowsPerBan } of bookings) {
-    const earn = (id: string, cause: Ban['cause'], matches: number) =>
-      earned.push({ id, memberId, cause, matchId, startsAt: kickoff, matches, reason: null, liftedAt: null });
+    const earn = (id: string, cause: Ban['cause'], matchCount: number) =>
+      earned.push({
+        id,
+        memberId,
+        cause,
+        matchId,
+        startsAt: kickoff,
+        matchCount,
+        reason: null,
+        liftedAt: null,
+      });
     const sendingOff = sendingsOff(cards).get(memberId);
     const yellow = cards.find(({ type }) => type === 'yellow');
     // Two yellows are punished once, as a sending-off.
@@ -61,9 +70,9 @@ function bansFromCards({ memberId, bookings }: Conduct) {
 export function incurredBans(conduct: Conduct): Incurred[] {
   const { memberId, rulings } = conduct;
   const earned = bansFromCards(conduct).map((ban) => {
-    const { matches, reason, liftedAt } =
+    const { matchCount, reason, liftedAt } =
       rulings.find(({ id, startsAt }) => id === ban.id && !startsAt) ?? ban;
-    return { ...ban, matches, reason, liftedAt };
+    return { ...ban, matchCount, reason, liftedAt };
   });
   const given = rulings.flatMap(({ startsAt, ...ruling }): Incurred[] =>
     startsAt ? [{ ...ruling, memberId, startsAt, cause: 'admin', matchId: null }] : [],
@@ -79,12 +88,12 @@ export function withMatchesServed(incurred: readonly Incurred[], absences: reado
       kickoff ? kickoff > ban.startsAt && (!liftedAt || (isOver && kickoff < liftedAt)) : !liftedAt;
     const covered = absences
       .filter((absence) => !taken.has(absence) && covers(absence))
-      .slice(0, ban.matches);
+      .slice(0, ban.matchCount);
     for (const absence of covered) taken.add(absence);
     return {
       ...ban,
       isLifted: liftedAt !== null,
-      matchesLeft: liftedAt ? 0 : ban.matches - covered.filter(({ isOver }) => isOver).length,
+      matchesLeft: liftedAt ? 0 : ban.matchCount - covered.filter(({ isOver }) => isOver).length,
       matchIds: covered.map(({ matchId }) => matchId),
     };
   });

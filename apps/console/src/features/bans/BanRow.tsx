@@ -16,7 +16,7 @@ export function BanRow({ ban, member, open }: { ban: Ban; member: Member; open: 
     <MenuRow
       lead={<Avatar member={member} />}
       title={member.name}
-      detail={compact([club, cause, counted(ban.matches, 'match', 'matches'), ban.reason]).join(' · ')}
+      detail={compact([club, cause, counted(ban.matchCount, 'match', 'matches'), ban.reason]).join(' · ')}
       trail={
         ban.matchesLeft > 0 ? (
           <Pill tone="redText">{ban.matchesLeft} left</Pill>

@@ -33,18 +33,18 @@ export function BanSheet({ member, ban, onClose }: Props) {
       done="Ban saved"
       schema={BanEntry}
       record={ban}
-      watched={['matches', 'reason', 'isLifted']}
+      watched={['matchCount', 'reason', 'isLifted']}
       reload={async () => (await api.call(banRoutes.all)).bans.find((each) => each.id === id)}
       toValues={(stored) => ({
         clubId: '',
         memberId: '',
-        matches: String(stored?.matches ?? 1),
+        matchCount: String(stored?.matchCount ?? 1),
         reason: stored?.reason ?? '',
         state: stored?.isLifted ? 'lifted' : 'stands',
       })}
-      read={({ clubId, memberId, matches, reason, state }) => ({
+      read={({ clubId, memberId, matchCount, reason, state }) => ({
         memberId: (member ?? squadOf(clubId).find((player) => player.id === memberId))?.id,
-        matches: typedNumber(matches),
+        matchCount: typedNumber(matchCount),
         reason,
         isLifted: state === 'lifted',
       })}
@@ -69,7 +69,7 @@ export function BanSheet({ member, ban, onClose }: Props) {
             <ChoiceField name="state" label="The ban" options={{ stands: 'Stands', lifted: 'Lifted' }} />
           )}
           <NumberField
-            name="matches"
+            name="matchCount"
             label="Matches"
             hint={
               ban

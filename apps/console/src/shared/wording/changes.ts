@@ -59,7 +59,7 @@ const FIELDS: Record<string, FieldWording> = {
   'kit.pattern': ['Pattern'],
   withdrawal: ['Withdrawal', oneOf({ void: 'matches void', award: 'matches awarded' })],
   points: ['Points'],
-  matches: ['Matches'],
+  matchCount: ['Matches'],
   isLifted: ['Ban', (isLifted) => (isLifted ? 'lifted' : 'standing')],
   reason: ['Reason', quoted],
 

@@ -106,7 +106,7 @@ const ACTIONS: Record<NonNullable<AuditEntry['item']> | AuditEntry['subject'], (
 const TOLD_WHEN_ADDED = [
   'scheduledKickoff',
   'startsAt',
-  'matches',
+  'matchCount',
   'reason',
   'assistId',
   'starters',

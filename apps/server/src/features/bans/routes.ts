@@ -14,11 +14,11 @@ import { readSeason } from '../../records/seasons/reading';
 import type { LeagueWriting } from '../../records/writing';
 import { announceBans } from './following';
 
-const auditedFields = (ban?: Ban) => ban && pick(ban, ['matches', 'reason', 'isLifted']);
+const auditedFields = (ban?: Ban) => ban && pick(ban, ['matchCount', 'reason', 'isLifted']);
 
 async function saveBan(writing: LeagueWriting, id: string, entry: BanEntry) {
   const { db } = writing;
-  const { memberId, matches, reason, isLifted } = entry;
+  const { memberId, matchCount, reason, isLifted } = entry;
   const { clubId, formerClubId } = await readMember(db, memberId);
   if (!clubId && !formerClubId) throw invalid('Only a player can be banned.');
   const readOwn = async () => (await readBans(db, eq(members.id, memberId))).filter((ban) => ban.id === id);
@@ -33,10 +33,10 @@ async function saveBan(writing: LeagueWriting, id: string, entry: BanEntry) {
   const liftedAt = isLifted ? now : null;
   await db
     .insert(banRulings)
-    .values({ id, memberId, matches, reason, liftedAt, startsAt: before ? null : now })
+    .values({ id, memberId, matchCount, reason, liftedAt, startsAt: before ? null : now })
     .onConflictDoUpdate({
       target: [banRulings.memberId, banRulings.id],
-      set: { matches, reason, ...(isLifted !== before?.isLifted && { liftedAt }) },
+      set: { matchCount, reason, ...(isLifted !== before?.isLifted && { liftedAt }) },
     });
   const after = found(await readOwn(), 'ban');
   const about = {

@@ -19,7 +19,7 @@ export const banRulings = pgTable(
     memberId: aMember(),
     /** Null for a ban that a card earned. */
     startsAt: instant(),
-    matches: integer().notNull(),
+    matchCount: integer('matches').notNull(),
     reason: text().notNull(),
     liftedAt: instant(),
   },
