@@ -1,26 +1,42 @@
 import sharp from 'sharp';
 
-const drawn = (width: number, height: number, shapes: string) =>
-  sharp(Buffer.from(`<svg width="${width}" height="${height}">${shapes}</svg>`));
+interface Block {
+  colour: string;
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
 
-/** A PNG with a transparent ground. */
-export const crestFile = (colour = 'teal') =>
-  drawn(
-    400,
-    400,
-    `<path d="M50 30h300v180q0 120-150 180Q50 330 50 210z" fill="${colour}"/><circle cx="200" cy="180" r="80" fill="gold"/>`,
-  )
+const filled = (width: number, height: number, background: string) =>
+  ({ create: { width, height, background, channels: 4 } }) as const;
+
+// Not from SVG: a server in the same process turns that format off for all of it.
+const drawn = (size: number, ground: string, blocks: Block[]) =>
+  sharp(filled(size, size, ground))
+    .composite(
+      blocks.map(({ colour, width, height, ...place }) => ({
+        input: filled(width, height, colour),
+        ...place,
+      })),
+    )
     .png()
     .toBuffer();
 
+/** A PNG with a transparent ground. */
+export const crestFile = (colour = 'teal') =>
+  drawn(400, 'transparent', [
+    { colour, left: 50, top: 30, width: 300, height: 340 },
+    { colour: 'gold', left: 120, top: 100, width: 160, height: 160 },
+  ]);
+
 /** A JPEG as a phone saves it: on its side, with a tag that says so, and its place. Upright, the shirt is below. */
 export async function photoFile() {
-  const portrait = drawn(
-    800,
-    800,
-    '<rect width="800" height="800" fill="skyblue"/><circle cx="400" cy="330" r="170" fill="peru"/><circle cx="400" cy="850" r="320" fill="red"/>',
-  );
-  return sharp(await portrait.rotate(-90).png().toBuffer())
+  const portrait = await drawn(800, 'skyblue', [
+    { colour: 'peru', left: 250, top: 160, width: 300, height: 340 },
+    { colour: 'red', left: 80, top: 530, width: 640, height: 270 },
+  ]);
+  return sharp(await sharp(portrait).rotate(-90).toBuffer())
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
     .jpeg()
