@@ -10,7 +10,8 @@ const oldestOfEachLine = read('package.json')
 
 test.for(oldestOfEachLine)('every dependency supports Node %s, which `engines` allows', (version) => {
   const unsupported = Object.entries(read('package-lock.json').packages)
-    .filter(([, { engines }]) => !satisfies(version, engines?.node ?? '*'))
+    // npm leaves out an optional package that doesn't fit, such as another platform's binary.
+    .filter(([, { engines, optional }]) => !optional && !satisfies(version, engines?.node ?? '*'))
     .map(([path, { engines }]) => `${path} needs ${engines.node}`);
   expect(unsupported).toEqual([]);
 });
