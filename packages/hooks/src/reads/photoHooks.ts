@@ -1,7 +1,7 @@
 import type { Api } from '@floodlit/client/http';
 import { photoIdIn, pictureRoutes } from '@floodlit/league/pictures';
 import { useQuery } from '@tanstack/react-query';
-import { limitAsync } from 'es-toolkit/promise';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 
 /** An image can't send a token, so an uploaded photo is fetched as any read is, and shown from memory. */
 export function createPhotoHooks(api: Api) {

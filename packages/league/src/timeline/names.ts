@@ -1,4 +1,5 @@
-import { countBy, groupBy } from 'es-toolkit/array';
+import { countBy } from 'es-toolkit/array/countBy';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { FORMER_MEMBER, type Player } from '../accounts';
 import { plainText } from '../search/names';
 
