@@ -4,6 +4,7 @@ import { officeRoutes } from '@floodlit/league/office';
 import { playerRoutes } from '@floodlit/league/players';
 import { teamRoutes } from '@floodlit/league/team';
 import { expect } from 'vitest';
+import { ago } from '../../support/desk';
 import { test as base } from '../support';
 
 const test = base
@@ -116,4 +117,33 @@ test('a record survives a transfer, and starts afresh with a new season', async 
 
   await admin.call(officeRoutes.startSeason, { body: { season: '2027/28' } });
   expect(await recordOf(dee)).toMatchObject({ season: '2027/28', totals: { goals: 0 }, gameweeks: [] });
+});
+
+test('minutes follow the swaps and a corrected red card, and are unknown without a lineup', async ({
+  server,
+  league,
+  live,
+  recordOf,
+  finishAndSign,
+}) => {
+  await live.kickedOff(ago({ minutes: 40 }));
+  const { starters, bench } = await league.addLineup(live, league.home);
+  const captain = await server.as(league.captain);
+  const swap = (offId, onId, minute) =>
+    captain.call(teamRoutes.swap, {
+      params: { id: live.id, subId: randomUUID() },
+      body: { offId, onId, minute },
+    });
+  await swap(starters[1], bench[0], 5);
+  await swap(bench[0], starters[1], 12);
+  const red = await live.record({ type: 'red', clubId: league.home.id, playerId: starters[1], minute: 20 });
+  await live.goal('away', { playerId: league.rival.id });
+  await finishAndSign();
+  const minutesOf = async (id) => (await recordOf({ id })).gameweeks.map(({ minutes }) => minutes);
+  expect(await minutesOf(bench[0])).toEqual([7]);
+  expect(await minutesOf(starters[1])).toEqual([13]);
+  expect(await minutesOf(league.rival.id)).toEqual([null]);
+
+  await live.correct(red, { minute: 15 });
+  expect(await minutesOf(starters[1])).toEqual([8]);
 });

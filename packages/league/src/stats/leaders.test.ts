@@ -36,3 +36,10 @@ it('lists the best 50 of one gender, each ranked one below all who have more', (
     SEEDED,
   );
 });
+
+it('says how many more share the last place listed', () => {
+  const goals = [...Array(40).fill(3), ...Array(30).fill(2), 1];
+  const board = leaderboardsOf(goals.map((total, id) => contender(id, 'M', { goals: total }))).M.goals;
+  expect(board.at(-1)).toMatchObject({ rank: 41, moreTied: 20 });
+  expect(board.filter((leader) => 'moreTied' in leader)).toHaveLength(1);
+});

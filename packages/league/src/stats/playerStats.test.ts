@@ -16,7 +16,7 @@ const players = [
 
 function play(events, fields = {}, substitutions = []) {
   const match = aMatch({ events, ...scoreOf(aMatch(), events), ...fields });
-  return { match, statsByPlayer: playerStatsIn({ match, players, substitutions }) };
+  return { match, players, substitutions, statsByPlayer: playerStatsIn({ match, players, substitutions }) };
 }
 const who = ({ statsByPlayer }, flag) =>
   [...statsByPlayer.values()].filter((stats) => stats[flag]).map(({ playerId }) => playerId);

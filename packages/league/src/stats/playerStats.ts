@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Position } from '../accounts';
 import { Id } from '../api';
-import { isGoal, scoreOf, sendingsOff, type Snapshot } from '../matches';
+import { isGoal, scoreOf, sendingsOff, type Snapshot, type Substitution } from '../matches';
 
 /** Someone whom a match names, as they were at its kick-off. */
 export interface MatchPlayer {
@@ -16,8 +16,8 @@ export interface MatchPlayer {
 export interface MatchFacts {
   match: Snapshot;
   players: readonly MatchPlayer[];
-  /** Without those that were undone. */
-  substitutions: readonly { onId: string }[];
+  /** In the order made, without those that were undone. */
+  substitutions: readonly (Pick<Substitution, 'offId' | 'onId' | 'minute'> & { clubId: string })[];
 }
 
 /** What one player did in one match. */

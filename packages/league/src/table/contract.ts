@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineRoutes, Id, InSeason } from '../api';
+import { defineRoutes, Id, InSeason, Instant } from '../api';
 import { Outcome } from './outcome';
 
 const Count = z.int().min(0);
@@ -24,7 +24,13 @@ export const TableRow = z.object({
 export type TableRow = z.infer<typeof TableRow>;
 
 /** A deduction is negative. */
-export const Adjustment = z.object({ id: Id, clubId: Id, points: z.int(), reason: z.string() });
+export const Adjustment = z.object({
+  id: Id,
+  clubId: Id,
+  points: z.int(),
+  reason: z.string(),
+  createdAt: Instant.optional(),
+});
 export type Adjustment = z.infer<typeof Adjustment>;
 
 export const tableRoutes = defineRoutes({

@@ -3,7 +3,7 @@ import { clubRoutes, type Club } from '@floodlit/league/clubs';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ClubGlow } from '@/shared/football/ClubGlow';
-import { groupSkeleton, noFixtures, noResults } from '@/shared/football/matchListStates';
+import { groupSkeleton, NoClubFixtures, noFixtures, noResults } from '@/shared/football/matchListStates';
 import { useProgramme } from '@/shared/football/useProgramme';
 import { Header, Screen } from '@/shared/frame';
 import { GroupRow, inGroups } from '@/shared/frame/groups';
@@ -23,7 +23,7 @@ const TABS = [
   { key: 'results', label: 'Results' },
 ] as const;
 
-const EMPTY = {
+const emptyStatesOf = (club: Club) => ({
   squad: (
     <EmptyState
       icon="shirt-outline"
@@ -31,9 +31,9 @@ const EMPTY = {
       message="Players appear here once the league has approved them."
     />
   ),
-  fixtures: noFixtures,
+  fixtures: <NoClubFixtures clubId={club.id}>{noFixtures}</NoClubFixtures>,
   results: noResults,
-};
+});
 
 const nothingRecorded = (
   <EmptyState
@@ -115,7 +115,7 @@ function ClubView({ club }: { club: Club }) {
         </GroupRow>
       )}
       skeleton={groupSkeleton}
-      empty={isClosed ? nothingRecorded : EMPTY[tab]}
+      empty={isClosed ? nothingRecorded : emptyStatesOf(club)[tab]}
     />
   );
 }

@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import { Crest, FormDots, standingLabel, useStanding } from '@/shared/football';
 import { ClubGlow } from '@/shared/football/ClubGlow';
 import { Pill, Text } from '@/shared/ui';
+import { Name } from '@/shared/ui/Name';
 import { StatTile } from '@/shared/ui/StatTile';
 import { useMember } from '@/state';
+import { PositionHistory } from './PositionHistory';
 
 const LONGEST_TITLE = 20;
 
@@ -16,13 +18,13 @@ export function ClubSummary({ club }: { club: Club }) {
       <View className="flex-row items-center gap-3 pb-1">
         <Crest club={club} size={80} />
         <View className="flex-1 gap-2">
-          <Text
+          <Name
             role="heading"
             aria-level={2}
             variant={club.name.length > LONGEST_TITLE ? 'section' : 'title'}
           >
             {club.name}
-          </Text>
+          </Name>
           <View className="flex-row flex-wrap items-center gap-2">
             {standing && <Pill tone="lime" label={standingLabel(standing)} />}
             {isOwn && <Pill label="Your club" />}
@@ -43,6 +45,7 @@ export function ClubSummary({ club }: { club: Club }) {
           </Text>
         </View>
       )}
+      {standing && !standing.withdrawn && <PositionHistory clubId={club.id} />}
     </ClubGlow>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useOpen } from '@/shared/football';
 import { ClubLine } from '@/shared/football/ClubLine';
 import { Avatar, Gradient, Icon, Text, Touchable } from '@/shared/ui';
+import { Name } from '@/shared/ui/Name';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { spokenLeader, unitFor, type LeaderProps } from './boards';
 
@@ -42,9 +43,9 @@ export function LeaderCard({ isJoint, ...props }: LeaderProps & { isJoint: boole
               {isJoint ? `joint ${board.honour}` : board.honour}
             </Text>
           </View>
-          <Text variant={isNarrow ? 'body' : 'section'} weight="bold" numberOfLines={2}>
+          <Name variant={isNarrow ? 'body' : 'section'} weight="bold" numberOfLines={2}>
             {leader.name}
-          </Text>
+          </Name>
           <ClubLine club={club} large />
         </View>
         <View className="max-w-[25%] items-center">

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useOpen } from '@/shared/football';
 import { ClubLine } from '@/shared/football/ClubLine';
 import { Avatar, Text, Touchable } from '@/shared/ui';
+import { Name } from '@/shared/ui/Name';
 import { ColumnHeadings } from '@/shared/ui/ColumnHeadings';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { spokenLeader, type Board, type LeaderProps } from './boards';
@@ -37,9 +38,9 @@ export const LeaderRow = memo(function LeaderRow({ isOwn, ...props }: LeaderProp
         </View>
       )}
       <View className="flex-1">
-        <Text variant="label" weight="semibold" numberOfLines={2}>
+        <Name variant="label" weight="semibold" numberOfLines={2}>
           {leader.name}
-        </Text>
+        </Name>
         <ClubLine club={club} />
       </View>
       <Text variant="label" tone="secondary" className={APPS}>

@@ -3,15 +3,15 @@ import { playerRoutes } from '@floodlit/league/players';
 import { BOARD_SIZE, RankedStat, type Leader } from '@floodlit/league/stats';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useClubLookup, useWithClubs } from '@/shared/football';
+import { ordinal, useClubLookup, useWithClubs } from '@/shared/football';
 import { Header } from '@/shared/frame';
 import { CardRow, ListScreen, type RowPlace } from '@/shared/frame/ListScreen';
 import { inLinkedSeason, useSeasonAside } from '@/shared/seasons';
-import { EmptyState, Skeleton, UnderlineTabs } from '@/shared/ui';
+import { EmptyState, Skeleton, Text, UnderlineTabs } from '@/shared/ui';
 import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
 import { Segmented } from '@/shared/ui/Segmented';
 import { useMember, usePastSeason, useSeasonRead } from '@/state';
-import { BOARDS } from './boards';
+import { BOARDS, unitFor } from './boards';
 import { LeaderCard } from './LeaderCard';
 import { LeaderHeadings, LeaderRow } from './LeaderRow';
 
@@ -40,6 +40,7 @@ function Leaderboards() {
   const board = BOARDS[stat];
   const leaders = boards.data?.[gender][stat] ?? [];
   const [first, second] = leaders;
+  const last = leaders.at(-1);
 
   function renderRow(leader: Leader, { isLast }: RowPlace) {
     const props = { leader, board, club: clubOf(leader.clubId) };
@@ -71,6 +72,14 @@ function Leaderboards() {
       rowsOf={() => leaders}
       keyOf={({ id }) => id}
       renderRow={renderRow}
+      below={
+        last?.moreTied && (
+          <Text variant="label" tone="secondary" className="text-center">
+            And {last.moreTied} more tied for {ordinal(last.rank)}, on {last.total}{' '}
+            {unitFor(last.total, board)}
+          </Text>
+        )
+      }
       skeleton={skeleton}
       empty={
         <EmptyState

@@ -2,7 +2,8 @@ import type { Member } from '@floodlit/league/accounts';
 import { View } from 'react-native';
 import { POSITIONS } from '@/shared/football';
 import { OFFICES } from '@/shared/football/offices';
-import { Avatar, Pill, Text } from '@/shared/ui';
+import { Avatar, Pill } from '@/shared/ui';
+import { Name } from '@/shared/ui/Name';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 
 const LONG_NAME = 20;
@@ -24,9 +25,9 @@ export function PlayerIdentity({ player: { name, photoUrl, position, role }, lar
         ring={position ? POSITIONS[position].tone : 'lime'}
       />
       <View className="flex-1 gap-1.5">
-        <Text variant={isTight ? tight : roomy} weight="heavy">
+        <Name variant={isTight ? tight : roomy} weight="heavy">
           {name}
-        </Text>
+        </Name>
         <View className="flex-row flex-wrap gap-1.5">
           {position && <Pill label={POSITIONS[position].name} tone={POSITIONS[position].tone} />}
           {role !== 'member' && <Pill label={OFFICES[role] ?? 'League admin'} />}

@@ -68,7 +68,7 @@ function RecordView({ player }: { player: PlayerRecord }) {
         <>
           <DepartureNote player={player} />
           <BanNote playerId={player.id} />
-          <SeasonSummary club={club} totals={player.totals} />
+          <SeasonSummary club={club} player={player} />
           <Career player={player} />
           <SectionHeading title="Gameweeks" />
         </>

@@ -18,8 +18,9 @@ export const spokenAppearance = (appearance: Appearance, opponent: Club) =>
     .join('. ');
 
 /** What the table has no column for. */
-export const noteOn = ({ awarded, cleanSheet, ownGoals }: Appearance, formerClub?: Club) =>
+export const noteOn = ({ minutes, awarded, cleanSheet, ownGoals }: Appearance, formerClub?: Club) =>
   [
+    minutes !== null && `${minutes} min`,
     formerClub && `For ${formerClub.shortName}`,
     awarded && 'Awarded',
     cleanSheet && 'Clean sheet',

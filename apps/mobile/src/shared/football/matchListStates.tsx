@@ -1,4 +1,7 @@
+import { involves } from '@floodlit/league/matches';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useMatchday } from '@/state';
 import { Card, EmptyState, Skeleton } from '../ui';
 
 export const noFixtures = (
@@ -8,6 +11,19 @@ export const noFixtures = (
     message="Matches appear here as soon as the league schedules them."
   />
 );
+
+/** For a club with nothing to play. `children` show only if it has yet to play at all. */
+export function NoClubFixtures({ clubId, children }: { clubId: string; children: ReactNode }) {
+  const { recent = [], awaitingResult = [] } = useMatchday().data ?? {};
+  if (![...recent, ...awaitingResult].some((match) => involves(match, clubId))) return children;
+  return (
+    <EmptyState
+      icon="flag-outline"
+      title="No matches left to play"
+      message="If the league schedules more for this club, they appear here."
+    />
+  );
+}
 
 export const noResults = (
   <EmptyState

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { ColorName } from '@floodlit/client/theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { Name } from './Name';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -35,9 +36,9 @@ export function ListRow(props: Props) {
       {icon && <IconTile icon={icon} tone={tone} />}
       {leading}
       <View className="flex-1">
-        <Text weight="semibold" numberOfLines={2}>
+        <Name weight="semibold" numberOfLines={2}>
           {title}
-        </Text>
+        </Name>
         {typeof detail === 'string' ? (
           <Text variant="caption" tone="secondary">
             {detail}

@@ -4,7 +4,7 @@ import { colors, type ColorName } from '@floodlit/client/theme';
 import { fontOf, type Weight } from '../fonts';
 
 // Sizes are in rem, so that on the web they follow the reader's text size.
-const VARIANTS = {
+export const TEXT_VARIANTS = {
   score: { size: 'text-[2.125rem]/[2.5rem] tracking-[-0.5px]', weight: 'heavy' },
   title: { size: 'text-[1.75rem]/[2.125rem] tracking-[-0.6px]', weight: 'heavy' },
   figure: { size: 'text-[1.375rem]/[1.75rem] tracking-[-0.3px]', weight: 'bold' },
@@ -15,7 +15,7 @@ const VARIANTS = {
 } satisfies Record<string, { size: string; weight: Weight }>;
 
 interface Props extends TextProps {
-  variant?: keyof typeof VARIANTS;
+  variant?: keyof typeof TEXT_VARIANTS;
   tone?: ColorName;
   weight?: Weight;
 }
@@ -27,7 +27,7 @@ const numeralsFor = (content: TextProps['children']) =>
     : 'tabular-nums';
 
 export function Text({ variant = 'body', tone = 'white', weight, className, style, ...props }: Props) {
-  const preset = VARIANTS[variant];
+  const preset = TEXT_VARIANTS[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={2}

@@ -7,6 +7,7 @@ import { selectMatches, withPlainEvents } from './reading';
 import { lineups, matchPlayers, substitutions } from './tables';
 
 const { matchId, memberId, clubId, position, place } = matchPlayers;
+const { offId, onId, minute } = substitutions;
 
 // One value for each match, since twenty times the rows take several times as long to arrive.
 const PLAYERS = sql<MatchPlayer[]>`json_agg(json_build_object(
@@ -22,10 +23,11 @@ export async function readPlayerStats(db: Database, filter?: SQL) {
     .where(isAmong(matchId, ids))
     .groupBy(matchId);
   const swaps = await db
-    .select({ matchId: lineups.matchId, onId: substitutions.onId })
+    .select({ matchId: lineups.matchId, clubId: lineups.clubId, offId, onId, minute })
     .from(substitutions)
     .innerJoin(lineups, eq(lineups.id, substitutions.lineupId))
-    .where(and(isAmong(lineups.matchId, ids), isNull(substitutions.undoneAt)));
+    .where(and(isAmong(lineups.matchId, ids), isNull(substitutions.undoneAt)))
+    .orderBy(substitutions.sequence);
 
   const namedIn = keyBy(named, (row) => row.matchId);
   const swapsIn = groupBy(swaps, (swap) => swap.matchId);
@@ -35,6 +37,6 @@ export async function readPlayerStats(db: Database, filter?: SQL) {
       players: namedIn[match.id]?.players ?? [],
       substitutions: swapsIn[match.id] ?? [],
     };
-    return { match, statsByPlayer: playerStatsIn(facts) };
+    return { ...facts, statsByPlayer: playerStatsIn(facts) };
   });
 }

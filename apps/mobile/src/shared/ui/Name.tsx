@@ -1,0 +1,56 @@
+import { useState, type ComponentProps } from 'react';
+import { useTextScale } from '../textScale';
+import { Text, TEXT_VARIANTS } from './Text';
+
+/** In points, largest first. */
+const SIZES = [
+  ['title', 28],
+  ['figure', 22],
+  ['section', 18],
+  ['body', 16],
+  ['label', 14],
+  ['caption', 12],
+] as const;
+
+/** A word this many ems wide fits anywhere, so most names are never measured. */
+const SHORT_WORD = 4.5;
+
+/** A little over the letter's width in Inter Bold. */
+const emsOfLetter = (letter: string) =>
+  /[mwMW]/.test(letter) ? 0.92 : /[ijlI'’]/.test(letter) ? 0.28 : /[frt-]/.test(letter) ? 0.41 : 0.62;
+
+function emsOfLongestWord(name: string) {
+  // A line may end after a hyphen.
+  const words = name.match(/[^\s-]+-?/g) ?? [];
+  return Math.max(0, ...words.map((word) => [...word].reduce((sum, letter) => sum + emsOfLetter(letter), 0)));
+}
+
+interface Props extends ComponentProps<typeof Text> {
+  variant?: (typeof SIZES)[number][0];
+  children: string;
+}
+
+/**
+ * A name that never breaks mid-word. It takes smaller type until its longest word fits, and failing that ends in
+ * an ellipsis. Its parent must give it its width.
+ */
+export function Name({ variant = 'body', weight, numberOfLines, ...props }: Props) {
+  const [width, setWidth] = useState(Infinity);
+  const ems = emsOfLongestWord(props.children) * useTextScale();
+  const sizes = SIZES.slice(SIZES.findIndex(([name]) => name === variant));
+  const fitting = sizes.find(([, points]) => points * ems <= width)?.[0];
+  return (
+    <Text
+      // The web starts measuring only as an element mounts.
+      key={String(ems > SHORT_WORD)}
+      {...props}
+      variant={fitting ?? 'caption'}
+      weight={weight ?? TEXT_VARIANTS[variant].weight}
+      numberOfLines={fitting ? numberOfLines : 1}
+      onLayout={
+        // A screen that another covers has no width.
+        ems > SHORT_WORD ? ({ nativeEvent }) => setWidth(nativeEvent.layout.width || width) : undefined
+      }
+    />
+  );
+}
