@@ -1,8 +1,11 @@
 import { DarkTheme, NavigationContainer, type DocumentTitleOptions } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { colors } from '@floodlit/client/theme';
 import { usePasswordLink } from '@/shared/passwordLink';
+import { api } from '@/state';
 import { passwordLinkScreen, pendingScreen, signedOutScreens } from './areas/entrance';
 import { BackgroundTasks } from './BackgroundTasks';
+import { forgetLink } from './forgetLink';
 import { linking } from './links';
 import { MemberScreens } from './MemberScreens';
 import { Preloader } from './Preloader';
@@ -20,6 +23,11 @@ const TITLES: DocumentTitleOptions = {
 /** Only an approved member's navigator follows links, so a link waits untouched through sign-in and approval. */
 export function Navigation({ phase }: { phase: 'signedOut' | 'pending' | 'approved' }) {
   const shown = usePasswordLink() ? 'passwordLink' : phase;
+  // After a sign-out, the next sign-in opens Home.
+  useEffect(() => {
+    if (shown !== 'approved' && shown !== 'pending') return;
+    return api.on('ended', (reason) => reason === 'signedOut' && forgetLink());
+  }, [shown]);
   return (
     <NavigationContainer
       key={shown}

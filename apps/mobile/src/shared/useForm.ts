@@ -18,7 +18,7 @@ export function useForm<Values extends Record<string, string>, Parsed>({
   onSubmit,
   open,
 }: Options<Values, Parsed>) {
-  const { run, busy, failure } = useAction(onSubmit, { open });
+  const { run, busy, failure, reset } = useAction(onSubmit, { open });
   const form = useFormik<Record<string, string>>({
     initialValues,
     validate: (values) => {
@@ -34,6 +34,11 @@ export function useForm<Values extends Record<string, string>, Parsed>({
     busy,
     failure,
     submit: () => void form.submitForm(),
+    /** Empties one field, and forgets every error. */
+    startOver: (name: keyof Values & string) => {
+      reset();
+      form.setFormikState((state) => ({ ...state, values: { ...state.values, [name]: '' }, submitCount: 0 }));
+    },
     /** Props for a TextField. Errors wait for the first submit, so that nobody is corrected mid-word. */
     field: (name: keyof Values & string) => ({
       value: form.values[name],

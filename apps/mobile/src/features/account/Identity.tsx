@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Avatar, Text } from '@/shared/ui';
+import { Name } from '@/shared/ui/Name';
 import { useMember } from '@/state';
 
 /** Who is signed in. */
@@ -9,7 +10,7 @@ export function Identity() {
     <View className="flex-row items-center gap-3">
       <Avatar name={name} photoUrl={photoUrl} size={52} ring={status === 'approved' ? 'lime' : undefined} />
       <View className="flex-1">
-        <Text variant="section">{name}</Text>
+        <Name variant="section">{name}</Name>
         <Text variant="label" tone="secondary">
           {email}
         </Text>

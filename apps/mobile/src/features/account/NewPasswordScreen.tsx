@@ -18,7 +18,10 @@ export function NewPasswordScreen({ route }: ScreenProps<'NewPassword'>) {
     initialValues: { email, code: '', password: '' },
     onSubmit: account.setPassword,
   });
-  const resend = useAction(() => api.call(accountRoutes.requestCode, { body: { email } }));
+  const resend = useAction(() => {
+    form.startOver('code');
+    return api.call(accountRoutes.requestCode, { body: { email } });
+  });
 
   return (
     <ResetStep

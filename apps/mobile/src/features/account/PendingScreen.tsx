@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Header, Screen } from '@/shared/frame';
 import { Button, Card, EmptyState, Notice, Pill, Text, Wordmark } from '@/shared/ui';
@@ -14,6 +15,7 @@ const PENDING = {
   title: 'Waiting for approval',
   message: "The league hasn't approved your account yet. Once it has, the season opens here.",
   status: 'Pending',
+  unchanged: 'Checked: no change yet.',
 } as const;
 
 const REJECTED = {
@@ -22,6 +24,7 @@ const REJECTED = {
   title: 'Account not approved',
   message: 'The league has turned this account down. If that seems wrong, contact the league admin.',
   status: 'Rejected',
+  unchanged: 'Checked: the decision stands.',
 } as const;
 
 const UNREGISTERED = {
@@ -31,14 +34,20 @@ const UNREGISTERED = {
   message:
     "You aren't registered for this season. Once you have renewed, the season and your Pass open here.",
   status: 'Not registered',
+  unchanged: 'Checked: no change yet.',
 } as const;
 
 const NEWS = { pending: PENDING, rejected: REJECTED, approved: UNREGISTERED };
 
 export function PendingScreen() {
   const member = useMember();
-  const { status, ...news } = NEWS[member.status];
-  const recheck = useAction(account.recheck);
+  const { status, unchanged, ...news } = NEWS[member.status];
+  const [statusBefore, setStatusBefore] = useState(member.status);
+  const recheck = useAction(() => {
+    setStatusBefore(member.status);
+    return account.recheck();
+  });
+  const isUnchanged = recheck.done && member.status === statusBefore;
 
   return (
     <Screen
@@ -47,7 +56,7 @@ export function PendingScreen() {
       footer={
         <>
           {recheck.failure ? <Notice message={recheck.failure} /> : null}
-          {recheck.done && <Notice tone="secondary" icon="time-outline" message="Checked: no change yet." />}
+          {isUnchanged && <Notice tone="secondary" icon="time-outline" message={unchanged} />}
           <Button icon="refresh-outline" label="Refresh" busy={recheck.busy} onPress={recheck.run} />
           <SignOutButton />
         </>

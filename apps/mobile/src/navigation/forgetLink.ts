@@ -1,0 +1,1 @@
+export { clearInitialURL as forgetLink } from 'expo-linking';
