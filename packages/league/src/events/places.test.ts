@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { after, isoAfter, SEEDED } from '../matches/examples.test-kit';
 import { RsvpAnswer } from './contract';
-import { rsvpProblem, withAnswer } from './places';
+import { phaseOfEvent, rsvpProblem, withAnswer } from './places';
 
 const FULL = { startsAt: isoAfter(60), capacity: 3, going: 3, myAnswer: null, isCancelled: false };
 
@@ -36,4 +36,13 @@ test('whatever members answer, the count is of those going and never passes the 
     }),
     SEEDED,
   );
+});
+
+test.each([
+  [1, 'upcoming'],
+  [0, 'started'],
+  [-120, 'started'],
+  [-180, 'past'],
+])('an event that starts in %i minutes is %s', (minutes, phase) => {
+  expect(phaseOfEvent({ startsAt: isoAfter(minutes) }, after(0))).toBe(phase);
 });

@@ -4,6 +4,11 @@ import { RSVP_NAMES, type LeagueEvent, type Rsvp, type RsvpAnswer } from './cont
 /** An event stays listed for a while after it starts, for those on their way. */
 export const LISTED_AFTER_START_MS = 3 * 60 * 60_000;
 
+export function phaseOfEvent({ startsAt }: Pick<LeagueEvent, 'startsAt'>, now: number) {
+  const since = now - Date.parse(startsAt);
+  return since < 0 ? 'upcoming' : since < LISTED_AFTER_START_MS ? 'started' : 'past';
+}
+
 export const isFull = ({ capacity, going }: Pick<LeagueEvent, 'capacity' | 'going'>) =>
   capacity !== null && going >= capacity;
 
@@ -11,7 +16,7 @@ export const isFull = ({ capacity, going }: Pick<LeagueEvent, 'capacity' | 'goin
 export function rsvpProblem(event: LeagueEvent, answer: RsvpAnswer, now: number) {
   if (event.isCancelled) return { code: 'cancelled', message: 'This event has been cancelled.' };
   if (answer === event.myAnswer) return null;
-  if (now >= Date.parse(event.startsAt))
+  if (phaseOfEvent(event, now) !== 'upcoming')
     return { code: 'closed', message: 'This event has already started.' };
   if (answer === 'going' && isFull(event)) return { code: 'full', message: 'Full: every place is taken.' };
   return null;

@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit/array/minBy';
 import { byResultDate, isOver, resultDateOf, type Match } from '../matches';
 import { isSameRound, type SeasonWeek } from './weeks';
 
@@ -11,3 +12,7 @@ export function resultsOf(season: readonly Match[]) {
   }
   return runs;
 }
+
+/** The date over some of a week's matches: that of the one nearest the week's own, which a moved match isn't. */
+export const headingDateOf = (matches: readonly Match[], weekDate: string) =>
+  minBy(matches.map(resultDateOf), (date) => Math.abs(Date.parse(date) - Date.parse(weekDate)));

@@ -3,10 +3,10 @@ import {
   EVENT_THEME_NAMES,
   eventRoutes,
   isFull,
-  LISTED_AFTER_START_MS,
+  phaseOfEvent,
   type LeagueEvent,
 } from '@floodlit/league/events';
-import { partition } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import { IoTicketOutline } from 'react-icons/io5';
 import { Button, counted, Empty, Loaded, Paged, Pill, RecordsPage, Section, useSheets } from '@/shared/ui';
 import { feed, useRead, useTimeZone } from '@/state';
@@ -91,13 +91,15 @@ export function EventsPage() {
     >
       <Loaded answer={answer}>
         {({ events }) => {
-          const [coming, past] = partition(
-            events,
-            ({ startsAt }) => Date.parse(startsAt) + LISTED_AFTER_START_MS > feed.clock.now(),
-          );
+          const {
+            started = [],
+            upcoming = [],
+            past = [],
+          } = groupBy(events, (event) => phaseOfEvent(event, feed.clock.now()));
           return (
             <>
-              {list('Upcoming', coming) || (
+              {list('Started', started)}
+              {list('Upcoming', upcoming) || (
                 <Empty
                   icon={IoTicketOutline}
                   title="No events scheduled"

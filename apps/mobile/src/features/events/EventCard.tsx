@@ -11,16 +11,14 @@ import { View } from 'react-native';
 import { Card, Notice, Text } from '@/shared/ui';
 import { ChoiceChip } from '@/shared/ui/ChoiceChip';
 import { useAction } from '@/shared/useAction';
-import { queueWrite, serverNow, useQueuedWrites } from '@/state';
+import { queueWrite, serverNow } from '@/state';
+import { RSVP_TONES, useOwnAnswer } from './answers';
 import { EventSummary } from './EventSummary';
 import { Places } from './Places';
 
-const TONES = { going: 'lime', maybe: 'yellow', not_going: 'redText' } as const;
-
 function Rsvp({ event }: { event: LeagueEvent }) {
   const { id, title } = event;
-  const unsent = useQueuedWrites(eventRoutes.rsvp).findLast(({ params }) => params.id === id);
-  const chosen = unsent?.body.answer ?? event.myAnswer;
+  const { chosen, unsent } = useOwnAnswer(event);
   const problemWith = (answer: RsvpAnswer) => rsvpProblem(event, answer, serverNow());
   const [blocked, setBlocked] = useState<RsvpAnswer>();
 
@@ -45,7 +43,7 @@ function Rsvp({ event }: { event: LeagueEvent }) {
           <ChoiceChip
             key={answer}
             label={RSVP_NAMES[answer]}
-            tone={TONES[answer]}
+            tone={RSVP_TONES[answer]}
             icon={answer === chosen ? 'checkmark' : problemWith(answer) ? 'lock-closed' : undefined}
             selected={answer === chosen}
             onPress={() => rsvp.run(answer)}
@@ -60,10 +58,10 @@ function Rsvp({ event }: { event: LeagueEvent }) {
 }
 
 /** The places are the server's count: an unsent Going holds none. */
-export function EventCard({ event }: { event: LeagueEvent }) {
+export function EventCard({ event, now }: { event: LeagueEvent; now: number }) {
   return (
     <Card testID="event-card" className="gap-3 p-4">
-      <EventSummary event={event} />
+      <EventSummary event={event} now={now} />
       {event.isCancelled ? (
         <Text variant="label" tone="secondary">
           The league has called this event off.

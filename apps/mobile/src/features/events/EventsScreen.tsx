@@ -1,10 +1,10 @@
-import { eventRoutes, LISTED_AFTER_START_MS } from '@floodlit/league/events';
 import { View } from 'react-native';
 import { Header, Screen } from '@/shared/frame';
 import { Rise } from '@/shared/motion';
 import { Card, EmptyState, QueryView, Skeleton } from '@/shared/ui';
-import { refetchOpenReads, serverNow, useRead } from '@/state';
+import { refetchOpenReads } from '@/state';
 import { EventCard } from './EventCard';
+import { useEvents } from './useEvents';
 
 const SKELETON = [1, 2, 3].map((key) => (
   <Card key={key} className="gap-4 p-4">
@@ -22,19 +22,16 @@ const SKELETON = [1, 2, 3].map((key) => (
 ));
 
 export function EventsScreen() {
-  const read = useRead(eventRoutes.list);
-  // The list may be an old one from the disk.
-  const events = read.data?.events.filter(
-    ({ startsAt }) => Date.parse(startsAt) + LISTED_AFTER_START_MS > serverNow(),
-  );
-  const upcoming = events?.filter(({ isCancelled }) => !isCancelled).length;
+  const { upcoming, now, ...events } = useEvents();
   return (
     <Screen
-      header={<Header title="Events" back aside={upcoming ? `${upcoming} upcoming` : undefined} />}
+      header={
+        <Header title="Events" back aside={upcoming.length > 0 ? `${upcoming.length} upcoming` : undefined} />
+      }
       onRefresh={refetchOpenReads}
     >
       <QueryView
-        query={{ ...read, data: events }}
+        query={events}
         skeleton={SKELETON}
         isEmpty={(listed) => listed.length === 0}
         empty={
@@ -48,7 +45,7 @@ export function EventsScreen() {
         {(listed) => (
           <Rise className="gap-3">
             {listed.map((event) => (
-              <EventCard key={event.id} event={event} />
+              <EventCard key={event.id} event={event} now={now} />
             ))}
           </Rise>
         )}

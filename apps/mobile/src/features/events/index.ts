@@ -1,1 +1,4 @@
 export { EventsScreen } from './EventsScreen';
+export { EventSummary } from './EventSummary';
+export { RSVP_TONES, useOwnAnswer } from './answers';
+export { useEvents } from './useEvents';
