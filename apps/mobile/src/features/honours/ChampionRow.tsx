@@ -7,6 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Crest } from '@/shared/football';
 import { Gradient, Icon, Text, Touchable } from '@/shared/ui';
+import { Name } from '@/shared/ui/Name';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 
 export function ChampionRow({ club, points, seasonId }: { club: Club; points: number; seasonId: string }) {
@@ -31,9 +32,9 @@ export function ChampionRow({ club, points, seasonId }: { club: Club; points: nu
               Champions
             </Text>
           </View>
-          <Text variant={isNarrow ? 'body' : 'section'} weight="bold" numberOfLines={2}>
+          <Name variant={isNarrow ? 'body' : 'section'} weight="bold" numberOfLines={2}>
             {club.name}
-          </Text>
+          </Name>
         </View>
         <View className="items-center">
           <Text variant="title" tone="lime">

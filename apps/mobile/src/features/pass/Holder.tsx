@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Crest } from '@/shared/football';
 import { OFFICES } from '@/shared/football/offices';
 import { Avatar, Icon, Text } from '@/shared/ui';
+import { Name } from '@/shared/ui/Name';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import type { PassDetails } from './usePass';
 
@@ -32,7 +33,7 @@ export function Holder({ member: { name, photoUrl, position, role }, club }: Pas
       <View testID="pass-holder" className="flex-row flex-wrap items-center gap-3">
         <Avatar name={name} photoUrl={photoUrl} size={64} ring="lime" />
         <View className={clsx('flex-1', isNarrow && 'min-w-40')}>
-          <Text variant="section">{name}</Text>
+          <Name variant="section">{name}</Name>
           {club && (
             <View className="flex-row items-center gap-1.5">
               {isNarrow && <Crest club={club} size={18} />}

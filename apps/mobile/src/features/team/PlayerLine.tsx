@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ShirtNumber } from '@/shared/football/ShirtNumber';
 import { Avatar, Text } from '@/shared/ui';
+import { Name } from '@/shared/ui/Name';
 import { PositionTag } from './PositionTag';
 
 interface Props {
@@ -17,9 +18,9 @@ export function PlayerLine({ player, isBanned, children }: Props) {
     <View className="flex-1 flex-row items-center gap-2">
       <Avatar name={player.name} photoUrl={player.photoUrl} />
       <View className="flex-1">
-        <Text variant="label" weight="semibold" numberOfLines={2}>
+        <Name variant="label" weight="semibold" numberOfLines={2}>
           {player.name}
-        </Text>
+        </Name>
         <View className="flex-row flex-wrap items-center gap-x-1.5">
           <ShirtNumber player={player} />
           <PositionTag position={player.position} />

@@ -1,8 +1,9 @@
-import { colors } from '@floodlit/client/theme';
+import { colors, withAlpha } from '@floodlit/client/theme';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Gradient } from '../ui';
 import { useAction } from '../useAction';
 import { MeasuredTop } from './headerHeight';
 import { OfflineBanner } from './OfflineBanner';
@@ -10,6 +11,13 @@ import { OfflineBanner } from './OfflineBanner';
 /** How far the tab bar's centre button rises over a screen. */
 export const RAISED_TAB_OVERHANG = 28;
 const GUTTER = 16;
+
+/** What scrolls fades out above the raised button, so that nothing can come to rest under it. */
+const raisedTabRoom = (
+  <View style={{ marginTop: -GUTTER, paddingBottom: RAISED_TAB_OVERHANG, pointerEvents: 'none' }}>
+    <Gradient colors={[withAlpha(colors.page, 0), colors.page]} style={{ height: GUTTER }} />
+  </View>
+);
 
 export interface FrameProps {
   /** Stays at the top. It clears the status bar itself, as Header does. */
@@ -51,8 +59,9 @@ export function Frame({
         keyboardShouldPersistTaps: 'handled',
         indicatorStyle: 'white',
         refreshControl,
-        contentContainerStyle: { flexGrow: 1, paddingBottom: footer ? GUTTER : clearance },
+        contentContainerStyle: { flexGrow: 1, paddingBottom: footer || aboveTabBar ? GUTTER : clearance },
       })}
+      {aboveTabBar && !footer && raisedTabRoom}
       {footer && (
         <View className="gap-2 border-t border-raised px-4 pt-3" style={{ paddingBottom: clearance }}>
           {footer}

@@ -7,7 +7,8 @@ import { ClubGlow } from '@/shared/football/ClubGlow';
 import { ClubLine } from '@/shared/football/ClubLine';
 import { Header, Screen } from '@/shared/frame';
 import type { ScreenProps } from '@/shared/routing';
-import { Card, Pill, QueryView, Skeleton, Text, Touchable } from '@/shared/ui';
+import { Card, Pill, QueryView, Skeleton, Touchable } from '@/shared/ui';
+import { Name } from '@/shared/ui/Name';
 import { ListRow } from '@/shared/ui/ListRow';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { useRead } from '@/state';
@@ -38,9 +39,9 @@ function Hero({ player, club }: { player: RouteAnswer<typeof fantasyRoutes.playe
     <ClubGlow club={club} fades className="flex-row items-center gap-4 px-4 pb-1 pt-2">
       <Shirt kit={club.kit} size={useIsNarrow() ? 56 : 80} />
       <View className="flex-1 gap-1">
-        <Text role="heading" aria-level={2} variant="figure">
+        <Name role="heading" aria-level={2} variant="figure">
           {player.name}
-        </Text>
+        </Name>
         <Touchable label={club.name} onPress={() => open.club(club.id)} className="-my-3 justify-center">
           <ClubLine club={club} large />
         </Touchable>

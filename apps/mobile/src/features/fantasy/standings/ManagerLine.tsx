@@ -4,6 +4,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { ordinal, useOpen } from '@/shared/football';
 import { Icon, Text, Touchable } from '@/shared/ui';
+import { Name } from '@/shared/ui/Name';
 import { ColumnHeadings } from '@/shared/ui/ColumnHeadings';
 import { counted } from '../wording';
 
@@ -51,9 +52,9 @@ export function ManagerLine({ row, isOwn }: { row: ManagerRow; isOwn: boolean })
         )}
       </View>
       <View className="flex-1">
-        <Text variant="label" weight="semibold" numberOfLines={2}>
+        <Name variant="label" weight="semibold" numberOfLines={2}>
           {name}
-        </Text>
+        </Name>
         <Text variant="caption" tone="secondary" numberOfLines={1}>
           {isOwn ? 'You' : manager}
         </Text>

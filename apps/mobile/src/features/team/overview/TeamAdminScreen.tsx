@@ -2,6 +2,7 @@ import { permissionsOf } from '@floodlit/league/accounts';
 import { isInPlay } from '@floodlit/league/matches';
 import { dueNow, type Duties } from '@floodlit/league/team';
 import { Crest, FaceOffSkeleton, useClubLookup } from '@/shared/football';
+import { NoClubFixtures } from '@/shared/football/matchListStates';
 import { Header, Screen } from '@/shared/frame';
 import { Card, EmptyState, QueryView, Skeleton } from '@/shared/ui';
 import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
@@ -32,14 +33,16 @@ const empty = (
   />
 );
 
-function DutyList({ fixtures, later, results, departures }: Duties) {
+function DutyList({ fixtures, later, results, departures, clubId }: Duties & { clubId: string }) {
   const stepsWhere = (inPlay: boolean) =>
     fixtures
       .filter(({ match }) => isInPlay(match) === inPlay)
       .map((fixture) => <FixtureSteps key={fixture.match.id} fixture={fixture} />);
   return (
     <>
-      {fixtures.length + later.length + results.length === 0 && empty}
+      {fixtures.length + later.length + results.length === 0 && (
+        <NoClubFixtures clubId={clubId}>{empty}</NoClubFixtures>
+      )}
       {stepsWhere(true)}
       <UnsignedResults results={results} />
       {stepsWhere(false)}
@@ -63,7 +66,7 @@ function ClubDuties({ clubId }: { clubId: string }) {
       onRefresh={duties.refetch}
     >
       <QueryView query={duties} skeleton={skeleton}>
-        {(data) => <DutyList {...data} />}
+        {(data) => <DutyList {...data} clubId={clubId} />}
       </QueryView>
     </Screen>
   );

@@ -5,6 +5,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Crest, useClubLookup } from '@/shared/football';
 import { Card, Pill, SectionHeading, Text } from '@/shared/ui';
+import { Name } from '@/shared/ui/Name';
 import { useLeague, useMember } from '@/state';
 import type { DugoutProps } from '../dugoutScreen';
 import { BADGES } from './badges';
@@ -29,9 +30,9 @@ function Signature({ match, dugout, clubId }: DugoutProps & { clubId: string }) 
       <View className="flex-row items-center gap-2">
         <Crest club={club} size={40} />
         <View className="flex-1">
-          <Text variant="label" weight="semibold" numberOfLines={2}>
+          <Name variant="label" weight="semibold" numberOfLines={2}>
             {club.name}
-          </Text>
+          </Name>
           <Text variant="caption" tone="secondary" numberOfLines={2}>
             {signer}
           </Text>
