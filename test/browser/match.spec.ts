@@ -127,7 +127,7 @@ test('13–0 and 40-letter names fit a screen 320 wide', async ({ open, deskFor,
         )
         .map((text) => text.textContent);
     });
-  await expect(liveCard(page, desk, '13–0')).toContainText('12 more');
+  await expect(liveCard(page, desk, '13–0')).toContainText(/(\d+'.*){13}/);
   expect(await misfits()).toEqual([]);
 
   await liveCard(page, desk, '13–0').click();

@@ -10,21 +10,18 @@ const events = [
   anEvent(40, { clubId: 'away', type: 'red', playerName: 'Cara Voss' }),
 ];
 
-test('names every goal that fits, own goals and unnamed scorers too', () => {
-  const { named, more } = scorerSummary(events, 'home', 40);
-  expect(named.map(({ label }) => label)).toEqual(["Goal 4'", "Petrov 22' (OG)", "Brooks 36'"]);
-  expect(more).toBe(0);
+const labelsOf = (listed) => scorerSummary(listed, 'home').map(({ label }) => label);
+
+test('names every scorer, own goals and unnamed scorers too', () => {
+  expect(labelsOf(events)).toEqual(["Goal 4'", "Petrov 22' (OG)", "Brooks 36'"]);
 });
 
-test('names the latest and counts the rest when they do not fit', () => {
-  expect(scorerSummary(events, 'home', 20)).toEqual({
-    named: [{ id: 'at-36', label: "Brooks 36'", isLatest: true }],
-    more: 2,
-  });
+test("gathers a player's goals on one line, and keeps namesakes apart", () => {
+  const by = (playerId, minute) => anEvent(minute, { playerId, playerName: 'Nadia Brooks' });
+  expect(labelsOf([by('one', 30), by('other', 12), by('one', 3)])).toEqual(["Brooks 3', 30'", "Brooks 12'"]);
 });
 
-test("leaves out cards, and marks only the match's latest goal", () => {
-  expect(scorerSummary(events, 'away', 20).named).toEqual([
-    { id: 'at-11', label: "Cole 11'", isLatest: false },
-  ]);
+test("leaves out cards, and marks only the scorer of the match's latest goal", () => {
+  expect(scorerSummary(events, 'away')).toMatchObject([{ label: "Cole 11'", isLatest: false }]);
+  expect(scorerSummary(events, 'home').map(({ isLatest }) => isLatest)).toEqual([false, false, true]);
 });

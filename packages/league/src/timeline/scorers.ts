@@ -1,18 +1,22 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { inMatchOrder, isGoal, type MatchEvent } from '../matches';
 import { surnameOf } from './names';
 
-const goalLabel = ({ type, playerName, playerDistinctName, minute }: MatchEvent) =>
-  `${playerName ? (playerDistinctName ?? surnameOf(playerName)) : 'Goal'} ${minute}'${type === 'own_goal' ? ' (OG)' : ''}`;
+const scorerOf = ({ playerName, playerDistinctName }: MatchEvent) =>
+  playerName ? (playerDistinctName ?? surnameOf(playerName)) : 'Goal';
 
-/**
- * A club's goals for one line of about `room` characters: all of them if they fit, or else the
- * latest and how many more there are.
- */
-export function scorerSummary(events: readonly MatchEvent[], clubId: string, room: number) {
+const minuteOf = ({ type, minute }: MatchEvent) => `${minute}'${type === 'own_goal' ? ' (OG)' : ''}`;
+
+/** Everyone who has scored for a club, by their first goal: "Brooks 4', 36'". */
+export function scorerSummary(events: readonly MatchEvent[], clubId: string) {
   const everyGoal = inMatchOrder(events).filter(isGoal);
-  const goals = everyGoal
-    .filter((goal) => goal.clubId === clubId)
-    .map((goal) => ({ id: goal.id, label: goalLabel(goal), isLatest: goal === everyGoal.at(-1) }));
-  const named = goals.map(({ label }) => label).join(', ').length <= room ? goals : goals.slice(-1);
-  return { named, more: goals.length - named.length };
+  const byScorer = groupBy(
+    everyGoal.filter((goal) => goal.clubId === clubId),
+    (goal) => `${goal.playerId} ${scorerOf(goal)}`,
+  );
+  return Object.entries(byScorer).map(([id, goals]) => ({
+    id,
+    label: goals.map((goal, at) => (at === 0 ? `${scorerOf(goal)} ` : '') + minuteOf(goal)).join(', '),
+    isLatest: goals.at(-1) === everyGoal.at(-1),
+  }));
 }

@@ -4,8 +4,9 @@ import { useClubLookup } from '@/shared/football';
 import { Button, Card, Notice, QueryView, SectionHeading, Text } from '@/shared/ui';
 import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
 import { useAction } from '@/shared/useAction';
-import { queueWrite, useMember, useQueuedWrites, useRead } from '@/state';
+import { useMember, useQueuedWrites, useRead } from '@/state';
 import { AlertToggle } from './AlertToggle';
+import { chooseAlerts } from './choices';
 import { usePushPermission } from './registration';
 
 function PermissionDenied({ onOpenSettings }: { onOpenSettings: () => unknown }) {
@@ -31,11 +32,7 @@ function Toggles({ saved, disabled }: { saved: Record<AlertKind, boolean>; disab
   const queued = useQueuedWrites(alertRoutes.setPrefs);
   const [failure, setFailure] = useState<Error>();
   const choose = (kind: AlertKind, isOn: boolean) =>
-    queueWrite(
-      alertRoutes.setPrefs,
-      { body: { [kind]: isOn } },
-      { label: 'Alert settings', refreshes: ['alerts'], replaces: true, form: '/settings' },
-    ).then(() => setFailure(undefined), setFailure);
+    chooseAlerts({ [kind]: isOn }).then(() => setFailure(undefined), setFailure);
   return (
     <>
       {failure && <Notice message={failure.message} />}

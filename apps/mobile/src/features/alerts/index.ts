@@ -1,2 +1,3 @@
 export { AlertSettings } from './AlertSettings';
+export { AlertsOffer } from './AlertsOffer';
 export { PushTokenKeeper } from './registration';

@@ -11,6 +11,7 @@ import {
   useStanding,
 } from '@/shared/football';
 import { Card, Icon, Text } from '@/shared/ui';
+import { Name } from '@/shared/ui/Name';
 
 function Figure({ value, caption, tone }: { value: string | number; caption: string; tone?: ColorName }) {
   return (
@@ -38,9 +39,9 @@ export function OwnClubCard({ clubId }: { clubId: string }) {
     >
       <Crest club={club} size={46} />
       <View className="flex-1 gap-2">
-        <Text weight="semibold" numberOfLines={2}>
+        <Name weight="semibold" numberOfLines={2}>
           {club.name}
-        </Text>
+        </Name>
         <FormDots form={standing?.form ?? []} size={10} />
       </View>
       {standing && (

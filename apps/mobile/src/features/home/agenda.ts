@@ -37,12 +37,16 @@ export function useAgenda(matchday: Matchday, clubId: string | null) {
   const next = inPlay ? ownNext : (ownNext ?? upcoming[0]);
   // A walkover awarded between two rounds doesn't push the last one off.
   const latest = inPlay ?? recent.find((match) => match.actualKickoff) ?? recent[0];
+  const lastResult = inPlay ? undefined : recent.find((match) => involves(match, clubId));
   return {
     live,
     next,
+    lastResult,
     results: [
       ...matchday.live.filter((match) => isAwaitingResult(match, now)),
-      ...recent.filter((match) => latest && isSinceRoundOf(latest, match)).slice(0, MOST_RESULTS),
+      ...recent
+        .filter((match) => match !== lastResult && latest && isSinceRoundOf(latest, match))
+        .slice(0, MOST_RESULTS),
     ],
     comingUp: inPlay && next ? [] : upcoming.filter((match) => match !== next).slice(0, MOST_FIXTURES),
   };

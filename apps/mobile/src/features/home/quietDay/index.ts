@@ -1,0 +1,1 @@
+export { QuietDayCards } from './QuietDayCards';
