@@ -12,11 +12,19 @@ export async function preloadLazyParts() {
   return outcomes.every(({ failed }) => !failed);
 }
 
+export interface LazyOptions {
+  /** Its screen works without it, so a failed download shows no error. */
+  isOptional?: boolean;
+}
+
 /**
  * Keeps a component out of the web build's first download. Unlike React.lazy, it draws without a
  * blank frame once preloaded, and a failed download can be tried again.
  */
-export function lazily<Props extends object>(download: () => Promise<ComponentType<Props>>) {
+export function lazily<Props extends object>(
+  download: () => Promise<ComponentType<Props>>,
+  { isOptional }: LazyOptions = {},
+) {
   let outcome: { Loaded?: ComponentType<Props>; failed?: boolean } = {};
 
   const load = async () => {
@@ -31,13 +39,13 @@ export function lazily<Props extends object>(download: () => Promise<ComponentTy
   loaders.push(load);
 
   return function Lazy(props: Props) {
-    const [{ Loaded, failed }, setOutcome] = useState(outcome);
+    const [{ Loaded = outcome.Loaded, failed }, setOutcome] = useState(outcome);
     useEffect(() => {
       if (!Loaded) void load().then(setOutcome);
     }, [Loaded]);
 
     if (Loaded) return <Loaded {...props} />;
-    if (!failed) return null;
+    if (!failed || isOptional) return null;
     return (
       <View className="my-auto p-4">
         <Card>
