@@ -155,6 +155,19 @@ async function badNight(rename?: (db: Database) => Promise<void>) {
   };
 }
 
+/** Nothing is in play, and the logins' club has just won. */
+async function quietDay(rename?: (db: Database) => Promise<void>) {
+  const league = await start({ mode: 'still' }, rename);
+  const { url, league: sample } = league.standIn;
+  const { call } = await signInAs('admin', url);
+  const desk = await openDesk(call, sample.live.A.id);
+  for (const [at, place] of [-1, -2, -1, -3].entries())
+    await desk.goal('home', { playerId: desk.home.starters.at(place)?.id, minute: at + 1 });
+  await desk.goal('away', { playerId: desk.away.starters.at(-1)?.id });
+  for (const { id } of Object.values(sample.live)) await (await openDesk(call, id)).whistle('fulltime');
+  return league;
+}
+
 async function lengthenNames(db: Database) {
   const address = 'Behind the Queen Elizabeth II Leisure Centre, 1402 Old Wolverhampton Road, EW14 9QT';
   await db.update(leagueSettings).set({
@@ -171,6 +184,8 @@ async function lengthenNames(db: Database) {
 export const LEAGUES = {
   matchDay: () => matchDay(1),
   longNames: () => matchDay(10, lengthenNames),
+  quietDay: () => quietDay(),
+  longQuietDay: () => quietDay(lengthenNames),
   upsets: () => withUpsets(),
   longUpsets: () => withUpsets(lengthenNames),
   badNight: () => badNight(),

@@ -47,7 +47,14 @@ const isWanted = (name: string) => options.names.length === 0 || options.names.i
 function leagueFor(tour: Tour, group: Group) {
   const empty = isConsole(group) ? 'brandNew' : 'preSeason';
   const loaded = group.league ?? 'matchDay';
-  const long = ({ matchDay: 'longNames', upsets: 'longUpsets', badNight: 'longBadNight' } as const)[loaded];
+  const long = (
+    {
+      matchDay: 'longNames',
+      quietDay: 'longQuietDay',
+      upsets: 'longUpsets',
+      badNight: 'longBadNight',
+    } as const
+  )[loaded];
   const name = ({ loaded, loading: loaded, long, empty } as const)[tour];
   return (running[name] ??= LEAGUES[name]());
 }

@@ -17,7 +17,7 @@ export interface Entry {
 export interface Group {
   login: Login | null;
   /** One of leagues.ts, in place of a match day that goes to plan. */
-  league?: 'upsets' | 'badNight';
+  league?: 'quietDay' | 'upsets' | 'badNight';
   /** By the name that the app or the console registers, and after a hyphen any variant. */
   screens: Record<string, Entry>;
 }
@@ -51,6 +51,10 @@ export const GROUPS: Record<string, Group> = {
     'Match-next': { path: '/app/match/:next', views: { lineups: ['Lineups'] } },
     'Match-played': { path: '/app/match/:played' },
   }),
+  quietDay: {
+    league: 'quietDay',
+    ...as('member', { 'Home-quiet': { path: '/app/', views: { alerts: ['Turn on all six'] } } }),
+  },
   league: as('member', {
     Fixtures: { path: '/app/fixtures', views: { weeks: [/^Week 8/], results: ['Results'] } },
     Table: { path: '/app/table', views: { difficulty: ['Difficulty'] } },

@@ -88,6 +88,19 @@ describe('Reset', () => {
     ]);
   });
 
+  it('forgets a refused code and its error once a new one is sent', async () => {
+    server.scripted.set('/auth/reset/confirm', refusal(400, 'wrong_code', 'That code is wrong.'));
+    await press('Send code');
+    await type('Code', '1234 5678');
+    await type('New password', 'a longer password');
+    await press('Save and sign in');
+    expect(screen.getByText('That code is wrong.')).toBeOnTheScreen();
+    await press('Send a new code');
+    expect(screen.queryByText('That code is wrong.')).toBeNull();
+    expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('New password')).toHaveDisplayValue('a longer password');
+  });
+
   it("doesn't void a code that the member already has", async () => {
     await press('I already have a code');
     expect(await screen.findByLabelText('Code')).toBeOnTheScreen();
@@ -107,6 +120,17 @@ describe('Pending', () => {
     server.member = { ...MEMBER, status: 'approved' };
     await press('Refresh');
     expect(await button('Your account')).toBeOnTheScreen();
+  });
+
+  it('never tells a rejected member that there is no change yet', async () => {
+    server.member = { ...MEMBER, status: 'pending' };
+    await signIn();
+    server.member = { ...MEMBER, status: 'rejected' };
+    await press('Refresh');
+    expect(screen.getByText('Account not approved')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Checked/)).toBeNull();
+    await press('Refresh');
+    expect(screen.getByText('Checked: the decision stands.')).toBeOnTheScreen();
   });
 
   it('tells a rejected member so, and signs out', async () => {

@@ -78,3 +78,12 @@ it("lists a match's substitutions, also of a player who has since left the leagu
   expect(await button('Sam Reed on for Ashby in minute 9')).toBeEnabled();
   expect(await button('Former member off for Ashby in minute 9')).toBeDisabled();
 });
+
+it('says that a club which has played all its matches has none left', async () => {
+  server.edit({ id: MATCH.id, status: 'signed' });
+  server.matches.delete(idOf(3));
+  await press(/^Ashby. 2nd/);
+  await press('Fixtures', 'tab');
+  await act(async () => fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh'));
+  expect(await screen.findByText('No matches left to play')).toBeOnTheScreen();
+});

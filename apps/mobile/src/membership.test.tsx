@@ -5,7 +5,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { AppState } from 'react-native';
-import { open, pass, server, settle } from '../jest/app';
+import { open, pass, press, server, settle } from '../jest/app';
+import { App } from './App';
 import { account, api } from './state';
 
 const PREFS = { ...Object.fromEntries(AlertKind.options.map((kind) => [kind, false])), pushToken: null };
@@ -132,4 +133,42 @@ test('a correction takes the place of its goal’s banner, and is dropped with o
   await deliver(92, 'Goal scored');
   await ruleOut(93, 92);
   expect(screen.getByTestId('alert-banner')).toHaveTextContent(/Goal ruled out/);
+});
+
+describe("Home's offer of alerts", () => {
+  test('stays dismissed', async () => {
+    await openAndRest('');
+    await press('No thanks');
+    expect(screen.queryByTestId('alerts-offer')).toBeNull();
+    screen.rerender(<App key="relaunched" />);
+    await rest();
+    expect(screen.getByText('Your club')).toBeOnTheScreen();
+    expect(screen.queryByTestId('alerts-offer')).toBeNull();
+  });
+
+  test('is not made to a member who has an alert on', async () => {
+    server.answer({ '/me/alerts': { ...PREFS, cards: true } });
+    await open('');
+    await rest();
+    expect(server.bodiesOf('GET /me/alerts')).not.toHaveLength(0);
+    expect(screen.queryByTestId('alerts-offer')).toBeNull();
+  });
+});
+
+test("an event that has begun isn't upcoming, and one in another year gives that year", async () => {
+  const event = {
+    type: 'csr',
+    title: 'Litter pick',
+    venue: 'The weir',
+    capacity: null,
+    going: 0,
+    myAnswer: null,
+    isCancelled: false,
+  };
+  const starts = [new Date(Date.now() - 2 * 3_600_000).toISOString(), '2099-01-14T18:00:00Z'];
+  server.answer({
+    '/events': { events: starts.map((startsAt, at) => ({ ...event, id: idOf(at), startsAt })) },
+  });
+  await openAndRest('events');
+  for (const text of ['1 upcoming', 'Started', '2099']) expect(screen.getByText(text)).toBeOnTheScreen();
 });

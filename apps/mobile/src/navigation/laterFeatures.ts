@@ -7,6 +7,7 @@ export * from '@/features/directory';
 export * from '@/features/events';
 export * from '@/features/fantasy';
 export * from '@/features/fixtures';
+export * from '@/features/home/quietDay';
 export * from '@/features/honours';
 export * from '@/features/leaderboards';
 export * from '@/features/more';

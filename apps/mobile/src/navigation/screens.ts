@@ -1,7 +1,7 @@
-import { homeScreen } from '@/features/home';
 import { matchScreen } from '@/features/match';
 import type { ScreenDefinition } from '@/shared/routing';
 import { fantasyScreens } from './areas/fantasy';
+import { homeScreen } from './areas/home';
 import { fixturesScreen, leagueScreens, tableScreen } from './areas/league';
 import { eventsScreen, passScreen, settingsScreen } from './areas/membership';
 import { directoryScreen, honoursScreen, leaderboardsScreen, moreScreen, playerScreen } from './areas/people';

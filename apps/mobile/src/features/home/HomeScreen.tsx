@@ -3,7 +3,7 @@ import { AlertsButton, Header, Screen } from '@/shared/frame';
 import { Card, QueryView, Skeleton, Wordmark } from '@/shared/ui';
 import { useMatchday } from '@/state';
 import { AccountButton } from '@/features/account';
-import { MatchdayView } from './MatchdayView';
+import { MatchdayView, type LaterCards } from './MatchdayView';
 
 const header = (
   <Header
@@ -31,12 +31,12 @@ const skeleton = (
   </>
 );
 
-export function HomeScreen() {
+export function HomeScreen(cards: LaterCards) {
   const matchday = useWithClubs(useMatchday());
   return (
     <Screen header={header} onRefresh={matchday.refetch}>
       <QueryView query={matchday} skeleton={skeleton}>
-        {(data) => <MatchdayView matchday={data} />}
+        {(data) => <MatchdayView matchday={data} {...cards} />}
       </QueryView>
     </Screen>
   );

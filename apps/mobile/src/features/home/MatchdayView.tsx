@@ -3,28 +3,28 @@ import { kickoffOf, type Match, type Matchday, type Snapshot } from '@floodlit/l
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FixtureList } from '@/shared/football';
-import { EmptyState, SectionHeading } from '@/shared/ui';
+import { EmptyState } from '@/shared/ui';
+import { useHasPainted } from '@/shared/useHasPainted';
 import { useIsOffline, useLeague, useMember } from '@/state';
 import { useAgenda } from './agenda';
 import { CaptainDue } from './CaptainDue';
 import { LastSynced, useSyncTime } from './LastSynced';
 import { NextFixtureCard, NextFixtureHero } from './NextFixture';
 import { OwnClubCard } from './OwnClubCard';
+import type { QuietDayCards } from './quietDay';
 import { ReadAhead } from './ReadAhead';
 import { ScoreCard } from './ScoreCard';
+import { Section } from './Section';
+
+/** The parts of Home that aren't in its first download. */
+export interface LaterCards {
+  QuietDayCards: typeof QuietDayCards;
+  alertsOffer: ReactNode;
+}
 
 /** Names the week only if all the matches belong to it. */
 const weekOf = ([first, ...rest]: readonly Match[]) =>
   first && rest.every(({ week }) => week === first.week) ? `Week ${first.week}` : undefined;
-
-function Section({ title, aside, children }: { title: string; aside?: string; children: ReactNode }) {
-  return (
-    <View className="gap-2">
-      <SectionHeading title={title} aside={aside} />
-      {children}
-    </View>
-  );
-}
 
 function LiveNow({ matches }: { matches: Snapshot[] }) {
   const { timeZone } = useLeague();
@@ -50,10 +50,11 @@ function Fixtures({ title, matches }: { title: string; matches: Match[] }) {
   );
 }
 
-export function MatchdayView({ matchday }: { matchday: Matchday }) {
+export function MatchdayView({ matchday, ...later }: LaterCards & { matchday: Matchday }) {
   const { clubId } = useMember();
-  const { live, next, results, comingUp } = useAgenda(matchday, clubId);
+  const { live, next, lastResult, results, comingUp } = useAgenda(matchday, clubId);
   const isQuiet = live.length === 0;
+  const hasPainted = useHasPainted();
   return (
     <View className="-mt-1 gap-4">
       <LiveNow matches={live} />
@@ -63,7 +64,7 @@ export function MatchdayView({ matchday }: { matchday: Matchday }) {
           {isQuiet ? <NextFixtureHero match={next} /> : <NextFixtureCard match={next} />}
         </Section>
       )}
-      {isQuiet && !next && results.length === 0 && (
+      {isQuiet && !next && !lastResult && results.length === 0 && (
         <EmptyState
           icon="calendar-outline"
           title="No fixtures yet"
@@ -75,7 +76,11 @@ export function MatchdayView({ matchday }: { matchday: Matchday }) {
           <OwnClubCard clubId={clubId} />
         </Section>
       )}
-      <Fixtures title="Latest results" matches={results} />
+      {isQuiet && hasPainted && (
+        <later.QuietDayCards lastResult={lastResult} hasSeasonBegun={matchday.recent.length > 0} />
+      )}
+      {clubId && later.alertsOffer}
+      <Fixtures title={lastResult ? 'Other results' : 'Latest results'} matches={results} />
       <Fixtures title="Coming up" matches={comingUp} />
       <LastSynced />
       <ReadAhead />

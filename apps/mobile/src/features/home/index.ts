@@ -1,1 +1,1 @@
-export { homeScreen } from './screens';
+export { homeScreenWith } from './screens';

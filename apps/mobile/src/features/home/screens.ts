@@ -1,5 +1,7 @@
+import { createElement } from 'react';
 import { defineScreen } from '@/shared/routing';
 import { HomeScreen } from './HomeScreen';
+import type { LaterCards } from './MatchdayView';
 
 declare module '@/shared/routing' {
   interface TabParams {
@@ -7,4 +9,12 @@ declare module '@/shared/routing' {
   }
 }
 
-export const homeScreen = defineScreen({ name: 'Home', path: '', title: 'Home', component: HomeScreen });
+export const homeScreenWith = (cards: LaterCards) =>
+  defineScreen({
+    name: 'Home',
+    path: '',
+    title: 'Home',
+    component: function Home() {
+      return createElement(HomeScreen, cards);
+    },
+  });

@@ -1,16 +1,9 @@
 import { useState, type ComponentProps } from 'react';
 import { useTextScale } from '../textScale';
-import { Text, TEXT_VARIANTS } from './Text';
+import { Text } from './Text';
+import { TEXT_VARIANTS } from './textVariants';
 
-/** In points, largest first. */
-const SIZES = [
-  ['title', 28],
-  ['figure', 22],
-  ['section', 18],
-  ['body', 16],
-  ['label', 14],
-  ['caption', 12],
-] as const;
+const LARGEST_FIRST = ['title', 'figure', 'section', 'body', 'label', 'caption'] as const;
 
 /** A word this many ems wide fits anywhere, so most names are never measured. */
 const SHORT_WORD = 4.5;
@@ -26,7 +19,7 @@ function emsOfLongestWord(name: string) {
 }
 
 interface Props extends ComponentProps<typeof Text> {
-  variant?: (typeof SIZES)[number][0];
+  variant?: (typeof LARGEST_FIRST)[number];
   children: string;
 }
 
@@ -37,8 +30,8 @@ interface Props extends ComponentProps<typeof Text> {
 export function Name({ variant = 'body', weight, numberOfLines, ...props }: Props) {
   const [width, setWidth] = useState(Infinity);
   const ems = emsOfLongestWord(props.children) * useTextScale();
-  const sizes = SIZES.slice(SIZES.findIndex(([name]) => name === variant));
-  const fitting = sizes.find(([, points]) => points * ems <= width)?.[0];
+  const sizes = LARGEST_FIRST.slice(LARGEST_FIRST.indexOf(variant));
+  const fitting = sizes.find((size) => TEXT_VARIANTS[size].points * ems <= width);
   return (
     <Text
       // The web starts measuring only as an element mounts.
