@@ -57,8 +57,9 @@ it('goes from the table and its ratings to a club, whose results outlast a squad
   expect(await screen.findByText('Lost 0–2')).toBeOnTheScreen();
 
   await press('Squad', 'tab');
+  const retry = await button('Try again');
   server.scripted.set(`/clubs/${MATCH.homeId}`, [200, { ...clubs[0], squad: [substitute] }]);
-  await press('Try again');
+  fireEvent.press(retry);
   expect(await button('Sam Reed, Goalkeeper, Vice-captain')).toBeOnTheScreen();
 });
 

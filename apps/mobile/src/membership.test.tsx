@@ -1,7 +1,7 @@
 import { idOf, LEAGUE, MATCH, MEMBER } from '@floodlit/client/__mocks__';
 import { AlertKind } from '@floodlit/league/alerts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { AppState } from 'react-native';
@@ -140,7 +140,8 @@ describe("Home's offer of alerts", () => {
     await openAndRest('');
     await press('No thanks');
     expect(screen.queryByTestId('alerts-offer')).toBeNull();
-    screen.rerender(<App key="relaunched" />);
+    screen.unmount();
+    render(<App />);
     await rest();
     expect(screen.getByText('Your club')).toBeOnTheScreen();
     expect(screen.queryByTestId('alerts-offer')).toBeNull();

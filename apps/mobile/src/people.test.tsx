@@ -2,7 +2,7 @@ import { idOf, refusal } from '@floodlit/client/__mocks__';
 import { colors } from '@floodlit/client/theme';
 import { leaderboardsOf, totalsOf } from '@floodlit/league/stats';
 import { screen } from '@testing-library/react-native';
-import { button, open, press, server, type } from '../jest/app';
+import { button, open, press, server, settle, type } from '../jest/app';
 
 const kit = { primary: colors.cyan, secondary: colors.white, pattern: 'sash' };
 const [larkhill, ferry] = ['Larkhill', 'Ferry'].map((name, place) => ({
@@ -65,7 +65,8 @@ it('says so when a listed player has since left', async () => {
 
 it('searches the saved directory when the server fails, and says when that is only a part', async () => {
   await openMore({ '/players': { players: [ana, zoe], total: 600, next: 'zoe' } });
-  await button('Directory');
+  // The offline copy is fetched at random in the first seconds.
+  await settle(1000);
   server.scripted.set('/players', refusal(400, 'invalid'));
   await press('Directory');
   await type('Search by name', 'ZOE');

@@ -106,7 +106,8 @@ test('a timeline tells a scorer apart once a namesake joins, also through a corr
   const smith = await office.edit(side.ben, { name: 'Ben Smith' });
   await office.edit(side.cal, { name: 'Cal Jones' });
   const eventId = await live.goal('home', { playerId: smith.id, minute: 5 });
-  const scorersIn = ({ events }) => scorerSummary(events, league.home.id).map(({ label }) => label);
+  const scorersIn = ({ events }) =>
+    scorerSummary(events, league.home.id).map(({ name, minutes }) => `${name} ${minutes}`);
   const alone = await live.snapshot();
   expect(scorersIn(alone)).toEqual(["Smith 5'"]);
 

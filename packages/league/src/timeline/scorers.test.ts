@@ -10,7 +10,7 @@ const events = [
   anEvent(40, { clubId: 'away', type: 'red', playerName: 'Cara Voss' }),
 ];
 
-const labelsOf = (listed) => scorerSummary(listed, 'home').map(({ label }) => label);
+const labelsOf = (listed) => scorerSummary(listed, 'home').map(({ name, minutes }) => `${name} ${minutes}`);
 
 test('names every scorer, own goals and unnamed scorers too', () => {
   expect(labelsOf(events)).toEqual(["Goal 4'", "Petrov 22' (OG)", "Brooks 36'"]);
@@ -22,6 +22,6 @@ test("gathers a player's goals on one line, and keeps namesakes apart", () => {
 });
 
 test("leaves out cards, and marks only the scorer of the match's latest goal", () => {
-  expect(scorerSummary(events, 'away')).toMatchObject([{ label: "Cole 11'", isLatest: false }]);
+  expect(scorerSummary(events, 'away')).toMatchObject([{ name: 'Cole', minutes: "11'", isLatest: false }]);
   expect(scorerSummary(events, 'home').map(({ isLatest }) => isLatest)).toEqual([false, false, true]);
 });

@@ -36,7 +36,7 @@ function TimeOrResult({ match, clubId, state }: { match: Match; clubId: string; 
   ) : (
     <>
       <Text weight="bold">{timeLabel(match.scheduledKickoff, timeZone)}</Text>
-      <Text variant="caption" tone="secondary" numberOfLines={2} className="max-w-24 text-center">
+      <Text variant="caption" tone="secondary" numberOfLines={2} className="max-w-[6rem] text-center">
         {arenaName(match.arena)}
       </Text>
     </>

@@ -79,7 +79,7 @@ export function MatchdayView({ matchday, ...later }: LaterCards & { matchday: Ma
       {isQuiet && hasPainted && (
         <later.QuietDayCards lastResult={lastResult} hasSeasonBegun={matchday.recent.length > 0} />
       )}
-      {clubId && later.alertsOffer}
+      {!isQuiet && clubId && later.alertsOffer}
       <Fixtures title={lastResult ? 'Other results' : 'Latest results'} matches={results} />
       <Fixtures title="Coming up" matches={comingUp} />
       <LastSynced />

@@ -11,6 +11,7 @@ import {
   useOpponents,
 } from '@/shared/football';
 import { Card, Icon, Text } from '@/shared/ui';
+import { Name } from '@/shared/ui/Name';
 import { useArenaName, useLeague, useMember } from '@/state';
 
 /** The next match of the member's club, by its opponent. */
@@ -32,9 +33,7 @@ export function NextFixtureCard({ match }: { match: Match }) {
           </Text>{' '}
           {opponent.name}
         </Text>
-        <Text variant="caption" tone="secondary">
-          {day} · {arenaName(match.arena)}
-        </Text>
+        <Name variant="caption" tone="secondary">{`${day} · ${arenaName(match.arena)}`}</Name>
       </View>
       <Text variant="section">{timeLabel(match.scheduledKickoff, timeZone)}</Text>
       <Icon name="chevron-forward" size={16} tone="quiet" />

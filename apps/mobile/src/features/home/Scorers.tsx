@@ -1,22 +1,28 @@
 import { isGoal, type Snapshot } from '@floodlit/league/matches';
 import { scorerSummary } from '@floodlit/league/timeline';
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Icon, Text } from '@/shared/ui';
-import { Name } from '@/shared/ui/Name';
 
 function ClubScorers({ match, clubId }: { match: Snapshot; clubId: string }) {
+  const isHome = clubId === match.homeId;
   return (
     <View className="flex-1 gap-0.5">
-      {scorerSummary(match.events, clubId).map(({ id, label, isLatest }) => (
-        <Name
-          key={id}
-          variant="caption"
-          tone={isLatest && !match.fulltimeAt ? 'white' : 'secondary'}
-          className={clubId === match.homeId ? 'text-right' : undefined}
-        >
-          {label}
-        </Name>
-      ))}
+      {scorerSummary(match.events, clubId).map(({ id, name, minutes, isLatest }) => {
+        const tone = isLatest && !match.fulltimeAt ? 'white' : 'secondary';
+        return (
+          <View key={id} className={clsx('flex-row flex-wrap', isHome && 'justify-end')}>
+            <Text variant="caption" tone={tone} numberOfLines={1} className="max-w-full">
+              {name}
+            </Text>
+            <Text
+              variant="caption"
+              tone={tone}
+              className={clsx('max-w-full', isHome && 'text-right')}
+            >{` ${minutes}`}</Text>
+          </View>
+        );
+      })}
     </View>
   );
 }

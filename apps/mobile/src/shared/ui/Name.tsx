@@ -12,11 +12,11 @@ const SHORT_WORD = 4.5;
 const emsOfLetter = (letter: string) =>
   /[mwMW]/.test(letter) ? 0.92 : /[ijlI'’]/.test(letter) ? 0.28 : /[frt-]/.test(letter) ? 0.41 : 0.62;
 
-function emsOfLongestWord(name: string) {
-  // A line may end after a hyphen.
-  const words = name.match(/[^\s-]+-?/g) ?? [];
-  return Math.max(0, ...words.map((word) => [...word].reduce((sum, letter) => sum + emsOfLetter(letter), 0)));
-}
+/** A line may also end after a hyphen. */
+const emsOfWords = (name: string) =>
+  (name.match(/[^\s-]+-?/g) ?? []).map((word) =>
+    [...word].reduce((sum, letter) => sum + emsOfLetter(letter), 0),
+  );
 
 interface Props extends ComponentProps<typeof Text> {
   variant?: (typeof LARGEST_FIRST)[number];
@@ -29,9 +29,13 @@ interface Props extends ComponentProps<typeof Text> {
  */
 export function Name({ variant = 'body', weight, numberOfLines, ...props }: Props) {
   const [width, setWidth] = useState(Infinity);
-  const ems = emsOfLongestWord(props.children) * useTextScale();
+  const room = width / useTextScale();
+  const [first = 0, ...rest] = emsOfWords(props.children);
+  const ems = Math.max(first, ...rest);
   const sizes = LARGEST_FIRST.slice(LARGEST_FIRST.indexOf(variant));
-  const fitting = sizes.find((size) => TEXT_VARIANTS[size].points * ems <= width);
+  const fitting = sizes.find((size) => TEXT_VARIANTS[size].points * ems <= room);
+  // A word that is too long starts a new line, so unless it comes first, the second can end in it.
+  const safeLines = TEXT_VARIANTS.caption.points * first <= room ? 2 : 1;
   return (
     <Text
       // The web starts measuring only as an element mounts.
@@ -39,7 +43,7 @@ export function Name({ variant = 'body', weight, numberOfLines, ...props }: Prop
       {...props}
       variant={fitting ?? 'caption'}
       weight={weight ?? TEXT_VARIANTS[variant].weight}
-      numberOfLines={fitting ? numberOfLines : 1}
+      numberOfLines={fitting ? numberOfLines : safeLines}
       onLayout={
         // A screen that another covers has no width.
         ems > SHORT_WORD ? ({ nativeEvent }) => setWidth(nativeEvent.layout.width || width) : undefined

@@ -1,18 +1,22 @@
 import { playerRoutes } from '@floodlit/league/players';
 import { nounFor } from '@floodlit/league/plurals';
 import { playingTimeOf } from '@floodlit/league/stats';
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { useOpen } from '@/shared/football';
 import { Card, Icon, Text } from '@/shared/ui';
 import { NotLoaded } from '@/shared/ui/NotLoaded';
+import { useIsNarrow } from '@/shared/useIsNarrow';
 import { useMember, useRead } from '@/state';
 import { Section } from '../Section';
 
 const MOST_FIGURES = 4;
+const ONE_ROW_WIDTH = 320;
 
 export function OwnSeason() {
   const { id } = useMember();
   const open = useOpen();
+  const isNarrow = useIsNarrow(ONE_ROW_WIDTH);
   const read = useRead(playerRoutes.one, { params: { id } });
   if (!read.data) return <NotLoaded read={read} subject="your season" />;
   const { totals, gameweeks, season } = read.data;
@@ -38,7 +42,7 @@ export function OwnSeason() {
       >
         <View className="flex-1 flex-row flex-wrap gap-y-2">
           {figures.map(({ value, caption, isLit }) => (
-            <View key={caption} className="min-w-[4rem] grow items-center px-1">
+            <View key={caption} className={clsx('grow items-center px-1', isNarrow && 'w-1/2')}>
               <Text variant="title" tone={isLit ? 'lime' : 'white'}>
                 {value}
               </Text>

@@ -1,5 +1,6 @@
 import type { Match } from '@floodlit/league/matches';
 import { useMember } from '@/state';
+import { AlertsOffer } from '@/features/alerts';
 import { LastResult } from './LastResult';
 import { NextEvent } from './NextEvent';
 import { OwnSeason } from './OwnSeason';
@@ -17,6 +18,7 @@ export function QuietDayCards({ lastResult, hasSeasonBegun }: Props) {
       {clubId && lastResult && <LastResult key={lastResult.id} match={lastResult} clubId={clubId} />}
       {clubId && hasSeasonBegun && <OwnSeason />}
       <NextEvent />
+      {clubId && <AlertsOffer />}
     </>
   );
 }
