@@ -1,2 +1,2 @@
-// expo-crypto would call crypto.randomUUID, which a page on plain HTTP lacks.
-export { v4 as newId } from 'uuid';
+// expo-crypto would call crypto.randomUUID, which a page on plain HTTP lacks. `uuid` adds 4 KB to the first download.
+export { v4 as newId } from '@lukeed/uuid/secure';
