@@ -70,7 +70,7 @@ test('a launch with no server, 30 days on, shows the last score, timeline and ta
 
   await relaunchOffline(page, '/app/', () => page.clock.install({ time: addDays(new Date(), 30) }));
   await expect(banner(page)).toHaveText(/^Offline · last synced \d\d:\d\d/);
-  await liveCard(page, arenaA, '0–1').click();
+  await page.getByRole('button', { name: `${arenaA.away.name} 1. Awaiting result` }).click();
   await expect(score(page)).toHaveText('0–1');
   await expect(timeline(page)).toHaveCount(1);
   await backToTable(page);
