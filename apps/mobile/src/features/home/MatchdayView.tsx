@@ -55,6 +55,13 @@ export function MatchdayView({ matchday, ...later }: LaterCards & { matchday: Ma
   const { live, next, lastResult, results, comingUp } = useAgenda(matchday, clubId);
   const isQuiet = live.length === 0;
   const hasPainted = useHasPainted();
+  const otherMatches = (
+    <>
+      {' '}
+      <Fixtures title={lastResult ? 'Other results' : 'Latest results'} matches={results} />
+      <Fixtures title="Coming up" matches={comingUp} />
+    </>
+  );
   return (
     <View className="-mt-1 gap-4">
       <LiveNow matches={live} />
@@ -77,11 +84,12 @@ export function MatchdayView({ matchday, ...later }: LaterCards & { matchday: Ma
         </Section>
       )}
       {isQuiet && hasPainted && (
-        <later.QuietDayCards lastResult={lastResult} hasSeasonBegun={matchday.recent.length > 0} />
+        <later.QuietDayCards lastResult={lastResult} hasSeasonBegun={matchday.recent.length > 0}>
+          {otherMatches}
+        </later.QuietDayCards>
       )}
+      {!isQuiet && otherMatches}
       {!isQuiet && clubId && later.alertsOffer}
-      <Fixtures title={lastResult ? 'Other results' : 'Latest results'} matches={results} />
-      <Fixtures title="Coming up" matches={comingUp} />
       <LastSynced />
       <ReadAhead />
     </View>

@@ -1,4 +1,5 @@
 import type { Match } from '@floodlit/league/matches';
+import type { ReactNode } from 'react';
 import { useMember } from '@/state';
 import { AlertsOffer } from '@/features/alerts';
 import { LastResult } from './LastResult';
@@ -8,10 +9,12 @@ import { OwnSeason } from './OwnSeason';
 interface Props {
   lastResult: Match | undefined;
   hasSeasonBegun: boolean;
+  /** What follows the cards. It appears with them, so that they never push it from under a finger. */
+  children: ReactNode;
 }
 
 /** What Home adds while nothing is in play. Each card shows only when it has something to say. */
-export function QuietDayCards({ lastResult, hasSeasonBegun }: Props) {
+export function QuietDayCards({ lastResult, hasSeasonBegun, children }: Props) {
   const { clubId } = useMember();
   return (
     <>
@@ -19,6 +22,7 @@ export function QuietDayCards({ lastResult, hasSeasonBegun }: Props) {
       {clubId && hasSeasonBegun && <OwnSeason />}
       <NextEvent />
       {clubId && <AlertsOffer />}
+      {children}
     </>
   );
 }
