@@ -34,8 +34,8 @@ test('a number is worn once in a squad, and is free again when its wearer leaves
 test('a transfer brings a number along only if it is free', async ({ office, league, side }) => {
   await office.import('members', numbering([side.ben, 7], [side.cal, 9], [league.rival, 7]));
   const transfer = { clubId: league.away.id, shirtNumber: undefined };
-  await expect(office.edit(side.ben, { ...transfer, shirtNumber: 7 })).rejects.toThrow('409');
-  expect(await office.edit(side.ben, transfer)).toMatchObject({ shirtNumber: null });
+  await expect(office.edit(side.cal, { ...transfer, shirtNumber: 7 })).rejects.toThrow('409');
+  expect(await office.edit(side.ben, { ...transfer, shirtNumber: 7 })).toMatchObject({ shirtNumber: null });
   expect(await office.edit(side.cal, transfer)).toMatchObject({ shirtNumber: 9 });
   expect(await office.member(league.rival)).toMatchObject({ shirtNumber: 7 });
 });
