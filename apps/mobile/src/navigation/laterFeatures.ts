@@ -10,6 +10,7 @@ export * from '@/features/fixtures';
 export * from '@/features/home/quietDay';
 export * from '@/features/honours';
 export * from '@/features/leaderboards';
+export * from '@/features/match/centre';
 export * from '@/features/more';
 export * from '@/features/offline';
 export * from '@/features/pass';

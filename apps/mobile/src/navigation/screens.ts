@@ -1,8 +1,8 @@
-import { matchScreen } from '@/features/match';
 import type { ScreenDefinition } from '@/shared/routing';
 import { fantasyScreens } from './areas/fantasy';
 import { homeScreen } from './areas/home';
 import { fixturesScreen, leagueScreens, tableScreen } from './areas/league';
+import { matchScreen } from './areas/match';
 import { eventsScreen, passScreen, settingsScreen } from './areas/membership';
 import { directoryScreen, honoursScreen, leaderboardsScreen, moreScreen, playerScreen } from './areas/people';
 import { teamScreens } from './areas/team';

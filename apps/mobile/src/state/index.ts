@@ -4,7 +4,7 @@ export { api } from './client';
 export { serverNow, useClockOffset, useIsOffline, useServerIsNewer, useTrouble } from './connection';
 export { DataProvider } from './DataProvider';
 export { keepPicture } from './keptPictures';
-export { useMatch, useMatchday, useMatchEvent, useNewest } from './matches';
+export { useAllNewest, useMatch, useMatchday, useMatchEvent, useNewest } from './matches';
 export {
   queueWrite,
   sendWrite,

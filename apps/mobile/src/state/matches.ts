@@ -1,6 +1,6 @@
 import { currentMatchday } from '@floodlit/client/live';
 import { createMatchHooks, useShown } from '@floodlit/hooks/reads';
-import { matchRoutes, type Matchday, type MatchEvent } from '@floodlit/league/matches';
+import { matchRoutes, newest, type Match, type Matchday, type MatchEvent } from '@floodlit/league/matches';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { feed, reads } from './client';
@@ -36,6 +36,16 @@ export function useMatchday(): Read<Matchday> {
   const getMatchday = useMemo(() => matchdayGetter(read.data), [read.data]);
   return { ...read, data: useBook(getMatchday) };
 }
+
+function listGetter(listed: Match[] | undefined) {
+  let last = listed;
+  const newestOf = (match: Match) => newest(feed.matches.row(match.id), match);
+  return () => (last = listed && replaceEqualDeep(last, listed.map(newestOf)));
+}
+
+/** `useNewest` for a whole list. */
+export const useAllNewest = (listed: Match[] | undefined) =>
+  useBook(useMemo(() => listGetter(listed), [listed]));
 
 /** Hears each goal or card once, as it happens, and none when catching up. */
 export function useMatchEvent(listener: (event: MatchEvent) => void) {

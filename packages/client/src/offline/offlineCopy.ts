@@ -1,8 +1,9 @@
 import { permissionsOf, type Member } from '@floodlit/league/accounts';
+import { centreRoutes } from '@floodlit/league/centre';
 import { clubRoutes } from '@floodlit/league/clubs';
 import { dueRoutes } from '@floodlit/league/due';
 import { eventRoutes } from '@floodlit/league/events';
-import { matchRoutes } from '@floodlit/league/matches';
+import { involves, matchRoutes } from '@floodlit/league/matches';
 import { LARGEST_PAGE, playerRoutes } from '@floodlit/league/players';
 import { seasonRoutes } from '@floodlit/league/seasons';
 import { tableRoutes } from '@floodlit/league/table';
@@ -18,6 +19,7 @@ function needsOf(member: Member, { options, held }: Reads): Needs {
   const isCaptain = permissionsOf(member).leadClub;
   const fixtures = isCaptain ? (held(teamRoutes.duties)?.fixtures ?? []) : [];
   const matchIds = fixtures.map(({ match }) => match.id);
+  const next = held(matchRoutes.matchday)?.upcoming.find((match) => involves(match, clubId));
   return {
     matchIds,
     reads: [
@@ -32,6 +34,7 @@ function needsOf(member: Member, { options, held }: Reads): Needs {
       ...(clubId
         ? [options(clubRoutes.one, { params: { id: clubId } }), options(playerRoutes.one, { params: { id } })]
         : []),
+      ...(next ? [options(centreRoutes.preview, { params: { id: next.id } })] : []),
       ...(isCaptain ? [options(dueRoutes.now), options(teamRoutes.duties)] : []),
       ...matchIds.flatMap((matchId) => [
         options(teamRoutes.dugout, { params: { id: matchId } }),

@@ -28,6 +28,8 @@ export const SAVED_ROUTES = {
     '/matchday',
     '/matches',
     '/matches/:id/lineups',
+    '/matches/:id/preview',
+    '/matches/:id/report',
     '/me/alerts',
     '/players',
     '/players/:id',

@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit/array';
 import { daysUntil } from '../calendar';
-import { byKickoff, isInPlay, kickoffOf, type Match } from '../matches';
+import { byKickoff, isComing, isInPlay, kickoffOf, type Match } from '../matches';
 
 /** Matches this close count as one round. */
 export const ROUND_MS = 4 * 24 * 60 * 60_000;
@@ -76,6 +76,6 @@ function remainingWeeks(weeks: readonly SeasonWeek[], now: number, timeZone: str
 export const currentWeek = (weeks: readonly SeasonWeek[], now: number, timeZone: string) =>
   remainingWeeks(weeks, now, timeZone)[0] ?? inOrderOfPlay(weeks).at(-1);
 
-/** The weeks that have yet to kick off, soonest first. */
-export const comingWeeks = (weeks: readonly SeasonWeek[], now: number, timeZone: string) =>
-  remainingWeeks(weeks, now, timeZone).filter((week) => roundOf(week).every((match) => !match.actualKickoff));
+/** The weeks in which a match has yet to kick off, soonest first. */
+export const comingWeeks = (weeks: readonly SeasonWeek[], now: number) =>
+  inOrderOfPlay(weeks.filter(({ matches }) => matches.some((match) => isComing(match, now))));

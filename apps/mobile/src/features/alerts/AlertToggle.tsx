@@ -3,8 +3,8 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Text, Touchable } from '@/shared/ui';
 import { IconTile } from '@/shared/ui/IconTile';
+import { SwitchFace } from '@/shared/ui/SwitchFace';
 import { ALERT_KINDS } from './kinds';
-import { SwitchFace } from './SwitchFace';
 
 interface Props {
   kind: AlertKind;

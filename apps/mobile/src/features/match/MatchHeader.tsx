@@ -1,15 +1,17 @@
 import { dayLabel } from '@floodlit/league/calendar';
-import { resultDateOf, type Match } from '@floodlit/league/matches';
+import { involves, isInPlay, isToBePlayed, resultDateOf, type Match } from '@floodlit/league/matches';
 import { View } from 'react-native';
 import { KitGradient, type Opponents } from '@/shared/football';
 import { AlertsButton, Header } from '@/shared/frame';
-import { useArenaName, useLeague, usePastSeason } from '@/state';
+import { useArenaName, useLeague, useMember, usePastSeason } from '@/state';
 
 export function MatchHeader({ match, clubs }: { match: Match; clubs: Opponents }) {
   const arenaName = useArenaName();
   const { timeZone } = useLeague();
   const day = match.calledOff?.kind === 'postponed' ? 'No date' : dayLabel(resultDateOf(match), timeZone);
   const season = usePastSeason() ? ` · ${match.season}` : '';
+  // Alerts cover only the member's own club.
+  const hasAlerts = involves(match, useMember().clubId) && (isToBePlayed(match) || isInPlay(match));
   return (
     <KitGradient clubs={clubs}>
       <Header
@@ -18,9 +20,11 @@ export function MatchHeader({ match, clubs }: { match: Match; clubs: Opponents }
         title={arenaName(match.arena)}
         subtitle={`Week ${match.week} · ${day}${season}`}
         aside={
-          <View className="-ml-2 -mr-3">
-            <AlertsButton />
-          </View>
+          hasAlerts && (
+            <View className="-ml-2 -mr-3">
+              <AlertsButton />
+            </View>
+          )
         }
       />
     </KitGradient>

@@ -1,5 +1,6 @@
 import type { MatchState } from '@floodlit/client/wording';
-import { isInPlay, isOver, type Match } from '@floodlit/league/matches';
+import { isInPlay, isOver, type Match, type Snapshot } from '@floodlit/league/matches';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   ClockPill,
@@ -15,7 +16,7 @@ import {
 } from '@/shared/football';
 import { Pill, type IconName } from '@/shared/ui';
 import { HalvesBar } from './HalvesBar';
-import { StreamButton } from './StreamButton';
+import { RedCards } from './RedCards';
 
 const ICONS: Partial<Record<MatchState, IconName>> = {
   awarded: 'ribbon-outline',
@@ -31,11 +32,25 @@ function Clock({ match }: { match: Match }) {
   return isOver(match) && <Pill size="large" label="Full time" testID="match-clock" />;
 }
 
-export function Scoreboard({ match, state, clubs }: { match: Match; state: MatchState; clubs: Opponents }) {
+interface Props {
+  match: Match;
+  snapshot: Snapshot | undefined;
+  state: MatchState;
+  clubs: Opponents;
+  children: ReactNode;
+}
+
+export function Scoreboard({ match, snapshot, state, clubs, children }: Props) {
   const open = useOpen();
   return (
     <View className="gap-3 pb-1 pt-2">
-      <FaceOff clubs={clubs} crestSize={66} below={<Clock match={match} />} onOpenClub={open.club}>
+      <FaceOff
+        clubs={clubs}
+        crestSize={66}
+        below={<Clock match={match} />}
+        markOf={(club) => snapshot && <RedCards club={club} events={snapshot.events} />}
+        onOpenClub={open.club}
+      >
         {state === 'scheduled' || isOff(state) ? (
           <KickoffTime match={match} testID="match-clock" />
         ) : (
@@ -46,7 +61,7 @@ export function Scoreboard({ match, state, clubs }: { match: Match; state: Match
         )}
       </FaceOff>
       {showsClock(state) && <HalvesBar match={match} />}
-      {!isOff(state) && <StreamButton url={match.streamUrl} />}
+      {children}
     </View>
   );
 }

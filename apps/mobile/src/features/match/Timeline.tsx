@@ -1,7 +1,7 @@
 import type { MatchState } from '@floodlit/client/wording';
 import { isGoal, type Snapshot } from '@floodlit/league/matches';
-import { fullTimelineOf } from '@floodlit/league/timeline';
-import type { ComponentProps } from 'react';
+import { fullTimelineOf, type TimelineRow } from '@floodlit/league/timeline';
+import { Fragment, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { showsClock, spokenScore, type Opponents } from '@/shared/football';
 import { Card, EmptyState, QueryView, Skeleton, Text } from '@/shared/ui';
@@ -10,10 +10,7 @@ import { EventLine } from './EventLine';
 import { MarkerLine } from './MarkerLine';
 import { useSpokenChange } from './useSpokenChange';
 
-const WHAT_COMES = 'Goals and cards appear here as soon as the league records them.';
-
 const NOT_STARTED: Partial<Record<MatchState, ComponentProps<typeof EmptyState>>> = {
-  scheduled: { icon: 'stopwatch-outline', tone: 'lime', title: 'Waiting for kick-off', message: WHAT_COMES },
   notPlayed: {
     icon: 'calendar-outline',
     title: 'Waiting for the league',
@@ -34,11 +31,14 @@ const NOT_STARTED: Partial<Record<MatchState, ComponentProps<typeof EmptyState>>
 interface Props {
   state: MatchState;
   clubs: Opponents;
+  /** What came between a row and the next. `rows` are earliest first. */
+  aboveRow: (row: TimelineRow, rows: TimelineRow[]) => ReactNode;
 }
 
-function Story({ match, state, clubs }: Props & { match: Snapshot }) {
-  const rows = fullTimelineOf(match).reverse();
-  const notStarted = NOT_STARTED[state] ?? NOT_STARTED[match.status];
+function Story({ match, state, clubs, aboveRow }: Props & { match: Snapshot }) {
+  const inOrder = fullTimelineOf(match);
+  const rows = [...inOrder].reverse();
+  const notStarted = NOT_STARTED[state];
   useSpokenChange(
     match.ruledOut.length,
     match.ruledOut[0] && `Goal ruled out. ${spokenScore(match, clubs)}.`,
@@ -59,22 +59,27 @@ function Story({ match, state, clubs }: Props & { match: Snapshot }) {
     <Card className="px-2 py-3">
       {showsClock(state) && match.events.length === 0 && (
         <Text variant="label" tone="secondary" className="max-w-[260px] self-center py-4 text-center">
-          {WHAT_COMES}
+          Goals and cards appear here as soon as the league records them.
         </Text>
       )}
       <View role="list" aria-label="Timeline, newest first">
         {rows.map((row, index) => {
           const rail = { above: index > 0, below: index < rows.length - 1 };
-          if (!('event' in row)) return <MarkerLine key={row.id} row={row} rail={rail} match={match} />;
           return (
-            <EventLine
-              key={row.id}
-              row={row}
-              rail={rail}
-              clubs={clubs}
-              isRuledOut={row.kind === 'ruledOut' || (isGoal(row.event) && !match.goalsStand)}
-              isLit={showsClock(state) && row === latestGoal}
-            />
+            <Fragment key={row.id}>
+              {aboveRow(row, inOrder)}
+              {'event' in row ? (
+                <EventLine
+                  row={row}
+                  rail={rail}
+                  clubs={clubs}
+                  isRuledOut={row.kind === 'ruledOut' || (isGoal(row.event) && !match.goalsStand)}
+                  isLit={showsClock(state) && row === latestGoal}
+                />
+              ) : (
+                <MarkerLine row={row} rail={rail} match={match} />
+              )}
+            </Fragment>
           );
         })}
       </View>

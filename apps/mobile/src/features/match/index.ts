@@ -1,1 +1,1 @@
-export { matchScreen } from './screens';
+export { matchScreenWith } from './screens';

@@ -8,6 +8,10 @@ import { Card, Skeleton, Touchable } from '@/shared/ui';
 interface Props {
   club: Club;
   isOwn: boolean;
+  /** It has a live or provisional score. */
+  isPlaying?: boolean;
+  /** It is one of the two clubs of the match on show. */
+  isMarked?: boolean;
   /** What a screen reader says after the club's name, a sentence each. */
   spoken: string[];
   className: string;
@@ -16,16 +20,18 @@ interface Props {
 }
 
 /** A row of either tab. It opens its club, and is marked if that is the member's own. */
-export function ClubRow({ club, isOwn, spoken, className, testID, children }: Props) {
+export function ClubRow({ club, isOwn, isPlaying, isMarked, spoken, className, testID, children }: Props) {
   const open = useOpen();
   return (
     <Touchable
       label={[isOwn ? `${club.name}, your club` : club.name, ...spoken].join('. ')}
       onPress={() => open.club(club.id)}
       testID={testID}
-      className={clsx('flex-row items-center', isOwn && 'bg-lime/13', className)}
+      className={clsx('flex-row items-center', isOwn ? 'bg-lime/13' : isPlaying && 'bg-cyan/13', className)}
     >
-      {isOwn && <View className="absolute inset-y-0 left-0 w-[3px] bg-lime" />}
+      {(isOwn || isMarked) && (
+        <View className={clsx('absolute inset-y-0 left-0 w-[3px]', isOwn ? 'bg-lime' : 'bg-white')} />
+      )}
       {children}
     </Touchable>
   );

@@ -10,6 +10,7 @@ import {
 import { View } from 'react-native';
 import { noFixtures } from '@/shared/football/matchListStates';
 import type { Programme } from '@/shared/football/useProgramme';
+import { useTextScale } from '@/shared/textScale';
 import { Card, EmptyState, QueryView, Text } from '@/shared/ui';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { useLeague, type Read } from '@/state';
@@ -56,21 +57,20 @@ const scale = (
 function Headings({ weeks }: { weeks: SeasonWeek[] }) {
   const { timeZone } = useLeague();
   const isNarrow = useIsNarrow();
+  const isCrowded = useTextScale() > 1 || isNarrow;
   return (
     <View aria-hidden className="flex-row items-center pb-1 pr-1 pt-2">
       <Text variant="caption" weight="semibold" tone="secondary" className="w-21 pl-3">
-        {isNarrow ? 'Week' : 'Club'}
+        {isCrowded ? 'Week' : 'Club'}
       </Text>
       {weeks.map(({ week, date }) => (
         <View key={week} className="flex-1 self-start">
           <Text variant="caption" weight="bold" className="text-center">
-            {isNarrow ? week : `Wk ${week}`}
+            {isCrowded ? week : `Wk ${week}`}
           </Text>
-          {!isNarrow && (
-            <Text variant="caption" tone="secondary" className="text-center">
-              {dayLabel(date, timeZone, 'd MMM')}
-            </Text>
-          )}
+          <Text variant="caption" tone="secondary" className="text-center">
+            {dayLabel(date, timeZone, 'd MMM').replace(' ', isCrowded ? '\n' : ' ')}
+          </Text>
         </View>
       ))}
     </View>

@@ -1,18 +1,23 @@
+import { involves } from '@floodlit/league/matches';
 import { ratedFixtures, type SeasonWeek, type TableRow } from '@floodlit/league/table';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Crest, useClubLookup } from '@/shared/football';
 import { DifficultyCell, spokenDifficulty } from '@/shared/football/DifficultyCell';
-import { Text } from '@/shared/ui';
+import { Icon, Text } from '@/shared/ui';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { useMember } from '@/state';
 import { ClubRow } from './ClubRow';
 
-const restWeek = (
+const unrated = (hasStarted: boolean) => (
   <View className="min-h-9 items-center justify-center rounded-lg border border-raised">
-    <Text variant="label" tone="secondary">
-      –
-    </Text>
+    {hasStarted ? (
+      <Icon name="checkmark" size={16} tone="secondary" />
+    ) : (
+      <Text variant="label" tone="secondary">
+        –
+      </Text>
+    )}
   </View>
 );
 
@@ -29,13 +34,17 @@ export function DifficultyRow({ clubId, table, weeks }: Props) {
   const club = clubOf(clubId);
   const cells = weeks.map((week) => ({
     week: week.week,
+    hasStarted: week.matches.some(
+      (match) => involves(match, clubId) && match.status !== 'scheduled' && !match.calledOff,
+    ),
     fixtures: ratedFixtures(table, week, clubId).map((rated) => ({
       ...rated,
       opponent: clubOf(rated.opponentId),
     })),
   }));
   const spoken = cells.map(
-    ({ week, fixtures }) => `Week ${week}: ${fixtures.map(spokenDifficulty).join(' and ') || 'no match'}`,
+    ({ week, fixtures, hasStarted }) =>
+      `Week ${week}: ${fixtures.map(spokenDifficulty).join(' and ') || (hasStarted ? 'under way or played' : 'no match')}`,
   );
   return (
     <ClubRow club={club} isOwn={isOwn} spoken={spoken} testID="difficulty-row" className="py-1 pr-1">
@@ -45,9 +54,9 @@ export function DifficultyRow({ clubId, table, weeks }: Props) {
           {club.shortName}
         </Text>
       </View>
-      {cells.map(({ week, fixtures }) => (
+      {cells.map(({ week, fixtures, hasStarted }) => (
         <View key={week} className={clsx('flex-1 gap-0.5', isNarrow ? 'px-px' : 'px-0.5')}>
-          {fixtures.length === 0 && restWeek}
+          {fixtures.length === 0 && unrated(hasStarted)}
           {fixtures.map(({ matchId, opponent, difficulty }) => (
             <DifficultyCell key={matchId} opponent={opponent} difficulty={difficulty} />
           ))}

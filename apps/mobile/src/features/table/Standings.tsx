@@ -1,20 +1,26 @@
 import { signedFigureOf } from '@floodlit/client/wording';
+import type { StandingRow } from '@floodlit/league/centre';
 import type { Club } from '@floodlit/league/clubs';
-import { hasResults, type Adjustment, type TableRow } from '@floodlit/league/table';
+import { involves, type Sides } from '@floodlit/league/matches';
+import { hasResults, type Adjustment } from '@floodlit/league/table';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Crest, FormDots, spokenForm, spokenStanding, useClubLookup } from '@/shared/football';
 import { FormKey } from '@/shared/football/FormKey';
+import { Glide } from '@/shared/motion/Glide';
 import { Card, Notice, Text } from '@/shared/ui';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { useMember, usePastSeason } from '@/state';
 import { ChampionRow } from '@/features/honours';
 import { ClubRow } from './ClubRow';
 import { POINTS, RECORD } from './columns';
+import { PlacesMoved, spokenMarks, UnsignedScore } from './liveMarks';
 import { adjustmentLabel, TableNotes } from './TableNotes';
 
 /** Room for a name beside six figures of two digits each. */
 const ONE_LINE_WIDTH = 384;
+/** Room for the form beside those figures. */
+const FORM_BESIDE_WIDTH = 310;
 
 interface Cells {
   name: ReactNode;
@@ -24,11 +30,13 @@ interface Cells {
 
 /** A narrow screen gives the name a line of its own, so that no column has to go. */
 function Layout({ name, form, children }: Cells) {
+  const isFormAbove = useIsNarrow(FORM_BESIDE_WIDTH);
   return useIsNarrow(ONE_LINE_WIDTH) ? (
     <View className="flex-1">
       {name}
+      {isFormAbove && <View className="py-0.5">{form}</View>}
       <View className="flex-row items-center">
-        <View className="w-1/4">{form}</View>
+        {!isFormAbove && <View className="w-1/4">{form}</View>}
         {children}
       </View>
     </View>
@@ -38,7 +46,7 @@ function Layout({ name, form, children }: Cells) {
         {name}
         {form}
       </View>
-      <View className="w-[11rem] max-w-[55%] flex-row items-center">{children}</View>
+      <View className="w-[11.25rem] max-w-[55%] flex-row items-center">{children}</View>
     </>
   );
 }
@@ -61,12 +69,19 @@ function Headings() {
   );
 }
 
-const Row = memo(function Row({ row, club, isOwn }: { row: TableRow; club: Club; isOwn: boolean }) {
+interface RowProps {
+  row: StandingRow;
+  club: Club;
+  isOwn: boolean;
+  isMarked: boolean | undefined;
+}
+
+const Row = memo(function Row({ row, club, isOwn, isMarked }: RowProps) {
   const isNarrow = useIsNarrow();
   const record = RECORD.map(({ spoken, of }) => `${spoken} ${of(row)}`).join(', ');
   const name = (
     <>
-      <Text variant="label" weight="semibold" tone={row.withdrawn ? 'secondary' : 'white'} numberOfLines={2}>
+      <Text variant="label" weight="semibold" tone={row.withdrawn ? 'secondary' : 'white'}>
         {club.name}
       </Text>
       {row.withdrawn && (
@@ -76,12 +91,21 @@ const Row = memo(function Row({ row, club, isOwn }: { row: TableRow; club: Club;
       )}
     </>
   );
+  const form = !row.withdrawn && (
+    <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
+      <FormDots form={row.form} size={isNarrow ? 7.5 : 9} />
+      {row.unsigned && <UnsignedScore match={row.unsigned} clubId={club.id} />}
+    </View>
+  );
   return (
     <ClubRow
+      isPlaying={row.unsigned !== undefined}
+      isMarked={isMarked}
       club={club}
       isOwn={isOwn}
       spoken={[
         spokenStanding(row),
+        ...spokenMarks(row),
         ...(row.adjustment ? [adjustmentLabel(row.adjustment)] : []),
         record,
         spokenForm(row.form),
@@ -89,19 +113,21 @@ const Row = memo(function Row({ row, club, isOwn }: { row: TableRow; club: Club;
       testID="table-row"
       className="border-t border-raised px-1 pb-2 pt-1.5"
     >
-      <Text
-        variant="label"
-        weight="semibold"
-        tone={isOwn ? 'lime' : 'secondary'}
-        maxFontSizeMultiplier={1.3}
-        className="w-6 text-center"
-      >
-        {row.position}
-      </Text>
+      <View className="w-6 items-center">
+        <Text
+          variant="label"
+          weight="semibold"
+          tone={isOwn ? 'lime' : 'secondary'}
+          maxFontSizeMultiplier={1.3}
+        >
+          {row.position}
+        </Text>
+        <PlacesMoved moved={row.moved} />
+      </View>
       <View className="w-8 pl-px">
         <Crest club={club} size={26} />
       </View>
-      <Layout name={name} form={!row.withdrawn && <FormDots form={row.form} size={isNarrow ? 7.5 : 9} />}>
+      <Layout name={name} form={form}>
         {RECORD.map(({ heading, flex, of }) => (
           <Text
             key={heading}
@@ -135,7 +161,14 @@ const Row = memo(function Row({ row, club, isOwn }: { row: TableRow; club: Club;
   );
 });
 
-export function Standings({ rows, adjustments }: { rows: TableRow[]; adjustments: Adjustment[] }) {
+interface Props {
+  rows: StandingRow[];
+  adjustments: Adjustment[];
+  /** A match whose two clubs stand out. */
+  marked?: Sides;
+}
+
+export function Standings({ rows, adjustments, marked }: Props) {
   const clubOf = useClubLookup();
   const { clubId } = useMember();
   const past = usePastSeason();
@@ -157,13 +190,23 @@ export function Standings({ rows, adjustments }: { rows: TableRow[]; adjustments
       <Card>
         <Headings />
         {rows.map((row) => (
-          <Row key={row.clubId} row={row} club={clubOf(row.clubId)} isOwn={row.clubId === clubId} />
+          <Glide key={row.clubId} place={row.position}>
+            <Row
+              row={row}
+              club={clubOf(row.clubId)}
+              isOwn={row.clubId === clubId}
+              isMarked={marked && involves(marked, row.clubId)}
+            />
+          </Glide>
         ))}
       </Card>
       <TableNotes rows={rows} adjustments={adjustments} />
       <FormKey />
       <Text variant="caption" tone="quiet" className="-mt-1 text-center">
-        Only signed results count.{'\n'}Ties go to goal difference, then goals scored.
+        {rows.some(({ unsigned }) => unsigned)
+          ? 'The official table counts only signed results.'
+          : 'Only signed results count.'}
+        {'\n'}Ties go to goal difference, then goals scored.
       </Text>
     </>
   );

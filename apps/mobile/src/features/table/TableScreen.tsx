@@ -6,9 +6,11 @@ import { Header, Screen } from '@/shared/frame';
 import { inLinkedSeason, useSeasonAside } from '@/shared/seasons';
 import { EmptyState, QueryView, UnderlineTabs } from '@/shared/ui';
 import { usePastSeason, useSeasonRead } from '@/state';
+import { AsItStandsSwitch } from './AsItStands';
 import { clubsSkeleton } from './ClubRow';
 import { DifficultyGrid } from './DifficultyGrid';
 import { Standings } from './Standings';
+import { useAsItStands } from './useAsItStands';
 
 const TABS = [
   { key: 'table', label: 'Table' },
@@ -27,8 +29,12 @@ function Table() {
   const [chosen, setTab] = useState<(typeof TABS)[number]['key']>('table');
   const past = usePastSeason();
   const tab = past ? 'table' : chosen;
-  const aside = useSeasonAside(tab === 'table' ? 'Signed results only' : `Next ${RATED_WEEKS} weeks`);
   const table = useWithClubs(useSeasonRead(tableRoutes.table));
+  const live = useAsItStands(table.data?.adjustments);
+  const [wantsLive, setWantsLive] = useState(false);
+  const isLive = wantsLive && live !== null;
+  const counted = isLive ? 'Not final' : 'Signed results only';
+  const aside = useSeasonAside(tab === 'table' ? counted : `Next ${RATED_WEEKS} weeks`);
   // Read before its tab is opened, so that it is there if the signal goes.
   const programme = useProgramme();
   return (
@@ -49,7 +55,10 @@ function Table() {
       >
         {({ rows, adjustments }) =>
           tab === 'table' ? (
-            <Standings rows={rows} adjustments={adjustments} />
+            <>
+              {live && <AsItStandsSwitch isOn={isLive} onToggle={() => setWantsLive(!isLive)} />}
+              <Standings rows={isLive ? live : rows} adjustments={adjustments} />
+            </>
           ) : (
             <DifficultyGrid rows={rows} season={programme} />
           )

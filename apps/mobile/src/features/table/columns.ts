@@ -8,12 +8,12 @@ interface Column {
   of: (row: TableRow) => number | string;
 }
 
-export const POINTS: Column = { heading: 'Pts', flex: 1.25, of: ({ points }) => figureOf(points) };
+export const POINTS: Column = { heading: 'Pts', flex: 1.5, of: ({ points }) => figureOf(points) };
 
 export const RECORD: (Column & { spoken: string })[] = [
   { heading: 'P', spoken: 'Played', flex: 1, of: ({ played }) => played },
   { heading: 'W', spoken: 'won', flex: 1, of: ({ won }) => won },
   { heading: 'D', spoken: 'drawn', flex: 1, of: ({ drawn }) => drawn },
   { heading: 'L', spoken: 'lost', flex: 1, of: ({ lost }) => lost },
-  { heading: 'GD', spoken: 'goal difference', flex: 1.45, of: (row) => signedFigureOf(goalDifference(row)) },
+  { heading: 'GD', spoken: 'goal difference', flex: 1.65, of: (row) => signedFigureOf(goalDifference(row)) },
 ];

@@ -1,1 +1,2 @@
+export { MatchTable } from './MatchTable';
 export { TableScreen } from './TableScreen';

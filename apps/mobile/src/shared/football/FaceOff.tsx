@@ -12,20 +12,25 @@ interface Props {
   children: ReactNode;
   /** Stands between the names. */
   below?: ReactNode;
+  /** Stands beside a club's name. */
+  markOf?: (club: Club) => ReactNode;
   /** Makes each side a button. Leave it out inside a card that is one itself. */
   onOpenClub?: (id: string) => void;
 }
 
 /** The names have a row of their own, so that a wide score takes no room from them. */
-export function FaceOff({ clubs, crestSize, children, below, onOpenClub }: Props) {
+export function FaceOff({ clubs, crestSize, children, below, markOf, onOpenClub }: Props) {
   // Centres a crest over its name, and gives way only to a score that would touch the crest.
   const margin = (
     <View className="w-[19%] shrink" style={{ minWidth: crestSize / 2, marginHorizontal: -crestSize / 4 }} />
   );
   const name = (club: Club) => (
-    <Text variant="label" weight="semibold" numberOfLines={3} className="min-w-0 flex-1 pt-0.5 text-center">
-      {club.name}
-    </Text>
+    <View className="min-w-0 flex-1 flex-row flex-wrap content-start items-center justify-center gap-x-1 pt-0.5">
+      <Text variant="label" weight="semibold" className="max-w-full text-center">
+        {club.name}
+      </Text>
+      {markOf?.(club)}
+    </View>
   );
   // A crest and its name are in different rows, so one button lies over both.
   const button = (club: Club, edge: string) =>

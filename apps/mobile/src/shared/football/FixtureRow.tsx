@@ -55,7 +55,6 @@ function ClubLine({ club, hasLost }: { club: Club; hasLost: boolean }) {
         variant="label"
         weight={hasLost ? 'medium' : 'semibold'}
         tone={hasLost ? 'secondary' : 'white'}
-        numberOfLines={1}
         className="flex-1"
       >
         {club.name}

@@ -4,7 +4,7 @@ import { useIsOffline } from '@/state';
 import { Pulse } from '../motion';
 import { Icon, Text } from '../ui';
 
-function Dot({ isLit }: { isLit: boolean }) {
+export function LiveDot({ isLit }: { isLit: boolean }) {
   return (
     <View className="h-4 w-4 items-center justify-center">
       {isLit ? (
@@ -24,7 +24,7 @@ export function LiveLabel({ state }: { state: MatchState }) {
   const runningTone = isOffline ? 'secondary' : 'lime';
   return (
     <View className="flex-row items-center gap-1.5">
-      {isPaused ? <Icon name="pause-circle" size={16} tone="yellow" /> : <Dot isLit={!isOffline} />}
+      {isPaused ? <Icon name="pause-circle" size={16} tone="yellow" /> : <LiveDot isLit={!isOffline} />}
       <Text
         variant="caption"
         weight="bold"

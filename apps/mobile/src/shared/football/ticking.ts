@@ -5,7 +5,10 @@ import { AppState } from 'react-native';
 import { useClockOffset, useLeague } from '@/state';
 
 /** A value that depends on the server's time. Only the caller redraws, and only when it changes. */
-function useTicking<Value>(valueAt: (now: number) => Value, msToNextTick: (now: number) => number | null) {
+export function useTicking<Value>(
+  valueAt: (now: number) => Value,
+  msToNextTick: (now: number) => number | null,
+) {
   const offset = useClockOffset();
   const subscribe = useCallback(
     (onTick: () => void) => {

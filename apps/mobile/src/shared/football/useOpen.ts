@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { usePastSeason } from '@/state';
 
 /** Opens a club's, a player's, a manager's or a match's own screen, in the season on show. */
@@ -10,6 +10,7 @@ export function useOpen() {
     club: (id: string) => navigation.navigate('Club', { id, ...season }),
     player: (id: string) => navigation.navigate('Player', { id, ...season }),
     manager: (id: string) => navigation.navigate('FantasyManager', { id, ...season }),
-    match: (id: string) => navigation.navigate('Match', { id }),
+    // Pushed, so that Back returns to the match from which it was opened.
+    match: (id: string) => navigation.dispatch(StackActions.push('Match', { id })),
   };
 }

@@ -32,7 +32,7 @@ export function useProgramme(): Read<Programme> {
       weeks,
       now,
       current: isClosed ? undefined : currentWeek(weeks, now, timeZone),
-      coming: comingWeeks(weeks, now, timeZone),
+      coming: comingWeeks(weeks, now),
     };
   }, [matches, isClosed, now, timeZone]);
   return { ...read, data };

@@ -5,7 +5,7 @@ import { useTrigger } from './useTrigger';
 
 // The browser runs these itself, which keeps Reanimated out of the first download.
 
-function animate(view: unknown, frames: PropertyIndexedKeyframes, timing: KeyframeAnimationOptions) {
+export function animate(view: unknown, frames: PropertyIndexedKeyframes, timing: KeyframeAnimationOptions) {
   const still = matchMedia('(prefers-reduced-motion: reduce)').matches;
   return view instanceof Element && !still ? view.animate(frames, timing) : undefined;
 }

@@ -1,4 +1,5 @@
 import { permissionsOf } from '@floodlit/league/accounts';
+import { centreRoutes } from '@floodlit/league/centre';
 import { matchRoutes, pickMatchday } from '@floodlit/league/matches';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -15,6 +16,7 @@ import {
   withEvents,
 } from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
+import { readPreview, readReport } from './centre';
 import { announceWhenOverdue } from './overdue';
 
 export function serveMatches(context: Context) {
@@ -42,6 +44,14 @@ export function serveMatches(context: Context) {
     const isVisible = permissionsOf(member).runLeague ? undefined : NOT_IN_DRAFT;
     return found(await readSnapshots(db, and(eq(matches.id, params.id), isVisible)), 'match');
   });
+
+  serveShared(centreRoutes.preview, ({ params }) =>
+    readTogether(db, async (moment) => readPreview(moment, await readMatch(moment, params.id, NOT_IN_DRAFT))),
+  );
+
+  serveShared(centreRoutes.report, ({ params }) =>
+    readTogether(db, async (moment) => readReport(moment, await readMatch(moment, params.id, NOT_IN_DRAFT))),
+  );
 
   serveShared(matchRoutes.lineups, ({ params }) =>
     readTogether(db, async (moment) => {

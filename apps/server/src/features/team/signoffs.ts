@@ -69,6 +69,7 @@ export async function signOff(writing: LeagueWriting, match: StoredMatch, captai
   const fields = { before: own && { clubId, decision: own.decision }, after: { clubId, decision } };
   await audit(writing, [{ ...aboutMatch(match), item: 'signoff', identifiedBy: ['clubId'], ...fields }]);
   await tellClubsAndAdmins(writing, [match.homeId, match.awayId]);
+  writing.announce('stale', { topics: ['signoffs'] });
   const status = stageAfter(await readSignoffs(db, [match.id]));
   return status === match.status ? null : { status };
 }

@@ -34,7 +34,8 @@ function Mover({ player, way, when }: { player: Player | undefined; way: keyof t
   );
 }
 
-export function Substitutions({ sheets: { substitutions, lineups, players } }: { sheets: TeamSheets }) {
+/** Newest first. */
+export function SwapRows({ sheets: { substitutions, lineups, players } }: { sheets: TeamSheets }) {
   const clubOf = useClubLookup();
   const playerOf = (id: string) => players.find((player) => player.id === id);
   const swaps = substitutions
@@ -45,27 +46,31 @@ export function Substitutions({ sheets: { substitutions, lineups, players } }: {
     )
     .sort((a, b) => a.minute - b.minute)
     .reverse();
-  if (swaps.length === 0) return null;
+  return swaps.map(({ id, minute, club, onId, offId }, index) => {
+    const when = `for ${club.name} in minute ${minute}`;
+    return (
+      <View
+        key={id}
+        className={clsx('flex-row items-center gap-2 px-3', index > 0 && 'border-t border-raised')}
+      >
+        <Text aria-hidden variant="caption" weight="bold" className="min-w-6">
+          {`${minute}'`}
+        </Text>
+        <Crest club={club} size={18} />
+        <Mover player={playerOf(onId)} way="on" when={when} />
+        <Mover player={playerOf(offId)} way="off" when={when} />
+      </View>
+    );
+  });
+}
+
+export function Substitutions({ sheets }: { sheets: TeamSheets }) {
+  if (sheets.substitutions.length === 0) return null;
   return (
     <>
       <SectionHeading title="Substitutions" aside="Newest first" />
       <Card>
-        {swaps.map(({ id, minute, club, onId, offId }, index) => {
-          const when = `for ${club.name} in minute ${minute}`;
-          return (
-            <View
-              key={id}
-              className={clsx('flex-row items-center gap-2 px-3', index > 0 && 'border-t border-raised')}
-            >
-              <Text aria-hidden variant="caption" weight="bold" className="min-w-6">
-                {`${minute}'`}
-              </Text>
-              <Crest club={club} size={18} />
-              <Mover player={playerOf(onId)} way="on" when={when} />
-              <Mover player={playerOf(offId)} way="off" when={when} />
-            </View>
-          );
-        })}
+        <SwapRows sheets={sheets} />
       </Card>
     </>
   );

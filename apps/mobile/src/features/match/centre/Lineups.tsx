@@ -1,12 +1,12 @@
 import type { Club } from '@floodlit/league/clubs';
-import { isToBePlayed, type Match, type Snapshot, type TeamSheets } from '@floodlit/league/matches';
-import { eventRowsOf, type Side } from '@floodlit/league/timeline';
+import { isToBePlayed } from '@floodlit/league/matches';
+import type { Side } from '@floodlit/league/timeline';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { Crest, Pitch, useOpen, type Opponents } from '@/shared/football';
+import { Crest, Pitch, useOpen } from '@/shared/football';
 import { Card, EmptyState, Pill, QueryView, SectionHeading, Skeleton, Text, Touchable } from '@/shared/ui';
-import type { Read } from '@/state';
 import { Gap, Starter, Substitute } from './Players';
+import type { ShownMatch } from './shownMatch';
 import { Substitutions } from './Substitutions';
 import { clubSheetOf, type ClubSheet } from './teamSheet';
 
@@ -21,7 +21,7 @@ function ClubStrip({ club, sheet }: { club: Club; sheet?: ClubSheet }) {
       className="flex-row items-center gap-2 px-3 py-2.5"
     >
       <Crest club={club} size={20} />
-      <Text variant="label" weight="semibold" numberOfLines={1} className="flex-1">
+      <Text variant="label" weight="semibold" className="flex-1">
         {club.name}
       </Text>
       {shape !== undefined && (
@@ -76,15 +76,8 @@ function Bench({ club, sheet }: { club: Club; sheet?: ClubSheet }) {
   );
 }
 
-interface Props {
-  sheets: Read<TeamSheets>;
-  match: Match;
-  snapshot: Snapshot | undefined;
-  clubs: Opponents;
-}
-
-export function Lineups({ sheets, match, snapshot, clubs }: Props) {
-  const rows = snapshot ? eventRowsOf(snapshot) : [];
+export function Lineups({ sheets, match, snapshot, clubs }: ShownMatch) {
+  const played = snapshot ?? { ...match, events: [], ruledOut: [] };
   const empty = isToBePlayed(match) ? (
     <EmptyState
       icon="shirt-outline"
@@ -106,8 +99,8 @@ export function Lineups({ sheets, match, snapshot, clubs }: Props) {
       empty={empty}
     >
       {(submitted) => {
-        const home = { club: clubs.home, sheet: clubSheetOf(submitted, match.homeId, rows) };
-        const away = { club: clubs.away, sheet: clubSheetOf(submitted, match.awayId, rows) };
+        const home = { club: clubs.home, sheet: clubSheetOf(submitted, match.homeId, played) };
+        const away = { club: clubs.away, sheet: clubSheetOf(submitted, match.awayId, played) };
         return (
           <>
             <Card>
@@ -118,6 +111,14 @@ export function Lineups({ sheets, match, snapshot, clubs }: Props) {
               </Pitch>
               <ClubStrip {...away} />
             </Card>
+            {played.goalsStand && played.events.some(({ assistId }) => assistId) && (
+              <Text variant="caption" tone="quiet" className="text-center">
+                <Text variant="caption" weight="heavy" tone="cyan">
+                  A
+                </Text>{' '}
+                marks an assist.
+              </Text>
+            )}
             <SectionHeading title="Bench" />
             <Card className="flex-row">
               <Bench {...home} />

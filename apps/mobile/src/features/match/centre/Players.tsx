@@ -1,4 +1,5 @@
 import type { Position } from '@floodlit/league/accounts';
+import { nounFor } from '@floodlit/league/plurals';
 import { initialAndSurname } from '@floodlit/league/timeline';
 import { View } from 'react-native';
 import { INCIDENT_NAMES, IncidentIcon, POSITIONS, useOpen } from '@/shared/football';
@@ -8,7 +9,12 @@ import type { NamedPlayer } from './teamSheet';
 
 const ON_PITCH = 'max-w-[40%] grow basis-1/4 items-center gap-0.5 px-0.5';
 
-const spokenPlayer = ({ name, position, role, shirtNumber, tally }: NamedPlayer) =>
+const NOW = {
+  on: { label: 'On now', icon: 'arrow-up', tone: 'green' },
+  off: { label: 'Off', icon: 'arrow-down', tone: 'redText' },
+} as const;
+
+const spokenPlayer = ({ name, position, role, shirtNumber, tally, assists, now, minutes }: NamedPlayer) =>
   [
     name,
     POSITIONS[position].name,
@@ -16,6 +22,9 @@ const spokenPlayer = ({ name, position, role, shirtNumber, tally }: NamedPlayer)
     ...tally.map(([incident, count]) =>
       count > 1 ? `${count} ${INCIDENT_NAMES[incident]}s` : INCIDENT_NAMES[incident],
     ),
+    ...(assists ? [`${assists} ${nounFor(assists, 'assist')}`] : []),
+    ...(now ? [NOW[now].label] : []),
+    ...(minutes ? [`${minutes} ${nounFor(minutes, 'minute')} played`] : []),
     ...spokenShirt({ shirtNumber }),
   ].join(', ');
 
@@ -30,6 +39,30 @@ function Tally({ player }: { player: NamedPlayer }) {
       )}
     </View>
   ));
+}
+
+function Assists({ player: { assists } }: { player: NamedPlayer }) {
+  if (assists === 0) return null;
+  return (
+    <Text variant="caption" weight="heavy" tone="cyan" className="px-[3px]">
+      {assists > 1 ? `A${assists}` : 'A'}
+    </Text>
+  );
+}
+
+/** Whether a player is on now, or afterwards for how long they were. */
+function TimeOnPitch({ player: { now, minutes } }: { player: NamedPlayer }) {
+  if (minutes) return <Text variant="caption" tone="secondary">{`${minutes} min`}</Text>;
+  if (!now) return null;
+  const { label, icon, tone } = NOW[now];
+  return (
+    <View className="flex-row items-center gap-0.5">
+      <Icon name={icon} size={12} tone={tone} />
+      <Text variant="caption" weight="semibold" tone={tone}>
+        {label}
+      </Text>
+    </View>
+  );
 }
 
 export function Starter({ player }: { player: NamedPlayer }) {
@@ -50,15 +83,17 @@ export function Starter({ player }: { player: NamedPlayer }) {
         </View>
       )}
       <ShirtNumber player={player} className="absolute right-1/2 top-[22px] mr-3.5" />
-      {player.tally.length > 0 && (
+      {player.tally.length + player.assists > 0 && (
         <View className="absolute left-1/2 top-0 ml-3 min-h-5 flex-row items-center rounded-full bg-raised px-[3px]">
           <Tally player={player} />
+          <Assists player={player} />
         </View>
       )}
-      <View className="max-w-full rounded-lg bg-page px-1.5 py-0.5">
+      <View className="max-w-full items-center rounded-lg bg-page px-1.5 py-0.5">
         <Text variant="caption" weight="semibold" numberOfLines={1}>
           {player.distinctName ?? initialAndSurname(player.name)}
         </Text>
+        <TimeOnPitch player={player} />
       </View>
     </Touchable>
   );
@@ -87,12 +122,14 @@ export function Substitute({ player }: { player: NamedPlayer }) {
       <Text variant="label" weight="medium" numberOfLines={2}>
         {player.name}
       </Text>
-      <View className="flex-row items-center gap-1.5">
+      <View className="flex-row flex-wrap items-center gap-x-1.5">
         <ShirtNumber player={player} />
         <Text variant="caption" weight="semibold" tone={POSITIONS[player.position].tone}>
           {player.position}
         </Text>
         <Tally player={player} />
+        <Assists player={player} />
+        <TimeOnPitch player={player} />
       </View>
     </Touchable>
   );
