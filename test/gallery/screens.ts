@@ -47,9 +47,9 @@ export const GROUPS: Record<string, Group> = {
   rejected: as('rejected', { 'Pending-rejected': { path: '/app/', isStatic: true } }),
   live: as('captain', {
     Home: { path: '/app/', views: { account: ['Your account'] } },
-    Match: { path: '/app/match/:live', views: { goal: [/assist/i], lineups: ['Lineups'] } },
+    Match: { path: '/app/match/:live', views: { goal: [/assist/i], lineups: ['Lineups'], table: ['Table'] } },
     'Match-next': { path: '/app/match/:next', views: { lineups: ['Lineups'] } },
-    'Match-played': { path: '/app/match/:played' },
+    'Match-played': { path: '/app/match/:played', views: { lineups: ['Lineups'] } },
   }),
   quietDay: {
     league: 'quietDay',
@@ -57,7 +57,7 @@ export const GROUPS: Record<string, Group> = {
   },
   league: as('member', {
     Fixtures: { path: '/app/fixtures', views: { weeks: [/^Week 8/], results: ['Results'] } },
-    Table: { path: '/app/table', views: { difficulty: ['Difficulty'] } },
+    Table: { path: '/app/table', views: { live: ['As it stands'], difficulty: ['Difficulty'] } },
     Club: { path: '/app/club/:club', views: { fixtures: ['Fixtures'], results: ['Results'] } },
   }),
   people: as('member', {

@@ -3,7 +3,7 @@ import { colors } from '@floodlit/client/theme';
 import { act, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AccessibilityInfo, AppState, Share } from 'react-native';
 import { open as openHome, pass, press, server, settle } from '../jest/app';
 import { Text } from './shared/ui';
 
@@ -107,6 +107,20 @@ describe('Match', () => {
     await openMatch();
     await press('Watch stream');
     expect(Linking.openURL).toHaveBeenCalledWith('https://league.test/live');
+  });
+
+  it("shares the score, its scorers and a link through the system's sheet", async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.dismissedAction });
+    const goal = { ...homeGoal(MATCH), playerId: MEMBER.id, playerName: MEMBER.name, minute: 9 };
+    server.edit({ homeGoals: 1, events: [goal] });
+    await openMatch();
+    await press('Share the score');
+    expect(share.mock.calls[0][0].message.split('\n')).toEqual([
+      'Larkhill 1–0 Ferry Road (Live)',
+      "Larkhill: Haddad 9'",
+      expect.stringMatching(`^https?://[^/]+/app/match/${MATCH.id}$`),
+    ]);
+    expect(screen.queryByText(/Copied|Not shared/)).toBeNull();
   });
 
   it('offers no stream whose link is not a web address', async () => {

@@ -3,6 +3,7 @@ export const TOPICS = [
   'fixtures',
   'table',
   'lineups',
+  'signoffs',
   'clubs',
   'members',
   'rules',
