@@ -13,5 +13,7 @@ export const matchScreenWith = (centre: Centre) =>
     name: 'Match',
     path: 'match/:id',
     title: 'Match',
-    component: ({ route }) => <MatchScreen id={route.params.id} centre={centre} />,
+    component: function Match({ route }) {
+      return <MatchScreen id={route.params.id} centre={centre} />;
+    },
   });
