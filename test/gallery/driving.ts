@@ -18,7 +18,7 @@ export const visit = (page: Page, address: string) =>
 /** Presses controls in turn. A text field is given the member's e-mail address. */
 export async function tapThrough(page: Page, taps: Tap[]) {
   for (const name of taps) {
-    const roles = ['button', 'tab', 'radio', 'textbox'] as const;
+    const roles = ['button', 'tab', 'radio', 'switch', 'textbox'] as const;
     const dialog = page.getByRole('dialog');
     const within = (await dialog.count()) > 0 ? dialog : page;
     const control = roles
