@@ -8,7 +8,6 @@ import { Card, Skeleton, Touchable } from '@/shared/ui';
 interface Props {
   club: Club;
   isOwn: boolean;
-  /** It has a live or provisional score. */
   isPlaying?: boolean;
   /** It is one of the two clubs of the match on show. */
   isMarked?: boolean;

@@ -1,7 +1,7 @@
 import { signedFigureOf } from '@floodlit/client/wording';
 import type { StandingRow } from '@floodlit/league/centre';
 import type { Club } from '@floodlit/league/clubs';
-import { involves, type Sides } from '@floodlit/league/matches';
+import { involves, isInPlay, type Sides } from '@floodlit/league/matches';
 import { hasResults, type Adjustment } from '@floodlit/league/table';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -99,7 +99,7 @@ const Row = memo(function Row({ row, club, isOwn, isMarked }: RowProps) {
   );
   return (
     <ClubRow
-      isPlaying={row.unsigned !== undefined}
+      isPlaying={row.unsigned && isInPlay(row.unsigned)}
       isMarked={isMarked}
       club={club}
       isOwn={isOwn}
@@ -204,7 +204,7 @@ export function Standings({ rows, adjustments, marked }: Props) {
       <FormKey />
       <Text variant="caption" tone="quiet" className="-mt-1 text-center">
         {rows.some(({ unsigned }) => unsigned)
-          ? 'The official table counts only signed results.'
+          ? 'Not the official table. A yellow score is provisional.'
           : 'Only signed results count.'}
         {'\n'}Ties go to goal difference, then goals scored.
       </Text>

@@ -6,14 +6,18 @@ import { View } from 'react-native';
 import { OUTCOMES } from '@/shared/football';
 import { Icon, Text } from '@/shared/ui';
 
-const IN_PLAY = { W: 'Winning', D: 'Drawing', L: 'Losing' };
+const IN_PLAY = {
+  W: { name: 'Winning', tone: 'green' },
+  D: { name: 'Drawing', tone: 'white' },
+  L: { name: 'Losing', tone: 'redText' },
+} as const;
 
 /** What "As it stands" adds to a row, a sentence each. */
 export function spokenMarks({ moved, unsigned, clubId }: StandingRow) {
   const move = moved ? [`${moved > 0 ? 'Up' : 'Down'} ${Math.abs(moved)} ${nounFor(moved, 'place')}`] : [];
   if (!unsigned) return move;
   const { scored, conceded, outcome } = resultFor(unsigned, clubId);
-  const standing = isInPlay(unsigned) ? IN_PLAY[outcome] : `${OUTCOMES[outcome].name}, provisionally,`;
+  const standing = isInPlay(unsigned) ? IN_PLAY[outcome].name : `${OUTCOMES[outcome].name}, provisionally,`;
   return [...move, `${standing} ${scored}–${conceded}`];
 }
 
@@ -35,12 +39,8 @@ export function UnsignedScore({ match, clubId }: { match: Match; clubId: string 
   const { scored, conceded, outcome } = resultFor(match, clubId);
   return (
     <View className="rounded-md bg-page px-1.5">
-      <Text
-        variant="caption"
-        weight="bold"
-        tone={({ W: 'green', D: 'white', L: 'redText' } as const)[outcome]}
-      >
-        {`${isInPlay(match) ? '' : 'FT '}${scored}–${conceded}`}
+      <Text variant="caption" weight="bold" tone={isInPlay(match) ? IN_PLAY[outcome].tone : 'yellow'}>
+        {`${scored}–${conceded}`}
       </Text>
     </View>
   );

@@ -78,7 +78,7 @@ export function FormGuide({ rows, clubs }: { rows: TableRow[]; clubs: Opponents 
   if (!home || !away) return null;
   return (
     <>
-      <SectionHeading title="Form" aside="This season" />
+      <SectionHeading title="Form" aside="Signed results" />
       <Card>
         <View className="flex-row">
           <Standing row={home} />

@@ -54,9 +54,9 @@ interface Props {
 
 function Tally({ meetings, clubs }: Props) {
   const columns: [Outcome, string][] = [
-    ['W', `${clubs.home.shortName} wins`],
-    ['D', 'Draws'],
-    ['L', `${clubs.away.shortName} wins`],
+    ['W', `${clubs.home.shortName} won`],
+    ['D', 'Drawn'],
+    ['L', `${clubs.away.shortName} won`],
   ];
   return (
     <View className="flex-row py-3">

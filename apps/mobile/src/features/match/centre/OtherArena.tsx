@@ -40,8 +40,8 @@ function Strip({ match }: { match: Match }) {
   );
 }
 
-/** The live score of the match that isn't on show. */
-export function OtherArena({ matchId }: { matchId: string }) {
-  const live = useMatchday().data?.live ?? [];
-  return live.map((match) => match.id !== matchId && <Strip key={match.id} match={match} />);
+/** The live score of the arena that isn't on show. */
+export function OtherArena({ arena }: Pick<Match, 'arena'>) {
+  const match = useMatchday().data?.live.find((live) => live.arena !== arena);
+  return match && <Strip key={match.id} match={match} />;
 }

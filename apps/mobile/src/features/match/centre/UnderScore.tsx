@@ -59,7 +59,7 @@ export function UnderScore({ match, snapshot, state, clubs }: ShownMatch) {
       {state === 'scheduled' && !past && <Countdown due={Date.parse(match.scheduledKickoff)} />}
       {snapshot && isOver(match) && <Scorers match={snapshot} clubs={clubs} />}
       {!isOff(state) && <StreamButton url={match.streamUrl} />}
-      {match.actualKickoff && !past && <OtherArena matchId={match.id} />}
+      {match.actualKickoff && !past && <OtherArena arena={match.arena} />}
     </>
   );
 }
