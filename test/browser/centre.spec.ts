@@ -1,12 +1,29 @@
 import { involves } from '@floodlit/league/matches';
 import { touchlineOf } from '@floodlit/league/team';
+import { ago } from '../support/desk';
 import { touchlineAt } from '../support/touchline';
-import { button, expect, expectAccessible, headings, relaunchOffline, score, socketIsLive, test } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  headings,
+  relaunchOffline,
+  score,
+  socketIsLive,
+  test,
+} from './support';
 
 const tab = (page, name) => page.getByRole('tab', { name }).first();
 const ownRow = (page) => page.getByRole('button', { name: ', your club' });
 
-test('a match night: the other arena, swaps, a red card, the table as it stands, then the report', async ({ open, api, arenaA, arenaB, standIn }) => {
+test('a match night: the other arena, swaps, a red card, the table as it stands, then the report', async ({
+  open,
+  api,
+  arenaA,
+  arenaB,
+  standIn,
+}) => {
+  await arenaA.kickedOff(ago({ minutes: 10 }));
   const captain = touchlineAt(api('captain'), arenaA.id);
   const [substitute] = touchlineOf(await captain.dugout(), []).bench;
   const replaced = arenaA.home.starters.find(({ gender }) => gender === 'M');
@@ -22,7 +39,9 @@ test('a match night: the other arena, swaps, a red card, the table as it stands,
   page.on('request', (request) => requests.push(new URL(request.url()).pathname));
   await arenaA.goal('home', { playerId, minute: 2 });
   await expect(ownRow(page)).toHaveAccessibleName(/Winning 1–0. Played 8/);
-  expect(requests.filter((path) => ['/table', '/matches', `/matches/${arenaA.id}`].includes(path))).toEqual([]);
+  expect(requests.filter((path) => ['/table', '/matches', `/matches/${arenaA.id}`].includes(path))).toEqual(
+    [],
+  );
   await expectAccessible(page);
 
   await page.goto(arenaB.path);
@@ -39,7 +58,8 @@ test('a match night: the other arena, swaps, a red card, the table as it stands,
 
   await tab(page, 'Lineups').click();
   await expect(page.getByRole('button', { name: 'On now' })).toContainText(substitute.name);
-  await page.setViewportSize({ width: 390, height: 1500 }); await page.screenshot({ path: '/tmp/centre-2.png' }); // SHOT
+  await page.setViewportSize({ width: 390, height: 1500 });
+  await page.screenshot({ path: '/tmp/centre-2.png' }); // SHOT
   await arenaA.whistle('fulltime');
   await expect(page.getByRole('button', { name: '1 assist, 5 minutes played' })).toBeVisible();
   await page.screenshot({ path: '/tmp/centre-3.png' }); // SHOT
@@ -49,7 +69,10 @@ test('a match night: the other arena, swaps, a red card, the table as it stands,
   await tab(page, 'Timeline').click();
   await expect(page.getByRole('button', { name: /^Nadia Brooks, .* fantasy points/ })).toBeVisible();
   await captain.confirm();
-  await expect(page.getByTestId('signature')).toContainText(['Confirmed by Nadia Brooks', 'Has not confirmed']);
+  await expect(page.getByTestId('signature')).toContainText([
+    'Confirmed by Nadia Brooks',
+    'Has not confirmed',
+  ]);
   await button(page, 'Share the score').click();
   await expect(page.getByText('Copied.')).toBeVisible();
   await page.screenshot({ path: '/tmp/centre-4.png' }); // SHOT
@@ -64,7 +87,11 @@ test('a match night: the other arena, swaps, a red card, the table as it stands,
   await expect(button(page, 'Alerts')).toHaveCount(0);
 });
 
-test('a preview counts down, leads a captain to their duties, and opens offline', async ({ open, arenaA, standIn }) => {
+test('a preview counts down, leads a captain to their duties, and opens offline', async ({
+  open,
+  arenaA,
+  standIn,
+}) => {
   const { id } = standIn.league.matches.find((match) => match.week === 9 && involves(match, arenaA.home.id));
   const page = await open('captain', `/app/match/${id}`);
   const sections = ['Form', 'Past meetings', 'Top scorers'];

@@ -25,7 +25,7 @@ test('a match goes from its scheduled time through kick-off to a provisional res
   const desk = await deskFor(next.id);
   const page = await open('member', desk.path);
   await expect(clock(page)).toHaveText(timeLabel(next.scheduledKickoff, standIn.settings.TIME_ZONE));
-  await expect(shown(page, 'Waiting for kick-off')).toBeVisible();
+  await expect(page.getByTestId('countdown')).toBeVisible();
   await expect(score(page)).toHaveCount(0);
 
   await desk.whistle('live');

@@ -41,7 +41,7 @@ test('on a small phone, an open table follows a signed result, and leads to diff
   await tab(page, 'Difficulty').click();
   await expect(page.getByTestId('difficulty-row')).toHaveCount(16);
   await expect(ownRow(page)).toHaveAccessibleName(
-    /club. Week 9: no match. Week 10: .+ of 5 and .+ Week 13: [^.]+$/,
+    /club. Week 8: under way or played. Week 9: no match. Week 10: .+ of 5 and .+ Week 12: [^.]+$/,
   );
   await expectAccessible(page);
 

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { inMatchOrder, isGoal, type Snapshot } from '../matches';
 import { surnameOf } from '../timeline';
 

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { daysUntil } from '../calendar';
 import { byKickoff, isComing, isInPlay, kickoffOf, type Match } from '../matches';
 

@@ -5,12 +5,13 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Crest, Pitch, useOpen } from '@/shared/football';
 import { Card, EmptyState, Pill, QueryView, SectionHeading, Skeleton, Text, Touchable } from '@/shared/ui';
+import { useIsNarrow } from '@/shared/useIsNarrow';
 import { Gap, Starter, Substitute } from './Players';
 import type { ShownMatch } from './shownMatch';
 import { Substitutions } from './Substitutions';
 import { clubSheetOf, type ClubSheet } from './teamSheet';
 
-function ClubStrip({ club, sheet }: { club: Club; sheet?: ClubSheet }) {
+function ClubStrip({ club, sheet, isShort }: { club: Club; sheet?: ClubSheet; isShort?: boolean }) {
   const outfield = sheet?.lines.filter(({ position }) => position !== 'GK');
   const shape = outfield?.map(({ players, gaps }) => players.length + gaps.length).join('-');
   const open = useOpen();
@@ -21,8 +22,8 @@ function ClubStrip({ club, sheet }: { club: Club; sheet?: ClubSheet }) {
       className="flex-row items-center gap-2 px-3 py-2.5"
     >
       <Crest club={club} size={20} />
-      <Text variant="label" weight="semibold" className="flex-1">
-        {club.name}
+      <Text variant="label" weight="semibold" className="min-w-0 flex-1">
+        {isShort ? club.shortName : club.name}
       </Text>
       {shape !== undefined && (
         <Text variant="label" weight="medium" tone="secondary">
@@ -59,9 +60,10 @@ function PitchHalf({ side, club, sheet }: { side: Side; club: Club; sheet?: Club
 }
 
 function Bench({ club, sheet }: { club: Club; sheet?: ClubSheet }) {
+  const isNarrow = useIsNarrow();
   return (
     <View role="group" aria-label={`${club.name} bench`} className="flex-1">
-      <ClubStrip club={club} />
+      <ClubStrip club={club} isShort={isNarrow} />
       <View className="border-t border-raised py-1.5">
         {sheet?.bench.map((player) => (
           <Substitute key={player.id} player={player} />

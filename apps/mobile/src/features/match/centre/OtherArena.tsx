@@ -1,6 +1,5 @@
 import { scoreText, type Match } from '@floodlit/league/matches';
 import { ClockPill, Crest, showsClock, useMatchLink, useMatchState, useOpponents } from '@/shared/football';
-import { Pop } from '@/shared/motion';
 import { Icon, Text, Touchable } from '@/shared/ui';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { useArenaName, useMatchday } from '@/state';
@@ -25,11 +24,11 @@ function Strip({ match }: { match: Match }) {
       <Text variant="caption" weight="semibold">
         {clubs.home.shortName}
       </Text>
-      <Pop trigger={scoreText(match)}>
-        <Text variant="label" weight="heavy">
-          {scoreText(match)}
-        </Text>
-      </Pop>
+
+      <Text variant="label" weight="heavy">
+        {scoreText(match)}
+      </Text>
+
       <Text variant="caption" weight="semibold">
         {clubs.away.shortName}
       </Text>

@@ -1,12 +1,13 @@
-import { countdownOf, scorerLines } from '@floodlit/league/centre';
-import { isOver, MINUTE_MS, type Snapshot } from '@floodlit/league/matches';
+import { countdownOf } from '@floodlit/league/centre';
+import { isOver, MINUTE_MS } from '@floodlit/league/matches';
 import { useCallback } from 'react';
 import { View } from 'react-native';
-import { isOff, type Opponents } from '@/shared/football';
+import { isOff } from '@/shared/football';
 import { useTicking } from '@/shared/football/ticking';
-import { Icon, Pill, Text } from '@/shared/ui';
+import { Pill } from '@/shared/ui';
 import { usePastSeason } from '@/state';
 import { OtherArena } from './OtherArena';
+import { Scorers } from './Scorers';
 import type { ShownMatch } from './shownMatch';
 import { StreamButton } from './StreamButton';
 
@@ -22,32 +23,6 @@ function Countdown({ due }: { due: number }) {
         label={left ? `Kick-off in ${left}` : 'Waiting for kick-off'}
         testID="countdown"
       />
-    </View>
-  );
-}
-
-function Scorers({ match, clubs }: { match: Snapshot; clubs: Opponents }) {
-  const lines = { home: scorerLines(match, match.homeId), away: scorerLines(match, match.awayId) };
-  if (lines.home.length + lines.away.length === 0) return null;
-  const column = (side: keyof Opponents, align: string) => (
-    <View
-      accessible
-      role="group"
-      aria-label={`Scorers for ${clubs[side].name}: ${lines[side].join(', ') || 'none'}`}
-      className="flex-1 gap-0.5"
-    >
-      {lines[side].map((line, index) => (
-        <Text key={index} variant="caption" weight="medium" className={align}>
-          {line}
-        </Text>
-      ))}
-    </View>
-  );
-  return (
-    <View className="flex-row gap-3 px-4">
-      {column('home', 'text-right')}
-      <Icon name="football" size={16} tone="secondary" />
-      {column('away', 'text-left')}
     </View>
   );
 }
