@@ -54,15 +54,11 @@ test('a match night: the other arena, swaps, a red card, the table as it stands,
   await button(page, "1 substitution · 5'").click();
   await expect(page.getByRole('button', { name: `${substitute.name} on for` })).toBeVisible();
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/centre-1.png' }); // SHOT
 
   await tab(page, 'Lineups').click();
   await expect(page.getByRole('button', { name: 'On now' })).toContainText(substitute.name);
-  await page.setViewportSize({ width: 390, height: 1500 });
-  await page.screenshot({ path: '/tmp/centre-2.png' }); // SHOT
   await arenaA.whistle('fulltime');
   await expect(page.getByRole('button', { name: '1 assist, 5 minutes played' })).toBeVisible();
-  await page.screenshot({ path: '/tmp/centre-3.png' }); // SHOT
   await tab(page, 'Table').click();
   await expect(ownRow(page)).toHaveAccessibleName(/Won, provisionally, 2–0/);
 
@@ -75,7 +71,6 @@ test('a match night: the other arena, swaps, a red card, the table as it stands,
   ]);
   await button(page, 'Share the score').click();
   await expect(page.getByText('Copied.')).toBeVisible();
-  await page.screenshot({ path: '/tmp/centre-4.png' }); // SHOT
   expect((await page.evaluate(() => navigator.clipboard.readText())).split('\n')).toEqual([
     `${arenaA.home.name} 2–0 ${arenaA.away.name} (Provisional)`,
     `${arenaA.home.name}: Brooks 2', 3'`,
