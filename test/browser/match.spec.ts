@@ -55,7 +55,7 @@ test('a result says when it is signed, disputed or awarded', async ({ open, api,
 
   const body = { homeGoals: 3, awayGoals: 0, reason: 'Walkover' };
   await api('admin')(deskRoutes.award, { params: { id: arenaA.id }, body });
-  await expect(standing).toHaveText(['Awarded', /: Walkover$/]);
+  await expect(standing).toHaveText(['Awarded', /: Walkover$/, 'Awarded 3–0']);
 });
 
 test('the stream button comes and goes with the link, and opens it outside the app', async ({
