@@ -18,10 +18,10 @@ export const topScorersOf = (played: readonly Played[], clubId: string) =>
     .sort((a, b) => b.goals - a.goals || a.appearances - b.appearances || a.id.localeCompare(b.id))
     .slice(0, TOP_SCORERS);
 
-/** Everyone tied on the most fantasy points in a match that has a result. */
+/** Everyone tied on the most fantasy points in a match that has a result. Merely playing is not enough. */
 export function bestPlayersIn({ match, statsByPlayer }: Played, scoring: Scoring) {
   if (!isOver(match)) return [];
   const scored = [...scoreMatch(match, statsByPlayer, scoring).players];
-  const most = Math.max(1, ...scored.map(([, { points }]) => points));
+  const most = Math.max(scoring.appearance + 1, ...scored.map(([, { points }]) => points));
   return scored.flatMap(([id, { clubId, points }]) => (points === most ? [{ id, clubId, points }] : []));
 }

@@ -2,15 +2,19 @@ import type { Club } from '@floodlit/league/clubs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text, Touchable } from '../ui';
+import { useIsNarrow } from '../useIsNarrow';
 import type { Opponents } from './clubs';
 import { Crest } from './Crest';
+
+/** Room for a long word on each side of the clock. */
+const CLOCK_BETWEEN_WIDTH = 310;
 
 interface Props {
   clubs: Opponents;
   crestSize: number;
   /** Stands between the crests: the score, or the kick-off time. */
   children: ReactNode;
-  /** Stands between the names. */
+  /** Stands between the names, or above them when text is large. */
   below?: ReactNode;
   /** Stands beside a club's name. */
   markOf?: (club: Club) => ReactNode;
@@ -20,6 +24,7 @@ interface Props {
 
 /** The names have a row of their own, so that a wide score takes no room from them. */
 export function FaceOff({ clubs, crestSize, children, below, markOf, onOpenClub }: Props) {
+  const isCramped = useIsNarrow(CLOCK_BETWEEN_WIDTH);
   // Centres a crest over its name, and gives way only to a score that would touch the crest.
   const margin = (
     <View className="w-[19%] shrink" style={{ minWidth: crestSize / 2, marginHorizontal: -crestSize / 4 }} />
@@ -52,9 +57,14 @@ export function FaceOff({ clubs, crestSize, children, below, markOf, onOpenClub 
         <Crest club={clubs.away} size={crestSize} />
         {margin}
       </View>
+      {isCramped && <View className="items-center">{below}</View>}
       <View className="flex-row">
         {name(clubs.home)}
-        <View className="min-w-[24%] items-center px-1">{below}</View>
+        {isCramped ? (
+          <View className="w-3" />
+        ) : (
+          <View className="min-w-[24%] items-center px-1">{below}</View>
+        )}
         {name(clubs.away)}
       </View>
       {button(clubs.home, 'left-2')}
