@@ -31,7 +31,7 @@ export function FaceOff({ clubs, crestSize, children, below, markOf, onOpenClub 
   );
   const name = (club: Club) => (
     <View className="min-w-0 flex-1 flex-row flex-wrap content-start items-center justify-center gap-x-1 pt-0.5">
-      <Text variant="label" weight="semibold" className="max-w-full text-center">
+      <Text variant={isCramped ? 'caption' : 'label'} weight="semibold" className="max-w-full text-center">
         {club.name}
       </Text>
       {markOf?.(club)}

@@ -85,7 +85,7 @@ export function Meetings({ meetings, clubs }: Props) {
           <Tally meetings={meetings} clubs={clubs} />
         ) : (
           <Text variant="label" tone="secondary" className="p-4 text-center">
-            These clubs have no result against each other yet.
+            No results between these clubs yet.
           </Text>
         )}
         {meetings.slice(0, limit).map((match) => (
