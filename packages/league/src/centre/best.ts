@@ -1,12 +1,11 @@
 import { scoreMatch } from '../fantasy/points';
-import { isOver, type Match } from '../matches';
+import { isOver } from '../matches';
 import type { Scoring } from '../seasons';
-import { appearancesIn, totalsOf, type playerStatsIn } from '../stats';
+import { appearancesIn, totalsOf, type MatchFacts, type playerStatsIn } from '../stats';
 
 const TOP_SCORERS = 3;
 
-interface Played {
-  match: Match;
+interface Played extends MatchFacts {
   statsByPlayer: ReturnType<typeof playerStatsIn>;
 }
 
