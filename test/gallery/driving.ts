@@ -18,6 +18,12 @@ export const visit = (page: Page, address: string) =>
 /** Presses controls in turn. A text field is given the member's e-mail address. */
 export async function tapThrough(page: Page, taps: Tap[]) {
   for (const name of taps) {
+    if (typeof name === 'object' && 'csv' in name) {
+      const file = { name: 'Sign-ups.csv', mimeType: 'text/csv', buffer: Buffer.from(name.csv.join('\n')) };
+      await page.locator('input[type=file]').setInputFiles(file);
+      await page.getByText(name.until).waitFor();
+      continue;
+    }
     const roles = ['button', 'tab', 'radio', 'switch', 'textbox'] as const;
     const dialog = page.getByRole('dialog');
     const within = (await dialog.count()) > 0 ? dialog : page;

@@ -1,7 +1,7 @@
 import type { Login } from '@floodlit/dev/sign-in';
 
-/** The name of a control, or a pattern for it. */
-export type Tap = string | RegExp;
+/** The name of a control or a pattern for it; or a file to choose, and words that show it has been read. */
+export type Tap = string | RegExp | { csv: string[]; until: string };
 
 export interface Entry {
   /** `:live`, `:club` and the like stand for the ids in leagues.ts. */
@@ -258,7 +258,23 @@ export const GROUPS: Record<string, Group> = {
       path: '/console/league/events',
       views: { guests: [/going/], edit: [/^Edit /], cancel: [/^Edit /, 'Call off this event'] },
     },
-    ImportPage: { path: '/console/league/import' },
+    ImportPage: {
+      path: '/console/league/import?kind=members',
+      views: {
+        questions: [
+          {
+            csv: [
+              'Timestamp,Name,Email,Gender,Team,Position',
+              '1,Jo Reid,jo.reid@example.org,F,Larkhil,Winger',
+              '2,Total',
+            ],
+            until: '2 questions',
+          },
+        ],
+        fix: ['Fix row 3'],
+        columns: ['Change the columns'],
+      },
+    },
     ExportPage: { path: '/console/league/export' },
   }),
   records: afterUpsets(
