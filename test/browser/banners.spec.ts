@@ -39,7 +39,7 @@ test('the app’s banners stay below Back, the title and the score, on a small p
   await page.getByRole('button', { name: /^Goal scored/ }).click();
   await expect(score(page)).toHaveText('1–0');
   await arenaA.goal('home');
-  await page.waitForTimeout(800);
+  await expect(alertBanners(page)).toHaveText([/2–0/]);
   await expectBelow(alertBanners(page), button(page, 'Back'), score(page));
 
   await button(page, 'Back').click();

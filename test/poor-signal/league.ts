@@ -5,10 +5,10 @@ import { ALREADY_SETTLED, skippedIn } from '@floodlit/league/receipts';
 import { planMarks, teamRoutes, withMarks } from '@floodlit/league/team';
 import { memoize } from 'es-toolkit';
 
-export const [MATCH_ID, CLUB_ID, EVENT_ID, CAPTAIN, VICE, MEMBER, ...PLAYERS] = Array.from(
-  { length: 9 },
-  (_, n) => idOf(n + 1),
+const [MATCH_ID, CLUB_ID, EVENT_ID, CAPTAIN, VICE, MEMBER, ...PLAYERS] = Array.from({ length: 9 }, (_, n) =>
+  idOf(n + 1),
 );
+export { CAPTAIN, EVENT_ID, MATCH_ID, MEMBER, PLAYERS, VICE };
 
 const aPlayer = (id) => ({
   id,
@@ -21,7 +21,7 @@ const aPlayer = (id) => ({
 });
 
 /** What a screen draws from an answer. */
-export const drawn = memoize(
+const drawn = memoize(
   (answer) => JSON.stringify(answer, (key, value) => (key === 'answeredAt' ? undefined : value)),
   { cache: new WeakMap() },
 );

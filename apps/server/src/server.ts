@@ -9,7 +9,7 @@ import { serveClubs } from './features/clubs/routes';
 import { createContext, type Context } from './context';
 import type { Store } from './platform/database/store';
 import { serveDesk } from './features/desk/routes';
-import { serveErasure } from './features/erasure/routes';
+import { serveErasure } from './features/office/erasure/routes';
 import { serveEvents } from './features/events/routes';
 import { serveFantasy } from './features/fantasy/routes';
 import { serveHealth } from './features/health/routes';

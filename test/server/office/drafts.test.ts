@@ -7,9 +7,8 @@ import { seasonRoutes } from '@floodlit/league/seasons';
 import { expect } from 'vitest';
 import { idsOf } from '../../support/touchline';
 import { FIXTURES, MEMBERS } from '../imports/support';
-import { SEASON } from '../support';
+import { ago, SEASON } from '../support';
 import { nameOf, ROUTES } from '../support/routes';
-import { ago } from '../support';
 import { inSeason, refused, test } from './fixtures';
 
 const clubsIn = async (caller, season?) => (await caller.call(clubRoutes.list, inSeason(season))).clubs;

@@ -56,7 +56,11 @@ export function asShown(match: Match): Snapshot {
 const recordedHere = () => z.array(z.string()).catch([]).parse(deskCache.get(OWN_EVENTS));
 
 /** The match's goals and cards that this device recorded. A new one is never taken for a repeat of these. */
-export const ownEventIds = ({ events }: Snapshot) => intersection(events.map(({ id }) => id), recordedHere());
+export const ownEventIds = ({ events }: Snapshot) =>
+  intersection(
+    events.map(({ id }) => id),
+    recordedHere(),
+  );
 
 /**
  * Checks an entry by the server's own rules, and queues it with the time of the tap. Resolves once it is

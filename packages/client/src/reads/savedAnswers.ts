@@ -10,7 +10,7 @@ export interface SavedAnswers {
 }
 
 /** The only routes whose answers reach the disk. A match is saved from the feed's book, whichever way it came. */
-export const SAVED_ROUTES = {
+const SAVED_ROUTES = {
   member: [
     '/about',
     '/clubs',

@@ -88,15 +88,13 @@ export const issueCodes = (db: Database, secret: string, member: Recipient, job:
     const code = isSpent ? undefined : String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
     if (code) {
       await tx.update(resetCodes).set({ triesLeft: 0 }).where(ofMember);
-      await tx
-        .insert(resetCodes)
-        .values({
-          id: codeId,
-          memberId,
-          createdAt: sql`now()`,
-          hash: hashOf(secret, code),
-          triesLeft: TRIES,
-        });
+      await tx.insert(resetCodes).values({
+        id: codeId,
+        memberId,
+        createdAt: sql`now()`,
+        hash: hashOf(secret, code),
+        triesLeft: TRIES,
+      });
     }
 
     /** For codes that were never sent. One that has been guessed at still counts toward the hour's. */

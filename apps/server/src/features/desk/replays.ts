@@ -9,7 +9,7 @@ import { lockMatches, type StoredMatch } from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
 import type { SeasonRow } from '../../records/seasons/tables';
 import type { LeagueWriting } from '../../records/writing';
-import { applyWithdrawals } from '../office/withdrawals';
+import { applyWithdrawals } from '../../records/matches/withdrawals';
 
 const newReplay = (season: SeasonRow, abandoned: StoredMatch): StoredMatch => ({
   ...newFixture(

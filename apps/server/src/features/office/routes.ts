@@ -19,7 +19,7 @@ import { removeClubs, saveClub } from './clubs';
 import { changeReturning, discardDraft, readDraft } from './drafts';
 import { readHistory } from './history';
 import { changeRules, openDraft, startSeason } from './seasons';
-import { setWithdrawal } from './withdrawals';
+import { setWithdrawal } from '../../records/matches/withdrawals';
 
 const done = () => ({ ok: true }) as const;
 

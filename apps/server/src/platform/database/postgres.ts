@@ -40,7 +40,7 @@ function openPool(config: pg.ClientConfig) {
     min: 2,
     // No client waits longer, and a silently dead connection must not keep its place in the pool.
     query_timeout: 10_000,
-    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, though its types don't say so.
+    // The pool awaits it, though its types don't say so.
     onConnect: prepare,
   });
   // A connection that began read-only may stay so after the database is mended, so it is used only once.

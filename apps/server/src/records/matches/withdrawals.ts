@@ -3,14 +3,14 @@ import type { Club, Withdrawal } from '@floodlit/league/clubs';
 import { involves, type Match } from '@floodlit/league/matches';
 import { and, eq, or, type SQL } from 'drizzle-orm';
 import { conflict, refuseIfChanged } from '../../platform/http/refusal';
-import { saveClubs } from '../../records/clubs/editing';
-import { readClub, readClubs } from '../../records/clubs/reading';
-import type { MatchChange, MatchPatch } from '../../records/matches/editing';
-import { restoreFixtures, UNPLAYED } from '../../records/matches/fixtures';
-import { lockMatches } from '../../records/matches/reading';
-import { matches } from '../../records/matches/tables';
-import type { SeasonRow } from '../../records/seasons/tables';
-import type { LeagueWriting } from '../../records/writing';
+import { saveClubs } from '../clubs/editing';
+import { readClub, readClubs } from '../clubs/reading';
+import type { MatchChange, MatchPatch } from './editing';
+import { restoreFixtures, UNPLAYED } from './fixtures';
+import { lockMatches } from './reading';
+import { matches } from './tables';
+import type { SeasonRow } from '../seasons/tables';
+import type { LeagueWriting } from '../writing';
 
 const WALKOVER_GOALS = 3;
 

@@ -1,8 +1,8 @@
 import { erasureRoutes } from '@floodlit/league/erasure';
 import { eq } from 'drizzle-orm';
-import type { Context } from '../../context';
-import { readTogether } from '../../platform/database/store';
-import { members } from '../../records/members/tables';
+import type { Context } from '../../../context';
+import { readTogether } from '../../../platform/database/store';
+import { members } from '../../../records/members/tables';
 import { eraseMember } from './erasing';
 import { readMemberData } from './memberData';
 import { erasureRequests } from './tables';

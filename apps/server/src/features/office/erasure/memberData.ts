@@ -1,20 +1,20 @@
 import { eq, getTableColumns, or } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
-import { isAmong } from '../../platform/database/columns';
-import type { Database } from '../../platform/database/store';
-import { readBans } from '../../records/bans/reading';
-import { auditEntries } from '../../records/history/tables';
-import { matchEvents, matchPlayers, substitutions, lineups } from '../../records/matches/tables';
-import { sessions } from '../../records/members/loginTables';
-import { readMember } from '../../records/members/reading';
-import { members, registrations } from '../../records/members/tables';
-import { invitations } from '../accounts/tables';
-import { alertPrefs } from '../alerts/tables';
-import { rsvps } from '../events/tables';
-import { fantasySquads, fantasyTeams, fantasyTransfers } from '../fantasy/tables';
-import { readNamesIn } from '../office/history';
-import { photos } from '../pictures/tables';
-import { availability, checkIns, notes, signoffs } from '../team/tables';
+import { isAmong } from '../../../platform/database/columns';
+import type { Database } from '../../../platform/database/store';
+import { readBans } from '../../../records/bans/reading';
+import { auditEntries } from '../../../records/history/tables';
+import { matchEvents, matchPlayers, substitutions, lineups } from '../../../records/matches/tables';
+import { sessions } from '../../../records/members/loginTables';
+import { readMember } from '../../../records/members/reading';
+import { members, registrations } from '../../../records/members/tables';
+import { invitations } from '../../accounts/tables';
+import { alertPrefs } from '../../alerts/tables';
+import { rsvps } from '../../events/tables';
+import { fantasySquads, fantasyTeams, fantasyTransfers } from '../../fantasy/tables';
+import { readNamesIn } from '../history';
+import { photos } from '../../pictures/tables';
+import { availability, checkIns, notes, signoffs } from '../../team/tables';
 import { erasureRequests } from './tables';
 
 const BY_MEMBER = {
