@@ -2,7 +2,12 @@ import { centreRoutes } from '@floodlit/league/centre';
 import { expect } from 'vitest';
 import { test } from './office/fixtures';
 
-test("a preview has every season's meetings but the void ones, and a goal stays with its club", async ({ office, admin, league, side }) => {
+test("a preview has every season's meetings but the void ones, and a goal stays with its club", async ({
+  office,
+  admin,
+  league,
+  side,
+}) => {
   const { home, away, matchA } = league;
   const previewOf = ({ id }) => admin.call(centreRoutes.preview, { params: { id } });
   const rematch = await office.addMatch(away, home, 3);
@@ -21,12 +26,23 @@ test("a preview has every season's meetings but the void ones, and a goal stays 
   await office.startSeason();
   const [first, second] = [await office.addMatch(away, home, 1), await office.addMatch(home, away, 2)];
   await office.play(first);
-  expect(await previewOf(second)).toMatchObject({ meetings: [{ id: first.id }, { id: matchA.id }], topScorers: [] });
+  expect(await previewOf(second)).toMatchObject({
+    meetings: [{ id: first.id }, { id: matchA.id }],
+    topScorers: [],
+  });
   await office.withdraw(away, 'void');
   expect((await previewOf(second)).meetings).toMatchObject([{ id: matchA.id }]);
 });
 
-test('a report follows signatures and corrections, and says nothing of a dispute', async ({ captain, rival, member, desk, kickOff, side, league }) => {
+test('a report follows signatures and corrections, and says nothing of a dispute', async ({
+  captain,
+  rival,
+  member,
+  desk,
+  kickOff,
+  side,
+  league,
+}) => {
   const report = () => member.call(centreRoutes.report, { params: { id: desk.id } });
   await kickOff();
   const goal = await desk.goal('home', { playerId: side.cal.id });

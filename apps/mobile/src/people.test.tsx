@@ -2,7 +2,7 @@ import { idOf, refusal } from '@floodlit/client/__mocks__';
 import { colors } from '@floodlit/client/theme';
 import { leaderboardsOf, totalsOf } from '@floodlit/league/stats';
 import { screen } from '@testing-library/react-native';
-import { button, open, press, server, settle, type } from '../jest/app';
+import { open, press, server, settle, type } from '../jest/app';
 
 const kit = { primary: colors.cyan, secondary: colors.white, pattern: 'sash' };
 const [larkhill, ferry] = ['Larkhill', 'Ferry'].map((name, place) => ({

@@ -2,7 +2,7 @@ import { generateDrizzleJson, generateMigration } from 'drizzle-kit/api';
 import { expect, test } from 'vitest';
 import { DRIZZLE_OPTIONS } from './store';
 
-const resources = import.meta.glob('../../*/*/*[tT]ables.ts', { eager: true });
+const resources = import.meta.glob('../../**/*[tT]ables.ts', { eager: true });
 const snapshots = import.meta.glob('../../../migrations/meta/*_snapshot.json', {
   eager: true,
   import: 'default',
