@@ -35,7 +35,8 @@ test('never opened before, the Pass shows offline 30 days later, with its photo 
   const holder = page.getByTestId('pass-holder');
   await expect(holder).toContainText(`${name}Larkhill Rovers`);
   await expect(holder.locator('img')).toHaveJSProperty('naturalWidth', 90);
-  for (const text of [season, memberNo]) await expect(page.getByText(text, { exact: true })).toBeVisible();
+  for (const text of [`Season${season}`, memberNo])
+    await expect(page.getByText(text, { exact: true })).toBeVisible();
   const { data, width, height } = PNG.sync.read(await page.screenshot());
   expect(jsQR(new Uint8ClampedArray(data), width, height)?.data).toBe(memberNo);
   await expectAccessible(page);

@@ -87,8 +87,9 @@ export async function editMember(
   if (known) refuseIfChanged(known, form);
   // An erased member keeps their row, which a form opened earlier must not fill again.
   else if (!form.name || (await db.$count(members, eq(members.id, form.id)))) throw notFound('member');
-  // A record sent back with only its club changed brings its number along, and hasn't chosen it.
-  const shirtNumber = form.shirtNumber === known?.shirtNumber ? undefined : form.shirtNumber;
+  // A form shows who wears a number. A program that sends a record back with another club hasn't chosen one.
+  const isBroughtAlong = !form.seen && form.shirtNumber === known?.shirtNumber;
+  const shirtNumber = isBroughtAlong ? undefined : form.shirtNumber;
   await patchMembers(writing, season, [{ ...omit(form, ['seen']), shirtNumber }]);
   return readMember(db, form.id, season.id);
 }
