@@ -1,5 +1,7 @@
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { fromRoot } from '@floodlit/dev/paths';
 import { MANIFEST } from '@floodlit/server/platform/package';
 import { SETTING_NAMES } from '@floodlit/server/platform/settings';
 import { expect } from '@playwright/test';
@@ -23,10 +25,12 @@ test('the installed command gives its version and help, and names each missing s
   ]);
 });
 
-test('it installs only the password hasher, and its manual lists every setting', async ({
+test("it installs only what can't be bundled, and its manual lists every setting", async ({
   installed: { root },
 }) => {
-  expect(await readdir(join(root, 'node_modules'))).toEqual(['@node-rs']);
+  const { dependencies } = JSON.parse(await readFile(fromRoot('apps/server/package.json'), 'utf8'));
+  const installed = Object.keys(dependencies).filter((name) => existsSync(join(root, 'node_modules', name)));
+  expect(installed).toEqual(['@node-rs/argon2', 'piscina', 'sharp']);
   const manual = await readFile(join(root, 'docs/running-a-league.md'), 'utf8');
   expect(manual.match(/(?<=^\| `)[A-Z_]+/gm)).toEqual(SETTING_NAMES);
 });
