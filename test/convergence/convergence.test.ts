@@ -67,7 +67,7 @@ async function play({ start, script, clockErrorMs, jitter, ...faults }) {
   await vi.advanceTimersByTimeAsync(SETTLE_MS);
 
   expect(phone.feed.status()).toBe('online');
-  for (const [path, shown] of Object.entries(phone.screens()))
+  for (const [path, shown] of Object.entries(phone.screens(server.answers().givenAt)))
     expect(shown, path).toEqual(server.answers()[path]);
   expect(phone.wentBack).toEqual([]);
   expect(phone.announced).toEqual([...new Set(phone.announced)]);

@@ -56,7 +56,7 @@ export async function recordHistory(standIn, length) {
       cause,
       pong: pushed.pop(),
       pushed,
-      answers: Object.fromEntries(await Promise.all(paths.map(read))),
+      answers: { givenAt: Date.now(), ...Object.fromEntries(await Promise.all(paths.map(read))) },
     });
   }
 

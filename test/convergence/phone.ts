@@ -47,9 +47,9 @@ export function openPhone(server, { week, matchId, clockErrorMs }) {
       match.read.destroy();
       match = matchScreen(id);
     },
-    /** What each screen shows, by the path that would fetch it. */
-    screens: () => ({
-      '/matchday': Matchday.parse(currentMatchday(home.getCurrentResult().data, book)),
+    /** What each screen shows at the time `now`, by the path that would fetch it. */
+    screens: (now) => ({
+      '/matchday': Matchday.parse(currentMatchday(home.getCurrentResult().data, book, now)),
       [`/matches?week=${week}`]: {
         matches: fixtures
           .getCurrentResult()
