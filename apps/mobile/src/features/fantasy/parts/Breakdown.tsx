@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Crest, LiveLabel, useClubLookup, useOpen } from '@/shared/football';
 import { Icon, Pill, Text, Touchable } from '@/shared/ui';
 import { useLeague } from '@/state';
-import { useOutingState } from '../data/useOutingState';
+import { usePlayerMatchState } from '../data/usePlayerMatchState';
 import { counted, ACTION_NAMES } from '../wording';
 
 export function PointsRow({ label, points, strong }: { label: string; points: number; strong?: boolean }) {
@@ -45,7 +45,7 @@ export function Breakdown({ match, onLeave }: { match: PlayerMatch; onLeave?: ()
   const absence = isInPlay(match) ? "Hasn't played yet" : "Didn't play";
   const title = `${isToCome ? '' : `${scored}–${conceded} `}v ${opponent.name}`;
   const open = useOpen();
-  const stateOf = useOutingState();
+  const stateOf = usePlayerMatchState();
 
   function openMatch() {
     onLeave?.();

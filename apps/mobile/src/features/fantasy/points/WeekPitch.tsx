@@ -4,7 +4,7 @@ import { showsClock, useClubLookup } from '@/shared/football';
 import { QueryView, Text } from '@/shared/ui';
 import { useSeasonRead } from '@/state';
 import { useRoster, useWithRoster } from '../data/roster';
-import { useOutingState } from '../data/useOutingState';
+import { usePlayerMatchState } from '../data/usePlayerMatchState';
 import { Breakdown, PointsRow } from '../parts/Breakdown';
 import { squadSkeleton } from '../parts/PitchSkeleton';
 import { PlayerSheet } from '../parts/PlayerSheet';
@@ -18,7 +18,7 @@ export function WeekPitch({ teamId, week }: { teamId: string; week: number }) {
   const read = useWithRoster(useSeasonRead(fantasyRoutes.week, { params: { id: teamId, week } }));
   const { footballerOf } = useRoster();
   const clubOf = useClubLookup();
-  const stateOf = useOutingState();
+  const stateOf = usePlayerMatchState();
   const sheet = useSheet<string>();
   const opened = read.data?.squad.find(({ memberId }) => memberId === sheet.subject);
 

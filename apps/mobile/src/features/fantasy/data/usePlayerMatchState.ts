@@ -7,7 +7,7 @@ import { useMatchday } from '@/state';
 const NONE: Match[] = [];
 
 /** A player's match has only a status, which can't tell stopped play or a missing result. */
-export function useOutingState() {
+export function usePlayerMatchState() {
   const inPlay = useMatchday().data?.live ?? NONE;
   const now = useOverdueTime(inPlay);
   return ({ matchId, status }: PlayerMatch): MatchState => {
