@@ -14,8 +14,8 @@ export const noFixtures = (
 
 /** For a club with nothing to play. `children` show only if it has yet to play at all. */
 export function NoClubFixtures({ clubId, children }: { clubId: string; children: ReactNode }) {
-  const { recent = [], awaitingResult = [] } = useMatchday().data ?? {};
-  if (![...recent, ...awaitingResult].some((match) => involves(match, clubId))) return children;
+  const { recent = [], live = [] } = useMatchday().data ?? {};
+  if (![...recent, ...live].some((match) => involves(match, clubId))) return children;
   return (
     <EmptyState
       icon="flag-outline"
