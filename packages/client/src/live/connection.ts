@@ -5,9 +5,11 @@ import { createAlarm } from './alarm';
 import type { Timings } from './timings';
 
 const ANY_JSON = z.unknown();
+const CLOSING = 2;
 
 /** What the WebSockets of browsers, React Native and `ws` have in common. */
 export interface LiveSocket {
+  readonly readyState?: number;
   send(text: string): void;
   close(): void;
   addEventListener(type: 'open' | 'error', listener: () => void): void;
@@ -40,7 +42,8 @@ export function superviseSocket(socket: LiveSocket, options: ConnectionOptions) 
   });
 
   function send(message: ClientMessage) {
-    if (stage === 'open') socket.send(JSON.stringify(message));
+    // A socket that the server is closing has yet to say so, and browsers log a send on it as an error.
+    if (stage === 'open' && (socket.readyState ?? 0) < CLOSING) socket.send(JSON.stringify(message));
   }
 
   function ping() {
