@@ -7,7 +7,7 @@ test('10. With the Women toggle, Leaderboards lists only female members', async 
   async function gendersListed() {
     const labels = await leaders.evaluateAll((rows) => rows.map((row) => row.ariaLabel));
     return labels.map(
-      (label) => standIn.league.players.find(({ name }) => label.includes(`, ${name},`)).gender,
+      (label) => standIn.league.members.find(({ name }) => label.includes(`, ${name},`)).gender,
     );
   }
   await expect.poll(gendersListed).toContain('M');
