@@ -10,6 +10,7 @@ export type Access = 'public' | 'account' | 'member' | 'captain' | 'scorer' | 'a
 
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** A parameter named `:secret` is never logged. */
   path: string;
   summary: string;
   access: Access;

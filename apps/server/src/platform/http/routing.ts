@@ -36,7 +36,8 @@ type Call<R extends Route, Caller> = ParsedInput<R> & {
 
 const logWrite: RouteShorthandOptions['onResponse'] = (request, { statusCode }, done) => {
   const memberId = request.getDecorator<SignedIn | null>('caller')?.member.id;
-  const { method, routeOptions, params } = request;
+  const { method, routeOptions } = request;
+  const params = { ...(request.params as object), secret: undefined };
   request.log.info({ method, route: routeOptions.url, params, statusCode, memberId }, 'Write');
   done();
 };
