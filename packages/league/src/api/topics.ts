@@ -16,6 +16,7 @@ export const TOPICS = [
   'erasures',
   'invitations',
   'bans',
+  'calendar',
 ] as const;
 
 export type Topic = (typeof TOPICS)[number];

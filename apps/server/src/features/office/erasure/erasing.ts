@@ -15,6 +15,7 @@ import { readOpenSeasons, readSeason } from '../../../records/seasons/reading';
 import type { LeagueWriting } from '../../../records/writing';
 import { invitations, linkCodes } from '../../accounts/tables';
 import { alertPrefs } from '../../alerts/tables';
+import { calendarFeeds } from '../../calendar/tables';
 import { rsvps } from '../../events/tables';
 import { fantasyTeams } from '../../fantasy/tables';
 import { availability, checkIns, notes } from '../../team/tables';
@@ -23,7 +24,7 @@ import { erasureRequests } from './tables';
 
 /** The tables whose rows about a member no score, table or rank depends on. */
 const PERSONAL_TABLES = [
-  ...[sessions, passwords, resetCodes, linkCodes, invitations, receipts, erasureRequests],
+  ...[sessions, passwords, resetCodes, linkCodes, invitations, receipts, erasureRequests, calendarFeeds],
   ...[alertPrefs, rsvps, availability, checkIns, banRulings],
 ];
 

@@ -10,6 +10,7 @@ import { readMember } from '../../../records/members/reading';
 import { members, registrations } from '../../../records/members/tables';
 import { invitations } from '../../accounts/tables';
 import { alertPrefs } from '../../alerts/tables';
+import { calendarFeeds } from '../../calendar/tables';
 import { rsvps } from '../../events/tables';
 import { fantasySquads, fantasyTeams, fantasyTransfers } from '../../fantasy/tables';
 import { readNamesIn } from '../history';
@@ -61,6 +62,10 @@ async function readRecords(db: Database, id: string) {
       .select({ createdAt: sessions.createdAt, refreshedAt: sessions.refreshedAt })
       .from(sessions)
       .where(eq(sessions.memberId, id)),
+    calendarFeeds: await db
+      .select({ createdAt: calendarFeeds.createdAt })
+      .from(calendarFeeds)
+      .where(eq(calendarFeeds.memberId, id)),
     history: await db
       .select()
       .from(auditEntries)
