@@ -44,4 +44,5 @@ export const listFollowUps = (derive: Derive, settings: Settings): FollowUps => 
     forgetInvitationsToOldAddresses,
     deleteReplacedPhotos,
   ],
+  atEnd: [],
 });

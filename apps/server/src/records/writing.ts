@@ -11,9 +11,15 @@ export interface FollowedChanges {
 
 type Kind = keyof FollowedChanges;
 
-export type FollowUps = {
-  [K in Kind]: ((change: FollowedChanges[K], writing: LeagueWriting) => Promise<void>)[];
-};
+/** Every change that one write made, in order. */
+export type WholeWrite = { [K in Kind]?: FollowedChanges[K][] };
+
+type Step<Change> = (change: Change, writing: LeagueWriting) => Promise<void>;
+
+type StepsByKind = { [K in Kind]?: Step<FollowedChanges[K]>[] };
+
+/** The steps `atEnd` run once, when the write has made all of its changes. */
+export type FollowUps = StepsByKind & { atEnd: Step<WholeWrite>[] };
 
 /** A write to the league's records. */
 export interface LeagueWriting extends Writing {
@@ -38,17 +44,23 @@ export const alreadyTaken = (constraint: Constraint) => conflict('already_taken'
 type Author = { id: string } | null;
 type Work<Result> = (writing: LeagueWriting) => Promise<Result>;
 
-export function createWriters({ write }: Changes, followUps: FollowUps) {
+export function createWriters({ write }: Changes, { atEnd, ...byKind }: FollowUps) {
+  const steps: StepsByKind = byKind;
   const writeAs = <Result>(author: Author, work: Work<Result>) =>
-    write((plain) => {
+    write(async (plain) => {
+      const made: WholeWrite = {};
       const writing: LeagueWriting = {
         ...plain,
         authorId: author?.id ?? null,
         async followUp(kind, change) {
-          for (const step of followUps[kind]) await step(change, writing);
+          const ofKind: (typeof change)[] = (made[kind] ??= []);
+          ofKind.push(change);
+          for (const step of steps[kind] ?? []) await step(change, writing);
         },
       };
-      return work(writing);
+      const result = await work(writing);
+      for (const step of atEnd) await step(made, writing);
+      return result;
     });
 
   return {

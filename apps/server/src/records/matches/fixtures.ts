@@ -24,6 +24,13 @@ import { matches } from './tables';
 
 // The programme is changed only here, and only in `writeInTurn`, so that two writers can't take one slot.
 
+declare module '../writing' {
+  interface FollowedChanges {
+    matchesAdded: StoredMatch[];
+    matchesDeleted: StoredMatch[];
+  }
+}
+
 interface FixturePlan {
   added?: StoredMatch[];
   edits?: MatchEdit[];
@@ -109,6 +116,7 @@ export async function saveFixtures(writing: LeagueWriting, season: SeasonRow, pl
     added.map((match) => ({ ...aboutMatch(match), after: matchFields(match) })),
   );
   writing.announce('everything', null);
+  await writing.followUp('matchesAdded', added);
   await writing.followUp('programme', { seasonId: season.id });
 }
 
@@ -157,5 +165,6 @@ export async function deleteFixtures(writing: LeagueWriting, season: SeasonRow, 
     deleted.map((match) => ({ ...aboutMatch(match), before: matchFields(match) })),
   );
   writing.announce('everything', null);
+  await writing.followUp('matchesDeleted', deleted);
   await writing.followUp('programme', { seasonId: season.id });
 }

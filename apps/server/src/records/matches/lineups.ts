@@ -15,6 +15,18 @@ import { forgetUnnamed } from './players';
 import { readPitchRules, type StoredMatch } from './reading';
 import { lineups, matchPlayers, substitutions } from './tables';
 
+declare module '../writing' {
+  interface FollowedChanges {
+    lineup: LineupChange;
+  }
+}
+
+export interface LineupChange {
+  match: StoredMatch;
+  before: Lineup | undefined;
+  after: Lineup;
+}
+
 const { id, lineupId, offId, onId, minute } = substitutions;
 
 const readNamed = (db: Database, match: Match) =>
@@ -132,5 +144,7 @@ export async function saveLineup(
   ]);
   // A signed match's lineup counts toward appearances and clean sheets.
   announce('stale', { topics: match.status === 'signed' ? ['lineups', 'table'] : ['lineups'] });
-  return found(await readOwn(), 'lineup');
+  const after = found(await readOwn(), 'lineup');
+  await writing.followUp('lineup', { match, before, after });
+  return after;
 }

@@ -3,7 +3,6 @@ import { involves, isOver } from '@floodlit/league/matches';
 import { withDistinctNames } from '@floodlit/league/timeline';
 import { and, eq, inArray, isNotNull, isNull, notExists, or, sql } from 'drizzle-orm';
 import { groupBy, keyBy, uniq } from 'es-toolkit';
-import type { Writing } from '../../platform/changes/changes';
 import { isAmong } from '../../platform/database/columns';
 import { byName } from '../../platform/database/sorting';
 import type { Database } from '../../platform/database/store';
@@ -13,10 +12,18 @@ import type { MemberChange } from '../members/planning';
 import { asPlayer, readRegistrations, registrationAt } from '../members/players';
 import { members, registrations } from '../members/tables';
 import { CURRENT_SEASON } from '../seasons/reading';
+import type { LeagueWriting } from '../writing';
 import type { MatchChange } from './editing';
 import { registrationIn } from './namesakes';
 import { lockMatches, THIS_SEASON, type StoredMatch } from './reading';
 import { lineups, matches, matchEvents, matchPlayers, substitutions } from './tables';
+
+declare module '../writing' {
+  interface FollowedChanges {
+    /** The places in unplayed lineups that leavers have lost. */
+    placesLost: (typeof matchPlayers.$inferSelect)[];
+  }
+}
 
 /** Everyone who has been at either club this season, by name, with their position at kick-off and the shirt worn. */
 export async function readMatchSquads(db: Database, match: StoredMatch): Promise<SquadPlayer[]> {
@@ -107,7 +114,7 @@ const STILL_AT_CLUB = and(
   isNull(registrations.endedAt),
 );
 
-async function dropLeavers({ db, announce }: Writing, matchIds: string[]) {
+async function dropLeavers({ db, announce, followUp }: LeagueWriting, matchIds: string[]) {
   const dropped = await db
     .delete(matchPlayers)
     .where(
@@ -120,10 +127,11 @@ async function dropLeavers({ db, announce }: Writing, matchIds: string[]) {
   if (dropped.length === 0) return;
   announce('stale', { topics: ['team'], clubIds: uniq(dropped.map(({ clubId }) => clubId)) });
   announce('stale', { topics: ['lineups'] });
+  await followUp('placesLost', dropped);
 }
 
 /** Takes those who have left a club, or lost approval, out of its unplayed lineups. */
-export async function leaveUnplayedLineups(changes: MemberChange[], writing: Writing) {
+export async function leaveUnplayedLineups(changes: MemberChange[], writing: LeagueWriting) {
   const clubIds = changes.flatMap(({ before, after }) =>
     before?.clubId && (before.clubId !== after.clubId || after.status !== 'approved') ? before.clubId : [],
   );
@@ -138,7 +146,7 @@ export async function leaveUnplayedLineups(changes: MemberChange[], writing: Wri
 }
 
 /** A kick-off fixes each player's position. Undoing it makes the lineups unplayed again. */
-export async function fixPlayersAtKickoff({ before, after }: MatchChange, writing: Writing) {
+export async function fixPlayersAtKickoff({ before, after }: MatchChange, writing: LeagueWriting) {
   if (!before.actualKickoff && after.actualKickoff) {
     await writing.db
       .update(matchPlayers)

@@ -80,8 +80,16 @@ export async function deleteDraft(writing: LeagueWriting, draft: SeasonRow) {
   await recordChange(writing, draft.id, draft);
 }
 
+declare module '../writing' {
+  interface FollowedChanges {
+    seasonOpened: SeasonRow;
+  }
+}
+
 export async function replaceCurrent(writing: LeagueWriting, current: SeasonRow, draft: SeasonRow) {
   await changeSeason(writing, current, { state: 'closed', amendedAt: new Date().toISOString() });
   await writing.followUp('programme', { seasonId: current.id });
-  return changeSeason(writing, draft, { state: 'current' });
+  const opened = await changeSeason(writing, draft, { state: 'current' });
+  await writing.followUp('seasonOpened', opened);
+  return opened;
 }
