@@ -12,6 +12,7 @@ import { updateDeadlines } from './features/fantasy/deadlines';
 import { rememberFormerWeek } from './features/imports/fixtures';
 import { keepWithdrawnClubsKickoff } from './records/matches/withdrawals';
 import { deleteReplacedPhotos } from './features/pictures/editing';
+import { moveRepliesWithinDay } from './features/team/replies/saving';
 import { clearVoidSignatures } from './features/team/signoffs';
 import { undoSwapsWithKickoff } from './features/team/swaps';
 import type { Derive } from './platform/changes/derived';
@@ -32,6 +33,7 @@ export const listFollowUps = (derive: Derive, settings: Settings): FollowUps => 
     announceBansOfCards,
     clearVoidSignatures,
     rememberFormerWeek,
+    moveRepliesWithinDay(settings),
     alertOfMatchChanges(derive, settings),
   ],
   programme: [updateDeadlines, announceMovedBans],

@@ -1,4 +1,4 @@
-import { madeAt, savedAtAfter, type Problem } from '../api';
+import { answeredMeanwhile, savedAtAfter, weighLateAnswer, type Problem } from '../api';
 import { RSVP_NAMES, type LeagueEvent, type Rsvp, type RsvpAnswer } from './contract';
 
 /** An event stays listed for a while after it starts, for those on their way. */
@@ -44,17 +44,15 @@ export const rsvpOf = (
 /** The event after an RSVP that may have waited on a phone, or why it is refused. */
 export function planRsvp(
   event: LeagueEvent,
-  { answer, seen, savedAt }: Rsvp,
+  rsvp: Rsvp,
   now: number,
 ): { after: LeagueEvent; problem: Problem | null } {
-  const { myAnswer, answeredAt } = event;
-  const at = madeAt(savedAt, now);
-  const isNewer = savedAt !== undefined && answeredAt !== null && answeredAt > at;
-  const isUnseen = seen !== undefined && seen !== myAnswer;
-  if (myAnswer && myAnswer !== answer && (isNewer || isUnseen)) {
-    const message = `You answered ${RSVP_NAMES[myAnswer]} on another device meanwhile, so that stays.`;
-    return { after: event, problem: { code: 'changed_meanwhile', message } };
-  }
-  const problem = rsvpProblem(event, answer, now);
-  return { after: problem || isNewer ? event : { ...withAnswer(event, answer), answeredAt: at }, problem };
+  const { at, isOlder, overtakenBy } = weighLateAnswer({ ...event, answer: event.myAnswer }, rsvp, now);
+  const problem = overtakenBy
+    ? answeredMeanwhile(RSVP_NAMES[overtakenBy])
+    : rsvpProblem(event, rsvp.answer, now);
+  return {
+    after: problem || isOlder ? event : { ...withAnswer(event, rsvp.answer), answeredAt: at },
+    problem,
+  };
 }

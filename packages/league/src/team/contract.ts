@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineRoutes, Done, Id, IdParams } from '../api';
 import { Lineup, Match } from '../matches';
+import { Reply } from '../replies';
 import { AvailabilitySave, LineupCorrection, Selection, Swap, Verdict } from './entries';
 import {
   Availability,
@@ -93,10 +94,14 @@ export const inboxRoutes = defineRoutes({
   availability: {
     method: 'GET',
     path: '/admin/matches/:id/availability',
-    summary: "Both clubs' availability for a match, and every note, oldest first",
+    summary: "Both clubs' availability and replies for a match, and every note, oldest first",
     access: 'admin',
     params: IdParams,
-    answer: z.object({ players: z.array(NotedAvailability), notes: z.array(Note) }),
+    answer: z.object({
+      players: z.array(NotedAvailability),
+      notes: z.array(Note),
+      replies: z.array(Reply.extend({ name: z.string() })).default([]),
+    }),
     follows: ['team', 'members'],
   },
   notes: {

@@ -1,6 +1,7 @@
 import type { Due } from '../due';
 import { isInPlay, type Match } from '../matches';
 import type { Dugout, Duties, Preparation } from './records';
+import { droppedOutIds, marksFromReplies } from './replies';
 import { availabilityOf, checkInOf, currentSquad, eligiblePlayers, lineupProblem } from './selection';
 import { signoffOf } from './signing';
 
@@ -8,19 +9,25 @@ function lineupStanding(match: Match, dugout: Dugout): Preparation['lineup'] {
   if (!dugout.lineup) return 'missing';
   // A substitute who drops out calls for no new lineup.
   const problem = lineupProblem({ ...dugout.lineup, bench: [] }, eligiblePlayers(dugout), dugout.rules);
-  return problem && match.status === 'scheduled' ? 'outdated' : 'submitted';
+  const needsChange = problem || droppedOutIds(dugout).length > 0;
+  return needsChange && match.status === 'scheduled' ? 'outdated' : 'submitted';
 }
 
 export function preparationOf(match: Match, dugout: Dugout): Preparation {
-  const available = eligiblePlayers(dugout).length;
+  const eligible = eligiblePlayers(dugout);
+  const available = eligible.length;
+  const women = eligible.filter(({ gender }) => gender === 'F').length;
   return {
     match,
     available,
     unmarked: currentSquad(dugout).filter(({ id }) => !availabilityOf(dugout, id) && !checkInOf(dugout, id))
       .length,
+    womenShort: Math.max(0, dugout.rules.minWomenOnPitch - women),
+    newReplies: marksFromReplies(dugout).length,
     hasEnoughPlayers: available >= dugout.rules.startersCount,
     lineup: lineupStanding(match, dugout),
     gaps: dugout.lineup?.gaps.length || undefined,
+    dropouts: droppedOutIds(dugout).length,
     swaps: dugout.substitutions.length,
   };
 }

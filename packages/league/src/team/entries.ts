@@ -29,6 +29,8 @@ export const AvailabilitySave = z.object({
         state: AvailabilityState.optional(),
         /** The state that the author saw, or null for none. If that has changed, the newer one stays. */
         seen: AvailabilityState.nullish(),
+        /** The state is the player's reply, filled in. It never replaces a captain's own mark. */
+        isFromReply: z.boolean().optional(),
         /** Is added to the player's notes. */
         note: optionalText('A note'),
       })

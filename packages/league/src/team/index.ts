@@ -5,6 +5,7 @@ export * from './formation';
 export * from './markEdits';
 export * from './marks';
 export * from './records';
+export * from './replies';
 export * from './selection';
 export * from './signing';
 export * from './swaps';

@@ -13,17 +13,17 @@ export type MarkEdit = Omit<AvailabilitySave['players'][number], 'memberId'>;
 export function saveOf(dugout: Dugout, edits: Record<string, MarkEdit>, now: number) {
   const players: AvailabilitySave['players'] = [];
   const overtaken: string[] = [];
-  for (const [memberId, { state, seen, note: typed }] of Object.entries(edits)) {
+  for (const [memberId, { state, seen, isFromReply, note: typed }] of Object.entries(edits)) {
     const held = dugout.availability.find((mark) => mark.memberId === memberId);
     const note = typed?.trim() || undefined;
-    // Marking a player away again ends a check-in made since.
-    let isMarked =
-      state && (state !== held?.state || (isAway(state) && Boolean(checkInOf(dugout, memberId))));
+    // Marking a player the same again ends a check-in made since, or makes a filled mark the captain's own.
+    const endsCheckIn = state && isAway(state) && Boolean(checkInOf(dugout, memberId));
+    let isMarked = state && (state !== held?.state || (!isFromReply && (endsCheckIn || held.isFromReply)));
     if (isMarked && held && seen !== undefined && seen !== held.state) {
       overtaken.push(overtakenMessage(dugout, held));
       isMarked = false;
     }
-    if (isMarked || note) players.push({ memberId, note, ...(isMarked && { state, seen }) });
+    if (isMarked || note) players.push({ memberId, note, ...(isMarked && { state, seen, isFromReply }) });
   }
   const savedAt = savedAtAfter(
     dugout.availability.map(({ updatedAt }) => updatedAt),

@@ -12,7 +12,8 @@ export function overtakenMessage({ players }: Squad, { memberId, state, updatedB
 
 /**
  * Sorts a save's marks into those to store and those to skip. A mark is skipped if its player has left, or if the
- * stored one isn't what its author saw or was made later. `leavers` gives the names of those no longer in the squad.
+ * stored one isn't what its author saw, was made later, or is a captain's own that a reply would replace. `leavers`
+ * gives the names of those no longer in the squad.
  */
 export function planMarks(
   squad: Squad,
@@ -22,18 +23,26 @@ export function planMarks(
   const at = madeAt(savedAt, now);
   const marks: Omit<Availability, 'hasNote'>[] = [];
   const skipped: SkippedMark[] = [];
-  for (const { memberId, state, seen } of players) {
+  for (const { memberId, state, seen, isFromReply } of players) {
     if (!state) continue;
     const held = squad.availability.find((mark) => mark.memberId === memberId);
     // One member's saves arrive in order, even if their phone's clock has been put back between them.
     const isNewer = held && held.updatedAt > at && held.updatedBy !== authorId;
+    const mustStay = isNewer || (isFromReply && held && !held.isFromReply);
     const isUnseen = seen !== undefined && seen !== held?.state;
     if (!squad.players.some(({ id }) => id === memberId)) {
       skipped.push({ memberId, code: 'left', message: `${nameAmong(leavers, memberId)} has left the club.` });
-    } else if (held && held.state !== state && (isNewer || isUnseen)) {
+    } else if (held && held.state !== state && (mustStay || isUnseen)) {
       skipped.push({ memberId, code: 'changed_meanwhile', message: overtakenMessage(squad, held) });
-    } else if (!isNewer) {
-      marks.push({ matchId: squad.matchId, memberId, state, updatedBy: authorId, updatedAt: at });
+    } else if (!mustStay) {
+      marks.push({
+        matchId: squad.matchId,
+        memberId,
+        state,
+        isFromReply,
+        updatedBy: authorId,
+        updatedAt: at,
+      });
     }
   }
   return { marks, skipped };

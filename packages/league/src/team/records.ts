@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { Player } from '../accounts';
 import { Id, Instant } from '../api';
 import { Lineup, Match, Substitution } from '../matches';
+import { Reply } from '../replies';
 
 export const AvailabilityState = z.enum(
   ['confirmed', 'unsure', 'not_coming', 'injured'],
@@ -14,6 +15,8 @@ export const Availability = z.object({
   matchId: Id,
   memberId: Id,
   state: AvailabilityState,
+  /** It was filled in from the player's reply, so the next fill may change it. */
+  isFromReply: z.boolean().optional(),
   hasNote: z.boolean(),
   updatedBy: Id,
   updatedAt: Instant,
@@ -76,6 +79,12 @@ export const Dugout = z.object({
   /** Those of them who must miss this match. */
   bannedIds: z.array(Id).default([]),
   availability: z.array(Availability),
+  /** The players' replies for the day that the match is now on. */
+  replies: z.array(Reply).default([]),
+  /** How many others last replied for a day from which it has moved. */
+  lapsedReplies: z.int().default(0),
+  /** When those without a reply were last reminded of this day. */
+  remindedAt: Instant.nullable().default(null),
   /** Who sent a note about whom, oldest first, without the text. */
   notes: z.array(SentNote).default([]),
   checkIns: z.array(CheckIn),
@@ -94,11 +103,17 @@ export const Preparation = z.object({
   match: Match,
   available: z.int(),
   unmarked: z.int(),
+  /** How many more women must be able to play to meet the quota. */
+  womenShort: z.int().default(0),
+  /** How many marks filling in from the replies would change. */
+  newReplies: z.int().default(0),
   hasEnoughPlayers: z.boolean(),
   /** `outdated` was legal when submitted, but no longer is: a starter has dropped out, say. */
   lineup: z.enum(['missing', 'outdated', 'submitted']),
   /** How many slots of the submitted lineup are empty, if any are. */
   gaps: z.int().optional(),
+  /** How many of its starters have replied Out. */
+  dropouts: z.int().default(0),
   swaps: z.int(),
 });
 export type Preparation = z.infer<typeof Preparation>;

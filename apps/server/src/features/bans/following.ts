@@ -9,7 +9,11 @@ import type { MatchChange } from '../../records/matches/editing';
 import { matchPlayers } from '../../records/matches/tables';
 import { BAN_RULES, readSeason } from '../../records/seasons/reading';
 
-export const announceBans = ({ announce }: Writing) => announce('stale', { topics: ['bans'] });
+/** The players' own Homes learn of it through `team`, so that the league's needn't all ask again. */
+export function announceBans({ announce }: Writing, playerIds: string[]) {
+  announce('stale', { topics: ['bans'] });
+  for (const memberId of new Set(playerIds)) announce('stale', { topics: ['team'], memberId });
+}
 
 export async function keepBanRules({ before, after }: MatchChange, { db }: Writing) {
   if (before.status !== 'scheduled' || after.status === 'scheduled') return;
@@ -29,7 +33,7 @@ export async function dropBannedAtKickoff({ before, after }: MatchChange, writin
   const bannedIds = await readBannedIds(db, after, namedIds, { isKickingOff: true });
   if (bannedIds.length === 0) return;
   await db.delete(matchPlayers).where(and(inMatch, isAmong(matchPlayers.memberId, bannedIds)));
-  announceBans(writing);
+  announceBans(writing, bannedIds);
 }
 
 const cardsIn = ({ events }: Snapshot) =>
@@ -40,10 +44,13 @@ export async function announceBansOfCards({ before, after }: MatchChange, writin
   const { db } = writing;
   const startedUnder = await db.select().from(matchBanRules).where(eq(matchBanRules.matchId, after.id));
   const rules = [...startedUnder, await readSeason(db, after.seasonId)];
-  if (rules.some(({ sendingOffBan, yellowsPerBan }) => sendingOffBan || yellowsPerBan)) announceBans(writing);
+  const bookedIds = [before, after].flatMap(cardsIn).flatMap(({ playerId }) => playerId ?? []);
+  if (rules.some(({ sendingOffBan, yellowsPerBan }) => sendingOffBan || yellowsPerBan))
+    announceBans(writing, bookedIds);
 }
 
 /** A ban covers whichever matches come next. */
 export async function announceMovedBans(_programme: unknown, writing: Writing) {
-  if ((await readBans(writing.db)).some(({ matchesLeft }) => matchesLeft > 0)) announceBans(writing);
+  const bannedIds = (await readBans(writing.db)).flatMap((ban) => (ban.matchesLeft > 0 ? ban.memberId : []));
+  if (bannedIds.length > 0) announceBans(writing, bannedIds);
 }

@@ -46,7 +46,7 @@ async function saveBan(writing: LeagueWriting, id: string, entry: BanEntry) {
     seasonId: (await readSeason(db)).id,
   } as const;
   await audit(writing, [{ ...about, before: auditedFields(before), after: auditedFields(after) }]);
-  announceBans(writing);
+  announceBans(writing, [memberId]);
   return after;
 }
 

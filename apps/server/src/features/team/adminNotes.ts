@@ -7,6 +7,7 @@ import type { Database } from '../../platform/database/store';
 import { readMatchSquads } from '../../records/matches/players';
 import { selectMatches, THIS_SEASON, type StoredMatch } from '../../records/matches/reading';
 import { members } from '../../records/members/tables';
+import { readReplies } from './replies/reading';
 import { availability, notes } from './tables';
 
 // The only reads that give out a note's text. They are for the admin's routes alone.
@@ -56,7 +57,8 @@ export async function readNotedAvailability(db: Database, match: StoredMatch) {
     const note = own.map((each) => each.note).join('\n\n') || null;
     return [{ ...mark, name: player.name, hasNote: note !== null, note, notedAt, notedByName }];
   });
-  return { players: players.sort(byName), notes: written };
+  const { replies } = await readReplies(db, match, squads);
+  return { players: players.sort(byName), notes: written, replies };
 }
 
 export async function readSeasonNotes(db: Database): Promise<PrivateNote[]> {

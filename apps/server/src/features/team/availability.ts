@@ -43,6 +43,7 @@ export async function saveAvailability(
         target: [availability.matchId, availability.clubId, availability.memberId],
         set: {
           state: sql`excluded.state`,
+          isFromReply: sql`excluded.is_from_reply`,
           updatedBy: sql`excluded.updated_by`,
           updatedAt: sql`excluded.updated_at`,
         },

@@ -7,6 +7,7 @@ import { readLineups, readSubstitutions } from '../../records/matches/lineups';
 import { readMatchSquads } from '../../records/matches/players';
 import { readPitchRules, type StoredMatch } from '../../records/matches/reading';
 import { lineups, matches, matchPlayers } from '../../records/matches/tables';
+import { readRemindedAt, readReplies } from './replies/reading';
 import { ofSide } from './sides';
 import { asSeenBy, readSignoffs } from './signoffs';
 import { availability, checkIns, notes } from './tables';
@@ -46,7 +47,16 @@ async function readAttendance(
     .where(ofSide(notes, side))
     .orderBy(notes.notedAt, notes.id);
   const marks = await db
-    .select(pick(getTableColumns(availability), ['matchId', 'memberId', 'state', 'updatedBy', 'updatedAt']))
+    .select(
+      pick(getTableColumns(availability), [
+        'matchId',
+        'memberId',
+        'state',
+        'isFromReply',
+        'updatedBy',
+        'updatedAt',
+      ]),
+    )
     .from(availability)
     .where(ofSide(availability, side))
     .orderBy(availability.memberId);
@@ -81,6 +91,8 @@ export async function readDugout(db: Database, match: StoredMatch, clubId: strin
     substitutions: await readSubstitutions(db, own),
     rules: await readPitchRules(db, match.id),
     ...(await readAttendance(db, side, players)),
+    ...(await readReplies(db, match, players)),
+    remindedAt: await readRemindedAt(db, match, clubId),
     lastStarters: lineup ? [] : await readLastStarters(db, clubId),
     signoffs: asSeenBy(clubId, await readSignoffs(db, [match.id])),
   };

@@ -13,6 +13,7 @@ import { readDugout } from './dugout';
 import { readDuties } from './duties';
 import { serveInbox } from './inbox';
 import { withdrawNote } from './notes';
+import { serveReplies } from './replies/routes';
 import { ownClubIn } from './sides';
 import { signOff } from './signoffs';
 import { makeSwap, undoSwap } from './swaps';
@@ -25,6 +26,7 @@ interface OnMatch {
 export function serveTeam(context: Context) {
   const { serve, db, writeAs } = context;
   serveInbox(context);
+  serveReplies(context);
 
   const dutiesOf = (member: Member) => readTogether(db, (moment) => readDuties(moment, member));
 

@@ -1,5 +1,6 @@
+import { ReplyAnswer } from '@floodlit/league/replies';
 import { AvailabilityState, Decision } from '@floodlit/league/team';
-import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, oneOf } from '../../platform/database/columns';
 import { aClub } from '../../records/clubs/tables';
 import { aMatch } from '../../records/matches/tables';
@@ -12,10 +13,35 @@ export const availability = pgTable(
     clubId: aClub(),
     memberId: aMember(),
     state: oneOf(AvailabilityState).notNull(),
+    isFromReply: boolean().notNull().default(false),
     updatedBy: aMember(),
     updatedAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.matchId, table.clubId, table.memberId] })],
+);
+
+export const replies = pgTable(
+  'replies',
+  {
+    matchId: aMatch(),
+    clubId: aClub(),
+    memberId: aMember(),
+    answer: oneOf(ReplyAnswer).notNull(),
+    answeredAt: instant().notNull(),
+    /** The reply counts while this is the match's scheduled kick-off. It follows a move within its day. */
+    kickoff: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.matchId, table.clubId, table.memberId] }),
+    index('replies_of_member').on(table.memberId),
+  ],
+);
+
+/** When a club's silent players were last asked to reply, for each day that the match has had. */
+export const replyReminders = pgTable(
+  'reply_reminders',
+  { matchId: aMatch(), clubId: aClub(), kickoff: instant().notNull(), remindedAt: instant().notNull() },
+  (table) => [primaryKey({ columns: [table.matchId, table.clubId, table.kickoff] })],
 );
 
 /** Captains' private notes to the admin. A player may have any number, marked or not. */

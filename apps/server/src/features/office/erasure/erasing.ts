@@ -18,14 +18,14 @@ import { alertPrefs } from '../../alerts/tables';
 import { calendarFeeds } from '../../calendar/tables';
 import { rsvps } from '../../events/tables';
 import { fantasyTeams } from '../../fantasy/tables';
-import { availability, checkIns, notes } from '../../team/tables';
+import { availability, checkIns, notes, replies } from '../../team/tables';
 import { eraseMentions } from './mentions';
 import { erasureRequests } from './tables';
 
 /** The tables whose rows about a member no score, table or rank depends on. */
 const PERSONAL_TABLES = [
   ...[sessions, passwords, resetCodes, linkCodes, invitations, receipts, erasureRequests, calendarFeeds],
-  ...[alertPrefs, rsvps, availability, checkIns, banRulings],
+  ...[alertPrefs, rsvps, availability, replies, checkIns, banRulings],
 ];
 
 async function deletePersonalRows(db: Database, id: string) {

@@ -15,13 +15,14 @@ import { rsvps } from '../../events/tables';
 import { fantasySquads, fantasyTeams, fantasyTransfers } from '../../fantasy/tables';
 import { readNamesIn } from '../history';
 import { photos } from '../../pictures/tables';
-import { availability, checkIns, notes, signoffs } from '../../team/tables';
+import { availability, checkIns, notes, replies, signoffs } from '../../team/tables';
 import { erasureRequests } from './tables';
 
 const BY_MEMBER = {
   registrations,
   matches: matchPlayers,
   availability,
+  replies,
   checkIns,
   rsvps,
   alertPrefs,

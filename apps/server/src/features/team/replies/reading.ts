@@ -1,0 +1,53 @@
+import type { Member, Player } from '@floodlit/league/accounts';
+import type { Match } from '@floodlit/league/matches';
+import type { OwnReplies } from '@floodlit/league/replies';
+import { and, eq, inArray } from 'drizzle-orm';
+import { partition } from 'es-toolkit';
+import type { Database } from '../../../platform/database/store';
+import { readBans } from '../../../records/bans/reading';
+import { THIS_SEASON } from '../../../records/matches/reading';
+import { matches, matchPlayers } from '../../../records/matches/tables';
+import { members } from '../../../records/members/tables';
+import { ofSide } from '../sides';
+import { replies, replyReminders } from '../tables';
+
+/** These players' replies, each with its player's name. One given at a former club stays stored, but is not read. */
+export async function readReplies(db: Database, match: Match, players: Player[]) {
+  const rows = await db.select().from(replies).where(eq(replies.matchId, match.id));
+  const given = players.flatMap(({ id, clubId, name }) =>
+    rows.filter((row) => row.memberId === id && row.clubId === clubId).map((row) => ({ ...row, name })),
+  );
+  const [standing, lapsed] = partition(given, ({ kickoff }) => kickoff === match.scheduledKickoff);
+  return { replies: standing, lapsedReplies: lapsed.length };
+}
+
+export async function readRemindedAt(db: Database, match: Match, clubId: string) {
+  const [last] = await db
+    .select()
+    .from(replyReminders)
+    .where(
+      and(
+        ofSide(replyReminders, { matchId: match.id, clubId }),
+        eq(replyReminders.kickoff, match.scheduledKickoff),
+      ),
+    );
+  return last?.remindedAt ?? null;
+}
+
+export async function readOwnReplies(db: Database, { id, clubId }: Member): Promise<OwnReplies> {
+  if (!clubId) return { replies: [], places: [], bannedFrom: [] };
+  const notOver = db
+    .select({ id: matches.id })
+    .from(matches)
+    .where(and(THIS_SEASON, inArray(matches.status, ['scheduled', 'live', 'halftime'])));
+  const isOwn = (table: typeof replies | typeof matchPlayers) =>
+    and(eq(table.memberId, id), eq(table.clubId, clubId), inArray(table.matchId, notOver));
+  const named = await db.select().from(matchPlayers).where(isOwn(matchPlayers)).orderBy(matchPlayers.matchId);
+  return {
+    replies: await db.select().from(replies).where(isOwn(replies)).orderBy(replies.kickoff),
+    places: named.flatMap(({ matchId, place }) => (place ? { matchId, place } : [])),
+    bannedFrom: (await readBans(db, eq(members.id, id))).flatMap((ban) =>
+      ban.matchesLeft > 0 ? ban.matchIds : [],
+    ),
+  };
+}

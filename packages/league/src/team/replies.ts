@@ -1,0 +1,54 @@
+import { daysUntil } from '../calendar';
+import { isToBePlayed, type Match } from '../matches';
+import type { ReplyAnswer } from '../replies';
+import type { AvailabilityState, Dugout } from './records';
+import { availabilityOf, checkInOf, currentSquad, isBanned } from './selection';
+
+const REMINDER_DAYS = 2;
+const DAY_MS = 86_400_000;
+
+export const STATE_OF_REPLY: Record<ReplyAnswer, AvailabilityState> = {
+  in: 'confirmed',
+  maybe: 'unsure',
+  out: 'not_coming',
+};
+
+export const replyOf = ({ replies }: Dugout, id: string) =>
+  replies.find(({ memberId }) => memberId === id)?.answer;
+
+/** A reply says nothing new about a player who is banned, or who has arrived. */
+const askedPlayers = (dugout: Dugout) =>
+  currentSquad(dugout).filter(({ id }) => !isBanned(dugout, id) && !checkInOf(dugout, id));
+
+/** Those whom a reminder is for. */
+export const silentPlayers = (dugout: Dugout) =>
+  askedPlayers(dugout).filter(({ id }) => !replyOf(dugout, id) && availabilityOf(dugout, id) !== 'injured');
+
+/** The marks that filling in from the replies would make. A captain's own mark is never among them. */
+export const marksFromReplies = (dugout: Dugout) =>
+  askedPlayers(dugout).flatMap((player) => {
+    const answer = replyOf(dugout, player.id);
+    const state = answer && STATE_OF_REPLY[answer];
+    const held = dugout.availability.find(({ memberId }) => memberId === player.id);
+    return state && (!held || (held.isFromReply && held.state !== state)) ? { player, state } : [];
+  });
+
+/** The starters whose reply is Out, and who haven't been checked in. */
+export const droppedOutIds = (dugout: Dugout) =>
+  (dugout.lineup?.starters ?? []).filter((id) => replyOf(dugout, id) === 'out' && !checkInOf(dugout, id));
+
+export const wasRemindedToday = ({ remindedAt }: Pick<Dugout, 'remindedAt'>, timeZone: string, now: number) =>
+  remindedAt !== null && daysUntil(remindedAt, timeZone, now) >= 0;
+
+export function isTimeToRemind(match: Match, now: number) {
+  const left = Date.parse(match.scheduledKickoff) - now;
+  return isToBePlayed(match) && left > 0 && left <= REMINDER_DAYS * DAY_MS;
+}
+
+/** Whether the server should send its reminder. A captain's, sent that close to the match, stands in for it. */
+export function isReminderDue(match: Match, side: Pick<Dugout, 'remindedAt'>, timeZone: string, now: number) {
+  const isDone =
+    side.remindedAt &&
+    daysUntil(match.scheduledKickoff, timeZone, Date.parse(side.remindedAt)) <= REMINDER_DAYS;
+  return isTimeToRemind(match, now) && !isDone && !wasRemindedToday(side, timeZone, now);
+}
