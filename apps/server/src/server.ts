@@ -26,6 +26,7 @@ import { serveLive } from './features/live/routes';
 import { keepRevsAhead } from './records/matches/revs';
 import { serveMail } from './features/mail/routes';
 import { serveMatches } from './features/matches/routes';
+import { serveNotices } from './features/notices/routes';
 import { serveOffice } from './features/office/routes';
 import { servePictures } from './features/pictures/routes';
 import { servePlayers } from './features/players/routes';
@@ -52,6 +53,7 @@ const FEATURES: ((context: Context) => Promise<void> | void)[] = [
   serveBans,
   serveEvents,
   serveAlerts,
+  serveNotices,
   serveFantasy,
   serveOffice,
   serveImports,

@@ -1,8 +1,13 @@
 import type { Database } from '@floodlit/server/platform/database/store';
 import { jobs } from '@floodlit/server/platform/jobs/queue';
-import { isNull } from 'drizzle-orm';
+import { GATHERING } from '@floodlit/server/records/notices/notifying';
+import { and, isNull, sql } from 'drizzle-orm';
 import { expect } from 'vitest';
 
-/** Waits until every job has succeeded or been given up on. */
-export const jobsDone = (db: Database) =>
-  expect.poll(async () => db.$count(jobs, isNull(jobs.completedOn))).toBe(0);
+const UNFINISHED = and(
+  isNull(jobs.completedOn),
+  sql`(${jobs.data} ->> 'kind' <> ${GATHERING.name} or ${jobs.startAfter} <= now())`,
+);
+
+/** Waits until every job has succeeded or been given up on, except those that are still gathering notices. */
+export const jobsDone = (db: Database) => expect.poll(async () => db.$count(jobs, UNFINISHED)).toBe(0);

@@ -17,6 +17,8 @@ export const TOPICS = [
   'invitations',
   'bans',
   'calendar',
+  'notices',
+  'announcements',
 ] as const;
 
 export type Topic = (typeof TOPICS)[number];

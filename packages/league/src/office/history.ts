@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineRoutes, Id, Instant, wholeNumber } from '../api';
 
-export const AuditSubject = z.enum(['match', 'member', 'club', 'season', 'event']);
+export const AuditSubject = z.enum(['match', 'member', 'club', 'season', 'event', 'announcement']);
 
 /** What was changed, when it is something that belongs to the subject. */
 export const AuditItem = z.enum(['matchEvent', 'lineup', 'substitution', 'signoff', 'adjustment', 'ban']);
@@ -42,7 +42,7 @@ export const historyRoutes = defineRoutes({
     }),
     answer: z.object({
       entries: z.array(AuditEntry),
-      /** By id, today's name of each member, club, match, season and event that the entries mention. */
+      /** By id, today's name of each record that the entries mention. */
       names: z.record(z.string(), z.string()),
       next: z.int().nullable(),
     }),

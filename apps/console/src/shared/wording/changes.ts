@@ -102,6 +102,10 @@ const FIELDS: Record<string, FieldWording> = {
   startsAt: ['Start', time],
   venue: ['Venue', quoted],
   capacity: ['Capacity'],
+
+  body: ['Message', quoted],
+  audience: ['Audience', oneOf({ captains: 'the captains', club: 'one club' })],
+  pinnedUntil: ['End of the pin', time],
 };
 
 function byPath(fields: Fields): Fields {

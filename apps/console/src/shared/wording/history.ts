@@ -6,7 +6,7 @@ import { describeChanges, type Fields, type Lookup } from './changes';
 
 interface Change extends Pick<Lookup, 'nameOf'> {
   kind: 'added' | 'changed' | 'deleted';
-  /** The name of the match, member, club, season or event. */
+  /** The name of the match, member, club, season, event or announcement. */
   subject: string;
   before: Fields;
   after: Fields;
@@ -88,6 +88,9 @@ const ACTIONS: Record<NonNullable<AuditEntry['item']> | AuditEntry['subject'], (
     return after.isLifted ? [`lifted ${subject}’s ban`, 'isLifted'] : [`changed ${subject}’s ban`];
   },
   event: ({ kind, subject, after }) => [`${after.isCancelled ? 'called off' : kind} the event ${subject}`],
+  announcement: ({ kind, subject }) => [
+    `${{ added: 'announced', changed: 'changed the announcement', deleted: 'withdrew the announcement' }[kind]} “${subject}”`,
+  ],
   matchEvent: ({ kind, subject, last, nameOf }) => [
     `${VERBS[kind]} ${EVENT_NOUNS[String(last.type)]} (${nameOf(last.playerId ?? last.clubId)}, ${last.minute}') in ${subject}`,
   ],
@@ -106,6 +109,8 @@ const ACTIONS: Record<NonNullable<AuditEntry['item']> | AuditEntry['subject'], (
 const TOLD_WHEN_ADDED = [
   'scheduledKickoff',
   'startsAt',
+  'audience',
+  'pinnedUntil',
   'matchCount',
   'reason',
   'assistId',

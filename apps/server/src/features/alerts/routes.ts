@@ -18,7 +18,7 @@ export async function serveAlerts(context: Context) {
       if (pushToken !== undefined) await savePushToken(db, caller.sessionId, pushToken);
       const row = { memberId, ...choices };
       await db.insert(alertPrefs).values(row).onConflictDoUpdate({ target: alertPrefs.memberId, set: row });
-      announce('stale', { topics: ['alerts'], memberId });
+      announce('stale', { topics: ['alerts'], memberIds: [memberId] });
       return readPrefs(db, caller);
     }),
   );

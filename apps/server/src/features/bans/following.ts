@@ -12,7 +12,7 @@ import { BAN_RULES, readSeason } from '../../records/seasons/reading';
 /** The players' own Homes learn of it through `team`, so that the league's needn't all ask again. */
 export function announceBans({ announce }: Writing, playerIds: string[]) {
   announce('stale', { topics: ['bans'] });
-  for (const memberId of new Set(playerIds)) announce('stale', { topics: ['team'], memberId });
+  announce('stale', { topics: ['team'], memberIds: playerIds });
 }
 
 export async function keepBanRules({ before, after }: MatchChange, { db }: Writing) {

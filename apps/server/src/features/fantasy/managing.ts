@@ -71,7 +71,7 @@ export async function manageTeam(
     .values({ ...before, seasonId, lastChange: body })
     .onConflictDoUpdate({ target: fantasyTeams.id, set: { lastChange: body } });
   await saveTeams(db, [{ before, after }]);
-  announce('stale', { topics: ['fantasy'], memberId: member.id });
+  announce('stale', { topics: ['fantasy'], memberIds: [member.id] });
   return describeTeam({ ...after, version: before.version + 1 }, open, prices.priceOf);
 }
 

@@ -42,11 +42,11 @@ export async function broadcastChanges(
   }
 
   function tellStale(change: ChangeKinds['stale']) {
-    const { topics, clubIds, memberId } = change;
+    const { topics, clubIds, memberIds } = change;
     const messages = [
       encode({ type: 'league.changed', stale: topics, at: scoreboard.staleness.stamp(change) }),
     ];
-    for (const viewer of memberId ? audience.devicesOf(memberId) : audience.everyone) {
+    for (const viewer of memberIds?.flatMap((id) => [...audience.devicesOf(id)]) ?? audience.everyone) {
       if (!clubIds || clubIds.some((id) => id === viewer.clubId)) viewer.send(messages);
     }
   }

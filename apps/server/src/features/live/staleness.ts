@@ -9,10 +9,10 @@ export class Staleness {
   private readonly stamps = new Map<string | null, Record<string, number>>();
   private lastStamp = 0;
 
-  stamp({ topics, clubIds, memberId }: ChangeKinds['stale']) {
+  stamp({ topics, clubIds, memberIds }: ChangeKinds['stale']) {
     const at = (this.lastStamp = Math.max(this.lastStamp + 1, Date.now()));
     const stamped = Object.fromEntries(topics.map((topic) => [topic, at]));
-    for (const told of clubIds ?? [memberId ?? EVERYONE]) {
+    for (const told of clubIds ?? memberIds ?? [EVERYONE]) {
       this.stamps.set(told, { ...this.stamps.get(told), ...stamped });
     }
     return at;

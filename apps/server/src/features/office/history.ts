@@ -10,6 +10,7 @@ import { matches } from '../../records/matches/tables';
 import { members } from '../../records/members/tables';
 import { seasons } from '../../records/seasons/tables';
 import { events } from '../events/tables';
+import { announcements } from '../notices/tables';
 
 const ANY_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
@@ -29,6 +30,10 @@ export async function readNamesIn(db: Database, records: unknown) {
       .from(seasons)
       .where(isAmong(seasons.id, ids))),
     ...(await db.select({ id: events.id, name: events.title }).from(events).where(isAmong(events.id, ids))),
+    ...(await db
+      .select({ id: announcements.id, name: announcements.title })
+      .from(announcements)
+      .where(isAmong(announcements.id, ids))),
     ...(await selectMatches(db, isAmong(matches.id, ids))).map(({ id, week, homeId, awayId }) => ({
       id,
       name: `Week ${week}: ${clubName(homeId)} v ${clubName(awayId)}`,

@@ -22,8 +22,7 @@ export const ofSide = (
 
 async function tellAdminsAnd({ db, announce }: Writing, memberIds: string[]) {
   const admins = await db.select({ id: members.id }).from(members).where(eq(members.isAdmin, true));
-  for (const memberId of new Set([...memberIds, ...admins.map(({ id }) => id)]))
-    announce('stale', { topics: ['team'], memberId });
+  announce('stale', { topics: ['team'], memberIds: [...memberIds, ...admins.map(({ id }) => id)] });
 }
 
 /** Has these clubs' phones, and the admins' consoles, read the captains' records again. */

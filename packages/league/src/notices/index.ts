@@ -1,0 +1,4 @@
+export * from './announcements';
+export * from './contract';
+export * from './kinds';
+export * from './notice';
