@@ -15,6 +15,7 @@ export * from '@/features/more';
 export * from '@/features/offline';
 export * from '@/features/pass';
 export * from '@/features/player';
+export * from '@/features/replies';
 export * from '@/features/settings';
 export * from '@/features/table';
 export * from '@/features/team';

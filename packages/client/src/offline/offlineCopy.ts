@@ -5,6 +5,7 @@ import { dueRoutes } from '@floodlit/league/due';
 import { eventRoutes } from '@floodlit/league/events';
 import { involves, matchRoutes } from '@floodlit/league/matches';
 import { LARGEST_PAGE, playerRoutes } from '@floodlit/league/players';
+import { replyRoutes } from '@floodlit/league/replies';
 import { seasonRoutes } from '@floodlit/league/seasons';
 import { tableRoutes } from '@floodlit/league/table';
 import { teamRoutes } from '@floodlit/league/team';
@@ -34,7 +35,7 @@ function needsOf(member: Member, { options, held }: Reads): Needs {
       ...(clubId
         ? [options(clubRoutes.one, { params: { id: clubId } }), options(playerRoutes.one, { params: { id } })]
         : []),
-      ...(next ? [options(centreRoutes.preview, { params: { id: next.id } })] : []),
+      ...(next ? [options(centreRoutes.preview, { params: { id: next.id } }), options(replyRoutes.own)] : []),
       ...(isCaptain ? [options(dueRoutes.now), options(teamRoutes.duties)] : []),
       ...matchIds.flatMap((matchId) => [
         options(teamRoutes.dugout, { params: { id: matchId } }),

@@ -31,6 +31,7 @@ const SAVED_ROUTES = {
     '/matches/:id/preview',
     '/matches/:id/report',
     '/me/alerts',
+    '/me/replies',
     '/players',
     '/players/:id',
     '/players/:id/career',

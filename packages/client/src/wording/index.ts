@@ -1,4 +1,5 @@
 import type { Position } from '@floodlit/league/accounts';
+import type { ReplyAnswer } from '@floodlit/league/replies';
 import type { AvailabilityState } from '@floodlit/league/team';
 import type { Incident } from '@floodlit/league/timeline';
 import type { ColorName } from '../theme';
@@ -26,6 +27,8 @@ export const AVAILABILITY: Record<AvailabilityState, { label: string; tone: Colo
   not_coming: { label: 'Not coming', tone: 'redText' },
   injured: { label: 'Injured', tone: 'cyan' },
 };
+
+export const REPLY_TONES: Record<ReplyAnswer, ColorName> = { in: 'green', maybe: 'yellow', out: 'redText' };
 
 export function initialsOf(name: string) {
   const [first = '', ...others] = name

@@ -1,15 +1,15 @@
 import { dayLabel } from '@floodlit/league/calendar';
-import { kickoffOf, type Match, type Matchday, type Snapshot } from '@floodlit/league/matches';
+import { involves, kickoffOf, type Match, type Matchday, type Snapshot } from '@floodlit/league/matches';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FixtureList } from '@/shared/football';
-import { EmptyState } from '@/shared/ui';
+import { Card, EmptyState } from '@/shared/ui';
 import { useHasPainted } from '@/shared/useHasPainted';
 import { useIsOffline, useLeague, useMember } from '@/state';
 import { useAgenda } from './agenda';
 import { CaptainDue } from './CaptainDue';
 import { LastSynced, useSyncTime } from './LastSynced';
-import { NextFixtureCard, NextFixtureHero } from './NextFixture';
+import { NextFixtureHero, NextFixtureRow } from './NextFixture';
 import { OwnClubCard } from './OwnClubCard';
 import type { QuietDayCards } from './quietDay';
 import { ReadAhead } from './ReadAhead';
@@ -19,6 +19,7 @@ import { Section } from './Section';
 /** The parts of Home that aren't in its first download. */
 export interface LaterCards {
   QuietDayCards: typeof QuietDayCards;
+  canYouPlay: (match: Match, isQuiet: boolean) => ReactNode;
   alertsOffer: ReactNode;
 }
 
@@ -57,7 +58,6 @@ export function MatchdayView({ matchday, ...later }: LaterCards & { matchday: Ma
   const hasPainted = useHasPainted();
   const otherMatches = (
     <>
-      {' '}
       <Fixtures title={lastResult ? 'Other results' : 'Latest results'} matches={results} />
       <Fixtures title="Coming up" matches={comingUp} />
     </>
@@ -68,7 +68,15 @@ export function MatchdayView({ matchday, ...later }: LaterCards & { matchday: Ma
       <CaptainDue />
       {next && (
         <Section title="Next fixture" aside={weekOf([next])}>
-          {isQuiet ? <NextFixtureHero match={next} /> : <NextFixtureCard match={next} />}
+          <Card>
+            {isQuiet ? <NextFixtureHero match={next} /> : <NextFixtureRow match={next} />}
+            {involves(next, clubId) && (
+              // Its room is kept while it loads, so that nothing moves under a thumb.
+              <View className="min-h-[97px] justify-center border-t border-raised">
+                {hasPainted && later.canYouPlay(next, isQuiet)}
+              </View>
+            )}
+          </Card>
         </Section>
       )}
       {isQuiet && !next && !lastResult && results.length === 0 && (

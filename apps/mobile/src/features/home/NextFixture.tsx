@@ -10,12 +10,12 @@ import {
   useNearDay,
   useOpponents,
 } from '@/shared/football';
-import { Card, Icon, Text } from '@/shared/ui';
+import { Icon, Text, Touchable } from '@/shared/ui';
 import { Name } from '@/shared/ui/Name';
 import { useArenaName, useLeague, useMember } from '@/state';
 
 /** The next match of the member's club, by its opponent. */
-export function NextFixtureCard({ match }: { match: Match }) {
+export function NextFixtureRow({ match }: { match: Match }) {
   const arenaName = useArenaName();
   const { timeZone } = useLeague();
   const isAtHome = useMember().clubId === match.homeId;
@@ -24,7 +24,7 @@ export function NextFixtureCard({ match }: { match: Match }) {
   const day = useNearDay(match.scheduledKickoff);
   const opponent = isAtHome ? clubs.away : clubs.home;
   return (
-    <Card {...link} className="flex-row items-center gap-2 py-3 pl-2 pr-3">
+    <Touchable {...link} className="flex-row items-center gap-2 py-3 pl-2 pr-3">
       <Crest club={opponent} size={46} />
       <View className="flex-1 gap-1">
         <Text weight="semibold" numberOfLines={2}>
@@ -37,7 +37,7 @@ export function NextFixtureCard({ match }: { match: Match }) {
       </View>
       <Text variant="section">{timeLabel(match.scheduledKickoff, timeZone)}</Text>
       <Icon name="chevron-forward" size={16} tone="quiet" />
-    </Card>
+    </Touchable>
   );
 }
 
@@ -47,7 +47,7 @@ export function NextFixtureHero({ match }: { match: Match }) {
   const clubs = useOpponents(match);
   const link = useMatchLink(match, clubs);
   return (
-    <Card {...link}>
+    <Touchable {...link}>
       <KitGradient clubs={clubs} className="pb-4 pt-6">
         <FaceOff clubs={clubs} crestSize={66}>
           <KickoffTime match={match} />
@@ -61,6 +61,6 @@ export function NextFixtureHero({ match }: { match: Match }) {
         </Text>
         <Icon name="chevron-forward" size={16} tone="quiet" />
       </View>
-    </Card>
+    </Touchable>
   );
 }

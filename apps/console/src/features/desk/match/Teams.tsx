@@ -18,7 +18,7 @@ export function Teams({ match }: { match: Match }) {
   const squads = useRead(deskRoutes.squads, { params });
   const sheets = useRead(matchRoutes.lineups, { params });
   const availability = useRead(inboxRoutes.availability, { params });
-  const { players: marked = [], notes = [] } = availability.data ?? {};
+  const { players: marked = [], notes = [], replies = [] } = availability.data ?? {};
   const { sheet, open } = useSheets();
 
   function lineupRow(club: Club) {
@@ -47,12 +47,18 @@ export function Teams({ match }: { match: Match }) {
         {() => (
           <ul className="rows">
             {[home, away].map(lineupRow)}
-            {marked.length + notes.length > 0 && (
+            {marked.length + notes.length + replies.length > 0 && (
               <MenuRow
                 lead={<IconDisc icon={IoPeopleOutline} tone="green" />}
                 title="Availability"
-                detail={`${counted(marked.length, 'player')} marked${notes.length > 0 ? `, ${counted(notes.length, 'note')}` : ''}`}
-                onClick={() => open(AvailabilitySheet, { clubs: [home, away], marked, notes })}
+                detail={[
+                  `${counted(marked.length, 'player')} marked`,
+                  notes.length > 0 && counted(notes.length, 'note'),
+                  replies.length > 0 && `${replies.length} replied`,
+                ]
+                  .filter(Boolean)
+                  .join(', ')}
+                onClick={() => open(AvailabilitySheet, { clubs: [home, away], marked, notes, replies })}
               />
             )}
           </ul>

@@ -1,7 +1,9 @@
 import { centreRoutes } from '@floodlit/league/centre';
+import { involves } from '@floodlit/league/matches';
 import { hasResults, tableRoutes } from '@floodlit/league/table';
+import { CanYouPlay } from '@/features/replies';
 import { Card, EmptyState, QueryView, Skeleton } from '@/shared/ui';
-import { refetchOpenReads, useSeasonRead } from '@/state';
+import { refetchOpenReads, useMember, useSeasonRead } from '@/state';
 import { ArenaAddress } from './ArenaAddress';
 import { FormGuide } from './FormGuide';
 import { Meetings } from './Meetings';
@@ -25,11 +27,18 @@ const noForm = (
   </Card>
 );
 
-export function Preview({ match, clubs }: ShownMatch) {
+export function Preview({ match, clubs, state }: ShownMatch) {
+  const { clubId, season } = useMember();
+  const isAsked = state === 'scheduled' && match.season === season && involves(match, clubId);
   const table = useSeasonRead(tableRoutes.table);
   const preview = useSeasonRead(centreRoutes.preview, { params: { id: match.id } });
   return (
     <>
+      {isAsked && (
+        <Card>
+          <CanYouPlay match={match} />
+        </Card>
+      )}
       <QueryView query={{ ...table, refetch: refetchOpenReads }} skeleton={skeleton}>
         {({ rows }) => (
           <>

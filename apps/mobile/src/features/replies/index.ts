@@ -1,0 +1,1 @@
+export { CanYouPlay } from './CanYouPlay';
