@@ -23,6 +23,7 @@ test('only these routes are open to anyone unapproved', () => {
   expect(openTo('public', 'account').map(nameOf).sort()).toEqual([
     'DELETE /me/erasure',
     'GET /about',
+    'GET /calendar/:secret/floodlit.ics',
     'GET /health',
     'GET /me',
     'GET /me/erasure',

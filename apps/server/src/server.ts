@@ -5,6 +5,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { serveAccounts } from './features/accounts/routes';
 import { serveAlerts } from './features/alerts/routes';
 import { serveBans } from './features/bans/routes';
+import { serveCalendar } from './features/calendar/routes';
 import { serveClubs } from './features/clubs/routes';
 import { createContext, type Context } from './context';
 import type { Store } from './platform/database/store';
@@ -52,6 +53,7 @@ const FEATURES: ((context: Context) => Promise<void> | void)[] = [
   serveTeam,
   serveBans,
   serveEvents,
+  serveCalendar,
   serveAlerts,
   serveNotices,
   serveFantasy,
