@@ -64,9 +64,12 @@ export type Swap = z.infer<typeof Swap>;
 
 export const DisputeReason = z.object({ reason: typedText('A reason', MAX_NOTE_LENGTH) });
 
+export const ResultNote = z.object({ reason: typedText('A note', MAX_NOTE_LENGTH) });
+
 export const Verdict = z
   .object({
     decision: Decision,
+    /** With a confirmation, it is a private note to the admin. */
     reason: optionalText('A reason'),
     homeGoals: wholeNumber('The home score', 0, 999),
     awayGoals: wholeNumber('The away score', 0, 999),

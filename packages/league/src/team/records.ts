@@ -27,13 +27,19 @@ export type Availability = z.infer<typeof Availability>;
 export const SkippedMark = z.object({ memberId: Id, code: z.string(), message: z.string() });
 export type SkippedMark = z.infer<typeof SkippedMark>;
 
-const SentNote = z.object({ noteId: Id, memberId: Id, notedBy: Id, notedAt: Instant });
+const SentNote = z.object({
+  noteId: Id,
+  /** Null, as is its `name`, for a note about the result. */
+  memberId: Id.nullable(),
+  notedBy: Id,
+  notedAt: Instant,
+});
 
 /** A note with its text, which only the admin reads. */
 export const Note = SentNote.extend({
   matchId: Id,
   clubId: Id,
-  name: z.string(),
+  name: z.string().nullable(),
   note: z.string(),
   notedByName: z.string(),
 });

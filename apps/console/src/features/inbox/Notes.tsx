@@ -3,8 +3,9 @@ import { opponentOf } from '@floodlit/league/matches';
 import { inboxRoutes, type PrivateNote } from '@floodlit/league/team';
 import { chunk, partition } from 'es-toolkit';
 import { IoCheckmarkDone } from 'react-icons/io5';
+import { Link } from 'wouter';
 import { AvailabilityPill, Crest, dayAndTime } from '@/shared/football';
-import { Button, Paged, Pill, SaveNotice, Section, TwoLines } from '@/shared/ui';
+import { Button, buttonLook, Paged, Pill, SaveNotice, Section, TwoLines } from '@/shared/ui';
 import { save, useClubs, useTimeZone } from '@/state';
 
 export function Notes({ notes }: { notes: PrivateNote[] }) {
@@ -36,7 +37,7 @@ export function Notes({ notes }: { notes: PrivateNote[] }) {
           <li key={noteId} className="flex flex-wrap items-center gap-x-3 gap-y-2 p-4">
             <Crest club={clubOf(clubId)} size={40} />
             <TwoLines
-              title={name}
+              title={name ?? 'About the result'}
               detail={`${clubOf(clubId).name} · week ${match.week} v ${clubOf(opponentOf(match, clubId)).shortName}`}
             />
             {!readAt && <Pill tone="lime">Unread</Pill>}
@@ -45,6 +46,11 @@ export function Notes({ notes }: { notes: PrivateNote[] }) {
               {notedByName} · {dayAndTime(notedAt, timeZone)}
             </p>
             {state && <AvailabilityPill state={state} />}
+            {name === null && (
+              <Link href={`/matches/${match.id}`} className={buttonLook('secondary', true)}>
+                Open match
+              </Link>
+            )}
           </li>
         )}
       </Paged>

@@ -27,7 +27,7 @@ const selectNotes = (db: Database, matchIds: string[]) =>
       notedByName: authors.name,
     })
     .from(notes)
-    .innerJoin(members, eq(members.id, notes.memberId))
+    .leftJoin(members, eq(members.id, notes.memberId))
     .innerJoin(authors, eq(authors.id, notes.notedBy))
     .leftJoin(
       availability,

@@ -49,7 +49,7 @@ export async function saveAvailability(
         },
       });
   }
-  await addNotes(db, dugout, author, save);
+  await addNotes(db, dugout, author, save.players, save.savedAt);
   await tellClubsAndAdmins(writing, [clubId]);
   return skipped;
 }

@@ -40,7 +40,7 @@ async function readAttendance(
   side: Pick<Dugout, 'matchId' | 'clubId'>,
   players: Dugout['players'],
 ) {
-  const isInSquad = ({ memberId }: { memberId: string }) => players.some(({ id }) => id === memberId);
+  const isInSquad = ({ memberId }: { memberId: string | null }) => players.some(({ id }) => id === memberId);
   const sent = await db
     .select({ noteId: notes.id, ...pick(getTableColumns(notes), ['memberId', 'notedBy', 'notedAt']) })
     .from(notes)
@@ -66,7 +66,7 @@ async function readAttendance(
       .filter(isInSquad)
       .map((mark) => ({ ...mark, hasNote: sent.some(({ memberId }) => memberId === mark.memberId) })),
     checkIns: arrivals.filter(isInSquad),
-    notes: sent.filter(isInSquad),
+    notes: sent.filter((note) => note.memberId === null || isInSquad(note)),
   };
   return { ...held, checkIns: held.checkIns.filter(({ memberId }) => checkInOf(held, memberId)) };
 }

@@ -1,6 +1,6 @@
 import type { Member } from '@floodlit/league/accounts';
 import { madeAt } from '@floodlit/league/api';
-import type { AvailabilitySave, Dugout } from '@floodlit/league/team';
+import type { Dugout } from '@floodlit/league/team';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Writing } from '../../platform/changes/changes';
 import { isAmong } from '../../platform/database/columns';
@@ -9,20 +9,21 @@ import { forbidden } from '../../platform/http/refusal';
 import { ofSide, tellClubsAndAdmins } from './sides';
 import { notes } from './tables';
 
-/** Adds a save's notes, but for any that its author has already sent in the same words. */
+/** Adds notes about players or, with no `memberId`, the result, but for any that their author has already sent. */
 export async function addNotes(
   db: Database,
-  { matchId, clubId }: Dugout,
+  { matchId, clubId }: Pick<Dugout, 'matchId' | 'clubId'>,
   author: Member,
-  { players, savedAt }: AvailabilitySave,
+  written: { memberId: string | null; note?: string }[],
+  savedAt?: string,
 ) {
-  if (!players.some(({ note }) => note)) return;
+  if (!written.some(({ note }) => note)) return;
   const about = { matchId, clubId, notedBy: author.id, notedAt: madeAt(savedAt, Date.now()) };
   const sent = await db
     .select()
     .from(notes)
     .where(and(ofSide(notes, about), eq(notes.notedBy, author.id)));
-  const added = players.flatMap(({ memberId, note }) =>
+  const added = written.flatMap(({ memberId, note }) =>
     note && !sent.some((old) => old.memberId === memberId && old.note === note)
       ? { ...about, memberId, note }
       : [],

@@ -20,6 +20,7 @@ import { audit } from '../../records/history/audit';
 import { aboutMatch } from '../../records/matches/auditing';
 import type { LeagueWriting } from '../../records/writing';
 import { conflict, refuseIf } from '../../platform/http/refusal';
+import { addNotes } from './notes';
 import { ownClubIn, tellClubsAndAdmins } from './sides';
 import { signoffs } from './tables';
 
@@ -66,7 +67,13 @@ export async function signOff(writing: LeagueWriting, match: StoredMatch, captai
     .insert(signoffs)
     .values({ ...signature, matchId: match.id, clubId })
     .onConflictDoUpdate({ target: [signoffs.matchId, signoffs.clubId], set: signature });
-  const fields = { before: own && { clubId, decision: own.decision }, after: { clubId, decision } };
+  if (decision === 'confirmed')
+    await addNotes(db, { matchId: match.id, clubId }, captain, [{ memberId: null, note: verdict.reason }]);
+  // The history keeps a dispute's reason, which settling it would otherwise lose.
+  const fields = {
+    before: own && { clubId, decision: own.decision },
+    after: { clubId, decision, ...(reason && { reason }) },
+  };
   await audit(writing, [{ ...aboutMatch(match), item: 'signoff', identifiedBy: ['clubId'], ...fields }]);
   await tellClubsAndAdmins(writing, [match.homeId, match.awayId]);
   writing.announce('stale', { topics: ['signoffs'] });

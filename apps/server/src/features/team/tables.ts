@@ -4,7 +4,7 @@ import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-
 import { instant, oneOf } from '../../platform/database/columns';
 import { aClub } from '../../records/clubs/tables';
 import { aMatch } from '../../records/matches/tables';
-import { aMember } from '../../records/members/tables';
+import { aMember, members } from '../../records/members/tables';
 
 export const availability = pgTable(
   'availability',
@@ -51,7 +51,8 @@ export const notes = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     matchId: aMatch(),
     clubId: aClub(),
-    memberId: aMember(),
+    /** Null for a note about the result. */
+    memberId: uuid().references(() => members.id),
     /** Only the admin's routes may give this out. */
     note: text().notNull(),
     notedBy: aMember(),

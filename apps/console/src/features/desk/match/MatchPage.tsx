@@ -20,6 +20,7 @@ import { MatchPanel, PanelSkeleton } from '../recording/MatchPanel';
 import { Scoreboard } from '../recording/Scoreboard';
 import { Arrangements } from './Arrangements';
 import { MatchNotes } from './MatchNotes';
+import { ResultNotes } from './ResultNotes';
 import { Signatures } from './Signatures';
 import { Teams } from './Teams';
 import { Timeline } from './Timeline';
@@ -71,6 +72,7 @@ export function MatchPage({ id }: { id: string }) {
                 )}
                 <MatchNotes match={match} />
                 {runsLeague && <OpenSignatures id={id} />}
+                {runsLeague && <ResultNotes id={id} />}
                 <Timeline match={match} />
               </div>
               {runsLeague && (

@@ -18,7 +18,8 @@ export function Teams({ match }: { match: Match }) {
   const squads = useRead(deskRoutes.squads, { params });
   const sheets = useRead(matchRoutes.lineups, { params });
   const availability = useRead(inboxRoutes.availability, { params });
-  const { players: marked = [], notes = [], replies = [] } = availability.data ?? {};
+  const { players: marked = [], replies = [] } = availability.data ?? {};
+  const notes = availability.data?.notes.filter(({ memberId }) => memberId !== null) ?? [];
   const { sheet, open } = useSheets();
 
   function lineupRow(club: Club) {

@@ -1,0 +1,1 @@
+ALTER TABLE "notes" ALTER COLUMN "member_id" DROP NOT NULL;
