@@ -65,8 +65,12 @@
     @apply relative flex min-h-12 items-center gap-3 rounded-xl border border-raised bg-raised pl-3.5 text-secondary focus-within:border-lime focus-within:text-lime;
   }
 
-  .well > :is(input, select) {
+  .well > :is(input, select, textarea) {
     @apply min-h-12 w-0 flex-1 appearance-none text-ellipsis rounded-r-xl bg-raised pr-3 text-base text-white outline-none placeholder:text-secondary;
+  }
+
+  .well > textarea {
+    @apply py-3;
   }
 
   .well > [type='color'] {

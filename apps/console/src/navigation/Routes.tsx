@@ -1,4 +1,5 @@
 import { Redirect, Route, Switch } from 'wouter';
+import { AnnouncementsPage } from '@/features/announcements';
 import { BansPage } from '@/features/bans';
 import { ClubsPage, TablePage } from '@/features/clubs';
 import { DeskPage, MatchesPage, MatchPage, ScorerMatchesPage } from '@/features/desk';
@@ -41,6 +42,7 @@ function SeasonRoutes() {
           <Route path="/" component={DeskPage} />
           <Route path="/inbox" component={InboxPage} />
           <Route path="/league" component={LeaguePage} />
+          <Route path="/league/announcements" component={AnnouncementsPage} />
           <Route path="/league/bans" component={BansPage} />
           <Route path="/league/events" component={EventsPage} />
           <Route path="/league/seasons" component={SeasonsPage} />

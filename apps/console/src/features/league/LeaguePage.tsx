@@ -1,6 +1,7 @@
 import { seasonRoutes } from '@floodlit/league/seasons';
 import {
   IoCloudUploadOutline,
+  IoMegaphoneOutline,
   IoPeopleOutline,
   IoPodiumOutline,
   IoShieldOutline,
@@ -43,6 +44,12 @@ export function LeaguePage() {
           lead={<IconDisc icon={IoPodiumOutline} tone="yellow" />}
           title="Table"
           detail="Deductions and withdrawals"
+        />
+        <MenuRow
+          href="/league/announcements"
+          lead={<IconDisc icon={IoMegaphoneOutline} tone="cyan" />}
+          title="Announcements"
+          detail="To everyone, a club or the captains"
         />
         <MenuRow
           href="/league/events"

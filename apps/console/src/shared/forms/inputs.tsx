@@ -24,6 +24,10 @@ export function TextField({ name, label, icon, hint, errorText, children, ...inp
   );
 }
 
+export const LongTextField = (field: FieldProps) => (
+  <Labelled {...field}>{(control) => <textarea rows={5} {...control} />}</Labelled>
+);
+
 export const EmailField = (props: Partial<Props>) => (
   <TextField name="email" label="E-mail" type="email" icon={IoMailOutline} {...props} />
 );

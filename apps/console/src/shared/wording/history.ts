@@ -75,6 +75,19 @@ function adjustmentAction({ kind, subject, last }: Change): Action {
   return [isDeduction ? `deducted ${points} from ${subject}` : `gave ${points} to ${subject}`];
 }
 
+function announcementAction({ kind, subject, before, after, nameOf }: Change): Action {
+  const named = `the announcement “${subject}”`;
+  if (kind === 'deleted') return [`withdrew ${named}`];
+  if (kind === 'added') {
+    const wider = after.audience === 'captains' ? 'the captains' : 'everyone';
+    return [`announced “${subject}” to ${after.clubId ? nameOf(after.clubId) : wider}`];
+  }
+  if (after.pinnedUntil && !before.pinnedUntil) return [`pinned ${named}`];
+  return before.pinnedUntil && !after.pinnedUntil
+    ? [`unpinned ${named}`, 'pinnedUntil']
+    : [`changed ${named}`];
+}
+
 const VERBS = { added: 'recorded', changed: 'corrected', deleted: 'deleted' };
 
 const ACTIONS: Record<NonNullable<AuditEntry['item']> | AuditEntry['subject'], (change: Change) => Action> = {
@@ -88,9 +101,7 @@ const ACTIONS: Record<NonNullable<AuditEntry['item']> | AuditEntry['subject'], (
     return after.isLifted ? [`lifted ${subject}’s ban`, 'isLifted'] : [`changed ${subject}’s ban`];
   },
   event: ({ kind, subject, after }) => [`${after.isCancelled ? 'called off' : kind} the event ${subject}`],
-  announcement: ({ kind, subject }) => [
-    `${{ added: 'announced', changed: 'changed the announcement', deleted: 'withdrew the announcement' }[kind]} “${subject}”`,
-  ],
+  announcement: announcementAction,
   matchEvent: ({ kind, subject, last, nameOf }) => [
     `${VERBS[kind]} ${EVENT_NOUNS[String(last.type)]} (${nameOf(last.playerId ?? last.clubId)}, ${last.minute}') in ${subject}`,
   ],
@@ -109,7 +120,6 @@ const ACTIONS: Record<NonNullable<AuditEntry['item']> | AuditEntry['subject'], (
 const TOLD_WHEN_ADDED = [
   'scheduledKickoff',
   'startsAt',
-  'audience',
   'pinnedUntil',
   'matchCount',
   'reason',
