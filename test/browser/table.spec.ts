@@ -58,7 +58,10 @@ test('on a small phone, an open table follows a signed result, and leads to diff
   await expect(page.getByText('The league set this score: Abandoned')).toBeVisible();
 });
 
-test('Home and Match open the alerts, and the clubs and players that they name', async ({ open, arenaA }) => {
+test('Home and Match open their bells, and the clubs and players that they name', async ({
+  open,
+  arenaA,
+}) => {
   const [scorer, provider] = arenaA.home.starters;
   await arenaA.goal('home', { playerId: scorer.id, assistId: provider.id });
   const page = await open('member');
@@ -70,7 +73,7 @@ test('Home and Match open the alerts, and the clubs and players that they name',
 
   const ownClub = page.getByRole('button', { name: /^Larkhill Rovers\. \d+\w\w, \d+ points\. Form/ });
   await expect(ownClub).toContainText('of 16');
-  await visit(button(page, 'Alerts'), '/app/settings');
+  await visit(page.getByRole('button', { name: 'Notices' }), '/app/notices');
   await ownClub.click();
   const keeper = arenaA.home.squad.find(({ position }) => position === 'GK');
   await visit(page.getByRole('button', { name: keeper.name }), `/app/player/${keeper.id}`);

@@ -5,6 +5,7 @@ import { startStandIn, type StandIn, type StandInOptions } from '@floodlit/dev/s
 import { banRoutes } from '@floodlit/league/bans';
 import { deskRoutes } from '@floodlit/league/desk';
 import { involves } from '@floodlit/league/matches';
+import { announcementRoutes } from '@floodlit/league/notices';
 import { officeRoutes } from '@floodlit/league/office';
 import { members } from '@floodlit/server/records/members/tables';
 import { seasonClubs } from '@floodlit/server/records/clubs/tables';
@@ -81,6 +82,23 @@ async function leaveUnfinished(call: Api['call'], sample: StandIn['league'], spa
   return { abandoned, unplayed, replay: String(replayId) };
 }
 
+/** One announcement to the captains, and one pinned for everyone, whose id it gives. */
+async function announce(call: Api['call']) {
+  await call(announcementRoutes.save, {
+    params: { id: randomUUID() },
+    body: { title: 'Captains’ meeting', body: 'Monday at 19:00, in the clubhouse.', audience: 'captains' },
+  });
+  const { id } = await call(announcementRoutes.save, {
+    params: { id: randomUUID() },
+    body: {
+      title: 'The car park is closed',
+      body: 'It is being resurfaced for the next two weeks. Please use the one on Mill Lane, and allow ten minutes for the walk.\n\nThere is a map at https://league.example.org/arenas/directions-and-parking.',
+      pinnedUntil: ago({ days: -14 }),
+    },
+  });
+  return id;
+}
+
 /** The logins' club has lost a starter of its next match, the opponent after that has withdrawn, and a rival is docked. */
 async function withUpsets(rename?: (db: Database) => Promise<void>) {
   const league = await start({ mode: 'still' }, rename);
@@ -115,12 +133,17 @@ async function withUpsets(rename?: (db: Database) => Promise<void>) {
     params: { id: randomUUID() },
     body: { memberId: home.squad.at(-1)?.id ?? '', matchCount: 2, reason: 'Abused the referee' },
   });
+  const announcement = await announce(admin.call);
   const draft = await admin.call(officeRoutes.startSeason, { body: { season: 'Summer 2040', draft: true } });
   return {
     ...league,
     addressOf: (path: string) =>
       league.addressOf(
-        path.replace(':draft', draft.id).replace(':abandoned', abandoned).replace(':replay', replay),
+        path
+          .replace(':draft', draft.id)
+          .replace(':abandoned', abandoned)
+          .replace(':replay', replay)
+          .replace(':announcement', announcement),
       ),
   };
 }

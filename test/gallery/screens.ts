@@ -86,6 +86,13 @@ export const GROUPS: Record<string, Group> = {
       'Table-notes': { path: '/app/table' },
     }),
   ),
+  notices: afterUpsets(
+    as('captain', {
+      'Home-pinned': { path: '/app/' },
+      'Notices-unread': { path: '/app/notices' },
+      Notice: { path: '/app/notices/:announcement' },
+    }),
+  ),
   badNight: {
     league: 'badNight',
     ...as('captain', {
@@ -110,6 +117,9 @@ export const GROUPS: Record<string, Group> = {
     More: { path: '/app/more', isStatic: true },
     Pass: { path: '/app/pass' },
     Events: { path: '/app/events' },
+    Notices: { path: '/app/notices' },
+    'Notice-gone': { path: '/app/notices/:live' },
+    Emails: { path: '/app/settings/emails' },
     Settings: { path: '/app/settings' },
   }),
   team: as('captain', {
@@ -254,6 +264,7 @@ export const GROUPS: Record<string, Group> = {
       views: { edit: [/Larkhill/, /^Edit/], crest: [/Larkhill/, /^Crest/], crests: [/^Upload crests/] },
     },
     SeasonsPage: { path: '/console/league/seasons', views: { prepare: [/^Prepare/] } },
+    AnnouncementsPage: { path: '/console/league/announcements' },
     EventsPage: {
       path: '/console/league/events',
       views: { guests: [/going/], edit: [/^Edit /], cancel: [/^Edit /, 'Call off this event'] },
@@ -287,6 +298,15 @@ export const GROUPS: Record<string, Group> = {
           undo: [/Withdrawn$/, /^Undo/],
           adjustment: [/banned player/],
           delete: [/banned player/, 'Delete'],
+        },
+      },
+      'AnnouncementsPage-sent': {
+        path: '/console/league/announcements',
+        views: {
+          write: ['Write an announcement'],
+          edit: [/^Edit /],
+          unpin: [/^Unpin /],
+          withdraw: [/^Withdraw /],
         },
       },
       BansPage: { path: '/console/league/bans', views: { add: ['Add a ban'], edit: [/referee/] } },

@@ -5,8 +5,14 @@ import { keepAppOffline } from '@/shared/offlineApp';
 
 const QUIET_MS = 500;
 
+interface Props {
+  /** Mounts the children without waiting, when there is no score to hold up. */
+  atOnce?: boolean;
+  children: ReactNode;
+}
+
 /** Downloads the rest of the app once the network is quiet, so that it never holds up a score. Then mounts its children. */
-export function Preloader({ children }: { children: ReactNode }) {
+export function Preloader({ atOnce, children }: Props) {
   const quiet = useIsFetching() === 0;
   const [isLoaded, setLoaded] = useState(false);
   useEffect(() => {
@@ -18,5 +24,5 @@ export function Preloader({ children }: { children: ReactNode }) {
     }, QUIET_MS);
     return () => clearTimeout(timer);
   }, [quiet]);
-  return isLoaded && children;
+  return (atOnce || isLoaded) && children;
 }

@@ -12,6 +12,7 @@ export * from '@/features/honours';
 export * from '@/features/leaderboards';
 export * from '@/features/match/centre';
 export * from '@/features/more';
+export * from '@/features/notices';
 export * from '@/features/offline';
 export * from '@/features/pass';
 export * from '@/features/player';

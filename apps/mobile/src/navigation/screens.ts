@@ -4,6 +4,7 @@ import { homeScreen } from './areas/home';
 import { fixturesScreen, leagueScreens, tableScreen } from './areas/league';
 import { matchScreen } from './areas/match';
 import { eventsScreen, passScreen, settingsScreen } from './areas/membership';
+import { emailsScreen, noticeScreen, noticesScreen } from './areas/notices';
 import { directoryScreen, honoursScreen, leaderboardsScreen, moreScreen, playerScreen } from './areas/people';
 import { teamScreens } from './areas/team';
 import { keepingTabBar } from './keepingTabBar';
@@ -18,12 +19,21 @@ export const TABS: Tab[] = [
   { screen: moreScreen, icon: 'ellipsis-horizontal-circle-outline' },
 ];
 
-const UNDER_MORE = [leaderboardsScreen, honoursScreen, directoryScreen, eventsScreen, settingsScreen];
+const UNDER_HOME = [noticesScreen, noticeScreen];
+const UNDER_MORE = [
+  leaderboardsScreen,
+  honoursScreen,
+  directoryScreen,
+  eventsScreen,
+  settingsScreen,
+  emailsScreen,
+];
 
 /** The screens that open over the tabs. */
 export const STACKED: ScreenDefinition[] = [
   matchScreen,
   playerScreen,
+  ...UNDER_HOME.map((screen) => keepingTabBar(screen, TABS, homeScreen.name)),
   ...UNDER_MORE.map((screen) => keepingTabBar(screen, TABS, moreScreen.name)),
   ...fantasyScreens,
   ...leagueScreens,

@@ -1,12 +1,12 @@
 import { AlertKind, alertRoutes } from '@floodlit/league/alerts';
-import { useState } from 'react';
 import { useClubLookup } from '@/shared/football';
+import { QueuedSwitches } from '@/shared/QueuedSwitches';
 import { Button, Card, Notice, QueryView, SectionHeading, Text } from '@/shared/ui';
 import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
 import { useAction } from '@/shared/useAction';
 import { useMember, useQueuedWrites, useRead } from '@/state';
-import { AlertToggle } from './AlertToggle';
 import { chooseAlerts } from './choices';
+import { ALERT_KINDS } from './kinds';
 import { usePushPermission } from './registration';
 
 function PermissionDenied({ onOpenSettings }: { onOpenSettings: () => unknown }) {
@@ -28,39 +28,11 @@ function PermissionDenied({ onOpenSettings }: { onOpenSettings: () => unknown })
   );
 }
 
-function Toggles({ saved, disabled }: { saved: Record<AlertKind, boolean>; disabled: boolean }) {
-  const queued = useQueuedWrites(alertRoutes.setPrefs);
-  const [failure, setFailure] = useState<Error>();
-  const choose = (kind: AlertKind, isOn: boolean) =>
-    chooseAlerts({ [kind]: isOn }).then(() => setFailure(undefined), setFailure);
-  return (
-    <>
-      {failure && <Notice message={failure.message} />}
-      <Card>
-        {AlertKind.options.map((kind, index) => {
-          const unsent = queued.findLast(({ body }) => kind in body);
-          const isOn = unsent?.body[kind] ?? saved[kind];
-          return (
-            <AlertToggle
-              key={kind}
-              kind={kind}
-              isOn={isOn}
-              progress={unsent?.progress}
-              disabled={disabled}
-              divided={index > 0}
-              onToggle={() => choose(kind, !isOn)}
-            />
-          );
-        })}
-      </Card>
-    </>
-  );
-}
-
 export function AlertSettings() {
   const { clubId } = useMember();
   const clubOf = useClubLookup();
   const prefs = useRead(alertRoutes.prefs);
+  const queued = useQueuedWrites(alertRoutes.setPrefs);
   const { token, hasGateway, openSettings } = usePushPermission(clubId !== null);
   const isDenied = token === null;
 
@@ -79,7 +51,16 @@ export function AlertSettings() {
       )}
       {isDenied && <PermissionDenied onOpenSettings={openSettings} />}
       <QueryView query={prefs} skeleton={<RowsSkeleton rows={AlertKind.options.length} />}>
-        {(saved) => <Toggles saved={saved} disabled={isDenied || !clubId} />}
+        {(saved) => (
+          <QueuedSwitches
+            kinds={AlertKind.options}
+            lookOf={(kind) => ALERT_KINDS[kind]}
+            saved={saved}
+            queued={queued}
+            disabled={isDenied || !clubId}
+            onChoose={(kind, isOn) => chooseAlerts({ [kind]: isOn })}
+          />
+        )}
       </QueryView>
       {!hasGateway && (
         <Text variant="label" tone="secondary" className="px-1">

@@ -1,8 +1,9 @@
 import type { MatchAlert } from '@floodlit/league/alerts';
-import { useLinkTo, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { use, useCallback, useEffect } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useHeaderHeight } from '@/shared/frame';
+import { useOpenLink } from '@/shared/useOpenLink';
 import { alertInbox, useAlertBanners, useRefusedWrite } from '@/state';
 import { Banner } from './Banner';
 import { ALERT_KINDS } from './kinds';
@@ -29,7 +30,7 @@ function AlertBanner({ alert, onOpen }: { alert: MatchAlert; onOpen: (alert: Mat
 
 /** It stays over the form that it opens, since it gives the reason. */
 function RefusalBanner() {
-  const linkTo = useLinkTo();
+  const openLink = useOpenLink();
   const refused = useRefusedWrite();
   if (!refused) return null;
   const { id, label, form, refusal, reason, dismiss } = refused;
@@ -41,7 +42,7 @@ function RefusalBanner() {
       title={`${label} ${refusal?.skipped ? 'not all saved' : 'not saved'}`}
       body={reason}
       testID="refusal-banner"
-      onPress={form ? () => linkTo(Platform.OS === 'web' ? `/app${form}` : form) : dismiss}
+      onPress={form ? () => openLink(form) : dismiss}
       onDismiss={dismiss}
     />
   );

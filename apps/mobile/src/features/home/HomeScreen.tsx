@@ -1,21 +1,12 @@
 import { FaceOffSkeleton, useWithClubs } from '@/shared/football';
-import { AlertsButton, Header, Screen } from '@/shared/frame';
+import { Header, Screen } from '@/shared/frame';
 import { Card, QueryView, Skeleton, Wordmark } from '@/shared/ui';
 import { useMatchday } from '@/state';
 import { AccountButton } from '@/features/account';
+import { Bell, type BellProps } from './Bell';
 import { MatchdayView, type LaterCards } from './MatchdayView';
 
-const header = (
-  <Header
-    title={<Wordmark />}
-    aside={
-      <>
-        <AlertsButton />
-        <AccountButton />
-      </>
-    }
-  />
-);
+export type LaterParts = LaterCards & BellProps;
 
 const skeleton = (
   <>
@@ -31,8 +22,19 @@ const skeleton = (
   </>
 );
 
-export function HomeScreen(cards: LaterCards) {
+export function HomeScreen({ unreadBadge, ...cards }: LaterParts) {
   const matchday = useWithClubs(useMatchday());
+  const header = (
+    <Header
+      title={<Wordmark />}
+      aside={
+        <>
+          <Bell unreadBadge={unreadBadge} />
+          <AccountButton />
+        </>
+      }
+    />
+  );
   return (
     <Screen header={header} onRefresh={matchday.refetch}>
       <QueryView query={matchday} skeleton={skeleton}>

@@ -19,6 +19,7 @@ import { Section } from './Section';
 /** The parts of Home that aren't in its first download. */
 export interface LaterCards {
   QuietDayCards: typeof QuietDayCards;
+  pinned: (isQuiet: boolean) => ReactNode;
   canYouPlay: (match: Match, isQuiet: boolean) => ReactNode;
   alertsOffer: ReactNode;
 }
@@ -65,6 +66,7 @@ export function MatchdayView({ matchday, ...later }: LaterCards & { matchday: Ma
   return (
     <View className="-mt-1 gap-4">
       <LiveNow matches={live} />
+      {hasPainted && later.pinned(isQuiet)}
       <CaptainDue />
       {next && (
         <Section title="Next fixture" aside={weekOf([next])}>

@@ -1,7 +1,6 @@
 import { createElement } from 'react';
 import { defineScreen } from '@/shared/routing';
-import { HomeScreen } from './HomeScreen';
-import type { LaterCards } from './MatchdayView';
+import { HomeScreen, type LaterParts } from './HomeScreen';
 
 declare module '@/shared/routing' {
   interface TabParams {
@@ -9,12 +8,12 @@ declare module '@/shared/routing' {
   }
 }
 
-export const homeScreenWith = (cards: LaterCards) =>
+export const homeScreenWith = (parts: LaterParts) =>
   defineScreen({
     name: 'Home',
     path: '',
     title: 'Home',
     component: function Home() {
-      return createElement(HomeScreen, cards);
+      return createElement(HomeScreen, parts);
     },
   });

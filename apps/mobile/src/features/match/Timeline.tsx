@@ -5,10 +5,10 @@ import { Fragment, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { showsClock, spokenScore, type Opponents } from '@/shared/football';
 import { Card, EmptyState, QueryView, Skeleton, Text } from '@/shared/ui';
+import { useSpokenChange } from '@/shared/useSpokenChange';
 import type { Read } from '@/state';
 import { EventLine } from './EventLine';
 import { MarkerLine } from './MarkerLine';
-import { useSpokenChange } from './useSpokenChange';
 
 const NOT_STARTED: Partial<Record<MatchState, ComponentProps<typeof EmptyState>>> = {
   notPlayed: {

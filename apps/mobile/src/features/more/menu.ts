@@ -63,7 +63,7 @@ const OWN_ACCOUNT: Entry[] = [
   {
     screen: 'Settings',
     title: 'Settings',
-    detail: 'Alerts and your account',
+    detail: 'Alerts, e-mails and your account',
     icon: 'settings-outline',
     tone: 'secondary',
   },

@@ -6,12 +6,14 @@ import { Card, SectionHeading, Text } from '@/shared/ui';
 import { refetchOpenReads } from '@/state';
 import { AccountSummary, SignOutButton } from '@/features/account';
 import { AlertSettings } from '@/features/alerts';
+import { EmailSettings } from '@/features/notices';
 import { AccountPrivacy } from '@/features/privacy';
 
 export function SettingsScreen() {
   return (
     <Screen header={<Header title="Settings" back />} onRefresh={refetchOpenReads}>
       <AlertSettings />
+      <EmailSettings />
       <View className="mt-2 gap-3">
         <SectionHeading title="Account" />
         <Card className="gap-3 p-3">

@@ -42,23 +42,22 @@ export const useClockMinute = (match: ClockTimes) =>
 /** A longer wait would overflow a timer. */
 const LONGEST_WAIT_MS = 2 ** 31 - 1;
 
-/**
- * A `now` by which to tell which of these matches are "Not played" or "Awaiting result". It moves only when one
- * becomes so, which needs no connection.
- */
-export function useOverdueTime(matches: readonly Match[]) {
-  const lapses = useMemo(() => matches.map(lapsesAt).sort((a, b) => a - b), [matches]);
-  return useTicking(
-    (now) => lapses.findLast((at) => at <= now) ?? 0,
+/** The latest of these times that has come, or 0. It moves only when another comes, which needs no connection. */
+export const useLastPassed = (times: readonly number[]) =>
+  useTicking(
+    (now) => Math.max(0, ...times.filter((at) => at <= now)),
     useCallback(
       (now) => {
-        const next = lapses.find((at) => at > now) ?? Infinity;
+        const next = Math.min(...times.filter((at) => at > now));
         return next === Infinity ? null : Math.min(next - now, LONGEST_WAIT_MS);
       },
-      [lapses],
+      [times],
     ),
   );
-}
+
+/** A `now` by which to tell which of these matches are "Not played" or "Awaiting result". */
+export const useOverdueTime = (matches: readonly Match[]) =>
+  useLastPassed(useMemo(() => matches.map(lapsesAt), [matches]));
 
 // Every time zone's midnight falls on a quarter of an hour.
 const QUARTER_HOUR_MS = 15 * 60_000;

@@ -3,7 +3,7 @@ import { currentStoppage, type Match } from '@floodlit/league/matches';
 import type { ComponentProps } from 'react';
 import type { Opponents } from '@/shared/football';
 import { Notice } from '@/shared/ui';
-import { useSpokenChange } from '../useSpokenChange';
+import { useSpokenChange } from '@/shared/useSpokenChange';
 
 interface Props {
   match: Match;

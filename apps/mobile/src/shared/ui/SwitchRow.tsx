@@ -1,23 +1,26 @@
-import type { AlertKind } from '@floodlit/league/alerts';
+import type { ColorName } from '@floodlit/client/theme';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { Text, Touchable } from '@/shared/ui';
-import { IconTile } from '@/shared/ui/IconTile';
-import { SwitchFace } from '@/shared/ui/SwitchFace';
-import { ALERT_KINDS } from './kinds';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Name } from './Name';
+import { SwitchFace } from './SwitchFace';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Props {
-  kind: AlertKind;
+  name: string;
+  icon: IconName;
+  tone: ColorName;
   isOn: boolean;
   /** What to say while the choice waits to be sent. */
   progress?: string;
-  disabled: boolean;
+  disabled?: boolean;
   divided: boolean;
   onToggle: () => unknown;
 }
 
-export function AlertToggle({ kind, isOn, progress, disabled, divided, onToggle }: Props) {
-  const { name, icon, tone } = ALERT_KINDS[kind];
+export function SwitchRow({ name, icon, tone, isOn, progress, disabled = false, divided, onToggle }: Props) {
   return (
     <Touchable
       role="switch"
@@ -29,9 +32,9 @@ export function AlertToggle({ kind, isOn, progress, disabled, divided, onToggle 
     >
       <IconTile icon={icon} tone={disabled ? 'quiet' : tone} />
       <View className="flex-1">
-        <Text weight="semibold" tone={disabled ? 'quiet' : 'white'}>
+        <Name weight="semibold" tone={disabled ? 'quiet' : 'white'}>
           {name}
-        </Text>
+        </Name>
         {progress && (
           <Text variant="caption" weight="medium" tone="yellow">
             {progress}

@@ -1,0 +1,6 @@
+export { EmailSettings } from './EmailSettings';
+export { EmailsScreen } from './EmailsScreen';
+export { NoticeScreen } from './NoticeScreen';
+export { NoticesScreen } from './NoticesScreen';
+export { PinnedAnnouncements } from './PinnedAnnouncements';
+export { UnreadBadge } from './UnreadBadge';

@@ -1,0 +1,67 @@
+import { idOf, MATCH, MEMBER, refusal } from '@floodlit/client/__mocks__';
+import { NoticeKind } from '@floodlit/league/notices';
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { button, open, press, server, settle } from '../jest/app';
+
+const notice = (number, fields) => ({
+  id: idOf(number),
+  kind: 'matchMoved',
+  title: `Notice ${number}`,
+  body: 'Its words.',
+  link: '/fixtures',
+  createdAt: '2026-10-22T12:00:00.000Z',
+  isRead: false,
+  isOutdated: false,
+  ...fields,
+});
+
+function list(...notices) {
+  const answer = { notices, unread: notices.length, pinned: [] };
+  server.answer({ '/notices': answer, '/notices/read': answer });
+}
+
+test('a new notice is counted on the bell and spoken, and all can be marked as read without a signal', async () => {
+  list(notice(1, { createdAt: '2026-10-21T12:00:00.000Z' }));
+  await open('');
+  await settle(300);
+  expect(await button('Notices, 1 unread')).toBeOnTheScreen();
+
+  const speak = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
+  list(notice(2), notice(1, { createdAt: '2026-10-21T12:00:00.000Z' }));
+  await act(async () =>
+    server.socket.deliver({ type: 'league.changed', stale: ['notices'], at: Date.now() }),
+  );
+  await settle(300);
+  expect(speak).toHaveBeenLastCalledWith('New notice: Notice 2', { queue: true });
+
+  server.network = 'down';
+  await press('Notices, 2 unread');
+  for (const name of ['Today', 'Yesterday']) expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+  await press('Mark all as read');
+  await press('Back');
+  expect(await button('Notices')).toBeOnTheScreen();
+});
+
+test('a notice about a deleted match, a lost captaincy or an unknown screen still opens something', async () => {
+  const endings = {
+    [`/match/${idOf(99)}`]: 'Match not found',
+    [`/team/${MATCH.id}/lineup`]: 'Not your match to run',
+    '/from-a-newer-server': 'Notice 2',
+  };
+  list(...Object.keys(endings).map((link, number) => notice(number, { link })));
+  server.scripted.set(`/matches/${MATCH.id}/dugout`, refusal(403, 'forbidden'));
+  await open('notices');
+  for (const [number, name] of Object.values(endings).entries()) {
+    await press(new RegExp(`Notice ${number}`));
+    expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+    await press('Back');
+  }
+});
+
+test('a captain also has the captains’ kinds of e-mail', async () => {
+  server.member = { ...MEMBER, role: 'captain' };
+  server.answer({ '/me/emails': Object.fromEntries(NoticeKind.options.map((kind) => [kind, true])) });
+  await open('settings/emails');
+  expect(await screen.findAllByRole('switch')).toHaveLength(NoticeKind.options.length);
+});
