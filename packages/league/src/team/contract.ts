@@ -61,6 +61,13 @@ export const teamRoutes = defineRoutes({
     body: AvailabilitySave,
     answer: onAvailability.answer.extend({ skipped: z.array(SkippedMark).default([]) }),
   },
+  remind: {
+    ...onOwnMatch,
+    method: 'POST',
+    path: '/matches/:id/reminder',
+    summary: "Remind the club's players who haven't replied, at most once a day",
+    answer: z.object({ reminded: z.int() }),
+  },
   withdrawNote: {
     ...onOwnMatch,
     method: 'DELETE',

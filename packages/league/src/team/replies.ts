@@ -7,7 +7,7 @@ import { availabilityOf, checkInOf, currentSquad, isBanned } from './selection';
 const REMINDER_DAYS = 2;
 const DAY_MS = 86_400_000;
 
-export const STATE_OF_REPLY: Record<ReplyAnswer, AvailabilityState> = {
+const STATE_OF_REPLY: Record<ReplyAnswer, AvailabilityState> = {
   in: 'confirmed',
   maybe: 'unsure',
   out: 'not_coming',

@@ -1,22 +1,41 @@
 import type { Player } from '@floodlit/league/accounts';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { POSITIONS, useOpen } from '@/shared/football';
 import { ShirtNumber } from '@/shared/football/ShirtNumber';
-import { Avatar, Text } from '@/shared/ui';
+import { Avatar, Text, Touchable } from '@/shared/ui';
 import { Name } from '@/shared/ui/Name';
+import { LetterBadge } from './pitch/Portrait';
 import { PositionTag } from './PositionTag';
 
 interface Props {
   player: Player;
   isBanned: boolean;
-  children: ReactNode;
+  /** What a screen reader says for the children. */
+  spoken?: string;
+  children?: ReactNode;
 }
 
-/** A player at the start of a row. `children` follow the position, under the name. */
-export function PlayerLine({ player, isBanned, children }: Props) {
+/** A player at the start of a row, which opens their own screen. `children` follow the position, under the name. */
+export function PlayerLine({ player, isBanned, spoken, children }: Props) {
+  const open = useOpen();
+  const isWoman = player.gender === 'F';
+  const label = [
+    `Profile of ${player.name}`,
+    POSITIONS[player.position].name,
+    isWoman && 'woman',
+    isBanned ? 'banned' : spoken,
+  ];
   return (
-    <View className="flex-1 flex-row items-center gap-2">
-      <Avatar name={player.name} photoUrl={player.photoUrl} />
+    <Touchable
+      label={label.filter(Boolean).join(', ')}
+      onPress={() => open.player(player.id)}
+      className="flex-1 flex-row items-center gap-3"
+    >
+      <View>
+        <Avatar name={player.name} photoUrl={player.photoUrl} />
+        {isWoman && <LetterBadge letter="W" className="absolute -right-2 -top-1.5" />}
+      </View>
       <View className="flex-1">
         <Name variant="label" weight="semibold" numberOfLines={2}>
           {player.name}
@@ -32,6 +51,6 @@ export function PlayerLine({ player, isBanned, children }: Props) {
           {children}
         </View>
       </View>
-    </View>
+    </Touchable>
   );
 }

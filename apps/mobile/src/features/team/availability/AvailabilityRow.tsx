@@ -1,4 +1,6 @@
-import { isBanned, type MarkEdit } from '@floodlit/league/team';
+import { REPLY_TONES } from '@floodlit/client/wording';
+import { REPLY_NAMES, type ReplyAnswer } from '@floodlit/league/replies';
+import { isBanned, replyOf, type MarkEdit } from '@floodlit/league/team';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/shared/ui';
@@ -23,32 +25,48 @@ function remarkOn({ isWaiting, isCheckedIn, hasSentNote }: SquadRow) {
   return { label: 'Add note', icon: 'create-outline', tone: 'secondary' } as const;
 }
 
+function PlayersReply({ name, answer }: { name: string; answer: ReplyAnswer | undefined }) {
+  const tone = answer ? REPLY_TONES[answer] : 'quiet';
+  const text = answer ? `Replied ${REPLY_NAMES[answer]}` : 'No reply';
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${name}: ${text}`}
+      className="grow-[3] basis-0 flex-row items-center gap-1.5"
+    >
+      <Icon name={answer ? 'chatbubble' : 'chatbubble-outline'} size={14} tone={tone} />
+      <Text variant="caption" weight={answer ? 'semibold' : 'regular'} tone={tone} className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 export function AvailabilityRow({ row, divided, isClosed, onEdit, ...records }: Props) {
   const { player, state, note, hasSentNote } = row;
   const remark = remarkOn(row);
-  const banned = isBanned(records.dugout, player.id);
+  const { dugout } = records;
   return (
-    <View className={clsx('gap-1.5 py-1.5 pl-2 pr-1.5', divided && 'border-t border-raised')}>
-      {/* On a narrow phone the picker drops below the name, and takes the whole width. */}
-      <View className="flex-row flex-wrap items-center">
-        <Touchable
-          label={`${player.name}${banned ? ', banned' : ''}: ${remark.label}`}
-          aria-expanded={note !== undefined}
-          disabled={isClosed && !hasSentNote}
-          className="grow-[99] basis-40 flex-row"
-          onPress={() => onEdit({ note: note === '' ? undefined : (note ?? '') })}
-        >
-          <PlayerLine player={player} isBanned={banned}>
-            {(hasSentNote || !isClosed) && (
-              <View className="flex-row items-center gap-0.5">
-                <Icon name={remark.icon} size={12} tone={remark.tone} />
-                <Text variant="caption" tone={remark.tone}>
-                  {remark.label}
-                </Text>
-              </View>
-            )}
-          </PlayerLine>
-        </Touchable>
+    <View className={clsx('gap-1 pb-2 pl-3 pr-2 pt-1.5', divided && 'border-t border-raised')}>
+      <View className="flex-row items-center gap-1">
+        <PlayerLine player={player} isBanned={isBanned(dugout, player.id)} />
+        {(hasSentNote || !isClosed) && (
+          <Touchable
+            label={`${player.name}: ${remark.label}`}
+            aria-expanded={note !== undefined}
+            className="max-w-[34%] flex-row items-center justify-end gap-1 px-1"
+            onPress={() => onEdit({ note: note === '' ? undefined : (note ?? '') })}
+          >
+            <Icon name={remark.icon} size={14} tone={remark.tone} />
+            <Text variant="caption" tone={remark.tone} className="shrink">
+              {remark.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      <View className="flex-row items-center gap-1">
+        <PlayersReply name={player.name} answer={replyOf(dugout, player.id)} />
         <StatePicker
           name={player.name}
           state={state}

@@ -1,5 +1,5 @@
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
-import { nameAmong, preparationOf, type Dugout } from '@floodlit/league/team';
+import { nameAmong, preparationOf, replyOf, type Dugout } from '@floodlit/league/team';
 import { Screen } from '@/shared/frame';
 import { LeaveGuard } from '@/shared/sheet/LeaveGuard';
 import { Button, Card, Notice, SectionHeading, Skeleton, Text } from '@/shared/ui';
@@ -9,8 +9,10 @@ import { dugoutScreen, type DugoutViewProps } from '../dugoutScreen';
 import { TaskButton } from '../TaskButton';
 import { useScreenfulFirst } from '../useScreenfulFirst';
 import { AvailabilityRow } from './AvailabilityRow';
+import { Replies } from './Replies';
 import { StateCounts } from './StateCounts';
 import { useAvailabilityForm } from './useAvailabilityForm';
+import { WomenCount } from './WomenCount';
 
 const skeleton = (
   <>
@@ -36,6 +38,7 @@ function AvailabilityView({ match, dugout, frame }: DugoutViewProps) {
   const { rows, edit, ...form } = useAvailabilityForm({ match, dugout });
   const shown = useScreenfulFirst(rows);
   const unmarked = rows.filter(({ state }) => !state).map(({ player }) => player);
+  const toConfirm = unmarked.filter(({ id }) => (replyOf(dugout, id) ?? 'in') === 'in');
   const isClosed = match.status === 'signed';
   const { lineup, hasEnoughPlayers } = preparationOf(match, dugout);
   const isLineupNext = match.status === 'scheduled' && hasEnoughPlayers && lineup !== 'submitted';
@@ -66,6 +69,8 @@ function AvailabilityView({ match, dugout, frame }: DugoutViewProps) {
   return (
     <Screen {...frame} footer={footer}>
       <StateCounts rows={rows} />
+      <WomenCount rows={rows} dugout={dugout} />
+      <Replies match={match} dugout={dugout} toFill={form.toFill} onFill={form.fill} />
       <SectionHeading title="Squad" aside={`${rows.length - unmarked.length} of ${rows.length} marked`} />
       <Card>
         {shown.map((row, index) => (
@@ -76,16 +81,16 @@ function AvailabilityView({ match, dugout, frame }: DugoutViewProps) {
             row={row}
             divided={index > 0}
             isClosed={isClosed}
-            onEdit={(change) => edit([row.player], change)}
+            onEdit={(change) => edit([{ player: row.player, ...change }])}
           />
         ))}
       </Card>
-      {unmarked.length > 0 && !isClosed && (
+      {toConfirm.length > 0 && !isClosed && (
         <Button
           kind="secondary"
           icon="checkmark-done-outline"
-          label={unmarked.length === rows.length ? 'Confirm everyone' : 'Confirm the rest'}
-          onPress={() => edit(unmarked, { state: 'confirmed' })}
+          label={toConfirm.length === rows.length ? 'Confirm everyone' : 'Confirm the rest'}
+          onPress={() => edit(toConfirm.map((player) => ({ player, state: 'confirmed' })))}
         />
       )}
       {isLineupNext && !form.isChanged && <TaskButton kind="secondary" task="lineup" match={match} />}

@@ -25,20 +25,25 @@ export const queueWithdrawal = (match: Match, noteId: string) =>
     about(match, 'Withdrawal of a note'),
   );
 
+/** Gives the way to lay this phone's queued marks over a club's records. */
+export function useQueuedMarks() {
+  const authorId = useMember().id;
+  const queued = useQueuedWrites(teamRoutes.saveAvailability);
+  const savesFor = (matchId: string) =>
+    queued.filter(({ params }) => params.id === matchId).map(({ body }) => AvailabilitySave.parse(body));
+  return {
+    hasAny: (matchId: string) => savesFor(matchId).length > 0,
+    over: (dugout: Dugout) => withMarks(dugout, savesFor(dugout.matchId), { authorId, now: serverNow() }),
+  };
+}
+
 /** The club's records with this phone's queued marks and withdrawals laid over them. */
 export function useWithQueued(dugout: Dugout | undefined) {
-  const authorId = useMember().id;
-  const saves = useQueuedWrites(teamRoutes.saveAvailability).filter(
-    ({ params }) => params.id === dugout?.matchId,
-  );
+  const marks = useQueuedMarks();
   const withdrawn = useQueuedWrites(teamRoutes.withdrawNote).map(({ params }) => params.noteId);
   return (
     dugout && {
-      ...withMarks(
-        dugout,
-        saves.map(({ body }) => AvailabilitySave.parse(body)),
-        { authorId, now: serverNow() },
-      ),
+      ...marks.over(dugout),
       notes: dugout.notes.filter(({ noteId }) => !withdrawn.includes(noteId)),
     }
   );

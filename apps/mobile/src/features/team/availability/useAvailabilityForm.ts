@@ -4,6 +4,7 @@ import {
   AvailabilitySave,
   checkInOf,
   currentSquad,
+  marksFromReplies,
   saveOf,
   teamRoutes,
   type AvailabilityState,
@@ -31,11 +32,12 @@ export interface SquadRow {
 /** The edits that made these saves, with every note's text. */
 function editsBehind(saves: AvailabilitySave[]) {
   const edits: Edits = {};
-  for (const { memberId, state, seen, note } of saves.flatMap(({ players }) => players)) {
+  for (const { memberId, state, seen, isFromReply, note } of saves.flatMap(({ players }) => players)) {
     const earlier = edits[memberId] ?? {};
     edits[memberId] = {
       state: state ?? earlier.state,
       seen: earlier.state ? earlier.seen : seen,
+      isFromReply: state ? isFromReply : earlier.isFromReply,
       note: [earlier.note, note].filter(Boolean).join('\n') || undefined,
     };
   }
@@ -76,19 +78,31 @@ export function useAvailabilityForm({ match, dugout }: DugoutProps) {
     };
   });
 
-  function edit(players: Player[], change: MarkEdit) {
-    const seenOf = (id: string) => change.state && { seen: availabilityOf(dugout, id) ?? null };
+  function edit(changes: (MarkEdit & { player: Player })[]) {
+    // A picked state is the captain's own, even in a row that was filled.
+    const markOf = (id: string, { state, isFromReply }: MarkEdit) =>
+      state && { seen: availabilityOf(dugout, id) ?? null, isFromReply };
     void form.setValues((typed) => ({
       ...typed,
       ...Object.fromEntries(
-        players.map(({ id }) => [id, { ...(typed[id] ?? restored[id]), ...change, ...seenOf(id) }]),
+        changes.map(({ player: { id }, ...change }) => [
+          id,
+          { ...(typed[id] ?? restored[id]), ...change, ...markOf(id, change) },
+        ]),
       ),
     }));
   }
 
+  const toFill = marksFromReplies(dugout).filter(({ player, state }) => {
+    const edited = edits[player.id];
+    return !edited?.state || (edited.isFromReply && edited.state !== state);
+  });
+
   return {
     rows,
     edit,
+    toFill: toFill.length,
+    fill: () => edit(toFill.map((mark) => ({ ...mark, isFromReply: true }))),
     overtaken,
     isChanged: save.players.length > 0,
     progress: [...queued, ...withdrawals].find(({ isWaiting }) => isWaiting)?.progress,

@@ -13,16 +13,35 @@ interface Standing {
 
 const TO_DO = { label: 'To do', tone: 'yellow' } as const;
 
-function availabilityStanding({ available, unmarked, hasEnoughPlayers }: Preparation): Standing {
-  const detail = `${available} can play${unmarked > 0 ? ` · ${unmarked} not marked` : ''}`;
-  if (unmarked > 0) return { detail, badge: hasEnoughPlayers ? { label: 'Started', tone: 'cyan' } : TO_DO };
+function availabilityStanding(fixture: Preparation): Standing {
+  const { match, available, unmarked, womenShort, hasEnoughPlayers } = fixture;
+  const newReplies = isInPlay(match) ? 0 : fixture.newReplies;
+  const detail = [
+    `${available} can play`,
+    available > 0 && womenShort > 0 && `${womenShort} ${nounFor(womenShort, 'woman', 'women')} short`,
+    unmarked > 0 && `${unmarked} not marked`,
+    newReplies > 0 && `${newReplies} new ${nounFor(newReplies, 'reply', 'replies')}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const hasSide = hasEnoughPlayers && womenShort === 0;
+  if (unmarked + newReplies > 0)
+    return { detail, badge: hasSide ? { label: 'Started', tone: 'cyan' } : TO_DO };
   return {
     detail,
-    badge: hasEnoughPlayers ? { label: 'Done', tone: 'green' } : { label: 'Too few', tone: 'redText' },
+    badge: hasSide ? { label: 'Done', tone: 'green' } : { label: 'Too few', tone: 'redText' },
   };
 }
 
-function lineupStanding({ match, lineup, gaps }: Preparation): Standing {
+function whyOutdated({ gaps, dropouts }: Preparation) {
+  if (gaps) return gapsLabel(gaps);
+  return dropouts > 0
+    ? `${dropouts} ${nounFor(dropouts, 'starter')} replied Out`
+    : 'It no longer meets the rules';
+}
+
+function lineupStanding(fixture: Preparation): Standing {
+  const { match, lineup } = fixture;
   if (isInPlay(match)) {
     return lineup === 'missing'
       ? { detail: 'Ask the league admin to enter it', badge: { label: 'Missing', tone: 'redText' } }
@@ -31,14 +50,14 @@ function lineupStanding({ match, lineup, gaps }: Preparation): Standing {
   if (lineup === 'missing') return { detail: 'Due by kick-off', badge: TO_DO };
   return lineup === 'outdated'
     ? {
-        detail: gaps ? gapsLabel(gaps) : 'It no longer meets the rules',
+        detail: whyOutdated(fixture),
         badge: { label: 'Change', tone: 'redText' },
       }
     : { detail: 'Open until kick-off', badge: { label: 'Submitted', tone: 'green' } };
 }
 
 function benchStanding({ match, swaps }: Preparation): Standing {
-  if (!isInPlay(match)) return { detail: 'Check-ins now, swaps from kick-off' };
+  if (!isInPlay(match)) return { detail: 'Check-ins and swaps on match day' };
   return {
     detail: `${swaps || 'No'} ${nounFor(swaps, 'swap')} so far`,
     badge: { label: 'Open', tone: 'lime' },

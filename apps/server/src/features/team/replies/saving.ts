@@ -1,6 +1,5 @@
 import type { Member } from '@floodlit/league/accounts';
 import {
-  isOnMatchDay,
   planReply,
   standingReply,
   type Reply,
@@ -9,15 +8,15 @@ import {
 } from '@floodlit/league/replies';
 import { and, eq } from 'drizzle-orm';
 import { refuseIf } from '../../../platform/http/refusal';
-import type { Settings } from '../../../platform/settings';
 import { readBannedIds } from '../../../records/bans/reading';
-import type { MatchChange } from '../../../records/matches/editing';
 import { lockMatch, type StoredSnapshot } from '../../../records/matches/reading';
 import { demandAccess } from '../../../records/members/access';
 import { lockMember } from '../../../records/members/reading';
+import { withdrawNotices } from '../../../records/notices/notifying';
 import type { LeagueWriting } from '../../../records/writing';
-import { ofSide, ownClubIn, tellCaptainsAndAdmins, tellClubsAndAdmins } from '../sides';
-import { replies, replyReminders } from '../tables';
+import { ofSide, ownClubIn, tellCaptainsAndAdmins } from '../sides';
+import { replies } from '../tables';
+import { reminderKey } from './reminders';
 
 declare module '../../../records/writing' {
   interface FollowedChanges {
@@ -62,6 +61,7 @@ export async function saveReply(
     .values(reply)
     .onConflictDoUpdate({ target: [replies.matchId, replies.clubId, replies.memberId], set: reply });
   const before = standingReply(replying)?.answer ?? null;
+  if (!before) await withdrawNotices(writing, [{ key: reminderKey(match), memberIds: [memberId] }]);
   if (before !== reply.answer) {
     await tellCaptainsAndAdmins(writing, side.clubId, memberId);
     await writing.followUp('reply', { match, clubId: side.clubId, member, before, after: reply.answer });
@@ -69,23 +69,4 @@ export async function saveReply(
   return reply;
 }
 
-/** Replies and reminders follow their match to another time on the same day, and stay behind if the day changes. */
-export const moveRepliesWithinDay =
-  ({ TIME_ZONE }: Settings) =>
-  async ({ before, after }: MatchChange, writing: LeagueWriting) => {
-    if (before.scheduledKickoff === after.scheduledKickoff) return;
-    const { db } = writing;
-    let hasAny = false;
-    for (const table of [replies, replyReminders]) {
-      const ofMatch = eq(table.matchId, after.id);
-      const held = await db.selectDistinct({ kickoff: table.kickoff }).from(table).where(ofMatch);
-      hasAny ||= held.length > 0;
-      const sameDay = held.find(({ kickoff }) => isOnMatchDay(kickoff, after, TIME_ZONE));
-      if (!sameDay) continue;
-      await db
-        .update(table)
-        .set({ kickoff: after.scheduledKickoff })
-        .where(and(ofMatch, eq(table.kickoff, sameDay.kickoff)));
-    }
-    if (hasAny) await tellClubsAndAdmins(writing, [after.homeId, after.awayId]);
-  };
+export { keepRepliesToTheirDay as moveRepliesWithinDay } from './following';
