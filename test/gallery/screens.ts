@@ -48,7 +48,7 @@ export const GROUPS: Record<string, Group> = {
   live: as('captain', {
     Home: { path: '/app/', views: { account: ['Your account'] } },
     Match: { path: '/app/match/:live', views: { goal: [/assist/i], lineups: ['Lineups'], table: ['Table'] } },
-    'Match-next': { path: '/app/match/:next', views: { lineups: ['Lineups'] } },
+    'Match-next': { path: '/app/match/:next', views: { replied: [/^In$/], lineups: ['Lineups'] } },
     'Match-played': { path: '/app/match/:played', views: { lineups: ['Lineups'] } },
   }),
   quietDay: {
@@ -108,6 +108,7 @@ export const GROUPS: Record<string, Group> = {
       },
       'Club-off': { path: '/app/club/:club', views: { results: ['Results'] } },
       'TeamAdmin-stopped': { path: '/app/team', views: { later: [/Week 11 ·/] } },
+      'Availability-moved': { path: '/app/team/:next/availability' },
       'LiveBench-stopped': { path: '/app/team/:live/bench' },
     }),
   },
@@ -126,7 +127,11 @@ export const GROUPS: Record<string, Group> = {
     TeamAdmin: { path: '/app/team' },
     Availability: {
       path: '/app/team/:next/availability',
-      views: { note: [/Marsh.*: Injured/, /Marsh.*: Add note/], leaving: ['Back'] },
+      views: {
+        filled: [/^Fill \d+ from replies/],
+        note: [/Marsh.*: Injured/, /Marsh.*: Add note/],
+        leaving: ['Back'],
+      },
       leave: ['Back', 'Discard'],
     },
     LineupBuilder: { path: '/app/team/:next/lineup' },
