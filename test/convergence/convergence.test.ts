@@ -6,7 +6,7 @@ import { openPhone } from './phone';
 import { playBack } from './playback';
 
 const RUNS = Number(process.env.CONVERGENCE_RUNS ?? 300);
-const HISTORY_LENGTH = Math.max(160, Math.ceil(RUNS / 10));
+const HISTORY_LENGTH = Math.max(240, Math.ceil(RUNS / 10));
 
 /** The longest delay, a handshake given up, the longest wait, and an idle ping. */
 const SETTLE_MS = 12_000 + 10_000 + 30_000 + 25_000;
@@ -92,6 +92,10 @@ test('the history has every kind of edit, a restart and a restored backup', () =
     'award',
     'acceptScore',
     'withdrawAward',
+    'announce',
+    'editAnnouncement',
+    'withdrawAnnouncement',
+    'markRead',
   ];
   expect(new Set(history.steps.map(({ cause }) => cause))).toEqual(
     new Set(['start', 'restart', 'restore', ...edits]),

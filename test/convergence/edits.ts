@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { deskRoutes } from '@floodlit/league/desk';
 import { blownWhistles, currentStoppage, isOver, nextWhistles, WHISTLES } from '@floodlit/league/matches';
+import { announcementRoutes, noticeRoutes } from '@floodlit/league/notices';
 
 const HOUR_MS = 3_600_000;
 
@@ -57,4 +58,42 @@ export function randomEdit(chance, match, players) {
     offer(1 + match.events.length, 'deleteEvent', { eventId });
   }
   return chance.pick(choices, ({ weight }) => weight);
+}
+
+/** Something that changes this list of notices: what it is, who does it, the route and its input. */
+export function randomNoticeEdit(chance, { notices }, clubId) {
+  const latest = notices.find(({ kind }) => kind === 'announcement');
+  // The title says whom it went to, since an edit must name the same audience.
+  const save = (id, title) => ({
+    route: announcementRoutes.save,
+    input: {
+      params: { id },
+      body: {
+        ...{ title, body: `News ${chance.between(1, 9999)}`, audience: title },
+        clubId: title === 'club' ? clubId : null,
+        pinnedUntil: chance.pick([null, '2999-01-01T00:00:00.000Z']),
+      },
+    },
+  });
+  return chance.pick([
+    { name: 'announce', by: 'admin', ...save(randomUUID(), 'everyone') },
+    { name: 'announce', by: 'admin', ...save(randomUUID(), chance.pick(['everyone', 'club'])) },
+    ...(latest
+      ? [
+          { name: 'editAnnouncement', by: 'admin', ...save(latest.id, latest.title) },
+          {
+            name: 'withdrawAnnouncement',
+            by: 'admin',
+            route: announcementRoutes.withdraw,
+            input: { params: latest },
+          },
+          {
+            name: 'markRead',
+            by: 'member',
+            route: noticeRoutes.markRead,
+            input: { body: { ids: [latest.id] } },
+          },
+        ]
+      : []),
+  ]);
 }

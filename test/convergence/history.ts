@@ -8,29 +8,33 @@ import { LIVE_PATH } from '@floodlit/league/live';
 import { isInPlay, matchRoutes } from '@floodlit/league/matches';
 import { WebSocket } from 'ws';
 import { backUp } from '../browser/support/backup';
-import { randomEdit } from './edits';
+import { randomEdit, randomNoticeEdit } from './edits';
 
-/** Subscribes, and gives a function that returns all that has arrived, ending with a new pong. */
+/** Subscribes, and gives a function that returns all that has arrived, ending with a new pong. It can wait for a type first. */
 async function listen(member, matchIds) {
   const headers = { authorization: `Bearer ${await member.accessToken()}` };
   const socket = new WebSocket(member.baseUrl + LIVE_PATH, { headers });
   const arrivals = on(socket, 'message');
   await once(socket, 'open');
   socket.send(JSON.stringify({ type: 'subscribe', matchIds }));
-  return async () => {
-    socket.send(JSON.stringify({ type: 'ping' }));
+  return async (awaited?: string) => {
     const messages = [];
-    while (messages.at(-1)?.type !== 'pong') messages.push(JSON.parse((await arrivals.next()).value[0]));
+    async function takeUntil(type) {
+      while (messages.at(-1)?.type !== type) messages.push(JSON.parse((await arrivals.next()).value[0]));
+    }
+    if (awaited) await takeUntil(awaited);
+    socket.send(JSON.stringify({ type: 'ping' }));
+    await takeUntil('pong');
     return messages;
   };
 }
 
 /**
- * Makes random changes to six matches on the real server, and notes after each what it pushed,
+ * Makes random changes to six matches and a member's notices on the real server, and notes after each what it pushed,
  * its pong, and its answer to every read.
  */
 export async function recordHistory(standIn, length) {
-  const chance = createChance('convergence');
+  const [chance, noticeChance] = [createChance('convergence'), createChance('notices')];
   const [admin, member] = await Promise.all(['admin', 'member'].map((login) => signInAs(login, standIn.url)));
   const { live, upcoming, recent } = await member.call(matchRoutes.matchday);
   const { week } = live[0];
@@ -43,14 +47,14 @@ export async function recordHistory(standIn, length) {
       .map((id) => member.call(clubRoutes.one, { params: { id } })),
   );
   const players = clubs.flatMap(({ squad }) => squad);
-  const paths = ['/matchday', `/matches?week=${week}`, ...matchIds.map((id) => `/matches/${id}`)];
+  const paths = ['/matchday', '/notices', `/matches?week=${week}`, ...matchIds.map((id) => `/matches/${id}`)];
   const headers = { authorization: `Bearer ${await member.accessToken()}` };
   const steps = [];
   let drain = await listen(member, matchIds);
   let restore = await backUp(standIn.store.db);
 
-  async function note(cause) {
-    const pushed = await drain();
+  async function note(cause, awaited?) {
+    const pushed = await drain(awaited);
     const read = async (url) => [url, (await standIn.server.inject({ url, headers })).json()];
     steps.push({
       cause,
@@ -82,9 +86,21 @@ export async function recordHistory(standIn, length) {
     }
   }
 
+  async function editNotices() {
+    const { name, by, route, input } = randomNoticeEdit(
+      noticeChance,
+      steps.at(-1).answers['/notices'],
+      live[0].homeId,
+    );
+    await { admin, member }[by].call(route, input);
+    // This message follows the admin's answer, where the others come before it.
+    await note(name, (input.body ?? input.params).title === 'everyone' && 'announcement');
+  }
+
   await note('start');
   while (steps.length < length) {
-    if (steps.length % 40 === 0) await restart(steps.length % 80 === 0 ? 'restore' : 'restart');
+    if (steps.length % 60 === 0) await restart(steps.length % 120 === 0 ? 'restore' : 'restart');
+    else if (steps.length % 6 >= 4) await editNotices();
     else await edit();
   }
   return { steps, matchIds, week };

@@ -2,9 +2,10 @@ import { createApi, memoryTokens } from '@floodlit/client/http';
 import { createLiveFeed, currentMatchday, withTimeline } from '@floodlit/client/live';
 import { createReads } from '@floodlit/client/reads';
 import { Match, Matchday, matchRoutes, newest } from '@floodlit/league/matches';
+import { noticeRoutes } from '@floodlit/league/notices';
 import { noop, QueryObserver } from '@tanstack/query-core';
 
-/** The real client, with Home, a week's fixtures and one Match screen open. */
+/** The real client, with Home and its bell, a week's fixtures and one Match screen open. */
 export function openPhone(server, { week, matchId, clockErrorMs }) {
   const api = createApi({ baseUrl: '', fetch: server.fetch, tokens: memoryTokens(server.tokens()) });
   const feed = createLiveFeed({ api, openSocket: server.openSocket, now: () => Date.now() + clockErrorMs });
@@ -35,6 +36,7 @@ export function openPhone(server, { week, matchId, clockErrorMs }) {
   feed.on('event', ({ id }) => announced.push(id));
   feed.start();
   const home = observe(matchRoutes.matchday);
+  const notices = observe(noticeRoutes.list);
   const fixtures = observe(matchRoutes.list, { query: { week } });
   let match = matchScreen(matchId);
 
@@ -50,6 +52,7 @@ export function openPhone(server, { week, matchId, clockErrorMs }) {
     /** What each screen shows at the time `now`, by the path that would fetch it. */
     screens: (now) => ({
       '/matchday': Matchday.parse(currentMatchday(home.getCurrentResult().data, book, now)),
+      '/notices': notices.getCurrentResult().data,
       [`/matches?week=${week}`]: {
         matches: fixtures
           .getCurrentResult()

@@ -89,6 +89,12 @@ export function playBack(steps, { fates, sparesPings }) {
         for (const message of step().pushed) {
           if (message.type === 'league.changed')
             push(connection, { ...message, at: virtualTimes.get(message.at) });
+          else if (message.type === 'announcement')
+            push(connection, {
+              ...message,
+              at: virtualTimes.get(message.at),
+              previousAt: virtualTimes.get(message.previousAt),
+            });
           else if (connection.matchIds.includes(message.id ?? message.event.matchId))
             push(connection, message);
         }

@@ -23,6 +23,9 @@ export function createChangeLog(deviceNow: () => number) {
     hear(topics: readonly string[], at = 0) {
       for (const topic of topics) heardAt.set(topic, Math.max(at, heardAt.get(topic) ?? 0));
     },
+    hasHeard: (topic: string, at: number) => at <= (heardAt.get(topic) ?? 0),
+    /** Whether a change came before the reads that are held. */
+    wasFetched: (at: number) => at < (allFetched.serverTime ?? 0),
     takeMissed({ serverTime, changedAt = {} }: Pong, pingedAt = deviceNow()) {
       // When the reads began, by the server's clock, is known only to within a round trip. A launch is busy
       // and its round trip long, so the first pong takes the late bound and leaves doubtful cases to the next.

@@ -1,4 +1,4 @@
-import type { ServerMessage } from '@floodlit/league/live';
+import type { AnnouncementMessage, ServerMessage } from '@floodlit/league/live';
 import type { MatchEvent } from '@floodlit/league/matches';
 import { createNanoEvents } from 'nanoevents';
 import type { Api } from '../http';
@@ -17,6 +17,8 @@ interface FeedEvents {
   message(message: ServerMessage): void;
   /** A goal or card that has just happened: once each, and never when catching up. */
   event(event: MatchEvent): void;
+  /** In order, and once each. After a gap, the topic goes stale instead. */
+  announcement(message: AnnouncementMessage): void;
   /** The server has just been heard to answer, which is the moment to retry anything that failed. */
   pong(): void;
   stale(stale: Staleness): void;
@@ -68,6 +70,7 @@ export function createLiveFeed({ api, openSocket, now = () => Date.now(), ...opt
     onMessage(message, pingedAt) {
       if (message.type === 'match.update') matches.merge(copiesIn(message));
       if (message.type === 'match.event') announcer.hear(message.event);
+      if (message.type === 'announcement') hearAnnouncement(message);
       if (message.type === 'pong') checkAgainst(message, pingedAt);
       if (message.type === 'league.changed') {
         changes.hear(message.stale, message.at);
@@ -87,6 +90,15 @@ export function createLiveFeed({ api, openSocket, now = () => Date.now(), ...opt
     const missed = changes.takeMissed(pong, pingedAt);
     if (missed.length > 0) events.emit('stale', missed);
     events.emit('pong');
+  }
+
+  function hearAnnouncement(message: AnnouncementMessage) {
+    const [topic, { at, previousAt }] = ['announcements', message];
+    if (changes.hasHeard(topic, at)) return;
+    const isNext = changes.hasHeard(topic, previousAt) || changes.wasFetched(previousAt);
+    changes.hear([topic], at);
+    if (isNext) events.emit('announcement', message);
+    else events.emit('stale', [topic]);
   }
 
   function refetchAll() {
@@ -110,6 +122,8 @@ export function createLiveFeed({ api, openSocket, now = () => Date.now(), ...opt
     /** Why the link is down, while it is. */
     trouble: link.trouble,
     on: <Name extends keyof FeedEvents>(name: Name, listener: FeedEvents[Name]) => events.on(name, listener),
+    /** For a message that couldn't be applied: these topics' reads are fetched instead. */
+    markStale: (topics: readonly string[]) => events.emit('stale', topics),
     /** Call before the first reads: it reports every change from this moment on. */
     start() {
       if (isRunning()) return;

@@ -4,6 +4,7 @@ import { clubRoutes } from '@floodlit/league/clubs';
 import { dueRoutes } from '@floodlit/league/due';
 import { eventRoutes } from '@floodlit/league/events';
 import { involves, matchRoutes } from '@floodlit/league/matches';
+import { noticeRoutes } from '@floodlit/league/notices';
 import { LARGEST_PAGE, playerRoutes } from '@floodlit/league/players';
 import { replyRoutes } from '@floodlit/league/replies';
 import { seasonRoutes } from '@floodlit/league/seasons';
@@ -30,6 +31,7 @@ function needsOf(member: Member, { options, held }: Reads): Needs {
       options(clubRoutes.list),
       options(seasonRoutes.list),
       options(eventRoutes.list),
+      options(noticeRoutes.list),
       options(playerRoutes.leaderboards),
       options(playerRoutes.directory, WHOLE_DIRECTORY),
       ...(clubId

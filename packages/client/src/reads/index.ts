@@ -4,6 +4,7 @@ import { matchQuery, QueryClient, type Query, type QueryFilters } from '@tanstac
 import { z } from 'zod';
 import { isRefusedWith, isTransient, parseKnown, pathOf, troubleOf, type Api, type InputArgs } from '../http';
 import { isMadeStale, type LiveFeed } from '../live';
+import { applyAnnouncements } from './announcements';
 import { isCaptainsRow, isSavedRoute, type SavedAnswers } from './savedAnswers';
 import { createSyncTimes } from './syncTimes';
 
@@ -147,6 +148,7 @@ export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers, isSa
     if (action.type === 'error' && isWithdrawn(action.error)) save(undefined);
   });
   feed.on('stale', (stale) => void refetch(readsOf((route) => isMadeStale(route, stale))));
+  applyAnnouncements(feed, queryClient, syncTimes.isCurrent);
   feed.on('pong', () => void queryClient.refetchQueries(FAILED, { cancelRefetch: false }));
 
   return {

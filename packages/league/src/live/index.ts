@@ -1,2 +1,3 @@
+export * from './announcement';
 export * from './messages';
 export * from './socket';

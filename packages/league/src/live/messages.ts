@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MatchAlert } from '../alerts/alert';
 import { Id } from '../api';
 import { MatchEvent, Snapshot } from '../matches';
+import { AnnouncementMessage } from './announcement';
 import { MAX_SUBSCRIPTIONS } from './socket';
 
 export const ClientMessage = z.discriminatedUnion('type', [
@@ -14,6 +15,7 @@ export const ServerMessage = z.discriminatedUnion('type', [
   Snapshot.extend({ type: z.literal('match.update') }),
   z.object({ type: z.literal('match.event'), event: MatchEvent }),
   z.object({ type: z.literal('alert'), alert: MatchAlert }),
+  AnnouncementMessage,
   z.object({
     type: z.literal('pong'),
     /** Milliseconds since 1970. */

@@ -6,6 +6,7 @@ import { Refusal } from '../../platform/http/refusal';
 import { bearerToken } from '../../platform/sessions/identify';
 import type { Caller } from '../../records/members/access';
 import { deliverAlerts } from './alerts';
+import { deliverAnnouncements } from './announcements';
 import { Audience } from './audience';
 import { broadcastChanges } from './broadcast';
 import { converse } from './conversation';
@@ -25,6 +26,7 @@ export async function serveLive(shared: Context) {
   const scoreboard = new Scoreboard();
   const publishStored = await broadcastChanges(context, scoreboard);
   const alerts = await deliverAlerts(context, (matchId) => publishStored([matchId]));
+  deliverAnnouncements(context, scoreboard.staleness);
   evictViewers(context);
   const limit = limitSockets(context.audience);
 

@@ -14,6 +14,13 @@ import { CURRENT_SEASON } from '../../records/seasons/reading';
 import type { LeagueWriting } from '../../records/writing';
 import { announcements } from './tables';
 
+declare module '../../platform/changes/changes' {
+  interface ChangeKinds {
+    /** An announcement to everyone was made, changed or withdrawn. */
+    announcement: { id: string; isNew: boolean };
+  }
+}
+
 type Row = typeof announcements.$inferSelect;
 
 const ENTERED = ['title', 'body', 'audience', 'clubId', 'pinnedUntil'] as const;
@@ -48,8 +55,8 @@ async function lockAnnouncement(db: Database, id: string) {
 }
 
 /** Tells the apps of those who got it, of those who would see its pin today, and the consoles. */
-async function tellApps({ db, announce }: LeagueWriting, row: Row) {
-  if (row.audience === 'everyone') return announce('stale', { topics: ['announcements'] });
+async function tellApps({ db, announce }: LeagueWriting, row: Row, isNew: boolean) {
+  if (row.audience === 'everyone') return announce('announcement', { id: row.id, isNew });
   const { memberId, noticeId } = noticeRecipients;
   const concerned = [
     ...(await db.select({ id: memberId }).from(noticeRecipients).where(eq(noticeId, row.id))),
@@ -69,7 +76,7 @@ async function store(writing: LeagueWriting, before: Row | undefined, after: Row
   await audit(writing, [
     { subject: 'announcement', subjectId: after.id, seasonId: null, before: was, after: is },
   ]);
-  await tellApps(writing, after);
+  await tellApps(writing, after, !before);
   return after;
 }
 

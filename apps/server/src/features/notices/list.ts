@@ -4,6 +4,7 @@ import { and, desc, eq, gt, isNull, not, or } from 'drizzle-orm';
 import type { Writing } from '../../platform/changes/changes';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
+import type { MemberChange } from '../../records/members/planning';
 import { noticeRecipients, notices } from '../../records/notices/tables';
 import { announcements } from './tables';
 
@@ -43,4 +44,12 @@ export async function markRead({ db, announce }: Writing, readerId: string, ids:
     .where(and(eq(memberId, readerId), isAmong(noticeId, ids), not(isRead)))
     .returning({ noticeId });
   if (marked.length > 0) announce('stale', { topics: ['notices'], memberIds: [readerId] });
+}
+
+/** A member's club and role decide which announcements are pinned for them. */
+export async function announceMovedPins(changes: MemberChange[], { announce }: Writing) {
+  const moved = changes.filter(
+    ({ before, after }) => before && (before.clubId !== after.clubId || before.role !== after.role),
+  );
+  announce('stale', { topics: ['notices'], memberIds: moved.map(({ after }) => after.id) });
 }
