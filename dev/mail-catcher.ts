@@ -10,6 +10,8 @@ export interface EmailMessage {
   text: string;
   html: string;
   attachments: Attachment[];
+  /** By name, in lower case. */
+  headers: Record<string, string>;
   /** The first link in the text, if there is one. */
   link: string | undefined;
   /** The eight-digit code in the text, if there is one. */
@@ -26,7 +28,13 @@ export async function startMailCatcher(
   const arrivals = new EventEmitter().setMaxListeners(0);
 
   async function receive(stream: NodeJS.ReadableStream, recipients: { address: string }[]) {
-    const { subject = '', text = '', html = '', attachments } = await PostalMime.parse(await buffer(stream));
+    const {
+      subject = '',
+      text = '',
+      html = '',
+      attachments,
+      headers,
+    } = await PostalMime.parse(await buffer(stream));
     const code = /\b\d{4} ?\d{4}\b/.exec(text)?.[0].replace(' ', '');
     for (const { address } of recipients) {
       const message = {
@@ -35,6 +43,7 @@ export async function startMailCatcher(
         text,
         html,
         attachments,
+        headers: Object.fromEntries(headers.map(({ key, value }) => [key, value])),
         code,
         link: /https?:\S+/.exec(text)?.[0],
       };

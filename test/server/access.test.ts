@@ -87,7 +87,12 @@ test('every route that the server registers states its access, as the contract d
   const stated = registered
     .filter(({ method }) => method !== 'HEAD')
     .map((route) => `${nameOf(route)}: ${route.config?.access}`);
-  const beyondTheContract = ['GET /: public', 'GET /openapi.json: public', 'GET /live: member'];
+  const beyondTheContract = [
+    'GET /: public',
+    'GET /openapi.json: public',
+    'GET /live: member',
+    'GET,POST /unsubscribe: public',
+  ];
   expect(stated.sort()).toEqual(
     [...ROUTES.map((route) => `${nameOf(route)}: ${route.access}`), ...beyondTheContract].sort(),
   );

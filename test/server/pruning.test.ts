@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { alerts } from '@floodlit/server/features/alerts/tables';
 import { jobs, queueJobs } from '@floodlit/server/platform/jobs/queue';
 import { receipts, sessions } from '@floodlit/server/records/members/loginTables';
+import { noticeRecipients, notices } from '@floodlit/server/records/notices/tables';
 import { like, sql } from 'drizzle-orm';
 import { expect, onTestFinished, vi } from 'vitest';
 import { ago, test } from './support';
 
-test('old alerts, sessions, receipts and jobs go by themselves, and younger ones stay', async ({
+test('old alerts, notices, sessions, receipts and jobs go by themselves, and younger ones stay', async ({
   startServer,
   league,
   db,
@@ -16,6 +17,9 @@ test('old alerts, sessions, receipts and jobs go by themselves, and younger ones
   for (const days of [80, 360, 720, 740]) {
     const createdAt = ago({ days });
     await db.insert(alerts).values({ ...alert, key: String(days), createdAt });
+    const noticeId = randomUUID();
+    await db.insert(notices).values({ ...alert, id: noticeId, kind: 'picked', key: '', link: '', createdAt });
+    await db.insert(noticeRecipients).values({ noticeId, memberId });
     await db.insert(sessions).values({ memberId, refreshedAt: createdAt });
     await db.insert(receipts).values({ memberId, writeId: randomUUID(), createdAt });
   }
@@ -35,9 +39,10 @@ test('old alerts, sessions, receipts and jobs go by themselves, and younger ones
 
   const counts = async () => ({
     alerts: await db.$count(alerts),
+    notices: await db.$count(noticeRecipients),
     sessions: await db.$count(sessions),
     receipts: await db.$count(receipts),
     jobs: await db.$count(jobs, like(jobs.singletonKey, 'old%')),
   });
-  await expect.poll(counts).toEqual({ alerts: 1, sessions: 2, receipts: 3, jobs: 1 });
+  await expect.poll(counts).toEqual({ alerts: 1, notices: 1, sessions: 2, receipts: 3, jobs: 1 });
 });

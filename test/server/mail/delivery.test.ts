@@ -1,5 +1,4 @@
 import dns from 'node:dns';
-import { startMailCatcher } from '@floodlit/dev/mail-catcher';
 import { accountRoutes } from '@floodlit/league/accounts';
 import { mailRoutes } from '@floodlit/league/mail';
 import { jobs, queueJobs } from '@floodlit/server/platform/jobs/queue';
@@ -7,12 +6,11 @@ import { resetCodes } from '@floodlit/server/records/members/loginTables';
 import { expect, onTestFinished, vi } from 'vitest';
 import { test, together } from '../support';
 import { jobsDone } from '../support/jobs';
+import { brokenMailServer, failuresSeenBy, mailServer, refusal } from './support';
 
 const ask = ({ anyone }, { email }) => anyone.call(accountRoutes.requestCode, { body: { email } });
 const confirm = ({ anyone }, { email }, code) =>
   anyone.send(accountRoutes.setPassword, { body: { email, code, password: 'a brand new password' } });
-const refusal = (responseCode, message) => Object.assign(new Error(message), { responseCode });
-const failuresSeenBy = (admin) => expect.poll(async () => (await admin.call(mailRoutes.status)).failures);
 
 /** The test e-mail, queued as an announcement would be: not urgent. */
 const queueBulk = (db, members) =>
@@ -21,20 +19,6 @@ const queueBulk = (db, members) =>
     { name: 'test e-mail' },
     members.map(({ id }) => ({ memberId: id })),
   );
-
-async function mailServer(options) {
-  const mail = await startMailCatcher(undefined, options);
-  onTestFinished(mail.close);
-  return mail;
-}
-
-async function brokenMailServer() {
-  let isDown = true;
-  const mail = await mailServer({
-    onMailFrom: (_from, _session, done) => done(isDown ? refusal(451, 'Out of order') : null),
-  });
-  return { ...mail, mend: () => (isDown = false) };
-}
 
 test('300 members each get one code, from two instances and a mail server that takes 10 connections', async ({
   startServer,
@@ -93,16 +77,28 @@ test('an outage gives a guesser no extra codes to try', async ({ startServer, le
   expect(await db.select().from(resetCodes)).toMatchObject(Array(3).fill({ triesLeft: 0 }));
 });
 
-test('a code goes ahead of bulk mail', async ({ startServer, league, db }) => {
-  let release;
-  const released = new Promise((resolve) => (release = resolve));
-  const mail = await mailServer({ onMailFrom: (_from, _session, done) => void released.then(() => done()) });
-  await queueBulk(db, Array(60).fill(league.rival));
-  await ask(await startServer({ SMTP_URL: mail.url }), league.member);
-  release();
+test('a code goes past bulk mail, even when that is stuck at the mail server', async ({
+  startServer,
+  league,
+  db,
+}) => {
+  const stuck = [];
+  let isStuck = true;
+  const mail = await mailServer({
+    onRcptTo: ({ address }, _session, done) =>
+      isStuck && address === league.rival.email ? stuck.push(done) : done(),
+  });
+  await queueBulk(db, Array(12).fill(league.rival));
+  const server = await startServer({ SMTP_URL: mail.url });
+  await expect.poll(() => stuck).toHaveLength(3);
+  await ask(server, league.member);
+  await mail.nextCode(league.member.email);
+  expect(mail.emails).toHaveLength(1);
+
+  isStuck = false;
+  for (const done of stuck) done();
   await jobsDone(db);
-  expect(mail.emails).toHaveLength(61);
-  expect(mail.emails.findIndex(({ code }) => code)).toBeLessThan(30);
+  expect(mail.emails).toHaveLength(13);
 });
 
 test('an e-mail whose cause is rolled back is never sent', async ({ server, mail, league, db }) => {

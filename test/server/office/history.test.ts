@@ -3,10 +3,12 @@ import { accountRoutes } from '@floodlit/league/accounts';
 import { banRoutes } from '@floodlit/league/bans';
 import { deskRoutes } from '@floodlit/league/desk';
 import { eventRoutes } from '@floodlit/league/events';
+import { announcementRoutes } from '@floodlit/league/notices';
 import { HISTORY_PAGE, historyRoutes, officeRoutes } from '@floodlit/league/office';
 import { settingsRoutes } from '@floodlit/league/settings';
 import { expect } from 'vitest';
 import { MEMBERS } from '../imports/support';
+import { announce } from '../notices/support';
 import { ago } from '../support';
 import { nameOf, ROUTES } from '../support/routes';
 import { refused, test } from './fixtures';
@@ -100,9 +102,17 @@ test('every admin form is refused if its record has changed since it was opened,
   const adjustment = await office.adjust(home, -1);
   const quiz = { type: 'csr', title: 'Quiz', startsAt: ago({ days: -7 }), venue: 'The bar' };
   const event = await admin.call(eventRoutes.save, { params: { id: randomUUID() }, body: quiz });
+  const announcement = await announce(admin);
   const grants = { admin: false, scorer: false };
   // The route and its record; what both forms showed; what the first sends; how the second differs.
   const forms = [
+    [
+      announcementRoutes.save,
+      announcement,
+      announcement,
+      { ...announcement, body: 'Until ten' },
+      { body: 'Shut' },
+    ],
     [
       officeRoutes.saveMember,
       side.cal,

@@ -32,6 +32,13 @@ export const mailRoutes = defineRoutes({
     access: 'admin',
     answer: Done,
   },
+  sendNow: {
+    method: 'POST',
+    path: '/admin/mail/send',
+    summary: 'E-mail the newest notices now, without waiting for more to join them',
+    access: 'admin',
+    answer: Done,
+  },
   retry: {
     method: 'POST',
     path: '/admin/mail/retry',

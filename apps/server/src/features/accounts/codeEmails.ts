@@ -12,6 +12,8 @@ const CODE_EMAIL: EmailKind<{ memberId: string; site: Site }> = {
   name: 'code e-mail',
   label: 'Password code',
   isUrgent: true,
+  // Someone is locked out without it, and each try makes a new code.
+  mayRepeat: true,
   keyOf: ({ memberId }) => memberId,
 };
 

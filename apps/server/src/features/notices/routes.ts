@@ -1,11 +1,23 @@
+import { mailRoutes } from '@floodlit/league/mail';
 import { announcementRoutes, noticeRoutes } from '@floodlit/league/notices';
 import type { Context } from '../../context';
 import { readAnnouncements, saveAnnouncement, withdrawAnnouncement } from './announcements';
 import { readEmailPrefs, saveEmailPrefs } from './emailPrefs';
+import { composeNoticeEmails } from './emails';
+import { gatherNotices, stopGathering } from './gathering';
 import { markRead, readNoticeList } from './list';
+import { serveUnsubscribing } from './unsubscribing';
 
-export function serveNotices(context: Context) {
+export async function serveNotices(context: Context) {
   const { serve, db, write, writeAs } = context;
+  gatherNotices(context);
+  composeNoticeEmails(context);
+  await serveUnsubscribing(context);
+
+  serve(mailRoutes.sendNow, async () => {
+    await write(stopGathering);
+    return { ok: true } as const;
+  });
 
   serve(noticeRoutes.list, ({ member }) => readNoticeList(db, member));
 

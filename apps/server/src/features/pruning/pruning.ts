@@ -2,12 +2,14 @@ import { lt, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { SESSION_DAYS } from '../../platform/sessions/tokens';
 import { receipts, resetCodes, sessions } from '../../records/members/loginTables';
+import { notices } from '../../records/notices/tables';
 import { failedSignIns, linkCodes } from '../accounts/tables';
 import { alerts } from '../alerts/tables';
 
 /** A row is deleted so many days after the time in its column. */
 const KEPT = [
   { after: alerts.createdAt, days: 90 },
+  { after: notices.createdAt, days: 180 },
   { after: sessions.refreshedAt, days: SESSION_DAYS },
   // A phone keeps its unsent writes even after its session has expired.
   { after: receipts.createdAt, days: 2 * SESSION_DAYS },

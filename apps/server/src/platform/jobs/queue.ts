@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
 import { integer, jsonb, pgSchema, text, uuid } from 'drizzle-orm/pg-core';
 import PgBoss from 'pg-boss';
 import type { Writing } from '../changes/changes';
@@ -27,6 +27,8 @@ export interface JobKind<Data> {
 export interface StoredJob {
   kind: string;
   data: unknown;
+  /** It has done, or may have done, what must not be done twice. */
+  hasActed?: boolean;
 }
 
 // An urgent job is tried for about two hours, and any other for about two days.
@@ -38,9 +40,11 @@ export const paceOf = ({ isUrgent }: { isUrgent?: boolean }) => (isUrgent ? URGE
 /** The columns of pg-boss's own table that it has no method for. */
 export const jobs = pgSchema('pgboss').table('job', {
   id: uuid().notNull(),
+  name: text().notNull(),
   data: jsonb().$type<StoredJob>().notNull(),
   state: text().$type<PgBoss.JobWithMetadata['state']>().notNull(),
   singletonKey: text(),
+  priority: integer().notNull(),
   retryCount: integer().notNull(),
   retryLimit: integer().notNull(),
   startAfter: instant().notNull(),
@@ -69,6 +73,23 @@ export const jobOf = <Data>(kind: JobKind<Data>, data: Data) => ({
   // After this long, its instance is taken to have died.
   expireInSeconds: 120,
 });
+
+/** False if the job is gone, or if another run of it has set this value already. */
+export async function setHasActed(db: Database, id: string, hasActed: boolean) {
+  const mark = sql`${JSON.stringify({ hasActed })}::text::jsonb`;
+  const marked = await db
+    .update(jobs)
+    .set({ data: sql`${jobs.data} || ${mark}` })
+    .where(and(eq(jobs.name, QUEUE), eq(jobs.id, id), sql`not ${jobs.data} @> ${mark}`))
+    .returning({ id: jobs.id });
+  return marked.length > 0;
+}
+
+export const isUrgentJobDue = async (db: Database) =>
+  (await db.$count(
+    jobs,
+    and(eq(jobs.priority, URGENT.priority), lt(jobs.state, 'active'), lt(jobs.startAfter, sql`now()`)),
+  )) > 0;
 
 /** Queues a job for each item in the write's transaction, so that they run only if it commits. */
 export async function queueJobs<Data>(

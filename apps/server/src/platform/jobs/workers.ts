@@ -5,10 +5,19 @@ import type { Changes } from '../changes/changes';
 import { withoutParameters } from '../database/errors';
 import { untilDatabaseAnswers } from '../database/retry';
 import type { Store } from '../database/store';
-import { executeSql, jobOf, jobs, paceOf, QUEUE, type JobKind, type StoredJob } from './queue';
+import {
+  executeSql,
+  isUrgentJobDue,
+  jobOf,
+  jobs,
+  paceOf,
+  QUEUE,
+  type JobKind,
+  type StoredJob,
+} from './queue';
 
-/** How many jobs an instance runs at a time. */
-export const WORKERS = 3;
+/** How many jobs an instance runs at a time. The last place is kept for urgent ones. */
+export const WORKERS = 4;
 
 // A new job is announced, so polling only finds retries and jobs that were queued for later.
 const POLL_MS = 2_000;
@@ -21,10 +30,17 @@ export class FinalFailure extends Error {}
 export interface RunningJob {
   id: string;
   queuedAt: string;
+  /** See `setHasActed`. */
+  hasActed: boolean;
 }
 
 type Run<Data> = (data: Data, job: RunningJob) => Promise<unknown>;
 type Fetched = PgBoss.JobWithMetadata<StoredJob>;
+
+interface Lane {
+  size: number;
+  workers: Set<Promise<unknown>>;
+}
 
 async function openQueue(store: Store, onError: (error: Error) => void) {
   const boss = new PgBoss({
@@ -52,7 +68,8 @@ export async function startWorkers(app: FastifyInstance, store: Store, changes: 
   const boss = await openQueue(store, report);
   const handlers = new Map<string, { isUrgent?: boolean; run: Run<never> }>();
   const hourlyJobs: PgBoss.JobInsert[] = [];
-  const workers = new Set<Promise<unknown>>();
+  const forAnyJob: Lane = { size: WORKERS - 1, workers: new Set() };
+  const forUrgentJobs: Lane = { size: 1, workers: new Set() };
   const closing = new AbortController();
   let timers: NodeJS.Timeout[] = [];
   let wakings = 0;
@@ -74,13 +91,14 @@ export async function startWorkers(app: FastifyInstance, store: Store, changes: 
 
   /** Gives the step that records how the job went. */
   async function run(job: Fetched) {
-    const { kind, data } = job.data;
+    const { kind, data, hasActed = false } = job.data;
     try {
       const handler = handlers.get(kind);
       if (!handler) throw new Error(`This release has no job named ${kind}.`);
       const result = await handler.run(data as never, {
         id: job.id,
         queuedAt: new Date(job.createdOn).toISOString(),
+        hasActed,
       });
       return () => boss.complete(QUEUE, job.id, { result });
     } catch (err) {
@@ -89,12 +107,13 @@ export async function startWorkers(app: FastifyInstance, store: Store, changes: 
     }
   }
 
-  async function work() {
+  async function work(lane: Lane) {
     while (!closing.signal.aborted) {
       const wakingsBefore = wakings;
-      const [job] = await boss.fetch<StoredJob>(QUEUE, { includeMetadata: true });
+      const mayFetch = lane === forAnyJob || (await isUrgentJobDue(store.db));
+      const [job] = mayFetch ? await boss.fetch<StoredJob>(QUEUE, { includeMetadata: true }) : [];
       if (job) {
-        addWorker();
+        addWorker(forAnyJob);
         const record = await run(job);
         // A job whose end isn't recorded runs again.
         await record().catch(() => untilDatabaseAnswers(record, closing.signal));
@@ -102,9 +121,12 @@ export async function startWorkers(app: FastifyInstance, store: Store, changes: 
     }
   }
 
-  function addWorker() {
-    if (workers.size >= WORKERS) return;
-    const worker = work()
+  const isFull = ({ workers, size }: Lane) => workers.size >= size;
+
+  function addWorker(lane: Lane) {
+    if (isFull(lane)) return;
+    const { workers } = lane;
+    const worker = work(lane)
       .catch(report)
       .finally(() => workers.delete(worker));
     workers.add(worker);
@@ -112,7 +134,7 @@ export async function startWorkers(app: FastifyInstance, store: Store, changes: 
 
   function wake() {
     wakings++;
-    addWorker();
+    addWorker(isFull(forAnyJob) ? forUrgentJobs : forAnyJob);
   }
 
   app.addHook('onReady', async () => {
@@ -128,7 +150,7 @@ export async function startWorkers(app: FastifyInstance, store: Store, changes: 
     timers.forEach(clearInterval);
   });
   app.addHook('onClose', async () => {
-    await Promise.all(workers);
+    await Promise.all([...forAnyJob.workers, ...forUrgentJobs.workers]);
     await boss.stop({ graceful: false });
   });
 

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { createTransport } from 'nodemailer';
 import { FinalFailure, WORKERS } from '../jobs/workers';
 import { isLoopback } from '../loopback';
@@ -20,12 +21,21 @@ const CAUSES: Record<string, string> = {
   ETLS: "The connection couldn't be encrypted, so nothing was sent.",
 };
 
-function explain(error: Error & { code?: string; command?: string; responseCode?: number }): never {
+/** The whole e-mail left, and no answer came. */
+export class MayHaveArrived extends FinalFailure {
+  constructor() {
+    super("Sending was cut short. It may have arrived, so it isn't sent again.");
+  }
+}
+
+type SmtpError = Error & { code?: string; command?: string; responseCode?: number };
+
+function explain(error: SmtpError) {
   const { code = '', command, responseCode = 0 } = error;
   // The rest is the mail server's own words, which PostgreSQL must be able to store.
   const detail = error.message.slice(0, 300).replace(/[\p{Cc}\p{Cs}]+/gu, ' ');
   const Failure = command === 'RCPT TO' && responseCode >= 500 ? FinalFailure : Error;
-  throw new Failure(`${CAUSES[code] ?? "The mail server didn't take it."} (${detail})`);
+  return new Failure(`${CAUSES[code] ?? "The mail server didn't take it."} (${detail})`);
 }
 
 export function createMailer({ SMTP_URL, MAIL_FROM }: Settings) {
@@ -42,13 +52,47 @@ export function createMailer({ SMTP_URL, MAIL_FROM }: Settings) {
     },
     { from: MAIL_FROM },
   );
-  return {
-    send: ({ name, email }: { name: string; email: string }, content: EmailContent, letterhead: Letterhead) =>
-      transport
-        .sendMail({ to: { name, address: email }, ...layOut(name, content, letterhead) })
-        .catch(explain),
-    close: () => transport.close(),
-  };
+
+  transport.use('stream', ({ message, data }, done) => {
+    const { beforeEnd } = data as { beforeEnd: () => Promise<void> };
+    async function* heldAtEnd(bytes: Readable) {
+      yield* bytes;
+      await beforeEnd();
+    }
+    message.processFunc((bytes) => Readable.from(heldAtEnd(bytes)));
+    done();
+  });
+
+  /**
+   * A mail server discards an e-mail whose last line never comes. `commit` runs just before that line, and stops
+   * the e-mail by throwing. With one, any failure but `MayHaveArrived` means that nothing was delivered.
+   */
+  async function send(
+    { name, email }: { name: string; email: string },
+    content: EmailContent,
+    letterhead: Letterhead,
+    commit?: () => Promise<void>,
+  ) {
+    const progress: { committing?: Promise<void>; hasLeft?: true } = {};
+    const mail = {
+      to: { name, address: email },
+      ...layOut(name, content, letterhead),
+      async beforeEnd() {
+        if (!commit) return;
+        // Nodemailer starts again by itself when a connection closes.
+        if (progress.hasLeft) throw new MayHaveArrived();
+        await (progress.committing ??= commit());
+        progress.hasLeft = true;
+      },
+    };
+    await transport.sendMail(mail).catch(async (error: unknown) => {
+      if (progress.hasLeft && !(error as SmtpError).responseCode) throw new MayHaveArrived();
+      await progress.committing;
+      throw explain(error as SmtpError);
+    });
+  }
+
+  return { send, close: () => transport.close() };
 }
 
 export type Mailer = ReturnType<typeof createMailer>;

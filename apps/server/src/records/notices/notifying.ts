@@ -79,6 +79,21 @@ async function retire({ db, announce }: Writing, rows: Standing[]) {
   announce('stale', { topics: ['notices'], memberIds: rows.map(({ memberId }) => memberId) });
 }
 
+/** After a change back, the last notice that each member knew of holds again. */
+async function reinstate(db: Database, undone: Standing[]) {
+  if (undone.length === 0) return;
+  await db.execute(sql`
+    update ${noticeRecipients} own set key = last.key
+    from unnest(${each(undone, 'memberId')}::uuid[], ${each(undone, 'key')}::text[], ${each(undone, 'changedFrom')}::text[])
+        as undone (member_id, key, value),
+      lateral (
+        select notices.* from ${notices} join ${noticeRecipients} on notice_id = id
+        where member_id = undone.member_id and notices.key = undone.key
+        order by position desc limit 1
+      ) last
+    where own.notice_id = last.id and own.member_id = undone.member_id and last.changed_to = undone.value`);
+}
+
 async function readWhoWantsEmail(db: Database, memberIds: string[], kinds: NoticeKind[]) {
   const rows = await db
     .select()
@@ -97,6 +112,7 @@ async function planDelivery(db: Database, wanted: (NewNotice & { id: string })[]
     (await lockStanding(db, wanted)).map((row) => [`${row.memberId} ${row.key}`, row]),
   );
   const replaced: Standing[] = [];
+  const undone: Standing[] = [];
   const added = wanted.flatMap(({ id, key, kind, change, memberIds }) =>
     memberIds.flatMap((memberId) => {
       const isEmailed = wantsEmail(memberId, kind);
@@ -105,11 +121,14 @@ async function planDelivery(db: Database, wanted: (NewNotice & { id: string })[]
       if (earlier && (!change || change.to === earlier.changedTo)) return [];
       if (earlier) replaced.push(earlier);
       const changedFrom = earlier && !earlier.isKnown ? earlier.changedFrom : (change?.from ?? null);
-      if (changedFrom === change?.to) return [];
+      if (changedFrom === change?.to) {
+        if (earlier) undone.push(earlier);
+        return [];
+      }
       return [{ noticeId: id, memberId, key, changedFrom, email: isEmailed ? 'due' : null }];
     }),
   );
-  return { replaced, added };
+  return { replaced, undone, added };
 }
 
 /** Notifies members in the write's transaction, and queues their e-mails. Gives the ids of those who got a notice. */
@@ -118,8 +137,9 @@ export async function notify(writing: Writing, newNotices: NewNotice[]) {
   const addressed = uniq(newNotices.flatMap(({ memberIds }) => memberIds));
   if (addressed.length === 0) return [];
   const wanted = newNotices.map((notice) => ({ ...notice, id: notice.id ?? randomUUID() }));
-  const { replaced, added } = await planDelivery(db, wanted, addressed);
+  const { replaced, undone, added } = await planDelivery(db, wanted, addressed);
   await retire(writing, replaced);
+  await reinstate(db, undone);
   if (added.length === 0) return [];
 
   const delivered = new Set(added.map(({ noticeId }) => noticeId));

@@ -1,5 +1,5 @@
 import { FORMER_MEMBER } from '@floodlit/league/accounts';
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, notExists, or, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../../platform/database/store';
 import { found } from '../../../platform/http/refusal';
@@ -11,6 +11,7 @@ import { patchMembers } from '../../../records/members/editing';
 import { passwords, receipts, resetCodes, sessions } from '../../../records/members/loginTables';
 import { readMember } from '../../../records/members/reading';
 import { members } from '../../../records/members/tables';
+import { emailPrefs, noticeRecipients, notices } from '../../../records/notices/tables';
 import { readOpenSeasons, readSeason } from '../../../records/seasons/reading';
 import type { LeagueWriting } from '../../../records/writing';
 import { invitations, linkCodes } from '../../accounts/tables';
@@ -25,12 +26,15 @@ import { erasureRequests } from './tables';
 /** The tables whose rows about a member no score, table or rank depends on. */
 const PERSONAL_TABLES = [
   ...[sessions, passwords, resetCodes, linkCodes, invitations, receipts, erasureRequests, calendarFeeds],
-  ...[alertPrefs, rsvps, availability, replies, checkIns, banRulings],
+  ...[alertPrefs, rsvps, availability, replies, checkIns, banRulings, noticeRecipients, emailPrefs],
 ];
 
 async function deletePersonalRows(db: Database, id: string) {
   for (const table of PERSONAL_TABLES) await db.delete(table).where(eq(table.memberId, id));
   await db.delete(notes).where(or(eq(notes.memberId, id), eq(notes.notedBy, id)));
+  await db
+    .delete(notices)
+    .where(notExists(db.select().from(noticeRecipients).where(eq(noticeRecipients.noticeId, notices.id))));
   // A mail server's refusal, which a job keeps, may quote the address.
   for (const table of [jobs, sql`pgboss.archive`])
     await db.execute(sql`delete from ${table} where data -> 'data' ->> 'memberId' = ${id}`);

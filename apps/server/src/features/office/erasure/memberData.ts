@@ -1,5 +1,5 @@
 import { eq, getTableColumns, or } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 import { isAmong } from '../../../platform/database/columns';
 import type { Database } from '../../../platform/database/store';
 import { readBans } from '../../../records/bans/reading';
@@ -8,6 +8,7 @@ import { matchEvents, matchPlayers, substitutions, lineups } from '../../../reco
 import { sessions } from '../../../records/members/loginTables';
 import { readMember } from '../../../records/members/reading';
 import { members, registrations } from '../../../records/members/tables';
+import { emailPrefs, noticeRecipients, notices } from '../../../records/notices/tables';
 import { invitations } from '../../accounts/tables';
 import { alertPrefs } from '../../alerts/tables';
 import { calendarFeeds } from '../../calendar/tables';
@@ -26,6 +27,7 @@ const BY_MEMBER = {
   checkIns,
   rsvps,
   alertPrefs,
+  emailPrefs,
   invitations,
   erasureRequests,
 };
@@ -52,6 +54,15 @@ async function readRecords(db: Database, id: string) {
       .select()
       .from(notes)
       .where(or(eq(notes.memberId, id), eq(notes.notedBy, id))),
+    notices: await db
+      .select({
+        ...pick(getTableColumns(notices), ['kind', 'title', 'body', 'createdAt']),
+        ...pick(getTableColumns(noticeRecipients), ['isRead', 'email']),
+      })
+      .from(noticeRecipients)
+      .innerJoin(notices, eq(notices.id, noticeRecipients.noticeId))
+      .where(eq(noticeRecipients.memberId, id))
+      .orderBy(notices.position),
     signoffs: await db.select().from(signoffs).where(eq(signoffs.signedBy, id)),
     fantasyTeams: teams.map((team) => omit(team, ['lastChange', 'version'])),
     fantasySquads: await db.select().from(fantasySquads).where(isAmong(fantasySquads.teamId, teamIds)),

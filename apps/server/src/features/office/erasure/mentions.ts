@@ -12,16 +12,27 @@ import { matches } from '../../../records/matches/tables';
 import { receipts } from '../../../records/members/loginTables';
 import type { MemberRecord } from '../../../records/members/reading';
 import { members } from '../../../records/members/tables';
+import { notices } from '../../../records/notices/tables';
 import { alerts } from '../../alerts/tables';
 import { events } from '../../events/tables';
 import { fantasyTeams } from '../../fantasy/tables';
+import { announcements } from '../../notices/tables';
 import { notes, signoffs } from '../../team/tables';
 
 /** A shorter member number can't be told from a score or a minute. */
 const SHORTEST_NUMBER = 4;
 
 /** The fields of stored JSON that hold someone's words. */
-const WORDED_FIELDS = ['reason', 'awardReason', 'resultNote', 'stoppage', 'title', 'venue', 'message'];
+const WORDED_FIELDS = [
+  'reason',
+  'awardReason',
+  'resultNote',
+  'stoppage',
+  'title',
+  'body',
+  'venue',
+  'message',
+];
 
 type Reword = (text: string) => string;
 
@@ -97,6 +108,8 @@ export async function eraseMentions(db: Database, member: MemberRecord) {
     withoutThem,
   );
   await rewrite(db, events, ['title', 'venue'], withoutThem);
+  await rewrite(db, notices, ['title', 'body'], withoutThem);
+  await rewrite(db, announcements, ['title', 'body'], withoutThem);
   await rewrite(db, fantasyTeams, ['name', 'lastChange'], withoutThem, ['name']);
   await rewrite(db, receipts, ['skipped'], withoutThem);
   await rewrite(db, auditEntries, ['before', 'after'], withoutThem);
