@@ -11,8 +11,8 @@ import type { DugoutProps } from '../dugoutScreen';
 import { RowButton } from '../RowButton';
 import { queueWithdrawal } from './queue';
 
-/** Who sent each note about a player, and when. Its text is for the admin alone. */
-export function SentNotes({ match, dugout, player }: DugoutProps & { player: Player }) {
+/** Who sent each note about a player, or else the result, and when. Its text is for the admin alone. */
+export function SentNotes({ match, dugout, player }: DugoutProps & { player?: Player }) {
   const { timeZone } = useLeague();
   const ownId = useMember().id;
   const [chosenId, choose] = useState<string>();
@@ -24,7 +24,7 @@ export function SentNotes({ match, dugout, player }: DugoutProps & { player: Pla
   return (
     <>
       {dugout.notes
-        .filter(({ memberId }) => memberId === player.id)
+        .filter(({ memberId }) => memberId === (player?.id ?? null))
         .map(({ noteId, notedBy, notedAt }) => {
           const when = `${dayLabel(notedAt, timeZone)}, ${timeLabel(notedAt, timeZone)}`;
           return (
@@ -56,7 +56,9 @@ export function SentNotes({ match, dugout, player }: DugoutProps & { player: Pla
           <Button kind="danger" label="Withdraw note" busy={withdrawal.busy} onPress={withdrawal.run} />
         }
       >
-        <Text tone="secondary">The league admin will no longer see this note about {player.name}.</Text>
+        <Text tone="secondary">
+          The league admin will no longer see this note about {player?.name ?? 'the result'}.
+        </Text>
         {withdrawal.failure && <Notice message={withdrawal.failure} />}
       </Sheet>
     </>

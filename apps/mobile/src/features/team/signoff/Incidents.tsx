@@ -2,67 +2,102 @@ import type { Snapshot } from '@floodlit/league/matches';
 import { eventRowsOf, surnameOf, type EventRow, type Incident, type Side } from '@floodlit/league/timeline';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { INCIDENT_NAMES, IncidentIcon } from '@/shared/football';
-import { Text } from '@/shared/ui';
+import { INCIDENT_NAMES, IncidentIcon, useOpen } from '@/shared/football';
+import { Icon, Text, Touchable } from '@/shared/ui';
 
-const GROUPS: [Incident, ...Incident[]][] = [['goal', 'own_goal'], ['yellow'], ['red', 'second_yellow']];
+const playerIn = ({ side, event }: EventRow) => ({
+  side,
+  id: event.playerId,
+  name: event.playerName,
+  distinctName: event.playerDistinctName,
+  minute: `${event.minute}'${event.type === 'own_goal' ? ' (OG)' : ''}`,
+});
+
+type Mention = ReturnType<typeof playerIn>;
+
+function assistIn(row: EventRow): Mention[] {
+  const { assistId: id, assistName: name, assistDistinctName: distinctName } = row.event;
+  return id ? [{ ...playerIn(row), id, name, distinctName }] : [];
+}
+
+function groupsOf(match: Snapshot) {
+  const rows = eventRowsOf(match);
+  const groupOf = (...incidents: [Incident, ...Incident[]]) => ({
+    title: `${INCIDENT_NAMES[incidents[0]]}s`,
+    icon: <IncidentIcon incident={incidents[0]} size={16} />,
+    mentions: rows.filter(({ incident }) => incidents.includes(incident)).map(playerIn),
+  });
+  return [
+    groupOf('goal', 'own_goal'),
+    {
+      title: 'Assists',
+      icon: <Icon name="arrow-redo-outline" size={16} tone="lime" />,
+      mentions: rows.flatMap(assistIn),
+    },
+    groupOf('yellow'),
+    groupOf('red', 'second_yellow'),
+  ].filter(({ mentions }) => mentions.length > 0);
+}
 
 /** One player's: "Marsh 4', 47'". A long name is cut, and never its minutes. */
-function Line({ rows, side }: { rows: EventRow[]; side: Side }) {
-  const { playerName: name, playerDistinctName } = rows[0]?.event ?? {};
-  const minutes = rows.map(({ event }) => `${event.minute}'${event.type === 'own_goal' ? ' (OG)' : ''}`);
+function Line({ mentions, side }: { mentions: Mention[]; side: Side }) {
+  const open = useOpen();
+  const { id, name, distinctName } = mentions[0] ?? {};
+  const minutes = mentions.map(({ minute }) => minute).join(', ');
   const look = clsx('max-w-full', side === 'home' && 'text-right');
-  return (
-    <View className={clsx('flex-row flex-wrap gap-x-1', side === 'home' && 'justify-end')}>
-      <Text variant="label" tone="secondary" numberOfLines={name ? 1 : undefined} className={look}>
-        {name ? (playerDistinctName ?? surnameOf(name)) : 'Scorer to be confirmed'}
+  const words = (
+    <View className={clsx('flex-row flex-wrap gap-x-1 py-3', side === 'home' && 'justify-end')}>
+      <Text
+        variant="label"
+        tone={name ? 'white' : 'secondary'}
+        numberOfLines={name ? 1 : undefined}
+        className={look}
+      >
+        {name ? (distinctName ?? surnameOf(name)) : 'Scorer to be confirmed'}
       </Text>
       <Text variant="label" tone="secondary" className={look}>
-        {minutes.join(', ')}
+        {minutes}
       </Text>
     </View>
   );
+  if (!id) return words;
+  return (
+    <Touchable label={`${name} ${minutes}`} onPress={() => open.player(id)}>
+      {words}
+    </Touchable>
+  );
 }
 
-function Column({ rows, side }: { rows: EventRow[]; side: Side }) {
-  const own = rows.filter((row) => row.side === side);
+function Column({ mentions, side }: { mentions: Mention[]; side: Side }) {
+  const own = mentions.filter((mention) => mention.side === side);
   return (
-    <View className="flex-1 gap-1">
-      {[...new Set(own.map(({ event }) => event.playerId))].map((id) => (
-        <Line key={String(id)} side={side} rows={own.filter(({ event }) => event.playerId === id)} />
+    <View className="flex-1">
+      {[...new Set(own.map(({ id }) => id))].map((id) => (
+        <Line key={String(id)} side={side} mentions={own.filter((mention) => mention.id === id)} />
       ))}
     </View>
   );
 }
 
-/** The goals and cards that a signature stands for. */
+/** The goals, assists and cards that a signature stands for. */
 export function Incidents({ match }: { match: Snapshot }) {
-  const all = eventRowsOf(match);
-  return (
-    <View className="gap-2 border-t border-raised p-3">
-      {all.length === 0 && (
-        <Text variant="label" tone="secondary" className="text-center">
-          No goals or cards were recorded.
+  const groups = groupsOf(match);
+  if (groups.length === 0)
+    return (
+      <Text variant="label" tone="secondary" className="p-3 text-center">
+        No goals or cards were recorded.
+      </Text>
+    );
+  return groups.map(({ title, icon, mentions }) => (
+    <View key={title} role="group" aria-label={title} className="flex-row gap-2 border-t border-raised px-3">
+      <Column mentions={mentions} side="home" />
+      <View aria-hidden className="min-w-12 items-center py-1.5">
+        {icon}
+        <Text variant="caption" tone="secondary">
+          {title.split(' ')[0]}
         </Text>
-      )}
-      {GROUPS.map((group) => {
-        const rows = all.filter(({ incident }) => group.includes(incident));
-        if (rows.length === 0) return null;
-        return (
-          <View
-            key={group[0]}
-            role="group"
-            aria-label={`${INCIDENT_NAMES[group[0]]}s`}
-            className="flex-row gap-3"
-          >
-            <Column rows={rows} side="home" />
-            <View className="pt-0.5">
-              <IncidentIcon incident={group[0]} size={16} />
-            </View>
-            <Column rows={rows} side="away" />
-          </View>
-        );
-      })}
+      </View>
+      <Column mentions={mentions} side="away" />
     </View>
-  );
+  ));
 }

@@ -10,9 +10,9 @@ import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
 import { useAction } from '@/shared/useAction';
 import { dugoutScreen, type DugoutViewProps } from '../dugoutScreen';
 import { signOff } from '../touchlineWrites';
-import { DisputeSheet } from './DisputeSheet';
 import { RecordedResult } from './RecordedResult';
 import { Signatures } from './Signatures';
+import { VerdictSheet } from './VerdictSheet';
 
 const skeleton = (
   <>
@@ -59,9 +59,15 @@ function WhatNext({ status, awardReason, accepted }: Match) {
 }
 
 function SignoffView({ match, dugout, frame }: DugoutViewProps) {
-  const [isDisputing, setDisputing] = useState(false);
+  const [sheet, setSheet] = useState<{ decision: Decision; open: boolean }>({
+    decision: 'disputed',
+    open: false,
+  });
+  const openSheet = (decision: Decision) => setSheet({ decision, open: true });
+  const closeSheet = () => setSheet({ ...sheet, open: false });
+  const [timesSent, setTimesSent] = useState(0);
   const decided = decisionIn(dugout);
-  if (isDisputing && decided === 'disputed') setDisputing(false);
+  if (sheet.open && decided === 'disputed') closeSheet();
 
   // Names the score on screen, so that a corrected one is never signed unseen.
   const { id, homeGoals, awayGoals } = match;
@@ -69,7 +75,13 @@ function SignoffView({ match, dugout, frame }: DugoutViewProps) {
     signOff(id, { decision, reason, homeGoals, awayGoals });
   const confirm = useAction(() => decide('confirmed'));
 
-  const failure = !isDisputing && <SaveNotice failure={decided ? undefined : confirm.failure} />;
+  async function sendWritten(reason: string) {
+    await decide(sheet.decision, reason);
+    closeSheet();
+    setTimesSent(timesSent + 1);
+  }
+
+  const failure = !sheet.open && <SaveNotice failure={decided ? undefined : confirm.failure} />;
   const choices = (
     <>
       {failure}
@@ -81,11 +93,19 @@ function SignoffView({ match, dugout, frame }: DugoutViewProps) {
           onPress={confirm.run}
         />
       )}
+      {match.status === 'fulltime' && (
+        <Button
+          kind="secondary"
+          icon="create-outline"
+          label={decided ? 'Add a note for the admin' : 'Confirm with a note'}
+          onPress={() => openSheet('confirmed')}
+        />
+      )}
       <Button
         kind="danger"
         icon="flag-outline"
         label={match.status === 'disputed' ? 'Give your club’s reason' : 'Dispute result'}
-        onPress={() => setDisputing(true)}
+        onPress={() => openSheet('disputed')}
       />
     </>
   );
@@ -108,15 +128,15 @@ function SignoffView({ match, dugout, frame }: DugoutViewProps) {
           message="At full time the score, goals and cards will be here for you to confirm or dispute."
         />
       )}
-      <DisputeSheet
-        // A reason that has been sent is forgotten.
-        key={decided === 'disputed' ? 'sent' : 'unsent'}
-        open={isDisputing}
+      <VerdictSheet
+        // What has been sent is forgotten.
+        key={decided === 'disputed' ? decided : timesSent}
+        {...sheet}
         score={scoreText(match)}
         matchId={id}
-        onSend={(reason) => decide('disputed', reason)}
-        onOpen={() => setDisputing(true)}
-        onClose={() => setDisputing(false)}
+        onSend={sendWritten}
+        onOpen={openSheet}
+        onClose={closeSheet}
       />
     </Screen>
   );
