@@ -1,5 +1,6 @@
 import { eventRoutes } from '@floodlit/league/events';
 import { receipts } from '@floodlit/server/records/members/loginTables';
+import { fetchCalendar } from '../support/calendar';
 import { appIsSaved, banner, button, expect, setVisibility, test } from './support';
 import { eventCard, rsvp } from './support/membership';
 
@@ -46,11 +47,11 @@ test('RSVPs made offline outlast a restart: one is saved once, and one for a pla
   expect((await standIn.store.db.select().from(receipts)).filter(({ isSaved }) => isSaved)).toHaveLength(1);
 });
 
-test('with the network flag stuck at "offline" an RSVP is saved, and the list follows the admin', async ({
+test('with the network flag stuck at "offline" an RSVP is saved, and the list and a calendar follow the admin', async ({
   open,
   api,
 }) => {
-  const page = await open('member', 'about:blank');
+  const page = await open('member', 'about:blank', { permissions: ['clipboard-read', 'clipboard-write'] });
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
   await page.goto('/app/events');
   await page.evaluate(() => dispatchEvent(new Event('offline')));
@@ -61,4 +62,19 @@ test('with the network flag stuck at "offline" an RSVP is saved, and the list fo
   for (const event of (await api('admin')(eventRoutes.all)).events)
     await api('admin')(eventRoutes.cancel, { params: event });
   await expect(page.getByTestId('event-card')).toHaveText([/Cancelled.*mixer/]);
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await button(page, 'Add to your calendar').click();
+  await button(page, 'Copy address').click();
+  await expect(page.getByText('Copied.')).toBeVisible();
+  const address = await page.evaluate(() => navigator.clipboard.readText());
+  expect((await fetchCalendar(address)).entries.map(({ summary }) => summary)).toContain(
+    `Cancelled: ${MIXER}`,
+  );
+  await page.keyboard.press('Escape');
+  await button(page, 'Turn off calendar').click();
+  await button(page, 'Turn off').click();
+  await expect(page.getByText('Turned off.')).toBeVisible();
+  await expect(fetchCalendar(address)).rejects.toThrow('404');
 });

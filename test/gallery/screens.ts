@@ -121,7 +121,10 @@ export const GROUPS: Record<string, Group> = {
     Notices: { path: '/app/notices' },
     'Notice-gone': { path: '/app/notices/:live' },
     Emails: { path: '/app/settings/emails' },
-    Settings: { path: '/app/settings' },
+    Settings: {
+      path: '/app/settings',
+      views: { calendar: ['Add to your calendar'], 'calendar-off': ['Turn off calendar'] },
+    },
   }),
   team: as('captain', {
     TeamAdmin: { path: '/app/team' },
@@ -137,7 +140,10 @@ export const GROUPS: Record<string, Group> = {
     LineupBuilder: { path: '/app/team/:next/lineup' },
     'LineupBuilder-locked': { path: '/app/team/:live/lineup' },
     LiveBench: { path: '/app/team/:live/bench' },
-    ResultSignoff: { path: '/app/team/:played/signoff', views: { dispute: ['Dispute result'] } },
+    ResultSignoff: {
+      path: '/app/team/:played/signoff',
+      views: { note: ['Confirm with a note'], dispute: ['Dispute result'] },
+    },
   }),
   fantasy: as('member', {
     Fantasy: {

@@ -189,7 +189,7 @@ test('every device gets the same address until it is revoked, and only they are 
   const answers = await together(4, (index) => (index % 2 ? member : tablet).call(turnOn));
   const { url } = await tablet.call(address);
   expect(answers).toEqual(Array(4).fill({ url }));
-  expect(await sockets[0].drain()).toContainEqual(expect.objectContaining({ topics: ['calendar'] }));
+  expect(await sockets[0].drain()).toContainEqual(expect.objectContaining({ stale: ['calendar'] }));
   expect(await sockets[1].drain()).toEqual([]);
 
   const captains = await captain.call(turnOn);

@@ -6,6 +6,7 @@ import { Card, SectionHeading, Text } from '@/shared/ui';
 import { refetchOpenReads } from '@/state';
 import { AccountSummary, SignOutButton } from '@/features/account';
 import { AlertSettings } from '@/features/alerts';
+import { CalendarSettings } from '@/features/calendar';
 import { EmailSettings } from '@/features/notices';
 import { AccountPrivacy } from '@/features/privacy';
 
@@ -14,6 +15,7 @@ export function SettingsScreen() {
     <Screen header={<Header title="Settings" back />} onRefresh={refetchOpenReads}>
       <AlertSettings />
       <EmailSettings />
+      <CalendarSettings />
       <View className="mt-2 gap-3">
         <SectionHeading title="Account" />
         <Card className="gap-3 p-3">

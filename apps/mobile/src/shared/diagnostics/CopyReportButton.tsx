@@ -1,8 +1,7 @@
 import { diagnosticReport } from '@floodlit/client/log';
 import { feed } from '@/state/client';
-import { Button, Notice } from '../ui';
-import { useAction } from '../useAction';
-import { copyText, releaseName, systemName } from './device';
+import { CopyButton } from '../CopyButton';
+import { releaseName, systemName } from './device';
 
 const report = () =>
   diagnosticReport({
@@ -13,20 +12,11 @@ const report = () =>
   });
 
 export function CopyReportButton() {
-  const copy = useAction(() => copyText(report()));
   return (
-    <>
-      <Button kind="secondary" icon="copy-outline" label="Copy diagnostic report" onPress={copy.run} />
-      {copy.done && (
-        <Notice
-          tone="green"
-          icon="checkmark-circle-outline"
-          message="Copied. Paste it into a message to the league admin."
-        />
-      )}
-      {copy.failure !== undefined && (
-        <Notice message="Not copied. Allow Floodlit to use the clipboard, then try again." />
-      )}
-    </>
+    <CopyButton
+      label="Copy diagnostic report"
+      text={report}
+      next="Paste it into a message to the league admin."
+    />
   );
 }

@@ -2,8 +2,6 @@ import { logger } from '@floodlit/client/log';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-export { setStringAsync as copyText } from 'expo-clipboard';
-
 export const releaseName = () => Constants.expoConfig?.version;
 
 export const systemName = () => `${Platform.OS} ${Platform.Version}`;

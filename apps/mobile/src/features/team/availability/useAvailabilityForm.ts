@@ -66,7 +66,7 @@ export function useAvailabilityForm({ match, dugout }: DugoutProps) {
   });
 
   const rows = inSquadOrder(currentSquad(dugout)).map((player): SquadRow => {
-    const isTheirs = ({ memberId }: { memberId: string }) => memberId === player.id;
+    const isTheirs = ({ memberId }: { memberId: string | null }) => memberId === player.id;
     return {
       player,
       state: save.players.find(isTheirs)?.state ?? availabilityOf(dugout, player.id),

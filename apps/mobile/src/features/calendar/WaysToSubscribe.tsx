@@ -1,0 +1,32 @@
+import { openURL } from 'expo-linking';
+import { Platform } from 'react-native';
+import { CopyButton } from '@/shared/CopyButton';
+import { hasShareSheet, shareText } from '@/shared/share';
+import { Button, Notice, Text } from '@/shared/ui';
+import { useAction } from '@/shared/useAction';
+
+export function WaysToSubscribe({ url }: { url: string }) {
+  const open = useAction(() => openURL(url.replace(/^https?/, 'webcal')));
+  const share = useAction(() => shareText(url));
+  return (
+    <>
+      {/* No app that comes with Android opens a webcal link. */}
+      {Platform.OS !== 'android' && (
+        <Button icon="calendar-outline" label="Open in Apple Calendar" onPress={open.run} />
+      )}
+      {open.failure !== undefined && <Notice message="No calendar app opened. Copy the address instead." />}
+      <Text variant="label" tone="secondary">
+        For Google Calendar, copy the address. Then, on its desktop website, choose Other calendars › From
+        URL. Outlook calls this Subscribe from web.
+      </Text>
+      <CopyButton label="Copy address" text={() => url} next="Paste it into your calendar." />
+      {hasShareSheet && (
+        <Button kind="secondary" icon="share-outline" label="Share address" onPress={share.run} />
+      )}
+      {share.failure !== undefined && <Notice message="Not shared. Try again." />}
+      <Text variant="caption" tone="secondary" className="text-center">
+        Anyone with the address can see your matches and events.
+      </Text>
+    </>
+  );
+}

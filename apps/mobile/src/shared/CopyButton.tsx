@@ -1,0 +1,23 @@
+import { copyText } from './clipboard';
+import { Button, Notice } from './ui';
+import { useAction } from './useAction';
+
+interface Props {
+  label: string;
+  text: () => string;
+  /** What to do with the copy. */
+  next: string;
+}
+
+export function CopyButton({ label, text, next }: Props) {
+  const copy = useAction(() => copyText(text()));
+  return (
+    <>
+      <Button kind="secondary" icon="copy-outline" label={label} onPress={copy.run} />
+      {copy.done && <Notice tone="green" icon="checkmark-circle-outline" message={`Copied. ${next}`} />}
+      {copy.failure !== undefined && (
+        <Notice message="Not copied. Allow Floodlit to use the clipboard, then try again." />
+      )}
+    </>
+  );
+}
