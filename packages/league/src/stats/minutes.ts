@@ -1,4 +1,5 @@
 import {
+  isInPlay,
   isOver,
   MAX_MINUTE,
   MINUTE_MS,
@@ -17,17 +18,21 @@ function lengthOf(match: Match) {
 }
 
 /**
- * By player id, the minutes of each of a club's players who took the pitch: at least one. Takes its swaps in the
- * order made. Empty unless the match was played to a result.
+ * By player id, the minutes of each of a club's players who took the pitch. Takes its swaps in the order made.
+ * Empty unless the match was played to a result, or is in play and `clock` gives its minute.
  */
 export function minutesPlayed(
   match: Match & Pick<Snapshot, 'events'>,
   starters: readonly string[],
   swaps: readonly Pick<Substitution, 'offId' | 'onId' | 'minute'>[],
+  clock?: number,
 ) {
   const minutes = new Map<string, number>();
-  if (!isOver(match) || !match.actualKickoff) return minutes;
-  const length = lengthOf(match);
+  const isFinished = isOver(match) && match.actualKickoff !== null;
+  const length = isInPlay(match) ? clock : isFinished && lengthOf(match);
+  if (!length) return minutes;
+  // Whoever finished the match played its last minute.
+  const latestSwap = isFinished ? length - 1 : length;
   const sentOff = sendingsOff(inMatchOrder(match.events));
   const onSince = new Map(starters.map((id) => [id, 0]));
 
@@ -37,13 +42,13 @@ export function minutesPlayed(
     onSince.delete(id);
   }
 
-  let clock = 0;
+  let swappedAt = 0;
   for (const { offId, onId, minute } of swaps) {
     // A corrected whistle can leave a swap earlier than the last one, or after full time.
-    clock = Math.min(Math.max(clock, minute), length);
-    takeOff(offId, clock);
-    onSince.set(onId, clock);
+    swappedAt = Math.min(Math.max(swappedAt, minute), latestSwap);
+    takeOff(offId, swappedAt);
+    onSince.set(onId, swappedAt);
   }
   for (const id of [...onSince.keys()]) takeOff(id, length);
-  return new Map([...minutes].map(([id, played]) => [id, Math.max(played, 1)]));
+  return minutes;
 }

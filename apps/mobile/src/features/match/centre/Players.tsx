@@ -24,7 +24,7 @@ const spokenPlayer = ({ name, position, role, shirtNumber, tally, assists, now, 
     ),
     ...(assists ? [`${assists} ${nounFor(assists, 'assist')}`] : []),
     ...(now ? [NOW[now].label] : []),
-    ...(minutes ? [`${minutes} ${nounFor(minutes, 'minute')} played`] : []),
+    ...(minutes !== undefined ? [`${minutes} ${nounFor(minutes, 'minute')} played`] : []),
     ...spokenShirt({ shirtNumber }),
   ].join(', ');
 
@@ -52,7 +52,7 @@ function Assists({ player: { assists } }: { player: NamedPlayer }) {
 
 /** Whether a player is on now, or afterwards for how long they were. */
 function TimeOnPitch({ player: { now, minutes } }: { player: NamedPlayer }) {
-  if (minutes) return <Text variant="caption" tone="secondary">{`${minutes} min`}</Text>;
+  if (minutes !== undefined) return <Text variant="caption" tone="secondary">{`${minutes} min`}</Text>;
   if (!now) return null;
   const { label, icon, tone } = NOW[now];
   return (
