@@ -12,6 +12,7 @@ import { updateDeadlines } from './features/fantasy/deadlines';
 import { rememberFormerWeek } from './features/imports/fixtures';
 import { keepWithdrawnClubsKickoff } from './records/matches/withdrawals';
 import { deleteReplacedPhotos } from './features/pictures/editing';
+import { clearCheckInsWhenMoved } from './features/team/checkIns';
 import { moveRepliesWithinDay } from './features/team/replies/saving';
 import { clearVoidSignatures } from './features/team/signoffs';
 import { undoSwapsWithKickoff } from './features/team/swaps';
@@ -34,6 +35,7 @@ export const listFollowUps = (derive: Derive, settings: Settings): FollowUps => 
     clearVoidSignatures,
     rememberFormerWeek,
     moveRepliesWithinDay(settings),
+    clearCheckInsWhenMoved(settings),
     alertOfMatchChanges(derive, settings),
   ],
   programme: [updateDeadlines, announceMovedBans],

@@ -1,8 +1,10 @@
+import { deskRoutes } from '@floodlit/league/desk';
 import { dueRoutes } from '@floodlit/league/due';
 import { matchRoutes } from '@floodlit/league/matches';
 import { officeRoutes } from '@floodlit/league/office';
 import { inboxRoutes, teamRoutes } from '@floodlit/league/team';
 import { seasons } from '@floodlit/server/records/seasons/tables';
+import { addDays } from 'date-fns/addDays';
 import { expect } from 'vitest';
 import { idsOf } from '../../support/touchline';
 import { refused, test } from './fixtures';
@@ -48,6 +50,37 @@ test('a lineup is replaced only by one based on it, and locks at kick-off', asyn
   expect(await captain.submit(side.seven, [], 2)).toMatchObject(refused('lineup_locked'));
   const { lineups } = await member.call(matchRoutes.lineups, { params: captain.params });
   expect(lineups).toMatchObject([{ starters: idsOf(changed), locked: true }]);
+});
+
+test("a submitted lineup's bench follows later marks and check-ins, for everyone and into the match", async ({
+  captain,
+  member,
+  side,
+  desk,
+}) => {
+  const lineup = async () => (await member.call(matchRoutes.lineups, { params: captain.params })).lineups[0];
+  await captain.mark(side.seven, 'confirmed');
+  await captain.submit(side.seven);
+  expect((await captain.checkIn(side.hana)).lineup.bench).toEqual([side.hana.id]);
+  await captain.mark([side.ivo], 'confirmed');
+  expect(await lineup()).toMatchObject({ bench: [side.hana.id, side.ivo.id], version: 1 });
+  await captain.mark([side.hana], 'injured');
+
+  await desk.whistle('live');
+  expect((await captain.swap(side.cal, side.ivo)).substitutions).toHaveLength(1);
+  expect(await captain.swap(side.ada, side.hana)).toMatchObject(refused('not_eligible'));
+  await captain.mark([side.hana], 'confirmed');
+  expect((await captain.swap(side.ada, side.hana)).substitutions).toHaveLength(2);
+  expect(await lineup()).toMatchObject({ starters: idsOf(side.seven), bench: [side.ivo.id] });
+});
+
+test('check-ins end when their match moves to another day', async ({ captain, admin, side, league }) => {
+  await captain.mark(side.seven, 'confirmed');
+  await captain.submit(side.seven);
+  await captain.checkIn(side.ivo);
+  const scheduledKickoff = addDays(league.matchA.scheduledKickoff, 3).toISOString();
+  await admin.call(deskRoutes.move, { params: captain.params, body: { scheduledKickoff } });
+  expect(await captain.dugout()).toMatchObject({ checkIns: [], lineup: { bench: [] } });
 });
 
 test('the admin enters a missing lineup after kick-off, and the bench then works', async ({

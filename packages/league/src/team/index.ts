@@ -1,3 +1,4 @@
+export * from './bench';
 export * from './contract';
 export * from './duties';
 export * from './entries';

@@ -33,9 +33,13 @@ export const marksFromReplies = (dugout: Dugout) =>
     return state && (!held || (held.isFromReply && held.state !== state)) ? { player, state } : [];
   });
 
-/** The starters whose reply is Out, and who haven't been checked in. */
+/** A check-in shows that they came after all. */
+export const hasRepliedOut = (dugout: Dugout, id: string) =>
+  replyOf(dugout, id) === 'out' && !checkInOf(dugout, id);
+
+/** The starters who have replied Out. */
 export const droppedOutIds = (dugout: Dugout) =>
-  (dugout.lineup?.starters ?? []).filter((id) => replyOf(dugout, id) === 'out' && !checkInOf(dugout, id));
+  (dugout.lineup?.starters ?? []).filter((id) => hasRepliedOut(dugout, id));
 
 export const wasRemindedToday = ({ remindedAt }: Pick<Dugout, 'remindedAt'>, timeZone: string, now: number) =>
   remindedAt !== null && daysUntil(remindedAt, timeZone, now) >= 0;

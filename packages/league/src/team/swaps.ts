@@ -8,6 +8,7 @@ import {
   checkInOf,
   countWomen,
   currentSquad,
+  isAway,
   isBanned,
   isEligible,
   quotaProblem,
@@ -18,6 +19,18 @@ type Events = readonly Pick<MatchEvent, 'type' | 'playerId'>[];
 export const afterSwaps = (starters: string[], swaps: readonly Swap[]) =>
   swaps.reduce((held, { offId, onId }) => held.map((id) => (id === offId ? onId : id)), starters);
 
+/** When a player was checked in or, if the lineup doesn't name them, marked as coming after it was submitted. */
+export function arrivalOf(dugout: Dugout, id: string) {
+  const { lineup, availability } = dugout;
+  const mark = availability.find(({ memberId, state }) => memberId === id && !isAway(state));
+  const isUnnamed = lineup && !lineup.starters.includes(id) && !lineup.bench.includes(id);
+  const isMarkedLate = isUnnamed && mark && mark.updatedAt > lineup.submittedAt;
+  return checkInOf(dugout, id)?.at ?? (isMarkedLate ? mark.updatedAt : undefined);
+}
+
+export const hasPlayed = ({ lineup, substitutions }: Dugout, id: string) =>
+  lineup?.starters.includes(id) || substitutions.some(({ onId }) => onId === id);
+
 /** Where a club's players are, after its swaps and the match's cards. Takes events in match order. */
 export function touchlineOf(dugout: Dugout, events: Events) {
   const { lineup, substitutions } = dugout;
@@ -27,8 +40,7 @@ export function touchlineOf(dugout: Dugout, events: Events) {
 
   function isPresent(id: string) {
     if (isBanned(dugout, id)) return false;
-    const hasPlayed = starters.includes(id) || substitutions.some(({ onId }) => onId === id);
-    if (hasPlayed || checkInOf(dugout, id)) return true;
+    if (hasPlayed(dugout, id) || arrivalOf(dugout, id)) return true;
     // The admin may enter a lineup for a club that marked nobody.
     return lineup?.bench.includes(id) && (isEligible(dugout, id) || !availabilityOf(dugout, id));
   }

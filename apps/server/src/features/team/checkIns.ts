@@ -1,8 +1,14 @@
+import { daysUntil } from '@floodlit/league/calendar';
 import { isOver, type Match } from '@floodlit/league/matches';
 import { banProblem, checkInOf, currentSquad, type Dugout } from '@floodlit/league/team';
 import { and, eq } from 'drizzle-orm';
-import type { Writing } from '../../platform/changes/changes';
 import { conflict, invalid, refuseIf } from '../../platform/http/refusal';
+import type { Settings } from '../../platform/settings';
+import type { MatchChange } from '../../records/matches/editing';
+import type { StoredMatch } from '../../records/matches/reading';
+import type { LeagueWriting } from '../../records/writing';
+import { updateBench } from './bench';
+import { readDugout } from './dugout';
 import { ofSide } from './sides';
 import { checkIns } from './tables';
 
@@ -15,11 +21,12 @@ function checkArrival(match: Match, dugout: Dugout, memberId: string) {
 }
 
 export async function checkIn(
-  { db, announce }: Writing,
-  match: Match,
+  writing: LeagueWriting,
+  match: StoredMatch,
   dugout: Dugout,
   memberId: string,
 ): Promise<Dugout> {
+  const { db, announce } = writing;
   refuseIf(banProblem(dugout, [memberId]));
   if (checkInOf(dugout, memberId)) return dugout;
   checkArrival(match, dugout, memberId);
@@ -29,17 +36,38 @@ export async function checkIn(
     .values(arrival)
     .onConflictDoUpdate({ target: [checkIns.matchId, checkIns.clubId, checkIns.memberId], set: arrival });
   announce('stale', { topics: ['team'], clubIds: [dugout.clubId] });
-  return { ...dugout, checkIns: [...dugout.checkIns, arrival] };
+  return updateBench(writing, match, dugout, { ...dugout, checkIns: [...dugout.checkIns, arrival] });
 }
 
 export async function undoCheckIn(
-  { db, announce }: Writing,
-  match: Match,
+  writing: LeagueWriting,
+  match: StoredMatch,
   dugout: Dugout,
   memberId: string,
 ): Promise<Dugout> {
+  const { db, announce } = writing;
   checkArrival(match, dugout, memberId);
   await db.delete(checkIns).where(and(ofSide(checkIns, dugout), eq(checkIns.memberId, memberId)));
   announce('stale', { topics: ['team'], clubIds: [dugout.clubId] });
-  return { ...dugout, checkIns: dugout.checkIns.filter((arrival) => arrival.memberId !== memberId) };
+  const others = dugout.checkIns.filter((arrival) => arrival.memberId !== memberId);
+  return updateBench(writing, match, dugout, { ...dugout, checkIns: others });
 }
+
+/** Having come on one night says nothing of the night to which the match is moved. */
+export const clearCheckInsWhenMoved =
+  ({ TIME_ZONE }: Settings) =>
+  async ({ before, after }: MatchChange, writing: LeagueWriting) => {
+    const daysMoved = daysUntil(after.scheduledKickoff, TIME_ZONE, Date.parse(before.scheduledKickoff));
+    if (after.status !== 'scheduled' || daysMoved === 0) return;
+    const { db, announce } = writing;
+    const sides = await db
+      .selectDistinct({ clubId: checkIns.clubId })
+      .from(checkIns)
+      .where(eq(checkIns.matchId, after.id));
+    for (const { clubId } of sides) {
+      const dugout = await readDugout(db, after, clubId);
+      await db.delete(checkIns).where(ofSide(checkIns, dugout));
+      await updateBench(writing, after, dugout, { ...dugout, checkIns: [] });
+      announce('stale', { topics: ['team'], clubIds: [clubId] });
+    }
+  };

@@ -8,6 +8,7 @@ import { readTogether } from '../../platform/database/store';
 import { submitLineup } from './lineups';
 import { lockMatch, NOT_IN_DRAFT, readMatch, type StoredSnapshot } from '../../records/matches/reading';
 import { saveAvailability } from './availability';
+import { updateBench } from './bench';
 import { checkIn, undoCheckIn } from './checkIns';
 import { readDugout } from './dugout';
 import { readDuties } from './duties';
@@ -55,7 +56,9 @@ export function serveTeam(context: Context) {
   serve(teamRoutes.saveAvailability, (call) =>
     inDugout(call, async (writing, match, dugout) => {
       const skipped = await saveAvailability(writing, match, dugout, call.member, call.body);
-      return { players: (await readDugout(writing.db, match, dugout.clubId)).availability, skipped };
+      const saved = await readDugout(writing.db, match, dugout.clubId);
+      await updateBench(writing, match, dugout, saved);
+      return { players: saved.availability, skipped };
     }),
   );
 
