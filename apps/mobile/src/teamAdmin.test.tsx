@@ -1,11 +1,16 @@
 import { idOf, MATCH, MEMBER, refusal } from '@floodlit/client/__mocks__';
 import { act, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo } from 'react-native';
 import { open, press, server, type } from '../jest/app';
 import { refetchOpenReads } from './state';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 
 const captain = { ...MEMBER, role: 'captain' };
 const [ben, cal] = ['Ben Ash', 'Cal Oak'].map((name, index) => ({
@@ -59,9 +64,10 @@ test('Availability asks before a note is lost, and queues one that has no mark',
   expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
 });
 
-test('a locked lineup leads to the bench, where a swap is felt and spoken', async () => {
+test('a locked lineup leads to the bench, which stays awake, and where a swap is felt and spoken', async () => {
   await press(/^Lineup Builder/);
   expect(await screen.findByText('The lineup locked at kick-off.')).toBeOnTheScreen();
+  expect(activateKeepAwakeAsync).not.toHaveBeenCalled();
   await press('Run the bench');
 
   jest.spyOn(require('expo-crypto'), 'randomUUID').mockReturnValueOnce(idOf(71));
@@ -83,6 +89,11 @@ test('a locked lineup leads to the bench, where a swap is felt and spoken', asyn
     'Cal Oak on for Ben Ash',
     { queue: true },
   );
+
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  await press('Back');
+  expect(deactivateKeepAwake.mock.calls).toEqual(activateKeepAwakeAsync.mock.calls);
 });
 
 test("a refused dispute shows the server's message and keeps its reason", async () => {

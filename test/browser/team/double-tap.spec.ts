@@ -5,7 +5,6 @@ import { test } from './support';
 test('a double tap undoes one swap, checks a player in, and opens a result without disputing it', async ({
   open,
   live,
-  next,
   arenaA,
 }) => {
   await arenaA.kickedOff(ago({ minutes: 20 }));
@@ -25,6 +24,14 @@ test('a double tap undoes one swap, checks a player in, and opens a result witho
 
   await doubleTap(button(page, 'Undo the last swap'), () => expect(log).toHaveCount(1));
 
+  await button(page, 'Check in').click();
+  const checkIn = page.getByRole('button', { name: /^Check in / }).first();
+  const undoCheckIn = page.getByRole('button', { name: /^Undo check-in/ });
+  await doubleTap(checkIn, () => expect(undoCheckIn).toBeEnabled());
+  await checkIn.click();
+  await expect(undoCheckIn).toHaveCount(2);
+  await button(page, 'Done').click();
+
   await arenaA.whistle('live');
   await arenaA.whistle('fulltime');
   const dispute = button(page, 'Dispute result');
@@ -35,11 +42,4 @@ test('a double tap undoes one swap, checks a player in, and opens a result witho
   // A key is never a second tap.
   await dispute.press('Enter');
   await expect(sheet(page)).toBeVisible();
-
-  await page.goto(`/app/team/${next.id}/bench`);
-  const checkIn = page.getByRole('button', { name: /^Check in / }).first();
-  const undoCheckIn = page.getByRole('button', { name: /^Undo check-in/ });
-  await doubleTap(checkIn, () => expect(undoCheckIn).toBeEnabled());
-  await checkIn.click();
-  await expect(undoCheckIn).toHaveCount(2);
 });

@@ -7,6 +7,8 @@ const STILL = { reducedMotion: 'reduce' } as const;
 test('two check-ins in turn both count on a slow link', async ({ open, link, live }) => {
   const page = await open('captain', `/app/team/${live.id}/bench`, { ...STILL, link });
   await socketIsLive(page);
+  await button(page, 'Check in').click();
+  await expect(button(page, 'Done')).toBeVisible();
   link.delay(750);
   const checkIn = page.getByRole('button', { name: /^Check in /, disabled: false }).first();
   await checkIn.click();

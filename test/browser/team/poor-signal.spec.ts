@@ -1,5 +1,6 @@
+import { replyRoutes } from '@floodlit/league/replies';
 import { inboxRoutes } from '@floodlit/league/team';
-import { ago, button, expect, field, socketIsLive } from '../support';
+import { ago, button, expect, field, setVisibility, socketIsLive } from '../support';
 import { alert, choice, onPitch, says, tapSwap, test, touchlineAt } from './support';
 
 const NOT_SAVED = 'No connection — not saved';
@@ -42,8 +43,15 @@ test("a lineup is kept when it can't be sent, and gives way to the vice's newer 
   api,
   live,
   next,
+  standIn,
 }) => {
+  const { vice } = standIn.league.accounts;
+  await api('vice')(replyRoutes.save, { params: next.params, body: { answer: 'out' } });
   const page = await open('captain', `/app/team/${next.id}/lineup`, { reducedMotion: 'reduce' });
+  await expect(says(page, 'Picked to start, but replied Out')).toContainText(vice.name);
+  await expect(onPitch(page, vice)).toHaveAccessibleName(/Replied Out/);
+  // The match is a week away.
+  await expect(says(page, 'Late arrivals')).toHaveCount(0);
   await tapSwap(page, live.man, live.benchMan);
   await page.route('**/matches/*/lineup', (route) => route.abort(), { times: 1 });
   await button(page, 'Submit lineup').click();
@@ -99,6 +107,23 @@ test("the bench shows the vice's swaps, and what the server holds after a lost a
   await tapSwap(page, live.benchMan, live.man);
   await expect(says(page, NOT_SAVED)).toBeVisible();
   expect((await live.dugout()).substitutions).toHaveLength(2);
+
+  // Of two that failed, the vice makes one. Retry makes only the other, at the minute when it was tapped.
+  await tapSwap(page, live.benchWoman, live.woman);
+  await expect(alert(page)).toContainText(/ for .* for /);
+  await touchlineAt(api('vice'), live.id).swap(live.benchMan, live.man);
+  await arenaA.kickedOff(ago({ minutes: 24 }));
+  link.restore();
+  await setVisibility(page, 'visible');
+  await expect(log).toHaveCount(3);
+  await expect(page.getByTestId('swap-minute')).not.toHaveText("21'");
+  await page.route('**/substitutions/*', loseAnswer, { times: 1 });
+  await button(page, 'Retry').dblclick();
+  await expect(alert(page)).toHaveCount(0);
+  expect((await live.dugout()).substitutions.slice(2)).toMatchObject([
+    { onId: live.man.id },
+    { onId: live.woman.id, minute: 21 },
+  ]);
 });
 
 test('a dispute of a score that was just corrected is refused, and keeps its reason', async ({

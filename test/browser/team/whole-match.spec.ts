@@ -2,7 +2,7 @@ import { deskRoutes } from '@floodlit/league/desk';
 import { tableRoutes } from '@floodlit/league/table';
 import { matches } from '@floodlit/server/records/matches/tables';
 import { button, expect, expectAccessible, score } from '../support';
-import { choice, onBench, onPitch, ownTableRow, says, sentOff, tapSwap, test } from './support';
+import { choice, onBench, onPitch, ownTableRow, says, sentOff, tapSwap, test, touchlineAt } from './support';
 
 const startingWith = (page, words) => page.getByRole('button', { name: new RegExp(`^${words}`) });
 
@@ -38,7 +38,11 @@ test('two captains and a watching member go from availability to the changed tab
     ({ clubId }) => clubId === homeId,
   );
 
-  const captain = await open('captain', '/app/team', { reducedMotion: 'reduce' });
+  const captain = await open('captain', '/app/team', {
+    reducedMotion: 'reduce',
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  const vice = touchlineAt(api('vice'), id);
   const rival = await open('rival', '/app/', { reducedMotion: 'reduce' });
   const member = await open('member', desk.path, { reducedMotion: 'reduce' });
 
@@ -70,12 +74,35 @@ test('two captains and a watching member go from availability to the changed tab
     ).toBeVisible();
   });
 
-  await test.step('kick-off locks an open builder; a late arrival comes on and scores', async () => {
+  await test.step('a checked-in starter who is then injured is flagged, and the lineup is shared', async () => {
+    await vice.checkIn(live.woman);
+    await vice.mark([live.woman], 'injured');
+    await expect(says(captain, `${live.woman.name} can no longer start`)).toBeVisible();
+    await expect(says(captain, 'Women on pitch 1/2 required')).toBeVisible();
+    await button(captain, `Check in ${live.woman.name}`).click();
+    await button(captain, 'Share the lineup').click();
+    await expect(says(captain, 'Copied')).toBeVisible();
+    const shared = await captain.evaluate(() => navigator.clipboard.readText());
+    expect(shared).toContain(`${desk.home.name} v ${desk.away.name}`);
+    expect(shared).toMatch(new RegExp(`GK: .*${live.woman.name}.*Bench: .*${live.benchWoman.name}`, 's'));
+    expect(shared).not.toContain(live.man.name);
+  });
+
+  await test.step('kick-off ends an edit, and says so; a late arrival comes on and scores', async () => {
+    await tapSwap(captain, live.woman, live.benchWoman);
+    await startingWith(captain, `Profile of ${live.man.name}`).click();
+    await expect(captain).toHaveURL(new RegExp(`player/${live.man.id}`));
+    await button(captain, 'Back').click();
+    await expect(onPitch(captain, live.benchWoman)).toBeVisible();
     await desk.whistle('live');
-    await expect(says(captain, 'The lineup locked at kick-off.')).toBeVisible();
-    await expect(onPitch(captain, live.woman)).toBeDisabled();
+    await expect(says(captain, 'The match kicked off before your changes were submitted.')).toBeVisible();
+    await onPitch(captain, live.woman).click();
+    await expect(captain).toHaveURL(new RegExp(`player/${live.woman.id}`));
+    await button(captain, 'Back').click();
     await button(captain, 'Run the bench').click();
+    await button(captain, 'Check in').click();
     await button(captain, `Check in ${live.man.name}`).click();
+    await button(captain, 'Done').click();
     await onBench(captain, live.man).click();
     await onPitch(captain, live.benchMan).click();
     await expect(onPitch(captain, live.man)).toBeVisible();

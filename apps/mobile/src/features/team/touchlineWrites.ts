@@ -4,7 +4,6 @@ import { teamRoutes, type Dugout, type Swap } from '@floodlit/league/team';
 import { buzz } from '@/shared/senses';
 import { sendWrite } from '@/state';
 import { reads } from '@/state/client';
-import { newId } from '@/state/newId';
 
 // These are never queued, since they would be wrong by the time they arrived.
 
@@ -42,14 +41,14 @@ export async function setCheckIn(id: string, { id: memberId, name }: Player, isH
   }));
 }
 
-export async function makeSwap(id: string, body: Swap, label: string) {
+export async function makeSwap(id: string, subId: string, body: Swap, label: string) {
   const about = {
     label,
     refreshes,
     form: `/team/${id}/bench`,
     record: `${id} ${body.onId} for ${body.offId}`,
   };
-  show(id, await sendWrite(teamRoutes.swap, { params: { id, subId: newId() }, body }, about), whole);
+  show(id, await sendWrite(teamRoutes.swap, { params: { id, subId }, body }, about), whole);
 }
 
 export async function undoSwap(id: string, subId: string) {

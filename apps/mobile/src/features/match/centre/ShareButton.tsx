@@ -2,9 +2,7 @@ import { MATCH_STATES, type MatchState } from '@floodlit/client/wording';
 import { scorerLines } from '@floodlit/league/centre';
 import { scoreText, type Snapshot } from '@floodlit/league/matches';
 import type { Opponents } from '@/shared/football';
-import { hasShareSheet, shareText } from '@/shared/share';
-import { Button, Notice } from '@/shared/ui';
-import { useAction } from '@/shared/useAction';
+import { ShareTextButton } from '@/shared/ShareTextButton';
 import { serverUrl } from '@/state/server';
 
 interface Props {
@@ -24,22 +22,5 @@ function messageOf({ match, state, clubs: { home, away } }: Props) {
 }
 
 export function ShareButton(props: Props) {
-  const share = useAction(() => shareText(messageOf(props)));
-  return (
-    <>
-      <Button kind="secondary" icon="share-outline" label="Share the score" onPress={share.run} />
-      {share.done && !hasShareSheet && (
-        <Notice tone="green" icon="checkmark-circle-outline" message="Copied. Paste it into a message." />
-      )}
-      {share.failure !== undefined && (
-        <Notice
-          message={
-            hasShareSheet
-              ? 'Not shared. Try again.'
-              : 'Not copied. Allow Floodlit to use the clipboard, then try again.'
-          }
-        />
-      )}
-    </>
-  );
+  return <ShareTextButton label="Share the score" text={() => messageOf(props)} />;
 }

@@ -8,14 +8,21 @@ import { dugoutScreen, type DugoutViewProps } from '../dugoutScreen';
 import { Arrivals } from '../pitch/Arrivals';
 import { BenchSeats } from '../pitch/BenchSeats';
 import { QuotaBar } from '../pitch/QuotaBar';
-import { pitchSkeleton, SlotPitch } from '../pitch/SlotPitch';
+import { PitchHeading, pitchSkeleton, SlotPitch } from '../pitch/SlotPitch';
+import { inSquadOrder } from '../squadOrder';
 import { submitLineup } from '../touchlineWrites';
 import { LineupNotices } from './LineupNotices';
 import { LockedLineup } from './LockedLineup';
+import { ShareLineup } from './ShareLineup';
 import { holdsSelection, useLineupDraft } from './useLineupDraft';
 
-function OpenLineup({ match, dugout, frame }: DugoutViewProps) {
-  const { slots, eligible, selection, picked, ...draft } = useLineupDraft(dugout);
+function OpenLineup({
+  match,
+  dugout,
+  frame,
+  draft,
+}: DugoutViewProps & { draft: ReturnType<typeof useLineupDraft> }) {
+  const { slots, eligible, selection, picked } = draft;
   const problem = lineupProblem(selection, eligible, dugout.rules);
 
   const submit = useAction(async () => {
@@ -39,11 +46,14 @@ function OpenLineup({ match, dugout, frame }: DugoutViewProps) {
       )}
       <QuotaBar onPitch={slots} dugout={dugout} />
       {holdsSelection(dugout, selection) && !problem ? (
-        <Notice
-          tone="lime"
-          icon="checkmark-done-outline"
-          message="Lineup submitted. You can change it until kick-off."
-        />
+        <>
+          <Notice
+            tone="lime"
+            icon="checkmark-done-outline"
+            message="Lineup submitted. You can change it until kick-off."
+          />
+          <ShareLineup match={match} dugout={dugout} />
+        </>
       ) : (
         <Button
           label="Submit lineup"
@@ -58,29 +68,30 @@ function OpenLineup({ match, dugout, frame }: DugoutViewProps) {
 
   return (
     <Screen {...frame} footer={footer}>
-      <LineupNotices match={match} dugout={dugout} />
-      <SlotPitch
-        title={`Starters ${selection.starters.length}/${slots.length}`}
-        slots={slots}
-        players={dugout.players}
-        picked={picked.slot}
-        onPick={onTap(draft.pickSlot)}
-      />
+      <LineupNotices match={match} dugout={dugout} starters={selection.starters} />
+      <PitchHeading title={`Starters ${selection.starters.length}/${slots.length}`} />
+      <SlotPitch slots={slots} dugout={dugout} picked={picked.slot} onPick={onTap(draft.pickSlot)} />
       <BenchSeats
         dugout={dugout}
-        players={eligible.filter(({ id }) => selection.bench.includes(id))}
+        players={inSquadOrder(eligible.filter(({ id }) => selection.bench.includes(id)))}
         hint={slots.includes(null) ? 'Tap a player to fill a gap' : 'Tap two players to swap'}
         pickedId={picked.benchId}
         onPick={onTap(draft.pickSubstitute)}
       />
-      <Arrivals dugout={dugout} presentIds={eligible.map(({ id }) => id)} />
+      <Arrivals match={match} dugout={dugout} />
       <LeaveGuard when={draft.isEdited} message="This lineup hasn't been submitted." />
     </Screen>
   );
 }
 
 function LineupView(props: DugoutViewProps) {
-  return props.match.status === 'scheduled' ? <OpenLineup {...props} /> : <LockedLineup {...props} />;
+  // Held here, so that it outlasts a kick-off, which may yet be undone.
+  const draft = useLineupDraft(props.dugout);
+  return props.match.status === 'scheduled' ? (
+    <OpenLineup {...props} draft={draft} />
+  ) : (
+    <LockedLineup {...props} wasEdited={draft.isEdited} />
+  );
 }
 
 export const LineupBuilderScreen = dugoutScreen('Lineup Builder', pitchSkeleton, LineupView);

@@ -1,16 +1,17 @@
-import { nameAmong, openingSlots, preparationOf } from '@floodlit/league/team';
+import { hasRepliedOut, nameAmong, openingSlots, preparationOf } from '@floodlit/league/team';
 import { gapsLabel } from '@/shared/football/captainTasks';
 import { Notice } from '@/shared/ui';
 import type { DugoutProps } from '../dugoutScreen';
 import { TaskButton } from '../TaskButton';
 
-/** Says why the pitch has gaps. */
-export function LineupNotices({ match, dugout }: DugoutProps) {
+/** Says why the pitch has gaps, and which of its `starters` have replied Out. */
+export function LineupNotices({ match, dugout, starters }: DugoutProps & { starters: string[] }) {
   const { available, hasEnoughPlayers, gaps } = preparationOf(match, dugout);
   const kept = openingSlots(dugout);
   const dropouts = dugout.lineup?.starters.filter((id) => !kept.includes(id)) ?? [];
-  const names = dropouts.map((id) => nameAmong(dugout.players, id)).join(', ');
-  const banned = dugout.bannedIds.map((id) => nameAmong(dugout.players, id)).join(', ');
+  const names = (ids: string[]) => ids.map((id) => nameAmong(dugout.players, id)).join(', ');
+  const banned = names(dugout.bannedIds);
+  const out = starters.filter((id) => hasRepliedOut(dugout, id));
   return (
     <>
       {banned ? (
@@ -20,7 +21,10 @@ export function LineupNotices({ match, dugout }: DugoutProps) {
         <Notice tone="yellow" message={`${gapsLabel(gaps)}. Complete the lineup and submit it again.`} />
       ) : null}
       {dropouts.length > 0 && (
-        <Notice tone="yellow" message={`${names} can no longer start. Submit a new lineup.`} />
+        <Notice tone="yellow" message={`${names(dropouts)} can no longer start. Submit a new lineup.`} />
+      )}
+      {out.length > 0 && (
+        <Notice tone="yellow" message={`Picked to start, but replied Out: ${names(out)}.`} />
       )}
       {!hasEnoughPlayers && (
         <>

@@ -1,28 +1,35 @@
 import type { Player } from '@floodlit/league/accounts';
 import { timeLabel } from '@floodlit/league/calendar';
-import { availabilityOf, checkInOf, currentSquad, isBanned, type Dugout } from '@floodlit/league/team';
+import {
+  availabilityOf,
+  checkInOf,
+  currentSquad,
+  eligiblePlayers,
+  hasPlayed,
+  isBanned,
+  type Dugout,
+} from '@floodlit/league/team';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Card, Notice, SectionHeading, Text } from '@/shared/ui';
 import { useAction } from '@/shared/useAction';
 import { useLeague } from '@/state';
+import type { DugoutProps } from '../dugoutScreen';
 import { PlayerLine } from '../PlayerLine';
 import { RowButton } from '../RowButton';
 import { inSquadOrder } from '../squadOrder';
 import { STATES } from '../states';
 import { setCheckIn } from '../touchlineWrites';
 import { useScreenfulFirst } from '../useScreenfulFirst';
+import { useIsMatchDay } from './useIsMatchDay';
 
-interface Props {
-  dugout: Dugout;
-}
-
-function Arrival({ player, dugout }: Props & { player: Player }) {
+function Arrival({ player, dugout }: { player: Player; dugout: Dugout }) {
   const { timeZone } = useLeague();
   const arrival = checkInOf(dugout, player.id);
   const state = availabilityOf(dugout, player.id);
   const marked = state ? STATES[state].label : 'Not marked';
   const banned = isBanned(dugout, player.id);
+  const isSettled = dugout.lineup?.locked && hasPlayed(dugout, player.id);
   const toggle = useAction(() => setCheckIn(dugout.matchId, player, !arrival));
 
   return (
@@ -35,7 +42,7 @@ function Arrival({ player, dugout }: Props & { player: Player }) {
             </Text>
           )}
         </PlayerLine>
-        {!banned && (
+        {!banned && !isSettled && (
           <RowButton
             text={toggle.busy ? 'Saving…' : arrival ? 'Undo' : 'Check in'}
             label={arrival ? `Undo check-in of ${player.name}` : `Check in ${player.name}`}
@@ -51,23 +58,33 @@ function Arrival({ player, dugout }: Props & { player: Player }) {
 }
 
 /** Those who can't play until they are checked in, and those who have been. */
-export function Arrivals({ presentIds, dugout }: Props & { presentIds: readonly string[] }) {
-  const players = currentSquad(dugout).filter(({ id }) => !presentIds.includes(id) || checkInOf(dugout, id));
-  const shown = useScreenfulFirst(inSquadOrder(players));
+export const latecomersOf = (dugout: Dugout, presentIds: readonly string[]) =>
+  inSquadOrder(currentSquad(dugout).filter(({ id }) => !presentIds.includes(id) || checkInOf(dugout, id)));
+
+export function ArrivalRows({ players, dugout }: { players: Player[]; dugout: Dugout }) {
+  return (
+    <View>
+      {useScreenfulFirst(players).map((player, index) => (
+        <View key={player.id} className={clsx('gap-2 py-2', index > 0 && 'border-t border-raised')}>
+          {/* A failure is forgotten once the row has changed, whoever changed it. */}
+          <Arrival key={checkInOf(dugout, player.id)?.at} player={player} dugout={dugout} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Check-in before kick-off. Ahead of match day it lists only a check-in that was made early, to be undone. */
+export function Arrivals({ match, dugout }: DugoutProps) {
+  const isMatchDay = useIsMatchDay(match);
+  const presentIds = eligiblePlayers(dugout).map(({ id }) => id);
+  const players = latecomersOf(dugout, presentIds).filter(({ id }) => isMatchDay || checkInOf(dugout, id));
   if (players.length === 0) return null;
   return (
     <View className="gap-2">
       <SectionHeading title="Late arrivals" aside="Once checked in, they can play" />
-      <Card>
-        {shown.map((player, index) => (
-          <View
-            key={player.id}
-            className={clsx('gap-2 py-2 pl-3 pr-2', index > 0 && 'border-t border-raised')}
-          >
-            {/* A failure is forgotten once the row has changed, whoever changed it. */}
-            <Arrival key={checkInOf(dugout, player.id)?.at} player={player} dugout={dugout} />
-          </View>
-        ))}
+      <Card className="pl-3 pr-2">
+        <ArrivalRows players={players} dugout={dugout} />
       </Card>
     </View>
   );

@@ -1,15 +1,26 @@
 import type { ColorName } from '@floodlit/client/theme';
 import type { Player } from '@floodlit/league/accounts';
+import { nounFor } from '@floodlit/league/plurals';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { POSITIONS } from '@/shared/football';
 import { ShirtNumber, spokenShirt } from '@/shared/football/ShirtNumber';
-import { Avatar, Text } from '@/shared/ui';
+import { Avatar, Icon, Text } from '@/shared/ui';
 
-export const spokenPortrait = ({ name, position, gender, shirtNumber }: Player, place: string) =>
-  [name, POSITIONS[position].name, gender === 'F' && 'woman', place, ...spokenShirt({ shirtNumber })]
+export const spokenPortrait = (
+  { name, position, gender, shirtNumber }: Player,
+  facts: (string | false | undefined)[],
+) =>
+  [name, POSITIONS[position].name, gender === 'F' && 'woman', ...facts, ...spokenShirt({ shirtNumber })]
     .filter(Boolean)
     .join(', ');
+
+export const spokenMinutes = (minutes: number | undefined) =>
+  minutes !== undefined && `${minutes} ${nounFor(minutes, 'minute')} played`;
+
+export function Minutes({ minutes }: { minutes: number }) {
+  return <Text variant="caption" weight="bold" tone="lime">{`${minutes}'`}</Text>;
+}
 
 export function LetterBadge({ letter, className }: { letter: 'C' | 'W'; className?: string }) {
   return (
@@ -27,14 +38,26 @@ export function LetterBadge({ letter, className }: { letter: 'C' | 'W'; classNam
   );
 }
 
+interface Props {
+  player: Player;
+  size: number;
+  ring?: ColorName;
+  hasWarning?: boolean;
+}
+
 /** A player's picture and shirt number, marked C for the captain and W for one who counts toward the quota. */
-export function Portrait({ player, size, ring }: { player: Player; size: number; ring?: ColorName }) {
+export function Portrait({ player, size, ring, hasWarning }: Props) {
   return (
     <View>
       <Avatar name={player.name} photoUrl={player.photoUrl} size={size} ring={ring} />
       {player.role === 'captain' && <LetterBadge letter="C" className="absolute -left-2.5 -top-1" />}
       {player.gender === 'F' && <LetterBadge letter="W" className="absolute -right-2.5 -top-1" />}
       <ShirtNumber player={player} className="absolute -bottom-0.5 -left-3" />
+      {hasWarning && (
+        <View className="absolute -bottom-1 -right-3 h-5 w-5 items-center justify-center rounded-full bg-yellow">
+          <Icon name="alert" size={14} tone="page" />
+        </View>
+      )}
     </View>
   );
 }

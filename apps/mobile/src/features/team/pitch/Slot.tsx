@@ -6,7 +6,8 @@ import { IncidentIcon, POSITIONS } from '@/shared/football';
 import { Icon, Text, Touchable } from '@/shared/ui';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { PositionTag } from '../PositionTag';
-import { Portrait, spokenPortrait } from './Portrait';
+import { Minutes, Portrait, spokenMinutes, spokenPortrait } from './Portrait';
+import { useTileSize } from './useTileSize';
 
 interface SlotProps {
   position: Position;
@@ -14,24 +15,31 @@ interface SlotProps {
   holder: Player | 'empty' | 'gap' | 'former';
   isSentOff: boolean;
   isPicked: boolean;
+  /** Played so far. They take the place of the position. */
+  minutes?: number;
+  warning?: string;
   onPress?: () => void;
 }
 
-function wordsFor({ position, holder, isSentOff }: SlotProps) {
+function wordsFor({ position, holder, isSentOff, minutes, warning }: SlotProps) {
   if (holder === 'empty' || holder === 'gap') {
     return { shown: holder === 'gap' ? 'Empty' : 'Add', spoken: `Empty slot, ${POSITIONS[position].name}` };
   }
   if (holder === 'former') return { shown: 'Left league', spoken: 'A former player, on the pitch' };
   return {
     shown: holder.distinctName ?? surnameOf(holder.name),
-    spoken: spokenPortrait(holder, isSentOff ? 'sent off' : 'on the pitch'),
+    spoken: spokenPortrait(holder, [
+      isSentOff ? 'sent off' : 'on the pitch',
+      warning,
+      spokenMinutes(minutes),
+    ]),
   };
 }
 
 export function Slot(props: SlotProps) {
-  const { position, holder, isSentOff, isPicked, onPress } = props;
+  const { position, holder, isSentOff, isPicked, minutes, warning, onPress } = props;
   const isNarrow = useIsNarrow();
-  const size = isNarrow ? 40 : 46;
+  const { isShort, onPitch: size } = useTileSize();
   const player = typeof holder === 'string' ? undefined : holder;
   const { shown, spoken } = wordsFor(props);
   return (
@@ -40,12 +48,18 @@ export function Slot(props: SlotProps) {
       disabled={!onPress || isSentOff || holder === 'gap'}
       onPress={() => onPress?.()}
       className={clsx(
-        'max-w-[38%] flex-1 items-center gap-1 rounded-2xl border py-1',
+        'max-w-[38%] flex-1 items-center rounded-2xl border',
+        isShort ? 'gap-0.5 py-px' : 'gap-1 py-1',
         isPicked ? 'border-lime bg-lime/13' : 'border-transparent',
       )}
     >
       {player && !isSentOff ? (
-        <Portrait player={player} size={size} ring={POSITIONS[player.position].tone} />
+        <Portrait
+          player={player}
+          size={size}
+          ring={POSITIONS[player.position].tone}
+          hasWarning={Boolean(warning)}
+        />
       ) : (
         <View
           className="items-center justify-center rounded-full border-2 border-dashed border-white/40 bg-black/25"
@@ -58,17 +72,22 @@ export function Slot(props: SlotProps) {
           )}
         </View>
       )}
-      <View className="max-w-full flex-row gap-1 rounded-lg bg-page px-1.5 py-0.5">
-        {!(isNarrow && player) && <PositionTag position={player?.position ?? position} />}
+      <View
+        className={clsx('max-w-full flex-row gap-1 rounded-lg bg-page px-1.5', isShort ? 'py-px' : 'py-0.5')}
+      >
+        {minutes === undefined && !(isNarrow && player) && (
+          <PositionTag position={player?.position ?? position} />
+        )}
         <Text
           variant="caption"
           weight="semibold"
-          tone={player && !isSentOff ? 'white' : 'secondary'}
+          tone={!player || isSentOff ? 'secondary' : warning ? 'yellow' : 'white'}
           numberOfLines={1}
           className="shrink"
         >
           {shown}
         </Text>
+        {minutes !== undefined && <Minutes minutes={minutes} />}
       </View>
     </Touchable>
   );

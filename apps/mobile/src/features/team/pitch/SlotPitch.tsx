@@ -1,13 +1,14 @@
-import { Position, type Player } from '@floodlit/league/accounts';
+import { Position } from '@floodlit/league/accounts';
 import { slotPositions } from '@floodlit/league/matches';
-import type { Slots } from '@floodlit/league/team';
+import type { Dugout, Slots } from '@floodlit/league/team';
 import { View } from 'react-native';
 import { Pitch } from '@/shared/football';
-import { gapsLabel } from '@/shared/football/captainTasks';
 import { FormationSkeleton } from '@/shared/football/FormationSkeleton';
-import { Notice, SectionHeading, Skeleton, Text } from '@/shared/ui';
+import { SectionHeading, Skeleton, Text } from '@/shared/ui';
 import { LetterBadge } from './Portrait';
 import { Slot } from './Slot';
+import { useTileSize } from './useTileSize';
+import { warningAbout } from './warnings';
 
 const FROM_THE_TOP = [...Position.options].reverse();
 
@@ -20,11 +21,26 @@ export const pitchSkeleton = (
   </>
 );
 
+export function PitchHeading({ title }: { title: string }) {
+  return (
+    <View className="-mb-1 flex-row flex-wrap items-center justify-between gap-x-3">
+      <SectionHeading title={title} />
+      <View className="flex-row items-center gap-1">
+        <LetterBadge letter="W" />
+        <Text variant="caption" tone="secondary">
+          counts for the quota
+        </Text>
+      </View>
+    </View>
+  );
+}
+
 interface Props {
-  title: string;
   slots: Slots;
-  players: Player[];
+  dugout: Dugout;
   sentOff?: ReadonlySet<string>;
+  /** Minutes played, by player id. */
+  minutes?: ReadonlyMap<string, number>;
   picked?: number;
   /** After kick-off, only the admin can fill a gap. */
   isLocked?: boolean;
@@ -32,9 +48,9 @@ interface Props {
   onPick?: (slot: number) => void;
 }
 
-export function SlotPitch({ title, slots, players, sentOff, picked, isLocked, onPick }: Props) {
+export function SlotPitch({ slots, dugout, sentOff, minutes, picked, isLocked, onPick }: Props) {
+  const { isShort } = useTileSize();
   const positions = slotPositions(slots.length);
-  const gaps = slots.filter((id) => !id).length;
   const nobody = isLocked ? 'gap' : 'empty';
   const lineOf = (position: Position) =>
     slots.map(
@@ -43,39 +59,27 @@ export function SlotPitch({ title, slots, players, sentOff, picked, isLocked, on
           <Slot
             key={slot}
             position={position}
-            holder={id ? (players.find((player) => player.id === id) ?? 'former') : nobody}
+            holder={id ? (dugout.players.find((player) => player.id === id) ?? 'former') : nobody}
             isSentOff={Boolean(id && sentOff?.has(id))}
             isPicked={slot === picked}
+            minutes={id ? minutes?.get(id) : undefined}
+            warning={id ? warningAbout(dugout, id) : undefined}
             onPress={onPick && (() => onPick(slot))}
           />
         ),
     );
 
   return (
-    <View className="gap-2">
-      {isLocked && gaps > 0 && (
-        <Notice tone="yellow" message={`${gapsLabel(gaps)}. Tell the league admin who played instead.`} />
-      )}
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <SectionHeading title={title} />
-        <View className="flex-row items-center gap-1">
-          <LetterBadge letter="W" />
-          <Text variant="caption" tone="secondary">
-            counts for the quota
-          </Text>
+    <View className="overflow-hidden rounded-2xl">
+      <Pitch>
+        <View className={isShort ? 'px-1 pb-1 pt-2' : 'gap-0.5 px-1 py-3'}>
+          {FROM_THE_TOP.map((position) => (
+            <View key={position} className="flex-row justify-evenly">
+              {lineOf(position)}
+            </View>
+          ))}
         </View>
-      </View>
-      <View className="overflow-hidden rounded-2xl">
-        <Pitch>
-          <View className="gap-0.5 px-1 py-3">
-            {FROM_THE_TOP.map((position) => (
-              <View key={position} className="flex-row justify-evenly">
-                {lineOf(position)}
-              </View>
-            ))}
-          </View>
-        </Pitch>
-      </View>
+      </Pitch>
     </View>
   );
 }

@@ -1,0 +1,14 @@
+import type { Dugout } from '@floodlit/league/team';
+import { gapsLabel } from '@/shared/football/captainTasks';
+import { Notice } from '@/shared/ui';
+
+/** For a lineup that kicked off with empty slots. */
+export function GapsNotice({ dugout: { lineup } }: { dugout: Dugout }) {
+  if (!lineup?.gaps.length) return null;
+  return (
+    <Notice
+      tone="yellow"
+      message={`${gapsLabel(lineup.gaps.length)}. Tell the league admin who played instead.`}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { hasShareSheet, shareText } from './share';
+import { Button, Notice } from './ui';
+import { useAction } from './useAction';
+
+export function ShareTextButton({ label, text }: { label: string; text: () => string }) {
+  const share = useAction(() => shareText(text()));
+  return (
+    <>
+      <Button kind="secondary" icon="share-outline" label={label} onPress={share.run} />
+      {share.done && !hasShareSheet && (
+        <Notice tone="green" icon="checkmark-circle-outline" message="Copied. Paste it into a message." />
+      )}
+      {share.failure !== undefined && (
+        <Notice
+          message={
+            hasShareSheet
+              ? 'Not shared. Try again.'
+              : 'Not copied. Allow Floodlit to use the clipboard, then try again.'
+          }
+        />
+      )}
+    </>
+  );
+}
