@@ -139,7 +139,13 @@ export const GROUPS: Record<string, Group> = {
     },
     LineupBuilder: { path: '/app/team/:next/lineup' },
     'LineupBuilder-locked': { path: '/app/team/:live/lineup' },
-    LiveBench: { path: '/app/team/:live/bench' },
+    LiveBench: {
+      path: '/app/team/:live/bench',
+      views: { arrivals: ['Check in'], swapped: [/Forward, .*on the pitch/, /woman, on the bench/] },
+      leave: ['Undo the last swap'],
+    },
+    'LiveBench-early': { path: '/app/team/:next/bench' },
+    'LiveBench-over': { path: '/app/team/:played/bench' },
     ResultSignoff: {
       path: '/app/team/:played/signoff',
       views: { note: ['Confirm with a note'], dispute: ['Dispute result'] },
