@@ -1,11 +1,12 @@
 import { accountRoutes } from '@floodlit/league/accounts';
 import { matchRoutes, involves } from '@floodlit/league/matches';
 import { teamRoutes } from '@floodlit/league/team';
-import { expect, expectAccessible } from '../support';
+import { button, expect, expectAccessible, field } from '../support';
 import { choose, finishSheet, press, section } from '../support/console';
 import { test } from './fixtures';
 
 test('accounts, results and notes arrive in the inbox, and leave it once decided', async ({
+  open,
   openConsole,
   api,
   arenaA,
@@ -31,9 +32,24 @@ test('accounts, results and notes arrive in the inbox, and leave it once decided
   await markRead.click();
   await expect(page.getByText('Unread')).toHaveCount(0);
 
-  await arenaA.goal('home');
+  const provider = arenaA.home.starters[1];
+  await arenaA.goal('home', { assistId: provider.id });
   await arenaA.whistle('fulltime');
   await expect(section(page, 'Unsigned results')).toContainText('1–0');
+
+  const captain = await open('captain', `/app/team/${arenaA.id}/signoff`, { reducedMotion: 'reduce' });
+  await button(captain, 'Confirm with a note').click();
+  await field(captain, 'Note to the admin').fill('The scorer is wrong');
+  await button(captain, 'Confirm and send').click();
+  await expect(captain.getByTestId('our-signature')).toContainText('Confirmed');
+  await expect(captain.getByRole('button', { name: /^Withdraw your note/ })).toBeVisible();
+  await captain.getByRole('group', { name: 'Assists' }).getByRole('button', { name: provider.name }).click();
+  await expect(captain).toHaveURL(new RegExp(`/player/${provider.id}`));
+  await section(page, 'Private notes').getByRole('link', { name: 'Open match' }).click();
+  await expect(section(page, 'Notes on the result')).toContainText('The scorer is wrong');
+  await page.goBack();
+  await markRead.click();
+
   await api('rival')(teamRoutes.signOff, {
     params: { id: arenaA.id },
     body: { decision: 'disputed', reason: 'We equalised.', homeGoals: 1, awayGoals: 0 },
