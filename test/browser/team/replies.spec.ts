@@ -93,8 +93,5 @@ test('a player replies offline and on a second phone; the captain fills, reminds
     await expect(says(home, 'The match has moved, so reply again.')).toBeVisible();
     await expect(answer(home, 'Out')).not.toBeChecked();
     await expect(replied('No reply')).toBeVisible();
-    await home.screenshot({ path: '/tmp/scratch/replies/home-moved.png', fullPage: true }); // SHOT
-    await match.screenshot({ path: '/tmp/scratch/replies/match-moved.png' }); // SHOT
-    await captain.screenshot({ path: '/tmp/scratch/replies/cap-moved.png' }); // SHOT
   });
 });
