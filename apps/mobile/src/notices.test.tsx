@@ -48,6 +48,7 @@ test('a notice about a deleted match, a lost captaincy or an unknown screen stil
     [`/match/${idOf(99)}`]: 'Match not found',
     [`/team/${MATCH.id}/lineup`]: 'Not your match to run',
     '/from-a-newer-server': 'Notice 2',
+    [`/team/${idOf(99)}/signoff`]: 'Not found',
   };
   list(...Object.keys(endings).map((link, number) => notice(number, { link })));
   server.scripted.set(`/matches/${MATCH.id}/dugout`, refusal(403, 'forbidden'));

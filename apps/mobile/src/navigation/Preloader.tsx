@@ -5,14 +5,8 @@ import { keepAppOffline } from '@/shared/offlineApp';
 
 const QUIET_MS = 500;
 
-interface Props {
-  /** Mounts the children without waiting, when there is no score to hold up. */
-  atOnce?: boolean;
-  children: ReactNode;
-}
-
 /** Downloads the rest of the app once the network is quiet, so that it never holds up a score. Then mounts its children. */
-export function Preloader({ atOnce, children }: Props) {
+export function Preloader({ children }: { children: ReactNode }) {
   const quiet = useIsFetching() === 0;
   const [isLoaded, setLoaded] = useState(false);
   useEffect(() => {
@@ -24,5 +18,5 @@ export function Preloader({ atOnce, children }: Props) {
     }, QUIET_MS);
     return () => clearTimeout(timer);
   }, [quiet]);
-  return (atOnce || isLoaded) && children;
+  return isLoaded && children;
 }

@@ -9,6 +9,7 @@ const NAMES = {
   moor: 'Moor',
   match: 'Weir v Moor',
   season: '2027',
+  announcement: 'Parking',
 };
 const SUBJECT_IDS = { member: 'bo', club: 'weir' };
 const AT = '2027-07-01T18:05:00.000Z';
@@ -31,6 +32,14 @@ function told(about, before, after, others = {}) {
 }
 
 test.each([
+  ['announcement', null, { audience: 'captains', body: 'Shut' }, 'Ada announced “Parking” to the captains.'],
+  [
+    'announcement',
+    { pinnedUntil: null },
+    { pinnedUntil: AT },
+    'Ada pinned the announcement “Parking”. End of the pin: 1 Jul 2027 at 19:05.',
+  ],
+  ['announcement', { pinnedUntil: AT }, { pinnedUntil: null }, 'Ada unpinned the announcement “Parking”.'],
   ['member', null, { name: 'Bo', clubId: 'weir', position: 'GK' }, 'Ada added Bo to Weir.'],
   [
     'member',

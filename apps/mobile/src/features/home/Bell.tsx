@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Icon, Touchable } from '@/shared/ui';
+import { useHasPainted } from '@/shared/useHasPainted';
 
 export interface BellProps {
   unreadBadge: (onCount: (unread: number) => void) => ReactNode;
@@ -8,6 +9,7 @@ export interface BellProps {
 
 export function Bell({ unreadBadge }: BellProps) {
   const navigation = useNavigation();
+  const hasPainted = useHasPainted();
   const [unread, setUnread] = useState(0);
   return (
     <Touchable
@@ -16,7 +18,7 @@ export function Bell({ unreadBadge }: BellProps) {
       onPress={() => navigation.navigate('Notices')}
     >
       <Icon name="notifications-outline" size={24} />
-      {unreadBadge(setUnread)}
+      {hasPainted && unreadBadge(setUnread)}
     </Touchable>
   );
 }

@@ -13,7 +13,7 @@ export function EmailSettings() {
           icon="mail-outline"
           tone="cyan"
           title="Choose your e-mails"
-          detail="Announcements, match changes and team news"
+          detail="League, match and team news"
           onPress={() => navigation.navigate('Emails')}
         />
       </Card>

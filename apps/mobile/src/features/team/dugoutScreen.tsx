@@ -66,10 +66,11 @@ export function dugoutScreen(title: string, skeleton: ReactNode, View: Component
       return <View key={match.data.id} match={match.data} dugout={records} frame={frame} />;
     }
 
-    const error = dugout.error ?? match.error;
+    const isDeleted = isRefusedWith(match.error, 404);
+    const error = isDeleted ? match.error : (dugout.error ?? match.error);
     return (
       <Screen header={<Header back compact title={title} />}>
-        {isRefusedWith(error, 400, 403, 404) ? (
+        {!isDeleted && isRefusedWith(error, 400, 403, 404) ? (
           <EmptyState
             icon="lock-closed-outline"
             title="Not your match to run"

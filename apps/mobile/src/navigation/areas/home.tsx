@@ -1,5 +1,5 @@
 import { homeScreenWith } from '@/features/home';
-import { later } from '../later';
+import { later, OnceDownloaded } from '../later';
 import { Preloader } from '../Preloader';
 
 const optional = { isOptional: true };
@@ -12,19 +12,19 @@ export const homeScreen = homeScreenWith({
   QuietDayCards: later('QuietDayCards'),
   // These show on a match night too, when no download may hold up a score.
   unreadBadge: (onCount) => (
-    <Preloader>
+    <OnceDownloaded>
       <UnreadBadge onCount={onCount} />
-    </Preloader>
+    </OnceDownloaded>
   ),
   pinned: (isQuiet) => (
-    <Preloader atOnce={isQuiet}>
+    <OnceDownloaded atOnce={isQuiet}>
       <PinnedAnnouncements />
-    </Preloader>
+    </OnceDownloaded>
   ),
   canYouPlay: (match, isQuiet) => (
-    <Preloader atOnce={isQuiet}>
+    <OnceDownloaded atOnce={isQuiet}>
       <CanYouPlay match={match} />
-    </Preloader>
+    </OnceDownloaded>
   ),
   alertsOffer: (
     <Preloader>
