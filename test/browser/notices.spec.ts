@@ -54,6 +54,9 @@ test('an announcement reaches the bell and Home, is read offline, and then count
   await office
     .getByLabel('Pinned until')
     .fill(dayLabel(addDays(new Date(), 3).getTime(), 'UTC', 'yyyy-MM-dd'));
+  await office.route('**/admin/announcements/*', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
   await button(office, 'Send announcement').dblclick();
   await expect(office.getByRole('main').getByRole('listitem')).toHaveText([
     new RegExp(`^Pinned until .*Larkhill Rovers · ${squadSize} members`, 's'),

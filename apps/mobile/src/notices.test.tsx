@@ -60,6 +60,14 @@ test('a notice about a deleted match, a lost captaincy or an unknown screen stil
   }
 });
 
+test('a notice opens a tab, and is marked as read', async () => {
+  list(notice(1));
+  await open('notices');
+  await press(/^Unread. Notice 1/);
+  expect(screen.getByRole('tab', { name: 'Fixtures', selected: true })).toBeOnTheScreen();
+  expect(server.bodiesOf('PUT /notices/read')).toEqual([{ ids: [idOf(1)] }]);
+});
+
 test('a captain also has the captains’ kinds of e-mail', async () => {
   server.member = { ...MEMBER, role: 'captain' };
   server.answer({ '/me/emails': Object.fromEntries(NoticeKind.options.map((kind) => [kind, true])) });
