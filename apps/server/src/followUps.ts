@@ -7,13 +7,20 @@ import {
   dropBannedAtKickoff,
   keepBanRules,
 } from './features/bans/following';
+import { notifyOfBans, notifyOfMovedBans } from './features/bans/notices';
 import { freeLeaversPlaces } from './features/events/leavers';
+import { notifyGuests } from './features/events/notices';
 import { updateDeadlines } from './features/fantasy/deadlines';
 import { rememberFormerWeek } from './features/imports/fixtures';
+import { notifyOfFixtures } from './features/matches/notices';
 import { keepWithdrawnClubsKickoff } from './records/matches/withdrawals';
 import { deleteReplacedPhotos } from './features/pictures/editing';
 import { clearCheckInsWhenMoved } from './features/team/checkIns';
 import { moveRepliesWithinDay } from './features/team/replies/saving';
+import { notifyOfDepartures } from './features/team/notices/departures';
+import { notifyOfDropOut } from './features/team/notices/dropOuts';
+import { notifyOfPicks, withdrawPicks } from './features/team/notices/picks';
+import { notifyOfClearedSignatures } from './features/team/notices/signatures';
 import { clearVoidSignatures } from './features/team/signoffs';
 import { undoSwapsWithKickoff } from './features/team/swaps';
 import type { Derive } from './platform/changes/derived';
@@ -32,6 +39,7 @@ export const listFollowUps = (derive: Derive, settings: Settings): FollowUps => 
     keepBanRules,
     dropBannedAtKickoff,
     announceBansOfCards,
+    notifyOfClearedSignatures(settings.TIME_ZONE),
     clearVoidSignatures,
     rememberFormerWeek,
     moveRepliesWithinDay(settings),
@@ -48,5 +56,14 @@ export const listFollowUps = (derive: Derive, settings: Settings): FollowUps => 
     forgetInvitationsToOldAddresses,
     deleteReplacedPhotos,
   ],
-  atEnd: [],
+  lineup: [notifyOfPicks(settings.TIME_ZONE)],
+  placesLost: [withdrawPicks],
+  reply: [notifyOfDropOut(settings.TIME_ZONE)],
+  bans: [notifyOfBans(settings.TIME_ZONE)],
+  event: [notifyGuests(settings.TIME_ZONE)],
+  atEnd: [
+    notifyOfFixtures(settings.TIME_ZONE),
+    notifyOfMovedBans(settings.TIME_ZONE),
+    notifyOfDepartures(settings.TIME_ZONE),
+  ],
 });

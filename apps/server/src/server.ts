@@ -38,6 +38,7 @@ import type { Settings } from './platform/settings';
 import { serveSchedule } from './features/schedule/routes';
 import { serveSettings } from './features/settings/routes';
 import { serveTable } from './features/table/routes';
+import { chaseCaptainsHourly } from './features/team/notices/overdue';
 import { serveTeam } from './features/team/routes';
 
 const FEATURES: ((context: Context) => Promise<void> | void)[] = [
@@ -64,6 +65,7 @@ const FEATURES: ((context: Context) => Promise<void> | void)[] = [
   serveSettings,
   servePictures,
   serveMail,
+  chaseCaptainsHourly,
   pruneHourly,
 ];
 

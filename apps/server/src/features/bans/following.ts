@@ -1,6 +1,6 @@
 import { isGoal, type Snapshot } from '@floodlit/league/matches';
 import { and, eq } from 'drizzle-orm';
-import { isEqual, pick } from 'es-toolkit';
+import { compact, isEqual, pick, uniq } from 'es-toolkit';
 import type { Writing } from '../../platform/changes/changes';
 import { isAmong } from '../../platform/database/columns';
 import { readBannedIds, readBans } from '../../records/bans/reading';
@@ -8,6 +8,14 @@ import { matchBanRules } from '../../records/bans/tables';
 import type { MatchChange } from '../../records/matches/editing';
 import { matchPlayers } from '../../records/matches/tables';
 import { BAN_RULES, readSeason } from '../../records/seasons/reading';
+import type { LeagueWriting } from '../../records/writing';
+
+declare module '../../records/writing' {
+  interface FollowedChanges {
+    /** The ids of the members whose bans may have changed. */
+    bans: string[];
+  }
+}
 
 /** The players' own Homes learn of it through `team`, so that the league's needn't all ask again. */
 export function announceBans({ announce }: Writing, playerIds: string[]) {
@@ -37,16 +45,24 @@ export async function dropBannedAtKickoff({ before, after }: MatchChange, writin
 }
 
 const cardsIn = ({ events }: Snapshot) =>
-  events.flatMap((event) => (isGoal(event) ? [] : pick(event, ['type', 'playerId'])));
+  events.flatMap((event) => (isGoal(event) ? [] : pick(event, ['id', 'type', 'playerId'])));
 
-export async function announceBansOfCards({ before, after }: MatchChange, writing: Writing) {
-  if (isEqual(cardsIn(before), cardsIn(after))) return;
+function playersWithChangedCards({ before, after }: MatchChange) {
+  const cardsOf = (match: Snapshot, id: string) => cardsIn(match).filter(({ playerId }) => playerId === id);
+  const booked = uniq(compact([...cardsIn(before), ...cardsIn(after)].map(({ playerId }) => playerId)));
+  return booked.filter((id) => !isEqual(cardsOf(before, id), cardsOf(after, id)));
+}
+
+export async function announceBansOfCards(change: MatchChange, writing: LeagueWriting) {
+  const playerIds = playersWithChangedCards(change);
+  if (playerIds.length === 0) return;
+  const { after } = change;
   const { db } = writing;
   const startedUnder = await db.select().from(matchBanRules).where(eq(matchBanRules.matchId, after.id));
   const rules = [...startedUnder, await readSeason(db, after.seasonId)];
-  const bookedIds = [before, after].flatMap(cardsIn).flatMap(({ playerId }) => playerId ?? []);
-  if (rules.some(({ sendingOffBan, yellowsPerBan }) => sendingOffBan || yellowsPerBan))
-    announceBans(writing, bookedIds);
+  if (!rules.some(({ sendingOffBan, yellowsPerBan }) => sendingOffBan || yellowsPerBan)) return;
+  announceBans(writing, playerIds);
+  await writing.followUp('bans', playerIds);
 }
 
 /** A ban covers whichever matches come next. */

@@ -47,6 +47,7 @@ async function saveBan(writing: LeagueWriting, id: string, entry: BanEntry) {
   } as const;
   await audit(writing, [{ ...about, before: auditedFields(before), after: auditedFields(after) }]);
   announceBans(writing, [memberId]);
+  await writing.followUp('bans', [memberId]);
   return after;
 }
 

@@ -10,6 +10,17 @@ import { events } from './tables';
 
 type Row = typeof events.$inferSelect;
 
+declare module '../../records/writing' {
+  interface FollowedChanges {
+    event: EventChange;
+  }
+}
+
+export interface EventChange {
+  before: Row;
+  after: Row;
+}
+
 const lockRow = ({ db }: LeagueWriting, id: string) =>
   db.select().from(events).where(eq(events.id, id)).for('no key update');
 
@@ -18,6 +29,7 @@ async function store(writing: LeagueWriting, before: Row | undefined, after: Row
   const fields = { before: before && omit(before, ['id']), after: omit(after, ['id']) };
   await audit(writing, [{ subject: 'event', subjectId: after.id, seasonId: null, ...fields }]);
   writing.announce('stale', { topics: ['events'] });
+  if (before) await writing.followUp('event', { before, after });
 }
 
 export async function saveEvent(

@@ -23,7 +23,8 @@ declare module '../writing' {
 
 export interface LineupChange {
   match: StoredMatch;
-  before: Lineup | undefined;
+  /** With any banned players, whom the lineup only hid. */
+  before: Pick<Lineup, 'starters' | 'bench'>;
   after: Lineup;
 }
 
@@ -145,6 +146,12 @@ export async function saveLineup(
   // A signed match's lineup counts toward appearances and clean sheets.
   announce('stale', { topics: match.status === 'signed' ? ['lineups', 'table'] : ['lineups'] });
   const after = found(await readOwn(), 'lineup');
-  await writing.followUp('lineup', { match, before, after });
+  const were = (wanted: string) =>
+    [...named.values()].flatMap((row) => (row.clubId === clubId && row.place === wanted ? row.memberId : []));
+  await writing.followUp('lineup', {
+    match,
+    before: { starters: were('starter'), bench: were('bench') },
+    after,
+  });
   return after;
 }

@@ -1,4 +1,5 @@
 import { and, eq, inArray, isNotNull, or, type SQL } from 'drizzle-orm';
+import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { isInSquad } from '../members/players';
 import { members, registrations } from '../members/tables';
@@ -20,3 +21,9 @@ export const readRecipients = (db: Database, filter?: SQL) =>
         filter,
       ),
     );
+
+/** Gives the ids of a club's players who pass `filter`, for any of these clubs. */
+export async function readClubRecipients(db: Database, clubIds: string[], filter?: SQL) {
+  const rows = await readRecipients(db, and(isAmong(registrations.clubId, clubIds), filter));
+  return (clubId: string) => rows.flatMap((row) => (row.clubId === clubId ? row.id : []));
+}

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import { involves, isComing, type Match } from '@floodlit/league/matches';
+import {
+  changesDay,
+  fixtureNews,
+  fixturesNotice,
+  isCallOff,
+  newSeasonNotice,
+  pairReplacements,
+  planOf,
+  usefulUntil,
+  type FixtureChange,
+  type FixtureNews,
+} from '@floodlit/league/notice-causes';
+import { and, eq, ne, notInArray, or, sql } from 'drizzle-orm';
+import { uniq, uniqBy } from 'es-toolkit';
+import { selectMatches } from '../../records/matches/reading';
+import { matches } from '../../records/matches/tables';
+import { readNaming } from '../../records/notices/naming';
+import { notify, withdrawNotices } from '../../records/notices/notifying';
+import { readClubRecipients } from '../../records/notices/recipients';
+import { readStandingNotices } from '../../records/notices/standing';
+import { notices } from '../../records/notices/tables';
+import { readSeason } from '../../records/seasons/reading';
+import type { SeasonRow } from '../../records/seasons/tables';
+import type { LeagueWriting, WholeWrite } from '../../records/writing';
+
+const keyOf = ({ id }: Match) => `match:${id}`;
+
+const clubsIn = (list: Match[]) => uniq(list.flatMap(({ homeId, awayId }) => [homeId, awayId]));
+
+/** Picks the notices that open one of these matches, or a captain's screen for it. */
+const opensAnyOf = (changes: FixtureChange[]) =>
+  sql`split_part(${notices.link}, '/', 3) = any(${sql.param(changes.flatMap(({ before }) => before?.id ?? []))}::text[])`;
+
+/** Reminders and drop-outs were about the match's day. Picks hold for as long as the match is to be played. */
+async function withdrawPreparations(
+  writing: LeagueWriting,
+  changes: FixtureChange[],
+  news: FixtureNews[],
+  timeZone: string,
+) {
+  const gone = changes.filter(({ before, after }) => before && before.id !== after?.id);
+  const offTheDay = news.filter((each) => isCallOff(each) || changesDay(each, timeZone));
+  if (gone.length + offTheDay.length === 0) return;
+  const ended = [...gone, ...news.filter((each) => isCallOff(each) && each.outcome !== 'postponed')];
+  const untrue = await readStandingNotices(
+    writing.db,
+    and(
+      notInArray(notices.kind, ['matchMoved', 'matchCalledOff']),
+      or(opensAnyOf(ended), and(opensAnyOf(offTheDay), ne(notices.kind, 'picked'))),
+    ),
+  );
+  await withdrawNotices(
+    writing,
+    uniqBy(untrue, ({ key }) => key),
+  );
+}
+
+async function tellOfChanges(writing: LeagueWriting, news: FixtureNews[], timeZone: string) {
+  const clubIds = clubsIn(news.map(({ match }) => match));
+  const playersOf = await readClubRecipients(writing.db, clubIds);
+  const naming = await readNaming(writing.db, timeZone);
+  const superseded: { key: string; memberIds: string[] }[] = [];
+  const toClubs = clubIds.map((clubId) => {
+    const own = news.filter(({ match }) => involves(match, clubId));
+    const memberIds = playersOf(clubId);
+    const notice = { ...fixturesNotice(clubId, own, naming), memberIds };
+    const [only] = own;
+    if (only && own.length === 1) {
+      const change = { from: planOf(only.before), to: planOf(only.after) };
+      return { ...notice, key: keyOf(only.match), change, emailUntil: usefulUntil(only.match) };
+    }
+    superseded.push(...own.flatMap(({ before }) => (before ? { key: keyOf(before), memberIds } : [])));
+    return { ...notice, key: `matches:${randomUUID()}` };
+  });
+  await withdrawNotices(writing, superseded);
+  await notify(writing, toClubs);
+}
+
+async function tellOfSeason(writing: LeagueWriting, season: SeasonRow, cancelled: Match[], timeZone: string) {
+  const { db } = writing;
+  const programme = await selectMatches(db, eq(matches.seasonId, season.id));
+  const coming = programme.filter((match) => isComing(match, Date.now()));
+  const clubIds = clubsIn([...coming, ...cancelled]);
+  const playersOf = await readClubRecipients(db, clubIds);
+  const naming = await readNaming(db, timeZone);
+  await notify(
+    writing,
+    clubIds.map((clubId) => {
+      const own = (list: Match[]) => list.filter((match) => involves(match, clubId));
+      const opened = { name: season.name, coming: own(coming), cancelled: own(cancelled).length };
+      return {
+        ...newSeasonNotice(clubId, opened, naming),
+        key: `season:${season.id}`,
+        memberIds: playersOf(clubId),
+      };
+    }),
+  );
+}
+
+/** Gives each club's players one notice of all that a write did to their coming matches. */
+export const notifyOfFixtures = (timeZone: string) => async (made: WholeWrite, writing: LeagueWriting) => {
+  const { match: edited = [], matchesDeleted = [], matchesAdded = [], seasonOpened: [opened] = [] } = made;
+  const changes = [...edited, ...pairReplacements(matchesDeleted.flat(), matchesAdded.flat())];
+  const news = fixtureNews(changes, Date.now());
+  await withdrawPreparations(writing, changes, news, timeZone);
+  const [first] = news;
+  if (opened)
+    await tellOfSeason(
+      writing,
+      opened,
+      news.map(({ match }) => match),
+      timeZone,
+    );
+  // A write changes one season's matches, and members don't see the draft's.
+  else if (first && first.match.seasonId === (await readSeason(writing.db)).id)
+    await tellOfChanges(writing, news, timeZone);
+};

@@ -1,0 +1,44 @@
+import { starterNotice, usefulUntil } from '@floodlit/league/notice-causes';
+import { and, eq } from 'drizzle-orm';
+import { intersection, without } from 'es-toolkit';
+import type { Writing } from '../../../platform/changes/changes';
+import type { Database } from '../../../platform/database/store';
+import { matchPlayers } from '../../../records/matches/tables';
+import { readNaming } from '../../../records/notices/naming';
+import { notify } from '../../../records/notices/notifying';
+import { LEADS_CLUB, readClubRecipients } from '../../../records/notices/recipients';
+import { readStandingNotices } from '../../../records/notices/standing';
+import { notices } from '../../../records/notices/tables';
+import type { ReplyChange } from '../replies/saving';
+
+const keyOf = ({ match, member }: ReplyChange) => `droppedOut:${member.id}:${match.id}`;
+
+/** Captains hear of a starter's Out, and those who did hear of its end. */
+async function readCaptainsToTell(db: Database, reply: ReplyChange) {
+  const { match, clubId, member, before, after } = reply;
+  const readCaptains = async () =>
+    without((await readClubRecipients(db, [clubId], LEADS_CLUB))(clubId), member.id);
+  if (after === 'out') {
+    const { matchId, memberId, place } = matchPlayers;
+    const starts = and(eq(matchId, match.id), eq(memberId, member.id), eq(place, 'starter'));
+    return (await db.$count(matchPlayers, starts)) ? readCaptains() : [];
+  }
+  if (before !== 'out') return [];
+  const toldIds = (await readStandingNotices(db, eq(notices.key, keyOf(reply)))).map(
+    ({ memberId }) => memberId,
+  );
+  return toldIds.length > 0 ? intersection(await readCaptains(), toldIds) : [];
+}
+
+export const notifyOfDropOut = (timeZone: string) => async (reply: ReplyChange, writing: Writing) => {
+  const memberIds = await readCaptainsToTell(writing.db, reply);
+  if (memberIds.length === 0) return;
+  const { match, member, after } = reply;
+  await notify(writing, [
+    {
+      ...starterNotice(member.name, after, match, await readNaming(writing.db, timeZone)),
+      ...{ memberIds, key: keyOf(reply), emailUntil: usefulUntil(match) },
+      change: after === 'out' ? { from: 'in', to: 'out' } : { from: 'out', to: 'in' },
+    },
+  ]);
+};
