@@ -107,6 +107,7 @@ export function inventLeague(options: LeagueOptions = {}) {
 
   return {
     ...current,
+    mode,
     now,
     timeZone,
     scale,
