@@ -92,6 +92,6 @@ test('a player replies offline and on a second phone; the captain fills, reminds
     await api('admin')(deskRoutes.move, { params: next.params, body });
     await expect(says(home, 'The match has moved, so reply again.')).toBeVisible();
     await expect(answer(home, 'Out')).not.toBeChecked();
-    await expect(replied('No reply')).toBeVisible();
+    await expect(replied('For the old day')).toBeVisible();
   });
 });

@@ -1,7 +1,7 @@
 import type { Due } from '../due';
 import { isInPlay, type Match } from '../matches';
 import type { Dugout, Duties, Preparation } from './records';
-import { droppedOutIds, marksFromReplies } from './replies';
+import { droppedOutIds, lapsedMarkIds, marksFromReplies } from './replies';
 import { availabilityOf, checkInOf, currentSquad, eligiblePlayers, lineupProblem } from './selection';
 import { signoffOf } from './signing';
 
@@ -24,6 +24,7 @@ export function preparationOf(match: Match, dugout: Dugout): Preparation {
       .length,
     womenShort: Math.max(0, dugout.rules.minWomenOnPitch - women),
     newReplies: marksFromReplies(dugout).length,
+    lapsedMarks: lapsedMarkIds(dugout).length,
     hasEnoughPlayers: available >= dugout.rules.startersCount,
     lineup: lineupStanding(match, dugout),
     gaps: dugout.lineup?.gaps.length || undefined,

@@ -113,6 +113,8 @@ export const Preparation = z.object({
   womenShort: z.int().default(0),
   /** How many marks filling in from the replies would change. */
   newReplies: z.int().default(0),
+  /** How many marks were filled from replies for another day. */
+  lapsedMarks: z.int().default(0),
   hasEnoughPlayers: z.boolean(),
   /** `outdated` was legal when submitted, but no longer is: a starter has dropped out, say. */
   lineup: z.enum(['missing', 'outdated', 'submitted']),

@@ -7,7 +7,7 @@ import { aDugout, checkedIn, EVERYONE, marked } from './examples.test-kit';
 import { saveOf } from './markEdits';
 import { withMarks } from './marks';
 import { AvailabilityState } from './records';
-import { isReminderDue, marksFromReplies, silentPlayers } from './replies';
+import { isReminderDue, lapsedMarkIds, marksFromReplies, silentPlayers } from './replies';
 import { availabilityOf } from './selection';
 
 const now = Date.parse('2026-10-22T17:30:00Z');
@@ -66,6 +66,12 @@ test("a starter's Out calls for a new lineup unless they turn up, and a substitu
   expect(standing({ m1: 'out' })).toMatchObject({ lineup: 'outdated', dropouts: 1 });
   expect(standing({ m1: 'out' }, { checkIns: checkedIn('m1') }).lineup).toBe('submitted');
   expect(standing({ m1: 'maybe', m6: 'out' }).lineup).toBe('submitted');
+});
+
+test('after a move, a filled mark is flagged until its player replies or a captain marks them', () => {
+  const before = filled(aDugout({ availability: [], replies: repliesOf({ m1: 'in', m2: 'in', m3: 'in' }) }));
+  const moved = saving({ ...before, replies: repliesOf({ m1: 'in' }) }, { m2: { state: 'confirmed' } });
+  expect(lapsedMarkIds(moved)).toEqual(['m3']);
 });
 
 test('a banned woman counts for nothing toward the quota', () => {

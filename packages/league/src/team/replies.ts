@@ -41,6 +41,12 @@ export const hasRepliedOut = (dugout: Dugout, id: string) =>
 export const droppedOutIds = (dugout: Dugout) =>
   (dugout.lineup?.starters ?? []).filter((id) => hasRepliedOut(dugout, id));
 
+/** The players whose mark was filled from a reply for a day from which the match has moved. */
+export const lapsedMarkIds = (dugout: Dugout) =>
+  dugout.availability.flatMap(({ memberId, isFromReply }) =>
+    isFromReply && !replyOf(dugout, memberId) ? memberId : [],
+  );
+
 export const wasRemindedToday = ({ remindedAt }: Pick<Dugout, 'remindedAt'>, timeZone: string, now: number) =>
   remindedAt !== null && daysUntil(remindedAt, timeZone, now) >= 0;
 

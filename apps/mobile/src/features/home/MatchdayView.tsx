@@ -9,7 +9,7 @@ import { useIsOffline, useLeague, useMember } from '@/state';
 import { useAgenda } from './agenda';
 import { CaptainDue } from './CaptainDue';
 import { LastSynced, useSyncTime } from './LastSynced';
-import { NextFixtureHero, NextFixtureRow } from './NextFixture';
+import { NextFixtureHero, NextFixtureRow, ReplySlot } from './NextFixture';
 import { OwnClubCard } from './OwnClubCard';
 import type { QuietDayCards } from './quietDay';
 import { ReadAhead } from './ReadAhead';
@@ -72,12 +72,7 @@ export function MatchdayView({ matchday, ...later }: LaterCards & { matchday: Ma
         <Section title="Next fixture" aside={weekOf([next])}>
           <Card>
             {isQuiet ? <NextFixtureHero match={next} /> : <NextFixtureRow match={next} />}
-            {involves(next, clubId) && (
-              // Its room is kept while it loads, so that nothing moves under a thumb.
-              <View className="min-h-[97px] justify-center border-t border-raised">
-                {hasPainted && later.canYouPlay(next, isQuiet)}
-              </View>
-            )}
+            {involves(next, clubId) && <ReplySlot>{hasPainted && later.canYouPlay(next, isQuiet)}</ReplySlot>}
           </Card>
         </Section>
       )}

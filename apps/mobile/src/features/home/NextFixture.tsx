@@ -1,5 +1,6 @@
 import { timeLabel } from '@floodlit/league/calendar';
 import type { Match } from '@floodlit/league/matches';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   Crest,
@@ -10,7 +11,7 @@ import {
   useNearDay,
   useOpponents,
 } from '@/shared/football';
-import { Icon, Text, Touchable } from '@/shared/ui';
+import { Icon, Skeleton, Text, Touchable } from '@/shared/ui';
 import { Name } from '@/shared/ui/Name';
 import { useArenaName, useLeague, useMember } from '@/state';
 
@@ -62,5 +63,18 @@ export function NextFixtureHero({ match }: { match: Match }) {
         <Icon name="chevron-forward" size={16} tone="quiet" />
       </View>
     </Touchable>
+  );
+}
+
+/** A skeleton that "Can you play?" covers once it has loaded, so that nothing moves under a thumb. */
+export function ReplySlot({ children }: { children: ReactNode }) {
+  return (
+    <View className="min-h-[97px] border-t border-raised">
+      <View className="absolute inset-0 gap-2 p-3">
+        <Skeleton className="h-5 w-32" />
+        <Skeleton className="h-11 rounded-xl" />
+      </View>
+      {children}
+    </View>
   );
 }

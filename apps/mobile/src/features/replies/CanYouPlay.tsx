@@ -21,7 +21,7 @@ export function CanYouPlay({ match }: { match: Match }) {
   const { answer, movedFrom, place, isBanned, progress, failure, send } = useOwnReply(match);
   if (isBanned) {
     return (
-      <View className="p-3">
+      <View className="grow justify-center bg-card p-3">
         <Notice tone="yellow" icon="ban-outline" message="You're banned for this match" />
       </View>
     );
@@ -29,14 +29,14 @@ export function CanYouPlay({ match }: { match: Match }) {
 
   const { title, icon, tone } = HEADINGS[place && answer === 'out' ? 'droppedOut' : (place ?? 'asked')];
   return (
-    <View testID="can-you-play" className="gap-2 p-3">
+    <View className="grow gap-2 bg-card p-3">
       <View className="flex-row flex-wrap items-center gap-x-2">
         <Icon name={icon} size={16} tone={tone} />
         <Text variant="label" weight="semibold" tone={tone} className="grow">
           {title}
         </Text>
         <Text role="status" variant="caption" tone={progress ? 'yellow' : 'secondary'}>
-          {progress ?? (answer && 'Your captains can see this')}
+          {progress ?? (answer ? 'Your captains can see this' : place && HEADINGS.asked.title)}
         </Text>
       </View>
       {movedFrom && (

@@ -1,12 +1,11 @@
-import { REPLY_TONES } from '@floodlit/client/wording';
-import { REPLY_NAMES, type ReplyAnswer } from '@floodlit/league/replies';
-import { isBanned, replyOf, type MarkEdit } from '@floodlit/league/team';
+import { isBanned, type MarkEdit } from '@floodlit/league/team';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/shared/ui';
 import type { DugoutProps } from '../dugoutScreen';
 import { PlayerLine } from '../PlayerLine';
 import { NoteField } from './NoteField';
+import { PlayerReply } from './PlayerReply';
 import { SentNotes } from './SentNotes';
 import { StatePicker } from './StatePicker';
 import type { SquadRow } from './useAvailabilityForm';
@@ -23,24 +22,6 @@ function remarkOn({ isWaiting, isCheckedIn, hasSentNote }: SquadRow) {
   if (isCheckedIn) return { label: 'Checked in', icon: 'checkmark-circle', tone: 'green' } as const;
   if (hasSentNote) return { label: 'Note sent', icon: 'lock-closed', tone: 'green' } as const;
   return { label: 'Add note', icon: 'create-outline', tone: 'secondary' } as const;
-}
-
-function PlayersReply({ name, answer }: { name: string; answer: ReplyAnswer | undefined }) {
-  const tone = answer ? REPLY_TONES[answer] : 'quiet';
-  const text = answer ? `Replied ${REPLY_NAMES[answer]}` : 'No reply';
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${name}: ${text}`}
-      className="grow-[3] basis-0 flex-row items-center gap-1.5"
-    >
-      <Icon name={answer ? 'chatbubble' : 'chatbubble-outline'} size={14} tone={tone} />
-      <Text variant="caption" weight={answer ? 'semibold' : 'regular'} tone={tone} className="flex-1">
-        {text}
-      </Text>
-    </View>
-  );
 }
 
 export function AvailabilityRow({ row, divided, isClosed, onEdit, ...records }: Props) {
@@ -66,7 +47,7 @@ export function AvailabilityRow({ row, divided, isClosed, onEdit, ...records }: 
         )}
       </View>
       <View className="flex-row items-center gap-1">
-        <PlayersReply name={player.name} answer={replyOf(dugout, player.id)} />
+        <PlayerReply player={player} dugout={dugout} />
         <StatePicker
           name={player.name}
           state={state}

@@ -15,17 +15,18 @@ const TO_DO = { label: 'To do', tone: 'yellow' } as const;
 
 function availabilityStanding(fixture: Preparation): Standing {
   const { match, available, unmarked, womenShort, hasEnoughPlayers } = fixture;
-  const newReplies = isInPlay(match) ? 0 : fixture.newReplies;
+  const { newReplies, lapsedMarks } = isInPlay(match) ? { newReplies: 0, lapsedMarks: 0 } : fixture;
   const detail = [
     `${available} can play`,
     available > 0 && womenShort > 0 && `${womenShort} ${nounFor(womenShort, 'woman', 'women')} short`,
+    lapsedMarks > 0 && `${lapsedMarks} marked for the old day`,
     unmarked > 0 && `${unmarked} not marked`,
     newReplies > 0 && `${newReplies} new ${nounFor(newReplies, 'reply', 'replies')}`,
   ]
     .filter(Boolean)
     .join(' · ');
   const hasSide = hasEnoughPlayers && womenShort === 0;
-  if (unmarked + newReplies > 0)
+  if (unmarked + newReplies + lapsedMarks > 0)
     return { detail, badge: hasSide ? { label: 'Started', tone: 'cyan' } : TO_DO };
   return {
     detail,
