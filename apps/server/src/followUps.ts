@@ -14,6 +14,7 @@ import { updateDeadlines } from './features/fantasy/deadlines';
 import { rememberFormerWeek } from './features/imports/fixtures';
 import { notifyOfFixtures } from './features/matches/notices';
 import { keepWithdrawnClubsKickoff } from './records/matches/withdrawals';
+import { announceMovedPins } from './features/notices/list';
 import { deleteReplacedPhotos } from './features/pictures/editing';
 import { clearCheckInsWhenMoved } from './features/team/checkIns';
 import { moveRepliesWithinDay } from './features/team/replies/saving';
@@ -55,6 +56,7 @@ export const listFollowUps = (derive: Derive, settings: Settings): FollowUps => 
     voidCodesToOldAddresses,
     forgetInvitationsToOldAddresses,
     deleteReplacedPhotos,
+    announceMovedPins,
   ],
   lineup: [notifyOfPicks(settings.TIME_ZONE)],
   placesLost: [withdrawPicks],
