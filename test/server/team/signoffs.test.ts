@@ -1,4 +1,5 @@
 import { deskRoutes } from '@floodlit/league/desk';
+import { historyRoutes } from '@floodlit/league/office';
 import { inboxRoutes, teamRoutes } from '@floodlit/league/team';
 import { expect } from 'vitest';
 import { refused, test } from './fixtures';
@@ -69,6 +70,11 @@ test('each club can give a reason for a dispute, which goes to the admin, who al
   expect((await admin.call(inboxRoutes.openResults)).results).toEqual([]);
   await admin.call(deskRoutes.withdrawAward, { params });
   expect((await admin.call(inboxRoutes.openResults)).results).toMatchObject([{ signoffs: [] }]);
+  const { entries } = await admin.call(historyRoutes.list, { query: { subjectId: params.id } });
+  expect(entries.flatMap(({ after }) => (after?.decision && after.reason) || [])).toEqual([
+    'It was offside',
+    REASON,
+  ]);
 });
 
 test('signatures go when the score changes or full time is undone, but not for a card', async ({

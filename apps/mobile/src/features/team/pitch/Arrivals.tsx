@@ -28,6 +28,7 @@ function Arrival({ player, dugout }: { player: Player; dugout: Dugout }) {
   const arrival = checkInOf(dugout, player.id);
   const state = availabilityOf(dugout, player.id);
   const marked = state ? STATES[state].label : 'Not marked';
+  const standing = arrival ? `Checked in ${timeLabel(arrival.at, timeZone)}` : marked;
   const banned = isBanned(dugout, player.id);
   const isSettled = dugout.lineup?.locked && hasPlayed(dugout, player.id);
   const toggle = useAction(() => setCheckIn(dugout.matchId, player, !arrival));
@@ -35,10 +36,10 @@ function Arrival({ player, dugout }: { player: Player; dugout: Dugout }) {
   return (
     <>
       <View className="flex-row items-center gap-2">
-        <PlayerLine player={player} isBanned={banned}>
+        <PlayerLine player={player} isBanned={banned} spoken={standing}>
           {!banned && (
             <Text variant="caption" tone={arrival ? 'green' : 'secondary'}>
-              {arrival ? `Checked in ${timeLabel(arrival.at, timeZone)}` : marked}
+              {standing}
             </Text>
           )}
         </PlayerLine>

@@ -47,14 +47,23 @@ interface Props {
 
 /** A player's picture and shirt number, marked C for the captain and W for one who counts toward the quota. */
 export function Portrait({ player, size, ring, hasWarning }: Props) {
+  // On a small picture the badges stand further out, clear of the initials.
+  const isSmall = size < 36;
   return (
     <View>
       <Avatar name={player.name} photoUrl={player.photoUrl} size={size} ring={ring} />
-      {player.role === 'captain' && <LetterBadge letter="C" className="absolute -left-2.5 -top-1" />}
-      {player.gender === 'F' && <LetterBadge letter="W" className="absolute -right-2.5 -top-1" />}
-      <ShirtNumber player={player} className="absolute -bottom-0.5 -left-3" />
+      {player.role === 'captain' && (
+        <LetterBadge letter="C" className={clsx('absolute -top-1', isSmall ? '-left-3.5' : '-left-2.5')} />
+      )}
+      {player.gender === 'F' && (
+        <LetterBadge letter="W" className={clsx('absolute -top-1', isSmall ? '-right-3.5' : '-right-2.5')} />
+      )}
+      <ShirtNumber
+        player={player}
+        className={clsx('absolute -bottom-0.5', isSmall ? '-left-4' : '-left-3')}
+      />
       {hasWarning && (
-        <View className="absolute -bottom-1 -right-3 h-5 w-5 items-center justify-center rounded-full bg-yellow">
+        <View className="absolute -bottom-0.5 -right-3.5 h-5 w-5 items-center justify-center rounded-full bg-yellow">
           <Icon name="alert" size={14} tone="page" />
         </View>
       )}

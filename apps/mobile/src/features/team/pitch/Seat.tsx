@@ -48,7 +48,7 @@ export function Seat({ player, dugout, inPlay, isPicked, onPress }: Props) {
       onPress={() => onPress?.()}
       className={clsx(
         'grow items-center rounded-2xl border px-0.5',
-        isTight ? 'gap-0.5 pb-0.5 pt-1.5' : 'gap-1 pb-2 pt-2.5',
+        isTight ? 'gap-0.5 pb-0.5 pt-1.5' : inPlay ? 'gap-0.5 pb-1 pt-2' : 'gap-1 pb-2 pt-2.5',
         isPicked ? 'border-lime bg-lime/13' : isOut ? 'border-dashed border-muted' : 'bg-card',
         !isPicked && !isOut && (inPlay?.hasWaitedLongest ? 'border-white/40' : 'border-raised/60'),
       )}
