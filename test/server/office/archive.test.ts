@@ -45,7 +45,7 @@ test('every write that can name a closed season or its match is refused', async 
     },
     ...{ week: 9, arena: 'A', scheduledKickoff: ago({ days: -1 }), homeId: home.id, awayId: away.id },
     ...{ firstDate: '2090-09-07', times: ['19:00'], legs: 1, skipDates: [], otherId: league.matchB.id },
-    ...{ action: 'approve', memberIds: [side.cal.id] },
+    ...{ answer: 'in', action: 'approve', memberIds: [side.cal.id] },
     ...{ players: [], starters: [], bench: [], offId: side.cal.id, onId: side.ivo.id },
   };
   const files = {
