@@ -17,7 +17,7 @@ import { keepWithdrawnClubsKickoff } from './records/matches/withdrawals';
 import { announceMovedPins } from './features/notices/list';
 import { deleteReplacedPhotos } from './features/pictures/editing';
 import { clearCheckInsWhenMoved } from './features/team/checkIns';
-import { moveRepliesWithinDay } from './features/team/replies/saving';
+import { keepRepliesToTheirDay } from './features/team/replies/following';
 import { notifyOfDepartures } from './features/team/notices/departures';
 import { notifyOfDropOut } from './features/team/notices/dropOuts';
 import { notifyOfPicks, withdrawPicks } from './features/team/notices/picks';
@@ -43,7 +43,7 @@ export const listFollowUps = (derive: Derive, settings: Settings): FollowUps => 
     notifyOfClearedSignatures(settings.TIME_ZONE),
     clearVoidSignatures,
     rememberFormerWeek,
-    moveRepliesWithinDay(settings),
+    keepRepliesToTheirDay(settings),
     clearCheckInsWhenMoved(settings),
     alertOfMatchChanges(derive, settings),
   ],

@@ -68,5 +68,3 @@ export async function saveReply(
   }
   return reply;
 }
-
-export { keepRepliesToTheirDay as moveRepliesWithinDay } from './following';
