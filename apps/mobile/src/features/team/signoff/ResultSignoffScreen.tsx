@@ -93,14 +93,6 @@ function SignoffView({ match, dugout, frame }: DugoutViewProps) {
           onPress={confirm.run}
         />
       )}
-      {match.status === 'fulltime' && (
-        <Button
-          kind="secondary"
-          icon="create-outline"
-          label={decided ? 'Add a note for the admin' : 'Confirm with a note'}
-          onPress={() => openSheet('confirmed')}
-        />
-      )}
       <Button
         kind="danger"
         icon="flag-outline"
@@ -118,6 +110,14 @@ function SignoffView({ match, dugout, frame }: DugoutViewProps) {
       {isOver(match) ? (
         <>
           <RecordedResult match={match} />
+          {match.status === 'fulltime' && (
+            <Button
+              kind="secondary"
+              icon="create-outline"
+              label={decided ? 'Add a note for the admin' : 'Confirm with a note'}
+              onPress={() => openSheet('confirmed')}
+            />
+          )}
           <Signatures match={match} dugout={dugout} />
           <WhatNext {...match} />
         </>
