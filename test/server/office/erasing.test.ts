@@ -43,3 +43,20 @@ test('a namesake keeps their name and its history', async ({ admin, office, side
   const { entries } = await admin.call(historyRoutes.list, { query: { subjectId: ivo.id } });
   expect(entries).toMatchObject([{ after: { name: cal.name } }]);
 });
+
+test("a first name goes from the history's copy of a dispute", async ({
+  admin,
+  office,
+  captain,
+  desk,
+  kickOff,
+  side: { cal },
+}) => {
+  await office.edit(cal, { name: 'Caspian Reed' });
+  await kickOff();
+  await desk.whistle('fulltime');
+  await captain.dispute('Caspian scored');
+  await admin.call(erasureRoutes.erase, { params: cal });
+  const { entries } = await admin.call(historyRoutes.list, { query: { subjectId: desk.id } });
+  expect(entries.find(({ item }) => item === 'signoff').after.reason).toBe('Former member scored');
+});

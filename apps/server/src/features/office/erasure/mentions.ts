@@ -1,6 +1,6 @@
 import { FORMER_MEMBER } from '@floodlit/league/accounts';
 import { surnameOf } from '@floodlit/league/timeline';
-import { and, eq, isNotNull, isNull, ne } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, ne, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { cloneDeepWith, escapeRegExp, isEqual, isString, uniq } from 'es-toolkit';
 import type { Database } from '../../../platform/database/store';
@@ -43,10 +43,14 @@ async function rewrite<Table extends PgTable>(
   names: (keyof Table['_']['columns'] & keyof Table)[],
   reword: Reword,
   fields = WORDED_FIELDS,
+  filter?: SQL,
 ) {
   for (const name of names) {
     const column = table[name] as PgColumn;
-    const stored = await db.selectDistinct({ value: column }).from(column.table).where(isNotNull(column));
+    const stored = await db
+      .selectDistinct({ value: column })
+      .from(column.table)
+      .where(and(isNotNull(column), filter));
     const changes = await flatMapPaced(stored, ({ value }) => {
       const reworded = cloneDeepWith(value, (part, field) =>
         isString(part) && (field === undefined || fields.includes(String(field))) ? reword(part) : undefined,
@@ -57,7 +61,7 @@ async function rewrite<Table extends PgTable>(
       await db
         .update(column.table)
         .set({ [name]: reworded })
-        .where(eq(column, value));
+        .where(and(eq(column, value), filter));
   }
 }
 
@@ -99,6 +103,7 @@ export async function eraseMentions(db: Database, member: MemberRecord) {
 
   await rewrite(db, notes, ['note'], withoutAnyPart);
   await rewrite(db, signoffs, ['reason'], withoutAnyPart);
+  await rewrite(db, auditEntries, ['after'], withoutAnyPart, ['reason'], eq(auditEntries.item, 'signoff'));
   await rewrite(db, banRulings, ['reason'], withoutAnyPart);
   await rewrite(db, adjustments, ['reason'], withoutThem);
   await rewrite(
