@@ -13,6 +13,7 @@ import type { Database } from '@floodlit/server/platform/database/store';
 import { events } from '@floodlit/server/features/events/tables';
 import { fantasyTeams, fantasyWeeks } from '@floodlit/server/features/fantasy/tables';
 import { matches } from '@floodlit/server/records/matches/tables';
+import { notices } from '@floodlit/server/records/notices/tables';
 import { leagueSettings } from '@floodlit/server/records/settings/tables';
 import { signoffs } from '@floodlit/server/features/team/tables';
 import { eq, sql } from 'drizzle-orm';
@@ -216,7 +217,7 @@ export const LEAGUES = {
   /** Clubs and members, and nothing else. */
   preSeason: () =>
     start({ mode: 'playing', fullSeasons: 0 }, (db) =>
-      db.execute(sql`truncate ${matches}, ${events}, ${fantasyTeams}, ${fantasyWeeks} cascade`),
+      db.execute(sql`truncate ${matches}, ${events}, ${fantasyTeams}, ${fantasyWeeks}, ${notices} cascade`),
     ),
   /** Only the admin's account. */
   brandNew: () => start({ mode: 'empty' }),
