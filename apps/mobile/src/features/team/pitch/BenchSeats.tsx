@@ -23,14 +23,14 @@ export function BenchSeats({ players, dugout, inPlay, hint, pickedId, onPick }: 
 
   return (
     <View className="-mt-1 gap-1.5">
-      <View className="flex-row items-center gap-3">
+      <View className={clsx(!isNarrow && 'flex-row items-center gap-3')}>
         <SectionHeading title="Bench" />
         <Text
           variant="caption"
           weight="medium"
           tone="secondary"
           numberOfLines={1}
-          className="flex-1 text-right"
+          className={clsx(!isNarrow && 'flex-1 text-right')}
         >
           {players.length > 0 && hint}
         </Text>
