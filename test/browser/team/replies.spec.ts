@@ -80,7 +80,10 @@ test('a player replies offline and on a second phone; the captain fills, reminds
   });
 
   await test.step('a starter drops out, and is asked again for a new day', async () => {
-    await next.mark(live.starters, 'confirmed');
+    await next.mark(
+      live.starters.filter(({ id }) => id !== player.id),
+      'confirmed',
+    );
     await next.submit(live.starters);
     await expect(says(home, "You're starting")).toBeVisible();
     await answer(home, 'Out').click();
