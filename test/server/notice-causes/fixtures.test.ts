@@ -145,12 +145,7 @@ test('a generated programme is one notice for each player, and none when repeate
   expect(await news()).toEqual(toEachClub('6 matches have changed'));
 });
 
-test('an import tells of what is new or changed, and never of a result', async ({
-  office,
-  league,
-  news,
-  inA,
-}) => {
+test('an import tells of what is new or changed, and never of a result', async ({ office, league, news }) => {
   const inWeeks = (weeks) => ago({ weeks: -weeks }).slice(0, 10);
   const file = (time) => [
     FIXTURES,

@@ -1,5 +1,5 @@
 import { compact, groupBy, sortBy, zip } from 'es-toolkit';
-import { isComing, isToBePlayed, scoreText, type Match } from '../matches';
+import { isComing, isToBePlayed, type Match } from '../matches';
 import { nounFor } from '../plurals';
 import { isOnMatchDay } from '../replies';
 import {
@@ -97,10 +97,9 @@ const asSentence = (text: string) => (/[.!?…]$/.test(text) ? text : `${text}.`
 const headlineOf = ({ match, outcome }: FixtureNews, naming: Naming) =>
   `${describeSides(match, naming)} ${HEADLINES[outcome]}`;
 
-function detailsOf({ before, after, outcome }: FixtureNews, naming: Naming) {
+function detailsOf({ before, after }: FixtureNews, naming: Naming) {
   const reason = after?.calledOff?.reason ?? after?.awardReason;
   return compact([
-    outcome === 'awarded' && after && `It is awarded ${scoreText(after)}.`,
     reason && asSentence(reason),
     after && isToBePlayed(after) && `It is on ${describeSlot(after, naming)}.`,
     before && isToBePlayed(before) && `It was due on ${describeSlot(before, naming)}.`,
