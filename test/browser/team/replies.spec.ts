@@ -85,7 +85,7 @@ test('a player replies offline and on a second phone; the captain fills, reminds
       'confirmed',
     );
     await next.submit(live.starters);
-    await expect(says(home, "You're starting")).toBeVisible();
+    await expect(home.getByTestId('can-you-play')).toContainText("You're starting");
     await answer(home, 'Out').click();
     await expect(says(match, "You've dropped out")).toBeVisible();
     await expect(replied('Replied Out')).toBeVisible();
