@@ -33,7 +33,7 @@ test('a new notice is counted on the bell and spoken, and all can be marked as r
     server.socket.deliver({ type: 'league.changed', stale: ['notices'], at: Date.now() }),
   );
   await settle(300);
-  expect(speak).toHaveBeenLastCalledWith('New notice: Notice 2', { queue: true });
+  expect(speak).toHaveBeenLastCalledWith('Unread notice: Notice 2', { queue: true });
 
   server.network = 'down';
   await press('Notices, 2 unread');
@@ -66,6 +66,14 @@ test('a notice opens a tab, and is marked as read', async () => {
   await press(/^Unread. Notice 1/);
   expect(screen.getByRole('heading', { name: 'Fixtures' })).toBeOnTheScreen();
   expect(server.bodiesOf('PUT /notices/read')).toEqual([{ ids: [idOf(1)] }]);
+});
+
+test('an open announcement is marked as read once, even if the server refuses', async () => {
+  list(notice(1, { kind: 'announcement' }));
+  server.scripted.set('/notices/read', refusal(400, 'invalid'));
+  await open(`notices/${idOf(1)}`);
+  await settle(300);
+  expect(server.bodiesOf('PUT /notices/read')).toHaveLength(1);
 });
 
 test('a captain also has the captains’ kinds of e-mail', async () => {

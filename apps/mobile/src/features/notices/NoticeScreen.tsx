@@ -1,7 +1,7 @@
 import { timeLabel } from '@floodlit/league/calendar';
 import { noticeRoutes, type Notice, type NoticeKind } from '@floodlit/league/notices';
 import { useIsFetching } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { useNearDay } from '@/shared/football/ticking';
 import { Header, Screen } from '@/shared/frame';
@@ -63,7 +63,8 @@ export function NoticeScreen({ route }: ScreenProps<'Notice'>) {
   const read = useNotices();
   const isWanted = ({ id }: { id: string }) => id === route.params.id.toLowerCase();
   const notice = read.data?.notices.find(isWanted);
-  useEffect(() => notice && markRead([notice]), [notice]);
+  const onShown = useEffectEvent(() => notice && markRead([notice]));
+  useEffect(() => onShown(), [notice?.id]);
 
   // An e-mail's link is often newer than the list on the disk, so only a fresh list can say that it has gone.
   const isFetching = useIsFetching({ queryKey: [noticeRoutes.list.path] }) > 0;

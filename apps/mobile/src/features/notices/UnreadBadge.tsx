@@ -8,7 +8,7 @@ import { useNotices } from './useNotices';
 export function UnreadBadge({ onCount }: { onCount: (unread: number) => void }) {
   const { unread = 0, notices: [newest] = [] } = useNotices().data ?? {};
   useEffect(() => onCount(unread), [onCount, unread]);
-  useSpokenChange(newest?.id ?? '', newest && !newest.isRead ? `New notice: ${newest.title}` : undefined);
+  useSpokenChange(newest?.id ?? '', newest && !newest.isRead ? `Unread notice: ${newest.title}` : undefined);
   if (unread === 0) return null;
   return (
     <View className="absolute right-0 top-0.5 min-w-5 items-center rounded-full border-2 border-page bg-lime px-1">
