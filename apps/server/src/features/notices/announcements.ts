@@ -8,7 +8,7 @@ import { readClub } from '../../records/clubs/reading';
 import { audit } from '../../records/history/audit';
 import { members, registrations } from '../../records/members/tables';
 import { notify } from '../../records/notices/notifying';
-import { LEADS_CLUB, readRecipients } from '../../records/notices/recipients';
+import { LEADS_CLUB, readRecipients, SEES_LEAGUE } from '../../records/notices/recipients';
 import { noticeRecipients, notices } from '../../records/notices/tables';
 import { CURRENT_SEASON } from '../../records/seasons/reading';
 import type { LeagueWriting } from '../../records/writing';
@@ -26,11 +26,10 @@ type Row = typeof announcements.$inferSelect;
 const ENTERED = ['title', 'body', 'audience', 'clubId', 'pinnedUntil'] as const;
 type Entered = Pick<Row, (typeof ENTERED)[number]>;
 
-const readAudience = (db: Database, { audience, clubId }: Entered) =>
-  readRecipients(
-    db,
-    clubId ? eq(registrations.clubId, clubId) : audience === 'captains' ? LEADS_CLUB : undefined,
-  );
+async function readAudience(db: Database, { audience, clubId }: Entered): Promise<{ id: string }[]> {
+  if (audience === 'everyone') return db.select({ id: members.id }).from(members).where(SEES_LEAGUE);
+  return readRecipients(db, clubId ? eq(registrations.clubId, clubId) : LEADS_CLUB);
+}
 
 export async function readAnnouncements(db: Database) {
   const everyone = await readRecipients(db);

@@ -4,8 +4,7 @@ import type { Context } from '../../context';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import type { EmailKind } from '../../records/members/emails';
-import { members } from '../../records/members/tables';
-import { readRecipients } from '../../records/notices/recipients';
+import { readOutsiders } from '../../records/notices/recipients';
 import { noticeRecipients, notices } from '../../records/notices/tables';
 import { readEmailPrefs } from './emailPrefs';
 import { unsubscribePath } from './unsubscribing';
@@ -40,7 +39,7 @@ async function takeWanted(db: Database, memberId: string) {
     .innerJoin(notices, eq(notices.id, noticeRecipients.noticeId))
     .where(and(eq(noticeRecipients.memberId, memberId), isDue))
     .orderBy(notices.position);
-  const isInLeague = (await readRecipients(db, eq(members.id, memberId))).length > 0;
+  const isInLeague = (await readOutsiders(db, [memberId])).size === 0;
   const prefs = await readEmailPrefs(db, memberId);
   const [wanted, unwanted] = partition(
     due.map(({ notice }) => notice),
@@ -68,8 +67,9 @@ export const composeNoticeEmails = ({ db, emails, settings }: Context) =>
       subject: others.length > 0 ? `${first.title} (and ${others.length} more)` : first.title,
       paragraphs: [],
       items,
-      notes: ["Choose which e-mails you get in Floodlit's Settings."],
+      notes: leagueAddress ? [] : ["Choose which e-mails you get in Floodlit's Settings."],
       ...(leagueAddress && {
+        settingsUrl: `${leagueAddress}/app/settings/emails`,
         button: { label: 'Open in Floodlit', url: `${leagueAddress}/app${link}` },
         unsubscribeUrl: leagueAddress + unsubscribePath(settings, member.id, kinds),
       }),

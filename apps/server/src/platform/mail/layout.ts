@@ -13,6 +13,8 @@ export interface EmailContent {
   notes?: string[];
   /** Takes a POST that stops e-mails like this one, and shows a page that offers to. */
   unsubscribeUrl?: string;
+  /** Where the reader chooses which e-mails they get. */
+  settingsUrl?: string;
 }
 
 /** The league's own name, and its logo as a PNG. */
@@ -44,8 +46,6 @@ const STYLES = {
 const paragraph = (style: keyof typeof STYLES) => (text: string) =>
   `<p style="${STYLES[style]}">${escape(text)}</p>`;
 
-const UNSUBSCRIBE = 'Unsubscribe from e-mails like this';
-
 const inCard = (title: string, league: Letterhead, parts: (string | undefined)[]) =>
   compact([
     '<!doctype html><html lang="en"><head><meta charset="utf-8">',
@@ -73,10 +73,14 @@ export const layOutPage = (
 /** The one layout of every e-mail, as plain text and as HTML. */
 export function layOut(
   name: string,
-  { subject, paragraphs, items = [], code, button, notes = [], unsubscribeUrl }: EmailContent,
+  { subject, paragraphs, items = [], code, button, notes = [], unsubscribeUrl, settingsUrl }: EmailContent,
   league: Letterhead,
 ) {
   const opening = [`Hello ${name},`, ...paragraphs];
+  const footer = compact([
+    unsubscribeUrl && { label: 'Unsubscribe from e-mails like this', url: unsubscribeUrl },
+    settingsUrl && { label: 'Choose which e-mails you get', url: settingsUrl },
+  ]);
   return {
     subject,
     attachments: league.logo && [{ ...LOGO, content: league.logo }],
@@ -86,7 +90,7 @@ export function layOut(
       code,
       button && `${button.label}:\n${button.url}`,
       ...notes,
-      unsubscribeUrl && `${UNSUBSCRIBE}:\n${unsubscribeUrl}`,
+      ...footer.map(({ label, url }) => `${label}:\n${url}`),
       league.name && `${league.name}, on Floodlit`,
     ]).join('\n\n'),
     html: inCard(subject, league, [
@@ -95,8 +99,10 @@ export function layOut(
       code && paragraph('code')(code),
       button && `<a href="${escape(button.url)}" style="${STYLES.button}">${escape(button.label)}</a>`,
       ...notes.map(paragraph('note')),
-      unsubscribeUrl &&
-        `<p style="${STYLES.note}"><a href="${escape(unsubscribeUrl)}" style="color:inherit">${UNSUBSCRIBE}</a></p>`,
+      ...footer.map(
+        ({ label, url }) =>
+          `<p style="${STYLES.note}"><a href="${escape(url)}" style="color:inherit">${label}</a></p>`,
+      ),
     ]),
     ...(unsubscribeUrl && {
       list: { unsubscribe: unsubscribeUrl },

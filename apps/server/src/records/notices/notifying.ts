@@ -7,8 +7,7 @@ import { insertMany } from '../../platform/database/bulk';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { queueJobs, type JobKind } from '../../platform/jobs/queue';
-import { members } from '../members/tables';
-import { readRecipients } from './recipients';
+import { readOutsiders } from './recipients';
 import { emailPrefs, noticeRecipients, notices } from './tables';
 
 /** How long a notice's e-mail waits for further notices to join it. */
@@ -106,7 +105,7 @@ async function readWhoWantsEmail(db: Database, memberIds: string[], kinds: Notic
 
 /** Works out who gets each notice, and which of their earlier ones it replaces. */
 async function planDelivery(db: Database, wanted: (NewNotice & { id: string })[], memberIds: string[]) {
-  const reachable = new Set((await readRecipients(db, isAmong(members.id, memberIds))).map(({ id }) => id));
+  const outsiders = await readOutsiders(db, memberIds);
   const wantsEmail = await readWhoWantsEmail(db, memberIds, uniq(wanted.map(({ kind }) => kind)));
   const standing = new Map(
     (await lockStanding(db, wanted)).map((row) => [`${row.memberId} ${row.key}`, row]),
@@ -116,7 +115,7 @@ async function planDelivery(db: Database, wanted: (NewNotice & { id: string })[]
   const added = wanted.flatMap(({ id, key, kind, change, memberIds }) =>
     memberIds.flatMap((memberId) => {
       const isEmailed = wantsEmail(memberId, kind);
-      if (!reachable.has(memberId) || (OPT_IN_KINDS.includes(kind) && !isEmailed)) return [];
+      if (outsiders.has(memberId) || (OPT_IN_KINDS.includes(kind) && !isEmailed)) return [];
       const earlier = standing.get(`${memberId} ${key}`);
       if (earlier && (!change || change.to === earlier.changedTo)) return [];
       if (earlier) replaced.push(earlier);
