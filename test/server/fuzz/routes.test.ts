@@ -20,8 +20,14 @@ import { nameOf, ROUTES } from '../support/routes';
 import { callsTo, DRAFT_SEASON, MADE_IDS } from './calls';
 import { draw, SEEDS } from './values';
 
-// A wrong code or password spends a try, and codes and reminders are written when no request waits for them.
-const IGNORING_BACKGROUND_WORK = { reset_codes: null, link_codes: null, failed_sign_ins: null, alerts: null };
+// A wrong code or password spends a try. Codes, reminders and e-mails are recorded when no request waits for them.
+const IGNORING_BACKGROUND_WORK = {
+  reset_codes: null,
+  link_codes: null,
+  failed_sign_ins: null,
+  alerts: null,
+  notice_recipients: null,
+};
 
 // The captain's club has a match to come, one in play and one to sign. There is also a closed season and a draft.
 const test = base.extend('fuzzer', async ({ server, league, admin, member, live, db }) => {
