@@ -25,7 +25,7 @@ function ClubAvailability({ name, marked, notes, replies }: Records & { name: st
           const answer = replies.find(({ memberId }) => memberId === id)?.answer;
           return (
             <li key={id} className="flex flex-wrap items-center gap-2 text-sm">
-              <span className="flex-1 font-semibold">{playerName}</span>
+              <span className="grow font-semibold">{playerName}</span>
               {answer && (
                 <span className="text-xs font-semibold" style={{ color: colors[REPLY_TONES[answer]] }}>
                   Replied {REPLY_NAMES[answer]}
