@@ -29,7 +29,7 @@ export function CanYouPlay({ match }: { match: Match }) {
 
   const { title, icon, tone } = HEADINGS[place && answer === 'out' ? 'droppedOut' : (place ?? 'asked')];
   return (
-    <View className="grow gap-2 bg-card p-3">
+    <View testID="can-you-play" className="grow gap-2 bg-card p-3">
       <View className="flex-row flex-wrap items-center gap-x-2">
         <Icon name={icon} size={16} tone={tone} />
         <Text variant="label" weight="semibold" tone={tone} className="grow">
