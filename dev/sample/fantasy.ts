@@ -12,11 +12,12 @@ import {
 import { surnameOf } from '@floodlit/league/timeline';
 import { readWeeks } from '@floodlit/server/features/fantasy/deadlines';
 import { playersOf, pricesOf } from '@floodlit/server/features/fantasy/players';
-import { countsIn, programmeOf, readScoredMatches } from '@floodlit/server/features/fantasy/programme';
+import { programmeOf } from '@floodlit/server/features/fantasy/programme';
 import { fantasyTeams } from '@floodlit/server/features/fantasy/tables';
 import { insertHistories } from '@floodlit/server/features/fantasy/teams';
 import { insertMany } from '@floodlit/server/platform/database/bulk';
 import type { Database } from '@floodlit/server/platform/database/store';
+import { readSeasonMatches } from '@floodlit/server/records/matches/seasonMatches';
 import { readRegistrations, registrationAt } from '@floodlit/server/records/members/players';
 import type { SeasonRow } from '@floodlit/server/records/seasons/tables';
 import { groupBy } from 'es-toolkit';
@@ -33,7 +34,8 @@ async function readMarkets(db: Database, season: SeasonRow) {
   const players = playersOf(season, await readRegistrations(db, season.id));
   const { weeks, matches } = programmeOf(
     await readWeeks(db, season.id),
-    await readScoredMatches(db, season.scoring, countsIn(season.id)),
+    await readSeasonMatches(db, season.id),
+    season.scoring,
   );
   const markets = lockedWeeks(weeks, Date.now()).map(({ week, deadline }): ChangeContext => {
     const earlier = matches.filter(({ kickoff }) => kickoff < deadline);

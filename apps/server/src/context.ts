@@ -10,6 +10,7 @@ import { createMailer } from './platform/mail/mailer';
 import { identifyCallers } from './platform/sessions/identify';
 import { createTokens } from './platform/sessions/tokens';
 import type { Settings } from './platform/settings';
+import { readSeasonMatches, type SeasonMatch } from './records/matches/seasonMatches';
 import { demandAccess, readCallers } from './records/members/access';
 import { createEmails } from './records/members/emails';
 import { keepReceipts } from './records/members/receipts';
@@ -39,6 +40,13 @@ export async function createContext(
   const routing = createRouting(app, admit, derive);
   const { serve, write } = keepReceipts(db, routing, changes);
 
+  const seasonCaches = cacheBySeason(db, derive, routing);
+  /** The one copy in memory that stats and fantasy are worked out from. */
+  const seasonMatches = seasonCaches.keepBySeason<SeasonMatch[]>(
+    ['fixtures', 'table', 'lineups', 'members', 'rules'],
+    (season, outdated) => readSeasonMatches(db, season.id, outdated),
+  );
+
   const mailer = createMailer(settings);
   // These hooks run last to first, so the workers end before the mailer does.
   app.addHook('onClose', async () => mailer.close());
@@ -58,7 +66,8 @@ export async function createContext(
     ...routing,
     serve,
     ...trackBackgroundWork(app),
-    ...cacheBySeason(db, derive, routing),
+    ...seasonCaches,
+    seasonMatches,
     ...createWriters({ ...changes, write }, listFollowUps(derive, settings)),
   };
 }

@@ -1,11 +1,10 @@
 import { isTransient, Refused } from '../http';
 import { isMadeStale, type LiveFeed } from '../live';
+import { CHANGE_SPREAD_MS } from '../live/timings';
 import type { ReadOptions, Reads } from '../reads';
 
 /** Launches don't coincide, so this only keeps the first reads out of each other's way. */
 const FIRST_SPREAD_MS = 2_000;
-/** Every phone hears of a change in the same instant, and 3,000 must not ask in the next. */
-const CHANGE_SPREAD_MS = 15_000;
 const RETRY_SPREAD_MS = 60_000;
 
 export interface Needs {

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { isRefusedWith, isTransient, parseKnown, pathOf, troubleOf, type Api, type InputArgs } from '../http';
 import { isMadeStale, type LiveFeed } from '../live';
 import { applyAnnouncements } from './announcements';
+import { refetchWhenStale } from './refetching';
 import { isCaptainsRow, isSavedRoute, type SavedAnswers } from './savedAnswers';
 import { createSyncTimes } from './syncTimes';
 
@@ -147,7 +148,10 @@ export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers, isSa
     }
     if (action.type === 'error' && isWithdrawn(action.error)) save(undefined);
   });
-  feed.on('stale', (stale) => void refetch(readsOf((route) => isMadeStale(route, stale))));
+  const refetchUnhurried = refetchWhenStale(feed, {
+    holds: (isWanted) => queryClient.getQueryCache().findAll(readsOf(isWanted)).length > 0,
+    refetch: (isWanted) => void refetch(readsOf(isWanted)),
+  });
   applyAnnouncements(feed, queryClient, syncTimes.isCurrent);
   feed.on('pong', () => void queryClient.refetchQueries(FAILED, { cancelRefetch: false }));
 
@@ -156,6 +160,8 @@ export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers, isSa
     options,
     closedOptions,
     refetch,
+    /** For a moment that every phone reaches together, such as a deadline. */
+    refetchUnhurried,
     renew,
     held,
     forgetSignedIn,

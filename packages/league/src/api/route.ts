@@ -24,6 +24,8 @@ export interface Route {
   answerType?: string;
   /** The changes that make this read stale, in the server's cache and in every client's. */
   follows?: readonly Topic[];
+  /** Those of `follows` after which each client refetches at its own moment. Here `fixtures` includes goals. */
+  unhurried?: readonly Topic[];
 }
 
 export const defineRoutes = <const Routes extends Record<string, Route>>(routes: Routes) => routes;

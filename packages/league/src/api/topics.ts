@@ -12,6 +12,7 @@ export const TOPICS = [
   'alerts',
   'team',
   'fantasy',
+  'managers',
   'settings',
   'erasures',
   'invitations',

@@ -8,9 +8,12 @@ import {
   FantasyPlayer,
   FantasyTeam,
   ManagerRow,
+  Outlook,
   PlayerMatch,
   ScoredPlayer,
+  TeamSummary,
   Transfer,
+  WeekReview,
   WeekScore,
 } from './records';
 
@@ -53,12 +56,16 @@ export type TeamChange = z.infer<typeof TeamChange>;
 
 const PRICES = ['fantasy', 'table', 'members', 'rules'] as const;
 const POINTS = [...PRICES, 'fixtures', 'lineups'] as const;
+const STANDINGS = [...POINTS, 'managers'] as const;
+const SUMMARY = [...POINTS, 'bans'] as const;
+
+const WeekInPath = z.coerce.number<number>().pipe(Week);
 
 export const fantasyRoutes = defineRoutes({
   market: {
     method: 'GET',
     path: '/fantasy/players',
-    summary: 'The players for sale, with price, form and selected %, and those who have left',
+    summary: 'The players for sale, with price, form, points and selected %, and those who have left',
     access: 'member',
     query: InSeason,
     answer: z.object({
@@ -72,17 +79,42 @@ export const fantasyRoutes = defineRoutes({
   player: {
     method: 'GET',
     path: '/fantasy/players/:id',
-    summary: "A player's points, match by match, and next fixtures",
+    summary: "A player's points, match by match, and fixtures from the open week on",
     access: 'member',
     params: IdParams,
     query: InSeason,
     answer: FantasyPlayer.extend({
       startingPrice: z.number(),
+      /** With those that are still provisional. */
       points: z.int(),
       played: z.array(PlayerMatch),
       fixtures: z.array(PlayerMatch),
     }),
     follows: POINTS,
+  },
+  outlook: {
+    method: 'GET',
+    path: '/fantasy/outlook',
+    summary: "Each club's opponents in a week, by default the open one, and who is banned from it",
+    access: 'member',
+    query: InSeason.extend({ week: WeekInPath.optional() }),
+    answer: Outlook,
+    follows: ['fixtures', 'table', 'clubs', 'rules', 'bans', 'members'],
+  },
+  summary: {
+    method: 'GET',
+    path: '/fantasy/summary',
+    summary: "The caller's latest points and rank, next deadline, and players in doubt",
+    access: 'member',
+    answer: z.object({
+      team: TeamSummary.nullable(),
+      deadline: Deadline.nullable(),
+      /** Those that have yet to lock. */
+      weeksLeft: z.int(),
+    }),
+    follows: SUMMARY,
+    // Every phone holds it, so only its manager's own changes are fetched at once.
+    unhurried: SUMMARY.filter((topic) => topic !== 'fantasy'),
   },
   mine: {
     method: 'GET',
@@ -121,13 +153,16 @@ export const fantasyRoutes = defineRoutes({
   standings: {
     method: 'GET',
     path: '/fantasy/standings',
-    summary: `All managers by total points, ${STANDINGS_PAGE} to a page`,
+    summary: `All managers or one club's, by total points or one week's, ${STANDINGS_PAGE} to a page`,
     access: 'member',
     query: InSeason.extend({
       page: z.coerce
         .number<number>()
         .pipe(wholeNumber('The page', 1, 10_000))
         .default(1),
+      /** Ranks those who played in this locked week by `weekPoints`, which are then that week's. */
+      week: WeekInPath.optional(),
+      club: Id.optional(),
     }),
     answer: z.object({
       /** The week last locked. */
@@ -135,28 +170,49 @@ export const fantasyRoutes = defineRoutes({
       managers: z.int(),
       rows: z.array(ManagerRow),
       own: ManagerRow.extend({ page: z.int() }).nullable(),
+      /** All that have locked, earliest first. */
+      weeks: z.array(Week).default([]),
+      /** The caller's club in this season. */
+      ownClubId: Id.nullable().default(null),
     }),
-    follows: POINTS,
+    follows: STANDINGS,
+  },
+  review: {
+    method: 'GET',
+    path: '/fantasy/weeks/:week',
+    summary: "A locked week's average, winners and best players",
+    access: 'member',
+    params: z.object({ week: WeekInPath }),
+    query: InSeason,
+    answer: WeekReview,
+    follows: STANDINGS,
   },
   season: {
     method: 'GET',
     path: '/fantasy/teams/:id',
-    summary: "Any season's team: its rank, and its points in each locked week",
+    summary: "Any season's team: its points and rank after each locked week",
     access: 'member',
     params: IdParams,
     answer: ManagerRow.extend({
       managers: z.int(),
-      weeks: z.array(WeekScore),
+      weeks: z.array(
+        WeekScore.extend({
+          /** Overall, after this week. */
+          rank: z.int().nullable().default(null),
+          /** Of all who played in it. */
+          average: z.int().nullable().default(null),
+        }),
+      ),
       seasonId: Id.nullable().default(null),
     }),
-    follows: POINTS,
+    follows: STANDINGS,
   },
   week: {
     method: 'GET',
     path: '/fantasy/teams/:id/weeks/:week',
     summary: "Any team's squad in a locked week, with each player's points",
     access: 'member',
-    params: IdParams.extend({ week: z.coerce.number<number>().pipe(Week) }),
+    params: IdParams.extend({ week: WeekInPath }),
     answer: z.object({ squad: z.array(ScoredPlayer) }),
     follows: POINTS,
   },

@@ -1,6 +1,7 @@
 export * from './changes';
 export * from './chips';
 export * from './contract';
+export * from './doubts';
 export * from './draft';
 export * from './history';
 export * from './market';

@@ -9,7 +9,7 @@ const registered = (clubId, from, to?, position = 'MID') => ({
 const played = (date, homeId, points?) => ({
   match: { status: 'signed' },
   kickoff: Date.parse(day(date)),
-  players: new Map(points ? [['ana', { clubId: homeId, points }]] : []),
+  players: new Map(points ? [['ana', { clubId: homeId, points, appeared: true }]] : []),
   lineupClubIds: new Set([homeId]),
 });
 
@@ -40,7 +40,12 @@ it("counts a club's matches without the player, but only while they were at it",
   const own = [registered('old', 2, 5), registered('new', 5, 8)];
   const before = [played(1, 'old'), played(2, 'old'), played(3, 'new'), played(4, 'old', 7)];
   const after = [played(5, 'new'), played(6, 'new', 2), played(7, 'old'), played(9, 'new')];
-  expect(valued(own, [...before, ...after])).toEqual({ tenths: 79, form: 2.3 });
+  expect(valued(own, [...before, ...after])).toEqual({
+    tenths: 79,
+    form: 2.3,
+    points: 9,
+    recent: { played: 2, of: 4 },
+  });
 });
 
 it("counts no match that is unsigned, or in which the player's club had no lineup", () => {
@@ -49,7 +54,12 @@ it("counts no match that is unsigned, or in which the player's club had no lineu
     { ...scored, lineupClubIds: new Set(['other']) },
     { ...scored, match: { ...scored.match, status: 'fulltime' } },
   ];
-  expect(valued([registered('old', 1)], matches)).toEqual({ tenths: 80, form: 0 });
+  expect(valued([registered('old', 1)], matches)).toEqual({
+    tenths: 80,
+    form: 0,
+    points: 7,
+    recent: { played: 0, of: 0 },
+  });
 });
 
 it("starts a player at the price of the position held at the season's first pick, or on joining", () => {

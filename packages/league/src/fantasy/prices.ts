@@ -43,32 +43,37 @@ export function clubIdIn({ match, players }: ScoredMatch, { id, registrations }:
 
 interface Tally {
   tenths: number;
+  points: number;
   played: number;
   /** The last few matches' points, in no order. */
   recent: number[];
+  /** Whether the player appeared in each of `recent`. */
+  appeared: boolean[];
   lastNamedIn: ScoredMatch | null;
 }
 
-function addMatch(tally: Tally, points: number) {
+function addMatch(tally: Tally, points: number, appeared: boolean) {
   if (points >= PRICE_RISES_FROM) tally.tenths = Math.min(tally.tenths + 1, MAX_PRICE_TENTHS);
   if (points <= PRICE_FALLS_UP_TO) tally.tenths = Math.max(tally.tenths - 1, MIN_PRICE_TENTHS);
+  tally.appeared[tally.played % FORM_MATCHES] = appeared;
   tally.recent[tally.played++ % FORM_MATCHES] = points;
 }
 
-function valuationOf({ tenths, recent }: Tally) {
-  const total = recent.reduce((sum, points) => sum + points, 0);
-  return { tenths, form: recent.length > 0 ? Math.round((10 * total) / recent.length) / 10 : 0 };
+function valuationOf({ tenths, points, recent, appeared }: Tally) {
+  const total = recent.reduce((sum, scored) => sum + scored, 0);
+  const form = recent.length > 0 ? Math.round((10 * total) / recent.length) / 10 : 0;
+  return { tenths, form, points, recent: { played: appeared.filter(Boolean).length, of: recent.length } };
 }
 
-/** By player id, price and form after these matches, which are in the order of play. */
+/** By player id, price, form and total points after these matches, which are in the order of play. */
 export function valuationsOf(
   players: Iterable<RegisteredPlayer & { startingTenths: number }>,
   matches: readonly ScoredMatch[],
 ) {
   const tallies = new Map<string, Tally>();
   const squads = new Map<string, { tally: Tally; from: number; to: number }[]>();
-  for (const { id, registrations, startingTenths } of players) {
-    const tally: Tally = { tenths: startingTenths, played: 0, recent: [], lastNamedIn: null };
+  for (const { id, registrations, startingTenths: tenths } of players) {
+    const tally: Tally = { tenths, points: 0, played: 0, recent: [], appeared: [], lastNamedIn: null };
     tallies.set(id, tally);
     for (const { clubId, startedAt, endedAt } of registrations) {
       const squad = squads.get(clubId) ?? [];
@@ -79,15 +84,16 @@ export function valuationsOf(
   // Match by match, which is many times faster than searching the matches for each player.
   for (const scored of matches.filter(({ match }) => match.status === 'signed')) {
     const { kickoff, lineupClubIds } = scored;
-    for (const [id, { clubId, points }] of scored.players) {
+    for (const [id, { clubId, points, appeared }] of scored.players) {
       const tally = tallies.get(id);
       if (!tally) continue;
       tally.lastNamedIn = scored;
-      if (lineupClubIds.has(clubId)) addMatch(tally, points);
+      tally.points += points;
+      if (lineupClubIds.has(clubId)) addMatch(tally, points, appeared);
     }
     for (const clubId of lineupClubIds) {
       for (const { tally, from, to } of squads.get(clubId) ?? []) {
-        if (tally.lastNamedIn !== scored && from <= kickoff && kickoff < to) addMatch(tally, 0);
+        if (tally.lastNamedIn !== scored && from <= kickoff && kickoff < to) addMatch(tally, 0, false);
       }
     }
   }

@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { Player } from '../accounts';
 import { Id, Instant } from '../api';
 import { Stage, Week } from '../matches';
+import { DIFFICULTIES } from '../table';
 import { FantasyChip } from './chips';
+import { Doubt } from './doubts';
 import { PointsLine } from './points';
 
 export const FantasyPlayer = Player.pick({
@@ -16,6 +18,10 @@ export const FantasyPlayer = Player.pick({
   price: z.number(),
   form: z.number(),
   selectedPct: z.number(),
+  /** In the market, those of the season's signed matches. */
+  points: z.int().default(0),
+  /** Appearances in the matches that form is taken over. */
+  recent: z.object({ played: z.int(), of: z.int() }).default({ played: 0, of: 0 }),
 });
 export type FantasyPlayer = z.infer<typeof FantasyPlayer>;
 
@@ -100,8 +106,52 @@ export type WeekScore = z.infer<typeof WeekScore>;
 /** One of a locked squad. `points` has been multiplied. */
 export const ScoredPlayer = z.object({
   memberId: Id,
+  /** As the manager named them. `multiplier` shows who acted. */
+  armband: z.enum(['captain', 'vice']).nullable().default(null),
   multiplier: z.int(),
   points: z.int(),
   outings: z.array(PlayerMatch),
 });
 export type ScoredPlayer = z.infer<typeof ScoredPlayer>;
+
+/** What a week holds for each club. `week` is null once the last has locked. */
+export const Outlook = z.object({
+  week: Week.nullable(),
+  /** By club id, in the order of play. A club without a match is left out. */
+  opponents: z.record(
+    z.string(),
+    z.array(z.object({ matchId: Id, opponentId: Id, difficulty: z.literal(DIFFICULTIES) })),
+  ),
+  /** Those whom a ban keeps out of one of its matches. */
+  bannedIds: z.array(Id),
+});
+export type Outlook = z.infer<typeof Outlook>;
+
+const NamedPlayer = FantasyPlayer.pick({ memberId: true, name: true, distinctName: true });
+
+/** A manager's own team in brief. */
+export const TeamSummary = ManagerRow.extend(FantasyTeam.pick({ version: true, week: true }).shape).extend({
+  managers: z.int(),
+  /** The week last locked, if the team played in it. */
+  latest: WeekScore.nullable(),
+  /** The points that the open week's transfers will cost when it locks. */
+  waitingCost: z.int(),
+  /** The captain's comes first. */
+  doubts: z.array(NamedPlayer.extend({ doubt: Doubt, isCaptain: z.boolean() })),
+});
+export type TeamSummary = z.infer<typeof TeamSummary>;
+
+/** A locked week among the `managers` who played in it. */
+export const WeekReview = WeekScore.pick({ week: true, state: true }).extend({
+  managers: z.int(),
+  average: z.int(),
+  highest: z.int(),
+  /** The first few of the `winnerCount` teams with the highest score. None until someone has played. */
+  winners: z.array(ManagerRow.pick({ teamId: true, name: true, manager: true })),
+  winnerCount: z.int(),
+  /** A squad's worth of the highest scorers, best first. */
+  bestPlayers: z.array(
+    NamedPlayer.extend({ ...Player.pick({ clubId: true, position: true }).shape, points: z.int() }),
+  ),
+});
+export type WeekReview = z.infer<typeof WeekReview>;

@@ -15,7 +15,7 @@ export const PlayerRecord = Player.extend({
 export type PlayerRecord = z.infer<typeof PlayerRecord>;
 
 /** The admin can enter a lineup after its match is signed, and a new season changes `rules`. */
-export const STATS_TOPICS = ['table', 'lineups', 'members', 'rules'] as const;
+const STATS_TOPICS = ['table', 'lineups', 'members', 'rules'] as const;
 
 export const playerRoutes = defineRoutes({
   directory: {

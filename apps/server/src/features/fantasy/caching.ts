@@ -1,72 +1,65 @@
-import type { Topic } from '@floodlit/league/api';
-import { fantasyRoutes, lockedWeeks } from '@floodlit/league/fantasy';
+import { tableOf, tableRoutes } from '@floodlit/league/table';
 import type { Context } from '../../context';
-import { isAmong } from '../../platform/database/columns';
-import { readTogether } from '../../platform/database/store';
-import { matches } from '../../records/matches/tables';
+import type { Versioned } from '../../platform/database/versioned';
+import { readAdjustments } from '../../records/clubs/adjustments';
+import { readClubs } from '../../records/clubs/reading';
 import { readRegistrations } from '../../records/members/players';
 import type { SeasonRow } from '../../records/seasons/tables';
 import { readWeeks } from './deadlines';
+import { readBanned } from './outlook';
 import { playersOf, pricesOf, type Game } from './players';
-import { programmeOf, readMatchVersions, readScoredMatches, type ProgrammeMatch } from './programme';
-import { earlierWeeksScorer, standingsOf, type Standings } from './standings';
-import { fantasyTeams } from './tables';
-import { readTeams, readTeamVersions, type Team } from './teams';
-import { versionedCopy } from './versioned';
+import { programmeOf } from './programme';
+import { scoresOf, type Scores } from './scores';
+import { readSeasonTeams, type Team } from './teams';
 
-const SEASONS_KEPT = 4;
-
-/** What the fantasy reads keep in memory for each season. None may be called inside a transaction. */
-export function cacheFantasy({ db, deriveBySeason }: Context) {
-  function kept<Value>(topics: Topic[], load: (season: SeasonRow) => Promise<Value>) {
-    const cache = deriveBySeason<Value>(topics, SEASONS_KEPT);
-    return (season: SeasonRow) => cache(season, '', load);
-  }
-
-  // These outlast a goal, a result or a transfer, so that only the match or team that changed is read again.
-  const copies = kept(['rules'], async ({ scoring }) => ({
-    scoring,
-    updateMatches: versionedCopy<ProgrammeMatch>(),
-    updateTeams: versionedCopy<Team>(),
-    scoreEarlierWeeks: earlierWeeksScorer(),
-  }));
-
-  const seasonPlayers = kept(['members', 'rules'], async (season) =>
+/**
+ * What the fantasy reads keep in memory for each season. A match or team that hasn't changed stays the same
+ * object, so each step redoes only what has. None may be called inside a transaction.
+ */
+export function cacheFantasy({ db, keepBySeason, seasonMatches }: Context) {
+  const playersIn = keepBySeason(['members', 'rules'], async (season) =>
     playersOf(season, await readRegistrations(db, season.id)),
   );
 
-  const gameOf = kept(['members', 'rules', 'table', 'fixtures', 'lineups'], async (season): Promise<Game> => {
-    const [{ updateMatches, scoring }, players] = await Promise.all([copies(season), seasonPlayers(season)]);
-    const programme = await readTogether(db, async (moment) => {
-      const scored = await updateMatches(await readMatchVersions(moment, season.id), (ids) =>
-        readScoredMatches(moment, scoring, isAmong(matches.id, ids)),
-      );
-      return programmeOf(await readWeeks(moment, season.id), scored);
-    });
-    return { players, programme, prices: pricesOf(players, programme.matches) };
-  });
+  const gameOf = keepBySeason<Game>(
+    ['members', 'rules', 'table', 'fixtures', 'lineups'],
+    async (season, outdated) => {
+      const [players, weeks, matches] = await Promise.all([
+        playersIn(season),
+        readWeeks(db, season.id),
+        seasonMatches(season),
+      ]);
+      const programme = programmeOf(weeks, matches, season.scoring, outdated?.programme);
+      return { players, programme, prices: pricesOf(players, programme.matches) };
+    },
+  );
 
-  const teamsOf = kept(['fantasy', 'members'], async (season) => {
-    const { updateTeams } = await copies(season);
-    return readTogether(db, async (moment) =>
-      updateTeams(await readTeamVersions(moment, season.id), (ids) =>
-        readTeams(moment, isAmong(fantasyTeams.id, ids)),
-      ),
-    );
-  });
+  const teamsOf = keepBySeason<Versioned<Team>[]>(['fantasy', 'members'], (season, outdated) =>
+    readSeasonTeams(db, season.id, outdated),
+  );
 
   const gameAndTeamsOf = (season: SeasonRow) => Promise.all([gameOf(season), teamsOf(season)]);
 
-  const keptStandings = deriveBySeason<Standings>(fantasyRoutes.standings.follows, SEASONS_KEPT);
+  // It follows no topic, since none announces a deadline: `scoresOf` sees for itself what has changed.
+  const lastScores = keepBySeason<{ scores?: Scores }>([], async () => ({}));
 
-  async function standingsIn(season: SeasonRow) {
-    const [{ programme }] = await gameAndTeamsOf(season);
-    const now = Date.now();
-    // Nothing announces that a deadline has passed, so the key counts them.
-    return keptStandings(season, String(lockedWeeks(programme.weeks, now).length), async () =>
-      standingsOf(...(await gameAndTeamsOf(season)), now, (await copies(season)).scoreEarlierWeeks),
-    );
+  async function scoresIn(season: SeasonRow) {
+    const [[game, teams], last] = await Promise.all([gameAndTeamsOf(season), lastScores(season)]);
+    return (last.scores = scoresOf(game, teams, Date.now(), last.scores));
   }
 
-  return { gameOf, gameAndTeamsOf, standingsIn };
+  // Which matches a ban covers changes with no goal or result.
+  const bannedIn = keepBySeason(['bans', 'members', 'lineups'], () => readBanned(db));
+
+  const tableIn = keepBySeason(tableRoutes.table.follows, async (season) => {
+    const [clubs, played, adjustments] = await Promise.all([
+      readClubs(db, season.id),
+      seasonMatches(season),
+      readAdjustments(db, season.id),
+    ]);
+    const matches = played.map(({ match }) => match);
+    return tableOf(clubs, matches, adjustments);
+  });
+
+  return { gameOf, gameAndTeamsOf, scoresIn, bannedIn, tableIn };
 }

@@ -1,6 +1,7 @@
 import {
   clubIdIn,
   fromTenths,
+  openWeek,
   ownedSquad,
   totalPoints,
   type FantasyPlayer,
@@ -23,10 +24,10 @@ function listingsAmong(teams: Team[], { prices }: Game) {
   }
   return (player: SeasonPlayer): FantasyPlayer => {
     const { id, name, distinctName, clubId, position, hasLeft } = player;
-    const { tenths = 0, form = 0 } = prices.valuations().get(id) ?? {};
+    const { tenths, ...valuation } = prices.valuationOf(id);
     const selectedPct = Math.round((1000 * (owners.get(id) ?? 0)) / Math.max(teams.length, 1)) / 10;
     const price = fromTenths(tenths);
-    return { memberId: id, name, distinctName, clubId, position, hasLeft, price, form, selectedPct };
+    return { memberId: id, name, distinctName, clubId, position, hasLeft, price, selectedPct, ...valuation };
   };
 }
 
@@ -69,11 +70,13 @@ export function profileOf(game: Game, teams: Team[], id: string) {
   const player = game.players.get(id);
   if (!player) throw notFound('player');
   const [coming, played] = partition(playerMatches(game, id), ({ status }) => status === 'scheduled');
+  // Someone who buys the player now scores from the open week on.
+  const fromWeek = openWeek(game.programme.weeks, Date.now())?.week ?? Infinity;
   return {
     ...listingsAmong(teams, game)(player),
     startingPrice: fromTenths(player.startingTenths),
     points: totalPoints(played),
     played,
-    fixtures: coming.slice(0, RATED_WEEKS),
+    fixtures: coming.filter(({ week }) => week !== null && week >= fromWeek).slice(0, RATED_WEEKS),
   };
 }

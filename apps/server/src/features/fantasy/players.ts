@@ -18,11 +18,13 @@ export function playersOf({ firstPickAt }: SeasonRow, all: Registration[]) {
 type Players = ReturnType<typeof playersOf>;
 export type SeasonPlayer = NonNullable<ReturnType<Players['get']>>;
 
+const NO_VALUATION = { tenths: 0, form: 0, points: 0, recent: { played: 0, of: 0 } };
+
 /** Prices and form after these matches, worked out when first asked for: the standings need none. */
 export function pricesOf(players: Players, matches: ProgrammeMatch[]) {
   const valuations = once(() => valuationsOf(players.values(), matches));
   return {
-    valuations,
+    valuationOf: (id: string) => valuations().get(id) ?? NO_VALUATION,
     priceOf: (id: string) => valuations().get(id)?.tenths,
     isForSale: (id: string) => players.has(id) && !players.get(id)?.hasLeft,
   };

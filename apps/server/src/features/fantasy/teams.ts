@@ -3,10 +3,10 @@ import { and, eq, getTableColumns, gte, sql, type SQL } from 'drizzle-orm';
 import { groupBy, isEqual, memoize, pick } from 'es-toolkit';
 import { insertMany, updateMany } from '../../platform/database/bulk';
 import { isAmong } from '../../platform/database/columns';
-import type { Database } from '../../platform/database/store';
+import { readTogether, type Database } from '../../platform/database/store';
+import { readChanged, versionsBy, type Versioned } from '../../platform/database/versioned';
 import { members } from '../../records/members/tables';
 import { fantasySquads, fantasyTeams, fantasyTransfers } from './tables';
-import { versionsBy } from './versioned';
 
 export interface Team extends TeamHistory {
   id: string;
@@ -57,12 +57,16 @@ export async function readTeams(db: Database, filter: SQL | undefined): Promise<
   }));
 }
 
-export const readTeamVersions = (db: Database, seasonId: string) =>
-  db
-    .select(versionsBy(fantasyTeams.id, sql`${fantasyTeams.version} || ' ' || ${members.name}`))
-    .from(fantasyTeams)
-    .innerJoin(members, IS_OWNER)
-    .where(eq(fantasyTeams.seasonId, seasonId));
+/** All of a season's teams. Those of `outdated` that haven't changed aren't read. */
+export const readSeasonTeams = (db: Database, seasonId: string, outdated: Versioned<Team>[] = []) =>
+  readTogether(db, async (moment) => {
+    const versions = await moment
+      .select(versionsBy(fantasyTeams.id, sql`${fantasyTeams.version} || ' ' || ${members.name}`))
+      .from(fantasyTeams)
+      .innerJoin(members, IS_OWNER)
+      .where(eq(fantasyTeams.seasonId, seasonId));
+    return readChanged(outdated, versions, (ids) => readTeams(moment, isAmong(fantasyTeams.id, ids)));
+  });
 
 interface TeamEdit {
   before: Team;

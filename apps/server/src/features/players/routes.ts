@@ -1,4 +1,4 @@
-import { directoryOf, playerRoutes, STATS_TOPICS } from '@floodlit/league/players';
+import { directoryOf, playerRoutes } from '@floodlit/league/players';
 import { leaderboardsOf, sumOfTotals } from '@floodlit/league/stats';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -6,34 +6,38 @@ import { found } from '../../platform/http/refusal';
 import { readPlayers } from '../../records/members/players';
 import { registrations } from '../../records/members/tables';
 import type { SeasonRow } from '../../records/seasons/tables';
-import { readSeasonRecords, type SeasonRecord } from '../../records/matches/seasonRecords';
-import { readHonours, summarise, summariseClosedSeasons, type SeasonSummary } from './summaries';
+import { playerRecordOf, readPlayersWithClubs, seasonRecordsOf } from '../../records/matches/seasonRecords';
+import { readHonours, summarise, summariseClosedSeasons } from './summaries';
 import { seasonTotals } from './tables';
-
-/** A season's records hold every appearance, so only a few seasons' are kept in memory. */
-const SEASONS_KEPT = 3;
 
 export async function servePlayers({
   serveShared,
   serveBySeason,
   derive,
-  deriveBySeason,
+  keepBySeason,
+  seasonMatches,
   allSeasons,
   db,
 }: Context) {
-  const keptDirectory = deriveBySeason<ReturnType<typeof directoryOf>>(
-    playerRoutes.directory.follows,
-    SEASONS_KEPT,
+  const directoryIn = keepBySeason(playerRoutes.directory.follows, async (season) =>
+    directoryOf(await readPlayers(db, season.id)),
   );
-  const keptRecords = deriveBySeason<SeasonRecord[]>(STATS_TOPICS, SEASONS_KEPT);
-  const currentSummary = deriveBySeason<SeasonSummary>(playerRoutes.career.follows, 1);
+  const playersIn = keepBySeason(['members', 'rules'], (season) => readPlayersWithClubs(db, season));
+  const recordsOf = async (season: SeasonRow) =>
+    seasonRecordsOf(...(await Promise.all([playersIn(season), seasonMatches(season)])));
+  const summaryOf = keepBySeason(playerRoutes.career.follows, async (season) =>
+    summarise(db, season, await recordsOf(season)),
+  );
   const summarised = derive<void>(['seasons'], 1);
   const summariseClosed = () => summarised('', () => summariseClosedSeasons(db));
   await summariseClosed();
 
-  const recordsOf = (of: SeasonRow) => keptRecords(of, '', (season) => readSeasonRecords(db, season));
-  const recordIn = async (season: SeasonRow, playerId: string) =>
-    (await recordsOf(season)).filter(({ id }) => id === playerId);
+  async function recordIn(season: SeasonRow, playerId: string) {
+    const [players, matches] = await Promise.all([playersIn(season), seasonMatches(season)]);
+    return players
+      .filter(({ id }) => id === playerId)
+      .map((player) => playerRecordOf(player, season, matches));
+  }
 
   /** Newest first. Refuses someone who has never been in a squad. */
   async function seasonsOf(playerId: string) {
@@ -47,10 +51,7 @@ export async function servePlayers({
     return { latest: found(seasons, 'player'), seasons };
   }
 
-  serveBySeason(playerRoutes.directory, async (season, { query }) => {
-    const pageOf = await keptDirectory(season, '', async () => directoryOf(await readPlayers(db, season.id)));
-    return pageOf(query);
-  });
+  serveBySeason(playerRoutes.directory, async (season, { query }) => (await directoryIn(season))(query));
 
   serveBySeason(playerRoutes.one, async (season, { params: { id }, query }) => {
     const record = await recordIn(season, id);
@@ -63,9 +64,7 @@ export async function servePlayers({
     await summariseClosed();
     const rows = await db.select().from(seasonTotals).where(eq(seasonTotals.memberId, id));
     if (latest.state === 'current') {
-      const { players } = await currentSummary(latest, '', async (season) =>
-        summarise(db, season, await recordsOf(season)),
-      );
+      const { players } = await summaryOf(latest);
       rows.push(...players.filter(({ memberId }) => memberId === id));
     }
     const seasons = played.flatMap((season) =>

@@ -32,8 +32,6 @@ export async function summarise(db: Database, season: SeasonRow, records: Season
   };
 }
 
-export type SeasonSummary = Awaited<ReturnType<typeof summarise>>;
-
 /** Stores the summary of each closed season that has none yet. */
 export async function summariseClosedSeasons(db: Database) {
   const lacking = await db

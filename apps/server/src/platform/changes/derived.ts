@@ -2,17 +2,30 @@ import type { Topic } from '@floodlit/league/api';
 import { LRUCache } from 'lru-cache';
 import type { Changes } from './changes';
 
-/** Keeps what `load` gives for each key for as long as `version()` stays the same. Failures aren't kept. */
+interface Entry<Value> {
+  version: number;
+  value: Promise<Value>;
+  /** The last value to have loaded, which until this one has is an outdated one. */
+  loaded: Value | undefined;
+}
+
+/**
+ * Keeps what `load` gives for each key for as long as `version()` stays the same. Failures aren't kept.
+ * `load` is handed the outdated value, to reuse what still holds, unless anything may have changed.
+ */
 export function keptByVersion<Value>(changes: Changes, max: number, version: () => number) {
-  const kept = new LRUCache<string, { version: number; value: Promise<Value> }>({ max });
+  const kept = new LRUCache<string, Entry<Value>>({ max });
   changes.on('everything', () => kept.clear());
-  return (key: string, load: () => Promise<Value>) => {
+  return (key: string, load: (outdated?: Value) => Promise<Value>) => {
     if (!changes.isHearing()) return load();
     const held = kept.get(key);
     if (held?.version === version()) return held.value;
-    const entry = { version: version(), value: load() };
+    const entry = { version: version(), value: load(held?.loaded), loaded: held?.loaded };
     kept.set(key, entry);
-    entry.value.catch(() => kept.peek(key) === entry && kept.delete(key));
+    entry.value.then(
+      (value) => (entry.loaded = value),
+      () => kept.peek(key) === entry && kept.delete(key),
+    );
     return entry.value;
   };
 }

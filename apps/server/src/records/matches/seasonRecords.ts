@@ -1,35 +1,43 @@
+import type { Player } from '@floodlit/league/accounts';
 import type { PlayerRecord } from '@floodlit/league/players';
-import { appearancesIn, totalsOf } from '@floodlit/league/stats';
-import { and, eq } from 'drizzle-orm';
+import { appearancesIn, totalsOf, type PlayerStats, type Totals } from '@floodlit/league/stats';
 import { groupBy, uniq } from 'es-toolkit';
-import { readTogether, type Database } from '../../platform/database/store';
-import { readPlayerStats } from './playerStats';
-import { matches } from './tables';
+import type { Database } from '../../platform/database/store';
 import { latestOf, readRegistrations } from '../members/players';
 import type { SeasonRow } from '../seasons/tables';
+import { readSeasonMatches, type SeasonMatch } from './seasonMatches';
 
-export type SeasonRecord = PlayerRecord & { clubIds: string[] };
+type PlayerWithClubs = Player & { clubIds: string[] };
+export type SeasonRecord = PlayerWithClubs & { totals: Totals };
 
-/** The record of everyone who has been in a squad in this season, by name. */
-export const readSeasonRecords = (db: Database, season: SeasonRow): Promise<SeasonRecord[]> =>
-  readTogether(db, async (moment) => {
-    const signed = await readPlayerStats(
-      moment,
-      and(eq(matches.seasonId, season.id), eq(matches.status, 'signed')),
-    );
-    const appearances = appearancesIn(signed);
-    const registrations = await readRegistrations(moment, season.id);
-    const registrationsOf = groupBy(registrations, ({ id }) => id);
-    return latestOf(registrations).map((player) => {
-      const gameweeks = appearances.get(player.id) ?? [];
-      const clubIds = uniq((registrationsOf[player.id] ?? []).map(({ clubId }) => clubId));
-      return {
-        ...player,
-        season: season.name,
-        seasonId: season.id,
-        totals: totalsOf(gameweeks),
-        gameweeks,
-        clubIds,
-      };
-    });
+/** Everyone who has been in a squad in this season, by name. */
+export async function readPlayersWithClubs(db: Database, season: SeasonRow): Promise<PlayerWithClubs[]> {
+  const registrations = await readRegistrations(db, season.id);
+  const registrationsOf = groupBy(registrations, ({ id }) => id);
+  return latestOf(registrations).map((player) => ({
+    ...player,
+    clubIds: uniq((registrationsOf[player.id] ?? []).map(({ clubId }) => clubId)),
+  }));
+}
+
+/** The players with their totals in the signed matches. */
+export function seasonRecordsOf(players: PlayerWithClubs[], matches: SeasonMatch[]): SeasonRecord[] {
+  const statsOf = new Map(players.map(({ id }): [string, PlayerStats[]] => [id, []]));
+  for (const { match, statsByPlayer } of matches) {
+    if (match.status === 'signed') statsByPlayer.forEach((stats, id) => statsOf.get(id)?.push(stats));
+  }
+  return players.map((player) => ({ ...player, totals: totalsOf(statsOf.get(player.id) ?? []) }));
+}
+
+/** One player's totals, with each appearance. */
+export function playerRecordOf(player: Player, season: SeasonRow, matches: SeasonMatch[]): PlayerRecord {
+  const own = matches.flatMap((facts) => {
+    const stats = facts.statsByPlayer.get(player.id);
+    return stats ? { ...facts, statsByPlayer: new Map([[player.id, stats]]) } : [];
   });
+  const gameweeks = appearancesIn(own).get(player.id) ?? [];
+  return { ...player, season: season.name, seasonId: season.id, totals: totalsOf(gameweeks), gameweeks };
+}
+
+export const readSeasonRecords = async (db: Database, season: SeasonRow) =>
+  seasonRecordsOf(await readPlayersWithClubs(db, season), await readSeasonMatches(db, season.id));

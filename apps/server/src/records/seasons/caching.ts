@@ -9,6 +9,10 @@ import { found } from '../../platform/http/refusal';
 import { keyOf, prepareFor, type Routing, type SharedRoute } from '../../platform/http/routing';
 import { seasons, type SeasonRow } from './tables';
 
+const SEASONS_KEPT = 3;
+
+type LoadSeason<Value> = (season: SeasonRow, outdated?: Value) => Promise<Value>;
+
 const named = (all: SeasonRow[], id: string | undefined) =>
   found(
     all.filter((season) => (id ? season.id === id : season.state === 'current')),
@@ -36,9 +40,17 @@ export function cacheBySeason(
   /** As `derive`, but what it keeps for a closed season outlasts every change to the current one. */
   function deriveBySeason<Value>(topics: readonly Topic[], max?: number) {
     const [ofOpen, ofClosed] = [derive<Value>(topics, max), derive<Value>(['seasons'], max)];
-    return ({ id, state }: SeasonRow, key: string, load: (season: SeasonRow) => Promise<Value>) =>
+    return ({ id, state }: SeasonRow, key: string, load: LoadSeason<Value>) =>
       // The season is looked up again, since its rules may have changed since the caller did.
-      (state === 'closed' ? ofClosed : ofOpen)(id + key, async () => load(named(await allSeasons(), id)));
+      (state === 'closed' ? ofClosed : ofOpen)(id + key, async (outdated) =>
+        load(named(await allSeasons(), id), outdated),
+      );
+  }
+
+  /** Keeps one large value for each of the few seasons last asked about. */
+  function keepBySeason<Value>(topics: readonly Topic[], load: LoadSeason<Value>) {
+    const cache = deriveBySeason<Value>(topics, SEASONS_KEPT);
+    return (season: SeasonRow) => cache(season, '', load);
   }
 
   /** As `serveShared`, for a route that takes `?season=`. */
@@ -55,5 +67,5 @@ export function cacheBySeason(
     });
   }
 
-  return { allSeasons, seasonsSeenBy, seasonSeenBy, deriveBySeason, serveBySeason };
+  return { allSeasons, seasonsSeenBy, seasonSeenBy, deriveBySeason, keepBySeason, serveBySeason };
 }

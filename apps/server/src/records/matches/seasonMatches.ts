@@ -1,0 +1,32 @@
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { isAmong } from '../../platform/database/columns';
+import { readTogether, type Database } from '../../platform/database/store';
+import { readChanged, versionsBy, type Versioned } from '../../platform/database/versioned';
+import { readPlayerStats } from './playerStats';
+import { lineups, matches } from './tables';
+
+// Neither a corrected lineup nor a swap changes `rev`. Swaps are made in play, so those matches are always read.
+const LINEUP_VERSIONS = sql`(select sum(version) from ${lineups} where match_id = ${matches}.id)`;
+const VERSION = sql`case when status not in ('live', 'halftime') then concat(rev, ' ', ${LINEUP_VERSIONS}) end`;
+
+async function readWithStats(db: Database, filter: SQL) {
+  const moved = await db.select({ id: matches.id }).from(matches).where(and(filter, matches.movedByAdmin));
+  const movedIds = new Set(moved.map(({ id }) => id));
+  return (await readPlayerStats(db, filter)).map(({ match, ...facts }) => ({
+    ...facts,
+    id: match.id,
+    match: { ...match, movedByAdmin: movedIds.has(match.id) },
+  }));
+}
+
+export type SeasonMatch = Versioned<Awaited<ReturnType<typeof readWithStats>>[number]>;
+
+/** A season's matches, with what each player did in them. Those of `outdated` that haven't changed aren't read. */
+export const readSeasonMatches = (db: Database, seasonId: string, outdated: SeasonMatch[] = []) =>
+  readTogether(db, async (moment): Promise<SeasonMatch[]> => {
+    const versions = await moment
+      .select(versionsBy(matches.id, VERSION))
+      .from(matches)
+      .where(eq(matches.seasonId, seasonId));
+    return readChanged(outdated, versions, (ids) => readWithStats(moment, isAmong(matches.id, ids)));
+  });
