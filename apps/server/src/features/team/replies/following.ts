@@ -1,14 +1,11 @@
-import { isToBePlayed } from '@floodlit/league/matches';
 import { isOnMatchDay } from '@floodlit/league/replies';
 import { and, eq } from 'drizzle-orm';
 import type { Writing } from '../../../platform/changes/changes';
 import type { Settings } from '../../../platform/settings';
 import type { MatchChange } from '../../../records/matches/editing';
 import type { StoredMatch } from '../../../records/matches/reading';
-import { withdrawNotices } from '../../../records/notices/notifying';
 import { tellClubsAndAdmins } from '../sides';
 import { replies, replyReminders } from '../tables';
-import { reminderKey } from './reminders';
 
 /** Replies and reminders follow their match to another time on the same day, and stay behind if the day changes. */
 async function moveWithinDay(writing: Writing, match: StoredMatch, timeZone: string) {
@@ -31,7 +28,5 @@ async function moveWithinDay(writing: Writing, match: StoredMatch, timeZone: str
 export const keepRepliesToTheirDay =
   ({ TIME_ZONE }: Settings) =>
   async ({ before, after }: MatchChange, writing: Writing) => {
-    const isStillAsked = isToBePlayed(after) && isOnMatchDay(before.scheduledKickoff, after, TIME_ZONE);
-    if (isToBePlayed(before) && !isStillAsked) await withdrawNotices(writing, [{ key: reminderKey(after) }]);
     if (before.scheduledKickoff !== after.scheduledKickoff) await moveWithinDay(writing, after, TIME_ZONE);
   };
