@@ -16,7 +16,7 @@ const GATHER_MS = 60_000;
 /** Ends that wait for the notices up to `position`. */
 export const GATHERING: JobKind<{ memberIds: string[]; position: number }> = { name: 'gather notices' };
 
-export interface NewNotice {
+interface NewNotice {
   /** Any who can't see the league are left out. */
   memberIds: readonly string[];
   /** What it is about, such as `ban:ID`. A member who has a notice with this key gets no second one. */
