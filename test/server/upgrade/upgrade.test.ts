@@ -109,6 +109,22 @@ test.for([
   });
 });
 
+test.for(['Same FC', '\u200b'])(
+  'fantasy teams that were all named %j keep the name, and can be managed',
+  async (name, { database, upgradeAndServe }) => {
+    await database.run(`update fantasy_teams set name = '${name}'`);
+    const ask = await upgradeAndServe();
+    async function change(fields) {
+      const { week, version } = (await ask('Bea', 'GET', '/fantasy/team')).team;
+      return ask('Bea', 'PATCH', '/fantasy/team', { week, version, ...fields });
+    }
+    expect(await change({ captainId: '<Cleo>' })).toMatchObject({ name, captainId: '<Cleo>' });
+    await change({ name: 'Own FC' });
+    const { rows } = await ask('Ada', 'GET', '/fantasy/standings');
+    expect(rows.map((row) => row.name).sort()).toEqual(['Own FC', name, name]);
+  },
+);
+
 test('imported results, and awards of the score that was played, become ordinary results', async ({
   database,
   upgradeAndServe,

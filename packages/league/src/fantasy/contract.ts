@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { defineRoutes, Id, IdParams, InSeason, typedText, wholeNumber } from '../api';
+import { defineRoutes, Id, IdParams, InSeason, wholeNumber } from '../api';
 import { Week } from '../matches';
-import { surnameOf } from '../timeline';
 import { FantasyChip } from './chips';
+import { TeamNaming } from './names';
 import {
   Deadline,
   FantasyPlayer,
@@ -17,19 +17,11 @@ import {
   WeekScore,
 } from './records';
 
-const MAX_TEAM_NAME = 30;
 export const STANDINGS_PAGE = 50;
 
 // Above any squad's size, so that a wrong count gets the rules' own advice.
 const MAX_LISTED = 100;
 const TOO_MANY = `Send at most ${MAX_LISTED} players.`;
-
-export const TeamNaming = z.object({ name: typedText('A team name', MAX_TEAM_NAME) });
-
-export function suggestedTeamName(managerName: string) {
-  const name = `${surnameOf(managerName)} FC`;
-  return name.length <= MAX_TEAM_NAME ? name : 'Floodlit FC';
-}
 
 export const FirstPick = TeamNaming.partial().extend({
   players: z.array(Id).max(MAX_LISTED, TOO_MANY),

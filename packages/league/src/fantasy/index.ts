@@ -6,6 +6,7 @@ export * from './draft';
 export * from './history';
 export * from './market';
 export * from './money';
+export * from './names';
 export * from './points';
 export * from './prices';
 export * from './records';

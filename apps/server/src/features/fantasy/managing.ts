@@ -4,7 +4,6 @@ import {
   applyChange,
   openWeekFor,
   pickTeam,
-  suggestedTeamName,
   type FirstPick,
   type TeamChange,
 } from '@floodlit/league/fantasy';
@@ -16,6 +15,7 @@ import { markFirstPick } from '../../records/seasons/editing';
 import { readOpenSeason } from '../../records/seasons/reading';
 import type { LeagueWriting } from '../../records/writing';
 import { lockDeadlines, readWeeks } from './deadlines';
+import { claimTeamName } from './names';
 import { describeTeam } from './ownTeam';
 import { playersOf, pricesOf, type Game } from './players';
 import { fantasyTeams } from './tables';
@@ -27,8 +27,8 @@ interface TeamRequest {
   body: FirstPick | TeamChange;
 }
 
-const newTeam = ({ id: ownerId, name }: Member): Team => ({
-  ...{ id: randomUUID(), ownerId, name: suggestedTeamName(name), manager: name },
+const newTeam = (owner: Member, name: string): Team => ({
+  ...{ id: randomUUID(), ownerId: owner.id, name, manager: owner.name },
   ...{ version: 0, squads: [], transfers: [] },
 });
 
@@ -61,17 +61,24 @@ export async function manageTeam(
   if (!open) throw conflict('season_over', "The season's last deadline has passed.");
   refuseIfOutdated(body, team, open.week);
 
-  const before = team ?? newTeam(member);
+  const name = await claimTeamName(db, {
+    seasonId,
+    managerName: member.name,
+    current: team?.name,
+    asked: body.name,
+  });
+  const before = team ?? newTeam(member, name);
   const context = { ...prices, week: open.week, squadSize, budgetTenths };
   const result = 'players' in body ? pickTeam(body, context) : applyChange(before, body, context);
   if (result.problem) throw conflict(result.problem.code, result.problem.message);
-  const after = { ...before, ...result.history, name: body.name ?? before.name };
+  const after = { ...before, ...result.history, name };
   await db
     .insert(fantasyTeams)
     .values({ ...before, seasonId, lastChange: body })
     .onConflictDoUpdate({ target: fantasyTeams.id, set: { lastChange: body } });
   await saveTeams(db, [{ before, after }]);
   announce('stale', { topics: ['fantasy'], memberIds: [member.id] });
+  if (name !== team?.name) announce('stale', { topics: ['managers'] });
   return describeTeam({ ...after, version: before.version + 1 }, open, prices.priceOf);
 }
 
