@@ -11,6 +11,7 @@ import { notifyOfBans, notifyOfMovedBans } from './features/bans/notices';
 import { freeLeaversPlaces } from './features/events/leavers';
 import { notifyGuests } from './features/events/notices';
 import { updateDeadlines } from './features/fantasy/deadlines';
+import { remindOfDeadline } from './features/fantasy/reminders';
 import { rememberFormerWeek } from './features/imports/fixtures';
 import { notifyOfFixtures } from './features/matches/notices';
 import { keepWithdrawnClubsKickoff } from './records/matches/withdrawals';
@@ -47,7 +48,7 @@ export const listFollowUps = (derive: Derive, settings: Settings): FollowUps => 
     clearCheckInsWhenMoved(settings),
     alertOfMatchChanges(derive, settings),
   ],
-  programme: [updateDeadlines, announceMovedBans],
+  programme: [updateDeadlines, remindOfDeadline(settings.TIME_ZONE), announceMovedBans],
   members: [
     restampAfterRename,
     amendClosedSeasons,

@@ -12,6 +12,7 @@ import type { Store } from './platform/database/store';
 import { serveDesk } from './features/desk/routes';
 import { serveErasure } from './features/office/erasure/routes';
 import { serveEvents } from './features/events/routes';
+import { remindManagersHourly } from './features/fantasy/reminders';
 import { serveFantasy } from './features/fantasy/routes';
 import { serveHealth } from './features/health/routes';
 import { drainOnClose } from './platform/http/draining';
@@ -66,6 +67,7 @@ const FEATURES: ((context: Context) => Promise<void> | void)[] = [
   servePictures,
   serveMail,
   chaseCaptainsHourly,
+  remindManagersHourly,
   pruneHourly,
 ];
 
