@@ -21,6 +21,7 @@ export interface LaterCards {
   QuietDayCards: typeof QuietDayCards;
   pinned: (isQuiet: boolean) => ReactNode;
   canYouPlay: (match: Match, isQuiet: boolean) => ReactNode;
+  fantasy: (isQuiet: boolean) => ReactNode;
   alertsOffer: ReactNode;
 }
 
@@ -88,6 +89,7 @@ export function MatchdayView({ matchday, ...later }: LaterCards & { matchday: Ma
           <OwnClubCard clubId={clubId} />
         </Section>
       )}
+      {hasPainted && later.fantasy(isQuiet)}
       {isQuiet && hasPainted && (
         <later.QuietDayCards lastResult={lastResult} hasSeasonBegun={matchday.recent.length > 0}>
           {otherMatches}

@@ -1,4 +1,5 @@
 export { EmailSettings } from './EmailSettings';
+export { DeadlineReminderSwitch } from './EmailSwitches';
 export { EmailsScreen } from './EmailsScreen';
 export { NoticeScreen } from './NoticeScreen';
 export { NoticesScreen } from './NoticesScreen';

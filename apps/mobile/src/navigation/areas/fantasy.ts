@@ -8,7 +8,8 @@ declare module '@/shared/routing' {
     FantasyHistory: undefined;
     FantasyRules: undefined;
     FantasyPlayer: { id: string };
-    FantasyManager: { id: string } & SeasonParam;
+    FantasyManager: { id: string; week?: string } & SeasonParam;
+    FantasyWeek: { week: string } & SeasonParam;
   }
 }
 
@@ -43,5 +44,11 @@ export const fantasyScreens: ScreenDefinition[] = [
     path: 'fantasy/team/:id',
     title: 'Fantasy team',
     component: later('FantasyManagerScreen'),
+  }),
+  defineScreen({
+    name: 'FantasyWeek',
+    path: 'fantasy/week/:week',
+    title: 'Best of the week',
+    component: later('FantasyWeekScreen'),
   }),
 ];

@@ -5,6 +5,7 @@ import { Preloader } from '../Preloader';
 const optional = { isOptional: true };
 const AlertsOffer = later('AlertsOffer');
 const CanYouPlay = later('CanYouPlay', optional);
+const FantasyCard = later('FantasyCard', optional);
 const PinnedAnnouncements = later('PinnedAnnouncements', optional);
 const UnreadBadge = later('UnreadBadge', optional);
 
@@ -24,6 +25,11 @@ export const homeScreen = homeScreenWith({
   canYouPlay: (match, isQuiet) => (
     <OnceDownloaded atOnce={isQuiet}>
       <CanYouPlay match={match} />
+    </OnceDownloaded>
+  ),
+  fantasy: (isQuiet) => (
+    <OnceDownloaded atOnce={isQuiet}>
+      <FantasyCard isQuiet={isQuiet} />
     </OnceDownloaded>
   ),
   alertsOffer: (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { QueryView } from '../ui';
 import { Frame, type FrameProps } from './Frame';
+import { useScrollToRow } from './useScrollToRow';
 
 export interface RowPlace {
   isFirst: boolean;
@@ -25,6 +26,8 @@ interface Props<Data, Row> extends FrameProps {
   onEndReached?: () => void;
   /** When this changes, the list starts again from the top. */
   listKey?: string;
+  /** Each new object scrolls to the row with that key, as soon as there is one. */
+  scrollTo?: { key: string };
 }
 
 /** A Screen for a long list. It gives a read its four states, and draws only the rows near those in view. */
@@ -41,15 +44,18 @@ export function ListScreen<Data, Row>(props: Props<Data, Row>) {
     empty,
     onEndReached,
     listKey,
+    scrollTo,
     ...frame
   } = props;
   const rows = query.data === undefined ? [] : rowsOf(query.data);
+  const seeking = useScrollToRow<Row>(scrollTo, scrollTo ? rows.map(keyOf).indexOf(scrollTo.key) : -1);
   return (
     <Frame onRefresh={query.refetch} {...frame}>
       {(scrolling) => (
         <FlatList
           key={listKey}
           {...scrolling}
+          {...seeking}
           data={rows}
           keyExtractor={keyOf}
           windowSize={5}

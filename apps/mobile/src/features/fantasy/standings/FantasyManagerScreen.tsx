@@ -13,12 +13,12 @@ function TeamHeader({ team }: { team?: ManagerRow }) {
 }
 
 function FantasyManager({ route }: ScreenProps<'FantasyManager'>) {
-  const { id } = route.params;
+  const { id, week } = route.params;
   const team = useSeasonRead(fantasyRoutes.season, { params: { id } }).data;
   const seasonId = usePastSeason()?.id ?? team?.seasonId;
   return (
     <InSeason id={seasonId}>
-      <TeamPoints teamId={id} header={<TeamHeader team={team} />} />
+      <TeamPoints teamId={id} firstShown={Number(week)} header={<TeamHeader team={team} />} />
     </InSeason>
   );
 }

@@ -25,16 +25,29 @@ export function ManagerHeadings({ week }: { week: number | null }) {
   );
 }
 
-export function ManagerLine({ row, isOwn }: { row: ManagerRow; isOwn: boolean }) {
+const RANKED_BY = { weight: 'bold' } as const;
+const BESIDE = { variant: 'label', tone: 'secondary' } as const;
+
+interface Props {
+  row: ManagerRow;
+  isOwn: boolean;
+  /** The week whose points give the rank, where the total doesn't. */
+  rankedWeek?: number;
+}
+
+export function ManagerLine({ row, isOwn, rankedWeek }: Props) {
   const open = useOpen();
   const { teamId, name, manager, rank, lastRank, weekPoints, total } = row;
   const climb = (lastRank ?? rank) - rank;
   const movement = climb === 0 ? '' : `, ${climb > 0 ? 'up' : 'down'} ${Math.abs(climb)}`;
+  const score = rankedWeek
+    ? `${counted(weekPoints, 'point')} in week ${rankedWeek}`
+    : `${counted(total, 'point')}, ${weekPoints} this week`;
   return (
     <Touchable
       testID="manager-row"
-      label={`${ordinal(rank)}${movement}: ${name}, ${isOwn ? 'your team' : manager}. ${counted(total, 'point')}, ${weekPoints} this week`}
-      onPress={() => open.manager(teamId)}
+      label={`${ordinal(rank)}${movement}: ${name}, ${isOwn ? 'your team' : manager}. ${score}`}
+      onPress={() => open.manager(teamId, rankedWeek)}
       className={clsx('flex-row items-center gap-2 px-2 py-2.5', isOwn && 'bg-lime/13')}
     >
       <View className={clsx(RANK, 'flex-row items-center justify-end gap-0.5')}>
@@ -59,10 +72,10 @@ export function ManagerLine({ row, isOwn }: { row: ManagerRow; isOwn: boolean })
           {isOwn ? 'You' : manager}
         </Text>
       </View>
-      <Text variant="label" tone="secondary" className={WEEK}>
+      <Text {...(rankedWeek ? RANKED_BY : BESIDE)} className={WEEK}>
         {figureOf(weekPoints)}
       </Text>
-      <Text weight="bold" className={TOTAL}>
+      <Text {...(rankedWeek ? BESIDE : RANKED_BY)} className={TOTAL}>
         {figureOf(total)}
       </Text>
     </Touchable>
