@@ -84,6 +84,7 @@ export const GROUPS: Record<string, Group> = {
       'Match-cancelled': { path: '/app/match/:later' },
       'Fixtures-void': { path: '/app/fixtures', views: { played: ['Previous week'] } },
       'Table-notes': { path: '/app/table' },
+      'Fantasy-doubts': { path: '/app/fantasy', views: { market: ['Market', /^Form/, /^Form/] } },
     }),
   ),
   notices: afterUpsets(
@@ -171,10 +172,18 @@ export const GROUPS: Record<string, Group> = {
       views: {
         player: [SHIRT],
         market: [SHIRT, /^Transfer out/],
-        review: [/^Price/, /^Add /, /^Review/],
+        review: [/^Add /, /^Review/],
         reset: ['Reset'],
       },
       leave: ['Reset', 'Drop changes'],
+    },
+    'Fantasy-draft': {
+      path: '/app/fantasy',
+      views: {
+        short: [/, Goalkeeper/, /^Transfer out/, 'Filters', 'Forward', /^Show \d/],
+        waiting: [/^Add /, 'Back'],
+      },
+      leave: ['Transfers', 'Reset', 'Drop changes'],
     },
     FantasyPlayer: { path: '/app/fantasy/player/:player' },
     FantasyManager: { path: '/app/fantasy/team/:manager' },
@@ -187,7 +196,8 @@ export const GROUPS: Record<string, Group> = {
       views: {
         picking: ['Pick your team'],
         captain: ['Add 11 players', /^Price/, ...Array<Tap>(11).fill(/^Add /), 'Choose a captain'],
-        entry: ['Choose a captain', /, /, 'Make captain', 'Review team'],
+        entry: ['Choose a captain', /, /, 'Save captains', 'Review team'],
+        autoPicked: ['Reset', 'Drop changes', 'Auto-pick'],
       },
     },
   }),

@@ -3,6 +3,7 @@ import { colors } from '@floodlit/client/theme';
 import { screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { open, pressFirst as press, server, type } from '../jest/app';
+import { diskCache } from './state/diskCache';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
 
@@ -49,7 +50,7 @@ const playerMatch = {
   ...{ scored: 0, conceded: 1, lines: [{ deed: 'appearance', count: 1, points: 2 }], points: 2 },
 };
 
-async function openFantasy(game) {
+async function openFantasy(game, answers = {}) {
   server.answer({
     '/clubs': { clubs: [club] },
     '/fantasy/players': {
@@ -57,6 +58,7 @@ async function openFantasy(game) {
       leavers: [{ ...captain, memberId: LEFT, name: 'Lee Gone', hasLeft: true }],
     },
     '/fantasy/team': game,
+    '/fantasy/outlook': { week: null, opponents: {}, bannedIds: [] },
     '/fantasy/transfers': { transfers: [] },
     '/fantasy/standings': { week: 1, managers: 1, rows: [row], own: null },
     [`/fantasy/players/${captain.memberId}`]: {
@@ -74,6 +76,7 @@ async function openFantasy(game) {
     [`/fantasy/teams/${team.id}/weeks/1`]: {
       squad: [{ memberId: captain.memberId, multiplier: 2, points: 4, outings: [playerMatch] }],
     },
+    ...answers,
   });
   await open();
   await press('More', 'tab');
@@ -98,6 +101,7 @@ it('replaces a player who has left, shows a refusal, and buzzes once the transfe
     week: 2,
     version: 4,
     captainId: team.captainId,
+    viceCaptainId: null,
     transfers: [{ outId: LEFT, inId: idOf(20) }],
   });
   await press('Transfer history');
@@ -117,4 +121,48 @@ it('closes entries after the last deadline, and still shows the rules, teams and
   await press('Player profile');
   expect(await screen.findByText('Price down 0.1')).toBeOnTheScreen();
   expect(screen.queryByText('Add to squad')).toBeNull();
+});
+
+it("shows a double week and doubts on shirts, saves a vice-captain, and lets 0.1.0's draft lapse", async () => {
+  const [, banned, vice] = players;
+  const matches = [2, 5].map((difficulty) => ({
+    matchId: idOf(50 + difficulty),
+    opponentId: club.id,
+    difficulty,
+  }));
+  await openFantasy(
+    { team, deadline: { week: 2, at: null } },
+    {
+      '/fantasy/outlook': { week: 2, opponents: { [club.id]: matches }, bannedIds: [banned.memberId] },
+      'PATCH /fantasy/team': team,
+    },
+  );
+  expect(
+    await screen.findByLabelText(/^Player B.*difficulty 2 of 5.*difficulty 5 of 5, Banned$/),
+  ).toBeOnTheScreen();
+  await press(/^Player C/);
+  await press('Make vice-captain');
+  expect(server.bodiesOf('PATCH /fantasy/team')).toEqual([
+    { week: 2, version: 4, captainId: captain.memberId, viceCaptainId: vice.memberId },
+  ]);
+
+  diskCache.save({ [`fantasyDraft:${team.id}`]: { outIds: [LEFT], inIds: [idOf(20)], captainId: idOf(20) } });
+  await press('Transfers');
+  expect(await screen.findByText('Browse the market')).toBeOnTheScreen();
+  expect(screen.getByText('Your earlier, unconfirmed transfers have lapsed, at no cost.')).toBeOnTheScreen();
+});
+
+it('shows chips as expired after the last deadline, and a vice-captain who took over', async () => {
+  const squad = [
+    { memberId: captain.memberId, armband: 'captain', multiplier: 1, points: 0, outings: [] },
+    { memberId: players[1].memberId, armband: 'vice', multiplier: 2, points: 4, outings: [playerMatch] },
+  ];
+  await openFantasy(
+    { team: { ...team, week: null }, deadline: null },
+    { [`/fantasy/teams/${team.id}/weeks/1`]: { squad } },
+  );
+  expect(await screen.findAllByText('Expired')).toHaveLength(3);
+  await press('Points', 'tab');
+  expect(await screen.findByLabelText(/^Player B.*vice-captain, acting as captain/)).toHaveTextContent(/V×2/);
+  expect(screen.getByLabelText(/^Player A.*captain, did not play/)).toBeOnTheScreen();
 });

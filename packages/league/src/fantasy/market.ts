@@ -11,7 +11,7 @@ export interface MarketFilters {
 }
 
 export interface MarketOrder {
-  by: 'price' | 'form' | 'selectedPct';
+  by: 'price' | 'form' | 'points' | 'selectedPct';
   descending: boolean;
 }
 

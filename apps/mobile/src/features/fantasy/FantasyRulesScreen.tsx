@@ -36,14 +36,15 @@ export function FantasyRulesScreen() {
       <Card className="gap-4 p-4">
         <Explainer icon="shirt-outline" title="Your squad">
           Any {squadSize} players within {decimalLabel(fantasyBudget)}. They all score, and your captain
-          scores double.
+          scores double, or your vice-captain if the captain doesn’t play that week.
         </Explainer>
         <Explainer icon="time-outline" title="Deadlines">
           A week locks at its first kick-off. A moved match scores in the week last locked when it is played.
         </Explainer>
         <Explainer icon="swap-horizontal-outline" title="Transfers">
           You get {counted(FREE_TRANSFERS, 'free transfer')} a week, to use or lose. Each one more costs{' '}
-          {TRANSFER_COST} points. All are free until your first deadline.
+          {TRANSFER_COST} points. All are free until your first deadline. Those that you haven’t confirmed
+          lapse at the deadline.
         </Explainer>
       </Card>
       <SectionHeading title="Points" />
@@ -73,6 +74,11 @@ export function FantasyRulesScreen() {
         <Explainer icon="pulse-outline" title="Form and selected">
           Form is a player’s mean points over their last {FORM_MATCHES} signed club matches. A walkover, or a
           match with no lineup, moves neither form nor price. Selected is the share of teams that own them.
+        </Explainer>
+        <Explainer icon="alert-circle-outline" title="Opponents and doubts">
+          Opponents are rated from 1, the easiest, to 5. A yellow mark warns of a player who is banned, has
+          left, has no match that week or played in none of their last {FORM_MATCHES}. Auto-pick avoids them
+          if it can.
         </Explainer>
       </Card>
     </Screen>

@@ -13,6 +13,7 @@ import { ListRow } from '@/shared/ui/ListRow';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { useRead } from '@/state';
 import { useOwnGame } from '../data/game';
+import { useOutlook } from '../data/useOutlook';
 import { playerFigures } from '../parts/figures';
 import { FigureStrip } from '../parts/FigureStrip';
 import { Shirt } from '../parts/Shirt';
@@ -34,6 +35,7 @@ const skeleton = (
 function Hero({ player, club }: { player: RouteAnswer<typeof fantasyRoutes.player>; club: Club }) {
   const position = POSITIONS[player.position];
   const open = useOpen();
+  const { doubt } = useOutlook()({ listing: player });
   const rise = player.price - player.startingPrice;
   return (
     <ClubGlow club={club} fades className="flex-row items-center gap-4 px-4 pb-1 pt-2">
@@ -47,7 +49,7 @@ function Hero({ player, club }: { player: RouteAnswer<typeof fantasyRoutes.playe
         </Touchable>
         <View className="mt-1 flex-row flex-wrap gap-1.5">
           <Pill solid label={position.name} tone={position.tone} />
-          {player.hasLeft && <Pill tone="yellow" label="Has left the league" />}
+          {doubt && <Pill tone="yellow" label={doubt} />}
           {rise !== 0 && (
             <Pill
               icon={rise > 0 ? 'trending-up' : 'trending-down'}

@@ -14,16 +14,17 @@ import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
 import { SearchField } from '@/shared/ui/SearchField';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { useRead } from '@/state';
+import { useOutlook } from '../data/useOutlook';
 import { MEASURES } from '../parts/figures';
 import { MarketFilterSheet } from './MarketFilterSheet';
 import { MarketHeadings, MarketRow } from './MarketRow';
 import { SortBar } from './SortBar';
 
 /** Held by the screen, so that a look at another tab loses none of it. */
-export function useMarketView() {
+export function useMarketView(by: MarketOrder['by'] = 'price') {
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<MarketFilters>({});
-  const [order, setOrder] = useState<MarketOrder>({ by: 'price', descending: true });
+  const [order, setOrder] = useState<MarketOrder>({ by, descending: true });
   return { search, setSearch, filters, setFilters, order, setOrder };
 }
 
@@ -32,15 +33,21 @@ interface Props {
   owned?: string[];
   /** Gives each row a button that adds or removes its player. */
   onToggle?: (id: string) => void;
+  /** In tenths. Those whom the bank falls short of come last. */
+  shortfallOf?: (id: string) => number;
+  notices?: ReactNode;
   footer?: ReactNode;
 }
 
-export function Market({ view, owned = [], onToggle, footer }: Props) {
+export function Market({ view, owned = [], onToggle, shortfallOf = () => 0, notices, footer }: Props) {
   const { search, setSearch, filters, setFilters, order, setOrder } = view;
   const market = useWithClubs(useRead(fantasyRoutes.market));
   const clubOf = useClubLookup();
+  const outlookOf = useOutlook();
   const everyone = market.data?.players ?? [];
-  const shown = sortMarket(filterMarket(everyone, filters, search), order);
+  const sorted = sortMarket(filterMarket(everyone, filters, search), order);
+  const affordable = sorted.filter(({ memberId }) => shortfallOf(memberId) === 0);
+  const shown = [...new Set([...affordable, ...sorted])];
   // A narrow phone and a row's button each take the room of a column. Price and the sorted one always show.
   const room = MEASURES.length - Number(useIsNarrow()) - Number(onToggle !== undefined);
   const fitting = [...new Set(['price', order.by, ...MEASURES])].slice(0, room);
@@ -57,6 +64,7 @@ export function Market({ view, owned = [], onToggle, footer }: Props) {
       footer={footer}
       above={
         <>
+          {notices}
           <View className="flex-row gap-2">
             <SearchField label="Search players" value={search} onChangeText={setSearch} />
             <MarketFilterSheet players={everyone} search={search} filters={filters} onApply={setFilters} />
@@ -76,6 +84,8 @@ export function Market({ view, owned = [], onToggle, footer }: Props) {
           <MarketRow
             player={player}
             club={clubOf(player.clubId)}
+            outlook={outlookOf({ listing: player })}
+            shortTenths={shortfallOf(player.memberId)}
             measures={measures}
             sortedBy={order.by}
             isOwned={owned.includes(player.memberId)}

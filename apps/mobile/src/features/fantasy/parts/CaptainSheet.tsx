@@ -1,65 +1,122 @@
-import { decimalLabel } from '@floodlit/league/fantasy';
+import { decimalLabel, haveSameCaptains, withPost, type Captains } from '@floodlit/league/fantasy';
 import { clsx } from 'clsx';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { SaveNotice } from '@/shared/SaveNotice';
 import { Sheet } from '@/shared/sheet';
-import { Button, Icon, Text, Touchable } from '@/shared/ui';
+import { Button, Notice, Text, Touchable } from '@/shared/ui';
 import { useAction } from '@/shared/useAction';
+import { useOutlook } from '../data/useOutlook';
 import { useRoster } from '../data/roster';
 import { NameTag } from './NameTag';
 import type { SheetControl } from './useSheet';
 
-interface Props extends SheetControl {
-  squad: { players: string[]; captainId: string | null };
-  onChoose: (id: string) => unknown;
+function Post({ letter, ground }: { letter: string; ground: string | false }) {
+  return (
+    <View
+      className={clsx('h-7 w-7 items-center justify-center rounded-full', ground || 'border border-muted')}
+    >
+      <Text variant="caption" weight="heavy" tone={ground ? 'page' : 'secondary'} allowFontScaling={false}>
+        {letter}
+      </Text>
+    </View>
+  );
 }
 
-export function CaptainSheet({ squad: { players, captainId }, onChoose, ...control }: Props) {
+interface Props extends SheetControl {
+  squad: Captains & { players: string[] };
+  /** Why no choice can be saved any more. */
+  outdated?: string | null;
+  onChoose: (captains: Captains) => unknown;
+}
+
+export function CaptainSheet({ squad, outdated, onChoose, ...control }: Props) {
   const { footballerOf } = useRoster();
-  const [chosen, setChosen] = useState(captainId);
+  const outlookOf = useOutlook();
+  const [edited, setChosen] = useState<Captains>();
+  const chosen = edited ?? squad;
   const appoint = useAction(async () => {
-    if (chosen && chosen !== captainId) await onChoose(chosen);
+    if (!haveSameCaptains(chosen, squad)) await onChoose(chosen);
     control.onClose();
   }, control);
-  const inForm = players.map(footballerOf).sort((a, b) => (b.listing?.form ?? 0) - (a.listing?.form ?? 0));
+  const obstacle = !appoint.busy && !appoint.done && outdated;
+  const inForm = squad.players
+    .map(footballerOf)
+    .sort((a, b) => (b.listing?.form ?? 0) - (a.listing?.form ?? 0));
+
+  const rows = inForm.map((footballer) => {
+    const { id, name, listing } = footballer;
+    const [isCaptain, isVice] = [id === chosen.captainId, id === chosen.viceCaptainId];
+    const form = `Form ${decimalLabel(listing?.form ?? 0)}`;
+    const { doubt } = outlookOf(footballer);
+    return (
+      <View
+        key={id}
+        className={clsx(
+          'flex-row rounded-xl border',
+          isCaptain ? 'border-lime bg-page' : 'border-transparent',
+        )}
+      >
+        <Touchable
+          role="radio"
+          label={[name, form, doubt].filter(Boolean).join(', ')}
+          aria-checked={isCaptain}
+          onPress={() => setChosen(withPost(chosen, 'captainId', id))}
+          className="flex-1 flex-row items-center gap-2 px-2 py-1"
+        >
+          <NameTag footballer={footballer} warning={doubt} short />
+          <Text variant="caption" tone="secondary">
+            {form}
+          </Text>
+          <Post letter="C" ground={isCaptain && 'bg-lime'} />
+        </Touchable>
+        <Touchable
+          role="checkbox"
+          label={`Vice-captain: ${name}`}
+          aria-checked={isVice}
+          onPress={() =>
+            setChosen(
+              isVice
+                ? { captainId: chosen.captainId, viceCaptainId: null }
+                : withPost(chosen, 'viceCaptainId', id),
+            )
+          }
+          className="items-center justify-center"
+        >
+          <Post letter="V" ground={isVice && 'bg-white'} />
+        </Touchable>
+      </View>
+    );
+  });
+
   return (
     <Sheet
-      title="Choose your captain"
-      action={<Button label="Make captain" disabled={!chosen} busy={appoint.busy} onPress={appoint.run} />}
+      title="Choose your captains"
+      action={
+        !obstacle && (
+          <Button
+            label="Save captains"
+            disabled={!chosen.captainId}
+            busy={appoint.busy}
+            onPress={appoint.run}
+          />
+        )
+      }
       {...control}
     >
-      <View role="radiogroup" aria-label="Captain" className="-mx-2">
-        {inForm.map((footballer) => {
-          const { id, name, listing } = footballer;
-          const isChosen = id === chosen;
-          const form = `Form ${decimalLabel(listing?.form ?? 0)}`;
-          return (
-            <Touchable
-              key={id}
-              role="radio"
-              label={`${name}, ${form}`}
-              aria-checked={isChosen}
-              onPress={() => setChosen(id)}
-              className={clsx(
-                'flex-row items-center gap-2 rounded-xl border px-2 py-1',
-                isChosen ? 'border-lime bg-page' : 'border-transparent',
-              )}
-            >
-              <NameTag footballer={footballer} />
-              <Text variant="caption" tone="secondary">
-                {form}
-              </Text>
-              <Icon
-                name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
-                size={22}
-                tone={isChosen ? 'lime' : 'quiet'}
-              />
-            </Touchable>
-          );
-        })}
-      </View>
-      <SaveNotice failure={appoint.failure} />
+      {obstacle ? (
+        <Notice message={obstacle} />
+      ) : (
+        <>
+          <Text variant="label" tone="secondary">
+            If your captain (C) doesn’t play, your vice-captain (V) takes over.
+          </Text>
+          <View role="radiogroup" aria-label="Captain" className="-mx-2">
+            {rows}
+          </View>
+          <SaveNotice failure={appoint.failure} />
+        </>
+      )}
     </Sheet>
   );
 }

@@ -8,15 +8,22 @@ import { Shirt } from './Shirt';
 export function NameTag({
   footballer: { name, listing, club, hasLeft },
   short,
+  warning,
+  isDimmed,
 }: {
   footballer: Footballer;
   short?: boolean;
+  /** A line more. */
+  warning?: string;
+  isDimmed?: boolean;
 }) {
   return (
     <View className="flex-1 flex-row items-center gap-2">
-      <Shirt kit={club?.kit} size={30} />
+      <View className={isDimmed ? 'opacity-30' : undefined}>
+        <Shirt kit={club?.kit} size={30} />
+      </View>
       <View className="flex-1">
-        <Text variant="label" weight="semibold" numberOfLines={2}>
+        <Text variant="label" weight="semibold" tone={isDimmed ? 'quiet' : undefined} numberOfLines={2}>
           {name}
         </Text>
         <Text variant="caption" tone="secondary" numberOfLines={1}>
@@ -27,6 +34,11 @@ export function NameTag({
           )}
           {club && !hasLeft ? ` · ${short ? club.shortName : club.name}` : 'Has left the league'}
         </Text>
+        {warning && !hasLeft && (
+          <Text variant="caption" tone="yellow">
+            {warning}
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -9,8 +9,10 @@ import { Notice, Pill, Touchable, type IconName } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
 import { usePastSeason } from '@/state';
 import type { Footballer } from '../data/roster';
+import type { Outlook } from '../data/useOutlook';
 import { playerFigures } from './figures';
 import { FigureStrip } from './FigureStrip';
+import { OutlookLine, spokenOutlook } from './OutlookLine';
 import type { SheetControl } from './useSheet';
 
 export interface PlayerAction {
@@ -29,15 +31,17 @@ export const saleAction = (price: number, onPress: () => void): PlayerAction => 
 
 interface Props extends SheetControl {
   footballer: Footballer;
+  outlook?: Outlook;
   /** Each closes the sheet. */
   actions?: (PlayerAction | false)[];
-  /** Takes the place of the player's price, form and selected %. */
+  /** Takes the place of the player's figures. */
   children?: ReactNode;
 }
 
 /** What a tap on a shirt opens. */
 export function PlayerSheet({
   footballer: { id, name, club, listing, hasLeft },
+  outlook: { opponents = [], doubt } = {},
   actions = [],
   children,
   ...control
@@ -67,11 +71,17 @@ export function PlayerSheet({
           >
             <ClubLine club={club} large />
           </Touchable>
+          {opponents.length > 0 && (
+            <View accessible role="img" aria-label={spokenOutlook({ opponents })}>
+              <OutlookLine opponents={opponents} />
+            </View>
+          )}
         </View>
       )}
       {hasLeft && (
         <Notice tone="yellow" message="This player has left the league, and scores no more points." />
       )}
+      {doubt && !hasLeft && <Notice tone="yellow" message={doubt} />}
       {children ??
         (listing && <FigureStrip figures={playerFigures(listing)} className="rounded-2xl bg-page" />)}
       <View className="-mx-3">

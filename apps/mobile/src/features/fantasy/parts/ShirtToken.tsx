@@ -1,3 +1,4 @@
+import { captainMultiplier, type Captains, type FantasyChip } from '@floodlit/league/fantasy';
 import { surnameOf } from '@floodlit/league/timeline';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
@@ -6,6 +7,8 @@ import { Pop } from '@/shared/motion';
 import { Text, Touchable } from '@/shared/ui';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import type { Footballer } from '../data/roster';
+import type { Outlook, RatedOpponent } from '../data/useOutlook';
+import { OpponentTag, spokenOutlook } from './OutlookLine';
 import { Shirt } from './Shirt';
 
 const SHIRT = 50;
@@ -20,17 +23,53 @@ export interface Token {
   spoken: string;
   /** Lights the figure up, and leaves out the position. */
   look?: 'live' | 'plain';
-  /** 2 or 3 for the captain. */
+  /** 2 or 3 for the captain, or for a vice-captain who has taken over. */
   multiplier?: number;
+  armband?: 'captain' | 'vice' | null;
+  outlook?: Outlook;
   move?: 'in' | 'out';
   onPress: () => void;
 }
 
+/** For a squad whose week has yet to lock. */
+export function armbandOf(
+  id: string,
+  { captainId, viceCaptainId }: Captains,
+  chip: FantasyChip | null,
+): Partial<Token> {
+  if (id === captainId) return { armband: 'captain', multiplier: captainMultiplier(chip) };
+  return { armband: id === viceCaptainId ? 'vice' : null };
+}
+
+function badgeOf(armband: Token['armband'], multiplier: number) {
+  if (armband === 'vice') {
+    return multiplier > 1
+      ? { label: `V×${multiplier}`, spoken: 'vice-captain, acting as captain' }
+      : { label: 'V', spoken: 'vice-captain' };
+  }
+  if (multiplier > 2) return { label: '×3', spoken: 'triple captain' };
+  if (multiplier > 1) return { label: 'C', spoken: 'captain' };
+  return armband && { label: 'C', spoken: 'captain, did not play' };
+}
+
+function Opponents({ opponents }: { opponents: RatedOpponent[] }) {
+  return (
+    <View className="flex-row flex-wrap justify-center gap-px bg-raised">
+      {opponents.map((rated, place) => (
+        <OpponentTag key={place} {...rated} bare={opponents.length > 1} className="grow" />
+      ))}
+      {opponents.length === 0 && (
+        <Text variant="caption" tone="secondary" className="text-center">
+          No match
+        </Text>
+      )}
+    </View>
+  );
+}
+
 function Badge({ label, className }: { label: string; className: string }) {
   return (
-    <View
-      className={clsx('absolute top-0 h-5 min-w-5 items-center justify-center rounded-full px-1', className)}
-    >
+    <View className={clsx('absolute h-5 min-w-5 items-center justify-center rounded-full px-1', className)}>
       <Text weight="heavy" tone="page" allowFontScaling={false} style={{ fontSize: 11, lineHeight: 14 }}>
         {label}
       </Text>
@@ -44,22 +83,38 @@ export function ShirtToken({
   spoken,
   look,
   multiplier = 1,
+  armband,
+  outlook,
   move,
   onPress,
 }: Token) {
   const position = listing && POSITIONS[listing.position];
-  const armband = multiplier > 1 && (multiplier > 2 ? 'triple captain' : 'captain');
+  const badge = badgeOf(armband, multiplier);
   const isCramped = useIsNarrow(ROOM_FOR_POSITIONS);
   const isSold = move === 'out';
-  const label = [name, position?.name, hasLeft && 'has left', armband, move && `transferred ${move}`, spoken]
+  const label = [
+    name,
+    position?.name,
+    hasLeft && 'has left',
+    badge?.spoken,
+    move && `transferred ${move}`,
+    spoken,
+    outlook && !hasLeft && spokenOutlook(outlook),
+  ]
     .filter(Boolean)
     .join(', ');
   return (
     <Touchable label={label} onPress={onPress} className={TOKEN} testID="fantasy-shirt">
       <View className="-mb-1.5">
         <Shirt kit={isSold ? undefined : club?.kit} size={SHIRT} plus={isSold} />
-        {armband && <Badge label={multiplier > 2 ? '×3' : 'C'} className="-right-2.5 bg-lime" />}
-        {move === 'in' && <Badge label="IN" className="-left-2.5 bg-cyan" />}
+        {badge && (
+          <Badge
+            label={badge.label}
+            className={clsx('-right-2.5 top-0', multiplier > 1 ? 'bg-lime' : 'bg-white')}
+          />
+        )}
+        {move === 'in' && <Badge label="IN" className="-left-2.5 top-0 bg-cyan" />}
+        {outlook?.doubt && <Badge label="!" className="-left-2 bottom-2 bg-yellow" />}
       </View>
       <View className="w-full overflow-hidden rounded-lg">
         <View className={clsx('px-0.5 py-0.5', isSold || hasLeft ? 'bg-secondary' : 'bg-white')}>
@@ -84,6 +139,7 @@ export function ShirtToken({
             </Text>
           </Pop>
         </View>
+        {outlook?.opponents && <Opponents opponents={outlook.opponents} />}
       </View>
     </Touchable>
   );

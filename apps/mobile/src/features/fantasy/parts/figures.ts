@@ -8,13 +8,16 @@ import {
 } from '@floodlit/league/fantasy';
 import type { Figure } from './FigureStrip';
 
-export const MEASURES = ['price', 'form', 'selectedPct'] as const;
+export const MEASURES = ['price', 'form', 'points', 'selectedPct'] as const;
 
-export const MEASURE_NAMES = { price: 'Price', form: 'Form', selectedPct: 'Selected' };
+export const MEASURE_NAMES = { price: 'Price', form: 'Form', points: 'Points', selectedPct: 'Selected' };
 
 export const measureFigure = (player: FantasyPlayer, measure: MarketOrder['by']): Figure => ({
   label: MEASURE_NAMES[measure],
-  value: decimalLabel(player[measure]) + (measure === 'selectedPct' ? '%' : ''),
+  value:
+    measure === 'points'
+      ? figureOf(player.points)
+      : decimalLabel(player[measure]) + (measure === 'selectedPct' ? '%' : ''),
 });
 
 export const playerFigures = (player: FantasyPlayer) =>

@@ -22,7 +22,7 @@ export function WeekPitch({ teamId, week }: { teamId: string; week: number }) {
   const sheet = useSheet<string>();
   const opened = read.data?.squad.find(({ memberId }) => memberId === sheet.subject);
 
-  function tokenOf({ memberId, multiplier, points, outings: matches }: ScoredPlayer): Token {
+  function tokenOf({ memberId, armband, multiplier, points, outings: matches }: ScoredPlayer): Token {
     const [next] = matches.every(({ status }) => status === 'scheduled') ? matches : [];
     const opponent = next && clubOf(next.opponentId);
     return {
@@ -30,6 +30,7 @@ export function WeekPitch({ teamId, week }: { teamId: string; week: number }) {
       figure: opponent ? `v ${opponent.shortName}` : counted(points, 'pt'),
       spoken: opponent ? `yet to play ${opponent.name}` : counted(points, 'point'),
       look: matches.map(stateOf).some(showsClock) ? 'live' : 'plain',
+      armband,
       multiplier,
       onPress: () => sheet.show(memberId),
     };
@@ -54,7 +55,7 @@ export function WeekPitch({ teamId, week }: { teamId: string; week: number }) {
             <View className="h-px bg-raised" />
             <PointsRow
               strong
-              label={`Week ${week}${opened.multiplier > 1 ? `, captain × ${opened.multiplier}` : ''}`}
+              label={`Week ${week}${opened.multiplier > 1 ? `, ${opened.armband === 'vice' ? 'vice-captain' : 'captain'} × ${opened.multiplier}` : ''}`}
               points={opened.points}
             />
           </View>

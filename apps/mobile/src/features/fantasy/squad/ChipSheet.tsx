@@ -1,4 +1,11 @@
-import { CHIP_NAMES, chipObstacle, type FantasyChip, type FantasyTeam } from '@floodlit/league/fantasy';
+import {
+  CHIP_NAMES,
+  chipObstacle,
+  outdatedReason,
+  type FantasyChip,
+  type FantasyTeam,
+} from '@floodlit/league/fantasy';
+import { useState } from 'react';
 import { buzz } from '@/shared/senses';
 import { SaveNotice } from '@/shared/SaveNotice';
 import { Sheet } from '@/shared/sheet';
@@ -20,7 +27,9 @@ export function ChipSheet({
   ...control
 }: SheetControl & { chip: FantasyChip; team: FantasyTeam }) {
   const { icon, effect } = CHIP_LOOKS[chip];
-  const obstacle = isOpen(team) ? chipObstacle(chip, team) : "The season's last deadline has passed.";
+  const [seen] = useState({ week: team.week });
+  const outdated = team.chipWeeks[chip] ? null : outdatedReason(seen, { week: team.week });
+  const obstacle = outdated ?? chipObstacle(chip, team);
   const play = useAction(async () => {
     if (isOpen(team)) await changeTeam(team, { chip }, CHIP_NAMES[chip]);
     buzz();

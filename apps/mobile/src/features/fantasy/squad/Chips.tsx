@@ -6,23 +6,30 @@ import { useSheet } from '../parts/useSheet';
 import { CHIP_LOOKS } from '../wording';
 import { ChipSheet } from './ChipSheet';
 
+/** None for a chip that is still to be played. */
+function stateOf(chip: FantasyChip, team: FantasyTeam) {
+  const week = team.chipWeeks[chip];
+  if (chip === team.activeChip) return { label: 'Active', spoken: `active in week ${week}` };
+  if (week) return { label: `Week ${week}`, spoken: `played in week ${week}` };
+  return team.week === null ? { label: 'Expired', spoken: 'expired' } : undefined;
+}
+
 export function Chips({ team }: { team: FantasyTeam }) {
   const sheet = useSheet<FantasyChip>();
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {FantasyChip.options.map((chip) => {
-        const week = team.chipWeeks[chip];
         const isActive = chip === team.activeChip;
-        const state = isActive ? 'Active' : week && `Week ${week}`;
-        const tone = isActive ? 'lime' : week ? 'quiet' : undefined;
+        const state = stateOf(chip, team);
+        const tone = isActive ? 'lime' : state && 'quiet';
         return (
           <Touchable
             key={chip}
-            label={CHIP_NAMES[chip] + (week ? `, ${isActive ? 'active' : 'played'} in week ${week}` : '')}
+            label={CHIP_NAMES[chip] + (state ? `, ${state.spoken}` : '')}
             onPress={() => sheet.show(chip)}
             className={clsx(
               'grow flex-row items-center justify-center gap-1 rounded-xl border px-1.5',
-              isActive ? 'border-lime bg-lime/13' : ['border-raised', !week && 'bg-card'],
+              isActive ? 'border-lime bg-lime/13' : ['border-raised', !state && 'bg-card'],
             )}
           >
             <Icon name={CHIP_LOOKS[chip].icon} size={16} tone={tone ?? 'lime'} />
@@ -30,11 +37,11 @@ export function Chips({ team }: { team: FantasyTeam }) {
               <Text variant="label" weight="semibold" tone={tone}>
                 {CHIP_NAMES[chip]}
               </Text>
-              {state ? (
+              {state && (
                 <Text variant="caption" tone={tone} className="-mt-0.5">
-                  {state}
+                  {state.label}
                 </Text>
-              ) : null}
+              )}
             </View>
           </Touchable>
         );

@@ -1,4 +1,11 @@
-import { captainMultiplier, decimalLabel, type Deadline, type FantasyTeam } from '@floodlit/league/fantasy';
+import {
+  decimalLabel,
+  outdatedReason,
+  withPost,
+  type Captains,
+  type Deadline,
+  type FantasyTeam,
+} from '@floodlit/league/fantasy';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Screen } from '@/shared/frame';
@@ -6,19 +13,22 @@ import { SaveNotice } from '@/shared/SaveNotice';
 import { Button, Card } from '@/shared/ui';
 import { useAction } from '@/shared/useAction';
 import { refetchOpenReads } from '@/state';
-import { changeTeam, isOpen } from '../data/game';
+import { changeTeam, isOpen, type OpenTeam } from '../data/game';
 import { useRoster, type Footballer } from '../data/roster';
 import { useDraft } from '../data/useDraft';
+import { useOutlook } from '../data/useOutlook';
 import { CaptainSheet } from '../parts/CaptainSheet';
 import { DeadlineStrip } from '../parts/DeadlineStrip';
 import { allowanceFigure } from '../parts/figures';
 import { FigureStrip } from '../parts/FigureStrip';
 import { PlayerSheet, saleAction, type PlayerAction } from '../parts/PlayerSheet';
+import { armbandOf } from '../parts/ShirtToken';
 import { SquadPitch } from '../parts/SquadPitch';
 import { useSheet } from '../parts/useSheet';
 import { Chips } from './Chips';
 import { LatestWeek } from './LatestWeek';
 import { TeamLinks } from './TeamLinks';
+import { Waiting } from './Waiting';
 
 interface Props {
   team: FantasyTeam;
@@ -26,41 +36,54 @@ interface Props {
   onSeePoints: () => void;
 }
 
+const saveCaptains = (team: OpenTeam, { captainId, viceCaptainId }: Captains) =>
+  changeTeam(team, { captainId: captainId ?? team.captainId, viceCaptainId }, 'Fantasy captain');
+
 export function SquadTab({ team, deadline, onSeePoints }: Props) {
   const navigation = useNavigation();
   const { footballerOf } = useRoster();
   const draft = useDraft(team);
-  const playerSheet = useSheet<Footballer>();
-  const captainSheet = useSheet();
-  const appoint = (captainId: string) => isOpen(team) && changeTeam(team, { captainId }, 'Fantasy captain');
-  const appointing = useAction(appoint);
+  const outlookOf = useOutlook();
+  // Each sheet remembers the week in which it opened, and changes no other.
+  const { week } = team;
+  const playerSheet = useSheet<Footballer & Pick<FantasyTeam, 'week'>>();
+  const captainSheet = useSheet<Pick<FantasyTeam, 'week'>>();
+  const appoint = (captains: Captains) => isOpen(team) && saveCaptains(team, captains);
+  const appointing = useAction(saveCaptains);
 
   function sell(id: string) {
     if (draft.players.includes(id)) draft.toggle(id);
     navigation.navigate('FantasyTransfers');
   }
 
-  const actionsFor = ({ id }: Footballer): (PlayerAction | false)[] => [
+  const actionsFor = (id: string, seen: OpenTeam): (PlayerAction | false)[] => [
     id !== team.captainId && {
       title: 'Make captain',
       icon: 'ribbon-outline',
-      onPress: () => void appointing.run(id),
+      onPress: () => void appointing.run(seen, withPost(team, 'captainId', id)),
     },
+    id !== team.captainId &&
+      id !== team.viceCaptainId && {
+        title: 'Make vice-captain',
+        icon: 'shield-outline',
+        onPress: () => void appointing.run(seen, withPost(team, 'viceCaptainId', id)),
+      },
     saleAction(draft.priceOf(id), () => sell(id)),
   ];
 
   const tokens = team.players.map(footballerOf).map((footballer) => {
     const figure = decimalLabel(draft.priceOf(footballer.id));
-    const multiplier = footballer.id === team.captainId ? captainMultiplier(team.activeChip) : 1;
     return {
       footballer,
       figure,
       spoken: `sells for ${figure}`,
-      multiplier,
-      onPress: () => playerSheet.show(footballer),
+      ...armbandOf(footballer.id, team, team.activeChip),
+      outlook: outlookOf(footballer),
+      onPress: () => playerSheet.show({ ...footballer, week }),
     };
   });
 
+  const opened = playerSheet.subject;
   const footer = (
     <>
       <SaveNotice failure={appointing.failure} />
@@ -69,7 +92,7 @@ export function SquadTab({ team, deadline, onSeePoints }: Props) {
           kind="secondary"
           label="Change captain"
           busy={appointing.busy}
-          onPress={captainSheet.show}
+          onPress={() => captainSheet.show({ week })}
           className="shrink grow"
         />
         <Button
@@ -95,17 +118,25 @@ export function SquadTab({ team, deadline, onSeePoints }: Props) {
           ]}
         />
       </Card>
+      <Waiting team={team} draft={draft} />
       <Chips team={team} />
       <SquadPitch tokens={tokens} />
       <TeamLinks team={team} />
-      {playerSheet.subject && (
+      {opened && (
         <PlayerSheet
-          footballer={playerSheet.subject}
-          actions={isOpen(team) ? actionsFor(playerSheet.subject) : []}
+          footballer={opened}
+          outlook={outlookOf(opened)}
+          actions={opened.week ? actionsFor(opened.id, { ...team, week: opened.week }) : []}
           {...playerSheet.control}
         />
       )}
-      <CaptainSheet key={captainSheet.key} squad={team} onChoose={appoint} {...captainSheet.control} />
+      <CaptainSheet
+        key={captainSheet.key}
+        squad={team}
+        outdated={captainSheet.subject && outdatedReason(captainSheet.subject, { week })}
+        onChoose={appoint}
+        {...captainSheet.control}
+      />
     </Screen>
   );
 }

@@ -1,9 +1,10 @@
-import { captainMultiplier, decimalLabel, type FantasyTeam } from '@floodlit/league/fantasy';
+import { decimalLabel, withPost, type FantasyTeam } from '@floodlit/league/fantasy';
 import { Text } from '@/shared/ui';
 import { useRoster, type Footballer } from '../data/roster';
 import type { Drafting } from '../data/useDraft';
+import { useOutlook } from '../data/useOutlook';
 import { PlayerSheet, saleAction, type PlayerAction } from '../parts/PlayerSheet';
-import type { Token } from '../parts/ShirtToken';
+import { armbandOf, type Token } from '../parts/ShirtToken';
 import { SquadPitch } from '../parts/SquadPitch';
 import { useSheet } from '../parts/useSheet';
 
@@ -11,23 +12,25 @@ interface Props {
   draft: Drafting;
   team: FantasyTeam | null;
   onBrowse: () => void;
+  onReplace: () => void;
 }
 
-export function DraftPitch({ draft, team, onBrowse }: Props) {
-  const { players, outIds, inIds, captainId, transfers, priceOf, toggle } = draft;
+export function DraftPitch({ draft, team, onBrowse, onReplace }: Props) {
+  const { players, outIds, inIds, captainId, viceCaptainId, transfers, priceOf, toggle } = draft;
   const { footballerOf } = useRoster();
+  const outlookOf = useOutlook();
   const sheet = useSheet<Footballer>();
   const unreplaced = outIds.filter((id) => transfers.every(({ outId }) => outId !== id));
 
   function sell(id: string) {
     toggle(id);
-    if (players.length <= draft.squadSize) onBrowse();
+    if (players.length <= draft.squadSize) onReplace();
   }
 
   function actionsFor({ id }: Footballer): (PlayerAction | false)[] {
     if (outIds.includes(id)) {
       return [
-        { title: 'Find a replacement', icon: 'search-outline', onPress: onBrowse },
+        { title: 'Find a replacement', icon: 'search-outline', onPress: onReplace },
         { title: 'Keep in squad', icon: 'arrow-undo-outline', onPress: () => toggle(id) },
       ];
     }
@@ -39,7 +42,15 @@ export function DraftPitch({ draft, team, onBrowse }: Props) {
         id !== captainId && {
           title: 'Make captain',
           icon: 'ribbon-outline',
-          onPress: () => draft.appoint(id),
+          onPress: () => draft.appoint(withPost(draft, 'captainId', id)),
+        },
+      draft.isStarted &&
+        captainId !== null &&
+        id !== captainId &&
+        id !== viceCaptainId && {
+          title: 'Make vice-captain',
+          icon: 'shield-outline',
+          onPress: () => draft.appoint(withPost(draft, 'viceCaptainId', id)),
         },
     ];
   }
@@ -47,12 +58,12 @@ export function DraftPitch({ draft, team, onBrowse }: Props) {
   function tokenOf(id: string, move?: Token['move']): Token {
     const footballer = footballerOf(id);
     const price = decimalLabel(priceOf(id));
-    const multiplier = id === captainId ? captainMultiplier(team?.activeChip ?? null) : 1;
     return {
       footballer,
       figure: move === 'out' ? 'Out' : price,
       spoken: price,
-      multiplier,
+      ...armbandOf(id, draft, team?.activeChip ?? null),
+      outlook: outlookOf(footballer),
       move,
       onPress: () => sheet.show(footballer),
     };
@@ -73,7 +84,12 @@ export function DraftPitch({ draft, team, onBrowse }: Props) {
           : 'Any mix of positions and clubs will do.'}
       </Text>
       {sheet.subject && (
-        <PlayerSheet footballer={sheet.subject} actions={actionsFor(sheet.subject)} {...sheet.control} />
+        <PlayerSheet
+          footballer={sheet.subject}
+          outlook={outlookOf(sheet.subject)}
+          actions={actionsFor(sheet.subject)}
+          {...sheet.control}
+        />
       )}
     </>
   );

@@ -11,23 +11,35 @@ import type { Drafting } from '../data/useDraft';
 import { NameTag } from '../parts/NameTag';
 import { TeamNameField } from '../parts/TeamNameField';
 import type { SheetControl } from '../parts/useSheet';
+import { Setback } from './DraftNotices';
 
 interface Props extends SheetControl {
   week: number;
   draft: Drafting;
+  /** Why what was on screen when the sheet opened no longer holds. */
+  outdated: string | null;
   onSaved: () => void;
 }
 
 /** The last step of a first pick. */
-export function EntrySheet({ week, draft, onSaved, ...control }: Props) {
+export function EntrySheet({ week, draft, outdated, onSaved, ...control }: Props) {
   const { footballerOf } = useRoster();
+  const { players, viceCaptainId } = draft;
   const captainId = draft.captainId ?? '';
   const form = useForm({
     schema: TeamNaming,
     initialValues: { name: suggestedTeamName(useMember().name) },
-    onSubmit: ({ name }) => enterTeam({ name, week, players: draft.players, captainId }).then(onSaved),
+    onSubmit: ({ name }) =>
+      draft.confirm(() => enterTeam({ name, week, players, captainId, viceCaptainId })).then(onSaved),
     open: control.open,
   });
+  if (control.open && !form.busy && (outdated || draft.problem)) {
+    return (
+      <Sheet title="Name your team" {...control}>
+        <Setback draft={draft} outdated={outdated} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       title="Name your team"
@@ -35,9 +47,17 @@ export function EntrySheet({ week, draft, onSaved, ...control }: Props) {
       {...control}
     >
       <TeamNameField {...form.field('name')} />
-      <View className="flex-row items-center gap-2 rounded-2xl bg-page p-3">
-        <NameTag footballer={footballerOf(captainId)} />
-        <Pill tone="lime" label="Captain" />
+      <View className="gap-2 rounded-2xl bg-page p-3">
+        <View className="flex-row items-center gap-2">
+          <NameTag footballer={footballerOf(captainId)} />
+          <Pill tone="lime" label="Captain" />
+        </View>
+        {viceCaptainId && (
+          <View className="flex-row items-center gap-2">
+            <NameTag footballer={footballerOf(viceCaptainId)} />
+            <Pill label="Vice" />
+          </View>
+        )}
       </View>
       <Text variant="label" tone="secondary">
         You can change anything for free until the week {week} deadline.

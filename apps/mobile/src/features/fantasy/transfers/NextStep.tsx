@@ -1,6 +1,9 @@
+import { View } from 'react-native';
 import { Button, Notice } from '@/shared/ui';
+import { useAction } from '@/shared/useAction';
 import type { Drafting } from '../data/useDraft';
 import { counted } from '../wording';
+import { useAutoPick } from './useAutoPick';
 
 interface Props {
   draft: Drafting;
@@ -10,12 +13,29 @@ interface Props {
   onReview: () => void;
 }
 
-/** The one thing to do next on the way to a legal squad, or what stands in its way. */
-export function NextStep({ draft, isFirstPick, onBrowse, onChooseCaptain, onReview }: Props) {
+function FillPlaces({ draft, isFirstPick, onBrowse }: Props) {
+  const autoPick = useAction(useAutoPick(draft, isFirstPick));
+  return (
+    <>
+      {autoPick.failure && <Notice message={autoPick.failure} />}
+      <View className="flex-row gap-2">
+        <Button kind="secondary" label="Auto-pick" onPress={autoPick.run} className="grow" />
+        <Button
+          label={`Add ${counted(draft.squadSize - draft.players.length, 'player')}`}
+          onPress={onBrowse}
+          className="shrink grow"
+        />
+      </View>
+    </>
+  );
+}
+
+/** The thing to do next on the way to a legal squad, or what stands in its way. */
+export function NextStep(props: Props) {
+  const { draft, isFirstPick, onBrowse, onChooseCaptain, onReview } = props;
   const { problem, isStarted, players, squadSize, transfers } = draft;
-  const missing = squadSize - players.length;
-  if (missing > 0)
-    return <Button icon="add-outline" label={`Add ${counted(missing, 'player')}`} onPress={onBrowse} />;
+  // Keyed, so that a failure goes once a player has been taken out.
+  if (players.length < squadSize) return <FillPlaces key={players.length} {...props} />;
   if (!isStarted)
     return <Button kind="secondary" icon="search-outline" label="Browse the market" onPress={onBrowse} />;
   if (problem?.code === 'no_captain')

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { SaveNotice } from '@/shared/SaveNotice';
 import { Sheet } from '@/shared/sheet';
@@ -10,35 +11,30 @@ import { allowanceFigure, bankFigure, costFigure } from '../parts/figures';
 import { FigureStrip } from '../parts/FigureStrip';
 import type { SheetControl } from '../parts/useSheet';
 import { counted } from '../wording';
+import { Setback } from './DraftNotices';
 import { Swap } from './Swap';
 
-interface Props extends SheetControl {
+const POSTS = [
+  ['captainId', 'captain'],
+  ['viceCaptainId', 'vice-captain'],
+] as const;
+
+interface Reviewed {
   team: OpenTeam;
   draft: Drafting;
-  onSaved: () => void;
 }
 
-export function ReviewSheet({ team, draft, onSaved, ...control }: Props) {
+function Changes({ team, draft }: Reviewed) {
   const { transfers, bankTenths, cost, priceOf } = draft;
   const { footballerOf } = useRoster();
-  const captainId = draft.captainId ?? team.captainId;
-  const confirm = useAction(
-    () => changeTeam(team, { transfers, captainId }, 'Transfers').then(onSaved),
-    control,
-  );
   const sideOf = (id: string) => ({ footballer: footballerOf(id), price: priceOf(id) });
+  const appointments = POSTS.flatMap(([post, title]) => {
+    const id = draft[post];
+    if (id === team[post]) return [];
+    return id ? `${footballerOf(id).name} becomes your ${title}.` : `You will have no ${title}.`;
+  });
   return (
-    <Sheet
-      title={`Transfers for week ${team.week}`}
-      action={
-        <Button
-          label={cost > 0 ? `Confirm, ${counted(-cost, 'pt')}` : 'Confirm'}
-          busy={confirm.busy}
-          onPress={confirm.run}
-        />
-      }
-      {...control}
-    >
+    <>
       {transfers.map(({ outId, inId }, index) => (
         <View key={outId} className={index > 0 ? 'border-t border-raised pt-3' : undefined}>
           <Swap sold={sideOf(outId)} bought={sideOf(inId)} />
@@ -48,14 +44,48 @@ export function ReviewSheet({ team, draft, onSaved, ...control }: Props) {
         className="rounded-2xl bg-page"
         figures={[bankFigure(bankTenths, 'New bank'), allowanceFigure(team), costFigure(cost)]}
       />
-      {captainId !== team.captainId && (
-        <Notice
-          tone="lime"
-          icon="ribbon-outline"
-          message={`${footballerOf(captainId).name} becomes your captain.`}
-        />
+      {appointments.length > 0 && (
+        <Notice tone="lime" icon="ribbon-outline" message={appointments.join(' ')} />
       )}
-      <SaveNotice failure={confirm.failure} />
+    </>
+  );
+}
+
+interface Props extends SheetControl, Reviewed {
+  /** Why what was on screen when the sheet opened no longer holds. */
+  outdated: string | null;
+  onSaved: () => void;
+}
+
+export function ReviewSheet({ team, draft, outdated, onSaved, ...control }: Props) {
+  const [lastSent, setLastSent] = useState<Reviewed>();
+  const confirm = useAction(async () => {
+    const { transfers, captainId, viceCaptainId } = draft;
+    setLastSent({ team, draft });
+    await draft.confirm(() =>
+      changeTeam(team, { transfers, captainId: captainId ?? team.captainId, viceCaptainId }, 'Transfers'),
+    );
+    onSaved();
+  }, control);
+  // The team catches up before the sheet has closed, and long before if the answer is lost.
+  const sent = confirm.busy || confirm.done ? lastSent : undefined;
+  const shown = sent ?? (outdated || draft.problem ? undefined : { team, draft });
+  return (
+    <Sheet
+      title={`Transfers for week ${team.week}`}
+      action={
+        shown && (
+          <Button
+            label={shown.draft.cost > 0 ? `Confirm, ${counted(-shown.draft.cost, 'pt')}` : 'Confirm'}
+            busy={sent !== undefined}
+            onPress={confirm.run}
+          />
+        )
+      }
+      {...control}
+    >
+      {shown ? <Changes {...shown} /> : <Setback draft={draft} outdated={outdated} />}
+      {shown && <SaveNotice failure={confirm.failure} />}
     </Sheet>
   );
 }

@@ -1,10 +1,17 @@
-import { fromTenths, decimalLabel, type FantasyTeam } from '@floodlit/league/fantasy';
+import {
+  fromTenths,
+  decimalLabel,
+  outdatedReason,
+  shortfallIn,
+  type FantasyTeam,
+} from '@floodlit/league/fantasy';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Header, Screen } from '@/shared/frame';
 import { announce, buzz } from '@/shared/senses';
 import { Card, UnderlineTabs } from '@/shared/ui';
+import { useRoster } from '../data/roster';
 import { useDraft, type Drafting } from '../data/useDraft';
 import { Market, useMarketView } from '../market/Market';
 import { bankFigure, costFigure } from '../parts/figures';
@@ -12,6 +19,7 @@ import { FigureStrip, type Figure } from '../parts/FigureStrip';
 import { useSheet } from '../parts/useSheet';
 import { CaptainSheet } from '../parts/CaptainSheet';
 import { counted } from '../wording';
+import { LapseNotice, UnavailableNotices } from './DraftNotices';
 import { DraftPitch } from './DraftPitch';
 import { EntrySheet } from './EntrySheet';
 import { NextStep } from './NextStep';
@@ -41,15 +49,21 @@ export function SquadBuilder({ team, week }: { team: FantasyTeam | null; week: n
   const navigation = useNavigation();
   const draft = useDraft(team);
   const { players, squadSize } = draft;
-  const marketView = useMarketView();
+  const { market } = useRoster();
+  const marketView = useMarketView(team ? 'form' : 'price');
   const captainSheet = useSheet();
-  const confirmation = useSheet();
+  const now = { week, version: team?.version };
+  const confirmation = useSheet<typeof now>();
+  const seen = confirmation.subject ?? now;
   const [tab, setTab] = useState<(typeof TABS)[number]['key']>(
     team && players.length < squadSize ? 'market' : 'squad',
   );
 
-  // The team has caught up with the draft, as it does when a confirmation was saved but its answer lost.
-  if (confirmation.control.open && !draft.isStarted) confirmation.control.onClose();
+  function findReplacement() {
+    marketView.setSearch('');
+    marketView.setOrder({ by: 'form', descending: true });
+    setTab('market');
+  }
 
   function toggle(id: string) {
     draft.toggle(id);
@@ -61,19 +75,25 @@ export function SquadBuilder({ team, week }: { team: FantasyTeam | null; week: n
 
   function finish() {
     confirmation.control.onClose();
-    draft.discard();
     buzz();
     announce(team ? 'Transfers confirmed' : 'Your team is in');
     navigation.dispatch(StackActions.popTo('Fantasy'));
   }
 
+  const confirming = { draft, outdated: outdatedReason(seen, now), onSaved: finish, ...confirmation.control };
+  const notices = (
+    <>
+      <LapseNotice draft={draft} />
+      <UnavailableNotices draft={draft} />
+    </>
+  );
   const footer = (
     <NextStep
       draft={draft}
       isFirstPick={!team}
       onBrowse={() => setTab('market')}
       onChooseCaptain={captainSheet.show}
-      onReview={confirmation.show}
+      onReview={() => confirmation.show(now)}
     />
   );
   const headcount: Figure = {
@@ -105,30 +125,27 @@ export function SquadBuilder({ team, week }: { team: FantasyTeam | null; week: n
           view={marketView}
           owned={players}
           onToggle={toggle}
+          shortfallOf={shortfallIn(draft, [...market.values()])}
+          notices={notices}
           footer={draft.isStarted && players.length >= squadSize && footer}
         />
       ) : (
         <Screen header={false} footer={footer}>
-          <DraftPitch draft={draft} team={team} onBrowse={() => setTab('market')} />
+          {notices}
+          <DraftPitch
+            draft={draft}
+            team={team}
+            onBrowse={() => setTab('market')}
+            onReplace={findReplacement}
+          />
         </Screen>
       )}
       <CaptainSheet key={captainSheet.key} squad={draft} onChoose={draft.appoint} {...captainSheet.control} />
-      {team && (
-        <ReviewSheet
-          key={confirmation.key}
-          team={{ ...team, week }}
-          draft={draft}
-          onSaved={finish}
-          {...confirmation.control}
-        />
+      {team && seen.version !== undefined ? (
+        <ReviewSheet key={confirmation.key} team={{ ...team, week: seen.week }} {...confirming} />
+      ) : (
+        <EntrySheet week={seen.week} {...confirming} />
       )}
-      <EntrySheet
-        week={week}
-        draft={draft}
-        onSaved={finish}
-        {...confirmation.control}
-        open={confirmation.control.open && !team}
-      />
     </View>
   );
 }
