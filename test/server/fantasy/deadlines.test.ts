@@ -117,6 +117,19 @@ test('undoing the kick-off reopens the week, except for a team already changed f
   expect((await rival.squadIn(1)).map(({ memberId }) => memberId)).toEqual(game.pick.players);
 });
 
+test('a change that leaves the squad as it was keeps no team out of a week that reopens', async ({
+  game,
+  admin,
+}) => {
+  const { captainId } = await game.enter();
+  const { id } = await game.kickOff(1);
+  const idle = [{ name: 'Night Owls' }, { transfers: [] }, { captainId: game.ashby('Dee') }, { captainId }];
+  for (const change of idle) expect(await game.change(change)).toMatchObject({ week: 2 });
+
+  await admin.call(deskRoutes.undoWhistle, { params: { id, whistle: 'kickoff' } });
+  expect(await game.team()).toMatchObject({ name: 'Night Owls', week: 1, isFirstWeek: true, captainId });
+});
+
 test('a transfer that races the kick-off is in the locked squad, or is refused', async ({
   game,
   server,

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Problem } from '../api';
 import { CHIP_NAMES, type FantasyChip } from './chips';
 import type { FirstPick, TeamChange } from './contract';
@@ -80,6 +81,14 @@ function withCaptains(squad: Squad, { captainId = squad.captainId, viceCaptainId
   return { ...squad, captainId, viceCaptainId: viceCaptainId === undefined ? stays : viceCaptainId };
 }
 
+/** A week left as the manager found it stores no squad, which would keep the team out of one that reopens. */
+function withSquad({ squads, transfers }: TeamHistory, squad: Squad): TeamHistory {
+  const earlier = { squads: squads.filter(({ week }) => week < squad.week), transfers };
+  const isUntouched =
+    transfersIn(earlier, squad.week).length === 0 && isEqual(squadIn(earlier, squad.week), squad);
+  return isUntouched ? earlier : { squads: [...earlier.squads, squad], transfers };
+}
+
 /** Makes all of a change or none of it. */
 export function applyChange(
   history: TeamHistory,
@@ -117,5 +126,5 @@ export function applyChange(
   const transfers = [...history.transfers, ...made].map((transfer) =>
     makesTransfersFree(chip) && transfer.week === week ? { ...transfer, cost: 0 } : transfer,
   );
-  return { history: { squads: [...history.squads.filter((old) => old.week < week), squad], transfers } };
+  return { history: withSquad({ ...history, transfers }, squad) };
 }
