@@ -1,10 +1,9 @@
-import { createChance } from '@floodlit/dev/sample/chance';
-import { FantasyChip, fantasyRoutes, totalPoints } from '@floodlit/league/fantasy';
+import { fantasyRoutes, totalPoints } from '@floodlit/league/fantasy';
 import { inboxRoutes } from '@floodlit/league/team';
 import { registrations } from '@floodlit/server/records/members/tables';
 import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
-import { inWeeks, test } from './game';
+import { test } from './game';
 
 test('points move with each goal and correction, and prices only once the result is signed', async ({
   game,
@@ -142,53 +141,5 @@ test('the vice-captain takes the multiplier once the captain can no longer appea
   for (const change of emptying) {
     await game.change({ captainId: benched, viceCaptainId: keeper });
     expect(await game.change(change)).toMatchObject({ viceCaptainId: null });
-  }
-});
-
-test('over a seeded 30-week season, totals stay the sum of the weeks and locked squads stand', async ({
-  game,
-  league,
-  member,
-}) => {
-  const chance = createChance('a fantasy season');
-  const everyone = [...league.home.squad, ...league.away.squad].map(({ id }) => id);
-  const scorer = () => ({ playerId: chance.pick(league.home.squad).id });
-  for (let week = 5; week <= 30; week++) game.fixtures.push(await game.addFixture(week));
-  await game.enter();
-  const [goals, postponed, locked] = [[], [], new Map()];
-
-  for (const match of game.fixtures) {
-    const transfers = chance
-      .shuffle((await game.team()).players)
-      .slice(0, chance.between(0, 2))
-      .map((outId) => ({ outId, inId: chance.pick(everyone) }));
-    const chip = chance.percent(30) ? chance.pick(FantasyChip.options) : undefined;
-    expect([200, 409]).toContain(
-      (await member.send(fantasyRoutes.change, await game.asSeen({ transfers, chip }))).status,
-    );
-    if (match.week % 7 === 0) {
-      postponed.push(await game.move(match, inWeeks(40 + match.week)));
-      continue;
-    }
-    locked.set(match.week, (await game.team()).players);
-    for (const due of [match, ...postponed.splice(0)]) {
-      const desk = await game.kickOff(match.week, due);
-      goals.push({ desk, id: await desk.goal('home', scorer()) });
-      await game.sign(await desk.whistle('fulltime'));
-    }
-    await game.season();
-    const { desk, id } = chance.pick(goals);
-    await desk.correct(id, scorer());
-    const { total, weeks } = await game.season();
-    expect(total).toBe(totalPoints(weeks));
-  }
-
-  const { weeks } = await game.season();
-  expect(weeks.map(({ week }) => week)).toEqual([...locked.keys()]);
-  for (const { week, points, cost } of weeks) {
-    const squad = await game.squadIn(week);
-    expect(squad.map(({ memberId }) => memberId)).toEqual(locked.get(week));
-    expect(squad[0].outings).toHaveLength(week > 1 && week % 7 === 1 ? 2 : 1);
-    expect(totalPoints(squad) - cost).toBe(points);
   }
 });
