@@ -14,15 +14,16 @@ export type Totals = z.infer<typeof Totals>;
 type Counted = Pick<PlayerStats, 'appeared' | 'goals' | 'assists' | 'cleanSheet' | 'yellows' | 'red'>;
 
 export function totalsOf(matches: readonly Counted[]): Totals {
-  const sum = (field: keyof Counted) => matches.reduce((total, stats) => total + Number(stats[field]), 0);
-  return {
-    appearances: sum('appeared'),
-    goals: sum('goals'),
-    assists: sum('assists'),
-    cleanSheets: sum('cleanSheet'),
-    yellows: sum('yellows'),
-    reds: sum('red'),
-  };
+  const totals = { appearances: 0, goals: 0, assists: 0, cleanSheets: 0, yellows: 0, reds: 0 };
+  for (const stats of matches) {
+    totals.appearances += Number(stats.appeared);
+    totals.goals += stats.goals;
+    totals.assists += stats.assists;
+    totals.cleanSheets += Number(stats.cleanSheet);
+    totals.yellows += stats.yellows;
+    totals.reds += Number(stats.red);
+  }
+  return totals;
 }
 
 export function sumOfTotals(all: readonly Totals[]) {
