@@ -165,6 +165,8 @@ export const GROUPS: Record<string, Group> = {
         market: ['Market'],
         filters: ['Filters'],
         standings: ['Standings'],
+        week: ['By week'],
+        club: ['My club'],
       },
     },
     FantasyTransfers: {
@@ -187,6 +189,7 @@ export const GROUPS: Record<string, Group> = {
     },
     FantasyPlayer: { path: '/app/fantasy/player/:player' },
     FantasyManager: { path: '/app/fantasy/team/:manager' },
+    FantasyWeek: { path: '/app/fantasy/week/7' },
     FantasyHistory: { path: '/app/fantasy/history' },
     FantasyRules: { path: '/app/fantasy/rules', isStatic: true },
   }),

@@ -8,6 +8,7 @@ import { Pop } from '@/shared/motion';
 import { Card, Icon, SectionHeading, Text } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
 import { useLeague } from '@/state';
+import { useWaitingTransfers } from '../data/useDraft';
 import { DeadlineStrip } from '../parts/DeadlineStrip';
 import { WeekState } from '../points/WeekState';
 import { counted } from '../wording';
@@ -75,7 +76,8 @@ interface TeamCardProps {
 function TeamCard({ team, deadline, onPress }: TeamCardProps) {
   const { timeZone } = useLeague();
   const { latest } = team;
-  const concerns = deadline ? concernsOf(team.doubts, 0) : [];
+  const waitingTransfers = useWaitingTransfers({ ...team, id: team.teamId });
+  const concerns = deadline ? concernsOf(team.doubts, waitingTransfers) : [];
   const spoken = [
     'Your fantasy team',
     latest &&
