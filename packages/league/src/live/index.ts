@@ -1,3 +1,4 @@
 export * from './announcement';
 export * from './messages';
+export * from './news';
 export * from './socket';
