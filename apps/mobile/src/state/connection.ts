@@ -1,4 +1,5 @@
 import { serverIsNewer } from '@floodlit/client/http';
+import { useStoreInView } from '@floodlit/hooks/reads';
 import { notifyManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { feed, reads } from './client';
@@ -7,13 +8,17 @@ import { feed, reads } from './client';
 export const serverNow = feed.clock.now;
 
 /** Changes when `serverNow` jumps, so that a timer set by it can be set again. */
-export const useClockOffset = () => useSyncExternalStore(feed.clock.subscribe, feed.clock.offset);
+export const useClockOffset = () => useStoreInView(feed.clock.subscribe, feed.clock.offset);
 
 function onConnectionChange(listener: () => void) {
+  const notify = notifyManager.batchCalls(listener);
   const stops = [
     feed.on('status', listener),
     feed.on('trouble', listener),
-    reads.queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)),
+    reads.queryClient.getQueryCache().subscribe(({ type, query }) => {
+      // Each row that is drawn adds events about its observers, which matter only to a read that has failed.
+      if (type === 'updated' || query.state.error) notify();
+    }),
   ];
   return () => stops.forEach((stop) => stop());
 }
@@ -21,8 +26,8 @@ function onConnectionChange(listener: () => void) {
 const trouble = () => feed.trouble() ?? reads.trouble();
 
 /** Why what is on screen may be out of date, if it may. The phone's own network flag has no say. */
-export const useTrouble = () => useSyncExternalStore(onConnectionChange, trouble);
+export const useTrouble = () => useStoreInView(onConnectionChange, trouble);
 
-export const useIsOffline = () => useSyncExternalStore(onConnectionChange, () => trouble() !== undefined);
+export const useIsOffline = () => useStoreInView(onConnectionChange, () => trouble() !== undefined);
 
 export const useServerIsNewer = () => useSyncExternalStore(serverIsNewer.subscribe, serverIsNewer.get);

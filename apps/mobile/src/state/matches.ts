@@ -7,7 +7,11 @@ import { feed, reads } from './client';
 import { useRead, type Read } from './reads';
 import { usePastSeasonWithId, useReadIn } from './seasons';
 
-const { useBook, useFollowedMatch, useNewest } = createMatchHooks(feed);
+/** A new score has its frame to itself. The timeline, the scorers and the table are redrawn after it. */
+const afterTheScore = (listener: () => void) =>
+  feed.matches.subscribe(() => requestAnimationFrame(() => setTimeout(listener)));
+
+const { useBook, useFollowedMatch, useNewest } = createMatchHooks(feed, afterTheScore);
 
 export { useNewest };
 

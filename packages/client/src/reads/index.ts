@@ -98,8 +98,12 @@ export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers, isSa
       predicate: (query) => query.state.isInvalidated && matchQuery(following, query),
     };
     await refetch(following);
-    // That leaves out closed screens, and the server's own word of the change may have cut it short.
-    await queryClient.refetchQueries(outdated, { cancelRefetch: false });
+    // That leaves out closed and hidden screens, and the server's own word of the change may have cut it short.
+    const left = queryClient
+      .getQueryCache()
+      .findAll(outdated)
+      .filter((query) => query.isActive() || query.isFetched());
+    await Promise.allSettled(left.map((query) => query.fetch()));
     for (const { state } of queryClient.getQueryCache().findAll(outdated)) {
       if (state.data !== undefined && isTransient(state.error)) throw state.error;
     }

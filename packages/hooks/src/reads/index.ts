@@ -1,3 +1,4 @@
+export { InView, useCatchUp, useInViewOptions, useStoreInView } from './inView';
 export { createMatchHooks } from './matchHooks';
 export { createPhotoHooks } from './photoHooks';
 export { createReadHooks, type Read } from './readHooks';

@@ -1,15 +1,20 @@
 import { withTimeline, type LiveFeed } from '@floodlit/client/live';
 import { isWithdrawn } from '@floodlit/client/reads';
 import { newest, type Match, type Snapshot } from '@floodlit/league/matches';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo } from 'react';
+import { useStoreInView } from './inView';
 import type { Read } from './readHooks';
 
-export function createMatchHooks(feed: LiveFeed) {
+/** `useNewest` hears of a change at once. The others hear of it through `subscribe`, which may tell them later. */
+export function createMatchHooks(
+  feed: LiveFeed,
+  subscribe: (listener: () => void) => () => void = feed.matches.subscribe,
+) {
   const book = feed.matches;
 
   /** `pick` must give the same value for as long as the book is the same. */
   const useBook = <Picked>(pick: (from: typeof book) => Picked) =>
-    useSyncExternalStore(book.subscribe, () => pick(book));
+    useStoreInView(subscribe, () => pick(book));
 
   /**
    * Follows the match that `read` asks for, unless its season is closed. `listed` is its newest copy of any
@@ -29,7 +34,8 @@ export function createMatchHooks(feed: LiveFeed) {
   }
 
   /** A list's row, or a newer copy of that match if one has come by any other way. */
-  const useNewest = (match: Match): Match => useBook(() => newest(book.row(match.id), match));
+  const useNewest = (match: Match): Match =>
+    useStoreInView(book.subscribe, () => newest(book.row(match.id), match));
 
   return { useBook, useFollowedMatch, useNewest };
 }

@@ -2,7 +2,8 @@ import type { InputArgs } from '@floodlit/client/http';
 import { isWithdrawn, type Reads } from '@floodlit/client/reads';
 import type { Route, RouteAnswer } from '@floodlit/league/api';
 import { noop, useQuery, type UseQueryOptions } from '@tanstack/react-query';
-import { use, useCallback, useSyncExternalStore } from 'react';
+import { use, useCallback } from 'react';
+import { useCatchUp, useInViewOptions, useStoreInView } from './inView';
 import { ShownContext, useShown } from './screenReads';
 
 /** Show `data` if there is any, else `error` if there is one, else a skeleton. */
@@ -14,8 +15,9 @@ export interface Read<Data> {
 }
 
 export function createReadHooks(reads: Reads) {
-  function useReadWith<Data>(options: UseQueryOptions<Data>): Read<Data> {
-    const { data, error, refetch } = useQuery(options);
+  function useReadWith<Data>(options: Omit<UseQueryOptions<Data>, 'enabled' | 'select'>): Read<Data> {
+    const { data, error, refetch } = useQuery({ ...options, ...useInViewOptions() });
+    useCatchUp(options.queryKey, { data, error });
     useShown(options.queryKey);
     return {
       data: isWithdrawn(error) ? undefined : data,
@@ -38,7 +40,7 @@ export function createReadHooks(reads: Reads) {
       },
       [shown],
     );
-    return useSyncExternalStore(subscribe, () => reads.lastSynced(shown.queryKeys()));
+    return useStoreInView(subscribe, () => reads.lastSynced(shown.queryKeys()));
   }
 
   return { useRead, useReadWith, useLastSynced };

@@ -1,5 +1,5 @@
 import { WHOLE_DIRECTORY } from '@floodlit/client/offline';
-import { useShown } from '@floodlit/hooks/reads';
+import { useCatchUp, useInViewOptions, useShown } from '@floodlit/hooks/reads';
 import type { Player } from '@floodlit/league/accounts';
 import {
   directoryOf,
@@ -27,14 +27,18 @@ function usePages(query: DirectoryQuery) {
   const [settledSearch] = useDebounce(query.search, TYPING_PAUSE_MS);
   const queryKey = [route.path, query];
   useShown(queryKey);
-  return useInfiniteQuery({
+  const inView = useInViewOptions();
+  const pages = useInfiniteQuery({
+    ...inView,
     queryKey,
     meta: { route, unsaved: true },
-    enabled: settledSearch === query.search,
+    enabled: settledSearch === query.search && inView.enabled,
     initialPageParam: '',
     queryFn: ({ pageParam }) => api.call(route, { query: { ...query, after: pageParam || undefined } }),
     getNextPageParam: ({ next }) => next,
   });
+  useCatchUp(queryKey, pages);
+  return pages;
 }
 
 /**

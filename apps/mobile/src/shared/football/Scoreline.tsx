@@ -1,5 +1,6 @@
 import type { Match } from '@floodlit/league/matches';
 import { View } from 'react-native';
+import { useNewest } from '@/state';
 import { Pop } from '../motion';
 import { Text } from '../ui';
 import type { Opponents } from './clubs';
@@ -12,8 +13,9 @@ interface Props {
   testID?: string;
 }
 
-/** The big score, which celebrates a new goal. */
-export function Scoreline({ match, clubs, testID }: Props) {
+/** The big score, which shows a new goal ahead of the rest of its screen, and celebrates it. */
+export function Scoreline({ match: drawn, clubs, testID }: Props) {
+  const match = useNewest(drawn);
   const goalId = useGoalCheer(match, clubs);
   return (
     <Pop trigger={goalId}>

@@ -1,6 +1,7 @@
+import { useStoreInView } from '@floodlit/hooks/reads';
 import { nearDayLabel } from '@floodlit/league/calendar';
 import { clockMinute, lapsesAt, msToNextMinute, type ClockTimes, type Match } from '@floodlit/league/matches';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { useClockOffset, useLeague } from '@/state';
 
@@ -29,7 +30,7 @@ export function useTicking<Value>(
     },
     [msToNextTick, offset],
   );
-  return useSyncExternalStore(subscribe, () => valueAt(Date.now() + offset));
+  return useStoreInView(subscribe, () => valueAt(Date.now() + offset));
 }
 
 /** The minute on the match clock. Call it in the smallest component that shows it. */
