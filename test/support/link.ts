@@ -3,6 +3,8 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const REQUEST_LINE = /^([A-Z]+ \S+) HTTP\/1\.1\r\n/;
+/** Connections take turns on a limited link, a few packets at a time. */
+const TURN_BYTES = 3_000;
 
 interface Hold {
   pattern: RegExp;
@@ -17,6 +19,20 @@ interface Connection {
   isDead: boolean;
 }
 
+/** One direction of a link, which all of its connections share. */
+function createWire() {
+  let freeAt = 0;
+  return {
+    bitsPerSecond: Infinity,
+    /** Counts from when the bytes were ready, so that a late timer loses no speed. */
+    async send(bytes: number, readyAt: number) {
+      freeAt = Math.max(freeAt, readyAt) + (bytes * 8_000) / this.bitsPerSecond;
+      const wait = freeAt - performance.now();
+      if (wait > 0) await sleep(wait);
+    },
+  };
+}
+
 export type Link = Awaited<ReturnType<typeof startLink>>;
 
 /** The network between a phone and the server: a TCP proxy on loopback that fails on demand. */
@@ -24,6 +40,7 @@ export async function startLink(serverUrl: string) {
   const connections = new Set<Connection>();
   const holds = new Set<Hold>();
   const requests: string[] = [];
+  const [upward, downward] = [createWire(), createWire()];
   let state: 'up' | 'cut' | 'stalled' = 'up';
   let delayMs = 0;
   let delayed = /^/;
@@ -35,13 +52,24 @@ export async function startLink(serverUrl: string) {
   }
 
   function carry(connection: Connection, from: Socket, to: Socket, inspect: (chunk: Buffer) => unknown) {
+    const wire = to === connection.phone ? downward : upward;
+    let sent = Promise.resolve();
     let queue: Promise<unknown> = Promise.resolve();
-    const inTurn = (deliver: () => void, gate?: unknown) => {
-      queue = Promise.all([queue, gate, delayMs && delayed.test(connection.request) && sleep(delayMs)]).then(
-        () => connection.isDead || deliver(),
-      );
+    const inTurn = (deliver: () => void, gate?: unknown, bytes = 0) => {
+      const readyAt = performance.now();
+      const travelMs = delayed.test(connection.request) ? delayMs : 0;
+      sent = sent.then(() => wire.send(bytes, readyAt));
+      const arrived = sent.then(() => (travelMs ? sleep(travelMs) : undefined));
+      queue = Promise.all([queue, gate, arrived]).then(() => connection.isDead || deliver());
     };
-    from.on('data', (chunk) => inTurn(() => to.write(chunk), inspect(chunk)));
+    from.on('data', (chunk) => {
+      const gate = inspect(chunk);
+      const step = wire.bitsPerSecond === Infinity ? chunk.length : TURN_BYTES;
+      for (let start = 0; start < chunk.length; start += step) {
+        const part = chunk.subarray(start, start + step);
+        inTurn(() => to.write(part), gate, part.length);
+      }
+    });
     from.on('end', () => inTurn(() => to.end()));
     from.on('error', () => inTurn(() => reset(connection)));
   }
@@ -73,11 +101,17 @@ export async function startLink(serverUrl: string) {
     connections.forEach(reset);
   }
 
+  /** Carries no more than this in each direction, over all connections together. */
+  function limit(bitsPerSecond: number) {
+    upward.bitsPerSecond = downward.bitsPerSecond = bitsPerSecond;
+  }
+
   return {
     url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
     /** Every request so far, such as `GET /matchday`. */
     requests,
     cut,
+    limit,
     /** Swallows everything, and tells neither end. */
     stall() {
       state = 'stalled';
@@ -87,6 +121,7 @@ export async function startLink(serverUrl: string) {
     restore() {
       state = 'up';
       delayMs = 0;
+      limit(Infinity);
       [...connections].filter(({ isDead, request }) => isDead && request !== 'GET /live').forEach(reset);
     },
     /** Adds this much time in each direction, to every request or to those that match. */
