@@ -13,7 +13,7 @@ test('every read answers as 0.1.0 did, but for the values that are corrected', a
   for (const { path, as, answer } of answersIn('answers.jsonl')) {
     // Two callers stand for all who got the same answer.
     const [first, last] = await Promise.all([as[0], as.at(-1)].map((caller) => ask(caller, 'GET', path)));
-    expect(last, path).toEqual(first);
+    expect(differences(answer, last), path).toEqual(differences(answer, first));
     found.push(...differences(answer, first).map((line) => `${as[0]}: ${path} ${line}`));
   }
   expect(found.sort()).toEqual(Object.values(CORRECTIONS).flat().sort());
