@@ -23,7 +23,7 @@ beforeAll(async () => {
     cpSync(fromRoot(path), join(copy, path), { recursive: true, filter });
   // Scaling the full-size pictures would take most of the time.
   for (const name of readdirSync(fromRoot('apps/mobile/assets')))
-    cpSync(fromRoot('apps/mobile/assets/favicon.png'), join(copy, 'apps/mobile/assets', name));
+    cpSync(fromRoot('apps/mobile/public/favicon.png'), join(copy, 'apps/mobile/assets', name));
   await Promise.all(
     Object.entries(SETTINGS).map(([project, settings]) =>
       execa('expo', ['prebuild', '--no-install'], {

@@ -21,6 +21,8 @@ export default {
   scheme: 'floodlit',
   description: 'Your league, live from both arenas',
   version: '0.1.0',
+  // Vite builds the web app.
+  platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: colors.page,
@@ -43,7 +45,6 @@ export default {
     allowBackup: false,
     blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
-  web: { bundler: 'metro', output: 'single', themeColor: colors.page, favicon: './assets/favicon.png' },
   plugins: [
     // iOS 27 aborts an app that has no scene life cycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
@@ -52,5 +53,4 @@ export default {
     './withLeftToRight.js',
     './withNetworking.js',
   ],
-  experiments: { baseUrl: '/app' },
 } satisfies ExpoConfig;

@@ -4,8 +4,6 @@ const { withServerCheck } = require('./withServerCheck');
 
 const config = getDefaultConfig(__dirname);
 
-config.resolver.assetExts.push('woff2');
-
 // Metro inlines EXPO_PUBLIC_ values, and would otherwise reuse those of an earlier build.
 config.cacheVersion = JSON.stringify(
   Object.entries(process.env)

@@ -1,10 +1,9 @@
 module.exports = {
   globDirectory: 'dist/web',
   globPatterns: ['**/*'],
-  globIgnores: ['metadata.json', '**/*.{map,br,gz}'],
-  // Metro names these after their content.
-  dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
-  maximumFileSizeToCacheInBytes: 5_000_000,
+  globIgnores: ['**/*.{map,br,gz}'],
+  // Vite names these after their content.
+  dontCacheBustURLsMatching: /^assets\//,
   swDest: 'dist/web/sw.js',
   inlineWorkboxRuntime: true,
   sourcemap: false,

@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import { button, expect, liveCard, score, test } from './support';
 
-const LAZY_CHUNKS = /\/js\/web\/(?!index-|__)/;
+const LAZY_CHUNKS = /\/assets\/(?!index-|mount-).*\.js$/;
 
 test('a linked screen has Home behind it, and each screen its address and title', async ({
   open,

@@ -29,8 +29,12 @@ function Launch() {
   ) : null;
 }
 
-/** Without a `pushGateway`, alerts show only while the app is open. */
-export function App({ pushGateway }: { pushGateway?: PushGateway }) {
+export interface AppProps {
+  /** Without one, alerts show only while the app is open. */
+  pushGateway?: PushGateway;
+}
+
+export function App({ pushGateway }: AppProps) {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="light" />

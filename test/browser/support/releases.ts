@@ -8,7 +8,7 @@ import { createServer } from '@floodlit/server/server';
 /** As a build would: every script has a new name, and the page a new revision in the worker's list. */
 const renewed = (text: string) =>
   text
-    .replace(/-([\da-f]{32}\.js)/g, '-next$1')
+    .replace(/-([\w-]{8}\.js)/g, '-next$1')
     .replaceAll('revision:"', 'revision:"next')
     .replace('<html ', '<html data-release="next" ');
 

@@ -18,8 +18,8 @@ async function start() {
  * deletes this release's files, so call it only once the page has loaded all of its own.
  */
 export async function keepAppOffline() {
-  // Expo's dev server has no worker to serve, and a browser allows none without HTTPS.
-  if (__DEV__ || !('serviceWorker' in navigator)) return;
+  // A browser allows no worker without HTTPS.
+  if (!('serviceWorker' in navigator)) return;
   await (started ??= start().catch((error: unknown) => {
     logger.warn('Saving the app for offline use', error);
     started = undefined;

@@ -1,3 +1,4 @@
+export * from './autoPick';
 export * from './changes';
 export * from './chips';
 export * from './contract';

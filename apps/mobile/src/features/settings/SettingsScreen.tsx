@@ -1,6 +1,5 @@
-import Constants from 'expo-constants';
 import { View } from 'react-native';
-import { CopyReportButton } from '@/shared/diagnostics';
+import { appVersion, CopyReportButton } from '@/shared/diagnostics';
 import { Header, Screen } from '@/shared/frame';
 import { Card, SectionHeading, Text } from '@/shared/ui';
 import { refetchOpenReads } from '@/state';
@@ -31,7 +30,7 @@ export function SettingsScreen() {
         </Text>
         <CopyReportButton />
         <Text variant="caption" tone="quiet" className="mt-1 text-center">
-          Floodlit {Constants.expoConfig?.version}
+          Floodlit {appVersion()}
         </Text>
       </View>
     </Screen>

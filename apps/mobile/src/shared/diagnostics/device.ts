@@ -2,7 +2,9 @@ import { logger } from '@floodlit/client/log';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-export const releaseName = () => Constants.expoConfig?.version;
+export const appVersion = () => Constants.expoConfig?.version;
+
+export const releaseName = () => appVersion();
 
 export const systemName = () => `${Platform.OS} ${Platform.Version}`;
 

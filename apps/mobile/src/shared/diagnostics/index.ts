@@ -1,2 +1,2 @@
 export { CopyReportButton } from './CopyReportButton';
-export { logUncaught } from './device';
+export { appVersion, logUncaught } from './device';

@@ -1,26 +1,24 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import type Ionicons from '@expo/vector-icons/Ionicons';
 import { logger } from '@floodlit/client/log';
-import { Asset } from 'expo-asset';
 import { useEffect } from 'react';
-import { Text } from 'react-native';
 import { create } from 'zustand';
 
 // Ionicons' own component throws if its font fails to download, and never asks for it again.
 
-const FAMILY = Ionicons.getFontFamily();
+const FAMILY = 'ionicons';
 const RETRY_MS = 3000;
 
-const useFont = create(() => ({ isLoaded: false }));
+const useGlyphMap = create<typeof Ionicons.glyphMap | undefined>(() => undefined);
 let loading: Promise<void> | undefined;
 
-async function loadFont() {
+async function loadIcons() {
   try {
-    const { uri } = Asset.fromModule(Ionicons.font[FAMILY]);
-    document.fonts.add(await new FontFace(FAMILY, `url("${uri}")`).load());
-    useFont.setState({ isLoaded: true });
+    const { font, glyphMap } = (await import('@expo/vector-icons/Ionicons')).default;
+    document.fonts.add(await new FontFace(FAMILY, `url("${font[FAMILY]}")`).load());
+    useGlyphMap.setState(glyphMap, true);
   } catch (error) {
     logger.info('Downloading the icons', error);
-    setTimeout(loadFont, RETRY_MS);
+    setTimeout(loadIcons, RETRY_MS);
   }
 }
 
@@ -31,13 +29,13 @@ interface Props {
 }
 
 export function Glyph({ name, size, color }: Props) {
-  const { isLoaded } = useFont();
+  const code = useGlyphMap((glyphs) => glyphs?.[name]);
   useEffect(() => {
-    loading ??= loadFont();
+    loading ??= loadIcons();
   }, []);
   return (
-    <Text style={{ fontFamily: FAMILY, fontSize: size, color, userSelect: 'none' }}>
-      {isLoaded && String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </Text>
+    <span style={{ font: `${size}px ${FAMILY}`, color, userSelect: 'none', WebkitUserSelect: 'none' }}>
+      {code && String.fromCodePoint(Number(code))}
+    </span>
   );
 }

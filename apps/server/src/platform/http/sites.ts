@@ -11,8 +11,8 @@ export interface Sites {
   console?: string;
 }
 
-// The bundlers name the files in these folders after their content.
-const NAMED_BY_CONTENT = /^\/\w+\/(_expo\/static|assets)\//;
+// Vite names the files in this folder after their content.
+const NAMED_BY_CONTENT = /^\/\w+\/assets\//;
 
 export function serveSites(app: FastifyInstance, sites: Sites) {
   app.get('/', UNLISTED, (_request, reply) => reply.redirect('/app/'));

@@ -1,0 +1,3 @@
+import { launch } from './src/web/launch';
+
+void launch({});
