@@ -68,16 +68,19 @@ function ConcernRow({ icon, title, detail }: Concern) {
 
 interface TeamCardProps {
   team: TeamSummary;
-  /** Null leaves only the score. */
-  deadline: Deadline | null;
+  next: Deadline | null;
+  isQuiet: boolean;
   onPress: () => void;
 }
 
-function TeamCard({ team, deadline, onPress }: TeamCardProps) {
+function TeamCard({ team, next, isQuiet, onPress }: TeamCardProps) {
   const { timeZone } = useLeague();
-  const { latest } = team;
+  // Home hears of full time before the summary does, and knows when a whistle has been forgotten.
+  const latest: WeekScore | null =
+    isQuiet && team.latest?.state === 'live' ? { ...team.latest, state: 'provisional' } : team.latest;
+  const deadline = latest?.state === 'live' ? null : next;
   const waitingTransfers = useWaitingTransfers({ ...team, id: team.teamId });
-  const concerns = deadline ? concernsOf(team.doubts, waitingTransfers) : [];
+  const concerns = next ? concernsOf(deadline ? team.doubts : [], waitingTransfers) : [];
   const spoken = [
     'Your fantasy team',
     latest &&
@@ -132,12 +135,11 @@ export function FantasyCard({ isQuiet }: { isQuiet: boolean }) {
     );
   }
 
-  const isScoring = !isQuiet && team.latest?.state === 'live';
   const isSettled = !team.latest || team.latest.state === 'final';
   if (isSettled && !deadline?.at) return null;
   return (
     <Titled aside={team.name}>
-      <TeamCard team={team} deadline={isScoring ? null : deadline} onPress={open} />
+      <TeamCard team={team} next={deadline} isQuiet={isQuiet} onPress={open} />
     </Titled>
   );
 }
