@@ -103,6 +103,25 @@ test('the history has every kind of edit, a restart and a restored backup', () =
   const pushed = history.steps.flatMap((step) => step.pushed);
   expect(pushed.some(({ abandonedAt }) => abandonedAt)).toBe(true);
   expect(pushed.some(({ ruledOut }) => ruledOut?.length > 0)).toBe(true);
+  expect(pushed.some(({ keptEvents }) => keptEvents > 0)).toBe(true);
+});
+
+test.each([
+  ['restart', 'only the open match', (paths) => paths.filter((path) => path.startsWith('/matches/'))],
+  ['restore', 'every screen', (paths) => paths],
+])('a %s refetches %s', async (cause, _, pick) => {
+  vi.useFakeTimers();
+  const { steps, matchIds, week } = history;
+  const start = steps.findIndex((step) => step.cause === cause) - 4;
+  const server = playBack(steps.slice(start), { fates: [[20]], sparesPings: true });
+  const phone = openPhone(server, { week, matchId: matchIds[0], clockErrorMs: 0 });
+  for (let step = 0; step < 4; step++) {
+    await vi.advanceTimersByTimeAsync(3_000);
+    server.advance();
+  }
+  server.requests.length = 0;
+  await vi.advanceTimersByTimeAsync(SETTLE_MS);
+  expect(server.requests.sort()).toEqual(pick(Object.keys(phone.screens(Date.now()))).sort());
 });
 
 test(

@@ -16,7 +16,7 @@ async function listen(member, matchIds) {
   const socket = new WebSocket(member.baseUrl + LIVE_PATH, { headers });
   const arrivals = on(socket, 'message');
   await once(socket, 'open');
-  socket.send(JSON.stringify({ type: 'subscribe', matchIds }));
+  socket.send(JSON.stringify({ type: 'subscribe', matchIds, heldRevs: [] }));
   return async (awaited?: string) => {
     const messages = [];
     async function takeUntil(type) {
@@ -99,7 +99,7 @@ export async function recordHistory(standIn, length) {
 
   await note('start');
   while (steps.length < length) {
-    if (steps.length % 60 === 0) await restart(steps.length % 120 === 0 ? 'restore' : 'restart');
+    if (steps.length % 36 === 0) await restart(steps.length % 108 === 0 ? 'restore' : 'restart');
     else if (steps.length % 6 >= 4) await editNotices();
     else await edit();
   }

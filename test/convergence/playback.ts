@@ -1,4 +1,5 @@
 import { FakeSocket, MEMBER, refusal } from '@floodlit/client/__mocks__';
+import { checksumOf } from '@floodlit/league/live';
 
 const SOUND_MS = 20;
 
@@ -8,7 +9,8 @@ const SOUND_MS = 20;
  */
 export function playBack(steps, { fates, sparesPings }) {
   const connections = new Set();
-  const virtualTimes = new Map();
+  const virtualTimes = new Map([[0, 0]]);
+  const requests = [];
   let [position, sent, generation, refreshedAt] = [0, 0, 1, 0];
   let isFaulty = true;
 
@@ -21,9 +23,13 @@ export function playBack(steps, { fates, sparesPings }) {
   }
 
   function stampChanges(now) {
-    for (const at of Object.values(step().pong.changedAt))
-      if (!virtualTimes.has(at)) virtualTimes.set(at, now);
+    const { pong, pushed } = step();
+    const times = [...Object.values(pong.changedAt), ...pushed.flatMap(({ at }) => at ?? [])];
+    for (const at of times.sort((a, b) => a - b))
+      if (!virtualTimes.has(at)) virtualTimes.set(at, Math.max(now, Math.max(...virtualTimes.values()) + 1));
   }
+
+  const virtual = (at) => (Array.isArray(at) ? at.map(virtual) : virtualTimes.get(at));
 
   /** With pings spared a socket outlives its losses, so no reconnect comes to hide them. */
   function carry({ type }, arrive) {
@@ -31,29 +37,33 @@ export function playBack(steps, { fates, sparesPings }) {
     else transmit(arrive);
   }
 
-  const push = ({ socket }, message) => carry(message, () => socket.deliver(message));
+  const push = ({ socket }, message, form = message) => carry(message, () => socket.deliver(form));
 
-  function converse(connection, message) {
+  function converse(connection, message, checksum) {
     if (!connections.has(connection)) return;
     const { answers, pong } = step();
     if (message.type === 'subscribe') {
       connection.matchIds = message.matchIds;
-      for (const id of message.matchIds)
-        push(connection, { type: 'match.update', ...answers[`/matches/${id}`] });
+      for (const [index, id] of message.matchIds.entries()) {
+        const match = answers[`/matches/${id}`];
+        if (match.rev !== message.heldRevs[index]) push(connection, { type: 'match.update', ...match });
+      }
       return;
     }
     const reported = [...connection.matchIds, ...answers['/matchday'].live.map(({ id }) => id)];
-    push(connection, {
+    const whole = {
       type: 'pong',
       serverTime: Date.now(),
       revs: Object.fromEntries(reported.map((id) => [id, pong.revs[id]])),
       changedAt: Object.fromEntries(
-        Object.entries(pong.changedAt).map(([topic, at]) => [topic, virtualTimes.get(at)]),
+        Object.entries(pong.changedAt).map(([topic, at]) => [topic, virtual(at)]),
       ),
-    });
+    };
+    push(connection, whole, checksum === checksumOf(whole) ? whole.serverTime : whole);
   }
 
   function reply(path, authorization) {
+    requests.push(path);
     if (path === '/auth/refresh') {
       refreshedAt = Date.now();
       return [200, { ...tokens(), member: MEMBER }];
@@ -73,6 +83,7 @@ export function playBack(steps, { fates, sparesPings }) {
   return {
     tokens,
     cut,
+    requests,
     answers: () => step().answers,
     expireToken() {
       // A call refused with a token that it has just been given rightly signs out.
@@ -87,13 +98,11 @@ export function playBack(steps, { fates, sparesPings }) {
       if (['restart', 'restore'].includes(step().cause)) return cut();
       for (const connection of connections) {
         for (const message of step().pushed) {
-          if (message.type === 'league.changed')
-            push(connection, { ...message, at: virtualTimes.get(message.at) });
-          else if (message.type === 'announcement')
+          if (message.at)
             push(connection, {
               ...message,
-              at: virtualTimes.get(message.at),
-              previousAt: virtualTimes.get(message.previousAt),
+              at: virtual(message.at),
+              previousAt: virtual(message.previousAt),
             });
           else if (connection.matchIds.includes(message.id ?? message.event.matchId))
             push(connection, message);
@@ -111,7 +120,9 @@ export function playBack(steps, { fates, sparesPings }) {
       }),
 
     openSocket(_url, token) {
-      const socket = new FakeSocket((message) => carry(message, () => converse(connection, message)));
+      const socket = new FakeSocket((message, checksum) =>
+        carry(message, () => converse(connection, message, checksum)),
+      );
       const connection = { socket, matchIds: [] };
       transmit(() => {
         if (token !== tokens().accessToken) return socket.emit('close');

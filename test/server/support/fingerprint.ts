@@ -6,7 +6,8 @@ export async function fingerprinter(db: Database) {
   const tables = await db
     .select({ name: sql<string>`tablename` })
     .from(sql`pg_tables`)
-    .where(sql`schemaname = 'public'`);
+    // The journal's rows are stamped some time after their write.
+    .where(sql`schemaname = 'public' and tablename <> 'change_journal'`);
   const digests = tables.map(({ name }) => [
     name,
     sql`(select sum(hashtext(r::text))::text from ${sql.identifier(name)} r)`,

@@ -3,6 +3,9 @@ import { createServer } from '../server';
 import type { Settings } from '../platform/settings';
 import { blame, openDatabase } from './failure';
 
+/** After a restart every phone connects at once, and one turned away from a full queue waits seconds to try again. */
+export const CONNECTION_BACKLOG = 8_192;
+
 const nextStopSignal = () =>
   new Promise<NodeJS.Signals>((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 
@@ -12,7 +15,7 @@ export async function serve(settings: Settings) {
   const app = await createServer({ store, settings, sites: RELEASE_SITES });
   const stopSignal = nextStopSignal();
   await app
-    .listen({ host: settings.HOST, port: settings.PORT })
+    .listen({ host: settings.HOST, port: settings.PORT, backlog: CONNECTION_BACKLOG })
     .catch(blame("Can't listen on HOST and PORT"));
 
   app.log.info({ signal: await stopSignal }, 'Stopping');

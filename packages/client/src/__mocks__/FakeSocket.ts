@@ -3,6 +3,9 @@ import { createNanoEvents } from 'nanoevents';
 
 type SocketEvent = { data?: unknown; code?: number };
 
+/** A short ping arrives as a ping and its checksum. */
+type OnSend = (message: ClientMessage, checksum?: number) => void;
+
 /** A WebSocket whose far end is the test. */
 export class FakeSocket {
   readonly sent: ClientMessage[] = [];
@@ -10,9 +13,9 @@ export class FakeSocket {
   /** Looks open, but carries nothing either way. */
   isDead = false;
   private readonly events = createNanoEvents<Record<string, (event: SocketEvent) => void>>();
-  private readonly onSend: (message: ClientMessage) => void;
+  private readonly onSend: OnSend;
 
-  constructor(onSend: (message: ClientMessage) => void) {
+  constructor(onSend: OnSend) {
     this.onSend = onSend;
   }
 
@@ -21,9 +24,11 @@ export class FakeSocket {
   }
 
   send(text: string) {
-    const message = ClientMessage.parse(JSON.parse(text));
+    const sent: unknown = JSON.parse(text);
+    const checksum = typeof sent === 'number' ? sent : undefined;
+    const message = ClientMessage.parse(checksum === undefined ? sent : { type: 'ping' });
     this.sent.push(message);
-    if (!this.isDead) this.onSend(message);
+    if (!this.isDead) this.onSend(message, checksum);
   }
 
   close() {

@@ -1,10 +1,8 @@
-import { ServerMessage, type ClientMessage } from '@floodlit/league/live';
-import { z } from 'zod';
-import { parseJson, parseKnown, serverIsNewer } from '../http';
+import type { ServerMessage } from '@floodlit/league/live';
 import { createAlarm } from './alarm';
 import type { Timings } from './timings';
+import { createWire } from './wire';
 
-const ANY_JSON = z.unknown();
 const CLOSING = 2;
 
 /** What the WebSockets of browsers, React Native and `ws` have in common. */
@@ -41,10 +39,10 @@ export function superviseSocket(socket: LiveSocket, options: ConnectionOptions) 
     heartbeat.set(timings.pingInPlayMs);
   });
 
-  function send(message: ClientMessage) {
+  const { send, read } = createWire((text) => {
     // A socket that the server is closing has yet to say so, and browsers log a send on it as an error.
-    if (stage === 'open' && (socket.readyState ?? 0) < CLOSING) socket.send(JSON.stringify(message));
-  }
+    if (stage === 'open' && (socket.readyState ?? 0) < CLOSING) socket.send(text);
+  });
 
   function ping() {
     sincePingMs = 0;
@@ -77,10 +75,9 @@ export function superviseSocket(socket: LiveSocket, options: ConnectionOptions) 
   });
   socket.addEventListener('message', ({ data }) => {
     if (stage === 'ended') return;
-    const { data: message, hasUnknown } = parseKnown(ServerMessage, parseJson(ANY_JSON, data));
+    const message = read(data);
     // What can't be read is no sign of life: a link that brings nothing else must count as lost.
     if (!message) return;
-    if (hasUnknown) serverIsNewer.note(message.type);
     deadline.cancel();
     const answers = pingedAt;
     if (message.type === 'pong') pingedAt = undefined;

@@ -1,10 +1,10 @@
-import type { AnnouncementMessage, ServerMessage } from '@floodlit/league/live';
+import type { AnnouncementMessage, LeagueChanged, Pong, ServerMessage } from '@floodlit/league/live';
 import type { MatchEvent } from '@floodlit/league/matches';
 import { createNanoEvents } from 'nanoevents';
 import type { Api } from '../http';
 import { createAlarm } from './alarm';
 import { createAnnouncer } from './announcer';
-import { createChangeLog, type Pong, type Staleness } from './changeLog';
+import { createChangeLog, type Staleness } from './changeLog';
 import { createLink, type LinkStatus, type OpenSocket } from './link';
 import { copiesIn, createMatchBook } from './matchBook';
 import { createRepair } from './repair';
@@ -21,7 +21,10 @@ interface FeedEvents {
   announcement(message: AnnouncementMessage): void;
   /** The server has just been heard to answer, which is the moment to retry anything that failed. */
   pong(): void;
-  stale(stale: Staleness): void;
+  /** `news` comes only with the very next change to each of its topics, once, and with its row in `matches`. */
+  stale(stale: Staleness, change?: Pick<LeagueChanged, 'news' | 'crowd'>): void;
+  /** A socket has opened after a short gap. Only the topics that changed in it will go stale. */
+  resumed(): void;
   status(status: LinkStatus): void;
   /** More is known of why the link is down. */
   trouble(): void;
@@ -65,17 +68,16 @@ export function createLiveFeed({ api, openSocket, now = () => Date.now(), ...opt
       isFirstPong = true;
       subscriptions.reset();
       subscriptions.sync();
-      if (isAfterOutage) refetchAll();
+      if (!isAfterOutage) return;
+      if (changes.resume()) events.emit('resumed');
+      else refetchAll();
     },
     onMessage(message, pingedAt) {
       if (message.type === 'match.update') matches.merge(copiesIn(message));
       if (message.type === 'match.event') announcer.hear(message.event);
       if (message.type === 'announcement') hearAnnouncement(message);
       if (message.type === 'pong') checkAgainst(message, pingedAt);
-      if (message.type === 'league.changed') {
-        changes.hear(message.stale, message.at);
-        events.emit('stale', message.stale);
-      }
+      if (message.type === 'league.changed') hearChange(message);
       events.emit('message', message);
     },
   });
@@ -92,10 +94,21 @@ export function createLiveFeed({ api, openSocket, now = () => Date.now(), ...opt
     events.emit('pong');
   }
 
+  function hearChange({ stale, at = 0, news, previousAt = [], crowd }: LeagueChanged) {
+    const unheard = stale.filter((topic) => !changes.hasHeard(topic, at));
+    if (news && unheard.length === 0) return;
+    const isNext =
+      unheard.length === stale.length &&
+      stale.every((topic, index) => changes.knowsOf(topic, previousAt[index] ?? Infinity));
+    changes.hear(stale, at);
+    if (news?.about === 'match' && news.row) matches.merge([news.row]);
+    events.emit('stale', stale, { news: isNext ? news : undefined, crowd });
+  }
+
   function hearAnnouncement(message: AnnouncementMessage) {
     const [topic, { at, previousAt }] = ['announcements', message];
     if (changes.hasHeard(topic, at)) return;
-    const isNext = changes.hasHeard(topic, previousAt) || changes.wasFetched(previousAt);
+    const isNext = changes.knowsOf(topic, previousAt);
     changes.hear([topic], at);
     if (isNext) events.emit('announcement', message);
     else events.emit('stale', [topic]);

@@ -1,4 +1,5 @@
-export { isMadeStale, type Pong } from './changeLog';
+export type { Pong } from '@floodlit/league/live';
+export { isMadeStale } from './changeLog';
 export { createLiveFeed, type LiveFeed } from './feed';
 export type { OpenSocket } from './link';
 export { copiesIn } from './matchBook';

@@ -13,15 +13,15 @@ async function expectAttemptAfter(server, ms) {
 
 describe('reconnecting', () => {
   test.each([
-    [0, 1],
-    [1, 0.75],
-  ])('waits 1, 2, 4, 8, 16, 30 and 30 s; a jitter of %d leaves %d of each', async (jitter, share) => {
+    [0, [1, 2, 4, 8, 16, 30, 30]],
+    [1, [0.25, 1.5, 3, 6, 12, 22.5, 22.5]],
+  ])('with a jitter of %d, waits %j seconds', async (jitter, waits) => {
     vi.spyOn(Math, 'random').mockReturnValue(jitter);
     const { server, feed } = await startFeed();
     server.network = 'down';
     server.socket.emit('close');
     expect(feed.status()).toBe('offline');
-    for (const seconds of [1, 2, 4, 8, 16, 30, 30]) await expectAttemptAfter(server, seconds * 1000 * share);
+    for (const seconds of waits) await expectAttemptAfter(server, seconds * 1000);
   });
 
   test('the wait resets on the first pong, not on open', async () => {
@@ -36,13 +36,28 @@ describe('reconnecting', () => {
     await expectAttemptAfter(server, 1000);
   });
 
-  test('full time recorded while cut off shows on return, and every read is refetched', async () => {
+  test('full time recorded while cut off shows on return, and only what changed meanwhile goes stale', async () => {
     const { server, feed, heard } = await startFeed();
+    server.changedAt = { clubs: Date.now(), fixtures: Date.now() + 1 };
+    server.socket.deliver({ type: 'league.changed', stale: ['clubs'], at: Date.now() });
     server.socket.emit('close');
     const ended = server.edit({ status: 'fulltime' });
     await pass(1000);
     expect(feed.matches.snapshot(MATCH.id)).toEqual(ended);
-    expect(heard).toMatchObject({ status: ['connecting', 'online', 'offline', 'online'], stale: ['all'] });
+    expect(heard).toMatchObject({
+      status: ['connecting', 'online', 'offline', 'online'],
+      stale: [['clubs'], ['fixtures']],
+    });
+  });
+
+  test('every read goes stale after a gap of over two minutes', async () => {
+    const { server, heard } = await startFeed();
+    server.network = 'down';
+    server.socket.emit('close');
+    await pass(120_000);
+    server.network = 'up';
+    await pass(30_000);
+    expect(heard.stale).toEqual(['all']);
   });
 
   test('a wake replaces a socket that looks open, at once and with no banner', async () => {

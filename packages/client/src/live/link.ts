@@ -47,7 +47,11 @@ export function createLink({ api, openSocket, onStatus, onTrouble, ...options }:
     attempt = {};
   }
 
-  const retryLater = () => retry.set(backoff.duration() * (1 - Math.random() * timings.retryJitter));
+  function retryLater() {
+    const waitMs = backoff.duration();
+    const jitter = waitMs === timings.firstRetryMs ? timings.firstRetryJitter : timings.retryJitter;
+    retry.set(waitMs * (1 - Math.random() * jitter));
+  }
 
   /**
    * A browser can't see why a handshake failed, so an HTTP call finds out. It renews an expired

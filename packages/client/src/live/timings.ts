@@ -11,6 +11,8 @@ export const TIMINGS = {
   longestRetryMs: 30_000,
   /** The share by which a wait may be shortened, so that a restarted server isn't met by every phone at once. */
   retryJitter: 0.25,
+  /** A quarter of the first wait would be too short a time for that. */
+  firstRetryJitter: 0.75,
   /** Gathers the changes of one navigation into one message, and keeps well under the flood limit. */
   subscribeMs: 100,
 };

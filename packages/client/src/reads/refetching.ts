@@ -32,6 +32,8 @@ export function refetchWhenStale(feed: LiveFeed, { holds, refetch }: HeldReads) 
   feed.matches.subscribe((ids) => {
     if (feed.matches.inPlay().some(({ id }) => ids.includes(id))) waitIfHeld(['fixtures']);
   });
+  // No topic says whether these changed in the gap.
+  feed.on('resumed', () => refetch(({ follows }) => !follows));
   feed.on('status', (status) => status === 'stopped' && alarm.cancel());
   return refetchUnhurried;
 }

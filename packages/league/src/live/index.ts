@@ -1,4 +1,5 @@
 export * from './announcement';
 export * from './messages';
 export * from './news';
+export * from './shortForms';
 export * from './socket';

@@ -17,3 +17,6 @@ export const CLOSE_CODES = {
 
 /** An alert that hasn't reached a device by this age is no longer news. */
 export const ALERT_LAPSES_MS = 2 * 60_000;
+
+/** After a longer gap an app refetches every read, since time alone outdates some. */
+export const LONGEST_RESUMED_GAP_MS = 2 * 60_000;

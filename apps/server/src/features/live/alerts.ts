@@ -1,12 +1,14 @@
 import { MatchAlert } from '@floodlit/league/alerts';
 import { ALERT_LAPSES_MS } from '@floodlit/league/live';
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
-import { debounce } from 'es-toolkit';
+import { debounce, keyBy } from 'es-toolkit';
+import { batched } from '../../platform/batching';
 import { sessions } from '../../records/members/loginTables';
 import { alertPrefs, alerts, type AlertRow } from '../alerts/tables';
 import type { LiveContext } from './context';
 import { isAmong } from '../../platform/database/columns';
-import { encode, type Viewer } from './viewer';
+import { encode } from './frames';
+import type { Viewer } from './viewer';
 
 /** Gathers a whole club's confirmations into one statement. */
 const GATHER_MS = 50;
@@ -36,22 +38,26 @@ export async function deliverAlerts(context: LiveContext, publishScore: (matchId
     for (const [id, { createdAt }] of recent) if (createdAt <= oldest) recent.delete(id);
   }
 
+  const readForCatchUp = batched(async (sessionIds: string[]) => {
+    const devices = await db
+      .select({ id: sessions.id, signedInAt: sessions.createdAt, prefs: alertPrefs })
+      .from(sessions)
+      .innerJoin(alertPrefs, eq(alertPrefs.memberId, sessions.memberId))
+      .where(isAmong(sessions.id, sessionIds));
+    return { devices: keyBy(devices, ({ id }) => id), rows: keyBy(await readRecent(), ({ id }) => id) };
+  });
+
   /** Leaves out what was withdrawn or switched off meanwhile, and what the member had before signing in again. */
   async function readMissed({ memberId, sessionId }: Viewer, ids: string[]) {
-    const rows = await db
-      .select({ alert: alerts, prefs: alertPrefs, signedInAt: sessions.createdAt })
-      .from(alerts)
-      .innerJoin(alertPrefs, eq(alertPrefs.memberId, memberId))
-      .innerJoin(sessions, eq(sessions.id, sessionId))
-      .where(and(gt(alerts.createdAt, lapsedBefore()), isAmong(alerts.id, ids)));
-    const missed = rows.filter(
-      ({ alert: { id, kind, memberIds, receivedBy, createdAt }, prefs, signedInAt }) => {
-        const receiver = Date.parse(signedInAt) > Date.parse(createdAt) ? memberId : sessionId;
-        const hasHadIt = receivedBy.includes(receiver) || recent.get(id)?.receivedBy.has(receiver);
-        return !hasHadIt && memberIds.includes(memberId) && (kind === 'correction' || prefs[kind]);
-      },
-    );
-    return ids.filter((id) => missed.some(({ alert }) => alert.id === id));
+    const { devices, rows } = await readForCatchUp(sessionId);
+    return ids.filter((id) => {
+      const [row, device] = [rows[id], devices[sessionId]];
+      if (!row || !device) return false;
+      const { kind, memberIds, receivedBy, createdAt } = row;
+      const receiver = Date.parse(device.signedInAt) > Date.parse(createdAt) ? memberId : sessionId;
+      const hasHadIt = receivedBy.includes(receiver) || recent.get(id)?.receivedBy.has(receiver);
+      return !hasHadIt && memberIds.includes(memberId) && (kind === 'correction' || device.prefs[kind]);
+    });
   }
 
   async function saveConfirmations() {
@@ -107,7 +113,7 @@ export type AlertDelivery = Awaited<ReturnType<typeof deliverAlerts>>;
 
 /** `sentReplaced` is whom this instance sent the alert that a correction takes back, confirmed or not. */
 function prepare({ replaced, ...row }: AlertRow, sentReplaced?: Set<string>) {
-  const messages = [encode({ type: 'alert', alert: MatchAlert.parse({ ...row, replaces: replaced?.id }) })];
+  const message = encode({ type: 'alert', alert: MatchAlert.parse({ ...row, replaces: replaced?.id }) });
   const memberIds = new Set(
     row.memberIds.filter((id) => !replaced || replaced.receivedBy.includes(id) || sentReplaced?.has(id)),
   );
@@ -121,7 +127,7 @@ function prepare({ replaced, ...row }: AlertRow, sentReplaced?: Set<string>) {
     isOwedTo: ({ memberId, sessionId }: Viewer) => memberIds.has(memberId) && !receivedBy.has(sessionId),
     sendTo: (viewer: Viewer) => {
       sentTo.add(viewer.memberId);
-      viewer.send(messages, row.id);
+      viewer.send(message, row.id);
     },
   };
 }

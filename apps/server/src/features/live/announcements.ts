@@ -1,17 +1,18 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { Mutex, pick } from 'es-toolkit';
 import type { ChangeKinds } from '../../platform/changes/changes';
-import { paced } from '../../platform/pacing';
 import { announcements } from '../notices/tables';
 import type { LiveContext } from './context';
-import type { Staleness } from './staleness';
-import { encode } from './viewer';
+import { encode } from './frames';
+
+// About a tenth of the server's time, and half a second for 3,000 sockets.
+const SOCKETS_AT_ONCE = 30;
+const REST_MS = 4;
 
 /** Sends each announcement to everyone down every socket, a few at a time so that a goal can go first. */
-export function deliverAnnouncements(
-  { db, changes, audience, inBackground }: LiveContext,
-  staleness: Staleness,
-) {
+export function deliverAnnouncements(context: LiveContext) {
+  const { db, changes, audience, staleness, saveStamp, inBackground } = context;
   const turn = new Mutex();
 
   async function readShown(id: string) {
@@ -24,18 +25,24 @@ export function deliverAnnouncements(
     };
   }
 
-  async function deliver({ id, isNew }: ChangeKinds['announcement']) {
+  async function deliver({ id, isNew }: ChangeKinds['announcement'], entryId?: string) {
     const announcement = await readShown(id);
-    await staleness.stampAfter('announcements', async (times) => {
-      const messages = [encode({ type: 'announcement', id, announcement, isNew, ...times })];
-      for await (const viewer of paced(audience.everyone)) viewer.send(messages);
-    });
+    const [at, previousAt] = [staleness.nextStamp(), staleness.lastAt('announcements')];
+    const message = encode({ type: 'announcement', id, announcement, isNew, at, previousAt });
+    let sent = 0;
+    for (const viewer of audience.everyone) {
+      if (++sent % SOCKETS_AT_ONCE === 0) await sleep(REST_MS);
+      viewer.send(message);
+    }
+    // Any sooner, and a pong would make an app think that it had missed it.
+    staleness.stamp(['announcements'], null, at);
+    saveStamp(entryId, at);
   }
 
-  changes.on('announcement', (change) =>
+  changes.on('announcement', (change, entryId) =>
     inBackground(async () => {
       await turn.acquire();
-      await deliver(change).finally(() => turn.release());
+      await deliver(change, entryId).finally(() => turn.release());
     }),
   );
 }

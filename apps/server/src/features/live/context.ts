@@ -1,4 +1,13 @@
 import type { Context } from '../../context';
-import type { Audience } from './audience';
+import { createStampSaver } from '../../platform/changes/journal';
+import { Audience } from './audience';
+import { Staleness } from './staleness';
 
-export type LiveContext = Context & { audience: Audience };
+export const createLiveContext = (context: Context) => ({
+  ...context,
+  audience: new Audience(),
+  staleness: new Staleness(),
+  saveStamp: createStampSaver(context.app, context.db),
+});
+
+export type LiveContext = ReturnType<typeof createLiveContext>;

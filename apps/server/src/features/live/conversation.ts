@@ -1,12 +1,13 @@
-import { ClientMessage, CLOSE_CODES, MAX_SUBSCRIPTIONS } from '@floodlit/league/live';
+import { checksumOf, ClientMessage, CLOSE_CODES, MAX_SUBSCRIPTIONS } from '@floodlit/league/live';
 import type { LiveContext } from './context';
 import type { AlertDelivery } from './alerts';
+import { encode } from './frames';
 import type { Scoreboard } from './scoreboard';
-import { encode, type Viewer } from './viewer';
+import type { Viewer } from './viewer';
 
-function parse(text: string) {
+function parse(text: string): unknown {
   try {
-    return ClientMessage.safeParse(JSON.parse(text));
+    return JSON.parse(text);
   } catch {
     return undefined;
   }
@@ -20,7 +21,7 @@ interface Sources {
 
 /** An earlier season's match is read when somebody subscribes to it. A socket has one such read at a time. */
 function loadOlderMatches(context: LiveContext, { scoreboard, publishStored }: Sources, viewer: Viewer) {
-  const missing = () => viewer.matchIds.filter((id) => !scoreboard.has(id));
+  const missing = () => viewer.matchIds.filter((id) => !scoreboard.snapshot(id));
   if (viewer.isLoading || missing().length === 0) return;
   viewer.isLoading = true;
   context.inBackground(async () => {
@@ -33,20 +34,33 @@ function loadOlderMatches(context: LiveContext, { scoreboard, publishStored }: S
   });
 }
 
+function pong(
+  { changes, staleness }: LiveContext,
+  { scoreboard }: Sources,
+  viewer: Viewer,
+  checksum?: number,
+) {
+  // A pong vouches for the scores. Without one the app says that it is offline, which is then the truth.
+  if (!changes.isHearing()) return;
+  const serverTime = Date.now();
+  const state = { revs: scoreboard.revs(viewer.matchIds), changedAt: staleness.seenBy(viewer) };
+  viewer.send(encode(checksum === checksumOf(state) ? serverTime : { type: 'pong', serverTime, ...state }));
+}
+
 function reply(context: LiveContext, sources: Sources, viewer: Viewer, text: string) {
-  const { audience, changes } = context;
   const { scoreboard } = sources;
-  const { data: message, error } = parse(text) ?? {};
+  const sent = parse(text);
+  if (typeof sent === 'number') return pong(context, sources, viewer, sent);
+  const { data: message, error } = ClientMessage.safeParse(sent);
   if (message?.type === 'subscribe') {
-    audience.subscribe(viewer, message.matchIds);
-    viewer.send(scoreboard.updates(viewer.matchIds));
+    const { matchIds, heldRevs } = message;
+    const isHeld = (id: string) => heldRevs?.[matchIds.indexOf(id)] === scoreboard.snapshot(id)?.rev;
+    context.audience.subscribe(viewer, matchIds);
+    viewer.takesPatches = heldRevs !== undefined;
+    viewer.send(scoreboard.updates(viewer.matchIds.filter((id) => !isHeld(id))));
     loadOlderMatches(context, sources, viewer);
   } else if (message?.type === 'ping') {
-    // A pong vouches for the scores. Without one the app says that it is offline, which is then the truth.
-    if (!changes.isHearing()) return;
-    const revs = scoreboard.revs(viewer.matchIds);
-    const changedAt = scoreboard.staleness.seenBy(viewer);
-    viewer.send([encode({ type: 'pong', serverTime: Date.now(), revs, changedAt })]);
+    pong(context, sources, viewer);
   } else if (error?.issues.some(({ code }) => code === 'too_big')) {
     viewer.socket.close(CLOSE_CODES.overLimit, `Subscribe to at most ${MAX_SUBSCRIPTIONS} matches.`);
   }

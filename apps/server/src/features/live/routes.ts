@@ -7,10 +7,11 @@ import { bearerToken } from '../../platform/sessions/identify';
 import type { Caller } from '../../records/members/access';
 import { deliverAlerts } from './alerts';
 import { deliverAnnouncements } from './announcements';
-import { Audience } from './audience';
 import { broadcastChanges } from './broadcast';
+import { createLiveContext } from './context';
 import { converse } from './conversation';
 import { evictViewers } from './eviction';
+import { tellLeagueChanges } from './leagueChanges';
 import { Scoreboard } from './scoreboard';
 import { limitSockets } from './socketLimit';
 import { Viewer } from './viewer';
@@ -21,17 +22,20 @@ function subprotocolToken({ headers }: FastifyRequest) {
 }
 
 export async function serveLive(shared: Context) {
-  const context = { ...shared, audience: new Audience() };
+  const context = createLiveContext(shared);
   const { app, admit } = context;
   const scoreboard = new Scoreboard();
   const publishStored = await broadcastChanges(context, scoreboard);
+  await tellLeagueChanges(context);
   const alerts = await deliverAlerts(context, (matchId) => publishStored([matchId]));
-  deliverAnnouncements(context, scoreboard.staleness);
+  deliverAnnouncements(context);
   evictViewers(context);
   const limit = limitSockets(context.audience);
 
   const options = {
     maxPayload: MAX_MESSAGE_BYTES,
+    // Every socket is written the same frames, which compressing for each would undo.
+    perMessageDeflate: false,
     // A phone that has lost its signal never answers a close, and must not hold up a shutdown.
     closeTimeout: 1_000,
     handleProtocols: (offered: Set<string>) => offered.has(BEARER_PROTOCOL) && BEARER_PROTOCOL,

@@ -1,13 +1,9 @@
 import type { Socket } from 'node:net';
-import { FLOOD_LIMIT, type ServerMessage } from '@floodlit/league/live';
+import { FLOOD_LIMIT } from '@floodlit/league/live';
 import type { WebSocket } from '@fastify/websocket';
 import type { Caller } from '../../records/members/access';
 
 const MAX_UNSENT_BYTES = 1024 * 1024;
-const AS_TEXT = { binary: false };
-
-/** Serialises a message once, however many sockets it goes to. */
-export const encode = (message: ServerMessage) => Buffer.from(JSON.stringify(message));
 
 /** One open socket. A class, so that ten thousand of them share their methods. */
 export class Viewer {
@@ -15,6 +11,7 @@ export class Viewer {
   readonly memberId: string;
   clubId: string | null;
   matchIds: readonly string[] = [];
+  takesPatches = false;
   /** Whether matches that it has subscribed to are being read from the database. */
   isLoading = false;
   private windowEndsAt = 0;
@@ -32,16 +29,17 @@ export class Viewer {
   }
 
   /**
-   * Sends the messages in one write. A reader too far behind is dropped, and catches up by reconnecting.
+   * Sends what `encode` gave, in one write. A reader too far behind is dropped, and catches up by reconnecting.
    * A `receipt` follows them in a ping frame, which every WebSocket echoes once it has read that far.
    */
-  send(messages: readonly Buffer[], receipt?: string) {
+  send(frames: Buffer, receipt?: string) {
     const { socket, stream } = this;
     if (socket.readyState !== socket.OPEN) return;
-    if (socket.bufferedAmount > MAX_UNSENT_BYTES) return socket.terminate();
+    if (stream.writableLength > MAX_UNSENT_BYTES) return socket.terminate();
+    if (!receipt) return void stream.write(frames);
     stream.cork();
-    for (const message of messages) socket.send(message, AS_TEXT);
-    if (receipt) socket.ping(receipt);
+    stream.write(frames);
+    socket.ping(receipt);
     stream.uncork();
   }
 

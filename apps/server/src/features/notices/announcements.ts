@@ -17,7 +17,7 @@ import { announcements } from './tables';
 declare module '../../platform/changes/changes' {
   interface ChangeKinds {
     /** An announcement to everyone was made, changed or withdrawn. */
-    announcement: { id: string; isNew: boolean };
+    announcement: { id: string; isNew: boolean; topics: ['announcements'] };
   }
 }
 
@@ -55,7 +55,8 @@ async function lockAnnouncement(db: Database, id: string) {
 
 /** Tells the apps of those who got it, of those who would see its pin today, and the consoles. */
 async function tellApps({ db, announce }: LeagueWriting, row: Row, isNew: boolean) {
-  if (row.audience === 'everyone') return announce('announcement', { id: row.id, isNew });
+  if (row.audience === 'everyone')
+    return announce('announcement', { id: row.id, isNew, topics: ['announcements'] });
   const { memberId, noticeId } = noticeRecipients;
   const concerned = [
     ...(await db.select({ id: memberId }).from(noticeRecipients).where(eq(noticeId, row.id))),

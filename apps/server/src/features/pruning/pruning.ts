@@ -1,5 +1,6 @@
 import { lt, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { changeJournal } from '../../platform/changes/tables';
 import { SESSION_DAYS } from '../../platform/sessions/tokens';
 import { receipts, resetCodes, sessions } from '../../records/members/loginTables';
 import { notices } from '../../records/notices/tables';
@@ -16,6 +17,7 @@ const KEPT = [
   { after: resetCodes.createdAt, days: 1 },
   { after: linkCodes.expiresAt, days: 1 },
   { after: failedSignIns.expiresAt, days: 0 },
+  { after: changeJournal.expiresAt, days: 0 },
 ];
 
 export function pruneHourly({ db, workers }: Context) {

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import type { Topic } from '@floodlit/league/api';
+import { TOPICS, type Topic } from '@floodlit/league/api';
+import type { News } from '@floodlit/league/live';
 import { sql } from 'drizzle-orm';
 import { chunk, groupBy, uniq } from 'es-toolkit';
 import type { Database, Store } from '../database/store';
+import { changeJournal } from './tables';
 
 const CHANNEL = 'floodlit';
 
@@ -13,10 +15,13 @@ const MEMBERS_PER_MESSAGE = 190;
 /** A write that changes more records than this announces `everything`, which is then cheaper to act on. */
 export const MAX_ANNOUNCED = 20;
 
-/** What a write can announce. Other instances get ids only: a field named `local` stays on this one. */
+/**
+ * What a write can announce. Other instances get ids only: a field named `local` stays on this one.
+ * A change with `topics` also goes into the journal, so that it reaches apps across a restart.
+ */
 export interface ChangeKinds {
   /** Reads are out of date. With `clubIds` or `memberIds`, only those members' apps are told. */
-  stale: { topics: Topic[]; clubIds?: string[]; memberIds?: string[] };
+  stale: { topics: Topic[]; clubIds?: string[]; memberIds?: string[]; news?: News };
   /** A member's record or sessions changed. */
   account: { memberId: string };
   /** Anything may have changed. */
@@ -29,6 +34,8 @@ interface Message {
   origin: string;
   kind: Kind;
   change: ChangeKinds[Kind];
+  /** Its row in the journal. */
+  entryId?: string;
 }
 
 export interface Writing {
@@ -38,11 +45,26 @@ export interface Writing {
   announce: <K extends Kind>(kind: K, change: ChangeKinds[K]) => void;
 }
 
+function stalenessOf({ kind, change }: Message): ChangeKinds['stale'] | undefined {
+  if (kind === 'everything') return { topics: [...TOPICS] };
+  return change && 'topics' in change ? change : undefined;
+}
+
+const withEntryId = (message: Message) =>
+  stalenessOf(message) ? { ...message, entryId: randomUUID() } : message;
+
+/** Tells the instances that are running and, through the journal, those yet to start, in one statement. */
 async function notify(db: Database, messages: Message[]) {
+  const entries = messages.flatMap((message) => {
+    const [id, stale] = [message.entryId, stalenessOf(message)];
+    return id && stale ? { id, topics: stale.topics, toldIds: stale.clubIds ?? stale.memberIds } : [];
+  });
+  const journalled =
+    entries.length > 0 ? sql`with entered as (${db.insert(changeJournal).values(entries).getSQL()})` : sql``;
   const payloads = messages.map(({ change, ...message }) =>
     JSON.stringify({ ...message, change: change && { ...change, local: undefined } }),
   );
-  await db.execute(sql`select pg_notify(${CHANNEL}, unnest(${sql.param(payloads)}::text[]))`);
+  await db.execute(sql`${journalled} select pg_notify(${CHANNEL}, unnest(${sql.param(payloads)}::text[]))`);
 }
 
 /** Tells each member once, however many steps of a write named them, in messages that fit a NOTIFY. */
@@ -78,7 +100,7 @@ export async function followChanges(store: Store) {
     CHANNEL,
     (payload) => {
       const message = JSON.parse(payload) as Message;
-      if (message.origin !== origin) listeners.emit(message.kind, message.change);
+      if (message.origin !== origin) listeners.emit(message.kind, message.change, message.entryId);
     },
     () => {
       isHearing = true;
@@ -96,7 +118,7 @@ export async function followChanges(store: Store) {
     const result = await store.db
       .transaction(async (db) => {
         const done = await work({ db, announce: (kind, change) => messages.push({ origin, kind, change }) });
-        messages = withoutRepeats(messages);
+        messages = withoutRepeats(messages).map(withEntryId);
         if (messages.length > 0) await notify(db, messages);
         isCommitting = true;
         return done;
@@ -106,13 +128,13 @@ export async function followChanges(store: Store) {
         if (isCommitting) listeners.emit('everything');
         throw error;
       });
-    for (const { kind, change } of messages) listeners.emit(kind, change);
+    for (const { kind, change, entryId } of messages) listeners.emit(kind, change, entryId);
     return result;
   }
 
   return {
     write,
-    on<K extends Kind>(kind: K, listener: (change: ChangeKinds[K]) => void) {
+    on<K extends Kind>(kind: K, listener: (change: ChangeKinds[K], entryId?: string) => void) {
       listeners.on(kind, listener);
     },
     onResumed(listener: () => void) {

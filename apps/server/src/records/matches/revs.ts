@@ -1,7 +1,10 @@
 import { namesakeKey } from '@floodlit/league/timeline';
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableName, sql } from 'drizzle-orm';
 import type { Changes, Writing } from '../../platform/changes/changes';
+import { servedFrom } from '../../platform/changes/tables';
 import { DATABASE_TIME_MS, isAmong } from '../../platform/database/columns';
+import { MANIFEST } from '../../platform/package';
+import type { Settings } from '../../platform/settings';
 import type { MemberChange } from '../members/planning';
 import { CURRENT_SEASON, readOpenSeasons } from '../seasons/reading';
 import { seasons } from '../seasons/tables';
@@ -47,13 +50,32 @@ export async function restampAfterRename(changes: MemberChange[], writing: Writi
 
 interface Keeper {
   changes: Changes;
+  settings: Settings;
   writeInTurn: (author: null, work: (writing: Writing) => Promise<void>) => Promise<void>;
   inBackground: (work: () => Promise<void>) => void;
 }
 
-/** Whenever the server meets its database anew, that may be a restored backup, older than what phones hold. */
-export async function keepRevsAhead({ changes, writeInTurn, inBackground }: Keeper) {
-  const restamp = () => writeInTurn(null, restampMatches);
-  changes.onResumed(() => inBackground(restamp));
-  await restamp();
+/** A restored dump makes each table's file anew, and restored files or a standby need another PostgreSQL process. */
+const DATABASE_COPY = sql`concat_ws(' ',
+  extract(epoch from pg_postmaster_start_time()),
+  pg_relation_filepath(${getTableName(servedFrom)}::text::regclass),
+  (select count(*) from drizzle.__drizzle_migrations))`;
+
+/**
+ * Whenever the server meets its database anew, that may be a restored backup, older than what phones hold, and a
+ * new release or setting may change any answer. After a plain restart, what phones hold stays good.
+ */
+export async function keepRevsAhead({ changes, settings, writeInTurn, inBackground }: Keeper) {
+  const release = [MANIFEST.version, settings.TIME_ZONE, settings.WEBSITE_URL].join(' ');
+  const source = sql`concat_ws(' ', ${release}::text, ${DATABASE_COPY})`;
+  const restampIfNew = () =>
+    writeInTurn(null, async (writing) => {
+      const { db } = writing;
+      if (await db.$count(servedFrom, eq(servedFrom.source, source))) return;
+      await db.delete(servedFrom);
+      await db.insert(servedFrom).values({ source });
+      await restampMatches(writing);
+    });
+  changes.onResumed(() => inBackground(restampIfNew));
+  await restampIfNew();
 }

@@ -1,0 +1,40 @@
+import { TOPICS } from '@floodlit/league/api';
+import { memoize } from 'es-toolkit';
+import type { ChangeKinds } from '../../platform/changes/changes';
+import { readJournal } from '../../platform/changes/journal';
+import type { LiveContext } from './context';
+import { encode } from './frames';
+
+/** Fewer apps than this can all refetch at once. */
+const SMALLEST_CROWD = 100;
+
+/** Recalls the changes from before this instance started, and sends a `league.changed` for each later one. */
+export async function tellLeagueChanges({ db, changes, audience, staleness, saveStamp }: LiveContext) {
+  function tell({ topics, clubIds, memberIds, news }: ChangeKinds['stale'], entryId?: string) {
+    const viewers = (
+      memberIds?.flatMap((id) => [...audience.devicesOf(id)]) ?? [...audience.everyone]
+    ).filter(({ clubId }) => !clubIds || clubIds.some((id) => id === clubId));
+    const at = staleness.nextStamp();
+    const crowd = viewers.length >= SMALLEST_CROWD ? viewers.length : undefined;
+    const messageAfter = memoize(
+      (previousAt?: number[]) =>
+        encode({ type: 'league.changed', stale: topics, at, news, previousAt, crowd }),
+      { getCacheKey: String },
+    );
+    for (const viewer of viewers)
+      viewer.send(messageAfter(news && topics.map((topic) => staleness.lastAt(topic, viewer))));
+    staleness.stamp(topics, clubIds ?? memberIds ?? null, at);
+    saveStamp(entryId, at);
+  }
+
+  changes.on('stale', tell);
+  changes.on('everything', (_, entryId) => tell({ topics: [...TOPICS] }, entryId));
+
+  const entries = await readJournal(db);
+  // No server lived to tell of an entry that has no stamp.
+  const now = staleness.nextStamp();
+  for (const { id, topics, toldIds, at } of entries) {
+    staleness.stamp(topics, toldIds, at ?? now);
+    if (at === null) saveStamp(id, now);
+  }
+}
