@@ -1,6 +1,6 @@
 import { copyFile, mkdir, mkdtemp, rm, symlink, writeFile } from 'node:fs/promises';
-import { dirname, join, relative } from 'node:path';
-import { ESLint } from 'eslint';
+import { dirname, join } from 'node:path';
+import { execa } from 'execa';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 const ROOT = join(import.meta.dirname, '..');
@@ -8,10 +8,11 @@ const APP = 'apps/mobile/src';
 const SERVER = 'apps/server/src';
 
 const ALIASES = JSON.stringify({ compilerOptions: { paths: { '@/*': ['./src/*'] } } });
-const ZONE = 'import/no-restricted-paths';
-const COLOUR = 'no-restricted-syntax';
-const PHONE = 'no-restricted-syntax';
-const SILENCE = 'no-restricted-syntax';
+const ZONE = 'zones(no-restricted-paths)';
+const COLOUR = 'js(no-restricted-syntax)';
+const PHONE = 'js(no-restricted-syntax)';
+const SILENCE = 'js(no-restricted-syntax)';
+const ENV = 'js(no-restricted-syntax)';
 const uses = (path) => `export { value } from '${path}';`;
 const holds = (expression) => `export const value = ${expression};`;
 
@@ -49,12 +50,14 @@ const refused = [
   [ZONE, `${APP}/shared/uses-feature.ts`, uses('../features/match')],
   [ZONE, `${APP}/state/uses-feature.ts`, uses('../features/match')],
   [ZONE, 'apps/console/src/features/inbox/skips-index.ts', uses('../desk/inner')],
-  ['import/no-cycle', 'packages/league/src/chicken.ts', uses('./egg')],
-  ['import/no-cycle', 'packages/league/src/egg.ts', uses('./chicken')],
-  ['import/no-cycle', `${APP}/shared/Chicken.tsx`, uses('./Egg')],
-  ['import/no-cycle', `${APP}/shared/Egg.tsx`, uses('./Chicken')],
-  ['no-restricted-imports', 'packages/client/src/uses-react.ts', uses('react')],
-  ['no-restricted-imports', 'packages/client/src/uses-hooks.ts', uses('@tanstack/react-query')],
+  ['import(no-cycle)', 'packages/league/src/chicken.ts', uses('./egg')],
+  ['import(no-cycle)', 'packages/league/src/egg.ts', uses('./chicken')],
+  ['import(no-cycle)', `${APP}/shared/Chicken.tsx`, uses('./Egg')],
+  ['import(no-cycle)', `${APP}/shared/Egg.tsx`, uses('./Chicken')],
+  ['import(no-cycle)', `${APP}/shared/hen.ts`, uses('@/shared/nest')],
+  ['import(no-cycle)', `${APP}/shared/nest.ts`, uses('@/shared/hen')],
+  ['eslint(no-restricted-imports)', 'packages/client/src/uses-react.ts', uses('react')],
+  ['eslint(no-restricted-imports)', 'packages/client/src/uses-hooks.ts', uses('@tanstack/react-query')],
   [SILENCE, `${APP}/noop.web.ts`, holds('(job, noop) => job.catch(noop)')],
   [SILENCE, `${APP}/then.ts`, holds('(job) => job.then(String, () => null)')],
   [SILENCE, 'apps/console/src/arrow.ts', holds('(job) => job.catch(() => null)')],
@@ -69,18 +72,26 @@ const refused = [
   [COLOUR, `${APP}/stock-class.tsx`, holds('<p className="text-red-500" />')],
   [COLOUR, `${APP}/named-prop.tsx`, holds('<path fill="white" />')],
   [COLOUR, `${APP}/named-style.ts`, holds("{ borderColor: 'red' }")],
+  [ENV, `${APP}/any-setting.ts`, holds('(name: string) => process.env[name]')],
+  [ENV, `${APP}/settings.ts`, 'export const { EXPO_PUBLIC_SERVER_URL } = process.env;'],
   [PHONE, 'packages/league/src/sorts.ts', holds('[2, 1].toSorted()')],
   [PHONE, `${APP}/plural.ts`, holds('new Intl.PluralRules()')],
   [PHONE, `${APP}/bare-clip.tsx`, `import { ClipPath } from 'svg'; ${holds('<ClipPath />')}`],
-  ['react-hooks/rules-of-hooks', `${APP}/hook.ts`, 'export const useIt = (on: boolean) => on && useId();'],
+  ['react-hooks(rules-of-hooks)', `${APP}/hook.ts`, 'export const useIt = (on: boolean) => on && useId();'],
   [
-    'react-hooks/exhaustive-deps',
+    'react-hooks(exhaustive-deps)',
     `${APP}/effect.ts`,
     'export const useIt = (id: string) => useEffect(() => watch(id), []);',
   ],
-  ['@typescript-eslint/no-floating-promises', 'apps/server/src/floats.ts', 'Promise.resolve();'],
-  ['@typescript-eslint/no-explicit-any', 'apps/server/src/untyped.ts', holds('1 as any')],
-  ['playwright/missing-playwright-await', 'test/browser/hasty.spec.ts', 'expect(score).toBeVisible();'],
+  [
+    'react(refs)',
+    `${APP}/Peek.tsx`,
+    "import { useRef } from 'react'; export function Peek() { const ref = useRef(1); return <p>{ref.current}</p>; }",
+  ],
+  ['typescript(no-floating-promises)', `${APP}/floats.ts`, 'Promise.resolve();'],
+  ['typescript(no-floating-promises)', 'apps/server/src/floats.ts', 'Promise.resolve();'],
+  ['typescript(no-explicit-any)', 'apps/server/src/untyped.ts', holds('1 as any')],
+  ['playwright(missing-playwright-await)', 'test/browser/hasty.spec.ts', 'expect(score).toBeVisible();'],
 ];
 
 const allowed = [
@@ -117,27 +128,28 @@ beforeAll(async () => {
     await mkdir(dirname(join(project, path)), { recursive: true });
     await writeFile(join(project, path), code);
   }
-  for (const config of ['eslint.config.js', 'package.json', 'tsconfig.json', 'tsconfig.base.json']) {
+  for (const config of ['oxlint.config.js', 'package.json', 'tsconfig.json', 'tsconfig.base.json']) {
     await copyFile(join(ROOT, config), join(project, config));
   }
   await mkdir(join(project, 'node_modules'));
   await symlink(join(project, 'packages'), join(project, 'node_modules/@floodlit'), 'junction');
 
-  const results = await new ESLint({ cwd: project }).lintFiles(files.map(([path]) => path));
-  findings = new Map(
-    results.map(({ filePath, messages }) => [
-      relative(project, filePath),
-      messages.map(({ ruleId, message }) => ruleId ?? message),
-    ]),
-  );
+  // A repository of its own, since the linter skips what this one ignores.
+  await mkdir(join(project, '.git'));
+  const run = execa({ cwd: project, preferLocal: true, reject: false });
+  const { stdout } = await run`oxlint --config oxlint.config.js --format json`;
+  findings = JSON.parse(stdout).diagnostics;
 });
+
+const rulesBrokenBy = (path) =>
+  findings.filter(({ filename }) => filename === path).map(({ code, message }) => code ?? message);
 
 afterAll(() => rm(project, { recursive: true }));
 
 test.each(refused)('%s refuses %s', (rule, path) => {
-  expect(findings.get(join(path))).toEqual([rule]);
+  expect(rulesBrokenBy(path)).toEqual([rule]);
 });
 
 test.each(allowed)('the linter allows %s', (path) => {
-  expect(findings.get(join(path))).toEqual([]);
+  expect(rulesBrokenBy(path)).toEqual([]);
 });

@@ -1,4 +1,4 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Expo loads a config plugin as CommonJS. */
+/* oxlint-disable typescript/no-require-imports -- Expo loads a config plugin as CommonJS. */
 const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 
 /** On an Arabic or Hebrew phone Android would mirror the clubs, but not a score written as "2–1". */

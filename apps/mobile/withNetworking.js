@@ -1,4 +1,4 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Expo loads a config plugin as CommonJS. */
+/* oxlint-disable typescript/no-require-imports -- Expo loads a config plugin as CommonJS. */
 const { CodeGenerator, withAppDelegate, withMainApplication, withPlugins } = require('expo/config-plugins');
 
 // Without pings, OkHttp reuses a silently dead HTTP/2 connection until the app restarts.

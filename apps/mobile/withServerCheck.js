@@ -1,4 +1,4 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro loads its config as CommonJS. */
+/* oxlint-disable typescript/no-require-imports -- Metro loads its config as CommonJS. */
 require('tsx/cjs');
 const { checkServerAddress } = require('./src/state/serverAddress');
 

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
 import type { ComponentType } from 'react';
 
 /** The params of each tab. A feature adds its own with `declare module`. */
-// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+// oxlint-disable-next-line typescript/no-empty-object-type
 export interface TabParams {}
 
 /** The params of each screen that opens over the tabs. A feature adds its own with `declare module`. */
@@ -14,9 +14,9 @@ export interface ScreenParams {
 export type SeasonParam = { season?: string };
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace
+  // oxlint-disable-next-line typescript/no-namespace
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    // oxlint-disable-next-line typescript/no-empty-object-type
     interface RootParamList extends ScreenParams {}
   }
 }

@@ -26,7 +26,7 @@ export interface Letterhead {
 // Attached, since mail programs hold back pictures that they would have to fetch.
 const LOGO = { cid: 'logo@floodlit', filename: 'logo.png' };
 
-// eslint-disable-next-line no-restricted-syntax -- An e-mail is light, and the clients' theme is dark.
+// oxlint-disable-next-line js/no-restricted-syntax -- An e-mail is light, and the clients' theme is dark.
 const COLORS = { page: '#f4f4f5', card: '#ffffff', text: '#0f0f13', quiet: '#52525b', lime: '#c4f135' };
 
 // Mail programs drop style sheets, so each element carries its own style.

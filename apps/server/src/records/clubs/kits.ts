@@ -1,4 +1,4 @@
-/* eslint-disable no-restricted-syntax -- A kit's colours are a club's data, not the theme's. */
+/* oxlint-disable js/no-restricted-syntax -- A kit's colours are a club's data, not the theme's. */
 import { Kit } from '@floodlit/league/clubs';
 
 // Each pair contrasts, stands out on the app's dark ground, and is far in hue from its neighbours.
