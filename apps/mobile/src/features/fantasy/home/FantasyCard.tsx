@@ -27,7 +27,7 @@ function Titled({ aside, children }: { aside?: string; children: ReactNode }) {
 function Score({ team, latest }: { team: TeamSummary; latest: WeekScore }) {
   return (
     <>
-      <View className="flex-1 items-start">
+      <View className="flex-1 items-start gap-1">
         <Pop key={latest.week} trigger={latest.points}>
           <Text variant="title">{counted(latest.points, 'pt')}</Text>
         </Pop>
@@ -127,7 +127,7 @@ export function FantasyCard({ isQuiet }: { isQuiet: boolean }) {
             testID="fantasy-card"
             icon="shirt-outline"
             title="Pick a fantasy team"
-            detail={`Score from week ${deadline.week}, with a winner every week`}
+            detail={`Join in time for week ${deadline.week}`}
             onPress={open}
           />
         </Card>
