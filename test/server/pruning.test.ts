@@ -12,6 +12,8 @@ test('old alerts, notices, sessions, receipts and jobs go by themselves, and you
   league,
   db,
 }) => {
+  // A server's first start makes the job queue's tables.
+  await (await startServer()).app.close();
   const memberId = league.member.id;
   const alert = { kind: 'kickoff', matchId: league.matchA.id, title: '', body: '', memberIds: [] };
   for (const days of [80, 360, 720, 740]) {

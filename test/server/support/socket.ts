@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { LIVE_PATH, ServerMessage } from '@floodlit/league/live';
+import { LIVE_PATH, MatchPatch, ServerMessage } from '@floodlit/league/live';
 import { onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 
@@ -13,7 +13,12 @@ interface Handshake {
 export async function openSocket(url: string, { headers, protocols, search = '' }: Handshake = {}) {
   const ws = new WebSocket(url + LIVE_PATH + search, protocols, { headers });
   const unread: ServerMessage[] = [];
-  ws.on('message', (data) => unread.push(ServerMessage.parse(JSON.parse(String(data)))));
+  ws.on('message', (data) => {
+    const message = JSON.parse(String(data));
+    // The fuzzer can ask for patches.
+    if ('baseRev' in message) MatchPatch.parse(message);
+    else unread.push(ServerMessage.parse(message));
+  });
   const closed = new Promise<number>((resolve) => ws.on('close', resolve));
   await once(ws, 'open');
   onTestFinished(() => ws.terminate());
