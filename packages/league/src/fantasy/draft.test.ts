@@ -4,6 +4,7 @@ import { SEEDED } from '../matches/examples.test-kit';
 import {
   appointInDraft,
   Draft,
+  draftAfterChange,
   emptyHolding,
   NO_DRAFT,
   outdatedReason,
@@ -59,6 +60,15 @@ it("forgets a draft's captain with its last move, or once other captains are sav
     viceCaptainId: 'back',
     inIds: ['new keeper'],
   });
+});
+
+it('revives no captain when a saved change is reversed, and is not altered by an older team', () => {
+  const draft = appointInDraft(team, keeperSwap, withPost(team, 'captainId', 'back'));
+  const changed = { ...team, version: 6, viceCaptainId: 'back' };
+  const left = draftAfterChange(changed, draft);
+  expect(shown(left, { ...team, version: 7 })).toMatchObject({ captainId: 'striker', inIds: ['new keeper'] });
+  expect(draftAfterChange(changed, left)).toBeNull();
+  expect(draftAfterChange({ ...changed, version: 4 }, draft)).toBeNull();
 });
 
 it('swaps the captain and vice-captain', () => {

@@ -30,7 +30,9 @@ export const Draft = Captains.extend({
   inIds: z.array(z.string()),
   /** The week that it was staged for. */
   week: z.int().nullable().default(null),
-  /** The team's captains when it was last edited. Others saved since then outrank the draft's. */
+  /** The team's version when it was last edited. */
+  version: z.int().default(0),
+  /** The team's captains at that time. Others saved since then outrank the draft's. */
   savedCaptains: Captains.default(NO_CAPTAINS),
   /** The team's version when it was confirmed, until the answer comes. */
   sentVersion: z.int().nullable().default(null),
@@ -39,7 +41,7 @@ export type Draft = z.infer<typeof Draft>;
 
 export const NO_DRAFT: Draft = {
   ...{ outIds: [], inIds: [], ...NO_CAPTAINS },
-  ...{ week: null, savedCaptains: NO_CAPTAINS, sentVersion: null },
+  ...{ week: null, version: 0, savedCaptains: NO_CAPTAINS, sentVersion: null },
 };
 
 type Holding = Pick<FantasyTeam, 'players' | 'bank' | 'sellingPrices' | 'week' | 'version'> & Captains;
@@ -81,6 +83,22 @@ export function reopenDraft(team: Holding, stored: Draft) {
   return { draft: hasLapsed ? NO_DRAFT : draft, hasLapsed };
 }
 
+/**
+ * What to store in place of a draft once a later change has been saved, so that reversing that change revives
+ * none of it. A hidden screen may hold an older team, which must alter nothing.
+ */
+export function draftAfterChange(team: Holding, stored: Draft) {
+  const { draft, hasLapsed } = reopenDraft(team, stored);
+  if (
+    transferCount(stored) === 0 ||
+    hasLapsed ||
+    stored.sentVersion !== null ||
+    team.version <= stored.version
+  )
+    return null;
+  return edited(team, draft);
+}
+
 /** Like for like where it can, which is how a manager thinks of them. */
 function pairUp(outIds: string[], inIds: string[], market: Listing) {
   const unpaired = new Set(inIds);
@@ -118,7 +136,13 @@ export function previewDraft(team: Holding, draft: Draft, market: Listing) {
 
 function edited(team: Holding, draft: Draft): Draft {
   if (transferCount(draft) === 0) return NO_DRAFT;
-  return { ...draft, week: team.week, savedCaptains: captainsOf(team), sentVersion: null };
+  return {
+    ...draft,
+    week: team.week,
+    version: team.version,
+    savedCaptains: captainsOf(team),
+    sentVersion: null,
+  };
 }
 
 export const appointInDraft = (team: Holding, draft: Draft, captains: Captains) =>

@@ -2,6 +2,7 @@ import {
   appointInDraft,
   costOfTransfers,
   Draft,
+  draftAfterChange,
   emptyHolding,
   NO_DRAFT,
   previewDraft,
@@ -48,12 +49,10 @@ export function useDraft(team: FantasyTeam | null) {
   const preview = previewDraft(holding, reopened, market);
   const draft = { ...reopened, inIds: preview.inIds };
 
-  // What a saved change has overtaken must not come back if that change is reversed.
-  const isOvertaken =
-    !hasLapsed && stored.sentVersion === null && JSON.stringify(stored) !== JSON.stringify(reopened);
+  const overtaken = draftAfterChange(holding, stored);
   useEffect(() => {
-    if (isOvertaken) store(key, reopened);
-  }, [isOvertaken, key, reopened]);
+    if (overtaken) store(key, overtaken);
+  }, [key, overtaken]);
 
   /** The mark is for an app that is closed before the answer comes. */
   async function confirm(save: () => Promise<void>) {

@@ -35,19 +35,30 @@ interface Props {
   onToggle?: (id: string) => void;
   /** In tenths. Those whom the bank falls short of come last. */
   shortfallOf?: (id: string) => number;
+  /** Owned already, and so no answer to an empty place. They come last of all. */
+  keptIds?: string[];
   notices?: ReactNode;
   footer?: ReactNode;
 }
 
-export function Market({ view, owned = [], onToggle, shortfallOf = () => 0, notices, footer }: Props) {
+export function Market({
+  view,
+  owned = [],
+  onToggle,
+  shortfallOf = () => 0,
+  keptIds = [],
+  notices,
+  footer,
+}: Props) {
   const { search, setSearch, filters, setFilters, order, setOrder } = view;
   const market = useWithClubs(useRead(fantasyRoutes.market));
   const clubOf = useClubLookup();
   const outlookOf = useOutlook();
   const everyone = market.data?.players ?? [];
   const sorted = sortMarket(filterMarket(everyone, filters, search), order);
-  const affordable = sorted.filter(({ memberId }) => shortfallOf(memberId) === 0);
-  const shown = [...new Set([...affordable, ...sorted])];
+  const offered = sorted.filter(({ memberId }) => !keptIds.includes(memberId));
+  const affordable = offered.filter(({ memberId }) => shortfallOf(memberId) === 0);
+  const shown = [...new Set([...affordable, ...offered, ...sorted])];
   // A narrow phone and a row's button each take the room of a column. Price and the sorted one always show.
   const room = MEASURES.length - Number(useIsNarrow()) - Number(onToggle !== undefined);
   const fitting = [...new Set(['price', order.by, ...MEASURES])].slice(0, room);

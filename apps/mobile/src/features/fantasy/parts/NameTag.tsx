@@ -8,13 +8,10 @@ import { Shirt } from './Shirt';
 export function NameTag({
   footballer: { name, listing, club, hasLeft },
   short,
-  warning,
   isDimmed,
 }: {
   footballer: Footballer;
   short?: boolean;
-  /** A line more. */
-  warning?: string;
   isDimmed?: boolean;
 }) {
   return (
@@ -34,11 +31,6 @@ export function NameTag({
           )}
           {club && !hasLeft ? ` · ${short ? club.shortName : club.name}` : 'Has left the league'}
         </Text>
-        {warning && !hasLeft && (
-          <Text variant="caption" tone="yellow">
-            {warning}
-          </Text>
-        )}
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import {
   decimalLabel,
   outdatedReason,
+  transferCount,
   withPost,
   type Captains,
   type Deadline,
@@ -97,7 +98,7 @@ export function SquadTab({ team, deadline, onSeePoints }: Props) {
         />
         <Button
           icon="swap-horizontal-outline"
-          label="Transfers"
+          label={draft.isStarted ? `Transfers (${transferCount(draft)})` : 'Transfers'}
           onPress={() => navigation.navigate('FantasyTransfers')}
           className="grow"
         />

@@ -126,6 +126,7 @@ export function SquadBuilder({ team, week }: { team: FantasyTeam | null; week: n
           owned={players}
           onToggle={toggle}
           shortfallOf={shortfallIn(draft, [...market.values()])}
+          keptIds={players.length < squadSize ? team?.players : undefined}
           notices={notices}
           footer={draft.isStarted && players.length >= squadSize && footer}
         />
