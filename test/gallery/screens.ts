@@ -84,7 +84,6 @@ export const GROUPS: Record<string, Group> = {
       'Match-cancelled': { path: '/app/match/:later' },
       'Fixtures-void': { path: '/app/fixtures', views: { played: ['Previous week'] } },
       'Table-notes': { path: '/app/table' },
-      'Fantasy-doubts': { path: '/app/fantasy', views: { market: ['Market', /^Form/, /^Form/] } },
     }),
   ),
   notices: afterUpsets(
@@ -183,9 +182,9 @@ export const GROUPS: Record<string, Group> = {
       path: '/app/fantasy',
       views: {
         short: [/, Goalkeeper/, /^Transfer out/, 'Filters', 'Forward', /^Show \d/],
-        waiting: [/^Add /, 'Back'],
+        waiting: [/^Add /, 'Back', 'Standings', 'Squad'],
       },
-      leave: ['Transfers', 'Reset', 'Drop changes'],
+      leave: [/^Transfers/, 'Reset', 'Drop changes'],
     },
     FantasyPlayer: { path: '/app/fantasy/player/:player' },
     FantasyManager: { path: '/app/fantasy/team/:manager' },

@@ -2,8 +2,6 @@ import type { Position } from '../accounts';
 import { nameMatcher } from '../search';
 import type { FantasyPlayer } from './records';
 
-export * from './autoPick';
-
 /** What is left out doesn't filter. Both prices are inclusive. */
 export interface MarketFilters {
   position?: Position;
