@@ -16,6 +16,7 @@ const project = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
   moduleNameMapper: { '\\.css$': '<rootDir>/nativewind-env.d.ts', '^@/(.*)$': '<rootDir>/src/$1' },
+  transform: { '\\.[jt]sx?$': ['<rootDir>/jest/transformer.js', { platform }] },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED.join('|')})`,
     '/node_modules/react-native-reanimated/plugin/',

@@ -1,5 +1,8 @@
 process.env.EXPO_PUBLIC_SERVER_URL = 'https://league.test';
 
+// React takes a stack for every element, and Jest would make each a hundred frames deep.
+Error.stackTraceLimit = 10;
+
 require('react-native-gesture-handler/jestSetup');
 require('react-native-reanimated').setUpTests();
 const { configure, fireEvent } = require('@testing-library/react-native');
