@@ -20,7 +20,7 @@ export default {
   slug: 'floodlit',
   scheme: 'floodlit',
   description: 'Your league, live from both arenas',
-  version: '0.1.0',
+  version: '0.2.0',
   // Vite builds the web app.
   platforms: ['ios', 'android'],
   orientation: 'portrait',
