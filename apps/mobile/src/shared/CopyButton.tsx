@@ -1,6 +1,6 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { copyText } from './clipboard';
-import { Button, Notice } from './ui';
-import { useAction } from './useAction';
+import { Button, Callout } from './ui';
 
 interface Props {
   label: string;
@@ -14,9 +14,9 @@ export function CopyButton({ label, text, next }: Props) {
   return (
     <>
       <Button kind="secondary" icon="copy-outline" label={label} onPress={copy.run} />
-      {copy.done && <Notice tone="green" icon="checkmark-circle-outline" message={`Copied. ${next}`} />}
+      {copy.done && <Callout tone="green" icon="checkmark-circle-outline" message={`Copied. ${next}`} />}
       {copy.failure !== undefined && (
-        <Notice message="Not copied. Allow Floodlit to use the clipboard, then try again." />
+        <Callout message="Not copied. Allow Floodlit to use the clipboard, then try again." />
       )}
     </>
   );

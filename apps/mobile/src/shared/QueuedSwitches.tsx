@@ -1,5 +1,5 @@
 import { useState, type ComponentProps } from 'react';
-import { Card, Notice } from './ui';
+import { Card, Callout } from './ui';
 import { SwitchRow } from './ui/SwitchRow';
 
 interface Props<Kind extends string> {
@@ -23,7 +23,7 @@ export function QueuedSwitches<Kind extends string>({
   const [failure, setFailure] = useState<Error>();
   return (
     <>
-      {failure && <Notice message={failure.message} />}
+      {failure && <Callout message={failure.message} />}
       <Card>
         {kinds.map((kind, index) => {
           const unsent = queued.findLast(({ body }) => kind in body);

@@ -1,9 +1,9 @@
 import { useChecking } from '@/state';
-import { Notice } from './ui';
+import { Callout } from './ui';
 
 /** Why a form's last write wasn't saved, or that the server is being asked whether it was. */
 export function SaveNotice({ failure }: { failure?: string }) {
   const checking = useChecking();
-  if (failure) return <Notice message={failure} />;
-  return checking ? <Notice tone="yellow" icon="time-outline" message={checking} /> : null;
+  if (failure) return <Callout message={failure} />;
+  return checking ? <Callout tone="yellow" icon="time-outline" message={checking} /> : null;
 }

@@ -1,6 +1,6 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { hasShareSheet, shareText } from './share';
-import { Button, Notice } from './ui';
-import { useAction } from './useAction';
+import { Button, Callout } from './ui';
 
 export function ShareTextButton({ label, text }: { label: string; text: () => string }) {
   const share = useAction(() => shareText(text()));
@@ -8,10 +8,10 @@ export function ShareTextButton({ label, text }: { label: string; text: () => st
     <>
       <Button kind="secondary" icon="share-outline" label={label} onPress={share.run} />
       {share.done && !hasShareSheet && (
-        <Notice tone="green" icon="checkmark-circle-outline" message="Copied. Paste it into a message." />
+        <Callout tone="green" icon="checkmark-circle-outline" message="Copied. Paste it into a message." />
       )}
       {share.failure !== undefined && (
-        <Notice
+        <Callout
           message={
             hasShareSheet
               ? 'Not shared. Try again.'

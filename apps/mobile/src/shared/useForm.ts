@@ -1,6 +1,6 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { useFormik } from 'formik';
 import type { z } from 'zod';
-import { useAction } from './useAction';
 
 interface Options<Values, Parsed> {
   /** The route's own body schema, so that the form and the server refuse the same input. */

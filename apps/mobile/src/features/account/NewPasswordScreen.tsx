@@ -1,10 +1,10 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { accountRoutes, PasswordChange } from '@floodlit/league/accounts';
 import type { ScreenProps } from '@/shared/routing';
-import { Button, Notice, Text } from '@/shared/ui';
+import { Button, Callout, Text } from '@/shared/ui';
 import { TextField } from '@/shared/ui/TextField';
-import { useAction } from '@/shared/useAction';
 import { useForm } from '@/shared/useForm';
 import { account, api } from '@/state';
 import { NewPasswordField } from './NewPasswordField';
@@ -54,9 +54,9 @@ export function NewPasswordScreen({ route }: ScreenProps<'NewPassword'>) {
         className="self-start"
         onPress={resend.run}
       />
-      {resend.failure ? <Notice message={resend.failure} /> : null}
+      {resend.failure ? <Callout message={resend.failure} /> : null}
       {resend.done && (
-        <Notice
+        <Callout
           tone="green"
           icon="checkmark-circle-outline"
           message="Use the newest e-mail. After three in an hour, we send at most one every ten minutes."

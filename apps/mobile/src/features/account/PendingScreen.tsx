@@ -1,8 +1,8 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Header, Screen } from '@/shared/frame';
-import { Button, Card, EmptyState, Notice, Pill, Text, Wordmark } from '@/shared/ui';
-import { useAction } from '@/shared/useAction';
+import { Button, Card, EmptyState, Callout, Pill, Text, Wordmark } from '@/shared/ui';
 import { account, useMember } from '@/state';
 import { AccountPrivacy } from '@/features/privacy';
 import { Identity } from './Identity';
@@ -55,8 +55,8 @@ export function PendingScreen() {
       onRefresh={recheck.run}
       footer={
         <>
-          {recheck.failure ? <Notice message={recheck.failure} /> : null}
-          {isUnchanged && <Notice tone="secondary" icon="time-outline" message={unchanged} />}
+          {recheck.failure ? <Callout message={recheck.failure} /> : null}
+          {isUnchanged && <Callout tone="secondary" icon="time-outline" message={unchanged} />}
           <Button icon="refresh-outline" label="Refresh" busy={recheck.busy} onPress={recheck.run} />
           <SignOutButton />
         </>

@@ -3,7 +3,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Header, Screen } from '@/shared/frame';
-import { Notice, Text } from '@/shared/ui';
+import { Callout, Text } from '@/shared/ui';
 import { LeagueMark } from './LeagueMark';
 
 const STEPS = [1, 2] as const;
@@ -27,7 +27,7 @@ export function ResetStep({ step, title, lead, failure, action, children }: Prop
       }
       footer={
         <>
-          {failure ? <Notice message={failure} /> : null}
+          {failure ? <Callout message={failure} /> : null}
           {action}
         </>
       }

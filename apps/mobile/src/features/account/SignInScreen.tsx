@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { View, type TextInput } from 'react-native';
 import { Credentials } from '@floodlit/league/accounts';
 import { Screen } from '@/shared/frame';
-import { Button, Notice } from '@/shared/ui';
+import { Button, Callout } from '@/shared/ui';
 import { TextField } from '@/shared/ui/TextField';
 import { useForm } from '@/shared/useForm';
 import { account, useSessionExpired } from '@/state';
@@ -30,10 +30,10 @@ export function SignInScreen() {
     <Screen heroGrows hero={<FloodlightArt />}>
       <LeagueMark className="justify-center" />
       {form.failure ? (
-        <Notice message={form.failure} />
+        <Callout message={form.failure} />
       ) : (
         expired && (
-          <Notice
+          <Callout
             tone="yellow"
             icon="time-outline"
             message="Your session has ended. Sign in again to carry on."

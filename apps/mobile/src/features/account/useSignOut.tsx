@@ -1,6 +1,6 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { useState } from 'react';
-import { Button, Notice, Text } from '@/shared/ui';
-import { useAction } from '@/shared/useAction';
+import { Button, Callout, Text } from '@/shared/ui';
 import { account, useUnsentLabels } from '@/state';
 
 /** The button signs out at once, unless that would discard unsent writes. Then `warning` is the Sheet that asks. */
@@ -35,7 +35,7 @@ export function useSignOut() {
               : 'Your changes have now been sent.'}
           </Text>
           {unsent.map((label) => (
-            <Notice key={label} tone="yellow" icon="time-outline" message={label} />
+            <Callout key={label} tone="yellow" icon="time-outline" message={label} />
           ))}
         </>
       ),

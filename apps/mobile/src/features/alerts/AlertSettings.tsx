@@ -1,9 +1,9 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { AlertKind, alertRoutes } from '@floodlit/league/alerts';
 import { useClubLookup } from '@/shared/football';
 import { QueuedSwitches } from '@/shared/QueuedSwitches';
-import { Button, Card, Notice, QueryView, SectionHeading, Text } from '@/shared/ui';
+import { Button, Card, Callout, QueryView, SectionHeading, Text } from '@/shared/ui';
 import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
-import { useAction } from '@/shared/useAction';
 import { useMember, useQueuedWrites, useRead } from '@/state';
 import { chooseAlerts } from './choices';
 import { ALERT_KINDS } from './kinds';
@@ -13,7 +13,7 @@ function PermissionDenied({ onOpenSettings }: { onOpenSettings: () => unknown })
   const opening = useAction(onOpenSettings);
   return (
     <Card className="gap-3 p-3">
-      <Notice
+      <Callout
         tone="yellow"
         icon="notifications-off-outline"
         message="Notifications are off for Floodlit. Allow them to choose your alerts."
@@ -43,7 +43,7 @@ export function AlertSettings() {
         aside={clubId && prefs.data ? `For ${clubOf(clubId).name} matches` : undefined}
       />
       {!clubId && (
-        <Notice
+        <Callout
           tone="cyan"
           icon="information-circle-outline"
           message="Alerts follow your club's matches, and you aren't in a club."

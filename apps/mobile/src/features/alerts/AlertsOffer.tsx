@@ -1,11 +1,11 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { AlertKind, alertRoutes } from '@floodlit/league/alerts';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Icon, IconButton, Notice, Text } from '@/shared/ui';
+import { Button, Card, Icon, IconButton, Callout, Text } from '@/shared/ui';
 import { IconTile } from '@/shared/ui/IconTile';
 import { ListRow } from '@/shared/ui/ListRow';
-import { useAction } from '@/shared/useAction';
 import { useQueuedWrites, useRead } from '@/state';
 import { diskCache } from '@/state/diskCache';
 import { chooseAlerts } from './choices';
@@ -75,7 +75,7 @@ export function AlertsOffer() {
           </View>
         ))}
       </View>
-      {accept.failure && <Notice message={accept.failure} />}
+      {accept.failure && <Callout message={accept.failure} />}
       <Button kind="secondary" label="Turn on all six" busy={accept.busy} onPress={accept.run} />
     </Card>
   );

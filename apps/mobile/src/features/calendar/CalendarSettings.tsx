@@ -1,11 +1,11 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { calendarFeedRoutes } from '@floodlit/league/calendarFeed';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { SaveNotice } from '@/shared/SaveNotice';
 import { Sheet } from '@/shared/sheet';
-import { Button, Card, Notice, SectionHeading, Text } from '@/shared/ui';
+import { Button, Card, Callout, SectionHeading, Text } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
-import { useAction } from '@/shared/useAction';
 import { sendWrite, useRead } from '@/state';
 import { WaysToSubscribe } from './WaysToSubscribe';
 
@@ -57,7 +57,7 @@ export function CalendarSettings() {
         ) : null}
       </Card>
       {turnOff.done && !url && (
-        <Notice
+        <Callout
           tone="green"
           icon="checkmark-circle-outline"
           message="Turned off. You can now remove it from your calendar app."

@@ -1,9 +1,9 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { CopyButton } from '@/shared/CopyButton';
 import { hasShareSheet, shareText } from '@/shared/share';
-import { Button, Notice, Text } from '@/shared/ui';
-import { useAction } from '@/shared/useAction';
+import { Button, Callout, Text } from '@/shared/ui';
 
 export function WaysToSubscribe({ url }: { url: string }) {
   const open = useAction(() => openURL(url.replace(/^https?/, 'webcal')));
@@ -14,7 +14,7 @@ export function WaysToSubscribe({ url }: { url: string }) {
       {Platform.OS !== 'android' && (
         <Button icon="calendar-outline" label="Open in Apple Calendar" onPress={open.run} />
       )}
-      {open.failure !== undefined && <Notice message="No calendar app opened. Copy the address instead." />}
+      {open.failure !== undefined && <Callout message="No calendar app opened. Copy the address instead." />}
       <Text variant="label" tone="secondary">
         For Google Calendar, copy the address. Then, on its desktop website, choose Other calendars › From
         URL. Outlook calls this Subscribe from web.
@@ -23,7 +23,7 @@ export function WaysToSubscribe({ url }: { url: string }) {
       {hasShareSheet && (
         <Button kind="secondary" icon="share-outline" label="Share address" onPress={share.run} />
       )}
-      {share.failure !== undefined && <Notice message="Not shared. Try again." />}
+      {share.failure !== undefined && <Callout message="Not shared. Try again." />}
       <Text variant="caption" tone="secondary" className="text-center">
         Anyone with the address can see your matches and events.
       </Text>

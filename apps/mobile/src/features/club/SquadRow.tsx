@@ -1,7 +1,7 @@
 import type { Player } from '@floodlit/league/accounts';
 import { memo } from 'react';
 import { POSITIONS, useOpen } from '@/shared/football';
-import { OFFICES } from '@/shared/football/offices';
+import { CAPTAIN_TITLES } from '@/shared/football/captainTitles';
 import { Avatar, Pill } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
 import { useMember } from '@/state';
@@ -10,7 +10,7 @@ export const SquadRow = memo(function SquadRow({ player }: { player: Player }) {
   const open = useOpen();
   const isSelf = useMember().id === player.id;
   const position = POSITIONS[player.position];
-  const office = OFFICES[player.role];
+  const office = CAPTAIN_TITLES[player.role];
   return (
     <ListRow
       title={player.name}

@@ -3,7 +3,7 @@ import type { Club } from '@floodlit/league/clubs';
 import { memo } from 'react';
 import { POSITIONS, useOpen } from '@/shared/football';
 import { ClubLine } from '@/shared/football/ClubLine';
-import { OFFICES } from '@/shared/football/offices';
+import { CAPTAIN_TITLES } from '@/shared/football/captainTitles';
 import { Avatar, Pill } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
 import { useIsNarrow } from '@/shared/useIsNarrow';
@@ -12,7 +12,7 @@ export const DirectoryRow = memo(function DirectoryRow({ player, club }: { playe
   const open = useOpen();
   const isNarrow = useIsNarrow();
   const position = POSITIONS[player.position];
-  const office = OFFICES[player.role];
+  const office = CAPTAIN_TITLES[player.role];
   return (
     <ListRow
       testID="directory-row"

@@ -5,7 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { POSITIONS, useClubLookup, useWithClubs } from '@/shared/football';
 import { Header } from '@/shared/frame';
 import { CardRow, ListScreen } from '@/shared/frame/ListScreen';
-import { Button, EmptyState, Notice, Text } from '@/shared/ui';
+import { Button, EmptyState, Callout, Text } from '@/shared/ui';
 import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
 import { SearchField } from '@/shared/ui/SearchField';
 import { DirectoryFilterSheet } from './DirectoryFilterSheet';
@@ -56,7 +56,7 @@ export function DirectoryScreen() {
       above={
         isCutOff &&
         listing.data?.isPartial && (
-          <Notice
+          <Callout
             tone="yellow"
             icon="information-circle-outline"
             message="Only part of the directory is saved on this phone."

@@ -1,3 +1,4 @@
+import { useAction } from '@floodlit/hooks/writes';
 import {
   eventRoutes,
   RSVP_NAMES,
@@ -8,9 +9,8 @@ import {
 } from '@floodlit/league/events';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Card, Notice, Text } from '@/shared/ui';
+import { Card, Callout, Text } from '@/shared/ui';
 import { ChoiceChip } from '@/shared/ui/ChoiceChip';
-import { useAction } from '@/shared/useAction';
 import { queueWrite, serverNow } from '@/state';
 import { RSVP_TONES, useOwnAnswer } from './answers';
 import { EventSummary } from './EventSummary';
@@ -51,8 +51,8 @@ function Rsvp({ event }: { event: LeagueEvent }) {
           />
         ))}
       </View>
-      {failure && <Notice message={failure} />}
-      {unsent?.progress && <Notice tone="yellow" icon="time-outline" message={unsent.progress} />}
+      {failure && <Callout message={failure} />}
+      {unsent?.progress && <Callout tone="yellow" icon="time-outline" message={unsent.progress} />}
     </>
   );
 }

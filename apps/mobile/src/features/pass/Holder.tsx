@@ -2,13 +2,13 @@ import { POSITIONS } from '@floodlit/client/wording';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Crest } from '@/shared/football';
-import { OFFICES } from '@/shared/football/offices';
+import { CAPTAIN_TITLES } from '@/shared/football/captainTitles';
 import { Avatar, Icon, Text } from '@/shared/ui';
 import { Name } from '@/shared/ui/Name';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import type { PassDetails } from './usePass';
 
-const ROLE_NAMES = { member: 'Player', admin: 'Admin', ...OFFICES };
+const ROLE_NAMES = { member: 'Player', admin: 'Admin', ...CAPTAIN_TITLES };
 
 function Detail({ label, value, isGood }: { label: string; value?: string; isGood?: boolean }) {
   return (

@@ -1,5 +1,5 @@
 import { banRoutes, matchesLeftLabel } from '@floodlit/league/bans';
-import { Notice } from '@/shared/ui';
+import { Callout } from '@/shared/ui';
 import { usePastSeason, useRead } from '@/state';
 
 export function BanNote({ playerId }: { playerId: string }) {
@@ -7,6 +7,6 @@ export function BanNote({ playerId }: { playerId: string }) {
   const isPast = usePastSeason();
   if (!ban || isPast) return null;
   return (
-    <Notice tone="yellow" icon="ban-outline" message={`Banned: ${matchesLeftLabel(ban.matchesLeft)}.`} />
+    <Callout tone="yellow" icon="ban-outline" message={`Banned: ${matchesLeftLabel(ban.matchesLeft)}.`} />
   );
 }

@@ -5,7 +5,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { ClubLine } from '@/shared/football/ClubLine';
-import { Card, Notice, SectionHeading, Text, Touchable } from '@/shared/ui';
+import { Card, Callout, SectionHeading, Text, Touchable } from '@/shared/ui';
 import { ColumnHeadings } from '@/shared/ui/ColumnHeadings';
 import { useRead } from '@/state';
 
@@ -94,5 +94,5 @@ export function DepartureNote({ player }: { player: PlayerRecord }) {
     last?.state === 'closed'
       ? `No longer in the league. Their last season was ${last.name}.`
       : player.hasLeft && `Left the league during ${player.season}.`;
-  return message ? <Notice tone="secondary" icon="exit-outline" message={message} /> : null;
+  return message ? <Callout tone="secondary" icon="exit-outline" message={message} /> : null;
 }

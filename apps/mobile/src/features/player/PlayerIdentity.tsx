@@ -1,7 +1,7 @@
 import type { Member } from '@floodlit/league/accounts';
 import { View } from 'react-native';
 import { POSITIONS } from '@/shared/football';
-import { OFFICES } from '@/shared/football/offices';
+import { CAPTAIN_TITLES } from '@/shared/football/captainTitles';
 import { Avatar, Pill } from '@/shared/ui';
 import { Name } from '@/shared/ui/Name';
 import { useIsNarrow } from '@/shared/useIsNarrow';
@@ -30,7 +30,7 @@ export function PlayerIdentity({ player: { name, photoUrl, position, role }, lar
         </Name>
         <View className="flex-row flex-wrap gap-1.5">
           {position && <Pill label={POSITIONS[position].name} tone={POSITIONS[position].tone} />}
-          {role !== 'member' && <Pill label={OFFICES[role] ?? 'League admin'} />}
+          {role !== 'member' && <Pill label={CAPTAIN_TITLES[role] ?? 'League admin'} />}
         </View>
       </View>
     </View>

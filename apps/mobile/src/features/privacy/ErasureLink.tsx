@@ -1,8 +1,8 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { erasureRoutes } from '@floodlit/league/erasure';
 import { useState } from 'react';
 import { Sheet } from '@/shared/sheet';
-import { Button, Notice, QueryView, Skeleton, Text } from '@/shared/ui';
-import { useAction } from '@/shared/useAction';
+import { Button, Callout, QueryView, Skeleton, Text } from '@/shared/ui';
 import { api, useRead } from '@/state';
 
 function ErasureRequest() {
@@ -15,10 +15,10 @@ function ErasureRequest() {
     <QueryView query={request} skeleton={<Skeleton className="h-[52px] rounded-xl" />}>
       {({ requestedAt }) => (
         <>
-          {change.failure ? <Notice message={change.failure} /> : null}
+          {change.failure ? <Callout message={change.failure} /> : null}
           {requestedAt ? (
             <>
-              <Notice
+              <Callout
                 tone="yellow"
                 icon="time-outline"
                 message="Your request is with the league admin. Your account works until they erase it."

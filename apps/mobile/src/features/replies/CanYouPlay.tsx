@@ -3,7 +3,7 @@ import { dayLabel } from '@floodlit/league/calendar';
 import type { Match } from '@floodlit/league/matches';
 import { REPLY_NAMES, ReplyAnswer } from '@floodlit/league/replies';
 import { View } from 'react-native';
-import { Icon, Notice, Text } from '@/shared/ui';
+import { Icon, Callout, Text } from '@/shared/ui';
 import { ChoiceChip } from '@/shared/ui/ChoiceChip';
 import { useLeague } from '@/state';
 import { useOwnReply } from './useOwnReply';
@@ -22,7 +22,7 @@ export function CanYouPlay({ match }: { match: Match }) {
   if (isBanned) {
     return (
       <View className="grow justify-center bg-card p-3">
-        <Notice tone="yellow" icon="ban-outline" message="You're banned for this match" />
+        <Callout tone="yellow" icon="ban-outline" message="You're banned for this match" />
       </View>
     );
   }
@@ -57,7 +57,7 @@ export function CanYouPlay({ match }: { match: Match }) {
           />
         ))}
       </View>
-      {failure && <Notice message={failure} />}
+      {failure && <Callout message={failure} />}
     </View>
   );
 }

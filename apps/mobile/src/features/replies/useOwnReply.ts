@@ -1,3 +1,4 @@
+import { useAction } from '@floodlit/hooks/writes';
 import type { Match } from '@floodlit/league/matches';
 import {
   isOnMatchDay,
@@ -6,7 +7,6 @@ import {
   standingReply,
   type ReplyAnswer,
 } from '@floodlit/league/replies';
-import { useAction } from '@/shared/useAction';
 import { queueWrite, serverNow, useLeague, useMember, useQueuedWrites, useRead } from '@/state';
 
 /** Where the member stands for their club's match, counting a reply that is still unsent. */

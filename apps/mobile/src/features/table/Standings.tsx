@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { Crest, FormDots, spokenForm, spokenStanding, useClubLookup } from '@/shared/football';
 import { FormKey } from '@/shared/football/FormKey';
 import { Glide } from '@/shared/motion/Glide';
-import { Card, Notice, Text } from '@/shared/ui';
+import { Card, Callout, Text } from '@/shared/ui';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { useMember, usePastSeason } from '@/state';
 import { ChampionRow } from '@/features/honours';
@@ -181,7 +181,7 @@ export function Standings({ rows, adjustments, marked }: Props) {
         </Card>
       )}
       {!past && !hasResults(rows) && (
-        <Notice
+        <Callout
           tone="cyan"
           icon="information-circle-outline"
           message="No results yet. A match counts here once both clubs have signed it."

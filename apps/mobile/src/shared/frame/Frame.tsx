@@ -1,10 +1,10 @@
 import { colors, withAlpha } from '@floodlit/client/theme';
+import { useAction } from '@floodlit/hooks/writes';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '../ui';
-import { useAction } from '../useAction';
 import { MeasuredTop } from './headerHeight';
 import { OfflineBanner } from './OfflineBanner';
 

@@ -1,5 +1,5 @@
 import { isRefusedWith, troubleOf, type Trouble } from '@floodlit/client/http';
-import { useAction } from '../useAction';
+import { useAction } from '@floodlit/hooks/writes';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';

@@ -7,7 +7,7 @@ export * from './Gradient';
 export * from './Icon';
 export * from './IconButton';
 export * from './Logo';
-export * from './Notice';
+export * from './Callout';
 export * from './Picture';
 export * from './Pill';
 export * from './QueryView';

@@ -37,7 +37,7 @@ interface Props {
   shortfallOf?: (id: string) => number;
   /** Owned already, and so no answer to an empty place. They come last of all. */
   keptIds?: string[];
-  notices?: ReactNode;
+  warnings?: ReactNode;
   footer?: ReactNode;
 }
 
@@ -47,7 +47,7 @@ export function Market({
   onToggle,
   shortfallOf = () => 0,
   keptIds = [],
-  notices,
+  warnings,
   footer,
 }: Props) {
   const { search, setSearch, filters, setFilters, order, setOrder } = view;
@@ -75,7 +75,7 @@ export function Market({
       footer={footer}
       above={
         <>
-          {notices}
+          {warnings}
           <View className="flex-row gap-2">
             <SearchField label="Search players" value={search} onChangeText={setSearch} />
             <MarketFilterSheet players={everyone} search={search} filters={filters} onApply={setFilters} />

@@ -1,11 +1,11 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { decimalLabel, haveSameCaptains, withPost, type Captains } from '@floodlit/league/fantasy';
 import { clsx } from 'clsx';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { SaveNotice } from '@/shared/SaveNotice';
 import { Sheet } from '@/shared/sheet';
-import { Button, Notice, Text, Touchable } from '@/shared/ui';
-import { useAction } from '@/shared/useAction';
+import { Button, Callout, Text, Touchable } from '@/shared/ui';
 import { useOutlook } from '../data/useOutlook';
 import { useRoster } from '../data/roster';
 import { NameTag } from './NameTag';
@@ -112,7 +112,7 @@ export function CaptainSheet({ squad, outdated, onChoose, ...control }: Props) {
       {...control}
     >
       {obstacle ? (
-        <Notice message={obstacle} />
+        <Callout message={obstacle} />
       ) : (
         <>
           <Text variant="label" tone="secondary">

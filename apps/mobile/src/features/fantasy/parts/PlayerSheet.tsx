@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { POSITIONS, useOpen } from '@/shared/football';
 import { ClubLine } from '@/shared/football/ClubLine';
 import { Sheet } from '@/shared/sheet';
-import { Notice, Pill, Touchable, type IconName } from '@/shared/ui';
+import { Callout, Pill, Touchable, type IconName } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
 import { usePastSeason } from '@/state';
 import type { Footballer } from '../data/roster';
@@ -79,9 +79,9 @@ export function PlayerSheet({
         </View>
       )}
       {hasLeft && (
-        <Notice tone="yellow" message="This player has left the league, and scores no more points." />
+        <Callout tone="yellow" message="This player has left the league, and scores no more points." />
       )}
-      {doubt && !hasLeft && <Notice tone="yellow" message={doubt} />}
+      {doubt && !hasLeft && <Callout tone="yellow" message={doubt} />}
       {children ??
         (listing && <FigureStrip figures={playerFigures(listing)} className="rounded-2xl bg-page" />)}
       <View className="-mx-3">

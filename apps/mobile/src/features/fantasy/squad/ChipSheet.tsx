@@ -1,3 +1,4 @@
+import { useAction } from '@floodlit/hooks/writes';
 import {
   CHIP_NAMES,
   chipObstacle,
@@ -9,8 +10,7 @@ import { useState } from 'react';
 import { buzz } from '@/shared/senses';
 import { SaveNotice } from '@/shared/SaveNotice';
 import { Sheet } from '@/shared/sheet';
-import { Button, Notice } from '@/shared/ui';
-import { useAction } from '@/shared/useAction';
+import { Button, Callout } from '@/shared/ui';
 import { changeTeam, isOpen } from '../data/game';
 import { Explainer } from '../parts/Explainer';
 import type { SheetControl } from '../parts/useSheet';
@@ -45,7 +45,7 @@ export function ChipSheet({
         {effect}
       </Explainer>
       {chip !== team.activeChip && (
-        <Notice
+        <Callout
           tone="yellow"
           icon="information-circle-outline"
           message={obstacle ?? "Once a season. It can't be taken back."}

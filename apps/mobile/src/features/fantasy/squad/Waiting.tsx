@@ -1,11 +1,11 @@
 import { fantasyRoutes, transferCount, type FantasyTeam } from '@floodlit/league/fantasy';
 import { useNavigation } from '@react-navigation/native';
-import { Card, Notice, Pill } from '@/shared/ui';
+import { Card, Callout, Pill } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
 import { useRead } from '@/state';
 import { useRoster } from '../data/roster';
 import type { Drafting } from '../data/useDraft';
-import { LapseNotice } from '../transfers/DraftNotices';
+import { LapseWarning } from '../transfers/DraftWarnings';
 import { counted } from '../wording';
 
 function Unconfirmed({ draft: { outIds, inIds, cost } }: { draft: Drafting }) {
@@ -37,10 +37,10 @@ export function Waiting({ team, draft }: { team: FantasyTeam; draft: Drafting })
   const cost = made.reduce((sum, transfer) => sum + transfer.cost, 0);
   return (
     <>
-      <LapseNotice draft={draft} />
+      <LapseWarning draft={draft} />
       {draft.isStarted && <Unconfirmed draft={draft} />}
       {cost > 0 && (
-        <Notice
+        <Callout
           tone="yellow"
           icon="receipt-outline"
           message={`${counted(-cost, 'pt')} in week ${team.week}, for ${counted(made.length, 'transfer')} made.`}

@@ -11,7 +11,7 @@ import type { Drafting } from '../data/useDraft';
 import { NameTag } from '../parts/NameTag';
 import { TeamNameField } from '../parts/TeamNameField';
 import type { SheetControl } from '../parts/useSheet';
-import { Setback } from './DraftNotices';
+import { Setback } from './DraftWarnings';
 
 interface Props extends SheetControl {
   week: number;

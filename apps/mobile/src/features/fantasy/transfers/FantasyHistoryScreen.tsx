@@ -8,7 +8,7 @@ import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
 import { useRead } from '@/state';
 import { useRoster, useWithRoster } from '../data/roster';
 import { counted } from '../wording';
-import { Swap } from './Swap';
+import { TransferLines } from './TransferLines';
 
 export function FantasyHistoryScreen() {
   const navigation = useNavigation();
@@ -39,7 +39,7 @@ export function FantasyHistoryScreen() {
               <Pill tone="green" label="Free" />
             )}
           </View>
-          <Swap
+          <TransferLines
             sold={{ footballer: footballerOf(outId), price: soldFor }}
             bought={{ footballer: footballerOf(inId), price: boughtFor }}
             onOpen={(id) => navigation.navigate('FantasyPlayer', { id })}

@@ -1,6 +1,6 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { View } from 'react-native';
-import { Button, Notice } from '@/shared/ui';
-import { useAction } from '@/shared/useAction';
+import { Button, Callout } from '@/shared/ui';
 import type { Drafting } from '../data/useDraft';
 import { counted } from '../wording';
 import { useAutoPick } from './useAutoPick';
@@ -17,7 +17,7 @@ function FillPlaces({ draft, isFirstPick, onBrowse }: Props) {
   const autoPick = useAction(useAutoPick(draft, isFirstPick));
   return (
     <>
-      {autoPick.failure && <Notice message={autoPick.failure} />}
+      {autoPick.failure && <Callout message={autoPick.failure} />}
       <View className="flex-row gap-2">
         <Button kind="secondary" label="Auto-pick" onPress={autoPick.run} className="grow" />
         <Button
@@ -43,7 +43,7 @@ export function NextStep(props: Props) {
   const review = problem ? 'Review transfers' : `Review ${counted(transfers.length, 'transfer')}`;
   return (
     <>
-      {problem && <Notice message={problem.message} />}
+      {problem && <Callout message={problem.message} />}
       <Button label={isFirstPick ? 'Review team' : review} disabled={problem !== null} onPress={onReview} />
     </>
   );

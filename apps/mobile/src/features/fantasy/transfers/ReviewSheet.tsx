@@ -1,9 +1,9 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { SaveNotice } from '@/shared/SaveNotice';
 import { Sheet } from '@/shared/sheet';
-import { Button, Notice } from '@/shared/ui';
-import { useAction } from '@/shared/useAction';
+import { Button, Callout } from '@/shared/ui';
 import { changeTeam, type OpenTeam } from '../data/game';
 import { useRoster } from '../data/roster';
 import type { Drafting } from '../data/useDraft';
@@ -11,8 +11,8 @@ import { allowanceFigure, bankFigure, costFigure } from '../parts/figures';
 import { FigureStrip } from '../parts/FigureStrip';
 import type { SheetControl } from '../parts/useSheet';
 import { counted } from '../wording';
-import { Setback } from './DraftNotices';
-import { Swap } from './Swap';
+import { Setback } from './DraftWarnings';
+import { TransferLines } from './TransferLines';
 
 const POSTS = [
   ['captainId', 'captain'],
@@ -37,7 +37,7 @@ function Changes({ team, draft }: Reviewed) {
     <>
       {transfers.map(({ outId, inId }, index) => (
         <View key={outId} className={index > 0 ? 'border-t border-raised pt-3' : undefined}>
-          <Swap sold={sideOf(outId)} bought={sideOf(inId)} />
+          <TransferLines sold={sideOf(outId)} bought={sideOf(inId)} />
         </View>
       ))}
       <FigureStrip
@@ -45,7 +45,7 @@ function Changes({ team, draft }: Reviewed) {
         figures={[bankFigure(bankTenths, 'New bank'), allowanceFigure(team), costFigure(cost)]}
       />
       {appointments.length > 0 && (
-        <Notice tone="lime" icon="ribbon-outline" message={appointments.join(' ')} />
+        <Callout tone="lime" icon="ribbon-outline" message={appointments.join(' ')} />
       )}
     </>
   );

@@ -19,7 +19,7 @@ import { FigureStrip, type Figure } from '../parts/FigureStrip';
 import { useSheet } from '../parts/useSheet';
 import { CaptainSheet } from '../parts/CaptainSheet';
 import { counted } from '../wording';
-import { LapseNotice, UnavailableNotices } from './DraftNotices';
+import { LapseWarning, UnavailableWarnings } from './DraftWarnings';
 import { DraftPitch } from './DraftPitch';
 import { EntrySheet } from './EntrySheet';
 import { NextStep } from './NextStep';
@@ -81,10 +81,10 @@ export function SquadBuilder({ team, week }: { team: FantasyTeam | null; week: n
   }
 
   const confirming = { draft, outdated: outdatedReason(seen, now), onSaved: finish, ...confirmation.control };
-  const notices = (
+  const warnings = (
     <>
-      <LapseNotice draft={draft} />
-      <UnavailableNotices draft={draft} />
+      <LapseWarning draft={draft} />
+      <UnavailableWarnings draft={draft} />
     </>
   );
   const footer = (
@@ -127,12 +127,12 @@ export function SquadBuilder({ team, week }: { team: FantasyTeam | null; week: n
           onToggle={toggle}
           shortfallOf={shortfallIn(draft, [...market.values()])}
           keptIds={players.length < squadSize ? team?.players : undefined}
-          notices={notices}
+          warnings={warnings}
           footer={draft.isStarted && players.length >= squadSize && footer}
         />
       ) : (
         <Screen header={false} footer={footer}>
-          {notices}
+          {warnings}
           <DraftPitch
             draft={draft}
             team={team}

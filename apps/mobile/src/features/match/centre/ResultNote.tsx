@@ -2,7 +2,7 @@ import { MATCH_STATES, type MatchState } from '@floodlit/client/wording';
 import { currentStoppage, type Match } from '@floodlit/league/matches';
 import type { ComponentProps } from 'react';
 import type { Opponents } from '@/shared/football';
-import { Notice } from '@/shared/ui';
+import { Callout } from '@/shared/ui';
 import { useSpokenChange } from '@/shared/useSpokenChange';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 const plain = (message: string) =>
   ({ tone: 'secondary', icon: 'information-circle-outline', message }) as const;
 
-function noteOn({ match, state, clubs }: Props): ComponentProps<typeof Notice> | undefined {
+function noteOn({ match, state, clubs }: Props): ComponentProps<typeof Callout> | undefined {
   const { awardReason, calledOff, resultNote } = match;
   const { label } = MATCH_STATES[state];
   const stoppage = currentStoppage(match);
@@ -50,7 +50,7 @@ function noteOn({ match, state, clubs }: Props): ComponentProps<typeof Notice> |
 /** Says why a match is off or stopped, why its result doesn't count, or why that isn't the one that was played. */
 export function ResultNote(props: Props) {
   const note = noteOn(props);
-  // A note with no tone is a warning, which Notice speaks itself.
+  // A note with no tone is a warning, which Callout speaks itself.
   useSpokenChange(props.state, props.state === 'live' ? 'Play is under way' : note?.tone && note.message);
-  return note && <Notice {...note} />;
+  return note && <Callout {...note} />;
 }

@@ -1,8 +1,8 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { WebUrl } from '@floodlit/league/api';
 import { View } from 'react-native';
 import { openInBrowser } from '@/shared/browser';
-import { Button, Notice } from '@/shared/ui';
-import { useAction } from '@/shared/useAction';
+import { Button, Callout } from '@/shared/ui';
 
 export function StreamButton({ url }: { url: string | null }) {
   const open = useAction(openInBrowser);
@@ -11,7 +11,7 @@ export function StreamButton({ url }: { url: string | null }) {
     <View className="gap-2 px-4">
       <Button icon="play" label="Watch stream" onPress={() => open.run(url)} />
       {open.failure !== undefined && (
-        <Notice message="The stream couldn't be opened. Check that this phone has a browser." />
+        <Callout message="The stream couldn't be opened. Check that this phone has a browser." />
       )}
     </View>
   );

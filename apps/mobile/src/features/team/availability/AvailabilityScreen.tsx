@@ -2,7 +2,7 @@ import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import { nameAmong, preparationOf, replyOf, type Dugout } from '@floodlit/league/team';
 import { Screen } from '@/shared/frame';
 import { LeaveGuard } from '@/shared/sheet/LeaveGuard';
-import { Button, Card, Notice, SectionHeading, Skeleton, Text } from '@/shared/ui';
+import { Button, Card, Callout, SectionHeading, Skeleton, Text } from '@/shared/ui';
 import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
 import { useLeague } from '@/state';
 import { dugoutScreen, type DugoutViewProps } from '../dugoutScreen';
@@ -44,17 +44,17 @@ function AvailabilityView({ match, dugout, frame }: DugoutViewProps) {
   const isLineupNext = match.status === 'scheduled' && hasEnoughPlayers && lineup !== 'submitted';
 
   const footer = isClosed ? (
-    <Notice
+    <Callout
       tone="secondary"
       icon="lock-closed-outline"
       message="This match is signed, so its availability is closed."
     />
   ) : (
     <>
-      {form.failure && <Notice message={form.failure} />}
-      {form.overtaken.length > 0 && <Notice tone="yellow" message={form.overtaken.join(' ')} />}
+      {form.failure && <Callout message={form.failure} />}
+      {form.overtaken.length > 0 && <Callout tone="yellow" message={form.overtaken.join(' ')} />}
       {form.progress && (
-        <Notice tone="yellow" icon="time-outline" message={`${form.progress}. It is kept on this phone.`} />
+        <Callout tone="yellow" icon="time-outline" message={`${form.progress}. It is kept on this phone.`} />
       )}
       {!form.progress && !form.isChanged && !form.busy && <LastSaved {...dugout} />}
       <Button

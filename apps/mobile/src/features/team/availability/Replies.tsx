@@ -1,3 +1,4 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { timeLabel } from '@floodlit/league/calendar';
 import { nounFor } from '@floodlit/league/plurals';
 import { ReplyAnswer } from '@floodlit/league/replies';
@@ -6,8 +7,7 @@ import { View } from 'react-native';
 import { useMatchState } from '@/shared/football';
 import { useQuarterHour } from '@/shared/football/ticking';
 import { SaveNotice } from '@/shared/SaveNotice';
-import { Card, Notice, Text } from '@/shared/ui';
-import { useAction } from '@/shared/useAction';
+import { Card, Callout, Text } from '@/shared/ui';
 import { sendWrite, useLeague, useMember } from '@/state';
 import type { DugoutProps } from '../dugoutScreen';
 import { RowButton } from '../RowButton';
@@ -48,7 +48,7 @@ export function Replies({ match, dugout, toFill, onFill }: Props) {
         </Text>
       </View>
       {lapsedReplies > 0 && (
-        <Notice
+        <Callout
           tone="yellow"
           icon="calendar-outline"
           message={`The match has moved since ${lapsedReplies} ${nounFor(lapsedReplies, 'player')} last replied. Check the marks made for the old day.`}

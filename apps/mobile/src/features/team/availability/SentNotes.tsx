@@ -1,11 +1,11 @@
+import { useAction } from '@floodlit/hooks/writes';
 import type { Player } from '@floodlit/league/accounts';
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import { nameAmong } from '@floodlit/league/team';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Sheet } from '@/shared/sheet';
-import { Button, Notice, Text } from '@/shared/ui';
-import { useAction } from '@/shared/useAction';
+import { Button, Callout, Text } from '@/shared/ui';
 import { useLeague, useMember } from '@/state';
 import type { DugoutProps } from '../dugoutScreen';
 import { RowButton } from '../RowButton';
@@ -59,7 +59,7 @@ export function SentNotes({ match, dugout, player }: DugoutProps & { player?: Pl
         <Text tone="secondary">
           The league admin will no longer see this note about {player?.name ?? 'the result'}.
         </Text>
-        {withdrawal.failure && <Notice message={withdrawal.failure} />}
+        {withdrawal.failure && <Callout message={withdrawal.failure} />}
       </Sheet>
     </>
   );

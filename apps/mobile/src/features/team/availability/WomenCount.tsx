@@ -1,6 +1,6 @@
 import { nounFor } from '@floodlit/league/plurals';
 import { isBanned, type Dugout } from '@floodlit/league/team';
-import { Notice } from '@/shared/ui';
+import { Callout } from '@/shared/ui';
 import type { SquadRow } from './useAvailabilityForm';
 
 /** The women who can play as the rows now stand, against the quota. It is green only without the unsure. */
@@ -12,7 +12,7 @@ export function WomenCount({ rows, dugout }: { rows: SquadRow[]; dugout: Dugout 
   const unsure = women.filter(({ state, isCheckedIn }) => !isCheckedIn && state === 'unsure').length;
   const counts = `${sure} ${nounFor(sure, 'woman', 'women')} confirmed${unsure > 0 ? `, ${unsure} unsure` : ''}`;
   return (
-    <Notice
+    <Callout
       tone={sure >= required ? 'green' : 'yellow'}
       icon={sure >= required ? 'woman' : 'alert-circle'}
       message={`${counts} · ${required}\u00a0required`}

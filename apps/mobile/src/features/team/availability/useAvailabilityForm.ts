@@ -1,3 +1,4 @@
+import { useAction } from '@floodlit/hooks/writes';
 import type { Player } from '@floodlit/league/accounts';
 import {
   availabilityOf,
@@ -11,7 +12,6 @@ import {
   type MarkEdit,
 } from '@floodlit/league/team';
 import { useFormik } from 'formik';
-import { useAction } from '@/shared/useAction';
 import { serverNow, useQueuedWrites, useRefusedWrites } from '@/state';
 import type { DugoutProps } from '../dugoutScreen';
 import { inSquadOrder } from '../squadOrder';

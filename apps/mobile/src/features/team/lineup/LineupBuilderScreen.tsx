@@ -1,9 +1,9 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { lineupProblem } from '@floodlit/league/team';
 import { Screen } from '@/shared/frame';
 import { SaveNotice } from '@/shared/SaveNotice';
 import { LeaveGuard } from '@/shared/sheet/LeaveGuard';
-import { Button, Notice } from '@/shared/ui';
-import { useAction } from '@/shared/useAction';
+import { Button, Callout } from '@/shared/ui';
 import { dugoutScreen, type DugoutViewProps } from '../dugoutScreen';
 import { Arrivals } from '../pitch/Arrivals';
 import { BenchSeats } from '../pitch/BenchSeats';
@@ -11,7 +11,7 @@ import { QuotaBar } from '../pitch/QuotaBar';
 import { PitchHeading, pitchSkeleton, SlotPitch } from '../pitch/SlotPitch';
 import { inSquadOrder } from '../squadOrder';
 import { submitLineup } from '../touchlineWrites';
-import { LineupNotices } from './LineupNotices';
+import { LineupWarnings } from './LineupWarnings';
 import { LockedLineup } from './LockedLineup';
 import { ShareLineup } from './ShareLineup';
 import { holdsSelection, useLineupDraft } from './useLineupDraft';
@@ -42,12 +42,12 @@ function OpenLineup({
     <>
       <SaveNotice failure={submit.failure} />
       {draft.wasOvertaken && !submit.failure && (
-        <Notice tone="yellow" message="This newer lineup was just submitted from another phone." />
+        <Callout tone="yellow" message="This newer lineup was just submitted from another phone." />
       )}
       <QuotaBar onPitch={slots} dugout={dugout} />
       {holdsSelection(dugout, selection) && !problem ? (
         <>
-          <Notice
+          <Callout
             tone="lime"
             icon="checkmark-done-outline"
             message="Lineup submitted. You can change it until kick-off."
@@ -68,7 +68,7 @@ function OpenLineup({
 
   return (
     <Screen {...frame} footer={footer}>
-      <LineupNotices match={match} dugout={dugout} starters={selection.starters} />
+      <LineupWarnings match={match} dugout={dugout} starters={selection.starters} />
       <PitchHeading title={`Starters ${selection.starters.length}/${slots.length}`} />
       <SlotPitch slots={slots} dugout={dugout} picked={picked.slot} onPick={onTap(draft.pickSlot)} />
       <BenchSeats

@@ -2,10 +2,10 @@ import { isInPlay } from '@floodlit/league/matches';
 import { slotsOf } from '@floodlit/league/team';
 import { useOpen } from '@/shared/football';
 import { Screen } from '@/shared/frame';
-import { Notice } from '@/shared/ui';
+import { Callout } from '@/shared/ui';
 import type { DugoutViewProps } from '../dugoutScreen';
 import { BenchSeats } from '../pitch/BenchSeats';
-import { GapsNotice } from '../pitch/GapsNotice';
+import { GapsWarning } from '../pitch/GapsWarning';
 import { NoLineup } from '../pitch/NoLineup';
 import { PitchHeading, SlotPitch } from '../pitch/SlotPitch';
 import { inSquadOrder } from '../squadOrder';
@@ -20,7 +20,7 @@ export function LockedLineup({ match, dugout, frame, wasEdited }: DugoutViewProp
   const { lineup, players } = dugout;
   if (!lineup) {
     return (
-      <Screen {...frame} footer={wasEdited && <Notice message={TOO_LATE} />}>
+      <Screen {...frame} footer={wasEdited && <Callout message={TOO_LATE} />}>
         <NoLineup />
       </Screen>
     );
@@ -34,9 +34,9 @@ export function LockedLineup({ match, dugout, frame, wasEdited }: DugoutViewProp
   const footer = (
     <>
       {wasEdited ? (
-        <Notice message={`${TOO_LATE} The lineup shown here stands.`} />
+        <Callout message={`${TOO_LATE} The lineup shown here stands.`} />
       ) : (
-        <Notice tone="yellow" icon="lock-closed-outline" message="The lineup locked at kick-off." />
+        <Callout tone="yellow" icon="lock-closed-outline" message="The lineup locked at kick-off." />
       )}
       {isInPlay(match) && <TaskButton task="bench" match={match} />}
       {match.status === 'fulltime' && <TaskButton task="signoff" match={match} />}
@@ -44,7 +44,7 @@ export function LockedLineup({ match, dugout, frame, wasEdited }: DugoutViewProp
   );
   return (
     <Screen {...frame} footer={footer}>
-      <GapsNotice dugout={dugout} />
+      <GapsWarning dugout={dugout} />
       <PitchHeading title="Starters" />
       <SlotPitch isLocked slots={slots} dugout={dugout} onPick={openStarter} />
       <BenchSeats

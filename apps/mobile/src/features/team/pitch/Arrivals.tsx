@@ -1,3 +1,4 @@
+import { useAction } from '@floodlit/hooks/writes';
 import type { Player } from '@floodlit/league/accounts';
 import { timeLabel } from '@floodlit/league/calendar';
 import {
@@ -11,8 +12,7 @@ import {
 } from '@floodlit/league/team';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { Card, Notice, SectionHeading, Text } from '@/shared/ui';
-import { useAction } from '@/shared/useAction';
+import { Card, Callout, SectionHeading, Text } from '@/shared/ui';
 import { useLeague } from '@/state';
 import type { DugoutProps } from '../dugoutScreen';
 import { PlayerLine } from '../PlayerLine';
@@ -53,7 +53,7 @@ function Arrival({ player, dugout }: { player: Player; dugout: Dugout }) {
           />
         )}
       </View>
-      {toggle.failure && <Notice message={toggle.failure} />}
+      {toggle.failure && <Callout message={toggle.failure} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useAction } from '@floodlit/hooks/writes';
 import { isOver, scoreText, type Match } from '@floodlit/league/matches';
 import { mayDispute, signoffOf, type Decision, type Dugout } from '@floodlit/league/team';
 import { useState } from 'react';
@@ -5,14 +6,13 @@ import { View } from 'react-native';
 import { FaceOffSkeleton } from '@/shared/football';
 import { Screen } from '@/shared/frame';
 import { SaveNotice } from '@/shared/SaveNotice';
-import { Button, Card, EmptyState, Icon, Notice, Skeleton, Text } from '@/shared/ui';
+import { Button, Card, EmptyState, Icon, Callout, Skeleton, Text } from '@/shared/ui';
 import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
-import { useAction } from '@/shared/useAction';
 import { dugoutScreen, type DugoutViewProps } from '../dugoutScreen';
 import { signOff } from '../touchlineWrites';
 import { RecordedResult } from './RecordedResult';
 import { Signatures } from './Signatures';
-import { VerdictSheet } from './VerdictSheet';
+import { DecisionSheet } from './DecisionSheet';
 
 const skeleton = (
   <>
@@ -29,11 +29,11 @@ const decisionIn = ({ signoffs, clubId }: Dugout) => signoffOf(signoffs, clubId)
 function WhatNext({ status, awardReason, accepted }: Match) {
   if (awardReason)
     return (
-      <Notice tone="cyan" icon="ribbon-outline" message={`The league awarded this score: ${awardReason}`} />
+      <Callout tone="cyan" icon="ribbon-outline" message={`The league awarded this score: ${awardReason}`} />
     );
   if (status === 'signed')
     return (
-      <Notice
+      <Callout
         tone="green"
         icon="checkmark-circle"
         message={`${accepted ? 'The league has accepted this score' : 'Both clubs have signed'}. The result counts in the table.`}
@@ -41,7 +41,7 @@ function WhatNext({ status, awardReason, accepted }: Match) {
     );
   if (status === 'disputed')
     return (
-      <Notice
+      <Callout
         tone="yellow"
         icon="flag-outline"
         message="The league admin will settle this dispute. Until then the result stays out of the table."
@@ -128,7 +128,7 @@ function SignoffView({ match, dugout, frame }: DugoutViewProps) {
           message="At full time the score, goals and cards will be here for you to confirm or dispute."
         />
       )}
-      <VerdictSheet
+      <DecisionSheet
         // What has been sent is forgotten.
         key={decided === 'disputed' ? decided : timesSent}
         {...sheet}

@@ -1,11 +1,11 @@
 import { hasRepliedOut, nameAmong, openingSlots, preparationOf } from '@floodlit/league/team';
 import { gapsLabel } from '@/shared/football/captainTasks';
-import { Notice } from '@/shared/ui';
+import { Callout } from '@/shared/ui';
 import type { DugoutProps } from '../dugoutScreen';
 import { TaskButton } from '../TaskButton';
 
 /** Says why the pitch has gaps, and which of its `starters` have replied Out. */
-export function LineupNotices({ match, dugout, starters }: DugoutProps & { starters: string[] }) {
+export function LineupWarnings({ match, dugout, starters }: DugoutProps & { starters: string[] }) {
   const { available, hasEnoughPlayers, gaps } = preparationOf(match, dugout);
   const kept = openingSlots(dugout);
   const dropouts = dugout.lineup?.starters.filter((id) => !kept.includes(id)) ?? [];
@@ -15,20 +15,20 @@ export function LineupNotices({ match, dugout, starters }: DugoutProps & { start
   return (
     <>
       {banned ? (
-        <Notice tone="yellow" icon="ban-outline" message={`Banned for this match: ${banned}.`} />
+        <Callout tone="yellow" icon="ban-outline" message={`Banned for this match: ${banned}.`} />
       ) : null}
       {gaps ? (
-        <Notice tone="yellow" message={`${gapsLabel(gaps)}. Complete the lineup and submit it again.`} />
+        <Callout tone="yellow" message={`${gapsLabel(gaps)}. Complete the lineup and submit it again.`} />
       ) : null}
       {dropouts.length > 0 && (
-        <Notice tone="yellow" message={`${names(dropouts)} can no longer start. Submit a new lineup.`} />
+        <Callout tone="yellow" message={`${names(dropouts)} can no longer start. Submit a new lineup.`} />
       )}
       {out.length > 0 && (
-        <Notice tone="yellow" message={`Picked to start, but replied Out: ${names(out)}.`} />
+        <Callout tone="yellow" message={`Picked to start, but replied Out: ${names(out)}.`} />
       )}
       {!hasEnoughPlayers && (
         <>
-          <Notice
+          <Callout
             tone="yellow"
             message={`You need ${dugout.rules.startersCount} players who are confirmed, unsure or checked in, and have ${available}.`}
           />

@@ -44,7 +44,7 @@ function Move({ footballer, price, isIn, onOpen }: Side & Openable & { isIn?: bo
 }
 
 /** One transfer: who goes, and who comes. */
-export function Swap({ sold, bought, onOpen }: { sold: Side; bought: Side } & Openable) {
+export function TransferLines({ sold, bought, onOpen }: { sold: Side; bought: Side } & Openable) {
   return (
     <View className="gap-2">
       <Move {...sold} onOpen={onOpen} />

@@ -44,7 +44,7 @@ interface Props {
 }
 
 /** Takes a dispute's reason, or the note that goes with a confirmation. */
-export function VerdictSheet({ decision, open, score, matchId, onSend, onOpen, onClose }: Props) {
+export function DecisionSheet({ decision, open, score, matchId, onSend, onOpen, onClose }: Props) {
   const { schema, verb, about, field, send, unsent } = FORMS[decision];
   const form = useForm({
     schema,

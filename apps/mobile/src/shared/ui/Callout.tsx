@@ -10,8 +10,8 @@ interface Props {
   icon?: IconName;
 }
 
-/** A tinted line of news. Left at its defaults it reports a failure. */
-export function Notice({ message, tone = 'redText', icon = 'alert-circle-outline' }: Props) {
+/** A message on a tinted strip. With no tone, it reports a failure. */
+export function Callout({ message, tone = 'redText', icon = 'alert-circle-outline' }: Props) {
   const isFailure = tone === 'redText';
   useSpokenFailure(isFailure ? message : undefined);
   return (
