@@ -1,9 +1,20 @@
 import type { Database } from '@floodlit/server/platform/database/store';
 import { sql } from 'drizzle-orm';
 
-const TRUNCATE_ALL = sql`do $$ begin execute (
-  select 'truncate ' || string_agg(quote_ident(tablename), ', ') from pg_tables where schemaname = 'public'
-); if to_regclass('pgboss.job') is not null then delete from pgboss.job; end if; end $$`;
+// Truncating makes a file for every table and index, so a few rows are deleted instead, with foreign keys off.
+const EMPTY_ALL = sql`do $$
+declare
+  tables regclass[] := array(select oid from pg_class where relkind = 'r' and relnamespace = 'public'::regnamespace);
+begin
+  tables := array_remove(tables || to_regclass('pgboss.job'), null);
+  if (select sum(pg_relation_size(name)) from unnest(tables) name) > 1000000 then
+    execute 'truncate ' || array_to_string(tables, ', ');
+  else
+    set local session_replication_role = replica;
+    execute 'delete from ' || array_to_string(tables, '; delete from ');
+    set local session_replication_role = origin;
+  end if;
+end $$`;
 
 /** Deletes every row and keeps the schema, which is much quicker than a new database. */
-export const emptyDatabase = (db: Database) => db.execute(TRUNCATE_ALL);
+export const emptyDatabase = (db: Database) => db.execute(EMPTY_ALL);

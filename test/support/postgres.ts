@@ -61,6 +61,9 @@ export async function unprivilegedOwnerOf(folder: string) {
   return owner;
 }
 
+/** Settings for a cluster that is never crashed, and whose tables are emptied every second. */
+export const QUICK_CLUSTER = { fsync: 'off', full_page_writes: 'off', autovacuum: 'off', jit: 'off' };
+
 /**
  * Starts a throwaway cluster on a free loopback port. `settings` are PostgreSQL's own, such as
  * `{ fsync: 'off' }`. `halt` and `resume` keep the data and the port; `stop` deletes everything.

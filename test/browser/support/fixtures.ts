@@ -2,11 +2,12 @@ import type { Api } from '@floodlit/client/http';
 import { openPglite } from '@floodlit/dev/pglite';
 import { signInAs, type Login } from '@floodlit/dev/sign-in';
 import { startStandIn, type StandIn, type StandInOptions } from '@floodlit/dev/stand-in';
-import type { Store } from '@floodlit/server/platform/database/store';
+import { openPostgres } from '@floodlit/server/platform/database/postgres';
 import { test as base, expect, type Page } from '@playwright/test';
-import { emptyDatabase } from '../../support/database';
 import { openDesk, type Desk } from '../../support/desk';
 import { startLink, type Link } from '../../support/link';
+import { findPostgres, QUICK_CLUSTER, startPostgres } from '../../support/postgres';
+import { reusable } from '../../support/store';
 import { newPhone, watchForFaults, type PhoneOptions } from './phone';
 
 interface Fixtures {
@@ -23,13 +24,15 @@ interface Fixtures {
   link: Link;
 }
 
-export const test = base.extend<Fixtures, { store: Store }>({
-  // Booting a database costs more than a whole test, so each worker keeps one and empties it.
+export const test = base.extend<Fixtures, { store: ReturnType<typeof reusable> }>({
   store: [
     async ({}, use) => {
-      const store = await openPglite();
+      // PostgreSQL is several times quicker than PGlite.
+      const cluster = findPostgres() ? await startPostgres(QUICK_CLUSTER) : undefined;
+      const store = reusable(await (cluster ? openPostgres(cluster.url) : openPglite()));
       await use(store);
       await store.close();
+      await cluster?.stop();
     },
     { scope: 'worker' },
   ],
@@ -37,7 +40,7 @@ export const test = base.extend<Fixtures, { store: Store }>({
   standInOptions: [{}, { option: true }],
 
   async standIn({ store, standInOptions }, use) {
-    await emptyDatabase(store.db);
+    await store.reset();
     const standIn = await startStandIn({ ...standInOptions, store });
     await use(standIn);
     await standIn.close();

@@ -3,7 +3,7 @@ import { MAX_SIGN_INS_FROM_A_NETWORK as LIMIT } from '@floodlit/server/features/
 import pg from 'pg';
 import { expect } from 'vitest';
 import { seededDatabase, startInstance, test as onPostgres } from '../processes/fixtures';
-import { PASSWORD, statusCounts, test, together } from '../support';
+import { PASSWORD, statusCounts, together, withRealHashes as test } from '../support';
 
 const signIn = ({ anyone }, email) =>
   anyone.send(accountRoutes.signIn, { body: { email, password: PASSWORD } });

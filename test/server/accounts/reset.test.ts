@@ -9,7 +9,7 @@ import { jobs } from '@floodlit/server/platform/jobs/queue';
 import { passwords, resetCodes, sessions } from '@floodlit/server/records/members/loginTables';
 import { eq, sql } from 'drizzle-orm';
 import { expect } from 'vitest';
-import { ago, callerAt, PASSWORD, statusCounts, test, together } from '../support';
+import { ago, callerAt, PASSWORD, statusCounts, together, withRealHashes as test } from '../support';
 import { jobsDone } from '../support/jobs';
 
 const NEW_PASSWORD = 'crème brûlée at half-time';

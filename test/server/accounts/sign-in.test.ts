@@ -3,7 +3,15 @@ import { UNNAMED_ARENAS } from '@floodlit/league/identity';
 import { passwords } from '@floodlit/server/records/members/loginTables';
 import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
-import { callerAt, PASSWORD, SEASON, skipAhead, statusCounts, test, together } from '../support';
+import {
+  callerAt,
+  PASSWORD,
+  SEASON,
+  skipAhead,
+  statusCounts,
+  together,
+  withRealHashes as test,
+} from '../support';
 
 const signIn = (caller, email, password = PASSWORD) =>
   caller.send(accountRoutes.signIn, { body: { email, password } });

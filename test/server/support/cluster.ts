@@ -1,5 +1,5 @@
 import type { TestProject } from 'vitest/node';
-import { findPostgres, startPostgres } from '../../support/postgres';
+import { findPostgres, QUICK_CLUSTER, startPostgres } from '../../support/postgres';
 
 declare module 'vitest' {
   interface ProvidedContext {
@@ -14,7 +14,7 @@ export async function setup(project: TestProject) {
     console.warn('PostgreSQL is not installed, so the server tests on PostgreSQL are skipped.');
     return undefined;
   }
-  const cluster = await startPostgres({ fsync: 'off', max_connections: '500' });
+  const cluster = await startPostgres({ ...QUICK_CLUSTER, max_connections: '500' });
   project.provide('engine', 'postgres');
   project.provide('clusterUrl', cluster.url);
   return cluster.stop;

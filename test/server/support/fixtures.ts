@@ -1,12 +1,16 @@
 import { startMailCatcher } from '@floodlit/dev/mail-catcher';
+import { openPglite } from '@floodlit/dev/pglite';
+import { hashPassword } from '@floodlit/server/features/accounts/passwords';
+import { openPostgres } from '@floodlit/server/platform/database/postgres';
 import { createServer } from '@floodlit/server/server';
 import { readSettings } from '@floodlit/server/platform/settings';
 import { test as base, inject } from 'vitest';
 import { ago, openDesk } from '../../support/desk';
+import { createDatabase } from '../../support/postgres';
+import { reusable } from '../../support/store';
 import { serverAt } from './caller';
 import { ENVIRONMENT } from './environment';
-import { seedSmallLeague } from './league';
-import { openReusableStore } from './store';
+import { PASSWORD, seedSmallLeague } from './league';
 
 export const withMail = base.extend('mail', async ({}, { onCleanup }) => {
   const mail = await startMailCatcher();
@@ -17,7 +21,11 @@ export const withMail = base.extend('mail', async ({}, { onCleanup }) => {
 /** Each test gets its own small league and its own server, on a loopback port. */
 export const test = withMail
   .extend('store', { scope: 'worker' }, async ({}, { onCleanup }) => {
-    const store = await openReusableStore();
+    const store = reusable(
+      inject('engine') === 'pglite'
+        ? await openPglite()
+        : await openPostgres(await createDatabase(inject('clusterUrl'))),
+    );
     onCleanup(store.close);
     return store;
   })
@@ -50,3 +58,8 @@ export const test = withMail
   })
   .extend('scheduled', ({ admin, league }) => openDesk(admin.call, league.matchB.id))
   .skipIf(!inject('engine'));
+
+/** For tests in which sign-ins must overlap: a password takes as long to check as a real one. */
+export const withRealHashes = test.extend('league', async ({ db }) =>
+  seedSmallLeague(db, await hashPassword(PASSWORD)),
+);

@@ -4,7 +4,7 @@ import { onTestFinished, vi } from 'vitest';
 
 export { ago, openDesk } from '../../support/desk';
 export { callerAt } from './caller';
-export { test } from './fixtures';
+export { test, withRealHashes } from './fixtures';
 export { PASSWORD, SEASON } from './league';
 export { openSocket } from './socket';
 export { leavingUnchanged } from './unchanged';

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Gender, Member, Position } from '@floodlit/league/accounts';
-import { hashPassword } from '@floodlit/server/features/accounts/passwords';
 import type { Database } from '@floodlit/server/platform/database/store';
 import { clubs, seasonClubs } from '@floodlit/server/records/clubs/tables';
 import { lineups, matches, matchEvents, matchPlayers } from '@floodlit/server/records/matches/tables';
 import { passwords } from '@floodlit/server/records/members/loginTables';
 import { members, registrations } from '@floodlit/server/records/members/tables';
 import { seasons } from '@floodlit/server/records/seasons/tables';
+import { hashSync } from '@node-rs/argon2';
 import { addDays } from 'date-fns/addDays';
 import { eq } from 'drizzle-orm';
 import { ago } from '../../support/desk';
@@ -38,10 +38,11 @@ type Details = Partial<
   }
 >;
 
-const hash = await hashPassword(PASSWORD);
+// A hash states its own cost, and most tests sign in several times.
+const CHEAP_HASH = hashSync(PASSWORD, { memoryCost: 8, timeCost: 1 });
 
 /** Four clubs of nine and a scheduled match in each arena. Every account has the same password. */
-export async function seedSmallLeague(db: Database) {
+export async function seedSmallLeague(db: Database, hash = CHEAP_HASH) {
   const [season] = await db.insert(seasons).values({ name: SEASON }).returning();
   const seasonId = season.id;
   let accounts = 0;

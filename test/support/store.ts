@@ -1,16 +1,8 @@
-import { openPglite } from '@floodlit/dev/pglite';
-import { openPostgres } from '@floodlit/server/platform/database/postgres';
 import type { Store } from '@floodlit/server/platform/database/store';
-import { inject } from 'vitest';
-import { emptyDatabase } from '../../support/database';
-import { createDatabase } from '../../support/postgres';
+import { emptyDatabase } from './database';
 
-/** A store on the project's engine, for one test after another. */
-export async function openReusableStore() {
-  const store =
-    inject('engine') === 'pglite'
-      ? await openPglite()
-      : await openPostgres(await createDatabase(inject('clusterUrl')));
+/** Lets one test after another use a store, since opening a database costs more than a test. */
+export function reusable(store: Store) {
   const listeners = new Set<(payload: string) => void>();
   const tellAll = (payload: string) => listeners.forEach((listener) => listener(payload));
   const ignore = () => {};
