@@ -15,10 +15,15 @@ const renewed = (text: string) =>
 /** A second server on the stand-in's data, with a copy of the web build that `publish` replaces. */
 export async function serveReleases({ store, settings }: StandIn) {
   const app = await mkdtemp(join(tmpdir(), 'floodlit-release-'));
-  await cp(String(builtSites().app), app, { recursive: true, filter: (file) => !/\.(br|gz)$/.test(file) });
+  async function replaceWith(build: string) {
+    await rm(app, { recursive: true });
+    await cp(build, app, { recursive: true, filter: (file) => !/\.(br|gz)$/.test(file) });
+  }
+  await replaceWith(String(builtSites().app));
   const server = await createServer({ store, settings, sites: { app } });
   return {
     url: await server.listen({ host: settings.HOST, port: 0 }),
+    replaceWith,
     async publish() {
       for (const name of await readdir(app, { recursive: true })) {
         if (!/\.(js|html)$/.test(name)) continue;
