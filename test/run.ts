@@ -8,6 +8,9 @@ import { installChromiumIfMissing } from './support/chromium';
 const REPORTS = fromRoot('.cache/reports');
 const reportOf = (name: string) => `${REPORTS}/${name}.json`;
 
+// With the default of 16 MB, collecting garbage takes a tenth of the time.
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+
 /** Jest's and Vitest's report, or Playwright's. */
 const Counts = z.union([
   z
@@ -35,7 +38,7 @@ async function runAll(commands: Record<string, string>) {
     Object.entries(commands).map(([name, command]) => ({
       name,
       command,
-      env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportOf(name) },
+      env: { NODE_OPTIONS, PLAYWRIGHT_JSON_OUTPUT_FILE: reportOf(name) },
     })),
     { maxProcesses: availableParallelism(), padPrefix: true, timings: true },
   );
@@ -46,9 +49,12 @@ await installChromiumIfMissing();
 rmSync(REPORTS, { recursive: true, force: true });
 mkdirSync(REPORTS, { recursive: true });
 
-// Longest first, so that the cores finish together.
+// In one process, the two platforms share Babel's work. It fills the gaps that the other commands leave.
+const jest = runAll({
+  jest: `npm run -s test:phone -- --runInBand --json --outputFile="${reportOf('jest')}"`,
+});
+
 await runAll({
-  jest: `npm run -s test:phone -- --maxWorkers=50% --json --outputFile="${reportOf('jest')}"`,
   // Fault tests mostly wait, so a worker for each core still leaves room for the other commands.
   vitest: `npm run -s test:node -- --maxWorkers=100% --reporter=default --reporter=json --outputFile="${reportOf('vitest')}"`,
   build: 'npm run -s build',
@@ -56,11 +62,14 @@ await runAll({
   types: 'npm run -s typecheck',
 });
 
-// The browser tests need the build, and get the machine to themselves because real seconds pass in them.
-await runAll({ browser: 'npm run -s test:browser -- --reporter=list,json' });
+// These take minutes, and replace files that the other tests use.
+if (process.env.CI) await runAll({ packages: 'npm run -s pretest:release' });
 
-// Its builds take minutes.
-if (process.env.CI) await runAll({ release: 'npm run -s test:release -- --reporter=list,json' });
+await runAll({
+  browser: 'npm run -s test:browser -- --reporter=list,json',
+  ...(process.env.CI && { release: 'npm run -s test:browser -- --config=release --reporter=list,json' }),
+});
+await jest;
 
 console.log(`${totals.passed} passed, ${totals.failed} failed`);
 process.exitCode = totals.failed > 0 ? 1 : 0;

@@ -7,13 +7,15 @@ import { inboxRoutes, teamRoutes } from '@floodlit/league/team';
 import { replies, replyReminders } from '@floodlit/server/features/team/tables';
 import { jobs, queueJobs } from '@floodlit/server/platform/jobs/queue';
 import { noticeRecipients, notices } from '@floodlit/server/records/notices/tables';
+import { addHours } from 'date-fns/addHours';
 import { and, eq, like, ne } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { refused, test as base } from '../office/fixtures';
 import { ago, statusCounts } from '../support';
 
 /** Far from the league's midnight, whenever the test runs. */
-const inDays = (days, hour = 12) => `${ago({ days: -days }).slice(0, 10)}T${hour}:00:00.000Z`;
+const TODAY = new Date().setUTCHours(0, 0, 0, 0);
+const inDays = (days, hour = 12) => addHours(TODAY, 24 * days + hour).toISOString();
 
 const test = base
   .extend('reply', ({ server, league }) => async (player, answer, fields?) => {
