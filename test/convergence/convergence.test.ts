@@ -56,7 +56,7 @@ async function play({ start, script, clockErrorMs, jitter, ...faults }) {
   vi.clearAllTimers();
   vi.spyOn(Math, 'random').mockReturnValue(jitter);
   const server = playBack(steps.slice(start), faults);
-  const phone = openPhone(server, { week, matchId: matchIds[script[0].match], clockErrorMs });
+  const phone = openPhone(server, { week, matchIds, matchId: matchIds[script[0].match], clockErrorMs });
   const actions = { ...server, wake: phone.feed.wake, openMatch: phone.openMatch };
 
   for (const { happening, match, thenMs } of script) {
@@ -96,6 +96,9 @@ test('the history has every kind of edit, a restart and a restored backup', () =
     'editAnnouncement',
     'withdrawAnnouncement',
     'markRead',
+    'rsvp',
+    'ownRsvp',
+    'editEvent',
   ];
   expect(new Set(history.steps.map(({ cause }) => cause))).toEqual(
     new Set(['start', 'restart', 'restore', ...edits]),
@@ -104,17 +107,19 @@ test('the history has every kind of edit, a restart and a restored backup', () =
   expect(pushed.some(({ abandonedAt }) => abandonedAt)).toBe(true);
   expect(pushed.some(({ ruledOut }) => ruledOut?.length > 0)).toBe(true);
   expect(pushed.some(({ keptEvents }) => keptEvents > 0)).toBe(true);
+  expect(pushed.some(({ news, stale }) => news?.row && stale.includes('table'))).toBe(true);
+  expect(pushed.some(({ news }) => news?.about === 'event')).toBe(true);
 });
 
 test.each([
-  ['restart', 'only the open match', (paths) => paths.filter((path) => path.startsWith('/matches/'))],
+  ['restart', 'only the open match', (paths) => paths.filter((path) => /^\/matches\/[^/]+$/.test(path))],
   ['restore', 'every screen', (paths) => paths],
 ])('a %s refetches %s', async (cause, _, pick) => {
   vi.useFakeTimers();
   const { steps, matchIds, week } = history;
   const start = steps.findIndex((step) => step.cause === cause) - 4;
   const server = playBack(steps.slice(start), { fates: [[20]], sparesPings: true });
-  const phone = openPhone(server, { week, matchId: matchIds[0], clockErrorMs: 0 });
+  const phone = openPhone(server, { week, matchIds, matchId: matchIds[0], clockErrorMs: 0 });
   for (let step = 0; step < 4; step++) {
     await vi.advanceTimersByTimeAsync(3_000);
     server.advance();
@@ -122,6 +127,24 @@ test.each([
   server.requests.length = 0;
   await vi.advanceTimersByTimeAsync(SETTLE_MS);
   expect(server.requests.sort()).toEqual(pick(Object.keys(phone.screens(Date.now()))).sort());
+});
+
+test('on a sound link, news alone keeps the lists, the table and the counts equal to a fresh fetch', async () => {
+  vi.useFakeTimers().clearAllTimers();
+  const { steps, matchIds, week } = history;
+  const server = playBack(steps, { fates: [[20]], sparesPings: true });
+  const phone = openPhone(server, { week, matchIds, matchId: matchIds[0], clockErrorMs: 0 });
+  await vi.advanceTimersByTimeAsync(3_000);
+  for (const { cause, pushed, answers } of steps.slice(1, 240)) {
+    server.requests.length = 0;
+    server.advance();
+    await vi.advanceTimersByTimeAsync(3_000);
+    for (const [path, shown] of Object.entries(phone.screens(answers.givenAt)))
+      expect(shown, `${path} after ${cause}`).toEqual(answers[path]);
+    const changes = pushed.filter(({ at }) => at);
+    const lists = server.requests.filter((path) => !path.startsWith('/matches/'));
+    expect(changes.length > 0 && changes.every(({ news }) => news) ? lists : [], cause).toEqual([]);
+  }
 });
 
 test(

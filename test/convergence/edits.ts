@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deskRoutes } from '@floodlit/league/desk';
+import { eventRoutes, RsvpAnswer } from '@floodlit/league/events';
 import { blownWhistles, currentStoppage, isOver, nextWhistles, WHISTLES } from '@floodlit/league/matches';
 import { announcementRoutes, noticeRoutes } from '@floodlit/league/notices';
 
@@ -95,5 +96,19 @@ export function randomNoticeEdit(chance, { notices }, clubId) {
           },
         ]
       : []),
+  ]);
+}
+
+/** An RSVP by the member or by someone else, or the admin's change to the event. */
+export function randomEventEdit(chance, { events }) {
+  const { id, ...event } = events.find(({ capacity }) => capacity === null);
+  const answer = chance.pick(RsvpAnswer.options);
+  const rsvp = { route: eventRoutes.rsvp, input: { params: { id }, body: { answer } } };
+  const body = { ...event, venue: `Hall ${chance.between(1, 9999)}` };
+  return chance.pick([
+    { name: 'ownRsvp', by: 'member', ...rsvp },
+    { name: 'rsvp', by: 'admin', ...rsvp },
+    { name: 'rsvp', by: 'captain', ...rsvp },
+    { name: 'editEvent', by: 'admin', route: eventRoutes.save, input: { params: { id }, body } },
   ]);
 }

@@ -1,12 +1,16 @@
 import { createApi, memoryTokens } from '@floodlit/client/http';
 import { createLiveFeed, currentMatchday, withTimeline } from '@floodlit/client/live';
 import { createReads } from '@floodlit/client/reads';
+import { centreRoutes } from '@floodlit/league/centre';
+import { clubRoutes } from '@floodlit/league/clubs';
+import { eventRoutes } from '@floodlit/league/events';
 import { Match, Matchday, matchRoutes, newest } from '@floodlit/league/matches';
 import { noticeRoutes } from '@floodlit/league/notices';
+import { tableRoutes } from '@floodlit/league/table';
 import { noop, QueryObserver } from '@tanstack/query-core';
 
-/** The real client, with Home and its bell, a week's fixtures and one Match screen open. */
-export function openPhone(server, { week, matchId, clockErrorMs }) {
+/** The real client, with Home and its bell, the fixtures, the table, Events and one Match screen open. */
+export function openPhone(server, { week, matchIds, matchId, clockErrorMs }) {
   const api = createApi({ baseUrl: '', fetch: server.fetch, tokens: memoryTokens(server.tokens()) });
   const feed = createLiveFeed({ api, openSocket: server.openSocket, now: () => Date.now() + clockErrorMs });
   const reads = createReads(api, feed);
@@ -36,8 +40,19 @@ export function openPhone(server, { week, matchId, clockErrorMs }) {
   feed.on('event', ({ id }) => announced.push(id));
   feed.start();
   const home = observe(matchRoutes.matchday);
-  const notices = observe(noticeRoutes.list);
-  const fixtures = observe(matchRoutes.list, { query: { week } });
+  const lists = [observe(matchRoutes.list), observe(matchRoutes.list, { query: { week } })];
+  const others = [
+    ...[noticeRoutes.list, tableRoutes.table, clubRoutes.list, eventRoutes.list].map((route) =>
+      observe(route),
+    ),
+    observe(centreRoutes.report, { params: { id: matchIds[0] } }),
+    observe(matchRoutes.lineups, { params: { id: matchIds[1] } }),
+    observe(centreRoutes.preview, { params: { id: matchIds[2] } }),
+  ];
+  const byPath = (observers, viewOf = (data) => data) =>
+    Object.fromEntries(
+      observers.map((read) => [read.options.queryKey, viewOf(read.getCurrentResult().data)]),
+    );
   let match = matchScreen(matchId);
 
   return {
@@ -52,12 +67,10 @@ export function openPhone(server, { week, matchId, clockErrorMs }) {
     /** What each screen shows at the time `now`, by the path that would fetch it. */
     screens: (now) => ({
       '/matchday': Matchday.parse(currentMatchday(home.getCurrentResult().data, book, now)),
-      '/notices': notices.getCurrentResult().data,
-      [`/matches?week=${week}`]: {
-        matches: fixtures
-          .getCurrentResult()
-          .data.matches.map((row) => Match.parse(newest(book.row(row.id), row))),
-      },
+      ...byPath(others),
+      ...byPath(lists, ({ matches }) => ({
+        matches: matches.map((row) => Match.parse(newest(book.row(row.id), row))),
+      })),
       [`/matches/${match.id}`]: withTimeline(book.row(match.id), book.snapshot(match.id)),
     }),
   };

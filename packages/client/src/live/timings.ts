@@ -18,6 +18,3 @@ export const TIMINGS = {
 };
 
 export type Timings = typeof TIMINGS;
-
-/** Every phone hears of a change in the same instant, and 3,000 must not ask in the next. */
-export const CHANGE_SPREAD_MS = 15_000;

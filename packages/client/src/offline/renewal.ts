@@ -1,7 +1,7 @@
 import { isTransient, Refused } from '../http';
 import { isMadeStale, type LiveFeed } from '../live';
-import { CHANGE_SPREAD_MS } from '../live/timings';
 import type { ReadOptions, Reads } from '../reads';
+import { backgroundSpreadMs } from '../reads/spreads';
 
 /** Launches don't coincide, so this only keeps the first reads out of each other's way. */
 const FIRST_SPREAD_MS = 2_000;
@@ -22,6 +22,7 @@ export function keepRenewed(reads: Reads, feed: LiveFeed, needs: () => Needs) {
   const refused = new Map<string, ReadOptions>();
   let unwatches: (() => void)[] = [];
   let isStopped = false;
+  let largestCrowd = 0;
 
   const pathOf = ({ queryKey }: ReadOptions) => String(queryKey);
   const isDue = (read: ReadOptions) => !reads.isCurrent(read.queryKey) && !refused.has(pathOf(read));
@@ -51,7 +52,7 @@ export function keepRenewed(reads: Reads, feed: LiveFeed, needs: () => Needs) {
     watch(needed.matchIds);
     for (const read of needed.reads) {
       const path = pathOf(read);
-      if (!isDue(read)) spreads.set(path, CHANGE_SPREAD_MS);
+      if (!isDue(read)) spreads.set(path, backgroundSpreadMs(largestCrowd));
       else if (!timers.has(path)) {
         const waitMs = Math.random() * (spreads.get(path) ?? FIRST_SPREAD_MS);
         timers.set(
@@ -64,9 +65,10 @@ export function keepRenewed(reads: Reads, feed: LiveFeed, needs: () => Needs) {
 
   const stops = [
     feed.on('pong', plan),
-    feed.on('stale', (stale) => {
+    feed.on('stale', (stale, { crowd = 0 } = {}) => {
+      largestCrowd = Math.max(largestCrowd, crowd);
       for (const [path, { meta }] of refused) if (isMadeStale(meta.route, stale)) refused.delete(path);
-      for (const path of spreads.keys()) spreads.set(path, CHANGE_SPREAD_MS);
+      for (const path of spreads.keys()) spreads.set(path, backgroundSpreadMs(largestCrowd));
       plan();
     }),
   ];

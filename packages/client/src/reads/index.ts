@@ -1,10 +1,12 @@
 import type { Route, RouteAnswer } from '@floodlit/league/api';
+import { matchRoutes } from '@floodlit/league/matches';
 import type { Season } from '@floodlit/league/seasons';
 import { matchQuery, QueryClient, type Query, type QueryFilters } from '@tanstack/query-core';
 import { z } from 'zod';
 import { isRefusedWith, isTransient, parseKnown, pathOf, troubleOf, type Api, type InputArgs } from '../http';
 import { isMadeStale, type LiveFeed } from '../live';
 import { applyAnnouncements } from './announcements';
+import { withNewestRows } from './news';
 import { refetchWhenStale } from './refetching';
 import { isCaptainsRow, isSavedRoute, type SavedAnswers } from './savedAnswers';
 import { createSyncTimes } from './syncTimes';
@@ -50,13 +52,21 @@ export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers, isSa
 
   const syncTimes = createSyncTimes(feed, saved);
 
+  function recall(route: Route, path: string) {
+    if (route.path !== matchRoutes.list.path) return parseKnown(route.answer, saved?.get(path)).data;
+    const { data } = parseKnown(matchRoutes.list.answer, saved?.get(path));
+    return data && withNewestRows(data, feed.matches);
+  }
+
   function options<R extends Route>(route: R, ...input: InputArgs<R>) {
     const path = pathOf(route, input[0]);
     return {
       queryKey: [path],
       meta: { route, unsaved: !isSaved(route) },
       staleTime: route.follows ? FOLLOWED_FRESH_MS : 0,
-      initialData: () => parseKnown(route.answer, saved?.get(path)).data as RouteAnswer<R> | undefined,
+      // News can update only what is in memory, and the disk cache holds these few answers there anyway.
+      ...(isSaved(route) && path === route.path && { gcTime: Infinity }),
+      initialData: () => recall(route, path) as RouteAnswer<R> | undefined,
       initialDataUpdatedAt: 0,
       queryFn: () => api.call(route, ...input),
     };
@@ -152,10 +162,7 @@ export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers, isSa
     }
     if (action.type === 'error' && isWithdrawn(action.error)) save(undefined);
   });
-  const refetchUnhurried = refetchWhenStale(feed, {
-    holds: (isWanted) => queryClient.getQueryCache().findAll(readsOf(isWanted)).length > 0,
-    refetch: (isWanted) => void refetch(readsOf(isWanted)),
-  });
+  const refetchUnhurried = refetchWhenStale(feed, { queryClient, syncTimes, refetch });
   applyAnnouncements(feed, queryClient, syncTimes.isCurrent);
   feed.on('pong', () => void queryClient.refetchQueries(FAILED, { cancelRefetch: false }));
 

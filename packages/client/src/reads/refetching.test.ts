@@ -1,7 +1,6 @@
 import { fantasyRoutes } from '@floodlit/league/fantasy';
 import { noop, QueryObserver } from '@tanstack/query-core';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { MATCH } from '../__mocks__';
 import { pass } from '../live/__mocks__/startFeed';
 import { change, startReads } from './__mocks__/startReads';
 
@@ -9,21 +8,23 @@ import { change, startReads } from './__mocks__/startReads';
 async function holdSummary() {
   const { server, reads } = await startReads();
   vi.spyOn(Math, 'random').mockReturnValue(0.4);
-  const queryFn = vi.fn(async () => ({ team: null, deadline: null, weeksLeft: 0 }));
-  onTestFinished(
-    new QueryObserver(reads.queryClient, { ...reads.options(fantasyRoutes.summary), queryFn }).subscribe(
-      noop,
-    ),
-  );
+  const queryFn = vi.fn(async () => ({ team: {}, deadline: null, weeksLeft: 0 }));
+  const open = () =>
+    onTestFinished(
+      new QueryObserver(reads.queryClient, { ...reads.options(fantasyRoutes.summary), queryFn }).subscribe(
+        noop,
+      ),
+    );
+  open();
   await pass(20_000);
-  return { server, fetched: queryFn.mockClear() };
+  return { server, open, fetched: queryFn.mockClear() };
 }
 
 test('an unhurried read is fetched once, after a random wait, for all the changes during it', async () => {
   const { server, fetched } = await holdSummary();
   change(server, 'fixtures');
   await pass(3_000);
-  change(server, 'table');
+  change(server, 'lineups');
   await pass(2_900);
   expect(fetched).not.toHaveBeenCalled();
   await pass(200);
@@ -35,17 +36,43 @@ test('an unhurried read is fetched once, after a random wait, for all the change
 
 test("a goal starts the wait, and the member's own change needs none", async () => {
   const { server, fetched } = await holdSummary();
-  server.socket.deliver({
-    ...MATCH,
-    type: 'match.update',
-    rev: MATCH.rev + 1,
-    homeGoals: MATCH.homeGoals + 1,
-  });
+  server.socket.deliver(server.goal().update);
   await pass(5_900);
   expect(fetched).not.toHaveBeenCalled();
   await pass(200);
   expect(fetched).toHaveBeenCalledOnce();
   change(server, 'fantasy');
   await pass(500);
+  expect(fetched).toHaveBeenCalledTimes(2);
+});
+
+test('only a goal or card moves the summary in play, and never that of a member with no team', async () => {
+  const { server, fetched } = await holdSummary();
+  server.socket.deliver({ type: 'match.update', ...server.edit({ status: 'halftime' }) });
+  await pass(20_000);
+  expect(fetched).not.toHaveBeenCalled();
+
+  fetched.mockResolvedValue({ team: null, deadline: null, weeksLeft: 0 });
+  for (let goals = 0; goals < 2; goals++) {
+    server.socket.deliver(server.goal().update);
+    await pass(20_000);
+  }
+  expect(fetched).toHaveBeenCalledOnce();
+});
+
+test('a crowd of 3,000 spreads its refetches over 1.5 s, but a screen that opens meanwhile asks at once', async () => {
+  const { server, fetched, open } = await holdSummary();
+  const tell = () => server.socket.deliver({ type: 'league.changed', stale: ['table'], crowd: 3_000 });
+  tell();
+  await pass(590);
+  expect(fetched).not.toHaveBeenCalled();
+  await pass(20);
+  expect(fetched).toHaveBeenCalledOnce();
+
+  tell();
+  open();
+  await pass(0);
+  expect(fetched).toHaveBeenCalledTimes(2);
+  await pass(2_000);
   expect(fetched).toHaveBeenCalledTimes(2);
 });

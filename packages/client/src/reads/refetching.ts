@@ -1,39 +1,112 @@
 import type { Route } from '@floodlit/league/api';
+import type { Query, QueryClient, QueryFilters } from '@tanstack/query-core';
 import { isMadeStale, type LiveFeed } from '../live';
 import { createAlarm } from '../live/alarm';
-import { CHANGE_SPREAD_MS } from '../live/timings';
+import { createNewsReader, isTeamless } from './news';
+import { promptSpreadMs, UNHURRIED_SPREAD_MS } from './spreads';
+import type { SyncTimes } from './syncTimes';
 
-type Picker = (route: Route) => boolean;
+interface Cache {
+  queryClient: QueryClient;
+  syncTimes: SyncTimes;
+  /** Fetches the reads that a screen shows, and marks the others to be fetched when one does. */
+  refetch: (filters: QueryFilters) => Promise<void>;
+}
 
-interface HeldReads {
-  holds: (isWanted: Picker) => boolean;
-  refetch: (isWanted: Picker) => void;
+/** Outdated reads that share one random wait. One that is fetched meanwhile, as when its screen is shown, leaves. */
+function createWait(feed: LiveFeed, { queryClient, refetch }: Cache) {
+  const waiting = new Set<Query>();
+  const refetchNow = (queries: Query[]) => void refetch({ predicate: (query) => queries.includes(query) });
+  const alarm = createAlarm(() => {
+    refetchNow([...waiting]);
+    waiting.clear();
+  });
+
+  queryClient.getQueryCache().subscribe((change) => {
+    if (change.type === 'updated' && change.action.type === 'fetch' && !change.action.meta?.fetchMore)
+      waiting.delete(change.query as Query);
+  });
+  feed.on('status', (status) => status === 'stopped' && alarm.cancel());
+
+  return function refetchWithin(spreadMs: number, queries: Query[]) {
+    if (queries.length === 0) return;
+    if (spreadMs === 0) return refetchNow(queries);
+    for (const query of queries) {
+      query.invalidate();
+      waiting.add(query);
+    }
+    alarm.set(Math.random() * spreadMs);
+  };
 }
 
 /**
- * Refetches the reads that each change makes stale: at once, or for a route's `unhurried` topics after a random wait,
- * which further changes share. Returns the way to start that wait.
+ * Brings up to date the reads that each change outdates: from its news where that is enough, else by fetching them
+ * after a random wait. Returns the way to have the unhurried reads fetched.
  */
-export function refetchWhenStale(feed: LiveFeed, { holds, refetch }: HeldReads) {
-  const alarm = createAlarm(() => refetch(({ unhurried }) => unhurried !== undefined));
-  const refetchUnhurried = () => alarm.set(Math.random() * CHANGE_SPREAD_MS);
+export function refetchWhenStale(feed: LiveFeed, cache: Cache) {
+  const { queryClient, syncTimes } = cache;
+  const applyNews = createNewsReader(feed, queryClient, syncTimes.isCurrent);
+  const [promptly, unhurriedly] = [createWait(feed, cache), createWait(feed, cache)];
+  /** By id, for the matches that have been in play. */
+  const lastEvents = new Map<string, string>();
+  let leagueCrowd = 0;
 
-  function waitIfHeld(stale: readonly string[]) {
-    if (holds(({ unhurried }) => isMadeStale({ follows: unhurried }, stale))) refetchUnhurried();
+  const held = (isWanted: (route: Route) => boolean) =>
+    queryClient.getQueryCache().findAll({ predicate: ({ meta }) => !!meta && isWanted(meta.route) });
+
+  /** `leftToFetch` takes the held reads of the outdated routes, and may find that some are still right. */
+  function outdate(isOutdated: (route: Route) => boolean, leftToFetch: (queries: Query[]) => Query[]) {
+    const following = held(isOutdated);
+    const outdated = leftToFetch(following);
+    const spared = following.filter((query) => !outdated.includes(query)).map(({ queryKey }) => queryKey);
+    syncTimes.doubt(isOutdated, spared);
+    return outdated;
   }
 
-  feed.on('stale', (stale) => {
-    refetch(({ follows, unhurried }) =>
-      isMadeStale({ follows: follows?.filter((topic) => !unhurried?.includes(topic)) }, stale),
+  function refetchSpread(outdated: Query[], crowd: number, isUnhurried: (route: Route) => boolean) {
+    const slow = outdated.filter(({ meta }) => meta && isUnhurried(meta.route));
+    const quick = outdated.filter((query) => !slow.includes(query));
+    unhurriedly(UNHURRIED_SPREAD_MS, slow);
+    promptly(promptSpreadMs(crowd), quick);
+  }
+
+  feed.on('stale', (stale, { news, crowd = 0 } = {}) => {
+    leagueCrowd = Math.max(leagueCrowd, crowd);
+    const outdated = outdate(
+      (route) => isMadeStale(route, stale),
+      (queries) => (news ? applyNews(news, queries) : queries),
     );
-    if (stale !== 'all') waitIfHeld(stale);
+    refetchSpread(outdated, crowd, ({ follows, unhurried }) => {
+      return !isMadeStale({ follows: follows?.filter((topic) => !unhurried?.includes(topic)) }, stale);
+    });
   });
+
   // A goal makes no topic stale, but every app follows the matches in play.
   feed.matches.subscribe((ids) => {
-    if (feed.matches.inPlay().some(({ id }) => ids.includes(id))) waitIfHeld(['fixtures']);
+    const inPlay = feed.matches.inPlay().filter(({ id }) => ids.includes(id));
+    if (inPlay.length === 0 || feed.status() === 'stopped') return;
+    let haveEventsChanged = false;
+    for (const { id } of inPlay) {
+      const events = JSON.stringify(feed.matches.snapshot(id)?.events ?? []);
+      haveEventsChanged ||= events !== (lastEvents.get(id) ?? '[]');
+      lastEvents.set(id, events);
+    }
+    const outdated = outdate(
+      ({ followsPlay }) => followsPlay === 'all' || (followsPlay === 'events' && haveEventsChanged),
+      (queries) => queries.filter((query) => !isTeamless(query)),
+    );
+    refetchSpread(outdated, leagueCrowd, hasUnhurried);
   });
+
   // No topic says whether these changed in the gap.
-  feed.on('resumed', () => refetch(({ follows }) => !follows));
-  feed.on('status', (status) => status === 'stopped' && alarm.cancel());
-  return refetchUnhurried;
+  feed.on('resumed', () =>
+    promptly(
+      0,
+      held(({ follows }) => !follows),
+    ),
+  );
+
+  return () => unhurriedly(UNHURRIED_SPREAD_MS, held(hasUnhurried));
 }
+
+const hasUnhurried = ({ unhurried }: Route) => unhurried !== undefined;

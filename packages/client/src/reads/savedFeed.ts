@@ -20,6 +20,12 @@ export function saveFeed(feed: LiveFeed, cache: Pick<DiskCache, 'get' | 'all' | 
     cache.save(Object.fromEntries(rows.filter(([key, copies]) => copies ?? cache.get(key))));
   });
 
+  // The saved programme isn't rewritten for one row.
+  feed.on('stale', (_stale, { news } = {}) => {
+    if (news?.about === 'match' && news.row && !copiesOf(news.id))
+      cache.save({ [MATCH_PREFIX + news.id]: feed.matches.row(news.id) });
+  });
+
   feed.on('pong', () => {
     const offset = feed.clock.offset();
     if (cache.get(OFFSET_KEY) !== offset) cache.save({ [OFFSET_KEY]: offset });

@@ -4,7 +4,7 @@ import { hashKey, type QueryKey } from '@tanstack/query-core';
 import { createNanoEvents } from 'nanoevents';
 import { z } from 'zod';
 import { pathOf } from '../http';
-import { isMadeStale, type LiveFeed, type Pong } from '../live';
+import type { LiveFeed, Pong } from '../live';
 import type { SavedAnswers } from './savedAnswers';
 
 const SYNC_KEY = 'syncTimes';
@@ -56,10 +56,10 @@ export function createSyncTimes(feed: LiveFeed, saved?: SavedAnswers) {
     events.emit('change');
   }
 
-  function doubt(stale: Parameters<typeof isMadeStale>[1]) {
-    if (stale === 'all') pongsInARow = 0;
-    for (const [key, route] of current) if (isMadeStale(route, stale)) current.delete(key);
-    for (const ask of asked.values()) ask.isCurrent &&= !isMadeStale(ask.route, stale);
+  function doubt(isOutdated: (route: Route) => boolean, spared: QueryKey[] = []) {
+    const kept = spared.map(keyOf);
+    for (const [key, route] of current) if (isOutdated(route) && !kept.includes(key)) current.delete(key);
+    for (const ask of asked.values()) ask.isCurrent &&= !isOutdated(ask.route);
   }
 
   function confirmBy({ serverTime: at, revs }: Pong) {
@@ -81,11 +81,19 @@ export function createSyncTimes(feed: LiveFeed, saved?: SavedAnswers) {
     publish();
   }
 
-  feed.on('stale', doubt);
-  feed.on('status', (status) => status === 'stopped' && doubt('all'));
+  feed.on('stale', (stale) => {
+    if (stale === 'all') pongsInARow = 0;
+  });
+  feed.on('status', (status) => {
+    if (status !== 'stopped') return;
+    pongsInARow = 0;
+    doubt(() => true);
+  });
   feed.on('message', (message) => message.type === 'pong' && confirmBy(message));
 
   return {
+    /** A change has outdated these routes' reads, but for those `spared`. Their times stop moving. */
+    doubt,
     asking(queryKey: QueryKey, route: Route) {
       const deviceTime = clock.now() - clock.offset();
       asked.set(keyOf(queryKey), { route, deviceTime, isCurrent: feed.status() !== 'stopped' });
@@ -126,3 +134,5 @@ export function createSyncTimes(feed: LiveFeed, saved?: SavedAnswers) {
     subscribe: (listener: () => void) => events.on('change', listener),
   };
 }
+
+export type SyncTimes = ReturnType<typeof createSyncTimes>;

@@ -24,7 +24,9 @@ export interface Route {
   answerType?: string;
   /** The changes that make this read stale, in the server's cache and in every client's. */
   follows?: readonly Topic[];
-  /** Those of `follows` after which each client refetches at its own moment. Here `fixtures` includes goals. */
+  /** What also makes it stale in a match in play, which no topic announces: goals and cards, or any change. */
+  followsPlay?: 'events' | 'all';
+  /** Those of `follows` after which, as after play, a client may take 15 s to refetch. */
   unhurried?: readonly Topic[];
 }
 

@@ -9,6 +9,7 @@ export const TOPICS = [
   'rules',
   'seasons',
   'events',
+  'rsvps',
   'alerts',
   'team',
   'fantasy',

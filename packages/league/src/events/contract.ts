@@ -59,7 +59,7 @@ export const eventRoutes = defineRoutes({
     summary: 'Upcoming events, soonest first, and any cancelled one that the caller had meant to attend',
     access: 'member',
     answer: EventList,
-    follows: ['events'],
+    follows: ['events', 'rsvps'],
   },
   rsvp: {
     method: 'PUT',

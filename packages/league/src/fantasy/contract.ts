@@ -83,6 +83,7 @@ export const fantasyRoutes = defineRoutes({
       fixtures: z.array(PlayerMatch),
     }),
     follows: POINTS,
+    followsPlay: 'all',
   },
   outlook: {
     method: 'GET',
@@ -105,8 +106,9 @@ export const fantasyRoutes = defineRoutes({
       weeksLeft: z.int(),
     }),
     follows: SUMMARY,
-    // Every phone holds it, so only its manager's own changes are fetched at once.
-    unhurried: SUMMARY.filter((topic) => topic !== 'fantasy'),
+    followsPlay: 'events',
+    // Every phone holds it, so only a signed result and its manager's own changes are fetched promptly.
+    unhurried: SUMMARY.filter((topic) => topic !== 'fantasy' && topic !== 'table'),
   },
   mine: {
     method: 'GET',
@@ -115,7 +117,7 @@ export const fantasyRoutes = defineRoutes({
     access: 'member',
     query: InSeason,
     answer: z.object({ team: FantasyTeam.nullable(), deadline: Deadline.nullable() }),
-    follows: POINTS,
+    follows: [...PRICES, 'fixtures'],
   },
   enter: {
     method: 'PUT',
@@ -168,6 +170,7 @@ export const fantasyRoutes = defineRoutes({
       ownClubId: Id.nullable().default(null),
     }),
     follows: STANDINGS,
+    followsPlay: 'events',
   },
   review: {
     method: 'GET',
@@ -178,6 +181,7 @@ export const fantasyRoutes = defineRoutes({
     query: InSeason,
     answer: WeekReview,
     follows: STANDINGS,
+    followsPlay: 'events',
   },
   season: {
     method: 'GET',
@@ -198,6 +202,7 @@ export const fantasyRoutes = defineRoutes({
       seasonId: Id.nullable().default(null),
     }),
     follows: STANDINGS,
+    followsPlay: 'events',
   },
   week: {
     method: 'GET',
@@ -207,5 +212,6 @@ export const fantasyRoutes = defineRoutes({
     params: IdParams.extend({ week: WeekInPath }),
     answer: z.object({ squad: z.array(ScoredPlayer) }),
     follows: POINTS,
+    followsPlay: 'all',
   },
 });

@@ -14,8 +14,8 @@ export const PlayerRecord = Player.extend({
 });
 export type PlayerRecord = z.infer<typeof PlayerRecord>;
 
-/** The admin can enter a lineup after its match is signed, and a new season changes `rules`. */
-const STATS_TOPICS = ['table', 'lineups', 'members', 'rules'] as const;
+/** Any change to a signed match or its lineups changes `table`, and a new season changes `rules`. */
+const STATS_TOPICS = ['table', 'members', 'rules'] as const;
 
 export const playerRoutes = defineRoutes({
   directory: {

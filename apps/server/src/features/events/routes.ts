@@ -1,5 +1,5 @@
 import { eventRoutes, LISTED_AFTER_START_MS, planRsvp } from '@floodlit/league/events';
-import { eq, gt } from 'drizzle-orm';
+import { eq, gt, sql } from 'drizzle-orm';
 import { members } from '../../records/members/tables';
 import { byName } from '../../platform/database/sorting';
 import type { Context } from '../../context';
@@ -31,11 +31,16 @@ export function serveEvents({ serve, db, write, writeAs }: Context) {
       const { after, problem } = planRsvp(event, body, Date.now());
       refuseIf(problem);
       const given = { answer: body.answer, answeredAt: after.answeredAt };
-      await db
+      const saved = await db
         .insert(rsvps)
         .values({ eventId: id, memberId: member.id, ...given })
-        .onConflictDoUpdate({ target: [rsvps.eventId, rsvps.memberId], set: given });
-      if (body.answer !== event.myAnswer) announce('stale', { topics: ['events'] });
+        .onConflictDoUpdate({ target: [rsvps.eventId, rsvps.memberId], set: given })
+        // Taken under the event's lock, so a later count has a later time.
+        .returning({ version: sql`(extract(epoch from clock_timestamp()) * 1e6)::bigint`.mapWith(Number) });
+      announce('stale', { topics: ['rsvps'], memberIds: [member.id] });
+      if (body.answer === event.myAnswer) return after;
+      const news = { about: 'event', id, going: after.going, ...found(saved, 'answer') } as const;
+      announce('stale', { topics: ['events'], news });
       return after;
     }),
   );

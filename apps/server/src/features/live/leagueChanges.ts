@@ -3,6 +3,7 @@ import { memoize } from 'es-toolkit';
 import type { ChangeKinds } from '../../platform/changes/changes';
 import { readJournal } from '../../platform/changes/journal';
 import type { LiveContext } from './context';
+import { gatherCounts } from './eventCounts';
 import { encode } from './frames';
 
 /** Fewer apps than this can all refetch at once. */
@@ -10,7 +11,10 @@ const SMALLEST_CROWD = 100;
 
 /** Recalls the changes from before this instance started, and sends a `league.changed` for each later one. */
 export async function tellLeagueChanges({ db, changes, audience, staleness, saveStamp }: LiveContext) {
-  function tell({ topics, clubIds, memberIds, news }: ChangeKinds['stale'], entryId?: string) {
+  function tell(
+    { topics, clubIds, memberIds, news }: ChangeKinds['stale'],
+    entryIds: (string | undefined)[],
+  ) {
     const viewers = (
       memberIds?.flatMap((id) => [...audience.devicesOf(id)]) ?? [...audience.everyone]
     ).filter(({ clubId }) => !clubIds || clubIds.some((id) => id === clubId));
@@ -24,11 +28,12 @@ export async function tellLeagueChanges({ db, changes, audience, staleness, save
     for (const viewer of viewers)
       viewer.send(messageAfter(news && topics.map((topic) => staleness.lastAt(topic, viewer))));
     staleness.stamp(topics, clubIds ?? memberIds ?? null, at);
-    saveStamp(entryId, at);
+    for (const id of entryIds) saveStamp(id, at);
   }
 
-  changes.on('stale', tell);
-  changes.on('everything', (_, entryId) => tell({ topics: [...TOPICS] }, entryId));
+  const tellInTurn = gatherCounts(tell);
+  changes.on('stale', (change, entryId) => tellInTurn(change, [entryId]));
+  changes.on('everything', (_, entryId) => tellInTurn({ topics: [...TOPICS] }, [entryId]));
 
   const entries = await readJournal(db);
   // No server lived to tell of an entry that has no stamp.

@@ -4,7 +4,9 @@ import { matchRoutes, pickMatchday } from '@floodlit/league/matches';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { readTogether } from '../../platform/database/store';
+import type { PreparedAnswer } from '../../platform/http/prepared';
 import { found } from '../../platform/http/refusal';
+import { prepareFor } from '../../platform/http/routing';
 import { readLineups, readSubstitutions } from '../../records/matches/lineups';
 import { readMatchSquads } from '../../records/matches/players';
 import {
@@ -20,8 +22,12 @@ import { readPreview, readReport } from './centre';
 import { announceWhenOverdue } from './overdue';
 
 export function serveMatches(context: Context) {
-  const { serve, serveShared, serveBySeason, db } = context;
+  const { servePrepared, serveShared, serveBySeason, db, derive, changes } = context;
   const watchForOverdue = announceWhenOverdue(context);
+  // Phones that are sent a match's row don't ask for the matchday.
+  changes.on('stale', ({ news }) => {
+    if (news?.about === 'match' && news.row) watchForOverdue([news.row], Date.now());
+  });
 
   serveShared(matchRoutes.matchday, () =>
     readTogether(db, async (moment) => {
@@ -40,9 +46,14 @@ export function serveMatches(context: Context) {
     ),
   }));
 
-  serve(matchRoutes.one, async ({ member, params }) => {
-    const isVisible = permissionsOf(member).runLeague ? undefined : NOT_IN_DRAFT;
-    return found(await readSnapshots(db, and(eq(matches.id, params.id), isVisible)), 'match');
+  // Every phone on Match asks for this when it reconnects.
+  const snapshots = derive<PreparedAnswer>(['fixtures', 'members', 'rules', 'seasons']);
+  servePrepared(matchRoutes.one, ({ member, params: { id } }) => {
+    const { runLeague } = permissionsOf(member);
+    return snapshots(`${id} ${runLeague}`, async () => {
+      const seen = await readSnapshots(db, and(eq(matches.id, id), runLeague ? undefined : NOT_IN_DRAFT));
+      return prepareFor(matchRoutes.one, found(seen, 'match'));
+    });
   });
 
   serveShared(centreRoutes.preview, ({ params }) =>

@@ -1,6 +1,7 @@
 import type { Member } from '@floodlit/league/accounts';
 import { dueRoutes } from '@floodlit/league/due';
-import { dueNow, teamRoutes, type Dugout } from '@floodlit/league/team';
+import { MINUTE_MS } from '@floodlit/league/matches';
+import { dueNow, teamRoutes, type Dugout, type Duties } from '@floodlit/league/team';
 import { editMatch } from '../../records/matches/editing';
 import type { LeagueWriting } from '../../records/writing';
 import type { Context } from '../../context';
@@ -25,11 +26,16 @@ interface OnMatch {
 }
 
 export function serveTeam(context: Context) {
-  const { serve, db, writeAs } = context;
+  const { serve, db, derive, writeAs } = context;
   serveInbox(context);
   serveReplies(context);
 
-  const dutiesOf = (member: Member) => readTogether(db, (moment) => readDuties(moment, member));
+  const keptDuties = derive<Duties>([...teamRoutes.duties.follows, 'lineups']);
+  // Kept for the minute at most, since time alone ends a departure's notice or makes a match overdue.
+  const dutiesOf = (member: Member) =>
+    keptDuties(`${member.clubId} ${Math.floor(Date.now() / MINUTE_MS)}`, () =>
+      readTogether(db, (moment) => readDuties(moment, member)),
+    );
 
   const dugoutOf = ({ params, member }: OnMatch) =>
     readTogether(db, async (moment) => {

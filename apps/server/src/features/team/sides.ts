@@ -2,8 +2,7 @@ import type { Member } from '@floodlit/league/accounts';
 import { involves, type Match } from '@floodlit/league/matches';
 import { and, eq } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { readSquad } from '../../records/members/players';
-import { CURRENT_SEASON } from '../../records/seasons/reading';
+import { LEADS_CLUB, readClubRecipients } from '../../records/notices/recipients';
 import { members } from '../../records/members/tables';
 import type { Writing } from '../../platform/changes/changes';
 import { forbidden } from '../../platform/http/refusal';
@@ -31,10 +30,8 @@ export async function tellClubsAndAdmins(writing: Writing, clubIds: string[]) {
   await tellAdminsAnd(writing, []);
 }
 
-/** The same for what only one player, their captains and the admins can see. */
-export async function tellCaptainsAndAdmins(writing: Writing, clubId: string, playerId: string) {
-  const captains = (await readSquad(writing.db, CURRENT_SEASON, clubId)).filter(
-    ({ role }) => role !== 'member',
-  );
-  await tellAdminsAnd(writing, [playerId, ...captains.map(({ id }) => id)]);
+/** The same for what the rest of the clubs' players can't see, so that their Homes needn't ask again. */
+export async function tellCaptainsAndAdmins(writing: Writing, clubIds: string[], ...playerIds: string[]) {
+  const captains = await readClubRecipients(writing.db, clubIds, LEADS_CLUB);
+  await tellAdminsAnd(writing, [...playerIds, ...clubIds.flatMap(captains)]);
 }

@@ -21,7 +21,7 @@ import { aboutMatch } from '../../records/matches/auditing';
 import type { LeagueWriting } from '../../records/writing';
 import { conflict, refuseIf } from '../../platform/http/refusal';
 import { addNotes } from './notes';
-import { ownClubIn, tellClubsAndAdmins } from './sides';
+import { ownClubIn, tellCaptainsAndAdmins } from './sides';
 import { signoffs } from './tables';
 
 export const readSignoffs = (db: Database, matchIds: string[]): Promise<ResultSignoff[]> =>
@@ -75,14 +75,16 @@ export async function signOff(writing: LeagueWriting, match: StoredMatch, captai
     after: { clubId, decision, ...(reason && { reason }) },
   };
   await audit(writing, [{ ...aboutMatch(match), item: 'signoff', identifiedBy: ['clubId'], ...fields }]);
-  await tellClubsAndAdmins(writing, [match.homeId, match.awayId]);
-  writing.announce('stale', { topics: ['signoffs'] });
+  await tellCaptainsAndAdmins(writing, [match.homeId, match.awayId]);
   const status = stageAfter(await readSignoffs(db, [match.id]));
-  return status === match.status ? null : { status };
+  // A new status is announced as a change to `fixtures`, which all who follow `signoffs` follow too.
+  if (status !== match.status) return { status };
+  writing.announce('stale', { topics: ['signoffs'], news: { about: 'match', id: match.id } });
+  return null;
 }
 
 export async function clearVoidSignatures({ before, after }: MatchChange, writing: Writing) {
   if (!voidsSignatures(before, after)) return;
   await writing.db.delete(signoffs).where(eq(signoffs.matchId, after.id));
-  await tellClubsAndAdmins(writing, [after.homeId, after.awayId]);
+  await tellCaptainsAndAdmins(writing, [after.homeId, after.awayId]);
 }

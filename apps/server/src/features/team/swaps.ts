@@ -12,6 +12,7 @@ import { namePlayer } from '../../records/matches/players';
 import type { StoredMatch, StoredSnapshot } from '../../records/matches/reading';
 import { lineups, substitutions } from '../../records/matches/tables';
 import type { MatchChange } from '../../records/matches/editing';
+import { tellCaptainsAndAdmins } from './sides';
 
 async function wasMade(db: Database, { lineup }: Dugout, id: string) {
   if (!lineup) return false;
@@ -30,9 +31,9 @@ function checkSwap(match: StoredSnapshot, dugout: Dugout, swap: Swap) {
   return dugout.lineup;
 }
 
-function tellOfSwaps({ announce }: Writing, clubIds: string[]) {
-  announce('stale', { topics: ['team'], clubIds });
-  announce('stale', { topics: ['lineups'] });
+async function tellOfSwaps(writing: Writing, matchId: string, clubIds: string[]) {
+  await tellCaptainsAndAdmins(writing, clubIds);
+  writing.announce('stale', { topics: ['lineups'], news: { about: 'match', id: matchId } });
 }
 
 export function auditSwap(
@@ -73,7 +74,7 @@ export async function makeSwap(
   if (added.length === 0) throw conflict('id_taken', "This id is another lineup's substitution.");
   await namePlayer(db, match, dugout.clubId, swap.onId);
   await auditSwap(writing, match, dugout.clubId, { after: made });
-  tellOfSwaps(writing, [dugout.clubId]);
+  await tellOfSwaps(writing, match.id, [dugout.clubId]);
   return { ...dugout, substitutions: [...dugout.substitutions, made] };
 }
 
@@ -93,7 +94,7 @@ export async function undoSwap(
   checkSwap(match, dugout, reversalOf(swap));
   await markUndone(writing.db, eq(substitutions.id, id));
   await auditSwap(writing, match, dugout.clubId, { before: swap });
-  tellOfSwaps(writing, [dugout.clubId]);
+  await tellOfSwaps(writing, match.id, [dugout.clubId]);
   return { ...dugout, substitutions: dugout.substitutions.slice(0, -1) };
 }
 
@@ -103,5 +104,5 @@ export async function undoSwapsWithKickoff({ before, after }: MatchChange, writi
   const { db } = writing;
   const both = db.select({ id: lineups.id }).from(lineups).where(eq(lineups.matchId, after.id));
   const undone = await markUndone(db, inArray(substitutions.lineupId, both)).returning();
-  if (undone.length > 0) tellOfSwaps(writing, [after.homeId, after.awayId]);
+  if (undone.length > 0) await tellOfSwaps(writing, after.id, [after.homeId, after.awayId]);
 }

@@ -1,8 +1,9 @@
 import type { Topic } from '@floodlit/league/api';
 import type { SnapshotPatch } from '@floodlit/league/desk';
-import { isLive, isToBePlayed, type Snapshot } from '@floodlit/league/matches';
+import type { News } from '@floodlit/league/live';
+import { isLive, isToBePlayed, Match, type Snapshot } from '@floodlit/league/matches';
 import { eq } from 'drizzle-orm';
-import { isEqual, uniq } from 'es-toolkit';
+import { isEqual, pick, uniq } from 'es-toolkit';
 import { MAX_ANNOUNCED } from '../../platform/changes/changes';
 import { brokenConstraint } from '../../platform/database/errors';
 import type { Database } from '../../platform/database/store';
@@ -26,6 +27,8 @@ declare module '../writing' {
     match: MatchChange;
   }
 }
+
+const MAX_ROW_BYTES = 6_000;
 
 /** The fields to change. The edit has itself written the rows of `events` and `ruledOut`. */
 export type MatchPatch = SnapshotPatch &
@@ -85,6 +88,17 @@ function staleTopics({ before, after }: MatchChange) {
   return topics;
 }
 
+/** One match's new row, unless it has moved in the programme or its notes would overfill a NOTIFY. */
+function newsOf([change, ...others]: MatchChange[]): News | undefined {
+  if (!change || others.length > 0) return undefined;
+  const row = Match.parse(change.after);
+  const slotOf = (match: Match) => pick(match, ['week', 'scheduledKickoff', 'arena', 'homeId', 'awayId']);
+  const fits = Buffer.byteLength(JSON.stringify(row)) <= MAX_ROW_BYTES;
+  return fits && isEqual(slotOf(change.before), slotOf(row))
+    ? { about: 'match', id: row.id, row }
+    : undefined;
+}
+
 function announceAll({ announce }: LeagueWriting, changes: MatchChange[], isDraft: boolean) {
   if (isDraft) return announce('stale', { topics: ['fixtures'] });
   if (changes.length > MAX_ANNOUNCED) return announce('everything', null);
@@ -93,7 +107,7 @@ function announceAll({ announce }: LeagueWriting, changes: MatchChange[], isDraf
     announce('match', { id: after.id, newEventId: isLate ? undefined : newEvent?.id, local: after });
   }
   const topics = uniq(changes.flatMap(staleTopics));
-  if (topics.length > 0) announce('stale', { topics });
+  if (topics.length > 0) announce('stale', { topics, news: newsOf(changes) });
 }
 
 const placeInProgramme = (match: Snapshot) => [

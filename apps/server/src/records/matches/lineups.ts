@@ -144,7 +144,10 @@ export async function saveLineup(
     },
   ]);
   // A signed match's lineup counts toward appearances and clean sheets.
-  announce('stale', { topics: match.status === 'signed' ? ['lineups', 'table'] : ['lineups'] });
+  announce('stale', {
+    topics: match.status === 'signed' ? ['lineups', 'table'] : ['lineups'],
+    news: { about: 'match', id: match.id },
+  });
   const after = found(await readOwn(), 'lineup');
   const were = (wanted: string) =>
     [...named.values()].flatMap((row) => (row.clubId === clubId && row.place === wanted ? row.memberId : []));

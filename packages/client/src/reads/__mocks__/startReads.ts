@@ -19,17 +19,19 @@ export function change(server: FakeServer, topic: string, { isLost = false } = {
 export async function startReads(disk = new Map<string, { savedAt: number; data: unknown }>(), now = START) {
   vi.useFakeTimers().setSystemTime(now);
   const { server, api, feed } = await startFeed((fake) => fake.answer({ '/events': { events: [] } }));
-  const reads = createReads(api, feed, {
-    get: (key) => disk.get(key)?.data,
+  const saved = {
+    all: () => [...disk.values()].map(({ data }) => data),
+    get: (key: string) => disk.get(key)?.data,
     keys: () => [...disk.keys()],
-    savedAt: (key) => disk.get(key)?.savedAt,
-    save(rows) {
+    savedAt: (key: string) => disk.get(key)?.savedAt,
+    save(rows: Record<string, unknown>) {
       for (const [key, data] of Object.entries(rows)) {
         if (data === undefined) disk.delete(key);
         else disk.set(key, { savedAt: Date.now(), data });
       }
     },
-  });
+  };
+  const reads = createReads(api, feed, saved);
   const lastSynced = (route: Route, input?: RequestParts) => reads.lastSynced([[pathOf(route, input)]]);
-  return { server, feed, reads, disk, lastSynced };
+  return { server, feed, reads, disk, saved, lastSynced };
 }

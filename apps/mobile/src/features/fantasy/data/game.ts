@@ -1,11 +1,10 @@
-import type { Route } from '@floodlit/league/api';
 import { fantasyRoutes, type FantasyTeam, type FirstPick, type TeamChange } from '@floodlit/league/fantasy';
 import { useEffect } from 'react';
 import { sendWrite, serverNow, useClockOffset, useRead } from '@/state';
-import { feed, reads } from '@/state/client';
+import { reads } from '@/state/client';
 import { useWithRoster } from './roster';
 
-const { mine, outlook, player, review, season, standings, summary, week } = fantasyRoutes;
+const { mine, outlook, summary } = fantasyRoutes;
 
 const LONGEST_TIMER_MS = 2 ** 31 - 1;
 // Leaves room for the phone's idea of the server's time to be a little ahead.
@@ -13,14 +12,8 @@ const PAST_DEADLINE_MS = 1_000;
 // Home's summary is on every phone, and takes its time.
 const AT_DEADLINE = Object.values(fantasyRoutes).filter((route) => route !== summary);
 
-const refresh = (routes: Route[]) =>
-  void reads.refetch({ predicate: ({ meta }) => routes.some((route) => route === meta?.route) });
-
-// A goal makes no read stale, but every app follows the matches in play, and so knows when points have moved.
-feed.matches.subscribe((ids) => {
-  if (feed.matches.inPlay().some(({ id }) => ids.includes(id)))
-    refresh([player, review, season, standings, week]);
-});
+const refetchAtDeadline = () =>
+  void reads.refetch({ predicate: ({ meta }) => AT_DEADLINE.some((route) => route === meta?.route) });
 
 /** The member's team and its deadline. Nothing announces a deadline, so this asks again when one passes. */
 export function useOwnGame() {
@@ -32,7 +25,7 @@ export function useOwnGame() {
   useEffect(() => {
     if (!at) return;
     const wait = Math.max(Date.parse(at) - serverNow(), 0) + PAST_DEADLINE_MS;
-    const timer = setTimeout(() => refresh(AT_DEADLINE), Math.min(wait, LONGEST_TIMER_MS));
+    const timer = setTimeout(refetchAtDeadline, Math.min(wait, LONGEST_TIMER_MS));
     return () => clearTimeout(timer);
   }, [at, offset]);
   return game;

@@ -63,7 +63,7 @@ export async function saveReply(
   const before = standingReply(replying)?.answer ?? null;
   if (!before) await withdrawNotices(writing, [{ key: reminderKey(match), memberIds: [memberId] }]);
   if (before !== reply.answer) {
-    await tellCaptainsAndAdmins(writing, side.clubId, memberId);
+    await tellCaptainsAndAdmins(writing, [side.clubId], memberId);
     await writing.followUp('reply', { match, clubId: side.clubId, member, before, after: reply.answer });
   }
   return reply;

@@ -1,0 +1,132 @@
+import type { RouteAnswer } from '@floodlit/league/api';
+import { clubRoutes } from '@floodlit/league/clubs';
+import type { eventRoutes } from '@floodlit/league/events';
+import type { fantasyRoutes } from '@floodlit/league/fantasy';
+import type { News } from '@floodlit/league/live';
+import {
+  involves,
+  matchRoutes,
+  newest,
+  pickMatchday,
+  type Match,
+  type Matchday,
+} from '@floodlit/league/matches';
+import { tableOf, type tableRoutes } from '@floodlit/league/table';
+import type { Query, QueryClient, QueryKey } from '@tanstack/query-core';
+import { withTimeline, type LiveFeed } from '../live';
+
+type Programme = RouteAnswer<typeof matchRoutes.list>;
+type Table = RouteAnswer<typeof tableRoutes.table>;
+type Events = RouteAnswer<typeof eventRoutes.list>;
+type Summary = RouteAnswer<typeof fantasyRoutes.summary>;
+
+// Paths are spelled out here, so that the launch doesn't load their routes.
+
+/** Whether this is the fantasy summary of a member with no team, for whom no points can move. */
+export const isTeamless = ({ meta, state }: Query) =>
+  meta?.route.path === '/fantasy/summary' && (state.data as Summary | undefined)?.team === null;
+
+/** Gives a function that works a change's news into the reads that it outdates, and returns those left to fetch. */
+export function createNewsReader(
+  { matches: book, clock }: LiveFeed,
+  queryClient: QueryClient,
+  isCurrent: (key: QueryKey) => boolean,
+) {
+  /** By event id. */
+  const countVersions = new Map<string, number>();
+
+  /** News is only the last step, so it needs an answer that was right until then. */
+  function upToDate<Answer>(queryKey: QueryKey) {
+    const { data, fetchStatus, isInvalidated } = queryClient.getQueryState<Answer>(queryKey) ?? {};
+    return fetchStatus === 'idle' && !isInvalidated && isCurrent(queryKey) ? data : undefined;
+  }
+
+  const withRow = ({ matches }: Programme, row: Match) =>
+    matches.map((listed) => (listed.id === row.id ? newest(listed, row) : listed));
+
+  function seasonWith(row: Match) {
+    const programme = upToDate<Programme>([matchRoutes.list.path]);
+    return programme && withRow(programme, row);
+  }
+
+  function matchdayAfter(held: Matchday, row: Match): Matchday | undefined {
+    const season = seasonWith(row);
+    if (!season) return undefined;
+    // Only the two clubs can have a new next match or last result.
+    const listed = new Set(Object.values(held).flatMap((group) => group.map(({ id }) => id)));
+    const { live, ...rest } = pickMatchday(
+      season.filter((one) => listed.has(one.id) || involves(one, row.homeId) || involves(one, row.awayId)),
+      clock.now(),
+    );
+    const snapshots = live.map((match) => {
+      const snapshot = book.snapshot(match.id);
+      // It has the rev of its events, so that it never outranks the whole snapshot that is on its way.
+      return { ...withTimeline(newest(snapshot, match), snapshot), rev: snapshot?.rev ?? 0 };
+    });
+    return { live: snapshots, ...rest };
+  }
+
+  function tableAfter({ adjustments }: Table, row: Match): Table | undefined {
+    const season = seasonWith(row);
+    const clubs = upToDate<RouteAnswer<typeof clubRoutes.list>>([clubRoutes.list.path])?.clubs;
+    return season && clubs && { rows: tableOf(clubs, season, adjustments), adjustments };
+  }
+
+  /** What a read would answer now: `held` itself if the news leaves it alone, undefined if only the server can tell. */
+  function answerAfter(news: News, query: Query, held: unknown) {
+    const path = query.meta?.route.path;
+    if (news.about === 'event') {
+      if (path !== '/events') return undefined;
+      const { id, going } = news;
+      return {
+        events: (held as Events).events.map((event) => (event.id === id ? { ...event, going } : event)),
+      };
+    }
+    const { row } = news;
+    const [, , ownId = ''] = String(query.queryKey).toLowerCase().split('/');
+    switch (path) {
+      case '/matches':
+        return row && { matches: withRow(held as Programme, row) };
+      case '/matchday':
+        return row && matchdayAfter(held as Matchday, row);
+      case '/table':
+        return row && tableAfter(held as Table, row);
+      case '/matches/:id/lineups':
+      case '/matches/:id/report':
+        return ownId === news.id ? undefined : held;
+      case '/matches/:id/preview': {
+        const own = book.row(ownId);
+        return own && row && !involves(row, own.homeId) && !involves(row, own.awayId) ? held : undefined;
+      }
+      default:
+        // Until its match is over, a row may move a deadline.
+        return isTeamless(query) && (!row || row.fulltimeAt) ? held : undefined;
+    }
+  }
+
+  function apply(news: News, query: Query) {
+    const { queryKey, meta, state } = query;
+    const held = upToDate(queryKey);
+    const data = held && answerAfter(news, query, held);
+    if (!data) return false;
+    if (data === held) return true;
+    // This way skips the disk, where the programme is large and the row is saved on its own.
+    if (meta?.route.path === matchRoutes.list.path) query.setState({ data });
+    else queryClient.setQueryData(queryKey, data, { updatedAt: state.dataUpdatedAt });
+    return true;
+  }
+
+  return function applyNews(news: News, outdated: Query[]) {
+    if (news.about === 'event') {
+      // Two instances' counts can cross on their way.
+      if (news.version < (countVersions.get(news.id) ?? 0)) return outdated;
+      countVersions.set(news.id, news.version);
+    }
+    return outdated.filter((query) => !apply(news, query));
+  };
+}
+
+/** A saved programme, with the rows that have been saved since. */
+export const withNewestRows = ({ matches }: Programme, book: LiveFeed['matches']): Programme => ({
+  matches: matches.map((listed) => newest(listed, book.row(listed.id) ?? listed)),
+});
