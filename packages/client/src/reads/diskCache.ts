@@ -44,6 +44,7 @@ export function createDiskCache(storage: CacheStorage, namespace = 'floodlit.cac
 
   /** Single players and matches go first, so that no amount of browsing costs Home, the table or the Pass. */
   function evictOverBudget() {
+    if ([...rows.values()].reduce((sum, { bytes }) => sum + bytes, 0) <= BUDGET_BYTES) return [];
     let total = 0;
     const newestFirst = [...rows].reverse();
     const lists = newestFirst.filter(([key]) => !NAMES_AN_ID.test(key));

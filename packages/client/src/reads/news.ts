@@ -72,6 +72,11 @@ export function createNewsReader(
     return season && clubs && { rows: tableOf(clubs, season, adjustments), adjustments };
   }
 
+  function sharesNoClub(row: Match, otherId: string) {
+    const other = book.row(otherId);
+    return other && !involves(row, other.homeId) && !involves(row, other.awayId);
+  }
+
   /** What a read would answer now: `held` itself if the news leaves it alone, undefined if only the server can tell. */
   function answerAfter(news: News, query: Query, held: unknown) {
     const path = query.meta?.route.path;
@@ -91,13 +96,13 @@ export function createNewsReader(
         return row && matchdayAfter(held as Matchday, row);
       case '/table':
         return row && tableAfter(held as Table, row);
-      case '/matches/:id/lineups':
       case '/matches/:id/report':
         return ownId === news.id ? undefined : held;
-      case '/matches/:id/preview': {
-        const own = book.row(ownId);
-        return own && row && !involves(row, own.homeId) && !involves(row, own.awayId) ? held : undefined;
-      }
+      // A kick-off can use up a ban, which changes its club's other lineups.
+      case '/matches/:id/lineups':
+        return (row ? sharesNoClub(row, ownId) : ownId !== news.id) ? held : undefined;
+      case '/matches/:id/preview':
+        return row && sharesNoClub(row, ownId) ? held : undefined;
       default:
         // Until its match is over, a row may move a deadline.
         return isTeamless(query) && (!row || row.fulltimeAt) ? held : undefined;

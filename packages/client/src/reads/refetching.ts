@@ -3,7 +3,7 @@ import type { Query, QueryClient, QueryFilters } from '@tanstack/query-core';
 import { isMadeStale, type LiveFeed } from '../live';
 import { createAlarm } from '../live/alarm';
 import { createNewsReader, isTeamless } from './news';
-import { promptSpreadMs, UNHURRIED_SPREAD_MS } from './spreads';
+import { promptSpreadMs, unhurriedSpreadMs } from './spreads';
 import type { SyncTimes } from './syncTimes';
 
 interface Cache {
@@ -66,7 +66,7 @@ export function refetchWhenStale(feed: LiveFeed, cache: Cache) {
   function refetchSpread(outdated: Query[], crowd: number, isUnhurried: (route: Route) => boolean) {
     const slow = outdated.filter(({ meta }) => meta && isUnhurried(meta.route));
     const quick = outdated.filter((query) => !slow.includes(query));
-    unhurriedly(UNHURRIED_SPREAD_MS, slow);
+    unhurriedly(unhurriedSpreadMs(crowd), slow);
     promptly(promptSpreadMs(crowd), quick);
   }
 
@@ -106,7 +106,7 @@ export function refetchWhenStale(feed: LiveFeed, cache: Cache) {
     ),
   );
 
-  return () => unhurriedly(UNHURRIED_SPREAD_MS, held(hasUnhurried));
+  return () => unhurriedly(unhurriedSpreadMs(leagueCrowd), held(hasUnhurried));
 }
 
 const hasUnhurried = ({ unhurried }: Route) => unhurried !== undefined;

@@ -4,8 +4,8 @@
 /** For an open screen: 1.5 s with 3,000 phones, and nothing with a few. */
 export const promptSpreadMs = (crowd: number) => Math.min(crowd / 2, 5_000);
 
-export const UNHURRIED_SPREAD_MS = 15_000;
+/** For a read that every phone holds. A goal doesn't say how many were told, so there is always some. */
+export const unhurriedSpreadMs = (crowd: number) => Math.max(3_000, 2 * promptSpreadMs(crowd));
 
 /** For the offline copy, which nobody is looking at: a minute with 3,000 phones. */
-export const backgroundSpreadMs = (crowd: number) =>
-  Math.max(UNHURRIED_SPREAD_MS, 40 * promptSpreadMs(crowd));
+export const backgroundSpreadMs = (crowd: number) => Math.max(15_000, 40 * promptSpreadMs(crowd));
