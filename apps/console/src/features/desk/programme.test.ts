@@ -32,6 +32,11 @@ test('a late match is still the next one after midnight', () => {
   expect(programme([late, at('14T18:00')], '08T00:10').current).toBe(late);
 });
 
+test('a match that ends after midnight stays on the desk', () => {
+  const late = { ...at('07T23:30', 'fulltime'), fulltimeAt: '2027-01-08T00:25:00Z' };
+  expect(programme([late], '08T00:26').others).toEqual([late]);
+});
+
 test("after the last whistle, today's results stay beside the next match day", () => {
   const [played, first, second] = [at('07T19:00', 'fulltime'), at('14T18:00'), at('14T19:00')];
   expect(programme([played, first, second, at('21T18:00')], '07T22:00')).toEqual({

@@ -14,6 +14,7 @@ export function programmeOf(matches: readonly Match[], now: number, timeZone: st
   const current = isNextDue && !isPlaying ? next : (inPlay ?? next);
   const night = isPlaying ? inPlay : next;
   const days = night ? [0, dayOf(night)] : [0];
-  const isListed = (match: Match) => match === inPlay || days.includes(dayOf(match));
+  const endedToday = ({ fulltimeAt }: Match) => !!fulltimeAt && daysUntil(fulltimeAt, timeZone, now) === 0;
+  const isListed = (match: Match) => match === inPlay || days.includes(dayOf(match)) || endedToday(match);
   return { current, others: matches.filter((match) => match !== current && isListed(match)) };
 }
