@@ -9,13 +9,19 @@ import { test as base, expect } from '@playwright/test';
 import { execa } from 'execa';
 import getPort from 'get-port';
 import { runSql, startPostgres } from '../support/postgres';
+import { SHIFTED_CLOCK } from '../support/time';
 
 /** Installs the file that `npm pack` left, outside the checkout. */
 async function installPackage() {
   const folder = await mkdtemp(join(tmpdir(), 'floodlit-installed-'));
   const file = fromRoot(`floodlit-${MANIFEST.version}.tgz`);
   await execa({ cwd: folder })`npm install --global --prefix ${folder} --prefer-offline --no-audit ${file}`;
-  const run = execa({ cwd: folder, env: { PATH: process.env.PATH }, extendEnv: false, all: true });
+  const run = execa({
+    cwd: folder,
+    env: { ...SHIFTED_CLOCK, PATH: process.env.PATH },
+    extendEnv: false,
+    all: true,
+  });
   const root = join(folder, 'lib/node_modules/floodlit');
   return {
     folder,

@@ -8,6 +8,7 @@ import { openDesk, type Desk } from '../../support/desk';
 import { startLink, type Link } from '../../support/link';
 import { findPostgres, QUICK_CLUSTER, startPostgres } from '../../support/postgres';
 import { reusable } from '../../support/store';
+import { waitOutMidnight } from '../../support/time';
 import { newPhone, watchForFaults, type PhoneOptions } from './phone';
 
 interface Fixtures {
@@ -22,6 +23,7 @@ interface Fixtures {
   arenaA: Desk;
   arenaB: Desk;
   link: Link;
+  withinOneDay: void;
 }
 
 export const test = base.extend<Fixtures, { store: ReturnType<typeof reusable> }>({
@@ -36,6 +38,8 @@ export const test = base.extend<Fixtures, { store: ReturnType<typeof reusable> }
     },
     { scope: 'worker' },
   ],
+
+  withinOneDay: [async ({}, use) => use(await waitOutMidnight(60)), { auto: true, timeout: 0 }],
 
   standInOptions: [{}, { option: true }],
 

@@ -5,4 +5,4 @@ export { expectAccessible } from './accessibility';
 export { backUp } from './backup';
 export { test } from './fixtures';
 export * from './page';
-export { appIsSaved, socketIsLive } from './phone';
+export { appIsSaved, socketHears, socketIsLive } from './phone';

@@ -65,11 +65,18 @@ export async function newPhone(
   return page;
 }
 
+/** Waits until the page's newest socket has received so many messages of a type. */
+export const socketHears = (page: Page, type: string, count = 1) =>
+  expect
+    .poll(
+      () => heard.get(page)?.filter((frame) => frame.includes(`"type":"${type}"`)).length ?? 0,
+      `${type} messages`,
+    )
+    .toBeGreaterThanOrEqual(count);
+
 /** Waits until the page's newest socket follows a match. A score on screen may have come by HTTP. */
 export async function socketIsLive(page: Page) {
-  for (const type of ['match.update', 'pong']) {
-    await expect.poll(() => heard.get(page)?.join() ?? '').toContain(`"type":"${type}"`);
-  }
+  for (const type of ['match.update', 'pong']) await socketHears(page, type);
 }
 
 // Chromium itself logs each refused or broken request, however well the app deals with it.

@@ -6,6 +6,7 @@ import { expect, inject, onTestFinished } from 'vitest';
 import { openDesk, type Desk } from '../../support/desk';
 import { startLink } from '../../support/link';
 import { createDatabase } from '../../support/postgres';
+import { SHIFTED_CLOCK } from '../../support/time';
 import { serverAt } from '../support/caller';
 import { ENVIRONMENT } from '../support/environment';
 import { withMail } from '../support/fixtures';
@@ -18,7 +19,7 @@ const LISTENING = /listening at (http:[^"]+)/;
 export function runServer(env: Record<string, string | undefined>, args = ['serve']) {
   const process = execaNode(COMMAND, args, {
     nodeOptions: [],
-    env,
+    env: { ...SHIFTED_CLOCK, ...env },
     extendEnv: false,
     all: true,
     reject: false,

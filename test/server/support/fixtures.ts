@@ -8,6 +8,7 @@ import { test as base, inject } from 'vitest';
 import { ago, openDesk } from '../../support/desk';
 import { createDatabase } from '../../support/postgres';
 import { reusable } from '../../support/store';
+import { waitOutMidnight } from '../../support/time';
 import { serverAt } from './caller';
 import { ENVIRONMENT } from './environment';
 import { PASSWORD, seedSmallLeague } from './league';
@@ -30,6 +31,7 @@ export const test = withMail
     return store;
   })
   .extend('db', async ({ store }) => {
+    await waitOutMidnight(30);
     await store.reset();
     return store.db;
   })
