@@ -1,0 +1,30 @@
+import { expect, liveCard, socketIsLive, test } from './support';
+
+test('tabs are drawn ahead and out of reach, rest until they are opened, and then catch up', async ({
+  open,
+  arenaA,
+}) => {
+  const page = await open('member');
+  const tab = (name) => page.getByRole('tablist', { name: 'Main' }).getByRole('tab', { name });
+  const drawn = (homeGoals) =>
+    page.getByLabel(`${arenaA.home.name} ${homeGoals}, ${arenaA.away.name} 0. Live`);
+  await expect(page.getByLabel('Your profile')).toBeAttached();
+  await expect(page.getByTestId('table-row')).toHaveCount(16);
+  await expect(page.getByRole('heading', { name: /^(Fixtures|Member Pass|Table|More)$/ })).toHaveCount(0);
+  await page.getByTestId('table-row').first().focus();
+  await expect(page.getByTestId('table-row').first()).not.toBeFocused();
+
+  await socketIsLive(page);
+  await expect(drawn(0)).toHaveCount(2);
+  await arenaA.goal('home');
+  await expect(liveCard(page, arenaA, '1–0')).toBeVisible();
+  await expect(drawn(0)).toHaveCount(1);
+
+  await tab('Fixtures').click();
+  await expect(drawn(1)).toHaveCount(2);
+  await arenaA.whistle('fulltime');
+  await expect(liveCard(page, arenaA, '1–0')).toBeHidden();
+  await expect(drawn(1)).toHaveCount(1);
+  await tab('Home').click();
+  await expect(drawn(1)).toHaveCount(0);
+});
