@@ -4,4 +4,6 @@ const { tailwindPreset } = require('@floodlit/client/theme');
 module.exports = {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset'), tailwindPreset],
+  // On the web, Tailwind would otherwise set 50 variables on every element, which doubles the time to style one.
+  experimental: { optimizeUniversalDefaults: !process.env.NATIVEWIND_OS },
 };

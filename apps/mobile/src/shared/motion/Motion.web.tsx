@@ -1,5 +1,7 @@
+import './pulsing.css';
+import { clsx } from 'clsx';
 import { useLayoutEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { POP, PULSE, RISE, type MotionProps, type PopProps } from './moves';
 import { useTrigger } from './useTrigger';
 
@@ -10,25 +12,28 @@ export function animate(view: unknown, frames: PropertyIndexedKeyframes, timing:
   return view instanceof Element && !still ? view.animate(frames, timing) : undefined;
 }
 
-const playedOnMount = (frames: PropertyIndexedKeyframes, timing: KeyframeAnimationOptions) =>
-  function Motion(props: MotionProps) {
-    const view = useRef<View>(null);
-    useLayoutEffect(() => {
-      const animation = animate(view.current, frames, timing);
-      return () => animation?.cancel();
-    }, []);
-    return <View ref={view} {...props} />;
-  };
+export function Rise(props: MotionProps) {
+  const view = useRef<View>(null);
+  useLayoutEffect(() => {
+    animate(
+      view.current,
+      { opacity: [0, 1], transform: [`translateY(${RISE.distance}px)`, 'none'] },
+      { duration: RISE.ms, easing: 'ease-out' },
+    );
+  }, []);
+  return <View ref={view} {...props} />;
+}
 
-export const Rise = playedOnMount(
-  { opacity: [0, 1], transform: [`translateY(${RISE.distance}px)`, 'none'] },
-  { duration: RISE.ms, easing: 'ease-out' },
-);
+const PULSING = { '--pulse-time': `${PULSE.ms}ms`, '--pulse-opacity': `${PULSE.opacity}` } as ViewStyle;
 
-export const Pulse = playedOnMount(
-  { opacity: [1, PULSE.opacity] },
-  { duration: PULSE.ms, easing: 'ease-in-out', direction: 'alternate', iterations: Infinity },
-);
+/** Uses CSS, which stops on a hidden screen. A script's endless animation would go on costing every frame. */
+export function Pulse({ className, children }: MotionProps) {
+  return (
+    <View className={clsx('pulsing', className)} style={PULSING}>
+      {children}
+    </View>
+  );
+}
 
 export function Pop({ trigger, ...props }: PopProps) {
   const view = useRef<View>(null);
