@@ -63,6 +63,15 @@ describe('A goal', () => {
     expect(announce.mock.calls).toEqual([['Goal for Larkhill. Larkhill 1, Ferry Road 0.', { queue: true }]]);
   });
 
+  it('redraws the score alone, and the timeline a frame later', async () => {
+    await openMatch();
+    Text.mockClear();
+    await deliver({ type: 'match.update', ...server.edit({ homeGoals: 1, events: [homeGoal(MATCH)] }) });
+    expect(Text.mock.calls.map(([{ children }]) => children)).toEqual([1, '–', 0]);
+    await settle();
+    expect(screen.getByTestId('timeline-event')).toBeOnTheScreen();
+  });
+
   it('gets neither when it is found by catching up', async () => {
     await openMatch();
     server.goal();

@@ -1,6 +1,6 @@
 import type { MatchAlert } from '@floodlit/league/alerts';
 import { useNavigation } from '@react-navigation/native';
-import { use, useCallback, useEffect } from 'react';
+import { use, useCallback, useDeferredValue, useEffect } from 'react';
 import { View } from 'react-native';
 import { useHeaderHeight } from '@/shared/frame';
 import { useOpenLink } from '@/shared/useOpenLink';
@@ -53,7 +53,8 @@ export function Banners() {
   const navigation = useNavigation();
   const top = useHeaderHeight();
   const gateway = use(PushGatewayContext);
-  const alerts = useAlertBanners();
+  // A goal's banner gives way to its score.
+  const alerts = useDeferredValue(useAlertBanners());
 
   const open = useCallback(
     (alert: MatchAlert) => {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { lazily } from '../lazily';
 import type { SheetProps } from './Panel';
@@ -8,6 +9,10 @@ const Panel = lazily(async () => (await import('./Panel')).Panel);
 /** A bottom sheet. The Modal around it makes it a dialog: above the tab bar, with focus kept inside. */
 export function Sheet(props: SheetProps) {
   const { open, title, onClose } = props;
+  // A screen may hold a sheet for each of its rows, and even a closed Modal costs time to mount.
+  const [hasOpened, setHasOpened] = useState(open);
+  if (open && !hasOpened) setHasOpened(true);
+  if (!hasOpened) return null;
   return (
     <Modal
       visible={open}

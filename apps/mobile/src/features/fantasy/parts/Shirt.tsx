@@ -1,8 +1,8 @@
 import { colors, withAlpha } from '@floodlit/client/theme';
 import type { Kit } from '@floodlit/league/clubs';
 import { memo, useId } from 'react';
-import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
 import { KitPattern } from '@/shared/football/KitPattern';
+import { ClipPath, Defs, G, Path, Svg } from '@/shared/svg';
 
 const OUTLINE = 'M36 5Q50 19 64 5l20 9 15 24-16 10-7-9v56H24V39l-7 9L1 38l15-24z';
 const BODY = 'M36 5Q50 19 64 5l12 5.4V95H24V10.4z';

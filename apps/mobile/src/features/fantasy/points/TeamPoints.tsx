@@ -3,6 +3,7 @@ import type { RouteAnswer } from '@floodlit/league/api';
 import { CHIP_NAMES, fantasyRoutes } from '@floodlit/league/fantasy';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { BelowFold } from '@/shared/BelowFold';
 import { ordinal } from '@/shared/football';
 import { PositionChart } from '@/shared/football/PositionChart';
 import { Screen } from '@/shared/frame';
@@ -71,18 +72,20 @@ function Weeks({
         />
       </Card>
       <WeekPitch key={week} teamId={teamId} week={week} />
-      <SectionHeading
-        title="Points by week"
-        aside={`Best ${figureOf(Math.max(...weeks.map((score) => score.points)))}`}
-      />
-      <Card>
-        <WeekBars weeks={weeks} selected={week} onSelect={choose} />
-        <ReviewLink week={week} />
-      </Card>
-      <PositionChart
-        title="Rank by week"
-        positions={weeks.flatMap((score) => (score.rank ? { week: score.week, position: score.rank } : []))}
-      />
+      <BelowFold>
+        <SectionHeading
+          title="Points by week"
+          aside={`Best ${figureOf(Math.max(...weeks.map((score) => score.points)))}`}
+        />
+        <Card>
+          <WeekBars weeks={weeks} selected={week} onSelect={choose} />
+          <ReviewLink week={week} />
+        </Card>
+        <PositionChart
+          title="Rank by week"
+          positions={weeks.flatMap((score) => (score.rank ? { week: score.week, position: score.rank } : []))}
+        />
+      </BelowFold>
     </>
   );
 }

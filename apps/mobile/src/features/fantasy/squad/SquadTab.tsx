@@ -9,6 +9,7 @@ import {
 } from '@floodlit/league/fantasy';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { BelowFold } from '@/shared/BelowFold';
 import { Screen } from '@/shared/frame';
 import { SaveNotice } from '@/shared/SaveNotice';
 import { Button, Card } from '@/shared/ui';
@@ -122,7 +123,9 @@ export function SquadTab({ team, deadline, onSeePoints }: Props) {
       <Waiting team={team} draft={draft} />
       <Chips team={team} />
       <SquadPitch tokens={tokens} />
-      <TeamLinks team={team} />
+      <BelowFold>
+        <TeamLinks team={team} />
+      </BelowFold>
       {opened && (
         <PlayerSheet
           footballer={opened}
