@@ -6,7 +6,7 @@ import { createAlarm } from './alarm';
 import { createAnnouncer } from './announcer';
 import { createChangeLog, type Staleness } from './changeLog';
 import { createLink, type LinkStatus, type OpenSocket } from './link';
-import { copiesIn, createMatchBook } from './matchBook';
+import { copiesInParsed, createMatchBook } from './matchBook';
 import { createRepair } from './repair';
 import { createServerClock } from './serverClock';
 import { createSubscriptions } from './subscriptions';
@@ -73,7 +73,7 @@ export function createLiveFeed({ api, openSocket, now = () => Date.now(), ...opt
       else refetchAll();
     },
     onMessage(message, pingedAt) {
-      if (message.type === 'match.update') matches.merge(copiesIn(message));
+      if (message.type === 'match.update') matches.merge(copiesInParsed(message));
       if (message.type === 'match.event') announcer.hear(message.event);
       if (message.type === 'announcement') hearAnnouncement(message);
       if (message.type === 'pong') checkAgainst(message, pingedAt);
@@ -125,7 +125,7 @@ export function createLiveFeed({ api, openSocket, now = () => Date.now(), ...opt
 
   matches.subscribe(resubscribeSoon);
   api.on('answer', (answer) => {
-    if (isRunning()) matches.merge(copiesIn(answer));
+    if (isRunning()) matches.merge(copiesInParsed(answer));
   });
 
   return {

@@ -4,12 +4,23 @@ import { parseKnown } from '../http';
 
 const hasEvents = (copy: Match): copy is Snapshot => 'events' in copy;
 
-/** Every match inside an answer, at any depth, so that no route can forget to report its own. */
-export function copiesIn(answer: unknown): Match[] {
-  if (typeof answer !== 'object' || answer === null) return [];
-  const copy = 'rev' in answer && parseKnown('events' in answer ? Snapshot : Match, answer).data;
-  return copy ? [copy] : Object.values(answer).flatMap(copiesIn);
-}
+type Shape = typeof Match | typeof Snapshot;
+
+/** Finds every match inside a value, at any depth, so that no route can forget to report its own. */
+const finderOf = (read: (shape: Shape, candidate: object) => Match | undefined) =>
+  function find(value: unknown): Match[] {
+    if (typeof value !== 'object' || value === null) return [];
+    const copy = 'rev' in value && read('events' in value ? Snapshot : Match, value);
+    return copy ? [copy] : Object.values(value).flatMap(find);
+  };
+
+export const copiesIn = finderOf((shape, candidate) => parseKnown(shape, candidate).data);
+
+/** For an answer or a message, which has passed its schema already. It takes only a match's own fields. */
+export const copiesInParsed = finderOf(({ shape }, candidate) => {
+  const fields = Object.entries(candidate).filter(([name]) => name in shape);
+  return fields.length === Object.keys(shape).length ? (Object.fromEntries(fields) as Match) : undefined;
+});
 
 const eventCount = (copy: Match) => (hasEvents(copy) ? copy.events.length : 0);
 
