@@ -4,6 +4,6 @@ const { tailwindPreset } = require('@floodlit/client/theme');
 module.exports = {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset'), tailwindPreset],
-  // On the web, Tailwind would otherwise set 50 variables on every element, which doubles the time to style one.
+  // On the web, Tailwind would otherwise set 50 variables on every element, at a cost each time that one is styled.
   experimental: { optimizeUniversalDefaults: !process.env.NATIVEWIND_OS },
 };

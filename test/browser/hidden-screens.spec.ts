@@ -27,4 +27,9 @@ test('tabs are drawn ahead and out of reach, rest until they are opened, and the
   await expect(drawn(1)).toHaveCount(1);
   await tab('Home').click();
   await expect(drawn(1)).toHaveCount(0);
+
+  await tab('More').click();
+  await page.getByRole('button', { name: 'Honours' }).click();
+  await tab('Table').click();
+  await expect(page.getByTestId('table-row').first()).toBeVisible();
 });
