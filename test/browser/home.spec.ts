@@ -18,6 +18,7 @@ import {
 const QUIET_DAY = [
   'Next fixture',
   'Your club',
+  'Fantasy',
   'Last result',
   'Your season',
   'Next event',

@@ -72,5 +72,6 @@ test('pongs redraw no screen, and a goal redraws it once', async () => {
   await pass(120_000);
   expect(app.renders).toBe(renders);
   await act(async () => server.socket.deliver(server.goal().update));
+  await pass(20);
   expect(app.renders).toBe(renders + 1);
 });
