@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { parseCookie, stringifySetCookie } from 'cookie';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { digest } from './digest';
+import { digest, isSameDigest } from '../../platform/digest';
 
 // The cookie has a mark for each of the last accounts to sign in on a device. A mark names nobody and opens
 // nothing: it only gives the device its own count of failed sign-ins. So it outlasts a sign-out.
@@ -20,10 +20,7 @@ const marksIn = ({ headers }: FastifyRequest) =>
 
 /** The device's mark, if it has signed in with this address before. It takes no query. */
 export const knownDevice = (secret: string, request: FastifyRequest, email: string) =>
-  // Digests are compared, so that timing tells nothing about the right mark.
-  marksIn(request).find(
-    (mark) => digest(secret, mark) === digest(secret, markOf(secret, email, mark.slice(0, 16))),
-  );
+  marksIn(request).find((mark) => isSameDigest(mark, markOf(secret, email, mark.slice(0, 16))));
 
 export function rememberDevice(secret: string, reply: FastifyReply, email: string) {
   const { request } = reply;

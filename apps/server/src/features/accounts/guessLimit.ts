@@ -1,8 +1,8 @@
 import AsyncLock from 'async-lock';
 import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { digest } from '../../platform/digest';
 import { Refusal } from '../../platform/http/refusal';
-import { digest } from './digest';
 import { failedSignIns } from './tables';
 
 const WINDOW_MS = 15 * 60_000;

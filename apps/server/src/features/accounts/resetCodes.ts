@@ -4,11 +4,11 @@ import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Writing } from '../../platform/changes/changes';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
+import { digest } from '../../platform/digest';
 import type { RunningJob } from '../../platform/jobs/workers';
 import { resetCodes } from '../../records/members/loginTables';
 import type { MemberChange } from '../../records/members/planning';
 import { members } from '../../records/members/tables';
-import { digest } from './digest';
 import { linkCodes } from './tables';
 
 // A code is short enough to guess, so it has limits, which a stranger can use up. A link's code is too long to
@@ -27,7 +27,7 @@ const hashOf = (secret: string, code: string) => digest(secret, `reset code ${co
 const LINK_IS_GOOD = gt(linkCodes.expiresAt, sql`now()`);
 
 /** Work on one member's codes takes turns, so that each sees what the last did. */
-async function lockMember(db: Database, filter: SQL) {
+async function lockAccount(db: Database, filter: SQL) {
   const [member] = await db.select().from(members).where(filter).for('no key update');
   return member;
 }
@@ -36,7 +36,7 @@ type Recipient = Pick<Member, 'id' | 'email'>;
 
 /** Locks the member and drops the link of the job's last try. False if the admin has just changed their address. */
 async function startIssuing(db: Database, { id, email }: Recipient, job: RunningJob) {
-  const current = await lockMember(db, eq(members.id, id));
+  const current = await lockAccount(db, eq(members.id, id));
   await dropLink(db, job);
   return current?.email === email;
 }
@@ -150,7 +150,7 @@ async function voidCodes(db: Database, memberIds: string[]) {
 
 /** Voids all of the member's codes and gives their id, unless another request used this one first. */
 export async function redeemCode({ db }: Writing, secret: string, email: string, code: string) {
-  const member = await lockMember(db, eq(members.email, email));
+  const member = await lockAccount(db, eq(members.email, email));
   if (!member || !(await tryCode(db, secret, email, code))) return undefined;
   await voidCodes(db, [member.id]);
   return member.id;

@@ -1,14 +1,13 @@
-import { timingSafeEqual } from 'node:crypto';
 import { Id } from '@floodlit/league/api';
 import { NOTICE_KIND_NAMES, NoticeKind } from '@floodlit/league/notices';
 import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import { digest, isSameDigest } from '../../platform/digest';
 import { layOutPage } from '../../platform/mail/layout';
 import type { Settings } from '../../platform/settings';
 import { members } from '../../records/members/tables';
 import { readLeagueSettings } from '../../records/settings/leagueSettings';
-import { digest } from '../accounts/digest';
 import { saveEmailPrefs } from './emailPrefs';
 
 const PATH = '/unsubscribe';
@@ -50,9 +49,7 @@ export function unsubscribePath(settings: Settings, member: string, kinds: Notic
 
 function readLink(settings: Settings, query: unknown) {
   const { data: link } = Link.safeParse(query);
-  if (!link) return undefined;
-  const [given, right] = [Buffer.from(link.token), Buffer.from(tokenFor(settings, link.member, link.kinds))];
-  return given.length === right.length && timingSafeEqual(given, right) ? link : undefined;
+  return link && isSameDigest(link.token, tokenFor(settings, link.member, link.kinds)) ? link : undefined;
 }
 
 /** RFC 8058. Only a POST unsubscribes, since mail scanners open every link. */
