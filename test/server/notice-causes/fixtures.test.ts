@@ -192,18 +192,41 @@ test('a draft says nothing until it opens, and then one notice to each who retur
   );
 });
 
-test("playing a match, and tidying a past one, tell nobody, but a replay's date does", async ({
+test("playing a match, and tidying a past one, tell nobody, but abandoning it and its replay's date do", async ({
   admin,
   league,
   live,
   news,
+  listOf,
   inA,
 }) => {
   const past = await league.addMatch({ week: 2, scheduledKickoff: ago({ days: 2 }) });
   await (await openDesk(admin.call, past.id)).callOff('cancelled', 'Nobody came');
   await live.goal('home');
-  const { replayId } = await live.callOff('abandoned', 'Floodlights');
   expect(await news()).toEqual({});
+  const { replayId } = await live.callOff('abandoned', 'Floodlights');
+  expect(await news()).toEqual({ 'Ashby v Birch is abandoned': inA });
+  expect((await listOf(league.member))[0]).toMatchObject({
+    kind: 'matchCalledOff',
+    body: "Floodlights. Its score doesn't count. You'll be told the date of any replay.",
+  });
   await (await openDesk(admin.call, replayId)).move('2090-06-01T18:00:00Z');
   expect(await news()).toEqual({ 'Ashby v Birch has a new date': inA });
+});
+
+test('an abandonment undone at once leaves nothing, and one that was read is corrected', async ({
+  admin,
+  league,
+  live,
+  news,
+  listOf,
+  inA,
+}) => {
+  await live.callOff('abandoned', 'Floodlights');
+  await admin.call(deskRoutes.reinstate, { params: live });
+  expect(await listOf(league.member)).toEqual([]);
+  await live.callOff('abandoned', 'Floodlights');
+  await news();
+  await admin.call(deskRoutes.acceptScore, { params: live, body: {} });
+  expect(await news()).toEqual({ 'Ashby v Birch is no longer abandoned': inA });
 });

@@ -77,6 +77,31 @@ test("a pick outlasts a postponement, but not a transfer or the match's deletion
   expect(await isOutdated(side.dee)).toBe(true);
 });
 
+test("a pick and a drop-out give the match's new time, and aren't news again", async ({
+  league,
+  side,
+  desk,
+  pick,
+  reply,
+  news,
+  listOf,
+}) => {
+  const bodyOf = async (player, wanted) => (await listOf(player)).find(({ kind }) => kind === wanted).body;
+  await desk.move('2090-06-01T18:00:00Z');
+  await pick();
+  await reply(side.cal, 'out');
+  await news();
+  await desk.move('2090-06-01T19:00:00Z');
+  expect(await bodyOf(league.captain, 'starterOut')).toBe(
+    'Pick another starter for Ashby v Birch (Thu 1 Jun at 20:00, Arena A).',
+  );
+  await desk.callOff('postponed', 'Frost');
+  expect(await bodyOf(side.dee, 'picked')).toBe('Ashby v Birch (postponed).');
+  await desk.move('2090-06-08T18:00:00Z');
+  expect(await bodyOf(side.dee, 'picked')).toBe('Ashby v Birch (Thu 8 Jun at 19:00, Arena A).');
+  expect(Object.keys(await news())).toEqual(['Ashby v Birch has a new date']);
+});
+
 test("captains hear once of a starter's Out, and of a change of mind", async ({
   league,
   side,

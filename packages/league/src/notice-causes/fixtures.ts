@@ -1,7 +1,8 @@
 import { compact, groupBy, sortBy, zip } from 'es-toolkit';
-import { isComing, isToBePlayed, type Match } from '../matches';
+import { isAbandoned, isComing, isToBePlayed, type Match } from '../matches';
 import { nounFor } from '../plurals';
 import { isOnMatchDay } from '../replies';
+import { pickBody } from './picks';
 import {
   describeMatch,
   describeSides,
@@ -29,9 +30,16 @@ const HEADLINES = {
   cancelled: 'is cancelled',
   awarded: "won't be played",
   deleted: 'is off',
+  abandoned: 'is abandoned',
+  unabandoned: 'is no longer abandoned',
 };
 
 type Outcome = keyof typeof HEADLINES;
+
+const REPLAY_NEWS: Partial<Record<Outcome, string>> = {
+  abandoned: "Its score doesn't count. You'll be told the date of any replay.",
+  unabandoned: "It won't be replayed.",
+};
 
 export interface FixtureNews extends FixtureChange {
   outcome: Outcome;
@@ -48,7 +56,10 @@ export function planOf(match: Match | undefined) {
 }
 
 function outcomeOf({ before, after }: FixtureChange, now: number): Outcome | null {
-  if (planOf(before) === planOf(after) || before?.actualKickoff || after?.actualKickoff) return null;
+  if (planOf(before) === planOf(after)) return null;
+  if (after && isAbandoned(after)) return 'abandoned';
+  if (before && isAbandoned(before)) return 'unabandoned';
+  if (before?.actualKickoff || after?.actualKickoff) return null;
   if (after && isComing(after, now)) {
     if (!before) return 'added';
     if (isComing(before, now)) return 'moved';
@@ -59,7 +70,7 @@ function outcomeOf({ before, after }: FixtureChange, now: number): Outcome | nul
   if (!before || (isToBePlayed(before) && !isComing(before, now))) return null;
   if (after?.calledOff?.kind === 'postponed') return 'postponed';
   if (!isAhead(before, now)) return null;
-  // Nobody has been told of a replay that never had a date.
+  // Nobody has planned for a replay that never had a date.
   if (!after) return before.replayOfId && before.calledOff ? null : 'deleted';
   if (after.calledOff) return 'cancelled';
   // Once its time has come, the players know what became of it.
@@ -97,10 +108,11 @@ const asSentence = (text: string) => (/[.!?…]$/.test(text) ? text : `${text}.`
 const headlineOf = ({ match, outcome }: FixtureNews, naming: Naming) =>
   `${describeSides(match, naming)} ${HEADLINES[outcome]}`;
 
-function detailsOf({ before, after }: FixtureNews, naming: Naming) {
+function detailsOf({ before, after, outcome }: FixtureNews, naming: Naming) {
   const reason = after?.calledOff?.reason ?? after?.awardReason;
   return compact([
     reason && asSentence(reason),
+    REPLAY_NEWS[outcome],
     after && isToBePlayed(after) && `It is on ${describeSlot(after, naming)}.`,
     before && isToBePlayed(before) && `It was due on ${describeSlot(before, naming)}.`,
   ]).join(' ');
@@ -130,6 +142,16 @@ export function fixturesNotice(clubId: string, news: FixtureNews[], naming: Nami
     body: compact([...lines, rest && `And ${rest} more.`]).join('\n'),
     link: `/club/${clubId}`,
   };
+}
+
+/** The body of a notice that describes a match, once that match has moved. */
+export function bodyAfterMove(
+  { kind, body }: Pick<NoticeWords, 'kind' | 'body'>,
+  { before, after }: Required<FixtureChange>,
+  naming: Naming,
+) {
+  if (kind === 'picked') return pickBody(after, naming);
+  return body.replace(describeMatch(before, naming), () => describeMatch(after, naming));
 }
 
 /** `coming` are the club's matches in the new season, earliest first. `cancelled` counts the last one's unplayed. */

@@ -20,9 +20,11 @@ export const changedPicks = (before: Picks, after: Picks) =>
     .map((memberId) => ({ memberId, from: placeIn(before, memberId), to: placeIn(after, memberId) }))
     .filter(({ from, to }) => from !== to);
 
+export const pickBody = (match: Match, naming: Naming) => `${describeMatch(match, naming)}.`;
+
 export const pickNotice = (match: Match, place: Place, naming: Naming): NoticeWords => ({
   kind: 'picked',
   title: TITLES[place],
-  body: `${describeMatch(match, naming)}.`,
+  body: pickBody(match, naming),
   link: `/match/${match.id}`,
 });

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { involves, isComing, type Match } from '@floodlit/league/matches';
 import {
+  bodyAfterMove,
   changesDay,
   fixtureNews,
   fixturesNotice,
+  isAhead,
   isCallOff,
   newSeasonNotice,
   pairReplacements,
@@ -12,14 +14,14 @@ import {
   type FixtureChange,
   type FixtureNews,
 } from '@floodlit/league/notice-causes';
-import { and, eq, ne, notInArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, notInArray, or, sql } from 'drizzle-orm';
 import { uniq, uniqBy } from 'es-toolkit';
 import { selectMatches } from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
 import { readNaming } from '../../records/notices/naming';
 import { notify, withdrawNotices } from '../../records/notices/notifying';
 import { readClubRecipients } from '../../records/notices/recipients';
-import { readStandingNotices } from '../../records/notices/standing';
+import { readStandingNotices, rewordStandingNotices } from '../../records/notices/standing';
 import { notices } from '../../records/notices/tables';
 import { readSeason } from '../../records/seasons/reading';
 import type { SeasonRow } from '../../records/seasons/tables';
@@ -55,6 +57,26 @@ async function withdrawPreparations(
     writing,
     uniqBy(untrue, ({ key }) => key),
   );
+}
+
+/** The picks, drop-outs and reminders that outlast a move give the match's new time and place. */
+async function rewordPreparations(
+  writing: LeagueWriting,
+  edited: Required<FixtureChange>[],
+  timeZone: string,
+) {
+  const moves = edited.filter(
+    ({ before, after }) =>
+      isAhead(after, Date.now()) && (planOf(before) !== planOf(after) || before.homeId !== after.homeId),
+  );
+  if (moves.length === 0) return;
+  const naming = await readNaming(writing.db, timeZone);
+  const describesMatch = inArray(notices.kind, ['picked', 'starterOut', 'lineupOverdue']);
+  await rewordStandingNotices(writing, and(describesMatch, opensAnyOf(moves)), (notice) => {
+    const move = moves.findLast(({ after }) => notice.link.includes(after.id));
+    if (!move) return notice;
+    return { body: bodyAfterMove(notice, move, naming), emailUntil: usefulUntil(move.after) ?? null };
+  });
 }
 
 async function tellOfChanges(writing: LeagueWriting, news: FixtureNews[], timeZone: string) {
@@ -99,12 +121,13 @@ async function tellOfSeason(writing: LeagueWriting, season: SeasonRow, cancelled
   );
 }
 
-/** Gives each club's players one notice of all that a write did to their coming matches. */
+/** Gives each club's players one notice of all that a write did to their coming or abandoned matches. */
 export const notifyOfFixtures = (timeZone: string) => async (made: WholeWrite, writing: LeagueWriting) => {
   const { match: edited = [], matchesDeleted = [], matchesAdded = [], seasonOpened: [opened] = [] } = made;
   const changes = [...edited, ...pairReplacements(matchesDeleted.flat(), matchesAdded.flat())];
   const news = fixtureNews(changes, Date.now());
   await withdrawPreparations(writing, changes, news, timeZone);
+  await rewordPreparations(writing, edited, timeZone);
   const [first] = news;
   if (opened)
     await tellOfSeason(
