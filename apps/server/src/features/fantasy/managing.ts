@@ -10,7 +10,9 @@ import {
 import { sql } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
 import { conflict } from '../../platform/http/refusal';
+import { demandAccess } from '../../records/members/access';
 import { readRegistrations } from '../../records/members/players';
+import { lockMember } from '../../records/members/reading';
 import { markFirstPick } from '../../records/seasons/editing';
 import { readOpenSeason } from '../../records/seasons/reading';
 import type { LeagueWriting } from '../../records/writing';
@@ -51,6 +53,8 @@ export async function manageTeam(
   { seasonId, member, body }: TeamRequest,
   { prices }: Game,
 ) {
+  // A member who is being erased must not name a team just after its name was blanked.
+  demandAccess(await lockMember(db, member.id), 'member');
   await db.execute(sql`select pg_advisory_xact_lock(hashtext('fantasy manager'), hashtext(${member.id}))`);
   await lockDeadlines(db);
   const { squadSize, fantasyBudgetTenths: budgetTenths } = await readOpenSeason(db, seasonId);

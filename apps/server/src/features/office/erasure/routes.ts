@@ -2,6 +2,7 @@ import { erasureRoutes } from '@floodlit/league/erasure';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../../context';
 import { readTogether } from '../../../platform/database/store';
+import { lockMember } from '../../../records/members/reading';
 import { members } from '../../../records/members/tables';
 import { eraseMember } from './erasing';
 import { readMemberData } from './memberData';
@@ -20,6 +21,8 @@ export function serveErasure({ serve, db, write, writeInTurn }: Context) {
 
   serve(erasureRoutes.request, ({ member }) =>
     write(async (writing) => {
+      // A request stored just after the erasure would stay in the admin's list for good.
+      await lockMember(writing.db, member.id);
       const added = await writing.db
         .insert(erasureRequests)
         .values({ memberId: member.id })
