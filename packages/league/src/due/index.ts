@@ -19,6 +19,6 @@ export const dueRoutes = defineRoutes({
     summary: "The one thing that the club's captains should do now, if any",
     access: 'captain',
     answer: z.object({ due: Due.nullable() }),
-    follows: ['team', 'fixtures', 'members', 'rules'],
+    follows: ['team', 'fixtures', 'members', 'rules', 'bans'],
   },
 });
