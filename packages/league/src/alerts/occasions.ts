@@ -3,8 +3,8 @@ import {
   isGoal,
   isInPlay,
   isOver,
-  isToBePlayed,
   opponentOf,
+  startsWithin,
   type Match,
   type MatchEvent,
   type Snapshot,
@@ -100,7 +100,5 @@ export const keysFreed = (before: Match, after: Match, timeZone: string) =>
     : (['t10', 'kickoff', 'fullTime'] as const).map((kind) => forBothClubs(after, kind).key);
 
 /** The 10-minute alert, from ten minutes before the scheduled kick-off until that time or the actual one. */
-export function reminderDue(match: Match, now: number) {
-  const leftMs = Date.parse(match.scheduledKickoff) - now;
-  return isToBePlayed(match) && leftMs > 0 && leftMs <= REMINDER_LEAD_MS ? forBothClubs(match, 't10') : null;
-}
+export const reminderDue = (match: Match, now: number) =>
+  startsWithin(match, REMINDER_LEAD_MS, now) ? forBothClubs(match, 't10') : null;

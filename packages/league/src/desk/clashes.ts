@@ -1,7 +1,5 @@
 import { minBy } from 'es-toolkit/array';
-import { isToBePlayed, type Match } from '../matches';
-
-const MINUTE_MS = 60_000;
+import { isToBePlayed, MINUTE_MS, type Match } from '../matches';
 
 interface Slot {
   match: Match;

@@ -19,6 +19,12 @@ export const isNotPlayed = (match: Match, now: number) => isToBePlayed(match) &&
 
 export const isComing = (match: Match, now: number) => isToBePlayed(match) && !isOverdue(match, now);
 
+/** Its scheduled kick-off is still to come, and at most `ms` away. */
+export function startsWithin(match: Match, ms: number, now: number) {
+  const left = Date.parse(match.scheduledKickoff) - now;
+  return isToBePlayed(match) && left > 0 && left <= ms;
+}
+
 export const isAwaitingResult = (match: Match, now: number) => isInPlay(match) && isOverdue(match, now);
 
 export const isLive = (match: Match, now: number) => isInPlay(match) && !isOverdue(match, now);

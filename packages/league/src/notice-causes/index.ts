@@ -6,4 +6,5 @@ export * from './events';
 export * from './fixtures';
 export * from './overdue';
 export * from './picks';
+export * from './reminders';
 export * from './wording';

@@ -1,5 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { isToBePlayed, scoreText, type Match } from '../matches';
+import { scoreText, startsWithin, type Match } from '../matches';
 import { describeMatch, describeSides, type Naming, type NoticeWords } from './wording';
 
 const LINEUP_DUE_BEFORE_MS = 24 * millisecondsInHour;
@@ -8,10 +8,7 @@ const SIGNATURE_DUE_AFTER_MS = 12 * millisecondsInHour;
 const SIGNATURE_CHASED_FOR_MS = 12 * millisecondsInHour;
 
 /** A club that has no playable lineup for it by now is told so. */
-export function isLineupChased(match: Match, now: number) {
-  const left = Date.parse(match.scheduledKickoff) - now;
-  return isToBePlayed(match) && left > 0 && left <= LINEUP_DUE_BEFORE_MS;
-}
+export const isLineupChased = (match: Match, now: number) => startsWithin(match, LINEUP_DUE_BEFORE_MS, now);
 
 /** A club that hasn't signed it by now is told so. */
 export function isSignatureChased({ status, calledOff, fulltimeAt }: Match, now: number) {

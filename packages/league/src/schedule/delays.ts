@@ -1,7 +1,6 @@
 import { sortBy } from 'es-toolkit';
-import { isToBePlayed, type Match } from '../matches';
+import { isToBePlayed, MINUTE_MS, type Match } from '../matches';
 
-const MINUTE_MS = 60_000;
 const ROUNDING_MS = 5 * MINUTE_MS;
 
 /** The kick-offs to put back, each to the next free five minutes, so that halves this long make no clash. */

@@ -1,5 +1,5 @@
 import { daysUntil } from '../calendar';
-import { isToBePlayed, type Match } from '../matches';
+import { startsWithin, type Match } from '../matches';
 import type { ReplyAnswer } from '../replies';
 import type { AvailabilityState, Dugout } from './records';
 import { availabilityOf, checkInOf, currentSquad, isBanned } from './selection';
@@ -50,10 +50,7 @@ export const lapsedMarkIds = (dugout: Dugout) =>
 export const wasRemindedToday = ({ remindedAt }: Pick<Dugout, 'remindedAt'>, timeZone: string, now: number) =>
   remindedAt !== null && daysUntil(remindedAt, timeZone, now) >= 0;
 
-export function isTimeToRemind(match: Match, now: number) {
-  const left = Date.parse(match.scheduledKickoff) - now;
-  return isToBePlayed(match) && left > 0 && left <= REMINDER_DAYS * DAY_MS;
-}
+export const isTimeToRemind = (match: Match, now: number) => startsWithin(match, REMINDER_DAYS * DAY_MS, now);
 
 /** Whether the server should send its reminder. A captain's, sent that close to the match, stands in for it. */
 export function isReminderDue(match: Match, side: Pick<Dugout, 'remindedAt'>, timeZone: string, now: number) {

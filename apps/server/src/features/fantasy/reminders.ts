@@ -1,5 +1,5 @@
-import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import { openWeek, type FantasyWeek } from '@floodlit/league/fantasy';
+import { fantasyDeadlineNotice } from '@floodlit/league/notice-causes';
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, gt, like, notExists } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
@@ -33,13 +33,10 @@ async function remind(writing: Writing, seasonId: string, open: FantasyWeek, tim
   const at = timeOf(open);
   await notify(writing, [
     {
+      ...fantasyDeadlineNotice(open.week, at, timeZone),
       memberIds: await readManagerIds(writing.db, seasonId, open.week),
       key: keyOf(seasonId, open.week),
       change: { from: '', to: at },
-      kind: 'fantasyDeadline',
-      title: `Fantasy deadline: ${dayLabel(at, timeZone)} at ${timeLabel(at, timeZone)}`,
-      body: `Make your transfers and choose your captain for week ${open.week} by then.`,
-      link: '/fantasy',
       emailUntil: at,
     },
   ]);

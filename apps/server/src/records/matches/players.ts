@@ -59,7 +59,7 @@ export async function readMatchSquads(db: Database, match: StoredMatch): Promise
   return withDistinctNames(squads).sort((a, b) => byName(a, b) || a.id.localeCompare(b.id));
 }
 
-/** Has a match name a player on this club's side, and gives their name. Refuses someone who didn't play for it. */
+/** Has a match name a player on this club's side. Refuses someone who didn't play for it. */
 export async function namePlayer(db: Database, match: StoredMatch, clubId: string, memberId: string) {
   const [known] = await db
     .select({ name: members.name, clubId: matchPlayers.clubId })
@@ -67,7 +67,7 @@ export async function namePlayer(db: Database, match: StoredMatch, clubId: strin
     .leftJoin(matchPlayers, and(eq(matchPlayers.matchId, match.id), eq(matchPlayers.memberId, members.id)))
     .where(eq(members.id, memberId));
   if (!known) throw invalid('There is no such player.');
-  if (known.clubId === clubId) return known.name;
+  if (known.clubId === clubId) return;
 
   const player = (await readMatchSquads(db, match)).find(
     (each) => each.id === memberId && each.clubId === clubId,
@@ -76,7 +76,6 @@ export async function namePlayer(db: Database, match: StoredMatch, clubId: strin
     throw invalid(`${known.name} doesn't play for ${(await readClub(db, match.seasonId, clubId)).name}.`);
   }
   await db.insert(matchPlayers).values({ matchId: match.id, memberId, clubId, position: player.position });
-  return known.name;
 }
 
 /** Deletes the rows of those whom no lineup, swap or event names any more. */

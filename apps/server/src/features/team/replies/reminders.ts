@@ -1,13 +1,13 @@
 import type { Player } from '@floodlit/league/accounts';
-import { dayLabel } from '@floodlit/league/calendar';
+import { replyWantedNotice } from '@floodlit/league/notice-causes';
 import { repliesClosed } from '@floodlit/league/replies';
 import { isReminderDue, isTimeToRemind, silentPlayers, wasRemindedToday } from '@floodlit/league/team';
 import { and, gt } from 'drizzle-orm';
 import type { Context } from '../../../context';
 import { conflict, refuseIf } from '../../../platform/http/refusal';
-import { readClubNames } from '../../../records/clubs/reading';
 import { lockMatch, selectMatches, THIS_SEASON, type StoredMatch } from '../../../records/matches/reading';
 import { matches } from '../../../records/matches/tables';
+import { readNaming } from '../../../records/notices/naming';
 import { notify } from '../../../records/notices/notifying';
 import type { LeagueWriting } from '../../../records/writing';
 import { readDugout } from '../dugout';
@@ -36,22 +36,18 @@ async function remind(
       set: { remindedAt },
     });
   announce('stale', { topics: ['team'], clubIds: [clubId] });
-  const nameOf = await readClubNames(db, match.seasonId);
   await notify(writing, [
     {
+      ...replyWantedNotice(match, await readNaming(db, timeZone)),
       memberIds: players.map(({ id }) => id),
       key: reminderKey(match),
       change: { from: '', to: remindedAt },
-      kind: 'replyWanted',
-      title: `Can you play on ${dayLabel(kickoff, timeZone)}?`,
-      body: `${nameOf(match.homeId)} v ${nameOf(match.awayId)}. Tell your captains: In, Maybe or Out.`,
-      link: `/match/${matchId}`,
       emailUntil: kickoff,
     },
   ]);
 }
 
-/** A captain's reminder, to the silent other than themself. Gives how many those are. */
+/** A captain's reminder, to each clubmate who hasn't replied. Gives how many were reminded. */
 export async function remindSilent(
   writing: LeagueWriting,
   match: StoredMatch,
