@@ -12,7 +12,7 @@ import { lockMatches } from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
 import { saveMembers } from '../../records/members/editing';
 import { planMembers } from '../../records/members/planning';
-import { readMembers } from '../../records/members/reading';
+import { lockMembers, readMembers } from '../../records/members/reading';
 import { deleteRegistrations } from '../../records/members/registering';
 import { registrations } from '../../records/members/tables';
 import type { SeasonRow } from '../../records/seasons/tables';
@@ -38,6 +38,11 @@ export async function saveClub(writing: LeagueWriting, season: SeasonRow, id: st
 export async function removeClubs(writing: LeagueWriting, season: SeasonRow, clubs: Club[]) {
   const { db } = writing;
   const ids = clubs.map(({ id }) => id);
+  const squads = await readMembers(db, season.id, isAmong(registrations.clubId, ids));
+  await lockMembers(
+    db,
+    squads.map(({ id }) => id),
+  );
   const isTheirs = or(isAmong(matches.homeId, ids), isAmong(matches.awayId, ids));
   const fixtures = await lockMatches(db, and(eq(matches.seasonId, season.id), isTheirs));
   const played = clubs.find(({ id }) =>
@@ -46,7 +51,6 @@ export async function removeClubs(writing: LeagueWriting, season: SeasonRow, clu
   if (played) throw conflict('has_played', `${played.name} has played this season. Withdraw it instead.`);
 
   await deleteFixtures(writing, season, fixtures);
-  const squads = await readMembers(db, season.id, isAmong(registrations.clubId, ids));
   const changes = await planMembers(
     db,
     season,
