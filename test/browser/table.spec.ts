@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { deskRoutes } from '@floodlit/league/desk';
 import { involves } from '@floodlit/league/matches';
+import { officeRoutes } from '@floodlit/league/office';
 import { tableRoutes } from '@floodlit/league/table';
 import { lateIn } from '../support/desk';
 import { banner, button, expect, expectAccessible, score, socketIsLive, test } from './support';
@@ -98,6 +100,11 @@ test('neither a 5xx nor a timeout costs the table, on screen or on disk', async 
   await page.route(isTable, (route) =>
     route.fulfill({ status: 503, json: { code: 'down', message: 'Down.' } }),
   );
+  // The phone works a result into the table itself, but has to ask after a deduction.
+  await api('admin')(officeRoutes.saveAdjustment, {
+    params: { id: randomUUID() },
+    body: { clubId: arenaA.away.id, points: -1, reason: 'Unpaid fees' },
+  });
   await awardWin(api, arenaA);
   await expect(banner(page)).toBeVisible();
   await expect(ownRow(page)).toHaveAccessibleName(/Played 7/);

@@ -13,6 +13,11 @@ interface Cache {
   refetch: (filters: QueryFilters) => Promise<void>;
 }
 
+const hasUnhurried = ({ unhurried }: Route) => unhurried !== undefined;
+
+const promptTopicsOf = ({ follows, unhurried }: Route) =>
+  follows?.filter((topic) => !unhurried?.includes(topic));
+
 /** Outdated reads that share one random wait. One that is fetched meanwhile, as when its screen is shown, leaves. */
 function createWait(feed: LiveFeed, { queryClient, refetch }: Cache) {
   const waiting = new Set<Query>();
@@ -76,9 +81,7 @@ export function refetchWhenStale(feed: LiveFeed, cache: Cache) {
       (route) => isMadeStale(route, stale),
       (queries) => (news ? applyNews(news, queries) : queries),
     );
-    refetchSpread(outdated, crowd, ({ follows, unhurried }) => {
-      return !isMadeStale({ follows: follows?.filter((topic) => !unhurried?.includes(topic)) }, stale);
-    });
+    refetchSpread(outdated, crowd, (route) => !isMadeStale({ follows: promptTopicsOf(route) }, stale));
   });
 
   // A goal makes no topic stale, but every app follows the matches in play.
@@ -108,5 +111,3 @@ export function refetchWhenStale(feed: LiveFeed, cache: Cache) {
 
   return () => unhurriedly(unhurriedSpreadMs(leagueCrowd), held(hasUnhurried));
 }
-
-const hasUnhurried = ({ unhurried }: Route) => unhurried !== undefined;
