@@ -59,6 +59,7 @@ describe('A goal', () => {
     const event = { type: 'match.event', event: goal };
     await deliver(update, event, update, event);
     await deliver({ type: 'match.update', ...server.edit({ streamUrl: 'https://league.test/live' }) });
+    await settle();
     expect(Haptics.notificationAsync.mock.calls).toEqual([[Haptics.NotificationFeedbackType.Success]]);
     expect(announce.mock.calls).toEqual([['Goal for Larkhill. Larkhill 1, Ferry Road 0.', { queue: true }]]);
   });
