@@ -9,7 +9,7 @@ import {
   counted,
   ignoreSecondTap,
   Paged,
-  SaveNotice,
+  SaveStatus,
   Section,
   toast,
   TwoLines,
@@ -67,7 +67,7 @@ function Applicant({ member }: { member: Member }) {
           </Button>
         </div>
       </div>
-      <SaveNotice {...approval} />
+      <SaveStatus {...approval} />
       {sheet}
     </li>
   );

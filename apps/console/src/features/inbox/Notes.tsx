@@ -5,7 +5,7 @@ import { chunk, partition } from 'es-toolkit';
 import { IoCheckmarkDone } from 'react-icons/io5';
 import { Link } from 'wouter';
 import { AvailabilityPill, Crest, dayAndTime } from '@/shared/football';
-import { Button, buttonLook, Paged, Pill, SaveNotice, Section, TwoLines } from '@/shared/ui';
+import { Button, buttonLook, Paged, Pill, SaveStatus, Section, TwoLines } from '@/shared/ui';
 import { save, useClubs, useTimeZone } from '@/state';
 
 export function Notes({ notes }: { notes: PrivateNote[] }) {
@@ -31,7 +31,7 @@ export function Notes({ notes }: { notes: PrivateNote[] }) {
           Mark {unread.length} as read
         </Button>
       )}
-      <SaveNotice {...marking} />
+      <SaveStatus {...marking} />
       <Paged items={[...unread, ...read]} step={10}>
         {({ noteId, match, clubId, name, state, note, notedAt, notedByName, readAt }) => (
           <li key={noteId} className="flex flex-wrap items-center gap-x-3 gap-y-2 p-4">

@@ -12,7 +12,7 @@ import {
   MenuRow,
   Page,
   Pill,
-  SaveNotice,
+  SaveStatus,
   Section,
   toast,
   TwoLines,
@@ -77,7 +77,7 @@ export function MailPage() {
         </Button>
       }
     >
-      <SaveNotice busy={test.busy || retry.busy} failure={test.failure ?? retry.failure} />
+      <SaveStatus busy={test.busy || retry.busy} failure={test.failure ?? retry.failure} />
       <Loaded answer={status}>
         {({ counts, failures, others }) => (
           <>

@@ -3,7 +3,7 @@ import { useAction } from '@floodlit/hooks/writes';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { IoAlert, IoCheckmark, IoHelp, IoImageOutline } from 'react-icons/io5';
 import { Select } from '@/shared/forms';
-import { Button, counted, IconDisc, Loaded, Paged, SaveNotice, Sheet, toast, TwoLines } from '@/shared/ui';
+import { Button, counted, IconDisc, Loaded, Paged, SaveStatus, Sheet, toast, TwoLines } from '@/shared/ui';
 import type { Answer } from '@/state';
 import { matchFiles, type ChosenFile, type Owner } from './batch';
 import { PictureChooser } from './PictureChooser';
@@ -95,7 +95,7 @@ export function BatchSheet({ noun, ownerNoun, owners, onUpload, onClose, childre
 
   const footer = chosen.length > 0 && (
     <>
-      <SaveNotice {...upload} />
+      <SaveStatus {...upload} />
       <Button busy={upload.busy} disabled={unsent.length === 0} onClick={() => upload.run()}>
         {upload.busy ? `Uploading, ${unsent.length} left` : `Upload ${counted(unsent.length, noun)}`}
       </Button>

@@ -1,6 +1,6 @@
 import { useAction } from '@floodlit/hooks/writes';
 import type { ReactNode } from 'react';
-import { Button, ButtonPair, SaveNotice, Sheet, type SheetProps } from '@/shared/ui';
+import { Button, ButtonPair, SaveStatus, Sheet, type SheetProps } from '@/shared/ui';
 import { PictureChooser } from './PictureChooser';
 
 interface Props extends SheetProps {
@@ -15,7 +15,7 @@ export function PictureSheet({ url, preview, onUpload, onRemove, children, ...sh
   const change = useAction((file?: File) => (file ? onUpload(file) : onRemove()));
   const footer = (
     <>
-      <SaveNotice {...change} />
+      <SaveStatus {...change} />
       <ButtonPair>
         {url && (
           <Button kind="danger" disabled={change.busy} onClick={() => change.run()}>

@@ -10,7 +10,7 @@ import {
 } from 'formik';
 import { createContext, use, type ComponentProps, type ReactNode } from 'react';
 import type { z } from 'zod';
-import { Button, Notice, SaveNotice } from '../ui';
+import { Button, Notice, SaveStatus } from '../ui';
 
 export type Submitted<Values> = Pick<FormikHelpers<Values>, 'setValues'> & { values: Values };
 
@@ -65,7 +65,7 @@ export function Submit(button: ComponentProps<typeof Button>) {
       {submitCount > 0 && !isValid ? (
         <Notice>Check the fields marked in red.</Notice>
       ) : (
-        <SaveNotice busy={isSubmitting} failure={failure} />
+        <SaveStatus busy={isSubmitting} failure={failure} />
       )}
       <Button type="submit" busy={isSubmitting} {...button} />
     </>

@@ -2,7 +2,7 @@ import { useAction } from '@floodlit/hooks/writes';
 import type { ComponentProps } from 'react';
 import { Button } from './Button';
 import { Effects } from './Effects';
-import { SaveNotice } from './SaveNotice';
+import { SaveStatus } from './SaveStatus';
 import { ButtonPair, Sheet, type SheetProps } from './Sheet';
 import { toast } from './Toast';
 
@@ -33,7 +33,7 @@ export function ConfirmSheet({
   });
   const footer = (
     <>
-      <SaveNotice busy={busy} failure={failure} />
+      <SaveStatus busy={busy} failure={failure} />
       <ButtonPair>
         <Button kind="secondary" onClick={sheet.onClose}>
           Cancel

@@ -13,7 +13,7 @@ export * from './Paged';
 export * from './Picture';
 export * from './plural';
 export * from './RecordsPage';
-export * from './SaveNotice';
+export * from './SaveStatus';
 export * from './SeasonPill';
 export * from './secondTap';
 export * from './Sheet';

@@ -4,7 +4,7 @@ import { isInPlay, scoreText, type Match } from '@floodlit/league/matches';
 import { pick } from 'es-toolkit';
 import { Crest } from '@/shared/football';
 import { EditSheet } from '@/shared/forms';
-import { Button, ConfirmSheet, SaveNotice, Sheet, toast } from '@/shared/ui';
+import { Button, ConfirmSheet, SaveStatus, Sheet, toast } from '@/shared/ui';
 import { fetchMatch, save, useSides } from '@/state';
 
 interface Props {
@@ -38,7 +38,7 @@ export function WalkoverSheet({ match, onClose }: Props) {
   });
   const winners = (
     <>
-      <SaveNotice busy={busy} failure={failure} />
+      <SaveStatus busy={busy} failure={failure} />
       {[home, away].map((club) => (
         <Button key={club.id} kind="secondary" disabled={busy} onClick={() => run(club.id)}>
           <Crest club={club} size={28} />
