@@ -152,6 +152,29 @@ it("shows a double week and doubts on shirts, saves a vice-captain, and lets 0.1
   expect(screen.getByText('Your earlier, unconfirmed transfers have lapsed, at no cost.')).toBeOnTheScreen();
 });
 
+it('says on a shirt that its club has no match, and sorts the market by points either way', async () => {
+  const scored = players.map((player, index) => ({ ...player, points: { 3: 30, 6: -1 }[index] ?? 5 }));
+  await openFantasy(
+    { team, deadline: { week: 2, at: null } },
+    {
+      '/fantasy/players': { players: scored, leavers: [] },
+      '/fantasy/outlook': {
+        week: 2,
+        opponents: { [idOf(5)]: [{ matchId: idOf(50), opponentId: idOf(6), difficulty: 3 }] },
+        bannedIds: [],
+      },
+    },
+  );
+  expect(await screen.findByLabelText(/^Player B.*No match/)).toHaveTextContent(/No match$/);
+
+  const topRow = () => screen.getAllByTestId('market-row')[0];
+  await press('Market', 'tab');
+  await press('Points', 'radio');
+  expect(topRow()).toHaveTextContent(/Player D.*30/);
+  await press('Points, highest first', 'radio');
+  expect(topRow()).toHaveTextContent(/Player G.*−1/);
+});
+
 it('shows chips as expired after the last deadline, and a vice-captain who took over', async () => {
   const squad = [
     { memberId: captain.memberId, armband: 'captain', multiplier: 1, points: 0, outings: [] },

@@ -76,6 +76,26 @@ test('an open announcement is marked as read once, even if the server refuses', 
   expect(server.bodiesOf('PUT /notices/read')).toHaveLength(1);
 });
 
+test("an e-mail's link marks its notices as read, but none that is newer or about something else", async () => {
+  const link = `/match/${MATCH.id}`;
+  list(notice(4, { link }), notice(3, { link }), notice(2), notice(1, { link }));
+  await open(`match/${MATCH.id}?notice=${idOf(3)}`);
+  await settle(300);
+  expect(screen.getByTestId('match-score')).toBeOnTheScreen();
+  expect(server.bodiesOf('PUT /notices/read')).toEqual([{ ids: [idOf(3), idOf(1)] }]);
+});
+
+test('Home shows the newest pinned announcement, and Notices the others', async () => {
+  const pinned = [2, 1].map((number) => notice(number, { pinnedUntil: '2026-11-01T00:00:00.000Z' }));
+  server.answer({ '/notices': { notices: [], unread: 0, pinned } });
+  await open('');
+  await settle(300);
+  expect(await button(/^Pinned announcement/)).toHaveTextContent(/Notice 2/);
+  await press('Notices');
+  await press('Pinned announcement: Notice 1');
+  expect(await screen.findByRole('heading', { name: 'Notice 1' })).toBeOnTheScreen();
+});
+
 test('a captain also has the captains’ kinds of e-mail', async () => {
   server.member = { ...MEMBER, role: 'captain' };
   server.answer({ '/me/emails': Object.fromEntries(NoticeKind.options.map((kind) => [kind, true])) });

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo } from 'react-native';
-import { open, press, server, type } from '../jest/app';
+import { open, press, server, settle, type } from '../jest/app';
 import { refetchOpenReads } from './state';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
@@ -113,4 +113,43 @@ test('Availability lists the whole of a squad that is longer than a screen', asy
   await act(async () => void refetchOpenReads());
   await press(/^Availability/);
   expect(screen.getAllByText(/^Player \d+$/)).toHaveLength(20);
+});
+
+describe('while a lineup is being edited', () => {
+  const unlocked = { ...dugout, lineup: { ...lineup, locked: false } };
+
+  async function confirm(...players) {
+    const availability = players.map(({ id }) => ({
+      ...{ matchId: MATCH.id, memberId: id, state: 'confirmed', hasNote: false },
+      ...{ updatedBy: captain.id, updatedAt: MATCH.scheduledKickoff },
+    }));
+    server.scripted.set(`/matches/${MATCH.id}/dugout`, [200, { ...unlocked, availability }]);
+    await act(async () => void refetchOpenReads());
+    await settle();
+  }
+
+  async function change(changes) {
+    await act(async () => server.socket.deliver({ type: 'match.update', ...server.edit(changes) }));
+    await settle();
+  }
+
+  beforeEach(async () => {
+    await change({ status: 'scheduled', actualKickoff: null });
+    await press(/^Lineup Builder/);
+    await confirm(ben, cal, captain);
+    await press(/^Cal Oak.*on the bench/);
+  });
+
+  test('a postponement says that the changes were lost', async () => {
+    await press(/^Ben Ash.*on the pitch/);
+    await change({ calledOff: { kind: 'postponed', reason: 'Frozen pitch.' } });
+    expect(screen.getByText('Frozen pitch.')).toBeOnTheScreen();
+    expect(screen.getByText("The changes that you were making here weren't saved.")).toBeOnTheScreen();
+  });
+
+  test('a tapped substitute who then drops out replaces nobody', async () => {
+    await confirm(ben, captain);
+    await press(/^Ben Ash.*on the pitch/);
+    expect(screen.getByLabelText(/^Ben Ash.*on the pitch.*selected$/)).toBeOnTheScreen();
+  });
 });

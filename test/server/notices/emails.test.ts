@@ -37,6 +37,21 @@ test('90 changes make one e-mail for each member, from two instances', async ({
   }
 });
 
+test('an e-mail about one thing links to it, and names its newest notice', async ({
+  admin,
+  member,
+  league,
+  mail,
+  db,
+}) => {
+  await db.insert(leagueSettings).values({ address: 'https://league.test' });
+  await tell(db, [league.member], { title: 'First', link: '/events' }, { title: 'Second', link: '/events' });
+  await sendEmails(admin, db);
+  const [newest] = (await member.call(noticeRoutes.list)).notices;
+  expect(newest.title).toBe('Second');
+  expect(mail.emails).toMatchObject([{ link: `https://league.test/app/events?notice=${newest.id}` }]);
+});
+
 test("a later notice restarts its members' wait, and nobody else's", async ({ admin, league, mail, db }) => {
   await tell(db, [league.member, league.rival], { title: 'First' });
   const [first] = await db.select().from(jobs);

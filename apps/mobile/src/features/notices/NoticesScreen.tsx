@@ -13,6 +13,7 @@ import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
 import { useOpenLink } from '@/shared/useOpenLink';
 import { useLeague } from '@/state';
 import { NoticeRow } from './NoticeRow';
+import { OlderPinned } from './PinnedAnnouncements';
 import { markRead, useNotices } from './useNotices';
 
 function byDay(notices: Notice[], timeZone: string) {
@@ -63,7 +64,14 @@ export function NoticesScreen() {
           aside={<IconButton icon="settings-outline" label="Alerts and e-mails" onPress={openSettings} />}
         />
       }
-      above={read.data && <UnreadLine {...read.data} />}
+      above={
+        read.data && (
+          <>
+            <OlderPinned />
+            <UnreadLine {...read.data} />
+          </>
+        )
+      }
       query={read}
       rowsOf={() => rows}
       keyOf={({ item }) => item.id}

@@ -1,25 +1,27 @@
-import { noticeRoutes } from '@floodlit/league/notices';
+import { noticeRoutes, type PinnedAnnouncement } from '@floodlit/league/notices';
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useLastPassed } from '@/shared/football/ticking';
-import { Card, Icon, Text, Touchable } from '@/shared/ui';
+import { Card, Icon, SectionHeading, Text, Touchable } from '@/shared/ui';
 import { IconTile } from '@/shared/ui/IconTile';
 import { useRead } from '@/state';
 import { NOTICE_LOOKS } from './looks';
 
-/** Two lines on Home for each announcement that is still pinned. */
-export function PinnedAnnouncements() {
-  const navigation = useNavigation();
+/** The announcements that are still pinned, newest first. */
+function usePinned() {
   const pinned = useRead(noticeRoutes.list).data?.pinned;
   const ends = useMemo(() => pinned?.map(({ pinnedUntil }) => Date.parse(pinnedUntil)) ?? [], [pinned]);
   const lastEnd = useLastPassed(ends);
-  const shown = pinned?.filter(({ pinnedUntil }) => Date.parse(pinnedUntil) > lastEnd);
-  if (!shown?.length) return null;
+  return pinned?.filter(({ pinnedUntil }) => Date.parse(pinnedUntil) > lastEnd) ?? [];
+}
+
+function PinnedCard({ announcements }: { announcements: PinnedAnnouncement[] }) {
+  const navigation = useNavigation();
   return (
     <Card>
-      {shown.map(({ id, title, body }, place) => (
+      {announcements.map(({ id, title, body }, place) => (
         <Touchable
           key={id}
           label={`Pinned announcement: ${title}`}
@@ -42,5 +44,23 @@ export function PinnedAnnouncements() {
         </Touchable>
       ))}
     </Card>
+  );
+}
+
+/** Home has room for one. */
+export function NewestPinned() {
+  const [newest] = usePinned();
+  return newest && <PinnedCard announcements={[newest]} />;
+}
+
+/** Those that Home leaves out. A member who joined after an announcement has no notice of it. */
+export function OlderPinned() {
+  const older = usePinned().slice(1);
+  if (older.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title="Also pinned" />
+      <PinnedCard announcements={older} />
+    </>
   );
 }

@@ -2,11 +2,12 @@ import { isRefusedWith } from '@floodlit/client/http';
 import { MATCH_STATES } from '@floodlit/client/wording';
 import type { CalledOff, Snapshot } from '@floodlit/league/matches';
 import { teamRoutes, type Dugout } from '@floodlit/league/team';
-import type { ComponentType, ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { useMatchState, useOpen, useWithClubs } from '@/shared/football';
 import { Header, Screen } from '@/shared/frame';
 import type { FrameProps } from '@/shared/frame/Frame';
-import { Button, EmptyState, QueryView } from '@/shared/ui';
+import { UnsavedChangesListener } from '@/shared/sheet/LeaveGuard';
+import { Button, Callout, EmptyState, QueryView } from '@/shared/ui';
 import { useIsNarrow } from '@/shared/useIsNarrow';
 import { refetchOpenReads, useMatch, useRead } from '@/state';
 import { useWithQueued } from './availability/queue';
@@ -50,10 +51,15 @@ export function dugoutScreen(title: string, skeleton: ReactNode, View: Component
       useRead(teamRoutes.dugout, { params: { id: route.params.id.toLowerCase() } }),
     );
     const records = useWithQueued(dugout.data);
+    const [hadChanges, setHadChanges] = useState(false);
+    const withoutView = {
+      header: <Header back compact title={title} />,
+      footer: hadChanges && <Callout message="The changes that you were making here weren't saved." />,
+    };
     const calledOff = match.listed?.calledOff;
     if (calledOff) {
       return (
-        <Screen header={<Header back compact title={title} />}>
+        <Screen {...withoutView}>
           <MatchIsOff id={route.params.id} {...calledOff} />
         </Screen>
       );
@@ -63,13 +69,17 @@ export function dugoutScreen(title: string, skeleton: ReactNode, View: Component
         header: <FixtureHeader title={title} match={match.data} />,
         onRefresh: refetchOpenReads,
       };
-      return <View key={match.data.id} match={match.data} dugout={records} frame={frame} />;
+      return (
+        <UnsavedChangesListener value={setHadChanges}>
+          <View key={match.data.id} match={match.data} dugout={records} frame={frame} />
+        </UnsavedChangesListener>
+      );
     }
 
     const isDeleted = isRefusedWith(match.error, 404);
     const error = isDeleted ? match.error : (dugout.error ?? match.error);
     return (
-      <Screen header={<Header back compact title={title} />}>
+      <Screen {...withoutView}>
         {!isDeleted && isRefusedWith(error, 400, 403, 404) ? (
           <EmptyState
             icon="lock-closed-outline"

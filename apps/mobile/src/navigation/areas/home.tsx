@@ -6,7 +6,7 @@ const optional = { isOptional: true };
 const AlertsOffer = later('AlertsOffer');
 const CanYouPlay = later('CanYouPlay', optional);
 const FantasyCard = later('FantasyCard', optional);
-const PinnedAnnouncements = later('PinnedAnnouncements', optional);
+const NewestPinned = later('NewestPinned', optional);
 const UnreadBadge = later('UnreadBadge', optional);
 
 export const homeScreen = homeScreenWith({
@@ -19,7 +19,7 @@ export const homeScreen = homeScreenWith({
   ),
   pinned: (isQuiet) => (
     <OnceDownloaded atOnce={isQuiet}>
-      <PinnedAnnouncements />
+      <NewestPinned />
     </OnceDownloaded>
   ),
   canYouPlay: (match, isQuiet) => (

@@ -73,7 +73,13 @@ function Plot({ title, positions }: Props) {
               className="absolute bottom-0 items-center justify-between"
               style={{ left: x - labelWidth / 2, top: y - labelHeight, width: labelWidth }}
             >
-              <Text variant="caption" weight="bold" tone={isLast ? 'lime' : 'white'}>
+              {/* Its background hides the line where a steep stretch would cross the digits. */}
+              <Text
+                variant="caption"
+                weight="bold"
+                tone={isLast ? 'lime' : 'white'}
+                className="rounded bg-card px-px"
+              >
                 {position}
               </Text>
               <Text variant="caption" tone="quiet">

@@ -1,13 +1,18 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 import { Button, Text } from '../ui';
 import { Sheet } from './Sheet';
+
+/** Tells a screen that may take its form away whether the form last held unsaved changes. */
+export const UnsavedChangesListener = createContext<((isUnsaved: boolean) => void) | undefined>(undefined);
 
 /** Asks before its screen is left with changes that would be lost. */
 export function LeaveGuard({ when, message }: { when: boolean; message: string }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
+  const report = use(UnsavedChangesListener);
+  useEffect(() => report?.(when), [report, when]);
 
   function leave() {
     setLeaving(undefined);

@@ -56,12 +56,19 @@ async function takeWanted(db: Database, memberId: string) {
   return wanted;
 }
 
+/** What the notices are about, or else their list. Given `?notice=`, the app marks them as read. */
+function linkTo(items: Due[]) {
+  const newest = items.at(-1);
+  if (!newest || items.some(({ link }) => link !== newest.link)) return '/notices';
+  // An announcement's own screen marks it.
+  return newest.kind === 'announcement' ? newest.link : `${newest.link}?notice=${newest.id}`;
+}
+
 export const composeNoticeEmails = ({ db, emails, settings }: Context) =>
   emails.compose(NOTICE_EMAIL, async ({ member, leagueAddress }) => {
     const items = await takeWanted(db, member.id);
     const [first, ...others] = items;
     if (!first) return null;
-    const link = others.every((other) => other.link === first.link) ? first.link : '/notices';
     const kinds = uniq(items.map(({ kind }) => kind));
     return {
       subject: others.length > 0 ? `${first.title} (and ${others.length} more)` : first.title,
@@ -70,7 +77,7 @@ export const composeNoticeEmails = ({ db, emails, settings }: Context) =>
       notes: leagueAddress ? [] : ["Choose which e-mails you get in Floodlit's Settings."],
       ...(leagueAddress && {
         settingsUrl: `${leagueAddress}/app/settings/emails`,
-        button: { label: 'Open in Floodlit', url: `${leagueAddress}/app${link}` },
+        button: { label: 'Open in Floodlit', url: `${leagueAddress}/app${linkTo(items)}` },
         unsubscribeUrl: leagueAddress + unsubscribePath(settings, member.id, kinds),
       }),
 

@@ -19,30 +19,33 @@ export const holdsSelection = ({ lineup }: Dugout, { starters, bench }: Selectio
 export function useLineupDraft(dugout: Dugout) {
   const version = dugout.lineup?.version;
   const [draft, setDraft] = useState<{ slots: Slots; version: number | undefined }>();
-  const [picked, setPicked] = useState<{ slot?: number; benchId?: string }>({});
+  const [tapped, setTapped] = useState<{ slot?: number; benchId?: string }>({});
   const eligible = eligiblePlayers(dugout);
   const opening = openingSlots(dugout);
   const slots = draft && draft.version === version ? slotsFrom(draft.slots, dugout) : opening;
+  const selection = { ...selectionOf(slots, eligible), version };
+  // Since the tap, another phone may have started that substitute, or marked them absent.
+  const picked = { slot: tapped.slot, benchId: selection.bench.find((id) => id === tapped.benchId) };
 
   function fill(slot: number, id: string) {
     setDraft({ slots: withSlotFilled(slots, slot, id), version });
-    setPicked({});
+    setTapped({});
   }
 
   function pickSlot(slot: number) {
     const holder = slots[slot];
     if (picked.benchId) return fill(slot, picked.benchId);
-    if (picked.slot === undefined) return setPicked({ slot });
-    if (picked.slot === slot) return setPicked({});
+    if (picked.slot === undefined) return setTapped({ slot });
+    if (picked.slot === slot) return setTapped({});
     const mover = slots[picked.slot];
     if (mover) return fill(slot, mover);
-    return holder ? fill(picked.slot, holder) : setPicked({ slot });
+    return holder ? fill(picked.slot, holder) : setTapped({ slot });
   }
 
   function pickSubstitute(player: Player) {
     const slot = picked.slot ?? vacancyFor(slots, player);
     if (slot !== undefined) fill(slot, player.id);
-    else setPicked(picked.benchId === player.id ? {} : { benchId: player.id });
+    else setTapped(picked.benchId === player.id ? {} : { benchId: player.id });
   }
 
   return {
@@ -51,7 +54,7 @@ export function useLineupDraft(dugout: Dugout) {
     picked,
     pickSlot,
     pickSubstitute,
-    selection: { ...selectionOf(slots, eligible), version },
+    selection,
     isEdited: slots.join() !== opening.join(),
     wasOvertaken:
       draft !== undefined &&
