@@ -1,4 +1,5 @@
 import { useAction } from '@floodlit/hooks/writes';
+import { NOT_COPIED } from './CopyButton';
 import { hasShareSheet, shareText } from './share';
 import { Button, Callout } from './ui';
 
@@ -11,13 +12,7 @@ export function ShareTextButton({ label, text }: { label: string; text: () => st
         <Callout tone="green" icon="checkmark-circle-outline" message="Copied. Paste it into a message." />
       )}
       {share.failure !== undefined && (
-        <Callout
-          message={
-            hasShareSheet
-              ? 'Not shared. Try again.'
-              : 'Not copied. Allow Floodlit to use the clipboard, then try again.'
-          }
-        />
+        <Callout message={hasShareSheet ? 'Not shared. Try again.' : NOT_COPIED} />
       )}
     </>
   );

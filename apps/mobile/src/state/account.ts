@@ -9,7 +9,7 @@ import { savedProfile, useAccountState, type Profile } from './profile';
 
 const { getState, setState } = useAccountState;
 
-// Each word on the account takes a turn as it is asked for, so that a slow answer can't undo a later one.
+// Each request about the account is numbered when it is made, so that a slow answer can't undo a later one.
 let lastTurn = 0;
 let shownTurn = 0;
 let hasCheckFailed = false;

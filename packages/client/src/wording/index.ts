@@ -1,4 +1,5 @@
 import type { Position } from '@floodlit/league/accounts';
+import { nounFor } from '@floodlit/league/plurals';
 import type { ReplyAnswer } from '@floodlit/league/replies';
 import type { AvailabilityState } from '@floodlit/league/team';
 import type { Incident } from '@floodlit/league/timeline';
@@ -40,6 +41,10 @@ export function initialsOf(name: string) {
 
 /** A number with a true minus sign. */
 export const figureOf = (value: number) => String(value).replace('-', '−');
+
+/** "1 goal", "2 women" or "−4 pts" */
+export const counted = (count: number, one: string, many?: string) =>
+  `${figureOf(count)} ${nounFor(count, one, many)}`;
 
 /** "+3", "0" or "−8" */
 export const signedFigureOf = (value: number) => (value > 0 ? `+${value}` : figureOf(value));

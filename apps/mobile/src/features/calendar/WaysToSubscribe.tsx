@@ -2,12 +2,12 @@ import { useAction } from '@floodlit/hooks/writes';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { CopyButton } from '@/shared/CopyButton';
-import { hasShareSheet, shareText } from '@/shared/share';
+import { hasShareSheet } from '@/shared/share';
+import { ShareTextButton } from '@/shared/ShareTextButton';
 import { Button, Callout, Text } from '@/shared/ui';
 
 export function WaysToSubscribe({ url }: { url: string }) {
   const open = useAction(() => openURL(url.replace(/^https?/, 'webcal')));
-  const share = useAction(() => shareText(url));
   return (
     <>
       {/* No app that comes with Android opens a webcal link. */}
@@ -20,10 +20,7 @@ export function WaysToSubscribe({ url }: { url: string }) {
         URL. Outlook calls this Subscribe from web.
       </Text>
       <CopyButton label="Copy address" text={() => url} next="Paste it into your calendar." />
-      {hasShareSheet && (
-        <Button kind="secondary" icon="share-outline" label="Share address" onPress={share.run} />
-      )}
-      {share.failure !== undefined && <Callout message="Not shared. Try again." />}
+      {hasShareSheet && <ShareTextButton label="Share address" text={() => url} />}
       <Text variant="caption" tone="secondary" className="text-center">
         Anyone with the address can see your matches and events.
       </Text>

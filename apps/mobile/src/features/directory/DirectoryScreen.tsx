@@ -1,5 +1,5 @@
 import { colors } from '@floodlit/client/theme';
-import { nounFor } from '@floodlit/league/plurals';
+import { counted } from '@floodlit/client/wording';
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { POSITIONS, useClubLookup, useWithClubs } from '@/shared/football';
@@ -12,7 +12,7 @@ import { DirectoryFilterSheet } from './DirectoryFilterSheet';
 import { DirectoryRow } from './DirectoryRow';
 import { useDirectory, type DirectoryFilters } from './useDirectory';
 
-const headcount = (total: number) => `${total} ${nounFor(total, 'member')}`;
+const headcount = (total: number) => counted(total, 'member');
 
 export function DirectoryScreen() {
   const [search, setSearch] = useState('');

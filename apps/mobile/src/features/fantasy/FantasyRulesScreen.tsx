@@ -1,3 +1,4 @@
+import { counted } from '@floodlit/client/wording';
 import { Position } from '@floodlit/league/accounts';
 import {
   CHIP_NAMES,
@@ -17,7 +18,7 @@ import { Card, SectionHeading, Text } from '@/shared/ui';
 import { useLeague } from '@/state';
 import { PointsRow } from './parts/Breakdown';
 import { Explainer } from './parts/Explainer';
-import { CHIP_LOOKS, counted, ACTION_NAMES } from './wording';
+import { CHIP_LOOKS, ACTION_NAMES } from './wording';
 
 const scoringRows = (scoring: Scoring) =>
   ScoringAction.options.flatMap((action) =>

@@ -31,7 +31,7 @@ export function FantasyScreen({ route }: ScreenProps<'Fantasy'>) {
   const team = game.data?.team;
   const tab = chosen === 'points' && team === null ? 'squad' : chosen;
 
-  // Each tab is a screen whose header is `false`, so that this one stays mounted above them all.
+  // Each tab is a Screen with no header, so that the Header below stays mounted when the tab changes.
   function content() {
     if (tab === 'market') return <Market view={marketView} owned={team?.players} />;
     if (tab === 'standings') {

@@ -1,9 +1,7 @@
-import { figureOf } from '@floodlit/client/wording';
 import type { ScoringAction, FantasyChip } from '@floodlit/league/fantasy';
-import { nounFor } from '@floodlit/league/plurals';
 import type { IconName } from '@/shared/ui';
 
-export const counted = (count: number, thing: string) => `${figureOf(count)} ${nounFor(count, thing)}`;
+export { counted } from '@floodlit/client/wording';
 
 export const ACTION_NAMES: Record<ScoringAction, string> = {
   appearance: 'Appearance',

@@ -1,6 +1,6 @@
+import { counted } from '@floodlit/client/wording';
 import type { RouteAnswer } from '@floodlit/league/api';
 import { playerRoutes } from '@floodlit/league/players';
-import { nounFor } from '@floodlit/league/plurals';
 import type { Leader } from '@floodlit/league/stats';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
@@ -38,7 +38,7 @@ function TopScorer({
   seasonId: string;
 }) {
   const navigation = useNavigation();
-  const goals = `${total} ${nounFor(total, 'goal')}`;
+  const goals = counted(total, 'goal');
   return (
     <ListRow
       divided

@@ -34,7 +34,7 @@ function markerOf({ row, match }: Props, timeZone: string): Marker {
   const { label } = WHISTLES[row.id];
   if (row.id === 'kickoff')
     return { icon: 'stopwatch-outline', label: `${label} ${timeLabel(row.at, timeZone)}` };
-  // A whistle gives no score that an award has overturned.
+  // The score at a whistle is left out once an award has overturned the goals.
   const scored = match.goalsStand ? `${label} ${scoreText(row.score)}` : label;
   return row.id === 'halftime'
     ? { icon: 'pause', label: scored }

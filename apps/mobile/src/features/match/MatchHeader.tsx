@@ -1,11 +1,14 @@
 import { dayLabel } from '@floodlit/league/calendar';
 import { involves, isInPlay, isToBePlayed, resultDateOf, type Match } from '@floodlit/league/matches';
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { KitGradient, type Opponents } from '@/shared/football';
-import { AlertsButton, Header } from '@/shared/frame';
+import { Header } from '@/shared/frame';
+import { IconButton } from '@/shared/ui';
 import { useArenaName, useLeague, useMember, usePastSeason } from '@/state';
 
 export function MatchHeader({ match, clubs }: { match: Match; clubs: Opponents }) {
+  const navigation = useNavigation();
   const arenaName = useArenaName();
   const { timeZone } = useLeague();
   const day = match.calledOff?.kind === 'postponed' ? 'No date' : dayLabel(resultDateOf(match), timeZone);
@@ -22,7 +25,11 @@ export function MatchHeader({ match, clubs }: { match: Match; clubs: Opponents }
         aside={
           hasAlerts && (
             <View className="-ml-2 -mr-3">
-              <AlertsButton />
+              <IconButton
+                icon="notifications-outline"
+                label="Alerts"
+                onPress={() => navigation.navigate('Settings')}
+              />
             </View>
           )
         }

@@ -1,4 +1,4 @@
-import { nounFor } from '@floodlit/league/plurals';
+import { counted } from '@floodlit/client/wording';
 import { playingTimeOf, type Appearance } from '@floodlit/league/stats';
 import { View } from 'react-native';
 import { Card, Text } from '@/shared/ui';
@@ -9,9 +9,7 @@ export function PlayingTime({ gameweeks }: { gameweeks: readonly Appearance[] })
   if (!time) return null;
   const { minutes, average, timed, starts } = time;
   const basis =
-    timed < gameweeks.length
-      ? `known for ${timed} of ${gameweeks.length}`
-      : `${starts} ${nounFor(starts, 'start')}`;
+    timed < gameweeks.length ? `known for ${timed} of ${gameweeks.length}` : counted(starts, 'start');
   return (
     <Card>
       <View accessible className="flex-row items-center gap-3 py-2.5 pl-3 pr-4">

@@ -1,9 +1,9 @@
+import { counted } from '@floodlit/client/wording';
 import type { Club } from '@floodlit/league/clubs';
-import { nounFor } from '@floodlit/league/plurals';
 import type { Appearance } from '@floodlit/league/stats';
 import { OUTCOMES } from '@/shared/football';
 
-const tally = (count: number, thing: string) => count > 0 && `${count} ${nounFor(count, thing)}`;
+const tally = (count: number, thing: string) => count > 0 && counted(count, thing);
 
 export const spokenAppearance = (appearance: Appearance, opponent: Club) =>
   [

@@ -2,11 +2,11 @@ import type { Player } from '@floodlit/league/accounts';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { POSITIONS, useOpen } from '@/shared/football';
+import { LetterBadge } from '@/shared/football/LetterBadge';
+import { PositionTag } from '@/shared/football/PositionTag';
 import { ShirtNumber } from '@/shared/football/ShirtNumber';
 import { Avatar, Text, Touchable } from '@/shared/ui';
 import { Name } from '@/shared/ui/Name';
-import { LetterBadge } from './pitch/Portrait';
-import { PositionTag } from './PositionTag';
 
 interface Props {
   player: Player;
@@ -34,7 +34,7 @@ export function PlayerLine({ player, isBanned, spoken, children }: Props) {
     >
       <View>
         <Avatar name={player.name} photoUrl={player.photoUrl} />
-        {isWoman && <LetterBadge letter="W" className="absolute -right-2 -top-1.5" />}
+        {isWoman && <LetterBadge label="W" className="absolute -right-2 -top-1.5" />}
       </View>
       <View className="flex-1">
         <Name variant="label" weight="semibold" numberOfLines={2}>

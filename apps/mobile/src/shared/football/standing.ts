@@ -1,5 +1,4 @@
-import { figureOf } from '@floodlit/client/wording';
-import { nounFor } from '@floodlit/league/plurals';
+import { counted } from '@floodlit/client/wording';
 import { hasResults, tableRoutes, type TableRow } from '@floodlit/league/table';
 import { enUS } from 'date-fns/locale/en-US';
 import { useSeasonRead } from '@/state';
@@ -16,7 +15,7 @@ export const ordinal = (position: number) => enUS.localize.ordinalNumber(positio
 
 /** "3rd · 16 pts" */
 export const standingLabel = ({ position, points, withdrawn }: TableRow) =>
-  withdrawn ? 'Withdrawn' : `${ordinal(position)} · ${figureOf(points)} ${nounFor(points, 'pt')}`;
+  withdrawn ? 'Withdrawn' : `${ordinal(position)} · ${counted(points, 'pt')}`;
 
 export const spokenStanding = ({ position, points, withdrawn }: TableRow) =>
-  `${withdrawn ? 'Withdrawn' : ordinal(position)}, ${figureOf(points)} ${nounFor(points, 'point')}`;
+  `${withdrawn ? 'Withdrawn' : ordinal(position)}, ${counted(points, 'point')}`;

@@ -1,4 +1,3 @@
-export * from './AlertsButton';
 export * from './CrashGuard';
 export { RAISED_TAB_OVERHANG } from './Frame';
 export * from './Header';

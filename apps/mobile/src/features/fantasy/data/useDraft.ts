@@ -20,7 +20,7 @@ import { useLeague } from '@/state';
 import { diskCache } from '@/state/diskCache';
 import { useRoster } from './roster';
 
-// The draft lives in the account's cache, to outlast the screen and the app. This only tells of edits.
+// The draft lives in the account's cache, to outlast the screen and the app. This store only redraws its readers.
 const useEdits = create(() => ({}));
 
 function store(key: string, draft: Draft) {
@@ -54,7 +54,7 @@ export function useDraft(team: FantasyTeam | null) {
     if (overtaken) store(key, overtaken);
   }, [key, overtaken]);
 
-  /** The mark is for an app that is closed before the answer comes. */
+  /** Stores `sentVersion` first, so that an app closed before the answer can tell later whether the draft was saved. */
   async function confirm(save: () => Promise<void>) {
     const sent = { ...reopened, sentVersion: holding.version };
     const settleAs = (left: Draft) => diskCache.get(key) === sent && store(key, left);

@@ -1,3 +1,4 @@
+import { counted } from '@floodlit/client/wording';
 import type { Deadline, TeamSummary, WeekScore } from '@floodlit/league/fantasy';
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import { useNavigation } from '@react-navigation/native';
@@ -11,7 +12,6 @@ import { useLeague } from '@/state';
 import { useWaitingTransfers } from '../data/useDraft';
 import { DeadlineStrip } from '../parts/DeadlineStrip';
 import { WeekState } from '../points/WeekState';
-import { counted } from '../wording';
 import { concernsOf, type Concern } from './concerns';
 import { useSummary } from './useSummary';
 
@@ -75,7 +75,7 @@ interface TeamCardProps {
 
 function TeamCard({ team, next, isQuiet, onPress }: TeamCardProps) {
   const { timeZone } = useLeague();
-  // Home hears of full time before the summary does, and knows when a whistle has been forgotten.
+  // The summary can still say live after full time, or when a match was never ended.
   const latest: WeekScore | null =
     isQuiet && team.latest?.state === 'live' ? { ...team.latest, state: 'provisional' } : team.latest;
   const deadline = latest?.state === 'live' ? null : next;

@@ -1,7 +1,7 @@
+import { counted } from '@floodlit/client/wording';
 import { DOUBT_LABELS, type TeamSummary } from '@floodlit/league/fantasy';
 import { surnameOf } from '@floodlit/league/timeline';
 import type { IconName } from '@/shared/ui';
-import { counted } from '../wording';
 
 const MOST_NAMED = 3;
 

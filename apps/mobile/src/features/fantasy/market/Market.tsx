@@ -33,9 +33,9 @@ interface Props {
   owned?: string[];
   /** Gives each row a button that adds or removes its player. */
   onToggle?: (id: string) => void;
-  /** In tenths. Those whom the bank falls short of come last. */
+  /** What the bank lacks to buy a player, in tenths. Unaffordable players come last. */
   shortfallOf?: (id: string) => number;
-  /** Owned already, and so no answer to an empty place. They come last of all. */
+  /** Players who are owned already, so can't fill an empty place. They come last of all. */
   keptIds?: string[];
   warnings?: ReactNode;
   footer?: ReactNode;
@@ -62,7 +62,7 @@ export function Market({
   // A narrow phone and a row's button each take the room of a column. Price and the sorted one always show.
   const room = MEASURES.length - Number(useIsNarrow()) - Number(onToggle !== undefined);
   const fitting = [...new Set(['price', order.by, ...MEASURES])].slice(0, room);
-  const measures = MEASURES.filter((measure) => measure === order.by || fitting.includes(measure));
+  const measures = MEASURES.filter((measure) => fitting.includes(measure));
 
   function showEveryone() {
     setSearch('');

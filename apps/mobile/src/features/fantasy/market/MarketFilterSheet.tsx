@@ -1,3 +1,4 @@
+import { counted } from '@floodlit/client/wording';
 import { filterMarket, type FantasyPlayer, type MarketFilters } from '@floodlit/league/fantasy';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -6,7 +7,6 @@ import { Sheet } from '@/shared/sheet';
 import { Button } from '@/shared/ui';
 import { FilterButton } from '@/shared/ui/FilterButton';
 import { useSheet } from '../parts/useSheet';
-import { counted } from '../wording';
 import { PriceRange } from './PriceRange';
 
 interface Props {

@@ -1,3 +1,4 @@
+import { counted } from '@floodlit/client/wording';
 import type { Club } from '@floodlit/league/clubs';
 import { decimalLabel, fromTenths, type FantasyPlayer, type MarketOrder } from '@floodlit/league/fantasy';
 import { useNavigation } from '@react-navigation/native';
@@ -10,7 +11,6 @@ import type { Outlook } from '../data/useOutlook';
 import { measureFigure, playerFigures } from '../parts/figures';
 import { NameTag } from '../parts/NameTag';
 import { OutlookLine, spokenOutlook } from '../parts/OutlookLine';
-import { counted } from '../wording';
 
 type Measure = MarketOrder['by'];
 

@@ -1,10 +1,10 @@
+import { counted } from '@floodlit/client/wording';
 import { totalPoints, type PlayerMatch } from '@floodlit/league/fantasy';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card, SectionHeading, Text } from '@/shared/ui';
 import { Breakdown } from '../parts/Breakdown';
 import { WeekBars } from '../parts/WeekBars';
-import { counted } from '../wording';
 
 export function PlayerWeeks({ played, total }: { played: PlayerMatch[]; total: number }) {
   const [chosen, choose] = useState<number>();

@@ -1,4 +1,4 @@
-import { figureOf } from '@floodlit/client/wording';
+import { counted, figureOf } from '@floodlit/client/wording';
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import type { PlayerMatch } from '@floodlit/league/fantasy';
 import { isInPlay, isProvisional } from '@floodlit/league/matches';
@@ -7,7 +7,7 @@ import { Crest, LiveLabel, useClubLookup, useOpen } from '@/shared/football';
 import { Icon, Pill, Text, Touchable } from '@/shared/ui';
 import { useLeague } from '@/state';
 import { usePlayerMatchState } from '../data/usePlayerMatchState';
-import { counted, ACTION_NAMES } from '../wording';
+import { ACTION_NAMES } from '../wording';
 
 export function PointsRow({ label, points, strong }: { label: string; points: number; strong?: boolean }) {
   return (

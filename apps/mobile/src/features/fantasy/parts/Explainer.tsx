@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, Text, type IconName } from '@/shared/ui';
+import { Text, type IconName } from '@/shared/ui';
+import { IconTile } from '@/shared/ui/IconTile';
 
 /** One rule of the game, in a sentence or two. */
 export function Explainer({ icon, title, children }: { icon: IconName; title: string; children: ReactNode }) {
   return (
     <View accessible className="flex-row items-start gap-3">
-      <View className="rounded-xl bg-lime/13 p-2.5">
-        <Icon name={icon} tone="lime" />
-      </View>
+      <IconTile icon={icon} tone="lime" />
       <View className="flex-1">
         <Text weight="semibold">{title}</Text>
         <Text variant="label" tone="secondary">

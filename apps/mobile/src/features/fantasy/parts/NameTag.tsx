@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { POSITIONS } from '@/shared/football';
+import { PositionTag } from '@/shared/football/PositionTag';
 import { Text } from '@/shared/ui';
 import type { Footballer } from '../data/roster';
 import { Shirt } from './Shirt';
@@ -24,11 +24,7 @@ export function NameTag({
           {name}
         </Text>
         <Text variant="caption" tone="secondary" numberOfLines={1}>
-          {listing && !hasLeft && (
-            <Text variant="caption" weight="bold" tone={POSITIONS[listing.position].tone}>
-              {listing.position}
-            </Text>
-          )}
+          {listing && !hasLeft && <PositionTag position={listing.position} />}
           {club && !hasLeft ? ` · ${short ? club.shortName : club.name}` : 'Has left the league'}
         </Text>
       </View>

@@ -3,6 +3,7 @@ import { surnameOf } from '@floodlit/league/timeline';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { POSITIONS } from '@/shared/football';
+import { LetterBadge } from '@/shared/football/LetterBadge';
 import { Pop } from '@/shared/motion';
 import { Text, Touchable } from '@/shared/ui';
 import { useIsNarrow } from '@/shared/useIsNarrow';
@@ -67,16 +68,6 @@ function Opponents({ opponents }: { opponents: RatedOpponent[] }) {
   );
 }
 
-function Badge({ label, className }: { label: string; className: string }) {
-  return (
-    <View className={clsx('absolute h-5 min-w-5 items-center justify-center rounded-full px-1', className)}>
-      <Text weight="heavy" tone="page" allowFontScaling={false} style={{ fontSize: 11, lineHeight: 14 }}>
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 export function ShirtToken({
   footballer: { name, club, listing, hasLeft },
   figure,
@@ -108,13 +99,14 @@ export function ShirtToken({
       <View className="-mb-1.5">
         <Shirt kit={isSold ? undefined : club?.kit} size={SHIRT} plus={isSold} />
         {badge && (
-          <Badge
+          <LetterBadge
             label={badge.label}
-            className={clsx('-right-2.5 top-0', multiplier > 1 ? 'bg-lime' : 'bg-white')}
+            tone={multiplier > 1 ? 'lime' : 'white'}
+            className="absolute -right-2.5 top-0"
           />
         )}
-        {move === 'in' && <Badge label="IN" className="-left-2.5 top-0 bg-cyan" />}
-        {outlook?.doubt && <Badge label="!" className="-left-2 bottom-2 bg-yellow" />}
+        {move === 'in' && <LetterBadge label="IN" tone="cyan" className="absolute -left-2.5 top-0" />}
+        {outlook?.doubt && <LetterBadge label="!" tone="yellow" className="absolute -left-2 bottom-2" />}
       </View>
       <View className="w-full overflow-hidden rounded-lg">
         <View className={clsx('px-0.5 py-0.5', isSold || hasLeft ? 'bg-secondary' : 'bg-white')}>

@@ -1,10 +1,9 @@
-import { figureOf } from '@floodlit/client/wording';
+import { counted, figureOf } from '@floodlit/client/wording';
 import { clsx } from 'clsx';
 import { useRef } from 'react';
 import { FlatList, View } from 'react-native';
 import { useTextScale } from '@/shared/textScale';
 import { Text, Touchable } from '@/shared/ui';
-import { counted } from '../wording';
 
 const TALLEST = 64;
 const SHORTEST = 3;

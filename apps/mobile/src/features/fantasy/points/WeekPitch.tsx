@@ -1,3 +1,4 @@
+import { counted } from '@floodlit/client/wording';
 import { fantasyRoutes, type ScoredPlayer } from '@floodlit/league/fantasy';
 import { View } from 'react-native';
 import { showsClock, useClubLookup } from '@/shared/football';
@@ -11,7 +12,6 @@ import { PlayerSheet } from '../parts/PlayerSheet';
 import type { Token } from '../parts/ShirtToken';
 import { SquadPitch } from '../parts/SquadPitch';
 import { useSheet } from '../parts/useSheet';
-import { counted } from '../wording';
 
 /** The squad that played a week, with what each scored. */
 export function WeekPitch({ teamId, week }: { teamId: string; week: number }) {

@@ -1,4 +1,4 @@
-import { figureOf } from '@floodlit/client/wording';
+import { counted, figureOf } from '@floodlit/client/wording';
 import { fantasyRoutes, type WeekReview } from '@floodlit/league/fantasy';
 import { nounFor } from '@floodlit/league/plurals';
 import { View } from 'react-native';
@@ -16,7 +16,6 @@ import { PlayerSheet } from '../parts/PlayerSheet';
 import { SquadPitch } from '../parts/SquadPitch';
 import { useSheet } from '../parts/useSheet';
 import { WeekState } from '../points/WeekState';
-import { counted } from '../wording';
 
 function Winners({ review: { week, state, winners, winnerCount, highest } }: { review: WeekReview }) {
   const open = useOpen();

@@ -6,7 +6,7 @@ import { useSheet } from '../parts/useSheet';
 import { CHIP_LOOKS } from '../wording';
 import { ChipSheet } from './ChipSheet';
 
-/** None for a chip that is still to be played. */
+/** Undefined for a chip that can still be played. */
 function stateOf(chip: FantasyChip, team: FantasyTeam) {
   const week = team.chipWeeks[chip];
   if (chip === team.activeChip) return { label: 'Active', spoken: `active in week ${week}` };

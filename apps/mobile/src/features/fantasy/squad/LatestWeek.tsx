@@ -1,3 +1,4 @@
+import { counted } from '@floodlit/client/wording';
 import { fantasyRoutes } from '@floodlit/league/fantasy';
 import { useEffect } from 'react';
 import { View } from 'react-native';
@@ -5,7 +6,6 @@ import { ordinal } from '@/shared/football';
 import { Card, Icon, Skeleton, Text } from '@/shared/ui';
 import { prefetchRead, useRead } from '@/state';
 import { WeekState } from '../points/WeekState';
-import { counted } from '../wording';
 
 /** One line on how the team is doing in the week last locked. */
 export function LatestWeek({ teamId, onPress }: { teamId: string; onPress: () => void }) {

@@ -1,3 +1,4 @@
+import { counted } from '@floodlit/client/wording';
 import { fantasyRoutes, transferCount, type FantasyTeam } from '@floodlit/league/fantasy';
 import { useNavigation } from '@react-navigation/native';
 import { Card, Callout, Pill } from '@/shared/ui';
@@ -6,7 +7,6 @@ import { useRead } from '@/state';
 import { useRoster } from '../data/roster';
 import type { Drafting } from '../data/useDraft';
 import { LapseWarning } from '../transfers/DraftWarnings';
-import { counted } from '../wording';
 
 function Unconfirmed({ draft: { outIds, inIds, cost } }: { draft: Drafting }) {
   const navigation = useNavigation();

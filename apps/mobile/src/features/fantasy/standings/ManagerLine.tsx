@@ -1,4 +1,4 @@
-import { figureOf } from '@floodlit/client/wording';
+import { counted, figureOf } from '@floodlit/client/wording';
 import type { ManagerRow } from '@floodlit/league/fantasy';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
@@ -6,7 +6,6 @@ import { ordinal, useOpen } from '@/shared/football';
 import { Icon, Text, Touchable } from '@/shared/ui';
 import { Name } from '@/shared/ui/Name';
 import { ColumnHeadings } from '@/shared/ui/ColumnHeadings';
-import { counted } from '../wording';
 
 const RANK = 'min-w-[2.5rem]';
 const WEEK = 'min-w-[2rem] text-right';

@@ -1,3 +1,4 @@
+import { counted } from '@floodlit/client/wording';
 import { STANDINGS_PAGE } from '@floodlit/league/fantasy';
 import { View } from 'react-native';
 import { useClubLookup } from '@/shared/football';
@@ -7,7 +8,6 @@ import { Button, Card, EmptyState, SectionHeading, Text } from '@/shared/ui';
 import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
 import { usePastSeason } from '@/state';
 import { Stepper } from '../parts/Stepper';
-import { counted } from '../wording';
 import { ManagerHeadings, ManagerLine } from './ManagerLine';
 import { ScopePicker } from './ScopePicker';
 import { useStandingsView } from './useStandingsView';

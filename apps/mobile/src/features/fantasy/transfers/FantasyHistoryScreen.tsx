@@ -1,3 +1,4 @@
+import { counted } from '@floodlit/client/wording';
 import { fantasyRoutes } from '@floodlit/league/fantasy';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
@@ -7,7 +8,6 @@ import { Card, EmptyState, Pill, Text } from '@/shared/ui';
 import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
 import { useRead } from '@/state';
 import { useRoster, useWithRoster } from '../data/roster';
-import { counted } from '../wording';
 import { TransferLines } from './TransferLines';
 
 export function FantasyHistoryScreen() {

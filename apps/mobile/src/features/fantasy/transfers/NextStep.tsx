@@ -1,8 +1,8 @@
+import { counted } from '@floodlit/client/wording';
 import { useAction } from '@floodlit/hooks/writes';
 import { View } from 'react-native';
 import { Button, Callout } from '@/shared/ui';
 import type { Drafting } from '../data/useDraft';
-import { counted } from '../wording';
 import { useAutoPick } from './useAutoPick';
 
 interface Props {

@@ -1,3 +1,4 @@
+import { counted } from '@floodlit/client/wording';
 import { useAction } from '@floodlit/hooks/writes';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -10,7 +11,6 @@ import type { Drafting } from '../data/useDraft';
 import { allowanceFigure, bankFigure, costFigure } from '../parts/figures';
 import { FigureStrip } from '../parts/FigureStrip';
 import type { SheetControl } from '../parts/useSheet';
-import { counted } from '../wording';
 import { Setback } from './DraftWarnings';
 import { TransferLines } from './TransferLines';
 

@@ -1,3 +1,4 @@
+import { counted } from '@floodlit/client/wording';
 import {
   fromTenths,
   decimalLabel,
@@ -18,7 +19,6 @@ import { bankFigure, costFigure } from '../parts/figures';
 import { FigureStrip, type Figure } from '../parts/FigureStrip';
 import { useSheet } from '../parts/useSheet';
 import { CaptainSheet } from '../parts/CaptainSheet';
-import { counted } from '../wording';
 import { LapseWarning, UnavailableWarnings } from './DraftWarnings';
 import { DraftPitch } from './DraftPitch';
 import { EntrySheet } from './EntrySheet';

@@ -1,9 +1,9 @@
+import { counted } from '@floodlit/client/wording';
 import { autoPick, type FantasyPlayer } from '@floodlit/league/fantasy';
 import { announce } from '@/shared/senses';
 import { useRoster } from '../data/roster';
 import type { Drafting } from '../data/useDraft';
 import { useOutlook } from '../data/useOutlook';
-import { counted } from '../wording';
 
 /** Fills a draft's empty places, and names captains if it has none. It throws if the bank can't pay. */
 export function useAutoPick(draft: Drafting, isFirstPick: boolean) {

@@ -1,3 +1,4 @@
+import { counted } from '@floodlit/client/wording';
 import type { Report } from '@floodlit/league/centre';
 import { isProvisional, type Match } from '@floodlit/league/matches';
 import { nounFor } from '@floodlit/league/plurals';
@@ -27,7 +28,7 @@ export function BestPlayers({ players, match }: { players: Report['bestPlayers']
             label={`${name}, ${clubOf(clubId).name}, ${points} fantasy ${nounFor(points, 'point')}`}
             detail={<ClubLine club={clubOf(clubId)} />}
             leading={<Avatar name={name} photoUrl={photoUrl} ring="lime" />}
-            trailing={<Pill solid tone="lime" label={`${points} ${nounFor(points, 'pt')}`} />}
+            trailing={<Pill solid tone="lime" label={counted(points, 'pt')} />}
             divided={index > 0}
             onPress={() => open.player(id)}
           />

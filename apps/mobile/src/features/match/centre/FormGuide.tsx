@@ -1,6 +1,5 @@
-import { figureOf } from '@floodlit/client/wording';
+import { counted } from '@floodlit/client/wording';
 import type { Club } from '@floodlit/league/clubs';
-import { nounFor } from '@floodlit/league/plurals';
 import type { TableRow } from '@floodlit/league/table';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
@@ -27,7 +26,7 @@ function Standing({ row }: { row: Ranked }) {
         <Text variant="figure">{ordinal(row.position)}</Text>
       </View>
       <Text variant="caption" tone="secondary" className="text-center">
-        {`${figureOf(row.points)} ${nounFor(row.points, 'pt')} from ${row.played}`}
+        {`${counted(row.points, 'pt')} from ${row.played}`}
       </Text>
       <FormDots form={row.form} size={12} />
     </View>

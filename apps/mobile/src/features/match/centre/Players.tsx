@@ -1,8 +1,10 @@
+import { counted } from '@floodlit/client/wording';
 import type { Position } from '@floodlit/league/accounts';
-import { nounFor } from '@floodlit/league/plurals';
 import { initialAndSurname } from '@floodlit/league/timeline';
 import { View } from 'react-native';
 import { INCIDENT_NAMES, IncidentIcon, POSITIONS, useOpen } from '@/shared/football';
+import { LetterBadge } from '@/shared/football/LetterBadge';
+import { PositionTag } from '@/shared/football/PositionTag';
 import { ShirtNumber, spokenShirt } from '@/shared/football/ShirtNumber';
 import { Avatar, Icon, Text, Touchable } from '@/shared/ui';
 import type { NamedPlayer } from './teamSheet';
@@ -22,9 +24,9 @@ const spokenPlayer = ({ name, position, role, shirtNumber, tally, assists, now, 
     ...tally.map(([incident, count]) =>
       count > 1 ? `${count} ${INCIDENT_NAMES[incident]}s` : INCIDENT_NAMES[incident],
     ),
-    ...(assists ? [`${assists} ${nounFor(assists, 'assist')}`] : []),
+    ...(assists ? [counted(assists, 'assist')] : []),
     ...(now ? [NOW[now].label] : []),
-    ...(minutes !== undefined ? [`${minutes} ${nounFor(minutes, 'minute')} played`] : []),
+    ...(minutes !== undefined ? [`${counted(minutes, 'minute')} played`] : []),
     ...spokenShirt({ shirtNumber }),
   ].join(', ');
 
@@ -50,7 +52,7 @@ function Assists({ player: { assists } }: { player: NamedPlayer }) {
   );
 }
 
-/** Whether a player is on now, or afterwards for how long they were. */
+/** During play, whether a player has come on or gone off. Afterwards, their minutes. */
 function TimeOnPitch({ player: { now, minutes } }: { player: NamedPlayer }) {
   if (minutes !== undefined) return <Text variant="caption" tone="secondary">{`${minutes} min`}</Text>;
   if (!now) return null;
@@ -76,11 +78,7 @@ export function Starter({ player }: { player: NamedPlayer }) {
         ring={POSITIONS[player.position].tone}
       />
       {player.role === 'captain' && (
-        <View className="absolute right-1/2 top-0 mr-3 min-w-[18px] items-center rounded-full bg-lime py-px">
-          <Text variant="caption" weight="heavy" tone="page">
-            C
-          </Text>
-        </View>
+        <LetterBadge label="C" tone="lime" className="absolute right-1/2 top-0 mr-3" />
       )}
       <ShirtNumber player={player} className="absolute right-1/2 top-[22px] mr-3.5" />
       {player.tally.length + player.assists > 0 && (
@@ -124,9 +122,7 @@ export function Substitute({ player }: { player: NamedPlayer }) {
       </Text>
       <View className="flex-row flex-wrap items-center gap-x-1.5">
         <ShirtNumber player={player} />
-        <Text variant="caption" weight="semibold" tone={POSITIONS[player.position].tone}>
-          {player.position}
-        </Text>
+        <PositionTag position={player.position} />
         <Tally player={player} />
         <Assists player={player} />
         <TimeOnPitch player={player} />

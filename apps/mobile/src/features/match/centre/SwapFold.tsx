@@ -1,6 +1,6 @@
+import { counted } from '@floodlit/client/wording';
 import { swapsAfterRow } from '@floodlit/league/centre';
 import type { Match, TeamSheets } from '@floodlit/league/matches';
-import { nounFor } from '@floodlit/league/plurals';
 import type { TimelineRow } from '@floodlit/league/timeline';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -23,7 +23,7 @@ export function SwapFold({ match, sheets, row, rows }: Props) {
   if (!sheets || substitutions.length === 0) return null;
   const minutes = substitutions.map(({ minute }) => minute);
   const span = [...new Set([Math.min(...minutes), Math.max(...minutes)])].join('–');
-  const label = `${minutes.length} ${nounFor(minutes.length, 'substitution')} · ${span}'`;
+  const label = `${counted(minutes.length, 'substitution')} · ${span}'`;
   return (
     <View role="listitem">
       <Rail above={row !== rows.at(-1)} below />

@@ -1,6 +1,6 @@
+import { counted } from '@floodlit/client/wording';
 import type { Preview } from '@floodlit/league/centre';
 import type { Club } from '@floodlit/league/clubs';
-import { nounFor } from '@floodlit/league/plurals';
 import { initialAndSurname, withDistinctNames } from '@floodlit/league/timeline';
 import { View } from 'react-native';
 import { Crest, useOpen, type Opponents } from '@/shared/football';
@@ -26,7 +26,7 @@ function ClubScorers({ club, scorers }: { club: Club; scorers: Scorers }) {
         </Text>
       )}
       {own.map(({ id, name, distinctName, photoUrl, goals, hasLeft }) => {
-        const record = `${goals} ${nounFor(goals, 'goal')}${hasLeft ? ', has left' : ''}`;
+        const record = `${counted(goals, 'goal')}${hasLeft ? ', has left' : ''}`;
         return (
           <Touchable
             key={id}

@@ -1,6 +1,6 @@
+import { counted } from '@floodlit/client/wording';
 import { useAction } from '@floodlit/hooks/writes';
 import { timeLabel } from '@floodlit/league/calendar';
-import { nounFor } from '@floodlit/league/plurals';
 import { ReplyAnswer } from '@floodlit/league/replies';
 import { currentSquad, silentPlayers, teamRoutes, wasRemindedToday } from '@floodlit/league/team';
 import { View } from 'react-native';
@@ -51,7 +51,7 @@ export function Replies({ match, dugout, toFill, onFill }: Props) {
         <Callout
           tone="yellow"
           icon="calendar-outline"
-          message={`The match has moved since ${lapsedReplies} ${nounFor(lapsedReplies, 'player')} last replied. Check the marks made for the old day.`}
+          message={`The match has moved since ${counted(lapsedReplies, 'player')} last replied. Check the marks made for the old day.`}
         />
       )}
       <View className="flex-row flex-wrap gap-2">
@@ -68,7 +68,7 @@ export function Replies({ match, dugout, toFill, onFill }: Props) {
             text={
               isReminded && remindedAt
                 ? `Reminded at ${timeLabel(remindedAt, timeZone)}`
-                : `Remind ${silent} ${nounFor(silent, 'player')}`
+                : `Remind ${counted(silent, 'player')}`
             }
             disabled={isReminded || reminder.busy}
             onPress={reminder.run}

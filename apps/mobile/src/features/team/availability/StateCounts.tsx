@@ -6,7 +6,7 @@ import { useIsNarrow } from '@/shared/useIsNarrow';
 import { STATES } from '../states';
 import type { SquadRow } from './useAvailabilityForm';
 
-/** Also the key to the pickers' icons. */
+/** How many players have each mark. It also explains the pickers' icons. */
 export function StateCounts({ rows }: { rows: SquadRow[] }) {
   const isNarrow = useIsNarrow();
   return (

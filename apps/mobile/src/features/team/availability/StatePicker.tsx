@@ -11,7 +11,7 @@ interface Props {
   onPick: (state: AvailabilityState) => void;
 }
 
-/** Its basis is its four buttons. Without one, Yoga would give it the whole line. */
+/** The flex basis is the width of its four buttons. Without it, a phone gives the picker the whole line. */
 export function StatePicker({ name, state, disabled, onPick }: Props) {
   return (
     <View role="radiogroup" aria-label={name} className="grow basis-[182px] flex-row gap-0.5">

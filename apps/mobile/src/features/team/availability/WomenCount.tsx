@@ -1,4 +1,4 @@
-import { nounFor } from '@floodlit/league/plurals';
+import { counted } from '@floodlit/client/wording';
 import { isBanned, type Dugout } from '@floodlit/league/team';
 import { Callout } from '@/shared/ui';
 import type { SquadRow } from './useAvailabilityForm';
@@ -10,7 +10,7 @@ export function WomenCount({ rows, dugout }: { rows: SquadRow[]; dugout: Dugout 
   const women = rows.filter(({ player }) => player.gender === 'F' && !isBanned(dugout, player.id));
   const sure = women.filter(({ state, isCheckedIn }) => isCheckedIn || state === 'confirmed').length;
   const unsure = women.filter(({ state, isCheckedIn }) => !isCheckedIn && state === 'unsure').length;
-  const counts = `${sure} ${nounFor(sure, 'woman', 'women')} confirmed${unsure > 0 ? `, ${unsure} unsure` : ''}`;
+  const counts = `${counted(sure, 'woman', 'women')} confirmed${unsure > 0 ? `, ${unsure} unsure` : ''}`;
   return (
     <Callout
       tone={sure >= required ? 'green' : 'yellow'}

@@ -25,7 +25,7 @@ export const queueWithdrawal = (match: Match, noteId: string) =>
     about(match, 'Withdrawal of a note'),
   );
 
-/** Gives the way to lay this phone's queued marks over a club's records. */
+/** `over` applies this phone's unsent availability marks to a club's records. */
 export function useQueuedMarks() {
   const authorId = useMember().id;
   const queued = useQueuedWrites(teamRoutes.saveAvailability);

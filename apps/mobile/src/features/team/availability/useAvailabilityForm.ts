@@ -44,7 +44,7 @@ function editsBehind(saves: AvailabilitySave[]) {
   return edits;
 }
 
-/** Each player's row: what is saved or queued, under any save that was refused, under what is being typed. */
+/** A row shows the current edit, else a save that was refused, else what is queued or saved. */
 export function useAvailabilityForm({ match, dugout }: DugoutProps) {
   const isOurs = ({ params }: { params: { id: string } }) => params.id === match.id;
   const queued = useQueuedWrites(teamRoutes.saveAvailability).filter(isOurs);

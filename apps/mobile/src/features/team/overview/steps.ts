@@ -1,4 +1,5 @@
 import type { ColorName } from '@floodlit/client/theme';
+import { counted } from '@floodlit/client/wording';
 import type { Due } from '@floodlit/league/due';
 import { isInPlay } from '@floodlit/league/matches';
 import { nounFor } from '@floodlit/league/plurals';
@@ -18,7 +19,7 @@ function availabilityStanding(fixture: Preparation): Standing {
   const { newReplies, lapsedMarks } = isInPlay(match) ? { newReplies: 0, lapsedMarks: 0 } : fixture;
   const detail = [
     `${available} can play`,
-    available > 0 && womenShort > 0 && `${womenShort} ${nounFor(womenShort, 'woman', 'women')} short`,
+    available > 0 && womenShort > 0 && `${counted(womenShort, 'woman', 'women')} short`,
     lapsedMarks > 0 && `${lapsedMarks} marked for the old day`,
     unmarked > 0 && `${unmarked} not marked`,
     newReplies > 0 && `${newReplies} new ${nounFor(newReplies, 'reply', 'replies')}`,
@@ -36,9 +37,7 @@ function availabilityStanding(fixture: Preparation): Standing {
 
 function whyOutdated({ gaps, dropouts }: Preparation) {
   if (gaps) return gapsLabel(gaps);
-  return dropouts > 0
-    ? `${dropouts} ${nounFor(dropouts, 'starter')} replied Out`
-    : 'It no longer meets the rules';
+  return dropouts > 0 ? `${counted(dropouts, 'starter')} replied Out` : 'It no longer meets the rules';
 }
 
 function lineupStanding(fixture: Preparation): Standing {

@@ -1,9 +1,10 @@
 import type { ColorName } from '@floodlit/client/theme';
+import { counted } from '@floodlit/client/wording';
 import type { Player } from '@floodlit/league/accounts';
-import { nounFor } from '@floodlit/league/plurals';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { POSITIONS } from '@/shared/football';
+import { LetterBadge } from '@/shared/football/LetterBadge';
 import { ShirtNumber, spokenShirt } from '@/shared/football/ShirtNumber';
 import { Avatar, Icon, Text } from '@/shared/ui';
 
@@ -16,26 +17,10 @@ export const spokenPortrait = (
     .join(', ');
 
 export const spokenMinutes = (minutes: number | undefined) =>
-  minutes !== undefined && `${minutes} ${nounFor(minutes, 'minute')} played`;
+  minutes !== undefined && `${counted(minutes, 'minute')} played`;
 
 export function Minutes({ minutes }: { minutes: number }) {
   return <Text variant="caption" weight="bold" tone="lime">{`${minutes}'`}</Text>;
-}
-
-export function LetterBadge({ letter, className }: { letter: 'C' | 'W'; className?: string }) {
-  return (
-    <View
-      className={clsx(
-        'h-5 w-5 items-center justify-center rounded-full',
-        letter === 'C' ? 'bg-lime' : 'bg-white',
-        className,
-      )}
-    >
-      <Text weight="heavy" tone="page" allowFontScaling={false} style={{ fontSize: 11, lineHeight: 14 }}>
-        {letter}
-      </Text>
-    </View>
-  );
 }
 
 interface Props {
@@ -53,10 +38,14 @@ export function Portrait({ player, size, ring, hasWarning }: Props) {
     <View>
       <Avatar name={player.name} photoUrl={player.photoUrl} size={size} ring={ring} />
       {player.role === 'captain' && (
-        <LetterBadge letter="C" className={clsx('absolute -top-1', isSmall ? '-left-3.5' : '-left-2.5')} />
+        <LetterBadge
+          label="C"
+          tone="lime"
+          className={clsx('absolute -top-1', isSmall ? '-left-3.5' : '-left-2.5')}
+        />
       )}
       {player.gender === 'F' && (
-        <LetterBadge letter="W" className={clsx('absolute -top-1', isSmall ? '-right-3.5' : '-right-2.5')} />
+        <LetterBadge label="W" className={clsx('absolute -top-1', isSmall ? '-right-3.5' : '-right-2.5')} />
       )}
       <ShirtNumber
         player={player}

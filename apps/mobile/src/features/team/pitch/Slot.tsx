@@ -3,9 +3,9 @@ import { surnameOf } from '@floodlit/league/timeline';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { IncidentIcon, POSITIONS } from '@/shared/football';
+import { PositionTag } from '@/shared/football/PositionTag';
 import { Icon, Text, Touchable } from '@/shared/ui';
 import { useIsNarrow } from '@/shared/useIsNarrow';
-import { PositionTag } from '../PositionTag';
 import { Minutes, Portrait, spokenMinutes, spokenPortrait } from './Portrait';
 import { useTileSize } from './useTileSize';
 

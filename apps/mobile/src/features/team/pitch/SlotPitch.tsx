@@ -4,8 +4,8 @@ import type { Dugout, Slots } from '@floodlit/league/team';
 import { View } from 'react-native';
 import { Pitch } from '@/shared/football';
 import { FormationSkeleton } from '@/shared/football/FormationSkeleton';
+import { LetterBadge } from '@/shared/football/LetterBadge';
 import { SectionHeading, Skeleton, Text } from '@/shared/ui';
-import { LetterBadge } from './Portrait';
 import { Slot } from './Slot';
 import { useTileSize } from './useTileSize';
 import { warningAbout } from './warnings';
@@ -26,7 +26,7 @@ export function PitchHeading({ title }: { title: string }) {
     <View className="-mb-1 flex-row flex-wrap items-center justify-between gap-x-3">
       <SectionHeading title={title} />
       <View className="flex-row items-center gap-1">
-        <LetterBadge letter="W" />
+        <LetterBadge label="W" />
         <Text variant="caption" tone="secondary">
           counts for the quota
         </Text>

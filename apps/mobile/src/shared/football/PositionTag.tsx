@@ -1,6 +1,6 @@
+import { POSITIONS } from '@floodlit/client/wording';
 import type { Position } from '@floodlit/league/accounts';
-import { POSITIONS } from '@/shared/football';
-import { Text } from '@/shared/ui';
+import { Text } from '../ui';
 
 export function PositionTag({ position }: { position: Position }) {
   return (
