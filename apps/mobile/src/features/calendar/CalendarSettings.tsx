@@ -2,7 +2,7 @@ import { useAction } from '@floodlit/hooks/writes';
 import { calendarFeedRoutes } from '@floodlit/league/calendarFeed';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { SaveNotice } from '@/shared/SaveNotice';
+import { SaveStatus } from '@/shared/SaveStatus';
 import { Sheet } from '@/shared/sheet';
 import { Button, Card, Callout, SectionHeading, Text } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
@@ -72,7 +72,7 @@ export function CalendarSettings() {
           <WaysToSubscribe url={url} />
         ) : (
           <>
-            <SaveNotice failure={turnOn.failure} />
+            <SaveStatus failure={turnOn.failure} />
             <Button label="Get your calendar’s address" busy={turnOn.busy} onPress={turnOn.run} />
           </>
         )}
@@ -88,7 +88,7 @@ export function CalendarSettings() {
           Its address stops working, in your calendars and for anyone you shared it with. Adding it again
           gives you a new one.
         </Text>
-        <SaveNotice failure={turnOff.failure} />
+        <SaveStatus failure={turnOff.failure} />
       </Sheet>
     </View>
   );

@@ -1,8 +1,6 @@
 import type { ScoringAction, FantasyChip } from '@floodlit/league/fantasy';
 import type { IconName } from '@/shared/ui';
 
-export { counted } from '@floodlit/client/wording';
-
 export const ACTION_NAMES: Record<ScoringAction, string> = {
   appearance: 'Appearance',
   goal: 'Goal',

@@ -3,7 +3,7 @@ import { decimalLabel, haveSameCaptains, withPost, type Captains } from '@floodl
 import { clsx } from 'clsx';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { SaveNotice } from '@/shared/SaveNotice';
+import { SaveStatus } from '@/shared/SaveStatus';
 import { Sheet } from '@/shared/sheet';
 import { Button, Callout, Text, Touchable } from '@/shared/ui';
 import { useOutlook } from '../data/useOutlook';
@@ -121,7 +121,7 @@ export function CaptainSheet({ squad, outdated, onChoose, ...control }: Props) {
           <View role="radiogroup" aria-label="Captain" className="-mx-2">
             {rows}
           </View>
-          <SaveNotice failure={appoint.failure} />
+          <SaveStatus failure={appoint.failure} />
         </>
       )}
     </Sheet>

@@ -1,4 +1,4 @@
-import { figureOf } from '@floodlit/client/wording';
+import { counted, figureOf } from '@floodlit/client/wording';
 import type { RouteAnswer } from '@floodlit/league/api';
 import { CHIP_NAMES, fantasyRoutes } from '@floodlit/league/fantasy';
 import { useState, type ReactNode } from 'react';
@@ -16,7 +16,7 @@ import { WeekBars } from '../parts/WeekBars';
 import { WeekStepper } from '../parts/WeekStepper';
 import { costFigure } from '../parts/figures';
 import { ReviewLink } from '../review/ReviewLink';
-import { CHIP_LOOKS, counted } from '../wording';
+import { CHIP_LOOKS } from '../wording';
 import { WeekPitch } from './WeekPitch';
 import { WeekState } from './WeekState';
 

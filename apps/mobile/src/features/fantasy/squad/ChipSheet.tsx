@@ -8,7 +8,7 @@ import {
 } from '@floodlit/league/fantasy';
 import { useState } from 'react';
 import { buzz } from '@/shared/senses';
-import { SaveNotice } from '@/shared/SaveNotice';
+import { SaveStatus } from '@/shared/SaveStatus';
 import { Sheet } from '@/shared/sheet';
 import { Button, Callout } from '@/shared/ui';
 import { changeTeam, isOpen } from '../data/game';
@@ -51,7 +51,7 @@ export function ChipSheet({
           message={obstacle ?? "Once a season. It can't be taken back."}
         />
       )}
-      <SaveNotice failure={obstacle ? undefined : play.failure} />
+      <SaveStatus failure={obstacle ? undefined : play.failure} />
     </Sheet>
   );
 }

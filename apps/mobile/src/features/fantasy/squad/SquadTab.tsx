@@ -1,3 +1,4 @@
+import { useAction } from '@floodlit/hooks/writes';
 import {
   decimalLabel,
   outdatedReason,
@@ -11,9 +12,8 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { BelowFold } from '@/shared/BelowFold';
 import { Screen } from '@/shared/frame';
-import { SaveNotice } from '@/shared/SaveNotice';
+import { SaveStatus } from '@/shared/SaveStatus';
 import { Button, Card } from '@/shared/ui';
-import { useAction } from '@/shared/useAction';
 import { refetchOpenReads } from '@/state';
 import { changeTeam, isOpen, type OpenTeam } from '../data/game';
 import { useRoster, type Footballer } from '../data/roster';
@@ -88,7 +88,7 @@ export function SquadTab({ team, deadline, onSeePoints }: Props) {
   const opened = playerSheet.subject;
   const footer = (
     <>
-      <SaveNotice failure={appointing.failure} />
+      <SaveStatus failure={appointing.failure} />
       <View className="flex-row gap-2">
         <Button
           kind="secondary"

@@ -1,6 +1,6 @@
 import { TeamNaming, type FantasyTeam } from '@floodlit/league/fantasy';
 import { useNavigation } from '@react-navigation/native';
-import { SaveNotice } from '@/shared/SaveNotice';
+import { SaveStatus } from '@/shared/SaveStatus';
 import { Sheet } from '@/shared/sheet';
 import { Button, Card } from '@/shared/ui';
 import { ListRow } from '@/shared/ui/ListRow';
@@ -24,7 +24,7 @@ function RenameSheet({ team, ...control }: SheetControl & { team: OpenTeam }) {
       {...control}
     >
       <TeamNameField {...form.field('name')} />
-      <SaveNotice failure={form.failure} />
+      <SaveStatus failure={form.failure} />
     </Sheet>
   );
 }

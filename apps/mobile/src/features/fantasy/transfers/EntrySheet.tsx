@@ -1,6 +1,6 @@
 import { suggestedTeamName, TeamNaming } from '@floodlit/league/fantasy';
 import { View } from 'react-native';
-import { SaveNotice } from '@/shared/SaveNotice';
+import { SaveStatus } from '@/shared/SaveStatus';
 import { Sheet } from '@/shared/sheet';
 import { Button, Pill, Text } from '@/shared/ui';
 import { useForm } from '@/shared/useForm';
@@ -62,7 +62,7 @@ export function EntrySheet({ week, draft, outdated, onSaved, ...control }: Props
       <Text variant="label" tone="secondary">
         You can change anything for free until the week {week} deadline.
       </Text>
-      <SaveNotice failure={form.failure} />
+      <SaveStatus failure={form.failure} />
     </Sheet>
   );
 }

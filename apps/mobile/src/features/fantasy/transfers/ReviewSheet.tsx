@@ -2,7 +2,7 @@ import { counted } from '@floodlit/client/wording';
 import { useAction } from '@floodlit/hooks/writes';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { SaveNotice } from '@/shared/SaveNotice';
+import { SaveStatus } from '@/shared/SaveStatus';
 import { Sheet } from '@/shared/sheet';
 import { Button, Callout } from '@/shared/ui';
 import { changeTeam, type OpenTeam } from '../data/game';
@@ -85,7 +85,7 @@ export function ReviewSheet({ team, draft, outdated, onSaved, ...control }: Prop
       {...control}
     >
       {shown ? <Changes {...shown} /> : <Setback draft={draft} outdated={outdated} />}
-      {shown && <SaveNotice failure={confirm.failure} />}
+      {shown && <SaveStatus failure={confirm.failure} />}
     </Sheet>
   );
 }

@@ -6,7 +6,7 @@ import { currentSquad, silentPlayers, teamRoutes, wasRemindedToday } from '@floo
 import { View } from 'react-native';
 import { useMatchState } from '@/shared/football';
 import { useQuarterHour } from '@/shared/football/ticking';
-import { SaveNotice } from '@/shared/SaveNotice';
+import { SaveStatus } from '@/shared/SaveStatus';
 import { Card, Callout, Text } from '@/shared/ui';
 import { sendWrite, useLeague, useMember } from '@/state';
 import type { DugoutProps } from '../dugoutScreen';
@@ -75,7 +75,7 @@ export function Replies({ match, dugout, toFill, onFill }: Props) {
           />
         )}
       </View>
-      <SaveNotice failure={isReminded ? undefined : reminder.failure} />
+      <SaveStatus failure={isReminded ? undefined : reminder.failure} />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { useAction } from '@floodlit/hooks/writes';
 import { lineupProblem } from '@floodlit/league/team';
 import { Screen } from '@/shared/frame';
-import { SaveNotice } from '@/shared/SaveNotice';
+import { SaveStatus } from '@/shared/SaveStatus';
 import { LeaveGuard } from '@/shared/sheet/LeaveGuard';
 import { Button, Callout } from '@/shared/ui';
 import { dugoutScreen, type DugoutViewProps } from '../dugoutScreen';
@@ -40,7 +40,7 @@ function OpenLineup({
 
   const footer = (
     <>
-      <SaveNotice failure={submit.failure} />
+      <SaveStatus failure={submit.failure} />
       {draft.wasOvertaken && !submit.failure && (
         <Callout tone="yellow" message="This newer lineup was just submitted from another phone." />
       )}

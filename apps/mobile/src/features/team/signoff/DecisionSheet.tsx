@@ -1,6 +1,6 @@
 import { DisputeReason, MAX_NOTE_LENGTH, ResultNote, teamRoutes, type Decision } from '@floodlit/league/team';
 import { useEffect, useEffectEvent } from 'react';
-import { SaveNotice } from '@/shared/SaveNotice';
+import { SaveStatus } from '@/shared/SaveStatus';
 import { Sheet } from '@/shared/sheet';
 import { LeaveGuard } from '@/shared/sheet/LeaveGuard';
 import { Button, Text } from '@/shared/ui';
@@ -79,7 +79,7 @@ export function DecisionSheet({ decision, open, score, matchId, onSend, onOpen, 
           hint={`${form.values.reason.length}/${MAX_NOTE_LENGTH}`}
           {...form.field('reason')}
         />
-        <SaveNotice failure={form.failure} />
+        <SaveStatus failure={form.failure} />
       </Sheet>
       <LeaveGuard when={form.values.reason.trim() !== ''} message={unsent} />
     </>

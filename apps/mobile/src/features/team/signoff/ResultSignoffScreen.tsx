@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { FaceOffSkeleton } from '@/shared/football';
 import { Screen } from '@/shared/frame';
-import { SaveNotice } from '@/shared/SaveNotice';
+import { SaveStatus } from '@/shared/SaveStatus';
 import { Button, Card, EmptyState, Icon, Callout, Skeleton, Text } from '@/shared/ui';
 import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
 import { dugoutScreen, type DugoutViewProps } from '../dugoutScreen';
@@ -81,7 +81,7 @@ function SignoffView({ match, dugout, frame }: DugoutViewProps) {
     setTimesSent(timesSent + 1);
   }
 
-  const failure = !sheet.open && <SaveNotice failure={decided ? undefined : confirm.failure} />;
+  const failure = !sheet.open && <SaveStatus failure={decided ? undefined : confirm.failure} />;
   const choices = (
     <>
       {failure}

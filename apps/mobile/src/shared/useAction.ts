@@ -1,1 +1,0 @@
-export { useAction } from '@floodlit/hooks/writes';
