@@ -1,5 +1,5 @@
 import type { PushGateway } from '@floodlit/mobile/src/features/alerts/PushGateway';
-import { alertInbox } from '@floodlit/mobile/src/state';
+import { alertInbox } from '@floodlit/mobile/src/state/alertInbox';
 import { newId } from '@floodlit/mobile/src/state/newId';
 import { notifications } from './notifications';
 

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { mergeConfig } from 'vite';
-import app from '../../apps/mobile/vite.config.mts';
+import app from '../../apps/mobile/vite.config.mjs';
 
 export default mergeConfig(app, {
   resolve: { alias: { '/index.web.ts': join(import.meta.dirname, 'index.web.ts') } },

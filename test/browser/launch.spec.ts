@@ -22,15 +22,19 @@ async function backToTable(page) {
   await page.getByRole('tab', { name: 'Table' }).click();
 }
 
-test('a launch reaches both scores with three requests, none waiting on another', async ({
+test('a launch reaches both scores with three requests, none waiting on another or on the screens', async ({
   open,
   link,
   arenaA,
   arenaB,
 }) => {
   const held = link.hold(API_CALL);
-  const page = await open('member', '/app/', { link });
+  const screens = link.hold(/^GET \/app\/assets\/mount-/);
+  const page = await open('member', 'about:blank', { link });
+  await page.goto('/app/', { waitUntil: 'commit' });
   await expect.poll(held.answered).toEqual(LAUNCH_CALLS);
+  await expect.poll(screens.answered).toHaveLength(1);
+  screens.release();
 
   const later = link.hold(API_CALL);
   held.release();

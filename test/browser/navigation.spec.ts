@@ -1,7 +1,11 @@
 import { gzipSync } from 'node:zlib';
 import { button, expect, liveCard, score, test } from './support';
 
-const LAZY_CHUNKS = /\/assets\/(?!index-|mount-).*\.js$/;
+/** Matches the scripts that the page doesn't name. */
+async function laterScripts(page) {
+  const html = await (await page.request.get('/app/')).text();
+  return ({ pathname }) => pathname.endsWith('.js') && !html.includes(pathname);
+}
 
 test('a linked screen has Home behind it, and each screen its address and title', async ({
   open,
@@ -59,11 +63,11 @@ test('a sheet is a dialog that its buttons, Escape, a tap outside and a swipe al
 
 test('a part that failed to download can be tried again', async ({ open }) => {
   const page = await open('member', '/health');
-  await page.route(LAZY_CHUNKS, (route) => route.abort());
+  await page.route(await laterScripts(page), (route) => route.abort());
   await page.goto('/app/');
   await button(page, 'Your account').click();
   await expect(button(page, 'Try again')).toBeVisible();
-  await page.unroute(LAZY_CHUNKS);
+  await page.unrouteAll();
   await button(page, 'Try again').click();
   await expect(button(page, 'Sign out')).toBeVisible();
 });
@@ -75,7 +79,7 @@ test('icons appear once their font can be downloaded', async ({ open }) => {
   await expect(page.getByRole('tab', { name: 'Home' })).toHaveText(/^[\ue000-\uf8ff]Home$/);
 });
 
-test('Home paints with at most 450 KB of gzipped JavaScript, and without its fonts', async ({
+test('Home paints with at most 300 KB of gzipped JavaScript, and without its fonts', async ({
   open,
   arenaA,
 }) => {
@@ -83,11 +87,11 @@ test('Home paints with at most 450 KB of gzipped JavaScript, and without its fon
   const scripts = [];
   page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response.body()));
   const neverAnswer = () => {};
-  await page.route(LAZY_CHUNKS, neverAnswer);
+  await page.route(await laterScripts(page), neverAnswer);
   await page.route(/\.(woff2|ttf)$/, neverAnswer);
   await page.goto('/app/', { waitUntil: 'commit' });
   await expect(liveCard(page, arenaA, '0–0')).toBeVisible();
   const sizes = (await Promise.all(scripts)).map((script) => gzipSync(script).length);
   expect(sizes).not.toEqual([]);
-  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(450_000);
+  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(300_000);
 });

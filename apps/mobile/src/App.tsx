@@ -3,12 +3,13 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PushGatewayContext, type PushGateway } from './features/alerts/PushGateway';
 import { Navigation } from './navigation/Navigation';
 import { logUncaught } from './shared/diagnostics';
 import { useFontsSettled } from './shared/fonts';
 import { CrashGuard } from './shared/frame';
+import { initialWindowMetrics } from './shared/windowMetrics';
 import { DataProvider, useAccountPhase, useSeasonsOpened } from './state';
 
 logUncaught();

@@ -1,32 +1,3 @@
 @tailwind base;
 @tailwind components;
 @tailwind utilities;
-
-/* The web page around the app. A phone ignores these rules. */
-html,
-body,
-#root {
-  height: 100%;
-  overflow: hidden;
-  background: theme('colors.page');
-}
-
-#root {
-  display: flex;
-}
-
-::selection {
-  background: theme('colors.lime / 35%');
-}
-
-[tabindex='0']:focus-visible:not(input, textarea) {
-  outline: 2px solid theme('colors.link');
-  outline-offset: -2px;
-}
-
-@media (prefers-reduced-motion: reduce) {
-  div {
-    animation-duration: 1ms !important;
-    animation-iteration-count: 1 !important;
-  }
-}

@@ -1,6 +1,4 @@
-// One download on the web, made after Home has painted. As several, the code that they share would
-// be moved into the first download by the bundler.
-export * from '@/features/account/entrance';
+// One download on the web, made after Home has painted.
 export * from '@/features/alerts';
 export * from '@/features/club';
 export * from '@/features/directory';

@@ -1,4 +1,9 @@
-import { registerRootComponent } from 'expo';
+import { flushSync } from 'react-dom';
+import { createRoot } from 'react-dom/client';
 import { App, type AppProps } from '../App';
 
-export const mount = (props: AppProps) => registerRootComponent(() => <App {...props} />);
+export function mount(props: AppProps) {
+  const root = document.querySelector('#root');
+  // At once, so that the saved scores don't queue behind the launch's answers.
+  if (root) flushSync(() => createRoot(root).render(<App {...props} />));
+}

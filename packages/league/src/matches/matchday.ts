@@ -19,8 +19,11 @@ export type Matchday = z.infer<typeof Matchday>;
 export const kickoffOf = (match: Pick<Match, 'actualKickoff' | 'scheduledKickoff'>) =>
   match.actualKickoff ?? match.scheduledKickoff;
 
+// The first call of localeCompare would delay a launch.
+const byArena = (a: Match, b: Match) => a.arena.charCodeAt(0) - b.arena.charCodeAt(0);
+
 export const byKickoff = (a: Match, b: Match) =>
-  Date.parse(kickoffOf(a)) - Date.parse(kickoffOf(b)) || a.arena.localeCompare(b.arena);
+  Date.parse(kickoffOf(a)) - Date.parse(kickoffOf(b)) || byArena(a, b);
 
 export const isWalkover = (match: Match) => !match.actualKickoff && match.awardReason !== null;
 
@@ -47,7 +50,7 @@ function firstOfEachClub(matches: readonly Match[]) {
 export function pickMatchday<Listed extends Match>(season: readonly Listed[], now = -Infinity) {
   const inOrder = season.filter((match) => !isOverdue(match, now)).sort(byKickoff);
   return {
-    live: inOrder.filter(isInPlay).sort((a, b) => a.arena.localeCompare(b.arena)),
+    live: inOrder.filter(isInPlay).sort(byArena),
     awaitingResult: season.filter((match) => isAwaitingResult(match, now)).sort(byKickoff),
     upcoming: firstOfEachClub(inOrder.filter(isToBePlayed)),
     recent: firstOfEachClub(inOrder.filter(isOver).sort(byResultDate).reverse()),

@@ -29,19 +29,14 @@ export interface LaterCards {
 const weekOf = ([first, ...rest]: readonly Match[]) =>
   first && rest.every(({ week }) => week === first.week) ? `Week ${first.week}` : undefined;
 
-function LiveNow({ matches }: { matches: Snapshot[] }) {
+function LiveDate({ matches }: { matches: Snapshot[] }) {
   const { timeZone } = useLeague();
   const isOffline = useIsOffline();
   const syncTime = useSyncTime();
-  if (!matches[0]) return null;
-  const when = [weekOf(matches), dayLabel(kickoffOf(matches[0]), timeZone)].filter(Boolean).join(' · ');
-  return (
-    <Section title="Live now" aside={isOffline && syncTime ? `Scores as of ${syncTime}` : when}>
-      {matches.map((match) => (
-        <ScoreCard key={match.id} match={match} />
-      ))}
-    </Section>
-  );
+  if (isOffline && syncTime) return `Scores as of ${syncTime}`;
+  return [weekOf(matches), matches[0] && dayLabel(kickoffOf(matches[0]), timeZone)]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 function Fixtures({ title, matches }: { title: string; matches: Match[] }) {
@@ -53,9 +48,11 @@ function Fixtures({ title, matches }: { title: string; matches: Match[] }) {
   );
 }
 
-export function MatchdayView({ matchday, ...later }: LaterCards & { matchday: Matchday }) {
+type Props = LaterCards & { matchday: Matchday };
+
+function BelowScores({ matchday, agenda, ...later }: Props & { agenda: ReturnType<typeof useAgenda> }) {
   const { clubId } = useMember();
-  const { live, next, lastResult, results, comingUp } = useAgenda(matchday, clubId);
+  const { live, next, lastResult, results, comingUp } = agenda;
   const isQuiet = live.length === 0;
   const hasPainted = useHasPainted();
   const otherMatches = (
@@ -65,8 +62,7 @@ export function MatchdayView({ matchday, ...later }: LaterCards & { matchday: Ma
     </>
   );
   return (
-    <View className="-mt-1 gap-4">
-      <LiveNow matches={live} />
+    <>
       {hasPainted && later.pinned(isQuiet)}
       <CaptainDue />
       {next && (
@@ -99,6 +95,25 @@ export function MatchdayView({ matchday, ...later }: LaterCards & { matchday: Ma
       {!isQuiet && clubId && later.alertsOffer}
       <LastSynced />
       <ReadAhead />
+    </>
+  );
+}
+
+/** On a match night the first frame holds the scores alone. Even their date waits, as the first use of Intl is slow. */
+export function MatchdayView(props: Props) {
+  const agenda = useAgenda(props.matchday, useMember().clubId);
+  const hasPainted = useHasPainted();
+  const isQuiet = agenda.live.length === 0;
+  return (
+    <View className="-mt-1 gap-4">
+      {!isQuiet && (
+        <Section title="Live now" aside={hasPainted && <LiveDate matches={agenda.live} />}>
+          {agenda.live.map((match) => (
+            <ScoreCard key={match.id} match={match} />
+          ))}
+        </Section>
+      )}
+      {(isQuiet || hasPainted) && <BelowScores agenda={agenda} {...props} />}
     </View>
   );
 }

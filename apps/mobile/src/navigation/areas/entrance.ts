@@ -1,5 +1,7 @@
+import type { ComponentType } from 'react';
+import type * as entrance from '@/features/account/entrance';
+import { lazily } from '@/shared/lazily';
 import { defineScreen } from '@/shared/routing';
-import { later } from '../later';
 
 declare module '@/shared/routing' {
   interface ScreenParams {
@@ -11,20 +13,25 @@ declare module '@/shared/routing' {
   }
 }
 
+const screen = <Name extends keyof typeof entrance>(name: Name) =>
+  lazily(
+    async () => (await import('@/features/account/entrance'))[name] as ComponentType,
+  ) as (typeof entrance)[Name];
+
 export const signedOutScreens = [
-  defineScreen({ name: 'SignIn', title: 'Sign in', component: later('SignInScreen') }),
-  defineScreen({ name: 'RequestCode', title: 'Set a password', component: later('RequestCodeScreen') }),
-  defineScreen({ name: 'NewPassword', title: 'New password', component: later('NewPasswordScreen') }),
+  defineScreen({ name: 'SignIn', title: 'Sign in', component: screen('SignInScreen') }),
+  defineScreen({ name: 'RequestCode', title: 'Set a password', component: screen('RequestCodeScreen') }),
+  defineScreen({ name: 'NewPassword', title: 'New password', component: screen('NewPasswordScreen') }),
 ];
 
 export const passwordLinkScreen = defineScreen({
   name: 'PasswordLink',
   title: 'New password',
-  component: later('PasswordLinkScreen'),
+  component: screen('PasswordLinkScreen'),
 });
 
 export const pendingScreen = defineScreen({
   name: 'Pending',
   title: 'Your membership',
-  component: later('PendingScreen'),
+  component: screen('PendingScreen'),
 });

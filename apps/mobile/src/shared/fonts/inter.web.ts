@@ -1,3 +1,4 @@
+import { logFailure } from '@floodlit/client/log';
 import latinExtended from '@fontsource-variable/inter/files/inter-latin-ext-wght-normal.woff2';
 import latin from '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2';
 import type { TextStyle } from 'react-native';
@@ -8,6 +9,8 @@ import { WEIGHTS, type Weight } from './weights';
 for (const [family, url] of Object.entries({ Inter: latin, InterExtended: latinExtended })) {
   document.fonts.add(new FontFace(family, `url("${url}")`, { weight: '100 900', display: 'swap' }));
 }
+// Otherwise the download would wait for the first text to be laid out.
+document.fonts.load('1em Inter').catch(logFailure('Downloading the font', 'info'));
 
 export const fontOf = (weight: Weight): TextStyle => ({
   fontFamily: 'Inter, InterExtended, system-ui, sans-serif',

@@ -1,7 +1,8 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 
-export function SectionHeading({ title, aside }: { title: string; aside?: string }) {
+export function SectionHeading({ title, aside }: { title: string; aside?: ReactNode }) {
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3">
       <View className="shrink flex-row items-center gap-2">
