@@ -11,7 +11,7 @@ import { readAllClubs, readClubs } from '../../records/clubs/reading';
 import { seasonClubs } from '../../records/clubs/tables';
 import { patchMembers } from '../../records/members/editing';
 import type { MemberPatch } from '../../records/members/planning';
-import { readMembers } from '../../records/members/reading';
+import { lockMembers, readMembers } from '../../records/members/reading';
 import { members, registrations } from '../../records/members/tables';
 import { addDraft, deleteDraft } from '../../records/seasons/editing';
 import { CURRENT_SEASON, readSeason } from '../../records/seasons/reading';
@@ -59,6 +59,8 @@ export async function changeReturning(
   draft: SeasonRow,
   { add = {}, remove = {} }: Partial<Record<'add' | 'remove', Partial<Returning>>>,
 ) {
+  // Removing a club locks its matches, and members must be locked before any match.
+  if (remove.clubIds && add.memberIds) await lockMembers(writing.db, add.memberIds);
   if (remove.memberIds) {
     const leaving = await readMembers(writing.db, draft.id, isAmong(members.id, remove.memberIds));
     await patchMembers(
