@@ -6,12 +6,12 @@ import { AddressPrompt } from '@/features/league';
 import { SeasonBanner } from '@/features/seasons';
 import { useRunsLeague } from '@/shared/football';
 import { BannersContext, CrashGuard, Toast } from '@/shared/ui';
-import { SeasonContext, useIsCutOff } from '@/state';
+import { SeasonContext, useIsOffline } from '@/state';
 import { Menu } from './Menu';
 import { Routes } from './Routes';
 
-function CutOffBanner() {
-  if (!useIsCutOff()) return null;
+function OfflineBanner() {
+  if (!useIsOffline()) return null;
   return (
     <p
       role="status"
@@ -34,7 +34,7 @@ export function Pages() {
   const [, params] = useRoute('/seasons/:seasonId/*?');
   const banners = (
     <>
-      <CutOffBanner />
+      <OfflineBanner />
       {params && <SeasonBanner id={params.seasonId} />}
       {/* These belong to the current season, whichever the page shows. */}
       <SeasonContext value={null}>

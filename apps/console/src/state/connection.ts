@@ -19,7 +19,7 @@ export function useLiveFeed(isWanted: boolean) {
 
 const onStatus = (listener: () => void) => feed.on('status', listener);
 
-export const useIsCutOff = () => useSyncExternalStore(onStatus, () => feed.status() === 'offline');
+export const useIsOffline = () => useSyncExternalStore(onStatus, () => feed.status() === 'offline');
 
 function everySecond(listener: () => void) {
   const timer = setInterval(listener, 1000);

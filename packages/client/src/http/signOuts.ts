@@ -13,7 +13,7 @@ const RefreshTokens = z.array(z.string());
 export function createSignOuts(transport: Transport, store: TokenStore['signedOut']) {
   const owed = new Set<string>();
   const stored = async () => parseJson(RefreshTokens, await store?.read()) ?? [];
-  const restore = (change: (tokens: string[]) => string[]) =>
+  const updateStored = (change: (tokens: string[]) => string[]) =>
     stored()
       .then(change)
       .then((tokens) => store?.write(tokens.length > 0 ? JSON.stringify(tokens) : null))
@@ -26,7 +26,7 @@ export function createSignOuts(transport: Transport, store: TokenStore['signedOu
         if (isTransient(error)) throw error;
       });
       owed.delete(refreshToken);
-      await restore((tokens) => tokens.filter((token) => token !== refreshToken));
+      await updateStored((tokens) => tokens.filter((token) => token !== refreshToken));
     }
   }
   const retry = retrying(sendAll);
@@ -35,7 +35,7 @@ export function createSignOuts(transport: Transport, store: TokenStore['signedOu
     retry,
     remember(refreshToken: string) {
       owed.add(refreshToken);
-      return restore((tokens) => [...tokens, refreshToken]);
+      return updateStored((tokens) => [...tokens, refreshToken]);
     },
   };
 }

@@ -141,6 +141,10 @@ export const isInPlay = ({ status }: Pick<Match, 'status'>) => status === 'live'
 export const isToBePlayed = ({ status, calledOff }: Pick<Match, 'status' | 'calledOff'>) =>
   status === 'scheduled' && !calledOff;
 
+/** To be played, or postponed and waiting for a date. */
+export const isOutstanding = ({ status, calledOff }: Pick<Match, 'status' | 'calledOff'>) =>
+  status === 'scheduled' && calledOff?.kind !== 'cancelled';
+
 type Standing = Pick<Match, 'status'> & Partial<Pick<Match, 'calledOff'>>;
 
 /** It has a result, signed or not. */

@@ -2,11 +2,11 @@ import { accountRoutes, passwordLinkIn, permissionsOf } from '@floodlit/league/a
 import { useState, type ReactNode } from 'react';
 import { IoLockClosedOutline } from 'react-icons/io5';
 import { useLocation } from 'wouter';
-import { Bone, Button, buttonLook, Empty, Loaded } from '@/shared/ui';
+import { Skeleton, Button, buttonLook, Empty, Loaded } from '@/shared/ui';
 import { AdminContext, api, useRead, useLiveFeed, useSignIn } from '@/state';
 import { Entrance } from './Entrance';
 import { PasswordLinkForm } from './PasswordLinkForm';
-import { Porch } from './Porch';
+import { SignInLayout } from './SignInLayout';
 
 function NotAnAdmin({ email }: { email: string }) {
   const ways = (
@@ -37,11 +37,11 @@ function SignedIn({ children }: { children: ReactNode }) {
 
   if (signedIn) return <AdminContext value={signedIn}>{children}</AdminContext>;
   return (
-    <Porch>
-      <Loaded answer={me} skeleton={<Bone className="mx-auto h-1.5 w-32" />}>
+    <SignInLayout>
+      <Loaded answer={me} skeleton={<Skeleton className="mx-auto h-1.5 w-32" />}>
         {({ member: { email } }) => <NotAnAdmin email={email} />}
       </Loaded>
-    </Porch>
+    </SignInLayout>
   );
 }
 
@@ -58,15 +58,15 @@ export function AdminGate({ children }: { children: ReactNode }) {
   if (phase === 'opening') return null;
   if (link)
     return (
-      <Porch>
+      <SignInLayout>
         <PasswordLinkForm link={link} onClose={closeLink} />
-      </Porch>
+      </SignInLayout>
     );
   return phase === 'signedIn' ? (
     <SignedIn>{children}</SignedIn>
   ) : (
-    <Porch>
+    <SignInLayout>
       <Entrance />
-    </Porch>
+    </SignInLayout>
   );
 }

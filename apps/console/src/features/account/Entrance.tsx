@@ -3,7 +3,7 @@ import { Form, useFormikContext } from 'formik';
 import { useState, type ReactNode } from 'react';
 import { IoKeypadOutline, IoTimeOutline } from 'react-icons/io5';
 import { EmailField, FormState, SecretField, Submit, TextField } from '@/shared/forms';
-import { Button, Notice } from '@/shared/ui';
+import { Button, Callout } from '@/shared/ui';
 import { api, openSession, useSignIn } from '@/state';
 import { NewPasswordField } from './PasswordLinkForm';
 
@@ -71,9 +71,9 @@ export function Entrance() {
             onGo={go}
           >
             {phase === 'expired' && (
-              <Notice tone="yellow" icon={IoTimeOutline}>
+              <Callout tone="yellow" icon={IoTimeOutline}>
                 Your session has ended. Sign in again to carry on.
-              </Notice>
+              </Callout>
             )}
             <EmailField autoComplete="username" />
             <SecretField name="password" label="Password" autoComplete="current-password" />

@@ -17,7 +17,7 @@ import {
   TextField,
   useRecordId,
 } from '@/shared/forms';
-import { counted, Notice } from '@/shared/ui';
+import { counted, Callout } from '@/shared/ui';
 import { api, feed, save, useRead, useTimeZone } from '@/state';
 import { AUDIENCE_NAMES, unlessPassed } from './announcement';
 
@@ -34,9 +34,9 @@ function AudienceFields({ audience, clubId }: { audience: AnnouncementAudience; 
       />
       {isToClub && <ClubField label="Club" />}
       {sizes && (!isToClub || clubId) && (
-        <Notice tone="cyan" icon={IoPeopleOutline}>
+        <Callout tone="cyan" icon={IoPeopleOutline}>
           It will reach {counted(isToClub ? (sizes.clubs[clubId] ?? 0) : sizes[audience], 'member')}.
-        </Notice>
+        </Callout>
       )}
     </>
   );

@@ -1,4 +1,5 @@
 import type { Club } from '@floodlit/league/clubs';
+import { isOutstanding } from '@floodlit/league/matches';
 import { officeRoutes } from '@floodlit/league/office';
 import { tableRoutes } from '@floodlit/league/table';
 import { ChoiceField, EditSheet } from '@/shared/forms';
@@ -13,9 +14,7 @@ interface Props {
 
 export function WithdrawSheet({ club, onClose }: Props) {
   const { query } = useSeason();
-  const left = useClubMatches(club.id)?.filter(
-    ({ status, calledOff }) => status === 'scheduled' && calledOff?.kind !== 'cancelled',
-  );
+  const left = useClubMatches(club.id)?.filter(isOutstanding);
   // A withdrawn club's unplayed matches are already cancelled or awarded, and can't be counted here.
   const unplayed =
     left && !club.withdrawal

@@ -2,7 +2,7 @@ import { useAction } from '@floodlit/hooks/writes';
 import { kebabCase } from 'es-toolkit';
 import type { ComponentProps } from 'react';
 import { IoDownloadOutline } from 'react-icons/io5';
-import { Button, Notice, saveAsFile } from '@/shared/ui';
+import { Button, Callout, saveAsFile } from '@/shared/ui';
 
 interface Props extends ComponentProps<typeof Button> {
   /** In words, without its ending. */
@@ -20,7 +20,7 @@ export function DownloadButton({ fileName, read, ...button }: Props) {
       <Button kind="secondary" icon={IoDownloadOutline} busy={busy} onClick={() => run()} {...button} />
       {failure && (
         <div className="w-full">
-          <Notice>{failure}</Notice>
+          <Callout>{failure}</Callout>
         </div>
       )}
     </>

@@ -3,7 +3,7 @@ import { historyRoutes } from '@floodlit/league/office';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { groupBy } from 'es-toolkit';
 import { IoTimeOutline } from 'react-icons/io5';
-import { Button, Empty, IconDisc, Loaded, MenuRow, Notice, RecordsPage, Section, Sheet } from '@/shared/ui';
+import { Button, Empty, IconDisc, Loaded, MenuRow, Callout, RecordsPage, Section, Sheet } from '@/shared/ui';
 import { api, useTimeZone } from '@/state';
 import { Entries } from './Entries';
 
@@ -44,7 +44,7 @@ function History({ subjectId, subjectName }: Subject) {
                 <Entries rows={ofDay} />
               </Section>
             ))}
-            {history.isFetchNextPageError && <Notice>{history.error.message}</Notice>}
+            {history.isFetchNextPageError && <Callout>{history.error.message}</Callout>}
             {history.hasNextPage && (
               <Button kind="link" busy={history.isFetchingNextPage} onClick={() => history.fetchNextPage()}>
                 Show earlier changes

@@ -7,7 +7,7 @@ import {
 } from '@floodlit/league/imports';
 import { z } from 'zod';
 import { CheckField, FormSheet, SelectField } from '@/shared/forms';
-import { Button, counted, Notice, TwoLines, useSheets } from '@/shared/ui';
+import { Button, counted, Callout, TwoLines, useSheets } from '@/shared/ui';
 import type { OnAnswer } from './answers';
 import { columnName } from './kinds';
 
@@ -77,7 +77,7 @@ export function Columns({ report, ...props }: Props & { report: ImportReport }) 
     <>
       {needsColumns ? (
         <>
-          <Notice tone="yellow">{problems[0]?.cause}</Notice>
+          <Callout tone="yellow">{problems[0]?.cause}</Callout>
           <Button onClick={match}>Match the columns</Button>
         </>
       ) : (

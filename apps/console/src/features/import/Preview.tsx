@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { IoCheckmarkCircleOutline } from 'react-icons/io5';
 import { Link } from 'wouter';
-import { Button, buttonLook, counted, Notice, SaveStatus } from '@/shared/ui';
+import { Button, buttonLook, counted, Callout, SaveStatus } from '@/shared/ui';
 import { api, save, useSeason } from '@/state';
 import { AnswerList } from './AnswerList';
 import { combined, withAnswer, withoutAnswer, type Answer } from './answers';
@@ -70,9 +70,9 @@ export function Preview({ kind, file, firstReport }: Props) {
         <Outcomes report={{ ...report, applied: apply.done }}>
           <SaveStatus {...apply} />
           {apply.done || changes === 0 ? (
-            <Notice tone="green" icon={IoCheckmarkCircleOutline}>
+            <Callout tone="green" icon={IoCheckmarkCircleOutline}>
               {apply.done ? `The ${kind} are imported.` : 'This file changes nothing.'}
-            </Notice>
+            </Callout>
           ) : (
             <Button busy={apply.busy || review.isPending} onClick={() => apply.run()}>
               Import {counted(changes, 'row')}

@@ -1,9 +1,9 @@
 import { IoRefresh } from 'react-icons/io5';
-import { Button, Notice } from '@/shared/ui';
+import { Button, Callout } from '@/shared/ui';
 
 export const PreviewFailure = ({ error, onRetry }: { error: Error; onRetry: () => void }) => (
   <>
-    <Notice>{error.message}</Notice>
+    <Callout>{error.message}</Callout>
     <Button kind="secondary" icon={IoRefresh} onClick={onRetry}>
       Try again
     </Button>

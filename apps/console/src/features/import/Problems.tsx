@@ -2,7 +2,7 @@ import type { ImportProblem, ImportReport } from '@floodlit/league/imports';
 import { compact, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { FormSheet, TextField } from '@/shared/forms';
-import { Button, counted, Notice, Paged, Section, TwoLines, useSheets } from '@/shared/ui';
+import { Button, counted, Callout, Paged, Section, TwoLines, useSheets } from '@/shared/ui';
 import type { OnAnswer } from './answers';
 import { columnName } from './kinds';
 
@@ -51,11 +51,11 @@ function FixSheet({
       }
       onClose={onClose}
     >
-      {causeIn(null) && <Notice>{causeIn(null)}</Notice>}
+      {causeIn(null) && <Callout>{causeIn(null)}</Callout>}
       {Object.keys(cells).map((column) => (
         <div key={column} className="grid grid-cols-1 gap-2">
           <TextField name={column} label={columnName(column)} />
-          {causeIn(column) && <Notice>{causeIn(column)}</Notice>}
+          {causeIn(column) && <Callout>{causeIn(column)}</Callout>}
         </div>
       ))}
     </FormSheet>
@@ -71,7 +71,7 @@ export function Problems({ report, onAnswer }: { report: ImportReport; onAnswer:
   return (
     <>
       {ofFile.map(({ cause }) => (
-        <Notice key={cause}>{cause}</Notice>
+        <Callout key={cause}>{cause}</Callout>
       ))}
       {rows.length > 0 && (
         <Section

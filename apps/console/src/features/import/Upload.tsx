@@ -2,7 +2,7 @@ import { guidedImportRoutes, MAX_IMPORT_BYTES, type ImportKind } from '@floodlit
 import { useMutation } from '@tanstack/react-query';
 import { IoCloudUploadOutline, IoDocumentTextOutline } from 'react-icons/io5';
 import { z } from 'zod';
-import { Bone, IconDisc, TwoLines } from '@/shared/ui';
+import { FileChooser, Skeleton } from '@/shared/ui';
 import { api, useSeason } from '@/state';
 import { Preview } from './Preview';
 import { PreviewFailure } from './PreviewFailure';
@@ -24,28 +24,17 @@ export function Upload({ kind }: { kind: ImportKind }) {
 
   return (
     <>
-      <div className="row relative rounded-2xl border border-dashed border-lime/40 bg-card py-5 hover:bg-raised/50">
-        <IconDisc icon={chosen ? IoDocumentTextOutline : IoCloudUploadOutline} size={24} />
-        <TwoLines
-          title={chosen?.name ?? 'Choose an Excel or CSV file'}
-          detail={chosen ? 'Choose another file' : 'You see what it changes before anything is saved.'}
-        />
-        <input
-          type="file"
-          accept=".xlsx,.csv,.tsv,.txt,text/csv"
-          aria-label={`Choose a file of ${kind}`}
-          className="absolute inset-0 size-full cursor-pointer rounded-2xl text-[0px] file:hidden"
-          onChange={({ target }) => {
-            const file = target.files?.[0];
-            if (file) reading.mutate(file);
-            // So that the same file can be chosen again once it has been mended.
-            target.value = '';
-          }}
-        />
-      </div>
+      <FileChooser
+        icon={chosen ? IoDocumentTextOutline : IoCloudUploadOutline}
+        title={chosen?.name ?? 'Choose an Excel or CSV file'}
+        detail={chosen ? 'Choose another file' : 'You see what it changes before anything is saved.'}
+        accept=".xlsx,.csv,.tsv,.txt,text/csv"
+        aria-label={`Choose a file of ${kind}`}
+        onChoose={([file]) => reading.mutate(file)}
+      />
       {reading.isPending && (
         <div role="status" aria-label="Reading the file">
-          <Bone className="h-32" />
+          <Skeleton className="h-32" />
         </div>
       )}
       {error && chosen && <PreviewFailure error={error} onRetry={() => reading.mutate(chosen)} />}

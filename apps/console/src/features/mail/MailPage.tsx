@@ -1,9 +1,9 @@
 import type { ColorName } from '@floodlit/client/theme';
 import { useAction } from '@floodlit/hooks/writes';
-import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import { mailRoutes, type ListedEmail } from '@floodlit/league/mail';
 import { useQuery } from '@tanstack/react-query';
 import { IoMailOutline, IoPaperPlaneOutline, IoRefresh } from 'react-icons/io5';
+import { dayAndTime } from '@/shared/football';
 import {
   Button,
   Empty,
@@ -45,7 +45,7 @@ function Emails({ title, total, emails }: { title: string; total: number; emails
               <Pill tone={STATES[state].tone}>{STATES[state].label}</Pill>
             </div>
             <p className="text-xs text-quiet">
-              {label} · {dayLabel(queuedAt, timeZone)}, {timeLabel(queuedAt, timeZone)}
+              {label} · {dayAndTime(queuedAt, timeZone)}
             </p>
             {reason && <p className="mt-1 rounded-xl bg-raised px-3 py-2 text-sm">{reason}</p>}
           </li>

@@ -2,7 +2,7 @@ import type { Member } from '@floodlit/league/accounts';
 import { BulkChange, bulkPatch, officeRoutes } from '@floodlit/league/office';
 import { useFormikContext } from 'formik';
 import { ClubField, FormSheet } from '@/shared/forms';
-import { counted, Effects, Notice } from '@/shared/ui';
+import { counted, Effects, Callout } from '@/shared/ui';
 import { save, useClubs, useSeason } from '@/state';
 
 const WORDING = {
@@ -27,7 +27,7 @@ function BulkEffects({ members }: { members: Member[] }) {
   const unchanged = plans.filter((plan) => !plan.patch && !plan.problem);
   const leaders = plans.filter(({ patch, role }) => patch?.clubId && (role === 'captain' || role === 'vice'));
   // After a try, the server's refusal says the same.
-  if (problem) return submitCount === 0 && <Notice>{problem}</Notice>;
+  if (problem) return submitCount === 0 && <Callout>{problem}</Callout>;
   return (
     <Effects
       of={[

@@ -4,6 +4,7 @@ import { IoAdd, IoShieldOutline } from 'react-icons/io5';
 import { useSearchParams } from 'wouter';
 import {
   ArenaField,
+  clubChoices,
   FormSheet,
   NumberField,
   SelectField,
@@ -14,14 +15,14 @@ import {
 } from '@/shared/forms';
 import { Button, useSheets } from '@/shared/ui';
 import { feed, save, useSeason, useSeasonMatches, useTimeZone } from '@/state';
-import { pickingFrom, usePlayingClubs } from './clubs';
+import { usePlayingClubs } from './clubs';
 
 function AddMatchSheet({ onClose }: { onClose: () => void }) {
   const id = useRecordId();
   const { query } = useSeason();
   const timeZone = useTimeZone();
   const { toInstant } = useLeagueTime();
-  const club = { icon: IoShieldOutline, ...pickingFrom(usePlayingClubs()) };
+  const club = { icon: IoShieldOutline, ...clubChoices(usePlayingClubs()) };
   const [search, setSearch] = useSearchParams();
   const weeks = weeksOf(useSeasonMatches().data ?? []);
   const shownWeek = search.get('week') ?? currentWeek(weeks, feed.clock.now(), timeZone)?.week ?? 1;

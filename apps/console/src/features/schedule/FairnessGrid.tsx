@@ -4,7 +4,7 @@ import { clsx } from 'clsx';
 import { mean } from 'es-toolkit';
 import { IoCheckmarkCircleOutline } from 'react-icons/io5';
 import { Crest } from '@/shared/football';
-import { counted, Notice, Section } from '@/shared/ui';
+import { counted, Callout, Section } from '@/shared/ui';
 import { useClubs, useTimeZone } from '@/state';
 import { usePlayingClubs } from './clubs';
 
@@ -37,12 +37,14 @@ export function FairnessGrid({ matches, entry }: { matches: PlannedMatch[]; entr
   return (
     <Section title="Fairness" detail="Matches by time and arena">
       {unmet.length > 0 ? (
-        <Notice tone="yellow">Not every wish fits. {unmet.join(' ')} Shuffle, or add a kick-off time.</Notice>
+        <Callout tone="yellow">
+          Not every wish fits. {unmet.join(' ')} Shuffle, or add a kick-off time.
+        </Callout>
       ) : (
         entry.avoid.length > 0 && (
-          <Notice tone="green" icon={IoCheckmarkCircleOutline}>
+          <Callout tone="green" icon={IoCheckmarkCircleOutline}>
             Every wish is met.
-          </Notice>
+          </Callout>
         )
       )}
       <div role="group" aria-label="Fairness grid" tabIndex={0} className="card overflow-x-auto pb-2">

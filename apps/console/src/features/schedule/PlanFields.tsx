@@ -5,10 +5,18 @@ import { compact } from 'es-toolkit';
 import { FieldArray, Form, useFormikContext } from 'formik';
 import { useEffect, type ReactNode } from 'react';
 import { IoAdd, IoClose } from 'react-icons/io5';
-import { ChoiceField, FieldNote, SelectField, Submit, TextField, useEntry } from '@/shared/forms';
+import {
+  ChoiceField,
+  clubChoices,
+  FieldNote,
+  SelectField,
+  Submit,
+  TextField,
+  useEntry,
+} from '@/shared/forms';
 import { Button, counted, IconButton, Section } from '@/shared/ui';
 import { useSeason, useTimeZone } from '@/state';
-import { pickingFrom, usePlayingClubs } from './clubs';
+import { usePlayingClubs } from './clubs';
 import { typedPlans, type PlanValues } from './planForm';
 
 /** A date said back in words, since the browser may put the month before the day. */
@@ -118,7 +126,7 @@ export function PlanFields({ periodMinutes }: { periodMinutes: number }) {
         <ListField name="avoid" noun="wish" blank={{ clubId: '', time: '' }}>
           {(index) => (
             <div className="grid grid-cols-[minmax(0,1fr)_6.5rem] gap-2">
-              <SelectField name={`avoid.${index}.clubId`} label="Club" {...pickingFrom(clubs)} />
+              <SelectField name={`avoid.${index}.clubId`} label="Club" {...clubChoices(clubs)} />
               <SelectField
                 name={`avoid.${index}.time`}
                 label="Avoids"

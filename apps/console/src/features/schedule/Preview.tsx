@@ -4,7 +4,7 @@ import { scheduleRoutes, type Schedule, type ScheduleEntry } from '@floodlit/lea
 import { compact } from 'es-toolkit';
 import { IoOptionsOutline, IoShuffle } from 'react-icons/io5';
 import { Redirect } from 'wouter';
-import { Button, counted, Effects, Notice, SaveStatus, toast } from '@/shared/ui';
+import { Button, counted, Effects, Callout, SaveStatus, toast } from '@/shared/ui';
 import { feed, save, useSeason, useTimeZone } from '@/state';
 import { FairnessGrid } from './FairnessGrid';
 import { Programme } from './Programme';
@@ -50,7 +50,7 @@ export function Preview({ entry, matches, replaced, digest, onShuffle, onEdit }:
               ends.some((at) => Date.parse(at) < feed.clock.now()) && 'Starts the season in the past.',
             ]}
           />
-          {shuffle.failure && <Notice>{shuffle.failure}</Notice>}
+          {shuffle.failure && <Callout>{shuffle.failure}</Callout>}
           <SaveStatus {...saving} />
         </div>
         <div className="grid grid-cols-2 gap-2 xl:grid-cols-[1fr_1fr_auto]">

@@ -1,6 +1,6 @@
 import { permissionsOf, type Member } from '@floodlit/league/accounts';
 import { clubRoutes, type Club } from '@floodlit/league/clubs';
-import { isInPlay, isProvisional, matchRoutes, type Match } from '@floodlit/league/matches';
+import { isInPlay, isOutstanding, isProvisional, matchRoutes, type Match } from '@floodlit/league/matches';
 import { officeRoutes } from '@floodlit/league/office';
 import { differenceBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
@@ -14,7 +14,7 @@ import {
   Effects,
   Loaded,
   MenuRow,
-  Notice,
+  Callout,
   Paged,
   RecordsPage,
   Section,
@@ -113,9 +113,7 @@ function Summary({ ending, draft }: Record<'ending' | 'draft', Records>) {
   const current = useCurrentSeason();
   const { sheet, open } = useSheets();
   const blocking = ending.matches.filter((match) => isInPlay(match) || isProvisional(match));
-  const unplayed = ending.matches.filter(
-    ({ status, calledOff }) => status === 'scheduled' && calledOff?.kind !== 'cancelled',
-  );
+  const unplayed = ending.matches.filter(isOutstanding);
   const clubs = differenceBy(ending.clubs, draft.clubs, ({ id }) => id);
   const members = differenceBy(passHolders(ending), passHolders(draft), ({ id }) => id);
   const effects = [
@@ -130,10 +128,10 @@ function Summary({ ending, draft }: Record<'ending' | 'draft', Records>) {
     <>
       <Effects of={effects} />
       {blocking.length > 0 && (
-        <Notice>
+        <Callout>
           {current.name} can’t close with a match in play, or a result unsigned or disputed. Settle those
           below first.
-        </Notice>
+        </Callout>
       )}
       {/* These lists name the current season's clubs. */}
       <SeasonContext value={null}>

@@ -3,7 +3,7 @@ import { dayLabel, nearDayLabel, timeLabel } from '@floodlit/league/calendar';
 import { clockMinute, type Match } from '@floodlit/league/matches';
 import { clsx } from 'clsx';
 import { IoPause } from 'react-icons/io5';
-import { useAtServerTime, useClubs, useIsCutOff, useTimeZone } from '@/state';
+import { useAtServerTime, useClubs, useIsOffline, useTimeZone } from '@/state';
 import { Pill } from '../ui';
 
 /** Where a match stands, which time alone can change. */
@@ -12,10 +12,10 @@ export function useMatchState(match: Match) {
   return useAtServerTime((now) => matchStateOf(match, clubs, now));
 }
 
-/** The clock of a match in play. Cut off, it runs on greyed, since another admin may have blown a whistle. */
+/** The clock of a match in play. Offline, it runs on in grey, since another admin may have blown a whistle. */
 export function Clock({ match }: { match: Match }) {
   const minute = useAtServerTime((now) => clockMinute(match, now));
-  const running = useIsCutOff() ? 'bg-raised' : 'bg-lime text-page';
+  const running = useIsOffline() ? 'bg-raised' : 'bg-lime text-page';
   const state = useMatchState(match);
   if (state === 'awaitingResult') return <ResultPill match={match} />;
   return (

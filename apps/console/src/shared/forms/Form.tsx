@@ -10,7 +10,7 @@ import {
 } from 'formik';
 import { createContext, use, type ComponentProps, type ReactNode } from 'react';
 import type { z } from 'zod';
-import { Button, Notice, SaveStatus } from '../ui';
+import { Button, Callout, SaveStatus } from '../ui';
 
 export type Submitted<Values> = Pick<FormikHelpers<Values>, 'setValues'> & { values: Values };
 
@@ -63,7 +63,7 @@ export function Submit(button: ComponentProps<typeof Button>) {
   return (
     <>
       {submitCount > 0 && !isValid ? (
-        <Notice>Check the fields marked in red.</Notice>
+        <Callout>Check the fields marked in red.</Callout>
       ) : (
         <SaveStatus busy={isSubmitting} failure={failure} />
       )}

@@ -5,7 +5,7 @@ import { reads, type Answer } from '@/state';
 import { Button } from './Button';
 import { Empty } from './Empty';
 
-export const Bone = ({ className }: { className: string }) => (
+export const Skeleton = ({ className }: { className: string }) => (
   <div className={clsx('rounded-xl bg-raised motion-safe:animate-pulse', className)} />
 );
 
@@ -13,10 +13,10 @@ const ROWS = (
   <div className="rows">
     {[1, 2, 3, 4].map((row) => (
       <div key={row} className="row">
-        <Bone className="size-9" />
+        <Skeleton className="size-9" />
         <div className="grid flex-1 gap-2">
-          <Bone className="h-3.5 w-1/2" />
-          <Bone className="h-3 w-1/3" />
+          <Skeleton className="h-3.5 w-1/2" />
+          <Skeleton className="h-3 w-1/3" />
         </div>
       </div>
     ))}

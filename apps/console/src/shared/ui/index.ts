@@ -5,6 +5,7 @@ export { CrashGuard } from './CrashGuard';
 export * from './download';
 export * from './Effects';
 export * from './Empty';
+export * from './FileChooser';
 export * from './Floodlight';
 export * from './Loaded';
 export * from './MenuRow';

@@ -23,8 +23,8 @@ export function Pill({ tone = 'white', icon: Icon, children }: Props) {
   );
 }
 
-/** A line of news. Left at its defaults it reports a failure. */
-export function Notice({ tone = 'redText', icon: Icon = IoAlertCircleOutline, children }: Props) {
+/** A message in a tinted box. By default it reports a failure. */
+export function Callout({ tone = 'redText', icon: Icon = IoAlertCircleOutline, children }: Props) {
   return (
     <p
       role={tone === 'redText' ? 'alert' : 'status'}

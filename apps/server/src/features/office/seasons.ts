@@ -1,4 +1,4 @@
-import { isInPlay, isProvisional } from '@floodlit/league/matches';
+import { isInPlay, isOutstanding, isProvisional } from '@floodlit/league/matches';
 import type { RulesEntry, SeasonEntry } from '@floodlit/league/office';
 import { delaysFor } from '@floodlit/league/schedule';
 import { and, eq, isNull } from 'drizzle-orm';
@@ -60,7 +60,7 @@ export async function openDraft(writing: LeagueWriting, draft: SeasonRow) {
     );
   }
   const edits = programme
-    .filter((match) => match.status === 'scheduled' && match.calledOff?.kind !== 'cancelled')
+    .filter(isOutstanding)
     .map((match) => ({ before: match, patch: calledOff(match, SEASON_ENDED) }));
   await saveFixtures(writing, current, { edits });
 

@@ -13,7 +13,7 @@ import {
   SelectField,
   typedNumber,
 } from '@/shared/forms';
-import { Button, Notice } from '@/shared/ui';
+import { Button, Callout } from '@/shared/ui';
 import { asShown, queueEntry, useSides } from '@/state';
 import { useSquad } from '../recording/squads';
 import { useEventLabel, type EventSheetProps } from './quickSheets';
@@ -129,7 +129,7 @@ export function CorrectEventSheet({
           {match.halftimeAt && <HalfField match={match} />}
           <SideField match={match} />
           <PlayerFields match={match} event={stored} />
-          {warning && <Notice tone="yellow">{warning}</Notice>}
+          {warning && <Callout tone="yellow">{warning}</Callout>}
           <Button small kind="danger" icon={IoTrashOutline} onClick={onDelete}>
             Delete
           </Button>

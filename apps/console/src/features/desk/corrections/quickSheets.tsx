@@ -3,7 +3,7 @@ import { useAction } from '@floodlit/hooks/writes';
 import { patchOfEntry } from '@floodlit/league/desk';
 import { isGoal, WHISTLES, type Match, type MatchEvent, type Whistle } from '@floodlit/league/matches';
 import { pick } from 'es-toolkit';
-import { ConfirmSheet, Notice, Sheet, toast } from '@/shared/ui';
+import { ConfirmSheet, Callout, Sheet, toast } from '@/shared/ui';
 import { asShown, feed, queueEntry, useClubs, useSides } from '@/state';
 import { PlayerTiles } from '../recording/PlayerTiles';
 import { signingWarning } from './signing';
@@ -40,7 +40,7 @@ export function NameSheet({ match, event, onClose }: EventSheetProps) {
     <Sheet
       title={event.playerId ? 'Who assisted?' : 'Who scored?'}
       detail={label}
-      footer={failure && <Notice>{failure}</Notice>}
+      footer={failure && <Callout>{failure}</Callout>}
       onClose={onClose}
     >
       <PlayerTiles match={match} event={event} onPick={run} />

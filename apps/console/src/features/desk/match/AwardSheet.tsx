@@ -2,7 +2,7 @@ import { Award, deskRoutes } from '@floodlit/league/desk';
 import type { Match } from '@floodlit/league/matches';
 import { z } from 'zod';
 import { ChoiceField, EditSheet, FieldPair, NumberField, typedNumber } from '@/shared/forms';
-import { Notice } from '@/shared/ui';
+import { Callout } from '@/shared/ui';
 import { fetchMatch, save, useSides } from '@/state';
 import { ReasonField } from './ReasonField';
 import { RESULT_FIELDS, signingEffects } from './resultSheets';
@@ -55,7 +55,7 @@ export function AwardSheet({ match, onClose }: { match: Match; onClose: () => vo
           hint="Goals that stand stay in players’ stats and fantasy points."
         />
       )}
-      <Notice tone="yellow">{signingEffects(match)}</Notice>
+      <Callout tone="yellow">{signingEffects(match)}</Callout>
     </EditSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { isAbandoned, isToBePlayed, type Match } from '@floodlit/league/matches';
+import { isAbandoned, isOutstanding, isToBePlayed, type Match } from '@floodlit/league/matches';
 import { IoArrowUndoOutline, IoCalendarOutline, IoCloseCircleOutline, IoRainyOutline } from 'react-icons/io5';
 import { dayAndTime } from '@/shared/football';
 import { IconDisc, MenuRow, type OpenSheet } from '@/shared/ui';
@@ -10,12 +10,11 @@ import { CallOffSheet, ReinstateSheet } from './callOffSheets';
 export function CallOffRows({ match, open }: { match: Match; open: OpenSheet }) {
   const arenaName = useArenaName();
   const slot = `${dayAndTime(match.scheduledKickoff, useTimeZone())} · ${arenaName(match.arena)}`;
-  const isOwed = match.status === 'scheduled' && match.calledOff?.kind !== 'cancelled';
   // A replay's old slot is the abandoned match's.
-  const canReinstate = match.calledOff && !(isOwed && match.replayOfId);
+  const canReinstate = match.calledOff && !(isOutstanding(match) && match.replayOfId);
   return (
     <>
-      {isOwed && (
+      {isOutstanding(match) && (
         <MenuRow
           lead={<IconDisc icon={IoCalendarOutline} tone="cyan" />}
           title={match.calledOff ? 'Give it a date' : 'Move this match'}
@@ -39,7 +38,7 @@ export function CallOffRows({ match, open }: { match: Match; open: OpenSheet }) 
           onClick={() => open(CallOffSheet, { match, kind: 'postponed' })}
         />
       )}
-      {isOwed && (
+      {isOutstanding(match) && (
         <MenuRow
           lead={<IconDisc icon={IoCloseCircleOutline} tone="redText" />}
           title="Cancel this match"

@@ -1,5 +1,5 @@
 import { dayLabel } from '@floodlit/league/calendar';
-import { isToBePlayed, type Match } from '@floodlit/league/matches';
+import { isOutstanding, isToBePlayed, type Match } from '@floodlit/league/matches';
 import { groupBy } from 'es-toolkit';
 import { Button, counted, TwoLines, useSheets } from '@/shared/ui';
 import { useTimeZone } from '@/state';
@@ -9,8 +9,8 @@ import { MoveNightSheet, PostponeNightSheet } from './nightSheets';
 export function Nights({ matches: listed }: { matches: Match[] }) {
   const timeZone = useTimeZone();
   const { sheet, open } = useSheets();
-  const owed = listed.filter((match) => isToBePlayed(match) || match.calledOff?.kind === 'postponed');
-  const days = groupBy(owed, ({ scheduledKickoff }) => dayLabel(scheduledKickoff, timeZone));
+  const outstanding = listed.filter(isOutstanding);
+  const days = groupBy(outstanding, ({ scheduledKickoff }) => dayLabel(scheduledKickoff, timeZone));
 
   function night([day, matches]: [string, Match[]]) {
     if (matches.length < 2) return null;

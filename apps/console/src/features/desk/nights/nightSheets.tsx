@@ -4,7 +4,7 @@ import type { Match } from '@floodlit/league/matches';
 import { instantAt } from '@floodlit/league/zoned';
 import { useField } from 'formik';
 import { CheckField, FormSheet, TextField } from '@/shared/forms';
-import { Notice } from '@/shared/ui';
+import { Callout } from '@/shared/ui';
 import { save, useArenaName, useSides, useTimeZone } from '@/state';
 import { ReasonField } from '../match/ReasonField';
 
@@ -34,7 +34,7 @@ function MatchesField({ matches }: Pick<Props, 'matches'>) {
   return (
     <fieldset className="grid min-w-0 gap-2">
       <legend className="mb-2 text-sm font-semibold">Matches</legend>
-      {error && <Notice>{error}</Notice>}
+      {error && <Callout>{error}</Callout>}
       {matches.map((match) => (
         <MatchChoice key={match.id} match={match} />
       ))}

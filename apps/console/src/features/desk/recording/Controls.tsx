@@ -16,7 +16,7 @@ import { AbandonSheet, ResumePlaySheet, StopPlaySheet } from './stoppageSheets';
 import { WHISTLE_LOOKS, WhistleSheet } from './WhistleSheet';
 import { WhoSheet } from './WhoSheet';
 
-const Lesser = (button: ComponentProps<typeof Button>) => (
+const SmallButton = (button: ComponentProps<typeof Button>) => (
   <Button small kind="secondary" className="flex-auto !gap-0.5 !px-2 max-[374px]:basis-2/5" {...button} />
 );
 
@@ -63,21 +63,24 @@ export function Controls({ match, open }: { match: Match; open: OpenSheet }) {
         </Button>
       )}
       {match.actualKickoff && (
-        <Lesser icon={IoAdd} aria-label="Add event" onClick={() => open(RecordSheet, { match })}>
+        <SmallButton icon={IoAdd} aria-label="Add event" onClick={() => open(RecordSheet, { match })}>
           {isPlaying ? 'Event' : 'Add event'}
-        </Lesser>
+        </SmallButton>
       )}
       {state === 'live' && (
-        <Lesser aria-label="Stop play" onClick={() => open(StopPlaySheet, { match, onAbandon: abandon })}>
+        <SmallButton
+          aria-label="Stop play"
+          onClick={() => open(StopPlaySheet, { match, onAbandon: abandon })}
+        >
           Stop
-        </Lesser>
+        </SmallButton>
       )}
-      {isInPlay(match) && state !== 'live' && abandon && <Lesser onClick={abandon}>Abandon</Lesser>}
+      {isInPlay(match) && state !== 'live' && abandon && <SmallButton onClick={abandon}>Abandon</SmallButton>}
       {isPlaying &&
         whistles.map((whistle) => (
-          <Lesser key={whistle} onClick={blow(whistle)}>
+          <SmallButton key={whistle} onClick={blow(whistle)}>
             {WHISTLES[whistle].label}
-          </Lesser>
+          </SmallButton>
         ))}
     </>
   );

@@ -3,7 +3,7 @@ import { isInPlay, isToBePlayed, WHISTLES, type Match, type Snapshot } from '@fl
 import { IoAlarmOutline, IoLockClosedOutline } from 'react-icons/io5';
 import { Link } from 'wouter';
 import { useScorerProblem } from '@/shared/football';
-import { Bone, Chevron, Notice, useSheets } from '@/shared/ui';
+import { Skeleton, Chevron, Callout, useSheets } from '@/shared/ui';
 import { useAtServerTime, useTimeZone } from '@/state';
 import { useUnsentEntries } from '../unsent/entries';
 import { Controls } from './Controls';
@@ -15,10 +15,10 @@ import { useWakeLock } from './useWakeLock';
 
 export const PanelSkeleton = () => (
   <div className="card grid grid-cols-2 gap-2 p-3">
-    <Bone className="col-span-2 h-20" />
-    <Bone className="h-13" />
-    <Bone className="h-13" />
-    <Bone className="col-span-2 h-11" />
+    <Skeleton className="col-span-2 h-20" />
+    <Skeleton className="h-13" />
+    <Skeleton className="h-13" />
+    <Skeleton className="col-span-2 h-11" />
   </div>
 );
 
@@ -32,9 +32,9 @@ function WhistlePrompt({ match }: { match: Match }) {
   });
   if (!prompt) return null;
   return (
-    <Notice tone="yellow" icon={IoAlarmOutline}>
+    <Callout tone="yellow" icon={IoAlarmOutline}>
       {prompt}
-    </Notice>
+    </Callout>
   );
 }
 
@@ -63,9 +63,9 @@ export function MatchPanel({ match, linked }: { match: Match | Snapshot; linked?
       )}
       <div className="flex flex-wrap gap-2 p-3 empty:hidden [&>p]:w-full">
         {problem ? (
-          <Notice tone="secondary" icon={IoLockClosedOutline}>
+          <Callout tone="secondary" icon={IoLockClosedOutline}>
             {problem}
-          </Notice>
+          </Callout>
         ) : (
           <>
             <Controls match={match} open={open} />

@@ -4,7 +4,7 @@ import { deskRoutes } from '@floodlit/league/desk';
 import { useState } from 'react';
 import type { IconType } from 'react-icons';
 import { FormSheet, TimeField, useLeagueTime } from '@/shared/forms';
-import { Button, Notice, Sheet, type SheetProps } from '@/shared/ui';
+import { Button, Callout, Sheet, type SheetProps } from '@/shared/ui';
 import { feed, useTimeZone } from '@/state';
 
 interface Props extends SheetProps {
@@ -42,7 +42,7 @@ export function WhenSheet({ icon, nowAction, dueAt, onRecord, children, ...sheet
   return (
     <Sheet {...sheet}>
       {children}
-      {failure && <Notice>{failure}</Notice>}
+      {failure && <Callout>{failure}</Callout>}
       <div className="grid gap-2">
         <Button
           kind="secondary"

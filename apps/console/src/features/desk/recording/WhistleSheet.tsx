@@ -12,7 +12,7 @@ import { useState } from 'react';
 import type { IconType } from 'react-icons';
 import { IoFlag, IoPause, IoPlay } from 'react-icons/io5';
 import { dayAndTime } from '@/shared/football';
-import { Notice } from '@/shared/ui';
+import { Callout } from '@/shared/ui';
 import { asShown, feed, queueEntry, useArenaName, useSeasonMatches, useSides, useTimeZone } from '@/state';
 import { dueTimeOf, missedWhistle } from './missedWhistles';
 import { WhenSheet } from './WhenSheet';
@@ -84,15 +84,15 @@ export function WhistleSheet({
     >
       <p className="text-secondary">{effect}</p>
       {isKickoff && daysUntil(match.scheduledKickoff, timeZone, now) !== 0 && (
-        <Notice tone="yellow">
+        <Callout tone="yellow">
           This match is set for {dayAndTime(match.scheduledKickoff, timeZone)}, not for today.
-        </Notice>
+        </Callout>
       )}
       {unfinished && (
-        <Notice tone="yellow">
+        <Callout tone="yellow">
           {unfinishedTitle} is still in play in {arenaName(match.arena)}. Kicking off ends it at{' '}
           {scoreText(unfinished)}.
-        </Notice>
+        </Callout>
       )}
     </WhenSheet>
   );

@@ -14,7 +14,7 @@ import {
 import { useState } from 'react';
 import { IoStopwatchOutline } from 'react-icons/io5';
 import { typedNumber, useRecordId } from '@/shared/forms';
-import { Button, ButtonPair, Notice, Sheet } from '@/shared/ui';
+import { Button, ButtonPair, Callout, Sheet } from '@/shared/ui';
 import { asShown, feed, ownEventIds, queueEntry, useClubs } from '@/state';
 import { signingWarning } from '../corrections/signing';
 import { restartTimeOf } from './missedWhistles';
@@ -114,7 +114,7 @@ export function WhoSheet({
   const problem = error?.issues[0]?.message ?? failure;
   const footer = (problem ?? isGoal(happening)) && (
     <>
-      {problem && <Notice>{problem}</Notice>}
+      {problem && <Callout>{problem}</Callout>}
       {isGoal(happening) && <Button onClick={() => run({ playerId: null })}>Record now, scorer later</Button>}
     </>
   );
@@ -136,7 +136,7 @@ export function WhoSheet({
           onChange={({ target }) => setTyped(target.value)}
         />
       </label>
-      {warning && <Notice tone="yellow">{warning}</Notice>}
+      {warning && <Callout tone="yellow">{warning}</Callout>}
       <PlayerTiles match={match} event={happening} onPick={(playerId) => run({ playerId })} />
     </Sheet>
   );

@@ -3,7 +3,7 @@ import { useAction } from '@floodlit/hooks/writes';
 import { timeLabel } from '@floodlit/league/calendar';
 import type { Match } from '@floodlit/league/matches';
 import { IoCheckmarkCircleOutline, IoTrashOutline } from 'react-icons/io5';
-import { Button, ConfirmSheet, IconButton, Notice, Sheet, useSheets, type OpenSheet } from '@/shared/ui';
+import { Button, ConfirmSheet, IconButton, Callout, Sheet, useSheets, type OpenSheet } from '@/shared/ui';
 import { entryOf, feed, useTimeZone } from '@/state';
 import { PlayerTiles } from '../recording/PlayerTiles';
 import {
@@ -30,7 +30,7 @@ function OtherPlayerSheet({ match, write, onClose }: { match: Match; write: Writ
     <Sheet
       title="Who was it?"
       detail={write.label}
-      footer={failure && <Notice>{failure}</Notice>}
+      footer={failure && <Callout>{failure}</Callout>}
       onClose={onClose}
     >
       {entry.action === 'recordEvent' && <PlayerTiles match={match} event={entry} onPick={run} />}
@@ -87,7 +87,7 @@ export function EntriesSheet({ onClose }: { onClose: () => void }) {
   });
   const footer = refused.length > 0 && (
     <>
-      {failure && <Notice>{failure}</Notice>}
+      {failure && <Callout>{failure}</Callout>}
       <Button busy={busy} onClick={() => run()}>
         Send again
       </Button>
@@ -102,9 +102,9 @@ export function EntriesSheet({ onClose }: { onClose: () => void }) {
         onClose={onClose}
       >
         {entries.length === 0 ? (
-          <Notice tone="green" icon={IoCheckmarkCircleOutline}>
+          <Callout tone="green" icon={IoCheckmarkCircleOutline}>
             Nothing is left to send.
-          </Notice>
+          </Callout>
         ) : (
           <ul className="sheet-rows">
             {entries.map((write) => (

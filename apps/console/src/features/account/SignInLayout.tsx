@@ -17,7 +17,7 @@ function LeagueMark() {
 }
 
 /** The frame of everything that comes before the console itself. */
-export function Porch({ children }: { children: ReactNode }) {
+export function SignInLayout({ children }: { children: ReactNode }) {
   return (
     <main className="mx-auto grid min-h-dvh max-w-md grid-cols-1 content-center items-center gap-x-16 p-4 lg:max-w-5xl lg:grid-cols-[3fr_2fr]">
       <h1 className="sr-only">Floodlit console</h1>
