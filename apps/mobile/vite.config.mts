@@ -28,9 +28,10 @@ export default defineConfig({
   css: { postcss: { plugins: [tailwind(inApp('tailwind.config.js'))] } },
   build: {
     outDir: 'dist/web',
-    chunkSizeWarningLimit: 800,
     reportCompressedSize: false,
+    // SystemJS fetches a part's scripts, and no styles.
     modulePreload: false,
+    cssCodeSplit: false,
     rolldownOptions: {
       // Expo's packages ship JSX in .js files, and import types as if they were values.
       moduleTypes: { '.js': 'jsx' },
