@@ -30,7 +30,7 @@ export function cacheFantasy({ db, keepBySeason, seasonMatches }: Context) {
         seasonMatches(season),
       ]);
       const programme = programmeOf(weeks, matches, season.scoring, outdated?.programme);
-      return { players, programme, prices: pricesOf(players, programme.matches) };
+      return { players, programme, prices: pricesOf(players, programme.matches, outdated) };
     },
   );
 

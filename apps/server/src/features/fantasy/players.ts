@@ -1,6 +1,6 @@
-import { startingTenthsOf, valuationsOf } from '@floodlit/league/fantasy';
+import { clubIdIn, startingTenthsOf, valuationsOf } from '@floodlit/league/fantasy';
 import { withDistinctNames } from '@floodlit/league/timeline';
-import { groupBy, once } from 'es-toolkit';
+import { groupBy, xor } from 'es-toolkit';
 import { latestOf, type Registration } from '../../records/members/players';
 import type { SeasonRow } from '../../records/seasons/tables';
 import type { Programme, ProgrammeMatch } from './programme';
@@ -20,12 +20,27 @@ export type SeasonPlayer = NonNullable<ReturnType<Players['get']>>;
 
 const NO_VALUATION = { tenths: 0, form: 0, points: 0, recent: { played: 0, of: 0 } };
 
-/** Prices and form after these matches, worked out when first asked for: the standings need none. */
-export function pricesOf(players: Players, matches: ProgrammeMatch[]) {
-  const valuations = once(() => valuationsOf(players.values(), matches));
+type Valuations = ReturnType<typeof valuationsOf>;
+
+/** Values again only the players of the results that have changed since `outdated`. */
+function revalue(players: Players, matches: ProgrammeMatch[], outdated?: Game): Valuations {
+  if (outdated?.players !== players) return valuationsOf(players.values(), matches);
+  const { valuations } = outdated.prices;
+  const changed = xor(matches, outdated.programme.matches).filter(({ match }) => match.status === 'signed');
+  if (changed.length === 0) return valuations;
+  const concerned = [...players.values()].filter((player) =>
+    changed.some((match) => clubIdIn(match, player)),
+  );
+  return new Map([...valuations, ...valuationsOf(concerned, matches)]);
+}
+
+/** Prices and form after these matches. */
+export function pricesOf(players: Players, matches: ProgrammeMatch[], outdated?: Game) {
+  const valuations = revalue(players, matches, outdated);
   return {
-    valuationOf: (id: string) => valuations().get(id) ?? NO_VALUATION,
-    priceOf: (id: string) => valuations().get(id)?.tenths,
+    valuations,
+    valuationOf: (id: string) => valuations.get(id) ?? NO_VALUATION,
+    priceOf: (id: string) => valuations.get(id)?.tenths,
     isForSale: (id: string) => players.has(id) && !players.get(id)?.hasLeft,
   };
 }
