@@ -1,3 +1,4 @@
+import { erasureRoutes } from '@floodlit/league/erasure';
 import { fantasyRoutes } from '@floodlit/league/fantasy';
 import { expect } from 'vitest';
 import { statusCounts } from '../support';
@@ -37,4 +38,17 @@ test('of managers who ask for a name at once one gets it, and those who ask for 
   const refused = callers.filter((_, index) => answers[index].status === 409);
   const teams = await Promise.all(refused.map((caller) => game.managerOf(caller).enter()));
   expect(teams.map(({ name }) => name).sort()).toEqual([2, 3, 4, 5].map((number) => `Ashby FC ${number}`));
+});
+
+test("an erased member's name goes from a team that the standings have already shown", async ({
+  game,
+  admin,
+  member,
+  league,
+}) => {
+  const names = async () => (await member.call(fantasyRoutes.standings)).rows.map(({ name }) => name);
+  await game.enter({ name: `${league.captain.name} fans` });
+  expect(await names()).toEqual([`${league.captain.name} fans`]);
+  await admin.call(erasureRoutes.erase, { params: league.captain });
+  expect(await names()).toEqual(['Former member fans']);
 });

@@ -126,6 +126,25 @@ test('a timeline tells a scorer apart once a namesake joins, also through a corr
   expect(await live.snapshot()).toEqual(corrected);
 });
 
+test('a new surname changes the matches that name the player or a namesake, and no other', async ({
+  office,
+  member,
+  side,
+  live,
+}) => {
+  await office.edit(side.ben, { name: 'Ben Smith' });
+  await live.goal('home', { playerId: side.ben.id });
+  async function changedBy(name) {
+    const { matches: before } = await member.call(matchRoutes.list);
+    await office.edit(side.cal, { name });
+    const { matches } = await member.call(matchRoutes.list);
+    return matches.filter(({ rev }, index) => rev !== before[index].rev).map(({ id }) => id);
+  }
+  expect(await changedBy('Cal Jones')).toEqual([]);
+  expect(await changedBy('Cal Smíth')).toEqual([live.id]);
+  expect(await changedBy('Cal Jones')).toEqual([live.id]);
+});
+
 test('namesakes are told apart in lineups and in fantasy', async ({ office, member, league, side }) => {
   await league.addLineup(league.matchA, league.home);
   await office.edit(side.ben, { name: side.cal.name, shirtNumber: 7 });

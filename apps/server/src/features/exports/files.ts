@@ -5,6 +5,7 @@ import { fromTenths } from '@floodlit/league/fantasy';
 import { isOver } from '@floodlit/league/matches';
 import { and, eq, isNull } from 'drizzle-orm';
 import { keyBy, sortBy, sumBy } from 'es-toolkit';
+import type { Context } from '../../context';
 import { isAmong } from '../../platform/database/columns';
 import { byName } from '../../platform/database/sorting';
 import type { Database } from '../../platform/database/store';
@@ -12,7 +13,7 @@ import { found } from '../../platform/http/refusal';
 import { readClubNames, readClubs } from '../../records/clubs/reading';
 import { readLeagueTable } from '../../records/matches/leagueTable';
 import { selectMatches } from '../../records/matches/reading';
-import { readSeasonRecords } from '../../records/matches/seasonRecords';
+import { readPlayersWithClubs, seasonRecordsOf } from '../../records/matches/seasonRecords';
 import { matches } from '../../records/matches/tables';
 import { readMembers } from '../../records/members/reading';
 import { members } from '../../records/members/tables';
@@ -24,7 +25,7 @@ import { csvOf } from './csv';
 /** An uploaded picture has no link that works elsewhere, and an empty cell keeps it. */
 const linkTo = (url: string | null) => (url && !isUploaded(url) ? url : null);
 
-export async function membersFile(db: Database, season: SeasonRow) {
+export async function membersFile({ db }: Context, season: SeasonRow) {
   const nameOf = await readClubNames(db, season.id);
   const isCurrent = season.state === 'current';
   const listed = (await readMembers(db, season.id)).filter(
@@ -45,14 +46,14 @@ export async function membersFile(db: Database, season: SeasonRow) {
   });
 }
 
-export const clubsFile = async (db: Database, season: SeasonRow) =>
+export const clubsFile = async ({ db }: Context, season: SeasonRow) =>
   csvOf(await readClubs(db, season.id), {
     name: ({ name }) => name,
     short_name: ({ shortName }) => shortName,
     crest_url: ({ crestUrl }) => linkTo(crestUrl),
   });
 
-export async function fixturesFile(db: Database, season: SeasonRow, timeZone: string) {
+export async function fixturesFile({ db, settings: { TIME_ZONE: timeZone } }: Context, season: SeasonRow) {
   const nameOf = await readClubNames(db, season.id);
   // An abandoned match's replay stands for it.
   const programme = await selectMatches(
@@ -72,7 +73,7 @@ export async function fixturesFile(db: Database, season: SeasonRow, timeZone: st
   });
 }
 
-export async function tableFile(db: Database, season: SeasonRow) {
+export async function tableFile({ db }: Context, season: SeasonRow) {
   const { clubs, adjustments, rows } = await readLeagueTable(db, season.id);
   const clubOf = keyBy(clubs, ({ id }) => id);
   return csvOf(rows, {
@@ -91,9 +92,9 @@ export async function tableFile(db: Database, season: SeasonRow) {
   });
 }
 
-export async function statsFile(db: Database, season: SeasonRow) {
+export async function statsFile({ db, seasonMatches }: Context, season: SeasonRow) {
   const nameOf = await readClubNames(db, season.id);
-  return csvOf(await readSeasonRecords(db, season), {
+  return csvOf(seasonRecordsOf(await readPlayersWithClubs(db, season), await seasonMatches(season)), {
     name: ({ name }) => name,
     club: ({ clubIds }) => clubIds.map(nameOf).join(', '),
     gender: ({ gender }) => gender,

@@ -17,10 +17,11 @@ function asDownload(reply: FastifyReply, name: string, file: Uint8Array<ArrayBuf
   return file;
 }
 
-export function serveExports({ serve, db, settings }: Context) {
+export function serveExports(context: Context) {
+  const { serve, db } = context;
   for (const [name, write] of SEASON_FILES) {
     serve(exportRoutes[name], async ({ query, reply }) =>
-      asDownload(reply, name, await write(db, await readSeason(db, query.season), settings.TIME_ZONE)),
+      asDownload(reply, name, await write(context, await readSeason(db, query.season))),
     );
   }
   serve(exportRoutes.guests, async ({ params, reply }) =>

@@ -19,6 +19,9 @@ export interface Team extends TeamHistory {
 
 const IS_OWNER = eq(members.id, fantasyTeams.ownerId);
 
+// Neither renaming a manager nor erasing a name from a team's changes its version.
+const VERSION = sql`concat_ws(' ', ${fantasyTeams.version}, ${members.name}, ${fantasyTeams.name})`;
+
 export const ownedBy = (seasonId: string, memberId: string) =>
   and(eq(fantasyTeams.seasonId, seasonId), eq(fantasyTeams.ownerId, memberId));
 
@@ -61,7 +64,7 @@ export async function readTeams(db: Database, filter: SQL | undefined): Promise<
 export const readSeasonTeams = (db: Database, seasonId: string, outdated: Versioned<Team>[] = []) =>
   readTogether(db, async (moment) => {
     const versions = await moment
-      .select(versionsBy(fantasyTeams.id, sql`${fantasyTeams.version} || ' ' || ${members.name}`))
+      .select(versionsBy(fantasyTeams.id, VERSION))
       .from(fantasyTeams)
       .innerJoin(members, IS_OWNER)
       .where(eq(fantasyTeams.seasonId, seasonId));

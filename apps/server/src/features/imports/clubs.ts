@@ -7,7 +7,7 @@ import { saveClubs } from '../../records/clubs/editing';
 import { freshKit } from '../../records/clubs/kits';
 import { freshShortName } from '../../records/clubs/names';
 import { readClubs } from '../../records/clubs/reading';
-import { paced } from '../../platform/pacing';
+import { forEachPaced } from '../../platform/pacing';
 import { readCells } from './cells';
 import { matchClubs } from './clubMatching';
 import { differences, quoted } from './findings';
@@ -32,7 +32,7 @@ export const importClubs: Importer = async ({ season, rows, findings }, writing)
   const saved: Club[] = [];
   const newShortNames: { row: number; club: Club }[] = [];
 
-  for await (const { row, name, short_name, crest_url, known, isRenamed } of paced(entries)) {
+  await forEachPaced(entries, ({ row, name, short_name, crest_url, known, isRenamed }) => {
     const isOddLastRow =
       row === entries.at(-1)?.row && asked.length > 1 && asked.length === entries.length - 1;
     const isFootnote = isOddLastRow && !rows.at(-1)?.cells.short_name;
@@ -63,7 +63,7 @@ export const importClubs: Importer = async ({ season, rows, findings }, writing)
     afterwards.set(club.id, club);
     if (note) saved.push(club);
     if (club.shortName !== before?.shortName) newShortNames.push({ row, club });
-  }
+  });
 
   for (const { row, club } of newShortNames) {
     const holder = [...afterwards.values()].find(

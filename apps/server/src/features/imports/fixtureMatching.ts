@@ -1,5 +1,5 @@
 import type { Match } from '@floodlit/league/matches';
-import { paced } from '../../platform/pacing';
+import { forEachPaced } from '../../platform/pacing';
 import type { StoredSnapshot } from '../../records/matches/reading';
 import type { Findings } from './findings';
 import type { ListedFixture } from './fixtureRows';
@@ -35,15 +35,18 @@ export async function matchFixtures(
     agrees?: (entry: ListedFixture, known: KnownMatch) => boolean,
   ) {
     const byKey = new Map<string, KnownMatch[]>();
-    for await (const known of paced([...unlisted])) {
+    await forEachPaced([...unlisted], (known) => {
       for (const key of keysOfMatch(known)) byKey.set(key, [...(byKey.get(key) ?? []), known]);
-    }
-    for await (const entry of paced(listed.filter(({ row }) => !matched.has(row)))) {
-      const known = byKey.get(keyOfRow(entry))?.find((each) => unlisted.has(each));
-      if (!known || agrees?.(entry, known) === false) continue;
-      matched.set(entry.row, known);
-      unlisted.delete(known);
-    }
+    });
+    await forEachPaced(
+      listed.filter(({ row }) => !matched.has(row)),
+      (entry) => {
+        const known = byKey.get(keyOfRow(entry))?.find((each) => unlisted.has(each));
+        if (!known || agrees?.(entry, known) === false) return;
+        matched.set(entry.row, known);
+        unlisted.delete(known);
+      },
+    );
   }
   const pairBy = (keyOf: (fixture: Fixture) => string, agrees?: typeof isCorrection) =>
     pairUp(

@@ -6,7 +6,7 @@ import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { compact, groupBy } from 'es-toolkit';
 import type { Writing } from '../../platform/changes/changes';
 import type { Database } from '../../platform/database/store';
-import { paced } from '../../platform/pacing';
+import { forEachPaced } from '../../platform/pacing';
 import { readClubs } from '../../records/clubs/reading';
 import type { MatchChange, MatchEdit } from '../../records/matches/editing';
 import { fixtureProblems, newFixture, saveFixtures } from '../../records/matches/fixtures';
@@ -91,7 +91,7 @@ export const importFixtures: Importer = async ({ season, rows, findings, timeZon
     }
   }
 
-  for await (const entry of paced(listed)) {
+  await forEachPaced(listed, (entry) => {
     const { row, label, fixture, score } = entry;
     const known = matched.get(row);
     if (!known) {
@@ -101,7 +101,7 @@ export const importFixtures: Importer = async ({ season, rows, findings, timeZon
       findings.outcome(row, label, 'added', compact([kickoff, arenaName(match.arena), result]).join(' · '));
       added.push(match);
       rowOf.set(match.id, row);
-      continue;
+      return;
     }
     const { match: before, movedByAdmin } = known;
     // Each club keeps its goals when home and away change places.
@@ -120,7 +120,7 @@ export const importFixtures: Importer = async ({ season, rows, findings, timeZon
       edits.push({ before, patch });
       rowOf.set(before.id, row);
     }
-  }
+  });
   // A faulty row would be reported again as a clash.
   if (!findings.hasProblems()) {
     for (const { id, message } of await fixtureProblems(db, season, { added, edits })) {

@@ -1,5 +1,5 @@
 import type { Gender } from '@floodlit/league/accounts';
-import { paced } from '../../platform/pacing';
+import { forEachPaced } from '../../platform/pacing';
 import type { MemberRecord } from '../../records/members/reading';
 import { quoted, type Findings } from './findings';
 import { hasSameFirstName, personKey } from './names';
@@ -25,10 +25,10 @@ export async function memberMatcher(entries: Entry[], known: MemberRecord[], fin
   const addresses = new Set(entries.map(({ email }) => email));
   // Someone whom the file also lists under their own address is plainly another person.
   const unlisted = new Map<string, MemberRecord[]>();
-  for await (const member of paced(known)) {
+  await forEachPaced(known, (member) => {
     const key = addresses.has(member.email) ? '' : personKey(member.name);
     if (key) unlisted.set(key, [...(unlisted.get(key) ?? []), member]);
-  }
+  });
   const [emailOnce, numberOnce, memberOnce] = [
     findings.onlyOnce('email'),
     findings.onlyOnce('member_no'),

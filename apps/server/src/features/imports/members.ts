@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { fromTenths, toTenths } from '@floodlit/league/fantasy';
 import { tidyCell } from '@floodlit/league/imports';
 import { compact } from 'es-toolkit';
-import { paced } from '../../platform/pacing';
+import { forEachPaced } from '../../platform/pacing';
 import { readClubs } from '../../records/clubs/reading';
 import { saveMembers } from '../../records/members/editing';
 import { planMembers, type MemberPatch } from '../../records/members/planning';
@@ -30,10 +30,11 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
   const clubs = await readClubs(db, season.id);
   const clubNames = new Map<string | null, string>(clubs.map(({ id, name }) => [id, name]));
   const entries = await readCells(rows, memberCells(clubs), findings);
-  const memberOf = await memberMatcher(entries, await readMembers(db, season.id), findings);
+  const known = await readMembers(db, season.id);
+  const memberOf = await memberMatcher(entries, known, findings);
 
   const listed = new Map<string, { row: number; patch: MemberPatch }>();
-  for await (const entry of paced(entries)) {
+  await forEachPaced(entries, (entry) => {
     const { row, club, member_no, photo_url, price, shirt_no, role, ...cells } = entry;
     const account = memberOf(entry);
     if (!account && !cells.name) findings.problem(row, 'name', EMPTY);
@@ -51,12 +52,13 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
     const roles = role === 'admin' ? { role } : { clubRole: role };
     const grants = account && isDemoted ? { admin: false, scorer: account.grants.scorer } : undefined;
     listed.set(id, { row, patch: { ...cells, ...renamed, ...roles, grants, id } });
-  }
+  });
 
   const changes = await planMembers(
     db,
     season,
     [...listed.values()].map(({ patch }) => patch),
+    known,
   );
   for (const { id, field, refusal } of await memberProblems(db, season, changes)) {
     findings.problem(listed.get(id)?.row ?? null, COLUMNS[field] ?? field, refusal.message);
@@ -89,9 +91,9 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
   const rowOfName = new Map<string, number>();
   const steppedDown = changes.filter(({ after }) => !listed.has(after.id));
 
-  for await (const { before, after } of paced(changes)) {
+  await forEachPaced(changes, ({ before, after }) => {
     const { row, patch } = listed.get(after.id) ?? {};
-    if (!row) continue;
+    if (!row) return;
     if (patch?.clubRole === 'captain' && after.clubId && after.role !== 'captain') {
       findings.problem(
         row,
@@ -117,7 +119,7 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
       namesakeRow && `row ${namesakeRow} has the same name`,
     ]).join('; ');
     findings.outcome(row, after.name, before ? (note ? 'changed' : 'unchanged') : 'added', note);
-  }
+  });
 
   return () => saveMembers(writing, season, changes);
 };

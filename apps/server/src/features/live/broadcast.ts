@@ -1,13 +1,17 @@
 import { patchBetween } from '@floodlit/league/live';
 import type { Snapshot } from '@floodlit/league/matches';
 import { and, or } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
 import type { LiveContext } from './context';
-import { NOT_IN_DRAFT, readSnapshots, THIS_SEASON } from '../../records/matches/reading';
+import { NOT_IN_DRAFT, readSnapshots, selectRevs, THIS_SEASON } from '../../records/matches/reading';
 import { isAmong } from '../../platform/database/columns';
-import { paced } from '../../platform/pacing';
+import { forEachPaced } from '../../platform/pacing';
 import { matches } from '../../records/matches/tables';
 import { encode } from './frames';
 import type { Scoreboard } from './scoreboard';
+
+/** Reading more at once would stall the server. */
+const MATCHES_PER_READ = 400;
 
 const withIds = (ids: string[]) => and(isAmong(matches.id, ids), NOT_IN_DRAFT);
 
@@ -30,19 +34,18 @@ export async function broadcastChanges(
   }
 
   async function publishStored(ids: string[], newEventId?: string) {
-    for (const snapshot of await readSnapshots(db, withIds(ids))) publish(snapshot, newEventId);
+    await forEachPaced(await readSnapshots(db, withIds(ids)), (snapshot) => publish(snapshot, newEventId));
   }
 
   /** Holds the current season's matches, and any older one that somebody is watching. */
   async function publishAll() {
     // A restored backup may lack matches that are held.
     const gone = scoreboard.matchIds();
-    const snapshots = await readSnapshots(db, or(THIS_SEASON, withIds(audience.watchedIds())));
-    for await (const snapshot of paced(snapshots)) {
-      gone.delete(snapshot.id);
-      publish(snapshot);
-    }
+    const stored = await selectRevs(db, or(THIS_SEASON, withIds(audience.watchedIds())));
+    for (const { id } of stored) gone.delete(id);
     for (const id of gone) scoreboard.forget(id);
+    const changedIds = stored.flatMap(({ id, rev }) => (rev === scoreboard.snapshot(id)?.rev ? [] : id));
+    for (const ids of chunk(changedIds, MATCHES_PER_READ)) await publishStored(ids);
   }
 
   changes.on('match', ({ id, newEventId, local }) => {

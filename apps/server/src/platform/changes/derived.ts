@@ -10,12 +10,15 @@ interface Entry<Value> {
 }
 
 /**
- * Keeps what `load` gives for each key for as long as `version()` stays the same. Failures aren't kept.
- * `load` is handed the outdated value, to reuse what still holds, unless anything may have changed.
+ * Keeps what `load` gives for each key for as long as `ownVersion()` stays the same. Failures aren't kept.
+ * `load` is handed the outdated value, to reuse what still holds, unless the database may have been restored.
  */
-export function keptByVersion<Value>(changes: Changes, max: number, version: () => number) {
+export function keptByVersion<Value>(changes: Changes, max: number, ownVersion: () => number) {
   const kept = new LRUCache<string, Entry<Value>>({ max });
-  changes.on('everything', () => kept.clear());
+  let sweepingChanges = 0;
+  changes.on('everything', () => sweepingChanges++);
+  changes.onResumed(() => kept.clear());
+  const version = () => ownVersion() + sweepingChanges;
   return (key: string, load: (outdated?: Value) => Promise<Value>) => {
     if (!changes.isHearing()) return load();
     const held = kept.get(key);

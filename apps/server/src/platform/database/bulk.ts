@@ -1,8 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import { chunk } from 'es-toolkit';
 import { mapPaced } from '../pacing';
 import type { Database } from './store';
+
+/** A larger statement would stall the server while it is sent, and could outlast the time that a query is given. */
+const ROWS_PER_STATEMENT = 2_000;
 
 /** Rows with the same keys as one parameter: a statement takes 65,535 at most, and each is slow to build. */
 async function asRecordSet(table: PgTable, rows: object[]) {
@@ -26,9 +30,10 @@ export async function insertMany<Table extends PgTable>(
   table: Table,
   rows: Table['$inferInsert'][],
 ) {
-  if (rows.length === 0) return;
-  const { columns, values, given } = await asRecordSet(table, rows);
-  await db.execute(sql`insert into ${table} (${columns}) select ${values} from ${given}`);
+  for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
+    const { columns, values, given } = await asRecordSet(table, batch);
+    await db.execute(sql`insert into ${table} (${columns}) select ${values} from ${given}`);
+  }
 }
 
 export async function updateMany<Table extends PgTable>(
@@ -36,9 +41,10 @@ export async function updateMany<Table extends PgTable>(
   table: Table,
   rows: (Partial<Table['$inferInsert']> & { id: string })[],
 ) {
-  if (rows.length === 0) return;
-  const { columns, values, given } = await asRecordSet(table, rows);
-  await db.execute(
-    sql`update ${table} set (${columns}) = row(${values}) from ${given} where ${table}.id = given.id`,
-  );
+  for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
+    const { columns, values, given } = await asRecordSet(table, batch);
+    await db.execute(
+      sql`update ${table} set (${columns}) = row(${values}) from ${given} where ${table}.id = given.id`,
+    );
+  }
 }

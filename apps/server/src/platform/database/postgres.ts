@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { MIGRATIONS_FOLDER } from '../package';
@@ -53,13 +53,17 @@ function openPool(config: pg.ClientConfig) {
 /** Drizzle's own pooled transaction never returns a connection whose BEGIN fails, so restarts would drain the pool. */
 function databaseOn(pool: pg.Pool) {
   const db = drizzle(pool, DRIZZLE_OPTIONS);
+  // Each Drizzle instance works out every column's name again, so a connection keeps its own.
+  const instances = new WeakMap<pg.PoolClient, NodePgDatabase>();
   db.transaction = async (work, config) => {
     const client = await pool.connect().catch((cause: Error) => {
       throw new DrizzleQueryError('begin', [], cause);
     });
+    const own = instances.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+    instances.set(client, own);
     let isSuspect = false;
     try {
-      return await drizzle(client, DRIZZLE_OPTIONS).transaction(work, config);
+      return await own.transaction(work, config);
     } catch (error) {
       // After a query times out, the connection may still be inside its transaction.
       isSuspect = error instanceof DrizzleQueryError;

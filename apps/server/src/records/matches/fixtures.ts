@@ -6,7 +6,7 @@ import {
   type CalledOff,
   type Match,
 } from '@floodlit/league/matches';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import { insertMany } from '../../platform/database/bulk';
 import { isAmong } from '../../platform/database/columns';
@@ -81,7 +81,10 @@ export async function fixtureProblems(
   const placed = [...added, ...edited.filter(takesSlot).map(({ after }) => after)].filter(isToBePlayed);
   if (placed.length === 0) return [];
 
-  const stored = await selectMatches(db, eq(matches.seasonId, season.id));
+  const stored = await selectMatches(
+    db,
+    and(eq(matches.seasonId, season.id), eq(matches.status, 'scheduled')),
+  );
   const programme = new Map(
     [...stored, ...added, ...edited.map(({ after }) => after)].map((match) => [match.id, match]),
   );

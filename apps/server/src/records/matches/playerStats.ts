@@ -1,7 +1,7 @@
 import { playerStatsIn, type MatchPlayer } from '@floodlit/league/stats';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { groupBy, keyBy } from 'es-toolkit';
-import { isAmong } from '../../platform/database/columns';
+import { asObject, isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { selectMatches, withPlainEvents } from './reading';
 import { lineups, matchPlayers, substitutions } from './tables';
@@ -10,8 +10,7 @@ const { matchId, memberId, clubId, position, place } = matchPlayers;
 const { offId, onId, minute } = substitutions;
 
 // One value for each match, since twenty times the rows take several times as long to arrive.
-const PLAYERS = sql<MatchPlayer[]>`json_agg(json_build_object(
-  'memberId', ${memberId}, 'clubId', ${clubId}, 'position', ${position}, 'place', ${place}))`;
+const PLAYERS = sql<MatchPlayer[]>`json_agg(${asObject({ memberId, clubId, position, place })})`;
 
 /** Each match that passes `filter`, with what every player did in it. Needs `readTogether` or a write's locks. */
 export async function readPlayerStats(db: Database, filter?: SQL) {

@@ -2,7 +2,7 @@ import { inMatchOrder, type Match, type Snapshot } from '@floodlit/league/matche
 import type { PitchRules } from '@floodlit/league/team';
 import { and, eq, getTableColumns, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { groupBy, omit } from 'es-toolkit';
+import { groupBy, omit, pick } from 'es-toolkit';
 import { members } from '../members/tables';
 import { isAmong } from '../../platform/database/columns';
 import { readTogether, type Database } from '../../platform/database/store';
@@ -35,6 +35,13 @@ export const selectMatches = (db: Database, filter?: SQL) =>
     .innerJoin(seasons, eq(seasons.id, matches.seasonId))
     .where(filter)
     .orderBy(matches.scheduledKickoff, matches.arena, matches.id);
+
+export const selectRevs = (db: Database, filter?: SQL) =>
+  db
+    .select(pick(MATCH_COLUMNS, ['id', 'rev']))
+    .from(matches)
+    .innerJoin(seasons, eq(seasons.id, matches.seasonId))
+    .where(filter);
 
 export const readMatch = async (db: Database, id: string, filter?: SQL): Promise<StoredMatch> =>
   found(await selectMatches(db, and(eq(matches.id, id), filter)), 'match');

@@ -2,12 +2,13 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { isAmong } from '../../platform/database/columns';
 import { readTogether, type Database } from '../../platform/database/store';
 import { readChanged, versionsBy, type Versioned } from '../../platform/database/versioned';
+import { seasons } from '../seasons/tables';
 import { readPlayerStats } from './playerStats';
 import { lineups, matches } from './tables';
 
 // Neither a corrected lineup nor a swap changes `rev`. Swaps are made in play, so those matches are always read.
 const LINEUP_VERSIONS = sql`(select sum(version) from ${lineups} where match_id = ${matches}.id)`;
-const VERSION = sql`case when status not in ('live', 'halftime') then concat(rev, ' ', ${LINEUP_VERSIONS}) end`;
+const VERSION = sql`case when status not in ('live', 'halftime') then concat_ws(' ', rev, least_rev, ${LINEUP_VERSIONS}) end`;
 
 async function readWithStats(db: Database, filter: SQL) {
   const moved = await db.select({ id: matches.id }).from(matches).where(and(filter, matches.movedByAdmin));
@@ -27,6 +28,7 @@ export const readSeasonMatches = (db: Database, seasonId: string, outdated: Seas
     const versions = await moment
       .select(versionsBy(matches.id, VERSION))
       .from(matches)
+      .innerJoin(seasons, eq(seasons.id, matches.seasonId))
       .where(eq(matches.seasonId, seasonId));
     return readChanged(outdated, versions, (ids) => readWithStats(moment, isAmong(matches.id, ids)));
   });

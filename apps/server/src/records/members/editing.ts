@@ -42,19 +42,20 @@ export async function saveMembers(
   if (changes.length === 0) return;
   const [edited, added] = partition(changes, ({ before }) => before !== undefined);
   const editedIds = edited.map(({ after }) => after.id);
+  const [withNewKey, withSameKeys] = partition(
+    edited,
+    ({ before, after }) => before?.email !== after.email || before.memberNo !== after.memberNo,
+  );
 
   await lockMembers(db, editedIds);
   await insertMany(db, members, await mapPaced(added, accountOf));
+  await updateMany(db, members, await mapPaced(withSameKeys, accountOf));
   await saveRegistrations(db, season, changes);
   const other = (await readOpenSeasons(db)).find(
     ({ id, state }) => id !== season.id && (draftFollows || state === 'current'),
   );
   const inOther = other ? await planInOtherSeason(db, other, edited) : [];
   if (other) await saveRegistrations(db, other, inOther);
-  await writing.followUp('members', season.state === 'current' ? changes : inOther);
-  // Last, because a new address blocks goals that name the member, and a goal locks its match first.
-  await updateMany(db, members, await mapPaced(edited, accountOf));
-
   await audit(
     writing,
     await mapPaced(changes, ({ before, after }) => ({
@@ -62,6 +63,11 @@ export async function saveMembers(
       ...{ before: before && auditedFields(before), after: auditedFields(after) },
     })),
   );
+
+  // Goals may wait from here on, so all else is done first.
+  await writing.followUp('members', season.state === 'current' ? changes : inOther);
+  // Last, because a new address or number blocks goals that name the member, and a goal locks its match first.
+  await updateMany(db, members, await mapPaced(withNewKey, accountOf));
   if (edited.length > MAX_ANNOUNCED) return announce('everything', null);
   for (const memberId of editedIds) announce('account', { memberId });
   announce('stale', { topics: ['members'] });

@@ -115,10 +115,16 @@ async function giveUpTakenShirts(
 }
 
 /** What these patches would do in a season, with the captains stepped down. It writes nothing. */
-export async function planMembers(db: Database, season: SeasonRow, patches: MemberPatch[]) {
+export async function planMembers(
+  db: Database,
+  season: SeasonRow,
+  patches: MemberPatch[],
+  allMembers?: MemberRecord[],
+) {
   const ids = new Set(patches.map(({ id }) => id));
   const isConcerned = or(isAmong(members.id, [...ids]), eq(registrations.role, 'captain'));
-  const known = new Map((await readMembers(db, season.id, isConcerned)).map((member) => [member.id, member]));
+  const stored = allMembers ?? (await readMembers(db, season.id, isConcerned));
+  const known = new Map(stored.map((member) => [member.id, member]));
 
   const everyone = withOneCaptainEach([
     ...(await mapPaced(patches, (patch) => {

@@ -1,7 +1,17 @@
 import type { ClubRole, Member } from '@floodlit/league/accounts';
-import { and, desc, eq, isNull, ne, type SQL } from 'drizzle-orm';
-import { keyBy } from 'es-toolkit';
-import { isAmong } from '../../platform/database/columns';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  isNull,
+  ne,
+  sql,
+  type InferColumnsDataTypes,
+  type SQL,
+} from 'drizzle-orm';
+import { keyBy, omit } from 'es-toolkit';
+import { asObject, isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { found } from '../../platform/http/refusal';
 import { mapPaced } from '../../platform/pacing';
@@ -14,6 +24,10 @@ export type MemberRecord = Member & { startingTenths: number | null };
 
 const { memberId, clubId, gender, position, shirtNumber, role, startingTenths, endedAt } = registrations;
 const REGISTRATION = { clubId, gender, position, shirtNumber, role, startingTenths };
+const ACCOUNT = asObject(omit(getTableColumns(members), ['erasedAt']));
+const STANDING = sql<InferColumnsDataTypes<
+  typeof REGISTRATION
+> | null>`case when ${clubId} is not null then ${asObject(REGISTRATION)} end`;
 
 export const roleOf = (clubRole: ClubRole, isAdmin: boolean) =>
   clubRole === 'member' && isAdmin ? 'admin' : clubRole;
@@ -31,7 +45,7 @@ async function readLastRegistrations(db: Database, ids: string[]) {
 /** Members who aren't erased, each with the registration that stands in this season, or else with their last. */
 export async function readMembers(db: Database, seasonId: SeasonId, filter?: SQL): Promise<MemberRecord[]> {
   const rows = await db
-    .select({ account: members, standing: REGISTRATION, season: seasons.name })
+    .select({ account: ACCOUNT, standing: STANDING, season: seasons.name })
     .from(members)
     .innerJoin(seasons, eq(seasons.id, seasonId))
     .leftJoin(
@@ -43,7 +57,7 @@ export async function readMembers(db: Database, seasonId: SeasonId, filter?: SQL
   const unregistered = rows.flatMap(({ account, standing }) => (standing ? [] : account.id));
   const lastOf = keyBy(await readLastRegistrations(db, unregistered), (last) => last.memberId);
 
-  return mapPaced(rows, ({ account: { isAdmin, isScorer, erasedAt, ...person }, standing, season }) => {
+  return mapPaced(rows, ({ account: { isAdmin, isScorer, ...person }, standing, season }) => {
     const last = lastOf[person.id];
     const { gender = null, position = null, startingTenths = null } = standing ?? last ?? {};
     return {

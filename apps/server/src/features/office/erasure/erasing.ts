@@ -7,6 +7,7 @@ import { jobs } from '../../../platform/jobs/queue';
 import { banRulings } from '../../../records/bans/tables';
 import { audit } from '../../../records/history/audit';
 import { auditEntries } from '../../../records/history/tables';
+import { restampMatches } from '../../../records/matches/revs';
 import { patchMembers } from '../../../records/members/editing';
 import { passwords, receipts, resetCodes, sessions } from '../../../records/members/loginTables';
 import { readMember } from '../../../records/members/reading';
@@ -69,6 +70,8 @@ export async function eraseMember(writing: LeagueWriting, id: string) {
   const draft = (await readOpenSeasons(db)).find(({ state }) => state === 'draft');
   if (draft) await patchMembers(writing, draft, [{ id, clubId: null }]);
 
+  // Any match's notes may mention them.
+  await restampMatches(writing);
   await deletePersonalRows(db, id);
   await eraseMentions(db, member);
   await blankHistory(db, id);
@@ -76,5 +79,4 @@ export async function eraseMember(writing: LeagueWriting, id: string) {
   await audit(writing, [
     { subject: 'member', subjectId: id, seasonId: season.id, before: {}, after: { isErased: true } },
   ]);
-  writing.announce('everything', null);
 }
