@@ -1,7 +1,8 @@
+import { groupBy } from 'es-toolkit';
 import { scoreMatch } from '../fantasy/points';
-import { isOver } from '../matches';
+import { involves, isOver } from '../matches';
 import type { Scoring } from '../seasons';
-import { appearancesIn, totalsOf, type MatchFacts, type playerStatsIn } from '../stats';
+import { totalsOf, type MatchFacts, type playerStatsIn } from '../stats';
 
 const TOP_SCORERS = 3;
 
@@ -10,12 +11,17 @@ interface Played extends MatchFacts {
 }
 
 /** Who has scored most for a club in signed matches. Among equals, fewer appearances come first. */
-export const topScorersOf = (played: readonly Played[], clubId: string) =>
-  [...appearancesIn(played)]
-    .map(([id, record]) => ({ id, clubId, ...totalsOf(record.filter((made) => made.clubId === clubId)) }))
+export function topScorersOf(played: readonly Played[], clubId: string) {
+  const appearances = played
+    .filter(({ match }) => match.status === 'signed' && involves(match, clubId))
+    .flatMap(({ statsByPlayer }) => [...statsByPlayer.values()])
+    .filter((stats) => stats.appeared && stats.clubId === clubId);
+  return Object.entries(groupBy(appearances, ({ playerId }) => playerId))
+    .map(([id, own]) => ({ id, clubId, ...totalsOf(own) }))
     .filter(({ goals }) => goals > 0)
     .sort((a, b) => b.goals - a.goals || a.appearances - b.appearances || a.id.localeCompare(b.id))
     .slice(0, TOP_SCORERS);
+}
 
 /** Everyone tied on the most fantasy points in a match that has a result. Merely playing is not enough. */
 export function bestPlayersIn({ match, statsByPlayer }: Played, scoring: Scoring) {

@@ -1,7 +1,7 @@
 import { incurredBans, withMatchesServed, type Absence, type Conduct } from '@floodlit/league/bans';
 import { inMatchOrder, involves, isComing, isOver, type Match } from '@floodlit/league/matches';
-import { and, eq, inArray, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
-import { groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
+import { and, eq, inArray, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { groupBy, keyBy, memoize, sortBy, uniq, uniqBy } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { NOT_IN_DRAFT, selectMatches } from '../matches/reading';
@@ -47,6 +47,19 @@ async function readConduct(db: Database, filter?: SQL): Promise<Conduct[]> {
   });
 }
 
+/** The matches that have kicked off, then those to come. The first are many, so only what a ban needs is read. */
+async function readInOrderOfPlay(db: Database, filter: SQL | undefined) {
+  const { id, seasonId, homeId, awayId, status, actualKickoff } = matches;
+  const isOn = and(isNull(matches.calledOff), filter);
+  const started = await db
+    .select({ id, seasonId, homeId, awayId, status, actualKickoff })
+    .from(matches)
+    .where(and(isOn, isNotNull(actualKickoff)))
+    .orderBy(actualKickoff, matches.scheduledKickoff, matches.arena, id);
+  const scheduled = await selectMatches(db, and(isOn, NOT_IN_DRAFT, eq(status, 'scheduled')));
+  return [...started, ...scheduled.filter((match) => isComing(match, Date.now()))];
+}
+
 /** Gives each player's absences, from whichever club was theirs at the time. */
 async function readAbsences(db: Database, memberIds: string[], kickingOffId?: string) {
   const spells = await db
@@ -54,41 +67,39 @@ async function readAbsences(db: Database, memberIds: string[], kickingOffId?: st
     .from(registrations)
     .where(and(isAmong(registrations.memberId, memberIds), isNotNull(registrations.startedAt)));
   const clubIds = uniq(spells.map(({ clubId }) => clubId));
-  const programme = await selectMatches(
+  const programme = await readInOrderOfPlay(
     db,
     and(
-      NOT_IN_DRAFT,
-      isNull(matches.calledOff),
       isAmong(matches.seasonId, uniq(spells.map(({ seasonId }) => seasonId))),
       or(isAmong(matches.homeId, clubIds), isAmong(matches.awayId, clubIds)),
     ),
   );
-  const inOrderOfPlay = [
-    ...sortBy(
-      programme.filter((match) => match.actualKickoff),
-      ['actualKickoff'],
-    ),
-    ...programme.filter((match) => isComing(match, Date.now())),
-  ];
+  const matchesOf = memoize(
+    (ids: string[]) => programme.filter((match) => ids.some((id) => involves(match, id))),
+    { getCacheKey: String },
+  );
   const parts = await db
-    .select({ matchId: matchPlayers.matchId, memberId: matchPlayers.memberId })
+    .select({ memberId: matchPlayers.memberId, matchIds: sql<string[]>`json_agg(${matchPlayers.matchId})` })
     .from(matchPlayers)
-    .where(isAmong(matchPlayers.memberId, memberIds));
-  const named = new Set(parts.map(({ matchId, memberId }) => matchId + memberId));
+    .where(isAmong(matchPlayers.memberId, memberIds))
+    .groupBy(matchPlayers.memberId);
+  const partsOf = keyBy(parts, ({ memberId }) => memberId);
   const spellsOf = groupBy(spells, ({ memberId }) => memberId);
 
-  return (memberId: string) =>
-    inOrderOfPlay.flatMap((match): Absence[] => {
+  return (memberId: string) => {
+    const [own, namedIn] = [spellsOf[memberId] ?? [], new Set(partsOf[memberId]?.matchIds)];
+    return matchesOf(uniq(own.map(({ clubId }) => clubId))).flatMap((match): Absence[] => {
       const { id: matchId, actualKickoff: kickoff } = match;
-      const isAtClub = spellsOf[memberId]?.some(
+      const isAtClub = own.some(
         ({ seasonId, clubId, startedAt, endedAt }) =>
           seasonId === match.seasonId &&
           involves(match, clubId) &&
           (kickoff ? startedAt && startedAt <= kickoff && (!endedAt || endedAt > kickoff) : !endedAt),
       );
-      const tookPart = kickoff && matchId !== kickingOffId && named.has(matchId + memberId);
+      const tookPart = kickoff && matchId !== kickingOffId && namedIn.has(matchId);
       return isAtClub && !tookPart ? [{ matchId, kickoff, isOver: isOver(match) }] : [];
     });
+  };
 }
 
 /**
