@@ -1,12 +1,13 @@
 import { bestPlayersIn, topScorersOf, type Preview, type Report } from '@floodlit/league/centre';
 import { byResultDate } from '@floodlit/league/matches';
-import { and, eq, inArray, ne, notInArray, or } from 'drizzle-orm';
+import { and, eq, inArray, ne, notInArray } from 'drizzle-orm';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { seasonClubs } from '../../records/clubs/tables';
 import { readMatchSquads } from '../../records/matches/players';
 import { readPlayerStats } from '../../records/matches/playerStats';
 import { selectMatches, type StoredMatch } from '../../records/matches/reading';
+import type { SeasonMatch } from '../../records/matches/seasonMatches';
 import { matches } from '../../records/matches/tables';
 import { latestOf, readRegistrations } from '../../records/members/players';
 import { members, registrations } from '../../records/members/tables';
@@ -15,7 +16,11 @@ import { signoffs } from '../team/tables';
 
 const SIGNED = eq(matches.status, 'signed');
 
-export async function readPreview(db: Database, match: StoredMatch): Promise<Preview> {
+export async function readPreview(
+  db: Database,
+  match: StoredMatch,
+  ofSeason: SeasonMatch[],
+): Promise<Preview> {
   const clubIds = [match.homeId, match.awayId];
   const sides = [inArray(matches.homeId, clubIds), inArray(matches.awayId, clubIds)];
   const voidSeasons = db
@@ -27,8 +32,7 @@ export async function readPreview(db: Database, match: StoredMatch): Promise<Pre
     and(SIGNED, ...sides, ne(matches.id, match.id), notInArray(matches.seasonId, voidSeasons)),
   );
 
-  const played = await readPlayerStats(db, and(SIGNED, eq(matches.seasonId, match.seasonId), or(...sides)));
-  const scorers = clubIds.flatMap((clubId) => topScorersOf(played, clubId));
+  const scorers = clubIds.flatMap((clubId) => topScorersOf(ofSeason, clubId));
   const isScorer = isAmong(
     registrations.memberId,
     scorers.map(({ id }) => id),

@@ -18,6 +18,7 @@ import {
   withEvents,
 } from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
+import { readSeason } from '../../records/seasons/reading';
 import { readPreview, readReport } from './centre';
 import { announceWhenOverdue } from './overdue';
 
@@ -56,9 +57,10 @@ export function serveMatches(context: Context) {
     });
   });
 
-  serveShared(centreRoutes.preview, ({ params }) =>
-    readTogether(db, async (moment) => readPreview(moment, await readMatch(moment, params.id, NOT_IN_DRAFT))),
-  );
+  serveShared(centreRoutes.preview, async ({ params }) => {
+    const match = await readMatch(db, params.id, NOT_IN_DRAFT);
+    return readPreview(db, match, await context.seasonMatches(await readSeason(db, match.seasonId)));
+  });
 
   serveShared(centreRoutes.report, ({ params }) =>
     readTogether(db, async (moment) => readReport(moment, await readMatch(moment, params.id, NOT_IN_DRAFT))),

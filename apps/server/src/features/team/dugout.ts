@@ -35,7 +35,7 @@ async function readLastStarters(db: Database, clubId: string) {
 }
 
 /** A leaver's rows stay stored, but are not read. Nor is a note's text. */
-async function readAttendance(
+export async function readAttendance(
   db: Database,
   side: Pick<Dugout, 'matchId' | 'clubId'>,
   players: Dugout['players'],
@@ -74,22 +74,22 @@ async function readAttendance(
 /** Needs the match locked or `readTogether`, so that all of it comes from one moment. */
 export async function readDugout(db: Database, match: StoredMatch, clubId: string): Promise<Dugout> {
   const side = { matchId: match.id, clubId };
-  const own = (await readLineups(db, match)).filter((lineup) => lineup.clubId === clubId);
-  const [lineup = null] = own;
   const players = (await readMatchSquads(db, match)).filter(
     (player) => player.clubId === clubId && player.mayBeNamed,
   );
+  const playerIds = players.map(({ id }) => id);
+  const limits = {
+    bannedIds: await readBannedIds(db, match, playerIds),
+    rules: await readPitchRules(db, match.id),
+  };
+  const own = (await readLineups(db, match, limits)).filter((lineup) => lineup.clubId === clubId);
+  const [lineup = null] = own;
   return {
     ...side,
+    ...limits,
     lineup,
     players,
-    bannedIds: await readBannedIds(
-      db,
-      match,
-      players.map(({ id }) => id),
-    ),
     substitutions: await readSubstitutions(db, own),
-    rules: await readPitchRules(db, match.id),
     ...(await readAttendance(db, side, players)),
     ...(await readReplies(db, match, players)),
     remindedAt: await readRemindedAt(db, match, clubId),

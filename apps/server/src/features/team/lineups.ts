@@ -42,7 +42,7 @@ export async function submitLineup(
   refuseIf(banProblem(dugout, [...selection.starters, ...selection.bench]));
   refuseIf(lineupProblem(selection, eligiblePlayers(dugout), dugout.rules));
   await tellClubsAndAdmins(writing, [dugout.clubId]);
-  return saveLineup(writing, match, dugout.clubId, selection, dugout.players);
+  return saveLineup(writing, match, dugout, selection, dugout.players);
 }
 
 async function correctSwaps(
@@ -91,5 +91,5 @@ export async function correctLineup(
   refuseIf(lineupProblem(correction, squad, rules));
   if (lineup) await correctSwaps(writing, match, lineup, dugout.substitutions, starters);
   await tellClubsAndAdmins(writing, [clubId]);
-  return saveLineup(writing, match, clubId, correction, squad);
+  return saveLineup(writing, match, dugout, correction, squad);
 }

@@ -11,7 +11,7 @@ import { lockMatch, NOT_IN_DRAFT, readMatch, type StoredSnapshot } from '../../r
 import { saveAvailability } from './availability';
 import { updateBench } from './bench';
 import { checkIn, undoCheckIn } from './checkIns';
-import { readDugout } from './dugout';
+import { readAttendance, readDugout } from './dugout';
 import { readDuties } from './duties';
 import { serveInbox } from './inbox';
 import { withdrawNote } from './notes';
@@ -62,7 +62,7 @@ export function serveTeam(context: Context) {
   serve(teamRoutes.saveAvailability, (call) =>
     inDugout(call, async (writing, match, dugout) => {
       const skipped = await saveAvailability(writing, match, dugout, call.member, call.body);
-      const saved = await readDugout(writing.db, match, dugout.clubId);
+      const saved = { ...dugout, ...(await readAttendance(writing.db, dugout, dugout.players)) };
       await updateBench(writing, match, dugout, saved);
       return { players: saved.availability, skipped };
     }),

@@ -1,7 +1,7 @@
 import type { Topic } from '@floodlit/league/api';
 import type { SnapshotPatch } from '@floodlit/league/desk';
 import type { News } from '@floodlit/league/live';
-import { isLive, isToBePlayed, Match, type Snapshot } from '@floodlit/league/matches';
+import { isInPlay, isLive, isToBePlayed, Match, type Snapshot } from '@floodlit/league/matches';
 import { eq } from 'drizzle-orm';
 import { isEqual, pick, uniq } from 'es-toolkit';
 import { MAX_ANNOUNCED } from '../../platform/changes/changes';
@@ -65,7 +65,8 @@ async function save(db: Database, { before, patch }: MatchEdit): Promise<StoredS
     }),
   };
   // Only a whistle can find the arena busy, and nothing can be read once it has.
-  const arena = fields.status && (await readArenaNames(db))(before.arena);
+  const arena =
+    fields.status && isInPlay({ ...before, ...fields }) && (await readArenaNames(db))(before.arena);
   try {
     const saved = await db
       .update(matches)

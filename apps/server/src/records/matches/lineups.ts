@@ -1,6 +1,6 @@
 import type { Player } from '@floodlit/league/accounts';
 import type { Lineup, Match, Substitution } from '@floodlit/league/matches';
-import type { Selection } from '@floodlit/league/team';
+import type { Dugout, Selection } from '@floodlit/league/team';
 import { and, eq, isNull } from 'drizzle-orm';
 import { difference, pick, range } from 'es-toolkit';
 import { insertMany } from '../../platform/database/bulk';
@@ -33,20 +33,23 @@ const { id, lineupId, offId, onId, minute } = substitutions;
 const readNamed = (db: Database, match: Match) =>
   db.select().from(matchPlayers).where(eq(matchPlayers.matchId, match.id)).orderBy(matchPlayers.slot);
 
+/** What a caller that holds a club's dugout needn't have read again. Only that club's lineup is then right. */
+type Known = Pick<Dugout, 'bannedIds' | 'rules'>;
+
 /** A ban leaves a gap in a lineup that is still to be played. */
-async function readAllowed(db: Database, match: Match) {
+async function readAllowed(db: Database, match: Match, known?: Known) {
   const named = await readNamed(db, match);
   if (match.status !== 'scheduled') return named;
   const namedIds = named.map(({ memberId }) => memberId);
-  const bannedIds = await readBannedIds(db, match, namedIds);
+  const bannedIds = known?.bannedIds ?? (await readBannedIds(db, match, namedIds));
   return named.filter(({ memberId }) => !bannedIds.includes(memberId));
 }
 
-export async function readLineups(db: Database, match: Match): Promise<Lineup[]> {
+export async function readLineups(db: Database, match: Match, known?: Known): Promise<Lineup[]> {
   const rows = await db.select().from(lineups).where(eq(lineups.matchId, match.id)).orderBy(lineups.clubId);
   if (rows.length === 0) return [];
-  const named = await readAllowed(db, match);
-  const { startersCount } = await readPitchRules(db, match.id);
+  const named = await readAllowed(db, match, known);
+  const { startersCount } = known?.rules ?? (await readPitchRules(db, match.id));
   return rows.map((row) => {
     const placed = (wanted: string) =>
       named.filter(({ clubId, place }) => clubId === row.clubId && place === wanted);
@@ -81,13 +84,13 @@ export const readSubstitutions = (db: Database, of: Lineup[]): Promise<Substitut
 export async function saveLineup(
   writing: LeagueWriting,
   match: StoredMatch,
-  clubId: string,
+  dugout: Dugout,
   { starters, bench }: Selection,
   squad: Player[],
 ) {
   const { db, announce } = writing;
-  const readOwn = async () => (await readLineups(db, match)).filter((lineup) => lineup.clubId === clubId);
-  const [before] = await readOwn();
+  const { clubId } = dugout;
+  const before = dugout.lineup ?? undefined;
   await forgetUnnamed(db, match.id);
   const named = new Map((await readNamed(db, match)).map((row) => [row.memberId, row]));
   const picked = [...starters, ...bench];
@@ -148,7 +151,8 @@ export async function saveLineup(
     topics: match.status === 'signed' ? ['lineups', 'table'] : ['lineups'],
     news: { about: 'match', id: match.id },
   });
-  const after = found(await readOwn(), 'lineup');
+  const own = (await readLineups(db, match, dugout)).filter((lineup) => lineup.clubId === clubId);
+  const after = found(own, 'lineup');
   const were = (wanted: string) =>
     [...named.values()].flatMap((row) => (row.clubId === clubId && row.place === wanted ? row.memberId : []));
   await writing.followUp('lineup', {
