@@ -1,12 +1,7 @@
 import { forgetInvitationsToOldAddresses } from './features/accounts/invitations';
 import { voidCodesToOldAddresses } from './features/accounts/resetCodes';
 import { alertOfMatchChanges } from './features/alerts/recorder';
-import {
-  announceBansOfCards,
-  announceMovedBans,
-  dropBannedAtKickoff,
-  keepBanRules,
-} from './features/bans/following';
+import { announceBansOfCards, dropBannedAtKickoff, keepBanRules } from './features/bans/following';
 import { notifyOfBans, notifyOfMovedBans } from './features/bans/notices';
 import { freeLeaversPlaces } from './features/events/leavers';
 import { notifyGuests } from './features/events/notices';
@@ -48,7 +43,7 @@ export const listFollowUps = (derive: Derive, settings: Settings): FollowUps => 
     clearCheckInsWhenMoved(settings),
     alertOfMatchChanges(derive, settings),
   ],
-  programme: [updateDeadlines, remindOfDeadline(settings.TIME_ZONE), announceMovedBans],
+  programme: [updateDeadlines, remindOfDeadline(settings.TIME_ZONE)],
   members: [
     restampAfterRename,
     amendClosedSeasons,

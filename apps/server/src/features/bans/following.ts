@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { compact, isEqual, pick, uniq } from 'es-toolkit';
 import type { Writing } from '../../platform/changes/changes';
 import { isAmong } from '../../platform/database/columns';
-import { readBannedIds, readBans } from '../../records/bans/reading';
+import { readBannedIds } from '../../records/bans/reading';
 import { matchBanRules } from '../../records/bans/tables';
 import type { MatchChange } from '../../records/matches/editing';
 import { matchPlayers } from '../../records/matches/tables';
@@ -63,10 +63,4 @@ export async function announceBansOfCards(change: MatchChange, writing: LeagueWr
   if (!rules.some(({ sendingOffBan, yellowsPerBan }) => sendingOffBan || yellowsPerBan)) return;
   announceBans(writing, playerIds);
   await writing.followUp('bans', playerIds);
-}
-
-/** A ban covers whichever matches come next. */
-export async function announceMovedBans(_programme: unknown, writing: Writing) {
-  const bannedIds = (await readBans(writing.db)).flatMap((ban) => (ban.matchesLeft > 0 ? ban.memberId : []));
-  if (bannedIds.length > 0) announceBans(writing, bannedIds);
 }

@@ -15,6 +15,7 @@ import { LEADS_CLUB, readClubRecipients } from '../../records/notices/recipients
 import { readStandingNotices } from '../../records/notices/standing';
 import { noticeRecipients, notices } from '../../records/notices/tables';
 import type { WholeWrite } from '../../records/writing';
+import { announceBans } from './following';
 
 type Bans = Awaited<ReturnType<typeof readBans>>;
 
@@ -113,9 +114,11 @@ export const notifyOfBans = (timeZone: string) => async (memberIds: string[], wr
 
 /** A ban covers whichever matches come next, so moving one can cost another its starter. */
 export const notifyOfMovedBans = (timeZone: string) => async (made: WholeWrite, writing: Writing) => {
-  if (!made.matchesAdded && !made.matchesDeleted && fixtureNews(made.match ?? [], Date.now()).length === 0)
-    return;
+  const isNews =
+    made.matchesAdded || made.matchesDeleted || fixtureNews(made.match ?? [], Date.now()).length > 0;
+  if (!isNews && !made.programme) return;
   const bans = await readBans(writing.db);
   const bannedIds = uniq(bans.flatMap(({ memberId, matchesLeft }) => (matchesLeft > 0 ? memberId : [])));
-  await tellCaptains(writing, bannedIds, bans, timeZone);
+  if (made.programme && bannedIds.length > 0) announceBans(writing, bannedIds);
+  if (isNews) await tellCaptains(writing, bannedIds, bans, timeZone);
 };

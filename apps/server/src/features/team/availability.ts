@@ -21,8 +21,12 @@ export async function saveAvailability(
   const { db } = writing;
   const { clubId } = dugout;
   if (save.players.length === 0) return [];
-  // With those who have left, since a save made offline may arrive after they did.
-  const squad = (await readMatchSquads(db, match)).filter((player) => player.clubId === clubId);
+  const namesOnly = (players: Dugout['players']) =>
+    save.players.every((row) => players.some(({ id }) => id === row.memberId));
+  // With those who have left, if need be, since a save made offline may arrive after they did.
+  const squad = namesOnly(dugout.players)
+    ? dugout.players
+    : (await readMatchSquads(db, match)).filter((player) => player.clubId === clubId);
   const { marks, skipped } = planMarks(dugout, save, {
     authorId: author.id,
     now: Date.now(),
@@ -31,7 +35,7 @@ export async function saveAvailability(
   if (await isRepeat(db, author.id, save.writeId)) return skipped;
   if (match.status === 'signed')
     throw conflict('wrong_status', 'This match is signed, so its availability is closed.');
-  if (!save.players.every((row) => squad.some(({ id }) => id === row.memberId))) {
+  if (!namesOnly(squad)) {
     throw invalid("Availability can name only your own club's players.");
   }
 

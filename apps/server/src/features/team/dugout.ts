@@ -1,6 +1,7 @@
 import { checkInOf, type Dugout } from '@floodlit/league/team';
 import { and, desc, eq, getTableColumns, isNotNull } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
+import { readAtOnce, selectRows } from '../../platform/database/json';
 import type { Database } from '../../platform/database/store';
 import { readBannedIds } from '../../records/bans/reading';
 import { readLineups, readSubstitutions } from '../../records/matches/lineups';
@@ -11,6 +12,16 @@ import { readRemindedAt, readReplies } from './replies/reading';
 import { ofSide } from './sides';
 import { asSeenBy, readSignoffs } from './signoffs';
 import { availability, checkIns, notes } from './tables';
+
+const NOTE = { noteId: notes.id, ...pick(getTableColumns(notes), ['memberId', 'notedBy', 'notedAt']) };
+const MARK = pick(getTableColumns(availability), [
+  'matchId',
+  'memberId',
+  'state',
+  'isFromReply',
+  'updatedBy',
+  'updatedAt',
+]);
 
 async function readLastStarters(db: Database, clubId: string) {
   const lastMatch = db
@@ -41,26 +52,17 @@ export async function readAttendance(
   players: Dugout['players'],
 ) {
   const isInSquad = ({ memberId }: { memberId: string | null }) => players.some(({ id }) => id === memberId);
-  const sent = await db
-    .select({ noteId: notes.id, ...pick(getTableColumns(notes), ['memberId', 'notedBy', 'notedAt']) })
-    .from(notes)
-    .where(ofSide(notes, side))
-    .orderBy(notes.notedAt, notes.id);
-  const marks = await db
-    .select(
-      pick(getTableColumns(availability), [
-        'matchId',
-        'memberId',
-        'state',
-        'isFromReply',
-        'updatedBy',
-        'updatedAt',
-      ]),
-    )
-    .from(availability)
-    .where(ofSide(availability, side))
-    .orderBy(availability.memberId);
-  const arrivals = await db.select().from(checkIns).where(ofSide(checkIns, side)).orderBy(checkIns.at);
+  const { sent, marks, arrivals } = await readAtOnce(db, {
+    sent: selectRows(db, NOTE).from(notes).where(ofSide(notes, side)).orderBy(notes.notedAt, notes.id),
+    marks: selectRows(db, MARK)
+      .from(availability)
+      .where(ofSide(availability, side))
+      .orderBy(availability.memberId),
+    arrivals: selectRows(db, getTableColumns(checkIns))
+      .from(checkIns)
+      .where(ofSide(checkIns, side))
+      .orderBy(checkIns.at),
+  });
   const held = {
     availability: marks
       .filter(isInSquad)

@@ -1,4 +1,4 @@
-import { sql, type Column, type InferColumnsDataTypes } from 'drizzle-orm';
+import { sql, type Column } from 'drizzle-orm';
 import { customType, text } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
 
@@ -26,9 +26,3 @@ export const oneOf = <Value extends string>({ options }: z.ZodEnum<Record<Value,
 /** Like `inArray` for ids, but as one parameter, so that the list may be of any length. */
 export const isAmong = (column: Column, ids: readonly string[]) =>
   sql`${column} = any(${sql.param(ids)}::uuid[])`;
-
-/** Selects columns as one value, which is read as it arrives and not in one long stall. It can't hold an `instant`. */
-export function asObject<Columns extends Record<string, Column>>(columns: Columns) {
-  const pairs = Object.entries(columns).map(([key, column]) => sql`${key}::text, ${column}`);
-  return sql<InferColumnsDataTypes<Columns>>`json_build_object(${sql.join(pairs, sql`, `)})`;
-}

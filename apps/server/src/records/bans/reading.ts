@@ -1,93 +1,105 @@
 import { incurredBans, withMatchesServed, type Absence, type Conduct } from '@floodlit/league/bans';
 import { inMatchOrder, involves, isComing, isOver, type Match } from '@floodlit/league/matches';
-import { and, eq, inArray, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
-import { groupBy, keyBy, memoize, sortBy, uniq, uniqBy } from 'es-toolkit';
+import { and, eq, getTableColumns, inArray, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { groupBy, memoize, pick, sortBy, uniq, uniqBy } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
+import { readAtOnce, selectRows } from '../../platform/database/json';
 import type { Database } from '../../platform/database/store';
 import { NOT_IN_DRAFT, selectMatches } from '../matches/reading';
 import { matches, matchEvents, matchPlayers } from '../matches/tables';
 import { members, registrations } from '../members/tables';
+import { BAN_RULES } from '../seasons/reading';
 import { banRulings, matchBanRules } from './tables';
+
+const SPELL = pick(getTableColumns(registrations), [
+  'memberId',
+  'seasonId',
+  'clubId',
+  'startedAt',
+  'endedAt',
+]);
+const STARTED_MATCH = pick(getTableColumns(matches), [
+  'id',
+  'seasonId',
+  'homeId',
+  'awayId',
+  'status',
+  'actualKickoff',
+]);
+const PART = pick(getTableColumns(matchPlayers), ['matchId', 'memberId']);
 
 async function readConduct(db: Database, filter?: SQL): Promise<Conduct[]> {
   const { id, type, playerId, matchId, minute, recordedAt, deletedAt } = matchEvents;
   const { seasonId, actualKickoff, scheduledKickoff } = matches;
   const isWanted = and(isNull(members.erasedAt), filter);
-  const cards = await db
-    .select({
-      ...{ id, type, playerId, minute, recordedAt, memberId: members.id },
-      ...{ seasonId, actualKickoff, scheduledKickoff, rules: matchBanRules },
+  const card = { id, type, playerId, minute, recordedAt, memberId: members.id };
+  const { cards, rulings } = await readAtOnce(db, {
+    cards: selectRows(db, {
+      ...card,
+      ...getTableColumns(matchBanRules),
+      seasonId,
+      actualKickoff,
+      scheduledKickoff,
     })
-    .from(matchEvents)
-    .innerJoin(matchBanRules, eq(matchBanRules.matchId, matchId))
-    .innerJoin(matches, eq(matches.id, matchId))
-    .innerJoin(members, eq(members.id, playerId))
-    .where(and(inArray(type, ['yellow', 'red']), isNull(deletedAt), isWanted));
-  const ruled = await db
-    .select({ ruling: banRulings })
-    .from(banRulings)
-    .innerJoin(members, eq(members.id, banRulings.memberId))
-    .where(isWanted)
-    .orderBy(banRulings.id);
-  const cardsOf = groupBy(inMatchOrder(cards), ({ memberId }) => memberId);
-  const rulingsOf = groupBy(
-    ruled.map(({ ruling }) => ruling),
-    ({ memberId }) => memberId,
-  );
-
-  return Object.keys({ ...cardsOf, ...rulingsOf }).map((memberId) => {
-    const own = cardsOf[memberId] ?? [];
-    const bookings = uniqBy(own, ({ rules }) => rules.matchId).map((first) => ({
-      ...first.rules,
-      seasonId: first.seasonId,
-      kickoff: first.actualKickoff ?? first.scheduledKickoff,
-      cards: own.filter(({ rules }) => rules.matchId === first.rules.matchId),
-    }));
-    return { memberId, bookings: sortBy(bookings, ['kickoff']), rulings: rulingsOf[memberId] ?? [] };
+      .from(matchEvents)
+      .innerJoin(matchBanRules, eq(matchBanRules.matchId, matchId))
+      .innerJoin(matches, eq(matches.id, matchId))
+      .innerJoin(members, eq(members.id, playerId))
+      .where(and(inArray(type, ['yellow', 'red']), isNull(deletedAt), isWanted)),
+    rulings: selectRows(db, getTableColumns(banRulings))
+      .from(banRulings)
+      .innerJoin(members, eq(members.id, banRulings.memberId))
+      .where(isWanted)
+      .orderBy(banRulings.id),
   });
-}
+  const cardsOf = groupBy(cards, ({ memberId }) => memberId);
+  const rulingsOf = groupBy(rulings, ({ memberId }) => memberId);
 
-/** The matches that have kicked off, then those to come. The first are many, so only what a ban needs is read. */
-async function readInOrderOfPlay(db: Database, filter: SQL | undefined) {
-  const { id, seasonId, homeId, awayId, status, actualKickoff } = matches;
-  const isOn = and(isNull(matches.calledOff), filter);
-  const started = await db
-    .select({ id, seasonId, homeId, awayId, status, actualKickoff })
-    .from(matches)
-    .where(and(isOn, isNotNull(actualKickoff)))
-    .orderBy(actualKickoff, matches.scheduledKickoff, matches.arena, id);
-  const scheduled = await selectMatches(db, and(isOn, NOT_IN_DRAFT, eq(status, 'scheduled')));
-  return [...started, ...scheduled.filter((match) => isComing(match, Date.now()))];
+  return Object.keys({ ...cardsOf, ...rulingsOf })
+    .sort()
+    .map((memberId) => {
+      const own = inMatchOrder(cardsOf[memberId] ?? []);
+      const bookings = uniqBy(own, (shown) => shown.matchId).map((first) => ({
+        ...pick(first, ['matchId', 'seasonId', ...BAN_RULES]),
+        kickoff: first.actualKickoff ?? first.scheduledKickoff,
+        cards: own.filter((shown) => shown.matchId === first.matchId),
+      }));
+      return { memberId, bookings: sortBy(bookings, ['kickoff']), rulings: rulingsOf[memberId] ?? [] };
+    });
 }
 
 /** Gives each player's absences, from whichever club was theirs at the time. */
 async function readAbsences(db: Database, memberIds: string[], kickingOffId?: string) {
-  const spells = await db
-    .select()
-    .from(registrations)
-    .where(and(isAmong(registrations.memberId, memberIds), isNotNull(registrations.startedAt)));
-  const clubIds = uniq(spells.map(({ clubId }) => clubId));
-  const programme = await readInOrderOfPlay(
-    db,
-    and(
-      isAmong(matches.seasonId, uniq(spells.map(({ seasonId }) => seasonId))),
-      or(isAmong(matches.homeId, clubIds), isAmong(matches.awayId, clubIds)),
-    ),
+  const isTheirSpell = and(isAmong(registrations.memberId, memberIds), isNotNull(registrations.startedAt));
+  const theirs = (column: PgColumn) => db.select({ column }).from(registrations).where(isTheirSpell);
+  const isTheirMatch = and(
+    isNull(matches.calledOff),
+    inArray(matches.seasonId, theirs(registrations.seasonId)),
+    or(...[matches.homeId, matches.awayId].map((side) => inArray(side, theirs(registrations.clubId)))),
   );
+  const { spells, started, parts } = await readAtOnce(db, {
+    spells: selectRows(db, SPELL).from(registrations).where(isTheirSpell),
+    started: selectRows(db, STARTED_MATCH)
+      .from(matches)
+      .where(and(isNotNull(matches.actualKickoff), isTheirMatch))
+      .orderBy(matches.actualKickoff, matches.scheduledKickoff, matches.arena, matches.id),
+    parts: selectRows(db, PART).from(matchPlayers).where(isAmong(matchPlayers.memberId, memberIds)),
+  });
+  const scheduled = await selectMatches(db, and(NOT_IN_DRAFT, eq(matches.status, 'scheduled'), isTheirMatch));
+  const inOrderOfPlay = [...started, ...scheduled.filter((match) => isComing(match, Date.now()))];
   const matchesOf = memoize(
-    (ids: string[]) => programme.filter((match) => ids.some((id) => involves(match, id))),
+    (clubIds: string[]) => inOrderOfPlay.filter((match) => clubIds.some((id) => involves(match, id))),
     { getCacheKey: String },
   );
-  const parts = await db
-    .select({ memberId: matchPlayers.memberId, matchIds: sql<string[]>`json_agg(${matchPlayers.matchId})` })
-    .from(matchPlayers)
-    .where(isAmong(matchPlayers.memberId, memberIds))
-    .groupBy(matchPlayers.memberId);
-  const partsOf = keyBy(parts, ({ memberId }) => memberId);
+  const partsOf = groupBy(parts, ({ memberId }) => memberId);
   const spellsOf = groupBy(spells, ({ memberId }) => memberId);
 
   return (memberId: string) => {
-    const [own, namedIn] = [spellsOf[memberId] ?? [], new Set(partsOf[memberId]?.matchIds)];
+    const [own, namedIn] = [
+      spellsOf[memberId] ?? [],
+      new Set(partsOf[memberId]?.map(({ matchId }) => matchId)),
+    ];
     return matchesOf(uniq(own.map(({ clubId }) => clubId))).flatMap((match): Absence[] => {
       const { id: matchId, actualKickoff: kickoff } = match;
       const isAtClub = own.some(

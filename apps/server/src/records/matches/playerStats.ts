@@ -1,7 +1,8 @@
 import { playerStatsIn, type MatchPlayer } from '@floodlit/league/stats';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { groupBy, keyBy } from 'es-toolkit';
-import { asObject, isAmong } from '../../platform/database/columns';
+import { isAmong } from '../../platform/database/columns';
+import { asObject } from '../../platform/database/json';
 import type { Database } from '../../platform/database/store';
 import { selectMatches, withPlainEvents } from './reading';
 import { lineups, matchPlayers, substitutions } from './tables';

@@ -11,7 +11,8 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import { keyBy, omit } from 'es-toolkit';
-import { asObject, isAmong } from '../../platform/database/columns';
+import { isAmong } from '../../platform/database/columns';
+import { asObject } from '../../platform/database/json';
 import type { Database } from '../../platform/database/store';
 import { found } from '../../platform/http/refusal';
 import { mapPaced } from '../../platform/pacing';
