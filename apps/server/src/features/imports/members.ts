@@ -35,23 +35,30 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
 
   const listed = new Map<string, { row: number; patch: MemberPatch }>();
   await forEachPaced(entries, (entry) => {
-    const { row, club, member_no, photo_url, price, shirt_no, role, ...cells } = entry;
+    const { row, name, email, gender, club, position, role, status, price } = entry;
     const account = memberOf(entry);
-    if (!account && !cells.name) findings.problem(row, 'name', EMPTY);
+    if (!account && !name) findings.problem(row, 'name', EMPTY);
     const id = account?.id ?? randomUUID();
-    const renamed = {
-      clubId: club?.id,
-      name: ifDifferent(cells.name, account?.name),
-      memberNo: ifDifferent(member_no, account?.memberNo),
-      photoUrl: photo_url,
-      shirtNumber: shirt_no,
-      startingTenths: price && toTenths(price),
-    };
     // A cell means the same whatever the record held, so that a second import changes nothing.
     const isDemoted = role === 'member' && season.state === 'current';
-    const roles = role === 'admin' ? { role } : { clubRole: role };
     const grants = account && isDemoted ? { admin: false, scorer: account.grants.scorer } : undefined;
-    listed.set(id, { row, patch: { ...cells, ...renamed, ...roles, grants, id } });
+    const patch = {
+      id,
+      email,
+      gender,
+      position,
+      status,
+      grants,
+      clubId: club?.id,
+      name: ifDifferent(name, account?.name),
+      memberNo: ifDifferent(entry.member_no, account?.memberNo),
+      photoUrl: entry.photo_url,
+      shirtNumber: entry.shirt_no,
+      startingTenths: price && toTenths(price),
+      role: role === 'admin' ? role : undefined,
+      clubRole: role === 'admin' ? undefined : role,
+    };
+    listed.set(id, { row, patch });
   });
 
   const changes = await planMembers(
@@ -78,15 +85,17 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
     shirtNumber,
     startingTenths,
   }: MemberRecord) => ({
-    ...{ name, email, gender, club: clubNames.get(clubId), position },
+    name,
+    email,
+    gender,
+    club: clubNames.get(clubId),
+    position,
     role: grants.admin && role !== 'admin' ? `${role} and admin` : role,
-    ...{
-      status,
-      number: memberNo,
-      photo: photoUrl,
-      shirt: shirtNumber && `#${shirtNumber}`,
-      price: startingTenths && fromTenths(startingTenths).toFixed(1),
-    },
+    status,
+    number: memberNo,
+    photo: photoUrl,
+    shirt: shirtNumber && `#${shirtNumber}`,
+    price: startingTenths && fromTenths(startingTenths).toFixed(1),
   });
   const rowOfName = new Map<string, number>();
   const steppedDown = changes.filter(({ after }) => !listed.has(after.id));
@@ -111,8 +120,9 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
       (other) => after.role === 'captain' && other.after.clubId === after.clubId,
     );
     // Perhaps someone who sent the form twice, from two addresses.
-    const namesakeRow = before ? undefined : rowOfName.get(personKey(after.name));
-    rowOfName.set(personKey(after.name), row);
+    const key = personKey(after.name);
+    const namesakeRow = before ? undefined : rowOfName.get(key);
+    rowOfName.set(key, row);
     const note = compact([
       own,
       ...replaced.map((other) => `${other.after.name} steps down`),

@@ -59,8 +59,11 @@ export async function saveMembers(
   await audit(
     writing,
     await mapPaced(changes, ({ before, after }) => ({
-      ...{ subject: 'member', subjectId: after.id, seasonId: season.id },
-      ...{ before: before && auditedFields(before), after: auditedFields(after) },
+      subject: 'member',
+      subjectId: after.id,
+      seasonId: season.id,
+      before: before && auditedFields(before),
+      after: auditedFields(after),
     })),
   );
 

@@ -29,16 +29,22 @@ export const withoutUnchanged = (changes: MemberChange[]) =>
   flatMapPaced(changes, (change) => (isEqual(change.before, change.after) ? [] : [change]));
 
 const blankMember = (id: string, season: SeasonRow): MemberRecord => ({
-  ...{ id, authId: randomUUID(), name: '', email: '', memberNo: '', photoUrl: null, season: season.name },
-  ...{
-    clubId: null,
-    formerClubId: null,
-    gender: null,
-    position: null,
-    shirtNumber: null,
-    startingTenths: null,
-  },
-  ...{ role: 'member', status: 'approved', grants: { admin: false, scorer: false } },
+  id,
+  authId: randomUUID(),
+  name: '',
+  email: '',
+  memberNo: '',
+  photoUrl: null,
+  season: season.name,
+  clubId: null,
+  formerClubId: null,
+  gender: null,
+  position: null,
+  shirtNumber: null,
+  startingTenths: null,
+  role: 'member',
+  status: 'approved',
+  grants: { admin: false, scorer: false },
 });
 
 function isAdminAfter(before: MemberRecord, { role, grants }: MemberPatch, season: SeasonRow) {

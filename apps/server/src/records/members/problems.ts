@@ -2,7 +2,7 @@ import { permissionsOf } from '@floodlit/league/accounts';
 import { startingTenthsOf } from '@floodlit/league/fantasy';
 import { gapsInRecord } from '@floodlit/league/office';
 import { eq } from 'drizzle-orm';
-import { groupBy, keyBy } from 'es-toolkit';
+import { groupBy, uniqBy } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { conflict, invalid, notFound, type Refusal } from '../../platform/http/refusal';
@@ -91,8 +91,8 @@ const shirtProblems = async (db: Database, season: SeasonRow, changes: MemberCha
 /** Why these changes can't be saved. */
 export async function memberProblems(db: Database, season: SeasonRow, changes: MemberChange[]) {
   const admins = await readMembers(db, season.id, eq(members.isAdmin, true));
-  const afterwards = keyBy([...admins, ...changes.map(({ after }) => after)], ({ id }) => id);
-  const hasAdmin = Object.values(afterwards).some((member) => permissionsOf(member).runLeague);
+  const afterwards = uniqBy([...changes.map(({ after }) => after), ...admins], ({ id }) => id);
+  const hasAdmin = afterwards.some((member) => permissionsOf(member).runLeague);
   const clubIds = (await readClubs(db, season.id)).map(({ id }) => id);
   return [
     ...(await flatMapPaced(changes, (change) => recordProblems(change, clubIds, hasAdmin))),

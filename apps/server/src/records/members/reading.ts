@@ -63,7 +63,9 @@ export async function readMembers(db: Database, seasonId: SeasonId, filter?: SQL
     const { gender = null, position = null, startingTenths = null } = standing ?? last ?? {};
     return {
       ...person,
-      ...{ gender, position, startingTenths },
+      gender,
+      position,
+      startingTenths,
       clubId: standing?.clubId ?? null,
       shirtNumber: standing?.shirtNumber ?? null,
       formerClubId: last?.clubId ?? null,
