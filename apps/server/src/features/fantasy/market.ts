@@ -17,11 +17,28 @@ import { members } from '../../records/members/tables';
 import type { Game, SeasonPlayer } from './players';
 import type { Team } from './teams';
 
-function listingsAmong(teams: Team[], { prices }: Game) {
-  const owners = new Map<string, number>();
+/** By player id, how many teams own each, and everyone who has ever been picked. */
+function countPicks(teams: Team[]) {
+  const [owners, picked] = [new Map<string, number>(), new Set<string>()];
   for (const team of teams) {
     for (const id of ownedSquad(team)?.players ?? []) owners.set(id, (owners.get(id) ?? 0) + 1);
+    for (const id of team.squads[0]?.players ?? []) picked.add(id);
+    for (const { inId, outId } of team.transfers) picked.add(inId).add(outId);
   }
+  return { owners, picked };
+}
+
+// A result leaves the list of teams the same object.
+const counted = new WeakMap<Team[], ReturnType<typeof countPicks>>();
+
+function picksOf(teams: Team[]) {
+  const picks = counted.get(teams) ?? countPicks(teams);
+  counted.set(teams, picks);
+  return picks;
+}
+
+function listingsAmong(teams: Team[], { prices }: Game) {
+  const { owners } = picksOf(teams);
   return (player: SeasonPlayer): FantasyPlayer => {
     const { id, name, distinctName, clubId, position, hasLeft } = player;
     const { tenths, ...valuation } = prices.valuationOf(id);
@@ -32,12 +49,7 @@ function listingsAmong(teams: Team[], { prices }: Game) {
 }
 
 async function readClubless(db: Database, { players }: Game, teams: Team[]) {
-  const picked = new Set<string>();
-  for (const { squads, transfers } of teams) {
-    for (const id of squads[0]?.players ?? []) picked.add(id);
-    for (const { inId, outId } of transfers) picked.add(inId).add(outId);
-  }
-  const ids = [...picked].filter((id) => !players.has(id));
+  const ids = [...picksOf(teams).picked].filter((id) => !players.has(id));
   if (ids.length === 0) return [];
   const { id: memberId, name } = members;
   return db.select({ memberId, name }).from(members).where(isAmong(memberId, ids)).orderBy(memberId);
