@@ -49,13 +49,13 @@ export async function saveMembers(
 
   await lockMembers(db, editedIds);
   await insertMany(db, members, await mapPaced(added, accountOf));
-  await updateMany(db, members, await mapPaced(withSameKeys, accountOf));
   await saveRegistrations(db, season, changes);
   const other = (await readOpenSeasons(db)).find(
     ({ id, state }) => id !== season.id && (draftFollows || state === 'current'),
   );
   const inOther = other ? await planInOtherSeason(db, other, edited) : [];
   if (other) await saveRegistrations(db, other, inOther);
+  await updateMany(db, members, await mapPaced(withSameKeys, accountOf));
   await audit(
     writing,
     await mapPaced(changes, ({ before, after }) => ({
