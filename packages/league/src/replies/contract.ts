@@ -41,7 +41,7 @@ export const replyRoutes = defineRoutes({
   own: {
     method: 'GET',
     path: '/me/replies',
-    summary: "The caller's replies, lineup places and bans for their club's matches that aren't over",
+    summary: "The caller's replies, lineup places and bans for their club's matches, until a day after each",
     access: 'member',
     answer: OwnReplies,
     // Every Home reads this, so it follows neither `lineups` nor `bans`, which the whole league hears.

@@ -1,7 +1,8 @@
 import type { Member, Player } from '@floodlit/league/accounts';
 import type { Match } from '@floodlit/league/matches';
 import type { OwnReplies } from '@floodlit/league/replies';
-import { and, eq, inArray } from 'drizzle-orm';
+import { subDays } from 'date-fns/subDays';
+import { and, eq, gt, inArray, or } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import type { Database } from '../../../platform/database/store';
 import { readBans } from '../../../records/bans/reading';
@@ -36,12 +37,14 @@ export async function readRemindedAt(db: Database, match: Match, clubId: string)
 
 export async function readOwnReplies(db: Database, { id, clubId }: Member): Promise<OwnReplies> {
   if (!clubId) return { replies: [], places: [], bannedFrom: [] };
-  const notOver = db
+  // So that full time, or undoing it, changes no answer.
+  const hasJustEnded = gt(matches.fulltimeAt, subDays(Date.now(), 1).toISOString());
+  const current = db
     .select({ id: matches.id })
     .from(matches)
-    .where(and(THIS_SEASON, inArray(matches.status, ['scheduled', 'live', 'halftime'])));
+    .where(and(THIS_SEASON, or(inArray(matches.status, ['scheduled', 'live', 'halftime']), hasJustEnded)));
   const isOwn = (table: typeof replies | typeof matchPlayers) =>
-    and(eq(table.memberId, id), eq(table.clubId, clubId), inArray(table.matchId, notOver));
+    and(eq(table.memberId, id), eq(table.clubId, clubId), inArray(table.matchId, current));
   const named = await db.select().from(matchPlayers).where(isOwn(matchPlayers)).orderBy(matchPlayers.matchId);
   return {
     replies: await db.select().from(replies).where(isOwn(replies)).orderBy(replies.kickoff),
