@@ -126,6 +126,10 @@ test('a player learns their place, can drop out, and can no longer reply after k
   ]);
   await desk.whistle('live');
   expect(await reply(side.cal, 'in')).toMatchObject(refused('wrong_status'));
+
+  const inPlay = await member.call(replyRoutes.own);
+  await desk.whistle('fulltime');
+  expect(await member.call(replyRoutes.own), 'no phone asks again at full time').toEqual(inPlay);
 });
 
 test('a banned player is told so and has no say, until the ban is lifted', async ({

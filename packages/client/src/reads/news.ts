@@ -94,8 +94,9 @@ export function createNewsReader(
         return row && { matches: withRow(held as Programme, row) };
       case '/matchday':
         return row && matchdayAfter(held as Matchday, row);
+      // One that names a season may not be the current season's.
       case '/table':
-        return row && tableAfter(held as Table, row);
+        return row && String(query.queryKey) === path ? tableAfter(held as Table, row) : undefined;
       case '/matches/:id/report':
         return ownId === news.id ? undefined : held;
       // A kick-off can use up a ban, which changes its club's other lineups.

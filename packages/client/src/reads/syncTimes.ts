@@ -1,5 +1,5 @@
 import type { Route } from '@floodlit/league/api';
-import { matchRoutes } from '@floodlit/league/matches';
+import { matchRoutes, MINUTE_MS } from '@floodlit/league/matches';
 import { hashKey, type QueryKey } from '@tanstack/query-core';
 import { createNanoEvents } from 'nanoevents';
 import { z } from 'zod';
@@ -8,7 +8,6 @@ import type { LiveFeed, Pong } from '../live';
 import type { SavedAnswers } from './savedAnswers';
 
 const SYNC_KEY = 'syncTimes';
-const MINUTE_MS = 60_000;
 
 /** By key. `savedAt` names the copy that the time is true of, since a full disk may hold an earlier one. */
 const SyncMeta = z.record(z.string(), z.object({ lastSyncedAt: z.number(), savedAt: z.number() }));
