@@ -16,6 +16,7 @@ import { clearCheckInsWhenMoved } from './features/team/checkIns';
 import { keepRepliesToTheirDay } from './features/team/replies/following';
 import { notifyOfDepartures } from './features/team/notices/departures';
 import { notifyOfDropOut } from './features/team/notices/dropOuts';
+import { withdrawOverdueLineup } from './features/team/notices/overdueWithdrawal';
 import { notifyOfPicks, withdrawPicks } from './features/team/notices/picks';
 import { notifyOfClearedSignatures } from './features/team/notices/signatures';
 import { clearVoidSignatures } from './features/team/signoffs';
@@ -54,7 +55,7 @@ export const listFollowUps = (derive: Derive, settings: Settings): FollowUps => 
     deleteReplacedPhotos,
     announceMovedPins,
   ],
-  lineup: [notifyOfPicks(settings.TIME_ZONE)],
+  lineup: [notifyOfPicks(settings.TIME_ZONE), withdrawOverdueLineup],
   placesLost: [withdrawPicks],
   reply: [notifyOfDropOut(settings.TIME_ZONE)],
   bans: [notifyOfBans(settings.TIME_ZONE)],

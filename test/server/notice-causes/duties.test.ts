@@ -63,6 +63,35 @@ test('the club that has not signed by next morning is chased once, and never for
   expect(await news()).toEqual({});
 });
 
+test("a late lineup withdraws its own club's notice only", async ({
+  league,
+  captain,
+  side,
+  desk,
+  anHourPasses,
+  news,
+}) => {
+  await desk.move(ago({ hours: -23 }));
+  await anHourPasses();
+  await captain.mark(side.all, 'confirmed');
+  await captain.submit(side.seven);
+  expect(await news()).toMatchObject({ 'Your lineup is overdue': names(league.away.squad.slice(0, 2)) });
+});
+
+test("a late signature withdraws its own club's notice only", async ({
+  rival,
+  desk,
+  anHourPasses,
+  news,
+  captains,
+}) => {
+  await desk.whistle('live', ago({ hours: 14 }));
+  await desk.whistle('fulltime', ago({ hours: 13 }));
+  await anHourPasses();
+  await rival.confirm();
+  expect(await news()).toEqual({ 'Your signature is overdue': captains });
+});
+
 test('a corrected score tells only the club that had signed, and gives the latest score', async ({
   league,
   captain,
