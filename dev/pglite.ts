@@ -48,8 +48,8 @@ export async function openPglite(): Promise<Store> {
   return {
     db: drizzle(client, DRIZZLE_OPTIONS),
     runScript: async (statements) => (await client.exec(statements)).at(-1) ?? { rows: [] },
-    async listen(channel, onNotice) {
-      await client.listen(channel, onNotice);
+    async listen(channel, onNotify) {
+      await client.listen(channel, onNotify);
     },
     close: () => client.close(),
   };

@@ -8,8 +8,8 @@ export function reusable(store: Store) {
   const ignore = () => {};
   let listening: Promise<void> | undefined;
 
-  const listen: Store['listen'] = (channel, onNotice) => {
-    listeners.add(onNotice);
+  const listen: Store['listen'] = (channel, onNotify) => {
+    listeners.add(onNotify);
     return (listening ??= store.listen(channel, tellAll, ignore, ignore));
   };
 

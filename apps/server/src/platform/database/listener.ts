@@ -7,16 +7,16 @@ const HEARTBEAT_MS = 5_000;
 interface Listening {
   config: pg.ClientConfig;
   channel: string;
-  onNotice: (payload: string) => void;
+  onNotify: (payload: string) => void;
   onResume: () => void;
   onLost: () => void;
   signal: AbortSignal;
 }
 
-async function listenOnce({ config, channel, onNotice, signal }: Listening, onEnd: () => void) {
+async function listenOnce({ config, channel, onNotify, signal }: Listening, onEnd: () => void) {
   const client = new pg.Client({ ...config, query_timeout: HEARTBEAT_MS });
   const hangUp = () => void client.end();
-  client.on('error', hangUp).on('notification', ({ payload = '' }) => onNotice(payload));
+  client.on('error', hangUp).on('notification', ({ payload = '' }) => onNotify(payload));
   try {
     await client.connect();
     await client.query(`listen ${pg.escapeIdentifier(channel)}`);

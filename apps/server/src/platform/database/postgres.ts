@@ -83,8 +83,8 @@ export async function openPostgres(connectionString: string): Promise<Store> {
   return {
     db: databaseOn(pool),
     runScript: async (statements) => [await pool.query(statements)].flat().at(-1) ?? { rows: [] },
-    listen: (channel, onNotice, onResume, onLost) =>
-      keepListening({ config, channel, onNotice, onResume, onLost, signal: closing.signal }),
+    listen: (channel, onNotify, onResume, onLost) =>
+      keepListening({ config, channel, onNotify, onResume, onLost, signal: closing.signal }),
     async close() {
       closing.abort();
       await pool.end();

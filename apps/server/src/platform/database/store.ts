@@ -10,7 +10,7 @@ export interface Store {
   /** Hears NOTIFY on a channel. Notices sent between an `onLost` and its `onResume` are missed. */
   listen(
     channel: string,
-    onNotice: (payload: string) => void,
+    onNotify: (payload: string) => void,
     onResume: () => void,
     onLost: () => void,
   ): Promise<void>;
