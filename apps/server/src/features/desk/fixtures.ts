@@ -9,9 +9,7 @@ import {
   undoAbandonment,
   withoutAward,
 } from '@floodlit/league/desk';
-import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import type { Database } from '../../platform/database/store';
 import { found, refuseIfChanged } from '../../platform/http/refusal';
 import { readClub } from '../../records/clubs/reading';
 import type { MatchPatch } from '../../records/matches/editing';
@@ -23,8 +21,7 @@ import {
   restoreFixtures,
   saveFixtures,
 } from '../../records/matches/fixtures';
-import { lockMatches, type StoredSnapshot } from '../../records/matches/reading';
-import { matches } from '../../records/matches/tables';
+import { lockById, type StoredSnapshot } from '../../records/matches/reading';
 import { readOpenSeason } from '../../records/seasons/reading';
 import { byTheRules } from './entries';
 import { saveWithReplay } from './replays';
@@ -34,8 +31,6 @@ interface OnFixture {
   params: { id: string };
   body?: { seen?: Seen; tappedAt?: string };
 }
-
-const lockById = (db: Database, id: string) => lockMatches(db, eq(matches.id, id));
 
 /** The routes that change the programme, of the current season or the draft. */
 export function serveFixtures({ serve, writeInTurn }: Context) {

@@ -1,14 +1,14 @@
 import type { Club } from '@floodlit/league/clubs';
 import { involves } from '@floodlit/league/matches';
 import type { ClubEntry } from '@floodlit/league/office';
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { isAmong } from '../../platform/database/columns';
 import { conflict, refuseIfChanged } from '../../platform/http/refusal';
 import { deleteClubs, saveClubs } from '../../records/clubs/editing';
 import { freshKit } from '../../records/clubs/kits';
 import { readAllClubs, readClubs } from '../../records/clubs/reading';
 import { deleteFixtures, mayBeDeleted } from '../../records/matches/fixtures';
-import { lockMatches } from '../../records/matches/reading';
+import { playedBy, lockMatches } from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
 import { saveMembers } from '../../records/members/editing';
 import { planMembers } from '../../records/members/planning';
@@ -43,7 +43,7 @@ export async function removeClubs(writing: LeagueWriting, season: SeasonRow, clu
     db,
     squads.map(({ id }) => id),
   );
-  const isTheirs = or(isAmong(matches.homeId, ids), isAmong(matches.awayId, ids));
+  const isTheirs = playedBy(ids);
   const fixtures = await lockMatches(db, and(eq(matches.seasonId, season.id), isTheirs));
   const played = clubs.find(({ id }) =>
     fixtures.some((match) => !mayBeDeleted(match, season) && involves(match, id)),

@@ -1,21 +1,19 @@
 import type { ParsedInput } from '@floodlit/league/api';
 import { involves, isToBePlayed, type Match } from '@floodlit/league/matches';
 import type { scheduleRoutes } from '@floodlit/league/schedule';
-import { eq } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { conflict, found, invalid, notFound } from '../../platform/http/refusal';
 import { moved, saveFixtures } from '../../records/matches/fixtures';
-import { lockMatches } from '../../records/matches/reading';
+import { lockById, lockMatches } from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
 import { readOpenSeason } from '../../records/seasons/reading';
 import type { LeagueWriting } from '../../records/writing';
 
 type SlotSwap = ParsedInput<typeof scheduleRoutes.swapSlots>['body'];
 
-const lockFixture = async (db: Database, id: string) =>
-  found(await lockMatches(db, eq(matches.id, id)), 'match');
+const lockFixture = async (db: Database, id: string) => found(await lockById(db, id), 'match');
 
 const slotOf = (match: Match) => pick(match, ['scheduledKickoff', 'arena']);
 

@@ -2,11 +2,10 @@ import type { Member } from '@floodlit/league/accounts';
 import { isComing, isLive } from '@floodlit/league/matches';
 import { preparationOf, type Duties } from '@floodlit/league/team';
 import { subDays } from 'date-fns/subDays';
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit';
 import type { Database } from '../../platform/database/store';
-import { selectMatches, THIS_SEASON } from '../../records/matches/reading';
-import { matches } from '../../records/matches/tables';
+import { playedBy, selectMatches, THIS_SEASON } from '../../records/matches/reading';
 import { readRegistrations } from '../../records/members/players';
 import { registrations } from '../../records/members/tables';
 import { CURRENT_SEASON } from '../../records/seasons/reading';
@@ -27,7 +26,7 @@ async function readDepartures(db: Database, clubId: string) {
 
 export async function readDuties(db: Database, { clubId }: Member): Promise<Duties> {
   if (!clubId) return { fixtures: [], later: [], results: [], departures: [] };
-  const isOurs = and(THIS_SEASON, or(eq(matches.homeId, clubId), eq(matches.awayId, clubId)));
+  const isOurs = and(THIS_SEASON, playedBy([clubId]));
   const ours = await selectMatches(db, isOurs);
   const now = Date.now();
   const live = ours.filter((match) => isLive(match, now));

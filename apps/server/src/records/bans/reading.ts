@@ -1,5 +1,12 @@
 import { incurredBans, withMatchesServed, type Absence, type Conduct } from '@floodlit/league/bans';
-import { inMatchOrder, involves, isComing, isOver, type Match } from '@floodlit/league/matches';
+import {
+  isOutstanding,
+  inMatchOrder,
+  involves,
+  isComing,
+  isOver,
+  type Match,
+} from '@floodlit/league/matches';
 import { and, eq, getTableColumns, inArray, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { groupBy, memoize, pick, sortBy, uniq, uniqBy } from 'es-toolkit';
@@ -133,8 +140,7 @@ export async function readBannedIds(
   among: string[],
   { isKickingOff = false } = {},
 ) {
-  const needsDate =
-    match.status === 'scheduled' && match.calledOff?.kind !== 'cancelled' && !isComing(match, Date.now());
+  const needsDate = isOutstanding(match) && !isComing(match, Date.now());
   const bans = await readBans(db, isAmong(members.id, among), isKickingOff ? match.id : undefined);
   const covering = bans.filter((ban) => (needsDate ? ban.matchesLeft > 0 : ban.matchIds.includes(match.id)));
   return uniq(covering.map(({ memberId }) => memberId));

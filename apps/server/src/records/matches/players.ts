@@ -15,7 +15,7 @@ import { CURRENT_SEASON } from '../seasons/reading';
 import type { LeagueWriting } from '../writing';
 import type { MatchChange } from './editing';
 import { registrationIn } from './namesakes';
-import { lockMatches, THIS_SEASON, type StoredMatch } from './reading';
+import { playedBy, lockMatches, THIS_SEASON, type StoredMatch } from './reading';
 import { lineups, matches, matchEvents, matchPlayers, substitutions } from './tables';
 
 declare module '../writing' {
@@ -135,7 +135,7 @@ export async function leaveUnplayedLineups(changes: MemberChange[], writing: Lea
     before?.clubId && (before.clubId !== after.clubId || after.status !== 'approved') ? before.clubId : [],
   );
   if (clubIds.length === 0) return;
-  const isTheirs = or(isAmong(matches.homeId, clubIds), isAmong(matches.awayId, clubIds));
+  const isTheirs = playedBy(clubIds);
   // The lock waits for a lineup that is being submitted, and holds off the next.
   const unplayed = await lockMatches(writing.db, and(THIS_SEASON, isNull(matches.actualKickoff), isTheirs));
   await dropLeavers(

@@ -28,6 +28,9 @@ export const THIS_SEASON = eq(matches.seasonId, CURRENT_SEASON);
 
 export const NOT_IN_DRAFT = ne(seasons.state, 'draft');
 
+export const playedBy = (clubIds: string[]) =>
+  or(isAmong(matches.homeId, clubIds), isAmong(matches.awayId, clubIds));
+
 export const selectMatches = (db: Database, filter?: SQL) =>
   db
     .select(MATCH_COLUMNS)
@@ -109,9 +112,12 @@ export async function lockMatches(db: Database, filter: SQL | undefined) {
   return withEvents(db, await locked);
 }
 
+/** A list of the match, whatever its season, or an empty one. */
+export const lockById = (db: Database, id: string) => lockMatches(db, eq(matches.id, id));
+
 /** Locks a match for the desk or its captains, who work only in the current season. */
 export async function lockMatch(db: Database, id: string) {
-  const match = found(await lockMatches(db, eq(matches.id, id)), 'match');
+  const match = found(await lockById(db, id), 'match');
   // A statement of its own, since the season may have closed during the wait for the lock.
   const season = await readOpenSeason(db, match.seasonId);
   if (season.state === 'draft') throw conflict('season_not_open', "This match's season hasn't opened yet.");

@@ -1,13 +1,13 @@
 import type { Seen } from '@floodlit/league/api';
 import type { Club, Withdrawal } from '@floodlit/league/clubs';
-import { involves, type Match } from '@floodlit/league/matches';
-import { and, eq, or, type SQL } from 'drizzle-orm';
+import { isOutstanding, involves, type Match } from '@floodlit/league/matches';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { conflict, refuseIfChanged } from '../../platform/http/refusal';
 import { saveClubs } from '../clubs/editing';
 import { readClub, readClubs } from '../clubs/reading';
 import type { MatchChange, MatchPatch } from './editing';
 import { restoreFixtures, UNPLAYED } from './fixtures';
-import { lockMatches } from './reading';
+import { playedBy, lockMatches } from './reading';
 import { matches } from './tables';
 import type { SeasonRow } from '../seasons/tables';
 import type { LeagueWriting } from '../writing';
@@ -49,7 +49,7 @@ export async function setWithdrawal(
   const club = { ...before, withdrawal: form.withdrawal };
   await saveClubs(writing, season.id, [club]);
 
-  await applyWithdrawals(writing, season, or(eq(matches.homeId, id), eq(matches.awayId, id)));
+  await applyWithdrawals(writing, season, playedBy([id]));
   return club;
 }
 
@@ -65,7 +65,7 @@ export async function applyWithdrawals(writing: LeagueWriting, season: SeasonRow
     .where(isTheirs);
   const now = new Date().toISOString();
   const edits = theirs.flatMap((match) => {
-    const isOpen = match.status === 'scheduled' && match.calledOff?.kind !== 'cancelled';
+    const isOpen = isOutstanding(match);
     const was = marks.find((mark) => mark.id === match.id)?.was ?? (isOpen && { calledOff: match.calledOff });
     if (!was) return [];
     const outcome = outcomeOf(match, clubs, now);

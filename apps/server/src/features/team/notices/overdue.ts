@@ -6,11 +6,11 @@ import {
   type Naming,
 } from '@floodlit/league/notice-causes';
 import { preparationOf, signoffOf } from '@floodlit/league/team';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, inArray } from 'drizzle-orm';
 import type { Context } from '../../../context';
 import type { Writing } from '../../../platform/changes/changes';
 import type { Database } from '../../../platform/database/store';
-import { lockMatches, selectMatches, THIS_SEASON, type StoredMatch } from '../../../records/matches/reading';
+import { lockById, selectMatches, THIS_SEASON, type StoredMatch } from '../../../records/matches/reading';
 import { matches } from '../../../records/matches/tables';
 import { readNaming } from '../../../records/notices/naming';
 import { notify } from '../../../records/notices/notifying';
@@ -34,7 +34,7 @@ async function readOverdue(db: Database, match: StoredMatch, clubId: string, nam
 async function chaseMatch(writing: Writing, id: string, timeZone: string) {
   const { db } = writing;
   // Locked and read again, so that a lineup or a postponement that is being saved counts.
-  const [match] = (await lockMatches(db, eq(matches.id, id))).filter(isChased);
+  const [match] = (await lockById(db, id)).filter(isChased);
   if (!match) return;
   const clubIds = [match.homeId, match.awayId];
   const captainsOf = await readClubRecipients(db, clubIds, LEADS_CLUB);
