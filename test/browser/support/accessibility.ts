@@ -1,10 +1,17 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import axeCore from 'axe-core';
+
+declare const axe: typeof axeCore;
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Checks what is on screen. Open the page with `reducedMotion: 'reduce'`, since a fade lowers contrast. */
 export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_AA).analyze();
+  // AxeBuilder would load axe twice and open a second page on every call, for frames that we don't have.
+  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axeCore.source);
+  const violations = await page.evaluate(
+    async (runOnly) => (await axe.run({ runOnly, resultTypes: ['violations'] })).violations,
+    WCAG_AA,
+  );
   expect(violations.flatMap(({ help, nodes }) => nodes.map(({ html }) => `${help}: ${html}`))).toEqual([]);
 }
