@@ -37,8 +37,13 @@ async function deletePersonalRows(db: Database, id: string) {
     .delete(notices)
     .where(notExists(db.select().from(noticeRecipients).where(eq(noticeRecipients.noticeId, notices.id))));
   // A mail server's refusal, which a job keeps, may quote the address.
-  for (const table of [jobs, sql`pgboss.archive`])
+  for (const table of [jobs, sql`pgboss.archive`]) {
     await db.execute(sql`delete from ${table} where data -> 'data' ->> 'memberId' = ${id}`);
+    const memberIds = sql`(data #> '{data,memberIds}')`;
+    await db.execute(sql`
+      update ${table} set data = jsonb_set(data, '{data,memberIds}', ${memberIds} - ${id}::text)
+      where ${memberIds} ? ${id}`);
+  }
   await db
     .update(fantasyTeams)
     .set({ name: `${FORMER_MEMBER}'s team`, lastChange: null, version: sql`${fantasyTeams.version} + 1` })
