@@ -9,6 +9,7 @@ import { and, eq, exists, getTableColumns, gte, inArray, isNotNull, or, sql } fr
 import { isEqual, pick, range } from 'es-toolkit';
 import type { Writing } from '../../platform/changes/changes';
 import { insertMany } from '../../platform/database/bulk';
+import { selectRows } from '../../platform/database/json';
 import type { Database } from '../../platform/database/store';
 import { matches } from '../../records/matches/tables';
 import { readOpenSeasons, readSeason } from '../../records/seasons/reading';
@@ -23,12 +24,14 @@ export const lockDeadlines = (db: Database) =>
   db.execute(sql`select pg_advisory_xact_lock_shared(${DEADLINES})`);
 
 export async function readWeeks(db: Database, seasonId: string): Promise<FantasyWeek[]> {
-  const rows = await db
-    .select(pick(getTableColumns(fantasyWeeks), ['week', 'deadline', 'isFinal', 'matchIds']))
+  const rows = await selectRows(
+    db,
+    pick(getTableColumns(fantasyWeeks), ['week', 'deadline', 'isFinal', 'matchIds']),
+  )
     .from(fantasyWeeks)
     .where(eq(fantasyWeeks.seasonId, seasonId))
     .orderBy(fantasyWeeks.week);
-  return rows.map((row) => ({ ...row, deadline: Date.parse(row.deadline) }));
+  return rows.map(({ row }) => ({ ...row, deadline: Date.parse(row.deadline) }));
 }
 
 /** Rewrites the weeks from the first that differs. */

@@ -31,7 +31,11 @@ function revalue(players: Players, matches: ProgrammeMatch[], outdated?: Game): 
   const concerned = [...players.values()].filter((player) =>
     changed.some((match) => clubIdIn(match, player)),
   );
-  return new Map([...valuations, ...valuationsOf(concerned, matches)]);
+  const clubIds = new Set(
+    concerned.flatMap(({ registrations }) => registrations.map(({ clubId }) => clubId)),
+  );
+  const theirs = matches.filter(({ match }) => clubIds.has(match.homeId) || clubIds.has(match.awayId));
+  return new Map([...valuations, ...valuationsOf(concerned, theirs)]);
 }
 
 /** Prices and form after these matches. */

@@ -14,7 +14,7 @@ export function asObject<Columns extends Record<string, Column>>(columns: Column
   return sql<InferColumnsDataTypes<Columns>>`json_build_object(${sql.join(pairs, sql`, `)})`;
 }
 
-/** Starts a query for `readAtOnce`. */
+/** Starts a query whose rows are each one such value, as `readAtOnce` needs. */
 export const selectRows = <Columns extends Record<string, Column>>(db: Database, columns: Columns) =>
   db.select({ row: asObject(columns) });
 

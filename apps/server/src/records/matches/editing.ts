@@ -8,6 +8,7 @@ import { MAX_ANNOUNCED } from '../../platform/changes/changes';
 import { brokenConstraint } from '../../platform/database/errors';
 import type { Database } from '../../platform/database/store';
 import { conflict, found } from '../../platform/http/refusal';
+import { flatMapPaced } from '../../platform/pacing';
 import { audit } from '../history/audit';
 import { readArenaNames } from '../settings/leagueSettings';
 import type { LeagueWriting } from '../writing';
@@ -124,10 +125,7 @@ export async function changeMatches(writing: LeagueWriting, edits: MatchEdit[], 
   const changes: MatchChange[] = [];
   for (const edit of edits)
     changes.push({ before: edit.before, after: await save(writing.db, edit), isLate: edit.isLate ?? false });
-  await audit(
-    writing,
-    changes.flatMap(({ before, after }) => auditedChanges(before, after)),
-  );
+  await audit(writing, await flatMapPaced(changes, ({ before, after }) => auditedChanges(before, after)));
   announceAll(writing, changes, isDraft);
   for (const change of changes) await writing.followUp('match', change);
   const moved = changes.find(
