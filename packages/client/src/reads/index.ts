@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { isRefusedWith, isTransient, parseKnown, pathOf, troubleOf, type Api, type InputArgs } from '../http';
 import { isMadeStale, type LiveFeed } from '../live';
 import { applyAnnouncements } from './announcements';
+import { leanProgramme } from './leanProgramme';
 import { withNewestRows } from './news';
 import { refetchWhenStale } from './refetching';
 import { isCaptainsRow, isSavedRoute, type SavedAnswers } from './savedAnswers';
@@ -35,6 +36,11 @@ const readsOf = (isWanted: (route: Route) => boolean): QueryFilters => ({
 });
 
 const FAILED: QueryFilters = { type: 'active', predicate: ({ state }) => isTransient(state.error) };
+
+const toSave = (route: Route, data: unknown) =>
+  data && route.path === matchRoutes.list.path
+    ? leanProgramme(data as RouteAnswer<typeof matchRoutes.list>)
+    : data;
 
 /** A TanStack Query cache of routes' answers, which the feed keeps fresh. */
 export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers, isSaved = isSavedRoute) {
@@ -152,7 +158,8 @@ export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers, isSa
     if (change.type === 'removed') syncTimes.removed(queryKey);
     if (change.type !== 'updated' || !meta) return;
     const { action } = change;
-    const save = (data: unknown) => meta.unsaved || saved?.save({ [String(queryKey)]: data });
+    const save = (data: unknown) =>
+      meta.unsaved || saved?.save({ [String(queryKey)]: toSave(meta.route, data) });
     // A list's next page makes its first no newer.
     if (action.type === 'fetch' && !action.meta?.fetchMore) syncTimes.asking(queryKey, meta.route);
     if (action.type === 'success' && action.manual) syncTimes.edited(queryKey, () => save(action.data));
