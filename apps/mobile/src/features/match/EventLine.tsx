@@ -1,5 +1,7 @@
 import { isGoal, scoreText } from '@floodlit/league/matches';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { IncidentIcon, type Opponents } from '@/shared/football';
 import { Icon, Pill, Text } from '@/shared/ui';
@@ -24,7 +26,10 @@ interface Props {
   isLit: boolean;
 }
 
-export function EventLine({ row, rail, clubs, isRuledOut, isLit }: Props) {
+/** Each snapshot makes every row anew, though a goal changes only the top ones. */
+const areEqual = (before: Props, after: Props) => replaceEqualDeep(before, after) === before;
+
+export const EventLine = memo(function EventLine({ row, rail, clubs, isRuledOut, isLit }: Props) {
   const { outward, align, other } = SIDES[row.side];
   const { title, detail } = linesOf(row);
   const isOwnGoal = !isRuledOut && row.event.type === 'own_goal';
@@ -85,4 +90,4 @@ export function EventLine({ row, rail, clubs, isRuledOut, isLit }: Props) {
       </EventLink>
     </View>
   );
-}
+}, areEqual);
