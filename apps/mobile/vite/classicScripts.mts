@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { basename } from 'node:path';
 import { rollup } from 'rollup';
 import type { HtmlTagDescriptor, Plugin } from 'vite';
 
@@ -31,14 +32,17 @@ export function classicScripts(): Plugin {
       this.emitFile({ type: 'asset', name: 'system.js', source: readFileSync(LOADER) });
     },
 
-    async renderChunk(source, { fileName }, { sourcemap }) {
+    async renderChunk(source, { fileName, imports }, { sourcemap }, { chunks }) {
+      // Naming its imports' imports too saves a round trip.
+      const deeper = imports.flatMap((name) => chunks[name]?.imports ?? []);
+      const whole = source + deeper.map((name) => `\nimport './${basename(name)}';`).join('');
       const part = await rollup({
         input: fileName,
         treeshake: false,
         logLevel: 'silent',
         makeAbsoluteExternalsRelative: false,
         external: (id) => id !== fileName,
-        plugins: [{ name: 'part', resolveId: (id) => id, load: () => source }],
+        plugins: [{ name: 'part', resolveId: (id) => id, load: () => whole }],
       });
       const [{ code, map }] = (await part.generate({ format: 'system', sourcemap })).output;
       return { code, map: map?.toString() };

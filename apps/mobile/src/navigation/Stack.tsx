@@ -1,5 +1,5 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ScreenDefinition } from '@/shared/routing';
+import { createNativeStackNavigator } from './navigators';
 import { screenLayout } from './screenLayout';
 
 const { Navigator, Screen } = createNativeStackNavigator();

@@ -1,8 +1,8 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { defineScreen } from '@/shared/routing';
 import { DrawAhead } from './DrawAhead';
-import { HiddenUnlessOpen } from './HiddenUnlessOpen';
+import { createBottomTabNavigator } from './navigators';
 import { Preloader } from './Preloader';
 import { screenLayout } from './screenLayout';
 import { TABS } from './screens';
@@ -22,14 +22,12 @@ function drawTabBar({ state, navigation }: BottomTabBarProps) {
   return <TabBar tabs={TABS} selected={state.routes[state.index]?.name} onSelect={select} />;
 }
 
-const tabLayout: typeof screenLayout = (props) => <HiddenUnlessOpen>{screenLayout(props)}</HiddenUnlessOpen>;
-
 /** Once the launch is over, draws the tabs one by one, so that a first tap has only to show one. */
 function Tabs() {
   const [drawn, setDrawn] = useState(0);
   return (
     <>
-      <Navigator screenLayout={tabLayout} screenOptions={{ headerShown: false }} tabBar={drawTabBar}>
+      <Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }} tabBar={drawTabBar}>
         {TABS.map(({ screen: { name, title, component } }) => (
           <Screen
             key={name}

@@ -1,18 +1,10 @@
-import { KeyboardAvoidingView, Pressable, ScrollView, Text, TextInput, View, FlatList } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, Text, TextInput, View } from 'react-native';
 import * as react from 'react/jsx-runtime';
 
 // On the web this stands in for NativeWind's runtime, which puts a second component around every view
 // and keeps all of react-native-web in the first download.
 
-const TAKES_CLASSES = new Set<unknown>([
-  FlatList,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  Text,
-  TextInput,
-  View,
-]);
+const TAKES_CLASSES = new Set<unknown>([KeyboardAvoidingView, Pressable, ScrollView, Text, TextInput, View]);
 
 /** The form in which react-native-web takes CSS classes. */
 const asStyle = (classes: unknown) => ({ $$css: true, [String(classes)]: classes });

@@ -4,6 +4,7 @@ import '../global.css';
 import './page.css';
 import { logFailure } from '@floodlit/client/log';
 import type { AppProps } from '../App';
+import { loadFont } from '../shared/fonts/inter.web';
 import { useAccountState } from '../state/profile';
 import { startData } from '../state/running';
 
@@ -19,7 +20,10 @@ export async function launch(props: AppProps) {
     if (phase !== 'approved')
       import('../features/account/entrance').catch(logFailure('Downloading sign-in', 'info'));
   });
+  // Once saved, the font takes none of the link from the screens.
+  if (navigator.serviceWorker?.controller) loadFont();
   startData();
   const { mount } = await import('./mount');
+  loadFont();
   mount(props);
 }

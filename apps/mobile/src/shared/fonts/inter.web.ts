@@ -9,8 +9,10 @@ import { WEIGHTS, type Weight } from './weights';
 for (const [family, url] of Object.entries({ Inter: latin, InterExtended: latinExtended })) {
   document.fonts.add(new FontFace(family, `url("${url}")`, { weight: '100 900', display: 'swap' }));
 }
-// Otherwise the download would wait for the first text to be laid out.
-document.fonts.load('1em Inter').catch(logFailure('Downloading the font', 'info'));
+
+/** Otherwise the download would wait for the first text to be laid out. */
+export const loadFont = () =>
+  void document.fonts.load('1em Inter').catch(logFailure('Downloading the font', 'info'));
 
 export const fontOf = (weight: Weight): TextStyle => ({
   fontFamily: 'Inter, InterExtended, system-ui, sans-serif',
