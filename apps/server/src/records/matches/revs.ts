@@ -91,7 +91,7 @@ interface Keeper {
   inBackground: (work: () => Promise<void>) => void;
 }
 
-/** A restored dump makes each table's file anew, and restored files or a standby need another PostgreSQL process. */
+/** A copied database has other files, and restored files or a standby need another PostgreSQL process. */
 const DATABASE_COPY = sql`concat_ws(' ',
   extract(epoch from pg_postmaster_start_time()),
   pg_relation_filepath(${getTableName(servedFrom)}::text::regclass),
@@ -103,13 +103,15 @@ const DATABASE_COPY = sql`concat_ws(' ',
  */
 export async function keepRevsAhead({ changes, settings, writeInTurn, inBackground }: Keeper) {
   const release = [MANIFEST.version, settings.TIME_ZONE, settings.WEBSITE_URL].join(' ');
-  const source = sql`concat_ws(' ', ${release}::text, ${DATABASE_COPY})`;
+  // The row names the transaction that wrote it, which one put back from a dump no longer does.
+  const sourceIn = (transaction: SQL) =>
+    sql`concat_ws(' ', ${release}::text, ${DATABASE_COPY}, ${transaction})`;
   const restampIfNew = () =>
     writeInTurn(null, async (writing) => {
       const { db } = writing;
-      if (await db.$count(servedFrom, eq(servedFrom.source, source))) return;
+      if (await db.$count(servedFrom, eq(servedFrom.source, sourceIn(sql`xmin`)))) return;
       await db.delete(servedFrom);
-      await db.insert(servedFrom).values({ source });
+      await db.insert(servedFrom).values({ source: sourceIn(sql`pg_current_xact_id()::xid`) });
       await restampMatches(writing);
     });
   changes.onResumed(() => inBackground(restampIfNew));
