@@ -21,9 +21,8 @@ export async function launch(props: AppProps) {
       import('../features/account/entrance').catch(logFailure('Downloading sign-in', 'info'));
   });
   // Once saved, the font takes none of the link from the screens.
-  if (navigator.serviceWorker?.controller) loadFont();
+  if (navigator.serviceWorker?.controller) queueMicrotask(loadFont);
   startData();
   const { mount } = await import('./mount');
-  loadFont();
   mount(props);
 }
