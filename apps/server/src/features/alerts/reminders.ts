@@ -1,5 +1,6 @@
 import { REMINDER_LEAD_MS, reminderDue } from '@floodlit/league/alerts';
 import { and, between, eq } from 'drizzle-orm';
+import { clamp } from 'es-toolkit';
 import type { Context } from '../../context';
 import { lockMatch, selectMatches, THIS_SEASON } from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
@@ -26,7 +27,7 @@ export async function remindOfKickoffs(
         wakesAt = Infinity;
         inBackground(look);
       },
-      Math.max(0, time - Date.now()),
+      clamp(time - Date.now(), 0, LONGEST_WAIT_MS),
     );
   }
 
