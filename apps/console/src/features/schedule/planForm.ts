@@ -1,9 +1,9 @@
 import { dayLabel } from '@floodlit/league/calendar';
 import { ScheduleEntry, timesNeeded, timesProblem } from '@floodlit/league/schedule';
+import { millisecondsInWeek } from 'date-fns/constants';
 import { clamp, range } from 'es-toolkit';
 import { feed } from '@/state';
 
-const WEEK_MS = 7 * 24 * 60 * 60_000;
 const CHANGEOVER_MINUTES = 10;
 
 export type PlanValues = Pick<ScheduleEntry, 'firstDate' | 'times' | 'skipDates' | 'avoid'> & {
@@ -21,7 +21,7 @@ export function firstValues(clubCount: number, periodMinutes: number, timeZone: 
   const times = range(count).map((index) =>
     new Date((first + index * gap) * 60_000).toISOString().slice(11, 16),
   );
-  const firstDate = dayLabel(feed.clock.now() + WEEK_MS, timeZone, 'yyyy-MM-dd');
+  const firstDate = dayLabel(feed.clock.now() + millisecondsInWeek, timeZone, 'yyyy-MM-dd');
   return { firstDate, legs: '2', times, skipDates: [], avoid: [] };
 }
 
@@ -31,7 +31,7 @@ export const planSchema = (clubCount: number, periodMinutes: number) =>
     const problem = timesProblem(times, clubCount, periodMinutes);
     if (problem) context.addIssue({ code: 'custom', path: ['slots'], message: problem });
     for (const [index, day] of skipDates.entries()) {
-      if (day >= firstDate && (Date.parse(day) - Date.parse(firstDate)) % WEEK_MS === 0) continue;
+      if (day >= firstDate && (Date.parse(day) - Date.parse(firstDate)) % millisecondsInWeek === 0) continue;
       const message = 'No match falls on this date. Choose a match day.';
       context.addIssue({ code: 'custom', path: ['skipDates', index], message });
     }
