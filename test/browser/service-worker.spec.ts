@@ -1,19 +1,5 @@
-import { startLink } from '../support/link';
-import { appIsSaved, banner, button, expect, liveCard, test as base } from './support';
-import { serveReleases } from './support/releases';
-
-const test = base.extend({
-  async releases({ standIn }, use) {
-    const releases = await serveReleases(standIn);
-    await use(releases);
-    await releases.close();
-  },
-  async link({ releases }, use) {
-    const link = await startLink(releases.url);
-    await use(link);
-    await link.close();
-  },
-});
+import { appIsSaved, banner, button, expect, liveCard } from './support';
+import { test } from './support/releases';
 
 test('the web app restarts offline, and takes a new release without breaking the open page', async ({
   open,

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { builtSites } from '@floodlit/dev/environment';
 import { inboxRoutes } from '@floodlit/league/team';
+import { mergeTests } from '@playwright/test';
 import {
   appIsSaved,
   banner,
@@ -15,28 +16,17 @@ import {
   timeline,
   typeLogin,
 } from '../browser/support';
-import { serveReleases } from '../browser/support/releases';
-import { choice, test as base } from '../browser/team/support';
+import { test as withReleases } from '../browser/support/releases';
+import { choice, test as withTeam } from '../browser/team/support';
 import { installLastRelease } from '../support/lastRelease';
-import { startLink } from '../support/link';
 
-const test = base.extend({
+const test = mergeTests(withTeam, withReleases).extend({
   // Installing it takes minutes, once on each machine.
   oldApp: [async ({}, use) => use(join(await installLastRelease(), 'dev/app/dist/web')), { timeout: 0 }],
-  async releases({ oldApp, standIn }, use) {
-    const releases = await serveReleases(standIn);
-    await releases.replaceWith(oldApp);
-    await use(releases);
-    await releases.close();
-  },
-  async link({ releases }, use) {
-    const link = await startLink(releases.url);
-    await use(link);
-    await link.close();
-  },
 });
 
 test("the last release's web app works with today's server, and leaves today's app all that it stored", async ({
+  oldApp,
   releases,
   link,
   open,
@@ -45,6 +35,7 @@ test("the last release's web app works with today's server, and leaves today's a
   live,
   next,
 }) => {
+  await releases.replaceWith(oldApp);
   const page = await open(null, '/app/', { link, serviceWorkers: 'allow' });
   const oldScripts = page.locator('script[src*="/_expo/"]');
   const marks = async () => (await api('admin')(inboxRoutes.availability, { params: next.params })).players;

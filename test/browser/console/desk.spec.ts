@@ -79,5 +79,5 @@ test('the whistles take an arena from one match to the next', async ({ openConso
   );
   await blowWhistle(desk, 'Kick-off');
   await expect(desk.getByRole('timer')).toHaveText("1'");
-  expect(await arenaA.snapshot()).toMatchObject({ status: 'fulltime' });
+  await expect.poll(arenaA.snapshot).toMatchObject({ status: 'fulltime' });
 });

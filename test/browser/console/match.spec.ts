@@ -45,10 +45,10 @@ test("a fixture is moved, streamed, awarded, lined up and back-dated, in the lea
   await expect(sheet(page)).toContainText('not for today');
   await press(sheet(page), 'It was earlier');
   await finishSheet(page, 'Record at this time', { 'When the whistle went': '2025-01-09T19:00' });
-  expect(await snapshot()).toMatchObject({ status: 'live', actualKickoff: '2025-01-09T19:00:00.000Z' });
+  await expect.poll(snapshot).toMatchObject({ status: 'live', actualKickoff: '2025-01-09T19:00:00.000Z' });
   await press(section(page, 'Whistles'), 'Kick-off');
   await finishSheet(page, 'Save', { 'When the whistle went': '2025-01-09T19:04' });
-  expect(await snapshot()).toMatchObject({ actualKickoff: '2025-01-09T19:04:00.000Z' });
+  await expect.poll(snapshot).toMatchObject({ actualKickoff: '2025-01-09T19:04:00.000Z' });
 
   const [women, men] = ['F', 'M'].map((wanted) => home.squad.filter(({ gender }) => gender === wanted));
   const toggle = ({ name }) => lineupRow(page, name).getByLabel('Start').click();

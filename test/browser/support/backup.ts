@@ -1,4 +1,3 @@
-import { servedFrom } from '@floodlit/server/platform/changes/tables';
 import type { Database } from '@floodlit/server/platform/database/store';
 import { sql } from 'drizzle-orm';
 import { emptyDatabase } from '../../support/database';
@@ -21,8 +20,6 @@ export async function backUp(db: Database) {
   await forEachTable(db, 'create table backup.%1$I as table %1$I');
   return async () => {
     await emptyDatabase(db);
-    // A real restore gives each table a new file, and the server looks at this one's.
-    await db.execute(sql`truncate ${servedFrom}`);
     await forEachTable(db, 'insert into %1$I overriding system value table backup.%1$I');
   };
 }

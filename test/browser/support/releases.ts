@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import { builtSites } from '@floodlit/dev/environment';
 import type { StandIn } from '@floodlit/dev/stand-in';
 import { createServer } from '@floodlit/server/server';
+import { startLink } from '../../support/link';
+import { test as base } from './fixtures';
 
 /** As a build would: every script has a new name, and the page a new revision in the worker's list. */
 const renewed = (text: string) =>
@@ -13,7 +15,7 @@ const renewed = (text: string) =>
     .replace('<html ', '<html data-release="next" ');
 
 /** A second server on the stand-in's data, with a copy of the web build that `publish` replaces. */
-export async function serveReleases({ store, settings }: StandIn) {
+async function serveReleases({ store, settings }: StandIn) {
   const app = await mkdtemp(join(tmpdir(), 'floodlit-release-'));
   async function replaceWith(build: string) {
     await rm(app, { recursive: true });
@@ -38,3 +40,17 @@ export async function serveReleases({ store, settings }: StandIn) {
     },
   };
 }
+
+/** Its `link` leads to that second server. */
+export const test = base.extend<{ releases: Awaited<ReturnType<typeof serveReleases>> }>({
+  async releases({ standIn }, use) {
+    const releases = await serveReleases(standIn);
+    await use(releases);
+    await releases.close();
+  },
+  async link({ releases }, use) {
+    const link = await startLink(releases.url);
+    await use(link);
+    await link.close();
+  },
+});
