@@ -16,6 +16,7 @@ import {
 } from '@floodlit/league/notice-causes';
 import { and, eq, inArray, ne, notInArray, or, sql } from 'drizzle-orm';
 import { uniq, uniqBy } from 'es-toolkit';
+import { flatMapPaced } from '../../platform/pacing';
 import { selectMatches } from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
 import { readNaming } from '../../records/notices/naming';
@@ -43,7 +44,9 @@ async function withdrawPreparations(
   timeZone: string,
 ) {
   const gone = changes.filter(({ before, after }) => before && before.id !== after?.id);
-  const offTheDay = news.filter((each) => isCallOff(each) || changesDay(each, timeZone));
+  const offTheDay = await flatMapPaced(news, (each) =>
+    isCallOff(each) || changesDay(each, timeZone) ? [each] : [],
+  );
   if (gone.length + offTheDay.length === 0) return;
   const ended = [...gone, ...news.filter((each) => isCallOff(each) && each.outcome !== 'postponed')];
   const untrue = await readStandingNotices(
