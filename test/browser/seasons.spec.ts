@@ -203,5 +203,7 @@ test('a captain hears that a starter has left, sees the gap, and fills it', asyn
   await named(page, 'on the bench').click();
   await button(page, 'Submit lineup').click();
   await expect(page.getByText('Lineup submitted.')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Your club' })).toBeVisible();
   await expect(page.getByText('You are a starter short')).toHaveCount(0);
 });
