@@ -63,6 +63,7 @@ export async function recordHistory(standIn, length) {
     ...['/matchday', '/matches', `/matches?week=${week}`, '/table', '/clubs', '/notices', '/events'],
     ...matchIds.map((id) => `/matches/${id}`),
     `/matches/${matchIds[0]}/report`,
+    `/matches/${matchIds[1]}/lineups`,
     `/matches/${matchIds[2]}/preview`,
   ];
   const headers = { authorization: `Bearer ${await member.accessToken()}` };
@@ -127,7 +128,7 @@ export async function recordHistory(standIn, length) {
   await note('start');
   while (steps.length < length) {
     if (steps.length % 36 === 0) await restart(steps.length % 108 === 0 ? 'restore' : 'restart');
-    else if (steps.length % 12 >= 10) await editEvent();
+    else if (steps.length % 12 === 10) await editEvent();
     else if (steps.length % 6 >= 4) await editNotices();
     else await edit();
   }
