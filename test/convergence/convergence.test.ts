@@ -54,6 +54,8 @@ afterAll(() => vi.useRealTimers().restoreAllMocks());
 async function play({ start, script, clockErrorMs, jitter, ...faults }) {
   const { steps, matchIds, week } = history;
   vi.clearAllTimers();
+  // The runs add up to hours, which would make matches overdue that weren't when recorded.
+  vi.setSystemTime(steps[start].answers.givenAt);
   vi.spyOn(Math, 'random').mockReturnValue(jitter);
   const server = playBack(steps.slice(start), faults);
   const phone = openPhone(server, { week, matchIds, matchId: matchIds[script[0].match], clockErrorMs });

@@ -28,7 +28,7 @@ export const isTeamless = ({ meta, state }: Query) =>
 
 /** Gives a function that works a change's news into the reads that it outdates, and returns those left to fetch. */
 export function createNewsReader(
-  { matches: book, clock }: LiveFeed,
+  { matches: book, clock, status }: LiveFeed,
   queryClient: QueryClient,
   isCurrent: (key: QueryKey) => boolean,
 ) {
@@ -51,7 +51,8 @@ export function createNewsReader(
 
   function matchdayAfter(held: Matchday, row: Match): Matchday | undefined {
     const season = seasonWith(row);
-    if (!season) return undefined;
+    // Which matches are overdue depends on the time, and until a pong the phone's may be wrong.
+    if (!season || status() !== 'online') return undefined;
     // Only the two clubs can have a new next match or last result.
     const listed = new Set(Object.values(held).flatMap((group) => group.map(({ id }) => id)));
     const { live, ...rest } = pickMatchday(
