@@ -36,7 +36,7 @@ export const GROUPS: Record<string, Group> = {
         refused: ['Sign in'],
         privacy: ['Privacy policy'],
         firstTime: ['First time here?'],
-        RequestCode: ['Forgot password?'],
+        RequestCode: ['Back', 'Forgot password?'],
         NewPassword: ['E-mail', 'Send code'],
       },
     },
