@@ -64,6 +64,8 @@ test('a sheet is a dialog that its buttons, Escape, a tap outside and a swipe al
 test('a part that failed to download can be tried again', async ({ open }) => {
   const page = await open('member', '/health');
   await page.route(await laterScripts(page), (route) => route.abort());
+  // The sheet itself arrives, but not the parts that it imports.
+  await page.route(/Panel-/, (route) => route.continue());
   await page.goto('/app/');
   await button(page, 'Your account').click();
   await expect(button(page, 'Try again')).toBeVisible();

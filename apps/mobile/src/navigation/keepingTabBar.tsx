@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import type { ScreenDefinition } from '@/shared/routing';
 import { TabBar, type Tab } from './TabBar';
 
@@ -14,7 +15,10 @@ export function keepingTabBar(screen: ScreenDefinition, tabs: Tab[], selected: s
     return (
       // The bar lies below the screen and covers none of it.
       <BottomTabBarHeightContext value={0}>
-        <screen.component {...props} />
+        {/* Holds the bar down while the screen downloads. */}
+        <View className="flex-1">
+          <screen.component {...props} />
+        </View>
         <TabBar tabs={tabs} selected={selected} onSelect={openTab} />
       </BottomTabBarHeightContext>
     );

@@ -1,17 +1,12 @@
-/// <reference types="systemjs" />
 import '../configureZod';
 import '../global.css';
 import './page.css';
+import './retryParts';
 import { logFailure } from '@floodlit/client/log';
 import type { AppProps } from '../App';
 import { loadFont } from '../shared/fonts/inter.web';
 import { useAccountState } from '../state/profile';
 import { startData } from '../state/running';
-
-// SystemJS would remember a failed download, and never try that part again.
-System.constructor.prototype.onload = (error: unknown, url: string) => {
-  if (error) setTimeout(() => System.delete(url));
-};
 
 /** Opens the session and asks for the scores while React and the screens are still downloading. */
 export async function launch(props: AppProps) {
