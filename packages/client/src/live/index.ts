@@ -2,5 +2,4 @@ export type { Pong } from '@floodlit/league/live';
 export { isMadeStale } from './changeLog';
 export { createLiveFeed, type LiveFeed } from './feed';
 export type { OpenSocket } from './link';
-export { copiesIn } from './matchBook';
 export { currentMatchday, withTimeline } from './views';

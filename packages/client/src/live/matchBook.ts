@@ -14,13 +14,23 @@ const finderOf = (read: (shape: Shape, candidate: object) => Match | undefined) 
     return copy ? [copy] : Object.values(value).flatMap(find);
   };
 
-export const copiesIn = finderOf((shape, candidate) => parseKnown(shape, candidate).data);
+const copiesIn = finderOf((shape, candidate) => parseKnown(shape, candidate).data);
 
 /** For an answer or a message, which has passed its schema already. It takes only a match's own fields. */
 export const copiesInParsed = finderOf(({ shape }, candidate) => {
   const fields = Object.entries(candidate).filter(([name]) => name in shape);
   return fields.length === Object.keys(shape).length ? (Object.fromEntries(fields) as Match) : undefined;
 });
+
+type Unchecked = Pick<Match, 'id' | 'status'>;
+
+/** What looks like a match, before any is checked. */
+function uncheckedIn(value: unknown): Unchecked[] {
+  if (typeof value !== 'object' || value === null) return [];
+  return 'rev' in value && 'homeId' in value
+    ? [value as object as Unchecked]
+    : Object.values(value).flatMap(uncheckedIn);
+}
 
 const eventCount = (copy: Match) => (hasEvents(copy) ? copy.events.length : 0);
 
@@ -41,15 +51,36 @@ export function createMatchBook() {
   const events = createNanoEvents<{ change(ids: string[]): void }>();
   const rows = new Map<string, Match>();
   const snapshots = new Map<string, Snapshot>();
+  /** Saved copies that nothing has asked for yet. Checking a whole season's would delay a launch. */
+  const unchecked = new Map<string, Unchecked[]>();
+
+  function check(id: string) {
+    const saved = unchecked.get(id);
+    if (unchecked.delete(id)) copiesIn(saved).forEach(take);
+  }
+
+  const getterOf =
+    <Copy>(copies: Map<string, Copy>) =>
+    (id: string) => {
+      check(id);
+      return copies.get(id);
+    };
 
   function take(copy: Match) {
+    check(copy.id);
     const isNewRow = keepNewest(rows, copy);
     const isNewSnapshot = hasEvents(copy) && keepNewest(snapshots, copy);
     return isNewRow || isNewSnapshot;
   }
 
+  function announce(changed: Unchecked[]) {
+    const ids = changed.map(({ id }) => id);
+    if (ids.length > 0) events.emit('change', ids);
+  }
+
   function forget(ids: string[]) {
     for (const id of ids) {
+      unchecked.delete(id);
       rows.delete(id);
       snapshots.delete(id);
     }
@@ -58,17 +89,23 @@ export function createMatchBook() {
 
   return {
     /** The newest copy of any kind. */
-    row: (id: string) => rows.get(id),
+    row: getterOf(rows),
     /** The newest copy that has events; a list may have brought a newer row since. */
-    snapshot: (id: string) => snapshots.get(id),
+    snapshot: getterOf(snapshots),
     inPlay: () => [...rows.values()].filter(isInPlay),
     subscribe: (listener: (ids: string[]) => void) => events.on('change', listener),
-    merge(copies: readonly Match[]) {
-      const changed = copies.filter(take).map(({ id }) => id);
-      if (changed.length > 0) events.emit('change', changed);
+    merge: (copies: readonly Match[]) => announce(copies.filter(take)),
+    /** Takes every match inside rows from the disk. */
+    recall(saved: unknown) {
+      const changed = uncheckedIn(saved).filter((copy) => {
+        if (isInPlay(copy) || rows.has(copy.id)) return copiesIn(copy).some(take);
+        unchecked.set(copy.id, [...(unchecked.get(copy.id) ?? []), copy]);
+        return true;
+      });
+      announce(changed);
     },
     forget,
-    clear: () => forget([...rows.keys()]),
+    clear: () => forget([...rows.keys(), ...unchecked.keys()]),
   };
 }
 

@@ -1,4 +1,4 @@
-import { copiesIn, type LiveFeed } from '../live';
+import type { LiveFeed } from '../live';
 import { MATCH_PREFIX, type DiskCache } from './diskCache';
 
 const OFFSET_KEY = 'clockOffset';
@@ -33,7 +33,7 @@ export function saveFeed(feed: LiveFeed, cache: Pick<DiskCache, 'get' | 'all' | 
 
   return function recall() {
     isRecalling = true;
-    feed.matches.merge(copiesIn(cache.all()));
+    feed.matches.recall(cache.all());
     isRecalling = false;
     const offset = cache.get(OFFSET_KEY);
     if (typeof offset === 'number') feed.clock.setOffset(offset);
