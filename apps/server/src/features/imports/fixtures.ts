@@ -10,7 +10,7 @@ import { forEachPaced } from '../../platform/pacing';
 import { readClubs } from '../../records/clubs/reading';
 import type { MatchChange, MatchEdit } from '../../records/matches/editing';
 import { fixtureProblems, newFixture, saveFixtures } from '../../records/matches/fixtures';
-import { lockMatches, selectMatches, withEvents, type StoredMatch } from '../../records/matches/reading';
+import { lockMatches, selectMatches, withPlainEvents, type StoredMatch } from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
 import { readLeagueSettings } from '../../records/settings/leagueSettings';
 import { inWorker } from '../../worker/inWorker';
@@ -39,7 +39,7 @@ export async function rememberFormerWeek({ before, after }: MatchChange, { db }:
 async function lockProgramme(db: Database, seasonId: string) {
   const ofSeason = eq(matches.seasonId, seasonId);
   const unstarted = await lockMatches(db, and(ofSeason, isNull(matches.actualKickoff)));
-  const started = await withEvents(
+  const started = await withPlainEvents(
     db,
     await selectMatches(db, and(ofSeason, isNotNull(matches.actualKickoff))),
   );
