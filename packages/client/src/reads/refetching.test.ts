@@ -76,3 +76,11 @@ test('a crowd of 3,000 spreads its refetches over 1.5 s, but a screen that opens
   await pass(2_000);
   expect(fetched).toHaveBeenCalledTimes(2);
 });
+
+test('a goal that is learned on reconnecting needs no further wait', async () => {
+  const { server, fetched } = await holdSummary();
+  server.socket.emit('close');
+  server.goal();
+  await pass(1_000);
+  expect(fetched).toHaveBeenCalledOnce();
+});

@@ -98,7 +98,9 @@ export function refetchWhenStale(feed: LiveFeed, cache: Cache) {
       ({ followsPlay }) => followsPlay === 'all' || (followsPlay === 'events' && haveEventsChanged),
       (queries) => queries.filter((query) => !isTeamless(query)),
     );
-    refetchSpread(outdated, leagueCrowd, hasUnhurried);
+    // Phones that are catching up have been spread already, by their reconnects.
+    if (feed.status() === 'offline') promptly(0, outdated);
+    else refetchSpread(outdated, leagueCrowd, hasUnhurried);
   });
 
   // No topic says whether these changed in the gap.
