@@ -16,8 +16,23 @@ import { keepRenewed, type Needs } from './renewal';
 
 export const WHOLE_DIRECTORY = { query: { limit: LARGEST_PAGE } };
 
-function needsOf(member: Member, { options, held }: Reads): Needs {
-  const { id, clubId } = member;
+const alwaysNeededBy = ({ id, clubId }: Member, { options }: Reads): Needs['reads'] => [
+  options(matchRoutes.matchday),
+  options(matchRoutes.list),
+  options(tableRoutes.table),
+  options(clubRoutes.list),
+  options(seasonRoutes.list),
+  options(eventRoutes.list),
+  options(noticeRoutes.list),
+  options(playerRoutes.leaderboards),
+  options(playerRoutes.directory, WHOLE_DIRECTORY),
+  ...(clubId
+    ? [options(clubRoutes.one, { params: { id: clubId } }), options(playerRoutes.one, { params: { id } })]
+    : []),
+];
+
+function needsOf(member: Member, { options, held }: Reads, always: Needs['reads']): Needs {
+  const { clubId } = member;
   const isCaptain = permissionsOf(member).leadClub;
   const fixtures = isCaptain ? (held(teamRoutes.duties)?.fixtures ?? []) : [];
   const matchIds = fixtures.map(({ match }) => match.id);
@@ -25,18 +40,7 @@ function needsOf(member: Member, { options, held }: Reads): Needs {
   return {
     matchIds,
     reads: [
-      options(matchRoutes.matchday),
-      options(matchRoutes.list),
-      options(tableRoutes.table),
-      options(clubRoutes.list),
-      options(seasonRoutes.list),
-      options(eventRoutes.list),
-      options(noticeRoutes.list),
-      options(playerRoutes.leaderboards),
-      options(playerRoutes.directory, WHOLE_DIRECTORY),
-      ...(clubId
-        ? [options(clubRoutes.one, { params: { id: clubId } }), options(playerRoutes.one, { params: { id } })]
-        : []),
+      ...always,
       ...(next ? [options(centreRoutes.preview, { params: { id: next.id } }), options(replyRoutes.own)] : []),
       ...(isCaptain ? [options(dueRoutes.now), options(teamRoutes.duties)] : []),
       ...matchIds.flatMap((matchId) => [
@@ -48,5 +52,7 @@ function needsOf(member: Member, { options, held }: Reads): Needs {
 }
 
 /** Keeps what a member needs offline on the disk and up to date, until the function returned is called. */
-export const keepOfflineCopy = (reads: Reads, feed: LiveFeed, member: Member) =>
-  keepRenewed(reads, feed, () => needsOf(member, reads));
+export function keepOfflineCopy(reads: Reads, feed: LiveFeed, member: Member) {
+  const always = alwaysNeededBy(member, reads);
+  return keepRenewed(reads, feed, () => needsOf(member, reads, always));
+}

@@ -31,13 +31,13 @@ export function createDiskCache(storage: CacheStorage, namespace = 'floodlit.cac
   let owner: { prefix: string } | undefined;
 
   // A full or broken disk costs the offline copy, never what is on screen.
-  function mirror(keys: string[]) {
+  function mirror(keys: string[], texts?: Map<string, string>) {
     if (!owner) return;
     const { prefix } = owner;
     const removed = keys.filter((key) => !rows.has(key)).map((key) => prefix + key);
     const written = keys
       .filter((key) => rows.has(key))
-      .map((key): [string, string] => [prefix + key, JSON.stringify(rows.get(key))]);
+      .map((key): [string, string] => [prefix + key, texts?.get(key) ?? JSON.stringify(rows.get(key))]);
     if (removed.length > 0) storage.multiRemove(removed).catch(logFailure('Removing cached rows'));
     if (written.length > 0) storage.multiSet(written).catch(logFailure('Saving cached rows'));
   }
@@ -86,13 +86,18 @@ export function createDiskCache(storage: CacheStorage, namespace = 'floodlit.cac
 
     /** Saves each key's data, or deletes the row where that is undefined. */
     save(entries: Record<string, unknown>) {
+      const texts = new Map<string, string>();
       for (const [key, data] of Object.entries(entries)) {
         rows.delete(key);
         if (data === undefined) continue;
-        const bytes = new TextEncoder().encode(JSON.stringify(data)).length;
-        if (bytes <= MAX_ROW_BYTES) rows.set(key, { savedAt: Date.now(), bytes, data });
+        // Serialising is most of a save's cost, so the text that is measured is also the one stored.
+        const [json, savedAt] = [JSON.stringify(data), Date.now()];
+        const bytes = new TextEncoder().encode(json).length;
+        if (bytes > MAX_ROW_BYTES) continue;
+        rows.set(key, { savedAt, bytes, data });
+        texts.set(key, `{"savedAt":${savedAt},"bytes":${bytes},"data":${json}}`);
       }
-      mirror([...Object.keys(entries), ...evictOverBudget()]);
+      mirror([...Object.keys(entries), ...evictOverBudget()], texts);
     },
 
     async open(memberId: string) {
