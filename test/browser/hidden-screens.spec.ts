@@ -8,6 +8,7 @@ test('tabs are drawn ahead and out of reach, rest until they are opened, and the
   const tab = (name) => page.getByRole('tablist', { name: 'Main' }).getByRole('tab', { name });
   const drawn = (homeGoals) =>
     page.getByLabel(`${arenaA.home.name} ${homeGoals}, ${arenaA.away.name} 0. Live`);
+  const animations = () => page.evaluate(() => document.getAnimations().length);
   await expect(page.getByLabel('Your profile')).toBeAttached();
   await expect(page.getByTestId('table-row')).toHaveCount(16);
   await expect(page.getByRole('heading', { name: /^(Fixtures|Member Pass|Table|More)$/ })).toHaveCount(0);
@@ -28,8 +29,10 @@ test('tabs are drawn ahead and out of reach, rest until they are opened, and the
   await tab('Home').click();
   await expect(drawn(1)).toHaveCount(0);
 
+  await expect.poll(animations, 'the live dots of Arena B and of Fantasy').toBe(2);
   await tab('More').click();
   await page.getByRole('button', { name: 'Honours' }).click();
+  await expect.poll(animations).toBe(0);
   await tab('Table').click();
   await expect(page.getByTestId('table-row').first()).toBeVisible();
 });
