@@ -17,28 +17,33 @@ import { members } from '../../records/members/tables';
 import type { Game, SeasonPlayer } from './players';
 import type { Team } from './teams';
 
-/** By player id, how many teams own each, and everyone who has ever been picked. */
-function countPicks(teams: Team[]) {
-  const [owners, picked] = [new Map<string, number>(), new Set<string>()];
-  for (const team of teams) {
+// A result leaves the list of teams the same object, and a transfer every other team.
+const ownersCounted = new WeakMap<Team[], Map<string, number>>();
+const picksChecked = new WeakMap<Team, { players: Game['players']; clublessIds: string[] }>();
+
+/** By player id, how many teams own each. */
+function countOwners(teams: Team[]) {
+  const counted = ownersCounted.get(teams);
+  if (counted) return counted;
+  const owners = new Map<string, number>();
+  for (const team of teams)
     for (const id of ownedSquad(team)?.players ?? []) owners.set(id, (owners.get(id) ?? 0) + 1);
-    for (const id of team.squads[0]?.players ?? []) picked.add(id);
-    for (const { inId, outId } of team.transfers) picked.add(inId).add(outId);
-  }
-  return { owners, picked };
+  ownersCounted.set(teams, owners);
+  return owners;
 }
 
-// A result leaves the list of teams the same object.
-const counted = new WeakMap<Team[], ReturnType<typeof countPicks>>();
-
-function picksOf(teams: Team[]) {
-  const picks = counted.get(teams) ?? countPicks(teams);
-  counted.set(teams, picks);
-  return picks;
+/** Everyone whom a team has ever picked and who is in none of the season's squads. */
+function clublessIdsOf(team: Team, { players }: Game) {
+  const checked = picksChecked.get(team);
+  if (checked?.players === players) return checked.clublessIds;
+  const traded = team.transfers.flatMap(({ inId, outId }) => [inId, outId]);
+  const clublessIds = [...(team.squads[0]?.players ?? []), ...traded].filter((id) => !players.has(id));
+  picksChecked.set(team, { players, clublessIds });
+  return clublessIds;
 }
 
 function listingsAmong(teams: Team[], { prices }: Game) {
-  const { owners } = picksOf(teams);
+  const owners = countOwners(teams);
   return (player: SeasonPlayer): FantasyPlayer => {
     const { id, name, distinctName, clubId, position, hasLeft } = player;
     const { tenths, ...valuation } = prices.valuationOf(id);
@@ -48,8 +53,8 @@ function listingsAmong(teams: Team[], { prices }: Game) {
   };
 }
 
-async function readClubless(db: Database, { players }: Game, teams: Team[]) {
-  const ids = [...picksOf(teams).picked].filter((id) => !players.has(id));
+async function readClubless(db: Database, game: Game, teams: Team[]) {
+  const ids = teams.flatMap((team) => clublessIdsOf(team, game));
   if (ids.length === 0) return [];
   const { id: memberId, name } = members;
   return db.select({ memberId, name }).from(members).where(isAmong(memberId, ids)).orderBy(memberId);
