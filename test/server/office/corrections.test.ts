@@ -82,3 +82,16 @@ test('someone who has since joined the opponents stays on their own side of a pl
   await desk.goal('home', { playerId: side.cal.id });
   expect(await desk.snapshot()).toMatchObject({ homeGoals: 1, awayGoals: 0 });
 });
+
+test("a correction outdates every match's lineups, since it can move a ban", async ({
+  member,
+  side,
+  kickOff,
+  correct,
+}) => {
+  await kickOff();
+  const socket = await member.watch();
+  await correct(side.seven.with(5, side.hana));
+  const told = (await socket.drain()).filter(({ stale }) => stale?.includes('lineups'));
+  expect(told.map(({ news }) => news)).toEqual([undefined]);
+});

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { banRoutes } from '@floodlit/league/bans';
+import { deskRoutes } from '@floodlit/league/desk';
 import { erasureRoutes } from '@floodlit/league/erasure';
 import { noticeRoutes } from '@floodlit/league/notices';
 import { replyRoutes } from '@floodlit/league/replies';
@@ -257,4 +258,21 @@ test('two instances remind once for each date, two days before, and never of the
   expect(await remindedIds()).toEqual([]);
   expect((await runHourlyJobs()).slice(2)).toEqual(sent);
   expect(await remindedIds()).toEqual(sortedIds(everyone));
+});
+
+test("a walkover leaves a player's replies as they were, since no phone is told of its undoing", async ({
+  league,
+  reply,
+  member,
+  admin,
+  side,
+}) => {
+  await reply(side.cal, 'in');
+  const before = await member.call(replyRoutes.own);
+  expect(before.replies).toMatchObject([{ answer: 'in' }]);
+  const body = { homeGoals: 3, awayGoals: 0, reason: 'Nobody came' };
+  await admin.call(deskRoutes.award, { params: league.matchA, body });
+  expect(await member.call(replyRoutes.own)).toEqual(before);
+  await admin.call(deskRoutes.withdrawAward, { params: league.matchA });
+  expect(await member.call(replyRoutes.own)).toEqual(before);
 });

@@ -20,6 +20,7 @@ export function identifyCallers<Caller extends { sessionId: string }>(
 ) {
   let accountChanges = 0;
   changes.on('account', () => accountChanges++);
+  changes.on('everything', () => accountChanges++);
   const known = keptByVersion<{ caller: Caller; exp: number }>(
     changes,
     MAX_KNOWN_TOKENS,

@@ -149,7 +149,8 @@ export async function saveLineup(
   // A signed match's lineup counts toward appearances and clean sheets.
   announce('stale', {
     topics: match.status === 'signed' ? ['lineups', 'table'] : ['lineups'],
-    news: { about: 'match', id: match.id },
+    // Who took part decides which later match a ban covers, so a correction can change other lineups.
+    news: match.actualKickoff ? undefined : { about: 'match', id: match.id },
   });
   const own = (await readLineups(db, match, dugout)).filter((lineup) => lineup.clubId === clubId);
   const after = found(own, 'lineup');

@@ -2,7 +2,7 @@ import type { Member, Player } from '@floodlit/league/accounts';
 import type { Match } from '@floodlit/league/matches';
 import type { OwnReplies } from '@floodlit/league/replies';
 import { subDays } from 'date-fns/subDays';
-import { and, eq, gt, inArray, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, or } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import type { Database } from '../../../platform/database/store';
 import { readBans } from '../../../records/bans/reading';
@@ -37,12 +37,12 @@ export async function readRemindedAt(db: Database, match: Match, clubId: string)
 
 export async function readOwnReplies(db: Database, { id, clubId }: Member): Promise<OwnReplies> {
   if (!clubId) return { replies: [], places: [], bannedFrom: [] };
-  // So that full time, or undoing it, changes no answer.
+  // So that full time, a walkover or undoing either changes no answer.
   const hasJustEnded = gt(matches.fulltimeAt, subDays(Date.now(), 1).toISOString());
   const current = db
     .select({ id: matches.id })
     .from(matches)
-    .where(and(THIS_SEASON, or(inArray(matches.status, ['scheduled', 'live', 'halftime']), hasJustEnded)));
+    .where(and(THIS_SEASON, or(isNull(matches.fulltimeAt), hasJustEnded)));
   const isOwn = (table: typeof replies | typeof matchPlayers) =>
     and(eq(table.memberId, id), eq(table.clubId, clubId), inArray(table.matchId, current));
   const named = await db.select().from(matchPlayers).where(isOwn(matchPlayers)).orderBy(matchPlayers.matchId);
