@@ -1,5 +1,5 @@
 import { kickoffOf, resultDateOf, type Match } from '../matches';
-import { hasResults, tableOf, weeksOf, type Adjustment } from '../table';
+import { hasResults, startTable, weeksOf, type Adjustment } from '../table';
 
 export interface WeekPosition {
   week: number;
@@ -15,7 +15,7 @@ const beginsWeek = (match: Match) => match.status === 'signed' && resultDateOf(m
  */
 export function positionsByWeek(
   clubId: string,
-  clubs: Parameters<typeof tableOf>[0],
+  clubs: Parameters<typeof startTable>[0],
   season: readonly Match[],
   adjustments: readonly Adjustment[] = [],
 ): WeekPosition[] {
@@ -29,13 +29,13 @@ export function positionsByWeek(
     .filter(({ status }) => status === 'signed')
     .map((match) => ({ match, at: Date.parse(resultDateOf(match)) }));
 
+  const table = startTable(clubs);
+  let countedUntil = -Infinity;
   return begun.flatMap(({ week }, index) => {
     const end = begun[index + 1]?.at ?? Infinity;
-    const rows = tableOf(
-      clubs,
-      results.filter(({ at }) => at < end).map(({ match }) => match),
-      adjustments.filter(({ createdAt }) => !createdAt || Date.parse(createdAt) < end),
-    );
+    for (const { match, at } of results) if (at >= countedUntil && at < end) table.addResult(match);
+    countedUntil = end;
+    const rows = table.rows(adjustments.filter(({ createdAt }) => !createdAt || Date.parse(createdAt) < end));
     const row = rows.find((ranked) => ranked.clubId === clubId);
     return row && hasResults(rows) ? { week, position: row.position } : [];
   });
