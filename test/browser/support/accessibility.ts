@@ -9,6 +9,11 @@ const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 export async function expectAccessible(page: Page) {
   // AxeBuilder would load axe twice and open a second page on every call, for frames that we don't have.
   if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axeCore.source);
+  // Rows overlap while they glide.
+  await page.evaluate(() => {
+    for (const animation of document.getAnimations())
+      if (Number.isFinite(animation.effect?.getComputedTiming().endTime)) animation.finish();
+  });
   const violations = await page.evaluate(
     async (runOnly) => (await axe.run({ runOnly, resultTypes: ['violations'] })).violations,
     WCAG_AA,
