@@ -1,17 +1,8 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import { fromRoot } from '@floodlit/dev/paths';
 import type { Page } from '@playwright/test';
 import { GROUPS } from './screens';
-
-export async function seriousFindings(page: Page) {
-  // The default mode opens a second page for each check, which only a page with frames needs.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-  return (await axe.analyze()).violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ help, nodes }) => `${help}: ${nodes[0]?.html}`);
-}
 
 /** Controls without a role or under 44 points, and whatever runs off the side. Labels are axe's to check. */
 export const layoutFaults = (page: Page) =>

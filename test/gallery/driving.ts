@@ -1,6 +1,7 @@
 import logins from '@floodlit/dev/logins.json' with { type: 'json' };
 import type { Page, Route } from '@playwright/test';
 import type { Tap } from './screens';
+import { untilStill } from './waiting';
 
 /** Sets the browser's own text size to 130%. */
 export async function enlargeText(page: Page) {
@@ -22,6 +23,7 @@ export async function tapThrough(page: Page, taps: Tap[]) {
       const file = { name: 'Sign-ups.csv', mimeType: 'text/csv', buffer: Buffer.from(name.csv.join('\n')) };
       await page.locator('input[type=file]').setInputFiles(file);
       await page.getByText(name.until).waitFor();
+      await untilStill(page);
       continue;
     }
     const roles = ['button', 'tab', 'radio', 'switch', 'textbox'] as const;
@@ -44,49 +46,18 @@ export async function closeSheet(page: Page) {
   await dialog.waitFor({ state: 'hidden' });
 }
 
-const skeletonOn = (page: Page) =>
-  page.getByLabel('Loading', { exact: true }).filter({ visible: true }).first();
+const isLeagueData = ({ pathname }: URL) => !/^\/(app|console|auth)\/|^\/me$/.test(pathname);
 
-/** A read that failed on the last screen may show its error on this one, and a reload clears that. */
-export async function untilLoading(page: Page) {
-  if ((await page.getByRole('button', { name: 'Try again' }).count()) === 0) return;
-  await page.reload();
-  await skeletonOn(page).waitFor();
-  await untilStill(page);
-}
-
-export async function untilLoaded(page: Page) {
-  const skeleton = skeletonOn(page);
-  while (await skeleton.isVisible()) {
-    await skeleton.waitFor({ state: 'hidden' });
-    await untilStill(page);
-  }
-}
-
-/** Waits until the page has gone unchanged for several frames. */
-export const untilStill = (page: Page) =>
-  page.evaluate(async () => {
-    let calmFrames = 0;
-    const watcher = new MutationObserver(() => (calmFrames = 0));
-    watcher.observe(document, { subtree: true, childList: true, attributes: true });
-    for (let frame = 0; frame < 180 && calmFrames++ < 8; frame++) await new Promise(requestAnimationFrame);
-    watcher.disconnect();
-  });
-
-/** Leaves reads of league data unanswered, except during `refuse`. */
+/** Leaves reads of league data unanswered. After `refuse`, they and all later ones get a 503. */
 export async function holdReads(page: Page) {
   const held: Route[] = [];
   let isRefusing = false;
   const turnAway = (route: Route) => route.fulfill({ status: 503 });
-  await page.route(
-    ({ pathname }) => !/^\/(app|console|auth)\/|^\/me$/.test(pathname),
-    (route) => (isRefusing ? turnAway(route) : held.push(route)),
-  );
+  await page.route(isLeagueData, (route) => (isRefusing ? turnAway(route) : held.push(route)));
   return {
-    async refuse(meanwhile: () => Promise<void>) {
+    async refuse() {
       isRefusing = true;
-      await Promise.all(held.splice(0).map(turnAway));
-      await meanwhile().finally(() => (isRefusing = false));
+      await Promise.all(held.map(turnAway));
     },
   };
 }

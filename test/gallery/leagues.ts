@@ -4,6 +4,7 @@ import { signInAs } from '@floodlit/dev/sign-in';
 import { startStandIn, type StandIn, type StandInOptions } from '@floodlit/dev/stand-in';
 import { banRoutes } from '@floodlit/league/bans';
 import { deskRoutes } from '@floodlit/league/desk';
+import { fantasyRoutes } from '@floodlit/league/fantasy';
 import { involves } from '@floodlit/league/matches';
 import { announcementRoutes } from '@floodlit/league/notices';
 import { officeRoutes } from '@floodlit/league/office';
@@ -11,12 +12,13 @@ import { members } from '@floodlit/server/records/members/tables';
 import { seasonClubs } from '@floodlit/server/records/clubs/tables';
 import type { Database } from '@floodlit/server/platform/database/store';
 import { events } from '@floodlit/server/features/events/tables';
-import { fantasyTeams, fantasyWeeks } from '@floodlit/server/features/fantasy/tables';
+import { fantasySquads, fantasyTeams, fantasyWeeks } from '@floodlit/server/features/fantasy/tables';
 import { matches } from '@floodlit/server/records/matches/tables';
 import { notices } from '@floodlit/server/records/notices/tables';
 import { leagueSettings } from '@floodlit/server/records/settings/tables';
 import { signoffs } from '@floodlit/server/features/team/tables';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { partition, sortBy } from 'es-toolkit';
 import { ago, lateIn, openDesk } from '../support/desk';
 import { touchlineAt } from '../support/touchline';
 
@@ -41,27 +43,42 @@ async function idsIn({ league, store }: StandIn) {
 
 type Ids = Awaited<ReturnType<typeof idsIn>>;
 
-async function start(options: StandInOptions, alter?: (db: Database, ids: Ids) => Promise<unknown>) {
-  const standIn = await startStandIn(options);
-  const ids = await idsIn(standIn);
-  if (alter) await standIn.restart(() => alter(standIn.store.db, ids));
-  const addressOf = (path: string) => path.replace(/:(\w+)/g, (_, name: keyof Ids) => String(ids[name]));
-  return { standIn, addressOf };
+export interface League {
+  standIn: StandIn;
+  /** What `:live`, `:club` and the like stand for in a screen's path. */
+  ids: Record<string, string | null | undefined>;
 }
 
-export type League = Awaited<ReturnType<typeof start>>;
+/** An id that the league lacks becomes one of nothing, as in a link to something since deleted. */
+export const addressIn = ({ ids }: League, path: string) =>
+  path.replace(/:(\w+)/g, (_, name: string) => ids[name] ?? randomUUID());
+
+async function start(
+  { isLong, ...options }: StandInOptions & { isLong?: boolean },
+  alter?: (db: Database, ids: Ids) => Promise<unknown>,
+) {
+  const standIn = await startStandIn(options);
+  const ids = await idsIn(standIn);
+  // The server keeps answers in memory, so the database is altered only while it is stopped.
+  if (isLong || alter) {
+    await standIn.restart(async () => {
+      await alter?.(standIn.store.db, ids);
+      if (isLong) await lengthenNames(standIn.store.db);
+    });
+  }
+  return { standIn, ids };
+}
 
 /** Both arenas in play, with more goals for the logins' club, whose last result is still to be signed. */
-async function matchDay(goals: number, rename?: (db: Database) => Promise<void>) {
-  const league = await start({ mode: 'playing' }, async (db, { played = '' }) => {
+async function matchDay(isLong: boolean) {
+  const league = await start({ mode: 'playing', isLong }, async (db, { played = '' }) => {
     await db.update(matches).set({ status: 'fulltime' }).where(eq(matches.id, played));
     await db.delete(signoffs).where(eq(signoffs.matchId, played));
-    await rename?.(db);
   });
   const { call } = await signInAs('admin', league.standIn.url);
-  const desk = await openDesk(call, league.standIn.league.live.A.id);
+  const desk = await openDesk(call, league.ids.live);
   const [provider, scorer] = desk.home.starters.slice(-2);
-  for (let goal = 0; goal < goals; goal++)
+  for (let goal = 0; goal < (isLong ? 10 : 1); goal++)
     await desk.goal('home', { playerId: scorer?.id, assistId: provider?.id });
   return league;
 }
@@ -101,10 +118,10 @@ async function announce(call: Api['call']) {
 }
 
 /** The logins' club has lost a starter of its next match, the opponent after that has withdrawn, and a rival is docked. */
-async function withUpsets(rename?: (db: Database) => Promise<void>) {
-  const league = await start({ mode: 'still' }, rename);
+async function upsets(isLong: boolean) {
+  const league = await start({ mode: 'still', isLong });
   const { url, league: sample } = league.standIn;
-  const { next = '', later, club } = await idsIn(league.standIn);
+  const { next = '', later, club } = league.ids;
   const [admin, captain] = await Promise.all([signInAs('admin', url), signInAs('captain', url)]);
   const { id, home, away, whistle } = await openDesk(admin.call, sample.live.A.id);
   await whistle('fulltime');
@@ -136,24 +153,14 @@ async function withUpsets(rename?: (db: Database) => Promise<void>) {
   });
   const announcement = await announce(admin.call);
   const draft = await admin.call(officeRoutes.startSeason, { body: { season: 'Summer 2040', draft: true } });
-  return {
-    ...league,
-    addressOf: (path: string) =>
-      league.addressOf(
-        path
-          .replace(':draft', draft.id)
-          .replace(':abandoned', abandoned)
-          .replace(':replay', replay)
-          .replace(':announcement', announcement),
-      ),
-  };
+  return { ...league, ids: { ...league.ids, draft: draft.id, abandoned, replay, announcement } };
 }
 
 /** The logins' match is stopped with a goal ruled out, and every other thing that can befall a match has befallen one. */
-async function badNight(rename?: (db: Database) => Promise<void>) {
-  const league = await start({ mode: 'still' }, rename);
+async function badNight(isLong: boolean) {
+  const league = await start({ mode: 'still', isLong });
   const { url, league: sample } = league.standIn;
-  const { club, live, next = '', played = '' } = await idsIn(league.standIn);
+  const { club, live, next = '', played = '' } = league.ids;
   const { call } = await signInAs('admin', url);
   const desk = await openDesk(call, live);
   await desk.whistle('fulltime');
@@ -167,21 +174,28 @@ async function badNight(rename?: (db: Database) => Promise<void>) {
   const walkover = sample.matches.findLast((match) => involves(match, club))?.id ?? '';
   const body = { homeGoals: 3, awayGoals: 0, reason: 'An ineligible player', goalsStand: false };
   for (const id of [played, walkover]) await call(deskRoutes.award, { params: { id }, body });
-  return {
-    ...league,
-    addressOf: (path: string) =>
-      league.addressOf(
-        path
-          .replace(':awaiting', sample.live.B.id)
-          .replace(':abandoned', abandoned)
-          .replace(':unplayed', unplayed),
-      ),
-  };
+  return { ...league, ids: { ...league.ids, awaiting: sample.live.B.id, abandoned, unplayed } };
 }
 
-/** Nothing is in play, and the logins' club has just won. */
-async function quietDay(rename?: (db: Database) => Promise<void>) {
-  const league = await start({ mode: 'still' }, rename);
+/** Gives the member a Wildcard played in week 1. */
+async function spendWildcard(db: Database, { player }: Ids) {
+  const ownTeam = db
+    .select({ id: fantasyTeams.id })
+    .from(fantasyTeams)
+    .where(eq(fantasyTeams.ownerId, player));
+  await db
+    .update(fantasySquads)
+    .set({ chip: 'wildcard' })
+    .where(and(inArray(fantasySquads.teamId, ownTeam), eq(fantasySquads.week, 1)));
+}
+
+/**
+ * Nothing is in play, and the logins' club has just won. It plays twice next week, for which the member
+ * is on the bench and has played Triple Captain.
+ */
+async function quietDay(isLong: boolean) {
+  const league = await start({ mode: 'still', isLong }, spendWildcard);
+  const { player, next = '', later = '' } = league.ids;
   const { url, league: sample } = league.standIn;
   const { call } = await signInAs('admin', url);
   const desk = await openDesk(call, sample.live.A.id);
@@ -189,6 +203,17 @@ async function quietDay(rename?: (db: Database) => Promise<void>) {
     await desk.goal('home', { playerId: desk.home.starters.at(place)?.id, minute: at + 1 });
   await desk.goal('away', { playerId: desk.away.starters.at(-1)?.id });
   for (const { id } of Object.values(sample.live)) await (await openDesk(call, id)).whistle('fulltime');
+
+  await (await openDesk(call, later)).move(lateIn(sample.matches, sample.thisWeek + 1));
+  const [captain, member] = await Promise.all([signInAs('captain', url), signInAs('member', url)]);
+  const [bench, others] = partition(desk.home.squad, ({ id }) => id === player);
+  await touchlineAt(captain.call, next).mark(desk.home.squad, 'confirmed');
+  // Women first, for the quota.
+  await touchlineAt(captain.call, next).submit(sortBy(others, ['gender']).slice(0, 7), bench);
+  const { version = 0 } = (await member.call(fantasyRoutes.mine)).team ?? {};
+  await member.call(fantasyRoutes.change, {
+    body: { week: sample.thisWeek + 1, version, chip: 'triple_captain' },
+  });
   return league;
 }
 
@@ -206,14 +231,10 @@ async function lengthenNames(db: Database) {
 }
 
 export const LEAGUES = {
-  matchDay: () => matchDay(1),
-  longNames: () => matchDay(10, lengthenNames),
-  quietDay: () => quietDay(),
-  longQuietDay: () => quietDay(lengthenNames),
-  upsets: () => withUpsets(),
-  longUpsets: () => withUpsets(lengthenNames),
-  badNight: () => badNight(),
-  longBadNight: () => badNight(lengthenNames),
+  matchDay,
+  quietDay,
+  upsets,
+  badNight,
   /** Clubs and members, and nothing else. */
   preSeason: () =>
     start({ mode: 'playing', fullSeasons: 0 }, (db) =>

@@ -22,6 +22,9 @@ export interface Group {
   screens: Record<string, Entry>;
 }
 
+export const isConsole = ({ screens }: Group) =>
+  Object.values(screens).some(({ path }) => path.startsWith('/console'));
+
 const as = (login: Group['login'], screens: Group['screens']): Group => ({ login, screens });
 const afterUpsets = (group: Group): Group => ({ ...group, league: 'upsets' });
 const SHIRT = /, Midfielder/;
@@ -53,7 +56,13 @@ export const GROUPS: Record<string, Group> = {
   }),
   quietDay: {
     league: 'quietDay',
-    ...as('member', { 'Home-quiet': { path: '/app/', views: { alerts: ['Turn on all six'] } } }),
+    ...as('member', {
+      'Home-quiet': { path: '/app/', views: { alerts: ['Turn on all six'] } },
+      'Fantasy-double': {
+        path: '/app/fantasy',
+        views: { spent: [/^Wildcard/], player: [/triple captain,/] },
+      },
+    }),
   },
   league: as('member', {
     Fixtures: { path: '/app/fixtures', views: { weeks: [/^Week 8/], results: ['Results'] } },

@@ -3,70 +3,95 @@ import type { Browser } from '@playwright/test';
 import { banner, typeLogin } from '../browser/support/page';
 import { newPhone, watchForFaults } from '../browser/support/phone';
 import { startLink } from '../support/link';
-import type { Album } from './album';
-import { closeSheet, enlargeText, holdReads, tapThrough, untilStill, visit } from './driving';
-import type { League } from './leagues';
-import type { Entry, Group } from './screens';
+import { report, takePicture, type Sizes } from './album';
+import { closeSheet, enlargeText, holdReads, tapThrough, visit } from './driving';
+import { addressIn, type League } from './leagues';
+import { isConsole, type Entry, type Group } from './screens';
+import { skeletonOn, untilStill, watchRequests } from './waiting';
 
 /** Each is one launch. `loaded` ends by going offline, and `loading` goes on to the error. */
 export const TOURS = ['loaded', 'long', 'loading', 'empty'] as const;
 export type Tour = (typeof TOURS)[number];
 
-export const isConsole = ({ screens }: Group) =>
-  Object.values(screens).some(({ path }) => path.startsWith('/console'));
+/** Longer than the app waits before it downloads the rest of itself. */
+const LAUNCH_IS_OVER_MS = 1000;
+
+interface Plan {
+  tour: Tour;
+  groupName: string;
+  group: Group;
+  league: League;
+  sizes: Sizes;
+}
 
 /** Takes one page through a group's screens. */
-export async function takeTour(browser: Browser, tour: Tour, group: Group, league: League, album: Album) {
+export async function takeTour(browser: Browser, { tour, groupName, group, league, sizes }: Plan) {
   const link = await startLink(league.standIn.url);
   const page = await newPhone(browser, league.standIn.url, isConsole(group) ? null : group.login, {
     link,
+    viewport: { width: sizes.widths[0] ?? 0, height: sizes.height },
     reducedMotion: 'reduce',
     permissions: tour === 'empty' ? [] : ['notifications'],
   });
-  page.setDefaultTimeout(10_000);
-  watchForFaults(page.context(), (fault) => album.report(page.url(), fault));
+  watchForFaults(page.context(), (fault) => report(page.url(), fault));
+  const requests = watchRequests(page);
+  const heldReads = tour === 'loading' && (await holdReads(page));
 
-  const reads = tour === 'loading' && (await holdReads(page));
-
-  async function onEachScreen(look: (name: string, entry: Entry) => Promise<void>) {
-    for (const [name, entry] of Object.entries(group.screens)) {
-      await visit(page, league.addressOf(entry.path));
-      await untilStill(page);
-      await look(name, entry).catch((error: unknown) => album.report(`${name}.${tour}`, String(error)));
+  async function launch() {
+    if (tour === 'long') await enlargeText(page);
+    await page.goto(isConsole(group) ? '/console/' : '/app/');
+    await page.getByRole('button').first().waitFor();
+    if (isConsole(group) && group.login) {
+      await typeLogin(page, logins[group.login]);
+      await page.getByRole('navigation').waitFor();
     }
+    if (!heldReads) await requests.untilQuietFor(LAUNCH_IS_OVER_MS);
   }
 
-  async function shootWithViews(name: string, { views = {}, leave = [] }: Entry) {
-    await album.shoot(page, name, tour);
+  /** A held read times out in the end, and a reload clears its error. */
+  async function untilLoading() {
+    if ((await page.getByText(/^(Try again$|Offline)/).count()) === 0) return;
+    await page.reload();
+    await skeletonOn(page).waitFor();
+    await untilStill(page);
+  }
+
+  async function picture(name: string, state: string) {
+    await (state === 'loading' ? untilLoading() : requests.untilLoaded());
+    await takePicture(page, `${groupName}/${name}.${state}`, sizes);
+  }
+
+  async function pictureScreen(name: string, { path, views = {}, leave = [] }: Entry, state: string) {
+    await visit(page, addressIn(league, path));
+    await untilStill(page);
+    await picture(name, state);
+    if (state !== 'loaded' && state !== 'long') return;
     for (const [view, taps] of Object.entries(views)) {
       await tapThrough(page, taps);
-      await album.shoot(page, `${name}-${view}`, tour);
+      await picture(`${name}-${view}`, state);
       await closeSheet(page);
     }
     await tapThrough(page, leave);
   }
 
+  async function pictureEachScreen(state: Tour | 'error' | 'offline') {
+    for (const [name, entry] of Object.entries(group.screens))
+      await pictureScreen(name, entry, state).catch((error: unknown) =>
+        report(`${groupName}/${name}.${state}`, error),
+      );
+  }
+
   try {
-    if (tour === 'long') await enlargeText(page);
-    await page.goto(isConsole(group) ? '/console/' : '/app/more', { timeout: 60_000 });
-    await page.getByRole('button').first().waitFor({ timeout: 60_000 });
-    if (isConsole(group) && group.login) {
-      await typeLogin(page, logins[group.login]);
-      await page.getByRole('navigation').waitFor();
+    await launch();
+    await pictureEachScreen(tour);
+    if (heldReads) {
+      await heldReads.refuse();
+      await pictureEachScreen('error');
     }
-
-    if (tour === 'empty') await onEachScreen((name) => album.shoot(page, name, tour));
-    else if (reads) {
-      await onEachScreen(async (name) => {
-        await album.shoot(page, name, tour);
-        await reads.refuse(() => album.shoot(page, name, 'error'));
-      });
-    } else await onEachScreen(shootWithViews);
-
     if (tour === 'loaded' && Object.values(group.screens).some(({ isStatic }) => !isStatic)) {
       link.cut();
       await banner(page).waitFor();
-      await onEachScreen((name) => album.shoot(page, name, 'offline'));
+      await pictureEachScreen('offline');
     }
   } finally {
     await page.context().close();

@@ -6,7 +6,7 @@ declare const axe: typeof axeCore;
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Checks what is on screen. Open the page with `reducedMotion: 'reduce'`, since a fade lowers contrast. */
-export async function expectAccessible(page: Page) {
+export async function accessibilityFaults(page: Page) {
   // AxeBuilder would load axe twice and open a second page on every call, for frames that we don't have.
   if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axeCore.source);
   // Rows overlap while they glide.
@@ -18,5 +18,9 @@ export async function expectAccessible(page: Page) {
     async (runOnly) => (await axe.run({ runOnly, resultTypes: ['violations'] })).violations,
     WCAG_AA,
   );
-  expect(violations.flatMap(({ help, nodes }) => nodes.map(({ html }) => `${help}: ${html}`))).toEqual([]);
+  return violations.flatMap(({ help, nodes }) => nodes.map(({ html }) => `${help}: ${html}`));
+}
+
+export async function expectAccessible(page: Page) {
+  expect(await accessibilityFaults(page)).toEqual([]);
 }
