@@ -33,8 +33,18 @@ test('those who are going hear once of a move and a cancellation, but not of mor
     { body: 'It is on Thu 1 Jun at 19:00, Gasworks. It was due on Thu 1 Jun at 19:00, Clubhouse.' },
   ]);
   expect(await news()).toEqual({ 'The mixer has moved': names(league.member) });
+
+  // The new name mustn't hide the move, of which nobody had heard yet.
+  await captain.call(eventRoutes.rsvp, { params, body: { answer: 'going' } });
+  await save({ venue: 'Town Hall' });
+  await save({ venue: 'Town Hall', title: 'The quiz' });
+  expect((await listOf(league.member))[0].body).toBe('It is now on Thu 1 Jun at 19:00, Town Hall.');
+  expect(await news()).toEqual({ 'The quiz has changed': names(league.member, league.captain) });
+
+  await captain.call(eventRoutes.rsvp, { params, body: { answer: 'not_going' } });
   await admin.call(eventRoutes.cancel, { params });
-  expect(await news()).toEqual({ 'The mixer is cancelled': names(league.member) });
+  expect(await news()).toEqual({ 'The quiz is cancelled': names(league.member) });
+  expect(await listOf(league.captain)).toMatchObject([{ isOutdated: true }]);
   await admin.call(eventRoutes.cancel, { params });
   expect(await news()).toEqual({});
 });

@@ -1,4 +1,5 @@
 import { deskRoutes } from '@floodlit/league/desk';
+import { noticeRoutes } from '@floodlit/league/notices';
 import { officeRoutes } from '@floodlit/league/office';
 import { scheduleRoutes } from '@floodlit/league/schedule';
 import { expect } from 'vitest';
@@ -44,6 +45,26 @@ test("a move tells both squads once, in the league's time, and outdates the last
     },
     { isOutdated: true },
   ]);
+});
+
+test('a slip corrected at once is told against the date that each player knew', async ({
+  member,
+  league,
+  desk,
+  news,
+  listOf,
+}) => {
+  await desk.move('2090-06-01T18:00:00Z');
+  await news();
+  await desk.move('2090-06-02T08:00:00Z');
+  await member.call(noticeRoutes.markRead, { body: { ids: idsOf(await listOf(league.member)) } });
+  await desk.move('2090-06-02T18:00:00Z');
+  expect((await listOf(league.captain))[0].body).toBe(
+    'It is on Fri 2 Jun at 19:00, Arena A. It was due on Thu 1 Jun at 19:00, Arena A. Can you play on the new day?',
+  );
+  expect((await listOf(league.member))[0].body).toBe(
+    'It is on Fri 2 Jun at 19:00, Arena A. It was due on Fri 2 Jun at 09:00, Arena A.',
+  );
 });
 
 test('a night is postponed and re-dated, for whoever is at the club each time', async ({

@@ -8,6 +8,9 @@ type Details = Pick<LeagueEvent, 'title' | 'startsAt' | 'venue' | 'isCancelled'>
 export const eventPlanOf = ({ title, startsAt, venue, isCancelled }: Details) =>
   JSON.stringify([title, Date.parse(startsAt), venue, isCancelled]);
 
+const whenAndWhere = ({ startsAt, venue }: Details, timeZone: string) =>
+  `${describeTime(startsAt, timeZone)}, ${venue}`;
+
 export function eventNotice(
   before: Details,
   after: Details,
@@ -15,9 +18,7 @@ export function eventNotice(
   now: number,
 ): NoticeWords | null {
   if (eventPlanOf(before) === eventPlanOf(after) || phaseOfEvent(after, now) === 'past') return null;
-  const [was, is] = [before, after].map(
-    ({ startsAt, venue }) => `${describeTime(startsAt, timeZone)}, ${venue}`,
-  );
+  const [was, is] = [before, after].map((details) => whenAndWhere(details, timeZone));
   const about = { kind: 'eventChanged', link: '/events' } as const;
   if (after.isCancelled)
     return { ...about, title: `${before.title} is cancelled`, body: `It was due on ${was}.` };
@@ -31,3 +32,9 @@ export function eventNotice(
     ]).join(' '),
   };
 }
+
+/** The words for a guest who missed the event's last notice, and so never knew the plan that has just changed. */
+export const eventRecap = (event: Details, timeZone: string) =>
+  event.isCancelled
+    ? { title: `${event.title} is cancelled`, body: "It won't take place." }
+    : { title: `${event.title} has changed`, body: `It is now on ${whenAndWhere(event, timeZone)}.` };

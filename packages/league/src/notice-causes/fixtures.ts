@@ -1,5 +1,5 @@
 import { compact, groupBy, sortBy, zip } from 'es-toolkit';
-import { isAbandoned, isComing, isToBePlayed, type Match } from '../matches';
+import { Arena, isAbandoned, isComing, isToBePlayed, type Match } from '../matches';
 import { nounFor } from '../plurals';
 import { isOnMatchDay } from '../replies';
 import { pickBody } from './picks';
@@ -86,6 +86,25 @@ export function fixtureNews(changes: FixtureChange[], now: number): FixtureNews[
     return outcome && match ? [{ before, after, outcome, match }] : [];
   });
   return sortBy(news, [({ match }) => match.scheduledKickoff]);
+}
+
+/** A copy of an unplayed match with an earlier `planOf`. */
+function withPlan(match: Match, plan: string): Match | undefined {
+  if (plan === 'none') return undefined;
+  if (plan === 'postponed' || plan === 'cancelled')
+    return { ...match, calledOff: { kind: plan, reason: '' } };
+  const [kickoff, place] = plan.split(' ');
+  const arena = Arena.options.find((option) => option === place);
+  if (!arena) return match;
+  const scheduledKickoff = new Date(Number(kickoff)).toISOString();
+  return { ...match, status: 'scheduled', calledOff: null, scheduledKickoff, arena };
+}
+
+/** The same news for a player who missed the match's last notice. `plan` is the last one that they knew. */
+export function newsSince(plan: string, news: FixtureNews, now: number) {
+  const { before, after } = news;
+  if (!before || before.actualKickoff) return news;
+  return fixtureNews([{ before: withPlan(before, plan), after }], now)[0] ?? news;
 }
 
 /** A match that is deleted and added again, with the same clubs in the same week, has at most moved. */

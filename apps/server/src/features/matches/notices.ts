@@ -8,6 +8,7 @@ import {
   isAhead,
   isCallOff,
   newSeasonNotice,
+  newsSince,
   pairReplacements,
   planOf,
   usefulUntil,
@@ -15,20 +16,23 @@ import {
   type FixtureNews,
 } from '@floodlit/league/notice-causes';
 import { and, eq, inArray, ne, notInArray, or, sql } from 'drizzle-orm';
-import { uniq, uniqBy } from 'es-toolkit';
+import { groupBy, uniq, uniqBy } from 'es-toolkit';
+import type { Database } from '../../platform/database/store';
 import { flatMapPaced } from '../../platform/pacing';
 import { selectMatches } from '../../records/matches/reading';
 import { matches } from '../../records/matches/tables';
 import { readNaming } from '../../records/notices/naming';
 import { notify, withdrawNotices } from '../../records/notices/notifying';
 import { readClubRecipients } from '../../records/notices/recipients';
-import { readStandingNotices, rewordStandingNotices } from '../../records/notices/standing';
+import { hasKeyAmong, readStandingNotices, rewordStandingNotices } from '../../records/notices/standing';
 import { notices } from '../../records/notices/tables';
 import { readSeason } from '../../records/seasons/reading';
 import type { SeasonRow } from '../../records/seasons/tables';
 import type { LeagueWriting, WholeWrite } from '../../records/writing';
 
 const keyOf = ({ id }: Match) => `match:${id}`;
+
+const earlierKeysOf = (news: FixtureNews[]) => news.flatMap(({ before }) => (before ? keyOf(before) : []));
 
 const clubsIn = (list: Match[]) => uniq(list.flatMap(({ homeId, awayId }) => [homeId, awayId]));
 
@@ -82,22 +86,47 @@ async function rewordPreparations(
   });
 }
 
+/** Gives the plan that a player last knew for a match, if its latest notice has yet to reach them. */
+async function readLastKnownPlans(db: Database, news: FixtureNews[]) {
+  const standing = await readStandingNotices(db, hasKeyAmong(earlierKeysOf(news)));
+  const missed = groupBy(
+    standing.filter(({ isKnown }) => !isKnown),
+    ({ memberId }) => memberId,
+  );
+  return (memberId: string, { before }: FixtureNews) =>
+    before && missed[memberId]?.find(({ key }) => key === keyOf(before))?.changedFrom;
+}
+
 async function tellOfChanges(writing: LeagueWriting, news: FixtureNews[], timeZone: string) {
+  const { db } = writing;
   const clubIds = clubsIn(news.map(({ match }) => match));
-  const playersOf = await readClubRecipients(writing.db, clubIds);
-  const naming = await readNaming(writing.db, timeZone);
+  const playersOf = await readClubRecipients(db, clubIds);
+  const naming = await readNaming(db, timeZone);
+  const lastKnownPlan = await readLastKnownPlans(db, news);
   const superseded: { key: string; memberIds: string[] }[] = [];
-  const toClubs = clubIds.map((clubId) => {
+  const toClubs = await flatMapPaced(clubIds, (clubId) => {
     const own = news.filter(({ match }) => involves(match, clubId));
-    const memberIds = playersOf(clubId);
-    const notice = { ...fixturesNotice(clubId, own, naming), memberIds };
-    const [only] = own;
-    if (only && own.length === 1) {
-      const change = { from: planOf(only.before), to: planOf(only.after) };
-      return { ...notice, key: keyOf(only.match), change, emailUntil: usefulUntil(only.match) };
-    }
-    superseded.push(...own.flatMap(({ before }) => (before ? { key: keyOf(before), memberIds } : [])));
-    return { ...notice, key: `matches:${randomUUID()}` };
+    const playerIds = playersOf(clubId);
+    const [only] = own.length === 1 ? own : [];
+    if (!only) superseded.push(...earlierKeysOf(own).map((key) => ({ key, memberIds: playerIds })));
+    const about = only
+      ? {
+          key: keyOf(only.match),
+          change: { from: planOf(only.before), to: planOf(only.after) },
+          emailUntil: usefulUntil(only.match),
+        }
+      : { key: `matches:${randomUUID()}` };
+    const knowingAlike = groupBy(
+      playerIds.map((id) => ({ id, plans: own.map((each) => lastKnownPlan(id, each)) })),
+      ({ plans }) => plans.join(),
+    );
+    return Object.values(knowingAlike).map((players) => {
+      const theirs = own.map((each, index) => {
+        const plan = players[0]?.plans[index];
+        return plan ? newsSince(plan, each, Date.now()) : each;
+      });
+      return { ...fixturesNotice(clubId, theirs, naming), ...about, memberIds: players.map(({ id }) => id) };
+    });
   });
   await withdrawNotices(writing, superseded);
   await notify(writing, toClubs);

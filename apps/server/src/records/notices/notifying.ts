@@ -8,6 +8,7 @@ import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { queueJobs, type JobKind } from '../../platform/jobs/queue';
 import { readOutsiders } from './recipients';
+import { hasKeyAmong, IS_KNOWN } from './standing';
 import { emailPrefs, noticeRecipients, notices } from './tables';
 
 /** How long a notice's e-mail waits for further notices to join it. */
@@ -45,16 +46,11 @@ const lockStanding = (db: Database, about: { key: string }[]) =>
       memberId: noticeRecipients.memberId,
       changedFrom: noticeRecipients.changedFrom,
       changedTo: notices.changedTo,
-      isKnown: sql<boolean>`(${noticeRecipients.isRead} or ${noticeRecipients.email} = 'sent') is true`,
+      isKnown: IS_KNOWN,
     })
     .from(noticeRecipients)
     .innerJoin(notices, eq(notices.id, noticeRecipients.noticeId))
-    .where(
-      and(
-        sql`${notices.key} = any(${sql.param(about.map(({ key }) => key))}::text[])`,
-        isNotNull(noticeRecipients.key),
-      ),
-    )
+    .where(and(hasKeyAmong(about.map(({ key }) => key)), isNotNull(noticeRecipients.key)))
     .orderBy(noticeRecipients.noticeId, noticeRecipients.memberId)
     .for('update', { of: noticeRecipients });
 

@@ -1,14 +1,25 @@
-import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 import type { Writing } from '../../platform/changes/changes';
 import { updateMany } from '../../platform/database/bulk';
 import type { Database } from '../../platform/database/store';
 import { noticeRecipients, notices } from './tables';
 
+/** Whether a member has read their notice, or been e-mailed it. */
+export const IS_KNOWN = sql<boolean>`(${noticeRecipients.isRead} or ${noticeRecipients.email} = 'sent') is true`;
+
+export const hasKeyAmong = (keys: string[]) => sql`${notices.key} = any(${sql.param(keys)}::text[])`;
+
 /** What members have been told that still holds, with a row for each member and notice. */
 export const readStandingNotices = (db: Database, filter: SQL | undefined) =>
   db
-    .select({ memberId: noticeRecipients.memberId, key: notices.key, changedTo: notices.changedTo })
+    .select({
+      memberId: noticeRecipients.memberId,
+      key: notices.key,
+      changedFrom: noticeRecipients.changedFrom,
+      changedTo: notices.changedTo,
+      isKnown: IS_KNOWN,
+    })
     .from(noticeRecipients)
     .innerJoin(notices, eq(notices.id, noticeRecipients.noticeId))
     .where(and(isNotNull(noticeRecipients.key), filter));
