@@ -16,7 +16,7 @@ import { clearCheckInsWhenMoved } from './features/team/checkIns';
 import { keepRepliesToTheirDay } from './features/team/replies/following';
 import { notifyOfDepartures } from './features/team/notices/departures';
 import { notifyOfDropOut } from './features/team/notices/dropOuts';
-import { withdrawOverdueLineup } from './features/team/notices/overdueWithdrawal';
+import { withdrawOutdatedRequestsToSign, withdrawOverdueLineup } from './features/team/notices/duties';
 import { notifyOfPicks, withdrawPicks } from './features/team/notices/picks';
 import { notifyOfClearedSignatures } from './features/team/notices/signatures';
 import { clearVoidSignatures } from './features/team/signoffs';
@@ -39,6 +39,7 @@ export const listFollowUps = (derive: Derive, settings: Settings): FollowUps => 
     announceBansOfCards,
     notifyOfClearedSignatures(settings.TIME_ZONE),
     clearVoidSignatures,
+    withdrawOutdatedRequestsToSign,
     rememberFormerWeek,
     keepRepliesToTheirDay(settings),
     clearCheckInsWhenMoved(settings),

@@ -1,3 +1,4 @@
+import { deskRoutes } from '@floodlit/league/desk';
 import { queueJobs } from '@floodlit/server/platform/jobs/queue';
 import { expect } from 'vitest';
 import { ago } from '../support';
@@ -114,4 +115,25 @@ test('a corrected score tells only the club that had signed, and gives the lates
     { body: 'The score now stands at 1–1. Check it and sign again.', link: `/team/${live.id}/signoff` },
   ]);
   expect(await news()).toEqual({ 'Your signature for Ashby v Birch is cleared': captains });
+});
+
+test('a request to sign goes once the club has signed again, or the admin has accepted the score', async ({
+  admin,
+  league,
+  captain,
+  desk,
+  anHourPasses,
+  listOf,
+}) => {
+  await desk.whistle('live', ago({ hours: 14 }));
+  await desk.whistle('fulltime', ago({ hours: 13 }));
+  await captain.confirm();
+  await desk.goal('home', { minute: 5 });
+  await captain.confirm();
+  expect(await listOf(league.vice)).toEqual([]);
+
+  await anHourPasses();
+  expect(await listOf(league.rival)).toMatchObject([{ kind: 'signatureOverdue' }]);
+  await admin.call(deskRoutes.acceptScore, { params: desk, body: {} });
+  expect(await listOf(league.rival)).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { deskRoutes } from '@floodlit/league/desk';
 import { erasureRoutes } from '@floodlit/league/erasure';
 import { officeRoutes } from '@floodlit/league/office';
 import { replyRoutes } from '@floodlit/league/replies';
-import { inboxRoutes } from '@floodlit/league/team';
+import { inboxRoutes, teamRoutes } from '@floodlit/league/team';
 import { expect } from 'vitest';
 import { idsOf } from '../../support/touchline';
 import { names, test as base } from './support';
@@ -99,7 +99,7 @@ test("a pick and a drop-out give the match's new time, and aren't news again", a
   expect(await bodyOf(side.dee, 'picked')).toBe('Ashby v Birch (postponed).');
   await desk.move('2090-06-08T18:00:00Z');
   expect(await bodyOf(side.dee, 'picked')).toBe('Ashby v Birch (Thu 8 Jun at 19:00, Arena A).');
-  expect(Object.keys(await news())).toEqual(['Ashby v Birch has a new date']);
+  expect(Object.keys(await news())).toEqual(['Ashby v Birch has moved']);
 });
 
 test("captains hear once of a starter's Out, and of a change of mind", async ({
@@ -108,6 +108,7 @@ test("captains hear once of a starter's Out, and of a change of mind", async ({
   pick,
   reply,
   news,
+  listOf,
   captains,
 }) => {
   await reply(side.eli, 'out');
@@ -129,6 +130,15 @@ test("captains hear once of a starter's Out, and of a change of mind", async ({
   await reply(side.ben, 'out');
   await reply(side.cal, 'in');
   expect(await news()).toEqual({ 'Cal Ashby can play after all': captains });
+
+  await pick(side.seven.with(side.seven.indexOf(side.cal), side.ivo), [side.cal]);
+  await news();
+  await reply(side.cal, 'out');
+  expect(await news()).toEqual({});
+  expect((await listOf(league.captain))[0]).toMatchObject({
+    title: 'Cal Ashby can play after all',
+    isOutdated: true,
+  });
 });
 
 test("an Out goes with the match's day, and is news again on the next", async ({
@@ -171,9 +181,18 @@ test('leavers make one notice, which names any gap and no reason', async ({
     { kind: 'playerLeft', title: 'Ivo Ashby has left Ashby', body: 'They can no longer be picked.' },
     {
       kind: 'starterOut',
-      body: expect.stringMatching(/Cal Ashby.*\nThat leaves a gap in your lineup for Ashby v Birch/),
+      body: expect.stringMatching(
+        /Cal Ashby.*\nThat leaves a gap in your lineup for Ashby v Birch, week 1\.$/,
+      ),
     },
   ]);
+});
+
+test("a transfer withdraws the old club's question", async ({ office, captain, league, side, listOf }) => {
+  await captain.call(teamRoutes.remind, { params: league.matchA });
+  await office.edit(side.ivo, { clubId: league.clubs[2].id });
+  expect(await listOf(side.ivo)).toEqual([]);
+  expect(await listOf(side.cal)).toMatchObject([{ kind: 'replyWanted' }]);
 });
 
 test("a transfer undone takes its notice back, and an erasure's names nobody", async ({

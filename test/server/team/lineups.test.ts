@@ -74,13 +74,21 @@ test("a submitted lineup's bench follows later marks and check-ins, for everyone
   expect(await lineup()).toMatchObject({ starters: idsOf(side.seven), bench: [side.ivo.id] });
 });
 
-test('check-ins end when their match moves to another day', async ({ captain, admin, side, league }) => {
+test('check-ins end when their match moves to another day, and close when it is called off', async ({
+  captain,
+  admin,
+  side,
+  league,
+  desk,
+}) => {
   await captain.mark(side.seven, 'confirmed');
   await captain.submit(side.seven);
   await captain.checkIn(side.ivo);
   const scheduledKickoff = addDays(league.matchA.scheduledKickoff, 3).toISOString();
   await admin.call(deskRoutes.move, { params: captain.params, body: { scheduledKickoff } });
   expect(await captain.dugout()).toMatchObject({ checkIns: [], lineup: { bench: [] } });
+  await desk.callOff('postponed', 'Frost');
+  expect(await captain.checkIn(side.ivo)).toMatchObject(refused('called_off'));
 });
 
 test('the admin enters a missing lineup after kick-off, and the bench then works', async ({

@@ -36,7 +36,10 @@ export function departureNotice(clubId: string, names: string[], gaps: Match[], 
     others.length > 0 ? `${names.length} players have` : `${name === FORMER_MEMBER ? 'A player' : name} has`;
   const lines = [
     ...(others.length > 0 ? [`${names.join(', ')}.`] : []),
-    ...gaps.map((match) => `That leaves a gap in your lineup for ${describeMatch(match, naming)}.`),
+    // The week and not the date, since this notice outlasts a move.
+    ...gaps.map(
+      (match) => `That leaves a gap in your lineup for ${describeSides(match, naming)}, week ${match.week}.`,
+    ),
   ];
   return {
     kind: gaps.length > 0 ? 'starterOut' : 'playerLeft',

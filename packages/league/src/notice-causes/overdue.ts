@@ -10,9 +10,6 @@ const SIGNATURE_CHASED_FOR_MS = 12 * millisecondsInHour;
 export const isLineupLate = ({ status, scheduledKickoff }: Match, now: number) =>
   status === 'scheduled' && Date.parse(scheduledKickoff) - now <= LINEUP_DUE_BEFORE_MS;
 
-export const isSignatureLate = ({ fulltimeAt }: Match, now: number) =>
-  fulltimeAt !== null && now - Date.parse(fulltimeAt) >= SIGNATURE_DUE_AFTER_MS;
-
 /** A club that has no playable lineup for it by now is told so. */
 export const isLineupChased = (match: Match, now: number) => startsWithin(match, LINEUP_DUE_BEFORE_MS, now);
 

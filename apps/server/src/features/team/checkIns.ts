@@ -15,6 +15,7 @@ import { checkIns } from './tables';
 function checkArrival(match: Match, dugout: Dugout, memberId: string) {
   if (isOver(match) || match.abandonedAt)
     throw conflict('wrong_status', 'This match has ended, so check-in is closed.');
+  if (match.calledOff) throw conflict('called_off', `This match is ${match.calledOff.kind}.`);
   if (!currentSquad(dugout).some(({ id }) => id === memberId)) {
     throw invalid("You can check in only your own club's players.");
   }

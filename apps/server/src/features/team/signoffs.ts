@@ -21,7 +21,7 @@ import { aboutMatch } from '../../records/matches/auditing';
 import type { LeagueWriting } from '../../records/writing';
 import { conflict, refuseIf } from '../../platform/http/refusal';
 import { addNotes } from './notes';
-import { withdrawOverdueSignature } from './notices/overdueWithdrawal';
+import { withdrawRequestsToSign } from './notices/duties';
 import { ownClubIn, tellCaptainsAndAdmins } from './sides';
 import { signoffs } from './tables';
 
@@ -70,7 +70,7 @@ export async function signOff(writing: LeagueWriting, match: StoredMatch, captai
     .onConflictDoUpdate({ target: [signoffs.matchId, signoffs.clubId], set: signature });
   if (decision === 'confirmed')
     await addNotes(db, { matchId: match.id, clubId }, captain, [{ memberId: null, note: verdict.reason }]);
-  if (!own) await withdrawOverdueSignature(writing, match, clubId);
+  if (!own) await withdrawRequestsToSign(writing, match, clubId);
   // The history keeps a dispute's reason, which settling it would otherwise lose.
   const fields = {
     before: own && { clubId, decision: own.decision },

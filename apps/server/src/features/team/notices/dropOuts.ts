@@ -5,7 +5,7 @@ import type { Writing } from '../../../platform/changes/changes';
 import type { Database } from '../../../platform/database/store';
 import { matchPlayers } from '../../../records/matches/tables';
 import { readNaming } from '../../../records/notices/naming';
-import { notify } from '../../../records/notices/notifying';
+import { notify, withdrawNotices } from '../../../records/notices/notifying';
 import { LEADS_CLUB, readClubRecipients } from '../../../records/notices/recipients';
 import { readStandingNotices } from '../../../records/notices/standing';
 import { notices } from '../../../records/notices/tables';
@@ -13,7 +13,7 @@ import type { ReplyChange } from '../replies/saving';
 
 const keyOf = ({ match, member }: ReplyChange) => `droppedOut:${member.id}:${match.id}`;
 
-/** Captains hear of a starter's Out, and those who did hear of its end. */
+/** Captains are told when a starter replies Out. Those who were told also hear when that reply changes. */
 async function readCaptainsToTell(db: Database, reply: ReplyChange) {
   const { match, clubId, member, before, after } = reply;
   const readCaptains = async () =>
@@ -32,8 +32,12 @@ async function readCaptainsToTell(db: Database, reply: ReplyChange) {
 
 export const notifyOfDropOut = (timeZone: string) => async (reply: ReplyChange, writing: Writing) => {
   const memberIds = await readCaptainsToTell(writing.db, reply);
-  if (memberIds.length === 0) return;
   const { match, member, after } = reply;
+  if (memberIds.length === 0) {
+    // A player who no longer starts may have been said to be able to play.
+    if (after === 'out') await withdrawNotices(writing, [{ key: keyOf(reply) }]);
+    return;
+  }
   await notify(writing, [
     {
       ...starterNotice(member.name, after, match, await readNaming(writing.db, timeZone)),

@@ -16,7 +16,7 @@ import { readNaming } from '../../../records/notices/naming';
 import { notify } from '../../../records/notices/notifying';
 import { LEADS_CLUB, readClubRecipients } from '../../../records/notices/recipients';
 import { readDugout } from '../dugout';
-import { overdueKey } from './overdueWithdrawal';
+import { dutyKey } from './duties';
 
 const isChased = (match: StoredMatch) =>
   isLineupChased(match, Date.now()) || isSignatureChased(match, Date.now());
@@ -42,9 +42,7 @@ async function chaseMatch(writing: Writing, id: string, timeZone: string) {
   for (const clubId of clubIds) {
     const notice = await readOverdue(db, match, clubId, naming);
     if (notice)
-      await notify(writing, [
-        { ...notice, key: overdueKey(notice.kind, match), memberIds: captainsOf(clubId) },
-      ]);
+      await notify(writing, [{ ...notice, key: dutyKey(notice.kind, match), memberIds: captainsOf(clubId) }]);
   }
 }
 

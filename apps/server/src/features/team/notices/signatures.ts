@@ -9,6 +9,7 @@ import { LEADS_CLUB, readClubRecipients } from '../../../records/notices/recipie
 import { readStandingNotices } from '../../../records/notices/standing';
 import { notices } from '../../../records/notices/tables';
 import { readSignoffs } from '../signoffs';
+import { dutyKey } from './duties';
 
 /** Runs before the signatures are deleted. */
 export const notifyOfClearedSignatures =
@@ -16,7 +17,7 @@ export const notifyOfClearedSignatures =
   async ({ before, after }: MatchChange, writing: Writing) => {
     if (!voidsSignatures(before, after) || after.calledOff) return;
     const { db } = writing;
-    const key = `signatureCleared:${after.id}`;
+    const key = dutyKey('signatureCleared', after);
     const signers = (await readSignoffs(db, [after.id])).map(({ clubId }) => clubId);
     // A second correction finds no signature, but outdates the score that the first one's notice gave.
     const toldIds = (await readStandingNotices(db, eq(notices.key, key))).map(({ memberId }) => memberId);
