@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 export const MAX_BODY_BYTES = 64 * 1024;
 
+/** A longer list of ids is sent in parts, since a body has room for about 1,600. */
+export const IDS_PER_REQUEST = 1_000;
+
 // PostgreSQL answers in lower case, and ids are compared as strings.
 export const Id = z.uuid('Expected an id (a UUID)').toLowerCase();
 

@@ -14,6 +14,10 @@ export function timeLabel(moment: Moment, timeZone: string) {
 export const dayLabel = (moment: Moment, timeZone: string, pattern = 'EEE d MMM') =>
   format(wallClock(moment, timeZone).day, pattern);
 
+/** "Thu 22 Oct, 19:05" */
+export const dayAndTime = (moment: Moment, timeZone: string, dayPattern?: string) =>
+  `${dayLabel(moment, timeZone, dayPattern)}, ${timeLabel(moment, timeZone)}`;
+
 /** How many midnights lie between `now` and the moment; negative for the past. */
 export const daysUntil = (moment: Moment, timeZone: string, now: number) =>
   differenceInCalendarDays(wallClock(moment, timeZone).day, wallClock(now, timeZone).day);

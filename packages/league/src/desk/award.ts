@@ -3,7 +3,14 @@ import type { Award } from './contract';
 import type { SnapshotPatch } from './entries';
 import { EntryRefused } from './refusal';
 
-/** A match in play or abandoned ends there: at half-time, on the minute that froze. */
+export const WALKOVER_GOALS = 3;
+
+export const walkoverScore = ({ homeId }: Match, winnerId: string) =>
+  winnerId === homeId
+    ? { homeGoals: WALKOVER_GOALS, awayGoals: 0 }
+    : { homeGoals: 0, awayGoals: WALKOVER_GOALS };
+
+/** Also ends a match that has no full time: when half-time began, when it was abandoned, or else now. */
 function signedByAdmin(match: Match, now: number): SnapshotPatch {
   const isUnfinished = isInPlay(match) || (match.abandonedAt && !match.fulltimeAt);
   const fulltimeAt =

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { daysUntil } from '../calendar';
 import { startsWithin, type Match } from '../matches';
 import type { ReplyAnswer } from '../replies';
@@ -5,7 +6,6 @@ import type { AvailabilityState, Dugout } from './records';
 import { availabilityOf, checkInOf, currentSquad, isBanned } from './selection';
 
 const REMINDER_DAYS = 2;
-const DAY_MS = 86_400_000;
 
 const STATE_OF_REPLY: Record<ReplyAnswer, AvailabilityState> = {
   in: 'confirmed',
@@ -50,7 +50,8 @@ export const lapsedMarkIds = (dugout: Dugout) =>
 export const wasRemindedToday = ({ remindedAt }: Pick<Dugout, 'remindedAt'>, timeZone: string, now: number) =>
   remindedAt !== null && daysUntil(remindedAt, timeZone, now) >= 0;
 
-export const isTimeToRemind = (match: Match, now: number) => startsWithin(match, REMINDER_DAYS * DAY_MS, now);
+export const isTimeToRemind = (match: Match, now: number) =>
+  startsWithin(match, REMINDER_DAYS * millisecondsInDay, now);
 
 /** Whether the server should send its reminder. A captain's, sent that close to the match, stands in for it. */
 export function isReminderDue(match: Match, side: Pick<Dugout, 'remindedAt'>, timeZone: string, now: number) {

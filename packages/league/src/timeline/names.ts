@@ -14,6 +14,14 @@ export function initialAndSurname(name: string) {
   return rest.length > 0 ? `${initial}. ${rest.join(' ')}` : name;
 }
 
+type Listed = Pick<Player, 'name' | 'distinctName'>;
+
+/** A player's surname or, if a clubmate shares it, what tells them apart. */
+export const shortNameOf = ({ name, distinctName }: Listed) => distinctName ?? surnameOf(name);
+
+/** The same, where there is room for an initial. */
+export const initialledNameOf = ({ name, distinctName }: Listed) => distinctName ?? initialAndSurname(name);
+
 type Named = Pick<Player, 'name' | 'clubId' | 'position' | 'shirtNumber'>;
 
 /** Equal for clubmates whose surnames read alike. */

@@ -1,7 +1,6 @@
-import { dayLabel } from '@floodlit/league/calendar';
+import { dayAndTime, dayLabel } from '@floodlit/league/calendar';
 import { announcementRoutes, type Announcement } from '@floodlit/league/notices';
 import { IoCreateOutline, IoMegaphoneOutline, IoPinOutline } from 'react-icons/io5';
-import { dayAndTime } from '@/shared/football';
 import {
   Button,
   counted,

@@ -1,5 +1,5 @@
+import { dayAndTime } from '@floodlit/league/calendar';
 import type { ErasureRequest } from '@floodlit/league/erasure';
-import { dayAndTime } from '@/shared/football';
 import { Button, counted, Paged, Section, TwoLines, useSheets } from '@/shared/ui';
 import { useTimeZone } from '@/state';
 import { DownloadDataSheet, EraseSheet } from '@/features/members';

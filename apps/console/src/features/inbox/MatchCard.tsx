@@ -1,7 +1,7 @@
+import { dayAndTime } from '@floodlit/league/calendar';
 import { kickoffOf, type Match } from '@floodlit/league/matches';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
-import { dayAndTime } from '@/shared/football';
 import { buttonLook } from '@/shared/ui';
 import { useArenaName, useTimeZone } from '@/state';
 import { Scoreboard } from '@/features/desk';

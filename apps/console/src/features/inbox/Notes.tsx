@@ -1,10 +1,12 @@
 import { useAction } from '@floodlit/hooks/writes';
+import { IDS_PER_REQUEST } from '@floodlit/league/api';
+import { dayAndTime } from '@floodlit/league/calendar';
 import { opponentOf } from '@floodlit/league/matches';
 import { inboxRoutes, type PrivateNote } from '@floodlit/league/team';
 import { chunk, partition } from 'es-toolkit';
 import { IoCheckmarkDone } from 'react-icons/io5';
 import { Link } from 'wouter';
-import { AvailabilityPill, Crest, dayAndTime } from '@/shared/football';
+import { AvailabilityPill, Crest } from '@/shared/football';
 import { Button, buttonLook, Paged, Pill, SaveStatus, Section, TwoLines } from '@/shared/ui';
 import { save, useClubs, useTimeZone } from '@/state';
 
@@ -13,8 +15,7 @@ export function Notes({ notes }: { notes: PrivateNote[] }) {
   const timeZone = useTimeZone();
   const [read, unread] = partition(notes, ({ readAt }) => readAt !== null);
   const marking = useAction(async () => {
-    // A request has room for about 1,600 ids.
-    for (const batch of chunk(unread, 1_000))
+    for (const batch of chunk(unread, IDS_PER_REQUEST))
       await save(inboxRoutes.markNotesRead, { body: { noteIds: batch.map(({ noteId }) => noteId) } });
   });
   if (notes.length === 0) return null;

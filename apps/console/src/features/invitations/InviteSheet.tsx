@@ -1,3 +1,4 @@
+import { IDS_PER_REQUEST } from '@floodlit/league/api';
 import { INVITATION_GAP_MINUTES, invitationRoutes, type Newcomer } from '@floodlit/league/invitations';
 import { LeagueSettings, settingsRoutes } from '@floodlit/league/settings';
 import { chunk, partition } from 'es-toolkit';
@@ -53,8 +54,7 @@ function InviteForm({
 
   async function send(body: Pick<LeagueSettings, 'address'>) {
     if (needsAddress) await save(settingsRoutes.save, { body }, 'The league’s address');
-    // A request has room for about 1,600 ids.
-    for (const batch of chunk(ids, 1_000))
+    for (const batch of chunk(ids, IDS_PER_REQUEST))
       await save(invitationRoutes.send, { body: { memberIds: batch } }, 'The invitations');
   }
 

@@ -1,9 +1,9 @@
 import type { ColorName } from '@floodlit/client/theme';
 import { useAction } from '@floodlit/hooks/writes';
+import { dayAndTime } from '@floodlit/league/calendar';
 import { mailRoutes, type ListedEmail } from '@floodlit/league/mail';
 import { useQuery } from '@tanstack/react-query';
 import { IoMailOutline, IoPaperPlaneOutline, IoRefresh } from 'react-icons/io5';
-import { dayAndTime } from '@/shared/football';
 import {
   Button,
   Empty,

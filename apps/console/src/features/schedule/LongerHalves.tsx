@@ -1,8 +1,7 @@
-import { timeLabel } from '@floodlit/league/calendar';
+import { dayAndTime, timeLabel } from '@floodlit/league/calendar';
 import { SeasonRules } from '@floodlit/league/office';
 import { delaysFor } from '@floodlit/league/schedule';
 import { useField } from 'formik';
-import { dayAndTime } from '@/shared/football';
 import { typedNumber } from '@/shared/forms';
 import { counted, Effects } from '@/shared/ui';
 import { useSeasonMatches, useTimeZone } from '@/state';

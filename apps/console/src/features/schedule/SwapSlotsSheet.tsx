@@ -1,9 +1,8 @@
-import { dayLabel } from '@floodlit/league/calendar';
+import { dayAndTime, dayLabel } from '@floodlit/league/calendar';
 import { isToBePlayed, type Match } from '@floodlit/league/matches';
 import { scheduleRoutes } from '@floodlit/league/schedule';
 import { useField } from 'formik';
 import { IoCalendarOutline } from 'react-icons/io5';
-import { dayAndTime } from '@/shared/football';
 import { FieldNote, FormSheet, SelectField, useEntry } from '@/shared/forms';
 import { Effects } from '@/shared/ui';
 import { save, useArenaName, useClubs, useSeasonMatches, useSides, useTimeZone } from '@/state';

@@ -1,11 +1,12 @@
 import { permissionsOf, type Member } from '@floodlit/league/accounts';
+import { dayAndTime } from '@floodlit/league/calendar';
 import { clubRoutes, type Club } from '@floodlit/league/clubs';
 import { isInPlay, isOutstanding, isProvisional, matchRoutes, type Match } from '@floodlit/league/matches';
 import { officeRoutes } from '@floodlit/league/office';
 import { differenceBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { Clock, Crest, dayAndTime, ResultPill } from '@/shared/football';
+import { Clock, Crest, ResultPill } from '@/shared/football';
 import { FormSheet, TextField } from '@/shared/forms';
 import {
   Avatar,

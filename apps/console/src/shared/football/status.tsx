@@ -1,5 +1,5 @@
 import { MATCH_STATES, matchStateOf } from '@floodlit/client/wording';
-import { dayLabel, nearDayLabel, timeLabel } from '@floodlit/league/calendar';
+import { nearDayLabel } from '@floodlit/league/calendar';
 import { clockMinute, type Match } from '@floodlit/league/matches';
 import { clsx } from 'clsx';
 import { IoPause } from 'react-icons/io5';
@@ -46,7 +46,3 @@ export function NearDay({ at }: { at: string }) {
   const timeZone = useTimeZone();
   return useAtServerTime((now) => nearDayLabel(at, timeZone, now));
 }
-
-/** "Thu 22 Oct, 19:05" */
-export const dayAndTime = (at: string, timeZone: string) =>
-  `${dayLabel(at, timeZone)}, ${timeLabel(at, timeZone)}`;

@@ -1,7 +1,6 @@
-import { dayLabel, timeLabel } from '@floodlit/league/calendar';
+import { dayAndTime, dayLabel, timeLabel } from '@floodlit/league/calendar';
 import { instantAt } from '@floodlit/league/zoned';
 import { useTimeZone } from '@/state';
-import { dayAndTime } from '../football';
 import { TextField } from './inputs';
 import { useEntry, type FieldProps } from './Labelled';
 

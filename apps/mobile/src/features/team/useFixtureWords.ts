@@ -1,4 +1,4 @@
-import { dayLabel, timeLabel } from '@floodlit/league/calendar';
+import { dayAndTime } from '@floodlit/league/calendar';
 import { kickoffOf, type Match } from '@floodlit/league/matches';
 import { useOpponents } from '@/shared/football';
 import { useLeague, useMember } from '@/state';
@@ -12,6 +12,6 @@ export function useFixtureWords(match: Match, naming: 'name' | 'shortName' = 'na
   return {
     opponent,
     versus: `${isAtHome ? 'v' : 'at'} ${opponent[naming]}`,
-    when: `${dayLabel(kickoff, timeZone)}, ${timeLabel(kickoff, timeZone)}`,
+    when: dayAndTime(kickoff, timeZone),
   };
 }

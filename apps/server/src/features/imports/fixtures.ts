@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { dayLabel, timeLabel } from '@floodlit/league/calendar';
+import { dayAndTime } from '@floodlit/league/calendar';
 import { arenaNamer } from '@floodlit/league/identity';
 import type { Match, Score } from '@floodlit/league/matches';
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
@@ -72,7 +72,7 @@ export const importFixtures: Importer = async ({ season, rows, findings, timeZon
   const shown = (match: Match) => ({
     week: match.week,
     clubs: `${clubNames.get(match.homeId)} v ${clubNames.get(match.awayId)}`,
-    'kick-off': `${dayLabel(match.scheduledKickoff, timeZone, 'EEE d MMM yyyy')}, ${timeLabel(match.scheduledKickoff, timeZone)}`,
+    'kick-off': dayAndTime(match.scheduledKickoff, timeZone, 'EEE d MMM yyyy'),
     arena: match.arena,
     score: match.status === 'scheduled' ? null : `${match.homeGoals}–${match.awayGoals}`,
   });

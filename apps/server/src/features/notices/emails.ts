@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, sql } from 'drizzle-orm';
 import { partition, uniq } from 'es-toolkit';
 import type { Context } from '../../context';
@@ -16,7 +17,7 @@ export const NOTICE_EMAIL: EmailKind = {
 };
 
 /** An e-mail that was given up on leaves its notices to the member's next one, while they are still news. */
-const NEWS_FOR_MS = 7 * 86_400_000;
+const NEWS_FOR_MS = 7 * millisecondsInDay;
 
 type Due = typeof notices.$inferSelect;
 

@@ -1,6 +1,7 @@
 import type { Seen } from '@floodlit/league/api';
 import type { Club, Withdrawal } from '@floodlit/league/clubs';
-import { isOutstanding, involves, type Match } from '@floodlit/league/matches';
+import { walkoverScore } from '@floodlit/league/desk';
+import { involves, isOutstanding, opponentOf, type Match } from '@floodlit/league/matches';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { conflict, refuseIfChanged } from '../../platform/http/refusal';
 import { saveClubs } from '../clubs/editing';
@@ -12,8 +13,6 @@ import { matches } from './tables';
 import type { SeasonRow } from '../seasons/tables';
 import type { LeagueWriting } from '../writing';
 
-const WALKOVER_GOALS = 3;
-
 const withdrawnFrom = (match: Match, clubs: Club[]) =>
   clubs.filter(({ id, withdrawal }) => withdrawal && involves(match, id));
 
@@ -24,10 +23,8 @@ function outcomeOf(match: Match, clubs: Club[], now: string): MatchPatch | undef
   const reason = alsoGone ? 'Both clubs withdrew' : `${gone.name} withdrew`;
   if (alsoGone || gone.withdrawal === 'void')
     return { ...UNPLAYED, calledOff: { kind: 'cancelled', reason } };
-  const goalsFor = (clubId: string) => (clubId === gone.id ? 0 : WALKOVER_GOALS);
-  const score = { homeGoals: goalsFor(match.homeId), awayGoals: goalsFor(match.awayId) };
   return {
-    ...score,
+    ...walkoverScore(match, opponentOf(match, gone.id)),
     status: 'signed',
     calledOff: null,
     awardReason: reason,

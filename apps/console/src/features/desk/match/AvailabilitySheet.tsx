@@ -1,9 +1,10 @@
 import { colors } from '@floodlit/client/theme';
 import { REPLY_TONES } from '@floodlit/client/wording';
+import { dayAndTime } from '@floodlit/league/calendar';
 import type { Club } from '@floodlit/league/clubs';
 import { REPLY_NAMES, type Reply } from '@floodlit/league/replies';
 import type { Note, NotedAvailability } from '@floodlit/league/team';
-import { AvailabilityPill, dayAndTime } from '@/shared/football';
+import { AvailabilityPill } from '@/shared/football';
 import { Section, Sheet } from '@/shared/ui';
 import { useTimeZone } from '@/state';
 

@@ -1,6 +1,6 @@
+import { dayAndTime } from '@floodlit/league/calendar';
 import { isAbandoned, isOutstanding, isToBePlayed, type Match } from '@floodlit/league/matches';
 import { IoArrowUndoOutline, IoCalendarOutline, IoCloseCircleOutline, IoRainyOutline } from 'react-icons/io5';
-import { dayAndTime } from '@/shared/football';
 import { IconDisc, MenuRow, type OpenSheet } from '@/shared/ui';
 import { useArenaName, useTimeZone } from '@/state';
 import { MoveSheet } from './arrangementSheets';

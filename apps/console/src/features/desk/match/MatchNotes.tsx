@@ -1,7 +1,7 @@
 import { MATCH_STATES } from '@floodlit/client/wording';
+import { dayAndTime } from '@floodlit/league/calendar';
 import { kickoffOf, type Match } from '@floodlit/league/matches';
 import { IoInformationCircleOutline, IoRepeatOutline, IoRibbonOutline } from 'react-icons/io5';
-import { dayAndTime } from '@/shared/football';
 import { IconDisc, MenuRow } from '@/shared/ui';
 import { useSeasonMatches, useTimeZone } from '@/state';
 

@@ -1,5 +1,5 @@
+import { dayAndTime } from '@floodlit/league/calendar';
 import { inboxRoutes } from '@floodlit/league/team';
-import { dayAndTime } from '@/shared/football';
 import { Section, TwoLines } from '@/shared/ui';
 import { useClubs, useRead, useTimeZone } from '@/state';
 

@@ -1,6 +1,6 @@
+import { dayAndTime } from '@floodlit/league/calendar';
 import { signoffOf, type OpenResult } from '@floodlit/league/team';
 import { IoCheckmarkCircle, IoFlag, IoTimeOutline } from 'react-icons/io5';
-import { dayAndTime } from '@/shared/football';
 import { Pill } from '@/shared/ui';
 import { useSides, useTimeZone } from '@/state';
 

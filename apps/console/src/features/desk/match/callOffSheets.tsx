@@ -1,6 +1,6 @@
+import { dayAndTime } from '@floodlit/league/calendar';
 import { deskRoutes } from '@floodlit/league/desk';
 import { isAbandoned, type Match } from '@floodlit/league/matches';
-import { dayAndTime } from '@/shared/football';
 import { EditSheet } from '@/shared/forms';
 import { ConfirmSheet } from '@/shared/ui';
 import { fetchMatch, save, useArenaName, useSides, useTimeZone } from '@/state';

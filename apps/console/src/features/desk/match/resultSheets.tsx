@@ -1,5 +1,5 @@
 import { useAction } from '@floodlit/hooks/writes';
-import { deskRoutes } from '@floodlit/league/desk';
+import { deskRoutes, WALKOVER_GOALS, walkoverScore } from '@floodlit/league/desk';
 import { isInPlay, scoreText, type Match } from '@floodlit/league/matches';
 import { pick } from 'es-toolkit';
 import { Crest } from '@/shared/football';
@@ -11,8 +11,6 @@ interface Props {
   match: Match;
   onClose: () => void;
 }
-
-const WALKOVER_GOALS = 3;
 
 /** What a decision on a result relies on. */
 export const RESULT_FIELDS = ['homeGoals', 'awayGoals', 'awardReason', 'status', 'calledOff'] as const;
@@ -29,9 +27,7 @@ export const signingEffects = (match: Match) =>
 export function WalkoverSheet({ match, onClose }: Props) {
   const { home, away, title } = useSides(match);
   const { run, busy, failure } = useAction(async (winnerId: string) => {
-    const goalsOf = (clubId: string) => (clubId === winnerId ? WALKOVER_GOALS : 0);
-    const score = { homeGoals: goalsOf(home.id), awayGoals: goalsOf(away.id) };
-    const body = { ...score, reason: 'Walkover', seen: pick(match, RESULT_FIELDS) };
+    const body = { ...walkoverScore(match, winnerId), reason: 'Walkover', seen: pick(match, RESULT_FIELDS) };
     await save(deskRoutes.award, { params: { id: match.id }, body }, 'The walkover');
     onClose();
     toast('Walkover awarded');

@@ -1,4 +1,4 @@
-import { daysUntil } from '@floodlit/league/calendar';
+import { dayAndTime, daysUntil } from '@floodlit/league/calendar';
 import {
   isAwaitingResult,
   isInPlay,
@@ -11,7 +11,6 @@ import {
 import { useState } from 'react';
 import type { IconType } from 'react-icons';
 import { IoFlag, IoPause, IoPlay } from 'react-icons/io5';
-import { dayAndTime } from '@/shared/football';
 import { Callout } from '@/shared/ui';
 import { asShown, feed, queueEntry, useArenaName, useSeasonMatches, useSides, useTimeZone } from '@/state';
 import { dueTimeOf, missedWhistle } from './missedWhistles';

@@ -1,33 +1,23 @@
 import { fantasyRoutes, type FantasyTeam, type FirstPick, type TeamChange } from '@floodlit/league/fantasy';
-import { useEffect } from 'react';
-import { sendWrite, serverNow, useClockOffset, useRead } from '@/state';
+import { sendWrite, useRead } from '@/state';
 import { reads } from '@/state/client';
 import { useWithRoster } from './roster';
+import { useDeadlinePassed } from './useDeadlinePassed';
 
 const { mine, outlook, summary } = fantasyRoutes;
 
-const LONGEST_TIMER_MS = 2 ** 31 - 1;
-// Leaves room for the phone's idea of the server's time to be a little ahead.
-const PAST_DEADLINE_MS = 1_000;
 // Home's summary is on every phone, and takes its time.
 const AT_DEADLINE = Object.values(fantasyRoutes).filter((route) => route !== summary);
 
 const refetchAtDeadline = () =>
   void reads.refetch({ predicate: ({ meta }) => AT_DEADLINE.some((route) => route === meta?.route) });
 
-/** The member's team and its deadline. Nothing announces a deadline, so this asks again when one passes. */
+/** The member's team and its deadline. */
 export function useOwnGame() {
   const game = useWithRoster(useRead(mine));
   // Asked for beside the team, so that shirts don't grow once they are drawn.
   useRead(outlook, { query: {} });
-  const at = game.data?.deadline?.at;
-  const offset = useClockOffset();
-  useEffect(() => {
-    if (!at) return;
-    const wait = Math.max(Date.parse(at) - serverNow(), 0) + PAST_DEADLINE_MS;
-    const timer = setTimeout(refetchAtDeadline, Math.min(wait, LONGEST_TIMER_MS));
-    return () => clearTimeout(timer);
-  }, [at, offset]);
+  useDeadlinePassed(game.data?.deadline, refetchAtDeadline);
   return game;
 }
 

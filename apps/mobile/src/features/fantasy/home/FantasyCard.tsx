@@ -1,6 +1,6 @@
 import { counted } from '@floodlit/client/wording';
 import type { Deadline, TeamSummary, WeekScore } from '@floodlit/league/fantasy';
-import { dayLabel, timeLabel } from '@floodlit/league/calendar';
+import { dayAndTime } from '@floodlit/league/calendar';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -85,8 +85,7 @@ function TeamCard({ team, next, isQuiet, onPress }: TeamCardProps) {
     'Your fantasy team',
     latest &&
       `Week ${latest.week}, ${latest.state}: ${counted(latest.points, 'point')}. ${ordinal(team.rank)} of ${team.managers}`,
-    deadline?.at &&
-      `Week ${deadline.week} deadline: ${dayLabel(deadline.at, timeZone)}, ${timeLabel(deadline.at, timeZone)}`,
+    deadline?.at && `Week ${deadline.week} deadline: ${dayAndTime(deadline.at, timeZone)}`,
     ...concerns.map(({ title, detail }) => `${title}: ${detail}`),
   ];
   return (

@@ -1,6 +1,6 @@
 import { counted } from '@floodlit/client/wording';
 import { DOUBT_LABELS, type TeamSummary } from '@floodlit/league/fantasy';
-import { surnameOf } from '@floodlit/league/timeline';
+import { shortNameOf } from '@floodlit/league/timeline';
 import type { IconName } from '@/shared/ui';
 
 const MOST_NAMED = 3;
@@ -13,16 +13,14 @@ export interface Concern {
 
 type Doubts = TeamSummary['doubts'];
 
-const nameOf = ({ name, distinctName }: Doubts[number]) => distinctName ?? surnameOf(name);
-
 function aboutDoubts([first, ...rest]: Doubts): Concern[] {
   if (!first) return [];
   const icon = 'warning-outline';
   if (rest.length === 0) {
-    const title = `${first.isCaptain ? 'Captain ' : ''}${nameOf(first)} is a doubt`;
+    const title = `${first.isCaptain ? 'Captain ' : ''}${shortNameOf(first)} is a doubt`;
     return [{ icon, title, detail: DOUBT_LABELS[first.doubt] }];
   }
-  const names = [first, ...rest].map(nameOf);
+  const names = [first, ...rest].map(shortNameOf);
   const more = names.length > MOST_NAMED ? ` and ${names.length - MOST_NAMED} more` : '';
   return [
     {

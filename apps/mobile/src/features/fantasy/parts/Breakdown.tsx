@@ -1,5 +1,5 @@
 import { counted, figureOf } from '@floodlit/client/wording';
-import { dayLabel, timeLabel } from '@floodlit/league/calendar';
+import { dayAndTime } from '@floodlit/league/calendar';
 import type { PlayerMatch } from '@floodlit/league/fantasy';
 import { isInPlay, isProvisional } from '@floodlit/league/matches';
 import { View } from 'react-native';
@@ -72,7 +72,7 @@ export function Breakdown({ match, onLeave }: { match: PlayerMatch; onLeave?: ()
       ))}
       {lines.length === 0 && (
         <Text variant="label" tone="secondary">
-          {isToCome ? `Kicks off ${dayLabel(kickoff, timeZone)}, ${timeLabel(kickoff, timeZone)}` : absence}
+          {isToCome ? `Kicks off ${dayAndTime(kickoff, timeZone)}` : absence}
         </Text>
       )}
     </View>

@@ -1,5 +1,5 @@
 import { captainMultiplier, type Captains, type FantasyChip } from '@floodlit/league/fantasy';
-import { surnameOf } from '@floodlit/league/timeline';
+import { shortNameOf } from '@floodlit/league/timeline';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { POSITIONS } from '@/shared/football';
@@ -111,7 +111,7 @@ export function ShirtToken({
       <View className="w-full overflow-hidden rounded-lg">
         <View className={clsx('px-0.5 py-0.5', isSold || hasLeft ? 'bg-secondary' : 'bg-white')}>
           <Text variant="caption" weight="bold" tone="page" numberOfLines={1} className="text-center">
-            {listing?.distinctName ?? surnameOf(name)}
+            {shortNameOf(listing ?? { name })}
           </Text>
         </View>
         <View

@@ -1,6 +1,6 @@
 import { counted } from '@floodlit/client/wording';
 import type { Position } from '@floodlit/league/accounts';
-import { initialAndSurname } from '@floodlit/league/timeline';
+import { initialledNameOf } from '@floodlit/league/timeline';
 import { View } from 'react-native';
 import { INCIDENT_NAMES, IncidentIcon, POSITIONS, useOpen } from '@/shared/football';
 import { LetterBadge } from '@/shared/football/LetterBadge';
@@ -89,7 +89,7 @@ export function Starter({ player }: { player: NamedPlayer }) {
       )}
       <View className="max-w-full items-center rounded-lg bg-page px-1.5 py-0.5">
         <Text variant="caption" weight="semibold" numberOfLines={1}>
-          {player.distinctName ?? initialAndSurname(player.name)}
+          {initialledNameOf(player)}
         </Text>
         <TimeOnPitch player={player} />
       </View>

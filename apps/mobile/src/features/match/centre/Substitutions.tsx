@@ -1,6 +1,6 @@
 import type { Player } from '@floodlit/league/accounts';
 import type { TeamSheets } from '@floodlit/league/matches';
-import { initialAndSurname } from '@floodlit/league/timeline';
+import { initialledNameOf } from '@floodlit/league/timeline';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Crest, useClubLookup, useOpen } from '@/shared/football';
@@ -28,7 +28,7 @@ function Mover({ player, way, when }: { player: Player | undefined; way: keyof t
         numberOfLines={2}
         className="flex-1"
       >
-        {player ? (player.distinctName ?? initialAndSurname(player.name)) : 'Former member'}
+        {player ? initialledNameOf(player) : 'Former member'}
       </Text>
     </Touchable>
   );

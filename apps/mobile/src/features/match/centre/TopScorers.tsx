@@ -1,7 +1,7 @@
 import { counted } from '@floodlit/client/wording';
 import type { Preview } from '@floodlit/league/centre';
 import type { Club } from '@floodlit/league/clubs';
-import { initialAndSurname, withDistinctNames } from '@floodlit/league/timeline';
+import { initialledNameOf, withDistinctNames } from '@floodlit/league/timeline';
 import { View } from 'react-native';
 import { Crest, useOpen, type Opponents } from '@/shared/football';
 import { Avatar, Card, SectionHeading, Text, Touchable } from '@/shared/ui';
@@ -37,7 +37,7 @@ function ClubScorers({ club, scorers }: { club: Club; scorers: Scorers }) {
             <Avatar name={name} photoUrl={photoUrl} size={32} />
             <View className="flex-1">
               <Text variant="label" weight="semibold" numberOfLines={1}>
-                {distinctName ?? initialAndSurname(name)}
+                {initialledNameOf({ name, distinctName })}
               </Text>
               <Text variant="caption" tone="secondary">
                 {record}

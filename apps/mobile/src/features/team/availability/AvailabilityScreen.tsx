@@ -1,4 +1,4 @@
-import { dayLabel, timeLabel } from '@floodlit/league/calendar';
+import { dayAndTime } from '@floodlit/league/calendar';
 import { nameAmong, preparationOf, replyOf, type Dugout } from '@floodlit/league/team';
 import { Screen } from '@/shared/frame';
 import { LeaveGuard } from '@/shared/sheet/LeaveGuard';
@@ -28,8 +28,7 @@ function LastSaved({ availability, players }: Dugout) {
   if (!last) return null;
   return (
     <Text role="status" variant="caption" tone="secondary" className="text-center">
-      Saved by {nameAmong(players, last.updatedBy)} · {dayLabel(last.updatedAt, timeZone)},{' '}
-      {timeLabel(last.updatedAt, timeZone)}
+      Saved by {nameAmong(players, last.updatedBy)} · {dayAndTime(last.updatedAt, timeZone)}
     </Text>
   );
 }

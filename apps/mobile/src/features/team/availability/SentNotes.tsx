@@ -1,6 +1,6 @@
 import { useAction } from '@floodlit/hooks/writes';
 import type { Player } from '@floodlit/league/accounts';
-import { dayLabel, timeLabel } from '@floodlit/league/calendar';
+import { dayAndTime } from '@floodlit/league/calendar';
 import { nameAmong } from '@floodlit/league/team';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -26,7 +26,7 @@ export function SentNotes({ match, dugout, player }: DugoutProps & { player?: Pl
       {dugout.notes
         .filter(({ memberId }) => memberId === (player?.id ?? null))
         .map(({ noteId, notedBy, notedAt }) => {
-          const when = `${dayLabel(notedAt, timeZone)}, ${timeLabel(notedAt, timeZone)}`;
+          const when = dayAndTime(notedAt, timeZone);
           return (
             <View key={noteId} className="min-h-11 flex-row items-center gap-2 pl-1">
               <View className="flex-1">

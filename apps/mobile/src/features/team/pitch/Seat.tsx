@@ -1,6 +1,6 @@
 import type { Player } from '@floodlit/league/accounts';
 import { availabilityOf, checkInOf, type Dugout } from '@floodlit/league/team';
-import { initialAndSurname, surnameOf } from '@floodlit/league/timeline';
+import { initialledNameOf, shortNameOf } from '@floodlit/league/timeline';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { IncidentIcon } from '@/shared/football';
@@ -76,7 +76,7 @@ export function Seat({ player, dugout, inPlay, isPicked, onPress }: Props) {
             numberOfLines={1}
             className="shrink"
           >
-            {player.distinctName ?? (inPlay ? surnameOf : initialAndSurname)(player.name)}
+            {inPlay ? shortNameOf(player) : initialledNameOf(player)}
           </Text>
           {isTight && <Minutes minutes={inPlay.minutes} />}
         </View>

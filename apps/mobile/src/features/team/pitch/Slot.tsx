@@ -1,5 +1,5 @@
 import type { Player, Position } from '@floodlit/league/accounts';
-import { surnameOf } from '@floodlit/league/timeline';
+import { shortNameOf } from '@floodlit/league/timeline';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { IncidentIcon, POSITIONS } from '@/shared/football';
@@ -27,7 +27,7 @@ function wordsFor({ position, holder, isSentOff, minutes, warning }: SlotProps) 
   }
   if (holder === 'former') return { shown: 'Left league', spoken: 'A former player, on the pitch' };
   return {
-    shown: holder.distinctName ?? surnameOf(holder.name),
+    shown: shortNameOf(holder),
     spoken: spokenPortrait(holder, [
       isSentOff ? 'sent off' : 'on the pitch',
       warning,

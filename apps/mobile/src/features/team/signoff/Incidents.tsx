@@ -1,5 +1,5 @@
 import type { Snapshot } from '@floodlit/league/matches';
-import { eventRowsOf, surnameOf, type EventRow, type Incident, type Side } from '@floodlit/league/timeline';
+import { eventRowsOf, shortNameOf, type EventRow, type Incident, type Side } from '@floodlit/league/timeline';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { INCIDENT_NAMES, IncidentIcon, useOpen } from '@/shared/football';
@@ -53,7 +53,7 @@ function Line({ mentions, side }: { mentions: Mention[]; side: Side }) {
         numberOfLines={name ? 1 : undefined}
         className={look}
       >
-        {name ? (distinctName ?? surnameOf(name)) : 'Scorer to be confirmed'}
+        {name ? shortNameOf({ name, distinctName }) : 'Scorer to be confirmed'}
       </Text>
       <Text variant="label" tone="secondary" className={look}>
         {minutes}
