@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { aMatch, isoAfter, SEEDED } from '../matches/examples.test-kit';
-import { benchAfter, benchSeats, longestWait } from './bench';
+import { benchAfter, benchSeats, lateArrivalIds, longestWait } from './bench';
 import { aDugout, BENCH, checkedIn, EVERYONE, marked, STARTERS } from './examples.test-kit';
 import { swapProblem, touchlineOf } from './swaps';
 
@@ -43,6 +43,16 @@ test('a wait runs from kick-off, arriving or coming off, and the injured wait fo
   expect(waitAt(12, { substitutions, availability: marked('injured', 'm1') })).toBeNull();
 });
 
+test('a late arrival keeps their seat when the one before is undone, injured or marked again', () => {
+  const seatsAfter = (fields) => lateArrivalIds(aDugout(fields), ['m7', 'w4']);
+  const [first, second] = [arriving('m7', 1), arriving('w4', 2)];
+  const injured = { ...confirmedAt('m7', 3), state: 'injured' };
+  expect(seatsAfter({ checkIns: [second] })).toEqual(['m7', 'w4']);
+  expect(seatsAfter({ checkIns: [first, second], availability: [injured] })).toEqual(['m7', 'w4']);
+  expect(seatsAfter({ checkIns: [second], availability: [confirmedAt('m7', 3)] })).toEqual(['m7', 'w4']);
+  expect(seatsAfter({ checkIns: [first] })).toEqual(['m7']);
+});
+
 test('a swap moves only its two players, and a check-in moves nobody', () => {
   const anyone = fc.constantFrom(...EVERYONE);
   const tries = fc.array(fc.record({ offId: anyone, onId: anyone }), { minLength: 30 });
@@ -59,7 +69,9 @@ test('a swap moves only its two players, and a check-in moves nobody', () => {
           const [slot, seat] = [places.indexOf(offId), places.indexOf(onId)];
           [places[slot], places[seat]] = [onId, offId];
         }
-        expect([...touchlineOf(dugout, []).slots, ...benchSeats(dugout)]).toEqual(places);
+        expect([...touchlineOf(dugout, []).slots, ...benchSeats(dugout, lateArrivalIds(dugout))]).toEqual(
+          places,
+        );
       }
     }),
     { ...SEEDED, numRuns: 100 },

@@ -34,6 +34,8 @@ export function DraftPitch({ draft, team, onBrowse, onReplace }: Props) {
         { title: 'Keep in squad', icon: 'arrow-undo-outline', onPress: () => toggle(id) },
       ];
     }
+    // Since the sheet opened, the deadline or another phone may have taken them out of the squad.
+    if (!players.includes(id)) return [];
     return [
       inIds.includes(id)
         ? { title: 'Remove', icon: 'remove-outline', onPress: () => toggle(id) }
