@@ -53,6 +53,7 @@ test("the admin's ban is told once for each length, and never with its reason", 
   news,
   listOf,
 }) => {
+  await banCal({ matchCount: 11 });
   await banCal();
   expect(await news()).toEqual({ "You're banned for 1 match": names(side.cal) });
   await banCal({ reason: 'Abuse of the referee' });

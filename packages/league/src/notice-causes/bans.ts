@@ -23,8 +23,11 @@ function wordsFor(ban: Ban | undefined, isNew: boolean, leftInAll: number) {
   return { title: `You're banned for ${length}`, body };
 }
 
-/** Brings a player up to date. `told` has the length that they last heard for each ban's id, which is 0 once lifted. */
-export function banNotices(memberId: string, bans: Ban[], told: Map<string, number>) {
+/**
+ * Brings a player up to date. `told` has the length that each ban's last notice gave, which is 0 once lifted.
+ * `unheardIds` are the bans whose first notice has yet to reach the player.
+ */
+export function banNotices(memberId: string, bans: Ban[], told: Map<string, number>, unheardIds: string[]) {
   const leftInAll = sumBy(bans, ({ matchesLeft }) => matchesLeft);
   const banOf = new Map(bans.map((ban) => [ban.id, ban]));
   return union([...told.keys()], [...banOf.keys()]).flatMap((banId) => {
@@ -34,7 +37,7 @@ export function banNotices(memberId: string, bans: Ban[], told: Map<string, numb
     if (from === to || (!from && !ban?.matchesLeft)) return [];
     const words: NoticeWords = {
       kind: 'banned',
-      ...wordsFor(ban, !from, leftInAll),
+      ...wordsFor(ban, !from || unheardIds.includes(banId), leftInAll),
       link: `/player/${memberId}`,
     };
     return [{ banId, from, to, words }];

@@ -128,7 +128,7 @@ test('a lifted ban does not say that a player can play while another stands', ()
     ['gone', 1],
     ['other', 3],
   ]);
-  expect(banNotices('ana', [other], told)).toMatchObject([
+  expect(banNotices('ana', [other], told, [])).toMatchObject([
     {
       banId: 'gone',
       words: { title: 'Your ban is lifted', body: 'Another ban stands. You have 2 matches to serve.' },

@@ -32,10 +32,12 @@ async function tellPlayers(writing: Writing, memberIds: string[], bans: Bans) {
   );
   const toPlayers = memberIds.flatMap((memberId) => {
     const isOwn = (row: { memberId: string }) => row.memberId === memberId;
-    const told = new Map(
-      standing.filter(isOwn).map(({ key, changedTo }) => [key.slice(BAN.length), Number(changedTo)]),
+    const own = standing.filter(isOwn).map((notice) => ({ ...notice, id: notice.key.slice(BAN.length) }));
+    const told = new Map(own.map(({ id, changedTo }) => [id, Number(changedTo)]));
+    const unheardIds = own.flatMap(({ id, isKnown, changedFrom }) =>
+      !isKnown && changedFrom === '0' ? id : [],
     );
-    return banNotices(memberId, bans.filter(isOwn), told).map(({ banId, from, to, words }) => ({
+    return banNotices(memberId, bans.filter(isOwn), told, unheardIds).map(({ banId, from, to, words }) => ({
       ...words,
       key: BAN + banId,
       memberIds: [memberId],
