@@ -1,5 +1,6 @@
 import type { Member } from '@floodlit/league/accounts';
 import { isInPlay, type Arena } from '@floodlit/league/matches';
+import { seasonNameAt } from '@floodlit/league/seasons';
 import { subMinutes } from 'date-fns/subMinutes';
 import { mapValues } from 'es-toolkit';
 import logins from '../logins.json' with { type: 'json' };
@@ -10,7 +11,7 @@ import { inventMembers } from './members';
 import { inventMoves } from './moves';
 import { inventPastSeasons } from './past';
 import { leaveUnplayed, playFixture, recordsOf } from './results';
-import { FULL_SEASON, seasonNameAt, theOne, type SampleSeason } from './season';
+import { FULL_SEASON, theOne, type SampleSeason } from './season';
 
 export const SAMPLE_TIME_ZONE = 'Europe/London';
 

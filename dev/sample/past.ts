@@ -1,3 +1,4 @@
+import { seasonNameAt } from '@floodlit/league/seasons';
 import { addDays } from 'date-fns/addDays';
 import { subWeeks } from 'date-fns/subWeeks';
 import { subYears } from 'date-fns/subYears';
@@ -7,14 +8,7 @@ import { FORMER_CLUB, SAMPLE_CLUBS, sampleClubId } from './clubs';
 import { drawFixtures, eveningOf } from './fixtures';
 import type { People, SamplePlayer } from './members';
 import { playFixture, recordsOf } from './results';
-import {
-  FULL_SEASON,
-  register,
-  registrationDay,
-  seasonNameAt,
-  startOfWeek,
-  type SampleSeason,
-} from './season';
+import { FULL_SEASON, register, registrationDay, startOfWeek, type SampleSeason } from './season';
 
 /** Small, because every stand-in stores it. */
 const SHORT_SEASON = { seating: 'GAS ORC COP DUN LAR ASH FER KIL'.split(' '), weeks: 7 };

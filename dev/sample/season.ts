@@ -1,6 +1,5 @@
 import type { Club } from '@floodlit/league/clubs';
 import type { adjustments } from '@floodlit/server/records/clubs/tables';
-import { subMonths } from 'date-fns/subMonths';
 import { subWeeks } from 'date-fns/subWeeks';
 import { sampleId } from './chance';
 import type { SampleMatch } from './fixtures';
@@ -24,11 +23,6 @@ export interface SampleSeason extends ReturnType<typeof recordsOf> {
   players: SamplePlayer[];
   registrations: ReturnType<typeof register>[];
   adjustments: (typeof adjustments.$inferInsert)[];
-}
-
-export function seasonNameAt(date: Date) {
-  const year = subMonths(date, 6).getUTCFullYear();
-  return `${year}/${String(year + 1).slice(2)}`;
 }
 
 export function theOne<Row>(rows: Row[], isWanted: (row: Row) => boolean, what: string) {

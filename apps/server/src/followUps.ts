@@ -1,7 +1,7 @@
 import { forgetInvitationsToOldAddresses } from './features/accounts/invitations';
 import { voidCodesToOldAddresses } from './features/accounts/resetCodes';
 import { alertOfMatchChanges } from './features/alerts/recorder';
-import { announceBansOfCards, dropBannedAtKickoff, keepBanRules } from './features/bans/following';
+import { announceBansOfCards, dropBannedAtKickoff, storeBanRulesAtKickoff } from './features/bans/following';
 import { notifyOfBans, notifyOfMovedBans } from './features/bans/notices';
 import { freeLeaversPlaces } from './features/events/leavers';
 import { notifyGuests } from './features/events/notices';
@@ -9,7 +9,7 @@ import { updateDeadlines } from './features/fantasy/deadlines';
 import { remindOfDeadline } from './features/fantasy/reminders';
 import { rememberFormerWeek } from './features/imports/fixtures';
 import { notifyOfFixtures } from './features/matches/notices';
-import { keepWithdrawnClubsKickoff } from './records/matches/withdrawals';
+import { refuseUndoAfterWithdrawal } from './records/matches/withdrawals';
 import { announceMovedPins } from './features/notices/list';
 import { deleteReplacedPhotos } from './features/pictures/editing';
 import { clearCheckInsWhenMoved } from './features/team/checkIns';
@@ -31,10 +31,10 @@ import type { FollowUps } from './records/writing';
 /** What follows a change to the records, in order and in the change's own transaction. */
 export const listFollowUps = (derive: Derive, settings: Settings): FollowUps => ({
   match: [
-    keepWithdrawnClubsKickoff,
+    refuseUndoAfterWithdrawal,
     undoSwapsWithKickoff,
     fixPlayersAtKickoff,
-    keepBanRules,
+    storeBanRulesAtKickoff,
     dropBannedAtKickoff,
     announceBansOfCards,
     notifyOfClearedSignatures(settings.TIME_ZONE),

@@ -79,8 +79,12 @@ export function swapProblem(dugout: Dugout, events: Events, { offId, onId }: Swa
 }
 
 /** The earliest minute that the next swap can have. A corrected whistle can put the clock before the last swap. */
-export const earliestSwapMinute = ({ substitutions }: Dugout, clock: number) =>
+const earliestSwapMinute = ({ substitutions }: Dugout, clock: number) =>
   Math.min(substitutions.at(-1)?.minute ?? 1, clock);
+
+/** The allowed minute that is nearest to `wanted`. */
+export const nearestSwapMinute = (dugout: Dugout, wanted: number, clock: number) =>
+  Math.min(Math.max(wanted, earliestSwapMinute(dugout, clock)), clock);
 
 export function swapMinuteProblem(dugout: Dugout, minute: number, clock: number): Problem | null {
   const earliest = earliestSwapMinute(dugout, clock);

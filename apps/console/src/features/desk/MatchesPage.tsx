@@ -1,18 +1,17 @@
 import { dayLabel } from '@floodlit/league/calendar';
-import { Arena, type Match } from '@floodlit/league/matches';
+import type { Match } from '@floodlit/league/matches';
 import { currentWeek, weeksOf } from '@floodlit/league/table';
 import { IoCalendarOutline, IoChevronBack, IoChevronForward } from 'react-icons/io5';
 import { useSearchParams } from 'wouter';
-import { MatchList } from '@/shared/football';
+import { ArenaLists, MatchList } from '@/shared/football';
 import { Select } from '@/shared/forms';
 import { Empty, IconButton, Loaded, Page } from '@/shared/ui';
-import { feed, useArenaName, useSeason, useSeasonMatches, useTimeZone } from '@/state';
+import { feed, useSeason, useSeasonMatches, useTimeZone } from '@/state';
 import { ImportLink } from '@/features/import';
 import { AddMatchButton, GenerateLink } from '@/features/schedule';
 import { Nights } from './nights/Nights';
 
 function Weeks({ season }: { season: Match[] }) {
-  const arenaName = useArenaName();
   const timeZone = useTimeZone();
   const isClosed = useSeason().state === 'closed';
   const [search, setSearch] = useSearchParams();
@@ -70,13 +69,7 @@ function Weeks({ season }: { season: Match[] }) {
       </div>
       {!isClosed && <Nights matches={shown.matches} />}
       <div className="grid grid-cols-1 gap-6 md:grid-cols-2">
-        {Arena.options.map((arena) => (
-          <MatchList
-            key={arena}
-            title={arenaName(arena)}
-            matches={shown.matches.filter((match) => match.arena === arena)}
-          />
-        ))}
+        <ArenaLists matches={shown.matches} />
         <MatchList title="Moved to another week" matches={shown.movedAway} />
       </div>
       <GenerateLink />

@@ -1,12 +1,11 @@
-import { Arena, type Match } from '@floodlit/league/matches';
+import type { Match } from '@floodlit/league/matches';
 import { scorerProblem } from '@floodlit/league/scorers';
 import { IoCalendarOutline } from 'react-icons/io5';
-import { MatchList } from '@/shared/football';
+import { ArenaLists } from '@/shared/football';
 import { Empty, Loaded, Page } from '@/shared/ui';
-import { feed, useAdmin, useArenaName, useSeasonMatches } from '@/state';
+import { feed, useAdmin, useSeasonMatches } from '@/state';
 
 function OpenMatches({ season }: { season: Match[] }) {
-  const arenaName = useArenaName();
   const { admin: scorer } = useAdmin();
   const matches = season.filter((match) => !scorerProblem(scorer, match, feed.clock.now()));
   if (matches.length === 0) {
@@ -18,13 +17,7 @@ function OpenMatches({ season }: { season: Match[] }) {
   }
   return (
     <div className="grid grid-cols-1 gap-6 md:grid-cols-2">
-      {Arena.options.map((arena) => (
-        <MatchList
-          key={arena}
-          title={arenaName(arena)}
-          matches={matches.filter((match) => match.arena === arena)}
-        />
-      ))}
+      <ArenaLists matches={matches} />
     </div>
   );
 }

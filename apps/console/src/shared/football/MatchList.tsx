@@ -1,11 +1,11 @@
 import type { MatchState } from '@floodlit/client/wording';
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import type { Club } from '@floodlit/league/clubs';
-import { isInPlay, isOver, kickoffOf, type Match } from '@floodlit/league/matches';
+import { Arena, isInPlay, isOver, kickoffOf, type Match } from '@floodlit/league/matches';
 import { clsx } from 'clsx';
 import { Fragment } from 'react';
 import { Link } from 'wouter';
-import { useSides, useTimeZone } from '@/state';
+import { useArenaName, useSides, useTimeZone } from '@/state';
 import { Chevron, Pill, Section } from '../ui';
 import { Crest } from './Crest';
 import { Clock, ResultPill, useMatchState } from './status';
@@ -84,4 +84,16 @@ export function MatchList({ title, matches }: { title: string; matches: Match[] 
       ))}
     </Section>
   );
+}
+
+/** A MatchList for each arena. */
+export function ArenaLists({ matches }: { matches: Match[] }) {
+  const arenaName = useArenaName();
+  return Arena.options.map((arena) => (
+    <MatchList
+      key={arena}
+      title={arenaName(arena)}
+      matches={matches.filter((match) => match.arena === arena)}
+    />
+  ));
 }

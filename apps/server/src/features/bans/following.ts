@@ -23,7 +23,7 @@ export function announceBans({ announce }: Writing, playerIds: string[]) {
   announce('stale', { topics: ['team'], memberIds: playerIds });
 }
 
-export async function keepBanRules({ before, after }: MatchChange, { db }: Writing) {
+export async function storeBanRulesAtKickoff({ before, after }: MatchChange, { db }: Writing) {
   if (before.status !== 'scheduled' || after.status === 'scheduled') return;
   const rules = pick(await readSeason(db, after.seasonId), BAN_RULES);
   await db

@@ -74,8 +74,8 @@ export async function applyWithdrawals(writing: LeagueWriting, season: SeasonRow
   await restoreFixtures(writing, season, { edits });
 }
 
-/** The withdrawal dealt with the matches that were unplayed then, so it must not gain another. */
-export async function keepWithdrawnClubsKickoff({ before, after }: MatchChange, { db }: LeagueWriting) {
+/** Undoing a kick-off would give a withdrawn club an unplayed match that is neither awarded nor cancelled. */
+export async function refuseUndoAfterWithdrawal({ before, after }: MatchChange, { db }: LeagueWriting) {
   if (!before.actualKickoff || after.actualKickoff) return;
   const [gone] = withdrawnFrom(after, await readClubs(db, after.seasonId));
   if (gone)

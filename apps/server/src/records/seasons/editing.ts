@@ -1,5 +1,6 @@
 import { toTenths } from '@floodlit/league/fantasy';
 import type { RulesEntry } from '@floodlit/league/office';
+import { seasonNameAt } from '@floodlit/league/seasons';
 import { eq } from 'drizzle-orm';
 import { isEqual, pick } from 'es-toolkit';
 import type { Database } from '../../platform/database/store';
@@ -9,15 +10,8 @@ import type { LeagueWriting } from '../writing';
 import { BAN_RULES, rulesOf } from './reading';
 import { seasons, type SeasonRow } from './tables';
 
-const JULY = 6;
 const FANTASY_RULES = ['fantasyBudgetTenths', 'squadSize', 'scoring'] as const;
 const MATCH_RULES = ['startersCount', 'minWomenOnPitch', 'periodMinutes', ...BAN_RULES] as const;
-
-/** A name such as 2026/27 for the season that `date` falls in. */
-function seasonNameAt(date: Date) {
-  const firstYear = date.getFullYear() - (date.getMonth() < JULY ? 1 : 0);
-  return `${firstYear}/${String(firstYear + 1).slice(2)}`;
-}
 
 /** Gives a new league a season with the default rules. Does nothing once there is a current one. */
 export async function openFirstSeason(db: Database) {

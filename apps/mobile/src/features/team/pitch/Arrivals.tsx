@@ -59,7 +59,7 @@ function Arrival({ player, dugout }: { player: Player; dugout: Dugout }) {
 }
 
 /** Those who can't play until they are checked in, and those who have been. */
-export const latecomersOf = (dugout: Dugout, presentIds: readonly string[]) =>
+export const checkInListOf = (dugout: Dugout, presentIds: readonly string[]) =>
   inSquadOrder(currentSquad(dugout).filter(({ id }) => !presentIds.includes(id) || checkInOf(dugout, id)));
 
 export function ArrivalRows({ players, dugout }: { players: Player[]; dugout: Dugout }) {
@@ -79,7 +79,7 @@ export function ArrivalRows({ players, dugout }: { players: Player[]; dugout: Du
 export function Arrivals({ match, dugout }: DugoutProps) {
   const isMatchDay = useIsMatchDay(match);
   const presentIds = eligiblePlayers(dugout).map(({ id }) => id);
-  const players = latecomersOf(dugout, presentIds).filter(({ id }) => isMatchDay || checkInOf(dugout, id));
+  const players = checkInListOf(dugout, presentIds).filter(({ id }) => isMatchDay || checkInOf(dugout, id));
   if (players.length === 0) return null;
   return (
     <View className="gap-2">
