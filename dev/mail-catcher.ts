@@ -61,7 +61,7 @@ export async function startMailCatcher(
     ...options,
     onData: (stream, { envelope }, done) => void receive(stream, envelope.rcptTo).then(() => done(), done),
   });
-  // A sender that hangs up mid-message reports that itself. Unheard, it would end this process.
+  // A sender that hangs up mid-message reports that itself. With no listener, this process would end.
   smtp.on('error', () => {});
   const listener = smtp.listen(0, '127.0.0.1');
   await once(listener, 'listening');

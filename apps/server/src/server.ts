@@ -88,7 +88,7 @@ export async function createServer({ store, settings, sites = {} }: ServerParts)
     frameworkErrors: answerError,
     // A request that has got in is answered, and its connection then closed.
     return503OnClosing: false,
-    // Only a proxy on this computer can bring the world to a server that listens on loopback.
+    // A server on loopback gets outside requests only through a local proxy, so that proxy can be trusted.
     trustProxy: settings.TRUST_PROXY ?? (isLoopback(settings.HOST) && 'loopback'),
   });
   app.setValidatorCompiler(validatorCompiler);

@@ -10,7 +10,7 @@ export const writes: Writes = createWrites({
   feed,
   storage: browserStorage('console.'),
   newId: v4,
-  // Without a socket to say what a write made stale, it reconnects and reads everything again, after the last.
+  // The socket says what a write made stale. If it is down, this reconnects and reads everything once all are sent.
   renew: async () => feed.status() === 'online' || writes.list().some(isUnsent) || feed.wake(),
 });
 

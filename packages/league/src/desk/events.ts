@@ -32,7 +32,7 @@ const without = (match: Snapshot, id: string) => match.events.filter((event) => 
 function withScore(match: Snapshot, events: MatchEvent[]): SnapshotPatch {
   if (match.awardReason) return { events };
   const score = scoreOf(match, events);
-  // What was signed, accepted or disputed is another score than this one.
+  // A finished match whose score changes must be signed again.
   const reopens = isOver(match) && !isSameScore(match, score);
   return { events, ...score, ...(reopens && { status: 'fulltime', accepted: false, resultNote: null }) };
 }

@@ -81,7 +81,7 @@ function withCaptains(squad: Squad, { captainId = squad.captainId, viceCaptainId
   return { ...squad, captainId, viceCaptainId: viceCaptainId === undefined ? stays : viceCaptainId };
 }
 
-/** A week left as the manager found it stores no squad, which would keep the team out of one that reopens. */
+/** An unchanged week stores no squad, since that would stop the team from returning to an earlier week that reopens. */
 function withSquad({ squads, transfers }: TeamHistory, squad: Squad): TeamHistory {
   const earlier = { squads: squads.filter(({ week }) => week < squad.week), transfers };
   const isUntouched =

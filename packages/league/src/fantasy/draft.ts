@@ -59,7 +59,7 @@ export const transferCount = ({ outIds, inIds }: Pick<Draft, 'outIds' | 'inIds'>
 
 type Moment = Pick<FantasyTeam, 'week' | 'version'>;
 
-// The squad can't tell: a Free Hit gives back those who were sold.
+// Judged by version and not by the squad, since after a Free Hit the players who were sold return.
 const wasSaved = (team: Moment, { sentVersion }: Draft) => sentVersion !== null && team.version > sentVersion;
 
 const isForOpenWeek = (team: Moment, { week }: Draft) => week !== null && week === team.week;
@@ -84,8 +84,8 @@ export function reopenDraft(team: Holding, stored: Draft) {
 }
 
 /**
- * What to store in place of a draft once a later change has been saved, so that reversing that change revives
- * none of it. A hidden screen may hold an older team, which must alter nothing.
+ * The draft to store once another change has been saved, so that reversing that change revives none of the old one.
+ * Null if there is nothing to store, as when a hidden screen passes an older team.
  */
 export function draftAfterChange(team: Holding, stored: Draft) {
   const { draft, hasLapsed } = reopenDraft(team, stored);

@@ -41,7 +41,7 @@ const MemberFields = z.object({
 });
 export type MemberEntry = z.infer<typeof MemberFields>;
 
-/** What the record of a club's member lacks. */
+/** The fields that a member with a club must have, and lacks. */
 export function gapsInRecord({
   clubId,
   gender,

@@ -14,7 +14,7 @@ const COSTS = { uneven: 1, unwanted: 4, unfair: 100 };
 const COOLING_STEPS = 300_000;
 const heatAt = (step: number) => 0.3 - (0.18 * (step % COOLING_STEPS)) / COOLING_STEPS;
 
-// One cooling makes a season fair. More can make a short one perfectly even, and gain a long one little.
+// One annealing run makes any season fair. A short one gets more, since they can make it perfectly even.
 const stepsFor = (matchCount: number) => COOLING_STEPS * (matchCount <= 120 ? 6 : 1);
 
 // A small league can be stuck where every swap is unfair, so now and then one is made whatever it costs.
@@ -53,7 +53,7 @@ function createTallies(weeks: Week[], { timeCount, avoided }: Draw) {
   const games = (2 * compact(weeks.flat()).length) / avoided.length;
   const cells = avoided.flatMap((times) => costsOf(games, timeCount, times));
   const costs = Int32Array.from(cells.flat());
-  // A count is kept as its place in `costs`.
+  // Each count is stored as an index into `costs`, so that its cost takes one look-up.
   const places = Int32Array.from(cells, (_, cell) => cell * (games + 1));
   const timeCell = (club: number, slot: number) => club * (timeCount + ARENAS) + timeOf(slot);
   const arenaCell = (club: number, slot: number) => club * (timeCount + ARENAS) + timeCount + arenaOf(slot);

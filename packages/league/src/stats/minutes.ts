@@ -11,7 +11,7 @@ import {
   type Substitution,
 } from '../matches';
 
-/** How long a finished match lasted. One whose whistles were entered in a row, after the event, lasted both halves. */
+/** How long a finished match lasted. If its whistles give an unlikely length, as when entered afterwards, both halves. */
 function lengthOf(match: Match) {
   const timed = Math.round(playedMsAt(match, Date.parse(match.fulltimeAt ?? '')) / MINUTE_MS);
   return timed >= match.periodMinutes && timed <= MAX_MINUTE ? timed : 2 * match.periodMinutes;

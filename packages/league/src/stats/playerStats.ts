@@ -54,7 +54,7 @@ export function playerStatsIn({ match, players, substitutions }: MatchFacts) {
     const started = place === 'starter';
     const appeared = started || tookPart.has(playerId);
     const against = clubId === match.homeId ? 'awayGoals' : 'homeGoals';
-    // The two differ after an award.
+    // After an award, the score and the recorded goals differ. A goal in either spoils a clean sheet.
     const conceded = Math.max(match[against], recorded[against]);
     const cleanSheet = started && conceded === 0 && (position === 'GK' || position === 'DEF');
     if (appeared || place) {

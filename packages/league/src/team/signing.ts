@@ -40,7 +40,7 @@ export function stageAfter(signoffs: readonly Signature[]): Stage {
   return signoffs.length === 2 ? 'signed' : 'fulltime';
 }
 
-/** Whether a change to a match leaves the clubs' signatures standing for a result that is no longer its own. */
+/** Whether a change clears the clubs' signatures: it changes the score, or reopens the result. */
 export function voidsSignatures(before: Match, after: Match) {
   const isReopened = after.status === 'fulltime' && before.status !== 'fulltime';
   return isOver(before) && (!isOver(after) || isReopened || !isSameScore(before, after));

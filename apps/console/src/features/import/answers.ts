@@ -27,6 +27,6 @@ export const withAnswer = (given: Answer[], answer: Answer) => [
   answer,
 ];
 
-/** Every later answer is about the rows that a sheet or an encoding gave, so they go with it. */
+/** Taking back the sheet or the encoding drops every answer, since the others were about the rows that it gave. */
 export const withoutAnswer = (given: Answer[], answer: Answer) =>
   (answer.choices?.sheet ?? answer.choices?.encoding) ? [] : given.filter((other) => other !== answer);

@@ -41,7 +41,7 @@ export function FormSheet<Values extends FormikValues, Body>({
   done,
   ...frame
 }: FormSheetProps<Values, Body>) {
-  // The record may change under an open form, which is no change of the admin's.
+  // Fixed as the form opens, so that someone else's change doesn't count as an unsaved edit.
   const [opened] = useState(initial);
   async function submit(body: Body, form: Submitted<Values>) {
     await onSubmit(body, form);

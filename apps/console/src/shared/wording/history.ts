@@ -14,7 +14,7 @@ interface Change extends Pick<Lookup, 'nameOf'> {
   last: Fields;
 }
 
-/** What the author did, and the fields that this leaves nothing more to say about. */
+/** What the author did, then the fields that this text already covers. */
 type Action = [text: string, ...told: string[]];
 
 const EVENT_NOUNS: Fields = {

@@ -53,7 +53,7 @@ export function Banners() {
   const navigation = useNavigation();
   const top = useHeaderHeight();
   const gateway = use(PushGatewayContext);
-  // A goal's banner gives way to its score.
+  // Deferred, so that a goal's score is painted before its banner.
   const alerts = useDeferredValue(useAlertBanners());
 
   const open = useCallback(

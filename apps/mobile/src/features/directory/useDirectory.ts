@@ -59,7 +59,7 @@ export function useDirectory(search: string, filters: DirectoryFilters) {
     const saved = searchCopy?.({ ...query, limit: isCutOff ? LARGEST_PAGE : undefined });
     if (!saved || (served && served.players.length >= saved.players.length)) return served;
     const isPartial = copy?.next !== null;
-    // Part of the directory can't tell that nobody matches.
+    // No match in a partial copy proves nothing, so the server's answer is awaited.
     return isPartial && !isCutOff && saved.total === 0 ? undefined : { ...saved, isPartial };
   }
 

@@ -26,7 +26,7 @@ function Rsvp({ event }: { event: LeagueEvent }) {
   const rsvp = useAction(async (answer: RsvpAnswer) => {
     const problem = problemWith(answer);
     setBlocked(problem ? answer : undefined);
-    // The answer shown is sent again too, so that it outranks an older one waiting on another phone.
+    // Only a repeat of an unsent answer is skipped. A saved one goes again, to outrank one waiting on another phone.
     if (problem || (unsent?.state !== 'saved' && answer === unsent?.body.answer)) return;
     await queueWrite(
       eventRoutes.rsvp,

@@ -5,7 +5,7 @@ import { serverNow, useRead } from '@/state';
 /** The events to list by `now`, since the answer may be an old one from the disk, and those yet to take place. */
 export function useEvents() {
   const read = useRead(eventRoutes.list);
-  // The quarter of an hour redraws a screen that is left open.
+  // `useQuarterHour` is here to redraw a screen that is left open.
   const now = Math.max(useQuarterHour(), serverNow());
   const data = read.data?.events.filter((event) => phaseOfEvent(event, now) !== 'past');
   const upcoming = (data ?? []).filter(

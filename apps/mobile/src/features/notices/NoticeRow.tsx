@@ -12,7 +12,7 @@ export function NoticeRow({ notice, onPress }: { notice: Notice; onPress: () => 
   const { kind, title, body, createdAt, isRead, isOutdated } = notice;
   const { icon, tone } = NOTICE_LOOKS[kind];
   const time = timeLabel(createdAt, useLeague().timeZone);
-  // Any other kind opens what it is about, so its words can be read only here.
+  // Only an announcement has a screen of its own, so the other kinds show their whole text here.
   const opensInFull = kind === 'announcement';
   const spoken = [!isRead && 'Unread', isOutdated && 'Out of date', title, time, !opensInFull && body];
   return (

@@ -23,7 +23,7 @@ export function useOwnReply(match: Match) {
   const answer = (unsent?.body ?? standingReply(replying))?.answer;
 
   const sending = useAction(async (tapped: ReplyAnswer) => {
-    // The answer shown is sent again too, so that it outranks an older one waiting on another phone.
+    // Only a repeat of an unsent answer is skipped. A saved one goes again, to outrank one waiting on another phone.
     if (unsent?.state !== 'saved' && tapped === unsent?.body.answer) return;
     const entry = replyEntryOf(replying, unsent?.body, tapped, serverNow());
     await queueWrite(

@@ -57,7 +57,7 @@ export function serveSignIn(context: Context, inTurn: SignInTurns) {
   });
 
   serve(accountRoutes.requestCode, async ({ body, request }) => {
-    // The pause starts with the turn, but doesn't hold it.
+    // The pause starts inside the turn and is awaited outside it, so that it delays nobody else.
     const { pause } = await inTurn(originOf(request, body.email), async () => {
       const started = { pause: sleep(CODE_ANSWER_MS) };
       await queueCodeEmail(context, body);

@@ -40,7 +40,7 @@ const whoWants = (db: Database, { kind, clubIds }: Occasion) =>
       and(isInSquad(CURRENT_SEASON), isAmong(registrations.clubId, clubIds), eq(alertPrefs[kind], true)),
     );
 
-/** The alert of an event that no longer stands as it was told. */
+/** An alert whose event has since been deleted or corrected. */
 interface FalseAlert {
   row: AlertRow;
   event: MatchEvent;

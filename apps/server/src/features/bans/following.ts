@@ -17,7 +17,7 @@ declare module '../../records/writing' {
   }
 }
 
-/** The players' own Homes learn of it through `team`, so that the league's needn't all ask again. */
+/** Home follows `team` and not `bans`, so only these players' Homes refetch. */
 export function announceBans({ announce }: Writing, playerIds: string[]) {
   announce('stale', { topics: ['bans'] });
   announce('stale', { topics: ['team'], memberIds: playerIds });
@@ -32,7 +32,7 @@ export async function storeBanRulesAtKickoff({ before, after }: MatchChange, { d
     .onConflictDoUpdate({ target: matchBanRules.matchId, set: rules });
 }
 
-/** Until kick-off a lineup only hides a banned player, who so has their place back if the ban goes. */
+/** Until kick-off a banned player is only hidden from the lineup, so that lifting the ban gives their place back. */
 export async function dropBannedAtKickoff({ before, after }: MatchChange, writing: Writing) {
   if (before.actualKickoff || !after.actualKickoff) return;
   const { db } = writing;

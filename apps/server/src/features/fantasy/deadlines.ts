@@ -95,7 +95,7 @@ export async function updateDeadlines({ seasonId }: { seasonId: string }, writin
   await moveTeams(writing, seasonId, before, after);
 }
 
-/** For start-up: a migration can only estimate the deadlines that its database didn't store. */
+/** Runs at start-up, to correct the deadlines that the upgrade from 0.1.0 could only estimate. */
 export async function updateOpenDeadlines(writing: Writing) {
   for (const { id } of await readOpenSeasons(writing.db)) await updateDeadlines({ seasonId: id }, writing);
 }

@@ -17,7 +17,7 @@ import { members } from '../../records/members/tables';
 import type { Game, SeasonPlayer } from './players';
 import type { Team } from './teams';
 
-// A result leaves the list of teams the same object, and a transfer every other team.
+// Keyed by object: after a result the list of teams is the same one, and after a transfer so is every other team.
 const ownersCounted = new WeakMap<Team[], Map<string, number>>();
 const picksChecked = new WeakMap<Team, { players: Game['players']; clublessIds: string[] }>();
 

@@ -19,7 +19,7 @@ const CELLS = {
   crest_url: WebUrl.optional(),
 };
 
-/** Nothing else in a list of names would show that its last row is no club. */
+/** A totals row, which in a bare list of names would be taken for a club. */
 const TOTALS = /^(grand )?totals?\b([\s:\d]|clubs|teams)*$/i;
 
 const shown = ({ name, shortName, crestUrl }: Club) => ({ name, 'short name': shortName, crest: crestUrl });

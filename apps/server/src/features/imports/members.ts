@@ -39,7 +39,7 @@ export const importMembers: Importer = async ({ season, rows, findings }, writin
     const account = memberOf(entry);
     if (!account && !name) findings.problem(row, 'name', EMPTY);
     const id = account?.id ?? randomUUID();
-    // A cell means the same whatever the record held, so that a second import changes nothing.
+    // `member` always ends the admin grant, whatever the stored role, so that a second import changes nothing.
     const isDemoted = role === 'member' && season.state === 'current';
     const grants = account && isDemoted ? { admin: false, scorer: account.grants.scorer } : undefined;
     const patch = {

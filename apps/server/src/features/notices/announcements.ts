@@ -53,7 +53,7 @@ async function lockAnnouncement(db: Database, id: string) {
   return db.select().from(announcements).where(eq(announcements.id, id));
 }
 
-/** Tells the apps of those who got it, of those who would see its pin today, and the consoles. */
+/** Tells everyone who got it or would see its pin today, and the admins. */
 async function tellApps({ db, announce }: LeagueWriting, row: Row, isNew: boolean) {
   if (row.audience === 'everyone')
     return announce('announcement', { id: row.id, isNew, topics: ['announcements'] });

@@ -12,7 +12,7 @@ import { NOTICE_EMAIL } from './emails';
 const LONGEST_WAIT_MS = 10 * 60_000;
 const QUEUED_AT_ONCE = 250;
 
-/** Queues one e-mail for each member, unless they have a later notice, whose own wait then does. */
+/** Queues one e-mail for each member. One who has a later notice is left to that notice's job. */
 export function gatherNotices({ workers, db, write }: Context) {
   workers.handle(GATHERING, async ({ memberIds, position }) => {
     const { memberId, noticeId, email } = noticeRecipients;

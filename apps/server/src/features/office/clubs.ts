@@ -56,7 +56,7 @@ export async function removeClubs(writing: LeagueWriting, season: SeasonRow, clu
     season,
     squads.map(({ id }) => ({ id, clubId: null })),
   );
-  // A club that was meant for next season keeps its squad there.
+  // The draft is left alone, since the club may be meant for next season.
   await saveMembers(writing, season, changes, { draftFollows: false });
   await deleteRegistrations(db, season.id, ids);
   await deleteClubs(writing, season.id, clubs);

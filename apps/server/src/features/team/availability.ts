@@ -23,7 +23,7 @@ export async function saveAvailability(
   if (save.players.length === 0) return [];
   const namesOnly = (players: Dugout['players']) =>
     save.players.every((row) => players.some(({ id }) => id === row.memberId));
-  // With those who have left, if need be, since a save made offline may arrive after they did.
+  // A save made offline may name a player who has since left. Only then are the leavers read.
   const squad = namesOnly(dugout.players)
     ? dugout.players
     : (await readMatchSquads(db, match)).filter((player) => player.clubId === clubId);

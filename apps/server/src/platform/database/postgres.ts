@@ -6,7 +6,7 @@ import { MIGRATIONS_FOLDER } from '../package';
 import { keepListening } from './listener';
 import { DRIZZLE_OPTIONS, type Store } from './store';
 
-// A broken connection also fails its query, which is where it is reported. Unheard, it would end the process.
+// A broken connection also fails its query, which is where it is reported. With no listener, the process would end.
 const leaveToQuery = () => {};
 
 async function migrateOnce(config: pg.ClientConfig) {

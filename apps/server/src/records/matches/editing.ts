@@ -65,7 +65,7 @@ async function save(db: Database, { before, patch }: MatchEdit): Promise<StoredS
       pitchRules: fields.actualKickoff ? await readPitchRules(db, before.id) : null,
     }),
   };
-  // Only a whistle can find the arena busy, and nothing can be read once it has.
+  // Read ahead for the refusal below, since a transaction can read nothing after a failed update.
   const arena =
     fields.status && isInPlay({ ...before, ...fields }) && (await readArenaNames(db))(before.arena);
   try {

@@ -33,7 +33,7 @@ const { id, lineupId, offId, onId, minute } = substitutions;
 const readNamed = (db: Database, match: Match) =>
   db.select().from(matchPlayers).where(eq(matchPlayers.matchId, match.id)).orderBy(matchPlayers.slot);
 
-/** What a caller that holds a club's dugout needn't have read again. Only that club's lineup is then right. */
+/** Spares two reads for a caller that has a club's dugout. The other club's bans are then ignored. */
 type Known = Pick<Dugout, 'bannedIds' | 'rules'>;
 
 /** A ban leaves a gap in a lineup that is still to be played. */

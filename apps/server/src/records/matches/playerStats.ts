@@ -10,7 +10,7 @@ import { lineups, matchPlayers, substitutions } from './tables';
 const { matchId, memberId, clubId, position, place } = matchPlayers;
 const { offId, onId, minute } = substitutions;
 
-// One value for each match, since twenty times the rows take several times as long to arrive.
+// One value for each match, which arrives several times sooner than a row for each player.
 const PLAYERS = sql<MatchPlayer[]>`json_agg(${asObject({ memberId, clubId, position, place })})`;
 
 /** Each match that passes `filter`, with what every player did in it. Needs `readTogether` or a write's locks. */

@@ -91,7 +91,7 @@ interface Keeper {
   inBackground: (work: () => Promise<void>) => void;
 }
 
-/** A copied database has other files, and restored files or a standby need another PostgreSQL process. */
+/** Changes with a migration, a copy (its files differ), or a file restore or failover (its process does). */
 const DATABASE_COPY = sql`concat_ws(' ',
   extract(epoch from pg_postmaster_start_time()),
   pg_relation_filepath(${getTableName(servedFrom)}::text::regclass),
@@ -103,7 +103,7 @@ const DATABASE_COPY = sql`concat_ws(' ',
  */
 export async function keepRevsAhead({ changes, settings, writeInTurn, inBackground }: Keeper) {
   const release = [MANIFEST.version, settings.TIME_ZONE, settings.WEBSITE_URL].join(' ');
-  // The row names the transaction that wrote it, which one put back from a dump no longer does.
+  // The row holds the id of the transaction that wrote it. A restore gives it another `xmin`, so the two then differ.
   const sourceIn = (transaction: SQL) =>
     sql`concat_ws(' ', ${release}::text, ${DATABASE_COPY}, ${transaction})`;
   const restampIfNew = () =>

@@ -67,7 +67,7 @@ export async function saveMembers(
     })),
   );
 
-  // Goals may wait from here on, so all else is done first.
+  // The follow-ups may lock matches and so delay a goal, which is why they come this late.
   await writing.followUp('members', season.state === 'current' ? changes : inOther);
   // Last, because a new address or number blocks goals that name the member, and a goal locks its match first.
   await updateMany(db, members, await mapPaced(withNewKey, accountOf));
@@ -96,7 +96,7 @@ export async function editMember(
   if (known) refuseIfChanged(known, form);
   // An erased member keeps their row, which a form opened earlier must not fill again.
   else if (!form.name || (await db.$count(members, eq(members.id, form.id)))) throw notFound('member');
-  // A form shows who wears a number. A program that sends a record back with another club hasn't chosen one.
+  // An unchanged number without `seen` comes from a program, not a form. It is no choice, so a new clubmate's wins.
   const isBroughtAlong = !form.seen && form.shirtNumber === known?.shirtNumber;
   const shirtNumber = isBroughtAlong ? undefined : form.shirtNumber;
   await patchMembers(writing, season, [{ ...omit(form, ['seen']), shirtNumber }]);

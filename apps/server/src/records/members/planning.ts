@@ -69,7 +69,7 @@ function patched(
   const grants = { ...asked.grants, admin };
   if (asked.clubId)
     return { ...asked, grants, role: roleOf(clubRole ?? clubRoleAfter(before, asked), admin) };
-  // Only a registration holds these. Someone who left during this season is still on its leaderboards.
+  // Position, price and gender need a registration. This season's leavers keep an editable gender, for its leaderboards.
   const hasLeft = before.formerClubId !== null && before.season === season.name;
   const gender = ((before.clubId || hasLeft) && asked.gender) || before.gender;
   return {

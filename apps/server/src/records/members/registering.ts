@@ -51,7 +51,7 @@ export async function saveRegistrations(db: Database, season: SeasonRow, changes
   await insertMany(db, registrations, rows);
 }
 
-/** Gives what a change in the current season does to the draft: the same, where the admin hasn't chosen otherwise. */
+/** Gives a function that repeats a change in the draft, except where the admin has chosen otherwise there. */
 async function draftFollower(db: Database, draft: SeasonRow, changes: MemberChange[]) {
   const drafted = await db
     .select()

@@ -10,7 +10,7 @@ import { CallOffSheet, ReinstateSheet } from './callOffSheets';
 export function CallOffRows({ match, open }: { match: Match; open: OpenSheet }) {
   const arenaName = useArenaName();
   const slot = `${dayAndTime(match.scheduledKickoff, useTimeZone())} · ${arenaName(match.arena)}`;
-  // A replay's old slot is the abandoned match's.
+  // A replay has no slot of its own to go back to: its stored one is the abandoned match's.
   const canReinstate = match.calledOff && !(isOutstanding(match) && match.replayOfId);
   return (
     <>

@@ -24,7 +24,7 @@ export async function discardEntry(write: Write) {
 export async function resendEntry(write: Write, changes?: Write['body']) {
   const refused = dependantsOf(write).filter(({ refusal }) => refusal);
   const corrections = refused.map(({ body = {} }) => omit(body, ['tappedAt']));
-  // Its author has been told of any newer value, and so is no longer held to the one that they saw.
+  // `seen` is dropped, since the refusal has shown its author the newer value.
   await writes.resend(write, Object.assign({}, ...corrections, changes, { seen: undefined }));
   for (const later of refused) await (later.body ? writes.dismiss(later.id) : writes.resend(later));
 }

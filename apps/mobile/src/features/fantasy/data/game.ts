@@ -6,7 +6,7 @@ import { useDeadlinePassed } from './useDeadlinePassed';
 
 const { mine, outlook, summary } = fantasyRoutes;
 
-// Home's summary is on every phone, and takes its time.
+// Home's summary is left out: every phone holds it, so `useSummary` spreads its refetch.
 const AT_DEADLINE = Object.values(fantasyRoutes).filter((route) => route !== summary);
 
 const refetchAtDeadline = () =>

@@ -67,7 +67,7 @@ export function ReviewSheet({ team, draft, outdated, onSaved, ...control }: Prop
     );
     onSaved();
   }, control);
-  // The team catches up before the sheet has closed, and long before if the answer is lost.
+  // Keeps showing what was sent, since the saved team can arrive while the sheet is still open.
   const sent = confirm.busy || confirm.done ? lastSent : undefined;
   const shown = sent ?? (outdated || draft.problem ? undefined : { team, draft });
   return (

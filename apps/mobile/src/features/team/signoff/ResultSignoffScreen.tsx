@@ -129,7 +129,7 @@ function SignoffView({ match, dugout, frame }: DugoutViewProps) {
         />
       )}
       <DecisionSheet
-        // What has been sent is forgotten.
+        // A new key empties the form once its text has been sent.
         key={decided === 'disputed' ? decided : timesSent}
         {...sheet}
         score={scoreText(match)}

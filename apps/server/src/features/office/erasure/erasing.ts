@@ -24,7 +24,7 @@ import { availability, checkIns, notes, replies } from '../../team/tables';
 import { eraseMentions } from './mentions';
 import { erasureRequests } from './tables';
 
-/** The tables whose rows about a member no score, table or rank depends on. */
+/** A member's rows in these tables are deleted, since no score, table or rank depends on them. */
 const PERSONAL_TABLES = [
   ...[sessions, passwords, resetCodes, linkCodes, invitations, receipts, erasureRequests, calendarFeeds],
   ...[alertPrefs, rsvps, availability, replies, checkIns, banRulings, noticeRecipients, emailPrefs],

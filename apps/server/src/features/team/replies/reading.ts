@@ -37,7 +37,7 @@ export async function readRemindedAt(db: Database, match: Match, clubId: string)
 
 export async function readOwnReplies(db: Database, { id, clubId }: Member): Promise<OwnReplies> {
   if (!clubId) return { replies: [], places: [], bannedFrom: [] };
-  // So that full time, a walkover or undoing either changes no answer.
+  // A match stays listed for a day after it ends, so that undoing full time or a walkover needs no refetch.
   const hasJustEnded = gt(matches.fulltimeAt, subDays(Date.now(), 1).toISOString());
   const current = db
     .select({ id: matches.id })
