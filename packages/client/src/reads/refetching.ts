@@ -3,7 +3,7 @@ import type { Query, QueryClient, QueryFilters } from '@tanstack/query-core';
 import { isMadeStale, type LiveFeed } from '../live';
 import { createAlarm } from '../live/alarm';
 import { createNewsReader, isTeamless } from './news';
-import { promptSpreadMs, unhurriedSpreadMs } from './spreads';
+import { goalSpreadMs, promptSpreadMs, unhurriedSpreadMs } from './spreads';
 import type { SyncTimes } from './syncTimes';
 
 interface Cache {
@@ -34,12 +34,11 @@ function createWait(feed: LiveFeed, { queryClient, refetch }: Cache) {
   feed.on('status', (status) => status === 'stopped' && alarm.cancel());
 
   return function refetchWithin(spreadMs: number, queries: Query[]) {
-    if (queries.length === 0) return;
-    if (spreadMs === 0) return refetchNow(queries);
-    for (const query of queries) {
-      query.invalidate();
-      waiting.add(query);
-    }
+    for (const query of queries) query.invalidate();
+    const wanted = queries.filter((query) => query.isActive() || query.state.fetchStatus !== 'idle');
+    if (wanted.length === 0) return;
+    if (spreadMs === 0) return refetchNow(wanted);
+    for (const query of wanted) waiting.add(query);
     alarm.set(Math.random() * spreadMs);
   };
 }
@@ -57,7 +56,10 @@ export function refetchWhenStale(feed: LiveFeed, cache: Cache) {
   let leagueCrowd = 0;
 
   const held = (isWanted: (route: Route) => boolean) =>
-    queryClient.getQueryCache().findAll({ predicate: ({ meta }) => !!meta && isWanted(meta.route) });
+    queryClient
+      .getQueryCache()
+      .getAll()
+      .filter(({ meta }) => meta && isWanted(meta.route));
 
   /** `leftToFetch` takes the held reads of the outdated routes, and may find that some are still right. */
   function outdate(isOutdated: (route: Route) => boolean, leftToFetch: (queries: Query[]) => Query[]) {
@@ -68,11 +70,11 @@ export function refetchWhenStale(feed: LiveFeed, cache: Cache) {
     return outdated;
   }
 
-  function refetchSpread(outdated: Query[], crowd: number, isUnhurried: (route: Route) => boolean) {
+  function refetchSpread(outdated: Query[], spreadMs: number, isUnhurried: (route: Route) => boolean) {
     const slow = outdated.filter(({ meta }) => meta && isUnhurried(meta.route));
     const quick = outdated.filter((query) => !slow.includes(query));
-    unhurriedly(unhurriedSpreadMs(crowd), slow);
-    promptly(promptSpreadMs(crowd), quick);
+    unhurriedly(unhurriedSpreadMs(leagueCrowd), slow);
+    promptly(spreadMs, quick);
   }
 
   feed.on('stale', (stale, { news, crowd = 0 } = {}) => {
@@ -81,7 +83,11 @@ export function refetchWhenStale(feed: LiveFeed, cache: Cache) {
       (route) => isMadeStale(route, stale),
       (queries) => (news ? applyNews(news, queries) : queries),
     );
-    refetchSpread(outdated, crowd, (route) => !isMadeStale({ follows: promptTopicsOf(route) }, stale));
+    refetchSpread(
+      outdated,
+      promptSpreadMs(crowd),
+      (route) => !isMadeStale({ follows: promptTopicsOf(route) }, stale),
+    );
   });
 
   // A goal makes no topic stale, but every app follows the matches in play.
@@ -100,7 +106,7 @@ export function refetchWhenStale(feed: LiveFeed, cache: Cache) {
     );
     // Phones that are catching up have been spread already, by their reconnects.
     if (feed.status() === 'offline') promptly(0, outdated);
-    else refetchSpread(outdated, leagueCrowd, hasUnhurried);
+    else refetchSpread(outdated, goalSpreadMs(leagueCrowd), hasUnhurried);
   });
 
   // No topic says whether these changed in the gap.

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { Mutex, pick } from 'es-toolkit';
 import type { ChangeKinds } from '../../platform/changes/changes';
@@ -6,13 +5,9 @@ import { announcements } from '../notices/tables';
 import type { LiveContext } from './context';
 import { encode } from './frames';
 
-// About a tenth of the server's time, and half a second for 3,000 sockets.
-const SOCKETS_AT_ONCE = 30;
-const REST_MS = 4;
-
-/** Sends each announcement to everyone down every socket, a few at a time so that a goal can go first. */
+/** Sends each announcement to everyone down every socket. */
 export function deliverAnnouncements(context: LiveContext) {
-  const { db, changes, audience, staleness, saveStamp, inBackground } = context;
+  const { db, changes, audience, slowLane, staleness, saveStamp, inBackground } = context;
   const turn = new Mutex();
 
   async function readShown(id: string) {
@@ -29,12 +24,7 @@ export function deliverAnnouncements(context: LiveContext) {
     const announcement = await readShown(id);
     const [at, previousAt] = [staleness.nextStamp(), staleness.lastAt('announcements')];
     const message = encode({ type: 'announcement', id, announcement, isNew, at, previousAt });
-    let sent = 0;
-    for (const viewer of audience.everyone) {
-      if (++sent % SOCKETS_AT_ONCE === 0) await sleep(REST_MS);
-      viewer.send(message);
-    }
-    // Any sooner, and a pong would make an app think that it had missed it.
+    slowLane.send([...audience.everyone], () => message);
     staleness.stamp(['announcements'], null, at);
     saveStamp(entryId, at);
   }

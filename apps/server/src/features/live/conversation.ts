@@ -35,13 +35,15 @@ function loadOlderMatches(context: LiveContext, { scoreboard, publishStored }: S
 }
 
 function pong(
-  { changes, staleness }: LiveContext,
+  { changes, slowLane, staleness }: LiveContext,
   { scoreboard }: Sources,
   viewer: Viewer,
   checksum?: number,
 ) {
   // A pong vouches for the scores. Without one the app says that it is offline, which is then the truth.
   if (!changes.isHearing()) return;
+  // Otherwise the app would think that it had missed what is still waiting for it.
+  slowLane.flush(viewer);
   const serverTime = Date.now();
   const state = { revs: scoreboard.revs(viewer.matchIds), changedAt: staleness.seenBy(viewer) };
   viewer.send(encode(checksum === checksumOf(state) ? serverTime : { type: 'pong', serverTime, ...state }));

@@ -1,21 +1,15 @@
 import type { MatchPatch, ServerMessage } from '@floodlit/league/live';
+import { Sender } from 'ws';
 
-const FINAL_TEXT = 0x81;
-
-/** The header of a server's text frame (RFC 6455, section 5.2). */
-function headerFor(length: number) {
-  if (length < 126) return Buffer.of(FINAL_TEXT, length);
-  if (length < 2 ** 16) return Buffer.of(FINAL_TEXT, 126, length >> 8, length & 0xff);
-  const header = Buffer.of(FINAL_TEXT, 127, 0, 0, 0, 0, 0, 0, 0, 0);
-  header.writeBigUInt64BE(BigInt(length), 2);
-  return header;
+declare module 'ws' {
+  /** Its published types leave this export out. */
+  export const Sender: { frame: (text: Buffer, options: { fin: boolean; opcode: number }) => Buffer[] };
 }
 
-/** Frames messages once, however many sockets they go to. `ws` can only frame them anew for each. */
+const WHOLE_TEXT = { fin: true, opcode: 1 };
+
+/** Frames messages once, however many sockets they go to. A socket's own `send` would frame them anew for each. */
 export const encode = (...messages: (ServerMessage | MatchPatch | number)[]) =>
   Buffer.concat(
-    messages.flatMap((message) => {
-      const text = Buffer.from(JSON.stringify(message));
-      return [headerFor(text.length), text];
-    }),
+    messages.flatMap((message) => Sender.frame(Buffer.from(JSON.stringify(message)), WHOLE_TEXT)),
   );

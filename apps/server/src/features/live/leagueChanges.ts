@@ -5,12 +5,12 @@ import { readJournal } from '../../platform/changes/journal';
 import type { LiveContext } from './context';
 import { gatherCounts } from './eventCounts';
 import { encode } from './frames';
-
-/** Fewer apps than this can all refetch at once. */
-const SMALLEST_CROWD = 100;
+import { SMALLEST_CROWD } from './slowLane';
 
 /** Recalls the changes from before this instance started, and sends a `league.changed` for each later one. */
-export async function tellLeagueChanges({ db, changes, audience, staleness, saveStamp }: LiveContext) {
+export async function tellLeagueChanges(context: LiveContext) {
+  const { db, changes, audience, slowLane, staleness, saveStamp } = context;
+
   function tell(
     { topics, clubIds, memberIds, news }: ChangeKinds['stale'],
     entryIds: (string | undefined)[],
@@ -25,8 +25,9 @@ export async function tellLeagueChanges({ db, changes, audience, staleness, save
         encode({ type: 'league.changed', stale: topics, at, news, previousAt, crowd }),
       { getCacheKey: String },
     );
-    for (const viewer of viewers)
-      viewer.send(messageAfter(news && topics.map((topic) => staleness.lastAt(topic, viewer))));
+    slowLane.send(viewers, (viewer) =>
+      messageAfter(news && topics.map((topic) => staleness.lastAt(topic, viewer))),
+    );
     staleness.stamp(topics, clubIds ?? memberIds ?? null, at);
     for (const id of entryIds) saveStamp(id, at);
   }

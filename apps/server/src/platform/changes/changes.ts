@@ -3,7 +3,7 @@ import { EventEmitter } from 'node:events';
 import { TOPICS, type Topic } from '@floodlit/league/api';
 import type { News } from '@floodlit/league/live';
 import { sql } from 'drizzle-orm';
-import { chunk, groupBy, uniq } from 'es-toolkit';
+import { chunk, groupBy, partition, uniq } from 'es-toolkit';
 import type { Database, Store } from '../database/store';
 import { changeJournal } from './tables';
 
@@ -67,9 +67,25 @@ async function notify(db: Database, messages: Message[]) {
   await db.execute(sql`${journalled} select pg_notify(${CHANNEL}, unnest(${sql.param(payloads)}::text[]))`);
 }
 
+const staleOf = ({ kind, change }: Message) => (kind === 'stale' ? (change as ChangeKinds['stale']) : null);
+
+/** Tells everyone of a match once, however many steps of a write changed it. */
+function joinMatchNews(messages: Message[]) {
+  const [withNews, others] = partition(messages, (message) => staleOf(message)?.news?.about === 'match');
+  const byMatch = groupBy(withNews, (message) => staleOf(message)?.news?.id ?? '');
+  const joined = Object.values(byMatch).map((alike) => {
+    const changes = alike.flatMap((message) => staleOf(message) ?? []);
+    const news = Object.assign({}, ...changes.map((change) => change.news)) as News;
+    return {
+      ...alike[0],
+      change: { topics: uniq(changes.flatMap(({ topics }) => topics)), news },
+    } as Message;
+  });
+  return [...others, ...joined];
+}
+
 /** Tells each member once, however many steps of a write named them, in messages that fit a NOTIFY. */
 function regroupMembers(messages: Message[]) {
-  const staleOf = ({ kind, change }: Message) => (kind === 'stale' ? (change as ChangeKinds['stale']) : null);
   const forMembers = messages.filter((message) => staleOf(message)?.memberIds);
   const byTopics = groupBy(forMembers, (message) => String(staleOf(message)?.topics));
   return [
@@ -87,7 +103,7 @@ function regroupMembers(messages: Message[]) {
 /** Each `stale` or `everything` makes every open app fetch again, and one `everything` covers them all. */
 function withoutRepeats(messages: Message[]) {
   const everything = messages.find(({ kind }) => kind === 'everything');
-  if (!everything) return regroupMembers(messages);
+  if (!everything) return regroupMembers(joinMatchNews(messages));
   return [...messages.filter(({ kind }) => kind !== 'stale' && kind !== 'everything'), everything];
 }
 
