@@ -1,6 +1,5 @@
 #!/usr/bin/env node
 import { program } from 'commander';
-import { appointAdmin } from './commands/admin';
 import { describeFailure } from './commands/failure';
 import { serve } from './commands/serve';
 import { MANIFEST } from './platform/package';
@@ -35,6 +34,9 @@ program
   .description('make an address a league admin, creating its account if need be')
   .argument('<email>', 'where the code to set a password will be sent')
   .option('--name <name>', "a new account's name", 'League admin')
-  .action((email: string, { name }: { name: string }) => appointAdmin(settings(), { email, name }));
+  .action(async (email: string, { name }: { name: string }) => {
+    const { appointAdmin } = await import('./commands/admin');
+    await appointAdmin(settings(), { email, name });
+  });
 
 await program.parseAsync().catch((error: unknown) => program.error(describeFailure(error)));

@@ -9,7 +9,7 @@ import { editMember } from '../records/members/editing';
 import { members } from '../records/members/tables';
 import { openFirstSeason } from '../records/seasons/editing';
 import { createWriters } from '../records/writing';
-import { openDatabase } from './failure';
+import { openDatabase } from './database';
 
 const ADMIN = { role: 'admin', status: 'approved' } as const;
 const NOT_PLAYING = { clubId: null, gender: null, position: null, photoUrl: null };

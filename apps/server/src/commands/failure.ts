@@ -1,7 +1,5 @@
 import { ZodError } from 'zod';
 import { withoutParameters } from '../platform/database/errors';
-import { openPostgres } from '../platform/database/postgres';
-import type { Settings } from '../platform/settings';
 
 /** An error as a line for the terminal. */
 export function describeFailure(error: unknown): string {
@@ -15,6 +13,3 @@ export function describeFailure(error: unknown): string {
 export const blame = (problem: string) => (cause: unknown) => {
   throw new Error(`${problem}: ${describeFailure(cause)}`, { cause });
 };
-
-export const openDatabase = ({ DATABASE_URL }: Settings) =>
-  openPostgres(DATABASE_URL).catch(blame("Can't use the database in DATABASE_URL"));

@@ -1,4 +1,4 @@
-import { createSecretKey, randomUUID } from 'node:crypto';
+import { randomUUID, subtle } from 'node:crypto';
 import type { Tokens } from '@floodlit/league/accounts';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { signedOut } from '../http/refusal';
@@ -7,21 +7,24 @@ import type { Settings } from '../settings';
 /** A session that is never refreshed ends after this long: a whole off-season fits in it. */
 export const SESSION_DAYS = 365;
 
+const HS256 = { name: 'HMAC', hash: 'SHA-256' };
+
 interface Claims {
   sessionId: string;
   generation: number;
 }
 
 export function createTokens({ TOKEN_SECRET, ACCESS_TOKEN_SECONDS }: Settings) {
-  const key = createSecretKey(TOKEN_SECRET, 'utf8');
+  // Given any other form of key, jose would import it again for each token.
+  const key = subtle.importKey('raw', Buffer.from(TOKEN_SECRET), HS256, false, ['sign', 'verify']);
 
-  const sign = (audience: string, claims: Claims, seconds: number) =>
+  const sign = async (audience: string, claims: Claims, seconds: number) =>
     new SignJWT({ ...claims })
       .setProtectedHeader({ alg: 'HS256' })
       .setAudience(audience)
       .setJti(randomUUID())
       .setExpirationTime(Math.ceil(Date.now() / 1000) + seconds)
-      .sign(key);
+      .sign(await key);
 
   return {
     issue: async (claims: Claims): Promise<Tokens> => ({
@@ -33,7 +36,7 @@ export function createTokens({ TOKEN_SECRET, ACCESS_TOKEN_SECONDS }: Settings) {
     async verify(audience: 'access' | 'refresh', token: string) {
       try {
         const options = { audience, algorithms: ['HS256'] };
-        return (await jwtVerify<Claims & { exp: number }>(token, key, options)).payload;
+        return (await jwtVerify<Claims & { exp: number }>(token, await key, options)).payload;
       } catch (error) {
         throw error instanceof errors.JOSEError ? signedOut() : error;
       }
