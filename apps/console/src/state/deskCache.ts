@@ -11,7 +11,7 @@ const cache = createDiskCache(
     multiSet: async (rows) => rows.forEach(([key, text]) => localStorage.setItem(key, text)),
     multiRemove: async (keys) => keys.forEach((key) => localStorage.removeItem(key)),
   },
-  'console.floodlit.cache:',
+  { namespace: 'console.floodlit.cache:' },
 );
 
 const isMatchRow = (key: string) => key.startsWith(MATCH_PREFIX) || key.startsWith('/admin/matches/');

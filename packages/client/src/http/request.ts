@@ -37,6 +37,7 @@ const textEntries = (values: unknown) =>
 
 /** The path and query of a call. Equal inputs give equal text, so it also serves as a cache key. */
 export function pathOf(route: Route, { params, query }: RequestParts = {}) {
+  if (!params && !query) return route.path;
   const values = new Map(textEntries(params));
   const path = route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(values.get(name) ?? ''));
   const search = new URLSearchParams(textEntries(query).sort()).toString();

@@ -1,4 +1,5 @@
 import { isInPlay, Match, newest, Snapshot } from '@floodlit/league/matches';
+import { pick } from 'es-toolkit/object/pick';
 import { createNanoEvents } from 'nanoevents';
 import { parseKnown } from '../http';
 
@@ -18,8 +19,8 @@ const copiesIn = finderOf((shape, candidate) => parseKnown(shape, candidate).dat
 
 /** For an answer or a message, which has passed its schema already. It takes only a match's own fields. */
 export const copiesInParsed = finderOf(({ shape }, candidate) => {
-  const fields = Object.entries(candidate).filter(([name]) => name in shape);
-  return fields.length === Object.keys(shape).length ? (Object.fromEntries(fields) as Match) : undefined;
+  const names = Object.keys(shape) as (keyof Match)[];
+  return names.every((name) => name in candidate) ? pick(candidate as Match, names) : undefined;
 });
 
 type Unchecked = Pick<Match, 'id' | 'status'>;
@@ -51,6 +52,7 @@ export function createMatchBook() {
   const events = createNanoEvents<{ change(ids: string[]): void }>();
   const rows = new Map<string, Match>();
   const snapshots = new Map<string, Snapshot>();
+  const inPlay = new Map<string, Match>();
   /** Saved copies that nothing has asked for yet. Checking a whole season's would delay a launch. */
   const unchecked = new Map<string, Unchecked[]>();
 
@@ -69,6 +71,8 @@ export function createMatchBook() {
   function take(copy: Match) {
     check(copy.id);
     const isNewRow = keepNewest(rows, copy);
+    if (isNewRow && isInPlay(copy)) inPlay.set(copy.id, copy);
+    else if (isNewRow) inPlay.delete(copy.id);
     const isNewSnapshot = hasEvents(copy) && keepNewest(snapshots, copy);
     return isNewRow || isNewSnapshot;
   }
@@ -79,11 +83,7 @@ export function createMatchBook() {
   }
 
   function forget(ids: string[]) {
-    for (const id of ids) {
-      unchecked.delete(id);
-      rows.delete(id);
-      snapshots.delete(id);
-    }
+    for (const held of [unchecked, rows, snapshots, inPlay]) for (const id of ids) held.delete(id);
     events.emit('change', ids);
   }
 
@@ -92,7 +92,7 @@ export function createMatchBook() {
     row: getterOf(rows),
     /** The newest copy that has events; a list may have brought a newer row since. */
     snapshot: getterOf(snapshots),
-    inPlay: () => [...rows.values()].filter(isInPlay),
+    inPlay: () => [...inPlay.values()],
     subscribe: (listener: (ids: string[]) => void) => events.on('change', listener),
     merge: (copies: readonly Match[]) => announce(copies.filter(take)),
     /** Takes every match inside rows from the disk. */

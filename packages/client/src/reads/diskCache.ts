@@ -1,10 +1,14 @@
 import { z } from 'zod';
 import { parseJson } from '../http';
+import { createAlarm } from '../live/alarm';
 import { logFailure } from '../log';
 
 /** Android reads no row over 2 MiB and stores 6 MB in all; Safari stores 2.5 million characters. */
 const MAX_ROW_BYTES = 2_000_000;
 const BUDGET_BYTES = 2_300_000;
+
+/** Keeps the disk out of the way of a goal's or a launch's painting, and writes a row once for several changes. */
+const GATHER_MS = 5_000;
 
 const NAMES_AN_ID = /[\da-f]{8}-[\da-f]{4}-/;
 
@@ -21,23 +25,50 @@ interface CacheStorage {
   multiRemove(keys: string[]): Promise<void>;
 }
 
+interface CacheOptions {
+  namespace?: string;
+  /** Whether a saved row may wait for others. Whoever says so calls `flush` before the app can be killed. */
+  mayWait?: () => boolean;
+}
+
 /**
  * One account's data, a row for each read or match, so that a goal rewrites only its own match.
  * Rows never expire. An older release may have written them, so whoever reads one validates it.
  */
-export function createDiskCache(storage: CacheStorage, namespace = 'floodlit.cache:') {
+export function createDiskCache(
+  storage: CacheStorage,
+  { namespace = 'floodlit.cache:', mayWait }: CacheOptions = {},
+) {
   /** Least recently saved first. */
   let rows = new Map<string, Row>();
   let owner: { prefix: string } | undefined;
+  /** The keys that differ between the memory and the disk. */
+  const unwritten = new Set<string>();
+  const gathering = createAlarm(flush);
+
+  /** Also measures the row, and drops one that is too large. */
+  function textOf(key: string) {
+    const row = rows.get(key);
+    if (!row) return '';
+    const json = JSON.stringify(row.data);
+    row.bytes = new TextEncoder().encode(json).length;
+    if (row.bytes > MAX_ROW_BYTES) rows.delete(key);
+    return `{"savedAt":${row.savedAt},"bytes":${row.bytes},"data":${json}}`;
+  }
 
   // A full or broken disk costs the offline copy, never what is on screen.
-  function mirror(keys: string[], texts?: Map<string, string>) {
+  function flush() {
+    gathering.cancel();
     if (!owner) return;
     const { prefix } = owner;
-    const removed = keys.filter((key) => !rows.has(key)).map((key) => prefix + key);
-    const written = keys
-      .filter((key) => rows.has(key))
-      .map((key): [string, string] => [prefix + key, texts?.get(key) ?? JSON.stringify(rows.get(key))]);
+    const texts = [...unwritten].map((key) => [key, textOf(key)] as const);
+    const removed = [...unwritten, ...evictOverBudget()]
+      .filter((key) => !rows.has(key))
+      .map((key) => prefix + key);
+    const written = texts
+      .filter(([key]) => rows.has(key))
+      .map(([key, text]): [string, string] => [prefix + key, text]);
+    unwritten.clear();
     if (removed.length > 0) storage.multiRemove(removed).catch(logFailure('Removing cached rows'));
     if (written.length > 0) storage.multiSet(written).catch(logFailure('Saving cached rows'));
   }
@@ -84,25 +115,24 @@ export function createDiskCache(storage: CacheStorage, namespace = 'floodlit.cac
 
     all: () => [...rows.values()].map(({ data }) => data),
 
-    /** Saves each key's data, or deletes the row where that is undefined. */
+    /** Saves each key's data, or deletes the row where that is undefined. A deletion never waits. */
     save(entries: Record<string, unknown>) {
-      const texts = new Map<string, string>();
+      let isUrgent = !mayWait?.();
       for (const [key, data] of Object.entries(entries)) {
-        rows.delete(key);
-        if (data === undefined) continue;
-        // Serialising is most of a save's cost, so the text that is measured is also the one stored.
-        const [json, savedAt] = [JSON.stringify(data), Date.now()];
-        const bytes = new TextEncoder().encode(json).length;
-        if (bytes > MAX_ROW_BYTES) continue;
-        rows.set(key, { savedAt, bytes, data });
-        texts.set(key, `{"savedAt":${savedAt},"bytes":${bytes},"data":${json}}`);
+        const wasHeld = rows.delete(key);
+        if (data === undefined) isUrgent ||= wasHeld;
+        else rows.set(key, { savedAt: Date.now(), bytes: 0, data });
+        unwritten.add(key);
       }
-      mirror([...Object.keys(entries), ...evictOverBudget()], texts);
+      if (isUrgent) flush();
+      else gathering.set(GATHER_MS);
     },
+
+    flush,
 
     async open(memberId: string) {
       const opening = (owner = { prefix: `${namespace}${memberId}:` });
-      mirror([...rows.keys()]);
+      flush();
       const stored = (await load(opening.prefix).catch(logFailure('Loading the cache'))) ?? [];
       if (owner === opening) rows = new Map([...stored.filter(([key]) => !rows.has(key)), ...rows]);
     },
@@ -110,6 +140,7 @@ export function createDiskCache(storage: CacheStorage, namespace = 'floodlit.cac
     async erase() {
       owner = undefined;
       rows.clear();
+      unwritten.clear();
       await eraseOthers().catch(logFailure('Erasing the cache'));
     },
   };

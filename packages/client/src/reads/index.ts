@@ -1,7 +1,7 @@
 import type { Route, RouteAnswer } from '@floodlit/league/api';
 import { matchRoutes } from '@floodlit/league/matches';
 import type { Season } from '@floodlit/league/seasons';
-import { matchQuery, QueryClient, type Query, type QueryFilters } from '@tanstack/query-core';
+import { hashKey, matchQuery, QueryClient, type Query, type QueryFilters } from '@tanstack/query-core';
 import { z } from 'zod';
 import { isRefusedWith, isTransient, parseKnown, pathOf, troubleOf, type Api, type InputArgs } from '../http';
 import { isMadeStale, type LiveFeed } from '../live';
@@ -35,7 +35,7 @@ const readsOf = (isWanted: (route: Route) => boolean): QueryFilters => ({
   predicate: ({ meta }) => meta !== undefined && isWanted(meta.route),
 });
 
-const FAILED: QueryFilters = { type: 'active', predicate: ({ state }) => isTransient(state.error) };
+const FAILED: QueryFilters = { predicate: (query) => isTransient(query.state.error) && query.isActive() };
 
 const toSave = (route: Route, data: unknown) =>
   data && route.path === matchRoutes.list.path
@@ -127,8 +127,9 @@ export function createReads(api: Api, feed: LiveFeed, saved?: SavedAnswers, isSa
 
   /** A route's answer as this device has it, without asking. */
   function held<R extends Route>(route: R, ...input: InputArgs<R>) {
-    const { queryKey, initialData } = options(route, ...input);
-    return queryClient.getQueryData<RouteAnswer<R>>(queryKey) ?? initialData();
+    const path = pathOf(route, input[0]);
+    const answer = queryClient.getQueryCache().get(hashKey([path]))?.state.data ?? recall(route, path);
+    return answer as RouteAnswer<R> | undefined;
   }
 
   function forgetSignedIn() {

@@ -1,10 +1,12 @@
-import type { RouteAnswer } from '@floodlit/league/api';
+import type { Route, RouteAnswer } from '@floodlit/league/api';
 import { clubRoutes } from '@floodlit/league/clubs';
 import type { eventRoutes } from '@floodlit/league/events';
 import type { fantasyRoutes } from '@floodlit/league/fantasy';
 import type { News } from '@floodlit/league/live';
 import {
+  byResultDate,
   involves,
+  isOver,
   matchRoutes,
   newest,
   pickMatchday,
@@ -12,7 +14,7 @@ import {
   type Matchday,
 } from '@floodlit/league/matches';
 import { tableOf, type tableRoutes } from '@floodlit/league/table';
-import type { Query, QueryClient, QueryKey } from '@tanstack/query-core';
+import { hashKey, type Query, type QueryClient, type QueryKey } from '@tanstack/query-core';
 import { withTimeline, type LiveFeed } from '../live';
 
 type Programme = RouteAnswer<typeof matchRoutes.list>;
@@ -26,6 +28,9 @@ type Summary = RouteAnswer<typeof fantasyRoutes.summary>;
 export const isTeamless = ({ meta, state }: Query) =>
   meta?.route.path === '/fantasy/summary' && (state.data as Summary | undefined)?.team === null;
 
+const withRow = (matches: Match[], row: Match) =>
+  matches.map((listed) => (listed.id === row.id ? newest(listed, row) : listed));
+
 /** Gives a function that works a change's news into the reads that it outdates, and returns those left to fetch. */
 export function createNewsReader(
   { matches: book, clock, status }: LiveFeed,
@@ -36,20 +41,27 @@ export function createNewsReader(
   const countVersions = new Map<string, number>();
 
   /** News is only the last step, so it needs an answer that was right until then. */
-  function upToDate<Answer>(queryKey: QueryKey) {
-    const { data, fetchStatus, isInvalidated } = queryClient.getQueryState<Answer>(queryKey) ?? {};
-    return fetchStatus === 'idle' && !isInvalidated && isCurrent(queryKey) ? data : undefined;
+  function upToDate({ state, queryKey }: Query) {
+    return state.fetchStatus === 'idle' && !state.isInvalidated && isCurrent(queryKey)
+      ? state.data
+      : undefined;
   }
 
-  const withRow = ({ matches }: Programme, row: Match) =>
-    matches.map((listed) => (listed.id === row.id ? newest(listed, row) : listed));
+  function answerOf<R extends Route>({ path }: R) {
+    const query = queryClient.getQueryCache().get(hashKey([path]));
+    return query && (upToDate(query) as RouteAnswer<R> | undefined);
+  }
 
   function seasonWith(row: Match) {
-    const programme = upToDate<Programme>([matchRoutes.list.path]);
-    return programme && withRow(programme, row);
+    const programme = answerOf(matchRoutes.list);
+    return programme && withRow(programme.matches, row);
   }
 
   function matchdayAfter(held: Matchday, row: Match): Matchday | undefined {
+    const result = held.recent.find(({ id }) => id === row.id);
+    // A signature moves no match.
+    if (result && isOver(row) && byResultDate(result, row) === 0)
+      return { ...held, recent: withRow(held.recent, row) };
     const season = seasonWith(row);
     // Which matches are overdue depends on the time, and until a pong the phone's may be wrong.
     if (!season || status() !== 'online') return undefined;
@@ -69,7 +81,7 @@ export function createNewsReader(
 
   function tableAfter({ adjustments }: Table, row: Match): Table | undefined {
     const season = seasonWith(row);
-    const clubs = upToDate<RouteAnswer<typeof clubRoutes.list>>([clubRoutes.list.path])?.clubs;
+    const clubs = answerOf(clubRoutes.list)?.clubs;
     return season && clubs && { rows: tableOf(clubs, season, adjustments), adjustments };
   }
 
@@ -92,7 +104,7 @@ export function createNewsReader(
     const [, , ownId = ''] = String(query.queryKey).toLowerCase().split('/');
     switch (path) {
       case '/matches':
-        return row && { matches: withRow(held as Programme, row) };
+        return row && { matches: withRow((held as Programme).matches, row) };
       case '/matchday':
         return row && matchdayAfter(held as Matchday, row);
       // One that names a season may not be the current season's.
@@ -112,14 +124,14 @@ export function createNewsReader(
   }
 
   function apply(news: News, query: Query) {
-    const { queryKey, meta, state } = query;
-    const held = upToDate(queryKey);
+    const { meta, state } = query;
+    const held = upToDate(query);
     const data = held && answerAfter(news, query, held);
     if (!data) return false;
     if (data === held) return true;
     // This way skips the disk, where the programme is large and the row is saved on its own.
     if (meta?.route.path === matchRoutes.list.path) query.setState({ data });
-    else queryClient.setQueryData(queryKey, data, { updatedAt: state.dataUpdatedAt });
+    else query.setData(data, { updatedAt: state.dataUpdatedAt, manual: true });
     return true;
   }
 

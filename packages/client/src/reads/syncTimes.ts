@@ -1,6 +1,7 @@
 import type { Route } from '@floodlit/league/api';
 import { matchRoutes, MINUTE_MS } from '@floodlit/league/matches';
 import { hashKey, type QueryKey } from '@tanstack/query-core';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { createNanoEvents } from 'nanoevents';
 import { z } from 'zod';
 import { pathOf } from '../http';
@@ -30,12 +31,16 @@ export function createSyncTimes(feed: LiveFeed, saved?: SavedAnswers) {
   let pongsInARow = 0;
   let recalled: { row?: unknown; meta?: z.infer<typeof SyncMeta> } = {};
 
+  function savedMeta() {
+    const row = saved?.get(SYNC_KEY);
+    if (row !== recalled.row) recalled = { row, meta: SyncMeta.safeParse(row).data };
+    return recalled.meta ?? {};
+  }
+
   function savedTime(key: string) {
     const savedAt = saved?.savedAt(key);
     if (savedAt === undefined) return undefined;
-    const row = saved?.get(SYNC_KEY);
-    if (row !== recalled.row) recalled = { row, meta: SyncMeta.safeParse(row).data };
-    const meta = recalled.meta?.[key];
+    const meta = savedMeta()[key];
     return meta?.savedAt === savedAt ? meta.lastSyncedAt : savedAt + clock.offset();
   }
 
@@ -44,14 +49,22 @@ export function createSyncTimes(feed: LiveFeed, saved?: SavedAnswers) {
     return time ? time.at + (time.isByDevice ? clock.offset() : 0) : savedTime(savedKey);
   }
 
-  function publish() {
-    const meta: z.infer<typeof SyncMeta> = {};
-    for (const key of new Set([...Object.keys(saved?.get(SYNC_KEY) ?? {}), ...times.keys()])) {
+  /** Saves these reads' times, if one has reached another minute or belongs to another copy. */
+  function publish(keys: Iterable<string>) {
+    const held = savedMeta();
+    let meta = held;
+    for (const key of keys) {
       const [at, savedAt] = [timeOf(key), saved?.savedAt(key)];
-      if (at !== undefined && savedAt !== undefined) meta[key] = { lastSyncedAt: toMinute(at), savedAt };
+      if (at === undefined || savedAt === undefined) continue;
+      if (held[key]?.savedAt === savedAt && held[key].lastSyncedAt === toMinute(at)) continue;
+      if (meta === held)
+        meta = pickBy(held, (_, other) => saved?.savedAt(other) !== undefined) as typeof held;
+      meta[key] = { lastSyncedAt: toMinute(at), savedAt };
     }
-    if (JSON.stringify(meta) !== JSON.stringify(saved?.get(SYNC_KEY) ?? {}))
+    if (meta !== held) {
       saved?.save({ [SYNC_KEY]: meta });
+      recalled = { row: meta, meta };
+    }
     events.emit('change');
   }
 
@@ -77,7 +90,7 @@ export function createSyncTimes(feed: LiveFeed, saved?: SavedAnswers) {
         if (follows.length > 0 && (hasEveryScore || !follows.includes('fixtures'))) times.set(key, { at });
       }
     }
-    publish();
+    publish(times.keys());
   }
 
   feed.on('stale', (stale) => {
@@ -105,14 +118,14 @@ export function createSyncTimes(feed: LiveFeed, saved?: SavedAnswers) {
       asked.delete(key);
       times.set(key, { at: ask.deviceTime, isByDevice: true });
       if (ask.isCurrent) current.set(key, ask.route);
-      publish();
+      publish([key]);
     },
     /** Saves a read that was edited on this device, which makes the rest of it no newer. */
     edited(queryKey: QueryKey, save: () => void) {
       const at = timeOf(keyOf(queryKey));
       if (at !== undefined) times.set(keyOf(queryKey), { at });
       save();
-      publish();
+      publish([keyOf(queryKey)]);
     },
     /** The read has left the memory, so its time lasts only as long as its row on the disk. */
     removed(queryKey: QueryKey) {
