@@ -115,8 +115,13 @@ test('nothing that was meant for one week is saved for the next', async ({
 
   await stage(page, owned[0], cheap[0]);
   await tap(page, 'Back');
-  await expect(shownText(page, `In: ${cheap[0].name}`)).toBeVisible();
+  await shownText(page, `In: ${cheap[0].name}`).click();
+  await shirtOf(page, cheap[0]).click();
   await lock(9);
+  await expect(button(page, 'Remove')).toBeHidden();
+  await expect(sheet(page)).not.toContainText('Transfer out');
+  await confirm(page, 'Close');
+  await tap(page, 'Back');
   await expect(shownText(page, 'transfers for week 9 have lapsed')).toBeVisible();
   await stage(page, owned[1], cheap[1]);
   await expect(figure(page, 'Points cost: 0')).toBeVisible();
