@@ -192,6 +192,7 @@ test('a draft says nothing until it opens, and then one notice to each who retur
   office,
   league,
   side,
+  desk,
   news,
   listOf,
 }) => {
@@ -205,6 +206,8 @@ test('a draft says nothing until it opens, and then one notice to each who retur
   await office.edit(side.eli, { clubId: league.away.id }, draft);
   expect(await news()).toEqual({});
 
+  // The opening cancels this match, so its move is no longer news.
+  await desk.move('2090-06-01T18:00:00Z');
   await office.open(draft);
   const returning = league.clubs.flatMap(({ squad }) => squad).filter(({ id }) => id !== side.cal.id);
   expect(await news()).toEqual({ 'The 2027/28 season has opened': names(returning) });

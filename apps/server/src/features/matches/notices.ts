@@ -16,7 +16,7 @@ import {
   type FixtureNews,
 } from '@floodlit/league/notice-causes';
 import { and, eq, inArray, ne, notInArray, or, sql } from 'drizzle-orm';
-import { groupBy, uniq, uniqBy } from 'es-toolkit';
+import { groupBy, uniq, uniqBy, without, zip } from 'es-toolkit';
 import type { Database } from '../../platform/database/store';
 import { flatMapPaced } from '../../platform/pacing';
 import { selectMatches } from '../../records/matches/reading';
@@ -86,15 +86,27 @@ async function rewordPreparations(
   });
 }
 
-/** Gives the plan that a player last knew for a match, if its latest notice has yet to reach them. */
-async function readLastKnownPlans(db: Database, news: FixtureNews[]) {
+/**
+ * Gives a function that divides a club's players by what they last knew of its matches, each group with the news as
+ * it is for them. They differ when a match's last notice has reached only some.
+ */
+async function readWhatPlayersKnow(db: Database, news: FixtureNews[]) {
   const standing = await readStandingNotices(db, hasKeyAmong(earlierKeysOf(news)));
   const missed = groupBy(
     standing.filter(({ isKnown }) => !isKnown),
     ({ memberId }) => memberId,
   );
-  return (memberId: string, { before }: FixtureNews) =>
+  const planBeforeMissed = (memberId: string, { before }: FixtureNews) =>
     before && missed[memberId]?.find(({ key }) => key === keyOf(before))?.changedFrom;
+  return (playerIds: string[], own: FixtureNews[]) => {
+    const byPlans = groupBy(playerIds, (id) => own.map((each) => planBeforeMissed(id, each)).join());
+    return Object.entries(byPlans).map(([plans, memberIds]) => ({
+      memberIds,
+      theirs: zip(own, plans.split(',')).map(([each, plan]) =>
+        plan ? newsSince(plan, each, Date.now()) : each,
+      ),
+    }));
+  };
 }
 
 async function tellOfChanges(writing: LeagueWriting, news: FixtureNews[], timeZone: string) {
@@ -102,13 +114,12 @@ async function tellOfChanges(writing: LeagueWriting, news: FixtureNews[], timeZo
   const clubIds = clubsIn(news.map(({ match }) => match));
   const playersOf = await readClubRecipients(db, clubIds);
   const naming = await readNaming(db, timeZone);
-  const lastKnownPlan = await readLastKnownPlans(db, news);
+  const byWhatTheyKnow = await readWhatPlayersKnow(db, news);
   const superseded: { key: string; memberIds: string[] }[] = [];
-  const toClubs = await flatMapPaced(clubIds, (clubId) => {
+  const toClubs = clubIds.flatMap((clubId) => {
     const own = news.filter(({ match }) => involves(match, clubId));
     const playerIds = playersOf(clubId);
     const [only] = own.length === 1 ? own : [];
-    if (!only) superseded.push(...earlierKeysOf(own).map((key) => ({ key, memberIds: playerIds })));
     const about = only
       ? {
           key: keyOf(only.match),
@@ -116,17 +127,12 @@ async function tellOfChanges(writing: LeagueWriting, news: FixtureNews[], timeZo
           emailUntil: usefulUntil(only.match),
         }
       : { key: `matches:${randomUUID()}` };
-    const knowingAlike = groupBy(
-      playerIds.map((id) => ({ id, plans: own.map((each) => lastKnownPlan(id, each)) })),
-      ({ plans }) => plans.join(),
-    );
-    return Object.values(knowingAlike).map((players) => {
-      const theirs = own.map((each, index) => {
-        const plan = players[0]?.plans[index];
-        return plan ? newsSince(plan, each, Date.now()) : each;
-      });
-      return { ...fixturesNotice(clubId, theirs, naming), ...about, memberIds: players.map(({ id }) => id) };
-    });
+    superseded.push(...without(earlierKeysOf(own), about.key).map((key) => ({ key, memberIds: playerIds })));
+    return byWhatTheyKnow(playerIds, own).map(({ memberIds, theirs }) => ({
+      ...fixturesNotice(clubId, theirs, naming),
+      ...about,
+      memberIds,
+    }));
   });
   await withdrawNotices(writing, superseded);
   await notify(writing, toClubs);
@@ -139,6 +145,10 @@ async function tellOfSeason(writing: LeagueWriting, season: SeasonRow, cancelled
   const clubIds = clubsIn([...coming, ...cancelled]);
   const playersOf = await readClubRecipients(db, clubIds);
   const naming = await readNaming(db, timeZone);
+  await withdrawNotices(
+    writing,
+    cancelled.map((match) => ({ key: keyOf(match) })),
+  );
   await notify(
     writing,
     clubIds.map((clubId) => {
