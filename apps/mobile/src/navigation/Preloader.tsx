@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { preloadLazyParts } from '@/shared/lazily';
 import { keepAppOffline } from '@/shared/offlineApp';
 
-const QUIET_MS = 500;
+const QUIET_MS = 250;
 
 /** Downloads the rest of the app once the network is quiet, so that it never holds up a score. Then mounts its children. */
 export function Preloader({ children }: { children: ReactNode }) {

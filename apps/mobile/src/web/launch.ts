@@ -18,6 +18,8 @@ export async function launch(props: AppProps) {
   // Once saved, the font takes none of the link from the screens.
   if (navigator.serviceWorker?.controller) queueMicrotask(loadFont);
   startData();
+  // By then the page has run its own scripts, which hold the first screens.
+  await new Promise((resolve) => addEventListener('DOMContentLoaded', resolve));
   const { mount } = await import('./mount');
   mount(props);
 }

@@ -1,18 +1,12 @@
 import { Match } from '@floodlit/league/matches';
-
-/** As JSON, by field. */
-const defaultsOfMatch = () =>
-  new Map(
-    Object.entries(Match.shape).map(([name, field]) => [
-      name,
-      JSON.stringify(field.safeParse(undefined).data),
-    ]),
-  );
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { omitBy } from 'es-toolkit/object/omitBy';
 
 /** The programme is most of what the disk holds, so it is saved without the values that reading it fills in. */
 export function leanProgramme({ matches }: { matches: Match[] }) {
-  const defaults = defaultsOfMatch();
-  const differs = ([name, value]: [string, unknown]) =>
-    defaults.get(name) === undefined || defaults.get(name) !== JSON.stringify(value);
-  return { matches: matches.map((match) => Object.fromEntries(Object.entries(match).filter(differs))) };
+  const defaults = mapValues(Match.shape, (field) => field.safeParse(undefined).data);
+  const isDefault = (value: unknown, name: keyof Match) =>
+    value === defaults[name] ||
+    (Array.isArray(value) && JSON.stringify(value) === JSON.stringify(defaults[name]));
+  return { matches: matches.map((match) => omitBy(match, isDefault)) };
 }

@@ -1,10 +1,12 @@
-import { useQueryClient, type QueryFilters, type QueryKey } from '@tanstack/react-query';
+import { hashKey, useQueryClient, type QueryFilters, type QueryKey } from '@tanstack/react-query';
 import { createNanoEvents } from 'nanoevents';
 import {
   createContext,
   createElement,
+  startTransition,
   use,
   useCallback,
+  useEffect,
   useLayoutEffect,
   useReducer,
   useState,
@@ -20,10 +22,12 @@ const OUTDATED: QueryFilters = {
 
 // Not React state, which would redraw every row of both screens at each move between them.
 function createView(isInView: boolean) {
-  const events = createNanoEvents<{ shown(): void }>();
+  const events = createNanoEvents<{ shown(): void; loaded(): void }>();
   return {
     isInView: () => isInView,
     onShown: (listener: () => void) => events.on('shown', listener),
+    onLoaded: (listener: () => void) => events.on('loaded', listener),
+    drawLoaded: () => startTransition(() => events.emit('loaded')),
     notifyOnChangeProps: () => (isInView ? undefined : []),
     hide: () => void (isInView = false),
     show() {
@@ -35,7 +39,10 @@ function createView(isInView: boolean) {
 
 const ViewContext = createContext(createView(true));
 
-/** A screen that stays mounted out of view neither redraws nor refetches. It catches up as it is shown. */
+/**
+ * A screen that stays mounted out of view neither redraws nor refetches. It catches up as it is shown.
+ * One that is drawn ahead does take the answers that others fetch, so that its first showing has less to draw.
+ */
 export function InView({ isInView, children }: { isInView: boolean; children: ReactNode }) {
   const queryClient = useQueryClient();
   const [view] = useState(() => createView(isInView));
@@ -48,6 +55,14 @@ export function InView({ isInView, children }: { isInView: boolean; children: Re
     // As a cleanup, so that one screen is hidden before the next is shown.
     return view.hide;
   }, [isInView, view, queryClient]);
+  useEffect(() => {
+    if (view.isInView()) return;
+    const stop = queryClient.getQueryCache().subscribe((change) => {
+      if (change.type === 'updated' && change.action.type === 'success') view.drawLoaded();
+    });
+    view.onShown(stop);
+    return stop;
+  }, [view, queryClient]);
   return createElement(ViewContext, { value: view }, children);
 }
 
@@ -75,10 +90,12 @@ export function useCatchUp(queryKey: QueryKey, { data, error }: { data: unknown;
   const view = use(ViewContext);
   const queryClient = useQueryClient();
   const [, redraw] = useReducer((count: number) => count + 1, 0);
-  useLayoutEffect(() =>
-    view.onShown(() => {
-      const state = queryClient.getQueryState(queryKey);
+  useLayoutEffect(() => {
+    function catchUp() {
+      const state = queryClient.getQueryCache().get(hashKey(queryKey))?.state;
       if (!state || state.data !== data || state.error !== error) redraw();
-    }),
-  );
+    }
+    const stops = [view.onShown(catchUp), view.onLoaded(catchUp)];
+    return () => stops.forEach((stop) => stop());
+  });
 }
