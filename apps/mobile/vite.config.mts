@@ -36,6 +36,7 @@ export default defineConfig({
       // Expo's packages ship JSX in .js files, and import types as if they were values.
       moduleTypes: { '.js': 'jsx' },
       shimMissingExports: true,
+      onLog: (level, log, print) => (log.code === 'SHIMMED_EXPORT' ? undefined : print(level, log)),
       checks: { eval: false, moduleLevelDirective: false, pluginTimings: false },
     },
   },

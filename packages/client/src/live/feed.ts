@@ -85,9 +85,9 @@ export function createLiveFeed({ api, openSocket, now = () => Date.now(), ...opt
 
   function checkAgainst(pong: Pong, pingedAt: number | undefined) {
     if (pingedAt !== undefined) clock.measure(pong.serverTime, pingedAt);
-    const unreported = subscriptions.compare(Object.keys(pong.revs));
+    const doubtful = subscriptions.compare(pong.revs);
     // What a socket's first pong finds missing is already on its way, in answer to the subscribe.
-    if (!isFirstPong) repair(pong.revs, unreported);
+    if (!isFirstPong) repair(doubtful);
     isFirstPong = false;
     const missed = changes.takeMissed(pong, pingedAt);
     if (missed.length > 0) events.emit('stale', missed);

@@ -19,8 +19,7 @@ export function createRepair(api: Api, book: MatchBook) {
     }
   }
 
-  return (revs: Record<string, number>, unreported: string[]) => {
-    const behind = Object.entries(revs).filter(([id, rev]) => rev > (book.snapshot(id)?.rev ?? -1));
-    for (const id of [...behind.map(([id]) => id), ...unreported]) void refetch(id);
+  return (ids: string[]) => {
+    for (const id of ids) void refetch(id);
   };
 }

@@ -29,13 +29,16 @@ export function createSubscriptions(book: MatchBook, send: (matchIds: string[]) 
       sent = [];
       reportedInPlay = [];
     },
-    /** Takes the ids in a pong, and gives those of held matches that it should have named and didn't. */
-    compare(reported: string[]) {
-      const unreported = sent.filter((id) => !reported.includes(id) && book.row(id));
-      // A pong names a match that wasn't asked for only if it is in play.
-      reportedInPlay = reported.filter((id) => !sent.includes(id));
+    /** Takes a pong's revs, and gives the subscribed matches on which the book disagrees with them. */
+    compare(revs: Partial<Record<string, number>>) {
+      const doubtful = sent.filter((id) => {
+        const rev = revs[id];
+        return rev === undefined ? book.row(id) : rev > (book.snapshot(id)?.rev ?? -1);
+      });
+      // A pong names a match that wasn't asked for only if it is in play, and subscribing brings its snapshot.
+      reportedInPlay = Object.keys(revs).filter((id) => !sent.includes(id));
       sync();
-      return unreported;
+      return doubtful;
     },
     watch(matchId: string) {
       // One bad id, as from a mistyped link, would void the whole subscribe message.

@@ -1,3 +1,4 @@
+import { dueRoutes } from '@floodlit/league/due';
 import { eventRoutes } from '@floodlit/league/events';
 import { Match, matchRoutes } from '@floodlit/league/matches';
 import { noop, QueryObserver } from '@tanstack/query-core';
@@ -74,6 +75,17 @@ test("a swap refetches only its own match's lineups", async () => {
   expect(server.requests).toEqual([]);
   await tell('lineups', { about: 'match', id: MATCH.id });
   expect(server.requests).toEqual([`/matches/${MATCH.id}/lineups`]);
+});
+
+test("a captain's duties are refetched only for their own club's match", async () => {
+  const { server, reads, tellRow } = await showing();
+  server.answer({ '/team/due': { due: null, clubId: MATCH.homeId } });
+  onTestFinished(new QueryObserver(reads.queryClient, reads.options(dueRoutes.now)).subscribe(noop));
+  await pass(10);
+  await tellRow({ ...POSTPONED, homeId: idOf(81), awayId: idOf(82) });
+  expect(server.requests).toEqual(['/team/due']);
+  await tellRow({ id: MATCH.id, status: 'fulltime' });
+  expect(server.requests).toEqual(['/team/due', '/team/due']);
 });
 
 test("an event's count needs no request, unless an older one overtakes it", async () => {

@@ -14,6 +14,7 @@ import {
   type Matchday,
 } from '@floodlit/league/matches';
 import { tableOf, type tableRoutes } from '@floodlit/league/table';
+import type { Duties } from '@floodlit/league/team';
 import { hashKey, type Query, type QueryClient, type QueryKey } from '@tanstack/query-core';
 import { withTimeline, type LiveFeed } from '../live';
 
@@ -117,6 +118,11 @@ export function createNewsReader(
         return (row ? sharesNoClub(row, ownId) : ownId !== news.id) ? held : undefined;
       case '/matches/:id/preview':
         return row && sharesNoClub(row, ownId) ? held : undefined;
+      case '/team/due':
+      case '/team/duties': {
+        const { clubId } = held as Pick<Duties, 'clubId'>;
+        return row && clubId && !involves(row, clubId) ? held : undefined;
+      }
       default:
         // Until its match is over, a row may move a deadline.
         return isTeamless(query) && (!row || row.fulltimeAt) ? held : undefined;

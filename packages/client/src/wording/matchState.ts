@@ -22,6 +22,9 @@ export const MATCH_STATES = {
 
 export type MatchState = keyof typeof MATCH_STATES;
 
+/** The states that a row's time, clock or score tells already. */
+export const PLAIN_STATES: MatchState[] = ['scheduled', 'live', 'halftime', 'signed'];
+
 /** The one word for where a match stands. Only its `clubs` can tell that a result is void, and only `now` that it is overdue. */
 export function matchStateOf(match: Match, clubs: readonly Club[] = [], now = -Infinity): MatchState {
   if (match.calledOff) return match.calledOff.kind;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineRoutes } from '../api';
+import { defineRoutes, Id } from '../api';
 import { Match } from '../matches';
 
 // Apart from the rest of the captains' contract, so that Home can ask without downloading all of that.
@@ -18,7 +18,7 @@ export const dueRoutes = defineRoutes({
     path: '/team/due',
     summary: "The one thing that the club's captains should do now, if any",
     access: 'captain',
-    answer: z.object({ due: Due.nullable() }),
+    answer: z.object({ due: Due.nullable(), clubId: Id.nullable().default(null) }),
     follows: ['team', 'fixtures', 'members', 'rules', 'bans'],
   },
 });

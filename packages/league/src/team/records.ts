@@ -141,6 +141,7 @@ export const OpenResult = z.object({ match: Match, signoffs: z.array(ResultSigno
 export type OpenResult = z.infer<typeof OpenResult>;
 
 export const Duties = z.object({
+  clubId: Id.nullable().default(null),
   /** The match in play, then the next one. */
   fixtures: z.array(Preparation),
   /** Every other coming match, soonest first. */

@@ -1,4 +1,4 @@
-import type { MatchState } from '@floodlit/client/wording';
+import { PLAIN_STATES } from '@floodlit/client/wording';
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import type { Club } from '@floodlit/league/clubs';
 import { Arena, isInPlay, isOver, kickoffOf, type Match } from '@floodlit/league/matches';
@@ -9,9 +9,6 @@ import { useArenaName, useSides, useTimeZone } from '@/state';
 import { Chevron, Pill, Section } from '../ui';
 import { Crest } from './Crest';
 import { Clock, ResultPill, useMatchState } from './status';
-
-/** The states that a row's time, clock or score already tells. */
-const PLAIN_STATES: MatchState[] = ['scheduled', 'live', 'halftime', 'signed'];
 
 function ClubLine({ club, goals }: { club: Club; goals?: number }) {
   return (

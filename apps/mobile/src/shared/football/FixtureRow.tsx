@@ -1,4 +1,4 @@
-import type { MatchState } from '@floodlit/client/wording';
+import { PLAIN_STATES, type MatchState } from '@floodlit/client/wording';
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import type { Club } from '@floodlit/league/clubs';
 import { involves, isOver, isWalkover, kickoffOf, resultDateOf, type Match } from '@floodlit/league/matches';
@@ -62,9 +62,6 @@ function ClubLine({ club, hasLost }: { club: Club; hasLost: boolean }) {
     </View>
   );
 }
-
-/** The row's time or clock says these already. */
-const PLAIN_STATES: MatchState[] = ['scheduled', 'live', 'halftime', 'signed'];
 
 function Remark({ match, state, note }: Props & { state: MatchState }) {
   // A pill's tint over the row's would leave its text too little contrast.

@@ -25,7 +25,7 @@ async function readDepartures(db: Database, clubId: string) {
 }
 
 export async function readDuties(db: Database, { clubId }: Member): Promise<Duties> {
-  if (!clubId) return { fixtures: [], later: [], results: [], departures: [] };
+  if (!clubId) return { clubId, fixtures: [], later: [], results: [], departures: [] };
   const isOurs = and(THIS_SEASON, playedBy([clubId]));
   const ours = await selectMatches(db, isOurs);
   const now = Date.now();
@@ -37,6 +37,7 @@ export async function readDuties(db: Database, { clubId }: Member): Promise<Duti
     fixtures.push(preparationOf(match, await readDugout(db, match, clubId)));
   const open = await readOpenResults(db, isOurs);
   return {
+    clubId,
     fixtures,
     later: coming.slice(1),
     results: open.map(({ match, signoffs }) => ({ match, signoffs: asSeenBy(clubId, signoffs) })),

@@ -53,7 +53,10 @@ export function serveTeam(context: Context) {
       return change(writing, match, await readDugout(writing.db, match, ownClubIn(match, member)));
     });
 
-  serve(dueRoutes.now, async ({ member }) => ({ due: dueNow(await dutiesOf(member), member.clubId) }));
+  serve(dueRoutes.now, async ({ member }) => ({
+    due: dueNow(await dutiesOf(member), member.clubId),
+    clubId: member.clubId,
+  }));
   serve(teamRoutes.duties, ({ member }) => dutiesOf(member));
   serve(teamRoutes.dugout, dugoutOf);
 
