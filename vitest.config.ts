@@ -1,22 +1,29 @@
 import { configDefaults, defineConfig } from 'vitest/config';
 
-// These only end a test that hangs, so they leave room for a slow, busy machine.
-const TIMEOUTS = { testTimeout: 60_000, hookTimeout: 120_000 };
-
-const RULES = 'packages/league/src/**/*.test.ts';
+/** These mock a module, or read what it has gathered. All other files share their worker's modules. */
+const ISOLATED = ['apps/server/src/features/accounts/passwords.test.ts', 'packages/client/src/log/*.test.ts'];
 
 export default defineConfig({
   test: {
     slowTestThreshold: 5_000,
     projects: [
-      // The rules are pure, so their files can share a worker's modules.
-      { test: { ...TIMEOUTS, name: 'rules', include: [RULES], isolate: false } },
+      { test: { name: 'isolated', include: ISOLATED } },
       {
         test: {
-          ...TIMEOUTS,
           name: 'unit',
           include: ['**/*.test.ts'],
-          exclude: [...configDefaults.exclude, '**/.cache/**', RULES, 'apps/mobile/**', 'test/server/**'],
+          exclude: [
+            ...configDefaults.exclude,
+            ...ISOLATED,
+            '**/.cache/**',
+            'apps/mobile/**',
+            'test/server/**',
+          ],
+          isolate: false,
+          setupFiles: 'test/support/restoreGlobals.ts',
+          // These only end a test that hangs, so they leave room for a slow, busy machine.
+          testTimeout: 60_000,
+          hookTimeout: 120_000,
         },
       },
       'test/server/vitest.*config.ts',

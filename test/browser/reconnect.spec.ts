@@ -1,5 +1,5 @@
+import { backUpTables } from '../support/database';
 import {
-  backUp,
   banner,
   clock,
   expect,
@@ -133,7 +133,7 @@ test('a restored backup outranks the later result that the phone holds', async (
   arenaA,
 }) => {
   await arenaA.goal('home');
-  const restore = await backUp(standIn.store.db);
+  const restore = await backUpTables(standIn.store.db);
   await arenaA.goal('away');
   await arenaA.whistle('fulltime');
   await expect(clock(page)).toHaveText('Full time');

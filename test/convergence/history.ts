@@ -9,7 +9,7 @@ import { LIVE_PATH } from '@floodlit/league/live';
 import { isInPlay, matchRoutes } from '@floodlit/league/matches';
 import { remove } from 'es-toolkit';
 import { WebSocket } from 'ws';
-import { backUp } from '../browser/support/backup';
+import { backUpTables } from '../support/database';
 import { randomEdit, randomEventEdit, randomNoticeEdit } from './edits';
 
 const isOfType =
@@ -69,7 +69,7 @@ export async function recordHistory(standIn, length) {
   const headers = { authorization: `Bearer ${await member.accessToken()}` };
   const steps = [];
   let drain = await listen(member, matchIds);
-  let restore = await backUp(standIn.store.db);
+  let restore = await backUpTables(standIn.store.db);
 
   async function note(cause, awaited?) {
     const pushed = await drain(awaited);
@@ -82,7 +82,7 @@ export async function recordHistory(standIn, length) {
 
   async function restart(cause) {
     await standIn.restart(cause === 'restore' ? restore : undefined);
-    restore = await backUp(standIn.store.db);
+    restore = await backUpTables(standIn.store.db);
     drain = await listen(member, matchIds);
     await note(cause);
   }

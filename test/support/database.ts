@@ -18,3 +18,25 @@ end $$`;
 
 /** Deletes every row and keeps the schema, which is much quicker than a new database. */
 export const emptyDatabase = (db: Database) => db.execute(EMPTY_ALL);
+
+/** Runs a statement for each table, whose name stands in it as `%1$I`, with foreign keys unchecked. */
+const forEachTable = (db: Database, statement: string) =>
+  db.execute(
+    sql.raw(`do $$ declare name text; begin
+      set local session_replication_role = replica;
+      for name in select tablename from pg_tables where schemaname = 'public' loop
+        execute format('${statement}', name);
+      end loop;
+    end $$`),
+  );
+
+/** Copies every table into a schema, and gives the function that puts the copies back. */
+export async function backUpTables(db: Database, schema = 'backup') {
+  await db.execute(`drop schema if exists ${schema} cascade`);
+  await db.execute(`create schema ${schema}`);
+  await forEachTable(db, `create table ${schema}.%1$I as table %1$I`);
+  return async () => {
+    await emptyDatabase(db);
+    await forEachTable(db, `insert into %1$I overriding system value table ${schema}.%1$I`);
+  };
+}

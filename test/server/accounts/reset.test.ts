@@ -9,7 +9,7 @@ import { jobs } from '@floodlit/server/platform/jobs/queue';
 import { passwords, resetCodes, sessions } from '@floodlit/server/records/members/loginTables';
 import { eq, sql } from 'drizzle-orm';
 import { expect } from 'vitest';
-import { ago, callerAt, PASSWORD, statusCounts, together, withRealHashes as test } from '../support';
+import { ago, callerAt, PASSWORD, statusCounts, test, together, withRealHashes } from '../support';
 import { jobsDone } from '../support/jobs';
 
 const NEW_PASSWORD = 'crème brûlée at half-time';
@@ -62,20 +62,18 @@ test("a reset ends the member's other sessions and their sockets", async ({
   expect(await admin.send(accountRoutes.me)).toMatchObject({ status: 200 });
 });
 
-test('a sign-in that races a reset leaves the old password no session', async ({
-  server,
-  mail,
-  league: { member },
-  db,
-}) => {
-  const code = await codeFor(server, mail, member);
-  const body = { email: member.email, password: PASSWORD };
-  await Promise.all([
-    together(8, () => server.anyone.send(accountRoutes.signIn, { body })),
-    confirm(server, member, code),
-  ]);
-  expect(await db.$count(sessions)).toBe(1);
-});
+withRealHashes(
+  'a sign-in that races a reset leaves the old password no session',
+  async ({ server, mail, league: { member }, db }) => {
+    const code = await codeFor(server, mail, member);
+    const body = { email: member.email, password: PASSWORD };
+    await Promise.all([
+      together(8, () => server.anyone.send(accountRoutes.signIn, { body })),
+      confirm(server, member, code),
+    ]);
+    expect(await db.$count(sessions)).toBe(1);
+  },
+);
 
 test('a reset lets in a member whom guesses had locked out', async ({ server, mail, league: { member } }) => {
   await together(10, () => expect(server.as(member, 'a guess')).rejects.toThrow('401'));

@@ -6,9 +6,9 @@ import { addHours } from 'date-fns/addHours';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { openDesk, test } from '../support';
+import { seedsFor } from '../support/engine';
 import { countOf, leaderOf, pointsIn, rankOf, sum, weekPointsOf } from './recount';
 
-const SEASONS = Number(process.env.FANTASY_SEASONS ?? 2);
 const WEEKS = range(1, 7);
 
 const idOf = ({ id }) => id;
@@ -151,7 +151,7 @@ async function expectRecountToAgree({ chance, everyone, fixtures, managers, lock
   expect((await call(playerRoutes.one, { params: player })).totals.goals).toBe(goalsOf(player));
 }
 
-test.for(range(SEASONS))(
+test.for(seedsFor('FANTASY_SEASONS'))(
   'random season %i agrees with a plain recount throughout',
   async (seed, { league, server, admin }) => {
     const chance = createChance(`fantasy season ${seed}`);

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { z } from 'zod';
+import { seedsFor } from '../support/engine';
 
 type Schema = z.core.JSONSchema.JSONSchema;
 
@@ -119,4 +120,4 @@ export const draw = <Value>(values: fc.Arbitrary<Value>, seed: number) =>
   fc.sample(values, { seed, numRuns: 1, unbiased: true })[0];
 
 /** `FUZZ_SEEDS=200` makes a long run. */
-export const SEEDS = Array.from({ length: Number(process.env.FUZZ_SEEDS ?? 2) }, (_, index) => index + 1);
+export const SEEDS = seedsFor('FUZZ_SEEDS').map((seed) => seed + 1);

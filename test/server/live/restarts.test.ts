@@ -4,7 +4,7 @@ import { followChanges } from '@floodlit/server/platform/changes/changes';
 import { matches } from '@floodlit/server/records/matches/tables';
 import { eq, sql } from 'drizzle-orm';
 import { expect } from 'vitest';
-import { backUp } from '../../browser/support/backup';
+import { backUpTables } from '../../support/database';
 import { ago, openSocket, test as base } from '../support';
 
 /** `restart` gives the topics and matches on which the new server's pong differs from the old one's last. */
@@ -62,7 +62,7 @@ test('so does a match that became overdue meanwhile', async ({ db, league, resta
 });
 
 test.for([
-  ['a restored backup', backUp],
+  ['a restored backup', backUpTables],
   ['an upgrade', (db) => () => db.execute(sql`update served_from set source = '0.0.1 ' || source`)],
   ['a new time zone', () => undefined, { TIME_ZONE: 'Asia/Tokyo' }],
 ])('%s outdates every topic and match', async ([, prepare, env], { db, live, restart }) => {

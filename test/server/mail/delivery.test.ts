@@ -6,6 +6,7 @@ import { resetCodes } from '@floodlit/server/records/members/loginTables';
 import { expect, onTestFinished, vi } from 'vitest';
 import { test, together } from '../support';
 import { jobsDone } from '../support/jobs';
+import { IS_PGLITE } from '../support/engine';
 import { brokenMailServer, failuresSeenBy, mailServer, refusal } from './support';
 
 const ask = ({ anyone }, { email }) => anyone.call(accountRoutes.requestCode, { body: { email } });
@@ -20,15 +21,18 @@ const queueBulk = (db, members) =>
     members.map(({ id }) => ({ memberId: id })),
   );
 
-test('300 members each get one code, from two instances and a mail server that takes 10 connections', async ({
+// Two instances can race for a job only on PostgreSQL.
+const CROWD = IS_PGLITE ? 30 : 300;
+
+test(`${CROWD} members each get one code, from two instances and a mail server that takes 10 connections`, async ({
   startServer,
   league,
   db,
 }) => {
-  const members = await league.addMembers(...Array(300).fill({}));
+  const members = await league.addMembers(...Array(CROWD).fill({}));
   const mail = await mailServer({ maxClients: 10 });
   const servers = [await startServer({ SMTP_URL: mail.url }), await startServer({ SMTP_URL: mail.url })];
-  await together(300, (index) => ask(servers[index % 2], members[index]));
+  await together(CROWD, (index) => ask(servers[index % 2], members[index]));
   await Promise.all(members.map(({ email }) => mail.nextCode(email)));
   await jobsDone(db);
   expect(mail.emails.map(({ to }) => to).sort()).toEqual(members.map(({ email }) => email).sort());

@@ -11,9 +11,10 @@ import { pick } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { idsOf } from '../../support/touchline';
+import { seedsFor } from '../support/engine';
 import { inSeason, test } from './fixtures';
 
-const SEEDS = Array.from({ length: Number(process.env.PAST_RUNS ?? 1) }, (_, run) => 2026 + run);
+const SEEDS = seedsFor('PAST_RUNS').map((seed) => 2026 + seed);
 const KINDS = ['transfer', 'position', 'rejection', 'departure', 'comeback', 'rules', 'season', 'match'];
 const ROUNDS = 2;
 

@@ -59,7 +59,7 @@ test("a goal during its scorer's change of name and address ends with the new na
 });
 
 test('of a kick-off and the opening of a draft, one wins', async ({ office, admin, league }) => {
-  for (let round = 0; round < ROUNDS / 2; round++) {
+  for (let round = 0; round < Math.min(ROUNDS, 4); round++) {
     const match = await office.addMatch(league.home, league.away, 2);
     const draft = await office.startSeason({ season: `Season ${round}`, draft: true });
     const codes = await race(

@@ -3,11 +3,18 @@ import { CLOSE_CODES } from '@floodlit/league/live';
 import { matchRoutes } from '@floodlit/league/matches';
 import { openPostgres } from '@floodlit/server/platform/database/postgres';
 import { matches } from '@floodlit/server/records/matches/tables';
-import pg from 'pg';
 import { expect, onTestFinished } from 'vitest';
-import { runSql, startPostgres } from '../../support/postgres';
+import { startPostgres } from '../../support/postgres';
 import { together } from '../support';
-import { faultyLinkTo, scoreUntilFailure, seededDatabase, startInstance, test } from './fixtures';
+import {
+  faultyLinkTo,
+  holdLock,
+  scoreUntilFailure,
+  seededDatabase,
+  startInstance,
+  test,
+  waitingForLocks,
+} from './fixtures';
 
 test('the server rides out a database restart and a crash, and keeps its sockets', async () => {
   const cluster = await startPostgres({ fsync: 'off' });
@@ -82,16 +89,12 @@ test("an instance cut off in mid-write doesn't keep the match from the other", a
   const { url, league, link, remote, desk } = await startPairWithLink();
   const remoteDesk = await remote.kickOff(league.deputy, league.matchA);
   // Holding the row makes the remote write wait at a known step, and take the lock only once it is cut off.
-  const holder = new pg.Client(url);
-  await holder.connect();
-  await holder.query('begin; select from matches for update');
+  const release = await holdLock(url, 'select from matches for update');
   void remoteDesk.goal('away').catch(() => {});
-  const waiting =
-    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
-  await expect.poll(() => runSql(url, waiting)).toMatchObject({ rowCount: 1 });
+  await waitingForLocks(url).toBe(1);
   link.stall();
-  await holder.end();
-  await expect.poll(() => runSql(url, waiting)).toMatchObject({ rowCount: 0 });
+  await release();
+  await waitingForLocks(url).toBe(0);
 
   await expect.poll(() => desk.goal('home')).toBeDefined();
   expect(await desk.snapshot()).toMatchObject({ homeGoals: 1, awayGoals: 0 });

@@ -2,12 +2,14 @@ import { fromRoot } from '@floodlit/dev/paths';
 import { healthRoutes } from '@floodlit/league/health';
 import { openPostgres } from '@floodlit/server/platform/database/postgres';
 import { execaNode } from 'execa';
+import pg from 'pg';
 import { expect, inject, onTestFinished } from 'vitest';
 import { openDesk, type Desk } from '../../support/desk';
 import { startLink } from '../../support/link';
-import { createDatabase } from '../../support/postgres';
+import { runSql } from '../../support/postgres';
 import { SHIFTED_CLOCK } from '../../support/time';
 import { serverAt } from '../support/caller';
+import { migratedDatabase } from '../support/engine';
 import { ENVIRONMENT } from '../support/environment';
 import { withMail } from '../support/fixtures';
 import { seedSmallLeague } from '../support/league';
@@ -59,8 +61,8 @@ export async function startInstance(DATABASE_URL: string, env: Record<string, st
 }
 
 /** A new database that holds the small league. */
-export async function seededDatabase(clusterUrl = inject('clusterUrl')) {
-  const url = await createDatabase(clusterUrl);
+export async function seededDatabase(clusterUrl?: string) {
+  const url = await migratedDatabase(clusterUrl);
   const store = await openPostgres(url);
   const league = await seedSmallLeague(store.db);
   const [deputy] = await league.addMembers({ role: 'admin' });
@@ -72,6 +74,20 @@ export async function seededDatabase(clusterUrl = inject('clusterUrl')) {
   return { url, league: { ...league, deputy, nextInArenaA, oldMatch } };
 }
 
+/** Takes a lock in a transaction of its own, and gives the function that releases it. */
+export async function holdLock(url: string, statement: string) {
+  const holder = new pg.Client(url);
+  await holder.connect();
+  await holder.query(`begin; ${statement}`);
+  return () => holder.end();
+}
+
+const WAITING =
+  "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+
+export const waitingForLocks = (url: string) =>
+  expect.poll(async () => (await runSql(url, WAITING)).rowCount);
+
 /** A way to the database that can be cut or stalled. */
 export async function faultyLinkTo(databaseUrl: string) {
   const link = await startLink(databaseUrl);
@@ -79,7 +95,7 @@ export async function faultyLinkTo(databaseUrl: string) {
   return { ...link, url: Object.assign(new URL(databaseUrl), { port: new URL(link.url).port }).href };
 }
 
-/** Records goals four at a time, brings on the fault among them, and gives the ids that were acknowledged. */
+/** Records goals four at a time until they fail, calling `fault` after the tenth. Gives the acknowledged ids. */
 export async function scoreUntilFailure(desk: Desk, fault: () => unknown) {
   const acknowledged: string[] = [];
   let failing: unknown;

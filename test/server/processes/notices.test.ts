@@ -6,10 +6,10 @@ import { jobs } from '@floodlit/server/platform/jobs/queue';
 import { passwords } from '@floodlit/server/records/members/loginTables';
 import { leagueSettings } from '@floodlit/server/records/settings/tables';
 import { eq } from 'drizzle-orm';
-import { expect, inject, onTestFinished } from 'vitest';
-import { createDatabase } from '../../support/postgres';
+import { expect, onTestFinished } from 'vitest';
 import { failuresSeenBy, mailServer } from '../mail/support';
 import { announce, sendEmails, tell } from '../notices/support';
+import { migratedDatabase } from '../support/engine';
 import { jobsDone } from '../support/jobs';
 import { seedSmallLeague } from '../support/league';
 import { faultyLinkTo, startInstance, test } from './fixtures';
@@ -18,7 +18,7 @@ const ADDRESS = 'https://league.test';
 const MAY_HAVE_ARRIVED = [{ state: 'failed', reason: expect.stringContaining('may have arrived') }];
 
 async function openLeague() {
-  const url = await createDatabase(inject('clusterUrl'));
+  const url = await migratedDatabase();
   const { db, close } = await openPostgres(url);
   onTestFinished(close);
   await db.insert(leagueSettings).values({ address: ADDRESS });

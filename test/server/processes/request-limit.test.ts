@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { eventRoutes } from '@floodlit/league/events';
 import { MAX_REQUESTS_IN_FLIGHT } from '@floodlit/server/platform/http/turns';
-import pg from 'pg';
 import { expect } from 'vitest';
 import { statusCounts, together } from '../support';
-import { seededDatabase, startInstance, test } from './fixtures';
+import { holdLock, seededDatabase, startInstance, test } from './fixtures';
 
 test("one member's stuck writes hold up no goal, and those past the limit get a 429 at once", async () => {
   const { url, league } = await seededDatabase();
@@ -16,9 +15,7 @@ test("one member's stuck writes hold up no goal, and those past the limit get a 
     member.send(eventRoutes.rsvp, { params: { id: randomUUID() }, body: { answer: 'going' } });
 
   // The lock keeps every RSVP that is let in from finishing.
-  const holder = new pg.Client(url);
-  await holder.connect();
-  await holder.query('begin; lock table events in exclusive mode');
+  const release = await holdLock(url, 'lock table events in exclusive mode');
   const answers: { status: number }[] = [];
   const flood = together(MAX_REQUESTS_IN_FLIGHT + 50, async () => answers.push(await rsvp()));
   await expect.poll(() => statusCounts(answers)).toEqual({ 429: 50 });
@@ -27,7 +24,7 @@ test("one member's stuck writes hold up no goal, and those past the limit get a 
   expect(await socket.next('match.update')).toMatchObject({ homeGoals: 1 });
   expect(statusCounts(await together(36, () => member.send(eventRoutes.list)))).toEqual({ 200: 36 });
 
-  await holder.end();
+  await release();
   await flood;
   expect(statusCounts(answers)).toEqual({ 404: MAX_REQUESTS_IN_FLIGHT, 429: 50 });
   expect(await rsvp()).toMatchObject({ status: 404 });

@@ -2,10 +2,19 @@ import { accountRoutes } from '@floodlit/league/accounts';
 import { deskRoutes } from '@floodlit/league/desk';
 import { CLOSE_CODES } from '@floodlit/league/live';
 import { matchRoutes } from '@floodlit/league/matches';
+import { QUEUE } from '@floodlit/server/platform/jobs/queue';
 import { expect, inject } from 'vitest';
-import { createDatabase } from '../../support/postgres';
+import { createDatabase, runSql } from '../../support/postgres';
 import { callerAt, statusCounts, together } from '../support';
-import { scoreUntilFailure, seededDatabase, startInstance, test } from './fixtures';
+import { migratedDatabase } from '../support/engine';
+import {
+  holdLock,
+  scoreUntilFailure,
+  seededDatabase,
+  startInstance,
+  test,
+  waitingForLocks,
+} from './fixtures';
 
 async function startPair() {
   const { url, league } = await seededDatabase();
@@ -16,6 +25,21 @@ async function startPair() {
 test('instances that start together on an empty database all come up', async () => {
   const url = await createDatabase(inject('clusterUrl'));
   await together(3, async () => (await startInstance(url)).healthBecomes(200));
+});
+
+test('so do two that create the job queue in the same instant', async () => {
+  const url = await migratedDatabase();
+  const earlier = await startInstance(url);
+  earlier.process.kill();
+  await earlier.process;
+  await runSql(url, `select pgboss.delete_queue('${QUEUE}')`);
+
+  // The lock stops the first halfway through creating the queue, until the second has begun.
+  const release = await holdLock(url, 'lock table pgboss.job');
+  const starting = together(2, () => startInstance(url));
+  await waitingForLocks(url).toBe(2);
+  await release();
+  for (const instance of await starting) await instance.healthBecomes(200);
 });
 
 test("a write on one instance reaches the other's sockets, reads and sessions", async () => {

@@ -1,15 +1,12 @@
 import { startMailCatcher } from '@floodlit/dev/mail-catcher';
-import { openPglite } from '@floodlit/dev/pglite';
 import { hashPassword } from '@floodlit/server/features/accounts/passwords';
-import { openPostgres } from '@floodlit/server/platform/database/postgres';
 import { createServer } from '@floodlit/server/server';
 import { readSettings } from '@floodlit/server/platform/settings';
 import { test as base, inject } from 'vitest';
 import { ago, openDesk } from '../../support/desk';
-import { createDatabase } from '../../support/postgres';
-import { reusable } from '../../support/store';
 import { waitOutMidnight } from '../../support/time';
 import { serverAt } from './caller';
+import { workerStore } from './engine';
 import { ENVIRONMENT } from './environment';
 import { PASSWORD, seedSmallLeague } from './league';
 
@@ -21,20 +18,15 @@ export const withMail = base.extend('mail', async ({}, { onCleanup }) => {
 
 /** Each test gets its own small league and its own server, on a loopback port. */
 export const test = withMail
-  .extend('store', { scope: 'worker' }, async ({}, { onCleanup }) => {
-    const store = reusable(
-      inject('engine') === 'pglite'
-        ? await openPglite()
-        : await openPostgres(await createDatabase(inject('clusterUrl'))),
-    );
-    onCleanup(store.close);
-    return store;
-  })
-  .extend('db', async ({ store }) => {
+  .extend('store', async ({}, { onCleanup }) => {
+    const store = await workerStore();
     await waitOutMidnight(30);
     await store.reset();
-    return store.db;
+    // Cancels PGlite's timer for its statistics, which would fire without end if a test put the clock back.
+    onCleanup(async () => void (await store.runScript('select pg_stat_force_next_flush()')));
+    return store;
   })
+  .extend('db', ({ store }) => store.db)
   .extend('league', ({ db }) => seedSmallLeague(db))
   // A server keeps reads in memory, so a test that writes rows itself does so before it reads them.
   .extend('startServer', ({ store, mail, league: _seeded }, { onCleanup }) => {

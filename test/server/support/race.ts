@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { IS_PGLITE } from './engine';
 
-// PGlite takes requests in turn, so it is on PostgreSQL that they truly race.
-export const ROUNDS = 8;
+// PGlite runs one transaction at a time, so there only the order of the two requests can differ.
+export const ROUNDS = IS_PGLITE ? 2 : 8;
 
 /**
  * Starts two requests and gives each one's refusal, if any. They take turns to go first, and each round the

@@ -5,10 +5,12 @@ import { MIGRATIONS_FOLDER } from '@floodlit/server/platform/package';
 import { readSettings } from '@floodlit/server/platform/settings';
 import { createServer } from '@floodlit/server/server';
 import { migrate } from 'drizzle-orm/pglite/migrator';
-import { invert } from 'es-toolkit';
+import { invert, once } from 'es-toolkit';
 import { test as base, inject, vi } from 'vitest';
 import { createDatabase, runSql } from '../../support/postgres';
+import { reusable } from '../../support/store';
 import { callerAt } from '../support/caller';
+import { IS_PGLITE } from '../support/engine';
 import { ENVIRONMENT } from '../support/environment';
 
 const recorded = (file: string) => readFileSync(new URL(`0.1.0/${file}`, import.meta.url), 'utf8').trim();
@@ -27,14 +29,18 @@ const withIds = (text?: string) => text?.replace(/<([\w-]+)>/g, (_, name) => ids
 const withNames = (text: string) =>
   text.replace(/[\da-f-]{36}/g, (id) => (names[id] ? `<${names[id]}>` : id));
 
+const openOwnPglite = once(async () => reusable(await openPglite()));
+
 async function onPglite() {
-  const store = await openPglite();
-  const client = store.db.$client;
-  await client.exec('drop schema drizzle, public cascade; create schema public');
+  const store = await openOwnPglite();
+  await store.runScript('drop schema if exists drizzle, pgboss, public cascade; create schema public');
   return {
-    run: async (statements: string) => (await client.exec(statements)).at(-1).rows,
-    upgrade: () => migrate(store.db, { migrationsFolder: MIGRATIONS_FOLDER }).then(() => store),
-    close: store.close,
+    run: async (statements: string) => (await store.runScript(statements)).rows,
+    async upgrade() {
+      await migrate(store.db, { migrationsFolder: MIGRATIONS_FOLDER });
+      return store;
+    },
+    close: store.reset,
   };
 }
 
@@ -63,7 +69,7 @@ export const test = base
   .extend('database', async ({}, { onCleanup }) => {
     // Before PGlite starts, whose timers overflow if the clock goes back.
     vi.setSystemTime(now);
-    const database = await (inject('engine') === 'pglite' ? onPglite() : onPostgres());
+    const database = await (IS_PGLITE ? onPglite() : onPostgres());
     onCleanup(() => database.close().finally(() => vi.useRealTimers()));
     await database.run(`${recorded('dump.sql')} reset all`);
     return database;

@@ -62,6 +62,10 @@ export async function executeSql(db: Database, statement: string, values: unknow
   return (await db.execute(sql.join(parts))) as { rows: unknown[] };
 }
 
+/** For calls that must be part of a transaction. */
+export const bossIn = (db: Database) =>
+  new PgBoss({ db: { executeSql: (...query) => executeSql(db, ...query) } });
+
 export const jobOf = <Data>(kind: JobKind<Data>, data: Data) => ({
   name: QUEUE,
   data: { kind: kind.name, data } satisfies StoredJob,
@@ -106,6 +110,6 @@ export async function queueJobs<Data>(
       .delete(jobs)
       .where(and(eq(jobs.state, 'retry'), sql`${jobs.singletonKey} = any(${keys}::text[])`));
   }
-  await new PgBoss({ db: { executeSql: (...query) => executeSql(db, ...query) } }).insert(queued);
+  await bossIn(db).insert(queued);
   announce('jobs', null);
 }

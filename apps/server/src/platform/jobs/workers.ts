@@ -6,6 +6,7 @@ import { withoutParameters } from '../database/errors';
 import { untilDatabaseAnswers } from '../database/retry';
 import type { Store } from '../database/store';
 import {
+  bossIn,
   executeSql,
   isUrgentJobDue,
   jobOf,
@@ -55,7 +56,11 @@ async function openQueue(store: Store, onError: (error: Error) => void) {
     deleteAfterSeconds: 1,
   });
   await boss.on('error', onError).start();
-  await boss.createQueue(QUEUE, { name: QUEUE, policy: 'short' });
+  await store.db.transaction(async (db) => {
+    // Two instances that created the queue at once would deadlock.
+    await db.execute(sql`select pg_advisory_xact_lock(hashtext('floodlit queue'))`);
+    await bossIn(db).createQueue(QUEUE, { name: QUEUE, policy: 'short' });
+  });
   return boss;
 }
 
