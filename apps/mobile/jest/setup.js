@@ -4,7 +4,6 @@ process.env.EXPO_PUBLIC_SERVER_URL = 'https://league.test';
 Error.stackTraceLimit = 10;
 
 require('react-native-gesture-handler/jestSetup');
-require('react-native-reanimated').setUpTests();
 const { configure, fireEvent } = require('@testing-library/react-native');
 
 // A lazy screen is transformed while a test waits for it.
@@ -21,6 +20,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// A pulsing dot would cost a frame for every 16 ms that a test lets pass.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: () => true,
+}));
 
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 

@@ -1,10 +1,17 @@
-// Babel takes a minute over React Native and the app, so the second platform reuses the first one's work.
+// Babel takes a minute over React Native and the app, so it is spared all that it can be.
 const babelJest = require('babel-jest');
+const esbuild = require('esbuild');
 
-// Outside a release build, this is all that Expo's preset fills in by platform.
+/** These large libraries need none of Babel's plugins under Jest. */
+const PLAIN_JAVASCRIPT = /node_modules.(react-native-(reanimated|worklets)|@react-navigation).+\.js$/;
+
+// Outside a release build, this is all that Expo's preset fills in by platform. Other files are transformed once.
 const PLATFORM_SETTING = 'EXPO_OS';
 
 const transformed = new Map();
+
+const toCommonJs = (source) =>
+  esbuild.transformSync(source, { format: 'cjs', loader: 'jsx', jsx: 'automatic' });
 
 exports.createTransformer = ({ platform }) => {
   const babel = babelJest.createTransformer({
@@ -13,6 +20,7 @@ exports.createTransformer = ({ platform }) => {
   return {
     ...babel,
     process(source, path, options) {
+      if (PLAIN_JAVASCRIPT.test(path)) return toCommonJs(source);
       const key = [path, source, source.includes(PLATFORM_SETTING) && platform].join();
       if (!transformed.has(key)) transformed.set(key, babel.process(source, path, options));
       return transformed.get(key);

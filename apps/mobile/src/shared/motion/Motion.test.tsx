@@ -3,6 +3,7 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { Pop, Pulse, Rise } from '.';
 import { POP, PULSE, RISE } from './moves';
 
+jest.unmock('react-native-reanimated');
 jest.useFakeTimers();
 
 function styleAfter(ms) {
