@@ -8,8 +8,6 @@ export default defineConfig({
   fullyParallel: true,
   workers: availableParallelism(),
   reporter: 'list',
-  // The report lists a test that needed its retry as flaky.
-  retries: process.env.CI ? 1 : 0,
   // These only end a test that hangs, so they leave room for a slow, busy machine.
   timeout: 90_000,
   expect: { timeout: 20_000 },

@@ -49,18 +49,19 @@ await installChromiumIfMissing();
 rmSync(REPORTS, { recursive: true, force: true });
 mkdirSync(REPORTS, { recursive: true });
 
-// In one process, the two platforms share Babel's work. It fills the gaps that the other commands leave.
+const vitest = runAll({
+  // The build saves a migrated PGlite, which each worker would otherwise make for itself.
+  vitest: `npm run -s build -w @floodlit/dev && npm run -s test:node -- --maxWorkers=100% --reporter=default --reporter=json --outputFile="${reportOf('vitest')}"`,
+});
+
+await runAll({ build: 'npm run -s build', lint: 'npm run -s lint', types: 'npm run -s typecheck' });
+
+// Jest starts late, to use the core that is idle as Vitest ends and the browsers start. In one process, it
+// transforms each file once.
 const jest = runAll({
   jest: `npm run -s test:phone -- --runInBand --json --outputFile="${reportOf('jest')}"`,
 });
-
-await runAll({
-  // Fault tests mostly wait, so a worker for each core still leaves room for the other commands.
-  vitest: `npm run -s test:node -- --maxWorkers=100% --reporter=default --reporter=json --outputFile="${reportOf('vitest')}"`,
-  build: 'npm run -s build',
-  lint: 'npm run -s lint',
-  types: 'npm run -s typecheck',
-});
+await vitest;
 
 // These take minutes, and replace files that the other tests use.
 if (process.env.CI) await runAll({ packages: 'npm run -s pretest:release' });

@@ -1,11 +1,11 @@
-import { expect, score, socketIsLive, test, timeline } from '../browser/support';
+import { expect, score, socketIsLive, test, timeline, WITH_MOTION } from '../browser/support';
 
 test('Acceptance 2: a goal updates the score and timeline within 5 s, without a refresh', async ({
   open,
   arenaA,
   standIn,
 }) => {
-  const page = await open('member', arenaA.path);
+  const page = await open('member', arenaA.path, WITH_MOTION);
   await expect(score(page)).toHaveText('0–0');
   await socketIsLive(page);
 

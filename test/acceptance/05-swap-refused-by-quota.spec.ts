@@ -1,11 +1,11 @@
-import { expect, expectAccessible } from '../browser/support';
-import { alert, onPitch, says, tapSwap, test } from '../browser/team/support';
+import { expect, expectAccessible, says } from '../browser/support';
+import { alert, onPitch, tapSwap, test } from '../browser/team/support';
 
 test('Acceptance 5: with exactly two women on the pitch, swapping one for a man is refused', async ({
   open,
   live,
 }) => {
-  const page = await open('captain', `/app/team/${live.id}/bench`, { reducedMotion: 'reduce' });
+  const page = await open('captain', `/app/team/${live.id}/bench`);
   await expect(says(page, 'Women on pitch 2/2 required')).toBeVisible();
 
   await tapSwap(page, live.woman, live.benchMan);

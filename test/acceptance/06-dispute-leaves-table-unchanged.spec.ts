@@ -11,7 +11,7 @@ test('Acceptance 6: after one club confirms and the other disputes, the table is
   await arenaA.goal('home');
   await arenaA.whistle('fulltime');
   await touchlineAt(api('captain'), arenaA.id).confirm();
-  const page = await open('rival', `/app/team/${arenaA.id}/signoff`, { reducedMotion: 'reduce' });
+  const page = await open('rival', `/app/team/${arenaA.id}/signoff`);
   await expect(page.getByTestId('their-signature')).toContainText('Confirmed');
   await expectAccessible(page);
 

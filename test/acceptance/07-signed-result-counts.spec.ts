@@ -1,6 +1,6 @@
 import { tableRoutes } from '@floodlit/league/table';
-import { button, expect } from '../browser/support';
-import { ownTableRow, says, test, touchlineAt } from '../browser/team/support';
+import { button, expect, ownTableRow, says, WITH_MOTION } from '../browser/support';
+import { test, touchlineAt } from '../browser/team/support';
 
 test('Acceptance 7: once both clubs confirm 2–1, the winner has 3 more points and 1 more played', async ({
   open,
@@ -13,7 +13,7 @@ test('Acceptance 7: once both clubs confirm 2–1, the winner has 3 more points 
   await arenaA.whistle('fulltime');
   await touchlineAt(api('rival'), arenaA.id).confirm();
 
-  const page = await open('captain', `/app/team/${arenaA.id}/signoff`);
+  const page = await open('captain', `/app/team/${arenaA.id}/signoff`, WITH_MOTION);
   await button(page, 'Confirm 2–1').click();
   await expect(says(page, 'Both clubs have signed')).toBeVisible();
 

@@ -1,6 +1,6 @@
 import { inboxRoutes } from '@floodlit/league/team';
-import { button, expect, expectAccessible, field } from '../browser/support';
-import { choice, says, test } from '../browser/team/support';
+import { button, expect, expectAccessible, field, says } from '../browser/support';
+import { choice, test } from '../browser/team/support';
 
 const NOTE = 'Cracked a rib on Sunday';
 
@@ -11,7 +11,7 @@ test("Acceptance 8: the admin sees an injured player's note, and another member 
   standIn,
 }) => {
   const player = standIn.league.accounts.vice;
-  const captain = await open('captain', `/app/team/${next.id}/availability`, { reducedMotion: 'reduce' });
+  const captain = await open('captain', `/app/team/${next.id}/availability`);
   await choice(captain, player, 'Injured').click();
   await button(captain, `${player.name}: Add note`).click();
   await field(captain, `Private note about ${player.name}`).fill(NOTE);

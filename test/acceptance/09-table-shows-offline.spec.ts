@@ -4,7 +4,12 @@ test('Acceptance 9: offline, the cached table shows with the last-synced banner'
   const page = await open('member', 'about:blank');
   // Neither tab is opened first: Home fetches their code and data by itself.
   const fetched = (pattern) => page.waitForEvent('requestfinished', (request) => pattern.test(request.url()));
-  await Promise.all([...[/\/table$/, /\/matches$/, /laterFeatures/].map(fetched), page.goto('/app/')]);
+  const [code] = await Promise.all([
+    ...[/laterFeatures/, /\/table$/, /\/matches$/].map(fetched),
+    page.goto('/app/'),
+  ]);
+  // Waits for the parts that it imports.
+  await page.evaluate(async (url) => void (await System.import(url)), code.url());
   await page.context().setOffline(true);
 
   await page.getByRole('tab', { name: 'Table' }).click();

@@ -4,7 +4,7 @@ import { eventCard, rsvp } from '../browser/support/membership';
 
 test('Acceptance 11: Going at an event at capacity shows "Full" and saves no RSVP', async ({ open, api }) => {
   const title = 'Junior coaching morning';
-  const page = await open('member', '/app/events', { reducedMotion: 'reduce' });
+  const page = await open('member', '/app/events');
 
   await rsvp(page, title, 'Going').click();
 

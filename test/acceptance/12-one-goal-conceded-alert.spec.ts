@@ -8,10 +8,7 @@ test('Acceptance 12: with goalAgainst on, an opponent\'s goal gives one "goal co
   arenaA,
   standIn,
 }) => {
-  const page = await open('member', '/app/settings', {
-    permissions: ['notifications'],
-    reducedMotion: 'reduce',
-  });
+  const page = await open('member', '/app/settings', { permissions: ['notifications'] });
   await toggle(page, 'Goal conceded').click();
   await expect
     .poll(() => api('member')(alertRoutes.prefs))

@@ -1,47 +1,61 @@
 import { accountRoutes } from '@floodlit/league/accounts';
-import { button, expect, field, liveCard, logins, score, socketIsLive, test, typeLogin } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  liveCard,
+  logins,
+  score,
+  socketIsLive,
+  stored,
+  test,
+  typeLogin,
+} from './support';
 
-const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
-
-test('a member signs in, stays signed in, and leaves nothing behind on signing out', async ({
-  open,
-  arenaA,
-}) => {
-  const page = await open(null);
-  await typeLogin(page, { ...logins.member, email: ` ${logins.member.email.toUpperCase()} ` });
-  await expect(liveCard(page, arenaA, '0–0')).toBeVisible();
-
-  await page.reload();
-  await button(page, 'Your account').click();
-  await button(page, 'Sign out').click();
-
-  await expect(button(page, 'Sign in')).toBeVisible();
-  await expect.poll(() => stored(page)).toBe('{}');
-});
-
-test('a link to a match leads there after sign-in', async ({ open, arenaA }) => {
-  const page = await open(null, arenaA.path);
-  await typeLogin(page, logins.member);
-  await expect(score(page)).toHaveText('0–0');
-});
-
-test(`sign-in says "Can't connect" and changes nothing while the server is out of reach`, async ({
+test('a link waits through a failed sign-in, and the session lasts until a sign-out, which leaves nothing', async ({
   open,
   link,
   arenaA,
 }) => {
-  const page = await open(null, '/app/', { link });
-  await expect(button(page, 'Sign in')).toBeVisible();
+  const page = await open(null, arenaA.path, { link });
+  await button(page, 'Sign in').click();
+  await expect(page.getByText('Enter your password.')).toBeVisible();
+  await expectAccessible(page);
+
   const before = await stored(page);
   link.cut();
-
-  await typeLogin(page, logins.member);
+  await typeLogin(page, { ...logins.member, email: ` ${logins.member.email.toUpperCase()} ` });
   await expect(page.getByText("Can't connect")).toBeVisible();
   expect(await stored(page)).toBe(before);
 
   link.restore();
   await button(page, 'Sign in').click();
-  await expect(liveCard(page, arenaA, '0–0')).toBeVisible();
+  await expect(score(page)).toHaveText('0–0');
+
+  await page.goto('/app/settings');
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect.poll(() => stored(page)).toBe('{}');
+
+  await typeLogin(page, logins.captain);
+  await expect(liveCard(page, arenaA, '0–0'), 'the next sign-in opens Home').toBeVisible();
+});
+
+test('a second tab follows a sign-out and a sign-in as someone else', async ({ open, arenaA }) => {
+  const first = await open('member', '/app/settings');
+  const second = await first.context().newPage();
+  await second.goto('/app/');
+  await expect(liveCard(second, arenaA, '0–0')).toBeVisible();
+
+  await button(first, 'Sign out').click();
+  await expect(button(second, 'Sign in')).toBeVisible();
+  await expect.poll(() => stored(second)).toBe('{}');
+
+  await typeLogin(second, logins.pending);
+  for (const page of [first, second])
+    await expect(page.getByRole('heading', { name: 'Waiting for approval' })).toBeVisible();
+  await expectAccessible(first);
 });
 
 test('a code sent over SMTP sets a new password and signs out other phones', async ({

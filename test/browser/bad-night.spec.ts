@@ -12,6 +12,7 @@ import {
   expect,
   expectAccessible,
   liveCard,
+  saysExactly,
   score,
   socketIsLive,
   test,
@@ -23,7 +24,6 @@ const ownMatch = ({ league }, week) =>
   league.matches.find((match) => match.week === week && involves(match, league.live.A.homeId));
 const named = (page, name) => page.getByRole('button', { name });
 const rows = (page) => page.getByRole('list', { name: 'Timeline' }).getByRole('listitem');
-const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 test('a goal is ruled out, play stops, and the match is abandoned for a replay', async ({
   open,
@@ -37,7 +37,7 @@ test('a goal is ruled out, play stops, and the match is abandoned for a replay',
   await arenaA.whistle('halftime', ago({ minutes: 10, seconds: 30 }));
   await arenaA.whistle('live', ago({ minutes: 5, seconds: 31 }));
   await arenaA.goal('away', { minute: 25, half: 1 });
-  const page = await open('member', arenaA.path, { permissions: ['notifications'], reducedMotion: 'reduce' });
+  const page = await open('member', arenaA.path, { permissions: ['notifications'] });
   const spoken = page.getByRole('log');
   await socketIsLive(page);
   await expect(rows(page).first()).toContainText('Half-time 0–1');
@@ -86,7 +86,7 @@ test('with no signal, a stopped clock stays frozen, and time alone ends a live m
   const page = await open('member', '/app/fixtures', { link, clock: new Date() });
   await expect(liveCard(page, arenaB, '0–0')).toBeVisible();
   await page.getByRole('tab', { name: 'Home' }).click();
-  await expect(shown(page, 'An injury')).toBeVisible();
+  await expect(saysExactly(page, 'An injury')).toBeVisible();
   await socketIsLive(page);
   link.cut();
   await expect(banner(page).first()).toBeVisible();
@@ -116,7 +116,7 @@ test('an award agrees with its timeline and its scorer, a walkover is dated toda
   await arenaA.whistle('fulltime');
   await award(arenaA, { homeGoals: 0, awayGoals: 0, reason: 'Goal disallowed', goalsStand: false });
   const { awardedAt } = await award(ownMatch(standIn, 13), { homeGoals: 3, awayGoals: 0, reason: 'No team' });
-  const page = await open('captain', arenaA.path, { reducedMotion: 'reduce' });
+  const page = await open('captain', arenaA.path);
   await expect(rows(page)).toHaveText([/Awarded 0–0$/, /Full time$/, /Goal ruled out$/, /Kick-off/]);
   await timeline(page).click();
   await expect(named(page, /^Week 8 against/)).toHaveAccessibleName(/ 0–0\. \d+ min, Awarded$/);

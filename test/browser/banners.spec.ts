@@ -4,7 +4,7 @@ import { test } from './console/fixtures';
 import { banner, button, expect, score, socketIsLive } from './support';
 import { alertBanners } from './support/membership';
 
-const SMALL = { viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' } as const;
+const SMALL = { viewport: { width: 320, height: 568 } } as const;
 
 async function expectBelow(lower, ...uppers) {
   await expect(async () => {

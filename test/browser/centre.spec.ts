@@ -7,14 +7,13 @@ import {
   expect,
   expectAccessible,
   headings,
+  ownTableRow,
   relaunchOffline,
   score,
   socketIsLive,
+  tab,
   test,
 } from './support';
-
-const tab = (page, name) => page.getByRole('tab', { name }).first();
-const ownRow = (page) => page.getByRole('button', { name: ', your club' });
 
 test('a match night: the other arena, swaps, a red card, the table as it stands, then the report', async ({
   open,
@@ -28,17 +27,23 @@ test('a match night: the other arena, swaps, a red card, the table as it stands,
   const [substitute] = touchlineOf(await captain.dugout(), []).bench;
   const replaced = arenaA.home.starters.find(({ gender }) => gender === 'M');
   const playerId = standIn.league.accounts.captain.id;
-  const page = await open('member', '/app/table');
+  const page = await open('member', '/app/table', { shortWaits: true });
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
-  await expect(ownRow(page)).toHaveAccessibleName(/Played 7/);
+  await expect(ownTableRow(page)).toHaveAccessibleName(/Played 7/);
   await page.getByRole('switch', { name: 'As it stands' }).click();
-  await expect(ownRow(page)).toHaveAccessibleName(/Drawing 0–0. Played 8/);
+  await expect(ownTableRow(page)).toHaveAccessibleName(/Drawing 0–0. Played 8/);
   await socketIsLive(page);
 
+  await expect
+    .poll(
+      () => page.evaluate(() => performance.getEntriesByName(`${origin}/matches`).length),
+      'the offline copy has the fixtures',
+    )
+    .toBeGreaterThan(0);
   const requests = [];
   page.on('request', (request) => requests.push(new URL(request.url()).pathname));
   await arenaA.goal('home', { playerId, minute: 2 });
-  await expect(ownRow(page)).toHaveAccessibleName(/Winning 1–0. Played 8/);
+  await expect(ownTableRow(page)).toHaveAccessibleName(/Winning 1–0. Played 8/);
   expect(requests.filter((path) => ['/table', '/matches', `/matches/${arenaA.id}`].includes(path))).toEqual(
     [],
   );
@@ -60,7 +65,7 @@ test('a match night: the other arena, swaps, a red card, the table as it stands,
   await arenaA.whistle('fulltime');
   await expect(page.getByRole('button', { name: '1 assist, 5 minutes played' })).toBeVisible();
   await tab(page, 'Table').click();
-  await expect(ownRow(page)).toHaveAccessibleName(/Won, provisionally, 2–0/);
+  await expect(ownTableRow(page)).toHaveAccessibleName(/Won, provisionally, 2–0/);
 
   await tab(page, 'Timeline').click();
   await expect(page.getByRole('button', { name: /^Nadia Brooks, .* fantasy points/ })).toBeVisible();

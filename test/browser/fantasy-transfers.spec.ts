@@ -1,7 +1,6 @@
-import { deskRoutes } from '@floodlit/league/desk';
 import { fantasyRoutes } from '@floodlit/league/fantasy';
 import { officeRoutes } from '@floodlit/league/office';
-import { button, expect, expectAccessible, sheet, socketIsLive, test } from './support';
+import { button, expect, expectAccessible, loseAnswer, says, sheet, socketIsLive, test } from './support';
 import {
   confirm,
   figure,
@@ -10,12 +9,9 @@ import {
   rows,
   shirtOf,
   stage,
-  STILL,
   tap,
   tradeLists,
 } from './fantasySteps';
-
-const shownText = (page, text) => page.getByText(text).filter({ visible: true });
 
 async function changeElsewhere(call, change) {
   const { week, version } = (await call(fantasyRoutes.mine)).team;
@@ -26,7 +22,7 @@ test('a transfer takes six taps from Home, even of the captain', async ({ open, 
   const { team, owned, cheap } = await tradeLists(api('member'));
   const [sold] = owned;
   await changeElsewhere(api('member'), { captainId: sold.memberId });
-  const page = await open('member', '/app/', STILL);
+  const page = await open('member', '/app/');
   let taps = 0;
   await page.exposeFunction('countTap', () => taps++);
   await page.evaluate(`addEventListener('pointerdown', () => countTap(), true)`);
@@ -56,7 +52,7 @@ test('a draft yields to a saved captain, the budget, a player who leaves and ano
   standIn,
 }) => {
   const { team, owned, cheap } = await tradeLists(api('member'));
-  const page = await open('member', '/app/fantasy', STILL);
+  const page = await open('member', '/app/fantasy');
   await socketIsLive(page);
   await stage(page, owned[0], cheap[0]);
   await shirtOf(page, owned[1]).click();
@@ -108,21 +104,21 @@ test('nothing that was meant for one week is saved for the next', async ({
   arenaA,
 }) => {
   const { team, owned, cheap } = await tradeLists(api('member'));
-  const page = await open('member', '/app/fantasy', STILL);
+  const page = await open('member', '/app/fantasy');
   await socketIsLive(page);
   let inPlay = arenaA;
   const lock = async (week) => (inPlay = await lockWeek({ standIn, deskFor }, inPlay, week));
 
   await stage(page, owned[0], cheap[0]);
   await tap(page, 'Back');
-  await shownText(page, `In: ${cheap[0].name}`).click();
+  await says(page, `In: ${cheap[0].name}`).click();
   await shirtOf(page, cheap[0]).click();
   await lock(9);
   await expect(button(page, 'Remove')).toBeHidden();
   await expect(sheet(page)).not.toContainText('Transfer out');
   await confirm(page, 'Close');
   await tap(page, 'Back');
-  await expect(shownText(page, 'transfers for week 9 have lapsed')).toBeVisible();
+  await expect(says(page, 'transfers for week 9 have lapsed')).toBeVisible();
   await stage(page, owned[1], cheap[1]);
   await expect(figure(page, 'Points cost: 0')).toBeVisible();
 
@@ -160,10 +156,10 @@ test('Free Hit transfers whose answer never came leave a clean screen next week,
 }) => {
   const { owned, cheap } = await tradeLists(api('member'));
   await changeElsewhere(api('member'), { chip: 'free_hit' });
-  const page = await open('member', '/app/fantasy', STILL);
+  const page = await open('member', '/app/fantasy');
   for (const index of [0, 1]) await stage(page, owned[index], cheap[index]);
   await tap(page, 'Review 2 transfers');
-  await onEachChange(page, (route) => route.fetch().then(() => route.abort()));
+  await onEachChange(page, loseAnswer);
   await page.route('**/me/receipts', (route) => route.abort());
   await tap(sheet(page), 'Confirm');
   await expect(sheet(page)).toContainText('Checking whether it was saved');
@@ -179,12 +175,7 @@ test('Free Hit transfers whose answer never came leave a clean screen next week,
 
   await stage(page, owned[0], cheap[0]);
   await tap(page, 'Review 1 transfer');
-  for (const { id } of [arenaA, arenaB, weekNine]) {
-    await api('admin')(deskRoutes.award, {
-      params: { id },
-      body: { homeGoals: 3, awayGoals: 0, reason: 'Fog' },
-    });
-  }
+  for (const desk of [arenaA, arenaB, weekNine]) await desk.award(3, 0);
   const [clubIds, memberIds] = [standIn.league.clubs, standIn.league.players].map((all) =>
     all.map(({ id }) => id),
   );

@@ -3,14 +3,11 @@ import { fantasyRoutes } from '@floodlit/league/fantasy';
 import { noticeRoutes } from '@floodlit/league/notices';
 import { addDays } from 'date-fns/addDays';
 import { minBy, sortBy } from 'es-toolkit';
+import { shirts, tap } from './fantasySteps';
 import { banner, button, expect, expectAccessible, field, sheet, socketIsLive, test } from './support';
-
-const STILL = { reducedMotion: 'reduce' } as const;
 
 const card = (page) => page.getByTestId('fantasy-card');
 const rows = (page) => page.getByTestId('manager-row');
-const shirts = (page) => page.getByTestId('fantasy-shirt').filter({ visible: true });
-const tap = (page, name, role = 'button') => page.getByRole(role, { name }).first().click();
 
 test("Home's card has live points, then the deadline and what needs attention, offline too", async ({
   open,
@@ -23,10 +20,11 @@ test("Home's card has live points, then the deadline and what needs attention, o
   const [call, admin] = [api('member'), api('admin')];
   const { team } = await call(fantasyRoutes.summary);
   const { id: playerId, clubId } = standIn.league.accounts.member;
-  const page = await open('member', 'about:blank', { ...STILL, link, viewport: { width: 320, height: 568 } });
-  // Shortens the random wait before the card is fetched again.
-  await page.addInitScript('{ const { random } = Math; Math.random = () => random() / 20; }');
-  await page.goto('/app/');
+  const page = await open('member', '/app/', {
+    link,
+    shortWaits: true,
+    viewport: { width: 320, height: 568 },
+  });
   await expect(card(page)).toContainText(`${team.weekPoints} pts`);
   await expect(card(page)).toContainText(`of ${team.managers}`);
   await expect(card(page)).not.toContainText('deadline');
@@ -82,7 +80,7 @@ test("Home's card has live points, then the deadline and what needs attention, o
   await tap(page, 'Back');
   await expect(card(page)).not.toContainText(/waiting|Marsh/);
 
-  const newcomer = await open('vice', '/app/', STILL);
+  const newcomer = await open('vice', '/app/');
   await card(newcomer).click();
   await expect(button(newcomer, 'Pick your team')).toBeVisible();
 });
@@ -98,7 +96,7 @@ test('standings show my place, a week, its best and my club, and follow new team
     .map(({ memberId }) => memberId);
   const pick = { players: picks, captainId: picks[0] };
   await api('vice')(fantasyRoutes.enter, { body: { ...pick, name: 'Late Starters' } });
-  const page = await open('vice', '/app/fantasy', STILL);
+  const page = await open('vice', '/app/fantasy');
   await tap(page, 'Standings', 'tab');
   await tap(page, 'Show my place');
   await expect(page.getByText('Page 2 of 2')).toBeVisible();

@@ -1,6 +1,16 @@
 import { deskRoutes } from '@floodlit/league/desk';
 import { fantasyRoutes } from '@floodlit/league/fantasy';
-import { banner, button, expect, expectAccessible, field, sheet, socketIsLive, test } from './support';
+import {
+  banner,
+  button,
+  expect,
+  expectAccessible,
+  field,
+  loseAnswer,
+  sheet,
+  socketIsLive,
+  test,
+} from './support';
 import {
   confirm,
   figure,
@@ -10,13 +20,12 @@ import {
   shirtOf,
   shirts,
   stage,
-  STILL,
   tap,
   tradeLists,
 } from './fantasySteps';
 
 test('a newcomer picks a team, and an unfinished pick survives a restart', async ({ open, api }) => {
-  const page = await open('vice', '/app/fantasy', STILL);
+  const page = await open('vice', '/app/fantasy');
   await expect(button(page, 'Pick your team')).toBeVisible();
   await expectAccessible(page);
   await tap(page, 'Pick your team');
@@ -60,7 +69,7 @@ test('a newcomer picks a team, and an unfinished pick survives a restart', async
 
 test('a free transfer, then a paid one that waits out a lost connection', async ({ open, api, link }) => {
   const { team, owned, cheap } = await tradeLists(api('member'));
-  const page = await open('member', '/app/fantasy', { ...STILL, link });
+  const page = await open('member', '/app/fantasy', { link });
   await expect(figure(page, 'Free transfer: 1')).toBeVisible();
   await expectAccessible(page);
   await stage(page, owned[0], cheap[0]);
@@ -95,7 +104,7 @@ test('a Wildcard whose answer is lost is checked, and an error goes once its cha
   api,
 }) => {
   const { owned } = await tradeLists(api('member'));
-  const page = await open('member', '/app/fantasy', STILL);
+  const page = await open('member', '/app/fantasy');
   await onEachChange(page, (route) => route.abort());
   await shirtOf(page, owned[0]).click();
   await tap(sheet(page), 'Make captain');
@@ -106,7 +115,7 @@ test('a Wildcard whose answer is lost is checked, and an error goes once its cha
   await confirm(page, 'Save captains');
   await expect(page.getByRole('alert')).toBeHidden();
 
-  await onEachChange(page, (route) => route.fetch().then(() => route.abort()));
+  await onEachChange(page, loseAnswer);
   await page.route('**/me/receipts', (route) => route.abort());
   await tap(page, 'Wildcard');
   await tap(sheet(page), 'Play Wildcard');
@@ -125,7 +134,7 @@ test('each chip is confirmed in a sheet, does what it says, and then shows its w
   arenaA,
 }) => {
   const { team, owned, cheap } = await tradeLists(api('member'));
-  const page = await open('member', '/app/fantasy', STILL);
+  const page = await open('member', '/app/fantasy');
 
   async function playAndTrade(chip, promise) {
     await button(page, chip).click();
@@ -163,7 +172,7 @@ test('each chip is confirmed in a sheet, does what it says, and then shows its w
 
 test('the market sorts each way, filters, and opens a profile', async ({ open, api }) => {
   const { players } = await api('member')(fantasyRoutes.market);
-  const page = await open('member', '/app/fantasy', STILL);
+  const page = await open('member', '/app/fantasy');
   await tap(page, 'Market', 'tab');
   const shown = async (label) => {
     const labels = await rows(page).evaluateAll((all) => all.slice(0, 8).map((row) => row.ariaLabel));
@@ -189,7 +198,9 @@ test('the market sorts each way, filters, and opens a profile', async ({ open, a
   const within = players.filter(({ price }) => price >= lowest && price <= highest);
   expect(within.length).toBeLessThan(players.length - 10);
   await confirm(page, `Show ${within.length} players`);
-  expect((await shown('Price'))[0]).toBe(Math.min(...within.map(({ price }) => price)));
+  await expect
+    .poll(async () => (await shown('Price'))[0])
+    .toBe(Math.min(...within.map(({ price }) => price)));
   await tap(page, 'Price', 'radio');
   await expect
     .poll(async () => (await shown('Price'))[0])
@@ -217,7 +228,7 @@ test('points and standings follow a goal and its deletion, and the deadline pass
   standIn,
 }) => {
   const { own } = await api('member')(fantasyRoutes.standings, { query: {} });
-  const page = await open('member', '/app/fantasy', STILL);
+  const page = await open('member', '/app/fantasy');
   const points = page.getByTestId('fantasy-points').filter({ visible: true });
   await tap(page, /^Week 8, live/);
   await expect(points).toHaveText(`${own.weekPoints} pts`);

@@ -1,8 +1,6 @@
 import { fantasyRoutes } from '@floodlit/league/fantasy';
 import { button, expect, sheet } from './support';
 
-export const STILL = { reducedMotion: 'reduce' } as const;
-
 export const shirts = (page) => page.getByTestId('fantasy-shirt').filter({ visible: true });
 export const rows = (page) => page.getByTestId('market-row').filter({ visible: true });
 export const figure = (scope, name) => scope.getByRole('group', { name, exact: true });

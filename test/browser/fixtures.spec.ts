@@ -1,15 +1,23 @@
-import { deskRoutes } from '@floodlit/league/desk';
-import { button, expect, expectAccessible, headings, liveCard, score, socketIsLive, test } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  headings,
+  liveCard,
+  score,
+  socketIsLive,
+  tab,
+  test,
+} from './support';
 
 const shownWeek = (page) => page.getByRole('button', { name: /^Week .*choose another/ });
 const matchRows = (page) => page.getByRole('button', { name: /, Arena [AB]$/ });
 
 test('Fixtures opens on this week, follows live rows, and passes a result on to Results', async ({
   open,
-  api,
   arenaA,
 }) => {
-  const page = await open('member', '/app/fixtures', { reducedMotion: 'reduce' });
+  const page = await open('member', '/app/fixtures');
   await expect(shownWeek(page)).toHaveAccessibleName(/^Week 8, .*current week/);
   await expect(headings(page)).toHaveText(['Arena A', 'Arena B']);
   await expect(matchRows(page)).toHaveCount(8);
@@ -31,8 +39,7 @@ test('Fixtures opens on this week, follows live rows, and passes a result on to 
   const newest = matchRows(page).first();
   await expect(newest).toContainText('Provisional');
   await expectAccessible(page);
-  const body = { homeGoals: 0, awayGoals: 3, reason: 'An ineligible player' };
-  await api('admin')(deskRoutes.award, { params: { id: arenaA.id }, body });
+  await arenaA.award(0, 3, 'An ineligible player');
   await expect(newest).toContainText('Awarded');
   await newest.click();
   await expect(score(page)).toHaveText('0–3');
@@ -51,8 +58,11 @@ test('Fixtures opens on this week, follows live rows, and passes a result on to 
 test.describe('in an empty league', () => {
   test.use({ standInOptions: { mode: 'empty' } });
 
-  test('Fixtures, Results and Table each say what is still to come', async ({ open }) => {
-    const page = await open('admin', '/app/fixtures');
+  test('Home, Fixtures, Results and Table each say what is still to come', async ({ open }) => {
+    const page = await open('admin');
+    await expect(headings(page)).toHaveText(['No fixtures yet']);
+    await tab(page, 'Fixtures').click();
+    await expect(page).toHaveURL('/app/fixtures');
     await expect(headings(page)).toHaveText(['No fixtures yet']);
     await page.getByRole('tab', { name: 'Results' }).click();
     await expect(headings(page)).toHaveText(['No results yet']);

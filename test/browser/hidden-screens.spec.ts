@@ -1,10 +1,10 @@
-import { expect, liveCard, socketIsLive, test } from './support';
+import { expect, liveCard, socketIsLive, test, WITH_MOTION } from './support';
 
 test('tabs are drawn ahead and out of reach, rest until they are opened, and then catch up', async ({
   open,
   arenaA,
 }) => {
-  const page = await open('member');
+  const page = await open('member', '/app/', WITH_MOTION);
   const tab = (name) => page.getByRole('tablist', { name: 'Main' }).getByRole('tab', { name });
   const drawn = (homeGoals) =>
     page.getByLabel(`${arenaA.home.name} ${homeGoals}, ${arenaA.away.name} 0. Live`);

@@ -6,13 +6,13 @@ import {
   button,
   clock,
   expect,
+  expectAccessible,
   headings,
   liveCard,
-  logins,
   relaunchOffline,
   score,
   test,
-  typeLogin,
+  timeline,
 } from './support';
 
 const QUIET_DAY = [
@@ -26,13 +26,14 @@ const QUIET_DAY = [
   'Coming up',
 ];
 
-test('Home leads with both arenas, names their scorers, and opens a match', async ({
+test('Home leads with both arenas and their scorers, keeps them offline, and opens a match', async ({
   open,
+  link,
   arenaA,
   arenaB,
   standIn,
 }) => {
-  const page = await open('member');
+  const page = await open('member', '/app/', { link });
   await expect(headings(page)).toHaveText(['Live now', 'Next fixture', 'Your club']);
   await expect(page.getByRole('button', { name: '. Live' })).toContainText(['Arena A', 'Arena B']);
   await expect(page.getByText(/^Last synced \d\d:\d\d$/)).toBeVisible();
@@ -41,19 +42,20 @@ test('Home leads with both arenas, names their scorers, and opens a match', asyn
   await expect(liveCard(page, arenaA, '1–0')).toContainText("Brooks 1'");
   await arenaB.whistle('halftime');
   await expect(page.getByRole('button', { name: 'Half-time, Arena B' })).toContainText('HT');
+  await expectAccessible(page);
 
   await liveCard(page, arenaA, '1–0').click();
   await expect(score(page)).toHaveText('1–0');
   await expect(page).toHaveURL(arenaA.path);
-});
+  await arenaA.record({ type: 'red', clubId: arenaA.away.id, playerId: arenaA.away.starters[1].id });
+  await expect(timeline(page)).toHaveCount(2);
 
-test('offline, Home keeps its scores and says how old they are', async ({ open, arenaA, link }) => {
-  const page = await open('member', '/app/', { link });
-  await expect(liveCard(page, arenaA, '0–0')).toBeVisible();
   link.cut();
   await expect(banner(page)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Back').click();
   await expect(page.getByText(/^Scores as of \d\d:\d\d$/)).toBeVisible();
-  await expect(liveCard(page, arenaA, '0–0')).toBeVisible();
+  await expect(liveCard(page, arenaA, '1–0')).toBeVisible();
 });
 
 test("once nothing is live, Home leads with the club's next fixture and keeps the results", async ({
@@ -126,21 +128,6 @@ test("a quiet day's Home follows a sign-off and a correction, leads on, and open
   await expect(page.getByRole('img', { name: `Week 8: ${position}` })).toBeVisible();
 });
 
-test('the sign-in after a sign-out opens Home', async ({ open, arenaA }) => {
-  const page = await open('member', '/app/settings');
-  await button(page, 'Sign out').click();
-  await typeLogin(page, logins.captain);
-  await expect(liveCard(page, arenaA, '0–0')).toBeVisible();
-});
-
 test("an admin with no club sees the league's next matches", async ({ open }) => {
   await expect(headings(await open('admin'))).toHaveText(['Live now', 'Coming up']);
-});
-
-test.describe('in an empty league', () => {
-  test.use({ standInOptions: { mode: 'empty' } });
-
-  test('Home says that there are no fixtures yet', async ({ open }) => {
-    await expect(headings(await open('admin'))).toHaveText(['No fixtures yet']);
-  });
 });

@@ -1,7 +1,7 @@
 import { colors } from '@floodlit/client/theme';
 import { eventRoutes } from '@floodlit/league/events';
 import { PNG } from 'pngjs';
-import { button, expect, field, setVisibility, socketIsLive, test } from './support';
+import { button, expect, field, setVisibility, signOut, socketIsLive, test } from './support';
 import { eventCard, rsvp } from './support/membership';
 
 const hint = (page) => page.getByText('Add Floodlit to your Home Screen').filter({ visible: true });
@@ -97,9 +97,7 @@ test("an unchanged read costs a 304, yet sign-out leaves none in the browser's c
   await setVisibility(page, 'visible');
   await refetched;
 
-  await button(page, 'Your account').click();
-  await button(page, 'Sign out').click();
-  await expect(button(page, 'Sign in')).toBeVisible();
+  await signOut(page);
   const isCached = (path) =>
     fetch(path, { cache: 'only-if-cached', mode: 'same-origin' }).then(
       ({ ok }) => ok,

@@ -16,7 +16,7 @@ test('offline changes of mind cost no place and raise no error, and a second pho
     await api('admin')(eventRoutes.save, { params: { id }, body });
   }
   await answer('member', 'Quiz');
-  const page = await open('member', '/app/events', { link, reducedMotion: 'reduce' });
+  const page = await open('member', '/app/events', { link });
   await expect(eventCard(page, 'Quiz')).toContainText('1 of 1 going');
 
   link.cut();

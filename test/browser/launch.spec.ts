@@ -81,16 +81,6 @@ test('a launch with no server, 30 days on, shows the last score, timeline and ta
   await expect(page.getByTestId('table-row')).toHaveCount(16);
 });
 
-test('a launch whose fonts never arrive shows the scores and throws nothing', async ({ open, arenaA }) => {
-  const page = await open('member', 'about:blank');
-  await page.route(/\.(ttf|woff2)$/, (route) => route.abort());
-  await Promise.all([page.waitForEvent('requestfailed'), page.goto('/app/')]);
-
-  await socketIsLive(page);
-  await arenaA.goal('home');
-  await expect(liveCard(page, arenaA, '1–0')).toBeVisible();
-});
-
 test('an offline launch remembers that the phone is 10 minutes fast', async ({ open, arenaA }) => {
   await arenaA.kickedOff(ago({ minutes: 12 }));
   const page = await open('member', arenaA.path, { clock: addMinutes(new Date(), 10) });
@@ -102,10 +92,14 @@ test('an offline launch remembers that the phone is 10 minutes fast', async ({ o
   await expect(clock(page)).toHaveText("13'");
 });
 
-test('a network flag stuck at "offline" stops nothing while the server answers', async ({ open, arenaA }) => {
+test('neither missing fonts nor a network flag stuck at "offline" stop anything', async ({
+  open,
+  arenaA,
+}) => {
   const page = await open('member', 'about:blank');
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
-  await page.goto('/app/');
+  await page.route(/\.(ttf|woff2)$/, (route) => route.abort());
+  await Promise.all([page.waitForEvent('requestfailed'), page.goto('/app/')]);
   await page.evaluate(() => dispatchEvent(new Event('offline')));
 
   await liveCard(page, arenaA, '0–0').click();

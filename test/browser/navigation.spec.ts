@@ -1,5 +1,5 @@
 import { gzipSync } from 'node:zlib';
-import { button, expect, liveCard, score, test } from './support';
+import { button, expect, liveCard, saysExactly, score, test, WITH_MOTION } from './support';
 
 /** Matches the scripts that the page doesn't name. */
 async function laterScripts(page) {
@@ -7,7 +7,7 @@ async function laterScripts(page) {
   return ({ pathname }) => pathname.endsWith('.js') && !html.includes(pathname);
 }
 
-test('a linked screen has Home behind it, and each screen its address and title', async ({
+test('a linked or reloaded screen has Home behind it, and each screen its address and title', async ({
   open,
   arenaA,
 }) => {
@@ -16,10 +16,7 @@ test('a linked screen has Home behind it, and each screen its address and title'
   await button(page, 'Back').click();
   await expect(page).toHaveURL('/app/');
   await expect(page).toHaveTitle('Home · Floodlit');
-});
 
-test("the browser's Back returns to Home, also after a reload", async ({ open, arenaA }) => {
-  const page = await open('member');
   await liveCard(page, arenaA, '0–0').click();
   await expect(page).toHaveURL(arenaA.path);
   await page.reload();
@@ -29,16 +26,23 @@ test("the browser's Back returns to Home, also after a reload", async ({ open, a
   await expect(page).toHaveURL('/app/');
 });
 
-test('an unknown link opens Home', async ({ open, arenaA }) => {
+test('a link to no match says so, and an unknown link opens Home', async ({ open, arenaA }) => {
   const page = await open('member', '/app/no/such/screen');
   await expect(liveCard(page, arenaA, '0–0')).toBeVisible();
   await expect(page).toHaveURL('/app/');
+
+  for (const id of [crypto.randomUUID(), 'cut-short']) {
+    await page.goto(`/app/match/${id}`);
+    await expect(saysExactly(page, 'Match not found')).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(liveCard(page, arenaA, '0–0')).toBeVisible();
+  }
 });
 
 test('a sheet is a dialog that its buttons, Escape, a tap outside and a swipe all close', async ({
   open,
 }) => {
-  const page = await open('member');
+  const page = await open('member', '/app/', WITH_MOTION);
   const sheet = page.getByRole('dialog', { name: 'Your account' });
   const title = sheet.getByRole('heading');
   const swipeDown = async () => {

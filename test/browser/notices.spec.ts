@@ -11,6 +11,7 @@ import {
   expect,
   field,
   logins,
+  loseAnswer,
   relaunchOffline,
   setVisibility,
   sheet,
@@ -54,7 +55,7 @@ test('an announcement reaches the bell and Home, is read offline, and then count
   await office
     .getByLabel('Pinned until')
     .fill(dayLabel(addDays(new Date(), 3).getTime(), 'UTC', 'yyyy-MM-dd'));
-  await office.route('**/admin/announcements/*', (route) => route.fetch().then(() => route.abort()), {
+  await office.route('**/admin/announcements/*', loseAnswer, {
     times: 1,
   });
   await button(office, 'Send announcement').dblclick();

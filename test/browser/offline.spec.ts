@@ -1,10 +1,8 @@
-import { deskRoutes } from '@floodlit/league/desk';
 import { eventRoutes } from '@floodlit/league/events';
-import { officeRoutes } from '@floodlit/league/office';
 import { playerRoutes } from '@floodlit/league/players';
-import { banner, button, expect, relaunchOffline, socketIsLive } from './support';
+import { banner, button, expect, relaunchOffline, says, socketIsLive } from './support';
 import { eventCard } from './support/membership';
-import { choice, says, test } from './team/support';
+import { choice, test } from './team/support';
 
 const DAY_MS = 86_400_000;
 
@@ -15,39 +13,24 @@ const onDisk = (page, path) => () =>
     `:${path}`,
   );
 
-/** A phone whose random waits come out short. */
-async function openLucky(open, login, path) {
-  const page = await open(login, 'about:blank', { reducedMotion: 'reduce' });
-  await page.addInitScript(() => {
-    const { random } = Math;
-    Math.random = () => random() / 30;
-  });
-  await page.goto(path);
-  await socketIsLive(page);
-  return page;
-}
-
-async function editMember(api, id, changes) {
-  const member = (await api('admin')(officeRoutes.members)).members.find((listed) => listed.id === id);
-  await api('admin')(officeRoutes.saveMember, { params: { id }, body: { ...member, ...changes } });
-}
-
 test('screens that were left have the changes made since, after an offline restart', async ({
   open,
   api,
+  editMember,
   next,
 }) => {
   const event = (await api('captain')(eventRoutes.list)).events.find(({ title }) => title.includes('mixer'));
   await api('captain')(eventRoutes.rsvp, { params: event, body: { answer: 'going' } });
   const [leader] = (await api('captain')(playerRoutes.leaderboards)).M.goals;
   const [otherLeader] = (await api('captain')(playerRoutes.leaderboards)).F.goals;
-  const page = await openLucky(open, 'captain', '/app/events');
+  const page = await open('captain', '/app/events', { shortWaits: true });
+  await socketIsLive(page);
   await expect(eventCard(page, event.title)).toBeVisible();
   await page.getByRole('tab', { name: 'Home' }).click();
   for (const path of ['/leaderboards', '/team/duties']) await expect.poll(onDisk(page, path)).not.toBe('');
 
   await api('admin')(eventRoutes.cancel, { params: event });
-  for (const { id } of [leader, otherLeader]) await editMember(api, id, { name: 'Robin Corrected' });
+  for (const { id } of [leader, otherLeader]) await editMember(id, { name: 'Robin Corrected' });
   await next.mark((await next.dugout()).players, 'injured');
   await expect.poll(onDisk(page, '/events')).toMatch(/"\w*[cC]ancelled\w*":(true|")/);
   await expect
@@ -66,17 +49,16 @@ test('screens that were left have the changes made since, after an offline resta
 
 test('a captain who opened only Home marks the squad offline, and loses its records with the role', async ({
   open,
-  api,
+  editMember,
   live,
   next,
+  arenaA,
   standIn,
 }) => {
-  await api('admin')(deskRoutes.award, {
-    params: live.params,
-    body: { homeGoals: 0, awayGoals: 0, reason: 'Fog' },
-  });
+  await arenaA.award(0, 0);
   await next.mark((await next.dugout()).players, 'not_coming');
-  const page = await openLucky(open, 'captain', '/app/');
+  const page = await open('captain', '/app/', { shortWaits: true });
+  await socketIsLive(page);
   const captainsPaths = [`/matches/${next.id}/dugout`, '/team/duties', '/team/due'];
   for (const path of [...captainsPaths, `match:${next.id}`])
     await expect.poll(onDisk(page, path)).not.toBe('');
@@ -87,7 +69,7 @@ test('a captain who opened only Home marks the squad offline, and loses its reco
   await button(page, 'Save availability').click();
   await expect(says(page, 'Waiting to send').first()).toBeVisible();
 
-  await editMember(api, standIn.league.accounts.captain.id, { role: 'member' });
+  await editMember(standIn.league.accounts.captain.id, { role: 'member' });
   await page.context().setOffline(false);
   for (const path of captainsPaths) await expect.poll(onDisk(page, path)).toBe('');
 });

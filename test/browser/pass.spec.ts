@@ -2,7 +2,7 @@ import { members } from '@floodlit/server/records/members/tables';
 import { addDays } from 'date-fns/addDays';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
-import { appIsSaved, banner, button, expect, expectAccessible, test } from './support';
+import { appIsSaved, banner, expect, expectAccessible, signOut, test } from './support';
 
 const photoUrl = 'https://photos.example/member.png';
 
@@ -13,11 +13,7 @@ test('never opened before, the Pass shows offline 30 days later, with its photo 
 }) => {
   const { name, memberNo, season } = standIn.league.accounts.member;
   await standIn.store.db.update(members).set({ photoUrl });
-  const page = await open('member', 'about:blank', {
-    link,
-    serviceWorkers: 'allow',
-    reducedMotion: 'reduce',
-  });
+  const page = await open('member', 'about:blank', { link, serviceWorkers: 'allow' });
   const isPhotoKept = () => page.evaluate(async (url) => Boolean(await caches.match(url)), photoUrl);
   const photo = { contentType: 'image/png', body: PNG.sync.write(new PNG({ width: 90, height: 90 })) };
   let isOnline = true;
@@ -42,7 +38,6 @@ test('never opened before, the Pass shows offline 30 days later, with its photo 
   await expectAccessible(page);
 
   await page.getByRole('tab', { name: 'Home' }).click();
-  await button(page, 'Your account').click();
-  await button(page, 'Sign out').click();
+  await signOut(page);
   await expect.poll(isPhotoKept).toBe(false);
 });

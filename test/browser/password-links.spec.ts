@@ -1,5 +1,15 @@
 import { accountRoutes } from '@floodlit/league/accounts';
-import { button, expect, expectAccessible, field, liveCard, logins, test, typeLogin } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  liveCard,
+  logins,
+  signOut,
+  test,
+  typeLogin,
+} from './support';
 
 test("a stranger's guesses shut out neither a known browser nor the holder of the mailbox", async ({
   open,
@@ -11,8 +21,7 @@ test("a stranger's guesses shut out neither a known browser nor the holder of th
     standIn.server.inject({ method: 'POST', url: path, body: { email, ...body } });
   const known = await open(null);
   await typeLogin(known, logins.member);
-  await button(known, 'Your account').click();
-  await button(known, 'Sign out').click();
+  await signOut(known);
 
   for (let guess = 0; guess < 10; guess++) await asStranger(accountRoutes.signIn, { password: 'a guess' });
   expect((await asStranger(accountRoutes.signIn, logins.member)).statusCode).toBe(429);

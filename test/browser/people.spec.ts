@@ -1,13 +1,12 @@
 import { playerRoutes } from '@floodlit/league/players';
 import { banner, button, expect, expectAccessible, score, test } from './support';
 
-const STILL = { reducedMotion: 'reduce' };
 const mainTab = (page, options) => page.getByRole('tablist', { name: 'Main' }).getByRole('tab', options);
 
 test('More leads to Leaderboards, a player, that match and club, and back again', async ({ open, api }) => {
   const [leader] = (await api('member')(playerRoutes.leaderboards)).M.goals;
   const { gameweeks } = await api('member')(playerRoutes.one, { params: { id: leader.id } });
-  const page = await open('member', '/app/more', STILL);
+  const page = await open('member', '/app/more');
   await expect(button(page, 'Your profile, Theo Marsh')).toBeVisible();
   await expect(button(page, 'Team Admin')).toBeHidden();
   await expectAccessible(page);
@@ -38,7 +37,7 @@ test('More leads to Leaderboards, a player, that match and club, and back again'
 test("each tab and each of More's rows opens its screen, and the tab bar stays where it should", async ({
   open,
 }) => {
-  const page = await open('captain', '/app/events', STILL);
+  const page = await open('captain', '/app/events');
   await expect(mainTab(page)).toHaveText([/Home/, /Fixtures/, /Pass/, /Table/, /More/]);
   for (const name of ['Fixtures', 'Pass', 'Table', 'More']) {
     await mainTab(page, { name }).click();
@@ -62,7 +61,7 @@ test('the directory pages, searches as you type and filters, with or without a s
   api,
 }) => {
   const { players, total } = await api('member')(playerRoutes.directory, { query: { limit: 500 } });
-  const page = await open('member', '/app/directory', { link, ...STILL });
+  const page = await open('member', '/app/directory', { link });
   const rows = page.getByTestId('directory-row');
   const search = page.getByRole('searchbox');
   await expect(page.getByText(`${total} members`)).toBeVisible();
@@ -85,10 +84,9 @@ test('the directory pages, searches as you type and filters, with or without a s
   await expectAccessible(page);
   await button(page, 'Apply').click();
   await expect(rows).toHaveText([/Larkhill Rovers.*GK/, /Larkhill Rovers.*GK/]);
-  const saved = await page.evaluate(() =>
-    Object.keys(localStorage).filter((key) => /\/players(?!\/)/.test(key)),
-  );
-  expect(saved, 'searches stay off the disk').toHaveLength(1);
+  const saved = () =>
+    page.evaluate(() => Object.keys(localStorage).filter((key) => /\/players(?!\/)/.test(key)));
+  await expect.poll(saved, 'searches stay off the disk').toHaveLength(1);
 
   link.cut();
   await expect(banner(page)).toBeVisible();

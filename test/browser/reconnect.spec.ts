@@ -40,48 +40,38 @@ test('a silently dead link shows the banner within 10 s, and the score catches u
   await expect(banner(page)).toBeHidden();
 });
 
-test('a goal scored while the socket died in a pocket shows within 5 s of coming back', async ({
-  page,
-  link,
-  arenaA,
-}) => {
-  await setVisibility(page, 'hidden');
-  link.stall();
-  link.restore();
-  await arenaA.goal('away');
+test('however the socket dies, what was missed shows on reconnect', async ({ page, link, arenaA }) => {
+  await test.step('in a pocket: within 5 s of coming back', async () => {
+    await setVisibility(page, 'hidden');
+    link.stall();
+    link.restore();
+    await arenaA.goal('away');
+    await setVisibility(page, 'visible');
+    await expect(score(page)).toHaveText('0–1', { timeout: 5_000 });
+    await arenaA.goal('home');
+    await expect(score(page)).toHaveText('1–1', { timeout: 5_000 });
+  });
 
-  await setVisibility(page, 'visible');
-  await expect(score(page)).toHaveText('0–1', { timeout: 5_000 });
+  await test.step('in a change of network, though it still looks open', async () => {
+    link.stall();
+    await page.context().setOffline(true);
+    await arenaA.goal('home');
+    link.restore();
+    await page.context().setOffline(false);
+    await expect(score(page)).toHaveText('2–1', { timeout: 5_000 });
+    await expect(banner(page)).toBeHidden();
+  });
 
-  await arenaA.goal('home');
-  await expect(score(page)).toHaveText('1–1', { timeout: 5_000 });
-});
-
-test('a change of network replaces a socket that still looks open', async ({ page, link, arenaA }) => {
-  link.stall();
-  await page.context().setOffline(true);
-  await arenaA.goal('home');
-  link.restore();
-
-  await page.context().setOffline(false);
-  await expect(score(page)).toHaveText('1–0', { timeout: 5_000 });
-  await expect(banner(page)).toBeHidden();
-});
-
-test('full time, recorded while the phone was cut off, shows on reconnect', async ({
-  page,
-  link,
-  arenaA,
-}) => {
-  link.cut();
-  await expect(banner(page)).toBeVisible();
-  await arenaA.goal('away');
-  await arenaA.whistle('fulltime');
-
-  link.restore();
-  await expect(clock(page)).toHaveText('Full time');
-  await expect(score(page)).toHaveText('0–1');
-  await expect(banner(page)).toBeHidden();
+  await test.step('cut off until after full time', async () => {
+    link.cut();
+    await expect(banner(page)).toBeVisible();
+    await arenaA.goal('away');
+    await arenaA.whistle('fulltime');
+    link.restore();
+    await expect(clock(page)).toHaveText('Full time');
+    await expect(score(page)).toHaveText('2–2');
+    await expect(banner(page)).toBeHidden();
+  });
 });
 
 test('a late answer that says 0–0 does not undo a pushed 1–0', async ({ page, link, arenaA }) => {

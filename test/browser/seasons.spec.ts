@@ -1,4 +1,3 @@
-import { deskRoutes } from '@floodlit/league/desk';
 import { involves } from '@floodlit/league/matches';
 import { officeRoutes } from '@floodlit/league/office';
 import { playerRoutes } from '@floodlit/league/players';
@@ -14,10 +13,10 @@ import {
   setVisibility,
   sheet,
   socketIsLive,
+  tab,
   test,
 } from './support';
 
-const tab = (page, name) => page.getByRole('tab', { name }).first();
 const named = (page, name) => page.getByRole('button', { name }).first();
 const rows = (page) => page.getByTestId('table-row');
 
@@ -25,11 +24,6 @@ async function pickSeason(page, name) {
   await named(page, /^Season .*, choose another/).click();
   await sheet(page).getByRole('radio', { name }).click();
   await expect(sheet(page)).toBeHidden();
-}
-
-function editMember(api, standIn, id, changes) {
-  const member = standIn.league.members.find((listed) => listed.id === id);
-  return api('admin')(officeRoutes.saveMember, { params: { id }, body: { ...member, ...changes } });
 }
 
 test('an old table leads to a club that has left, its match and its player, as direct links do', async ({
@@ -43,7 +37,7 @@ test('an old table leads to a club that has left, its match and its player, as d
     season,
   } = standIn.league;
   const former = old.clubs.find(({ id }) => !idsOf(clubs).includes(id));
-  const page = await open('member', '/app/table', { reducedMotion: 'reduce' });
+  const page = await open('member', '/app/table');
   await pickSeason(page, old.season);
   await expect(rows(page)).toHaveCount(old.clubs.length);
   await expect(page.getByTestId('table-note')).toContainText(`3 points deducted${old.adjustments[0].reason}`);
@@ -92,6 +86,7 @@ test('an old table leads to a club that has left, its match and its player, as d
 test('a closed season is fetched once, and again only when a name in it is corrected', async ({
   open,
   api,
+  editMember,
   standIn,
 }) => {
   const {
@@ -115,11 +110,11 @@ test('a closed season is fetched once, and again only when a name in it is corre
   await socketIsLive(page);
   await Promise.all([
     page.waitForResponse(/\/me$/),
-    editMember(api, standIn, standIn.league.accounts.vice.id, { role: 'member' }),
+    editMember(standIn.league.accounts.vice.id, { role: 'member' }),
   ]);
   expect(fetched).toHaveLength(2);
 
-  await editMember(api, standIn, scorer.id, { name: 'Robin Corrected' });
+  await editMember(scorer.id, { name: 'Robin Corrected' });
   await expect(leader).toContainText('Robin Corrected');
   await relaunchOffline(page, page.url());
   await expect(banner(page).last()).toBeVisible();
@@ -144,12 +139,7 @@ test('a new season moves an open app over, and one that was off, and asks a memb
   await expect(leftOut.getByTestId('pass-holder')).toBeVisible();
   await asleep.goto('about:blank');
 
-  for (const { id } of [arenaA, arenaB]) {
-    await api('admin')(deskRoutes.award, {
-      params: { id },
-      body: { homeGoals: 3, awayGoals: 0, reason: 'Fog' },
-    });
-  }
+  for (const desk of [arenaA, arenaB]) await desk.award(3, 0);
   const clubIds = idsOf(clubs).filter((id) => id !== arenaA.away.id);
   const memberIds = idsOf(
     players.filter(({ id, clubId }) => id !== accounts.member.id && clubIds.includes(clubId)),
@@ -176,6 +166,7 @@ test('a new season moves an open app over, and one that was off, and asks a memb
 test('a captain hears that a starter has left, sees the gap, and fills it', async ({
   open,
   api,
+  editMember,
   standIn,
   arenaA,
 }) => {
@@ -188,7 +179,7 @@ test('a captain hears that a starter has left, sees the gap, and fills it', asyn
   await touchline.submit(starters);
   await arenaA.whistle('fulltime');
   await touchlineAt(api('captain'), arenaA.id).confirm();
-  await editMember(api, standIn, leaver.id, { clubId: arenaA.away.id });
+  await editMember(leaver.id, { clubId: arenaA.away.id });
 
   const page = await open('captain', '/app/team');
   await expect(named(page, `${leaver.name}, left on`)).toBeVisible();

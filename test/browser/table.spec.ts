@@ -4,15 +4,18 @@ import { involves } from '@floodlit/league/matches';
 import { officeRoutes } from '@floodlit/league/office';
 import { tableRoutes } from '@floodlit/league/table';
 import { lateIn } from '../support/desk';
-import { banner, button, expect, expectAccessible, score, socketIsLive, test } from './support';
-
-const tab = (page, name) => page.getByRole('tab', { name }).first();
-const ownRow = (page) => page.getByRole('button', { name: ', your club' });
-const awardWin = (api, { id }) =>
-  api('admin')(deskRoutes.award, {
-    params: { id },
-    body: { homeGoals: 3, awayGoals: 0, reason: 'Abandoned' },
-  });
+import {
+  banner,
+  button,
+  expect,
+  expectAccessible,
+  ownTableRow,
+  score,
+  socketIsLive,
+  tab,
+  test,
+  WITH_MOTION,
+} from './support';
 
 test('on a small phone, an open table follows a signed result, and leads to difficulty and a club', async ({
   open,
@@ -22,17 +25,16 @@ test('on a small phone, an open table follows a signed result, and leads to diff
 }) => {
   const { rows } = await api('member')(tableRoutes.table);
   const { points } = rows.find(({ clubId }) => clubId === arenaA.home.id);
-  const page = await open('member', '/app/table', {
-    viewport: { width: 320, height: 640 },
-    reducedMotion: 'reduce',
-  });
+  const page = await open('member', '/app/table', { viewport: { width: 320, height: 640 } });
   const names = rows.map(({ clubId }) => standIn.league.clubs.find(({ id }) => id === clubId).name);
   await expect(page.getByTestId('table-row')).toContainText(names);
   await expect(page.getByText('Pts', { exact: true })).toBeInViewport({ ratio: 1 });
-  await expect(ownRow(page)).toHaveAccessibleName(new RegExp(` ${points} points. Played 7,`));
+  await expect(ownTableRow(page)).toHaveAccessibleName(new RegExp(` ${points} points. Played 7,`));
   await socketIsLive(page);
-  await awardWin(api, arenaA);
-  await expect(ownRow(page)).toHaveAccessibleName(new RegExp(` ${points + 3} points. Played 8,.*, won$`));
+  await arenaA.award(3, 0, 'Abandoned');
+  await expect(ownTableRow(page)).toHaveAccessibleName(
+    new RegExp(` ${points + 3} points. Played 8,.*, won$`),
+  );
   await expectAccessible(page);
 
   const next = standIn.league.matches.find((match) => match.week === 9 && involves(match, arenaA.home.id));
@@ -42,12 +44,12 @@ test('on a small phone, an open table follows a signed result, and leads to diff
   });
   await tab(page, 'Difficulty').click();
   await expect(page.getByTestId('difficulty-row')).toHaveCount(16);
-  await expect(ownRow(page)).toHaveAccessibleName(
+  await expect(ownTableRow(page)).toHaveAccessibleName(
     /club. Week 8: under way or played. Week 9: no match. Week 10: .+ of 5 and .+ Week 12: [^.]+$/,
   );
   await expectAccessible(page);
 
-  await ownRow(page).click();
+  await ownTableRow(page).click();
   await expect(page).toHaveURL(`/app/club/${arenaA.home.id}`);
   await expect(page.getByRole('group', { name: 'Played: 8' })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Goalkeepers' })).toBeVisible();
@@ -66,7 +68,7 @@ test('Home and Match open their bells, and the clubs and players that they name'
 }) => {
   const [scorer, provider] = arenaA.home.starters;
   await arenaA.goal('home', { playerId: scorer.id, assistId: provider.id });
-  const page = await open('member');
+  const page = await open('member', '/app/', WITH_MOTION);
   const visit = async (control, path) => {
     await control.click();
     await expect(page).toHaveURL(path);
@@ -92,7 +94,7 @@ test('Home and Match open their bells, and the clubs and players that they name'
 
 test('neither a 5xx nor a timeout costs the table, on screen or on disk', async ({ open, api, arenaA }) => {
   const page = await open('member', '/app/table', { clock: new Date() });
-  await expect(ownRow(page)).toHaveAccessibleName(/Played 7/);
+  await expect(ownTableRow(page)).toHaveAccessibleName(/Played 7/);
   await socketIsLive(page);
   const isTable = ({ pathname }) => pathname === tableRoutes.table.path;
   const nextTable = (event) => page.waitForEvent(event, (request) => isTable(new URL(request.url())));
@@ -105,19 +107,19 @@ test('neither a 5xx nor a timeout costs the table, on screen or on disk', async 
     params: { id: randomUUID() },
     body: { clubId: arenaA.away.id, points: -1, reason: 'Unpaid fees' },
   });
-  await awardWin(api, arenaA);
+  await arenaA.award(3, 0, 'Abandoned');
   await expect(banner(page)).toBeVisible();
-  await expect(ownRow(page)).toHaveAccessibleName(/Played 7/);
+  await expect(ownTableRow(page)).toHaveAccessibleName(/Played 7/);
 
   let isSilent = true;
   await page.route(isTable, (route) => (isSilent ? undefined : route.continue()));
   await Promise.all([nextTable('request'), page.reload()]);
-  await expect(ownRow(page)).toHaveAccessibleName(/Played 7/);
+  await expect(ownTableRow(page)).toHaveAccessibleName(/Played 7/);
   await Promise.all([nextTable('requestfailed'), page.clock.fastForward(10_000)]);
   await expect(page.getByTestId('table-row')).toHaveCount(16);
 
   isSilent = false;
   await page.clock.fastForward(10_000);
-  await expect(ownRow(page)).toHaveAccessibleName(/Played 8/);
+  await expect(ownTableRow(page)).toHaveAccessibleName(/Played 8/);
   await expect(banner(page)).toBeHidden();
 });

@@ -1,5 +1,16 @@
 import type { Page } from '@playwright/test';
-import { ago, banner, button, expect, liveCard, score, socketIsLive, test, timeline } from './support';
+import {
+  ago,
+  banner,
+  button,
+  expect,
+  liveCard,
+  score,
+  socketIsLive,
+  test,
+  timeline,
+  WITH_MOTION,
+} from './support';
 
 /** Counts the page's pops and vibrations, and lists what it tells a screen reader. */
 async function recordCheers(page: Page) {
@@ -96,7 +107,7 @@ test('a new goal is cheered once; catching up, corrections, cards and going back
   link,
   standIn,
 }) => {
-  const page = await open('member', '/app/', { link });
+  const page = await open('member', '/app/', { ...WITH_MOTION, link });
   await liveCard(page, arenaA, '0–0').click();
   await socketIsLive(page);
   const cheers = await recordCheers(page);

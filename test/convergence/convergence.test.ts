@@ -32,7 +32,7 @@ const scenario = fc.record({
   jitter: fc.constantFrom(0, 0.5, 0.999),
 });
 
-/** Rare enough that a quick run would miss it: reads that the old server answers, and a first socket on the new. */
+/** A backup is restored between the launch's reads and its first socket. Random runs seldom find this. */
 const restoreDuringLaunch = () => ({
   start: history.steps.findIndex(({ cause }) => cause === 'restore') - 1,
   fates: [[1_000], ...Array(20).fill([10])],

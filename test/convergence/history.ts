@@ -17,7 +17,7 @@ const isOfType =
   ({ type }) =>
     type === wanted;
 
-/** Subscribes, and gives a function that returns all that has arrived, ending with a new pong. It can wait for a message first. */
+/** Subscribes, and gives a function that takes every message up to a new pong, first waiting for `awaited`. */
 async function listen(member, matchIds) {
   const headers = { authorization: `Bearer ${await member.accessToken()}` };
   const socket = new WebSocket(member.baseUrl + LIVE_PATH, { headers });
@@ -38,8 +38,8 @@ async function listen(member, matchIds) {
 }
 
 /**
- * Makes random changes to six matches, an event and a member's notices on the real server, and notes after each what it pushed,
- * its pong, and its answer to every read.
+ * Makes random changes on the real server, to six matches, an event and a member's notices. After each, it
+ * records the server's pushed messages, its pong and its answer to every read.
  */
 export async function recordHistory(standIn, length) {
   const [chance, noticeChance, eventChance] = ['convergence', 'notices', 'events'].map((seed) =>

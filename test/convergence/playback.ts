@@ -31,7 +31,7 @@ export function playBack(steps, { fates, sparesPings }) {
 
   const virtual = (at) => (Array.isArray(at) ? at.map(virtual) : virtualTimes.get(at));
 
-  /** With pings spared a socket outlives its losses, so no reconnect comes to hide them. */
+  /** With `sparesPings`, pings and pongs always arrive, so no reconnect repairs a lost message. */
   function carry({ type }, arrive) {
     if (sparesPings && (type === 'ping' || type === 'pong')) setTimeout(arrive, SOUND_MS);
     else transmit(arrive);

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { alerts } from '@floodlit/server/features/alerts/tables';
-import { jobs, queueJobs } from '@floodlit/server/platform/jobs/queue';
+import { jobs } from '@floodlit/server/platform/jobs/queue';
 import { receipts, sessions } from '@floodlit/server/records/members/loginTables';
 import { noticeRecipients, notices } from '@floodlit/server/records/notices/tables';
 import { like, sql } from 'drizzle-orm';
 import { expect, onTestFinished, vi } from 'vitest';
 import { ago, test } from './support';
+import { queueQuietly } from './support/jobs';
 
 test('old alerts, notices, sessions, receipts and jobs go by themselves, and younger ones stay', async ({
   startServer,
@@ -26,7 +27,7 @@ test('old alerts, notices, sessions, receipts and jobs go by themselves, and you
     await db.insert(receipts).values({ memberId, writeId: randomUUID(), createdAt });
   }
   for (const days of [13, 15]) {
-    await queueJobs({ db, announce() {} }, { name: `old ${days}` }, [null]);
+    await queueQuietly(db, `old ${days}`);
     await db
       .update(jobs)
       .set({ state: 'failed', completedOn: ago({ days }) })

@@ -56,6 +56,8 @@ export async function openDesk(call: Api['call'], id: string) {
       call(deskRoutes.stopPlay, { params: { id, stoppageId: randomUUID() }, body: { reason } }),
     callOff: (kind: CalledOff['kind'], reason: string) =>
       call(deskRoutes.callOff, { params, body: { kind, reason } }),
+    award: (homeGoals: number, awayGoals: number, reason = 'Fog') =>
+      call(deskRoutes.award, { params, body: { homeGoals, awayGoals, reason } }),
     move: (scheduledKickoff: string) => call(deskRoutes.move, { params, body: { scheduledKickoff } }),
     /** Corrects the time of the kick-off. */
     kickedOff: (at: string) =>

@@ -24,7 +24,7 @@ function createWire() {
   let freeAt = 0;
   return {
     bitsPerSecond: Infinity,
-    /** Counts from when the bytes were ready, so that a late timer loses no speed. */
+    /** Waits until the bytes have been sent, counting from `readyAt` so that late timers don't slow the link. */
     async send(bytes: number, readyAt: number) {
       freeAt = Math.max(freeAt, readyAt) + (bytes * 8_000) / this.bitsPerSecond;
       const wait = freeAt - performance.now();

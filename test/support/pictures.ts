@@ -11,7 +11,7 @@ interface Block {
 const filled = (width: number, height: number, background: string) =>
   ({ create: { width, height, background, channels: 4 } }) as const;
 
-// Not from SVG: a server in the same process turns that format off for all of it.
+// Not drawn as SVG, because the server turns sharp's SVG reader off for the whole process.
 const drawn = (size: number, ground: string, blocks: Block[]) =>
   sharp(filled(size, size, ground))
     .composite(
@@ -30,7 +30,7 @@ export const crestFile = (colour = 'teal') =>
     { colour: 'gold', left: 120, top: 100, width: 160, height: 160 },
   ]);
 
-/** A JPEG as a phone saves it: on its side, with a tag that says so, and its place. Upright, the shirt is below. */
+/** A JPEG as a phone saves it: sideways, with orientation and GPS tags. When upright, the shirt is below. */
 export async function photoFile() {
   const portrait = await drawn(800, 'skyblue', [
     { colour: 'peru', left: 250, top: 160, width: 300, height: 340 },

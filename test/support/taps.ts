@@ -1,8 +1,8 @@
 import type { BrowserContext, Locator } from '@playwright/test';
 
 /**
- * Dates a test's taps as a person would make them, however fast or slow the machine: a second apart
- * or more, but 150 ms within a `dblclick` or a `doubleTap`. Nothing waits.
+ * Sets each tap's `timeStamp`, so that the double-tap guard acts the same on a fast machine and a slow one.
+ * Taps are at least a second apart, but 150 ms within a `dblclick` or a `doubleTap`.
  */
 export const paceTaps = (context: BrowserContext) =>
   context.addInitScript(() => {

@@ -11,7 +11,7 @@ test("the admin reads both clubs' reasons for a dispute, and keeps them after se
 }) => {
   await arenaA.whistle('fulltime');
   await touchlineAt(api('rival'), arenaA.id).dispute('We scored.');
-  const captain = await open('captain', `/app/team/${arenaA.id}/signoff`, { reducedMotion: 'reduce' });
+  const captain = await open('captain', `/app/team/${arenaA.id}/signoff`);
   await button(captain, 'Give your club’s reason').click();
   await field(captain, 'Reason').fill('It was offside.');
   await button(captain, 'Send dispute').click();

@@ -1,5 +1,5 @@
 import { crestFile, photoFile } from '../../support/pictures';
-import { appIsSaved, banner, button, expect, expectAccessible } from '../support';
+import { appIsSaved, banner, button, expect, expectAccessible, signOut } from '../support';
 import { finishSheet, goTo, press, pressInTurn, section, sheet } from '../support/console';
 import { choosePictures, nameLeague } from '../support/newLeague';
 import { test } from './fixtures';
@@ -13,7 +13,7 @@ test("a league's name, arenas and pictures reach an open app and the offline Pas
   standIn,
   arenaA: { home, away },
 }) => {
-  const phone = await open('member', '/app/', { link, serviceWorkers: 'allow', reducedMotion: 'reduce' });
+  const phone = await open('member', '/app/', { link, serviceWorkers: 'allow' });
   const page = await openConsole();
   const [crest, photo] = await Promise.all([crestFile('crimson'), photoFile()]);
   await nameLeague(page, 'Weir Sevens', await crestFile());
@@ -60,8 +60,7 @@ test("a league's name, arenas and pictures reach an open app and the offline Pas
 
   link.restore();
   await phone.getByRole('tab', { name: 'Home' }).click();
-  await button(phone, 'Your account').click();
-  await button(phone, 'Sign out').click();
+  await signOut(phone);
   await expect(button(phone, 'First time here?')).toBeVisible();
   await expect(phone.getByTestId('league-mark')).toHaveText('Weir Sevens');
   await expect.poll(isPhotoKept).toBe(false);

@@ -25,7 +25,7 @@ test('a first admin sets a password, and fills an empty league from spreadsheets
   standIn,
   api,
 }) => {
-  const page = await open(null, '/console/', { reducedMotion: 'reduce' });
+  const page = await open(null, '/console/');
   await setPasswordByCode(page, logins.admin, standIn.mail.nextCode);
   const firstStep = page.getByRole('link', { name: 'Import clubs' });
   await expect(firstStep).toBeVisible();

@@ -37,7 +37,7 @@ test('accounts, results and notes arrive in the inbox, and leave it once decided
   await arenaA.whistle('fulltime');
   await expect(section(page, 'Unsigned results')).toContainText('1–0');
 
-  const captain = await open('captain', `/app/team/${arenaA.id}/signoff`, { reducedMotion: 'reduce' });
+  const captain = await open('captain', `/app/team/${arenaA.id}/signoff`);
   await button(captain, 'Confirm with a note').click();
   await field(captain, 'Note to the admin').fill('The scorer is wrong');
   await button(captain, 'Confirm and send').click();

@@ -1,6 +1,6 @@
 import { matchRoutes } from '@floodlit/league/matches';
 import { inboxRoutes, teamRoutes } from '@floodlit/league/team';
-import { expect, expectAccessible, field } from '../support';
+import { expect, expectAccessible, field, loseAnswer } from '../support';
 import { finishSheet, lineupRow, press, section, sheet } from '../support/console';
 import { test } from './fixtures';
 
@@ -58,7 +58,7 @@ test("a fixture is moved, streamed, awarded, lined up and back-dated, in the lea
   await expect(sheet(page).getByRole('alert')).toContainText('At least 2 women');
   await expectAccessible(page);
   for (const player of [men[5], women[1]]) await toggle(player);
-  await page.route('**/lineups/*', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route('**/lineups/*', loseAnswer, { times: 1 });
   await finishSheet(page, 'Save lineup');
   await expect(section(page, 'Lineups')).toContainText('7 starters');
   const { lineups } = await api('member')(matchRoutes.lineups, { params: { id } });

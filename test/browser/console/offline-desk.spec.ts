@@ -11,7 +11,7 @@ import {
   scoreOf,
   scoreText,
 } from '@floodlit/league/matches';
-import { appIsSaved, expect, expectAccessible, score, socketIsLive, timeline } from '../support';
+import { appIsSaved, expect, expectAccessible, score, socketIsLive, stored, timeline } from '../support';
 import { blowWhistle, finishSheet, goTo, press, recordGoal, section, sheet } from '../support/console';
 import { withSkippedTime } from '../support/skipping';
 import { test } from './fixtures';
@@ -20,8 +20,6 @@ import { test } from './fixtures';
 const FILE =
   process.env.TIMELINES ?? fileURLToPath(new URL('../../../dev/replay/example.json', import.meta.url));
 const PHONE_IS_SLOW_MS = 7 * MINUTE_MS;
-
-const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 test('a whole match is recorded offline, with the tab closed twice, and reaches a member as it was played', async ({
   open,

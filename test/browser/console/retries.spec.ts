@@ -1,13 +1,8 @@
-import { ago, button, expect, expectAccessible, socketIsLive } from '../support';
+import { ago, button, expect, expectAccessible, loseAnswer, socketIsLive } from '../support';
 import { blowWhistle, finishSheet, press, recordGoal, section, sheet } from '../support/console';
 import { test } from './fixtures';
 
 const EVENT = '**/admin/matches/*/events/*';
-
-async function loseAnswer(route) {
-  await route.fetch();
-  await route.abort();
-}
 
 test('a double tap or a lost answer records once, and a refusal says why', async ({
   openConsole,
@@ -57,9 +52,8 @@ test('entries that failed outlive their tab, and send themselves in order, at th
   await nextTab.goto(url);
   await expect(button(section(nextTab, 'Arena A'), 'Second half')).toBeVisible();
   await expect(nextTab.getByTestId('unsaved')).toHaveCount(0);
-  const match = await arenaA.snapshot();
-  expect(match).toMatchObject({ status: 'halftime', homeGoals: 1, awayGoals: 1 });
-  expect(Date.parse(match.halftimeAt)).toBeLessThanOrEqual(closedAt);
+  await expect.poll(arenaA.snapshot).toMatchObject({ status: 'halftime', homeGoals: 1, awayGoals: 1 });
+  expect(Date.parse((await arenaA.snapshot()).halftimeAt)).toBeLessThanOrEqual(closedAt);
 });
 
 test('a refused entry holds up no other, and a goal that two people recorded is asked about', async ({

@@ -8,7 +8,7 @@ test('a scorer has only the desk, picks a player by shirt, and loses a match onc
   api,
   arenaA,
 }) => {
-  const page = await open(null, '/console/league/members', { reducedMotion: 'reduce' });
+  const page = await open(null, '/console/league/members');
   const refused: string[] = [];
   page.on('response', (answer) => answer.status() === 403 && refused.push(answer.url()));
   await typeLogin(page, logins.scorer);

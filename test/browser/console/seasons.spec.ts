@@ -1,5 +1,4 @@
 import { accountRoutes } from '@floodlit/league/accounts';
-import { deskRoutes } from '@floodlit/league/desk';
 import { matchRoutes } from '@floodlit/league/matches';
 import { expect, expectAccessible } from '../support';
 import {
@@ -78,12 +77,7 @@ test('a draft is prepared while the season runs, then opened, and the old season
   await expect(section(page, 'Matches to be cancelled')).toContainText('Week 9');
   await expect(page.getByRole('button', { name: 'Open Next' })).toBeDisabled();
   await expectAccessible(page);
-  for (const { id } of [arenaA, arenaB]) {
-    await api('admin')(deskRoutes.award, {
-      params: { id },
-      body: { homeGoals: 1, awayGoals: 0, reason: 'Lights failed' },
-    });
-  }
+  for (const desk of [arenaA, arenaB]) await desk.award(1, 0);
   await press(page, 'Open Next');
   await finishSheet(page, 'Open the season', { [`Type ${season} to end that season`]: season });
   await expect(page.getByText('Season Next')).toBeVisible();

@@ -5,7 +5,7 @@ import { test } from './fixtures';
 
 test('only an admin gets in, for as long as they are one', async ({ open, api }) => {
   // The app's session in the same browser is not the console's.
-  const page = await open('admin', '/console/', { reducedMotion: 'reduce' });
+  const page = await open('admin', '/console/');
   await typeLogin(page, { ...logins.member, password: 'not-the-password' });
   await expect(page.getByRole('alert')).toContainText(/password/i);
   await expectAccessible(page);
@@ -28,5 +28,5 @@ test('only an admin gets in, for as long as they are one', async ({ open, api })
 
   await press(page, 'Sign out');
   await expect(button(page, 'Sign in')).toBeVisible();
-  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual(['floodlit.tokens']);
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual(['floodlit.tokens']);
 });

@@ -5,11 +5,11 @@ declare const axe: typeof axeCore;
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-/** Checks what is on screen. Open the page with `reducedMotion: 'reduce'`, since a fade lowers contrast. */
+/** Checks what is on screen. */
 export async function accessibilityFaults(page: Page) {
   // AxeBuilder would load axe twice and open a second page on every call, for frames that we don't have.
   if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axeCore.source);
-  // Rows overlap while they glide.
+  // A dialog fades in even under reduced motion, and a fade lowers contrast.
   await page.evaluate(() => {
     for (const animation of document.getAnimations())
       if (Number.isFinite(animation.effect?.getComputedTiming().endTime)) animation.finish();

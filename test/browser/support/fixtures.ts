@@ -1,7 +1,10 @@
 import type { Api } from '@floodlit/client/http';
 import { openPglite } from '@floodlit/dev/pglite';
+import { theOne } from '@floodlit/dev/sample/season';
 import { signInAs, type Login } from '@floodlit/dev/sign-in';
 import { startStandIn, type StandIn, type StandInOptions } from '@floodlit/dev/stand-in';
+import type { Member } from '@floodlit/league/accounts';
+import { officeRoutes } from '@floodlit/league/office';
 import { openPostgres } from '@floodlit/server/platform/database/postgres';
 import { test as base, expect, type Page } from '@playwright/test';
 import { openDesk, type Desk } from '../../support/desk';
@@ -10,6 +13,7 @@ import { findPostgres, QUICK_CLUSTER, startPostgres } from '../../support/postgr
 import { reusable } from '../../support/store';
 import { waitOutMidnight } from '../../support/time';
 import { newPhone, watchForFaults, type PhoneOptions } from './phone';
+import { storeSample } from './sample';
 
 interface Fixtures {
   /** For `test.use`: another mode, or server settings in `env`. */
@@ -20,6 +24,8 @@ interface Fixtures {
   open: (login: Login | null, path?: string, options?: PhoneOptions) => Promise<Page>;
   api: (login: Login) => Api['call'];
   deskFor: (matchId: string) => Promise<Desk>;
+  /** As the admin. */
+  editMember: (id: string, changes: Partial<Member>) => Promise<unknown>;
   arenaA: Desk;
   arenaB: Desk;
   link: Link;
@@ -45,7 +51,9 @@ export const test = base.extend<Fixtures, { store: ReturnType<typeof reusable> }
 
   async standIn({ store, standInOptions }, use) {
     await store.reset();
-    const standIn = await startStandIn({ ...standInOptions, store });
+    const now = new Date();
+    if (!standInOptions.mode) await storeSample(store.db, now);
+    const standIn = await startStandIn({ ...standInOptions, store, now });
     await use(standIn);
     await standIn.close();
   },
@@ -60,7 +68,11 @@ export const test = base.extend<Fixtures, { store: ReturnType<typeof reusable> }
       await page.goto(path);
       return page;
     });
-    await Promise.all(pages.map((page) => page.context().close()));
+    for (const context of pages.map((page) => page.context())) {
+      // A route's handler that is cut short would fail the test.
+      for (const tab of context.pages()) await tab.unrouteAll({ behavior: 'ignoreErrors' });
+      await context.close();
+    }
     expect(faults, 'warnings and errors in the browser').toEqual([]);
   },
 
@@ -71,6 +83,13 @@ export const test = base.extend<Fixtures, { store: ReturnType<typeof reusable> }
       return call(route, ...input);
     });
   },
+
+  editMember: ({ api }, use) =>
+    use(async (id, changes) => {
+      const { members } = await api('admin')(officeRoutes.members);
+      const member = theOne(members, (listed) => listed.id === id, 'such member');
+      return api('admin')(officeRoutes.saveMember, { params: { id }, body: { ...member, ...changes } });
+    }),
 
   deskFor: ({ api }, use) => use((matchId) => openDesk(api('admin'), matchId)),
   arenaA: async ({ standIn, deskFor }, use) => use(await deskFor(standIn.league.live.A.id)),

@@ -4,4 +4,4 @@ export { ago } from '../../support/desk';
 export { expectAccessible } from './accessibility';
 export { test } from './fixtures';
 export * from './page';
-export { appIsSaved, socketHears, socketIsLive } from './phone';
+export { appIsSaved, socketHears, socketIsLive, WITH_MOTION } from './phone';

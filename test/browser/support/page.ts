@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import type { Desk } from '../../support/desk';
 
 // A screen that another covers stays mounted.
@@ -9,9 +9,15 @@ export const clock = (page: Page) => shown(page, 'match-clock');
 export const timeline = (page: Page) => shown(page, 'timeline-event');
 export const banner = (page: Page) => shown(page, 'offline-banner');
 
+export const says = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+export const saysExactly = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+
 export const sheet = (page: Page) => page.getByRole('dialog');
 export const headings = (page: Page) => page.getByRole('heading', { level: 2 });
 export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+export const tab = (page: Page, name: string) => page.getByRole('tab', { name }).first();
+export const ownTableRow = (page: Page) => page.getByRole('button', { name: ', your club' });
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 /** The card of a match in play, while it shows a score such as `1–0`. */
@@ -24,6 +30,22 @@ export async function typeLogin(page: Page, { email, password }: { email: string
   await field(page, 'E-mail').fill(email);
   await field(page, 'Password').fill(password);
   await button(page, 'Sign in').click();
+}
+
+/** From Home. */
+export async function signOut(page: Page) {
+  await button(page, 'Your account').click();
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign in').waitFor();
+}
+
+/** All that the page keeps on the disk, as text. */
+export const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
+
+/** For `page.route`: the server gets the request, and the page gets no answer. */
+export async function loseAnswer(route: Route) {
+  await route.fetch();
+  await route.abort();
 }
 
 export async function relaunchOffline(page: Page, path: string, meanwhile = async () => {}) {

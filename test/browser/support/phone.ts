@@ -16,25 +16,40 @@ export interface PhoneOptions extends BrowserContextOptions {
   link?: Link;
   /** Installs Playwright's clock, running from this time. */
   clock?: Date;
+  /** Where the login is signed in. The app, unless given. */
+  site?: keyof typeof TOKEN_KEYS;
+  /** Cuts the app's random waits before a refetch from seconds to moments. */
+  shortWaits?: boolean;
 }
 
-const PHONE = { viewport: { width: 390, height: 844 }, isMobile: true, hasTouch: true, locale: 'en-GB' };
+const PHONE: BrowserContextOptions = {
+  viewport: { width: 390, height: 844 },
+  isMobile: true,
+  hasTouch: true,
+  locale: 'en-GB',
+  // A pulsing dot costs a frame every 16 ms, and a tap or a check can catch a control in mid-move.
+  reducedMotion: 'reduce',
+};
 
-/** What each page's newest socket has received. */
+export const WITH_MOTION = { reducedMotion: 'no-preference' } as const;
+
+const TOKEN_KEYS = { app: 'floodlit.tokens', console: 'floodlit.console.tokens' };
+
+/** What each page's open socket has received. */
 const heard = new WeakMap<Page, string[]>();
 
 // Playwright's `storageState` would do this through a second page, which costs a process.
-async function plantSession(page: Page, baseUrl: string, login: Login) {
+async function plantSession(page: Page, baseUrl: string, login: Login, key: string) {
   const tokens = memoryTokens();
   await createApi({ baseUrl, tokens }).signIn(logins[login]);
   await page.addInitScript(
-    (session) => {
+    (stored) => {
       // Only once, so that a reload finds whatever the app has left.
       if (location.protocol !== 'http:' || sessionStorage.getItem('planted')) return;
       sessionStorage.setItem('planted', 'yes');
-      localStorage.setItem('floodlit.tokens', JSON.stringify(session));
+      localStorage.setItem(stored.key, JSON.stringify(stored.tokens));
     },
-    await tokens.read(),
+    { key, tokens: await tokens.read() },
   );
 }
 
@@ -46,7 +61,7 @@ export async function newPhone(
   browser: Browser,
   serverUrl: string,
   login: Login | null,
-  { link, clock, ...options }: PhoneOptions = {},
+  { link, clock, site = 'app', shortWaits, ...options }: PhoneOptions = {},
 ) {
   const baseURL = link?.url ?? serverUrl;
   const context = await browser.newContext({ ...PHONE, baseURL, ...options });
@@ -54,18 +69,22 @@ export async function newPhone(
   if (options.serviceWorkers !== 'allow')
     await context.addInitScript('delete Navigator.prototype.serviceWorker');
   await paceTaps(context);
+  if (shortWaits)
+    await context.addInitScript('{ const { random } = Math; Math.random = () => random() / 30; }');
   if (clock) await context.clock.install({ time: clock });
   const page = await context.newPage();
-  if (login) await plantSession(page, serverUrl, login);
+  if (login) await plantSession(page, serverUrl, login, TOKEN_KEYS[site]);
+  page.on('request', (request) => request.isNavigationRequest() && heard.delete(page));
   page.on('websocket', (socket) => {
     const frames: string[] = [];
     heard.set(page, frames);
     socket.on('framereceived', ({ payload }) => frames.push(String(payload)));
+    socket.on('close', () => frames.splice(0));
   });
   return page;
 }
 
-/** Waits until the page's newest socket has received so many messages of a type. */
+/** Waits until the page's open socket has received so many messages of a type. */
 export const socketHears = (page: Page, type: string, count = 1) =>
   expect
     .poll(
@@ -74,7 +93,7 @@ export const socketHears = (page: Page, type: string, count = 1) =>
     )
     .toBeGreaterThanOrEqual(count);
 
-/** Waits until the page's newest socket follows a match. A score on screen may have come by HTTP. */
+/** Waits until the page's open socket follows a match. A score on screen may have come by HTTP. */
 export async function socketIsLive(page: Page) {
   for (const type of ['match.update', 'pong']) await socketHears(page, type);
 }

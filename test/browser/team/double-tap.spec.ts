@@ -12,7 +12,6 @@ test('a double tap undoes one swap, checks a player in, and opens a result witho
   await live.swap(live.woman, live.benchWoman, undefined, 5);
   await live.swap(live.man, live.benchMan, undefined, 6);
   const page = await open('captain', `/app/team/${live.id}/bench`, {
-    reducedMotion: 'reduce',
     // Tall enough not to scroll, so that the next Undo takes the place of the last.
     viewport: { width: 390, height: 1800 },
   });

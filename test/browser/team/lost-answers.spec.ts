@@ -2,10 +2,8 @@ import { accountRoutes } from '@floodlit/league/accounts';
 import { button, expect, field, sheet, socketIsLive } from '../support';
 import { test } from './support';
 
-const STILL = { reducedMotion: 'reduce' } as const;
-
 test('two check-ins in turn both count on a slow link', async ({ open, link, live }) => {
-  const page = await open('captain', `/app/team/${live.id}/bench`, { ...STILL, link });
+  const page = await open('captain', `/app/team/${live.id}/bench`, { link });
   await socketIsLive(page);
   await button(page, 'Check in').click();
   await expect(button(page, 'Done')).toBeVisible();
@@ -14,7 +12,7 @@ test('two check-ins in turn both count on a slow link', async ({ open, link, liv
   await checkIn.click();
   await checkIn.click();
   await expect(page.getByRole('button', { name: /^Undo check-in/ })).toHaveCount(2);
-  expect((await live.dugout()).checkIns).toHaveLength(2);
+  await expect.poll(async () => (await live.dugout()).checkIns).toHaveLength(2);
 });
 
 test('a dispute that never arrived comes back with its reason after a restart', async ({
@@ -23,7 +21,7 @@ test('a dispute that never arrived comes back with its reason after a restart', 
   live,
 }) => {
   await arenaA.whistle('fulltime');
-  const page = await open('captain', `/app/team/${live.id}/signoff`, STILL);
+  const page = await open('captain', `/app/team/${live.id}/signoff`);
   await page.route(/\/(matches\/.*\/signoff|me\/receipts)/, (route) => route.abort());
   await button(page, 'Dispute result').click();
   await field(page, 'Reason').fill('We scored twice');
@@ -37,11 +35,11 @@ test('a dispute that never arrived comes back with its reason after a restart', 
   await expect(field(page, 'Reason')).toHaveValue('We scored twice');
   await button(page, 'Send dispute').click();
   await expect(page.getByTestId('refusal-banner')).toBeHidden();
-  expect(await arenaA.snapshot()).toMatchObject({ status: 'disputed' });
+  await expect.poll(arenaA.snapshot).toMatchObject({ status: 'disputed' });
 });
 
 test('a sign-out made offline ends the session at the next connection', async ({ open, standIn }) => {
-  const page = await open('captain', '/app/settings', STILL);
+  const page = await open('captain', '/app/settings');
   await expect(button(page, 'Sign out')).toBeVisible();
   const { accessToken } = await page.evaluate(() => JSON.parse(localStorage.getItem('floodlit.tokens')));
   const headers = { authorization: `Bearer ${accessToken}` };

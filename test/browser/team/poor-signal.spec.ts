@@ -1,7 +1,7 @@
 import { replyRoutes } from '@floodlit/league/replies';
 import { inboxRoutes } from '@floodlit/league/team';
-import { ago, button, expect, field, setVisibility, socketIsLive } from '../support';
-import { alert, choice, onPitch, says, tapSwap, test, touchlineAt } from './support';
+import { ago, button, expect, field, loseAnswer, says, setVisibility, socketIsLive } from '../support';
+import { alert, choice, onPitch, tapSwap, test, touchlineAt } from './support';
 
 const NOT_SAVED = 'No connection — not saved';
 
@@ -12,7 +12,7 @@ test('availability saved offline outlasts a restart, and arrives in order', asyn
   next,
 }) => {
   const { man } = live;
-  const page = await open('captain', `/app/team/${next.id}/availability`, { reducedMotion: 'reduce' });
+  const page = await open('captain', `/app/team/${next.id}/availability`);
   await page.route('**/matches/*/availability', (route) => route.abort());
   await choice(page, man, 'Injured').click();
   await button(page, `${man.name}: Add note`).click();
@@ -47,7 +47,7 @@ test("a lineup is kept when it can't be sent, and gives way to the vice's newer 
 }) => {
   const { vice } = standIn.league.accounts;
   await api('vice')(replyRoutes.save, { params: next.params, body: { answer: 'out' } });
-  const page = await open('captain', `/app/team/${next.id}/lineup`, { reducedMotion: 'reduce' });
+  const page = await open('captain', `/app/team/${next.id}/lineup`);
   await expect(says(page, 'Picked to start, but replied Out')).toContainText(vice.name);
   await expect(onPitch(page, vice)).toHaveAccessibleName(/Replied Out/);
   // The match is a week away.
@@ -83,7 +83,7 @@ test("the bench shows the vice's swaps, and what the server holds after a lost a
 }) => {
   await arenaA.kickedOff(ago({ minutes: 20 }));
   await arenaA.whistle('halftime');
-  const page = await open('captain', `/app/team/${live.id}/bench`, { link, reducedMotion: 'reduce' });
+  const page = await open('captain', `/app/team/${live.id}/bench`, { link });
   const log = page.getByTestId('substitution');
   await socketIsLive(page);
   await touchlineAt(api('vice'), live.id).swap(live.woman, live.benchWoman, undefined, 20);
@@ -97,7 +97,6 @@ test("the bench shows the vice's swaps, and what the server holds after a lost a
   await button(page, 'Undo the last swap').click();
   await expect(log).toHaveCount(1);
 
-  const loseAnswer = (route) => route.fetch().then(() => route.abort());
   await page.route('**/substitutions/*', loseAnswer, { times: 1 });
   await tapSwap(page, live.man, live.benchMan);
   await expect(onPitch(page, live.benchMan)).toBeEnabled();
@@ -119,11 +118,11 @@ test("the bench shows the vice's swaps, and what the server holds after a lost a
   await expect(page.getByTestId('swap-minute')).not.toHaveText("21'");
   await page.route('**/substitutions/*', loseAnswer, { times: 1 });
   await button(page, 'Retry').dblclick();
+  await expect(log).toHaveCount(4);
   await expect(alert(page)).toHaveCount(0);
-  expect((await live.dugout()).substitutions.slice(2)).toMatchObject([
-    { onId: live.man.id },
-    { onId: live.woman.id, minute: 21 },
-  ]);
+  await expect
+    .poll(async () => (await live.dugout()).substitutions.slice(2))
+    .toMatchObject([{ onId: live.man.id }, { onId: live.woman.id, minute: 21 }]);
 });
 
 test('a dispute of a score that was just corrected is refused, and keeps its reason', async ({
@@ -131,7 +130,7 @@ test('a dispute of a score that was just corrected is refused, and keeps its rea
   arenaA,
 }) => {
   await arenaA.whistle('fulltime');
-  const page = await open('vice', '/app/team', { reducedMotion: 'reduce' });
+  const page = await open('vice', '/app/team');
   await page.getByRole('button', { name: 'Your turn' }).click();
   await button(page, 'Dispute result').click();
   await field(page, 'Reason').fill('We scored twice');

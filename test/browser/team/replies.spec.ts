@@ -3,8 +3,8 @@ import { noticeRoutes } from '@floodlit/league/notices';
 import { availability } from '@floodlit/server/features/team/tables';
 import { addDays } from 'date-fns/addDays';
 import { eq } from 'drizzle-orm';
-import { button, expect, setVisibility } from '../support';
-import { choice, says, test } from './support';
+import { button, expect, says, setVisibility } from '../support';
+import { choice, test } from './support';
 
 const answer = (page, name) => page.getByRole('radio', { name, exact: true });
 
@@ -18,10 +18,9 @@ test('a player replies offline and on a second phone; the captain fills, reminds
 }) => {
   const { member: player } = standIn.league.accounts;
   await standIn.store.db.delete(availability).where(eq(availability.matchId, next.id));
-  const calm = { reducedMotion: 'reduce' };
-  const home = await open('member', '/app/', { link, ...calm });
-  const match = await open('member', `/app/match/${next.id}`, calm);
-  const captain = await open('captain', '/app/team', { link, ...calm });
+  const home = await open('member', '/app/', { link });
+  const match = await open('member', `/app/match/${next.id}`);
+  const captain = await open('captain', '/app/team', { link });
   const availabilityRow = captain.getByRole('button', { name: /^Availability/ }).last();
   const replied = (name) => captain.getByRole('group', { name: `${player.name}: ${name}` });
   async function reconnect() {

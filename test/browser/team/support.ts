@@ -46,7 +46,5 @@ export async function tapSwap(page, off, on) {
   await onBench(page, on).click();
 }
 
-export const says = (page, text) => page.getByText(text).filter({ visible: true });
 export const alert = (page) => page.getByRole('alert');
 export const choice = (page, { name }, state) => page.getByRole('radio', { name: `${name}: ${state}` });
-export const ownTableRow = (page) => page.getByRole('button', { name: ', your club' });

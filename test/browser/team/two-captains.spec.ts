@@ -1,6 +1,6 @@
 import { inboxRoutes } from '@floodlit/league/team';
-import { button, expect, field, setVisibility, socketIsLive } from '../support';
-import { choice, onPitch, says, test, touchlineAt } from './support';
+import { button, expect, field, says, setVisibility, socketIsLive } from '../support';
+import { choice, onPitch, test, touchlineAt } from './support';
 
 test("a captain's edits, online and queued, leave the vice's marks and notes standing", async ({
   open,
@@ -16,7 +16,7 @@ test("a captain's edits, online and queued, leave the vice's marks and notes sta
   const seenByAdmin = () => api('admin')(inboxRoutes.availability, { params: next.params });
   const notes = async () =>
     (await seenByAdmin()).notes.flatMap(({ memberId, note }) => (memberId === noted.id ? note : []));
-  const page = await open('captain', `/app/team/${next.id}/availability`, { link, reducedMotion: 'reduce' });
+  const page = await open('captain', `/app/team/${next.id}/availability`, { link });
   await socketIsLive(page);
 
   await button(page, `${noted.name}: Add note`).click();
@@ -61,7 +61,7 @@ test('a queued note that is refused opens in its form, with its text', async ({
   live,
   arenaA,
 }) => {
-  const page = await open('captain', `/app/team/${live.id}/availability`, { link, reducedMotion: 'reduce' });
+  const page = await open('captain', `/app/team/${live.id}/availability`, { link });
   const note = field(page, `Private note about ${live.man.name}`);
   await button(page, `${live.man.name}: Add note`).click();
   link.cut();

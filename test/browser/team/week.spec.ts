@@ -18,8 +18,6 @@ import { button, expect, logins, typeLogin } from '../support';
 import { finishSheet, press } from '../support/console';
 import { test } from './support';
 
-const calm = { reducedMotion: 'reduce' };
-
 const except = (players, ...others) => differenceBy(players, others.flat(), ({ id }) => id);
 
 /** Each address's titles, in order. */
@@ -91,11 +89,11 @@ test('through a week, each person gets exactly the notices and e-mails that conc
     expect(byPerson(mail.emails)).toEqual(byPerson(expected));
   }
 
-  const player = await open('member', '/app/', calm);
+  const player = await open('member', '/app/');
   const answer = (name) => player.getByRole('radio', { name, exact: true });
 
   await test.step('the night is postponed and re-dated', async () => {
-    const office = await open(null, `/console/matches?week=${match.week}`, calm);
+    const office = await open(null, `/console/matches?week=${match.week}`);
     await typeLogin(office, logins.admin);
     await press(office, 'Postpone all');
     await finishSheet(office, 'Postpone', { Reason: 'Waterlogged pitches' });
@@ -109,7 +107,7 @@ test('through a week, each person gets exactly the notices and e-mails that conc
     await expectExactlyThose();
   });
 
-  const captain = await open('captain', `/app/team/${match.id}/availability`, calm);
+  const captain = await open('captain', `/app/team/${match.id}/availability`);
 
   await test.step('players reply, and the captain reminds the rest', async () => {
     await answer('In').click();

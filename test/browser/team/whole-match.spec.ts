@@ -1,8 +1,8 @@
 import { deskRoutes } from '@floodlit/league/desk';
 import { tableRoutes } from '@floodlit/league/table';
 import { matches } from '@floodlit/server/records/matches/tables';
-import { button, expect, expectAccessible, score } from '../support';
-import { choice, onBench, onPitch, ownTableRow, says, sentOff, tapSwap, test, touchlineAt } from './support';
+import { button, expect, expectAccessible, ownTableRow, says, score } from '../support';
+import { choice, onBench, onPitch, sentOff, tapSwap, test, touchlineAt } from './support';
 
 const startingWith = (page, words) => page.getByRole('button', { name: new RegExp(`^${words}`) });
 
@@ -11,13 +11,11 @@ test('two captains and a watching member go from availability to the changed tab
   api,
   deskFor,
   live,
+  arenaA,
   standIn,
 }) => {
   // Today's match is settled, and the same clubs meet again with nothing yet prepared.
-  await api('admin')(deskRoutes.award, {
-    params: live.params,
-    body: { homeGoals: 0, awayGoals: 0, reason: 'Floodlight failure' },
-  });
+  await arenaA.award(0, 0);
   const { seasonId, week, arena, homeId, awayId, periodMinutes } = standIn.league.live.A;
   const id = crypto.randomUUID();
   const fixture = {
@@ -38,13 +36,10 @@ test('two captains and a watching member go from availability to the changed tab
     ({ clubId }) => clubId === homeId,
   );
 
-  const captain = await open('captain', '/app/team', {
-    reducedMotion: 'reduce',
-    permissions: ['clipboard-read', 'clipboard-write'],
-  });
+  const captain = await open('captain', '/app/team', { permissions: ['clipboard-read', 'clipboard-write'] });
   const vice = touchlineAt(api('vice'), id);
-  const rival = await open('rival', '/app/', { reducedMotion: 'reduce' });
-  const member = await open('member', desk.path, { reducedMotion: 'reduce' });
+  const rival = await open('rival', '/app/');
+  const member = await open('member', desk.path);
 
   await test.step('availability', async () => {
     await expect(startingWith(captain, 'Availability. To do')).toBeVisible();

@@ -3,9 +3,8 @@ import { deskRoutes } from '@floodlit/league/desk';
 import { matchRoutes } from '@floodlit/league/matches';
 import { inboxRoutes, teamRoutes } from '@floodlit/league/team';
 import { expect } from 'vitest';
+import { idsOf } from '../../support/touchline';
 import { ago, leavingUnchanged, test } from '../support';
-
-const idsOf = (matches) => matches.map(({ id }) => id);
 
 test('a match rained off with no new date gives way to the next, though nothing is written', async ({
   league,

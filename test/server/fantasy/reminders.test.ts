@@ -1,18 +1,17 @@
 import { dayLabel, timeLabel } from '@floodlit/league/calendar';
 import { noticeRoutes } from '@floodlit/league/notices';
-import { queueJobs } from '@floodlit/server/platform/jobs/queue';
 import { expect } from 'vitest';
 import { sendEmails } from '../notices/support';
 import { ago } from '../support';
 import { ENVIRONMENT } from '../support/environment';
-import { jobsDone } from '../support/jobs';
+import { jobsDone, queueQuietly } from '../support/jobs';
 import { test as base } from './game';
 
 const { TIME_ZONE } = ENVIRONMENT;
 
 const test = base
   .extend('hourlyJob', ({ db, startServer }) => async () => {
-    await queueJobs({ db, announce() {} }, { name: 'remind fantasy managers' }, [null, null]);
+    await queueQuietly(db, 'remind fantasy managers', [null, null]);
     await startServer();
     await jobsDone(db);
   })

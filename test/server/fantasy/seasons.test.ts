@@ -126,7 +126,7 @@ test('a closed season reads the same whatever follows, and the next has its own 
   expect(await game.season()).toMatchObject({ total: 20, managers: 1 });
   await game.edit(league.vice, { position: 'FWD' });
   await game.edit(league.captain, { status: 'rejected' });
-  skipAhead({ weeks: 9 });
+  skipAhead({ days: 22 });
   expect(await archive(await (await startServer()).as(league.member))).toEqual(closed);
 });
 

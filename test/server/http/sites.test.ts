@@ -17,7 +17,7 @@ const FILES = {
   'assets/code.js.gz': gzipSync('gzip'),
 };
 
-const test = base.extend('get', async ({ store, db: _emptied }, { onCleanup }) => {
+const test = base.extend('get', async ({ store }, { onCleanup }) => {
   const folder = await mkdtemp(join(tmpdir(), 'floodlit-site-'));
   await mkdir(join(folder, 'assets'));
   for (const [name, content] of Object.entries(FILES)) await writeFile(join(folder, name), content);

@@ -1,11 +1,11 @@
 import dns from 'node:dns';
 import { accountRoutes } from '@floodlit/league/accounts';
 import { mailRoutes } from '@floodlit/league/mail';
-import { jobs, queueJobs } from '@floodlit/server/platform/jobs/queue';
+import { jobs } from '@floodlit/server/platform/jobs/queue';
 import { resetCodes } from '@floodlit/server/records/members/loginTables';
 import { expect, onTestFinished, vi } from 'vitest';
 import { test, together } from '../support';
-import { jobsDone } from '../support/jobs';
+import { jobsDone, queueQuietly } from '../support/jobs';
 import { IS_PGLITE } from '../support/engine';
 import { brokenMailServer, failuresSeenBy, mailServer, refusal } from './support';
 
@@ -15,9 +15,9 @@ const confirm = ({ anyone }, { email }, code) =>
 
 /** The test e-mail, queued as an announcement would be: not urgent. */
 const queueBulk = (db, members) =>
-  queueJobs(
-    { db, announce() {} },
-    { name: 'test e-mail' },
+  queueQuietly(
+    db,
+    'test e-mail',
     members.map(({ id }) => ({ memberId: id })),
   );
 

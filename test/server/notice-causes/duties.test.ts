@@ -1,13 +1,12 @@
 import { deskRoutes } from '@floodlit/league/desk';
-import { queueJobs } from '@floodlit/server/platform/jobs/queue';
 import { expect } from 'vitest';
 import { ago } from '../support';
-import { jobsDone } from '../support/jobs';
+import { jobsDone, queueQuietly } from '../support/jobs';
 import { names, test as base } from './support';
 
 // Another instance starts, and finds the hour's job waiting.
 const test = base.extend('anHourPasses', ({ db, startServer }) => async () => {
-  await queueJobs({ db, announce() {} }, { name: 'chase captains' }, [null]);
+  await queueQuietly(db, 'chase captains');
   await startServer();
   await jobsDone(db);
 });

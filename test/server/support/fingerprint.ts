@@ -1,7 +1,7 @@
 import type { Database } from '@floodlit/server/platform/database/store';
 import { sql } from 'drizzle-orm';
 
-// A function, so that its long query is planned once. The journal's rows are stamped some time after their write.
+// A function, so that its long query is planned once. The journal is left out: its rows change after their write.
 const CREATE_FINGERPRINT = sql`do $$ begin execute format(
   'create or replace function fingerprint() returns json language plpgsql stable as %L',
   (select format('begin return json_object(array[%s]); end', string_agg(

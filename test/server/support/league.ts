@@ -6,10 +6,10 @@ import { lineups, matches, matchEvents, matchPlayers } from '@floodlit/server/re
 import { passwords } from '@floodlit/server/records/members/loginTables';
 import { members, registrations } from '@floodlit/server/records/members/tables';
 import { seasons } from '@floodlit/server/records/seasons/tables';
-import { hashSync } from '@node-rs/argon2';
 import { addDays } from 'date-fns/addDays';
 import { eq } from 'drizzle-orm';
 import { ago } from '../../support/desk';
+import { cheapHash } from '../../support/passwords';
 
 export const PASSWORD = 'under the floodlights';
 export const SEASON = '2026/27';
@@ -38,11 +38,8 @@ type Details = Partial<
   }
 >;
 
-// A hash states its own cost, and most tests sign in several times.
-const CHEAP_HASH = hashSync(PASSWORD, { memoryCost: 8, timeCost: 1 });
-
 /** Four clubs of nine and a scheduled match in each arena. Every account has the same password. */
-export async function seedSmallLeague(db: Database, hash = CHEAP_HASH) {
+export async function seedSmallLeague(db: Database, hash = cheapHash(PASSWORD)) {
   const [season] = await db.insert(seasons).values({ name: SEASON }).returning();
   const seasonId = season.id;
   let accounts = 0;

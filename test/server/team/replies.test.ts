@@ -6,13 +6,14 @@ import { noticeRoutes } from '@floodlit/league/notices';
 import { replyRoutes } from '@floodlit/league/replies';
 import { inboxRoutes, teamRoutes } from '@floodlit/league/team';
 import { replies, replyReminders } from '@floodlit/server/features/team/tables';
-import { jobs, queueJobs } from '@floodlit/server/platform/jobs/queue';
+import { jobs } from '@floodlit/server/platform/jobs/queue';
 import { noticeRecipients, notices } from '@floodlit/server/records/notices/tables';
 import { addHours } from 'date-fns/addHours';
 import { and, eq, like, ne } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { refused, test as base } from '../office/fixtures';
 import { ago, statusCounts } from '../support';
+import { queueQuietly } from '../support/jobs';
 
 /** Far from the league's midnight, whenever the test runs. */
 const TODAY = new Date().setUTCHours(0, 0, 0, 0);
@@ -234,7 +235,7 @@ test('two instances remind once for each date, two days before, and never of the
   side,
 }) => {
   async function runHourlyJobs() {
-    await queueJobs({ db, announce() {} }, { name: 'remind to reply' }, [null, null, null, null]);
+    await queueQuietly(db, 'remind to reply', [null, null, null, null]);
     const isUnfinished = and(like(jobs.singletonKey, 'remind to reply%'), ne(jobs.state, 'completed'));
     await expect.poll(async () => db.$count(jobs, isUnfinished)).toBe(0);
     return db.select().from(replyReminders).orderBy(replyReminders.kickoff, replyReminders.clubId);
