@@ -25,10 +25,10 @@ const project = (platform) => ({
 });
 
 /** The app has almost no code that differs by platform, so only these run on Android too. */
-const ALSO_ON_ANDROID = '/(App|phone|calendar|ui|Touchable|localPushGateway)\\.test\\.tsx$';
+const ALSO_ON_ANDROID = ['**/{App,phone,calendar,ui,Touchable,localPushGateway}.test.tsx'];
 
 // The first test of a file pays for transforming React Native when the cache is cold.
 module.exports = {
-  projects: [project('ios'), { ...project('android'), testRegex: ALSO_ON_ANDROID }],
+  projects: [project('ios'), { ...project('android'), testMatch: ALSO_ON_ANDROID }],
   testTimeout: 120_000,
 };
