@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { kickoffOf, type Match } from '../matches';
 import { ROUND_MS } from '../table';
 
@@ -74,19 +75,22 @@ function firstOfNextWeek(kickoffs: Kickoff[]): Kickoff | undefined {
 /** The final weeks, and after them those that the programme gives. */
 function withLaterWeeks(final: readonly FantasyWeek[], programme: readonly MatchTiming[]) {
   const weeks: FantasyWeek[] = [];
-  let kickoffs = programme.map(timesOf).sort((a, b) => a.at - b.at || a.week - b.week);
-  function firstWhistleOf(week: number) {
-    const own = kickoffs.filter((kickoff) => kickoff.week === week);
-    return least(own, 'actual');
-  }
+  const all = programme.map(timesOf).sort((a, b) => a.at - b.at || a.week - b.week);
+  const byWeek = groupBy(all, ({ week }) => week);
+  const passed = { week: -Infinity, deadline: -Infinity, matchIds: new Set<string>() };
+  const isAhead = ({ id, week, at }: Kickoff) =>
+    week > passed.week && at > passed.deadline && !passed.matchIds.has(id);
+  const firstWhistleOf = (week: number) => least(byWeek[week]?.filter(isAhead) ?? [], 'actual');
   function add({ week, matchIds }: Pick<FantasyWeek, 'week' | 'matchIds'>, deadline: number) {
     weeks.push({ week, deadline, matchIds, isFinal: false });
-    const settled = new Set(matchIds);
-    kickoffs = kickoffs.filter((next) => next.week > week && next.at > deadline && !settled.has(next.id));
+    passed.week = week;
+    passed.deadline = Math.max(passed.deadline, deadline);
+    for (const id of matchIds) passed.matchIds.add(id);
   }
 
   // A whistle may have been back-dated to before the deadline.
   for (const stored of final) add(stored, Math.min(stored.deadline, firstWhistleOf(stored.week)));
+  let kickoffs = all.filter(isAhead);
   for (let first = firstOfNextWeek(kickoffs); first; first = firstOfNextWeek(kickoffs)) {
     const { week, at } = first;
     const whistle = least(kickoffs, 'actual');
@@ -94,6 +98,7 @@ function withLaterWeeks(final: readonly FantasyWeek[], programme: readonly Match
     // Otherwise one kick-off in a programme with last year's dates would make every week final.
     const hasWrongDate = begun?.week === week && whistle - begun.at > ROUND_MS;
     add({ week, matchIds: [] }, hasWrongDate ? whistle : at);
+    kickoffs = kickoffs.filter(isAhead);
   }
   return weeks;
 }

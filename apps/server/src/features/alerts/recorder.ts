@@ -11,11 +11,12 @@ import {
 } from '@floodlit/league/alerts';
 import type { ArenaNamer } from '@floodlit/league/identity';
 import { isAwaitingResult, isGoal, isInPlay, type MatchEvent, type Snapshot } from '@floodlit/league/matches';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Writing } from '../../platform/changes/changes';
 import type { Derive } from '../../platform/changes/derived';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
+import { flatMapPaced } from '../../platform/pacing';
 import type { Settings } from '../../platform/settings';
 import { readClubNames } from '../../records/clubs/reading';
 import type { MatchChange } from '../../records/matches/editing';
@@ -96,17 +97,20 @@ async function withdraw(db: Database, occasions: EventOccasion[]) {
   return withdrawn;
 }
 
+/** Takes back the once-a-match alerts that these changes make untrue. */
+async function lapse(db: Database, changes: MatchChange[], timeZone: string) {
+  const freed = await flatMapPaced(changes, ({ before, after }) => keysFreed(before, after, timeZone));
+  const lapsed = await flatMapPaced(changes, ({ before, after }) => keysLapsed(before, after));
+  if (freed.length > 0) await db.delete(alerts).where(isAmong(alerts.key, freed));
+  // The row stays, so that its key stops a second one.
+  if (lapsed.length > 0) await db.update(alerts).set({ memberIds: [] }).where(isAmong(alerts.key, lapsed));
+}
+
 export function alertOfMatchChanges(derive: Derive, settings: Settings) {
   const record = createRecorder(derive, settings);
-  return async ({ before, after, isLate }: MatchChange, writing: Writing) => {
-    const { db } = writing;
-    const freed = keysFreed(before, after, settings.TIME_ZONE);
-    const lapsed = keysLapsed(before, after);
-    if (freed.length > 0) await db.delete(alerts).where(inArray(alerts.key, freed));
-    // The row stays, so that its key stops a second one.
-    else if (lapsed.length > 0)
-      await db.update(alerts).set({ memberIds: [] }).where(inArray(alerts.key, lapsed));
-    const withdrawn = await withdraw(db, occasionsWithdrawn(before, after));
+
+  async function alertOfPlay({ before, after, isLate }: MatchChange, writing: Writing) {
+    const withdrawn = await withdraw(writing.db, occasionsWithdrawn(before, after));
     if (isLate || [before, after].some((match) => isAwaitingResult(match, Date.now()))) return;
 
     if (withdrawn.length > 0 && isInPlay(after)) {
@@ -114,5 +118,10 @@ export function alertOfMatchChanges(derive: Derive, settings: Settings) {
       await record(writing, after, occasionsCorrected(before, after), goals);
     }
     await record(writing, after, occasionsCaused(before, after));
+  }
+
+  return async (changes: MatchChange[], writing: Writing) => {
+    await lapse(writing.db, changes, settings.TIME_ZONE);
+    for (const change of changes) await alertOfPlay(change, writing);
   };
 }

@@ -2,6 +2,7 @@ import { isGoal, type Snapshot } from '@floodlit/league/matches';
 import { and, eq } from 'drizzle-orm';
 import { compact, isEqual, pick, uniq } from 'es-toolkit';
 import type { Writing } from '../../platform/changes/changes';
+import { insertMany } from '../../platform/database/bulk';
 import { isAmong } from '../../platform/database/columns';
 import { readBannedIds } from '../../records/bans/reading';
 import { matchBanRules } from '../../records/bans/tables';
@@ -23,13 +24,19 @@ export function announceBans({ announce }: Writing, playerIds: string[]) {
   announce('stale', { topics: ['team'], memberIds: playerIds });
 }
 
-export async function storeBanRulesAtKickoff({ before, after }: MatchChange, { db }: Writing) {
-  if (before.status !== 'scheduled' || after.status === 'scheduled') return;
-  const rules = pick(await readSeason(db, after.seasonId), BAN_RULES);
-  await db
-    .insert(matchBanRules)
-    .values({ ...rules, matchId: after.id })
-    .onConflictDoUpdate({ target: matchBanRules.matchId, set: rules });
+export async function storeBanRulesAtKickoff(changes: MatchChange[], { db }: Writing) {
+  const started = changes.filter(
+    ({ before, after }) => before.status === 'scheduled' && after.status !== 'scheduled',
+  );
+  if (!started[0]) return;
+  const rules = pick(await readSeason(db, started[0].after.seasonId), BAN_RULES);
+  const ids = started.map(({ after }) => after.id);
+  await db.delete(matchBanRules).where(isAmong(matchBanRules.matchId, ids));
+  await insertMany(
+    db,
+    matchBanRules,
+    ids.map((matchId) => ({ ...rules, matchId })),
+  );
 }
 
 /** Until kick-off a banned player is only hidden from the lineup, so that lifting the ban gives their place back. */

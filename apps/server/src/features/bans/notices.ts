@@ -110,7 +110,7 @@ async function tellCaptains(writing: Writing, memberIds: string[], bans: Bans, t
 }
 
 export const notifyOfBans = (timeZone: string) => async (memberIds: string[], writing: Writing) => {
-  const bans = await readBans(writing.db, isAmong(members.id, memberIds));
+  const bans = await readBans(writing.db, memberIds);
   await tellCaptains(writing, await tellPlayers(writing, memberIds, bans), bans, timeZone);
 };
 

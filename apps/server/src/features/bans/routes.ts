@@ -9,7 +9,6 @@ import { banRulings } from '../../records/bans/tables';
 import { audit } from '../../records/history/audit';
 import { matchEvents } from '../../records/matches/tables';
 import { readMember } from '../../records/members/reading';
-import { members } from '../../records/members/tables';
 import { readSeason } from '../../records/seasons/reading';
 import type { LeagueWriting } from '../../records/writing';
 import { announceBans } from './following';
@@ -21,7 +20,7 @@ async function saveBan(writing: LeagueWriting, id: string, entry: BanEntry) {
   const { memberId, matchCount, reason, isLifted } = entry;
   const { clubId, formerClubId } = await readMember(db, memberId);
   if (!clubId && !formerClubId) throw invalid('Only a player can be banned.');
-  const readOwn = async () => (await readBans(db, eq(members.id, memberId))).filter((ban) => ban.id === id);
+  const readOwn = async () => (await readBans(db, [memberId])).filter((ban) => ban.id === id);
   const [before] = await readOwn();
   if (before) refuseIfChanged(before, entry);
   else if (await db.$count(matchEvents, eq(matchEvents.id, id)))

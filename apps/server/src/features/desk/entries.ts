@@ -4,6 +4,7 @@ import { playerClubOf } from '@floodlit/league/matches';
 import { eq } from 'drizzle-orm';
 import { compact, omit } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
+import { prepared, type Given } from '../../platform/database/prepared';
 import type { Database } from '../../platform/database/store';
 import { conflict, notFound, Refusal, refuseIfChanged } from '../../platform/http/refusal';
 import { DISTINCT_NAMES, readNamesakes, tellNamesakesApart } from '../../records/matches/namesakes';
@@ -24,12 +25,13 @@ export function byTheRules<Result>(rule: () => Result) {
   }
 }
 
+const findMatchOf = prepared((db, eventId: Given<string>) =>
+  db.select({ matchId: matchEvents.matchId }).from(matchEvents).where(eq(matchEvents.id, eventId)),
+);
+
 /** Unlike the snapshot, this knows of deleted events too. */
 async function wasRecorded(db: Database, match: StoredSnapshot, id: string) {
-  const [known] = await db
-    .select({ matchId: matchEvents.matchId })
-    .from(matchEvents)
-    .where(eq(matchEvents.id, id));
+  const [known] = await findMatchOf(db, id);
   if (known && known.matchId !== match.id) throw conflict('id_taken', "This id is another match's event.");
   return known !== undefined;
 }
@@ -37,10 +39,12 @@ async function wasRecorded(db: Database, match: StoredSnapshot, id: string) {
 type Sent = DeskEntry & { seen?: Seen };
 type EventChange = Extract<Sent, { eventId: string }>;
 
+const findNames = prepared((db, ids: Given<string[]>) =>
+  db.select({ id: members.id, name: members.name }).from(members).where(isAmong(members.id, ids)),
+);
+
 async function readNames(db: Database, memberIds: string[]) {
-  const { id, name } = members;
-  const rows =
-    memberIds.length > 0 ? await db.select({ id, name }).from(members).where(isAmong(id, memberIds)) : [];
+  const rows = memberIds.length > 0 ? await findNames(db, memberIds) : [];
   return (memberId: string) => rows.find((row) => row.id === memberId)?.name;
 }
 

@@ -10,7 +10,7 @@ export function playersOf({ firstPickAt }: SeasonRow, all: Registration[]) {
   const byPlayer = groupBy(all, ({ id }) => id);
   const players = withDistinctNames(latestOf(all)).map((player) => {
     const registrations = byPlayer[player.id] ?? [];
-    return { ...player, registrations, startingTenths: startingTenthsOf(registrations, firstPickAt) };
+    return { registrations, startingTenths: startingTenthsOf(registrations, firstPickAt), ...player };
   });
   return new Map(players.map((player) => [player.id, player]));
 }

@@ -2,7 +2,6 @@ import type { Member } from '@floodlit/league/accounts';
 import { fantasyRoutes, openWeekFor } from '@floodlit/league/fantasy';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { readTogether } from '../../platform/database/store';
 import { found } from '../../platform/http/refusal';
 import type { SeasonRow } from '../../records/seasons/tables';
 import { cacheFantasy } from './caching';
@@ -27,7 +26,7 @@ export async function serveFantasy(context: Context) {
   await writeInTurn(null, updateOpenDeadlines);
 
   const ownTeam = async (seasonId: string, memberId: string) =>
-    (await readTogether(db, (moment) => readTeams(moment, ownedBy(seasonId, memberId))))[0];
+    (await readTeams(db, ownedBy(seasonId, memberId)))[0];
 
   async function rankedTeam(member: Member, id: string) {
     const stored = db.select({ seasonId: fantasyTeams.seasonId }).from(fantasyTeams);

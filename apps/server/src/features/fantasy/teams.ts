@@ -1,10 +1,12 @@
 import type { TeamHistory } from '@floodlit/league/fantasy';
-import { and, eq, getTableColumns, gte, sql, type SQL } from 'drizzle-orm';
-import { groupBy, isEqual, memoize, pick } from 'es-toolkit';
+import { and, eq, getTableColumns, gte, sql, type Column, type SQL } from 'drizzle-orm';
+import { isEqual, memoize, pick } from 'es-toolkit';
 import { insertMany, updateMany } from '../../platform/database/bulk';
 import { isAmong } from '../../platform/database/columns';
+import { asObject } from '../../platform/database/json';
 import { readTogether, type Database } from '../../platform/database/store';
 import { readChanged, versionsBy, type Versioned } from '../../platform/database/versioned';
+import { forEachPaced } from '../../platform/pacing';
 import { members } from '../../records/members/tables';
 import { fantasySquads, fantasyTeams, fantasyTransfers } from './tables';
 
@@ -22,42 +24,37 @@ const IS_OWNER = eq(members.id, fantasyTeams.ownerId);
 // Neither renaming a manager nor erasing a name from a team's changes its version.
 const VERSION = sql`concat_ws(' ', ${fantasyTeams.version}, ${members.name}, ${fantasyTeams.name})`;
 
+/** Selects a team's rows as one value, since thousands of rows take several times as long to decode. */
+const ownRows = <Table extends typeof fantasySquads | typeof fantasyTransfers>(table: Table, order: Column) =>
+  sql<Table['$inferSelect'][]>`to_json(array(
+    select ${asObject(getTableColumns(table))} from ${table}
+    where ${table.teamId} = ${fantasyTeams.id} order by ${order}))`;
+
+const SQUADS = ownRows(fantasySquads, fantasySquads.week);
+const TRANSFERS = ownRows(fantasyTransfers, fantasyTransfers.ordinal);
+
 export const ownedBy = (seasonId: string, memberId: string) =>
   and(eq(fantasyTeams.seasonId, seasonId), eq(fantasyTeams.ownerId, memberId));
 
-/** Teams with all that their managers have done. Needs them locked, or `readTogether`. */
+/** Teams with all that their managers have done. */
 export async function readTeams(db: Database, filter: SQL | undefined): Promise<Team[]> {
   const teams = await db
     .select({
       ...pick(getTableColumns(fantasyTeams), ['id', 'ownerId', 'name', 'version']),
       manager: members.name,
+      squads: SQUADS,
+      transfers: TRANSFERS,
     })
     .from(fantasyTeams)
     .innerJoin(members, IS_OWNER)
     .where(filter);
-  if (teams.length === 0) return [];
-  const ids = teams.map((team) => team.id);
-  const squads = await db
-    .select()
-    .from(fantasySquads)
-    .where(isAmong(fantasySquads.teamId, ids))
-    .orderBy(fantasySquads.week);
-  const transfers = await db
-    .select()
-    .from(fantasyTransfers)
-    .where(isAmong(fantasyTransfers.teamId, ids))
-    .orderBy(fantasyTransfers.ordinal);
   // A few hundred ids recur in thousands of squads: one string for each saves memory, and time in scoring.
   const shared = memoize((playerId: string) => playerId);
-  for (const squad of squads) squad.players = squad.players.map((playerId) => shared(playerId));
-  for (const made of transfers) [made.outId, made.inId] = [shared(made.outId), shared(made.inId)];
-  const squadsOf = groupBy(squads, ({ teamId }) => teamId);
-  const transfersOf = groupBy(transfers, ({ teamId }) => teamId);
-  return teams.map((team) => ({
-    ...team,
-    squads: squadsOf[team.id] ?? [],
-    transfers: transfersOf[team.id] ?? [],
-  }));
+  await forEachPaced(teams, ({ squads, transfers }) => {
+    for (const squad of squads) squad.players = squad.players.map((playerId) => shared(playerId));
+    for (const made of transfers) [made.outId, made.inId] = [shared(made.outId), shared(made.inId)];
+  });
+  return teams;
 }
 
 /** All of a season's teams. Those of `outdated` that haven't changed aren't read. */

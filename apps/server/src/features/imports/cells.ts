@@ -6,7 +6,7 @@ import {
   unescapeCell,
   type ImportQuestion,
 } from '@floodlit/league/imports';
-import { uniqBy } from 'es-toolkit';
+import { memoize, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { flatMapPaced } from '../../platform/pacing';
 import { nameKey } from '../../records/clubs/names';
@@ -65,7 +65,7 @@ export function clubAmong(clubs: Club[]) {
   }
   for (const club of clubs) named.set(nameKey(club.name), club);
   return lookedUp(
-    (text) => named.get(nameKey(text)),
+    memoize((text: string) => named.get(nameKey(text))),
     'No club has this name. Check its spelling, or add the club first.',
     { subject: 'club', options: clubs.map(({ id, name }) => ({ value: id, label: name, text: name })) },
   );

@@ -14,7 +14,8 @@ interface Entry {
 
 /** Whether a row that has this member's address is about somebody else, who shares the mailbox. */
 function isSomeoneElse({ name, gender, member_no }: Entry, holder: MemberRecord) {
-  if (!name || member_no === holder.memberNo || personKey(name) === personKey(holder.name)) return false;
+  if (!name || name === holder.name || member_no === holder.memberNo) return false;
+  if (personKey(name) === personKey(holder.name)) return false;
   return !hasSameFirstName(name, holder.name) || Boolean(gender && holder.gender && gender !== holder.gender);
 }
 

@@ -8,7 +8,7 @@ import {
   type ImportAnswers,
   type ImportKind,
 } from '@floodlit/league/imports';
-import { isEqual, mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 import { readCsv } from './csv';
 import { MAX_COLUMNS, MAX_LINE_LENGTH, overLimit, UnreadableFile, type FileRow } from './files';
 import { Findings, quoted, shortened, type SheetRow } from './findings';
@@ -104,7 +104,12 @@ async function readRows(file: SentFile, findings: Findings) {
     Object.fromEntries(
       columns.flatMap((column, index) => (column && cells[index] ? [[column, cells[index]]] : [])),
     );
-  const headings = mapValues(byColumn(header), plainWord);
+  // Long printed lists repeat their headings.
+  const isHeadings = ({ cells }: FileRow) =>
+    !answers.hasNoHeadings &&
+    columns.every(
+      (column, index) => !column || plainWord(cells[index] ?? '') === plainWord(header.cells[index] ?? ''),
+    );
   const skipped = new Set(answers.skippedRows);
 
   const rows = below.flatMap((fileRow): SheetRow | [] => {
@@ -122,9 +127,7 @@ async function readRows(file: SentFile, findings: Findings) {
       findings.problem(row, null, problem);
       return { row, cells: withWholeName(mapValues(cells, shortened)), isFaulty: true };
     }
-    // Long printed lists repeat their headings.
-    const isHeadings = !answers.hasNoHeadings && isEqual(mapValues(cells, plainWord), headings);
-    return Object.keys(cells).length === 0 || isHeadings ? [] : { row, cells: withWholeName(cells) };
+    return Object.keys(cells).length === 0 || isHeadings(fileRow) ? [] : { row, cells: withWholeName(cells) };
   });
   return { rows, fileColumns, needsColumns: false };
 }

@@ -4,7 +4,7 @@ import { delaysFor } from '@floodlit/league/schedule';
 import { and, eq, isNull } from 'drizzle-orm';
 import { conflict } from '../../platform/http/refusal';
 import { calledOff, moved, saveFixtures } from '../../records/matches/fixtures';
-import { lockMatches } from '../../records/matches/reading';
+import { lockMatches, UNSIGNED } from '../../records/matches/reading';
 import { restampMatches } from '../../records/matches/revs';
 import { matches } from '../../records/matches/tables';
 import { lockMembers, readMembers } from '../../records/members/reading';
@@ -50,7 +50,7 @@ export async function openDraft(writing: LeagueWriting, draft: SeasonRow) {
   );
   // This also holds off a kick-off until the new season is in place.
   await restampMatches(writing);
-  const programme = await lockMatches(db, eq(matches.seasonId, current.id));
+  const programme = await lockMatches(db, and(eq(matches.seasonId, current.id), UNSIGNED));
   if (programme.some(isInPlay)) throw conflict('season_unfinished', 'A match is in play. End it first.');
   const open = programme.find(isProvisional);
   if (open) {

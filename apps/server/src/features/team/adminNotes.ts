@@ -1,11 +1,12 @@
 import type { Note, NotedAvailability, PrivateNote } from '@floodlit/league/team';
-import { and, desc, eq, getTableColumns } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { isAmong } from '../../platform/database/columns';
 import { byName } from '../../platform/database/sorting';
 import type { Database } from '../../platform/database/store';
 import { readMatchSquads } from '../../records/matches/players';
 import { selectMatches, THIS_SEASON, type StoredMatch } from '../../records/matches/reading';
+import { matches } from '../../records/matches/tables';
 import { members } from '../../records/members/tables';
 import { readReplies } from './replies/reading';
 import { availability, notes } from './tables';
@@ -62,8 +63,9 @@ export async function readNotedAvailability(db: Database, match: StoredMatch) {
 }
 
 export async function readSeasonNotes(db: Database): Promise<PrivateNote[]> {
-  const season = await selectMatches(db, THIS_SEASON);
-  const byId = new Map(season.map((match) => [match.id, match]));
+  const hasNotes = inArray(matches.id, db.select({ id: notes.matchId }).from(notes));
+  const noted = await selectMatches(db, and(THIS_SEASON, hasNotes));
+  const byId = new Map(noted.map((match) => [match.id, match]));
   return (await selectNotes(db, [...byId.keys()])).flatMap((row) => {
     const match = byId.get(row.matchId);
     return match ? { ...row, hasNote: true, match } : [];

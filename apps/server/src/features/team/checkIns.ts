@@ -1,7 +1,8 @@
-import { daysUntil } from '@floodlit/league/calendar';
 import { isOver, type Match } from '@floodlit/league/matches';
+import { isOnMatchDay } from '@floodlit/league/replies';
 import { banProblem, checkInOf, currentSquad, type Dugout } from '@floodlit/league/team';
 import { and, eq } from 'drizzle-orm';
+import { isAmong } from '../../platform/database/columns';
 import { conflict, invalid, refuseIf } from '../../platform/http/refusal';
 import type { Settings } from '../../platform/settings';
 import type { MatchChange } from '../../records/matches/editing';
@@ -57,18 +58,25 @@ export async function undoCheckIn(
 /** Having come on one night says nothing of the night to which the match is moved. */
 export const clearCheckInsWhenMoved =
   ({ TIME_ZONE }: Settings) =>
-  async ({ before, after }: MatchChange, writing: LeagueWriting) => {
-    const daysMoved = daysUntil(after.scheduledKickoff, TIME_ZONE, Date.parse(before.scheduledKickoff));
-    if (after.status !== 'scheduled' || daysMoved === 0) return;
+  async (changes: MatchChange[], writing: LeagueWriting) => {
+    const moves = changes.filter(
+      ({ before, after }) =>
+        after.status === 'scheduled' && before.scheduledKickoff !== after.scheduledKickoff,
+    );
+    if (moves.length === 0) return;
     const { db, announce } = writing;
+    const movedIds = moves.map(({ after }) => after.id);
     const sides = await db
-      .selectDistinct({ clubId: checkIns.clubId })
+      .selectDistinct({ matchId: checkIns.matchId, clubId: checkIns.clubId })
       .from(checkIns)
-      .where(eq(checkIns.matchId, after.id));
-    for (const { clubId } of sides) {
-      const dugout = await readDugout(db, after, clubId);
-      await db.delete(checkIns).where(ofSide(checkIns, dugout));
-      await updateBench(writing, after, dugout, { ...dugout, checkIns: [] });
-      announce('stale', { topics: ['team'], clubIds: [clubId] });
+      .where(isAmong(checkIns.matchId, movedIds));
+    for (const { before, after } of moves) {
+      for (const { clubId } of sides.filter(({ matchId }) => matchId === after.id)) {
+        if (isOnMatchDay(before.scheduledKickoff, after, TIME_ZONE)) continue;
+        const dugout = await readDugout(db, after, clubId);
+        await db.delete(checkIns).where(ofSide(checkIns, dugout));
+        await updateBench(writing, after, dugout, { ...dugout, checkIns: [] });
+        announce('stale', { topics: ['team'], clubIds: [clubId] });
+      }
     }
   };

@@ -1,7 +1,8 @@
 import { checkInOf, type Dugout } from '@floodlit/league/team';
 import { and, desc, eq, getTableColumns, isNotNull } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
-import { readAtOnce, selectRows } from '../../platform/database/json';
+import { preparedAtOnce, selectRows } from '../../platform/database/json';
+import { prepared, type Given } from '../../platform/database/prepared';
 import type { Database } from '../../platform/database/store';
 import { readBannedIds } from '../../records/bans/reading';
 import { readLineups, readSubstitutions } from '../../records/matches/lineups';
@@ -23,7 +24,7 @@ const MARK = pick(getTableColumns(availability), [
   'updatedAt',
 ]);
 
-async function readLastStarters(db: Database, clubId: string) {
+const readLastStarters = prepared((db, clubId: Given<string>) => {
   const lastMatch = db
     .select({ id: matches.id })
     .from(lineups)
@@ -31,7 +32,7 @@ async function readLastStarters(db: Database, clubId: string) {
     .where(and(eq(lineups.clubId, clubId), isNotNull(matches.actualKickoff)))
     .orderBy(desc(matches.actualKickoff))
     .limit(1);
-  const starters = await db
+  return db
     .select({ id: matchPlayers.memberId })
     .from(matchPlayers)
     .where(
@@ -42,17 +43,11 @@ async function readLastStarters(db: Database, clubId: string) {
       ),
     )
     .orderBy(matchPlayers.slot);
-  return starters.map(({ id }) => id);
-}
+});
 
-/** A leaver's rows stay stored, but are not read. Nor is a note's text. */
-export async function readAttendance(
-  db: Database,
-  side: Pick<Dugout, 'matchId' | 'clubId'>,
-  players: Dugout['players'],
-) {
-  const isInSquad = ({ memberId }: { memberId: string | null }) => players.some(({ id }) => id === memberId);
-  const { sent, marks, arrivals } = await readAtOnce(db, {
+const findAttendance = preparedAtOnce((db, matchId: Given<string>, clubId: Given<string>) => {
+  const side = { matchId, clubId };
+  return {
     sent: selectRows(db, NOTE).from(notes).where(ofSide(notes, side)).orderBy(notes.notedAt, notes.id),
     marks: selectRows(db, MARK)
       .from(availability)
@@ -62,7 +57,17 @@ export async function readAttendance(
       .from(checkIns)
       .where(ofSide(checkIns, side))
       .orderBy(checkIns.at),
-  });
+  };
+});
+
+/** A leaver's rows stay stored, but are not read. Nor is a note's text. */
+export async function readAttendance(
+  db: Database,
+  { matchId, clubId }: Pick<Dugout, 'matchId' | 'clubId'>,
+  players: Dugout['players'],
+) {
+  const isInSquad = ({ memberId }: { memberId: string | null }) => players.some(({ id }) => id === memberId);
+  const { sent, marks, arrivals } = await findAttendance(db, matchId, clubId);
   const held = {
     availability: marks
       .filter(isInSquad)
@@ -95,7 +100,7 @@ export async function readDugout(db: Database, match: StoredMatch, clubId: strin
     ...(await readAttendance(db, side, players)),
     ...(await readReplies(db, match, players)),
     remindedAt: await readRemindedAt(db, match, clubId),
-    lastStarters: lineup ? [] : await readLastStarters(db, clubId),
+    lastStarters: lineup ? [] : (await readLastStarters(db, clubId)).map(({ id }) => id),
     signoffs: asSeenBy(clubId, await readSignoffs(db, [match.id])),
   };
 }

@@ -1,10 +1,11 @@
 import { involves, isOverdue } from '@floodlit/league/matches';
 import { inboxRoutes } from '@floodlit/league/team';
+import { and } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { readTogether } from '../../platform/database/store';
 import { invalid } from '../../platform/http/refusal';
 import { correctLineup } from './lineups';
-import { lockMatch, readMatch, selectMatches, THIS_SEASON } from '../../records/matches/reading';
+import { lockMatch, readMatch, selectMatches, THIS_SEASON, UNSIGNED } from '../../records/matches/reading';
 import { readDugout } from './dugout';
 import { readNotedAvailability, readSeasonNotes } from './adminNotes';
 import { markNotesRead } from './notes';
@@ -25,7 +26,9 @@ export function serveInbox({ serve, serveShared, db, writeAs }: Context) {
   serve(inboxRoutes.openResults, () =>
     readTogether(db, async (moment) => ({
       results: await readOpenResults(moment),
-      overdue: (await selectMatches(moment, THIS_SEASON)).filter((match) => isOverdue(match, Date.now())),
+      overdue: (await selectMatches(moment, and(THIS_SEASON, UNSIGNED))).filter((match) =>
+        isOverdue(match, Date.now()),
+      ),
     })),
   );
 

@@ -5,6 +5,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { LEADS_CLUB, readClubRecipients } from '../../records/notices/recipients';
 import { members } from '../../records/members/tables';
 import type { Writing } from '../../platform/changes/changes';
+import { prepared, type Given } from '../../platform/database/prepared';
 import { forbidden } from '../../platform/http/refusal';
 
 /** The club for which a captain acts in a match. */
@@ -16,11 +17,15 @@ export function ownClubIn(match: Match, { clubId }: Member) {
 /** Picks a table's rows for one club in one match. */
 export const ofSide = (
   table: { matchId: PgColumn; clubId: PgColumn },
-  side: { matchId: string; clubId: string },
+  side: Record<'matchId' | 'clubId', string | Given<string>>,
 ) => and(eq(table.matchId, side.matchId), eq(table.clubId, side.clubId));
 
+const readAdmins = prepared((db) =>
+  db.select({ id: members.id }).from(members).where(eq(members.isAdmin, true)),
+);
+
 async function tellAdminsAnd({ db, announce }: Writing, memberIds: string[]) {
-  const admins = await db.select({ id: members.id }).from(members).where(eq(members.isAdmin, true));
+  const admins = await readAdmins(db);
   announce('stale', { topics: ['team'], memberIds: [...memberIds, ...admins.map(({ id }) => id)] });
 }
 

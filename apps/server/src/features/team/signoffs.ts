@@ -9,9 +9,11 @@ import {
   type Verdict,
 } from '@floodlit/league/team';
 import { and, eq, getTableColumns, inArray, isNull, type SQL } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 import { members } from '../../records/members/tables';
 import type { Writing } from '../../platform/changes/changes';
 import { isAmong } from '../../platform/database/columns';
+import { prepared, type Given } from '../../platform/database/prepared';
 import type { Database } from '../../platform/database/store';
 import type { MatchChange } from '../../records/matches/editing';
 import { selectMatches, THIS_SEASON, type StoredMatch } from '../../records/matches/reading';
@@ -25,13 +27,14 @@ import { withdrawRequestsToSign } from './notices/duties';
 import { ownClubIn, tellCaptainsAndAdmins } from './sides';
 import { signoffs } from './tables';
 
-export const readSignoffs = (db: Database, matchIds: string[]): Promise<ResultSignoff[]> =>
+export const readSignoffs = prepared((db, matchIds: Given<string[]>) =>
   db
     .select({ ...getTableColumns(signoffs), signedByName: members.name })
     .from(signoffs)
     .innerJoin(members, eq(members.id, signoffs.signedBy))
     .where(isAmong(signoffs.matchId, matchIds))
-    .orderBy(signoffs.at, signoffs.clubId);
+    .orderBy(signoffs.at, signoffs.clubId),
+);
 
 /** A club learns that the other disputes, but not why. */
 export const asSeenBy = (clubId: string, rows: ResultSignoff[]) =>
@@ -85,8 +88,14 @@ export async function signOff(writing: LeagueWriting, match: StoredMatch, captai
   return null;
 }
 
-export async function clearVoidSignatures({ before, after }: MatchChange, writing: Writing) {
-  if (!voidsSignatures(before, after)) return;
-  await writing.db.delete(signoffs).where(eq(signoffs.matchId, after.id));
-  await tellCaptainsAndAdmins(writing, [after.homeId, after.awayId]);
+/** The matches, as they now are, whose signatures these changes void. */
+export const withVoidSignatures = (changes: MatchChange[]) =>
+  changes.flatMap(({ before, after }) => (voidsSignatures(before, after) ? after : []));
+
+export async function clearVoidSignatures(changes: MatchChange[], writing: Writing) {
+  const voided = withVoidSignatures(changes);
+  if (voided.length === 0) return;
+  const ids = voided.map(({ id }) => id);
+  await writing.db.delete(signoffs).where(isAmong(signoffs.matchId, ids));
+  await tellCaptainsAndAdmins(writing, uniq(voided.flatMap(({ homeId, awayId }) => [homeId, awayId])));
 }

@@ -1,6 +1,7 @@
 import { sql, type Column } from 'drizzle-orm';
 import { customType, text } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
+import type { Given } from './prepared';
 
 const inUtc = (moment: string) => new Date(moment).toISOString();
 
@@ -23,6 +24,6 @@ export const DATABASE_TIME_MS = sql`(extract(epoch from clock_timestamp()) * 100
 export const oneOf = <Value extends string>({ options }: z.ZodEnum<Record<Value, Value>>) =>
   text({ enum: options as [Value, ...Value[]] });
 
-/** Like `inArray` for ids, but as one parameter, so that the list may be of any length. */
-export const isAmong = (column: Column, ids: readonly string[]) =>
-  sql`${column} = any(${sql.param(ids)}::uuid[])`;
+/** Like `inArray`, but as one parameter, so that the list may be of any length. */
+export const isAmong = (column: Column, ids: readonly string[] | Given<string[]>) =>
+  sql`${column} = any(${sql.param(ids)}::${sql.raw(column.getSQLType())}[])`;

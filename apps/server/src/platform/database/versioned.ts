@@ -24,7 +24,7 @@ export async function readChanged<Row extends { id: string }>(
   const ids = [...versions.keys()];
   const changedIds = ids.filter((id) => !rows.has(id));
   for (const row of changedIds.length > 0 ? await read(changedIds) : []) {
-    rows.set(row.id, { ...row, readAtVersion: versions.get(row.id) ?? null });
+    rows.set(row.id, { readAtVersion: versions.get(row.id) ?? null, ...row });
   }
   return ids.map((id) => rows.get(id)).filter((row) => row !== undefined);
 }

@@ -11,7 +11,8 @@ import { and, eq, getTableColumns, inArray, isNotNull, isNull, or, type SQL } fr
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { groupBy, memoize, pick, sortBy, uniq, uniqBy } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
-import { readAtOnce, selectRows } from '../../platform/database/json';
+import { preparedAtOnce, selectRows } from '../../platform/database/json';
+import { prepared, type Given } from '../../platform/database/prepared';
 import type { Database } from '../../platform/database/store';
 import { NOT_IN_DRAFT, selectMatches } from '../matches/reading';
 import { matches, matchEvents, matchPlayers } from '../matches/tables';
@@ -36,12 +37,12 @@ const STARTED_MATCH = pick(getTableColumns(matches), [
 ]);
 const PART = pick(getTableColumns(matchPlayers), ['matchId', 'memberId']);
 
-async function readConduct(db: Database, filter?: SQL): Promise<Conduct[]> {
+function selectConduct(db: Database, filter?: SQL) {
   const { id, type, playerId, matchId, minute, recordedAt, deletedAt } = matchEvents;
   const { seasonId, actualKickoff, scheduledKickoff } = matches;
   const isWanted = and(isNull(members.erasedAt), filter);
   const card = { id, type, playerId, minute, recordedAt, memberId: members.id };
-  const { cards, rulings } = await readAtOnce(db, {
+  return {
     cards: selectRows(db, {
       ...card,
       ...getTableColumns(matchBanRules),
@@ -59,7 +60,16 @@ async function readConduct(db: Database, filter?: SQL): Promise<Conduct[]> {
       .innerJoin(members, eq(members.id, banRulings.memberId))
       .where(isWanted)
       .orderBy(banRulings.id),
-  });
+  };
+}
+
+const findAllConduct = preparedAtOnce((db) => selectConduct(db));
+const findConductOf = preparedAtOnce((db, memberIds: Given<string[]>) =>
+  selectConduct(db, isAmong(members.id, memberIds)),
+);
+
+async function readConduct(db: Database, memberIds?: string[]): Promise<Conduct[]> {
+  const { cards, rulings } = await (memberIds ? findConductOf(db, memberIds) : findAllConduct(db));
   const cardsOf = groupBy(cards, ({ memberId }) => memberId);
   const rulingsOf = groupBy(rulings, ({ memberId }) => memberId);
 
@@ -76,24 +86,35 @@ async function readConduct(db: Database, filter?: SQL): Promise<Conduct[]> {
     });
 }
 
-/** Gives each player's absences, from whichever club was theirs at the time. */
-async function readAbsences(db: Database, memberIds: string[], kickingOffId?: string) {
-  const isTheirSpell = and(isAmong(registrations.memberId, memberIds), isNotNull(registrations.startedAt));
-  const theirs = (column: PgColumn) => db.select({ column }).from(registrations).where(isTheirSpell);
-  const isTheirMatch = and(
+const isSpellOf = (memberIds: Given<string[]>) =>
+  and(isAmong(registrations.memberId, memberIds), isNotNull(registrations.startedAt));
+
+function isMatchOf(db: Database, memberIds: Given<string[]>) {
+  const theirs = (column: PgColumn) => db.select({ column }).from(registrations).where(isSpellOf(memberIds));
+  return and(
     isNull(matches.calledOff),
     inArray(matches.seasonId, theirs(registrations.seasonId)),
     or(...[matches.homeId, matches.awayId].map((side) => inArray(side, theirs(registrations.clubId)))),
   );
-  const { spells, started, parts } = await readAtOnce(db, {
-    spells: selectRows(db, SPELL).from(registrations).where(isTheirSpell),
-    started: selectRows(db, STARTED_MATCH)
-      .from(matches)
-      .where(and(isNotNull(matches.actualKickoff), isTheirMatch))
-      .orderBy(matches.actualKickoff, matches.scheduledKickoff, matches.arena, matches.id),
-    parts: selectRows(db, PART).from(matchPlayers).where(isAmong(matchPlayers.memberId, memberIds)),
-  });
-  const scheduled = await selectMatches(db, and(NOT_IN_DRAFT, eq(matches.status, 'scheduled'), isTheirMatch));
+}
+
+const findPastOf = preparedAtOnce((db, memberIds: Given<string[]>) => ({
+  spells: selectRows(db, SPELL).from(registrations).where(isSpellOf(memberIds)),
+  started: selectRows(db, STARTED_MATCH)
+    .from(matches)
+    .where(and(isNotNull(matches.actualKickoff), isMatchOf(db, memberIds)))
+    .orderBy(matches.actualKickoff, matches.scheduledKickoff, matches.arena, matches.id),
+  parts: selectRows(db, PART).from(matchPlayers).where(isAmong(matchPlayers.memberId, memberIds)),
+}));
+
+const findScheduledOf = prepared((db, memberIds: Given<string[]>) =>
+  selectMatches(db, and(NOT_IN_DRAFT, eq(matches.status, 'scheduled'), isMatchOf(db, memberIds))),
+);
+
+/** Gives each player's absences, from whichever club was theirs at the time. */
+async function readAbsences(db: Database, memberIds: string[], kickingOffId?: string) {
+  const { spells, started, parts } = await findPastOf(db, memberIds);
+  const scheduled = await findScheduledOf(db, memberIds);
   const inOrderOfPlay = [...started, ...scheduled.filter((match) => isComing(match, Date.now()))];
   const matchesOf = memoize(
     (clubIds: string[]) => inOrderOfPlay.filter((match) => clubIds.some((id) => involves(match, id))),
@@ -122,11 +143,11 @@ async function readAbsences(db: Database, memberIds: string[], kickingOffId?: st
 }
 
 /**
- * The bans of the members who pass `filter`, served or not. The lineups of the match `kickingOffId` have yet to lose
+ * The bans of these members, or else of all, served or not. The lineups of the match `kickingOffId` have yet to lose
  * their banned players, so being named in them isn't taken for playing.
  */
-export async function readBans(db: Database, filter?: SQL, kickingOffId?: string) {
-  const incurred = groupBy((await readConduct(db, filter)).flatMap(incurredBans), ({ memberId }) => memberId);
+export async function readBans(db: Database, among?: string[], kickingOffId?: string) {
+  const incurred = groupBy((await readConduct(db, among)).flatMap(incurredBans), ({ memberId }) => memberId);
   const memberIds = Object.keys(incurred);
   if (memberIds.length === 0) return [];
   const absencesOf = await readAbsences(db, memberIds, kickingOffId);
@@ -141,7 +162,7 @@ export async function readBannedIds(
   { isKickingOff = false } = {},
 ) {
   const needsDate = isOutstanding(match) && !isComing(match, Date.now());
-  const bans = await readBans(db, isAmong(members.id, among), isKickingOff ? match.id : undefined);
+  const bans = await readBans(db, among, isKickingOff ? match.id : undefined);
   const covering = bans.filter((ban) => (needsDate ? ban.matchesLeft > 0 : ban.matchIds.includes(match.id)));
   return uniq(covering.map(({ memberId }) => memberId));
 }

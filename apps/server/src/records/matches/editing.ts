@@ -2,13 +2,13 @@ import type { Topic } from '@floodlit/league/api';
 import type { SnapshotPatch } from '@floodlit/league/desk';
 import type { News } from '@floodlit/league/live';
 import { isInPlay, isLive, isToBePlayed, Match, type Snapshot } from '@floodlit/league/matches';
-import { eq } from 'drizzle-orm';
-import { isEqual, pick, uniq } from 'es-toolkit';
+import { groupBy, isEqual, pick, uniq } from 'es-toolkit';
 import { MAX_ANNOUNCED } from '../../platform/changes/changes';
+import { isAmong } from '../../platform/database/columns';
 import { brokenConstraint } from '../../platform/database/errors';
 import type { Database } from '../../platform/database/store';
 import { conflict, found } from '../../platform/http/refusal';
-import { flatMapPaced } from '../../platform/pacing';
+import { flatMapPaced, mapPaced } from '../../platform/pacing';
 import { audit } from '../history/audit';
 import { readArenaNames } from '../settings/leagueSettings';
 import type { LeagueWriting } from '../writing';
@@ -26,6 +26,8 @@ declare module '../../platform/changes/changes' {
 declare module '../writing' {
   interface FollowedChanges {
     match: MatchChange;
+    /** The same changes together, for the steps that would otherwise make a query for each of hundreds. */
+    matches: MatchChange[];
   }
 }
 
@@ -49,16 +51,10 @@ export interface MatchChange {
   isLate: boolean;
 }
 
-async function save(db: Database, { before, patch }: MatchEdit): Promise<StoredSnapshot> {
-  const {
-    events = before.events,
-    ruledOut = before.ruledOut,
-    movedByAdmin,
-    beforeWithdrawal,
-    ...fields
-  } = patch;
+/** Stores one patch in each of these matches, and gives their new `rev`s. */
+async function update(db: Database, ids: string[], { before, patch }: MatchEdit) {
+  const { events, ruledOut, beforeWithdrawal, ...fields } = patch;
   const hidden = {
-    movedByAdmin,
     // Once the admin has decided a match's fate, undoing a withdrawal leaves it alone.
     beforeWithdrawal: beforeWithdrawal ?? ('status' in fields || 'calledOff' in fields ? null : undefined),
     ...(fields.actualKickoff !== undefined && {
@@ -67,18 +63,40 @@ async function save(db: Database, { before, patch }: MatchEdit): Promise<StoredS
   };
   // Read ahead for the refusal below, since a transaction can read nothing after a failed update.
   const arena =
-    fields.status && isInPlay({ ...before, ...fields }) && (await readArenaNames(db))(before.arena);
+    fields.status &&
+    !isInPlay(before) &&
+    isInPlay({ ...before, ...fields }) &&
+    (await readArenaNames(db))(before.arena);
   try {
-    const saved = await db
+    return await db
       .update(matches)
       .set({ ...fields, ...hidden, rev: NEXT_REV })
-      .where(eq(matches.id, before.id))
-      .returning({ rev: matches.rev });
-    return { ...before, ...fields, ...found(saved, 'match'), events, ruledOut };
+      .where(isAmong(matches.id, ids))
+      .returning({ id: matches.id, rev: matches.rev });
   } catch (error) {
     if (brokenConstraint(error) !== ONE_MATCH_IN_PLAY) throw error;
     throw conflict('arena_busy', `${arena} already has a match in play. End that one first.`);
   }
+}
+
+/** Matches that change alike, as in a withdrawal or at a season's end, take one statement. */
+async function save(db: Database, edits: MatchEdit[]) {
+  const revs = new Map<string, number>();
+  for (const alike of Object.values(groupBy(edits, ({ patch }) => JSON.stringify(patch)))) {
+    const ids = alike.map(({ before }) => before.id);
+    for (const { id, rev } of await update(db, ids, found(alike, 'match'))) revs.set(id, rev);
+  }
+  return mapPaced(edits, ({ before, patch, isLate = false }): MatchChange => {
+    const {
+      events = before.events,
+      ruledOut = before.ruledOut,
+      movedByAdmin,
+      beforeWithdrawal,
+      ...fields
+    } = patch;
+    const rev = revs.get(before.id) ?? before.rev;
+    return { before, after: { ...before, ...fields, events, ruledOut, rev }, isLate };
+  });
 }
 
 function staleTopics({ before, after }: MatchChange) {
@@ -122,12 +140,12 @@ const placeInProgramme = (match: Snapshot) => [
 
 /** The one way to change a season's matches: scored from their events, given a new `rev`, audited and broadcast. */
 export async function changeMatches(writing: LeagueWriting, edits: MatchEdit[], { isDraft = false } = {}) {
-  const changes: MatchChange[] = [];
-  for (const edit of edits)
-    changes.push({ before: edit.before, after: await save(writing.db, edit), isLate: edit.isLate ?? false });
+  if (edits.length === 0) return [];
+  const changes = await save(writing.db, edits);
   await audit(writing, await flatMapPaced(changes, ({ before, after }) => auditedChanges(before, after)));
   announceAll(writing, changes, isDraft);
   for (const change of changes) await writing.followUp('match', change);
+  await writing.followUp('matches', changes);
   const moved = changes.find(
     ({ before, after }) => !isEqual(placeInProgramme(before), placeInProgramme(after)),
   );

@@ -5,13 +5,14 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { difference, pick, range } from 'es-toolkit';
 import { insertMany } from '../../platform/database/bulk';
 import { isAmong } from '../../platform/database/columns';
+import { prepared, type Given } from '../../platform/database/prepared';
 import type { Database } from '../../platform/database/store';
 import { conflict, found } from '../../platform/http/refusal';
 import { readBannedIds } from '../bans/reading';
 import { audit } from '../history/audit';
 import type { LeagueWriting } from '../writing';
 import { aboutMatch } from './auditing';
-import { forgetUnnamed } from './players';
+import { forgetUnnamed, readNamed } from './players';
 import { readPitchRules, type StoredMatch } from './reading';
 import { lineups, matchPlayers, substitutions } from './tables';
 
@@ -30,15 +31,24 @@ export interface LineupChange {
 
 const { id, lineupId, offId, onId, minute } = substitutions;
 
-const readNamed = (db: Database, match: Match) =>
-  db.select().from(matchPlayers).where(eq(matchPlayers.matchId, match.id)).orderBy(matchPlayers.slot);
+const findLineups = prepared((db, matchId: Given<string>) =>
+  db.select().from(lineups).where(eq(lineups.matchId, matchId)).orderBy(lineups.clubId),
+);
+
+const findSubstitutions = prepared((db, lineupIds: Given<string[]>) =>
+  db
+    .select({ id, lineupId, offId, onId, minute })
+    .from(substitutions)
+    .where(and(isAmong(lineupId, lineupIds), isNull(substitutions.undoneAt)))
+    .orderBy(substitutions.sequence),
+);
 
 /** Spares two reads for a caller that has a club's dugout. The other club's bans are then ignored. */
 type Known = Pick<Dugout, 'bannedIds' | 'rules'>;
 
 /** A ban leaves a gap in a lineup that is still to be played. */
 async function readAllowed(db: Database, match: Match, known?: Known) {
-  const named = await readNamed(db, match);
+  const named = await readNamed(db, match.id);
   if (match.status !== 'scheduled') return named;
   const namedIds = named.map(({ memberId }) => memberId);
   const bannedIds = known?.bannedIds ?? (await readBannedIds(db, match, namedIds));
@@ -46,7 +56,7 @@ async function readAllowed(db: Database, match: Match, known?: Known) {
 }
 
 export async function readLineups(db: Database, match: Match, known?: Known): Promise<Lineup[]> {
-  const rows = await db.select().from(lineups).where(eq(lineups.matchId, match.id)).orderBy(lineups.clubId);
+  const rows = await findLineups(db, match.id);
   if (rows.length === 0) return [];
   const named = await readAllowed(db, match, known);
   const { startersCount } = known?.rules ?? (await readPitchRules(db, match.id));
@@ -66,19 +76,10 @@ export async function readLineups(db: Database, match: Match, known?: Known): Pr
 
 /** In the order made, without those undone. */
 export const readSubstitutions = (db: Database, of: Lineup[]): Promise<Substitution[]> =>
-  db
-    .select({ id, lineupId, offId, onId, minute })
-    .from(substitutions)
-    .where(
-      and(
-        isAmong(
-          lineupId,
-          of.map((lineup) => lineup.id),
-        ),
-        isNull(substitutions.undoneAt),
-      ),
-    )
-    .orderBy(substitutions.sequence);
+  findSubstitutions(
+    db,
+    of.map((lineup) => lineup.id),
+  );
 
 /** The one way to store a lineup, once its rules are checked. `squad` gives the position of each of the club's players. */
 export async function saveLineup(
@@ -92,7 +93,7 @@ export async function saveLineup(
   const { clubId } = dugout;
   const before = dugout.lineup ?? undefined;
   await forgetUnnamed(db, match.id);
-  const named = new Map((await readNamed(db, match)).map((row) => [row.memberId, row]));
+  const named = new Map((await readNamed(db, match.id)).map((row) => [row.memberId, row]));
   const picked = [...starters, ...bench];
   const side = squad.filter(
     (player) => picked.includes(player.id) || named.get(player.id)?.clubId === clubId,

@@ -1,11 +1,8 @@
 import { isInPlay, playerClubOf, type Match, type MatchEvent, type Snapshot } from '@floodlit/league/matches';
 import { namesakeKey, withDistinctNames } from '@floodlit/league/timeline';
-import { groupBy, omit, uniq } from 'es-toolkit';
-import { isAmong } from '../../platform/database/columns';
+import { groupBy, memoize, omit, uniq } from 'es-toolkit';
 import type { Database } from '../../platform/database/store';
-import { readRegistrations, registrationAt, type Registration } from '../members/players';
-import { registrations } from '../members/tables';
-import type { SeasonId } from '../seasons/reading';
+import { readRegistrationsAt, registrationAt, type Registration } from '../members/players';
 
 /** Of a player's registrations at one club, the one whose shirt they wore. A number given during play counts. */
 export function registrationIn(match: Match, atClub: Registration[]) {
@@ -13,13 +10,23 @@ export function registrationIn(match: Match, atClub: Registration[]) {
   return (endedAt && registrationAt(atClub, endedAt)) || atClub.at(-1);
 }
 
-/** By `namesakeKey`, the registrations of each player who shares a surname with a clubmate this season. */
-export async function readNamesakes(db: Database, seasonId: SeasonId, clubIds: string[]) {
-  const registered = await readRegistrations(db, seasonId, isAmong(registrations.clubId, uniq(clubIds)));
-  const namesakes = new Map<string, Registration[][]>();
+/** Takes each namesake's registrations. Most matches find the same ones standing, and so share their names. */
+function distinctNamesAmong(players: Registration[][]) {
+  const named = memoize(withDistinctNames<Registration>, {
+    getCacheKey: (held) => held.map(({ position, shirtNumber }) => `${position} ${shirtNumber}`).join(),
+  });
+  return (match: Match) => named(players.flatMap((own) => registrationIn(match, own) ?? []));
+}
+
+/** By `namesakeKey`, the clubmates who share a surname this season, as they were in a match. */
+type Namesakes = Map<string, ReturnType<typeof distinctNamesAmong>>;
+
+export async function readNamesakes(db: Database, seasonId: string, clubIds: string[]) {
+  const registered = await readRegistrationsAt(db, seasonId, uniq(clubIds));
+  const namesakes: Namesakes = new Map();
   for (const [key, alike] of Object.entries(groupBy(registered, namesakeKey))) {
     const players = Object.values(groupBy(alike, ({ id }) => id));
-    if (players.length > 1) namesakes.set(key, players);
+    if (players.length > 1) namesakes.set(key, distinctNamesAmong(players));
   }
   return namesakes;
 }
@@ -27,13 +34,11 @@ export async function readNamesakes(db: Database, seasonId: SeasonId, clubIds: s
 export const DISTINCT_NAMES = ['playerDistinctName', 'assistDistinctName'] as const;
 
 /** A match's events and goals ruled out, with the distinct names of the namesakes in them. */
-export function tellNamesakesApart(match: Snapshot, namesakes: Map<string, Registration[][]>) {
+export function tellNamesakesApart(match: Snapshot, namesakes: Namesakes) {
   function named(event: MatchEvent): MatchEvent {
     function distinctNameOf(id: string | null, name: string | null) {
       const alike = name && namesakes.get(namesakeKey({ name, clubId: playerClubOf(match, event) }));
-      if (!alike) return undefined;
-      const players = withDistinctNames(alike.flatMap((own) => registrationIn(match, own) ?? []));
-      return players.find((player) => player.id === id)?.distinctName;
+      return alike ? alike(match).find((player) => player.id === id)?.distinctName : undefined;
     }
     const playerDistinctName = distinctNameOf(event.playerId, event.playerName);
     const assistDistinctName = distinctNameOf(event.assistId, event.assistName);

@@ -4,6 +4,7 @@ import { groupBy, keyBy } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
 import { asObject } from '../../platform/database/json';
 import type { Database } from '../../platform/database/store';
+import { mapPaced } from '../../platform/pacing';
 import { selectMatches, withPlainEvents } from './reading';
 import { lineups, matchPlayers, substitutions } from './tables';
 
@@ -31,12 +32,12 @@ export async function readPlayerStats(db: Database, filter?: SQL) {
 
   const namedIn = keyBy(named, (row) => row.matchId);
   const swapsIn = groupBy(swaps, (swap) => swap.matchId);
-  return snapshots.map((match) => {
+  return mapPaced(snapshots, (match) => {
     const facts = {
       match,
       players: namedIn[match.id]?.players ?? [],
       substitutions: swapsIn[match.id] ?? [],
     };
-    return { ...facts, statsByPlayer: playerStatsIn(facts) };
+    return { statsByPlayer: playerStatsIn(facts), ...facts };
   });
 }

@@ -1,15 +1,16 @@
 import type { SquadPlayer } from '@floodlit/league/desk';
 import { involves, isOver } from '@floodlit/league/matches';
 import { withDistinctNames } from '@floodlit/league/timeline';
-import { and, eq, inArray, isNotNull, isNull, notExists, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, notExists, or, sql } from 'drizzle-orm';
 import { groupBy, keyBy, uniq } from 'es-toolkit';
 import { isAmong } from '../../platform/database/columns';
 import { byName } from '../../platform/database/sorting';
+import { prepared, type Given } from '../../platform/database/prepared';
 import type { Database } from '../../platform/database/store';
 import { invalid } from '../../platform/http/refusal';
 import { readClub } from '../clubs/reading';
 import type { MemberChange } from '../members/planning';
-import { asPlayer, readRegistrations, registrationAt } from '../members/players';
+import { asPlayer, readRegistrationsThrough, registrationAt } from '../members/players';
 import { members, registrations } from '../members/tables';
 import { CURRENT_SEASON } from '../seasons/reading';
 import type { LeagueWriting } from '../writing';
@@ -25,16 +26,16 @@ declare module '../writing' {
   }
 }
 
+/** Everyone whom a match names, in the order of their places. */
+export const readNamed = prepared((db, matchId: Given<string>) =>
+  db.select().from(matchPlayers).where(eq(matchPlayers.matchId, matchId)).orderBy(matchPlayers.slot),
+);
+
 /** Everyone who has been at either club this season, by name, with their position at kick-off and the shirt worn. */
 export async function readMatchSquads(db: Database, match: StoredMatch): Promise<SquadPlayer[]> {
   const { id, seasonId, homeId, awayId, actualKickoff } = match;
-  const atEitherClub = db
-    .select({ id: registrations.memberId })
-    .from(registrations)
-    .where(and(eq(registrations.seasonId, seasonId), inArray(registrations.clubId, [homeId, awayId])));
-  const registered = await readRegistrations(db, seasonId, inArray(registrations.memberId, atEitherClub));
-  const rows = await db.select().from(matchPlayers).where(eq(matchPlayers.matchId, id));
-  const rowOf = keyBy(rows, ({ memberId }) => memberId);
+  const registered = await readRegistrationsThrough(db, seasonId, [homeId, awayId]);
+  const rowOf = keyBy(await readNamed(db, id), ({ memberId }) => memberId);
 
   const squads = Object.values(groupBy(registered, (player) => player.id)).flatMap((own) => {
     const today = own.find(({ endedAt }) => !endedAt);
@@ -53,19 +54,23 @@ export async function readMatchSquads(db: Database, match: StoredMatch): Promise
             match,
             own.filter(({ clubId }) => clubId === last.clubId),
           ) ?? last;
-        return { ...asPlayer(last), position, shirtNumber, isNamed, mayBeNamed: row ? isNamed : wasAtClub };
+        return { isNamed, mayBeNamed: row ? isNamed : wasAtClub, ...asPlayer(last), position, shirtNumber };
       });
   });
   return withDistinctNames(squads).sort((a, b) => byName(a, b) || a.id.localeCompare(b.id));
 }
 
-/** Has a match name a player on this club's side. Refuses someone who didn't play for it. */
-export async function namePlayer(db: Database, match: StoredMatch, clubId: string, memberId: string) {
-  const [known] = await db
+const findSideOf = prepared((db, memberId: Given<string>, matchId: Given<string>) =>
+  db
     .select({ name: members.name, clubId: matchPlayers.clubId })
     .from(members)
-    .leftJoin(matchPlayers, and(eq(matchPlayers.matchId, match.id), eq(matchPlayers.memberId, members.id)))
-    .where(eq(members.id, memberId));
+    .leftJoin(matchPlayers, and(eq(matchPlayers.matchId, matchId), eq(matchPlayers.memberId, members.id)))
+    .where(eq(members.id, memberId)),
+);
+
+/** Has a match name a player on this club's side. Refuses someone who didn't play for it. */
+export async function namePlayer(db: Database, match: StoredMatch, clubId: string, memberId: string) {
+  const [known] = await findSideOf(db, memberId, match.id);
   if (!known) throw invalid('There is no such player.');
   if (known.clubId === clubId) return;
 
@@ -79,7 +84,7 @@ export async function namePlayer(db: Database, match: StoredMatch, clubId: strin
 }
 
 /** Deletes the rows of those whom no lineup, swap or event names any more. */
-export async function forgetUnnamed(db: Database, matchId: string) {
+export const forgetUnnamed = prepared((db, matchId: Given<string>) => {
   const { memberId } = matchPlayers;
   const events = db
     .select()
@@ -98,12 +103,12 @@ export async function forgetUnnamed(db: Database, matchId: string) {
     .where(
       and(eq(lineups.matchId, matchId), isNull(substitutions.undoneAt), eq(substitutions.onId, memberId)),
     );
-  await db
+  return db
     .delete(matchPlayers)
     .where(
       and(eq(matchPlayers.matchId, matchId), isNull(matchPlayers.place), notExists(events), notExists(swaps)),
     );
-}
+});
 
 const STILL_AT_CLUB = and(
   eq(registrations.seasonId, CURRENT_SEASON),

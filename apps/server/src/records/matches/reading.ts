@@ -5,6 +5,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { groupBy, omit, pick } from 'es-toolkit';
 import { members } from '../members/tables';
 import { isAmong } from '../../platform/database/columns';
+import { prepared, type Given } from '../../platform/database/prepared';
 import { readTogether, type Database } from '../../platform/database/store';
 import { conflict, found } from '../../platform/http/refusal';
 import { CURRENT_SEASON, readOpenSeason } from '../seasons/reading';
@@ -28,6 +29,8 @@ export const THIS_SEASON = eq(matches.seasonId, CURRENT_SEASON);
 
 export const NOT_IN_DRAFT = ne(seasons.state, 'draft');
 
+export const UNSIGNED = ne(matches.status, 'signed');
+
 export const playedBy = (clubIds: string[]) =>
   or(isAmong(matches.homeId, clubIds), isAmong(matches.awayId, clubIds));
 
@@ -49,36 +52,37 @@ export const selectRevs = (db: Database, filter?: SQL) =>
 export const readMatch = async (db: Database, id: string, filter?: SQL): Promise<StoredMatch> =>
   found(await selectMatches(db, and(eq(matches.id, id), filter)), 'match');
 
-export async function readPitchRules(db: Database, id: string): Promise<PitchRules> {
-  const { startersCount, minWomenOnPitch } = seasons;
-  const rows = await db
-    .select({ atKickoff: matches.pitchRules, today: { startersCount, minWomenOnPitch } })
+const findPitchRules = prepared((db, id: Given<string>) =>
+  db
+    .select({ atKickoff: matches.pitchRules, today: pick(seasons, ['startersCount', 'minWomenOnPitch']) })
     .from(matches)
     .innerJoin(seasons, eq(seasons.id, matches.seasonId))
-    .where(eq(matches.id, id));
-  const { atKickoff, today } = found(rows, 'match');
+    .where(eq(matches.id, id)),
+);
+
+export async function readPitchRules(db: Database, id: string): Promise<PitchRules> {
+  const { atKickoff, today } = found(await findPitchRules(db, id), 'match');
   return atKickoff ?? today;
 }
 
-/** The events of the matches and their goals ruled out, earliest first. */
-const readEvents = async (db: Database, matchIds: string[]) =>
-  inMatchOrder(
-    await db
-      .select({ ...EVENT_COLUMNS, playerName: members.name, assistName: assistants.name })
-      .from(matchEvents)
-      .leftJoin(members, eq(members.id, matchEvents.playerId))
-      .leftJoin(assistants, eq(assistants.id, matchEvents.assistId))
-      .where(
-        and(isAmong(matchEvents.matchId, matchIds), or(isNull(deletedAt), isNotNull(matchEvents.ruledOutAt))),
-      ),
-  );
+/** The events of the matches and their goals ruled out. */
+const readEvents = prepared((db, matchIds: Given<string[]>) =>
+  db
+    .select({ ...EVENT_COLUMNS, playerName: members.name, assistName: assistants.name })
+    .from(matchEvents)
+    .leftJoin(members, eq(members.id, matchEvents.playerId))
+    .leftJoin(assistants, eq(assistants.id, matchEvents.assistId))
+    .where(
+      and(isAmong(matchEvents.matchId, matchIds), or(isNull(deletedAt), isNotNull(matchEvents.ruledOutAt))),
+    ),
+);
 
 /** As `withEvents` without the distinct names, which stats don't need. */
 export async function withPlainEvents(db: Database, list: StoredMatch[]): Promise<StoredSnapshot[]> {
   const snapshots = new Map(
-    list.map((match): [string, StoredSnapshot] => [match.id, { ...match, events: [], ruledOut: [] }]),
+    list.map((match): [string, StoredSnapshot] => [match.id, { events: [], ruledOut: [], ...match }]),
   );
-  for (const { ruledOutAt, ...event } of await readEvents(db, [...snapshots.keys()])) {
+  for (const { ruledOutAt, ...event } of inMatchOrder(await readEvents(db, [...snapshots.keys()]))) {
     const snapshot = snapshots.get(event.matchId);
     if (ruledOutAt) snapshot?.ruledOut.push({ ...event, ruledOutAt });
     else snapshot?.events.push(event);
@@ -102,18 +106,18 @@ export async function withEvents(db: Database, list: StoredMatch[]) {
 export const readSnapshots = (db: Database, filter?: SQL) =>
   readTogether(db, async (moment) => withEvents(moment, await selectMatches(moment, filter)));
 
+// Always in the order of their ids, so that two writers can't deadlock.
+const selectLocked = (db: Database, filter: SQL | undefined) =>
+  selectMatches(db, filter).$dynamic().orderBy(matches.id).for('no key update', { of: matches });
+
+const findLocked = prepared((db, id: Given<string>) => selectLocked(db, eq(matches.id, id)));
+
 /** Reads matches and holds off every other write to them until the transaction ends. */
-export async function lockMatches(db: Database, filter: SQL | undefined) {
-  // Always in the order of their ids, so that two writers can't deadlock.
-  const locked = selectMatches(db, filter)
-    .$dynamic()
-    .orderBy(matches.id)
-    .for('no key update', { of: matches });
-  return withEvents(db, await locked);
-}
+export const lockMatches = async (db: Database, filter: SQL | undefined) =>
+  withEvents(db, await selectLocked(db, filter));
 
 /** A list of the match, whatever its season, or an empty one. */
-export const lockById = (db: Database, id: string) => lockMatches(db, eq(matches.id, id));
+export const lockById = async (db: Database, id: string) => withEvents(db, await findLocked(db, id));
 
 /** Locks a match for the desk or its captains, who work only in the current season. */
 export async function lockMatch(db: Database, id: string) {

@@ -9,7 +9,7 @@ import { MANIFEST } from '../../platform/package';
 import type { Settings } from '../../platform/settings';
 import type { MemberChange } from '../members/planning';
 import { members, registrations } from '../members/tables';
-import { CURRENT_SEASON, readOpenSeasons } from '../seasons/reading';
+import { readOpenSeasons, readSeason } from '../seasons/reading';
 import { seasons } from '../seasons/tables';
 import { readNamesakes } from './namesakes';
 import { matches, matchEvents } from './tables';
@@ -49,7 +49,7 @@ async function includesNamesake(changes: MemberChange[], { db }: Writing) {
   const players = changes.flatMap(({ after: { name, clubId } }) => (clubId ? { name, clubId } : []));
   if (players.length === 0) return false;
   const clubIds = players.map(({ clubId }) => clubId);
-  const namesakes = await readNamesakes(db, CURRENT_SEASON, clubIds);
+  const namesakes = await readNamesakes(db, (await readSeason(db)).id, clubIds);
   return players.some((player) => namesakes.has(namesakeKey(player)));
 }
 

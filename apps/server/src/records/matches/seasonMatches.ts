@@ -14,9 +14,9 @@ async function readWithStats(db: Database, filter: SQL) {
   const moved = await db.select({ id: matches.id }).from(matches).where(and(filter, matches.movedByAdmin));
   const movedIds = new Set(moved.map(({ id }) => id));
   return (await readPlayerStats(db, filter)).map(({ match, ...facts }) => ({
-    ...facts,
     id: match.id,
-    match: { ...match, movedByAdmin: movedIds.has(match.id) },
+    match: { movedByAdmin: movedIds.has(match.id), ...match },
+    ...facts,
   }));
 }
 

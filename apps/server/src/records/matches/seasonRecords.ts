@@ -15,8 +15,8 @@ export async function readPlayersWithClubs(db: Database, season: SeasonRow): Pro
   const registrations = await readRegistrations(db, season.id);
   const registrationsOf = groupBy(registrations, ({ id }) => id);
   return latestOf(registrations).map((player) => ({
-    ...player,
     clubIds: uniq((registrationsOf[player.id] ?? []).map(({ clubId }) => clubId)),
+    ...player,
   }));
 }
 
@@ -26,7 +26,7 @@ export function seasonRecordsOf(players: PlayerWithClubs[], matches: SeasonMatch
   for (const { match, statsByPlayer } of matches) {
     if (match.status === 'signed') statsByPlayer.forEach((stats, id) => statsOf.get(id)?.push(stats));
   }
-  return players.map((player) => ({ ...player, totals: totalsOf(statsOf.get(player.id) ?? []) }));
+  return players.map((player) => ({ totals: totalsOf(statsOf.get(player.id) ?? []), ...player }));
 }
 
 /** One player's totals, with each appearance. */

@@ -23,9 +23,9 @@ declare module '../writing' {
 }
 
 const accountOf = ({ after }: MemberChange) => ({
-  ...pick(after, ['id', 'authId', 'email', 'name', 'status', 'photoUrl', 'memberNo']),
   isAdmin: after.grants.admin,
   isScorer: after.grants.scorer,
+  ...pick(after, ['id', 'authId', 'email', 'name', 'status', 'photoUrl', 'memberNo']),
 });
 
 const auditedFields = (member: MemberRecord) => omit(member, ['id', 'authId', 'season', 'formerClubId']);

@@ -1,6 +1,8 @@
 import type { Player } from '@floodlit/league/accounts';
-import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { isAmong } from '../../platform/database/columns';
 import { byName } from '../../platform/database/sorting';
+import { prepared, type Given } from '../../platform/database/prepared';
 import type { Database } from '../../platform/database/store';
 import type { SeasonId } from '../seasons/reading';
 import { members, registrations } from './tables';
@@ -18,7 +20,8 @@ export type Registration = Player & {
   startingTenths: number | null;
 };
 
-const hasStartedIn = (seasonId: SeasonId) => and(eq(registrations.seasonId, seasonId), isNotNull(startedAt));
+const hasStartedIn = (seasonId: SeasonId | Given<string>) =>
+  and(eq(registrations.seasonId, seasonId), isNotNull(startedAt));
 
 /** Picks the registrations of those who are in a squad, or were when the season closed. */
 export const isInSquad = (seasonId: SeasonId) => and(hasStartedIn(seasonId), isNull(endedAt));
@@ -38,13 +41,27 @@ export const readSquad = (db: Database, seasonId: SeasonId, ofClub: string) =>
   readPlayers(db, seasonId, eq(clubId, ofClub));
 
 /** A season's registrations, ended ones too, earliest first. */
-export const readRegistrations = (db: Database, seasonId: SeasonId, filter?: SQL) =>
+export const readRegistrations = (db: Database, seasonId: SeasonId | Given<string>, filter?: SQL) =>
   db
-    .select({ ...PLAYER, startedAt, endedAt, startingTenths })
+    .select({ ...PLAYER, startedAt: sql`${startedAt}`.mapWith(startedAt), endedAt, startingTenths })
     .from(registrations)
     .innerJoin(members, eq(id, registrations.memberId))
     .where(and(hasStartedIn(seasonId), filter))
-    .orderBy(endedAt, startedAt, id) as Promise<Registration[]>;
+    .orderBy(endedAt, startedAt, id);
+
+export const readRegistrationsAt = prepared((db, seasonId: Given<string>, clubIds: Given<string[]>) =>
+  readRegistrations(db, seasonId, isAmong(clubId, clubIds)),
+);
+
+/** The same, with those that their players have had at other clubs. */
+export const readRegistrationsThrough = prepared((db, seasonId: Given<string>, clubIds: Given<string[]>) => {
+  const { memberId } = registrations;
+  const players = db
+    .select({ memberId })
+    .from(registrations)
+    .where(and(eq(registrations.seasonId, seasonId), isAmong(clubId, clubIds)));
+  return readRegistrations(db, seasonId, inArray(memberId, players));
+});
 
 /** Of one player's registrations, the one that held at this time, or else the next to start. */
 export const registrationAt = (own: readonly Registration[], time: string) =>

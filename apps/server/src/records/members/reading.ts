@@ -62,7 +62,6 @@ export async function readMembers(db: Database, seasonId: SeasonId, filter?: SQL
     const last = lastOf[person.id];
     const { gender = null, position = null, startingTenths = null } = standing ?? last ?? {};
     return {
-      ...person,
       gender,
       position,
       startingTenths,
@@ -72,6 +71,7 @@ export async function readMembers(db: Database, seasonId: SeasonId, filter?: SQL
       role: roleOf(standing?.role ?? 'member', isAdmin),
       season: last?.season ?? season,
       grants: { admin: isAdmin, scorer: isScorer },
+      ...person,
     };
   });
 }

@@ -45,7 +45,7 @@ export async function saveRegistrations(db: Database, season: SeasonRow, changes
     const details = { clubId, gender, position, shirtNumber, startingTenths, role: clubRoleOf(after) };
     return [
       ...ended,
-      { ...details, id: randomUUID(), seasonId: season.id, memberId, startedAt, endedAt: null },
+      { id: randomUUID(), seasonId: season.id, memberId, startedAt, endedAt: null, ...details },
     ];
   });
   await insertMany(db, registrations, rows);

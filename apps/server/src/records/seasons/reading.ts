@@ -2,6 +2,7 @@ import { fromTenths } from '@floodlit/league/fantasy';
 import type { SeasonRules } from '@floodlit/league/office';
 import { eq, ne, sql, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
+import { prepared, type Given } from '../../platform/database/prepared';
 import type { Database } from '../../platform/database/store';
 import { conflict, found } from '../../platform/http/refusal';
 import { seasons, type SeasonRow } from './tables';
@@ -12,11 +13,18 @@ export const CURRENT_SEASON = sql<string>`(select id from ${seasons} where state
 /** A season's id, or `CURRENT_SEASON`. */
 export type SeasonId = string | SQL<string>;
 
-export const readSeason = async (db: Database, id: SeasonId = CURRENT_SEASON) =>
-  found(await db.select().from(seasons).where(eq(seasons.id, id)), 'season');
+const findSeason = prepared((db, id: Given<string | undefined>) =>
+  db
+    .select()
+    .from(seasons)
+    .where(eq(seasons.id, sql`coalesce(${id}::uuid, ${CURRENT_SEASON})`)),
+);
+
+/** The season with this id, or else the current one. */
+export const readSeason = async (db: Database, id?: string) => found(await findSeason(db, id), 'season');
 
 /** The season that a write is for. Refuses a closed one. */
-export async function readOpenSeason(db: Database, id?: SeasonId) {
+export async function readOpenSeason(db: Database, id?: string) {
   const season = await readSeason(db, id);
   if (season.state === 'closed') {
     throw conflict('season_over', `The season ${season.name} is closed, so its records can't be changed.`);

@@ -7,7 +7,7 @@ import { auditEntries } from '../../../records/history/tables';
 import { matchEvents, matchPlayers, substitutions, lineups } from '../../../records/matches/tables';
 import { sessions } from '../../../records/members/loginTables';
 import { readMember } from '../../../records/members/reading';
-import { members, registrations } from '../../../records/members/tables';
+import { registrations } from '../../../records/members/tables';
 import { emailPrefs, noticeRecipients, notices } from '../../../records/notices/tables';
 import { invitations } from '../../accounts/tables';
 import { alertPrefs } from '../../alerts/tables';
@@ -49,7 +49,7 @@ async function readRecords(db: Database, id: string) {
       .from(substitutions)
       .innerJoin(lineups, eq(lineups.id, substitutions.lineupId))
       .where(or(eq(substitutions.onId, id), eq(substitutions.offId, id))),
-    bans: await readBans(db, eq(members.id, id)),
+    bans: await readBans(db, [id]),
     notes: await db
       .select()
       .from(notes)

@@ -1,37 +1,48 @@
+import type { Match } from '@floodlit/league/matches';
 import { clearedSignatureNotice } from '@floodlit/league/notice-causes';
-import { voidsSignatures } from '@floodlit/league/team';
-import { eq } from 'drizzle-orm';
 import type { Writing } from '../../../platform/changes/changes';
 import type { MatchChange } from '../../../records/matches/editing';
 import { readNaming } from '../../../records/notices/naming';
 import { notify } from '../../../records/notices/notifying';
 import { LEADS_CLUB, readClubRecipients } from '../../../records/notices/recipients';
-import { readStandingNotices } from '../../../records/notices/standing';
-import { notices } from '../../../records/notices/tables';
-import { readSignoffs } from '../signoffs';
+import { hasKeyAmong, readStandingNotices } from '../../../records/notices/standing';
+import { readSignoffs, withVoidSignatures } from '../signoffs';
 import { dutyKey } from './duties';
+
+const keyOf = (match: Match) => dutyKey('signatureCleared', match);
 
 /** Runs before the signatures are deleted. */
 export const notifyOfClearedSignatures =
-  (timeZone: string) =>
-  async ({ before, after }: MatchChange, writing: Writing) => {
-    if (!voidsSignatures(before, after) || after.calledOff) return;
+  (timeZone: string) => async (changes: MatchChange[], writing: Writing) => {
+    const voided = withVoidSignatures(changes).filter(({ calledOff }) => !calledOff);
+    if (voided.length === 0) return;
     const { db } = writing;
-    const key = dutyKey('signatureCleared', after);
-    const signers = (await readSignoffs(db, [after.id])).map(({ clubId }) => clubId);
+    const signatures = await readSignoffs(
+      db,
+      voided.map(({ id }) => id),
+    );
     // A second correction finds no signature, but outdates the score that the first one's notice gave.
-    const toldIds = (await readStandingNotices(db, eq(notices.key, key))).map(({ memberId }) => memberId);
-    if (signers.length + toldIds.length === 0) return;
-    const clubIds = [after.homeId, after.awayId];
-    const captainsOf = await readClubRecipients(db, clubIds, LEADS_CLUB);
-    await notify(writing, [
-      {
-        ...clearedSignatureNotice(after, await readNaming(db, timeZone)),
+    const told = await readStandingNotices(db, hasKeyAmong(voided.map(keyOf)));
+    if (signatures.length + told.length === 0) return;
+    const captainsOf = await readClubRecipients(
+      db,
+      voided.flatMap(({ homeId, awayId }) => [homeId, awayId]),
+      LEADS_CLUB,
+    );
+    const naming = await readNaming(db, timeZone);
+    const toCaptains = voided.map((match) => {
+      const key = keyOf(match);
+      const hasSigned = (id: string) =>
+        signatures.some(({ matchId, clubId }) => matchId === match.id && clubId === id);
+      const wasTold = (id: string) => told.some((notice) => notice.key === key && notice.memberId === id);
+      return {
+        ...clearedSignatureNotice(match, naming),
         key,
-        change: { from: 'signed', to: String(after.rev) },
-        memberIds: clubIds.flatMap((clubId) =>
-          captainsOf(clubId).filter((id) => signers.includes(clubId) || toldIds.includes(id)),
+        change: { from: 'signed', to: String(match.rev) },
+        memberIds: [match.homeId, match.awayId].flatMap((clubId) =>
+          captainsOf(clubId).filter((id) => hasSigned(clubId) || wasTold(id)),
         ),
-      },
-    ]);
+      };
+    });
+    await notify(writing, toCaptains);
   };

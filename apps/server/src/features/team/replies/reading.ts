@@ -4,17 +4,25 @@ import type { OwnReplies } from '@floodlit/league/replies';
 import { subDays } from 'date-fns/subDays';
 import { and, eq, gt, inArray, isNull, or } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
+import { prepared, type Given } from '../../../platform/database/prepared';
 import type { Database } from '../../../platform/database/store';
 import { readBans } from '../../../records/bans/reading';
 import { THIS_SEASON } from '../../../records/matches/reading';
 import { matches, matchPlayers } from '../../../records/matches/tables';
-import { members } from '../../../records/members/tables';
 import { ofSide } from '../sides';
 import { replies, replyReminders } from '../tables';
 
+const findReplies = prepared((db, matchId: Given<string>) =>
+  db.select().from(replies).where(eq(replies.matchId, matchId)),
+);
+
+const findReminders = prepared((db, matchId: Given<string>, clubId: Given<string>) =>
+  db.select().from(replyReminders).where(ofSide(replyReminders, { matchId, clubId })),
+);
+
 /** These players' replies, each with its player's name. One given at a former club stays stored, but is not read. */
 export async function readReplies(db: Database, match: Match, players: Player[]) {
-  const rows = await db.select().from(replies).where(eq(replies.matchId, match.id));
+  const rows = await findReplies(db, match.id);
   const given = players.flatMap(({ id, clubId, name }) =>
     rows.filter((row) => row.memberId === id && row.clubId === clubId).map((row) => ({ ...row, name })),
   );
@@ -23,16 +31,8 @@ export async function readReplies(db: Database, match: Match, players: Player[])
 }
 
 export async function readRemindedAt(db: Database, match: Match, clubId: string) {
-  const [last] = await db
-    .select()
-    .from(replyReminders)
-    .where(
-      and(
-        ofSide(replyReminders, { matchId: match.id, clubId }),
-        eq(replyReminders.kickoff, match.scheduledKickoff),
-      ),
-    );
-  return last?.remindedAt ?? null;
+  const sent = await findReminders(db, match.id, clubId);
+  return sent.find(({ kickoff }) => kickoff === match.scheduledKickoff)?.remindedAt ?? null;
 }
 
 export async function readOwnReplies(db: Database, { id, clubId }: Member): Promise<OwnReplies> {
@@ -49,8 +49,6 @@ export async function readOwnReplies(db: Database, { id, clubId }: Member): Prom
   return {
     replies: await db.select().from(replies).where(isOwn(replies)).orderBy(replies.kickoff),
     places: named.flatMap(({ matchId, place }) => (place ? { matchId, place } : [])),
-    bannedFrom: (await readBans(db, eq(members.id, id))).flatMap((ban) =>
-      ban.matchesLeft > 0 ? ban.matchIds : [],
-    ),
+    bannedFrom: (await readBans(db, [id])).flatMap((ban) => (ban.matchesLeft > 0 ? ban.matchIds : [])),
   };
 }
