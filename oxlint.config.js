@@ -6,6 +6,7 @@ const FRONT_ENDS = ['apps/mobile/src', 'apps/console/src'];
 const SERVER = 'apps/server/src';
 const RECORDS = ['matches', 'members', 'clubs', 'seasons', 'history', 'pictures'];
 const TESTS = ['**/*.{test,spec}.*', '**/__mocks__/**', 'test/**', 'apps/mobile/jest/**'];
+const NOT_ON_PHONES = 'packages/league/src/{notice-causes,schedule}/**';
 const EXTENSIONS = ['.ts', '.tsx', '.js', '.native.ts', '.native.tsx', '.json'];
 
 const foldersIn = (parent) =>
@@ -65,6 +66,8 @@ const phoneBans = Object.entries({
   'MemberExpression[property.name=formatToParts]': "Hermes's formatToParts is incomplete on iOS.",
   'JSXElement[openingElement.name.name=ClipPath]:not(JSXElement[openingElement.name.name=Defs] > *)':
     'iOS paints a ClipPath black unless it is inside Defs.',
+  'ImportDeclaration[source.value=/^(es-toolkit|date-fns)$/]':
+    'Metro would put the whole library in the app. Import the one function by its path.',
   'JSXAttribute[name.name=adjustsFontSizeToFit]':
     'With a line height, iOS may shrink the text to 4 points. Use maxFontSizeMultiplier.',
 }).map(([selector, message]) => ({ selector, message }));
@@ -171,7 +174,11 @@ export default defineConfig({
       excludeFiles: TESTS,
       rules: banning(colourBans, silenceBans, envBans),
     },
-    { files: ['packages/league/**/*.ts'], excludeFiles: TESTS, rules: banning(colourBans, phoneBans) },
+    {
+      files: ['packages/league/**/*.ts'],
+      excludeFiles: [...TESTS, NOT_ON_PHONES],
+      rules: banning(colourBans, phoneBans),
+    },
     {
       files: ['{apps/mobile/src,packages/client,packages/hooks}/**/*.{ts,tsx}'],
       excludeFiles: [...TESTS, 'packages/client/src/theme/**', '**/*.web.*'],

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { scoreMatch } from '../fantasy/points';
 import { involves, isOver } from '../matches';
 import type { Scoring } from '../seasons';
