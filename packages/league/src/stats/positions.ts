@@ -27,14 +27,15 @@ export function positionsByWeek(
     .sort((a, b) => a.at - b.at);
   const results = season
     .filter(({ status }) => status === 'signed')
-    .map((match) => ({ match, at: Date.parse(resultDateOf(match)) }));
+    .map((match) => ({ match, at: Date.parse(resultDateOf(match)) }))
+    .sort((a, b) => a.at - b.at);
 
   const table = startTable(clubs);
-  let countedUntil = -Infinity;
+  let counted = 0;
   return begun.flatMap(({ week }, index) => {
     const end = begun[index + 1]?.at ?? Infinity;
-    for (const { match, at } of results) if (at >= countedUntil && at < end) table.addResult(match);
-    countedUntil = end;
+    for (let next = results[counted]; next && next.at < end; next = results[++counted])
+      table.addResult(next.match);
     const rows = table.rows(adjustments.filter(({ createdAt }) => !createdAt || Date.parse(createdAt) < end));
     const row = rows.find((ranked) => ranked.clubId === clubId);
     return row && hasResults(rows) ? { week, position: row.position } : [];

@@ -22,35 +22,38 @@ export const isSameRound = (a: string, b: string) => Math.abs(Date.parse(a) - Da
 
 /** The weeks that have a match, by number. */
 export function weeksOf(season: readonly Match[]): SeasonWeek[] {
-  const inOrder = [...season].sort(byKickoff);
-  const rounds = Object.values(groupBy(inOrder, ({ week }) => week)).flatMap((numbered) => {
-    const kickoffs = numbered.map(kickoffOf);
+  const inOrder = season
+    .map((match) => ({ match, at: Date.parse(kickoffOf(match)) }))
+    .sort((a, b) => a.at - b.at || byKickoff(a.match, b.match));
+  const rounds = Object.values(groupBy(inOrder, ({ match }) => match.week)).flatMap((numbered) => {
     const middle = numbered[Math.floor((numbered.length - 1) / 2)];
     if (!middle) return [];
-    const week: SeasonWeek = { week: middle.week, date: kickoffOf(middle), matches: [], movedAway: [] };
-    const first = kickoffs.find((kickoff) => isSameRound(week.date, kickoff)) ?? week.date;
-    return { week, opensAt: Date.parse(first) - SAME_DAY_MS };
+    const week: SeasonWeek = {
+      week: middle.match.week,
+      date: kickoffOf(middle.match),
+      matches: [],
+      movedAway: [],
+    };
+    const first = numbered.find(({ at }) => middle.at - at < ROUND_MS) ?? middle;
+    return { week, middleAt: middle.at, opensAt: first.at - SAME_DAY_MS };
   });
-  const byNumber = new Map(rounds.map(({ week }) => [week.week, week]));
+  const byNumber = new Map(rounds.map((round) => [round.week.week, round]));
   rounds.sort((a, b) => a.opensAt - b.opensAt);
 
-  for (const match of inOrder) {
+  for (const { match, at } of inOrder) {
     const own = byNumber.get(match.week);
     if (!own) continue;
-    const kickoff = kickoffOf(match);
-    const isOnDayOf = ({ date }: SeasonWeek) =>
-      Math.abs(Date.parse(date) - Date.parse(kickoff)) < SAME_DAY_MS;
+    const isOnDayOf = ({ middleAt }: typeof own) => Math.abs(middleAt - at) < SAME_DAY_MS;
     // Midweek rounds are closer together than a round is long.
     const isElsewhere =
-      !isOnDayOf(own) && (!isSameRound(own.date, kickoff) || rounds.some(({ week }) => isOnDayOf(week)));
+      !isOnDayOf(own) && (Math.abs(own.middleAt - at) >= ROUND_MS || rounds.some(isOnDayOf));
     const hasMoved = isElsewhere && (!match.calledOff || match.actualKickoff);
     // As in fantasy, a match between two weeks belongs to the one that has begun.
-    const played =
-      (hasMoved && rounds.findLast(({ opensAt }) => opensAt <= Date.parse(kickoff))?.week) || own;
-    played.matches.push(match);
-    if (played !== own) own.movedAway.push(match);
+    const played = (hasMoved && rounds.findLast(({ opensAt }) => opensAt <= at)) || own;
+    played.week.matches.push(match);
+    if (played !== own) own.week.movedAway.push(match);
   }
-  return [...byNumber.values()].sort((a, b) => a.week - b.week);
+  return rounds.map(({ week }) => week).sort((a, b) => a.week - b.week);
 }
 
 /** The matches that say when a week starts and ends: its own, on its own days. */

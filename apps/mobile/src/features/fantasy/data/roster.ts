@@ -1,6 +1,5 @@
 import type { Club } from '@floodlit/league/clubs';
 import { fantasyRoutes, type FantasyPlayer } from '@floodlit/league/fantasy';
-import { useMemo } from 'react';
 import { useClubLookup, useWithClubs } from '@/shared/football';
 import { useSeasonRead, type Read } from '@/state';
 
@@ -13,10 +12,21 @@ export interface Footballer {
   listing?: FantasyPlayer;
 }
 
+const NOBODY: FantasyPlayer[] = [];
+
+// A screen has half a dozen rosters, which share one index.
+const indexes = new WeakMap<FantasyPlayer[], Map<string, FantasyPlayer>>();
+
+function byId(players: FantasyPlayer[]) {
+  const index = indexes.get(players) ?? new Map(players.map((player) => [player.memberId, player]));
+  indexes.set(players, index);
+  return index;
+}
+
 export function useRoster() {
-  const { players, leavers, clubless } = useSeasonRead(fantasyRoutes.market).data ?? {};
+  const { players = NOBODY, leavers, clubless } = useSeasonRead(fantasyRoutes.market).data ?? {};
   const clubOf = useClubLookup();
-  const market = useMemo(() => new Map(players?.map((player) => [player.memberId, player])), [players]);
+  const market = byId(players);
   function footballerOf(id: string): Footballer {
     const isWanted = ({ memberId }: { memberId: string }) => memberId === id;
     const listing = market.get(id) ?? leavers?.find(isWanted);
