@@ -42,9 +42,11 @@ export function useMatchday(): Read<Matchday> {
 }
 
 function listGetter(listed: Match[] | undefined) {
-  let last = listed;
-  const newestOf = (match: Match) => newest(feed.matches.row(match.id), match);
-  return () => (last = listed && replaceEqualDeep(last, listed.map(newestOf)));
+  let last: Match[] | undefined;
+  return () => {
+    const now = listed?.map((match) => newest(feed.matches.row(match.id), match));
+    return (last = last?.every((match, index) => match === now?.[index]) ? last : now);
+  };
 }
 
 /** `useNewest` for a whole list. */

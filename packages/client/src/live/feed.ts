@@ -51,7 +51,6 @@ export function createLiveFeed({ api, openSocket, now = () => Date.now(), ...opt
     link.send({ type: 'subscribe', matchIds }),
   );
   const resubscribe = createAlarm(subscriptions.sync);
-  let isFirstPong = true;
 
   const link: ReturnType<typeof createLink> = createLink({
     api,
@@ -65,7 +64,6 @@ export function createLiveFeed({ api, openSocket, now = () => Date.now(), ...opt
     },
     onTrouble: () => events.emit('trouble'),
     onOpen(isAfterOutage) {
-      isFirstPong = true;
       subscriptions.reset();
       subscriptions.sync();
       if (!isAfterOutage) return;
@@ -85,10 +83,7 @@ export function createLiveFeed({ api, openSocket, now = () => Date.now(), ...opt
 
   function checkAgainst(pong: Pong, pingedAt: number | undefined) {
     if (pingedAt !== undefined) clock.measure(pong.serverTime, pingedAt);
-    const doubtful = subscriptions.compare(pong.revs);
-    // What a socket's first pong finds missing is already on its way, in answer to the subscribe.
-    if (!isFirstPong) repair(doubtful);
-    isFirstPong = false;
+    repair(subscriptions.compare(pong.revs));
     const missed = changes.takeMissed(pong, pingedAt);
     if (missed.length > 0) events.emit('stale', missed);
     events.emit('pong');

@@ -1,5 +1,6 @@
 import { Id } from '@floodlit/league/api';
 import { MAX_SUBSCRIPTIONS } from '@floodlit/league/live';
+import { intersection } from 'es-toolkit/array/intersection';
 import type { MatchBook } from './matchBook';
 
 /** Which matches the socket should follow: all that are in play, and all that a screen shows. */
@@ -7,6 +8,8 @@ export function createSubscriptions(book: MatchBook, send: (matchIds: string[]) 
   const watches = new Set<{ id: string }>();
   let reportedInPlay: string[] = [];
   let sent: string[] = [];
+  /** Those sent by the last pong. A later one's snapshot may still be on its way. */
+  let answered: string[] = [];
 
   const inPlay = () => [...book.inPlay().map(({ id }) => id), ...reportedInPlay];
 
@@ -15,7 +18,7 @@ export function createSubscriptions(book: MatchBook, send: (matchIds: string[]) 
       0,
       MAX_SUBSCRIPTIONS,
     );
-    // Each subscribe is answered with every snapshot, so one that only drops a match isn't worth sending.
+    // One that only drops a match isn't worth sending.
     if (wanted.every((id) => sent.includes(id))) return;
     sent = wanted;
     send(wanted);
@@ -26,18 +29,18 @@ export function createSubscriptions(book: MatchBook, send: (matchIds: string[]) 
     isMatchInPlay: () => inPlay().length > 0,
     /** Forgets what a server was told, or has said. */
     reset() {
-      sent = [];
-      reportedInPlay = [];
+      sent = answered = reportedInPlay = [];
     },
     /** Takes a pong's revs, and gives the subscribed matches on which the book disagrees with them. */
     compare(revs: Partial<Record<string, number>>) {
-      const doubtful = sent.filter((id) => {
+      const doubtful = intersection(sent, answered).filter((id) => {
         const rev = revs[id];
         return rev === undefined ? book.row(id) : rev > (book.snapshot(id)?.rev ?? -1);
       });
       // A pong names a match that wasn't asked for only if it is in play, and subscribing brings its snapshot.
       reportedInPlay = Object.keys(revs).filter((id) => !sent.includes(id));
       sync();
+      answered = sent;
       return doubtful;
     },
     watch(matchId: string) {
