@@ -26,6 +26,9 @@ export function keepRenewed(reads: Reads, feed: LiveFeed, needs: () => Needs) {
 
   const pathOf = ({ queryKey }: ReadOptions) => String(queryKey);
   const isDue = (read: ReadOptions) => !reads.isCurrent(read.queryKey) && !refused.has(pathOf(read));
+  // Captains are never a crowd, and may need their copy in a minute.
+  const spreadOf = ({ meta }: ReadOptions) =>
+    backgroundSpreadMs(meta.route.access === 'captain' ? 0 : largestCrowd);
 
   async function renew(path: string) {
     const read = needs().reads.find((needed) => pathOf(needed) === path);
@@ -46,14 +49,14 @@ export function keepRenewed(reads: Reads, feed: LiveFeed, needs: () => Needs) {
     for (const unwatch of before) unwatch();
   }
 
-  function plan() {
+  function plan({ isAfterChange = false } = {}) {
     if (isStopped) return;
     const needed = needs();
     watch(needed.matchIds);
     for (const read of needed.reads) {
       const path = pathOf(read);
-      if (!isDue(read)) spreads.set(path, backgroundSpreadMs(largestCrowd));
-      else if (!timers.has(path)) {
+      if (!isDue(read) || (isAfterChange && spreads.has(path))) spreads.set(path, spreadOf(read));
+      if (isDue(read) && !timers.has(path)) {
         const waitMs = Math.random() * (spreads.get(path) ?? FIRST_SPREAD_MS);
         timers.set(
           path,
@@ -68,8 +71,7 @@ export function keepRenewed(reads: Reads, feed: LiveFeed, needs: () => Needs) {
     feed.on('stale', (stale, { crowd = 0 } = {}) => {
       largestCrowd = Math.max(largestCrowd, crowd);
       for (const [path, { meta }] of refused) if (isMadeStale(meta.route, stale)) refused.delete(path);
-      for (const path of spreads.keys()) spreads.set(path, backgroundSpreadMs(largestCrowd));
-      plan();
+      plan({ isAfterChange: true });
     }),
   ];
   plan();

@@ -7,7 +7,7 @@ import { holdPort } from './holdPort';
 
 const HOST = '127.0.0.1';
 
-test('a request sent while the server is starting is answered, and so is a later one', async () => {
+test('a request sent while the server is starting is answered and its connection closed, and a later one is answered', async () => {
   const finder = createServer().listen(0, HOST);
   await once(finder, 'listening');
   const { port } = finder.address();
@@ -16,7 +16,7 @@ test('a request sent while the server is starting is answered, and so is a later
 
   const handOver = await holdPort(HOST, port);
   const early = connect(port, HOST);
-  early.write('GET / HTTP/1.1\r\nHost: league\r\nConnection: close\r\n\r\n');
+  early.write('GET / HTTP/1.1\r\nHost: league\r\n\r\n');
   await once(early, 'connect');
   const app = Fastify().get('/', async () => 'ready');
   onTestFinished(() => app.close());

@@ -22,6 +22,11 @@ export async function holdPort(host: string, port: number) {
     for (let counted = -1; counted < held.length; await sleep(2)) counted = held.length;
     holder.close();
     await app.listen(address);
+    // The server wouldn't wait for these when it stops, so none is kept for a second request.
+    const handedOver = new WeakSet(held);
+    app.server.prependListener('request', ({ socket }, response) => {
+      if (handedOver.has(socket)) response.setHeader('connection', 'close');
+    });
     for (const socket of held.splice(0)) {
       app.server.emit('connection', socket);
       socket.resume();

@@ -25,6 +25,7 @@ const useEdits = create(() => ({}));
 
 function store(key: string, draft: Draft) {
   diskCache.save({ [key]: draft === NO_DRAFT ? undefined : draft });
+  diskCache.flush();
   useEdits.setState({});
 }
 
