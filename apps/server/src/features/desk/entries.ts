@@ -7,7 +7,6 @@ import { isAmong } from '../../platform/database/columns';
 import { prepared, type Given } from '../../platform/database/prepared';
 import type { Database } from '../../platform/database/store';
 import { conflict, notFound, Refusal, refuseIfChanged } from '../../platform/http/refusal';
-import { DISTINCT_NAMES, readNamesakes, tellNamesakesApart } from '../../records/matches/namesakes';
 import { namePlayer } from '../../records/matches/players';
 import type { StoredSnapshot } from '../../records/matches/reading';
 import { matchEvents } from '../../records/matches/tables';
@@ -65,7 +64,7 @@ async function saveEvent(
   }
   for (const memberId of compact([event.playerId, event.assistId]))
     await namePlayer(db, match, playerClubOf(match, event), memberId);
-  const row = omit(event, ['playerName', 'assistName', ...DISTINCT_NAMES]);
+  const row = omit(event, ['playerName', 'assistName']);
   await (match.events.some((known) => known.id === id)
     ? db.update(matchEvents).set(row).where(eq(matchEvents.id, id))
     : db.insert(matchEvents).values(row));
@@ -80,10 +79,8 @@ async function changeEvent(db: Database, match: StoredSnapshot, entry: EventChan
   const { playerId, assistId } = { ...event, ...entry };
   const nameOf = await readNames(db, compact([playerId, assistId]));
   const patch = byTheRules(() => patchOfEntry(match, entry, { now: Date.now(), nameOf }));
-  if (!patch) return null;
-  await saveEvent(db, match, entry.eventId, patch);
-  const namesakes = await readNamesakes(db, match.seasonId, [match.homeId, match.awayId]);
-  return { ...patch, ...tellNamesakesApart({ ...match, ...patch }, namesakes) };
+  if (patch) await saveEvent(db, match, entry.eventId, patch);
+  return patch;
 }
 
 /** Checks a desk entry against a locked match, writes its events' rows, and gives what it changes. */

@@ -99,7 +99,9 @@ async function readWhatPlayersKnow(db: Database, news: FixtureNews[]) {
   const planBeforeMissed = (memberId: string, { before }: FixtureNews) =>
     before && missed[memberId]?.find(({ key }) => key === keyOf(before))?.changedFrom;
   return (playerIds: string[], own: FixtureNews[]) => {
-    const byPlans = groupBy(playerIds, (id) => own.map((each) => planBeforeMissed(id, each)).join());
+    const byPlans = groupBy(playerIds, (id) =>
+      id in missed ? own.map((each) => planBeforeMissed(id, each)).join() : '',
+    );
     return Object.entries(byPlans).map(([plans, memberIds]) => ({
       memberIds,
       theirs: zip(own, plans.split(',')).map(([each, plan]) =>
@@ -116,7 +118,7 @@ async function tellOfChanges(writing: LeagueWriting, news: FixtureNews[], timeZo
   const naming = await readNaming(db, timeZone);
   const byWhatTheyKnow = await readWhatPlayersKnow(db, news);
   const superseded: { key: string; memberIds: string[] }[] = [];
-  const toClubs = clubIds.flatMap((clubId) => {
+  const toClubs = await flatMapPaced(clubIds, (clubId) => {
     const own = news.filter(({ match }) => involves(match, clubId));
     const playerIds = playersOf(clubId);
     const [only] = own.length === 1 ? own : [];

@@ -12,10 +12,10 @@ export function matchFields(match: StoredMatch & { events?: unknown; ruledOut?: 
   const unshown = ['id', 'rev', 'season', 'seasonId', 'events', 'ruledOut', 'stoppages'] as const;
   const implied = ['abandonedAt', 'replayId', 'replayOfId', 'awardedAt', 'goalsStand', 'accepted'] as const;
   return {
-    ...omit(match, [...unshown, ...implied, ...score]),
     stoppage: currentStoppage(match)?.reason ?? null,
     accepted: match.accepted || null,
     goalsStand: match.goalsStand && null,
+    ...omit(match, [...unshown, ...implied, ...score]),
   };
 }
 

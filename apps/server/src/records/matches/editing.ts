@@ -13,6 +13,7 @@ import { audit } from '../history/audit';
 import { readArenaNames } from '../settings/leagueSettings';
 import type { LeagueWriting } from '../writing';
 import { auditedChanges } from './auditing';
+import { addDistinctNames } from './namesakes';
 import { lockMatch, readPitchRules, type StoredSnapshot } from './reading';
 import { NEXT_REV } from './revs';
 import { matches, ONE_MATCH_IN_PLAY } from './tables';
@@ -162,5 +163,9 @@ export async function editMatch(
 ) {
   const before = await lockMatch(writing.db, id);
   const patch = await edit(before);
-  return patch ? found(await changeMatches(writing, [{ before, patch, isLate }]), 'match').after : before;
+  const edited = { ...before, ...patch };
+  await addDistinctNames(writing.db, [before, edited]);
+  if (!patch) return before;
+  const named = { ...patch, ...pick(edited, ['events', 'ruledOut']) };
+  return found(await changeMatches(writing, [{ before, patch: named, isLate }]), 'match').after;
 }

@@ -12,6 +12,7 @@ import { insertMany } from '../../platform/database/bulk';
 import { isAmong } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/store';
 import { conflict, refuseIf } from '../../platform/http/refusal';
+import { mapPaced } from '../../platform/pacing';
 import { readClubs } from '../clubs/reading';
 import { audit } from '../history/audit';
 import type { SeasonRow } from '../seasons/tables';
@@ -109,14 +110,10 @@ export async function saveFixtures(writing: LeagueWriting, season: SeasonRow, pl
   refuseIf((await fixtureProblems(writing.db, season, plan))[0]);
   await changeMatches(writing, edits, { isDraft: season.state === 'draft' });
   if (added.length === 0) return;
-  await insertMany(
-    writing.db,
-    matches,
-    added.map((match) => omit(match, ['rev', 'season'])),
-  );
+  await insertMany(writing.db, matches, await mapPaced(added, (match) => omit(match, ['rev', 'season'])));
   await audit(
     writing,
-    added.map((match) => ({ ...aboutMatch(match), after: matchFields(match) })),
+    await mapPaced(added, (match) => ({ after: matchFields(match), ...aboutMatch(match) })),
   );
   writing.announce('everything', null);
   await writing.followUp('matchesAdded', added);
@@ -165,7 +162,7 @@ export async function deleteFixtures(writing: LeagueWriting, season: SeasonRow, 
   );
   await audit(
     writing,
-    deleted.map((match) => ({ ...aboutMatch(match), before: matchFields(match) })),
+    await mapPaced(deleted, (match) => ({ before: matchFields(match), ...aboutMatch(match) })),
   );
   writing.announce('everything', null);
   await writing.followUp('matchesDeleted', deleted);

@@ -1,6 +1,6 @@
 import { isInPlay, playerClubOf, type Match, type MatchEvent, type Snapshot } from '@floodlit/league/matches';
 import { namesakeKey, withDistinctNames } from '@floodlit/league/timeline';
-import { groupBy, memoize, omit, uniq } from 'es-toolkit';
+import { groupBy, memoize, uniq } from 'es-toolkit';
 import type { Database } from '../../platform/database/store';
 import { readRegistrationsAt, registrationAt, type Registration } from '../members/players';
 
@@ -31,11 +31,9 @@ export async function readNamesakes(db: Database, seasonId: string, clubIds: str
   return namesakes;
 }
 
-export const DISTINCT_NAMES = ['playerDistinctName', 'assistDistinctName'] as const;
-
 /** A match's events and goals ruled out, with the distinct names of the namesakes in them. */
-export function tellNamesakesApart(match: Snapshot, namesakes: Namesakes) {
-  function named(event: MatchEvent): MatchEvent {
+function tellNamesakesApart(match: Snapshot, namesakes: Namesakes) {
+  function named<Event extends MatchEvent>(event: Event): Event {
     function distinctNameOf(id: string | null, name: string | null) {
       const alike = name && namesakes.get(namesakeKey({ name, clubId: playerClubOf(match, event) }));
       return alike ? alike(match).find((player) => player.id === id)?.distinctName : undefined;
@@ -43,13 +41,23 @@ export function tellNamesakesApart(match: Snapshot, namesakes: Namesakes) {
     const playerDistinctName = distinctNameOf(event.playerId, event.playerName);
     const assistDistinctName = distinctNameOf(event.assistId, event.assistName);
     return {
-      ...omit(event, DISTINCT_NAMES),
+      ...event,
       ...(playerDistinctName && { playerDistinctName }),
       ...(assistDistinctName && { assistDistinctName }),
     };
   }
   return {
     events: match.events.map(named),
-    ruledOut: match.ruledOut.map((goal) => ({ ...named(goal), ruledOutAt: goal.ruledOutAt })),
+    ruledOut: match.ruledOut.map(named),
   };
+}
+
+/** Replaces each match's plain events with ones that tell namesakes apart. */
+export async function addDistinctNames(db: Database, snapshots: (Snapshot & { seasonId: string })[]) {
+  const eventful = snapshots.filter(({ events, ruledOut }) => events.length + ruledOut.length > 0);
+  for (const [seasonId, played] of Object.entries(groupBy(eventful, (match) => match.seasonId))) {
+    const clubIds = played.flatMap(({ homeId, awayId }) => [homeId, awayId]);
+    const namesakes = await readNamesakes(db, seasonId, clubIds);
+    for (const match of played) Object.assign(match, tellNamesakesApart(match, namesakes));
+  }
 }

@@ -2,7 +2,7 @@ import { inMatchOrder, type Match, type Snapshot } from '@floodlit/league/matche
 import type { PitchRules } from '@floodlit/league/team';
 import { and, eq, getTableColumns, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { groupBy, omit, pick } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 import { members } from '../members/tables';
 import { isAmong } from '../../platform/database/columns';
 import { prepared, type Given } from '../../platform/database/prepared';
@@ -10,7 +10,7 @@ import { readTogether, type Database } from '../../platform/database/store';
 import { conflict, found } from '../../platform/http/refusal';
 import { CURRENT_SEASON, readOpenSeason } from '../seasons/reading';
 import { seasons } from '../seasons/tables';
-import { readNamesakes, tellNamesakesApart } from './namesakes';
+import { addDistinctNames } from './namesakes';
 import { matches, matchEvents } from './tables';
 
 /** On the server, a match always has its season's id. */
@@ -93,12 +93,7 @@ export async function withPlainEvents(db: Database, list: StoredMatch[]): Promis
 /** Needs the matches locked or `readTogether`, or a score and its events could come from different moments. */
 export async function withEvents(db: Database, list: StoredMatch[]) {
   const snapshots = await withPlainEvents(db, list);
-  const eventful = snapshots.filter(({ events, ruledOut }) => events.length + ruledOut.length > 0);
-  for (const [seasonId, played] of Object.entries(groupBy(eventful, (match) => match.seasonId))) {
-    const clubIds = played.flatMap(({ homeId, awayId }) => [homeId, awayId]);
-    const namesakes = await readNamesakes(db, seasonId, clubIds);
-    for (const match of played) Object.assign(match, tellNamesakesApart(match, namesakes));
-  }
+  await addDistinctNames(db, snapshots);
   return snapshots;
 }
 
@@ -119,9 +114,9 @@ export const lockMatches = async (db: Database, filter: SQL | undefined) =>
 /** A list of the match, whatever its season, or an empty one. */
 export const lockById = async (db: Database, id: string) => withEvents(db, await findLocked(db, id));
 
-/** Locks a match for the desk or its captains, who work only in the current season. */
+/** Locks a match for the desk or its captains, who work only in the current season. Its events are plain. */
 export async function lockMatch(db: Database, id: string) {
-  const match = found(await lockById(db, id), 'match');
+  const match = found(await withPlainEvents(db, await findLocked(db, id)), 'match');
   // A statement of its own, since the season may have closed during the wait for the lock.
   const season = await readOpenSeason(db, match.seasonId);
   if (season.state === 'draft') throw conflict('season_not_open', "This match's season hasn't opened yet.");

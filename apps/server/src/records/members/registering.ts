@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { clubRoleOf } from '@floodlit/league/accounts';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 import { groupBy, keyBy, pick } from 'es-toolkit';
 import { insertMany } from '../../platform/database/bulk';
 import { isAmong } from '../../platform/database/columns';
+import { asObject } from '../../platform/database/json';
 import type { Database } from '../../platform/database/store';
 import { flatMapPaced, mapPaced } from '../../platform/pacing';
 import { readClubs } from '../clubs/reading';
@@ -22,8 +23,11 @@ export async function saveRegistrations(db: Database, season: SeasonRow, changes
   const replaced = await db
     .delete(registrations)
     .where(and(eq(registrations.seasonId, season.id), isChanged))
-    .returning();
-  const replacedOf = groupBy(replaced, ({ memberId }) => memberId);
+    .returning({ row: asObject(getTableColumns(registrations)) });
+  const replacedOf = groupBy(
+    replaced.map(({ row }) => row),
+    ({ memberId }) => memberId,
+  );
 
   const rows = await flatMapPaced(changes, ({ after }) => {
     const { id: memberId, clubId, gender, position, shirtNumber, startingTenths } = after;

@@ -2,6 +2,7 @@ import { arenaNamer, UNNAMED_ARENAS } from '@floodlit/league/identity';
 import type { LeagueSettings } from '@floodlit/league/settings';
 import { omit } from 'es-toolkit';
 import type { Writing } from '../../platform/changes/changes';
+import { prepared } from '../../platform/database/prepared';
 import type { Database } from '../../platform/database/store';
 import { leagueSettings } from './tables';
 
@@ -13,8 +14,10 @@ const UNSET: LeagueSettings = {
   arenas: UNNAMED_ARENAS,
 };
 
+const findSettings = prepared((db) => db.select().from(leagueSettings));
+
 export async function readLeagueSettings(db: Database): Promise<LeagueSettings> {
-  const [saved] = await db.select().from(leagueSettings);
+  const [saved] = await findSettings(db);
   return saved ? omit(saved, ['id']) : UNSET;
 }
 
