@@ -42,7 +42,7 @@ export function ResetStep({ step, title, lead, failure, action, children }: Prop
           ))}
         </View>
       )}
-      <LeagueMark className="pt-2" />
+      <LeagueMark />
       <View className="gap-2 py-3">
         <Text role="heading" aria-level={2} variant="title">
           {title}

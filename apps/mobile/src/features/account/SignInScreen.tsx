@@ -28,7 +28,7 @@ export function SignInScreen() {
 
   return (
     <Screen heroGrows hero={<FloodlightArt />}>
-      <LeagueMark className="justify-center" />
+      <LeagueMark centered />
       {form.failure ? (
         <Callout message={form.failure} />
       ) : (

@@ -36,7 +36,7 @@ export function CanYouPlay({ match }: { match: Match }) {
           {title}
         </Text>
         <Text role="status" variant="caption" tone={progress ? 'yellow' : 'secondary'}>
-          {progress ?? (answer ? 'Your captains can see this' : place && HEADINGS.asked.title)}
+          {progress ?? (answer ? 'Captains can see it' : place && HEADINGS.asked.title)}
         </Text>
       </View>
       {movedFrom && (

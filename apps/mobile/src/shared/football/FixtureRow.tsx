@@ -47,6 +47,7 @@ function When({ match, state, isDated = true }: Props & { state: MatchState }) {
   );
 }
 
+/** Always one line, so that it stays level with the club's goals. */
 function ClubLine({ club, hasLost }: { club: Club; hasLost: boolean }) {
   return (
     <View className="flex-row items-center gap-2">
@@ -55,7 +56,8 @@ function ClubLine({ club, hasLost }: { club: Club; hasLost: boolean }) {
         variant="label"
         weight={hasLost ? 'medium' : 'semibold'}
         tone={hasLost ? 'secondary' : 'white'}
-        className="flex-1"
+        numberOfLines={1}
+        className="shrink"
       >
         {club.name}
       </Text>
@@ -106,7 +108,7 @@ export const FixtureRow = memo(function FixtureRow({ match: listed, isDated, not
         <When match={match} state={state} isDated={isDated} />
       </View>
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <View className="shrink grow basis-36 gap-0.5">
+        <View className="min-w-36 shrink grow gap-0.5">
           {sides.map(({ club, hasLost }) => (
             <ClubLine key={club.id} club={club} hasLost={hasLost} />
           ))}

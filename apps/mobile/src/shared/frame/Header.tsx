@@ -11,7 +11,7 @@ interface Props {
   title: ReactNode;
   subtitle?: string;
   aside?: ReactNode;
-  /** The aside is a control that needs as much room as a note. */
+  /** The aside is a wide control, which moves under the title when it doesn't fit beside it. */
   wideAside?: boolean;
   back?: boolean;
   centered?: boolean;
@@ -34,14 +34,14 @@ export function Header({ title, subtitle, aside, wideAside, back, centered, comp
   // Where room is short, the title shrinks and a note beside it moves under it, so that no word is broken.
   const isCrowded = useIsNarrow() && (back || wideAside || typeof aside === 'string');
   const tucked = isCrowded && typeof aside === 'string' && !subtitle ? aside : undefined;
-  const isAsideBelow = isCrowded && wideAside && !tucked;
+  const wraps = wideAside && typeof aside !== 'string';
   const largest = isCrowded ? 'figure' : 'title';
   const align = centered ? 'text-center' : undefined;
   return (
     <MeasuredTop of="header" style={{ paddingTop: Math.max(top, 8), paddingBottom: tucked ? 4 : 0 }}>
-      <View className="min-h-12 flex-row items-center gap-2 px-4">
+      <View className={clsx('flex-row items-center gap-x-2 px-4', wraps && 'flex-wrap')}>
         {back && <BackButton />}
-        <View className="flex-1">
+        <View className={clsx('min-h-12 justify-center', wraps ? 'shrink grow' : 'flex-1')}>
           {typeof title === 'string' ? (
             <Text
               role="heading"
@@ -60,17 +60,22 @@ export function Header({ title, subtitle, aside, wideAside, back, centered, comp
             </Text>
           ) : null}
         </View>
-        <View className={clsx('max-w-[40%] flex-row items-center justify-end', centered && 'min-w-6')}>
+        <View
+          className={clsx(
+            'flex-row items-center justify-end',
+            wraps ? 'max-w-full' : 'max-w-[40%]',
+            centered && 'min-w-6',
+          )}
+        >
           {typeof aside === 'string' ? (
             <Text variant="label" tone="secondary" numberOfLines={2} className="shrink text-right">
               {!tucked && aside}
             </Text>
           ) : (
-            !isAsideBelow && aside
+            aside
           )}
         </View>
       </View>
-      {isAsideBelow && <View className="flex-row px-4">{aside}</View>}
     </MeasuredTop>
   );
 }

@@ -6,7 +6,7 @@ import {
   type ScoredWeek,
 } from '@floodlit/league/fantasy';
 import { once, zip } from 'es-toolkit';
-import { notFound } from '../../platform/http/refusal';
+import { Refusal } from '../../platform/http/refusal';
 import type { Game } from './players';
 import { rankByTotal, type Place, type Tally } from './ranking';
 import type { Team } from './teams';
@@ -77,6 +77,6 @@ export function scoresOf(game: Game, teams: Team[], now: number, outdated?: Scor
 export function lockedWeek({ locked }: Scores, week: number) {
   const index = locked.findIndex((scored) => scored.week === week);
   const scored = locked[index];
-  if (!scored) throw notFound('locked week');
+  if (!scored) throw new Refusal(404, 'not_found', 'That week has no points yet.');
   return { ...scored, index };
 }

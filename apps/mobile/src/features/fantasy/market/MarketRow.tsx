@@ -7,12 +7,16 @@ import { View } from 'react-native';
 import { POSITIONS } from '@/shared/football';
 import { Icon, Text, Touchable } from '@/shared/ui';
 import { ColumnHeadings } from '@/shared/ui/ColumnHeadings';
+import { useIsNarrow } from '@/shared/useIsNarrow';
 import type { Outlook } from '../data/useOutlook';
 import { measureFigure, playerFigures } from '../parts/figures';
 import { NameTag } from '../parts/NameTag';
 import { OutlookLine, spokenOutlook } from '../parts/OutlookLine';
 
 type Measure = MarketOrder['by'];
+
+/** Below this, a name needs the room that its shirt would take. */
+const ROOM_FOR_SHIRTS = 280;
 
 const COLUMNS: Record<Measure, [heading: string, className: string]> = {
   price: ['Price', 'min-w-[2.125rem] text-right'],
@@ -63,6 +67,7 @@ export function MarketRow({
   const navigation = useNavigation();
   const { memberId: id, name, position } = player;
   const figures = playerFigures(player).map(({ label, value }) => `${label} ${value}`);
+  const hasShirt = !useIsNarrow(ROOM_FOR_SHIRTS);
   const isDimmed = shortTenths > 0;
   const shortfall = `${decimalLabel(fromTenths(shortTenths))} short`;
   const remarks = [spokenOutlook(outlook), isDimmed && shortfall, isOwned && 'in your squad'].filter(Boolean);
@@ -76,7 +81,12 @@ export function MarketRow({
         className={clsx('flex-1 gap-0.5 py-2 pl-3', onToggle ? 'pr-1' : 'pr-3')}
       >
         <View className="flex-row items-center gap-2">
-          <NameTag footballer={{ id, name, club, listing: player }} short isDimmed={isDimmed} />
+          <NameTag
+            footballer={{ id, name, club, listing: player }}
+            short
+            isDimmed={isDimmed}
+            hasShirt={hasShirt}
+          />
           {measures.map((measure) => (
             <Text
               key={measure}
@@ -89,7 +99,7 @@ export function MarketRow({
             </Text>
           ))}
         </View>
-        <View className="pl-[38px]">
+        <View className={hasShirt ? 'pl-[38px]' : undefined}>
           <OutlookLine {...outlook}>
             {!measures.includes('points') && (
               <Text variant="caption" tone="secondary">

@@ -62,20 +62,23 @@ export function CaptainSheet({ squad, outdated, onChoose, ...control }: Props) {
           label={[name, form, doubt].filter(Boolean).join(', ')}
           aria-checked={isCaptain}
           onPress={() => setChosen(withPost(chosen, 'captainId', id))}
-          className="flex-1 justify-center px-2 py-1"
+          className="flex-1 flex-row items-center gap-2 py-1 pl-2"
         >
-          <View className="flex-row items-center gap-2">
-            <NameTag footballer={footballer} short />
-            <Text variant="caption" tone="secondary">
-              {form}
-            </Text>
-            <Post letter="C" ground={isCaptain && 'bg-lime'} />
+          <View className="flex-1">
+            {' '}
+            <View className="flex-row items-center gap-2">
+              <NameTag footballer={footballer} short />
+              <Text variant="caption" tone="secondary">
+                {form}
+              </Text>
+            </View>
+            {doubt && !footballer.hasLeft && (
+              <Text variant="caption" tone="yellow" className="pl-[38px]">
+                {doubt}
+              </Text>
+            )}
           </View>
-          {doubt && !footballer.hasLeft && (
-            <Text variant="caption" tone="yellow" className="pl-[38px]">
-              {doubt}
-            </Text>
-          )}
+          <Post letter="C" ground={isCaptain && 'bg-lime'} />
         </Touchable>
         <Touchable
           role="checkbox"

@@ -2,6 +2,10 @@ import type { ColorName } from '@floodlit/client/theme';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Text } from '@/shared/ui';
+import { useIsNarrow } from '@/shared/useIsNarrow';
+
+/** With less room than this for each, a column is as wide as its figure needs. */
+const EQUAL_COLUMN = 75;
 
 export interface Figure {
   label: string;
@@ -11,6 +15,7 @@ export interface Figure {
 
 /** A few figures side by side, with a hairline between them. */
 export function FigureStrip({ figures, className }: { figures: Figure[]; className?: string }) {
+  const isCramped = useIsNarrow(figures.length * EQUAL_COLUMN);
   return (
     <View className={clsx('flex-row py-2', className)}>
       {figures.map(({ label, value, tone }, index) => (
@@ -19,7 +24,11 @@ export function FigureStrip({ figures, className }: { figures: Figure[]; classNa
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          className={clsx('flex-1 items-center px-1', index > 0 && 'border-l border-raised')}
+          className={clsx(
+            'items-center px-1',
+            isCramped ? 'shrink grow' : 'flex-1',
+            index > 0 && 'border-l border-raised',
+          )}
         >
           <Text variant="section" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {value}

@@ -9,16 +9,20 @@ export function NameTag({
   footballer: { name, listing, club, hasLeft },
   short,
   isDimmed,
+  hasShirt = true,
 }: {
   footballer: Footballer;
   short?: boolean;
   isDimmed?: boolean;
+  hasShirt?: boolean;
 }) {
   return (
     <View className="flex-1 flex-row items-center gap-2">
-      <View className={isDimmed ? 'opacity-30' : undefined}>
-        <Shirt kit={club?.kit} size={30} />
-      </View>
+      {hasShirt && (
+        <View className={isDimmed ? 'opacity-30' : undefined}>
+          <Shirt kit={club?.kit} size={30} />
+        </View>
+      )}
       <View className="flex-1">
         <Text variant="label" weight="semibold" tone={isDimmed ? 'quiet' : undefined} numberOfLines={2}>
           {name}

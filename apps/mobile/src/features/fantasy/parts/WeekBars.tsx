@@ -1,6 +1,6 @@
 import { counted, figureOf } from '@floodlit/client/wording';
 import { clsx } from 'clsx';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useTextScale } from '@/shared/textScale';
 import { Text, Touchable } from '@/shared/ui';
@@ -24,7 +24,10 @@ interface Props {
 /** Points by week as bars, each of which picks its week. It starts at the latest, and draws only those near the view. */
 export function WeekBars({ weeks, selected, onSelect }: Props) {
   const list = useRef<FlatList<WeekPoints>>(null);
-  const width = Math.ceil(COLUMN * Math.max(1, useTextScale()));
+  const [room, setRoom] = useState(0);
+  const narrowest = Math.ceil(COLUMN * Math.max(1, useTextScale()));
+  // Only whole columns are in view, since half of 48 would read as 8.
+  const width = room > narrowest ? room / Math.floor(room / narrowest) : narrowest;
   const best = Math.max(1, ...weeks.map(({ points }) => points));
 
   function bar({ week, points }: WeekPoints) {
@@ -73,6 +76,8 @@ export function WeekBars({ weeks, selected, onSelect }: Props) {
       initialNumToRender={MOST_IN_VIEW}
       initialScrollIndex={Math.max(0, weeks.length - MOST_IN_VIEW)}
       windowSize={5}
+      // A screen that another covers has no width.
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}
       onContentSizeChange={(offset) => list.current?.scrollToOffset({ offset, animated: false })}
     />
   );

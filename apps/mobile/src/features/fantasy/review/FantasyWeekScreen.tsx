@@ -33,7 +33,11 @@ function Winners({ review: { week, state, winners, winnerCount, highest } }: { r
             divided={index > 0}
             icon="trophy-outline"
             title={name}
-            detail={manager}
+            detail={
+              <Text variant="caption" tone="secondary" numberOfLines={1}>
+                {manager}
+              </Text>
+            }
             label={`${name}, ${manager}. ${counted(highest, 'point')}`}
             trailing={<Text weight="bold">{counted(highest, 'pt')}</Text>}
             onPress={() => open.manager(teamId, week)}

@@ -28,7 +28,7 @@ export function Chips({ team }: { team: FantasyTeam }) {
             label={CHIP_NAMES[chip] + (state ? `, ${state.spoken}` : '')}
             onPress={() => sheet.show(chip)}
             className={clsx(
-              'grow flex-row items-center justify-center gap-1 rounded-xl border px-1.5',
+              'grow flex-row items-center justify-center gap-1 rounded-xl border px-1.5 py-1',
               isActive ? 'border-lime bg-lime/13' : ['border-raised', !state && 'bg-card'],
             )}
           >

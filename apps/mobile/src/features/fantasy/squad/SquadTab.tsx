@@ -14,6 +14,7 @@ import { BelowFold } from '@/shared/BelowFold';
 import { Screen } from '@/shared/frame';
 import { SaveStatus } from '@/shared/SaveStatus';
 import { Button, Card } from '@/shared/ui';
+import { useIsNarrow } from '@/shared/useIsNarrow';
 import { refetchOpenReads } from '@/state';
 import { changeTeam, isOpen, type OpenTeam } from '../data/game';
 import { useRoster, type Footballer } from '../data/roster';
@@ -44,6 +45,7 @@ const saveCaptains = (team: OpenTeam, { captainId, viceCaptainId }: Captains) =>
 export function SquadTab({ team, deadline, onSeePoints }: Props) {
   const navigation = useNavigation();
   const { footballerOf } = useRoster();
+  const isNarrow = useIsNarrow();
   const draft = useDraft(team);
   const outlookOf = useOutlook();
   // Each sheet remembers the week in which it opened, and changes no other.
@@ -92,16 +94,16 @@ export function SquadTab({ team, deadline, onSeePoints }: Props) {
       <View className="flex-row gap-2">
         <Button
           kind="secondary"
-          label="Change captain"
+          label={isNarrow ? 'Captain' : 'Change captain'}
           busy={appointing.busy}
           onPress={() => captainSheet.show({ week })}
-          className="shrink grow"
+          className="grow"
         />
         <Button
-          icon="swap-horizontal-outline"
+          icon={isNarrow ? undefined : 'swap-horizontal-outline'}
           label={draft.isStarted ? `Transfers (${transferCount(draft)})` : 'Transfers'}
           onPress={() => navigation.navigate('FantasyTransfers')}
-          className="grow"
+          className="shrink grow"
         />
       </View>
     </>

@@ -14,6 +14,7 @@ export function FantasyHistoryScreen() {
   const navigation = useNavigation();
   const history = useWithRoster(useRead(fantasyRoutes.transfers));
   const { footballerOf } = useRoster();
+  const count = history.data?.transfers.length ?? 0;
   return (
     <ListScreen
       header={
@@ -21,7 +22,7 @@ export function FantasyHistoryScreen() {
           back
           compact
           title="Transfer history"
-          subtitle={history.data && counted(history.data.transfers.length, 'transfer')}
+          subtitle={count > 0 ? counted(count, 'transfer') : undefined}
         />
       }
       query={history}

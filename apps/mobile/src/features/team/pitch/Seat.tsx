@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { IncidentIcon } from '@/shared/football';
 import { PositionTag } from '@/shared/football/PositionTag';
 import { Icon, Text, Touchable } from '@/shared/ui';
+import { useIsNarrow } from '@/shared/useIsNarrow';
 import { Minutes, Portrait, spokenMinutes, spokenPortrait } from './Portrait';
 import { useTileSize } from './useTileSize';
 import { warningAbout } from './warnings';
@@ -28,6 +29,7 @@ interface Props {
 
 export function Seat({ player, dugout, inPlay, isPicked, onPress }: Props) {
   const { isShort, onBench: size } = useTileSize();
+  const isNarrow = useIsNarrow();
   const warning = warningAbout(dugout, player.id);
   const isUnsure =
     availabilityOf(dugout, player.id) === 'unsure' && !checkInOf(dugout, player.id) && !inPlay?.minutes;
@@ -47,7 +49,8 @@ export function Seat({ player, dugout, inPlay, isPicked, onPress }: Props) {
       disabled={!onPress || isOut}
       onPress={() => onPress?.()}
       className={clsx(
-        'grow items-center rounded-2xl border px-0.5',
+        'grow items-center rounded-2xl border',
+        isNarrow ? 'px-1.5' : 'px-0.5',
         isTight ? 'gap-0.5 pb-0.5 pt-1.5' : inPlay ? 'gap-0.5 pb-1 pt-2' : 'gap-1 pb-2 pt-2.5',
         isPicked ? 'border-lime bg-lime/13' : isOut ? 'border-dashed border-muted' : 'bg-card',
         !isPicked && !isOut && (inPlay?.hasWaitedLongest ? 'border-white/40' : 'border-raised/60'),
