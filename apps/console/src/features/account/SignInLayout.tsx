@@ -9,7 +9,7 @@ function LeagueMark() {
   const { name, logoUrl } = useRead(accountRoutes.about).data ?? {};
   if (!name && !logoUrl) return null;
   return (
-    <p className="flex items-center justify-center gap-3 font-bold lg:justify-start">
+    <p className="flex items-center justify-center gap-3 font-bold max-lg:text-center lg:justify-start">
       {logoUrl && <Logo url={logoUrl} size={36} />}
       {name}
     </p>

@@ -55,7 +55,7 @@ export function ExportPage() {
               fileName={`${file} ${name}`}
               read={() => api.call(exportRoutes[file], { query })}
             >
-              <span className="max-[22.5em]:hidden">CSV</span>
+              <span className="max-[359px]:hidden">CSV</span>
             </DownloadButton>
           </li>
         ))}

@@ -51,7 +51,7 @@ export function AddressPrompt() {
     <>
       {settings?.address === null && (
         <div className="flex items-center justify-center gap-3 bg-card px-4 text-sm text-secondary">
-          Links in e-mails need the league’s address.
+          <p className="py-2">Links in e-mails need the league’s address.</p>
           <Button kind="link" className="shrink-0" onClick={() => open(AddressSheet, { settings })}>
             Set it
           </Button>

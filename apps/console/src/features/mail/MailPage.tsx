@@ -15,7 +15,6 @@ import {
   SaveStatus,
   Section,
   toast,
-  TwoLines,
 } from '@/shared/ui';
 import { reads, save, useTimeZone } from '@/state';
 
@@ -40,9 +39,10 @@ function Emails({ title, total, emails }: { title: string; total: number; emails
       <ul className="rows">
         {emails.map(({ id, label, name, email, state, reason, queuedAt }) => (
           <li key={id} className="grid grid-cols-1 gap-1 px-4 py-3">
-            <div className="flex items-start gap-3">
-              <TwoLines title={name} detail={email} />
+            <div className="flex flex-wrap items-start gap-x-3">
+              <p className="line-clamp-2 flex-1 font-semibold leading-snug">{name}</p>
               <Pill tone={STATES[state].tone}>{STATES[state].label}</Pill>
+              <p className="w-full text-sm text-secondary">{email}</p>
             </div>
             <p className="text-xs text-quiet">
               {label} · {dayAndTime(queuedAt, timeZone)}

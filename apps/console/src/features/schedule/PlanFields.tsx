@@ -33,7 +33,10 @@ interface ListProps {
 }
 
 function ListField({ name, noun, blank, className, children }: ListProps) {
-  const items = useFormikContext<PlanValues>().values[name];
+  const { values, resetForm } = useFormikContext<PlanValues>();
+  const items = values[name];
+  // A reset forgets earlier submits, after which the blank would at once be marked as wrong.
+  const add = () => resetForm({ values: { ...values, [name]: [...items, blank] } });
   return (
     <FieldArray name={name}>
       {(list) => (
@@ -45,14 +48,14 @@ function ListField({ name, noun, blank, className, children }: ListProps) {
                 <IconButton
                   icon={IoClose}
                   label={`Remove ${noun} ${index + 1}`}
-                  className="-mr-2 mt-8 text-secondary"
+                  className="-mr-2 mt-[calc(1.25rem+11px)] text-secondary"
                   onClick={() => list.remove(index)}
                 />
               </div>
             ))}
           </div>
           {items.length < SCHEDULE_LIMITS[name] && (
-            <Button kind="link" icon={IoAdd} className="self-start" onClick={() => list.push(blank)}>
+            <Button kind="link" icon={IoAdd} className="self-start" onClick={add}>
               Add a {noun}
             </Button>
           )}

@@ -1,7 +1,14 @@
 import { permissionsOf, type Member } from '@floodlit/league/accounts';
 import { dayAndTime } from '@floodlit/league/calendar';
 import { clubRoutes, type Club } from '@floodlit/league/clubs';
-import { isInPlay, isOutstanding, isProvisional, matchRoutes, type Match } from '@floodlit/league/matches';
+import {
+  isInPlay,
+  isOutstanding,
+  isProvisional,
+  kickoffOf,
+  matchRoutes,
+  type Match,
+} from '@floodlit/league/matches';
 import { officeRoutes } from '@floodlit/league/office';
 import { differenceBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
@@ -79,7 +86,7 @@ function MatchRow({ match }: { match: Match }) {
       href={`~/console/matches/${match.id}`}
       lead={<Crest club={home} size={24} />}
       title={title}
-      detail={`Week ${match.week} · ${dayAndTime(match.scheduledKickoff, useTimeZone())}`}
+      detail={`Week ${match.week} · ${dayAndTime(kickoffOf(match), useTimeZone())}`}
       trail={
         <>
           {isInPlay(match) && <Clock match={match} />}

@@ -1,6 +1,7 @@
+import { troubleOf } from '@floodlit/client/http';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { IoCloudOfflineOutline, IoRefresh } from 'react-icons/io5';
+import { IoCloudOfflineOutline, IoRefresh, IoWarningOutline } from 'react-icons/io5';
 import { reads, type Answer } from '@/state';
 import { Button } from './Button';
 import { Empty } from './Empty';
@@ -44,8 +45,9 @@ export function Loaded<Data>({ answer: { data, error }, skeleton = ROWS, childre
       Try again
     </Button>
   );
+  const icon = troubleOf(error) === 'no_connection' ? IoCloudOfflineOutline : IoWarningOutline;
   return (
-    <Empty icon={IoCloudOfflineOutline} tone="yellow" title="This didn't load" action={retry}>
+    <Empty icon={icon} tone="yellow" title="This didn't load" action={retry}>
       {error.message}
     </Empty>
   );

@@ -26,8 +26,10 @@ export function MenuRow({ lead, title, detail, trail, ...opens }: Props) {
   const content = (
     <>
       {lead}
-      <TwoLines title={title} detail={detail} />
-      {trail}
+      <span className="flex min-w-0 flex-1 flex-wrap items-center gap-x-3 gap-y-1 first:*:basis-[7.5rem]">
+        <TwoLines title={title} detail={detail} />
+        {trail}
+      </span>
       {!isStill && <Chevron />}
     </>
   );

@@ -91,7 +91,7 @@ export function Sheet({
             >
               {title}
             </h2>
-            {detail && <p className="line-clamp-2 text-sm text-secondary">{detail}</p>}
+            {detail && <p className="line-clamp-4 text-sm text-secondary">{detail}</p>}
             {otherSeason && (
               <p className="mt-1.5">
                 <SeasonPill season={otherSeason} />

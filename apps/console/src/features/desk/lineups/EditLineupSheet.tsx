@@ -25,7 +25,7 @@ function PlayerRow({ player, isPlayed }: { player: SquadPlayer; isPlayed: boolea
   const place = values.places[id];
   return (
     <div role="group" aria-label={name} className="flex flex-wrap items-center justify-end gap-1.5 py-2">
-      <span className="flex min-w-28 flex-1">
+      <span className="flex min-w-[8rem] flex-1">
         <PlayerLabel player={{ ...player, position: values.positions[id] ?? null }}>
           {player.gender === 'F' && ' · Woman'}
           {player.hasLeft && ' · Has left'}

@@ -42,7 +42,7 @@ export function CallOffRows({ match, open }: { match: Match; open: OpenSheet }) 
         <MenuRow
           lead={<IconDisc icon={IoCloseCircleOutline} tone="redText" />}
           title="Cancel this match"
-          detail="It will never be played"
+          detail="It won’t be played"
           onClick={() => open(CallOffSheet, { match, kind: 'cancelled' })}
         />
       )}

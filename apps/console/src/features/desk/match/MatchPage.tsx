@@ -1,7 +1,8 @@
 import { isRefusedWith } from '@floodlit/client/http';
 import { dayLabel } from '@floodlit/league/calendar';
-import { kickoffOf } from '@floodlit/league/matches';
+import { kickoffOf, type Snapshot } from '@floodlit/league/matches';
 import { inboxRoutes } from '@floodlit/league/team';
+import { clsx } from 'clsx';
 import { IoSearchOutline } from 'react-icons/io5';
 import { Redirect } from 'wouter';
 import { useRunsLeague } from '@/shared/football';
@@ -37,6 +38,41 @@ function OpenSignatures({ id }: { id: string }) {
   );
 }
 
+/** On a wide screen the lineups go under the shorter column. */
+function Columns({ match }: { match: Snapshot }) {
+  const runsLeague = useRunsLeague();
+  const season = useSeason();
+  const hasTimeline = Boolean(match.actualKickoff);
+  return (
+    <div
+      className={clsx(
+        'grid grid-cols-1 items-start gap-6',
+        runsLeague && 'md:grid-cols-2 md:grid-rows-[auto_1fr]',
+      )}
+    >
+      <div className={clsx('flex flex-col gap-6', runsLeague && hasTimeline && 'md:row-span-2')}>
+        {season.state === 'current' ? (
+          <MatchPanel match={match} />
+        ) : (
+          <div className="card">
+            <Scoreboard match={match} />
+          </div>
+        )}
+        <MatchNotes match={match} />
+        {runsLeague && <OpenSignatures id={match.id} />}
+        {runsLeague && <ResultNotes id={match.id} />}
+        <Timeline match={match} />
+      </div>
+      {runsLeague && (
+        <div className={clsx('flex flex-col gap-6', !hasTimeline && 'md:row-span-2')}>
+          <Arrangements match={match} />
+        </div>
+      )}
+      {runsLeague && season.state !== 'draft' && <Teams match={match} />}
+    </div>
+  );
+}
+
 export function MatchPage({ id }: { id: string }) {
   const arenaName = useArenaName();
   const answer = together(useSnapshot(id), useSeasonClubs());
@@ -49,9 +85,12 @@ export function MatchPage({ id }: { id: string }) {
   }
   return (
     <Page
-      wide
+      wide={runsLeague}
       title={data ? arenaName(data.arena) : 'Match'}
-      detail={data && `Week ${data.week} · ${dayLabel(kickoffOf(data), timeZone)}`}
+      detail={
+        data &&
+        `Week ${data.week} · ${data.calledOff?.kind === 'postponed' ? 'No date' : dayLabel(kickoffOf(data), timeZone)}`
+      }
       back={{ href: data ? `/matches?week=${data.week}` : '/matches', label: 'Matches' }}
     >
       {isRefusedWith(answer.error, 400, 404) ? (
@@ -60,29 +99,7 @@ export function MatchPage({ id }: { id: string }) {
         </Empty>
       ) : (
         <Loaded answer={answer} skeleton={<PanelSkeleton />}>
-          {(match) => (
-            <div className="grid grid-cols-1 items-start gap-6 *:flex *:flex-col *:gap-6 md:grid-cols-2">
-              <div>
-                {season.state === 'current' ? (
-                  <MatchPanel match={match} />
-                ) : (
-                  <div className="card">
-                    <Scoreboard match={match} />
-                  </div>
-                )}
-                <MatchNotes match={match} />
-                {runsLeague && <OpenSignatures id={id} />}
-                {runsLeague && <ResultNotes id={id} />}
-                <Timeline match={match} />
-              </div>
-              {runsLeague && (
-                <div>
-                  <Arrangements match={match} />
-                  {season.state !== 'draft' && <Teams match={match} />}
-                </div>
-              )}
-            </div>
-          )}
+          {(match) => <Columns match={match} />}
         </Loaded>
       )}
     </Page>

@@ -18,7 +18,7 @@ const CALL_OFFS = {
   },
   cancelled: {
     sheet: { title: 'Cancel this match', action: 'Cancel the match', done: 'Match cancelled', danger: true },
-    effect: 'It will never be played, and neither club gets a point. You can put it back on.',
+    effect: 'It won’t be played, and neither club gets a point. You can put it back on.',
   },
 };
 

@@ -20,13 +20,13 @@ export function Nights({ matches: listed }: { matches: Match[] }) {
         key={day}
         role="group"
         aria-label={day}
-        className="card flex flex-wrap items-center gap-3 p-3 pl-4"
+        className="card flex flex-wrap items-center gap-3 p-3 pl-4 first:*:min-w-[7rem]"
       >
         <TwoLines
           title={day}
           detail={`${counted(matches.length, 'match', 'matches')} ${stillOn.length > 0 ? 'to play' : 'postponed'}`}
         />
-        <div className="flex gap-2 *:flex-auto max-[359px]:w-full">
+        <div className="flex gap-2 *:flex-auto max-sm:grow">
           {stillOn.length > 0 && (
             <Button
               small

@@ -40,7 +40,7 @@ export function Controls({ match, open }: { match: Match; open: OpenSheet }) {
               key={id}
               kind={stoppage ? 'secondary' : 'primary'}
               icon={IoFootball}
-              className="!gap-1 whitespace-nowrap !px-0"
+              className="!gap-1 whitespace-nowrap !px-0 max-[359px]:*:hidden"
               onClick={() => open(WhoSheet, { match, happening: { type: 'goal', clubId: id } })}
             >
               Goal {shortName}
