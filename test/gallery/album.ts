@@ -20,13 +20,19 @@ export function report(where: string, fault: unknown) {
 }
 
 /** Saves and checks what the page shows, at each width. */
-export async function takePicture(page: Page, name: string, { widths, height }: Sizes) {
+export async function takePicture(
+  page: Page,
+  name: string,
+  { widths, height }: Sizes,
+  untilReady: () => Promise<void>,
+) {
   // Starting at the width that the page already has saves a layout.
   for (const width of page.viewportSize()?.width === widths[0] ? widths : widths.toReversed()) {
     if (width !== page.viewportSize()?.width) {
       await page.setViewportSize({ width, height });
       await untilStill(page);
     }
+    await untilReady();
     await page.screenshot({ path: `${FOLDER}/${name}.${width}.png`, caret: 'initial' });
     for (const fault of uniq(await layoutFaults(page))) report(`${name}.${width}`, fault);
   }

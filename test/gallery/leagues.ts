@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Api } from '@floodlit/client/http';
 import { signInAs } from '@floodlit/dev/sign-in';
 import { startStandIn, type StandIn, type StandInOptions } from '@floodlit/dev/stand-in';
+import { Position } from '@floodlit/league/accounts';
 import { banRoutes } from '@floodlit/league/bans';
 import { deskRoutes } from '@floodlit/league/desk';
 import { fantasyRoutes } from '@floodlit/league/fantasy';
@@ -17,7 +18,7 @@ import { matches } from '@floodlit/server/records/matches/tables';
 import { notices } from '@floodlit/server/records/notices/tables';
 import { leagueSettings } from '@floodlit/server/records/settings/tables';
 import { signoffs } from '@floodlit/server/features/team/tables';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { partition, sortBy } from 'es-toolkit';
 import { ago, lateIn, openDesk } from '../support/desk';
 import { touchlineAt } from '../support/touchline';
@@ -26,7 +27,10 @@ async function idsIn({ league, store }: StandIn) {
   const { id: player, clubId } = league.accounts.member;
   const own = league.matches.filter((match) => clubId && involves(match, clubId));
   const inWeek = (week: number) => own.find((match) => match.week === week)?.id;
-  const [manager] = await store.db.select().from(fantasyTeams).limit(1).offset(1);
+  const [manager] = await store.db
+    .select()
+    .from(fantasyTeams)
+    .where(and(eq(fantasyTeams.seasonId, league.seasonId), ne(fantasyTeams.ownerId, player)));
   return {
     player,
     club: clubId,
@@ -34,6 +38,7 @@ async function idsIn({ league, store }: StandIn) {
     live: league.live.A.id,
     next: inWeek(league.thisWeek + 1),
     later: inWeek(league.thisWeek + 2),
+    last: own.at(-1)?.id,
     closed: league.past.at(-1)?.seasonId,
     oldMatch: league.past.at(-1)?.matches[0]?.id,
     leaver: league.leaver.id,
@@ -127,7 +132,9 @@ async function upsets(isLong: boolean) {
   await whistle('fulltime');
   await touchlineAt(captain.call, id).confirm();
   await touchlineAt(captain.call, next).mark(home.squad, 'confirmed');
-  await touchlineAt(captain.call, next).submit(home.starters);
+  await touchlineAt(captain.call, next).submit(
+    sortBy(home.starters, [({ position }) => Position.options.indexOf(position)]),
+  );
 
   const starter = home.starters.find(({ role }) => role === 'member');
   const { members: everyone } = await admin.call(officeRoutes.members);
@@ -160,7 +167,7 @@ async function upsets(isLong: boolean) {
 async function badNight(isLong: boolean) {
   const league = await start({ mode: 'still', isLong });
   const { url, league: sample } = league.standIn;
-  const { club, live, next = '', played = '' } = league.ids;
+  const { club, live, next = '', played = '', last = '' } = league.ids;
   const { call } = await signInAs('admin', url);
   const desk = await openDesk(call, live);
   await desk.whistle('fulltime');
@@ -171,9 +178,8 @@ async function badNight(isLong: boolean) {
   await desk.stopPlay('A player is injured, and an ambulance is on its way');
 
   await (await openDesk(call, next)).move(lateIn(sample.matches, sample.thisWeek + 2));
-  const walkover = sample.matches.findLast((match) => involves(match, club))?.id ?? '';
   const body = { homeGoals: 3, awayGoals: 0, reason: 'An ineligible player', goalsStand: false };
-  for (const id of [played, walkover]) await call(deskRoutes.award, { params: { id }, body });
+  for (const id of [played, last]) await call(deskRoutes.award, { params: { id }, body });
   return { ...league, ids: { ...league.ids, awaiting: sample.live.B.id, abandoned, unplayed } };
 }
 
@@ -195,7 +201,7 @@ async function spendWildcard(db: Database, { player }: Ids) {
  */
 async function quietDay(isLong: boolean) {
   const league = await start({ mode: 'still', isLong }, spendWildcard);
-  const { player, next = '', later = '' } = league.ids;
+  const { player, next = '', last = '' } = league.ids;
   const { url, league: sample } = league.standIn;
   const { call } = await signInAs('admin', url);
   const desk = await openDesk(call, sample.live.A.id);
@@ -204,7 +210,7 @@ async function quietDay(isLong: boolean) {
   await desk.goal('away', { playerId: desk.away.starters.at(-1)?.id });
   for (const { id } of Object.values(sample.live)) await (await openDesk(call, id)).whistle('fulltime');
 
-  await (await openDesk(call, later)).move(lateIn(sample.matches, sample.thisWeek + 1));
+  await (await openDesk(call, last)).move(lateIn(sample.matches, sample.thisWeek + 1));
   const [captain, member] = await Promise.all([signInAs('captain', url), signInAs('member', url)]);
   const [bench, others] = partition(desk.home.squad, ({ id }) => id === player);
   await touchlineAt(captain.call, next).mark(desk.home.squad, 'confirmed');

@@ -55,7 +55,7 @@ const running = new Map<string, Promise<League>>();
 
 /** Starts each league once, when a tour first needs it. */
 function leagueFor(tour: Tour, group: Group) {
-  const empty = isConsole(group) ? 'brandNew' : 'preSeason';
+  const empty = group.login === 'admin' ? 'brandNew' : 'preSeason';
   const name = tour === 'empty' ? empty : (group.league ?? 'matchDay');
   const isLong = tour === 'long';
   const key = `${name} ${isLong}`;

@@ -10,8 +10,10 @@ export interface Entry {
   views?: Record<string, Tap[]>;
   /** Undoes what the views left unsaved. */
   leave?: Tap[];
-  /** It reads nothing of the league, so it is never loading, empty or in error. */
+  /** It waits for no read, so it is never loading, empty or in error. */
   isStatic?: true;
+  /** Its address is read only at launch. */
+  relaunches?: true;
 }
 
 export interface Group {
@@ -26,12 +28,13 @@ export const isConsole = ({ screens }: Group) =>
   Object.values(screens).some(({ path }) => path.startsWith('/console'));
 
 const as = (login: Group['login'], screens: Group['screens']): Group => ({ login, screens });
-const afterUpsets = (group: Group): Group => ({ ...group, league: 'upsets' });
+const inLeague = (league: Group['league'], group: Group): Group => ({ ...group, league });
 const SHIRT = /, Midfielder/;
+const CAPTAIN = /Asha Jarvis/;
+const FORMER_PLAYER = /Asha Ito/;
 
 export const GROUPS: Record<string, Group> = {
   entrance: as(null, {
-    PasswordLink: { path: '/app/set-password#email=jo@example.com&code=0', isStatic: true },
     SignIn: {
       path: '/app/',
       isStatic: true,
@@ -43,6 +46,7 @@ export const GROUPS: Record<string, Group> = {
         NewPassword: ['E-mail', 'Send code'],
       },
     },
+    PasswordLink: { path: '/app/set-password#email=jo@example.com&code=0', isStatic: true, relaunches: true },
   }),
   pending: as('pending', {
     Pending: { path: '/app/', isStatic: true, views: { erase: ['Erase my account'] } },
@@ -54,16 +58,16 @@ export const GROUPS: Record<string, Group> = {
     'Match-next': { path: '/app/match/:next', views: { replied: [/^In$/], lineups: ['Lineups'] } },
     'Match-played': { path: '/app/match/:played', views: { lineups: ['Lineups'] } },
   }),
-  quietDay: {
-    league: 'quietDay',
-    ...as('member', {
+  quietDay: inLeague(
+    'quietDay',
+    as('member', {
       'Home-quiet': { path: '/app/', views: { alerts: ['Turn on all six'] } },
       'Fantasy-double': {
         path: '/app/fantasy',
         views: { spent: [/^Wildcard/], player: [/triple captain,/] },
       },
     }),
-  },
+  ),
   league: as('member', {
     Fixtures: { path: '/app/fixtures', views: { weeks: [/^Week 8/], results: ['Results'] } },
     Table: { path: '/app/table', views: { live: ['As it stands'], difficulty: ['Difficulty'] } },
@@ -84,7 +88,8 @@ export const GROUPS: Record<string, Group> = {
     'Player-left': { path: '/app/player/:leaver' },
     Honours: { path: '/app/honours' },
   }),
-  upsets: afterUpsets(
+  upsets: inLeague(
+    'upsets',
     as('captain', {
       'Home-gap': { path: '/app/' },
       'TeamAdmin-gap': { path: '/app/team' },
@@ -95,16 +100,17 @@ export const GROUPS: Record<string, Group> = {
       'Table-notes': { path: '/app/table' },
     }),
   ),
-  notices: afterUpsets(
+  notices: inLeague(
+    'upsets',
     as('captain', {
       'Home-pinned': { path: '/app/' },
       'Notices-unread': { path: '/app/notices' },
       Notice: { path: '/app/notices/:announcement' },
     }),
   ),
-  badNight: {
-    league: 'badNight',
-    ...as('captain', {
+  badNight: inLeague(
+    'badNight',
+    as('captain', {
       'Home-stopped': { path: '/app/' },
       'Match-stopped': { path: '/app/match/:live' },
       'Match-awaiting': { path: '/app/match/:awaiting' },
@@ -120,12 +126,12 @@ export const GROUPS: Record<string, Group> = {
       'Availability-moved': { path: '/app/team/:next/availability' },
       'LiveBench-stopped': { path: '/app/team/:live/bench' },
     }),
-  },
-  unregistered: afterUpsets(as('member', { 'Pending-renew': { path: '/app/', isStatic: true } })),
+  ),
+  unregistered: inLeague('upsets', as('member', { 'Pending-renew': { path: '/app/', isStatic: true } })),
   nonPlaying: as('admin', { 'Pass-none': { path: '/app/pass', isStatic: true } }),
   membership: as('captain', {
     More: { path: '/app/more', isStatic: true },
-    Pass: { path: '/app/pass' },
+    Pass: { path: '/app/pass', isStatic: true },
     Events: { path: '/app/events' },
     Notices: { path: '/app/notices' },
     'Notice-gone': { path: '/app/notices/:live' },
@@ -166,7 +172,7 @@ export const GROUPS: Record<string, Group> = {
       views: {
         player: [SHIRT],
         chip: [/^Wildcard/],
-        captain: ['Change captain'],
+        captain: [/^(Change )?captain$/i],
         rename: [/^Rename team/],
         points: ['Points'],
         breakdown: [SHIRT],
@@ -212,9 +218,13 @@ export const GROUPS: Record<string, Group> = {
       },
     },
   }),
-  porch: as(null, {
-    PasswordLinkForm: { path: '/console/set-password#email=jo@example.com&code=0', isStatic: true },
+  consoleEntrance: as(null, {
     Entrance: { path: '/console/', isStatic: true, views: { reset: ['Set or reset your password'] } },
+    PasswordLinkForm: {
+      path: '/console/set-password#email=jo@example.com&code=0',
+      isStatic: true,
+      relaunches: true,
+    },
   }),
   desk: as('admin', {
     DeskPage: {
@@ -285,16 +295,16 @@ export const GROUPS: Record<string, Group> = {
       path: '/console/league/members',
       views: {
         add: ['Add a member'],
-        menu: [/Captain/],
-        edit: [/Captain/, /^Edit/],
-        photo: [/Captain/, /^Photo/],
-        transfer: [/Captain/, /^Transfer/],
-        grants: [/Captain/, /^Grants/],
-        leave: [/Captain/, /^Leave/],
-        bans: [/Captain/, /^Bans/],
-        data: [/Captain/, /^Download their/],
-        erase: [/Captain/, /^Erase/],
-        renew: [/Not registered · last/, /^Renew/],
+        menu: [CAPTAIN],
+        edit: [CAPTAIN, /^Edit/],
+        photo: [CAPTAIN, /^Photo/],
+        transfer: [CAPTAIN, /^Transfer/],
+        grants: [CAPTAIN, /^Grants/],
+        leave: [CAPTAIN, /^Leave/],
+        bans: [CAPTAIN, /^Bans/],
+        data: [CAPTAIN, /^Download their/],
+        erase: [CAPTAIN, /^Erase/],
+        renew: [FORMER_PLAYER, /^Renew/],
       },
     },
     ClubsPage: {
@@ -309,6 +319,7 @@ export const GROUPS: Record<string, Group> = {
     },
     ImportPage: {
       path: '/console/league/import?kind=members',
+      isStatic: true,
       views: {
         questions: [
           {
@@ -324,9 +335,10 @@ export const GROUPS: Record<string, Group> = {
         columns: ['Change the columns'],
       },
     },
-    ExportPage: { path: '/console/league/export' },
+    ExportPage: { path: '/console/league/export', isStatic: true },
   }),
-  records: afterUpsets(
+  records: inLeague(
+    'upsets',
     as('admin', {
       TablePage: {
         path: '/console/league/table',
@@ -363,7 +375,8 @@ export const GROUPS: Record<string, Group> = {
       'MatchPage-closed': { path: '/console/matches/:oldMatch', views: { lineup: [/starters/] } },
     }),
   ),
-  draft: afterUpsets(
+  draft: inLeague(
+    'upsets',
     as('admin', {
       SeasonPage: { path: '/console/seasons/:draft/league', views: { discard: ['Discard the draft'] } },
       ReturningPage: {

@@ -37,9 +37,9 @@ export async function takeTour(browser: Browser, { tour, groupName, group, leagu
   const requests = watchRequests(page);
   const heldReads = tour === 'loading' && (await holdReads(page));
 
-  async function launch() {
+  async function launch(address: string) {
     if (tour === 'long') await enlargeText(page);
-    await page.goto(isConsole(group) ? '/console/' : '/app/');
+    await page.goto(address);
     await page.getByRole('button').first().waitFor();
     if (isConsole(group) && group.login) {
       await typeLogin(page, logins[group.login]);
@@ -50,19 +50,23 @@ export async function takeTour(browser: Browser, { tour, groupName, group, leagu
 
   /** A held read times out in the end, and a reload clears its error. */
   async function untilLoading() {
-    if ((await page.getByText(/^(Try again$|Offline)/).count()) === 0) return;
-    await page.reload();
+    if ((await page.getByText(/^(Try again$|Offline)/).count()) > 0) await page.reload();
     await skeletonOn(page).waitFor();
     await untilStill(page);
   }
 
   async function picture(name: string, state: string) {
-    await (state === 'loading' ? untilLoading() : requests.untilLoaded());
-    await takePicture(page, `${groupName}/${name}.${state}`, sizes);
+    const untilReady = state === 'loading' ? untilLoading : requests.untilLoaded;
+    await takePicture(page, `${groupName}/${name}.${state}`, sizes, untilReady);
   }
 
-  async function pictureScreen(name: string, { path, views = {}, leave = [] }: Entry, state: string) {
-    await visit(page, addressIn(league, path));
+  async function pictureScreen(
+    name: string,
+    { path, views = {}, leave = [], relaunches }: Entry,
+    state: string,
+  ) {
+    const address = addressIn(league, path);
+    await (relaunches ? launch(address) : visit(page, address));
     await untilStill(page);
     await picture(name, state);
     if (state !== 'loaded' && state !== 'long') return;
@@ -82,7 +86,7 @@ export async function takeTour(browser: Browser, { tour, groupName, group, leagu
   }
 
   try {
-    await launch();
+    await launch(isConsole(group) ? '/console/' : '/app/');
     await pictureEachScreen(tour);
     if (heldReads) {
       await heldReads.refuse();

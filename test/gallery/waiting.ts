@@ -30,15 +30,14 @@ export function watchRequests(page: Page) {
       expect(performance.now() - lastAnswerAt).toBeGreaterThan(ms);
     }).toPass({ intervals: [50], timeout: 30_000 });
 
-  return {
-    untilQuietFor,
-    /** Some cards load without a skeleton, so the answers are waited for as well. */
-    async untilLoaded() {
-      while (unanswered.size > 0 || (await skeletonOn(page).isVisible())) {
-        await untilQuietFor(0);
-        await skeletonOn(page).waitFor({ state: 'hidden' });
-        await untilStill(page);
-      }
-    },
-  };
+  /** Some cards load without a skeleton, so the answers are waited for as well. */
+  async function untilLoaded() {
+    while (unanswered.size > 0 || (await skeletonOn(page).isVisible())) {
+      await untilQuietFor(0);
+      await skeletonOn(page).waitFor({ state: 'hidden' });
+      await untilStill(page);
+    }
+  }
+
+  return { untilQuietFor, untilLoaded };
 }
