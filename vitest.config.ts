@@ -1,15 +1,22 @@
 import { configDefaults, defineConfig } from 'vitest/config';
 
-/** These mock a module, or read what it has gathered. All other files share their worker's modules. */
-const ISOLATED = ['apps/server/src/features/accounts/passwords.test.ts', 'packages/client/src/log/*.test.ts'];
+// These only end a test that hangs, so they leave room for a slow, busy machine.
+const TIMEOUTS = { testTimeout: 60_000, hookTimeout: 120_000 };
+
+/** One mocks a module, and one needs an empty log. All other files share their worker's modules. */
+const ISOLATED = [
+  'apps/server/src/features/accounts/passwords.test.ts',
+  'packages/client/src/log/report.test.ts',
+];
 
 export default defineConfig({
   test: {
     slowTestThreshold: 5_000,
     projects: [
-      { test: { name: 'isolated', include: ISOLATED } },
+      { test: { ...TIMEOUTS, name: 'isolated', include: ISOLATED } },
       {
         test: {
+          ...TIMEOUTS,
           name: 'unit',
           include: ['**/*.test.ts'],
           exclude: [
@@ -21,9 +28,6 @@ export default defineConfig({
           ],
           isolate: false,
           setupFiles: 'test/support/restoreGlobals.ts',
-          // These only end a test that hangs, so they leave room for a slow, busy machine.
-          testTimeout: 60_000,
-          hookTimeout: 120_000,
         },
       },
       'test/server/vitest.*config.ts',

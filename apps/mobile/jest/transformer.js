@@ -1,4 +1,4 @@
-// Babel takes a minute over React Native and the app, so it is spared all that it can be.
+// Babel takes a minute over React Native and the app, so it gets as few files as possible.
 const babelJest = require('babel-jest');
 const esbuild = require('esbuild');
 
