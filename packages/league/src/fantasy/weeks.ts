@@ -77,9 +77,10 @@ function withLaterWeeks(final: readonly FantasyWeek[], programme: readonly Match
   const weeks: FantasyWeek[] = [];
   const all = programme.map(timesOf).sort((a, b) => a.at - b.at || a.week - b.week);
   const byWeek = groupBy(all, ({ week }) => week);
+  // How far the weeks added so far reach, and the matches that already score in them.
   const passed = { week: -Infinity, deadline: -Infinity, matchIds: new Set<string>() };
-  const isAhead = ({ id, week, at }: Kickoff) =>
-    week > passed.week && at > passed.deadline && !passed.matchIds.has(id);
+  const isLater = ({ week, at }: Kickoff) => week > passed.week && at > passed.deadline;
+  const isAhead = (kickoff: Kickoff) => isLater(kickoff) && !passed.matchIds.has(kickoff.id);
   const firstWhistleOf = (week: number) => least(byWeek[week]?.filter(isAhead) ?? [], 'actual');
   function add({ week, matchIds }: Pick<FantasyWeek, 'week' | 'matchIds'>, deadline: number) {
     weeks.push({ week, deadline, matchIds, isFinal: false });
@@ -91,14 +92,14 @@ function withLaterWeeks(final: readonly FantasyWeek[], programme: readonly Match
   // A whistle may have been back-dated to before the deadline.
   for (const stored of final) add(stored, Math.min(stored.deadline, firstWhistleOf(stored.week)));
   let kickoffs = all.filter(isAhead);
+  const started = kickoffs.filter(({ actual }) => actual < Infinity).sort((a, b) => a.actual - b.actual);
   for (let first = firstOfNextWeek(kickoffs); first; first = firstOfNextWeek(kickoffs)) {
     const { week, at } = first;
-    const whistle = least(kickoffs, 'actual');
-    const begun = whistle < Infinity ? kickoffs.find(({ actual }) => actual === whistle) : undefined;
+    const begun = started.find(isLater);
     // Otherwise one kick-off in a programme with last year's dates would make every week final.
-    const hasWrongDate = begun?.week === week && whistle - begun.at > ROUND_MS;
-    add({ week, matchIds: [] }, hasWrongDate ? whistle : at);
-    kickoffs = kickoffs.filter(isAhead);
+    const hasWrongDate = begun?.week === week && begun.actual - begun.at > ROUND_MS;
+    add({ week, matchIds: [] }, hasWrongDate ? begun.actual : at);
+    kickoffs = kickoffs.filter(isLater);
   }
   return weeks;
 }

@@ -16,6 +16,17 @@ export const rowOf = ({ tally: { team, total }, ...place }: Place): ManagerRow =
   ...place,
 });
 
+// Every phone looks its member up in the overall standings.
+const ownerIndexes = new WeakMap<Place[], Map<string, number>>();
+
+/** -1 for a member who has no team among them. */
+export function indexOfOwner(places: Place[], memberId: string) {
+  const indexes =
+    ownerIndexes.get(places) ?? new Map(places.map(({ tally }, index) => [tally.team.ownerId, index]));
+  ownerIndexes.set(places, indexes);
+  return indexes.get(memberId) ?? -1;
+}
+
 /** Best first, and among equals by the latest week's points. */
 export function rankByTotal(tallies: Tally[], locked: ScoredWeek[]): Place[] {
   const latestOf = ({ points }: Tally) => points[locked.length - 1] ?? 0;

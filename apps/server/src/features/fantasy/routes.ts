@@ -11,6 +11,7 @@ import { profileOf, readMarket } from './market';
 import { outlookOf } from './outlook';
 import { deadlineOf, describeTeam, transfersOf } from './ownTeam';
 import type { Game } from './players';
+import { indexOfOwner } from './ranking';
 import { reviewOf } from './review';
 import { pageOf, scoredSquad, seasonOf } from './standings';
 import { summaryOf } from './summary';
@@ -52,7 +53,8 @@ export async function serveFantasy(context: Context) {
   serve(fantasyRoutes.summary, async ({ member }) => {
     const season = await seasonSeenBy(member);
     const [scores, banned] = await Promise.all([scoresIn(season), bannedIn(season)]);
-    const place = scores.overall().find(({ tally }) => tally.team.ownerId === member.id);
+    const places = scores.overall();
+    const place = places[indexOfOwner(places, member.id)];
     const open = openWeekIn(season, scores.game, place?.tally.team);
     return {
       team: place ? summaryOf(scores, place, open?.week ?? null, banned) : null,

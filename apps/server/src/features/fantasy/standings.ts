@@ -11,7 +11,7 @@ import {
 } from '@floodlit/league/fantasy';
 import { notFound } from '../../platform/http/refusal';
 import { playerMatches } from './market';
-import { progressOf, rankByTotal, rankByWeek, rowOf, type Place } from './ranking';
+import { indexOfOwner, progressOf, rankByTotal, rankByWeek, rowOf, type Place } from './ranking';
 import { lockedWeek, type Scores } from './scores';
 import type { Team } from './teams';
 
@@ -30,7 +30,7 @@ function placesIn(scores: Scores, { week, club }: Query) {
 
 export function pageOf(scores: Scores, query: Query, memberId: string) {
   const places = placesIn(scores, query);
-  const index = places.findIndex(({ tally }) => tally.team.ownerId === memberId);
+  const index = indexOfOwner(places, memberId);
   const own = places[index];
   const weeks = scores.locked.map(({ week }) => week);
   return {
@@ -48,7 +48,7 @@ export function seasonOf({ tallies, locked }: Scores, place: Place) {
   const progress = progressOf(place.tally, tallies, locked);
   const weeks = weekScores(place.tally.team, locked).map((score) => {
     const { rank = null, average = null } = progress.get(score.week) ?? {};
-    return { ...score, rank, average };
+    return { rank, average, ...score };
   });
   return { ...rowOf(place), managers: tallies.length, weeks };
 }

@@ -1,5 +1,14 @@
 import type { TeamHistory } from '@floodlit/league/fantasy';
-import { and, eq, getTableColumns, gte, sql, type Column, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  gte,
+  sql,
+  type Column,
+  type InferColumnsDataTypes,
+  type SQL,
+} from 'drizzle-orm';
 import { isEqual, memoize, pick } from 'es-toolkit';
 import { insertMany, updateMany } from '../../platform/database/bulk';
 import { isAmong } from '../../platform/database/columns';
@@ -25,13 +34,16 @@ const IS_OWNER = eq(members.id, fantasyTeams.ownerId);
 const VERSION = sql`concat_ws(' ', ${fantasyTeams.version}, ${members.name}, ${fantasyTeams.name})`;
 
 /** Selects a team's rows as one value, since thousands of rows take several times as long to decode. */
-const ownRows = <Table extends typeof fantasySquads | typeof fantasyTransfers>(table: Table, order: Column) =>
-  sql<Table['$inferSelect'][]>`to_json(array(
-    select ${asObject(getTableColumns(table))} from ${table}
-    where ${table.teamId} = ${fantasyTeams.id} order by ${order}))`;
+function ownRows<Columns extends Record<string, Column> & { teamId: Column }>(
+  { teamId, ...columns }: Columns,
+  order: Column,
+) {
+  const rows = sql`select ${asObject(columns)} from ${teamId.table} where ${teamId} = ${fantasyTeams.id}`;
+  return sql<Omit<InferColumnsDataTypes<Columns>, 'teamId'>[]>`to_json(array(${rows} order by ${order}))`;
+}
 
-const SQUADS = ownRows(fantasySquads, fantasySquads.week);
-const TRANSFERS = ownRows(fantasyTransfers, fantasyTransfers.ordinal);
+const SQUADS = ownRows(getTableColumns(fantasySquads), fantasySquads.week);
+const TRANSFERS = ownRows(getTableColumns(fantasyTransfers), fantasyTransfers.ordinal);
 
 export const ownedBy = (seasonId: string, memberId: string) =>
   and(eq(fantasyTeams.seasonId, seasonId), eq(fantasyTeams.ownerId, memberId));

@@ -2,17 +2,19 @@ import { isInPlay, playerClubOf, type Match, type MatchEvent, type Snapshot } fr
 import { namesakeKey, withDistinctNames } from '@floodlit/league/timeline';
 import { groupBy, memoize, uniq } from 'es-toolkit';
 import type { Database } from '../../platform/database/store';
-import { readRegistrationsAt, registrationAt, type Registration } from '../members/players';
+import { readShirtsAt, registrationAt } from '../members/players';
+
+type Shirt = Awaited<ReturnType<typeof readShirtsAt>>[number]['row'];
 
 /** Of a player's registrations at one club, the one whose shirt they wore. A number given during play counts. */
-export function registrationIn(match: Match, atClub: Registration[]) {
+export function registrationIn(match: Match, atClub: Shirt[]) {
   const endedAt = isInPlay(match) ? null : (match.fulltimeAt ?? match.actualKickoff);
   return (endedAt && registrationAt(atClub, endedAt)) || atClub.at(-1);
 }
 
 /** Takes each namesake's registrations. Most matches find the same ones standing, and so share their names. */
-function distinctNamesAmong(players: Registration[][]) {
-  const named = memoize(withDistinctNames<Registration>, {
+function distinctNamesAmong(players: Shirt[][]) {
+  const named = memoize(withDistinctNames<Shirt>, {
     getCacheKey: (held) => held.map(({ position, shirtNumber }) => `${position} ${shirtNumber}`).join(),
   });
   return (match: Match) => named(players.flatMap((own) => registrationIn(match, own) ?? []));
@@ -22,11 +24,11 @@ function distinctNamesAmong(players: Registration[][]) {
 type Namesakes = Map<string, ReturnType<typeof distinctNamesAmong>>;
 
 export async function readNamesakes(db: Database, seasonId: string, clubIds: string[]) {
-  const registered = await readRegistrationsAt(db, seasonId, uniq(clubIds));
+  const registered = (await readShirtsAt(db, seasonId, uniq(clubIds))).map(({ row }) => row);
   const namesakes: Namesakes = new Map();
   for (const [key, alike] of Object.entries(groupBy(registered, namesakeKey))) {
-    const players = Object.values(groupBy(alike, ({ id }) => id));
-    if (players.length > 1) namesakes.set(key, distinctNamesAmong(players));
+    if (alike.some(({ id }) => id !== alike[0]?.id))
+      namesakes.set(key, distinctNamesAmong(Object.values(groupBy(alike, ({ id }) => id))));
   }
   return namesakes;
 }

@@ -1,6 +1,7 @@
 import type { Player } from '@floodlit/league/accounts';
 import { and, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { isAmong } from '../../platform/database/columns';
+import { selectRows } from '../../platform/database/json';
 import { byName } from '../../platform/database/sorting';
 import { prepared, type Given } from '../../platform/database/prepared';
 import type { Database } from '../../platform/database/store';
@@ -49,11 +50,16 @@ export const readRegistrations = (db: Database, seasonId: SeasonId | Given<strin
     .where(and(hasStartedIn(seasonId), filter))
     .orderBy(endedAt, startedAt, id);
 
-export const readRegistrationsAt = prepared((db, seasonId: Given<string>, clubIds: Given<string[]>) =>
-  readRegistrations(db, seasonId, isAmong(clubId, clubIds)),
+/** The registrations at these clubs, earliest first, with only the fields that tell namesakes apart. */
+export const readShirtsAt = prepared((db, seasonId: Given<string>, clubIds: Given<string[]>) =>
+  selectRows(db, { id, name, clubId, position, shirtNumber, endedAt })
+    .from(registrations)
+    .innerJoin(members, eq(id, registrations.memberId))
+    .where(and(hasStartedIn(seasonId), isAmong(clubId, clubIds)))
+    .orderBy(endedAt, startedAt),
 );
 
-/** The same, with those that their players have had at other clubs. */
+/** All the registrations of the players who have been at one of these clubs. */
 export const readRegistrationsThrough = prepared((db, seasonId: Given<string>, clubIds: Given<string[]>) => {
   const { memberId } = registrations;
   const players = db
@@ -64,8 +70,10 @@ export const readRegistrationsThrough = prepared((db, seasonId: Given<string>, c
 });
 
 /** Of one player's registrations, the one that held at this time, or else the next to start. */
-export const registrationAt = (own: readonly Registration[], time: string) =>
-  own.find((registration) => !registration.endedAt || registration.endedAt > time);
+export const registrationAt = <Held extends Pick<Registration, 'endedAt'>>(
+  own: readonly Held[],
+  time: string,
+) => own.find((registration) => !registration.endedAt || registration.endedAt > time);
 
 export const asPlayer = ({ startedAt, endedAt, startingTenths, ...player }: Registration): Player =>
   endedAt ? { ...player, role: 'member', hasLeft: true } : player;
