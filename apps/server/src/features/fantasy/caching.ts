@@ -41,11 +41,13 @@ export function cacheFantasy({ db, keepBySeason, seasonMatches }: Context) {
   const gameAndTeamsOf = (season: SeasonRow) => Promise.all([gameOf(season), teamsOf(season)]);
 
   // It follows no topic, since none announces a deadline: `scoresOf` sees for itself what has changed.
-  const lastScores = keepBySeason<{ scores?: Scores }>([], async () => ({}));
+  const lastScores = keepBySeason<{ scores?: Promise<Scores> }>([], async () => ({}));
 
   async function scoresIn(season: SeasonRow) {
     const [[game, teams], last] = await Promise.all([gameAndTeamsOf(season), lastScores(season)]);
-    return (last.scores = scoresOf(game, teams, Date.now(), last.scores));
+    // Each waits for the one before, so that readers who come together share the work.
+    const before = Promise.resolve(last.scores).catch(() => undefined);
+    return (last.scores = before.then((outdated) => scoresOf(game, teams, Date.now(), outdated)));
   }
 
   // Which matches a ban covers changes with no goal or result.

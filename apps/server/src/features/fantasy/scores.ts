@@ -7,6 +7,7 @@ import {
 } from '@floodlit/league/fantasy';
 import { once, zip } from 'es-toolkit';
 import { Refusal } from '../../platform/http/refusal';
+import { mapPaced } from '../../platform/pacing';
 import type { Game } from './players';
 import { rankByTotal, type Place, type Tally } from './ranking';
 import type { Team } from './teams';
@@ -44,7 +45,7 @@ function scoreWeeks({ programme, players }: Game, weeks: FantasyWeek[], outdated
 }
 
 /** Scores only the weeks and the teams that have changed since `outdated`. */
-export function scoresOf(game: Game, teams: Team[], now: number, outdated?: Scores): Scores {
+export async function scoresOf(game: Game, teams: Team[], now: number, outdated?: Scores): Promise<Scores> {
   const weeks = lockedWeeks(game.programme.weeks, now);
   if (outdated?.game === game && outdated.teams === teams && outdated.locked.length === weeks.length) {
     return outdated;
@@ -56,7 +57,7 @@ export function scoresOf(game: Game, teams: Team[], now: number, outdated?: Scor
 
   // One block of memory for all, which is several times quicker to fill and to free than one for each team.
   const sheet = new Int32Array(teams.length * locked.length);
-  const tallies = teams.map((team, row): Tally => {
+  const tallies = await mapPaced(teams.entries(), ([row, team]): Tally => {
     const [points, before] = [
       sheet.subarray(row * locked.length, (row + 1) * locked.length),
       known.get(team),
