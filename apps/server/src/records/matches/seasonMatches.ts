@@ -1,4 +1,4 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, sum, type SQL } from 'drizzle-orm';
 import { isAmong } from '../../platform/database/columns';
 import { readTogether, type Database } from '../../platform/database/store';
 import { readChanged, versionsBy, type Versioned } from '../../platform/database/versioned';
@@ -7,8 +7,16 @@ import { readPlayerStats } from './playerStats';
 import { lineups, matches } from './tables';
 
 // Neither a corrected lineup nor a swap changes `rev`. Swaps are made in play, so those matches are always read.
-const LINEUP_VERSIONS = sql`(select sum(version) from ${lineups} where match_id = ${matches}.id)`;
-const VERSION = sql`case when status not in ('live', 'halftime') then concat_ws(' ', rev, least_rev, ${LINEUP_VERSIONS}) end`;
+const VERSION = sql`case when status not in ('live', 'halftime') then concat_ws(' ', rev, least_rev, lineup_versions.total) end`;
+
+const lineupVersionsIn = (db: Database, seasonId: string) =>
+  db
+    .select({ matchId: lineups.matchId, total: sum(lineups.version).as('total') })
+    .from(lineups)
+    .innerJoin(matches, eq(matches.id, lineups.matchId))
+    .where(eq(matches.seasonId, seasonId))
+    .groupBy(lineups.matchId)
+    .as('lineup_versions');
 
 async function readWithStats(db: Database, filter: SQL) {
   const moved = await db.select({ id: matches.id }).from(matches).where(and(filter, matches.movedByAdmin));
@@ -25,10 +33,12 @@ export type SeasonMatch = Versioned<Awaited<ReturnType<typeof readWithStats>>[nu
 /** A season's matches, with what each player did in them. Those of `outdated` that haven't changed aren't read. */
 export const readSeasonMatches = (db: Database, seasonId: string, outdated: SeasonMatch[] = []) =>
   readTogether(db, async (moment): Promise<SeasonMatch[]> => {
+    const lineupVersions = lineupVersionsIn(moment, seasonId);
     const versions = await moment
       .select(versionsBy(matches.id, VERSION))
       .from(matches)
       .innerJoin(seasons, eq(seasons.id, matches.seasonId))
+      .leftJoin(lineupVersions, eq(lineupVersions.matchId, matches.id))
       .where(eq(matches.seasonId, seasonId));
     return readChanged(outdated, versions, (ids) => readWithStats(moment, isAmong(matches.id, ids)));
   });
