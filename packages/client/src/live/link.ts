@@ -70,13 +70,15 @@ export function createLink({ api, openSocket, onStatus, onTrouble, ...options }:
   async function connect({ isRetry = false } = {}) {
     abandonAttempt();
     const mine = attempt;
+    // A handshake that is only slow is no outage: its first pong shows what changed meanwhile.
+    const isAfterOutage = isRetry || status === 'offline';
     const token = await currentToken();
     if (attempt !== mine) return;
     if (!token) return retryLater();
     mine.token = token;
     mine.connection = superviseSocket(openSocket(url, token), {
       ...options,
-      onOpen: () => options.onOpen(isRetry || status === 'offline'),
+      onOpen: () => options.onOpen(isAfterOutage),
       onMessage(message, pingedAt) {
         if (message.type === 'pong') {
           backoff.reset();
