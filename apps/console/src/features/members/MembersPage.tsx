@@ -108,7 +108,7 @@ function MemberList({ members, open }: { members: ListedMember[]; open: OpenShee
               lead={<Avatar member={member} />}
               title={
                 <span className="flex flex-wrap items-center gap-x-2">
-                  <span>{member.name}</span> <Standing member={member} />
+                  <span className="line-clamp-2">{member.name}</span> <Standing member={member} />
                 </span>
               }
               detail={<MemberDetail member={member} />}

@@ -53,7 +53,7 @@ export function Preview({ entry, matches, replaced, digest, onShuffle, onEdit }:
           {shuffle.failure && <Callout>{shuffle.failure}</Callout>}
           <SaveStatus {...saving} />
         </div>
-        <div className="grid grid-cols-2 gap-2 xl:grid-cols-[1fr_1fr_auto]">
+        <div className="grid grid-cols-2 gap-2 xl:grid-cols-[8rem_8rem_auto]">
           <Button
             kind="secondary"
             icon={IoOptionsOutline}

@@ -23,7 +23,12 @@ export function ResetStep({ step, title, lead, failure, action, children }: Prop
   return (
     <Screen
       header={
-        <Header back={back} title="Set a password" subtitle={step && `Step ${step} of ${STEPS.length}`} />
+        <Header
+          compact
+          back={back}
+          title="Set a password"
+          subtitle={step && `Step ${step} of ${STEPS.length}`}
+        />
       }
       footer={
         <>

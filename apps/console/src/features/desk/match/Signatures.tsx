@@ -32,7 +32,7 @@ export function Signatures({ match, signoffs }: OpenResult) {
         const signoff = signoffOf(signoffs, id);
         return (
           <li key={id} className="flex flex-wrap items-center gap-2">
-            <p className="flex-1 text-xs text-secondary">
+            <p className="grow basis-[8rem] text-xs text-secondary">
               <span className="block text-sm font-semibold text-white">{name}</span>
               {signoff ? `${signoff.signedByName} · ${dayAndTime(signoff.at, timeZone)}` : 'Not signed yet'}
             </p>

@@ -20,7 +20,7 @@ export function Nights({ matches: listed }: { matches: Match[] }) {
         key={day}
         role="group"
         aria-label={day}
-        className="card flex flex-wrap items-center gap-3 p-3 pl-4 first:*:min-w-[7rem]"
+        className="card flex flex-wrap items-center gap-3 p-3 pl-4 first:*:flex-[99_7rem]"
       >
         <TwoLines
           title={day}
