@@ -117,7 +117,7 @@ describe('silence', () => {
   test("a handshake that is only slow doesn't restart the launch's reads", async () => {
     const { server, heard } = await startFeed((server) => (server.network = 'stalled'));
     await pass(6_000);
-    server.network = 'up';
+    server.socket.isDead = false;
     server.socket.emit('open');
     await pass(0);
     expect(heard).toMatchObject({ status: ['connecting', 'offline', 'online'], stale: [] });

@@ -14,7 +14,7 @@ export const SMALLEST_CROWD = 100;
 export class SlowLane {
   /** Longest waiting first. */
   private readonly waiting = new Map<Viewer, Buffer[]>();
-  private timer: NodeJS.Timeout | undefined;
+  private isResting = false;
 
   send(viewers: readonly Viewer[], framesFor: (viewer: Viewer) => Buffer) {
     for (const viewer of viewers) {
@@ -32,11 +32,13 @@ export class SlowLane {
   }
 
   private rest() {
-    if (this.waiting.size > 0) this.timer ??= setTimeout(() => this.sendSome(), REST_MS).unref();
+    if (this.isResting || this.waiting.size === 0) return;
+    this.isResting = true;
+    setTimeout(() => this.sendSome(), REST_MS).unref();
   }
 
   private sendSome() {
-    this.timer = undefined;
+    this.isResting = false;
     let left = SOCKETS_AT_ONCE;
     for (const viewer of this.waiting.keys()) {
       if (left-- === 0) break;
