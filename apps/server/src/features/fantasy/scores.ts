@@ -22,12 +22,17 @@ export interface Scores {
   overall: () => Place[];
 }
 
+// These two functions outlive their caller. Made in its scope, they would keep `outdated`, and so every earlier
+// scoring, in memory.
+const rankLater = (tallies: Tally[], locked: ScoredWeek[]) => once(() => rankByTotal(tallies, locked));
+
+const clubIdAmong = (players: Game['players']) => (id: string) => {
+  const player = players.get(id);
+  return player && !player.hasLeft ? player.clubId : null;
+};
+
 /** An earlier week whose matches haven't changed stays the same object. */
 function scoreWeeks({ programme, players }: Game, weeks: FantasyWeek[], outdated?: Scores) {
-  function clubIdOf(id: string) {
-    const player = players.get(id);
-    return player && !player.hasLeft ? player.clubId : null;
-  }
   const earlier = outdated?.locked.slice(0, -1) ?? [];
   return weeks.map(({ week }, index) => {
     const [matches, isLatest, known] = [
@@ -40,7 +45,7 @@ function scoreWeeks({ programme, players }: Game, weeks: FantasyWeek[], outdated
     );
     return known?.week === week && isUnchanged && !isLatest
       ? known
-      : scoreWeek({ week, matches, isLatest }, clubIdOf);
+      : scoreWeek({ week, matches, isLatest }, clubIdAmong(players));
   });
 }
 
@@ -71,7 +76,7 @@ export async function scoresOf(game: Game, teams: Team[], now: number, outdated?
     for (let index = 0; index < points.length; index++) total += points[index] ?? 0;
     return { team, points, total, firstWeek: team.squads[0]?.week ?? Infinity };
   });
-  return { game, teams, locked, tallies, overall: once(() => rankByTotal(tallies, locked)) };
+  return { game, teams, locked, tallies, overall: rankLater(tallies, locked) };
 }
 
 /** A locked week, with its place in each tally's `points`. */

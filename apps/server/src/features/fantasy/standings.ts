@@ -11,7 +11,7 @@ import {
 } from '@floodlit/league/fantasy';
 import { notFound } from '../../platform/http/refusal';
 import { playerMatches } from './market';
-import { indexOfOwner, progressOf, rankByTotal, rankByWeek, rowOf, type Place } from './ranking';
+import { progressOf, rankByTotal, rankByWeek, rowOf, type Place } from './ranking';
 import { lockedWeek, type Scores } from './scores';
 import type { Team } from './teams';
 
@@ -30,7 +30,7 @@ function placesIn(scores: Scores, { week, club }: Query) {
 
 export function pageOf(scores: Scores, query: Query, memberId: string) {
   const places = placesIn(scores, query);
-  const index = indexOfOwner(places, memberId);
+  const index = places.findIndex(({ tally }) => tally.team.ownerId === memberId);
   const own = places[index];
   const weeks = scores.locked.map(({ week }) => week);
   return {

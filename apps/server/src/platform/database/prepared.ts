@@ -16,8 +16,8 @@ interface Statement<Rows> {
 let count = 0;
 
 /**
- * For a small query that match night makes again and again. Each connection builds and plans it once, which
- * otherwise takes several times as long as running it.
+ * For a small query that match night makes again and again. Each PostgreSQL connection builds and parses it once,
+ * and may reuse its plan. Those steps take several times as long as running it.
  */
 export function prepared<Values extends unknown[], Rows>(
   build: Build<Values, { prepare(name: string): Statement<Rows> }>,
