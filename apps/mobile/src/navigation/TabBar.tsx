@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RAISED_TAB_OVERHANG } from '@/shared/frame';
@@ -11,17 +12,10 @@ export interface Tab {
   raised?: boolean;
 }
 
-function TabButton({ tab, selected, onPress }: { tab: Tab; selected: boolean; onPress: () => void }) {
+const TabFace = memo(function TabFace({ tab, selected }: { tab: Tab; selected: boolean }) {
   const tone = selected ? 'lime' : 'secondary';
   return (
-    <Touchable
-      role="tab"
-      label={tab.screen.title}
-      aria-selected={selected}
-      onPress={onPress}
-      className="flex-1 items-center justify-end pb-1"
-      style={tab.raised ? { marginTop: -RAISED_TAB_OVERHANG } : undefined}
-    >
+    <>
       {tab.raised ? (
         <View className="rounded-full bg-black p-[4px]">
           <View className="rounded-full bg-lime p-[14px]">
@@ -42,6 +36,21 @@ function TabButton({ tab, selected, onPress }: { tab: Tab; selected: boolean; on
       >
         {tab.screen.title}
       </Text>
+    </>
+  );
+});
+
+function TabButton({ tab, selected, onPress }: { tab: Tab; selected: boolean; onPress: () => void }) {
+  return (
+    <Touchable
+      role="tab"
+      label={tab.screen.title}
+      aria-selected={selected}
+      onPress={onPress}
+      className="flex-1 items-center justify-end pb-1"
+      style={tab.raised ? { marginTop: -RAISED_TAB_OVERHANG } : undefined}
+    >
+      <TabFace tab={tab} selected={selected} />
     </Touchable>
   );
 }
