@@ -85,6 +85,19 @@ test('connections that die as a transaction begins are not lost to the pool', as
   await store.close();
 });
 
+test('a write gets a connection while reads hold all of theirs', async () => {
+  const { url } = await seededDatabase();
+  const store = await openPostgres(url);
+  const release = await holdLock(url, 'lock table clubs');
+  const reads = together(20, async () => store.db.execute('select from clubs'));
+  await waitingForLocks(url).toBe(8);
+
+  expect(await store.db.transaction((db) => db.$count(matches))).toBe(4);
+  await release();
+  await reads;
+  await store.close();
+});
+
 test("an instance cut off in mid-write doesn't keep the match from the other", async () => {
   const { url, league, link, remote, desk } = await startPairWithLink();
   const remoteDesk = await remote.kickOff(league.deputy, league.matchA);

@@ -21,7 +21,7 @@ async function migrateOnce(config: pg.ClientConfig) {
   }
 }
 
-function openPool(config: pg.ClientConfig) {
+function openPool(config: pg.PoolConfig) {
   const readOnly = new WeakSet<pg.ClientBase>();
 
   async function prepare(client: pg.ClientBase) {
@@ -37,7 +37,6 @@ function openPool(config: pg.ClientConfig) {
 
   const pool = new pg.Pool({
     ...config,
-    min: 2,
     // No client waits longer, and a silently dead connection must not keep its place in the pool.
     query_timeout: 10_000,
     // The pool awaits it, though its types don't say so.
@@ -50,13 +49,17 @@ function openPool(config: pg.ClientConfig) {
   return pool.on('error', leaveToQuery);
 }
 
+const hasRoom = ({ options, totalCount, idleCount, waitingCount }: pg.Pool) =>
+  totalCount - idleCount + waitingCount < options.max;
+
 /** Drizzle's own pooled transaction never returns a connection whose BEGIN fails, so restarts would drain the pool. */
-function databaseOn(pool: pg.Pool) {
+function databaseOn(pool: pg.Pool, keptForWrites: pg.Pool) {
   const db = drizzle(pool, DRIZZLE_OPTIONS);
   // Each Drizzle instance works out every column's name again, so a connection keeps its own.
   const instances = new WeakMap<pg.PoolClient, NodePgDatabase>();
   db.transaction = async (work, config) => {
-    const client = await pool.connect().catch((cause: Error) => {
+    const source = config?.accessMode !== 'read only' && hasRoom(keptForWrites) ? keptForWrites : pool;
+    const client = await source.connect().catch((cause: Error) => {
       throw new DrizzleQueryError('begin', [], cause);
     });
     const own = instances.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
@@ -78,16 +81,18 @@ function databaseOn(pool: pg.Pool) {
 export async function openPostgres(connectionString: string): Promise<Store> {
   const config = { connectionString, connectionTimeoutMillis: 8_000, keepAlive: true };
   await migrateOnce(config);
-  const pool = openPool(config);
+  const pool = openPool({ ...config, min: 2, max: 8 });
+  // So that a goal doesn't queue for a connection behind a crowd's reads.
+  const keptForWrites = openPool({ ...config, min: 1, max: 2 });
   const closing = new AbortController();
   return {
-    db: databaseOn(pool),
+    db: databaseOn(pool, keptForWrites),
     runScript: async (statements) => [await pool.query(statements)].flat().at(-1) ?? { rows: [] },
     listen: (channel, onNotify, onResume, onLost) =>
       keepListening({ config, channel, onNotify, onResume, onLost, signal: closing.signal }),
     async close() {
       closing.abort();
-      await pool.end();
+      await Promise.all([pool.end(), keptForWrites.end()]);
     },
   };
 }

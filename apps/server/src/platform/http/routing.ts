@@ -9,6 +9,7 @@ import type {
 import type { Derive } from '../changes/derived';
 import { bearerToken } from '../sessions/identify';
 import { prepareAnswer, sendPrepared, type PreparedAnswer } from './prepared';
+import { createRightOfWay } from './rightOfWay';
 import { createMemberTurns } from './turns';
 
 declare module 'fastify' {
@@ -51,15 +52,23 @@ export function createRouting<Caller extends SignedIn>(
   app.decorateRequest('caller', null);
   // Apart, so that a goal never waits behind its own author's reads.
   const [readTurns, writeTurns] = [createMemberTurns(), createMemberTurns()];
+  const rightOfWay = createRightOfWay();
+
+  function inTurn({ method, access }: Route, memberId: string, work: () => unknown) {
+    if (method === 'GET') return readTurns(memberId, () => rightOfWay.give(work));
+    const saved = writeTurns(memberId, work);
+    return access === 'scorer' ? rightOfWay.take(saved) : saved;
+  }
 
   function register(route: Route, handler: RouteHandlerMethod, options?: RouteShorthandOptions) {
     const { method, path, access, summary, params, query, body, fileType, answer, answerType } = route;
     const checkAccess = async (request: FastifyRequest) => {
       request.setDecorator('caller', await admit(bearerToken(request), access));
     };
-    const turns = method === 'GET' ? readTurns : writeTurns;
     const handleInTurn: RouteHandlerMethod = (request, reply) =>
-      turns(request.getDecorator<Caller>('caller').member.id, () => handler.call(app, request, reply));
+      inTurn(route, request.getDecorator<Caller>('caller').member.id, () =>
+        handler.call(app, request, reply),
+      );
     app.route({
       ...options,
       method,
