@@ -31,6 +31,8 @@ export function classicScripts(): Plugin {
 
     outputOptions: (options) => ({
       ...options,
+      // One wider letter would make Chromium decode, and check, the whole script at two bytes a letter.
+      charset: 'ascii',
       postBanner: ({ isDynamicEntry, name }) =>
         isDynamicEntry && name !== FIRST_SCREENS ? '' : COMPILE_HINT,
     }),
