@@ -1,17 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { deskRoutes } from '@floodlit/league/desk';
 import { eventRoutes } from '@floodlit/league/events';
+import { openPostgres } from '@floodlit/server/platform/database/postgres';
+import { matches } from '@floodlit/server/records/matches/tables';
 import { expect, inject } from 'vitest';
 import { runSql } from '../../support/postgres';
 import { statusCounts, together } from '../support';
 import { seededDatabase, startInstance, test } from './fixtures';
 
-/** A match in play, on a server with a database role of its own, since no limit holds for a superuser. */
-async function startWithRole() {
+/** A database with a role of its own, since no limit holds for a superuser. */
+async function seededWithRole() {
   const { url, league } = await seededDatabase();
   const role = new URL(url).pathname.slice(1);
   await runSql(url, `create role ${role} login password '${new URL(url).password}' in role floodlit`);
-  const server = await startInstance(Object.assign(new URL(url), { username: role }).href);
+  return { url, league, role, roleUrl: Object.assign(new URL(url), { username: role }).href };
+}
+
+/** A match in play, on a server that has such a role. */
+async function startWithRole() {
+  const { league, role, roleUrl } = await seededWithRole();
+  const server = await startInstance(roleUrl);
   const desk = await server.kickOff(league.admin, league.matchA);
   const admin = await server.as(league.admin);
   const socket = await admin.watch(desk.id);
@@ -50,4 +58,13 @@ test('a database that is out of connections gives 503 until it has some', async 
   const { expectOutage, expectRecovery } = await startWithRole();
   await expectOutage('connection limit 0');
   await expectRecovery('connection limit -1');
+});
+
+test('with no connection to spare, a write takes the one that reads use', async () => {
+  const { url, role, roleUrl } = await seededWithRole();
+  const store = await openPostgres(roleUrl);
+  await store.db.execute('select');
+  await runSql(url, `alter role ${role} connection limit 1`);
+  expect(await store.db.transaction((db) => db.$count(matches))).toBe(4);
+  await store.close();
 });

@@ -52,14 +52,26 @@ function openPool(config: pg.PoolConfig) {
 const hasRoom = ({ options, totalCount, idleCount, waitingCount }: pg.Pool) =>
   totalCount - idleCount + waitingCount < options.max;
 
+const TOO_MANY_CONNECTIONS = '53300';
+
+/** A write doesn't queue behind a crowd's reads, unless other writes hold the connections that are kept for them. */
+function connectToWrite(pool: pg.Pool, keptForWrites: pg.Pool) {
+  if (!hasRoom(keptForWrites)) return pool.connect();
+  return keptForWrites.connect().catch((error: pg.DatabaseError) => {
+    if (error.code !== TOO_MANY_CONNECTIONS) throw error;
+    return pool.connect();
+  });
+}
+
 /** Drizzle's own pooled transaction never returns a connection whose BEGIN fails, so restarts would drain the pool. */
 function databaseOn(pool: pg.Pool, keptForWrites: pg.Pool) {
   const db = drizzle(pool, DRIZZLE_OPTIONS);
   // Each Drizzle instance works out every column's name again, so a connection keeps its own.
   const instances = new WeakMap<pg.PoolClient, NodePgDatabase>();
   db.transaction = async (work, config) => {
-    const source = config?.accessMode !== 'read only' && hasRoom(keptForWrites) ? keptForWrites : pool;
-    const client = await source.connect().catch((cause: Error) => {
+    const connecting =
+      config?.accessMode === 'read only' ? pool.connect() : connectToWrite(pool, keptForWrites);
+    const client = await connecting.catch((cause: Error) => {
       throw new DrizzleQueryError('begin', [], cause);
     });
     const own = instances.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
@@ -79,10 +91,15 @@ function databaseOn(pool: pg.Pool, keptForWrites: pg.Pool) {
 }
 
 export async function openPostgres(connectionString: string): Promise<Store> {
-  const config = { connectionString, connectionTimeoutMillis: 8_000, keepAlive: true };
+  const config = {
+    connectionString,
+    connectionTimeoutMillis: 8_000,
+    // A firewall drops a connection that is silent for minutes, and the system's own first probe takes two hours.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
   await migrateOnce(config);
   const pool = openPool({ ...config, min: 2, max: 8 });
-  // So that a goal doesn't queue for a connection behind a crowd's reads.
   const keptForWrites = openPool({ ...config, min: 1, max: 2 });
   const closing = new AbortController();
   return {

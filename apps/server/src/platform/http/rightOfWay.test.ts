@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { createRightOfWay } from './rightOfWay';
 
@@ -6,7 +5,7 @@ test.for(['saved', 'refused'])('a read waits until the score is %s', async (outc
   const { take, give } = createRightOfWay();
   const order = [];
   async function save() {
-    await setImmediate();
+    await Promise.resolve();
     order.push(outcome);
     if (outcome === 'refused') throw new Error(outcome);
   }

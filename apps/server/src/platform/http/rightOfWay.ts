@@ -10,7 +10,7 @@ export function createRightOfWay() {
   return {
     take: <Result>(save: Promise<Result>) => {
       const own = Promise.race([
-        Promise.allSettled([save]),
+        Promise.allSettled([save, saving]),
         setTimeout(LONGEST_WAIT_MS, null, { ref: false }),
       ]);
       saving = own;
