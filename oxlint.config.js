@@ -68,6 +68,8 @@ const phoneBans = Object.entries({
     'iOS paints a ClipPath black unless it is inside Defs.',
   'ImportDeclaration[source.value=/^(es-toolkit|date-fns)$/]':
     'Metro would put the whole library in the app. Import the one function by its path.',
+  'JSXElement[openingElement.name.name=/^(View|ScrollView|Card|Touchable|Screen|Sheet)$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.value=type(string)])':
+    'A phone draws text, even a space, only inside Text.',
   'JSXAttribute[name.name=adjustsFontSizeToFit]':
     'With a line height, iOS may shrink the text to 4 points. Use maxFontSizeMultiplier.',
 }).map(([selector, message]) => ({ selector, message }));

@@ -75,6 +75,7 @@ const refused = [
   [ENV, `${APP}/any-setting.ts`, holds('(name: string) => process.env[name]')],
   [ENV, `${APP}/settings.ts`, 'export const { EXPO_PUBLIC_SERVER_URL } = process.env;'],
   [PHONE, 'packages/league/src/sorts.ts', holds('[2, 1].toSorted()')],
+  [PHONE, `${APP}/bare-text.tsx`, `import { View } from 'views'; ${holds("<View>{' '}</View>")}`],
   [PHONE, `${APP}/plural.ts`, holds('new Intl.PluralRules()')],
   [PHONE, `${APP}/bare-clip.tsx`, `import { ClipPath } from 'svg'; ${holds('<ClipPath />')}`],
   ['react-hooks(rules-of-hooks)', `${APP}/hook.ts`, 'export const useIt = (on: boolean) => on && useId();'],

@@ -65,7 +65,6 @@ export function CaptainSheet({ squad, outdated, onChoose, ...control }: Props) {
           className="flex-1 flex-row items-center gap-2 py-1 pl-2"
         >
           <View className="flex-1">
-            {' '}
             <View className="flex-row items-center gap-2">
               <NameTag footballer={footballer} short />
               <Text variant="caption" tone="secondary">
