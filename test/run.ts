@@ -4,6 +4,7 @@ import { fromRoot } from '@floodlit/dev/paths';
 import { concurrently, type CloseEvent } from 'concurrently';
 import { z } from 'zod';
 import { installChromiumIfMissing } from './support/chromium';
+import { findPostgres } from './support/postgres';
 
 const REPORTS = fromRoot('.cache/reports');
 const reportOf = (name: string) => `${REPORTS}/${name}.json`;
@@ -49,9 +50,12 @@ await installChromiumIfMissing();
 rmSync(REPORTS, { recursive: true, force: true });
 mkdirSync(REPORTS, { recursive: true });
 
+// Outside CI, the server tests run once: on PostgreSQL, which shows races, if the machine has it.
+const engines = !process.env.CI && findPostgres() ? '--project="!pglite"' : '';
+
 const vitest = runAll({
   // The build saves a migrated PGlite, which each worker would otherwise make for itself.
-  vitest: `npm run -s build -w @floodlit/dev && npm run -s test:node -- --maxWorkers=100% --reporter=default --reporter=json --outputFile="${reportOf('vitest')}"`,
+  vitest: `npm run -s build -w @floodlit/dev && npm run -s test:node -- ${engines} --maxWorkers=100% --reporter=default --reporter=json --outputFile="${reportOf('vitest')}"`,
 });
 
 await runAll({ build: 'npm run -s build', lint: 'npm run -s lint', types: 'npm run -s typecheck' });
