@@ -26,7 +26,7 @@ export interface Route {
   follows?: readonly Topic[];
   /** What also makes it stale in a match in play, which no topic announces: goals and cards, or any change. */
   followsPlay?: 'events' | 'all';
-  /** Those of `follows` after which, as after play, a client waits up to 3 s to refetch. */
+  /** Those of `follows` after which, as after play, a client waits a few seconds to refetch. */
   unhurried?: readonly Topic[];
 }
 
