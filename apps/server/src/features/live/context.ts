@@ -7,7 +7,7 @@ import { Staleness } from './staleness';
 export const createLiveContext = (context: Context) => ({
   ...context,
   audience: new Audience(),
-  slowLane: new SlowLane(),
+  slowLane: new SlowLane(context.afterScores),
   staleness: new Staleness(),
   saveStamp: createStampSaver(context.app, context.db),
 });

@@ -16,6 +16,8 @@ export class SlowLane {
   private readonly waiting = new Map<Viewer, Buffer[]>();
   private isResting = false;
 
+  constructor(private readonly afterScores: (send: () => void) => unknown) {}
+
   send(viewers: readonly Viewer[], framesFor: (viewer: Viewer) => Buffer) {
     for (const viewer of viewers) {
       this.waiting.set(viewer, [...(this.waiting.get(viewer) ?? []), framesFor(viewer)]);
@@ -34,7 +36,7 @@ export class SlowLane {
   private rest() {
     if (this.isResting || this.waiting.size === 0) return;
     this.isResting = true;
-    setTimeout(() => this.sendSome(), REST_MS).unref();
+    setTimeout(() => this.afterScores(() => this.sendSome()), REST_MS).unref();
   }
 
   private sendSome() {

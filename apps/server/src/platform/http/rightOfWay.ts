@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 /** Far longer than a goal takes to save, unless it is waiting for a lock. */
 const LONGEST_WAIT_MS = 150;
 
-/** Holds new reads while a score is being saved, since each of its queries would otherwise wait behind them. */
+/** Holds new work while a score is being saved, since each of the score's queries would wait behind it. */
 export function createRightOfWay() {
   let saving: Promise<unknown> | undefined;
 
@@ -20,6 +20,6 @@ export function createRightOfWay() {
       return save;
     },
 
-    give: <Result>(read: () => Result) => (saving ? saving.then(read) : read()),
+    give: <Result>(work: () => Result) => (saving ? saving.then(work) : work()),
   };
 }

@@ -107,6 +107,7 @@ export function createRouting<Caller extends SignedIn>(
 
   return {
     servePrepared,
+    afterScores: rightOfWay.give,
 
     serve<R extends Route>(
       route: R,
