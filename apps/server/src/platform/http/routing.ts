@@ -92,7 +92,8 @@ export function createRouting<Caller extends SignedIn>(
   function callOf<R extends Route>(request: FastifyRequest, reply: FastifyReply) {
     const { params, query, body } = request;
     const caller = request.getDecorator<Caller | null>('caller');
-    return { ...caller, params, query, body, request, reply } as unknown as Call<R, Caller>;
+    // V8 is many times slower with the spread first.
+    return { params, query, body, request, reply, ...caller } as unknown as Call<R, Caller>;
   }
 
   /** For a read whose answer is kept as bytes. */
