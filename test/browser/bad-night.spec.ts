@@ -118,6 +118,8 @@ test('an award agrees with its timeline and its scorer, a walkover is dated toda
   const { awardedAt } = await award(ownMatch(standIn, 13), { homeGoals: 3, awayGoals: 0, reason: 'No team' });
   const page = await open('captain', arenaA.path);
   await expect(rows(page)).toHaveText([/Awarded 0–0$/, /Full time$/, /Goal ruled out$/, /Kick-off/]);
+  // The note is in a later download, and moves the timeline down.
+  await expect(saysExactly(page, 'The league set this score: Goal disallowed')).toBeVisible();
   await timeline(page).click();
   await expect(named(page, /^Week 8 against/)).toHaveAccessibleName(/ 0–0\. \d+ min, Awarded$/);
 

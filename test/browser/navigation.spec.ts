@@ -91,13 +91,13 @@ test('Home paints with at most 300 KB of gzipped JavaScript, and without its fon
 }) => {
   const page = await open('member', '/health');
   const scripts = [];
-  page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response.body()));
+  page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response));
   const neverAnswer = () => {};
   await page.route(await laterScripts(page), neverAnswer);
   await page.route(/\.(woff2|ttf)$/, neverAnswer);
   await page.goto('/app/', { waitUntil: 'commit' });
   await expect(liveCard(page, arenaA, '0–0')).toBeVisible();
-  const sizes = (await Promise.all(scripts)).map((script) => gzipSync(script).length);
+  const sizes = await Promise.all(scripts.map(async (script) => gzipSync(await script.body()).length));
   expect(sizes).not.toEqual([]);
   expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(300_000);
 });
